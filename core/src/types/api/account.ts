@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import type { Endpoints } from '../endpoint';
+import { clearableText, email, imageUrl, instant, requiredText, role, secret } from '../fields';
+import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+
+/** The caller's own profile. Nobody else sees its `email` or `pushAlias`. */
+export const me = z.object({
+  id: z.string(),
+  email: z.string(),
+  role,
+  doorVolunteer: z.boolean(),
+  displayName: z.string(),
+  title: z.string().nullable(),
+  organisation: z.string().nullable(),
+  bio: z.string().nullable(),
+  photoUrl: imageUrl,
+  directoryVisible: z.boolean(),
+  pushEnabled: z.boolean(),
+  meetingsEnabled: z.boolean(),
+  shareContact: z.boolean(),
+  pushAlias: z.string(),
+  profileComplete: z.boolean(),
+  conductAccepted: z.boolean(),
+  createdAt: instant,
+});
+export type Me = z.infer<typeof me>;
+
+export const profilePatch = z
+  .object({
+    displayName: requiredText(TEXT_LIMITS.name),
+    title: clearableText(TEXT_LIMITS.jobTitle),
+    organisation: clearableText(TEXT_LIMITS.organisation),
+    bio: clearableText(TEXT_LIMITS.bio),
+    directoryVisible: z.boolean(),
+    pushEnabled: z.boolean(),
+    meetingsEnabled: z.boolean(),
+    shareContact: z.boolean(),
+    conductAccepted: z.literal(true, 'Accept the code of conduct to go on.'),
+  })
+  .partial();
+export type ProfilePatch = z.infer<typeof profilePatch>;
+
+export const signInCode = z
+  .string()
+  .max(40)
+  .overwrite((value) => value.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`), `Enter the ${SIGN_IN.codeDigits} digits from the e-mail.`);
+
+export const signInProof = z.union(
+  [z.object({ token: secret }), z.object({ email, code: signInCode })],
+  'Give the token of a link, or an e-mail address and its code.',
+);
+export type SignInProof = z.infer<typeof signInProof>;
+
+export const signedIn = z.object({ accessToken: z.string(), user: me, firstSignIn: z.boolean() });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const accountApi = {
+  'POST /auth/link': {
+    summary: 'Mail a one-time link and code',
+    access: 'public',
+    body: z.object({ email }),
+    response: z.object({ mailGoesToTerminal: z.boolean() }),
+    status: 202,
+  },
+  'POST /auth/verify': {
+    summary: 'Spend a link or code for an access token',
+    access: 'link',
+    body: signInProof,
+    response: signedIn,
+  },
+  'POST /auth/sign-out': {
+    summary: 'Revoke this token, or all of mine',
+    access: 'user',
+    body: z.object({ everywhere: z.boolean().optional() }),
+  },
+  'GET /me': { summary: 'My profile', access: 'user', response: me },
+  'PATCH /me': {
+    summary: 'Change my profile; a save with displayName completes set-up',
+    access: 'user',
+    body: profilePatch,
+    response: me,
+  },
+  'PUT /me/photo': {
+    summary: 'Replace my photo',
+    access: 'user',
+    upload: { maxBytes: SIZE_LIMITS.imageBytes },
+    response: me,
+  },
+  'DELETE /me/photo': { summary: 'Remove my photo', access: 'user', response: me },
+} satisfies Endpoints;
+
+export interface AccountEvents {
+  /** The profile or role changed, perhaps on another device. */
+  'me:changed': () => void;
+}

@@ -1,0 +1,5 @@
+import type { Endpoints } from '../endpoint';
+
+export const agendaImportApi = {} satisfies Endpoints;
+
+export interface AgendaImportEvents {}

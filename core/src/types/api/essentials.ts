@@ -1,0 +1,5 @@
+import type { Endpoints } from '../endpoint';
+
+export const essentialsApi = {} satisfies Endpoints;
+
+export interface EssentialsCollections {}

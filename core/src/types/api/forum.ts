@@ -1,0 +1,92 @@
+import * as z from 'zod';
+import type { Endpoints } from '../endpoint';
+import { clearableText, date, email, imageUrl, requiredText, secret } from '../fields';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { signedIn } from './account';
+
+function isTimeZone(name: string): boolean {
+  try {
+    return /^[A-Za-z]/.test(new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
+export const forum = z.object({
+  id: z.string(),
+  name: z.string(),
+  timezone: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+  meetingPoints: z.array(z.string()),
+  agendaPublished: z.boolean(),
+  logoUrl: imageUrl,
+  accentColor: z.string(),
+  contactEmail: z.string().nullable(),
+  codeOfConduct: z.string().nullable(),
+});
+export type Forum = z.infer<typeof forum>;
+
+const forumBasics = z.object({
+  name: requiredText(TEXT_LIMITS.name),
+  timezone: z.string().max(64).refine(isTimeZone, 'Use an IANA time zone, such as Europe/Brussels.'),
+  startDate: date,
+  endDate: date,
+});
+
+export const forumSetup = forumBasics.extend({ organiserEmail: email });
+export type ForumSetup = z.infer<typeof forumSetup>;
+
+export const forumPatch = forumBasics
+  .extend({
+    meetingPoints: z.array(requiredText(TEXT_LIMITS.meetingPoint)).max(SIZE_LIMITS.meetingPoints),
+    agendaPublished: z.boolean(),
+    accentColor: z.string().regex(/^#[0-9a-f]{6}$/i, 'Give a colour as #rrggbb.'),
+    contactEmail: email.nullable(),
+    codeOfConduct: clearableText(TEXT_LIMITS.pageBody),
+  })
+  .partial();
+export type ForumPatch = z.infer<typeof forumPatch>;
+
+/** What the app needs before anyone signs in. */
+export const appConfig = z.object({
+  /** `null` until the forum is set up. */
+  forum: forum
+    .pick({
+      name: true,
+      timezone: true,
+      startDate: true,
+      endDate: true,
+      logoUrl: true,
+      accentColor: true,
+      contactEmail: true,
+    })
+    .nullable(),
+  publicUrl: z.string(),
+  mailGoesToTerminal: z.boolean(),
+  oneSignalAppId: z.string().nullable(),
+  bugsnagApiKey: z.string().nullable(),
+  version: z.string(),
+});
+export type AppConfig = z.infer<typeof appConfig>;
+
+export const forumApi = {
+  'GET /config': { summary: 'What the app shows before sign-in', access: 'public', response: appConfig },
+  'POST /setup': {
+    summary: 'Create the forum from the one-time set-up link, and sign its organiser in',
+    access: 'link',
+    body: forumSetup.extend({ token: secret }),
+    response: signedIn,
+    status: 201,
+  },
+  'GET /forum': { summary: 'The forum', access: 'user', response: forum },
+  'PATCH /forum': { summary: 'Change the forum', access: 'organiser', body: forumPatch, response: forum },
+  'PUT /forum/logo': {
+    summary: 'Replace the logo',
+    access: 'organiser',
+    upload: { maxBytes: SIZE_LIMITS.imageBytes },
+    response: forum,
+  },
+  'DELETE /forum/logo': { summary: 'Remove the logo', access: 'organiser', response: forum },
+  'GET /images/:id': { summary: 'An uploaded image, by its secret address', access: 'link', file: 'image/webp' },
+} satisfies Endpoints;

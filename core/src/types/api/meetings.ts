@@ -1,0 +1,5 @@
+import type { Endpoints } from '../endpoint';
+
+export const meetingsApi = {} satisfies Endpoints;
+
+export interface MeetingsEvents {}

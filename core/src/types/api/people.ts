@@ -1,0 +1,5 @@
+import type { Endpoints } from '../endpoint';
+
+export const peopleApi = {} satisfies Endpoints;
+
+export interface PeopleEvents {}

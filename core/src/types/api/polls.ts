@@ -1,0 +1,5 @@
+import type { Endpoints } from '../endpoint';
+
+export const pollsApi = {} satisfies Endpoints;
+
+export interface PollsEvents {}

@@ -1,0 +1,5 @@
+import type { Endpoints } from '../endpoint';
+
+export const venueApi = {} satisfies Endpoints;
+
+export interface VenueCollections {}

@@ -1,0 +1,47 @@
+import { accountApi } from './api/account';
+import { agendaApi } from './api/agenda';
+import { agendaImportApi } from './api/agenda-import';
+import { chatApi, chatClientEvents } from './api/chat';
+import { essentialsApi } from './api/essentials';
+import { forumApi } from './api/forum';
+import { insightsApi } from './api/insights';
+import { liveApi, liveClientEvents } from './api/live';
+import { meetingsApi } from './api/meetings';
+import { operationsApi } from './api/operations';
+import { participantsApi } from './api/participants';
+import { peopleApi } from './api/people';
+import { pollsApi } from './api/polls';
+import { pushApi } from './api/push';
+import { questionsApi } from './api/questions';
+import { scheduleApi } from './api/schedule';
+import { syncApi } from './api/sync';
+import { updatesApi } from './api/updates';
+import { venueApi } from './api/venue';
+
+/** Every endpoint. The app imports only its type, so no schema reaches the first screen. */
+export const contract = {
+  ...accountApi,
+  ...agendaApi,
+  ...agendaImportApi,
+  ...chatApi,
+  ...essentialsApi,
+  ...forumApi,
+  ...insightsApi,
+  ...liveApi,
+  ...meetingsApi,
+  ...operationsApi,
+  ...participantsApi,
+  ...peopleApi,
+  ...pollsApi,
+  ...pushApi,
+  ...questionsApi,
+  ...scheduleApi,
+  ...syncApi,
+  ...updatesApi,
+  ...venueApi,
+};
+export type Contract = typeof contract;
+
+/** Every event that a signed-in client may emit. */
+export const clientEvents = { ...liveClientEvents, ...chatClientEvents };
+export type ClientEventContract = typeof clientEvents;

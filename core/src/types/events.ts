@@ -1,0 +1,27 @@
+import type { AccountEvents } from './api/account';
+import type { AgendaEvents } from './api/agenda';
+import type { AgendaImportEvents } from './api/agenda-import';
+import type { ChatEvents } from './api/chat';
+import type { LiveEvents } from './api/live';
+import type { MeetingsEvents } from './api/meetings';
+import type { ParticipantsEvents } from './api/participants';
+import type { PeopleEvents } from './api/people';
+import type { PollsEvents } from './api/polls';
+import type { QuestionsEvents } from './api/questions';
+import type { SyncEvents } from './api/sync';
+import type { UpdatesEvents } from './api/updates';
+
+/** Every event that the server emits. */
+export interface ServerEvents
+  extends AccountEvents,
+    AgendaEvents,
+    AgendaImportEvents,
+    ChatEvents,
+    LiveEvents,
+    MeetingsEvents,
+    ParticipantsEvents,
+    PeopleEvents,
+    PollsEvents,
+    QuestionsEvents,
+    SyncEvents,
+    UpdatesEvents {}

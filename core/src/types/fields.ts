@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { TEXT_LIMITS } from './limits';
+
+// PostgreSQL stores neither NUL nor half a surrogate pair.
+const STORABLE = /^[^\0\p{Surrogate}]*$/u;
+
+/** Trimmed text that may be empty. */
+export const text = (max: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .max(max, { error: `Use at most ${max} characters.`, abort: true })
+    .refine((value) => STORABLE.test(value), 'This holds a character that cannot be stored.');
+
+export const requiredText = (max: number): z.ZodString => text(max).min(1, 'Fill this in.');
+
+/** Text that a request may clear with `null` or an empty string. */
+export const clearableText = (max: number): z.ZodType<string | null, string | null> =>
+  text(max)
+    .nullable()
+    .transform((value) => value || null);
+
+export const id = z.string().regex(/^[\w-]{1,64}$/, 'This is not an id.');
+
+/** A random secret from a link. */
+export const secret = z.string().regex(/^[\w-]{1,128}$/, 'This link is not complete.');
+
+export const email = text(TEXT_LIMITS.email)
+  .toLowerCase()
+  .regex(
+    /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~.-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
+    'Enter an e-mail address, such as name@example.org.',
+  );
+
+const withinCalendar = (value: string): boolean => value >= '1970' && value < '2200';
+const CALENDAR_RANGE = 'Use a year from 1970 to 2199.';
+
+/** A time in a request: ISO 8601 with a zone, read as epoch milliseconds. */
+export const instantInput = z.iso
+  .datetime({ offset: true, error: 'Give a time such as 2027-05-04T09:30:00Z.' })
+  .refine(withinCalendar, CALENDAR_RANGE)
+  .transform((value) => Date.parse(value));
+
+/** A time in an answer: ISO 8601 in UTC. */
+export const instant = z.string().meta({ format: 'date-time' });
+
+export const date = z.iso.date('Give a date as YYYY-MM-DD.').refine(withinCalendar, CALENDAR_RANGE);
+
+/** `true` or `false` in a query string. */
+export const flag = z.stringbool();
+
+export const ROLES = ['participant', 'speaker', 'partner', 'organiser'] as const;
+export const role = z.enum(ROLES);
+export type Role = z.infer<typeof role>;
+
+/** A path under the server's address, such as `/api/images/…`. */
+export const imageUrl = z.string().nullable();

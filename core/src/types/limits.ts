@@ -1,0 +1,58 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+const MEGABYTE = 1024 * 1024;
+
+/** Longest text of each field, in UTF-16 units as a form's `maxlength` counts them. */
+export const TEXT_LIMITS = {
+  email: 254,
+  name: 120,
+  jobTitle: 160,
+  organisation: 160,
+  bio: 500,
+  speakerBio: 20_000,
+  sessionTitle: 500,
+  sessionDescription: 50_000,
+  track: 160,
+  roomName: 160,
+  meetingPoint: 120,
+  meetingNote: 300,
+  pollQuestion: 280,
+  pollOption: 120,
+  question: 280,
+  chatMessage: 500,
+  pageTitle: 160,
+  pageBody: 20_000,
+  comment: 1000,
+  search: 100,
+} as const;
+
+export const SIZE_LIMITS = {
+  jsonBytes: MEGABYTE,
+  socketMessageBytes: 16 * 1024,
+  importBytes: 50 * MEGABYTE,
+  imageBytes: 20 * MEGABYTE,
+  imagePixels: 110_000_000,
+  importedSessions: 20_000,
+  importedParticipants: 200_000,
+  meetingPoints: 100,
+  forumDays: 62,
+} as const;
+
+export const SIGN_IN = {
+  codeDigits: 8,
+  validFor: 10 * MINUTE,
+  triesPerCode: 5,
+  wrongCodesPerDay: 10,
+  mailsPerWindow: 5,
+  mailWindow: 15 * MINUTE,
+  mailsPerDay: 20,
+  tokenOutlivesForumBy: 30 * DAY,
+  /** How recent a sign-in must be for an action that cannot be undone. */
+  freshFor: 10 * MINUTE,
+} as const;
+
+export const REMINDER_LEAD = 10 * MINUTE;
+export const LIVE_GRACE = 15 * MINUTE;
+export const CHAT_INTERVAL = 5 * SECOND;

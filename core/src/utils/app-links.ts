@@ -1,0 +1,13 @@
+/** Paths of the screens that mail, pushes, calendars and QR codes lead to. */
+export const appLinks = {
+  setup: (token: string): string => `/setup#token=${token}`,
+  signIn: (token?: string): string => (token ? `/sign-in#token=${token}` : '/sign-in'),
+  stage: (token: string): string => `/stage#token=${token}`,
+  myAgenda: (): string => '/agenda?mine=1',
+  session: (id: string): string => `/agenda/session/${id}`,
+  liveSession: (id: string): string => `/live/room/${id}`,
+  person: (id: string): string => `/people/person/${id}`,
+  connectionRequests: (): string => '/people/requests',
+  meetings: (): string => '/more/meetings',
+  announcement: (id: string): string => `/updates/post/${id}`,
+};
