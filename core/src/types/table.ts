@@ -1,0 +1,17 @@
+/** A row that is not empty. `number` is the one a spreadsheet shows beside it. Cells are trimmed. */
+export interface TableRow {
+  number: number;
+  cells: string[];
+}
+
+export const TABLE_LIMITS = {
+  rows: 250_000,
+  /** Empty rows included: the height of an Excel sheet. */
+  sheetRows: 1_048_576,
+  columns: 1000,
+  cells: 12_000_000,
+  unpackedBytes: 200 * 1024 * 1024,
+  archiveEntries: 2000,
+  /** How far down the header may be, under titles and notes. */
+  headerSearchRows: 30,
+} as const;
