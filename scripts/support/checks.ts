@@ -1,0 +1,18 @@
+import { run, script, tool } from './processes';
+import type { Steps } from './steps';
+
+const typeCheck = (project: string): Promise<void> => run([...tool('typescript', 'tsc'), '-p', project]);
+
+/** The static checks, slowest first. The app's types and templates are checked by its build. */
+export const checkSteps: Steps = {
+  async types() {
+    await typeCheck('server');
+    await typeCheck('scripts');
+  },
+  lint: () => run([...tool('eslint'), '--max-warnings=0', '.']),
+  format: () => run([...tool('prettier'), '--check', '--cache', '--cache-location=.cache/prettier', '.']),
+  async layout() {
+    await run(script('scripts/check-layout.ts'));
+    await run([...tool('dependency-cruiser', 'depcruise'), 'app/src', 'core/src', 'server']);
+  },
+};
