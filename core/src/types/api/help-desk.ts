@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import type { Endpoints } from '../endpoint';
+import { clearableText, email, id, instant, role, ROLES, text } from '../fields';
+import { TEXT_LIMITS } from '../limits';
+import { DESK_LIMITS } from '../participant-limits';
+
+export const deskPerson = z.object({
+  id: z.string(),
+  /** Partly hidden from door volunteers. */
+  email: z.string(),
+  name: z.string().nullable(),
+  organisation: z.string().nullable(),
+  role,
+  doorVolunteer: z.boolean(),
+  signedIn: z.boolean(),
+  suspended: z.boolean(),
+  invitedAt: instant.nullable(),
+});
+export type DeskPerson = z.infer<typeof deskPerson>;
+
+export const deskFilter = z.enum([...ROLES, 'volunteer', 'signed-in', 'not-signed-in', 'suspended']);
+export type DeskFilter = z.infer<typeof deskFilter>;
+
+export const walkIn = z.object({
+  email,
+  name: clearableText(TEXT_LIMITS.name).optional(),
+  organisation: clearableText(TEXT_LIMITS.organisation).optional(),
+  role: role.optional(),
+});
+export type WalkIn = z.infer<typeof walkIn>;
+
+export const deskPatch = z.object({ email, role, doorVolunteer: z.boolean() }).partial();
+export type DeskPatch = z.infer<typeof deskPatch>;
+
+export const deskSignIn = z.object({ link: z.string(), code: z.string(), expiresAt: instant });
+export type DeskSignIn = z.infer<typeof deskSignIn>;
+
+export const helpDeskApi = {
+  'GET /desk/people': {
+    summary: 'Find people on the participant list by name, organisation or address',
+    access: 'desk',
+    query: z.object({
+      q: text(TEXT_LIMITS.email).optional(),
+      filter: deskFilter.optional(),
+      after: id.optional(),
+    }),
+    response: z.object({ items: z.array(deskPerson), next: z.string().nullable() }),
+  },
+  'GET /desk/people/:id': { summary: 'One person on the list', access: 'desk', response: deskPerson },
+  'POST /desk/people': {
+    summary: 'Add a walk-in; door volunteers add participants only',
+    access: 'desk',
+    body: walkIn,
+    response: deskPerson,
+    status: 201,
+  },
+  'PATCH /desk/people/:id': {
+    summary: "Change a person's address, role or door duty",
+    access: 'organiser',
+    body: deskPatch,
+    response: deskPerson,
+  },
+  'POST /desk/people/:id/sign-in': {
+    summary: 'A one-time link and code to show to this person, who is told by mail',
+    access: 'desk',
+    response: deskSignIn,
+  },
+  'PUT /desk/people/:id/suspension': {
+    summary: 'Sign a person out and keep them out',
+    access: 'organiser',
+    body: z.object({ reason: clearableText(DESK_LIMITS.reason).optional() }),
+    response: deskPerson,
+  },
+  'DELETE /desk/people/:id/suspension': {
+    summary: 'Lift a suspension',
+    access: 'organiser',
+    response: deskPerson,
+  },
+  'DELETE /desk/people/:id': {
+    summary: 'Take a person off the list and delete their account',
+    access: 'organiser',
+  },
+  'POST /desk/removals': {
+    summary: 'Take several people off the list; organisers among them stay',
+    access: 'organiser',
+    body: z.object({ ids: z.array(id).min(1).max(DESK_LIMITS.removedAtOnce) }),
+    response: z.object({ removed: z.number() }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import type { Endpoints } from '../endpoint';
+import { flag, role } from '../fields';
+import { SIZE_LIMITS } from '../limits';
+import { PARTICIPANT_FIELDS } from '../participant-columns';
+import { TABLE_LIMITS } from '../table';
+
+const field = z.enum(PARTICIPANT_FIELDS);
+const column = z.int().min(0).max(TABLE_LIMITS.columns).nullable();
+
+const rowRemark = z.object({ row: z.number(), value: z.string(), reason: z.string() });
+export type RowRemark = z.infer<typeof rowRemark>;
+
+const namedAddress = z.object({ email: z.string(), name: z.string().nullable() });
+
+export const participantImportOptions = z.object({
+  /** Replaces the columns that were recognised. */
+  columns: z.partialRecord(field, column).optional(),
+  /** Makes organisers of the people in the preview's `organisersRequested`. */
+  confirmOrganisers: z.boolean().optional(),
+});
+export type ParticipantImportOptions = z.infer<typeof participantImportOptions>;
+
+export const participantImportReport = z.object({
+  /** People in the file who are on the list afterwards: `added` + `changed` + `unchanged`. */
+  imported: z.number(),
+  skipped: z.number(),
+  problems: z.array(rowRemark),
+  added: z.number(),
+  changed: z.number(),
+  unchanged: z.number(),
+  /** Rows that are imported, but not quite as written. */
+  notes: z.array(rowRemark),
+  /** The registration service whose export this is. */
+  source: z.string().nullable(),
+  headers: z.array(z.object({ name: z.string(), example: z.string() })),
+  columns: z.record(field, column),
+  /** The first few people, as they are stored. */
+  sample: z.array(namedAddress.extend({ organisation: z.string().nullable(), role })),
+  /** People whom the file makes organisers, once that is confirmed. */
+  organisersRequested: z.array(namedAddress),
+  /** Registered people whose only ticket is cancelled. The import leaves them on the list. */
+  cancelled: z.array(namedAddress.extend({ id: z.string() })),
+});
+export type ParticipantImportReport = z.infer<typeof participantImportReport>;
+
+export const participantImportApi = {
+  'POST /import/participants': {
+    summary: 'Import a participant list from CSV, xlsx or plain addresses; dryRun previews',
+    access: 'organiser',
+    query: z.object({ dryRun: flag.optional() }),
+    upload: { maxBytes: SIZE_LIMITS.importBytes },
+    body: participantImportOptions,
+    response: participantImportReport,
+  },
+} satisfies Endpoints;

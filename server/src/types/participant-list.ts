@@ -1,0 +1,35 @@
+import type { RowRemark } from '@core/types/api/participant-import';
+import type { Role } from '@core/types/fields';
+import type { ParticipantColumns } from '@core/types/participant-columns';
+import type { TableRow } from '@core/types/table';
+
+/** A file as a table, before its rows are judged. */
+export interface ParticipantTable {
+  /** Empty when the file has no header. */
+  headers: string[];
+  columns: ParticipantColumns;
+  rows: TableRow[];
+}
+
+/** A person as a file gives them. What is `null` was blank, and changes nothing. */
+export interface ListedPerson {
+  row: number;
+  email: string;
+  role: Role | null;
+  name: string | null;
+  organisation: string | null;
+  title: string | null;
+}
+
+export interface ParticipantList {
+  source: string | null;
+  headers: { name: string; example: string }[];
+  columns: ParticipantColumns;
+  people: ListedPerson[];
+  /** One for each skipped row. */
+  problems: RowRemark[];
+  /** Rows that are imported, but not quite as written. */
+  notes: RowRemark[];
+  /** Addresses with a cancelled ticket and no other. */
+  cancelled: string[];
+}
