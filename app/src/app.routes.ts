@@ -1,0 +1,67 @@
+import type { Route, Routes } from '@angular/router';
+import { desk, organiser } from './guards/role.guard';
+import { profileComplete, signedIn } from './guards/signed-in.guard';
+import { accountFeature } from './services/account/account.routes';
+import { agendaFeature } from './services/agenda/agenda.routes';
+import { agendaImportFeature } from './services/agenda-import/agenda-import.routes';
+import { essentialsFeature } from './services/essentials/essentials.routes';
+import { forumFeature } from './services/forum/forum.routes';
+import { insightsFeature } from './services/insights/insights.routes';
+import { liveFeature } from './services/live/live.routes';
+import { meetingsFeature } from './services/meetings/meetings.routes';
+import { participantsFeature } from './services/participants/participants.routes';
+import { peopleFeature } from './services/people/people.routes';
+import { pushFeature } from './services/push/push.routes';
+import { scheduleFeature } from './services/schedule/schedule.routes';
+import { updatesFeature } from './services/updates/updates.routes';
+import { venueFeature } from './services/venue/venue.routes';
+import { shellFeature } from './services/shell/shell.routes';
+import { TabsComponent } from './services/shell/tabs.component';
+import { type Feature, type Tab, TABS } from './types/feature';
+
+export const features: Feature[] = [
+  shellFeature,
+  accountFeature,
+  forumFeature,
+  agendaFeature,
+  scheduleFeature,
+  agendaImportFeature,
+  participantsFeature,
+  liveFeature,
+  peopleFeature,
+  meetingsFeature,
+  updatesFeature,
+  venueFeature,
+  essentialsFeature,
+  pushFeature,
+  insightsFeature,
+];
+
+const details = features.flatMap((feature) => feature.details ?? []);
+
+/** A Manage screen is for organisers unless its route names a guard of its own. */
+const organisersByDefault = (route: Route): Route => ({ canActivate: [organiser], ...route });
+
+function tabRoute(tab: Tab): Route {
+  const own = features.flatMap((feature) => feature.tabs?.[tab] ?? []);
+  return tab === 'manage'
+    ? { path: tab, canActivate: [desk], children: [...own.map(organisersByDefault), ...details] }
+    : { path: tab, children: [...own, ...details] };
+}
+
+export const routes: Routes = [
+  { path: '', pathMatch: 'full', redirectTo: 'agenda' },
+  ...features.flatMap((feature) => feature.top ?? []),
+  {
+    path: '',
+    component: TabsComponent,
+    canActivate: [signedIn, profileComplete],
+    children: [
+      ...TABS.map(tabRoute),
+      {
+        path: '**',
+        loadComponent: () => import('./services/shell/not-found.page').then((m) => m.NotFoundPage),
+      },
+    ],
+  },
+];

@@ -1,0 +1,43 @@
+import type { ErrorBody } from '@core/types/errors';
+
+export const LOAD_FAILED = "Couldn't load — retry";
+
+/** Any failed request or socket event. `status` is 0 when no answer came. */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  /** Seconds until the same request may succeed. */
+  readonly retryAfter?: number;
+
+  constructor(
+    readonly status: number,
+    readonly body: ErrorBody,
+  ) {
+    super(body.message);
+    this.code = body.error;
+    this.fields = body.fields ?? {};
+    this.retryAfter = body.retryAfter;
+  }
+
+  /** The same request may succeed later, so queued work should be kept. */
+  get temporary(): boolean {
+    return this.status === 0 || this.status >= 500 || [401, 408, 429].includes(this.status);
+  }
+}
+
+export const offlineError = (): ApiError =>
+  new ApiError(0, { error: 'offline', message: "You're offline. Try again when you're connected." });
+
+export const timeoutError = (): ApiError => new ApiError(0, { error: 'timeout', message: LOAD_FAILED });
+
+export const isErrorBody = (body: unknown): body is ErrorBody =>
+  typeof body === 'object' && body !== null && 'error' in body;
+
+export const hasCode = (error: unknown, code: string): error is ApiError =>
+  error instanceof ApiError && error.code === code;
+
+/** A sentence for people, whatever was thrown. */
+export const messageOf = (error: unknown): string =>
+  error instanceof Error && 'code' in error && error.message
+    ? error.message
+    : 'Something went wrong. Try again.';

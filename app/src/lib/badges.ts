@@ -1,0 +1,18 @@
+import { Injectable, signal } from '@angular/core';
+
+/** Counts on tabs and menu entries. */
+@Injectable({ providedIn: 'root' })
+export class Badges {
+  private readonly sources = signal<{ path: string; count: () => number }[]>([]);
+
+  /** `path` is a tab, such as `updates`, or a menu entry, such as `more/meetings`, which counts for its tab too. */
+  add(path: string, count: () => number): void {
+    this.sources.update((sources) => [...sources, { path, count }]);
+  }
+
+  count(path: string): number {
+    return this.sources()
+      .filter((source) => `${source.path}/`.startsWith(`${path}/`))
+      .reduce((sum, source) => sum + source.count(), 0);
+  }
+}

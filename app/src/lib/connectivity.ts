@@ -1,0 +1,66 @@
+import { Injectable, signal, untracked } from '@angular/core';
+import { SECOND } from '@core/types/limits';
+import { type Observable, Subject } from 'rxjs';
+import { spread } from '../utils/delay';
+import { createHttp, serverTimeOf } from './http';
+import { resumed } from './resumed';
+
+const PROBE_TIMEOUT = 3 * SECOND;
+/** Once offline, a slow answer is still worth waiting for. */
+const RECOVERY_TIMEOUT = 8 * SECOND;
+const FIRST_RETRY = SECOND;
+const LAST_RETRY = 10 * SECOND;
+
+/** Whether the server can be reached. Requests decide, since venue Wi-Fi is often connected and dead. */
+@Injectable({ providedIn: 'root' })
+export class Connectivity {
+  private readonly http = createHttp();
+  private readonly reachable = signal(true);
+  private readonly recoveries = new Subject<void>();
+  private answers = 0;
+  private probing = false;
+  private retryMs = FIRST_RETRY;
+  private retry?: ReturnType<typeof setTimeout>;
+
+  readonly online = this.reachable.asReadonly();
+  readonly recovered: Observable<void> = this.recoveries;
+
+  async watchNetwork(): Promise<void> {
+    resumed.subscribe(() => {
+      if (!this.reachable()) void this.probe();
+    });
+    const { Network } = await import('@capacitor/network');
+    await Network.addListener('networkStatusChange', () => void this.probe());
+  }
+
+  reportAnswer(): void {
+    this.answers++;
+    if (untracked(this.reachable)) return;
+    clearTimeout(this.retry);
+    this.retryMs = FIRST_RETRY;
+    this.reachable.set(true);
+    this.recoveries.next();
+  }
+
+  reportUnreachable(): void {
+    this.reachable.set(false);
+    clearTimeout(this.retry);
+    this.retry = setTimeout(() => void this.probe(), spread(this.retryMs));
+    this.retryMs = Math.min(this.retryMs * 1.5, LAST_RETRY);
+  }
+
+  /** Something is slow or broke: asks the server whether it is there. */
+  suspect(): void {
+    if (!this.probing) void this.probe();
+  }
+
+  private async probe(): Promise<void> {
+    const answersBefore = this.answers;
+    const timeout = untracked(this.reachable) ? PROBE_TIMEOUT : RECOVERY_TIMEOUT;
+    this.probing = true;
+    const answered = await this.http.get('/health', { timeout }).then(serverTimeOf, () => undefined);
+    this.probing = false;
+    if (answered) this.reportAnswer();
+    else if (this.answers === answersBefore) this.reportUnreachable();
+  }
+}

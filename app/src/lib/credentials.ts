@@ -1,0 +1,39 @@
+import { computed, Injectable, signal } from '@angular/core';
+import type { Me } from '@core/types/api/account';
+import { Subject } from 'rxjs';
+import { preferences } from './preferences';
+
+interface Saved {
+  token: string;
+  user: Me;
+}
+
+const KEY = 'credentials';
+
+/** Who is signed in on this device. */
+@Injectable({ providedIn: 'root' })
+export class Credentials {
+  private readonly saved = signal<Saved | null>(null);
+
+  readonly token = computed(() => this.saved()?.token ?? null);
+  readonly user = computed(() => this.saved()?.user ?? null);
+  readonly isOrganiser = computed(() => this.user()?.role === 'organiser');
+  readonly worksDesk = computed(() => this.isOrganiser() || this.user()?.doorVolunteer === true);
+
+  /** The server no longer accepts the token. */
+  readonly refused = new Subject<void>();
+
+  async restore(): Promise<void> {
+    this.saved.set((await preferences.get<Saved>(KEY)) ?? null);
+  }
+
+  async save(token: string, user: Me): Promise<void> {
+    this.saved.set({ token, user });
+    await preferences.set(KEY, { token, user });
+  }
+
+  /** Forgets the saved copy only: open screens keep their user until the app reloads. */
+  forget(): Promise<void> {
+    return preferences.remove(KEY);
+  }
+}

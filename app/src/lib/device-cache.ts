@@ -1,0 +1,59 @@
+import { inject, Injectable, untracked } from '@angular/core';
+import * as idb from 'idb-keyval';
+import { Credentials } from './credentials';
+import { preferences } from './preferences';
+
+/**
+ * - `list`: Preferences.
+ * - `large`: IndexedDB, for long text and images. The system may evict it.
+ * - `queue`: Preferences, for unsent work. It outlives a 401, for the same user only.
+ */
+export type Shelf = 'list' | 'large' | 'queue';
+
+/** What this device keeps for the signed-in user. Storage that fails acts as empty. */
+@Injectable({ providedIn: 'root' })
+export class DeviceCache {
+  private readonly credentials = inject(Credentials);
+  private closed = false;
+
+  get<Value>(name: string, shelf: Shelf = 'list'): Promise<Value | undefined> {
+    const key = this.key(name, shelf);
+    return shelf === 'large' ? attempt(() => idb.get<Value>(key)) : preferences.get<Value>(key);
+  }
+
+  async set(name: string, value: unknown, shelf: Shelf = 'list'): Promise<void> {
+    if (this.closed) return;
+    const key = this.key(name, shelf);
+    await (shelf === 'large' ? attempt(() => idb.set(key, value)) : preferences.set(key, value));
+  }
+
+  async remove(name: string, shelf: Shelf = 'list'): Promise<void> {
+    const key = this.key(name, shelf);
+    await (shelf === 'large' ? attempt(() => idb.del(key)) : preferences.remove(key));
+  }
+
+  /** Empties the cache and takes no more writes, since requests in flight would fill it again. */
+  async close({ keepQueue }: { keepQueue: boolean }): Promise<void> {
+    this.closed = true;
+    await preferences.removeWhere(
+      (key) => key.startsWith('list:') || (!keepQueue && key.startsWith('queue:')),
+    );
+    await attempt(() => idb.clear());
+  }
+
+  dropOtherUsers(userId: string): Promise<void> {
+    return preferences.removeWhere((key) => /^(list|queue):/.test(key) && key.split(':')[1] !== userId);
+  }
+
+  private key(name: string, shelf: Shelf): string {
+    return `${shelf}:${untracked(this.credentials.user)?.id ?? 'guest'}:${name}`;
+  }
+}
+
+async function attempt<Value>(work: () => Promise<Value>): Promise<Value | undefined> {
+  try {
+    return await work();
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,93 @@
+import {
+  type AfterContentInit,
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  contentChild,
+  DestroyRef,
+  ElementRef,
+  inject,
+  input,
+  signal,
+} from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { NgControl } from '@angular/forms';
+import { fieldErrorsOf } from './schema-validator';
+
+let fields = 0;
+
+/** A label, hint, error and counter around one native input, select or textarea. */
+@Component({
+  selector: 'app-field',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'field', '(input)': 'changed()' },
+  template: `
+    <label [for]="id">{{ label() }}</label>
+    <ng-content />
+    <div class="field-notes">
+      <span [id]="id + '-note'" [class.error]="message()">{{ message() ?? hint() }}</span>
+      @if (max(); as max) {
+        <span class="mono" aria-hidden="true" [class.error]="length() > max">{{ length() }}/{{ max }}</span>
+      }
+    </div>
+  `,
+})
+export class FieldComponent implements AfterContentInit {
+  readonly label = input.required<string>();
+  readonly hint = input<string>();
+  /** Shows a counter. Longer text is refused on saving, not cut off on pasting. */
+  readonly max = input<number>();
+  /** The field's path in the request's body, where it differs from the control's. */
+  readonly path = input<string>();
+  /** An error from outside the form. */
+  readonly error = input<string | null>();
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly destroyRef = inject(DestroyRef);
+  private readonly control = contentChild(NgControl);
+  private readonly changes = signal(0);
+
+  protected readonly id = `field-${++fields}`;
+  protected readonly length = computed(() => {
+    this.changes();
+    return String(this.control()?.value ?? this.element()?.value ?? '').length;
+  });
+  protected readonly message = computed(() => {
+    this.changes();
+    return this.error() || this.formError();
+  });
+
+  constructor() {
+    afterRenderEffect({
+      write: () => {
+        const element = this.element();
+        element?.setAttribute('id', this.id);
+        element?.setAttribute('aria-describedby', `${this.id}-note`);
+        element?.setAttribute('aria-invalid', String(this.message() !== undefined));
+      },
+    });
+  }
+
+  ngAfterContentInit(): void {
+    this.control()
+      ?.control?.root.events.pipe(takeUntilDestroyed(this.destroyRef))
+      .subscribe(() => this.changed());
+  }
+
+  protected changed(): void {
+    this.changes.update((count) => count + 1);
+  }
+
+  private element(): HTMLInputElement | null {
+    return this.host.querySelector('input, select, textarea');
+  }
+
+  private formError(): string | undefined {
+    const control = this.control();
+    if (!control?.control) return undefined;
+    const path = this.path() ?? control.path?.join('.');
+    const errors = Object.entries(fieldErrorsOf(control.control.root));
+    return errors.find(([key]) => key === path || key.startsWith(`${path}.`))?.[1];
+  }
+}

@@ -1,0 +1,70 @@
+import { afterNextRender, ElementRef, inject, Injector, type Signal, signal } from '@angular/core';
+import type { AbstractControl } from '@angular/forms';
+import * as z from 'zod';
+import { ApiError, messageOf } from '../api-error';
+import { fieldErrorsOf, schemaValidator } from './schema-validator';
+
+// Zod would otherwise try `new Function`, which the content security policy reports.
+z.config({ jitless: true });
+
+interface SubmissionOptions<Schema extends z.ZodType> {
+  form: AbstractControl;
+  schema: Schema;
+  /** The request's body, where it differs from the form's value. */
+  body?: () => unknown;
+  send: (body: z.input<Schema>) => Promise<unknown>;
+}
+
+export interface Submission {
+  busy: Signal<boolean>;
+  /** A failure that no field shows. */
+  error: Signal<string | undefined>;
+  run(): Promise<void>;
+}
+
+/** Validates and sends a form. Errors appear from the first attempt on, and the entered text always stays. */
+export function submission<Schema extends z.ZodType>(options: SubmissionOptions<Schema>): Submission {
+  const { form, schema, send, body = (): unknown => form.getRawValue() } = options;
+  const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  const injector = inject(Injector);
+  const validator = schemaValidator(schema, body);
+  const busy = signal(false);
+  const error = signal<string | undefined>(undefined);
+
+  const pointAtProblem = (message: string | undefined): void => {
+    const point = (): void => {
+      const field = host.querySelector<HTMLElement>('[aria-invalid=true]');
+      if (field) field.focus();
+      else error.set(message);
+    };
+    afterNextRender({ read: point }, { injector });
+  };
+
+  async function run(): Promise<void> {
+    if (busy()) return;
+    error.set(undefined);
+    form.addValidators(validator);
+    form.updateValueAndValidity();
+    if (form.invalid) return pointAtProblem(Object.values(fieldErrorsOf(form))[0]);
+
+    const wasDirty = form.dirty;
+    busy.set(true);
+    // Pristine before sending, so that `send` may leave the page without a question.
+    form.markAsPristine();
+    try {
+      await send(body() as z.input<Schema>);
+      form.removeValidators(validator);
+      form.updateValueAndValidity();
+    } catch (failure) {
+      if (wasDirty) form.markAsDirty();
+      if (failure instanceof ApiError && Object.keys(failure.fields).length > 0) {
+        form.setErrors({ fields: failure.fields });
+        pointAtProblem(failure.message);
+      } else error.set(messageOf(failure));
+    } finally {
+      busy.set(false);
+    }
+  }
+
+  return { busy, error, run };
+}

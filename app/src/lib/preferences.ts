@@ -1,0 +1,27 @@
+import { Preferences } from '@capacitor/preferences';
+
+/** JSON values in the device's Preferences. A value that cannot be read counts as missing. */
+export const preferences = {
+  async get<Value>(key: string): Promise<Value | undefined> {
+    try {
+      const { value } = await Preferences.get({ key });
+      return value === null ? undefined : (JSON.parse(value) as Value);
+    } catch {
+      return undefined;
+    }
+  },
+
+  /** Resolves to false when storage is full or refused; the app then works from memory. */
+  set: (key: string, value: unknown): Promise<boolean> =>
+    Preferences.set({ key, value: JSON.stringify(value) }).then(
+      () => true,
+      () => false,
+    ),
+
+  remove: (key: string): Promise<void> => Preferences.remove({ key }),
+
+  async removeWhere(matches: (key: string) => boolean): Promise<void> {
+    const { keys } = await Preferences.keys();
+    await Promise.all(keys.filter(matches).map((key) => Preferences.remove({ key })));
+  },
+};

@@ -1,0 +1,239 @@
+.btn,
+.icon-btn,
+.chip {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: var(--s2);
+  min-width: var(--target);
+  min-height: var(--target);
+  border-radius: var(--radius);
+  color: var(--ink);
+  font-weight: 600;
+  line-height: 1.2;
+  text-decoration: none;
+  cursor: pointer;
+}
+.btn {
+  padding: var(--s2) var(--s4);
+  border: 1px solid var(--edge);
+  text-align: center;
+}
+.btn.primary {
+  border-color: transparent;
+  background: var(--accent);
+  color: var(--on-accent);
+}
+.btn.live {
+  border-color: transparent;
+  background: var(--tally);
+  color: #fff;
+}
+.btn.danger {
+  border-color: currentColor;
+  color: var(--danger);
+}
+.btn.quiet {
+  padding-inline: var(--s3);
+  border-color: transparent;
+}
+.btn.quiet:not(.danger) {
+  color: var(--accent);
+}
+.btn.small {
+  padding-inline: var(--s3);
+  font-size: 0.875rem;
+}
+.btn.block {
+  width: 100%;
+  min-height: 48px;
+}
+.btn:focus-visible {
+  outline-offset: 2px;
+}
+.icon-btn {
+  flex: none;
+  font-size: 18px;
+}
+.icon-btn[aria-pressed='true'] {
+  color: var(--accent);
+}
+:is(.btn, .icon-btn, .chip):disabled {
+  opacity: 0.45;
+  cursor: default;
+}
+:is(.btn, .icon-btn, .chip, a.row, button.row, label.row, .segments button):active:not(:disabled) {
+  box-shadow: inset 0 0 0 100vmax var(--pressed);
+}
+@media (hover: hover) {
+  :is(.btn, .icon-btn, .chip, a.row, button.row, .segments button):hover:not(:disabled, :active) {
+    box-shadow: inset 0 0 0 100vmax rgb(128 140 160 / 0.09);
+  }
+}
+.btn[aria-busy='true']::before {
+  content: '';
+  width: 1em;
+  height: 1em;
+  box-sizing: border-box;
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: 50%;
+  animation: spin 0.8s linear infinite;
+}
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
+
+:where(input:not([type='checkbox'], [type='radio'], [type='range'], [type='file']), select, textarea) {
+  width: 100%;
+  min-width: 0;
+  min-height: var(--target);
+  margin: 0;
+  padding: 10px var(--s3);
+  border: 1px solid var(--rule);
+  border-bottom-color: var(--edge);
+  border-radius: var(--radius);
+  background-color: var(--sunken);
+  color: var(--ink);
+  font: inherit;
+  line-height: 1.35;
+  appearance: none;
+}
+:where(select) {
+  padding-right: var(--s6);
+  text-overflow: ellipsis;
+  background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 12'%3E%3Cpath d='m2 4 4 4 4-4' fill='none' stroke='%237d8796' stroke-width='1.8'/%3E%3C/svg%3E");
+  background-position: right 10px center;
+  background-repeat: no-repeat;
+  background-size: 12px;
+}
+textarea {
+  display: block;
+  resize: vertical;
+}
+::placeholder {
+  color: var(--muted);
+  opacity: 1;
+}
+:is(input, select, textarea):disabled {
+  opacity: 0.6;
+}
+[aria-invalid='true'] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+input:is([type='checkbox'], [type='radio']) {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  margin: 0;
+  outline-offset: 2px;
+  accent-color: var(--accent);
+}
+input[type='checkbox'].switch {
+  width: 48px;
+  height: 28px;
+  padding: 3px;
+  border-radius: var(--radius);
+  background: var(--edge);
+  appearance: none;
+  cursor: pointer;
+}
+.switch::before {
+  content: '';
+  display: block;
+  width: 22px;
+  height: 22px;
+  border-radius: 2px;
+  background: var(--ground);
+  transition: translate 0.12s;
+}
+input[type='checkbox'].switch:checked {
+  background: var(--accent);
+}
+.switch:checked::before {
+  translate: 20px;
+}
+.check {
+  display: flex;
+  align-items: center;
+  gap: var(--s3);
+  min-height: var(--target);
+  cursor: pointer;
+}
+
+.field {
+  display: flex;
+  flex-direction: column;
+  min-width: 0;
+}
+.field > :is(label, legend) {
+  margin-bottom: 6px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.field-notes {
+  display: flex;
+  justify-content: space-between;
+  gap: var(--s3);
+  color: var(--muted);
+  font-size: var(--text-meta);
+}
+.field-notes > :not(:empty) {
+  margin-top: var(--s1);
+}
+.field-notes .mono {
+  flex: none;
+}
+
+.chips {
+  display: flex;
+  gap: var(--s2);
+  padding: var(--s2) var(--s4);
+  overflow-x: auto;
+  scrollbar-width: none;
+}
+.chip {
+  flex: none;
+  width: auto;
+  padding-inline: var(--s3);
+  border: 1px solid var(--rule);
+  background-color: var(--ground);
+  font-size: 0.875rem;
+  white-space: nowrap;
+}
+select.chip {
+  max-width: 11rem;
+  padding-right: 28px;
+}
+.chip:is([aria-pressed='true'], [aria-checked='true'], .on) {
+  border-color: var(--ink);
+  background-color: var(--ink);
+  color: var(--ground);
+}
+
+.segments {
+  display: flex;
+  overflow-x: auto;
+  box-shadow: inset 0 -1px var(--rule);
+  scrollbar-width: none;
+}
+.segments button {
+  display: flex;
+  flex: 1 0 auto;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  min-height: var(--target);
+  padding: 3px var(--s3) 0;
+  border-bottom: 3px solid transparent;
+  color: var(--muted);
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+.segments button[aria-selected='true'] {
+  border-color: var(--accent);
+  color: var(--ink);
+}

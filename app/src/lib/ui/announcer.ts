@@ -1,0 +1,23 @@
+import { Injectable, signal } from '@angular/core';
+import { SECOND } from '@core/types/limits';
+import { asyncScheduler, Subject, throttleTime } from 'rxjs';
+
+const QUIET_FOR = 4 * SECOND;
+
+/** Tells screen readers of live changes without flooding them: in a burst only the latest is spoken. */
+@Injectable({ providedIn: 'root' })
+export class Announcer {
+  private readonly messages = new Subject<string>();
+  private readonly latest = signal('');
+  readonly spoken = this.latest.asReadonly();
+
+  constructor() {
+    this.messages
+      .pipe(throttleTime(QUIET_FOR, asyncScheduler, { leading: true, trailing: true }))
+      .subscribe((message) => this.latest.set(message));
+  }
+
+  say(message: string): void {
+    this.messages.next(message);
+  }
+}

@@ -1,0 +1,73 @@
+import { inject, Injectable, Injector } from '@angular/core';
+import { SECOND } from '@core/types/limits';
+import { messageOf } from '../api-error';
+
+interface ToastOptions {
+  action?: { label: string; run: () => unknown };
+  tone?: 'plain' | 'error';
+}
+
+interface Question {
+  heading: string;
+  text?: string;
+  /** The verb on the button that goes ahead. */
+  confirm: string;
+  cancel?: string;
+  danger?: boolean;
+}
+
+/** Toasts and questions. Their text is never read as markup. */
+@Injectable({ providedIn: 'root' })
+export class Dialogs {
+  private readonly injector = inject(Injector);
+  private shown?: { dismiss(): Promise<boolean> };
+
+  /** Replaces the toast that is showing. */
+  toast(message: string, options: ToastOptions = {}): void {
+    void this.present(message, options);
+  }
+
+  /** Shows why an action failed. */
+  failure(error: unknown): void {
+    this.toast(messageOf(error), { tone: 'error' });
+  }
+
+  async confirm({ heading, text, confirm, cancel = 'Cancel', danger }: Question): Promise<boolean> {
+    const { AlertController } = await import('./overlays');
+    const role = danger ? 'destructive' : 'confirm';
+    const alert = await this.injector.get(AlertController).create({
+      header: heading,
+      message: text,
+      buttons: [
+        { text: cancel, role: 'cancel' },
+        { text: confirm, role },
+      ],
+    });
+    const answer = alert.onDidDismiss();
+    await alert.present();
+    return (await answer).role === role;
+  }
+
+  confirmDiscard(): Promise<boolean> {
+    return this.confirm({
+      heading: 'Discard your changes?',
+      text: 'What you entered has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      danger: true,
+    });
+  }
+
+  private async present(message: string, { action, tone = 'plain' }: ToastOptions): Promise<void> {
+    const { ToastController } = await import('./overlays');
+    const toast = await this.injector.get(ToastController).create({
+      message,
+      cssClass: tone,
+      duration: (action || tone === 'error' ? 8 : 3.5) * SECOND,
+      buttons: action ? [{ text: action.label, handler: (): void => void action.run() }] : [],
+    });
+    void this.shown?.dismiss();
+    this.shown = toast;
+    await toast.present();
+  }
+}

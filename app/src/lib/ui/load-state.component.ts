@@ -1,0 +1,53 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
+import type { Loadable } from '../../types/loadable';
+import { ApiError, LOAD_FAILED } from '../api-error';
+import { EmptyComponent } from './empty.component';
+
+/** What a screen shows until its data is ready: rows in outline, the failure, or the offline message. */
+@Component({
+  selector: 'app-load-state',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent],
+  template: `
+    @switch (source().state()) {
+      @case ('loading') {
+        <div role="status" aria-label="Loading">
+          @for (width of widths; track $index) {
+            <div class="row skeleton"><i></i><b [style.width.%]="width"></b></div>
+          }
+        </div>
+      }
+      @case ('offline') {
+        <app-empty heading="You're offline" [icon]="offlineIcon" [text]="offlineText()" />
+      }
+      @case ('error') {
+        @if (refusal(); as message) {
+          <app-empty role="alert" heading="Not available" [icon]="errorIcon" [text]="message" />
+        } @else {
+          <app-empty
+            role="alert"
+            text="The server did not answer as it should."
+            [heading]="failed"
+            [icon]="errorIcon"
+          >
+            <button type="button" class="btn" (click)="source().reload()">Retry</button>
+          </app-empty>
+        }
+      }
+    }
+  `,
+})
+export class LoadStateComponent {
+  readonly source = input.required<Loadable>();
+  readonly offlineText = input('This loads by itself once you are connected again.');
+
+  protected readonly refusal = computed(() => {
+    const error = this.source().error();
+    return error instanceof ApiError && !error.temporary ? error.message : undefined;
+  });
+  protected readonly widths = [62, 44, 70, 52, 36];
+  protected readonly failed = LOAD_FAILED;
+  protected readonly errorIcon = alertCircleOutline;
+  protected readonly offlineIcon = cloudOfflineOutline;
+}

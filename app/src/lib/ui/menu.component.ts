@@ -1,0 +1,49 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { chevronForward } from 'ionicons/icons';
+import type { Tab } from '../../types/feature';
+import type { MenuGroup } from '../../utils/menu-groups';
+import { Badges } from '../badges';
+import { IconComponent } from './icon.component';
+import { LinkDirective } from './link.directive';
+
+/** The entries that features add to More or Manage. */
+@Component({
+  selector: 'app-menu',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent, LinkDirective],
+  template: `
+    @for (group of groups(); track group.name) {
+      <section>
+        <h2 class="strip">{{ group.name }}</h2>
+        @for (entry of group.entries; track entry.path) {
+          <a class="row" [appLink]="entry.path">
+            <app-icon class="lead" [icon]="entry.icon" />
+            <span class="row-main">
+              <span class="row-title">{{ entry.label }}</span>
+              @if (entry.hint) {
+                <span class="row-meta">{{ entry.hint }}</span>
+              }
+            </span>
+            @if (badges.count(tab() + '/' + entry.path); as count) {
+              <span class="count">{{ count }}</span>
+            }
+            <app-icon class="meta" [icon]="chevron" />
+          </a>
+        }
+      </section>
+    }
+  `,
+  styles: `
+    .lead {
+      margin-right: var(--s1);
+      color: var(--accent);
+      font-size: 18px;
+    }
+  `,
+})
+export class MenuComponent {
+  readonly tab = input.required<Tab>();
+  readonly groups = input.required<MenuGroup[]>();
+  protected readonly badges = inject(Badges);
+  protected readonly chevron = chevronForward;
+}

@@ -1,0 +1,4 @@
+// Imported lazily by `Dialogs` and `Sheets`, which keeps Ionic's overlays out of the first download.
+export { AlertController } from '@ionic/angular/alert-controller';
+export { ToastController } from '@ionic/angular/toast-controller';
+export { SheetComponent } from './sheet.component';

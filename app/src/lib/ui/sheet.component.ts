@@ -1,0 +1,50 @@
+import { NgComponentOutlet } from '@angular/common';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  inject,
+  input,
+  type OnInit,
+  type Type,
+  viewChild,
+} from '@angular/core';
+import { IonModalToken } from '@ionic/angular/ion-modal-token';
+import { close } from 'ionicons/icons';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { Dialogs } from './dialogs';
+import { IconComponent } from './icon.component';
+
+/** The frame that `Sheets` puts around a sheet's content. */
+@Component({
+  selector: 'app-sheet',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent, NgComponentOutlet],
+  template: `
+    <div class="sheet-bar">
+      <h2>{{ heading() }}</h2>
+      <button type="button" class="icon-btn" aria-label="Close" (click)="overlay.dismiss()">
+        <app-icon [icon]="closeIcon" />
+      </button>
+    </div>
+    <div class="sheet-body" tabindex="0">
+      <ng-container *ngComponentOutlet="content(); inputs: inputs()" />
+    </div>
+  `,
+})
+export class SheetComponent implements OnInit {
+  readonly heading = input.required<string>();
+  readonly content = input.required<Type<unknown>>();
+  readonly inputs = input.required<Record<string, unknown>>();
+
+  private readonly dialogs = inject(Dialogs);
+  private readonly outlet = viewChild.required(NgComponentOutlet);
+  protected readonly overlay = inject(IonModalToken);
+  protected readonly closeIcon = close;
+
+  ngOnInit(): void {
+    this.overlay.canDismiss = async (_result: unknown, role?: string): Promise<boolean> => {
+      const content = this.outlet().componentInstance as Partial<HoldsUnsavedChanges> | null;
+      return role === 'done' || !content?.hasUnsavedChanges?.() || this.dialogs.confirmDiscard();
+    };
+  }
+}

@@ -1,0 +1,31 @@
+import { inject, Injectable, type Type } from '@angular/core';
+import { ModalController } from '@ionic/angular/modal-controller';
+
+/** Bottom sheets on a phone, dialogs on a laptop. */
+@Injectable({ providedIn: 'root' })
+export class Sheets {
+  private readonly modals = inject(ModalController);
+
+  /** Resolves to what the content gave `close`, or to undefined if the user dismissed it. */
+  async open<Result = void>(
+    heading: string,
+    content: Type<unknown>,
+    inputs: Record<string, unknown> = {},
+  ): Promise<Result | undefined> {
+    const { SheetComponent } = await import('./overlays');
+    const sheet = await this.modals.create({
+      component: SheetComponent,
+      componentProps: { heading, content, inputs },
+      cssClass: 'sheet',
+      htmlAttributes: { 'aria-label': heading },
+    });
+    const closed = sheet.onDidDismiss<Result>();
+    await sheet.present();
+    return (await closed).data;
+  }
+
+  /** Closes the top sheet, with no question about unsaved changes. */
+  async close(result?: unknown): Promise<void> {
+    await (await this.modals.getTop())?.dismiss(result, 'done');
+  }
+}

@@ -1,0 +1,24 @@
+import { inject, provideAppInitializer, provideBrowserGlobalErrorListeners } from '@angular/core';
+import { bootstrapApplication } from '@angular/platform-browser';
+import { provideRouter, RouteReuseStrategy, withComponentInputBinding } from '@angular/router';
+import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { provideIonicAngular } from '@ionic/angular/provide';
+import { features, routes } from './app.routes';
+import { FEATURES } from './lib/features';
+import { AppComponent } from './services/shell/app.component';
+import { Startup } from './services/shell/startup.service';
+
+void bootstrapApplication(AppComponent, {
+  providers: [
+    provideBrowserGlobalErrorListeners(),
+    provideRouter(routes, withComponentInputBinding()),
+    provideIonicAngular({
+      useSetInputAPI: true,
+      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+      focusManagerPriority: ['heading'],
+    }),
+    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    { provide: FEATURES, useValue: features },
+    provideAppInitializer(() => inject(Startup).restore()),
+  ],
+});

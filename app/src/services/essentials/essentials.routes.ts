@@ -1,0 +1,3 @@
+import type { Feature } from '../../types/feature';
+
+export const essentialsFeature: Feature = {};

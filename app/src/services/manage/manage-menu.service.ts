@@ -1,0 +1,18 @@
+import { computed, inject, Injectable } from '@angular/core';
+import { Credentials } from '../../lib/credentials';
+import { FEATURES } from '../../lib/features';
+import { MANAGE_GROUPS } from '../../types/feature';
+import { menuGroups } from '../../utils/menu-groups';
+
+@Injectable({ providedIn: 'root' })
+export class ManageMenu {
+  private readonly isOrganiser = inject(Credentials).isOrganiser;
+  private readonly entries = inject(FEATURES).flatMap((feature) => feature.manage ?? []);
+
+  readonly groups = computed(() =>
+    menuGroups(
+      MANAGE_GROUPS,
+      this.entries.filter((entry) => entry.desk || this.isOrganiser()),
+    ),
+  );
+}

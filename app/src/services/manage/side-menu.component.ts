@@ -1,0 +1,73 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { Badges } from '../../lib/badges';
+import { Navigation } from '../../lib/navigation';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { ManageMenu } from './manage-menu.service';
+
+@Component({
+  selector: 'app-side-menu',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent],
+  template: `
+    <nav aria-label="Manage">
+      @for (group of groups(); track group.name) {
+        <p class="label">{{ group.name }}</p>
+        @for (entry of group.entries; track entry.path) {
+          <a
+            class="row"
+            [href]="'/manage/' + entry.path"
+            [attr.aria-current]="entry.path === current() ? 'page' : null"
+            (click)="open($event, entry.path)"
+          >
+            <app-icon [icon]="entry.icon" />
+            <span class="grow">{{ entry.label }}</span>
+            @if (badges.count('manage/' + entry.path); as count) {
+              <span class="count">{{ count }}</span>
+            }
+          </a>
+        }
+      }
+    </nav>
+  `,
+  styles: `
+    nav {
+      padding: calc(var(--s1) + var(--ion-safe-area-top, 0px)) 0 var(--s4);
+    }
+    .label {
+      padding: var(--s4) var(--s4) var(--s1);
+    }
+    .row {
+      min-height: var(--target);
+      padding-block: var(--s1);
+      border: 0;
+      font-size: 0.875rem;
+    }
+    [aria-current] {
+      background: var(--sunken);
+      font-weight: 600;
+    }
+    [aria-current] app-icon {
+      color: var(--accent);
+    }
+  `,
+})
+export class SideMenuComponent {
+  private readonly navigation = inject(Navigation);
+  protected readonly groups = inject(ManageMenu).groups;
+  protected readonly badges = inject(Badges);
+
+  /** The entry with the longest path that the open screen lies under. */
+  protected readonly current = computed(() => {
+    const url = `${this.navigation.url().split(/[?#]/)[0]}/`;
+    return this.groups()
+      .flatMap((group) => group.entries.map((entry) => entry.path))
+      .filter((path) => url.startsWith(`/manage/${path}/`))
+      .sort((a, b) => b.length - a.length)[0];
+  });
+
+  protected open(event: MouseEvent, path: string): void {
+    if (event.ctrlKey || event.metaKey || event.shiftKey) return;
+    event.preventDefault();
+    void this.navigation.restart(path);
+  }
+}

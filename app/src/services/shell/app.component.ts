@@ -1,0 +1,31 @@
+import { ChangeDetectionStrategy, Component, effect, inject } from '@angular/core';
+import { IonApp } from '@ionic/angular/ion-app';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { CurrentForum } from '../../lib/current-forum';
+import { Announcer } from '../../lib/ui/announcer';
+import { accentTokens } from '../../utils/accent';
+
+@Component({
+  selector: 'app-root',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IonApp, IonRouterOutlet],
+  template: `
+    <ion-app><ion-router-outlet [animated]="false" [swipeGesture]="false" /></ion-app>
+    <div class="sr-only" aria-live="polite">{{ spoken() }}</div>
+  `,
+})
+export class AppComponent {
+  protected readonly spoken = inject(Announcer).spoken;
+
+  constructor() {
+    const { brand } = inject(CurrentForum);
+    effect(() => {
+      const forum = brand();
+      if (!forum) return;
+      document.title = forum.name;
+      for (const [token, colour] of Object.entries(accentTokens(forum.accentColor))) {
+        document.documentElement.style.setProperty(token, colour);
+      }
+    });
+  }
+}

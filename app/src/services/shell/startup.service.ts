@@ -1,0 +1,46 @@
+import { inject, Injectable, Injector } from '@angular/core';
+import { toObservable } from '@angular/core/rxjs-interop';
+import { NavigationEnd, Router } from '@angular/router';
+import { filter, firstValueFrom } from 'rxjs';
+import { Clock } from '../../lib/clock';
+import { Connectivity } from '../../lib/connectivity';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { FirstScreen } from '../../lib/first-screen';
+import { Lifecycles } from '../../lib/lifecycles';
+import { Sync } from '../../lib/sync';
+import { delay } from '../../utils/delay';
+import { Account } from '../account/account.service';
+
+/** Time for the first rows to be drawn before background work begins. */
+const SETTLE_MS = 400;
+
+@Injectable({ providedIn: 'root' })
+export class Startup {
+  private readonly injector = inject(Injector);
+
+  /** Reads what the first screen needs from the device. Nothing here waits for the network. */
+  async restore(): Promise<void> {
+    const { injector } = this;
+    injector.get(Account).watchToken();
+    void this.afterFirstScreen();
+    await Promise.all([
+      injector.get(Credentials).restore(),
+      injector.get(Clock).restore(),
+      injector.get(CurrentForum).restore(),
+    ]);
+  }
+
+  private async afterFirstScreen(): Promise<void> {
+    const { injector } = this;
+    await firstValueFrom(injector.get(Router).events.pipe(filter((event) => event instanceof NavigationEnd)));
+    await delay(0);
+    await firstValueFrom(
+      toObservable(injector.get(Sync).loading, { injector }).pipe(filter((busy) => !busy)),
+    );
+    await delay(SETTLE_MS);
+    injector.get(FirstScreen).markShown();
+    injector.get(Lifecycles).start('boot');
+    await injector.get(Connectivity).watchNetwork();
+  }
+}

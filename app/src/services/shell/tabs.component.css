@@ -1,0 +1,68 @@
+ion-tab-bar {
+  --background: var(--console);
+  --border: 0;
+  height: 56px;
+}
+ion-tab-button {
+  --background: transparent;
+  --background-focused: var(--sunken);
+  --color: var(--on-console-muted);
+  --color-selected: var(--on-console);
+  --padding-start: 0;
+  --padding-end: 0;
+  position: relative;
+  min-width: 0;
+  max-width: none;
+}
+.tab-selected {
+  box-shadow: inset 0 3px var(--accent);
+}
+.tab-selected app-icon {
+  color: var(--accent);
+}
+app-icon {
+  margin: 3px 0 2px;
+  font-size: 19px;
+}
+/* Six labels share a phone's width, so they grow only a little with the text size. */
+.name {
+  font-size: min(0.6875rem, 14px);
+  font-weight: 600;
+  letter-spacing: 0;
+}
+.count {
+  position: absolute;
+  top: 6px;
+  left: calc(50% + 7px);
+  font-size: 11px;
+}
+aside {
+  order: -1;
+  width: 232px;
+  overflow-y: auto;
+  border-inline: 1px solid var(--rule);
+}
+@media (min-width: 900px) {
+  ion-tabs {
+    flex-direction: row;
+  }
+  ion-tab-bar {
+    flex-direction: column;
+    justify-content: flex-start;
+    order: -2;
+    width: 84px;
+    height: auto;
+    padding: calc(64px + var(--ion-safe-area-top, 0px)) 0 0 var(--ion-safe-area-left, 0);
+  }
+  ion-tab-button {
+    flex: none;
+    width: 100%;
+    height: 68px;
+  }
+  .tab-selected {
+    box-shadow: inset 3px 0 var(--accent);
+  }
+  .name {
+    font-size: min(0.75rem, 18px);
+  }
+}

@@ -1,0 +1,75 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonTabBar } from '@ionic/angular/ion-tab-bar';
+import { IonTabButton } from '@ionic/angular/ion-tab-button';
+import { IonTabs } from '@ionic/angular/ion-tabs';
+import {
+  calendarClearOutline,
+  megaphoneOutline,
+  menuOutline,
+  optionsOutline,
+  peopleOutline,
+  radioOutline,
+} from 'ionicons/icons';
+import { Badges } from '../../lib/badges';
+import { Credentials } from '../../lib/credentials';
+import { FirstScreen } from '../../lib/first-screen';
+import { Lifecycles } from '../../lib/lifecycles';
+import { Navigation } from '../../lib/navigation';
+import { Socket } from '../../lib/socket';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { SideMenuComponent } from '../manage/side-menu.component';
+
+const BUTTONS = [
+  { tab: 'agenda', label: 'Agenda', icon: calendarClearOutline },
+  { tab: 'live', label: 'Live', icon: radioOutline },
+  { tab: 'people', label: 'People', icon: peopleOutline },
+  { tab: 'updates', label: 'Updates', icon: megaphoneOutline },
+  { tab: 'more', label: 'More', icon: menuOutline },
+  { tab: 'manage', label: 'Manage', icon: optionsOutline },
+];
+
+@Component({
+  selector: 'app-tabs',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent, IonTabBar, IonTabButton, IonTabs, SideMenuComponent],
+  styleUrl: './tabs.component.css',
+  template: `
+    <ion-tabs>
+      <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
+        @for (button of buttons(); track button.tab) {
+          <ion-tab-button [tab]="button.tab" [href]="'/' + button.tab">
+            <app-icon [icon]="button.icon" />
+            <span class="name">{{ button.label }}</span>
+            @if (badges.count(button.tab); as count) {
+              <span class="count">{{ count > 99 ? '99+' : count }}<span class="sr-only"> new</span></span>
+            }
+          </ion-tab-button>
+        }
+      </ion-tab-bar>
+      @if (tab() === 'manage') {
+        <aside class="console laptop-only">
+          @defer (on immediate) {
+            <app-side-menu />
+          }
+        </aside>
+      }
+    </ion-tabs>
+  `,
+})
+export class TabsComponent {
+  private readonly worksDesk = inject(Credentials).worksDesk;
+  protected readonly badges = inject(Badges);
+  protected readonly tab = inject(Navigation).tab;
+  protected readonly buttons = computed(() =>
+    BUTTONS.filter(({ tab }) => tab !== 'manage' || this.worksDesk()),
+  );
+
+  constructor() {
+    const socket = inject(Socket);
+    const lifecycles = inject(Lifecycles);
+    void inject(FirstScreen).shown.then(() => {
+      socket.connect();
+      lifecycles.start('lifecycle');
+    });
+  }
+}

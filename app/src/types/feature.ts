@@ -1,0 +1,50 @@
+import type { Type } from '@angular/core';
+import type { Routes } from '@angular/router';
+
+export const TABS = ['agenda', 'live', 'people', 'updates', 'more', 'manage'] as const;
+export type Tab = (typeof TABS)[number];
+
+export const MORE_GROUPS = ['At the forum', 'You', 'Settings'] as const;
+export const MANAGE_GROUPS = ['On the day', 'Programme', 'People', 'Content', 'Forum'] as const;
+
+export interface MenuEntry<Group extends string = string> {
+  group: Group;
+  /** Lower comes first within the group. */
+  order: number;
+  label: string;
+  hint?: string;
+  /** From `ionicons/icons`. */
+  icon: string;
+  /** Under the menu's tab, such as `meetings`. */
+  path: string;
+  /** Door volunteers see this Manage entry too. */
+  desk?: boolean;
+}
+
+/** A root service through which a feature works while none of its screens is open. */
+export interface Lifecycle {
+  /** Runs once, in an injection context, after the first screen. */
+  start?(): void | Promise<void>;
+  /** The token still works. Not called when the server has already ended it. */
+  beforeSignOut?(): void | Promise<void>;
+  /** The token is gone, and the app is about to reload. May run although `start` never did. */
+  afterSignOut?(): void | Promise<void>;
+}
+
+export type LazyLifecycle = () => Promise<Type<Lifecycle>>;
+
+/** What a feature adds to the app. Its file is in the first download, so it imports screens lazily. */
+export interface Feature {
+  /** Screens of one tab; the path `''` is the tab's root. */
+  tabs?: Partial<Record<Tab, Routes>>;
+  /** Screens mounted under every tab, so that a link to them keeps its back button. */
+  details?: Routes;
+  /** Screens outside the tabs, open to anyone unless they name guards. */
+  top?: Routes;
+  more?: MenuEntry<(typeof MORE_GROUPS)[number]>[];
+  manage?: MenuEntry<(typeof MANAGE_GROUPS)[number]>[];
+  /** Started for someone signed in, with a complete profile. */
+  lifecycle?: LazyLifecycle;
+  /** Started for anyone, also on the sign-in screen. */
+  boot?: LazyLifecycle;
+}

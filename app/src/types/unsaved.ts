@@ -1,0 +1,4 @@
+/** A page or sheet that asks before typed text is thrown away. */
+export interface HoldsUnsavedChanges {
+  hasUnsavedChanges(): boolean;
+}
