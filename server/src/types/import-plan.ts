@@ -1,0 +1,111 @@
+import type { SessionType } from '@core/types/api/agenda';
+import type { AgendaFormat, ChangeKind, ImportProblem } from '@core/types/api/agenda-import';
+
+/** The fields of a session that an import sets. */
+export interface SessionValues {
+  title: string;
+  description: string;
+  type: SessionType;
+  track: string | null;
+  roomId: string | null;
+  start: number;
+  end: number;
+  speakerIds: string[];
+  liveEnabled: boolean;
+  cancelled: boolean;
+}
+
+/**
+ * A session as its file last had it: the base of the three-way comparison. Rooms and speakers are kept under
+ * both the file's names and our ids, so that renaming or deleting one by hand does not look like a change of the file.
+ */
+export interface ImportedSession extends Omit<SessionValues, 'description'> {
+  descriptionDigest: string;
+  room: string | null;
+  speakers: { key: string; name: string }[];
+}
+
+export interface StoredSession extends SessionValues {
+  id: string;
+  source: string;
+  sourceKey: string | null;
+  imported: ImportedSession;
+}
+
+export interface SpeakerValues {
+  name: string;
+  title: string | null;
+  organisation: string | null;
+  bio: string;
+}
+
+export interface StoredSpeaker extends SpeakerValues {
+  id: string;
+  /** The participant that an organiser linked. */
+  email: string | null;
+}
+
+/** Who a person in one source's file is, and what that file last said of them. */
+export interface SpeakerOrigin {
+  source: string;
+  key: string;
+  speakerId: string;
+  /** The file's address only suggests a link; an organiser confirms it. */
+  email: string | null;
+  imported: Omit<SpeakerValues, 'bio'> & { bioDigest: string };
+}
+
+export interface StoredSource {
+  id: string;
+  format: AgendaFormat;
+  code: string | null;
+  name: string | null;
+  fileName: string;
+  importedAt: number;
+}
+
+/** The programme as it stands. Sessions made by hand are not in it, so no plan can touch them. */
+export interface StoredProgramme {
+  sources: StoredSource[];
+  sessions: StoredSession[];
+  rooms: { id: string; name: string }[];
+  speakers: StoredSpeaker[];
+  origins: SpeakerOrigin[];
+}
+
+export interface SessionUpdate {
+  id: string;
+  /** Empty where only the record of the file changes. */
+  patch: Partial<SessionValues>;
+  sourceKey: string | null;
+  imported: ImportedSession;
+}
+
+export interface PlannedChange {
+  kind: ChangeKind;
+  sessionId: string;
+  title: string;
+  start: number;
+  details: string[];
+}
+
+export interface ImportWrites {
+  newRooms: { id: string; name: string }[];
+  newSpeakers: (SpeakerValues & { id: string })[];
+  speakerUpdates: { id: string; patch: Partial<SpeakerValues> }[];
+  origins: SpeakerOrigin[];
+  newSessions: StoredSession[];
+  sessionUpdates: SessionUpdate[];
+}
+
+export interface ImportPlan {
+  source: Omit<StoredSource, 'importedAt'>;
+  writes: ImportWrites;
+  counts: { added: number; changed: number; removed: number; unchanged: number; skipped: number };
+  /** Of the source's sessions that are not cancelled, how many there are and how many this plan cancels. */
+  cancels: { count: number; of: number };
+  changes: PlannedChange[];
+  problems: ImportProblem[];
+  notes: string[];
+  assumedTimezone: string | null;
+}

@@ -1,0 +1,92 @@
+import type { SessionType } from '@core/types/api/agenda';
+import type { AgendaFormat, DateOrder, ImportProblem } from '@core/types/api/agenda-import';
+
+/** What a reader needs to know besides the file. */
+export interface ReadSettings {
+  timezone: string;
+  startDate: string;
+  endDate: string;
+  dateOrder?: DateOrder;
+}
+
+export interface RawSpeaker {
+  id?: string;
+  name: string;
+  email?: string;
+  title?: string;
+  organisation?: string;
+  bio?: string;
+}
+
+/** Epoch milliseconds, or the reason why the file gives none. */
+export type Timing = { start: number; end: number } | { problem: string };
+
+/** One entry as its format spells it. Text is not yet cleaned, and may be empty. */
+export interface RawEntry {
+  /** Where people find it in the file, such as `Row 12`. Entries without one are numbered. */
+  where?: string;
+  id: string;
+  title: string;
+  /** Plain text, Markdown or HTML, in reading order. */
+  texts: string[];
+  /** The file's own word for the kind of session. */
+  kind: string;
+  track: string;
+  room: string;
+  speakers: RawSpeaker[];
+  timing: Timing;
+  cancelled?: boolean;
+  /** Why the file itself keeps this entry off the programme. */
+  withheld?: string;
+}
+
+export interface RawProgramme {
+  format: AgendaFormat;
+  /** A code that the source system gives this conference and never changes. */
+  code?: string;
+  name?: string;
+  /** What relative links in descriptions start from. */
+  baseUrl?: string;
+  entries: RawEntry[];
+  notes?: string[];
+}
+
+export interface FileSpeaker {
+  /** The file's id for the person, or else their address or name. */
+  key: string;
+  name: string;
+  email: string | null;
+  title: string | null;
+  organisation: string | null;
+  bio: string;
+}
+
+export interface FileEntry {
+  key: string | null;
+  title: string;
+  description: string;
+  type: SessionType;
+  track: string | null;
+  room: string | null;
+  start: number;
+  end: number;
+  speakers: FileSpeaker[];
+  cancelled: boolean;
+}
+
+export interface SkippedEntry extends ImportProblem {
+  key: string | null;
+  /** The entry is faulty rather than withdrawn, so a session that came from it is not cancelled. */
+  faulty: boolean;
+}
+
+export interface Programme {
+  format: AgendaFormat;
+  code: string | null;
+  name: string | null;
+  entries: FileEntry[];
+  skipped: SkippedEntry[];
+  notes: string[];
+  /** The forum's zone, if any time in the file had none. */
+  assumedTimezone: string | null;
+}

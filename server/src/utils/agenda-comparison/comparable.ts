@@ -1,0 +1,24 @@
+import { createHash } from 'node:crypto';
+
+/** A title or name as matching compares it: case and spacing do not count. */
+export const nameKey = (name: string | null): string =>
+  (name ?? '').toLowerCase().replace(/\s+/g, ' ').trim();
+
+/** Stands in for long text in the record of an import, which only needs to know whether it changed. */
+export const digestOf = (text: string): string =>
+  createHash('sha256').update(text).digest('base64url').slice(0, 22);
+
+export function groupBy<Item>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => string | null,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (key === null) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

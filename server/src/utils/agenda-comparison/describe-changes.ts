@@ -1,0 +1,97 @@
+import type { ChangeKind } from '@core/types/api/agenda-import';
+import { momentLabel, wallTime } from '@core/utils/forum-time';
+import type { PlannedChange, SessionValues, StoredSession } from '../../types/import-plan';
+import type { Directory, Merge, MergedField } from './merge-session';
+
+const LABELS: Record<MergedField, string> = {
+  time: 'Time',
+  room: 'Room',
+  title: 'Title',
+  speakers: 'Speakers',
+  track: 'Track',
+  type: 'Type',
+  description: 'Description',
+  live: 'Live features',
+  status: 'Status',
+};
+
+/** Puts a plan's changes into the words of the preview, with times in the forum's zone. */
+export class ChangeDescriber {
+  constructor(
+    private readonly directory: Directory,
+    private readonly zone: string,
+  ) {}
+
+  added(session: StoredSession): PlannedChange {
+    const facts = [
+      this.directory.rooms.nameOf(session.roomId),
+      this.speakerNames(session),
+      session.cancelled && 'Cancelled',
+    ];
+    const details = [facts.filter(Boolean).join(' · ')].filter(Boolean);
+    return { kind: 'added', sessionId: session.id, title: session.title, start: session.start, details };
+  }
+
+  removed({ id, title, start }: StoredSession): PlannedChange {
+    return { kind: 'cancelled', sessionId: id, title, start, details: ['No longer on the file’s programme'] };
+  }
+
+  merged(session: StoredSession, { patch, changed, kept, overwritten }: Merge): PlannedChange[] {
+    const after = { ...session, ...patch };
+    const change = (kind: ChangeKind, details: string[]): PlannedChange => ({
+      kind,
+      sessionId: session.id,
+      title: after.title,
+      start: after.start,
+      details,
+    });
+    const details = new Map<ChangeKind, string[]>();
+    for (const field of changed) {
+      const kind = this.kindOf(field, after);
+      const what =
+        field === 'description'
+          ? 'rewritten'
+          : `${this.valueOf(field, session)} → ${this.valueOf(field, after)}`;
+      const warning = overwritten.includes(field) ? ' (replaces a hand edit)' : '';
+      details.set(kind, [...(details.get(kind) ?? []), `${LABELS[field]}: ${what}${warning}`]);
+    }
+    if (kept.length)
+      details.set(
+        'kept',
+        kept.map((field) => `${LABELS[field]}: ${this.valueOf(field, session)}`),
+      );
+    return [...details].map(([kind, lines]) => change(kind, lines));
+  }
+
+  private kindOf(field: MergedField, after: SessionValues): ChangeKind {
+    if (field === 'status') return after.cancelled ? 'cancelled' : 'restored';
+    if (field === 'time' || field === 'room') return 'moved';
+    return field === 'title' ? 'retitled' : 'edited';
+  }
+
+  private speakerNames({ speakerIds }: SessionValues): string {
+    return speakerIds.map((id) => this.directory.speakers.nameOf(id)).join(', ');
+  }
+
+  private valueOf(field: MergedField, values: SessionValues): string {
+    switch (field) {
+      case 'time': {
+        const end = wallTime(values.end, this.zone);
+        const sameDay = end.date === wallTime(values.start, this.zone).date;
+        return `${momentLabel(values.start, this.zone)}–${sameDay ? end.time : momentLabel(values.end, this.zone)}`;
+      }
+      case 'room':
+        return this.directory.rooms.nameOf(values.roomId) ?? 'none';
+      case 'speakers':
+        return this.speakerNames(values) || 'none';
+      case 'description':
+        return 'as edited';
+      case 'live':
+        return values.liveEnabled ? 'on' : 'off';
+      case 'status':
+        return values.cancelled ? 'cancelled' : 'scheduled';
+      default:
+        return values[field] ?? 'none';
+    }
+  }
+}

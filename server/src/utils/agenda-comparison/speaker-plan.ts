@@ -1,0 +1,111 @@
+import { isDeepStrictEqual } from 'node:util';
+import type {
+  ImportWrites,
+  SpeakerOrigin,
+  SpeakerValues,
+  StoredProgramme,
+  StoredSpeaker,
+} from '../../types/import-plan';
+import type { FileSpeaker } from '../../types/programme-file';
+import { digestOf, groupBy, nameKey } from './comparable';
+
+const recordOf = ({ name, title, organisation, bio }: SpeakerValues): SpeakerOrigin['imported'] => ({
+  name,
+  title,
+  organisation,
+  bioDigest: digestOf(bio),
+});
+
+/**
+ * What the file changed since `base`. Someone met for the first time only has their blanks filled in, and a blank
+ * in the file erases nothing, since some exports of the same conference leave bios out.
+ */
+function patchOf(
+  current: StoredSpeaker,
+  person: FileSpeaker,
+  base?: SpeakerOrigin['imported'],
+): Partial<SpeakerValues> {
+  const patch: Partial<SpeakerValues> = {};
+  for (const field of ['name', 'title', 'organisation', 'bio'] as const) {
+    const value = person[field];
+    if (!value || value === current[field]) continue;
+    const changedInFile = field === 'bio' ? digestOf(value) !== base?.bioDigest : value !== base?.[field];
+    if (base ? changedInFile : !current[field]) patch[field] = value;
+  }
+  return patch;
+}
+
+/** Finds the speaker for each person in a file, and plans new speakers and changed details. */
+export class SpeakerPlan {
+  readonly writes: Pick<ImportWrites, 'newSpeakers' | 'speakerUpdates' | 'origins'> = {
+    newSpeakers: [],
+    speakerUpdates: [],
+    origins: [],
+  };
+  private readonly ids = new Map<string, string>();
+  private readonly names: Map<string, string>;
+
+  constructor(
+    private readonly source: string,
+    people: FileSpeaker[],
+    stored: StoredProgramme,
+    private readonly newId: () => string,
+  ) {
+    this.names = new Map(stored.speakers.map(({ id, name }) => [id, name]));
+    const byId = new Map(stored.speakers.map((speaker) => [speaker.id, speaker]));
+    const own = new Map(
+      stored.origins.filter((origin) => origin.source === source).map((origin) => [origin.key, origin]),
+    );
+    const fileEmails = new Map(
+      stored.origins.flatMap(({ speakerId, email }) => (email ? [[speakerId, email]] : [])),
+    );
+    const emailOf = (speaker: StoredSpeaker): string | null =>
+      speaker.email ?? fileEmails.get(speaker.id) ?? null;
+
+    const unclaimed = new Set(stored.speakers);
+    const claim = (person: FileSpeaker, speaker: StoredSpeaker | undefined): boolean => {
+      if (!speaker || !unclaimed.delete(speaker)) return false;
+      const origin = own.get(person.key);
+      const patch = patchOf(speaker, person, origin?.imported);
+      if (Object.keys(patch).length) this.writes.speakerUpdates.push({ id: speaker.id, patch });
+      this.remember(person, speaker.id, origin);
+      return true;
+    };
+
+    const strangers = people.filter(
+      (person) => !claim(person, byId.get(own.get(person.key)?.speakerId ?? '')),
+    );
+    const byEmail = groupBy(unclaimed, emailOf);
+    const unaddressed = strangers.filter((person) => !claim(person, byEmail.get(person.email ?? '')?.[0]));
+    // A name is enough only where one person on each side has it, and no addresses disagree.
+    const byName = groupBy(unclaimed, ({ name }) => nameKey(name));
+    for (const [name, [person, namesake]] of groupBy(unaddressed, (each) => nameKey(each.name))) {
+      const [speaker, other] = byName.get(name) ?? [];
+      if (person && speaker && !namesake && !other && !(person.email && emailOf(speaker)))
+        claim(person, speaker);
+    }
+  }
+
+  /** A speaker is made only once a session needs one, so one that was deleted by hand stays deleted. */
+  idFor(person: FileSpeaker): string {
+    const known = this.ids.get(person.key);
+    if (known) return known;
+    const id = this.newId();
+    const { name, title, organisation, bio } = person;
+    this.writes.newSpeakers.push({ id, name, title, organisation, bio });
+    this.names.set(id, name);
+    this.remember(person, id);
+    return id;
+  }
+
+  nameOf(id: string): string {
+    return this.names.get(id) ?? '';
+  }
+
+  private remember(person: FileSpeaker, speakerId: string, before?: SpeakerOrigin): void {
+    this.ids.set(person.key, speakerId);
+    const email = person.email ?? before?.email ?? null;
+    const origin = { source: this.source, key: person.key, speakerId, email, imported: recordOf(person) };
+    if (!isDeepStrictEqual(origin, before)) this.writes.origins.push(origin);
+  }
+}
