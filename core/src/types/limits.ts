@@ -33,7 +33,7 @@ export const SIZE_LIMITS = {
   socketMessageBytes: 16 * 1024,
   importBytes: 50 * MEGABYTE,
   imageBytes: 20 * MEGABYTE,
-  imagePixels: 110_000_000,
+  imagePixels: 64_000_000,
   importedSessions: 20_000,
   importedParticipants: 200_000,
   meetingPoints: 100,

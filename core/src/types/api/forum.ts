@@ -72,6 +72,7 @@ export type AppConfig = z.infer<typeof appConfig>;
 
 export const forumApi = {
   'GET /config': { summary: 'What the app shows before sign-in', access: 'public', response: appConfig },
+  'GET /openapi.json': { summary: 'This API as an OpenAPI document', access: 'public', response: z.looseObject({}) },
   'POST /setup': {
     summary: 'Create the forum from the one-time set-up link, and sign its organiser in',
     access: 'link',

@@ -1,0 +1,6 @@
+import type { Migration } from '../src/types/database';
+
+export const venue: Migration = {
+  name: '0013-venue',
+  async up() {},
+};

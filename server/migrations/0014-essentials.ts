@@ -1,0 +1,6 @@
+import type { Migration } from '../src/types/database';
+
+export const essentials: Migration = {
+  name: '0014-essentials',
+  async up() {},
+};

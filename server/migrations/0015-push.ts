@@ -1,0 +1,6 @@
+import type { Migration } from '../src/types/database';
+
+export const push: Migration = {
+  name: '0015-push',
+  async up() {},
+};

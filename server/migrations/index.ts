@@ -1,0 +1,20 @@
+import type { Migration } from '../src/types/database';
+import { foundation } from './0001-foundation';
+import { agenda } from './0002-agenda';
+import { agendaImport } from './0003-agenda-import';
+import { schedule } from './0004-schedule';
+import { participants } from './0005-participants';
+import { live } from './0006-live';
+import { polls } from './0007-polls';
+import { questions } from './0008-questions';
+import { chat } from './0009-chat';
+import { people } from './0010-people';
+import { meetings } from './0011-meetings';
+import { updates } from './0012-updates';
+import { venue } from './0013-venue';
+import { essentials } from './0014-essentials';
+import { push } from './0015-push';
+import { insights } from './0016-insights';
+
+/** In the order in which they run. A released migration never changes. */
+export const migrations: Migration[] = [foundation, agenda, agendaImport, schedule, participants, live, polls, questions, chat, people, meetings, updates, venue, essentials, push, insights];

@@ -1,0 +1,21 @@
+import type { Db, Tx } from '../../types/database';
+
+export async function readMeta(db: Db, key: string): Promise<string | undefined> {
+  return (await db.selectFrom('meta').select('value').where('key', '=', key).executeTakeFirst())?.value;
+}
+
+/** Stores `value` unless the key has one, and gives the stored one: nodes that race agree. */
+export async function keepMeta(tx: Tx, key: string, value: string): Promise<string> {
+  const row = await tx
+    .insertInto('meta')
+    .values({ key, value })
+    .onConflict((clash) => clash.column('key').doUpdateSet({ key }))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return row.value;
+}
+
+/** Transactions that take the same named lock run one after another. */
+export async function takeLock(tx: Tx, name: string): Promise<void> {
+  await keepMeta(tx, `lock:${name}`, '');
+}

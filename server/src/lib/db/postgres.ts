@@ -1,0 +1,47 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables, Tx } from '../../types/database';
+import { asTransaction, runAfterCommit, type Store } from './store';
+
+const DEADLOCK = '40P01';
+const TRIES = 5;
+
+// Times and counts are `bigint`, sums and means `numeric`; all fit a number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function openPostgres(connectionString: string, report: (error: unknown) => void): Store {
+  const newPool = (max: number): pg.Pool =>
+    new pg.Pool({ connectionString, max, connectionTimeoutMillis: 15_000, keepAlive: true })
+      .on('error', report)
+      // A connection that breaks while it is in use fails its query too, which reports it.
+      .on('connect', (client) => client.on('error', () => undefined));
+  const pools = { read: newPool(8), write: newPool(8), signals: newPool(4) };
+  const writer = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.write }) });
+
+  async function write<T>(work: (tx: Tx) => Promise<T>, triesLeft = TRIES): Promise<T> {
+    try {
+      const { result, actions } = await writer.transaction().execute(async (db) => {
+        const { tx, actions } = asTransaction(db);
+        return { result: await work(tx), actions };
+      });
+      runAfterCommit(actions, report);
+      return result;
+    } catch (error) {
+      if (error instanceof pg.DatabaseError && error.code === DEADLOCK && triesLeft > 1) {
+        return write(work, triesLeft - 1);
+      }
+      throw error;
+    }
+  }
+
+  return {
+    dialect: 'postgres',
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.read }) }),
+    write: (work) => write(work),
+    pool: pools.signals,
+    async close() {
+      await Promise.all(Object.values(pools).map((pool) => pool.end()));
+    },
+  };
+}

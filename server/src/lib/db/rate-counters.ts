@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import type { Db, Tx } from '../../types/database';
+
+/** At most `limit` in a window that opens with the first. Counters are shared by all nodes. */
+export interface Rate {
+  limit: number;
+  window: number;
+}
+
+/** How long until the counter has room, or 0 if it has now. Writes nothing. */
+export async function waitFor(db: Db, key: string, { limit }: Rate, now: number): Promise<number> {
+  const row = await db.selectFrom('rateCounters').selectAll().where('key', '=', key).executeTakeFirst();
+  return row && row.count >= limit ? Math.max(0, row.resetAt - now) : 0;
+}
+
+/** Counts one, and gives how long to wait if that was one too many, or else 0. */
+export async function count(tx: Tx, key: string, { limit, window }: Rate, now: number): Promise<number> {
+  const over = sql`"rateCounters"."resetAt" <= ${now}`;
+  const row = await tx
+    .insertInto('rateCounters')
+    .values({ key, count: 1, resetAt: now + window })
+    .onConflict((clash) =>
+      clash.column('key').doUpdateSet({
+        count: sql`case when ${over} then 1 else "rateCounters"."count" + 1 end`,
+        resetAt: sql`case when ${over} then excluded."resetAt" else "rateCounters"."resetAt" end`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return row.count > limit ? row.resetAt - now : 0;
+}
+
+export async function resetCounters(tx: Tx, keys: string[]): Promise<void> {
+  await tx.deleteFrom('rateCounters').where('key', 'in', keys).execute();
+}
+
+export async function dropSpentCounters(tx: Tx, now: number): Promise<void> {
+  await tx.deleteFrom('rateCounters').where('resetAt', '<', now).execute();
+}
+
+/** Books up to `wanted` evenly spaced moments within the next second, after those that any node has booked. */
+export async function bookTurns(tx: Tx, key: string, perSecond: number, wanted: number, now: number): Promise<number[]> {
+  const { resetAt: firstFree } = await tx
+    .insertInto('rateCounters')
+    .values({ key, count: 0, resetAt: now })
+    .onConflict((clash) => clash.column('key').doUpdateSet({ count: 0 }))
+    .returning('resetAt')
+    .executeTakeFirstOrThrow();
+  const first = Math.max(firstFree, now);
+  const gap = Math.ceil(1000 / perSecond);
+  const turns = Array.from({ length: wanted }, (_, turn) => first + turn * gap).filter((at) => at <= now + 1000);
+  await tx
+    .updateTable('rateCounters')
+    .set({ resetAt: first + turns.length * gap })
+    .where('key', '=', key)
+    .execute();
+  return turns;
+}

@@ -1,0 +1,125 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db, Tables, Tx } from '../../types/database';
+import { asTransaction, runAfterCommit, type Store } from './store';
+
+export const SQLITE_FILE = 'forum.sqlite';
+
+/** A group is committed once it has held the event loop this long. */
+const GROUP_MILLISECONDS = 20;
+const LONGEST_CACHED_STATEMENT = 2000;
+
+interface Waiting {
+  work(tx: Tx): Promise<unknown>;
+  resolve(result: never): void;
+  reject(error: unknown): void;
+}
+
+function queryBuilder(connection: Sqlite.Database): Db {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 300,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  const prepare = (text: string): Sqlite.Statement => {
+    const cached = text.length <= LONGEST_CACHED_STATEMENT ? statements.memo(text) : null;
+    return cached && !cached.busy ? cached : connection.prepare(text);
+  };
+  return new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
+}
+
+/**
+ * Transactions that arrive together share one commit, and so one sync of the disk.
+ * Each runs alone under its own savepoint, and none is answered before the commit.
+ */
+class GroupWriter {
+  private readonly queue: Waiting[] = [];
+  private readonly db: Db;
+  private draining: Promise<void> | null = null;
+
+  constructor(
+    private readonly connection: Sqlite.Database,
+    private readonly report: (error: unknown) => void,
+  ) {
+    this.db = queryBuilder(connection);
+  }
+
+  write<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+    return new Promise<T>((resolve, reject) => {
+      this.queue.push({ work, resolve, reject });
+      this.draining ??= this.drain();
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.draining;
+    this.connection.close();
+  }
+
+  private async drain(): Promise<void> {
+    do {
+      await new Promise(setImmediate);
+      await this.commitGroup();
+    } while (this.queue.length > 0);
+    this.draining = null;
+  }
+
+  private async commitGroup(): Promise<void> {
+    const group: Waiting[] = [];
+    const answers: (() => void)[] = [];
+    const deadline = performance.now() + GROUP_MILLISECONDS;
+    try {
+      for (let next = this.queue.shift(); next; next = performance.now() < deadline ? this.queue.shift() : undefined) {
+        if (group.push(next) === 1) this.connection.exec('begin immediate');
+        answers.push(await this.run(next));
+      }
+      this.connection.exec('commit');
+    } catch (error) {
+      if (this.connection.inTransaction) this.connection.exec('rollback');
+      for (const { reject } of group) reject(error);
+      return;
+    }
+    for (const answer of answers) answer();
+  }
+
+  private async run({ work, resolve, reject }: Waiting): Promise<() => void> {
+    const { tx, actions } = asTransaction(this.db.withoutPlugins());
+    this.connection.exec('savepoint work');
+    try {
+      const result = await work(tx);
+      this.connection.exec('release work');
+      return () => {
+        runAfterCommit(actions, this.report);
+        resolve(result as never);
+      };
+    } catch (error) {
+      // A full disk makes SQLite roll the whole group back by itself.
+      if (!this.connection.inTransaction) throw error;
+      this.connection.exec('rollback to work; release work');
+      return () => reject(error);
+    }
+  }
+}
+
+export function openSqlite(dataDir: string, report: (error: unknown) => void): Store {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = join(dataDir, SQLITE_FILE);
+  const writing = new Sqlite(file);
+  writing.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  const writer = new GroupWriter(writing, report);
+  const reading = new Sqlite(file, { readonly: true });
+  return {
+    dialect: 'sqlite',
+    db: queryBuilder(reading),
+    write: (work) => writer.write(work),
+    pool: null,
+    async close() {
+      reading.close();
+      await writer.close();
+    },
+  };
+}

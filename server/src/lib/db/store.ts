@@ -1,0 +1,29 @@
+import type pg from 'pg';
+import type { Db, Dialect, Tx, Write } from '../../types/database';
+
+/** An open database. Reads and writes have separate connections, so a read never waits for a write. */
+export interface Store {
+  dialect: Dialect;
+  db: Db;
+  write: Write;
+  /** PostgreSQL's connections for listening and notifying. */
+  pool: pg.Pool | null;
+  close(): Promise<void>;
+}
+
+/** Makes a transaction of `db`, with the list that its after-commit actions gather in. */
+export function asTransaction(db: Db): { tx: Tx; actions: (() => void)[] } {
+  const actions: (() => void)[] = [];
+  return { tx: Object.assign(db, { afterCommit: (action: () => void) => void actions.push(action) }), actions };
+}
+
+/** The write is durable by now, so an action that fails is reported and does not fail it. */
+export function runAfterCommit(actions: (() => void)[], report: (error: unknown) => void): void {
+  for (const action of actions) {
+    try {
+      action();
+    } catch (error) {
+      report(error);
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import type { FastifyInstance } from 'fastify';
+import type * as z from 'zod';
+import type { CollectionName, Collections } from '@core/types/collections';
+import type { ClientEventContract, Contract } from '@core/types/contract';
+import type { OutputOf, ParamsOf } from '@core/types/endpoint';
+import type { Actor } from '../types/actor';
+import type { Tx } from '../types/database';
+import type { SampleForum } from '../types/sample';
+import type { FileAnswer, JsonAnswer } from './http/answers';
+import type { UserSocket } from './realtime';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+/** A validated request whose caller has the declared access. */
+export interface Call<Key extends keyof Contract> {
+  actor: Contract[Key]['access'] extends 'public' | 'link' ? null : Actor;
+  params: ParamsOf<Key>;
+  query: OutputOf<Contract[Key], 'query'>;
+  body: OutputOf<Contract[Key], 'body'>;
+  file: Contract[Key] extends { upload: object } ? Upload : undefined;
+  /** The client's address. A whole venue may share one. */
+  ip: string;
+}
+
+type Answer<E> = E extends { response: z.ZodType }
+  ? z.input<E['response']> | JsonAnswer
+  : E extends { file: string }
+    ? FileAnswer
+    : unknown;
+
+type Ack<E> = E extends { ack: z.ZodType } ? z.input<E['ack']> : void;
+type MaybePromise<T> = T | Promise<T>;
+
+export interface CollectionSource<Ctx, Row> {
+  /** Names what this caller may see, where that differs. A device whose view changes starts afresh. */
+  view?(ctx: Ctx, actor: Actor): MaybePromise<string>;
+  /** The rows with these ids, or with `null` all. An id that gives no row counts as removed. */
+  load(ctx: Ctx, ids: string[] | null, view: string): Promise<Row[]>;
+}
+
+/** People whose profile, role, address or standing changed. Not all of them have signed in. */
+export interface ChangedPeople {
+  emails: string[];
+  userIds: string[];
+}
+
+/** What one capability of the forum adds to the server. */
+export interface FeatureOf<Ctx> {
+  routes?: { [Key in keyof Contract]?: (ctx: Ctx, call: Call<Key>) => MaybePromise<Answer<Contract[Key]>> };
+  socketEvents?: {
+    [Name in keyof ClientEventContract]?: (
+      ctx: Ctx,
+      socket: UserSocket,
+      payload: OutputOf<ClientEventContract[Name], 'payload'>,
+    ) => MaybePromise<Ack<ClientEventContract[Name]>>;
+  };
+  collections?: { [Name in CollectionName]?: CollectionSource<Ctx, Collections[Name]> };
+  /** Runs before the server listens: job runners, signals, timers, and routes outside `/api`. */
+  start?(ctx: Ctx, http: FastifyInstance): MaybePromise<void>;
+  /** Runs in the transaction that changed them. */
+  onPeopleChanged?(ctx: Ctx, tx: Tx, people: ChangedPeople): Promise<void>;
+  /** This feature's sections of "Download my data". */
+  exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
+  /** Runs before the user's row, and all that cascades from it, is deleted. */
+  erasePerson?(ctx: Ctx, tx: Tx, userId: string): Promise<void>;
+  /** Runs when all personal data is erased after the forum, before the users' rows go. */
+  eraseEveryone?(ctx: Ctx, tx: Tx): Promise<void>;
+  /** Adds to the sample forum, after the features listed before this one. */
+  sample?(ctx: Ctx, sample: SampleForum): Promise<void>;
+}

@@ -1,0 +1,58 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits';
+import { asRefusal } from '../as-refusal';
+import type { Context } from '../context';
+import { NATIVE_ORIGINS } from '../realtime';
+
+/** The HTTP server with its limits, headers and error answers, and no routes yet. */
+export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
+  const refuse = (error: unknown, _request: unknown, reply: FastifyReply): void => {
+    const { status, body } = asRefusal(error, log);
+    if (body.retryAfter) reply.header('retry-after', body.retryAfter);
+    void reply.code(status).type('application/json').send(body);
+  };
+  const http = Fastify({
+    trustProxy: settings.trustProxy,
+    bodyLimit: SIZE_LIMITS.jsonBytes,
+    requestTimeout: 5 * MINUTE,
+    // Phones' idle connections would use up the open files that their sockets need; a proxy has few.
+    keepAliveTimeout: (settings.trustProxy ? 130 : 5) * SECOND,
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: refuse,
+  });
+  http.setErrorHandler(refuse);
+
+  // Many clients name JSON on a request with no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+  await http.register(multipart);
+  await http.register(cors, {
+    origin: NATIVE_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-server-time', 'etag', 'content-disposition'],
+    maxAge: 7200,
+  });
+  await http.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ...(settings.bugsnagApiKey ? ['https://notify.bugsnag.com'] : [])],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  return http;
+}

@@ -1,0 +1,38 @@
+import { DAY, MINUTE } from '@core/types/limits';
+
+/** Each lane is drained apart, so a slow mail server never holds up a push. */
+export type Lane = 'mail' | 'push' | 'general';
+
+/** A kind of job, and the type of its JSON payload. */
+export interface JobKind<Payload> {
+  name: string;
+  lane: Lane;
+  /** Lower goes first within the lane. */
+  priority: number;
+  /** The longest pause between tries. */
+  longestPause: number;
+  /** How long after it was first due a job is tried. */
+  giveUpAfter: number;
+  payload?: Payload;
+}
+
+export const jobKind = <Payload>(
+  name: string,
+  options: Partial<Omit<JobKind<Payload>, 'name' | 'payload'>> = {},
+): JobKind<Payload> => ({ name, lane: 'general', priority: 5, longestPause: 5 * MINUTE, giveUpAfter: DAY, ...options });
+
+/** A job runs at least once; `id` is the same for every try. */
+export type JobRunner<Payload> = (payload: Payload, job: { id: string; attempt: number }) => Promise<void>;
+
+/** Thrown by a runner that was told how long to wait. Any other error is retried with growing pauses. */
+export class RetryLater extends Error {
+  constructor(
+    message: string,
+    readonly pause: number,
+  ) {
+    super(message);
+  }
+}
+
+/** Thrown by a runner when another try cannot help. */
+export class PermanentFailure extends Error {}

@@ -1,0 +1,103 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { SECOND } from '@core/types/limits';
+import type { Db, Tables, Tx } from '../../types/database';
+import type { Clock } from '../clock';
+import { bookTurns } from '../db/rate-counters';
+import type { Store } from '../db/store';
+import type { Lane } from './job';
+
+export type JobRow = Selectable<Tables['jobs']>;
+
+/** The jobs of a node that dies are taken up again after this long. A living node renews its leases. */
+export const LEASE = 10 * SECOND;
+
+export interface LaneOptions {
+  name: Lane;
+  concurrency: number;
+  /** Over all nodes; `null` for no limit. */
+  perSecond: number | null;
+  run(job: JobRow): Promise<void>;
+}
+
+/** Leases the due jobs of one lane, most urgent first, and runs a few at a time. */
+export class LaneDrainer {
+  readonly running = new Map<string, Promise<void>>();
+  private claiming: Promise<void> | null = null;
+  private wokenMeanwhile = false;
+  private stopped = false;
+
+  constructor(
+    private readonly store: Store,
+    private readonly clock: Clock,
+    private readonly lane: LaneOptions,
+    private readonly report: (error: unknown) => void,
+  ) {}
+
+  wake(): void {
+    this.wokenMeanwhile = this.claiming !== null;
+    if (this.stopped || this.claiming) return;
+    this.claiming = this.claim()
+      .catch(this.report)
+      .finally(() => {
+        this.claiming = null;
+        if (this.wokenMeanwhile) this.wake();
+      });
+  }
+
+  /** Resolves when nothing is being claimed or run. */
+  async idle(): Promise<void> {
+    while (this.claiming || this.running.size > 0) await Promise.all([this.claiming, ...this.running.values()]);
+  }
+
+  stop(): Promise<void> {
+    this.stopped = true;
+    return this.idle();
+  }
+
+  private due(db: Db, limit: number): SelectQueryBuilder<Tables, 'jobs', { id: string }> {
+    return db
+      .selectFrom('jobs')
+      .select('id')
+      .where('lane', '=', this.lane.name)
+      .where('failedAt', 'is', null)
+      .where('dueAt', '<=', this.clock.now())
+      .where('leasedUntil', '<', Date.now())
+      .orderBy('priority')
+      .orderBy('dueAt')
+      .limit(limit);
+  }
+
+  private async claim(): Promise<void> {
+    const room = this.lane.concurrency - this.running.size;
+    const wanted = room > 0 ? (await this.due(this.store.db, room).execute()).length : 0;
+    if (wanted === 0) return;
+    const { jobs, turns } = await this.store.write((tx) => this.lease(tx, wanted));
+    jobs.sort((a, b) => a.priority - b.priority || a.dueAt - b.dueAt);
+    jobs.forEach((job, index) => {
+      if (!this.running.has(job.id)) this.running.set(job.id, this.runAt(job, turns?.[index] ?? 0));
+    });
+  }
+
+  private async lease(tx: Tx, wanted: number): Promise<{ jobs: JobRow[]; turns: number[] | null }> {
+    const { name, perSecond } = this.lane;
+    const turns = perSecond ? await bookTurns(tx, `lane:${name}`, perSecond, wanted, Date.now()) : null;
+    const due = this.due(tx, turns?.length ?? wanted);
+    const picked = await (this.store.dialect === 'postgres' ? due.forUpdate().skipLocked() : due).execute();
+    if (picked.length === 0) return { jobs: [], turns };
+    const jobs = await tx
+      .updateTable('jobs')
+      .set((row) => ({ leasedUntil: Date.now() + LEASE, attempts: row('attempts', '+', 1) }))
+      .where('id', 'in', picked.map(({ id }) => id))
+      .returningAll()
+      .execute();
+    return { jobs, turns };
+  }
+
+  private async runAt(job: JobRow, turn: number): Promise<void> {
+    if (turn > Date.now()) await sleep(turn - Date.now());
+    await this.lane.run(job).catch(this.report);
+    this.running.delete(job.id);
+    this.wake();
+  }
+}

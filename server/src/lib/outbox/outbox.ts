@@ -1,0 +1,120 @@
+import type { Logger } from 'pino';
+import { SECOND } from '@core/types/limits';
+import type { Tx } from '../../types/database';
+import { chunks } from '../../utils/chunks';
+import type { Clock } from '../clock';
+import type { Store } from '../db/store';
+import { newId } from '../ids';
+import { PermanentFailure, RetryLater, type JobKind, type JobRunner, type Lane } from './job';
+import { LaneDrainer, LEASE, type JobRow } from './lane-drainer';
+
+const CHECK_EVERY = SECOND / 2;
+const CONCURRENCY: Record<Lane, number> = { mail: 20, push: 32, general: 4 };
+
+export interface JobOptions {
+  /** Not before this time. */
+  dueAt?: number;
+  /** Replaces a waiting job of the same kind and key, and lets it be cancelled. */
+  key?: string;
+}
+
+/** Work that must follow a write. It is stored in that write's transaction, and tried until it is done. */
+export class Outbox {
+  private readonly runners = new Map<string, { kind: JobKind<unknown>; run: JobRunner<never> }>();
+  private readonly lanes = new Map<Lane, LaneDrainer>();
+  private timers: NodeJS.Timeout[] = [];
+
+  constructor(
+    private readonly store: Store,
+    private readonly clock: Clock,
+    private readonly log: Logger,
+  ) {}
+
+  handle<Payload>(kind: JobKind<Payload>, run: JobRunner<Payload>): void {
+    this.runners.set(kind.name, { kind, run });
+  }
+
+  async add<Payload>(tx: Tx, kind: JobKind<Payload>, payload: Payload, options: JobOptions = {}): Promise<void> {
+    if (options.key) await this.cancel(tx, kind, options.key);
+    await this.addMany(tx, kind, [payload], options);
+  }
+
+  async addMany<Payload>(tx: Tx, kind: JobKind<Payload>, payloads: Payload[], options: JobOptions = {}): Promise<void> {
+    const { dueAt = this.clock.now(), key = null } = options;
+    const shared = { kind: kind.name, lane: kind.lane, priority: kind.priority, key, dueAt, firstDueAt: dueAt };
+    for (const chunk of chunks(payloads)) {
+      const rows = chunk.map((payload) => ({ ...shared, id: newId(), payload: JSON.stringify(payload) }));
+      await tx.insertInto('jobs').values(rows).execute();
+    }
+    tx.afterCommit(() => this.lanes.get(kind.lane)?.wake());
+  }
+
+  async cancel(tx: Tx, kind: JobKind<unknown>, key: string): Promise<void> {
+    await tx.deleteFrom('jobs').where('kind', '=', kind.name).where('key', '=', key).execute();
+  }
+
+  start(rates: Partial<Record<Lane, number | null>>): void {
+    const report = (err: unknown): void => this.log.warn({ err }, 'the outbox could not reach the database');
+    for (const [name, concurrency] of Object.entries(CONCURRENCY) as [Lane, number][]) {
+      const lane = { name, concurrency, perSecond: rates[name] ?? null, run: (job: JobRow) => this.run(job) };
+      this.lanes.set(name, new LaneDrainer(this.store, this.clock, lane, report));
+    }
+    this.timers = [
+      setInterval(() => this.lanes.forEach((lane) => lane.wake()), CHECK_EVERY),
+      setInterval(() => void this.renewLeases().catch(report), LEASE / 4),
+    ];
+  }
+
+  /** Runs what is due now, and what that adds, and waits for it. */
+  async flush(): Promise<void> {
+    const lanes = [...this.lanes.values()];
+    lanes.forEach((lane) => lane.wake());
+    for (const lane of [...lanes, ...lanes]) await lane.idle();
+  }
+
+  /** Lets the running jobs finish. */
+  async stop(): Promise<void> {
+    await Promise.all([...this.lanes.values()].map((lane) => lane.stop()));
+    this.timers.forEach(clearInterval);
+  }
+
+  private async renewLeases(): Promise<void> {
+    const ids = [...this.lanes.values()].flatMap((lane) => [...lane.running.keys()]);
+    if (ids.length === 0) return;
+    await this.store.write((tx) =>
+      tx
+        .updateTable('jobs')
+        .set({ leasedUntil: Date.now() + LEASE })
+        .where('id', 'in', ids)
+        .where('leasedUntil', '>', 0)
+        .execute(),
+    );
+  }
+
+  private async run(job: JobRow): Promise<void> {
+    const runner = this.runners.get(job.kind);
+    try {
+      if (!runner) throw new PermanentFailure(`No feature runs jobs of the kind ${job.kind}.`);
+      await runner.run(JSON.parse(job.payload) as never, { id: job.id, attempt: job.attempts });
+    } catch (error) {
+      return this.recordFailure(job, runner?.kind, error as Error);
+    }
+    await this.store.write((tx) => tx.deleteFrom('jobs').where('id', '=', job.id).execute());
+  }
+
+  private async recordFailure(job: JobRow, kind: JobKind<unknown> | undefined, error: Error): Promise<void> {
+    const now = this.clock.now();
+    const final = !kind || error instanceof PermanentFailure || now - job.firstDueAt > kind.giveUpAfter;
+    const backOff = Math.min(SECOND * 2 ** (job.attempts - 1), kind?.longestPause ?? 0);
+    const dueAt = now + Math.ceil(error instanceof RetryLater ? error.pause : backOff);
+    const lastError = error.message.replaceAll('\0', '').slice(0, 300);
+    this.log.warn({ kind: job.kind, attempt: job.attempts, final, reason: lastError }, 'a job failed');
+    await this.store.write((tx) =>
+      tx
+        .updateTable('jobs')
+        .set({ dueAt, leasedUntil: 0, lastError, failedAt: final ? now : null })
+        .where('id', '=', job.id)
+        .execute(),
+    );
+  }
+}

@@ -1,0 +1,58 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import type { ServerEvents } from '@core/types/events';
+import { SIZE_LIMITS } from '@core/types/limits';
+import type { Actor } from '../types/actor';
+import type { Store } from './db/store';
+
+interface SocketData {
+  actor: Actor;
+  token: string;
+}
+
+export type Io = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
+export type UserSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
+
+/** The origins of the iOS and Android apps. */
+export const NATIVE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+
+/** Socket.IO, joined across nodes on PostgreSQL. Emit only after a commit. */
+export class Realtime {
+  /** `io.emit` reaches everyone who is signed in; `io.local` keeps to this node. */
+  readonly io: Io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: SIZE_LIMITS.socketMessageBytes,
+    cors: { origin: NATIVE_ORIGINS },
+  });
+
+  toUsers<Event extends keyof ServerEvents>(
+    userIds: string[],
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void {
+    // An empty list of rooms would mean everyone.
+    if (userIds.length > 0) this.io.to(userIds.map(userRoom)).emit(event, ...(payload as never));
+  }
+
+  /** The sockets of one user on this node. */
+  localSocketsOf(userId: string): UserSocket[] {
+    const { adapter, sockets } = this.io.sockets;
+    return [...(adapter.rooms.get(userRoom(userId)) ?? [])].flatMap((id) => sockets.get(id) ?? []);
+  }
+
+  async attach(server: HttpServer, { pool }: Store, report: (error: unknown) => void): Promise<void> {
+    if (pool) {
+      const { createAdapter } = await import('@socket.io/postgres-adapter');
+      this.io.adapter(createAdapter(pool, { errorHandler: report }));
+    }
+    this.io.attach(server);
+  }
+
+  /** Closes the transports without a goodbye, so that clients reconnect by themselves. */
+  async close(): Promise<void> {
+    this.io.engine.close();
+    await Promise.all([...this.io._nsps.values()].map(async ({ adapter }) => adapter.close()));
+  }
+}

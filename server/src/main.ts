@@ -1,0 +1,46 @@
+import { Command } from 'commander';
+import { Refusal } from '@core/types/errors';
+import type { Context } from './lib/context';
+import { version } from './lib/package-files';
+import { product } from './routes';
+import { demo } from './services/demo/demo.service';
+import { init, printSignIn, serve, withContext, type InitOptions } from './services/host/commands.service';
+import { readSettings } from './utils/read-settings';
+
+const run = (command: (ctx: Context) => Promise<void>): Promise<void> => withContext(product, readSettings(process.env), command);
+
+const program = new Command('conference')
+  .description('A companion app for one multi-day forum. Settings come from the environment.')
+  .version(version);
+
+program
+  .command('serve')
+  .description('serve the API, the sockets and the web app')
+  .action(() => run(serve));
+
+program
+  .command('demo')
+  .description('serve a fictional sample forum on loopback')
+  .action(() => demo(product, process.env['PORT']));
+
+program
+  .command('init')
+  .description('set the forum up without a browser')
+  .requiredOption('--name <name>', "the forum's name")
+  .requiredOption('--timezone <zone>', 'an IANA time zone, such as Europe/Brussels')
+  .requiredOption('--start <date>', 'the first day, as YYYY-MM-DD')
+  .requiredOption('--end <date>', 'the last day, as YYYY-MM-DD')
+  .requiredOption('--organiser <email>', "the first organiser's e-mail address")
+  .action((options: InitOptions) => run((ctx) => init(ctx, options)));
+
+program
+  .command('sign-in <email>')
+  .description('print a one-time sign-in link and code')
+  .action((email: string) => run((ctx) => printSignIn(ctx, email)));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,27 @@
+import { migrations } from '../migrations/index';
+import type { Product } from './lib/context';
+import { account } from './services/account/account.routes';
+import { agenda } from './services/agenda/agenda.routes';
+import { agendaImport } from './services/agenda-import/agenda-import.routes';
+import { chat } from './services/chat/chat.routes';
+import { essentials } from './services/essentials/essentials.routes';
+import { forum } from './services/forum/forum.routes';
+import { host } from './services/host/host.routes';
+import { images } from './services/images/images.routes';
+import { insights } from './services/insights/insights.routes';
+import { live } from './services/live/live.routes';
+import { mail } from './services/mail/mail.routes';
+import { meetings } from './services/meetings/meetings.routes';
+import { operations } from './services/operations/operations.routes';
+import { participants } from './services/participants/participants.routes';
+import { people } from './services/people/people.routes';
+import { polls } from './services/polls/polls.routes';
+import { push } from './services/push/push.routes';
+import { questions } from './services/questions/questions.routes';
+import { schedule } from './services/schedule/schedule.routes';
+import { sync } from './services/sync/sync.routes';
+import { updates } from './services/updates/updates.routes';
+import { venue } from './services/venue/venue.routes';
+
+/** Features start, and add to the sample forum, in this order. */
+export const product: Product = { migrations, features: [host, forum, account, images, mail, sync, agenda, agendaImport, schedule, participants, venue, essentials, updates, live, polls, questions, chat, people, meetings, push, insights, operations, ] };

@@ -1,0 +1,35 @@
+import { MINUTE } from '@core/types/limits';
+import { repeat, type Feature } from '../../lib/context';
+import { dropSpentCounters } from '../../lib/db/rate-counters';
+import { changeProfile, getMe, replacePhoto } from './profile.service';
+import { signOut } from './sessions.service';
+import { requestSignInMail, sendSignInMail, signInMailJob, verifySignIn } from './sign-in.service';
+import { deleteExpiredLinks } from './tokens.queries';
+
+export const account: Feature = {
+  routes: {
+    async 'POST /auth/link'(ctx, { body, ip }) {
+      await requestSignInMail(ctx, body.email, ip);
+      return { mailGoesToTerminal: !ctx.settings.smtpUrl };
+    },
+    'POST /auth/verify': (ctx, { body }) => verifySignIn(ctx, body),
+    'POST /auth/sign-out': (ctx, { actor, body }) => signOut(ctx, actor, body.everywhere ?? false),
+    'GET /me': (ctx, { actor }) => getMe(ctx.db, actor.id),
+    'PATCH /me': (ctx, { actor, body }) => changeProfile(ctx, actor, body),
+    'PUT /me/photo': (ctx, { actor, file }) => replacePhoto(ctx, actor, file.bytes),
+    'DELETE /me/photo': (ctx, { actor }) => replacePhoto(ctx, actor, null),
+  },
+  start(ctx) {
+    ctx.outbox.handle(signInMailJob, (email) => sendSignInMail(ctx, email));
+    repeat(ctx, 10 * MINUTE, () =>
+      ctx.write(async (tx) => {
+        await deleteExpiredLinks(tx, ctx.clock.now());
+        await dropSpentCounters(tx, ctx.clock.now());
+      }),
+    );
+  },
+  async exportPerson(ctx, userId) {
+    // The alias is a credential, and the file may be passed on.
+    return { profile: { ...(await getMe(ctx.db, userId)), pushAlias: undefined } };
+  },
+};

@@ -1,0 +1,22 @@
+import { topic } from '../../lib/bus';
+import type { Context } from '../../lib/context';
+import type { ChangedPeople } from '../../lib/feature-shape';
+import type { Tx } from '../../types/database';
+import { chunks } from '../../utils/chunks';
+import { selectUserIds } from './users.queries';
+
+/** The ids of users whose profile, role, standing or tokens changed, or who are gone. */
+export const usersChanged = topic<string[]>('users-changed');
+
+/** As many ids as fit one signal. */
+const IDS_PER_SIGNAL = 300;
+
+export async function announcePeople(ctx: Context, tx: Tx, people: ChangedPeople): Promise<void> {
+  for (const feature of ctx.features) await feature.onPeopleChanged?.(ctx, tx, people);
+  for (const ids of chunks(people.userIds, IDS_PER_SIGNAL)) await ctx.bus.publish(tx, usersChanged, ids);
+}
+
+/** Call after writing to `users`, `participants` or `suspensions`. Caches, sockets and other features follow. */
+export async function peopleChanged(ctx: Context, tx: Tx, emails: string[]): Promise<void> {
+  if (emails.length > 0) await announcePeople(ctx, tx, { emails, userIds: await selectUserIds(tx, emails) });
+}

@@ -1,0 +1,65 @@
+import type { Me, ProfilePatch } from '@core/types/api/account';
+import { tooSoon } from '@core/types/errors';
+import { HOUR } from '@core/types/limits';
+import { notSignedIn } from '../../guards/access';
+import type { Context } from '../../lib/context';
+import { count, type Rate } from '../../lib/db/rate-counters';
+import { encodeImage } from '../../lib/images';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import { toBit } from '../../utils/bits';
+import { deleteImage, storeImage } from '../images/images.service';
+import { announcePeople } from './people-changes.service';
+import { deleteLinks } from './tokens.queries';
+import { deleteUser, selectMe, updateUser } from './users.queries';
+
+const PHOTOS: Rate = { limit: 30, window: HOUR };
+
+export async function getMe(db: Db, userId: string): Promise<Me> {
+  const me = await selectMe(db, userId);
+  if (!me) throw notSignedIn();
+  return me;
+}
+
+async function publishProfile(ctx: Context, tx: Tx, { id, email }: Actor): Promise<Me> {
+  await announcePeople(ctx, tx, { emails: [email], userIds: [id] });
+  return getMe(tx, id);
+}
+
+export function changeProfile(ctx: Context, actor: Actor, { conductAccepted, ...patch }: ProfilePatch): Promise<Me> {
+  return ctx.write(async (tx) => {
+    await updateUser(tx, actor.id, {
+      ...patch,
+      directoryVisible: toBit(patch.directoryVisible),
+      pushEnabled: toBit(patch.pushEnabled),
+      meetingsEnabled: toBit(patch.meetingsEnabled),
+      shareContact: toBit(patch.shareContact),
+      profileComplete: patch.displayName ? 1 : undefined,
+      conductAcceptedAt: conductAccepted && ctx.clock.now(),
+    });
+    return publishProfile(ctx, tx, actor);
+  });
+}
+
+/** With `null`, removes it. */
+export async function replacePhoto(ctx: Context, actor: Actor, bytes: Buffer | null): Promise<Me> {
+  const wait = bytes && (await ctx.write((tx) => count(tx, `photos:${actor.id}`, PHOTOS, ctx.clock.now())));
+  if (wait) throw tooSoon('That was many photos. Try again later.', wait);
+  const image = bytes && (await encodeImage(bytes, { maxEdge: 384, square: true }));
+  return ctx.write(async (tx) => {
+    await deleteImage(tx, (await updateUser(tx, actor.id, {}))?.photoId ?? null);
+    if (image) await updateUser(tx, actor.id, { photoId: await storeImage(tx, image) });
+    return publishProfile(ctx, tx, actor);
+  });
+}
+
+/** Deletes an account with every feature's part of it. Its line in the participant list stays. */
+export async function deleteAccount(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const user = await updateUser(tx, userId, {});
+  if (!user) return;
+  for (const feature of ctx.features) await feature.erasePerson?.(ctx, tx, userId);
+  await deleteUser(tx, userId);
+  await deleteImage(tx, user.photoId);
+  await deleteLinks(tx, user.email);
+  await announcePeople(ctx, tx, { emails: [user.email], userIds: [userId] });
+}

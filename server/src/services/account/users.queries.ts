@@ -1,0 +1,88 @@
+import type { Updateable } from 'kysely';
+import type { Me } from '@core/types/api/account';
+import { toIso } from '@core/utils/forum-time';
+import { newId, newSecret } from '../../lib/ids';
+import type { Db, Tables, Tx } from '../../types/database';
+import { chunks } from '../../utils/chunks';
+import { imageUrl } from '../images/images.service';
+
+export interface Registration {
+  email: string;
+  name: string | null;
+  title: string | null;
+  organisation: string | null;
+  suspendedAt: number | null;
+}
+
+export function selectRegistration(db: Db, email: string): Promise<Registration | undefined> {
+  return db
+    .selectFrom('participants')
+    .leftJoin('suspensions', 'suspensions.email', 'participants.email')
+    .select(['participants.email', 'name', 'title', 'organisation', 'suspensions.createdAt as suspendedAt'])
+    .where('participants.email', '=', email)
+    .executeTakeFirst();
+}
+
+/** Creates the account, with what the participant list knows, unless there is one. */
+export async function ensureUser(tx: Tx, person: Registration, now: number): Promise<{ id: string; created: boolean }> {
+  const { email, name, title, organisation } = person;
+  const fresh = newId();
+  const { id } = await tx
+    .insertInto('users')
+    .values({ id: fresh, email, displayName: name ?? '', title, organisation, pushAlias: newSecret(), createdAt: now })
+    .onConflict((clash) => clash.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, created: id === fresh };
+}
+
+export async function selectMe(db: Db, userId: string): Promise<Me | undefined> {
+  const row = await db
+    .selectFrom('users')
+    .innerJoin('participants', 'participants.email', 'users.email')
+    .selectAll('users')
+    .select(['role', 'doorVolunteer'])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { photoId, conductAcceptedAt, ...same } = row;
+  return {
+    ...same,
+    photoUrl: imageUrl(photoId),
+    doorVolunteer: row.doorVolunteer === 1,
+    directoryVisible: row.directoryVisible === 1,
+    pushEnabled: row.pushEnabled === 1,
+    meetingsEnabled: row.meetingsEnabled === 1,
+    shareContact: row.shareContact === 1,
+    profileComplete: row.profileComplete === 1,
+    conductAccepted: conductAcceptedAt !== null,
+    createdAt: toIso(row.createdAt),
+  };
+}
+
+/** Locks the row, and gives it as it is after the update. */
+export function updateUser(
+  tx: Tx,
+  id: string,
+  columns: Updateable<Tables['users']>,
+): Promise<{ email: string; photoId: string | null } | undefined> {
+  return tx
+    .updateTable('users')
+    .set((row) => ({ ...columns, createdAt: row.ref('createdAt') }))
+    .where('id', '=', id)
+    .returning(['email', 'photoId'])
+    .executeTakeFirst();
+}
+
+export async function deleteUser(tx: Tx, id: string): Promise<void> {
+  await tx.deleteFrom('users').where('id', '=', id).execute();
+}
+
+export async function selectUserIds(db: Db, emails: string[]): Promise<string[]> {
+  const ids: string[] = [];
+  for (const chunk of chunks(emails)) {
+    const users = await db.selectFrom('users').select('id').where('email', 'in', chunk).execute();
+    ids.push(...users.map(({ id }) => id));
+  }
+  return ids;
+}

@@ -1,0 +1,27 @@
+import type { Feature } from '../../lib/context';
+import { version } from '../../lib/package-files';
+import { selectForum } from './forum.queries';
+import { changeForum, findForum, getForum, replaceLogo } from './forum.service';
+import { claimForum } from './setup.service';
+
+export const forum: Feature = {
+  routes: {
+    'GET /config': async (ctx) => ({
+      forum: await findForum(ctx),
+      publicUrl: ctx.settings.publicUrl,
+      mailGoesToTerminal: !ctx.settings.smtpUrl,
+      oneSignalAppId: ctx.settings.oneSignal?.appId ?? null,
+      bugsnagApiKey: ctx.settings.bugsnagApiKey,
+      version,
+    }),
+    'POST /setup': (ctx, { body: { token, ...setup } }) => claimForum(ctx, token, setup),
+    'GET /forum': (ctx) => getForum(ctx),
+    'PATCH /forum': (ctx, { actor, body }) => changeForum(ctx, actor, body),
+    'PUT /forum/logo': (ctx, { file }) => replaceLogo(ctx, file.bytes),
+    'DELETE /forum/logo': (ctx) => replaceLogo(ctx, null),
+  },
+  collections: {
+    // Not from the cache, which may trail the revision by a signal's journey.
+    forum: { load: async (ctx) => [await selectForum(ctx.db)].filter((row) => row !== null) },
+  },
+};

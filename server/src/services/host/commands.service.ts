@@ -1,0 +1,55 @@
+import { forumSetup } from '@core/types/api/forum';
+import { invalid } from '@core/types/errors';
+import { email } from '@core/types/fields';
+import { MINUTE, SIGN_IN } from '@core/types/limits';
+import { openContext, type Context, type Product } from '../../lib/context';
+import type { Settings } from '../../types/settings';
+import { parseInput } from '../../utils/parse-input';
+import { issueSignInLink } from '../account/sign-in.service';
+import { findForum } from '../forum/forum.service';
+import { createForum, issueSetupLink } from '../forum/setup.service';
+import { startServer } from './server.service';
+
+export type InitOptions = Record<'name' | 'timezone' | 'start' | 'end' | 'organiser', string>;
+
+const OPTION_OF_FIELD: Record<string, string> = { startDate: 'start', endDate: 'end', organiserEmail: 'organiser' };
+
+/** Runs a command on the forum's data, and closes it afterwards. */
+export async function withContext(product: Product, settings: Settings, command: (ctx: Context) => Promise<void>): Promise<void> {
+  const ctx = await openContext(product, settings);
+  try {
+    await command(ctx);
+  } finally {
+    await ctx.close();
+  }
+}
+
+export const untilStopped = (): Promise<void> =>
+  new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
+  });
+
+export async function serve(ctx: Context): Promise<void> {
+  const stopped = untilStopped();
+  const port = await startServer(ctx);
+  ctx.print(`Serving ${ctx.settings.publicUrl} on ${ctx.settings.host} port ${port}`);
+  if (!ctx.settings.smtpUrl) ctx.print('SMTP_URL is not set, so mail is printed here.');
+  if (!(await findForum(ctx))) {
+    ctx.print(`\nThere is no forum yet. Open this one-time link to set it up:\n\n  ${await issueSetupLink(ctx)}\n`);
+  }
+  await stopped;
+}
+
+export async function init(ctx: Context, { name, timezone, start, end, organiser }: InitOptions): Promise<void> {
+  const { data: setup, error } = forumSetup.safeParse({ name, timezone, startDate: start, endDate: end, organiserEmail: organiser });
+  if (error) {
+    throw invalid(error.issues.map(({ path, message }) => `--${OPTION_OF_FIELD[String(path[0])] ?? String(path[0])}: ${message}`).join('\n'));
+  }
+  await ctx.write((tx) => createForum(ctx, tx, setup));
+  ctx.print(`${setup.name} is set up. Run "conference serve", and sign in as ${setup.organiserEmail}.`);
+}
+
+export async function printSignIn(ctx: Context, address: string): Promise<void> {
+  const { link, code } = await ctx.write((tx) => issueSignInLink(ctx, tx, parseInput(email, address)));
+  ctx.print(`Link: ${link}\nCode: ${code}\nThey work once, for ${SIGN_IN.validFor / MINUTE} minutes.`);
+}

@@ -1,0 +1,53 @@
+import type { AddressInfo } from 'node:net';
+import { invalid } from '@core/types/errors';
+import { needsToken, requireAccess } from '../../guards/access';
+import { ActionRate } from '../../guards/action-rate';
+import type { Context } from '../../lib/context';
+import { createHttp } from '../../lib/http/create-http';
+import { mountEndpoints } from '../../lib/http/mount-endpoints';
+import { serveWebApp } from '../../lib/http/web-app';
+import { authenticate } from '../account/authenticate.service';
+import { mountSockets } from './sockets.service';
+
+/** A hall connects at once; the system caps this at its own limit. */
+const BACKLOG = 16_384;
+
+/** Serves the API, the sockets and the web app until the context is closed. Gives the port. */
+export async function startServer(ctx: Context): Promise<number> {
+  const { settings } = ctx;
+  const http = await createHttp(ctx);
+  const rate = new ActionRate();
+
+  ctx.onStop(() => ctx.bus.stop());
+  await ctx.bus.start();
+  await ctx.realtime.attach(http.server, ctx.store, ctx.report);
+  ctx.onStop(() => ctx.realtime.close());
+  mountSockets(ctx, rate);
+  mountEndpoints(ctx, http, async (access, token, method) => {
+    if (!needsToken(access)) return null;
+    const actor = requireAccess(access, await authenticate(ctx, token));
+    if (method !== 'GET') rate.require(actor, ctx.clock.now());
+    return actor;
+  });
+  for (const feature of ctx.features) await feature.start?.(ctx, http);
+  await serveWebApp(http);
+
+  await http.listen({ host: settings.host, port: settings.port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
+    throw error.syscall ? invalid(`Cannot listen on HOST ${settings.host} and PORT ${settings.port}: ${error.code}.`) : error;
+  });
+  const { port } = http.server.address() as AddressInfo;
+  // PORT=0 asks for any free port, which only now is known.
+  settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
+
+  ctx.outbox.start({ mail: settings.mailRate });
+  ctx.onStop(() => ctx.outbox.stop());
+  ctx.onStop(async () => {
+    const closed = http.close();
+    http.server.removeAllListeners('upgrade');
+    ctx.realtime.io.engine.close();
+    const impatience = setTimeout(() => http.server.closeAllConnections(), 2000);
+    await closed;
+    clearTimeout(impatience);
+  });
+  return port;
+}

@@ -1,0 +1,77 @@
+import { clientEvents } from '@core/types/contract';
+import type { ClientEvent } from '@core/types/endpoint';
+import { invalid } from '@core/types/errors';
+import { MINUTE } from '@core/types/limits';
+import { requireAccess } from '../../guards/access';
+import type { ActionRate } from '../../guards/action-rate';
+import { asRefusal } from '../../lib/as-refusal';
+import { signalsLost } from '../../lib/bus';
+import { repeat, type Context } from '../../lib/context';
+import { userRoom, type UserSocket } from '../../lib/realtime';
+import { parseInput } from '../../utils/parse-input';
+import { actorCache, authenticate, hasExpired } from '../account/authenticate.service';
+import { usersChanged } from '../account/people-changes.service';
+
+type Handler = (ctx: Context, socket: UserSocket, payload: unknown) => object | undefined | Promise<object | undefined>;
+
+/** A socket whose token ended is dismissed. One whose role changed reconnects, and joins what it now may. */
+async function recheck(ctx: Context, socket: UserSocket): Promise<void> {
+  const actor = await authenticate(ctx, socket.data.token).catch(() => undefined);
+  if (actor === null) socket.disconnect(true);
+  else if (actor?.role === socket.data.actor.role) socket.emit('me:changed');
+  else socket.conn.close();
+}
+
+function followAccounts(ctx: Context): void {
+  const { io } = ctx.realtime;
+  // The cache must hear of a change before the sockets ask it.
+  actorCache(ctx);
+  ctx.bus.on(usersChanged, (userIds) => {
+    for (const socket of userIds.flatMap((id) => ctx.realtime.localSocketsOf(id))) void recheck(ctx, socket);
+  });
+  // Events from other nodes were lost too, and reconnecting is how clients catch up.
+  ctx.bus.on(signalsLost, () => io.sockets.sockets.forEach((socket) => socket.conn.close()));
+  repeat(ctx, MINUTE, async () => {
+    for (const socket of io.sockets.sockets.values()) {
+      if (await hasExpired(ctx, socket.data.actor)) socket.disconnect(true);
+    }
+  });
+}
+
+/** Admits sockets by their token, and serves each feature's events with the contract's access and schemas. */
+export function mountSockets(ctx: Context, rate: ActionRate): void {
+  const { io } = ctx.realtime;
+  const handlers = new Map(ctx.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents) as [string, Handler][]));
+
+  async function dispatch(socket: UserSocket, name: string, payload: unknown): Promise<object> {
+    const handler = handlers.get(name);
+    const event = (clientEvents as Record<string, ClientEvent>)[name];
+    rate.require(socket.data.actor, ctx.clock.now());
+    if (!handler || !event) throw invalid('There is no such event.');
+    requireAccess(event.access, await authenticate(ctx, socket.data.token));
+    return { ok: true, ...(await handler(ctx, socket, parseInput(event.payload, payload ?? {}))) };
+  }
+
+  io.use((socket, next) => {
+    const token = socket.handshake.auth['token'] as string;
+    authenticate(ctx, token)
+      .then((actor) => {
+        socket.data = { actor: requireAccess('user', actor), token };
+        next();
+      })
+      .catch((error: unknown) => {
+        const { code, body } = asRefusal(error, ctx.log);
+        next(Object.assign(new Error(code), { data: body }));
+      });
+  });
+  io.on('connection', (socket) => {
+    void socket.join(userRoom(socket.data.actor.id));
+    socket.onAny((name: string, ...args: unknown[]) => {
+      const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;
+      void dispatch(socket, name, args[0])
+        .catch((error: unknown) => asRefusal(error, ctx.log).body)
+        .then(acknowledge);
+    });
+  });
+  followAccounts(ctx);
+}

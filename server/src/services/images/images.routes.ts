@@ -1,0 +1,8 @@
+import type { Feature } from '../../lib/context';
+import { readImage } from './images.service';
+
+export const images: Feature = {
+  routes: {
+    'GET /images/:id': async (ctx, { params }) => ({ content: await readImage(ctx.db, params.id), immutable: true }),
+  },
+};

@@ -1,0 +1,6 @@
+import type { Feature } from '../../lib/context';
+import { plainMail } from './mail.service';
+
+export const mail: Feature = {
+  start: (ctx) => ctx.outbox.handle(plainMail, (message) => ctx.mailer.send(message)),
+};

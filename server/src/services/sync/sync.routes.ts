@@ -1,0 +1,11 @@
+import type { Feature } from '../../lib/context';
+import { announceChanges } from './changes.service';
+import { changesSince, loadEpoch } from './sync.service';
+
+export const sync: Feature = {
+  routes: { 'GET /sync': (ctx, { actor, query }) => changesSince(ctx, actor, query) },
+  start(ctx) {
+    announceChanges(ctx);
+    return loadEpoch(ctx);
+  },
+};

@@ -1,0 +1,3 @@
+import type { Feature } from '../../lib/context';
+
+export const updates: Feature = {};

@@ -1,0 +1,39 @@
+import type { Kysely } from 'kysely';
+import type { FoundationTables } from './tables/foundation';
+import type { AgendaTables } from './tables/agenda';
+import type { AgendaImportTables } from './tables/agenda-import';
+import type { ScheduleTables } from './tables/schedule';
+import type { ParticipantsTables } from './tables/participants';
+import type { LiveTables } from './tables/live';
+import type { PollsTables } from './tables/polls';
+import type { QuestionsTables } from './tables/questions';
+import type { ChatTables } from './tables/chat';
+import type { PeopleTables } from './tables/people';
+import type { MeetingsTables } from './tables/meetings';
+import type { UpdatesTables } from './tables/updates';
+import type { VenueTables } from './tables/venue';
+import type { EssentialsTables } from './tables/essentials';
+import type { PushTables } from './tables/push';
+import type { InsightsTables } from './tables/insights';
+
+/** Every table. Times are epoch milliseconds. */
+export interface Tables extends FoundationTables, AgendaTables, AgendaImportTables, ScheduleTables, ParticipantsTables, LiveTables, PollsTables, QuestionsTables, ChatTables, PeopleTables, MeetingsTables, UpdatesTables, VenueTables, EssentialsTables, PushTables, InsightsTables {}
+
+/** For reading: committed data, or a transaction's own view. */
+export type Db = Kysely<Tables>;
+
+/** A write transaction. Only database work belongs in one, since it may be run again. */
+export type Tx = Db & {
+  /** Runs once the transaction is committed, and never if it is not. */
+  afterCommit(action: () => void): void;
+};
+
+/** Runs work in a transaction, and resolves once that is durable. Never nested. */
+export type Write = <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
+
+export type Dialect = 'sqlite' | 'postgres';
+
+export interface Migration {
+  name: string;
+  up(db: Kysely<unknown>, dialect: Dialect): Promise<void>;
+}

@@ -1,0 +1,16 @@
+export interface Settings {
+  dataDir: string;
+  host: string;
+  port: number;
+  /** An origin, with no closing slash. */
+  publicUrl: string;
+  /** Off, a number of proxies, or their addresses. */
+  trustProxy: boolean | number | string;
+  databaseUrl: string | null;
+  smtpUrl: string | null;
+  mailFrom: string;
+  mailRate: number | null;
+  oneSignal: { appId: string; apiKey: string; apiUrl: string } | null;
+  bugsnagApiKey: string | null;
+  logLevel: string;
+}

@@ -1,0 +1,31 @@
+import type { SessionType } from '@core/types/api/agenda';
+import type { Bit } from './columns';
+
+export interface AgendaTables {
+  rooms: { id: string; name: string; floorId: string | null; x: number | null; y: number | null };
+  speakers: {
+    id: string;
+    name: string;
+    title: string | null;
+    organisation: string | null;
+    bio: string;
+    photoId: string | null;
+    /** The linked participant. */
+    email: string | null;
+  };
+  sessions: {
+    id: string;
+    title: string;
+    description: string;
+    type: SessionType;
+    track: string | null;
+    roomId: string | null;
+    start: number;
+    end: number;
+    liveEnabled: Bit;
+    cancelled: Bit;
+    updatedAt: number;
+  };
+  sessionSpeakers: { sessionId: string; speakerId: string; position: number };
+  bookmarks: { userId: string; sessionId: string; createdAt: number; seenVersion: number };
+}

@@ -1,0 +1,74 @@
+import type { Generated } from 'kysely';
+import type { Role } from '@core/types/fields';
+import type { Bit } from './columns';
+
+export interface FoundationTables {
+  migrations: { name: string };
+  meta: { key: string; value: string };
+  forum: {
+    singleton: 1;
+    id: string;
+    name: string;
+    timezone: string;
+    startDate: string;
+    endDate: string;
+    /** A JSON array of strings. */
+    meetingPoints: string;
+    agendaPublished: Bit;
+    logoId: string | null;
+    accentColor: string;
+    contactEmail: string | null;
+    codeOfConduct: string | null;
+  };
+  images: { id: string; data: Buffer; width: number; height: number };
+  /** The participant list: who may sign in, and the one source of roles. */
+  participants: {
+    email: string;
+    role: Role;
+    name: string | null;
+    title: string | null;
+    organisation: string | null;
+    doorVolunteer: Generated<Bit>;
+    importedAt: number;
+    invitedAt: number | null;
+  };
+  /** Apart from `participants`, so that removal and a new import do not lift one. */
+  suspensions: { email: string; createdAt: number };
+  users: {
+    id: string;
+    email: string;
+    displayName: string;
+    title: string | null;
+    organisation: string | null;
+    bio: string | null;
+    photoId: string | null;
+    directoryVisible: Generated<Bit>;
+    pushEnabled: Generated<Bit>;
+    meetingsEnabled: Generated<Bit>;
+    shareContact: Generated<Bit>;
+    profileComplete: Generated<Bit>;
+    pushAlias: string;
+    conductAcceptedAt: number | null;
+    createdAt: number;
+  };
+  tokens: { hash: string; userId: string; issuedAt: number; expiresAt: number | null };
+  signInLinks: { hash: string; email: string; codeHash: string; triesLeft: number; expiresAt: number };
+  rateCounters: { key: string; count: number; resetAt: number };
+  jobs: {
+    id: string;
+    kind: string;
+    key: string | null;
+    lane: string;
+    priority: number;
+    payload: string;
+    dueAt: number;
+    firstDueAt: number;
+    leasedUntil: Generated<number>;
+    attempts: Generated<number>;
+    lastError: string | null;
+    failedAt: number | null;
+  };
+  syncHeads: { collection: string; rev: number };
+  syncChanges: { collection: string; id: string; rev: number };
+  auditLog: { id: string; at: number; actorEmail: string; action: string; detail: string };
+}
