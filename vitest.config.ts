@@ -30,7 +30,12 @@ export default defineConfig({
       ...(process.env['TEST_DATABASE_URL'] ? [api('postgres')] : []),
       {
         extends: true,
-        test: { name: 'slow', include: ['test/slow/**/*.spec.ts'], testTimeout: 600_000, hookTimeout: 600_000 },
+        test: {
+          name: 'slow',
+          include: ['test/slow/**/*.spec.ts'],
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
       },
     ],
   },

@@ -17,4 +17,21 @@ import { push } from './0015-push';
 import { insights } from './0016-insights';
 
 /** In the order in which they run. A released migration never changes. */
-export const migrations: Migration[] = [foundation, agenda, agendaImport, schedule, participants, live, polls, questions, chat, people, meetings, updates, venue, essentials, push, insights];
+export const migrations: Migration[] = [
+  foundation,
+  agenda,
+  agendaImport,
+  schedule,
+  participants,
+  live,
+  polls,
+  questions,
+  chat,
+  people,
+  meetings,
+  updates,
+  venue,
+  essentials,
+  push,
+  insights,
+];

@@ -7,7 +7,8 @@ import { demo } from './services/demo/demo.service';
 import { init, printSignIn, serve, withContext, type InitOptions } from './services/host/commands.service';
 import { readSettings } from './utils/read-settings';
 
-const run = (command: (ctx: Context) => Promise<void>): Promise<void> => withContext(product, readSettings(process.env), command);
+const run = (command: (ctx: Context) => Promise<void>): Promise<void> =>
+  withContext(product, readSettings(process.env), command);
 
 const program = new Command('conference')
   .description('A companion app for one multi-day forum. Settings come from the environment.')

@@ -24,4 +24,30 @@ import { updates } from './services/updates/updates.routes';
 import { venue } from './services/venue/venue.routes';
 
 /** Features start, and add to the sample forum, in this order. */
-export const product: Product = { migrations, features: [host, forum, account, images, mail, sync, agenda, agendaImport, schedule, participants, venue, essentials, updates, live, polls, questions, chat, people, meetings, push, insights, operations, ] };
+export const product: Product = {
+  migrations,
+  features: [
+    host,
+    forum,
+    account,
+    images,
+    mail,
+    sync,
+    agenda,
+    agendaImport,
+    schedule,
+    participants,
+    venue,
+    essentials,
+    updates,
+    live,
+    polls,
+    questions,
+    chat,
+    people,
+    meetings,
+    push,
+    insights,
+    operations,
+  ],
+};

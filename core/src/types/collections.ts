@@ -6,10 +6,7 @@ import type { VenueCollections } from './api/venue';
 
 /** The row of each collection that devices keep and refresh by changes. Every row has an `id`. */
 export interface Collections
-  extends AgendaCollections,
-    EssentialsCollections,
-    UpdatesCollections,
-    VenueCollections {
+  extends AgendaCollections, EssentialsCollections, UpdatesCollections, VenueCollections {
   forum: Forum;
 }
 

@@ -53,7 +53,8 @@ type ParamNames<Key> = Key extends `${string}/:${infer Name}/${infer Rest}`
 export type ParamsOf<Key> = Record<ParamNames<Key>, string>;
 
 /** What a caller sends for one part of a declaration. */
-export type InputOf<E, Part extends string> = E extends Record<Part, z.ZodType> ? z.input<E[Part]> : undefined;
+export type InputOf<E, Part extends string> =
+  E extends Record<Part, z.ZodType> ? z.input<E[Part]> : undefined;
 
 /** The same part once it is validated. */
 export type OutputOf<E, Part extends string> =

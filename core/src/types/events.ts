@@ -13,7 +13,8 @@ import type { UpdatesEvents } from './api/updates';
 
 /** Every event that the server emits. */
 export interface ServerEvents
-  extends AccountEvents,
+  extends
+    AccountEvents,
     AgendaEvents,
     AgendaImportEvents,
     ChatEvents,

@@ -4,14 +4,24 @@ import { expect, test } from 'vitest';
 import { dateLabel, datesBetween, offsetLabel, wallTime } from './forum-time';
 import { zonedInstant } from './zoned-instant';
 
-const zone = fc.constantFrom('UTC', 'Europe/Brussels', 'Asia/Kathmandu', 'America/St_Johns', 'Australia/Lord_Howe');
-const moment = fc.integer({ min: Date.UTC(2020, 0) / 60_000, max: Date.UTC(2035, 0) / 60_000 }).map((m) => m * 60_000);
+const zone = fc.constantFrom(
+  'UTC',
+  'Europe/Brussels',
+  'Asia/Kathmandu',
+  'America/St_Johns',
+  'Australia/Lord_Howe',
+);
+const moment = fc
+  .integer({ min: Date.UTC(2020, 0) / 60_000, max: Date.UTC(2035, 0) / 60_000 })
+  .map((m) => m * 60_000);
 
 test('wall time agrees with Luxon, and leads back to a moment with the same wall time', () => {
   fc.assert(
     fc.property(moment, zone, (at, name) => {
       const wall = wallTime(at, name);
-      expect(`${wall.date} ${wall.time}`).toBe(DateTime.fromMillis(at, { zone: name }).toFormat('yyyy-MM-dd HH:mm'));
+      expect(`${wall.date} ${wall.time}`).toBe(
+        DateTime.fromMillis(at, { zone: name }).toFormat('yyyy-MM-dd HH:mm'),
+      );
       expect(wallTime(zonedInstant(wall, name), name)).toEqual(wall);
     }),
     { seed: 1, numRuns: 500 },

@@ -19,6 +19,7 @@ export class ActionRate {
     }
     const count = (this.counts.get(actor.id) ?? 0) + 1;
     this.counts.set(actor.id, count);
-    if (count > ACTIONS_PER_MINUTE) throw tooSoon('That was too many actions. Wait a minute.', this.resetAt - now);
+    if (count > ACTIONS_PER_MINUTE)
+      throw tooSoon('That was too many actions. Wait a minute.', this.resetAt - now);
   }
 }

@@ -16,6 +16,8 @@ export function asRefusal(error: unknown, log: Logger): Refusal {
 
   log.error({ err: error }, 'a request failed');
   return OUTAGE.test(code) || OUTAGE_MESSAGE.test(message)
-    ? new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again.', { retryAfter: 2 })
+    ? new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again.', {
+        retryAfter: 2,
+      })
     : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
 }

@@ -46,7 +46,9 @@ export class Bus {
   /** Signals at once, for news that no write stands behind. */
   announce<Payload>({ name }: Topic<Payload>, payload: Payload): void {
     this.deliver(name, payload);
-    this.store.pool?.query('select pg_notify($1, $2)', [CHANNEL, this.encode(name, payload)]).catch(this.report);
+    this.store.pool
+      ?.query('select pg_notify($1, $2)', [CHANNEL, this.encode(name, payload)])
+      .catch(this.report);
   }
 
   async start(): Promise<void> {

@@ -46,7 +46,11 @@ export interface ContextOptions {
 }
 
 /** Opens and migrates the database. Nothing listens or sends until a server starts on the context. */
-export async function openContext(product: Product, settings: Settings, options: ContextOptions = {}): Promise<Context> {
+export async function openContext(
+  product: Product,
+  settings: Settings,
+  options: ContextOptions = {},
+): Promise<Context> {
   const { clock = new Clock(), print = (text): void => void process.stdout.write(`${text}\n`) } = options;
   const log = pino({ level: settings.logLevel }, process.stderr);
   const report = (err: unknown): void => log.error({ err }, 'background work failed');

@@ -21,7 +21,9 @@ export async function encodeImage(bytes: Buffer, { maxEdge, square }: ImageShape
   try {
     const { width, height, format } = await sharp(bytes, { limitInputPixels: false }).metadata();
     if (width * height > SIZE_LIMITS.imagePixels) {
-      throw tooLarge(`This image has more than ${SIZE_LIMITS.imagePixels / 1e6} megapixels. Use a smaller one.`);
+      throw tooLarge(
+        `This image has more than ${SIZE_LIMITS.imagePixels / 1e6} megapixels. Use a smaller one.`,
+      );
     }
     const scalable = format === 'svg';
     const edge = square && !scalable ? Math.min(maxEdge, width, height) : maxEdge;

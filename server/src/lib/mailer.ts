@@ -39,7 +39,11 @@ export class Mailer {
       await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text, html });
     } catch (error) {
       // Only a refused recipient is final: a refused login or a spent quota can be mended.
-      const { command, responseCode = 0, message } = error as Error & { command?: string; responseCode?: number };
+      const {
+        command,
+        responseCode = 0,
+        message,
+      } = error as Error & { command?: string; responseCode?: number };
       throw command === 'RCPT TO' && responseCode >= 500 ? new PermanentFailure(message) : error;
     }
   }
@@ -54,6 +58,8 @@ export class Mailer {
   }
 
   private connect(smtpUrl: string): Promise<Transporter> {
-    return (this.transport ??= import('nodemailer').then(({ createTransport }) => createTransport(withDefaults(smtpUrl))));
+    return (this.transport ??= import('nodemailer').then(({ createTransport }) =>
+      createTransport(withDefaults(smtpUrl)),
+    ));
   }
 }

@@ -10,4 +10,6 @@ const root = findRoot(dirname(fileURLToPath(import.meta.url)));
 
 export const webAppFolder = join(root, 'dist', 'app');
 export const workerFile = join(root, 'dist', 'server', 'worker.js');
-export const { version } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as { version: string };
+export const { version } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as {
+  version: string;
+};

@@ -29,7 +29,9 @@ export function runInWorker<Task extends WorkerTask>(
   let timer: NodeJS.Timeout;
   return new Promise<Awaited<ReturnType<Task>>>((resolve, reject) => {
     timer = setTimeout(() => reject(tooMuch), LONGEST_RUN);
-    worker.on('error', (error: NodeJS.ErrnoException) => reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuch : error));
+    worker.on('error', (error: NodeJS.ErrnoException) =>
+      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuch : error),
+    );
     worker.on('message', (message: Message) => {
       if ('progress' in message) return onProgress?.(message.progress);
       if ('result' in message) return resolve(message.result as Awaited<ReturnType<Task>>);

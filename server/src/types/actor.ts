@@ -11,4 +11,3 @@ export interface Actor {
   /** Set where the token ends before the usual time. */
   expiresAt: number | null;
 }
-

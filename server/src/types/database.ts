@@ -17,7 +17,24 @@ import type { PushTables } from './tables/push';
 import type { InsightsTables } from './tables/insights';
 
 /** Every table. Times are epoch milliseconds. */
-export interface Tables extends FoundationTables, AgendaTables, AgendaImportTables, ScheduleTables, ParticipantsTables, LiveTables, PollsTables, QuestionsTables, ChatTables, PeopleTables, MeetingsTables, UpdatesTables, VenueTables, EssentialsTables, PushTables, InsightsTables {}
+export interface Tables
+  extends
+    FoundationTables,
+    AgendaTables,
+    AgendaImportTables,
+    ScheduleTables,
+    ParticipantsTables,
+    LiveTables,
+    PollsTables,
+    QuestionsTables,
+    ChatTables,
+    PeopleTables,
+    MeetingsTables,
+    UpdatesTables,
+    VenueTables,
+    EssentialsTables,
+    PushTables,
+    InsightsTables {}
 
 /** For reading: committed data, or a transaction's own view. */
 export type Db = Kysely<Tables>;

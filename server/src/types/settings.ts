@@ -4,8 +4,8 @@ export interface Settings {
   port: number;
   /** An origin, with no closing slash. */
   publicUrl: string;
-  /** Off, a number of proxies, or their addresses. */
-  trustProxy: boolean | number | string;
+  /** Off, or the proxies' addresses and ranges. */
+  trustProxy: false | string;
   databaseUrl: string | null;
   smtpUrl: string | null;
   mailFrom: string;

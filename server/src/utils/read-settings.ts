@@ -27,8 +27,8 @@ const environment = z.object({
   TRUST_PROXY: z
     .string()
     .refine(
-      (value) => /^(true|false|\d+)$/.test(value) || value.split(/\s*,\s*/).every(isProxy),
-      'must be the number of proxies in front of the server, or their addresses',
+      (value) => /^(true|false|1|0)$/.test(value) || value.split(/\s*,\s*/).every(isProxy),
+      'must be true, false, or the addresses of the proxies in front of the server',
     )
     .default('false'),
   DATABASE_URL: z
@@ -50,11 +50,10 @@ const environment = z.object({
     .default('info'),
 });
 
-/** `true` means one proxy: trusting every hop would let a client choose its own address. */
+/** `true` means proxies at private addresses: trusting any would let a client choose its own address. */
 function readTrustProxy(value: string): Settings['trustProxy'] {
-  if (value === 'true') return 1;
-  if (value === 'false') return false;
-  return /^\d+$/.test(value) ? Number(value) : value;
+  if (value === 'true' || value === '1') return 'loopback,uniquelocal';
+  return value === 'false' || value === '0' ? false : value;
 }
 
 /** Reads the environment, or refuses with a sentence that names the setting. Empty values count as unset. */
@@ -83,7 +82,8 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     trustProxy: readTrustProxy(env.TRUST_PROXY),
     databaseUrl: env.DATABASE_URL ?? null,
     smtpUrl: env.SMTP_URL ?? null,
-    mailFrom: env.MAIL_FROM ?? `no-reply@${isLoopback(publicUrl.hostname) ? 'localhost' : publicUrl.hostname}`,
+    mailFrom:
+      env.MAIL_FROM ?? `no-reply@${isLoopback(publicUrl.hostname) ? 'localhost' : publicUrl.hostname}`,
     mailRate: env.MAIL_RATE ?? null,
     oneSignal: appId && apiKey ? { appId, apiKey, apiUrl } : null,
     bugsnagApiKey: env.BUGSNAG_API_KEY ?? null,

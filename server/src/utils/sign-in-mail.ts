@@ -2,7 +2,11 @@ import { escapeUTF8 } from 'entities/escape';
 import { MINUTE, SIGN_IN } from '@core/types/limits';
 import type { Mail } from '../types/notices';
 
-export function signInMail(to: string, forumName: string, { link, code }: { link: string; code: string }): Mail {
+export function signInMail(
+  to: string,
+  forumName: string,
+  { link, code }: { link: string; code: string },
+): Mail {
   const terms = `Both work once, for ${SIGN_IN.validFor / MINUTE} minutes. If you did not ask for this, ignore it.`;
   return {
     to,

@@ -44,7 +44,10 @@ export const signInCode = z
   .string()
   .max(40)
   .overwrite((value) => value.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`), `Enter the ${SIGN_IN.codeDigits} digits from the e-mail.`);
+  .regex(
+    new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`),
+    `Enter the ${SIGN_IN.codeDigits} digits from the e-mail.`,
+  );
 
 export const signInProof = z.union(
   [z.object({ token: secret }), z.object({ email, code: signInCode })],

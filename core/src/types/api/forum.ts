@@ -72,7 +72,11 @@ export type AppConfig = z.infer<typeof appConfig>;
 
 export const forumApi = {
   'GET /config': { summary: 'What the app shows before sign-in', access: 'public', response: appConfig },
-  'GET /openapi.json': { summary: 'This API as an OpenAPI document', access: 'public', response: z.looseObject({}) },
+  'GET /openapi.json': {
+    summary: 'This API as an OpenAPI document',
+    access: 'public',
+    response: z.looseObject({}),
+  },
   'POST /setup': {
     summary: 'Create the forum from the one-time set-up link, and sign its organiser in',
     access: 'link',
@@ -89,5 +93,9 @@ export const forumApi = {
     response: forum,
   },
   'DELETE /forum/logo': { summary: 'Remove the logo', access: 'organiser', response: forum },
-  'GET /images/:id': { summary: 'An uploaded image, by its secret address', access: 'link', file: 'image/webp' },
+  'GET /images/:id': {
+    summary: 'An uploaded image, by its secret address',
+    access: 'link',
+    file: 'image/webp',
+  },
 } satisfies Endpoints;

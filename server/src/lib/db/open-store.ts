@@ -17,7 +17,9 @@ export async function openStore(settings: Settings, report: (error: unknown) => 
   } catch (error) {
     await store?.close();
     const { message, code } = error as NodeJS.ErrnoException;
-    throw invalid(`The database of ${databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'} cannot be opened: ${message || code}.`);
+    throw invalid(
+      `The database of ${databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'} cannot be opened: ${message || code}.`,
+    );
   }
 }
 
@@ -25,7 +27,8 @@ export async function openStore(settings: Settings, report: (error: unknown) => 
 export function migrate(store: Store, migrations: Migration[]): Promise<void> {
   return store.write(async (tx) => {
     // Nodes that start together take turns.
-    if (store.dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(tx);
+    if (store.dialect === 'postgres')
+      await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(tx);
     await sql`create table if not exists migrations (name text not null primary key)`.execute(tx);
     const done = (await tx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
     if (done.some((name) => !migrations.some((migration) => migration.name === name))) {

@@ -39,7 +39,13 @@ export async function dropSpentCounters(tx: Tx, now: number): Promise<void> {
 }
 
 /** Books up to `wanted` evenly spaced moments within the next second, after those that any node has booked. */
-export async function bookTurns(tx: Tx, key: string, perSecond: number, wanted: number, now: number): Promise<number[]> {
+export async function bookTurns(
+  tx: Tx,
+  key: string,
+  perSecond: number,
+  wanted: number,
+  now: number,
+): Promise<number[]> {
   const { resetAt: firstFree } = await tx
     .insertInto('rateCounters')
     .values({ key, count: 0, resetAt: now })
@@ -48,7 +54,9 @@ export async function bookTurns(tx: Tx, key: string, perSecond: number, wanted: 
     .executeTakeFirstOrThrow();
   const first = Math.max(firstFree, now);
   const gap = Math.ceil(1000 / perSecond);
-  const turns = Array.from({ length: wanted }, (_, turn) => first + turn * gap).filter((at) => at <= now + 1000);
+  const turns = Array.from({ length: wanted }, (_, turn) => first + turn * gap).filter(
+    (at) => at <= now + 1000,
+  );
   await tx
     .updateTable('rateCounters')
     .set({ resetAt: first + turns.length * gap })

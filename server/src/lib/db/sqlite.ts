@@ -73,7 +73,11 @@ class GroupWriter {
     const answers: (() => void)[] = [];
     const deadline = performance.now() + GROUP_MILLISECONDS;
     try {
-      for (let next = this.queue.shift(); next; next = performance.now() < deadline ? this.queue.shift() : undefined) {
+      for (
+        let next = this.queue.shift();
+        next;
+        next = performance.now() < deadline ? this.queue.shift() : undefined
+      ) {
         if (group.push(next) === 1) this.connection.exec('begin immediate');
         answers.push(await this.run(next));
       }

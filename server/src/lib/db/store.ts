@@ -14,7 +14,10 @@ export interface Store {
 /** Makes a transaction of `db`, with the list that its after-commit actions gather in. */
 export function asTransaction(db: Db): { tx: Tx; actions: (() => void)[] } {
   const actions: (() => void)[] = [];
-  return { tx: Object.assign(db, { afterCommit: (action: () => void) => void actions.push(action) }), actions };
+  return {
+    tx: Object.assign(db, { afterCommit: (action: () => void) => void actions.push(action) }),
+    actions,
+  };
 }
 
 /** The write is durable by now, so an action that fails is reported and does not fail it. */

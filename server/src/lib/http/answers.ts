@@ -34,13 +34,18 @@ export class JsonAnswer {
     const accepted = this.text.length < WORTH_COMPRESSING ? '' : String(request.headers['accept-encoding']);
     const encoding = ['br', 'gzip'].find((name) => accepted.includes(name));
     if (!encoding) return reply.send(this.text);
-    return reply.header('content-encoding', encoding).send(await (this.encoded[encoding] ??= this.encode(encoding)));
+    return reply
+      .header('content-encoding', encoding)
+      .send(await (this.encoded[encoding] ??= this.encode(encoding)));
   }
 
   private encode(encoding: string): Promise<Buffer> {
     if (encoding === 'gzip') return promisify(gzip)(this.text);
     const quality = this.shared && this.text.length < LARGE ? 9 : 4;
-    const params = { [constants.BROTLI_PARAM_QUALITY]: quality, [constants.BROTLI_PARAM_SIZE_HINT]: this.text.length };
+    const params = {
+      [constants.BROTLI_PARAM_QUALITY]: quality,
+      [constants.BROTLI_PARAM_SIZE_HINT]: this.text.length,
+    };
     return promisify(brotliCompress)(this.text, { params });
   }
 }
@@ -54,8 +59,13 @@ export interface FileAnswer {
   immutable?: boolean;
 }
 
-export function sendFile(reply: FastifyReply, type: string, { content, fileName, immutable }: FileAnswer): FastifyReply {
+export function sendFile(
+  reply: FastifyReply,
+  type: string,
+  { content, fileName, immutable }: FileAnswer,
+): FastifyReply {
   if (immutable) reply.header('cache-control', 'private, max-age=31536000, immutable');
-  if (fileName) reply.header('content-disposition', `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`);
+  if (fileName)
+    reply.header('content-disposition', `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`);
   return reply.type(type.startsWith('text/') ? `${type}; charset=utf-8` : type).send(content);
 }

@@ -46,7 +46,12 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:', ...(settings.bugsnagApiKey ? ['https://notify.bugsnag.com'] : [])],
+        connectSrc: [
+          "'self'",
+          'data:',
+          'blob:',
+          ...(settings.bugsnagApiKey ? ['https://notify.bugsnag.com'] : []),
+        ],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],
         formAction: ["'self'"],

@@ -23,7 +23,8 @@ export const endpoints: Record<string, Endpoint> = contract;
 
 export const splitKey = (key: string): [method: Method, path: string] => key.split(' ') as [Method, string];
 
-export const statusOf = ({ status, response, file }: Endpoint): number => status ?? (response || file ? 200 : 204);
+export const statusOf = ({ status, response, file }: Endpoint): number =>
+  status ?? (response || file ? 200 : 204);
 
 async function readCall(endpoint: Endpoint, request: FastifyRequest): Promise<Record<string, unknown>> {
   const params = request.params as Record<string, string>;
@@ -46,7 +47,7 @@ function answer(endpoint: Endpoint, result: unknown, request: FastifyRequest, re
 /** Serves each feature's routes under `/api`, with the access and schemas that the contract declares. */
 export function mountEndpoints(ctx: Context, http: FastifyInstance, admit: Admit): void {
   http.decorateRequest('actor', null);
-  for (const [key, handler] of ctx.features.flatMap(({ routes = {} }) => Object.entries(routes))) {
+  for (const [key, handler] of ctx.features.flatMap(({ routes = {} }) => Object.entries<unknown>(routes))) {
     const endpoint = endpoints[key] as Endpoint;
     const [method, path] = splitKey(key);
     http.route({
@@ -58,7 +59,12 @@ export function mountEndpoints(ctx: Context, http: FastifyInstance, admit: Admit
         request.actor = await admit(endpoint.access, token, method);
       },
       async handler(request, reply) {
-        return answer(endpoint, await (handler as Handler)(ctx, await readCall(endpoint, request)), request, reply);
+        return answer(
+          endpoint,
+          await (handler as Handler)(ctx, await readCall(endpoint, request)),
+          request,
+          reply,
+        );
       },
     });
   }

@@ -6,7 +6,10 @@ import type { Upload } from '../feature-shape';
 const NO_FILE = 'Send one file as multipart/form-data, in the field "file".';
 
 /** Reads the multipart field `file`, and the JSON in the field `options`. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<{ file: Upload; options: unknown }> {
+export async function readUpload(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<{ file: Upload; options: unknown }> {
   const overLimit = tooLarge(`This file is larger than ${maxBytes / 1024 / 1024} MB.`);
   if (Number(request.headers['content-length']) > maxBytes + SIZE_LIMITS.jsonBytes) throw overLimit;
   let file: Upload | undefined;
@@ -16,7 +19,8 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
     for await (const part of request.parts({ limits })) {
       if (part.type === 'file') {
         const bytes = await part.toBuffer();
-        if (part.fieldname === 'file') file = { name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(0, 200), bytes };
+        if (part.fieldname === 'file')
+          file = { name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(0, 200), bytes };
       } else if (part.fieldname === 'options') {
         options = typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
       }

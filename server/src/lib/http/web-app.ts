@@ -13,9 +13,11 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     root: webAppFolder,
     preCompressed: true,
     cacheControl: false,
-    suppressWarning: true,
     setHeaders(response, file) {
-      response.setHeader('cache-control', HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader(
+        'cache-control',
+        HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
       response.setHeader('vary', 'accept-encoding');
     },
   });

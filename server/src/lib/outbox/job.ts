@@ -19,7 +19,14 @@ export interface JobKind<Payload> {
 export const jobKind = <Payload>(
   name: string,
   options: Partial<Omit<JobKind<Payload>, 'name' | 'payload'>> = {},
-): JobKind<Payload> => ({ name, lane: 'general', priority: 5, longestPause: 5 * MINUTE, giveUpAfter: DAY, ...options });
+): JobKind<Payload> => ({
+  name,
+  lane: 'general',
+  priority: 5,
+  longestPause: 5 * MINUTE,
+  giveUpAfter: DAY,
+  ...options,
+});
 
 /** A job runs at least once; `id` is the same for every try. */
 export type JobRunner<Payload> = (payload: Payload, job: { id: string; attempt: number }) => Promise<void>;

@@ -47,7 +47,8 @@ export class LaneDrainer {
 
   /** Resolves when nothing is being claimed or run. */
   async idle(): Promise<void> {
-    while (this.claiming || this.running.size > 0) await Promise.all([this.claiming, ...this.running.values()]);
+    while (this.claiming || this.running.size > 0)
+      await Promise.all([this.claiming, ...this.running.values()]);
   }
 
   stop(): Promise<void> {
@@ -88,7 +89,11 @@ export class LaneDrainer {
     const jobs = await tx
       .updateTable('jobs')
       .set((row) => ({ leasedUntil: Date.now() + LEASE, attempts: row('attempts', '+', 1) }))
-      .where('id', 'in', picked.map(({ id }) => id))
+      .where(
+        'id',
+        'in',
+        picked.map(({ id }) => id),
+      )
       .returningAll()
       .execute();
     return { jobs, turns };

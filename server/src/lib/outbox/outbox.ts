@@ -34,14 +34,31 @@ export class Outbox {
     this.runners.set(kind.name, { kind, run });
   }
 
-  async add<Payload>(tx: Tx, kind: JobKind<Payload>, payload: Payload, options: JobOptions = {}): Promise<void> {
+  async add<Payload>(
+    tx: Tx,
+    kind: JobKind<Payload>,
+    payload: Payload,
+    options: JobOptions = {},
+  ): Promise<void> {
     if (options.key) await this.cancel(tx, kind, options.key);
     await this.addMany(tx, kind, [payload], options);
   }
 
-  async addMany<Payload>(tx: Tx, kind: JobKind<Payload>, payloads: Payload[], options: JobOptions = {}): Promise<void> {
+  async addMany<Payload>(
+    tx: Tx,
+    kind: JobKind<Payload>,
+    payloads: Payload[],
+    options: JobOptions = {},
+  ): Promise<void> {
     const { dueAt = this.clock.now(), key = null } = options;
-    const shared = { kind: kind.name, lane: kind.lane, priority: kind.priority, key, dueAt, firstDueAt: dueAt };
+    const shared = {
+      kind: kind.name,
+      lane: kind.lane,
+      priority: kind.priority,
+      key,
+      dueAt,
+      firstDueAt: dueAt,
+    };
     for (const chunk of chunks(payloads)) {
       const rows = chunk.map((payload) => ({ ...shared, id: newId(), payload: JSON.stringify(payload) }));
       await tx.insertInto('jobs').values(rows).execute();

@@ -41,11 +41,16 @@ class ActorCache {
     this.batch = null;
     if (this.hashesByUser.size > CACHED_USERS) this.drop([...this.hashesByUser.keys()]);
     const { version } = this;
-    const actors = (await Promise.all(chunks(hashes).map((chunk) => selectActors(this.ctx.db, chunk)))).flat();
+    const actors = (
+      await Promise.all(chunks(hashes).map((chunk) => selectActors(this.ctx.db, chunk)))
+    ).flat();
     // A signal during the query may have revoked what it read.
     for (const actor of version === this.version ? actors : []) {
       this.byHash.set(actor.tokenHash, actor);
-      this.hashesByUser.set(actor.id, (this.hashesByUser.get(actor.id) ?? new Set<string>()).add(actor.tokenHash));
+      this.hashesByUser.set(
+        actor.id,
+        (this.hashesByUser.get(actor.id) ?? new Set<string>()).add(actor.tokenHash),
+      );
     }
     return new Map(actors.map((actor) => [actor.tokenHash, actor]));
   }

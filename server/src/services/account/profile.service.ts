@@ -26,7 +26,11 @@ async function publishProfile(ctx: Context, tx: Tx, { id, email }: Actor): Promi
   return getMe(tx, id);
 }
 
-export function changeProfile(ctx: Context, actor: Actor, { conductAccepted, ...patch }: ProfilePatch): Promise<Me> {
+export function changeProfile(
+  ctx: Context,
+  actor: Actor,
+  { conductAccepted, ...patch }: ProfilePatch,
+): Promise<Me> {
   return ctx.write(async (tx) => {
     await updateUser(tx, actor.id, {
       ...patch,

@@ -9,7 +9,12 @@ import { deleteLinks, deleteTokens, insertToken } from './tokens.queries';
 import { ensureUser, selectMe, selectRegistration, selectUserIds } from './users.queries';
 
 /** Signs a registered address in, and makes its account the first time. The caller has checked the proof. */
-export async function startSession(ctx: Context, tx: Tx, email: string, expiresAt: number | null = null): Promise<SignedIn> {
+export async function startSession(
+  ctx: Context,
+  tx: Tx,
+  email: string,
+  expiresAt: number | null = null,
+): Promise<SignedIn> {
   const now = ctx.clock.now();
   const { id, created } = await ensureUser(tx, requireRegistered(await selectRegistration(tx, email)), now);
   const accessToken = newSecret();

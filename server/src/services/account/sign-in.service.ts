@@ -41,13 +41,24 @@ const mailCounters = (email: string): [string, Rate][] => [
 ];
 
 /** A one-time link and code for a registered address. */
-export async function issueSignInLink(ctx: Context, tx: Tx, email: string, validFor: number = SIGN_IN.validFor): Promise<SignInLink> {
+export async function issueSignInLink(
+  ctx: Context,
+  tx: Tx,
+  email: string,
+  validFor: number = SIGN_IN.validFor,
+): Promise<SignInLink> {
   requireRegistered(await selectRegistration(tx, email));
   const token = newSecret();
   const code = String(randomInt(10 ** SIGN_IN.codeDigits)).padStart(SIGN_IN.codeDigits, '0');
   const hash = hashSecret(token);
   const expiresAt = ctx.clock.now() + validFor;
-  await insertLink(tx, { hash, email, codeHash: hashSecret(hash + code), triesLeft: SIGN_IN.triesPerCode, expiresAt });
+  await insertLink(tx, {
+    hash,
+    email,
+    codeHash: hashSecret(hash + code),
+    triesLeft: SIGN_IN.triesPerCode,
+    expiresAt,
+  });
   return { link: ctx.settings.publicUrl + appLinks.signIn(token), code, expiresAt };
 }
 
@@ -56,14 +67,17 @@ export async function requestSignInMail(ctx: Context, email: string, ip: string)
   const registration = await selectRegistration(ctx.db, email);
   if (!registration) {
     const key = `unregistered:${ip}`;
-    const wait = (await waitFor(ctx.db, key, UNREGISTERED, now)) || (await ctx.write((tx) => count(tx, key, UNREGISTERED, now)));
+    const wait =
+      (await waitFor(ctx.db, key, UNREGISTERED, now)) ||
+      (await ctx.write((tx) => count(tx, key, UNREGISTERED, now)));
     if (wait) throw tooSoon('Too many unknown addresses were tried from here. Check the spelling.', wait);
   }
   requireRegistered(registration);
   await ctx.write(async (tx) => {
     for (const [key, rate] of mailCounters(email)) {
       const wait = await count(tx, key, rate, now);
-      if (wait) throw tooSoon('Several e-mails are on their way. Use the newest, or ask at the help desk.', wait);
+      if (wait)
+        throw tooSoon('Several e-mails are on their way. Use the newest, or ask at the help desk.', wait);
     }
     await ctx.outbox.add(tx, signInMailJob, email, { key: email });
   });
@@ -84,13 +98,19 @@ async function spendCode(tx: Tx, email: string, code: string, now: number): Prom
   const match = live.find(({ hash, codeHash }) => hashSecret(hash + code) === codeHash);
   if (match && (await spendLink(tx, match.hash, now))) return email;
   if (live.length > 0) await count(tx, `codes:${email}`, WRONG_CODES, now);
-  return new Refusal(400, 'invalid_code', 'That code is wrong or has expired. Check it, or ask for a new one.');
+  return new Refusal(
+    400,
+    'invalid_code',
+    'That code is wrong or has expired. Check it, or ask for a new one.',
+  );
 }
 
 async function spendProof(tx: Tx, proof: SignInProof, now: number): Promise<string | Refusal> {
   if ('code' in proof) return spendCode(tx, proof.email, proof.code, now);
   const email = await spendLink(tx, hashSecret(proof.token), now);
-  return email ?? new Refusal(400, 'invalid_link', 'This link was used already or has expired. Ask for a new one.');
+  return (
+    email ?? new Refusal(400, 'invalid_link', 'This link was used already or has expired. Ask for a new one.')
+  );
 }
 
 export async function verifySignIn(ctx: Context, proof: SignInProof): Promise<SignedIn> {
@@ -98,7 +118,10 @@ export async function verifySignIn(ctx: Context, proof: SignInProof): Promise<Si
     const email = await spendProof(tx, proof, ctx.clock.now());
     if (email instanceof Refusal) return email;
     // The owner reads these mails, so they were no flood.
-    await resetCounters(tx, mailCounters(email).map(([key]) => key));
+    await resetCounters(
+      tx,
+      mailCounters(email).map(([key]) => key),
+    );
     return startSession(ctx, tx, email);
   });
   if (outcome instanceof Refusal) throw outcome;

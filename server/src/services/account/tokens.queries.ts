@@ -7,7 +7,15 @@ export async function selectActors(db: Db, tokenHashes: string[]): Promise<Actor
     .innerJoin('users', 'users.id', 'tokens.userId')
     .innerJoin('participants', 'participants.email', 'users.email')
     .leftJoin('suspensions', 'suspensions.email', 'users.email')
-    .select(['users.id', 'users.email', 'role', 'doorVolunteer', 'hash as tokenHash', 'issuedAt as signedInAt', 'expiresAt'])
+    .select([
+      'users.id',
+      'users.email',
+      'role',
+      'doorVolunteer',
+      'hash as tokenHash',
+      'issuedAt as signedInAt',
+      'expiresAt',
+    ])
     .where('hash', 'in', tokenHashes)
     .where('suspensions.email', 'is', null)
     .execute();

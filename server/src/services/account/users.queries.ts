@@ -24,12 +24,24 @@ export function selectRegistration(db: Db, email: string): Promise<Registration 
 }
 
 /** Creates the account, with what the participant list knows, unless there is one. */
-export async function ensureUser(tx: Tx, person: Registration, now: number): Promise<{ id: string; created: boolean }> {
+export async function ensureUser(
+  tx: Tx,
+  person: Registration,
+  now: number,
+): Promise<{ id: string; created: boolean }> {
   const { email, name, title, organisation } = person;
   const fresh = newId();
   const { id } = await tx
     .insertInto('users')
-    .values({ id: fresh, email, displayName: name ?? '', title, organisation, pushAlias: newSecret(), createdAt: now })
+    .values({
+      id: fresh,
+      email,
+      displayName: name ?? '',
+      title,
+      organisation,
+      pushAlias: newSecret(),
+      createdAt: now,
+    })
     .onConflict((clash) => clash.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();

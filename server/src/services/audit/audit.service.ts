@@ -4,7 +4,13 @@ import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 
 /** Adds to the log that organisers read. `action` is a stable code; `detail` is a sentence for people. */
-export async function recordAction(ctx: Context, tx: Tx, actor: Actor, action: string, detail: string): Promise<void> {
+export async function recordAction(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  action: string,
+  detail: string,
+): Promise<void> {
   await tx
     .insertInto('auditLog')
     .values({ id: newId(), at: ctx.clock.now(), actorEmail: actor.email, action, detail })

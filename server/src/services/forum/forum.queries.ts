@@ -19,7 +19,10 @@ export async function selectForum(db: Db): Promise<Forum | null> {
 }
 
 /** Gives whether this call created it. The primary key lets only one. */
-export async function insertForum(tx: Tx, { name, timezone, startDate, endDate }: ForumSetup): Promise<boolean> {
+export async function insertForum(
+  tx: Tx,
+  { name, timezone, startDate, endDate }: ForumSetup,
+): Promise<boolean> {
   const created = await tx
     .insertInto('forum')
     .values({
@@ -38,7 +41,11 @@ export async function insertForum(tx: Tx, { name, timezone, startDate, endDate }
 
 /** Locks the row, and gives the logo that it has after the update. */
 export async function updateForumRow(tx: Tx, columns: Updateable<Tables['forum']>): Promise<string | null> {
-  const row = await tx.updateTable('forum').set({ ...columns, singleton: 1 }).returning('logoId').executeTakeFirstOrThrow();
+  const row = await tx
+    .updateTable('forum')
+    .set({ ...columns, singleton: 1 })
+    .returning('logoId')
+    .executeTakeFirstOrThrow();
   return row.logoId;
 }
 

@@ -12,10 +12,18 @@ import { startServer } from './server.service';
 
 export type InitOptions = Record<'name' | 'timezone' | 'start' | 'end' | 'organiser', string>;
 
-const OPTION_OF_FIELD: Record<string, string> = { startDate: 'start', endDate: 'end', organiserEmail: 'organiser' };
+const OPTION_OF_FIELD: Record<string, string> = {
+  startDate: 'start',
+  endDate: 'end',
+  organiserEmail: 'organiser',
+};
 
 /** Runs a command on the forum's data, and closes it afterwards. */
-export async function withContext(product: Product, settings: Settings, command: (ctx: Context) => Promise<void>): Promise<void> {
+export async function withContext(
+  product: Product,
+  settings: Settings,
+  command: (ctx: Context) => Promise<void>,
+): Promise<void> {
   const ctx = await openContext(product, settings);
   try {
     await command(ctx);
@@ -35,15 +43,30 @@ export async function serve(ctx: Context): Promise<void> {
   ctx.print(`Serving ${ctx.settings.publicUrl} on ${ctx.settings.host} port ${port}`);
   if (!ctx.settings.smtpUrl) ctx.print('SMTP_URL is not set, so mail is printed here.');
   if (!(await findForum(ctx))) {
-    ctx.print(`\nThere is no forum yet. Open this one-time link to set it up:\n\n  ${await issueSetupLink(ctx)}\n`);
+    ctx.print(
+      `\nThere is no forum yet. Open this one-time link to set it up:\n\n  ${await issueSetupLink(ctx)}\n`,
+    );
   }
   await stopped;
 }
 
-export async function init(ctx: Context, { name, timezone, start, end, organiser }: InitOptions): Promise<void> {
-  const { data: setup, error } = forumSetup.safeParse({ name, timezone, startDate: start, endDate: end, organiserEmail: organiser });
+export async function init(
+  ctx: Context,
+  { name, timezone, start, end, organiser }: InitOptions,
+): Promise<void> {
+  const { data: setup, error } = forumSetup.safeParse({
+    name,
+    timezone,
+    startDate: start,
+    endDate: end,
+    organiserEmail: organiser,
+  });
   if (error) {
-    throw invalid(error.issues.map(({ path, message }) => `--${OPTION_OF_FIELD[String(path[0])] ?? String(path[0])}: ${message}`).join('\n'));
+    throw invalid(
+      error.issues
+        .map(({ path, message }) => `--${OPTION_OF_FIELD[String(path[0])] ?? String(path[0])}: ${message}`)
+        .join('\n'),
+    );
   }
   await ctx.write((tx) => createForum(ctx, tx, setup));
   ctx.print(`${setup.name} is set up. Run "conference serve", and sign in as ${setup.organiserEmail}.`);

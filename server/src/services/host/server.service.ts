@@ -32,9 +32,13 @@ export async function startServer(ctx: Context): Promise<number> {
   for (const feature of ctx.features) await feature.start?.(ctx, http);
   await serveWebApp(http);
 
-  await http.listen({ host: settings.host, port: settings.port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
-    throw error.syscall ? invalid(`Cannot listen on HOST ${settings.host} and PORT ${settings.port}: ${error.code}.`) : error;
-  });
+  await http
+    .listen({ host: settings.host, port: settings.port, backlog: BACKLOG })
+    .catch((error: NodeJS.ErrnoException) => {
+      throw error.syscall
+        ? invalid(`Cannot listen on HOST ${settings.host} and PORT ${settings.port}: ${error.code}.`)
+        : error;
+    });
   const { port } = http.server.address() as AddressInfo;
   // PORT=0 asks for any free port, which only now is known.
   settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);

@@ -12,7 +12,11 @@ import { parseInput } from '../../utils/parse-input';
 import { actorCache, authenticate, hasExpired } from '../account/authenticate.service';
 import { usersChanged } from '../account/people-changes.service';
 
-type Handler = (ctx: Context, socket: UserSocket, payload: unknown) => object | undefined | Promise<object | undefined>;
+type Handler = (
+  ctx: Context,
+  socket: UserSocket,
+  payload: unknown,
+) => object | undefined | Promise<object | undefined>;
 
 /** A socket whose token ended is dismissed. One whose role changed reconnects, and joins what it now may. */
 async function recheck(ctx: Context, socket: UserSocket): Promise<void> {
@@ -41,7 +45,9 @@ function followAccounts(ctx: Context): void {
 /** Admits sockets by their token, and serves each feature's events with the contract's access and schemas. */
 export function mountSockets(ctx: Context, rate: ActionRate): void {
   const { io } = ctx.realtime;
-  const handlers = new Map(ctx.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents) as [string, Handler][]));
+  const handlers = new Map(
+    ctx.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents) as [string, Handler][]),
+  );
 
   async function dispatch(socket: UserSocket, name: string, payload: unknown): Promise<object> {
     const handler = handlers.get(name);
@@ -67,7 +73,8 @@ export function mountSockets(ctx: Context, rate: ActionRate): void {
   io.on('connection', (socket) => {
     void socket.join(userRoom(socket.data.actor.id));
     socket.onAny((name: string, ...args: unknown[]) => {
-      const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;
+      const acknowledge =
+        typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;
       void dispatch(socket, name, args[0])
         .catch((error: unknown) => asRefusal(error, ctx.log).body)
         .then(acknowledge);

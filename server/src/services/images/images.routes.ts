@@ -3,6 +3,9 @@ import { readImage } from './images.service';
 
 export const images: Feature = {
   routes: {
-    'GET /images/:id': async (ctx, { params }) => ({ content: await readImage(ctx.db, params.id), immutable: true }),
+    'GET /images/:id': async (ctx, { params }) => ({
+      content: await readImage(ctx.db, params.id),
+      immutable: true,
+    }),
   },
 };

@@ -8,7 +8,10 @@ export const imageUrl = (id: string | null): string | null => (id ? `/api/images
 /** Images live in the database, so every node and every backup has them. Encode before the transaction. */
 export async function storeImage(tx: Tx, image: EncodedImage): Promise<string> {
   const id = newId() + newId();
-  await tx.insertInto('images').values({ id, ...image }).execute();
+  await tx
+    .insertInto('images')
+    .values({ id, ...image })
+    .execute();
   return id;
 }
 

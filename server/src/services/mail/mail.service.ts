@@ -6,4 +6,5 @@ import type { Mail } from '../../types/notices';
 export const plainMail = jobKind<Mail>('mail', { lane: 'mail', priority: 3 });
 
 /** Sends once `tx` has committed, behind any sign-in mail. It is stored as it is, so it holds no secret. */
-export const queueMail = (ctx: Context, tx: Tx, mail: Mail): Promise<void> => ctx.outbox.add(tx, plainMail, mail);
+export const queueMail = (ctx: Context, tx: Tx, mail: Mail): Promise<void> =>
+  ctx.outbox.add(tx, plainMail, mail);

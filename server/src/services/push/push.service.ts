@@ -6,4 +6,5 @@ import type { Notice } from '../../types/notices';
 export const noticeJob = jobKind<Notice>('notice', { lane: 'push' });
 
 /** Pushes once `tx` has committed. A vendor's trouble never reaches the caller. */
-export const queueNotice = (ctx: Context, tx: Tx, notice: Notice): Promise<void> => ctx.outbox.add(tx, noticeJob, notice);
+export const queueNotice = (ctx: Context, tx: Tx, notice: Notice): Promise<void> =>
+  ctx.outbox.add(tx, noticeJob, notice);

@@ -8,7 +8,9 @@ export async function insertChanges(tx: Tx, collection: string, ids: string[]): 
   const { rev } = await tx
     .insertInto('syncHeads')
     .values({ collection: ALL, rev: 1 })
-    .onConflict((clash) => clash.column('collection').doUpdateSet((row) => ({ rev: row('syncHeads.rev', '+', 1) })))
+    .onConflict((clash) =>
+      clash.column('collection').doUpdateSet((row) => ({ rev: row('syncHeads.rev', '+', 1) })),
+    )
     .returning('rev')
     .executeTakeFirstOrThrow();
   await tx

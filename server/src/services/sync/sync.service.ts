@@ -25,7 +25,9 @@ const CACHED_CHARACTERS = 24 * 1024 * 1024;
 
 const syncState = perContext((ctx) => ({
   epoch: '',
-  sources: new Map(ctx.features.flatMap(({ collections = {} }) => Object.entries(collections) as [string, Source][])),
+  sources: new Map(
+    ctx.features.flatMap(({ collections = {} }) => Object.entries(collections) as [string, Source][]),
+  ),
   // A crowd asks the same question at the same moment, and shares one answer.
   answers: new LRUCache<string, JsonAnswer, Wanted[]>({
     max: 200,
@@ -34,7 +36,9 @@ const syncState = perContext((ctx) => ({
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context }) =>
       new JsonAnswer(
-        Object.fromEntries(await Promise.all(context.map(async (one) => [one.name, await loadDelta(ctx, one)]))),
+        Object.fromEntries(
+          await Promise.all(context.map(async (one) => [one.name, await loadDelta(ctx, one)])),
+        ),
       ),
   }),
 }));
@@ -45,9 +49,13 @@ function sourceOf(ctx: Context, name: string): Source {
   return source;
 }
 
-async function loadDelta(ctx: Context, { name, view, rev, cursor, since }: Wanted): Promise<CollectionDelta<object>> {
+async function loadDelta(
+  ctx: Context,
+  { name, view, rev, cursor, since }: Wanted,
+): Promise<CollectionDelta<object>> {
   const source = sourceOf(ctx, name);
-  if (since === null) return { cursor, rev, full: true, rows: await source.load(ctx, null, view), removed: [] };
+  if (since === null)
+    return { cursor, rev, full: true, rows: await source.load(ctx, null, view), removed: [] };
   const ids = await selectChangedIds(ctx.db, name, since);
   const rows = (await Promise.all(chunks(ids).map((chunk) => source.load(ctx, chunk, view)))).flat();
   const present = new Set(rows.map(({ id }) => id));
@@ -60,7 +68,11 @@ export async function loadEpoch(ctx: Context): Promise<void> {
 }
 
 /** Heads are read before rows, so a cursor never claims more than its rows hold. */
-export async function changesSince(ctx: Context, actor: Actor, cursors: Record<string, string>): Promise<JsonAnswer> {
+export async function changesSince(
+  ctx: Context,
+  actor: Actor,
+  cursors: Record<string, string>,
+): Promise<JsonAnswer> {
   const { epoch, answers } = syncState(ctx);
   const heads = await selectHeads(ctx.db);
   const wanted: Wanted[] = [];

@@ -1,0 +1,69 @@
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+/** The link, its token and the code in a sign-in mail, or in what `conference sign-in` prints. */
+export function signInParts(text: string) {
+  const [link, token] = /http\S+#token=([\w-]+)/.exec(text)!;
+  return { link, token: token!, code: /(?:^|\s)(\d{8})(?:\s|$)/.exec(text)![1]! };
+}
+
+/** A real SMTP server on loopback. */
+export async function startSmtp() {
+  const received: ReceivedMail[] = [];
+  const unread = new Map<string, ReceivedMail[]>();
+  let server: SMTPServer;
+  let port = 0;
+
+  const inbox = {
+    received,
+    url: '',
+    /** Set it to answer a recipient with an SMTP code, such as 451 or 550. */
+    refuse: (_to: string): number | undefined => undefined,
+    /** The next unread mail to an address, once it arrives. */
+    async next(to: string, timeout = 30_000): Promise<ReceivedMail> {
+      for (const deadline = Date.now() + timeout; Date.now() < deadline;) {
+        const mail = unread.get(to)?.shift();
+        if (mail) return mail;
+        await new Promise((resolve) => setTimeout(resolve, 20));
+      }
+      throw new Error(`No mail came for ${to}.`);
+    },
+    /** Listens; after `stop`, on the same port again. */
+    async start() {
+      server = new SMTPServer({
+        authOptional: true,
+        disabledCommands: ['STARTTLS'],
+        disableReverseLookup: true,
+        closeTimeout: 1,
+        onRcptTo({ address }, _session, done) {
+          const responseCode = inbox.refuse(address);
+          done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : undefined);
+        },
+        onData(stream, { envelope }, done) {
+          simpleParser(stream, { skipTextToHtml: true }).then(({ subject = '', text = '', html }) => {
+            for (const { address: to } of envelope.rcptTo) {
+              const mail = { to, subject, text, html: html || '' };
+              received.push(mail);
+              unread.set(to, [...(unread.get(to) ?? []), mail]);
+            }
+            done();
+          }, done);
+        },
+      }).on('error', () => undefined);
+      await new Promise<void>((resolve) => server.listen(port, '127.0.0.1', resolve));
+      port = (server.server.address() as AddressInfo).port;
+      inbox.url = `smtp://127.0.0.1:${port}`;
+    },
+    stop: () => new Promise<void>((resolve) => server.close(() => resolve())),
+  };
+  await inbox.start();
+  return inbox;
+}
