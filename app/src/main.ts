@@ -1,10 +1,14 @@
 import { inject, provideAppInitializer, provideBrowserGlobalErrorListeners } from '@angular/core';
 import { bootstrapApplication } from '@angular/platform-browser';
 import { provideRouter, RouteReuseStrategy, withComponentInputBinding } from '@angular/router';
+import { provideServiceWorker } from '@angular/service-worker';
+import { Capacitor } from '@capacitor/core';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
+import { from } from 'rxjs';
 import { features, routes } from './app.routes';
 import { FEATURES } from './lib/features';
+import { FirstScreen } from './lib/first-screen';
 import { AppComponent } from './services/shell/app.component';
 import { Startup } from './services/shell/startup.service';
 
@@ -16,6 +20,10 @@ void bootstrapApplication(AppComponent, {
       useSetInputAPI: true,
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
       focusManagerPriority: ['heading'],
+    }),
+    provideServiceWorker('ngsw-worker.js', {
+      enabled: !Capacitor.isNativePlatform(),
+      registrationStrategy: () => from(inject(FirstScreen).shown),
     }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: FEATURES, useValue: features },

@@ -32,6 +32,12 @@ export class Credentials {
     await preferences.set(KEY, { token, user });
   }
 
+  /** Another browser tab has signed in since this one started. */
+  async superseded(): Promise<boolean> {
+    const saved = await preferences.get<Saved>(KEY);
+    return saved !== undefined && saved.token !== this.token();
+  }
+
   /** Forgets the saved copy only: open screens keep their user until the app reloads. */
   forget(): Promise<void> {
     return preferences.remove(KEY);

@@ -37,8 +37,8 @@ export class Navigation {
   }
 
   /** Opens a screen with nothing behind it. */
-  restart(path: string): Promise<boolean> {
-    return this.nav.navigateRoot(this.resolve(path));
+  restart(path: string, { replaceUrl = false } = {}): Promise<boolean> {
+    return this.nav.navigateRoot(this.resolve(path), { replaceUrl });
   }
 
   /** To the previous screen; after a deep link there is none, and `fallback` or the tab's root opens. */

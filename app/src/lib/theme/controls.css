@@ -237,3 +237,22 @@ select.chip {
   border-color: var(--accent);
   color: var(--ink);
 }
+
+/* A field around a checkbox. */
+.field.tick {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  align-items: center;
+}
+.field.tick > input {
+  order: -1;
+}
+.field.tick > label {
+  margin: 0;
+  padding: var(--s3);
+  font-size: 1rem;
+  cursor: pointer;
+}
+.field.tick > .field-notes {
+  grid-column: 1 / -1;
+}

@@ -25,6 +25,11 @@
 .row > app-icon {
   color: var(--muted);
 }
+.row > .row-icon {
+  margin-right: var(--s1);
+  color: var(--accent);
+  font-size: 18px;
+}
 .row-main {
   display: flex;
   flex: 1;

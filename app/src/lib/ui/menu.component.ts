@@ -17,7 +17,7 @@ import { LinkDirective } from './link.directive';
         <h2 class="strip">{{ group.name }}</h2>
         @for (entry of group.entries; track entry.path) {
           <a class="row" [appLink]="entry.path">
-            <app-icon class="lead" [icon]="entry.icon" />
+            <app-icon class="row-icon" [icon]="entry.icon" />
             <span class="row-main">
               <span class="row-title">{{ entry.label }}</span>
               @if (entry.hint) {
@@ -31,13 +31,6 @@ import { LinkDirective } from './link.directive';
           </a>
         }
       </section>
-    }
-  `,
-  styles: `
-    .lead {
-      margin-right: var(--s1);
-      color: var(--accent);
-      font-size: 18px;
     }
   `,
 })

@@ -12,7 +12,7 @@ export class Sheets {
     content: Type<unknown>,
     inputs: Record<string, unknown> = {},
   ): Promise<Result | undefined> {
-    const { SheetComponent } = await import('./overlays');
+    const { SheetComponent } = await import('./sheet.component');
     const sheet = await this.modals.create({
       component: SheetComponent,
       componentProps: { heading, content, inputs },

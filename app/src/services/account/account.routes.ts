@@ -1,3 +1,33 @@
+import { personOutline } from 'ionicons/icons';
+import { signedIn } from '../../guards/signed-in.guard';
+import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
-export const accountFeature: Feature = {};
+export const accountFeature: Feature = {
+  top: [
+    { path: 'sign-in', loadComponent: () => import('./sign-in.page').then((m) => m.SignInPage) },
+    {
+      path: 'welcome',
+      canActivate: [signedIn],
+      loadComponent: () => import('./welcome.page').then((m) => m.WelcomePage),
+    },
+  ],
+  details: [
+    {
+      path: 'profile',
+      canDeactivate: [unsavedChanges],
+      loadComponent: () => import('./profile.page').then((m) => m.ProfilePage),
+    },
+  ],
+  more: [
+    {
+      group: 'Settings',
+      order: 0,
+      label: 'Profile',
+      hint: 'Your name, photo and who can find you',
+      icon: personOutline,
+      path: 'profile',
+    },
+  ],
+  lifecycle: () => import('./account.lifecycle').then((m) => m.AccountLifecycle),
+};

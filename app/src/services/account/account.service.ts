@@ -4,6 +4,10 @@ import { Api } from '../../lib/api';
 import { Credentials } from '../../lib/credentials';
 import { DeviceCache } from '../../lib/device-cache';
 import { Lifecycles } from '../../lib/lifecycles';
+import { Navigation } from '../../lib/navigation';
+import { preferences } from '../../lib/preferences';
+
+const EXPIRED = 'sign-in-expired';
 
 /**
  * The signed-in user. Leaving always reloads the app, so no service ever holds two users' data
@@ -15,6 +19,7 @@ export class Account {
   private readonly cache = inject(DeviceCache);
   private readonly credentials = inject(Credentials);
   private readonly lifecycles = inject(Lifecycles);
+  private readonly navigation = inject(Navigation);
   private leaving = false;
 
   /** For screens behind sign-in. */
@@ -28,24 +33,42 @@ export class Account {
     this.credentials.refused.subscribe(() => void this.expire());
   }
 
-  async begin({ accessToken, user }: SignedIn): Promise<void> {
-    await this.cache.dropOtherUsers(user.id);
-    await this.credentials.save(accessToken, user);
+  /** The server, not the user, ended the last sign-in on this device. */
+  async wasExpired(): Promise<boolean> {
+    return (await preferences.get<boolean>(EXPIRED)) ?? false;
   }
 
-  async update(patch: Partial<ProfilePatch>): Promise<void> {
+  /** Takes a new token and opens `path`. Whoever was signed in here is signed out. */
+  async begin({ accessToken, user }: SignedIn, path: string): Promise<void> {
+    const previous = this.credentials.user();
+    if (previous) {
+      this.leaving = true;
+      if (previous.id !== user.id) await this.lifecycles.signOut('beforeSignOut');
+      await this.revoke().catch(() => undefined);
+      if (previous.id !== user.id) await this.clear({ keepQueue: false });
+    }
+    await Promise.all([this.cache.dropOtherUsers(user.id), preferences.remove(EXPIRED)]);
+    await this.credentials.save(accessToken, user);
+    if (previous) location.replace(path);
+    else await this.navigation.restart(path, { replaceUrl: true });
+  }
+
+  async update(patch: ProfilePatch): Promise<void> {
     await this.accept(await this.api.call('PATCH /me', { body: patch }));
   }
 
   /** Takes a profile that the server answered with. */
   async accept(user: Me): Promise<void> {
+    const superseded = await this.credentials.superseded();
     const token = this.credentials.token();
-    if (token && !this.leaving) await this.credentials.save(token, user);
+    if (!token || this.leaving) return;
+    if (superseded) location.reload();
+    else await this.credentials.save(token, user);
   }
 
   /** Rejects, and leaves the user signed in, if the token could not be revoked. */
-  async signOut({ everywhere = false } = {}): Promise<void> {
-    await this.leaveAfter(() => this.api.call('POST /auth/sign-out', { body: { everywhere } }));
+  signOut({ everywhere = false } = {}): Promise<void> {
+    return this.leaveAfter(() => this.revoke(everywhere));
   }
 
   /** Runs a request that ends the token, such as deleting the account, and then clears this device. */
@@ -62,10 +85,17 @@ export class Account {
     location.replace('/sign-in');
   }
 
+  private revoke(everywhere = false): Promise<void> {
+    return this.api.call('POST /auth/sign-out', { body: { everywhere } });
+  }
+
   private async expire(): Promise<void> {
     if (this.leaving) return;
     this.leaving = true;
-    await this.clear({ keepQueue: true });
+    if (!(await this.credentials.superseded())) {
+      await preferences.set(EXPIRED, true);
+      await this.clear({ keepQueue: true });
+    }
     location.reload();
   }
 

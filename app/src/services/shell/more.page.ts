@@ -1,19 +1,51 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import {
+  chevronForward,
+  logOutOutline,
+  mailOutline,
+  phonePortraitOutline,
+  refreshOutline,
+  shieldCheckmarkOutline,
+} from 'ionicons/icons';
+import { CurrentForum } from '../../lib/current-forum';
 import { FEATURES } from '../../lib/features';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import { MenuComponent } from '../../lib/ui/menu.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { MORE_GROUPS } from '../../types/feature';
+import { dateRange } from '../../utils/date-range';
 import { menuGroups } from '../../utils/menu-groups';
+import { Account } from '../account/account.service';
+import { SignOut } from '../account/sign-out.service';
+import { AppVersion } from './app-version.service';
 
 @Component({
   selector: 'app-more',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [MenuComponent, PageComponent],
-  template: `<app-page heading="More"><app-menu tab="more" [groups]="groups" /></app-page>`,
+  imports: [AvatarComponent, IconComponent, LinkDirective, MenuComponent, PageComponent],
+  templateUrl: './more.page.html',
 })
 export class MorePage {
+  protected readonly me = inject(Account).me;
+  protected readonly current = inject(CurrentForum);
+  protected readonly signOut = inject(SignOut);
+  protected readonly version = inject(AppVersion);
   protected readonly groups = menuGroups(
     MORE_GROUPS,
     inject(FEATURES).flatMap((feature) => feature.more ?? []),
   );
+  protected readonly position = computed(() =>
+    [this.me().title, this.me().organisation].filter(Boolean).join(' · '),
+  );
+  protected readonly dateRange = dateRange;
+  protected readonly icons = {
+    chevronForward,
+    logOutOutline,
+    mailOutline,
+    phonePortraitOutline,
+    refreshOutline,
+    shieldCheckmarkOutline,
+  };
 }

@@ -1,0 +1,49 @@
+import { inject, type Signal, signal } from '@angular/core';
+import { SIZE_LIMITS } from '@core/types/limits';
+import { messageOf } from '../api-error';
+import type { Picked } from '../gallery';
+import { Announcer } from './announcer';
+
+export interface ImageChooser {
+  busy: Signal<boolean>;
+  error: Signal<string | undefined>;
+  /** Sends the outcome of `pickImage()` or `takePhoto()`. */
+  use(picked: Promise<Picked>): Promise<void>;
+  remove(): Promise<void>;
+}
+
+interface ImageChooserOptions {
+  upload: (file: Blob) => Promise<unknown>;
+  remove: () => Promise<unknown>;
+  /** What to say when the system refuses access. */
+  denied: string;
+}
+
+/** The state of one image that is saved as soon as it is chosen. */
+export function imageChooser({ upload, remove, denied }: ImageChooserOptions): ImageChooser {
+  const announcer = inject(Announcer);
+  const busy = signal(false);
+  const error = signal<string | undefined>(undefined);
+
+  async function save(request: () => Promise<unknown>): Promise<void> {
+    busy.set(true);
+    error.set(undefined);
+    await request().then(
+      () => announcer.say('Saved.'),
+      (failure: unknown) => error.set(messageOf(failure)),
+    );
+    busy.set(false);
+  }
+
+  async function use(picked: Promise<Picked>): Promise<void> {
+    const file = await picked.catch(() => undefined);
+    if (file === 'cancelled') return;
+    if (file === 'denied') error.set(denied);
+    else if (!file) error.set('This picture could not be read. Choose another.');
+    else if (file.size > SIZE_LIMITS.imageBytes) {
+      error.set(`Choose a picture under ${SIZE_LIMITS.imageBytes / 1024 ** 2} MB.`);
+    } else await save(() => upload(file));
+  }
+
+  return { busy, error, use, remove: () => save(remove) };
+}

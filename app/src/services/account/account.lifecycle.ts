@@ -1,0 +1,45 @@
+import { computed, effect, inject, Injectable, untracked } from '@angular/core';
+import { catchError, EMPTY, from, merge, startWith, switchMap } from 'rxjs';
+import { Api } from '../../lib/api';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { ImageCache } from '../../lib/image-cache';
+import { Navigation } from '../../lib/navigation';
+import { Socket } from '../../lib/socket';
+import { Staleness } from '../../lib/staleness';
+import type { Lifecycle } from '../../types/feature';
+import { Account } from './account.service';
+
+/** Keeps the saved profile in step with other devices and with the organisers. */
+@Injectable({ providedIn: 'root' })
+export class AccountLifecycle implements Lifecycle {
+  private readonly account = inject(Account);
+  private readonly api = inject(Api);
+
+  start(): void {
+    merge(inject(Socket).on('me:changed'), inject(Staleness).suspected)
+      .pipe(
+        startWith(undefined),
+        switchMap(() => from(this.api.call('GET /me')).pipe(catchError(() => EMPTY))),
+      )
+      .subscribe((user) => void this.account.accept(user));
+    this.leaveManageWithTheRole();
+    this.keepOwnImages();
+  }
+
+  private leaveManageWithTheRole(): void {
+    const { worksDesk } = inject(Credentials);
+    const navigation = inject(Navigation);
+    effect(() => {
+      if (!worksDesk() && navigation.tab() === 'manage') untracked(() => void navigation.restart('/agenda'));
+    });
+  }
+
+  private keepOwnImages(): void {
+    const images = inject(ImageCache);
+    const { brand } = inject(CurrentForum);
+    const photo = computed(() => this.account.me().photoUrl);
+    const logo = computed(() => brand()?.logoUrl);
+    effect(() => void images.keep('account', [photo(), logo()]));
+  }
+}

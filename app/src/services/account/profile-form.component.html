@@ -1,0 +1,36 @@
+<form class="stack" [formGroup]="form" (ngSubmit)="save.run()">
+  <app-photo [name]="name()" />
+  <app-field label="Display name"><input autocomplete="name" formControlName="displayName" /></app-field>
+  <app-field label="Job title"><input autocomplete="organization-title" formControlName="title" /></app-field>
+  <app-field label="Organisation"
+    ><input autocomplete="organization" formControlName="organisation"
+  /></app-field>
+  <app-field label="Bio" hint="What you work on, and whom you hope to meet." [max]="bioLimit">
+    <textarea rows="4" formControlName="bio"></textarea>
+  </app-field>
+
+  <fieldset>
+    <legend class="label">Who can reach you</legend>
+    @for (choice of choices; track choice.name) {
+      <label class="row">
+        <span class="row-main">
+          <span class="row-title">{{ choice.label }}</span>
+          <span class="row-meta">{{ choice.hint }}</span>
+        </span>
+        <input type="checkbox" role="switch" class="switch" [formControlName]="choice.name" />
+      </label>
+    }
+  </fieldset>
+
+  @if (conductToAccept(); as conduct) {
+    <h2 id="conduct-heading" class="label">Code of conduct</h2>
+    <p class="notice prose conduct" role="region" aria-labelledby="conduct-heading" tabindex="0">
+      {{ conduct }}
+    </p>
+    <app-field class="tick" label="I accept the code of conduct">
+      <input type="checkbox" formControlName="conductAccepted" />
+    </app-field>
+  }
+
+  <app-submit [of]="save">{{ action() }}</app-submit>
+</form>

@@ -1,0 +1,66 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  inject,
+  input,
+  linkedSignal,
+  output,
+  signal,
+} from '@angular/core';
+import { messageOf } from '../../lib/api-error';
+import { Credentials } from '../../lib/credentials';
+import { SignIn } from './sign-in.service';
+
+/** Mail scanners open links, so opening this spends nothing: the button does. */
+@Component({
+  selector: 'app-sign-in-link',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <div class="stack tight">
+      <h1 class="title">Finish signing in</h1>
+      <p class="muted">
+        This link works once, on this device. To sign in to an installed app, enter the mail's code there
+        instead.
+      </p>
+    </div>
+    @if (current) {
+      <p class="notice cue">
+        {{ current.email }} is signed in here now. If this link is someone else's, they take over.
+      </p>
+    }
+    @if (error(); as message) {
+      <p class="notice danger" role="alert">{{ message }}</p>
+    }
+    <button type="button" class="btn primary block" [attr.aria-busy]="busy()" (click)="spend()">
+      Sign in
+    </button>
+    @if (current || error()) {
+      <button type="button" class="btn block" (click)="giveUp.emit()">
+        {{ current ? 'Back to the agenda' : 'Get a new link' }}
+      </button>
+    }
+  `,
+})
+export class SignInLinkComponent {
+  readonly token = input.required<string>();
+  readonly next = input<string>();
+  readonly giveUp = output();
+
+  private readonly signIn = inject(SignIn);
+  protected readonly current = inject(Credentials).user();
+  protected readonly busy = signal(false);
+  protected readonly error = linkedSignal<string, string | undefined>({
+    source: this.token,
+    computation: () => undefined,
+  });
+
+  protected async spend(): Promise<void> {
+    if (this.busy()) return;
+    this.busy.set(true);
+    await this.signIn.finish({ token: this.token() }, this.next()).catch((error: unknown) => {
+      this.error.set(messageOf(error));
+      this.busy.set(false);
+    });
+  }
+}

@@ -1,0 +1,81 @@
+import { ChangeDetectionStrategy, Component, inject, input, type OnInit, signal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { constructOutline } from 'ionicons/icons';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { linkToken } from '../../lib/link-token';
+import { Navigation } from '../../lib/navigation';
+import { resumed } from '../../lib/resumed';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { ownPath } from '../../utils/own-path';
+import { DoorComponent } from './door.component';
+import { SignInCodeComponent } from './sign-in-code.component';
+import { SignInEmailComponent } from './sign-in-email.component';
+import { SignInLinkComponent } from './sign-in-link.component';
+import { SignIn } from './sign-in.service';
+
+@Component({
+  selector: 'app-sign-in',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [DoorComponent, EmptyComponent, SignInCodeComponent, SignInEmailComponent, SignInLinkComponent],
+  template: `
+    <app-door>
+      @if (token(); as token) {
+        <app-sign-in-link [token]="token" [next]="next()" (giveUp)="askAgain()" />
+      } @else if (config()?.forum === null) {
+        <app-empty
+          heading="This forum is not set up yet"
+          text="If you are its organiser, open the set-up link that the server printed when it started."
+          [icon]="setUpIcon"
+        />
+      } @else if (signIn.attempt(); as attempt) {
+        <app-sign-in-code [attempt]="attempt" [next]="next()" />
+      } @else if (restored()) {
+        <app-sign-in-email [next]="next()" />
+      }
+      @if (!token() && config()?.mailGoesToTerminal && config()?.forum) {
+        <p class="notice cue">
+          This server sends no mail. The link and code are printed in the terminal where it runs.
+        </p>
+      }
+      @if (config()?.forum?.contactEmail; as address) {
+        <p class="meta">
+          Can't get in? Ask at the help desk, or write to <a [href]="'mailto:' + address">{{ address }}</a>.
+        </p>
+      }
+    </app-door>
+  `,
+})
+export class SignInPage implements OnInit {
+  /** The screen that was being opened. */
+  readonly next = input<string>();
+
+  private readonly credentials = inject(Credentials);
+  private readonly navigation = inject(Navigation);
+  protected readonly signIn = inject(SignIn);
+  protected readonly config = inject(CurrentForum).config.value;
+  protected readonly token = linkToken();
+  protected readonly restored = signal(false);
+  protected readonly setUpIcon = constructOutline;
+
+  constructor() {
+    resumed.pipe(takeUntilDestroyed()).subscribe(() => void this.followOtherTab());
+  }
+
+  ngOnInit(): void {
+    void this.signIn.restore().then(() => {
+      if (this.credentials.user() && !this.token())
+        void this.navigation.restart(ownPath(this.next()), { replaceUrl: true });
+      else this.restored.set(true);
+    });
+  }
+
+  protected async askAgain(): Promise<void> {
+    await this.navigation.restart(this.credentials.user() ? '/agenda' : '/sign-in');
+  }
+
+  /** The mail's link was opened in another tab of this browser. */
+  private async followOtherTab(): Promise<void> {
+    if (await this.credentials.superseded()) location.reload();
+  }
+}

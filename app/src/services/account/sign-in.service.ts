@@ -1,0 +1,53 @@
+import { inject, Injectable, signal } from '@angular/core';
+import type { SignInProof } from '@core/types/api/account';
+import { SIGN_IN } from '@core/types/limits';
+import { Api } from '../../lib/api';
+import { Clock } from '../../lib/clock';
+import { preferences } from '../../lib/preferences';
+import { ownPath } from '../../utils/own-path';
+import { Account } from './account.service';
+
+export interface Attempt {
+  email: string;
+  sentAt: number;
+  next?: string;
+}
+
+const KEY = 'sign-in-attempt';
+
+/**
+ * A sign-in under way. It is saved, because a phone may close the app while its owner reads the mail,
+ * and because the mail's link opens a new tab that must still know where they were going.
+ */
+@Injectable({ providedIn: 'root' })
+export class SignIn {
+  private readonly account = inject(Account);
+  private readonly api = inject(Api);
+  private readonly clock = inject(Clock);
+  private readonly current = signal<Attempt | undefined>(undefined);
+
+  readonly attempt = this.current.asReadonly();
+
+  async restore(): Promise<void> {
+    const saved = await preferences.get<Attempt>(KEY);
+    if (saved && this.clock.now() < saved.sentAt + SIGN_IN.validFor) this.current.set(saved);
+    else await this.abandon();
+  }
+
+  async sendMail(email: string, next: string | undefined): Promise<void> {
+    await this.api.call('POST /auth/link', { body: { email } });
+    this.current.set({ email: email.trim(), sentAt: this.clock.now(), next });
+    await preferences.set(KEY, this.current());
+  }
+
+  async abandon(): Promise<void> {
+    this.current.set(undefined);
+    await preferences.remove(KEY);
+  }
+
+  async finish(proof: SignInProof, next: string | undefined): Promise<void> {
+    const signedIn = await this.api.call('POST /auth/verify', { body: proof });
+    await preferences.remove(KEY);
+    await this.account.begin(signedIn, ownPath(next ?? this.current()?.next));
+  }
+}

@@ -1,0 +1,57 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { shieldCheckmarkOutline } from 'ionicons/icons';
+import { CurrentForum } from '../../lib/current-forum';
+import { Sync } from '../../lib/sync';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Account } from '../account/account.service';
+
+@Component({
+  selector: 'app-conduct',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Code of conduct">
+      @if (forum()?.codeOfConduct; as conduct) {
+        <div class="stack pad">
+          <p class="prose">{{ conduct }}</p>
+          @if (forum()?.contactEmail; as address) {
+            <p class="notice">
+              To report a problem, write to <a [href]="'mailto:' + address">{{ address }}</a>.
+            </p>
+          }
+          @if (account.me().conductAccepted) {
+            <span class="badge go">Accepted</span>
+          } @else {
+            <button type="button" class="btn primary block" (click)="accept()">
+              I accept the code of conduct
+            </button>
+          }
+        </div>
+      } @else if (forum()) {
+        <app-empty
+          heading="No code of conduct yet"
+          text="It appears here once the organisers publish one."
+          [icon]="icon"
+        />
+      } @else {
+        <app-load-state [source]="source" />
+      }
+    </app-page>
+  `,
+})
+export class ConductPage {
+  private readonly dialogs = inject(Dialogs);
+  protected readonly account = inject(Account);
+  protected readonly forum = inject(CurrentForum).forum;
+  protected readonly source = inject(Sync).collection('forum');
+  protected readonly icon = shieldCheckmarkOutline;
+
+  protected async accept(): Promise<void> {
+    await this.account
+      .update({ conductAccepted: true })
+      .catch((error: unknown) => this.dialogs.failure(error));
+  }
+}

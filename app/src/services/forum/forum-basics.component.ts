@@ -1,0 +1,39 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { FieldComponent } from '../../lib/forms/field.component';
+
+export type ForumBasics = Record<'name' | 'timezone' | 'startDate' | 'endDate', FormControl<string>>;
+
+/** The fields that set-up and Forum settings share. */
+@Component({
+  selector: 'app-forum-basics',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FieldComponent, ReactiveFormsModule],
+  host: { class: 'stack' },
+  template: `
+    <app-field label="Forum name" path="name"><input [formControl]="controls().name" /></app-field>
+    <div class="pair">
+      <app-field label="First day" path="startDate"
+        ><input type="date" [formControl]="controls().startDate"
+      /></app-field>
+      <app-field label="Last day" path="endDate"
+        ><input type="date" [formControl]="controls().endDate"
+      /></app-field>
+    </div>
+    <app-field label="Time zone" path="timezone" hint="The venue's. Everyone sees every time in it.">
+      <select [formControl]="controls().timezone">
+        @for (zone of zones(); track zone) {
+          <option [value]="zone">{{ zone.replaceAll('_', ' ') }}</option>
+        }
+      </select>
+    </app-field>
+  `,
+})
+export class ForumBasicsComponent {
+  readonly controls = input.required<ForumBasics>();
+
+  // Browsers list one name for each zone, which may not be the one that the forum was given.
+  protected readonly zones = computed(() =>
+    [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC', this.controls().timezone.value])].sort(),
+  );
+}

@@ -1,0 +1,31 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { CurrentForum } from '../../lib/current-forum';
+import { Sync } from '../../lib/sync';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { SettingsFormComponent } from './settings-form.component';
+
+@Component({
+  selector: 'app-forum-settings',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LoadStateComponent, PageComponent, SettingsFormComponent],
+  template: `
+    <app-page heading="Forum settings">
+      @if (forum(); as forum) {
+        <app-settings-form [forum]="forum" />
+      } @else {
+        <app-load-state [source]="source" />
+      }
+    </app-page>
+  `,
+})
+export class SettingsPage implements HoldsUnsavedChanges {
+  private readonly settings = viewChild(SettingsFormComponent);
+  protected readonly forum = inject(CurrentForum).forum;
+  protected readonly source = inject(Sync).collection('forum');
+
+  hasUnsavedChanges(): boolean {
+    return this.settings()?.form.dirty ?? false;
+  }
+}

@@ -1,0 +1,87 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { forumSetup } from '@core/types/api/forum';
+import { checkmark, linkOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { CurrentForum } from '../../lib/current-forum';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { linkToken } from '../../lib/link-token';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { Account } from '../account/account.service';
+import { DoorComponent } from '../account/door.component';
+import { ForumBasicsComponent } from './forum-basics.component';
+
+@Component({
+  selector: 'app-setup',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    DoorComponent,
+    EmptyComponent,
+    FieldComponent,
+    ForumBasicsComponent,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
+  template: `
+    <app-door>
+      @if (forum.config.value()?.forum && !create.busy()) {
+        <app-empty
+          heading="This forum is already set up"
+          text="Its set-up link has been used."
+          [icon]="icons.checkmark"
+        >
+          <a class="btn primary" href="/sign-in">Sign in</a>
+        </app-empty>
+      } @else if (!token()) {
+        <app-empty
+          heading="This link is not complete"
+          text="Open the whole set-up link that the server printed when it started."
+          [icon]="icons.linkOutline"
+        />
+      } @else {
+        <form class="stack" [formGroup]="form" (ngSubmit)="create.run()">
+          <div class="stack tight">
+            <h1 class="title">Set up your forum</h1>
+            <p class="muted">
+              You can change all of this later. The programme and the participant list come next.
+            </p>
+          </div>
+          <app-forum-basics [controls]="form.controls" />
+          <app-field
+            label="Your e-mail address"
+            hint="You become the first organiser, and sign in with it from now on."
+          >
+            <input type="email" autocomplete="email" autocapitalize="off" formControlName="organiserEmail" />
+          </app-field>
+          <app-submit [of]="create">Create the forum</app-submit>
+        </form>
+      }
+    </app-door>
+  `,
+})
+export class SetupPage {
+  private readonly account = inject(Account);
+  private readonly api = inject(Api);
+  protected readonly forum = inject(CurrentForum);
+  protected readonly token = linkToken();
+  protected readonly icons = { checkmark, linkOutline };
+
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    name: '',
+    timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    startDate: '',
+    endDate: '',
+    organiserEmail: '',
+  });
+  protected readonly create = submission({
+    form: this.form,
+    schema: forumSetup,
+    send: async (setup) => {
+      const signedIn = await this.api.call('POST /setup', { body: { ...setup, token: this.token() ?? '' } });
+      await this.forum.config.reload();
+      await this.account.begin(signedIn, '/manage');
+    },
+  });
+}
