@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { notFound } from '@core/types/errors';
+import { countOf } from '@core/utils/count-of';
 import { wallTime } from '@core/utils/forum-time';
 import type { ImportPlan, StoredProgramme, StoredSession, StoredSource } from '../../types/import-plan';
 import type { Programme, ReadSettings, SkippedEntry } from '../../types/programme-file';
@@ -48,18 +49,14 @@ function notesOn(
   const outside = entries
     .map(({ start }) => wallTime(start, timezone).date)
     .filter((date) => date < startDate || date > endDate);
-  const count = (sessions: number, one: string, many: string): string[] =>
-    sessions
-      ? [sessions === 1 ? `1 session ${one}` : `${sessions.toLocaleString('en')} sessions ${many}`]
-      : [];
   return [
-    ...count(outside.length, 'starts outside the forum’s dates.', 'start outside the forum’s dates.'),
-    ...count(
-      spared,
-      'stays as it is, because its entry cannot be used.',
-      'stay as they are, because their entries cannot be used.',
-    ),
-  ];
+    outside.length
+      ? `${countOf(outside.length, 'session starts', 'sessions start')} outside the forum’s dates.`
+      : '',
+    spared
+      ? `${countOf(spared, 'session is', 'sessions are')} left unchanged, since the file’s entry cannot be used.`
+      : '',
+  ].filter(Boolean);
 }
 
 /** Everything that importing this programme would write, and the same in words. Nothing is changed here. */
