@@ -7,6 +7,7 @@ import { Clock } from './clock';
 import { Connectivity } from './connectivity';
 import { Credentials } from './credentials';
 import { createHttp, serverTimeOf } from './http';
+import { TaggedAnswers } from './tagged-answers';
 
 const TIMEOUT = 15 * SECOND;
 const FILE_TIMEOUT = 5 * MINUTE;
@@ -18,6 +19,7 @@ export class Api {
   private readonly credentials = inject(Credentials);
   private readonly connectivity = inject(Connectivity);
   private readonly clock = inject(Clock);
+  private readonly tagged = new TaggedAnswers();
   private readonly http = createHttp();
 
   constructor() {
@@ -30,7 +32,10 @@ export class Api {
 
   async call<Key extends EndpointKey>(key: Key, ...[options]: CallArguments<Key>): Promise<Answer<Key>> {
     const started = performance.now();
-    const response = await this.send(requestFor(key, options as UntypedOptions | undefined));
+    const response = await this.tagged.revalidate(
+      requestFor(key, options as UntypedOptions | undefined),
+      (request) => this.send(request),
+    );
     const serverTime = serverTimeOf(response);
     if (serverTime) this.clock.observe(serverTime, performance.now() - started);
     return (response.data === '' ? undefined : response.data) as Answer<Key>;

@@ -1,0 +1,50 @@
+import { createServer, type Socket } from 'node:net';
+import { expect, openTab, test, waitUntilSavedForOffline } from './support/fixtures';
+
+/** Wi-Fi that is connected but dead: the server's port takes connections and never answers. */
+async function listenInSilence(url: string) {
+  const sockets = new Set<Socket>();
+  const server = createServer((socket) => sockets.add(socket.on('error', () => undefined)));
+  await new Promise<void>((resolve) => server.listen(Number(new URL(url).port), '127.0.0.1', resolve));
+  return () =>
+    new Promise((resolve) => {
+      server.close(resolve);
+      for (const socket of sockets) socket.destroy();
+    });
+}
+
+test('the app starts on any screen with no network and on dead Wi-Fi, and catches up by itself', async ({
+  forum,
+  open,
+}) => {
+  await forum.organiser.call('PATCH /forum', { body: { codeOfConduct: 'Be kind.' } });
+  const page = await open(await forum.addPerson({ displayName: 'Ada Lovelace' }), '/more', {
+    serviceWorkers: 'allow',
+  });
+  const banner = page.getByText('Offline — showing saved info').filter({ visible: true });
+  await expect(page.getByRole('link', { name: 'Code of conduct' })).toBeVisible();
+  await waitUntilSavedForOffline(page);
+  await expect(banner).toHaveCount(0);
+
+  const answer = await page.goto('/api/config');
+  expect(answer!.headers()['content-type']).toContain('json');
+
+  await forum.halt();
+  await page.goto('/more/conduct');
+  await expect(page.getByText('Be kind.')).toBeVisible();
+  await expect(banner).toBeVisible();
+  await openTab(page, 'More');
+  await expect(page.getByText('Ada Lovelace')).toBeVisible();
+
+  const stopListening = await listenInSilence(forum.url);
+  await page.goto('/more/conduct');
+  await expect(page.getByText('Be kind.')).toBeVisible();
+  await expect(banner).toBeVisible();
+  await stopListening();
+
+  await forum.restart();
+  const organiser = await forum.signIn(forum.organiser.email);
+  await organiser.call('PATCH /forum', { body: { codeOfConduct: 'Be kinder.' } });
+  await expect(page.getByText('Be kinder.')).toBeVisible({ timeout: 30_000 });
+  await expect(banner).toHaveCount(0);
+});
