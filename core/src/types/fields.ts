@@ -55,3 +55,9 @@ export type Role = z.infer<typeof role>;
 
 /** A path under the server's address, such as `/api/images/…`. */
 export const imageUrl = z.string().nullable();
+
+/** A place in a list that organisers arrange; lower comes first. */
+export const position = z.int().min(0).max(1_000_000);
+
+/** A list's ids in their new order. Any that are left out follow, as they were. */
+export const ordering = z.object({ ids: z.array(id).max(1000) });

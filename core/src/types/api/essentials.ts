@@ -1,5 +1,46 @@
+import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
+import { ordering, position, requiredText, text } from '../fields';
+import { TEXT_LIMITS } from '../limits';
 
-export const essentialsApi = {} satisfies Endpoints;
+export const essentialPage = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  order: z.number(),
+});
+export type EssentialPage = z.infer<typeof essentialPage>;
 
-export interface EssentialsCollections {}
+export const essentialInput = z.object({
+  title: requiredText(TEXT_LIMITS.pageTitle),
+  body: text(TEXT_LIMITS.pageBody),
+  order: position.optional(),
+});
+export type EssentialInput = z.infer<typeof essentialInput>;
+
+export const essentialsApi = {
+  'GET /essentials': {
+    summary: 'The essentials pages, in order',
+    access: 'user',
+    response: z.array(essentialPage),
+  },
+  'POST /essentials': {
+    summary: 'Add a page, by default at the end',
+    access: 'organiser',
+    body: essentialInput,
+    response: essentialPage,
+    status: 201,
+  },
+  'PUT /essentials/order': { summary: 'Arrange the pages', access: 'organiser', body: ordering },
+  'PATCH /essentials/:id': {
+    summary: 'Change a page',
+    access: 'organiser',
+    body: essentialInput.partial(),
+    response: essentialPage,
+  },
+  'DELETE /essentials/:id': { summary: 'Delete a page', access: 'organiser' },
+} satisfies Endpoints;
+
+export interface EssentialsCollections {
+  essentials: EssentialPage;
+}

@@ -1,7 +1,82 @@
+import * as z from 'zod';
+import { CONTENT_LIMITS } from '../content-limits';
 import type { Endpoints } from '../endpoint';
+import { imageUrl, instant, instantInput, requiredText, text } from '../fields';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
 
-export const updatesApi = {} satisfies Endpoints;
+export const announcement = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  imageUrl,
+  pinned: z.boolean(),
+  pushed: z.boolean(),
+  publishedAt: instant,
+  /** Waiting for `publishedAt`, and seen by organisers only. */
+  scheduled: z.boolean(),
+});
+export type Announcement = z.infer<typeof announcement>;
 
-export interface UpdatesEvents {}
+const announcementFields = z.object({
+  title: requiredText(TEXT_LIMITS.pageTitle),
+  body: text(TEXT_LIMITS.pageBody),
+  pinned: z.boolean(),
+  pushed: z.boolean(),
+  /** A time to come schedules it. `null`, or a past time, publishes it now. */
+  publishedAt: instantInput.nullable(),
+});
 
-export interface UpdatesCollections {}
+export const announcementPatch = announcementFields.partial();
+export type AnnouncementPatch = z.infer<typeof announcementPatch>;
+
+export const announcementInput = announcementPatch.required({ title: true });
+export type AnnouncementInput = z.infer<typeof announcementInput>;
+
+const upload = { maxBytes: SIZE_LIMITS.imageBytes };
+const create = { access: 'organiser', body: announcementInput, response: announcement, status: 201 } as const;
+
+export const updatesApi = {
+  'GET /announcements': {
+    summary: 'Published announcements: pinned first, then newest',
+    access: 'user',
+    query: z.object({
+      limit: z.coerce.number<number>().int().min(1).max(200).default(CONTENT_LIMITS.savedAnnouncements),
+      offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
+    }),
+    response: z.array(announcement),
+  },
+  'GET /announcements/scheduled': {
+    summary: 'Announcements that wait for their time, soonest first',
+    access: 'organiser',
+    response: z.array(announcement),
+  },
+  'GET /announcements/:id': { summary: 'One announcement', access: 'user', response: announcement },
+  'POST /announcements': { summary: 'Publish or schedule an announcement', ...create },
+  'POST /announcements/with-image': { summary: 'The same, with its image in one step', ...create, upload },
+  'PATCH /announcements/:id': {
+    summary: 'Change an announcement; it is pushed once at most',
+    access: 'organiser',
+    body: announcementPatch,
+    response: announcement,
+  },
+  'DELETE /announcements/:id': { summary: 'Delete an announcement', access: 'organiser' },
+  'PUT /announcements/:id/image': {
+    summary: 'Replace its image',
+    access: 'organiser',
+    upload,
+    response: announcement,
+  },
+  'DELETE /announcements/:id/image': {
+    summary: 'Remove its image',
+    access: 'organiser',
+    response: announcement,
+  },
+} satisfies Endpoints;
+
+export interface UpdatesEvents {
+  'announcement:new': (event: Announcement & { rev: number }) => void;
+}
+
+export interface UpdatesCollections {
+  announcements: Announcement;
+}

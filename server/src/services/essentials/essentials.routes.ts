@@ -1,3 +1,16 @@
 import type { Feature } from '../../lib/context';
+import { selectPages } from './essentials.queries';
+import { addSamplePages } from './essentials.sample';
+import { addPage, arrangePages, changePage, removePage } from './essentials.service';
 
-export const essentials: Feature = {};
+export const essentials: Feature = {
+  routes: {
+    'GET /essentials': (ctx) => selectPages(ctx.db, null),
+    'POST /essentials': (ctx, { body }) => addPage(ctx, body),
+    'PUT /essentials/order': (ctx, { body }) => arrangePages(ctx, body.ids),
+    'PATCH /essentials/:id': (ctx, { params, body }) => changePage(ctx, params.id, body),
+    'DELETE /essentials/:id': (ctx, { params }) => removePage(ctx, params.id),
+  },
+  collections: { essentials: { load: (ctx, ids) => selectPages(ctx.db, ids) } },
+  sample: addSamplePages,
+};

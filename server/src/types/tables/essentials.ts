@@ -1,1 +1,3 @@
-export interface EssentialsTables {}
+export interface EssentialsTables {
+  essentials: { id: string; title: string; body: string; order: number };
+}

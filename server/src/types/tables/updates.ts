@@ -1,1 +1,14 @@
-export interface UpdatesTables {}
+import type { Bit } from './columns';
+
+export interface UpdatesTables {
+  announcements: {
+    id: string;
+    title: string;
+    body: string;
+    imageId: string | null;
+    pinned: Bit;
+    pushed: Bit;
+    publishedAt: number;
+    scheduled: Bit;
+  };
+}

@@ -1,0 +1,29 @@
+import { conflict } from '@core/types/errors';
+import type { Tx } from '../../types/database';
+import { takeLock } from './meta';
+
+/** Short lists that organisers put in order. */
+type Arranged = 'essentials' | 'floors';
+
+async function lockedRows(tx: Tx, table: Arranged): Promise<{ id: string; order: number }[]> {
+  await takeLock(tx, table);
+  return tx.selectFrom(table).select(['id', 'order']).orderBy('order').orderBy('id').execute();
+}
+
+/** The place after the last row, if the list has room for one more. */
+export async function nextPlace(tx: Tx, table: Arranged, limit: number): Promise<number> {
+  const rows = await lockedRows(tx, table);
+  if (rows.length >= limit) throw conflict('too_many', `There can be at most ${limit}. Delete one first.`);
+  return (rows.at(-1)?.order ?? -1) + 1;
+}
+
+/** Puts these ids first, in this order, and gives the ids whose place changed. */
+export async function arrange(tx: Tx, table: Arranged, ids: string[]): Promise<string[]> {
+  const places = new Map((await lockedRows(tx, table)).map(({ id, order }) => [id, order]));
+  const moved = [...new Set([...ids.filter((id) => places.has(id)), ...places.keys()])]
+    .map((id, order) => ({ id, order }))
+    .filter(({ id, order }) => places.get(id) !== order);
+  for (const { id, order } of moved)
+    await tx.updateTable(table).set({ order }).where('id', '=', id).execute();
+  return moved.map(({ id }) => id);
+}

@@ -1,0 +1,38 @@
+import type { EssentialInput, EssentialPage } from '@core/types/api/essentials';
+import { CONTENT_LIMITS } from '@core/types/content-limits';
+import { notFound } from '@core/types/errors';
+import type { Context } from '../../lib/context';
+import { arrange, nextPlace } from '../../lib/db/arranged';
+import { newId } from '../../lib/ids';
+import { recordChanges } from '../sync/changes.service';
+import { deletePage, insertPage, updatePage } from './essentials.queries';
+
+export function addPage(ctx: Context, input: EssentialInput): Promise<EssentialPage> {
+  return ctx.write(async (tx) => {
+    const last = await nextPlace(tx, 'essentials', CONTENT_LIMITS.essentialPages);
+    const page = { ...input, id: newId(), order: input.order ?? last };
+    await insertPage(tx, page);
+    await recordChanges(ctx, tx, 'essentials', [page.id]);
+    return page;
+  });
+}
+
+export function changePage(ctx: Context, id: string, patch: Partial<EssentialInput>): Promise<EssentialPage> {
+  return ctx.write(async (tx) => {
+    const page = await updatePage(tx, id, patch);
+    if (!page) throw notFound('page');
+    await recordChanges(ctx, tx, 'essentials', [id]);
+    return page;
+  });
+}
+
+export function removePage(ctx: Context, id: string): Promise<unknown> {
+  return ctx.write(async (tx) => {
+    if (!(await deletePage(tx, id))) throw notFound('page');
+    return recordChanges(ctx, tx, 'essentials', [id]);
+  });
+}
+
+export function arrangePages(ctx: Context, ids: string[]): Promise<unknown> {
+  return ctx.write(async (tx) => recordChanges(ctx, tx, 'essentials', await arrange(tx, 'essentials', ids)));
+}

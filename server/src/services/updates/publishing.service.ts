@@ -1,0 +1,159 @@
+import type { Announcement, AnnouncementInput, AnnouncementPatch } from '@core/types/api/updates';
+import { CONTENT_LIMITS } from '@core/types/content-limits';
+import { conflict, notFound } from '@core/types/errors';
+import { appLinks } from '@core/utils/app-links';
+import type { Context } from '../../lib/context';
+import { takeLock } from '../../lib/db/meta';
+import { newId } from '../../lib/ids';
+import { encodeImage, type EncodedImage } from '../../lib/images';
+import { jobKind } from '../../lib/outbox/job';
+import type { Tx } from '../../types/database';
+import { toBit } from '../../utils/bits';
+import { deleteImage, storeImage } from '../images/images.service';
+import { queueNotice } from '../push/push.service';
+import { recordChanges } from '../sync/changes.service';
+import { toAnnouncement } from './feed.service';
+import {
+  countPinned,
+  deleteAnnouncement,
+  selectAnnouncement,
+  selectLastPublishedAt,
+  selectSavedIds,
+  upsertAnnouncement,
+  type AnnouncementRow,
+} from './updates.queries';
+
+export const publishJob = jobKind<string>('publish-announcement');
+
+const encode = async (bytes: Buffer | null): Promise<EncodedImage | null> =>
+  bytes && encodeImage(bytes, { maxEdge: 1400 });
+
+/** Writes take turns, so that each sees which announcements it moves into or out of the saved ones. */
+function inTurn<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
+  return ctx.write(async (tx) => {
+    await takeLock(tx, 'announcements');
+    return work(tx);
+  });
+}
+
+async function existing(tx: Tx, id: string): Promise<AnnouncementRow> {
+  const row = await selectAnnouncement(tx, id);
+  if (!row) throw notFound('announcement');
+  return row;
+}
+
+async function recordFeedChange(
+  ctx: Context,
+  tx: Tx,
+  id: string,
+  before: string[],
+  quiet: boolean,
+): Promise<number> {
+  const after = await selectSavedIds(tx);
+  const touched = [...before, ...after].filter(
+    (other) => other === id || before.includes(other) !== after.includes(other),
+  );
+  return recordChanges(ctx, tx, 'announcements', touched, { quiet });
+}
+
+/** Stores the next state of an announcement, and publishes, schedules or pushes it as that calls for. */
+async function save(
+  ctx: Context,
+  tx: Tx,
+  before: AnnouncementRow | null,
+  next: AnnouncementRow,
+): Promise<Announcement> {
+  const { id, title, body } = next;
+  const limit = CONTENT_LIMITS.pinnedAnnouncements;
+  if (next.pinned && !before?.pinned && (await countPinned(tx)) >= limit) {
+    throw conflict('too_many_pinned', `At most ${limit} announcements can be pinned. Unpin one first.`);
+  }
+  const now = ctx.clock.now();
+  const wasOut = before?.scheduled === 0;
+  const goesOut = !wasOut && next.publishedAt <= now;
+  const wasPushed = wasOut && before.pushed === 1;
+  const row: AnnouncementRow = {
+    ...next,
+    scheduled: toBit(!wasOut && !goesOut),
+    pushed: wasPushed ? 1 : next.pushed,
+    // No two share a time, so "unread" can mean "later than the last one read".
+    publishedAt: goesOut ? Math.max(now, (await selectLastPublishedAt(tx)) + 1) : next.publishedAt,
+  };
+  const saved = await selectSavedIds(tx);
+  await upsertAnnouncement(tx, row);
+  const rev = await recordFeedChange(ctx, tx, id, saved, goesOut);
+
+  const announcement = toAnnouncement(row);
+  if (goesOut) tx.afterCommit(() => ctx.realtime.io.emit('announcement:new', { ...announcement, rev }));
+  if (row.scheduled) await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt });
+  else if (row.pushed && !wasPushed)
+    await queueNotice(ctx, tx, { kind: 'everyone', title, body, path: appLinks.announcement(id) });
+  return announcement;
+}
+
+export async function createAnnouncement(
+  ctx: Context,
+  input: AnnouncementInput,
+  bytes: Buffer | null = null,
+): Promise<Announcement> {
+  const image = await encode(bytes);
+  return inTurn(ctx, async (tx) =>
+    save(ctx, tx, null, {
+      id: newId(),
+      title: input.title,
+      body: input.body ?? '',
+      imageId: image && (await storeImage(tx, image)),
+      pinned: toBit(input.pinned ?? false),
+      pushed: toBit(input.pushed ?? false),
+      publishedAt: input.publishedAt ?? 0,
+      scheduled: 1,
+    }),
+  );
+}
+
+export function changeAnnouncement(
+  ctx: Context,
+  id: string,
+  { pinned, pushed, publishedAt, ...texts }: AnnouncementPatch,
+): Promise<Announcement> {
+  return inTurn(ctx, async (tx) => {
+    const row = await existing(tx, id);
+    if (!row.scheduled && (publishedAt ?? 0) > ctx.clock.now()) {
+      throw conflict('already_published', 'This announcement is out already, so it cannot be scheduled.');
+    }
+    return save(ctx, tx, row, {
+      ...row,
+      ...texts,
+      pinned: toBit(pinned) ?? row.pinned,
+      pushed: toBit(pushed) ?? row.pushed,
+      publishedAt: row.scheduled && publishedAt !== undefined ? (publishedAt ?? 0) : row.publishedAt,
+    });
+  });
+}
+
+/** With `null`, removes it. */
+export async function replaceImage(ctx: Context, id: string, bytes: Buffer | null): Promise<Announcement> {
+  const image = await encode(bytes);
+  return inTurn(ctx, async (tx) => {
+    const row = await existing(tx, id);
+    await deleteImage(tx, row.imageId);
+    return save(ctx, tx, row, { ...row, imageId: image && (await storeImage(tx, image)) });
+  });
+}
+
+export function removeAnnouncement(ctx: Context, id: string): Promise<void> {
+  return inTurn(ctx, async (tx) => {
+    const { imageId } = await existing(tx, id);
+    const saved = await selectSavedIds(tx);
+    await deleteAnnouncement(tx, id);
+    await deleteImage(tx, imageId);
+    await recordFeedChange(ctx, tx, id, saved, false);
+  });
+}
+
+export function publishIfDue(ctx: Context, id: string): Promise<void> {
+  return inTurn(ctx, async (tx) => {
+    const row = await selectAnnouncement(tx, id);
+    if (row?.scheduled) await save(ctx, tx, row, row);
+  });
+}
