@@ -3,11 +3,16 @@ import type { PoolClient } from 'pg';
 import type { Tx } from '../types/database';
 import type { Store } from './db/store';
 import { newId } from './ids';
+import { within } from './within';
 
 const CHANNEL = 'conference';
 /** PostgreSQL's limit on a notification, less a margin. */
 const LONGEST_BYTES = 7900;
 const RECONNECT_MILLISECONDS = 500;
+const HEARTBEAT_MILLISECONDS = 5000;
+
+/** Each running server has one connection of this name, by which commands can tell that it runs. */
+export const NODE_NAME = 'conference node';
 
 /** A kind of signal, and the type of its JSON payload. */
 export interface Topic<Payload> {
@@ -26,12 +31,18 @@ export class Bus {
   private readonly listeners = new Map<string, ((payload: never) => void)[]>();
   private client: PoolClient | null = null;
   private retry: NodeJS.Timeout | undefined;
+  private heartbeat: NodeJS.Timeout | undefined;
   private stopped = false;
 
   constructor(
     private readonly store: Store,
     private readonly report: (error: unknown) => void,
   ) {}
+
+  /** Whether this node hears the others. */
+  get connected(): boolean {
+    return !this.store.pool || this.client !== null;
+  }
 
   on<Payload>({ name }: Topic<Payload>, listener: (payload: Payload) => void): void {
     this.listeners.set(name, [...(this.listeners.get(name) ?? []), listener]);
@@ -61,7 +72,13 @@ export class Bus {
       const [node, name, value] = JSON.parse(payload) as [string, string, unknown];
       if (node !== this.node) this.deliver(name, value);
     });
-    await client.query(`listen ${CHANNEL}`);
+    // A listener sends nothing, so it would never notice a network that drops its packets.
+    this.heartbeat = setInterval(() => {
+      within(2 * HEARTBEAT_MILLISECONDS, client.query('select 1')).catch(() => {
+        if (this.client === client) this.reconnect();
+      });
+    }, HEARTBEAT_MILLISECONDS);
+    await client.query(`set application_name = '${NODE_NAME}'; listen ${CHANNEL}`);
   }
 
   stop(): void {
@@ -71,6 +88,7 @@ export class Bus {
 
   private reconnect(): void {
     clearTimeout(this.retry);
+    clearInterval(this.heartbeat);
     this.client?.removeAllListeners('end').release(true);
     this.client = null;
     if (this.stopped) return;

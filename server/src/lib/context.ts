@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import type { Db, Migration, Write } from '../types/database';
 import type { Settings } from '../types/settings';
 import { Bus } from './bus';
@@ -6,6 +6,7 @@ import { Clock } from './clock';
 import { migrate, openStore } from './db/open-store';
 import type { Store } from './db/store';
 import type { FeatureOf } from './feature-shape';
+import { createLogger } from './logger';
 import { Mailer } from './mailer';
 import { Outbox } from './outbox/outbox';
 import { Realtime } from './realtime';
@@ -52,7 +53,7 @@ export async function openContext(
   options: ContextOptions = {},
 ): Promise<Context> {
   const { clock = new Clock(), print = (text): void => void process.stdout.write(`${text}\n`) } = options;
-  const log = pino({ level: settings.logLevel }, process.stderr);
+  const log = createLogger(settings.logLevel);
   const report = (err: unknown): void => log.error({ err }, 'background work failed');
   const store = await openStore(settings, report);
   await migrate(store, product.migrations).catch(async (error: unknown) => {

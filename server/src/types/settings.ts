@@ -12,5 +12,7 @@ export interface Settings {
   mailRate: number | null;
   oneSignal: { appId: string; apiKey: string; apiUrl: string } | null;
   bugsnagApiKey: string | null;
+  /** Without one there are no metrics. */
+  metricsToken: string | null;
   logLevel: string;
 }

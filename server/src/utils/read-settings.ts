@@ -45,6 +45,7 @@ const environment = z.object({
   ONESIGNAL_API_KEY: z.string().optional(),
   ONESIGNAL_API_URL: address(/^https?$/, 'must be an address').refine(isSafe, UNSAFE),
   BUGSNAG_API_KEY: z.string().optional(),
+  METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
@@ -87,6 +88,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     mailRate: env.MAIL_RATE ?? null,
     oneSignal: appId && apiKey ? { appId, apiKey, apiUrl } : null,
     bugsnagApiKey: env.BUGSNAG_API_KEY ?? null,
+    metricsToken: env.METRICS_TOKEN ?? null,
     logLevel: env.LOG_LEVEL,
   };
 }

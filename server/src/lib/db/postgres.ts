@@ -5,6 +5,13 @@ import { asTransaction, runAfterCommit, type Store } from './store';
 
 const DEADLOCK = '40P01';
 const TRIES = 5;
+const CONNECTION: pg.PoolConfig = {
+  connectionTimeoutMillis: 15_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // A node that freezes or loses its network must not keep the others waiting on its locks.
+  idle_in_transaction_session_timeout: 30_000,
+};
 
 // Times and counts are `bigint`, sums and means `numeric`; all fit a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -12,7 +19,7 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export function openPostgres(connectionString: string, report: (error: unknown) => void): Store {
   const newPool = (max: number): pg.Pool =>
-    new pg.Pool({ connectionString, max, connectionTimeoutMillis: 15_000, keepAlive: true })
+    new pg.Pool({ connectionString, max, ...CONNECTION })
       .on('error', report)
       // A connection that breaks while it is in use fails its query too, which reports it.
       .on('connect', (client) => client.on('error', () => undefined));

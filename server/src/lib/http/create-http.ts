@@ -6,6 +6,10 @@ import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits';
 import { asRefusal } from '../as-refusal';
 import type { Context } from '../context';
 import { NATIVE_ORIGINS } from '../realtime';
+import { logRequests } from './watch-requests';
+
+/** The camera scans badges and takes profile photos. */
+const PERMISSIONS = 'camera=(self), microphone=(), geolocation=(), payment=(), usb=()';
 
 /** The HTTP server with its limits, headers and error answers, and no routes yet. */
 export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
@@ -24,6 +28,7 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     frameworkErrors: refuse,
   });
   http.setErrorHandler(refuse);
+  logRequests(http, log);
 
   // Many clients name JSON on a request with no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
@@ -38,6 +43,9 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     maxAge: 7200,
   });
   await http.register(helmet, {
+    // Other sites of the organiser's may sit under this name, and are not ours to bind.
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -58,6 +66,10 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
         frameAncestors: ["'none'"],
       },
     },
+  });
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.header('permissions-policy', PERMISSIONS);
+    done();
   });
   return http;
 }

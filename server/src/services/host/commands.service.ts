@@ -1,8 +1,9 @@
 import { forumSetup } from '@core/types/api/forum';
 import { invalid } from '@core/types/errors';
 import { email } from '@core/types/fields';
-import { MINUTE, SIGN_IN } from '@core/types/limits';
+import { MINUTE, SECOND, SIGN_IN } from '@core/types/limits';
 import { openContext, type Context, type Product } from '../../lib/context';
+import { version } from '../../lib/package-files';
 import type { Settings } from '../../types/settings';
 import { parseInput } from '../../utils/parse-input';
 import { issueSignInLink } from '../account/sign-in.service';
@@ -17,6 +18,9 @@ const OPTION_OF_FIELD: Record<string, string> = {
   endDate: 'end',
   organiserEmail: 'organiser',
 };
+
+/** Every acknowledged write is on disk and every job is leased, so a stop that hangs may be cut short. */
+const LONGEST_STOP = 15 * SECOND;
 
 /** Runs a command on the forum's data, and closes it afterwards. */
 export async function withContext(
@@ -39,7 +43,11 @@ export const untilStopped = (): Promise<void> =>
 
 export async function serve(ctx: Context): Promise<void> {
   const stopped = untilStopped();
+  // Neither a log on a full disk nor one forgotten promise is worth a hall's connections.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+  process.on('unhandledRejection', (err) => ctx.log.error({ err }, 'a promise was left unhandled'));
   const port = await startServer(ctx);
+  ctx.log.info({ version, port, database: ctx.store.dialect }, 'started');
   ctx.print(`Serving ${ctx.settings.publicUrl} on ${ctx.settings.host} port ${port}`);
   if (!ctx.settings.smtpUrl) ctx.print('SMTP_URL is not set, so mail is printed here.');
   if (!(await findForum(ctx))) {
@@ -48,6 +56,11 @@ export async function serve(ctx: Context): Promise<void> {
     );
   }
   await stopped;
+  ctx.log.info('stopping');
+  setTimeout(() => {
+    ctx.log.error('the stop took too long, and was cut short');
+    process.exit(1);
+  }, LONGEST_STOP).unref();
 }
 
 export async function init(

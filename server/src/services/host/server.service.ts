@@ -1,21 +1,28 @@
 import type { AddressInfo } from 'node:net';
 import { invalid } from '@core/types/errors';
+import { SECOND } from '@core/types/limits';
 import { needsToken, requireAccess } from '../../guards/access';
 import { ActionRate } from '../../guards/action-rate';
 import type { Context } from '../../lib/context';
 import { createHttp } from '../../lib/http/create-http';
 import { mountEndpoints } from '../../lib/http/mount-endpoints';
+import { trackRequests } from '../../lib/http/watch-requests';
 import { serveWebApp } from '../../lib/http/web-app';
 import { authenticate } from '../account/authenticate.service';
 import { mountSockets } from './sockets.service';
 
 /** A hall connects at once; the system caps this at its own limit. */
 const BACKLOG = 16_384;
+/** How long a stop waits for the requests under way. */
+const PATIENCE = 8 * SECOND;
 
 /** Serves the API, the sockets and the web app until the context is closed. Gives the port. */
 export async function startServer(ctx: Context): Promise<number> {
   const { settings } = ctx;
+  if (!settings.databaseUrl)
+    ctx.onStop((await import('../../lib/db/folder-lock')).lockFolder(settings.dataDir));
   const http = await createHttp(ctx);
+  const untilAnswered = trackRequests(http);
   const rate = new ActionRate();
 
   ctx.onStop(() => ctx.bus.stop());
@@ -49,9 +56,11 @@ export async function startServer(ctx: Context): Promise<number> {
     const closed = http.close();
     http.server.removeAllListeners('upgrade');
     ctx.realtime.io.engine.close();
-    const impatience = setTimeout(() => http.server.closeAllConnections(), 2000);
+    await untilAnswered(PATIENCE);
+    // A connection that slipped in before the port closed would otherwise hold the stop up.
+    const sweep = setInterval(() => http.server.closeAllConnections(), 20);
     await closed;
-    clearTimeout(impatience);
+    clearInterval(sweep);
   });
   return port;
 }

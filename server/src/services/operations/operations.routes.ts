@@ -1,3 +1,15 @@
+import { notFound } from '@core/types/errors';
 import type { Feature } from '../../lib/context';
+import { HEALTHY, requireReady } from './health.service';
 
-export const operations: Feature = {};
+export const operations: Feature = {
+  routes: {
+    'GET /health': () => HEALTHY,
+    'GET /ready': (ctx) => requireReady(ctx),
+  },
+  async start(ctx, http) {
+    const { metricsToken } = ctx.settings;
+    if (metricsToken) (await import('./metrics.service')).serveMetrics(ctx, http, metricsToken);
+    else http.get('/metrics', (_request, reply) => reply.code(404).send(notFound('address').body));
+  },
+};

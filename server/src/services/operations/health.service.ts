@@ -1,0 +1,18 @@
+import { Refusal } from '@core/types/errors';
+import { SECOND } from '@core/types/limits';
+import type { Context } from '../../lib/context';
+import { version } from '../../lib/package-files';
+import { within } from '../../lib/within';
+import { ping } from './operations.queries';
+
+export const HEALTHY = { status: 'ok', version } as const;
+
+/** A node that cannot hear the others would serve stale caches, so it is not ready either. */
+export async function requireReady(ctx: Context): Promise<typeof HEALTHY> {
+  const answers = await within(2 * SECOND, ping(ctx.db)).then(
+    () => true,
+    () => false,
+  );
+  if (answers && ctx.bus.connected) return HEALTHY;
+  throw new Refusal(503, 'unavailable', 'This node cannot reach its database.', { retryAfter: 2 });
+}
