@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
+import type { SignedIn } from '@core/types/api/account';
 import type { CollectionName, Collections } from '@core/types/collections';
 import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { OutputOf, ParamsOf } from '@core/types/endpoint';
 import type { Actor } from '../types/actor';
-import type { Tx } from '../types/database';
+import type { Db, Tx } from '../types/database';
 import type { SampleForum } from '../types/sample';
 import type { FileAnswer, JsonAnswer } from './http/answers';
 import type { UserSocket } from './realtime';
@@ -62,6 +63,10 @@ export interface FeatureOf<Ctx> {
   start?(ctx: Ctx, http: FastifyInstance): MaybePromise<void>;
   /** Runs in the transaction that changed them. */
   onPeopleChanged?(ctx: Ctx, tx: Tx, people: ChangedPeople): Promise<void>;
+  /** Whether this person may do more here than a participant, such as moderate. Door volunteers cannot sign them in. */
+  givesPowerTo?(db: Db, person: { email: string; userId: string | null }): Promise<boolean>;
+  /** Signs in an address whose code this feature issued, and leaves any other alone. */
+  signInByCode?(ctx: Ctx, email: string, code: string): Promise<SignedIn | undefined>;
   /** This feature's sections of "Download my data". */
   exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
   /** Runs before the user's row, and all that cascades from it, is deleted. */

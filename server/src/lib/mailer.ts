@@ -2,6 +2,7 @@ import type { Transporter } from 'nodemailer';
 import { SECOND } from '@core/types/limits';
 import type { Mail } from '../types/notices';
 import type { Settings } from '../types/settings';
+import { isReviewer } from '../utils/desk-text';
 import { isLoopback } from '../utils/loopback';
 import { PermanentFailure } from './outbox/job';
 
@@ -32,6 +33,7 @@ export class Mailer {
   ) {}
 
   async send({ to, subject, text, html }: Mail): Promise<void> {
+    if (isReviewer(to)) return;
     const { smtpUrl, mailFrom } = this.settings;
     if (!smtpUrl) return this.print(`\nMail to ${to}: ${subject}\n\n${text}\n`.replace(/[^\P{Cc}\n]/gu, ' '));
     try {

@@ -2,6 +2,7 @@ import type { RowRemark } from '@core/types/api/participant-import';
 import type { Role } from '@core/types/fields';
 import type { ParticipantColumns } from '@core/types/participant-columns';
 import type { TableRow } from '@core/types/table';
+import type { DeskColumns } from './tables/participants';
 
 /** A file as a table, before its rows are judged. */
 export interface ParticipantTable {
@@ -32,4 +33,19 @@ export interface ParticipantList {
   notes: RowRemark[];
   /** Addresses with a cancelled ticket and no other. */
   cancelled: string[];
+}
+
+/** What an import compares and writes. */
+export type ListEntry = Omit<ListedPerson, 'row' | 'role'> & { role: Role };
+
+/** Someone on the list, with their account if they have one. */
+export interface Registrant extends Pick<DeskColumns, 'deskId' | 'deskSignInBy'> {
+  email: string;
+  role: Role;
+  name: string | null;
+  organisation: string | null;
+  doorVolunteer: boolean;
+  invitedAt: number | null;
+  userId: string | null;
+  suspended: boolean;
 }

@@ -5,6 +5,7 @@ import { SIZE_LIMITS, TEXT_LIMITS } from '@core/types/limits';
 import type { ParticipantColumns } from '@core/types/participant-columns';
 import type { TableRow } from '@core/types/table';
 import type { ListedPerson, ParticipantList, ParticipantTable } from '../types/participant-list';
+import { isReviewer } from './desk-text';
 import { sourceOf } from './participant-headers';
 import { readParticipantTable } from './participant-table';
 import { parseAddress } from './read-addresses';
@@ -106,6 +107,10 @@ function judgeRows({
       skip(written ? 'This is not an e-mail address.' : 'The row has no e-mail address.');
       continue;
     }
+    if (isReviewer(address.email)) {
+      skip("This is a store reviewer's sign-in, which an import cannot add or change.");
+      continue;
+    }
     const [role, roleNote] = roleIn(cellAt(row, columns.role), headers[columns.role ?? -1] ?? '');
     const person: ListedPerson = {
       row: row.number,
@@ -148,3 +153,9 @@ export async function readParticipantList(
     ...judgeRows(table),
   };
 }
+
+/** The same, as a worker's task. */
+export const readParticipantUpload = (upload: {
+  bytes: Uint8Array;
+  columns?: Partial<ParticipantColumns>;
+}): Promise<ParticipantList> => readParticipantList(upload.bytes, upload.columns);

@@ -14,6 +14,7 @@ export const deskPerson = z.object({
   doorVolunteer: z.boolean(),
   signedIn: z.boolean(),
   suspended: z.boolean(),
+  storeReviewer: z.boolean(),
   invitedAt: instant.nullable(),
 });
 export type DeskPerson = z.infer<typeof deskPerson>;
@@ -35,6 +36,7 @@ export type DeskPatch = z.infer<typeof deskPatch>;
 export const deskSignIn = z.object({ link: z.string(), code: z.string(), expiresAt: instant });
 export type DeskSignIn = z.infer<typeof deskSignIn>;
 
+/** `:id` is a desk person's id, or the user id of their account. */
 export const helpDeskApi = {
   'GET /desk/people': {
     summary: 'Find people on the participant list by name, organisation or address',
@@ -42,9 +44,9 @@ export const helpDeskApi = {
     query: z.object({
       q: text(TEXT_LIMITS.email).optional(),
       filter: deskFilter.optional(),
-      after: id.optional(),
+      offset: z.coerce.number().int().min(0).max(1_000_000).optional(),
     }),
-    response: z.object({ items: z.array(deskPerson), next: z.string().nullable() }),
+    response: z.object({ items: z.array(deskPerson), next: z.number().nullable() }),
   },
   'GET /desk/people/:id': { summary: 'One person on the list', access: 'desk', response: deskPerson },
   'POST /desk/people': {

@@ -1,8 +1,33 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
-import { role } from '../fields';
+import { clearableText, instant, role } from '../fields';
+import { TEXT_LIMITS } from '../limits';
+import { actionLogApi } from './action-log';
+import { erasureApi } from './erasure';
 import { helpDeskApi } from './help-desk';
 import { participantImportApi } from './participant-import';
+import { reviewersApi } from './reviewers';
+
+export const invitationStatus = z.object({
+  registered: z.number(),
+  signedIn: z.number(),
+  /** Not signed in, and never invited. */
+  uninvited: z.number(),
+  /** Not signed in, and invited long enough ago for a reminder. */
+  remindable: z.number(),
+  /** Invitations that the mail server has not taken yet. */
+  sending: z.number(),
+  failed: z.number(),
+  lastInvitedAt: instant.nullable(),
+});
+export type InvitationStatus = z.infer<typeof invitationStatus>;
+
+export const invitationRequest = z.object({
+  /** Also writes to people who were invited before. */
+  remind: z.boolean().optional(),
+  note: clearableText(TEXT_LIMITS.comment).optional(),
+});
+export type InvitationRequest = z.infer<typeof invitationRequest>;
 
 export const participantsApi = {
   'GET /participants': {
@@ -10,6 +35,21 @@ export const participantsApi = {
     access: 'organiser',
     response: z.array(z.object({ email: z.string(), role })),
   },
+  'GET /invitations': {
+    summary: 'Who has signed in, and who can be invited',
+    access: 'organiser',
+    response: invitationStatus,
+  },
+  'POST /invitations': {
+    summary: 'Mail an invitation, which holds no token, to people who have not signed in',
+    access: 'organiser',
+    body: invitationRequest,
+    response: z.object({ invited: z.number() }),
+    status: 202,
+  },
+  ...actionLogApi,
+  ...erasureApi,
+  ...reviewersApi,
   ...participantImportApi,
   ...helpDeskApi,
 } satisfies Endpoints;

@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Role } from '@core/types/fields';
 import type { Bit } from './columns';
+import type { DeskColumns } from './participants';
 
 export interface FoundationTables {
   migrations: { name: string };
@@ -22,7 +23,7 @@ export interface FoundationTables {
   };
   images: { id: string; data: Buffer; width: number; height: number };
   /** The participant list: who may sign in, and the one source of roles. */
-  participants: {
+  participants: DeskColumns & {
     email: string;
     role: Role;
     name: string | null;

@@ -1,1 +1,15 @@
-export interface ParticipantsTables {}
+/** The help desk's columns of the participant list. */
+export interface DeskColumns {
+  /** Names a person without giving their address away. Set with the first `searchText`. */
+  deskId: string | null;
+  /** Folded names and organisations; `null` until the next search writes it afresh. */
+  searchText: string | null;
+  /** The least trusted of those who were shown a sign-in for this person. */
+  deskSignInBy: 'organiser' | 'volunteer' | null;
+}
+
+export interface ParticipantsTables {
+  reviewerPasses: { id: string; email: string; label: string; codeHash: string; expiresAt: number };
+  /** An organiser's words, stored once for all the invitations that carry them. */
+  invitationNotes: { id: string; text: string };
+}

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import type { Endpoints } from '../endpoint';
+import { instant, requiredText } from '../fields';
+import { TEXT_LIMITS } from '../limits';
+import { DESK_LIMITS } from '../participant-limits';
+
+export const reviewerPass = z.object({
+  id: z.string(),
+  label: z.string(),
+  email: z.string(),
+  expiresAt: instant,
+});
+export type ReviewerPass = z.infer<typeof reviewerPass>;
+
+/** The code is stored hashed, so it is shown only here. */
+export const issuedPass = reviewerPass.extend({ code: z.string() });
+export type IssuedPass = z.infer<typeof issuedPass>;
+
+const DAYS = `Choose 1 to ${DESK_LIMITS.reviewerDays} days.`;
+
+export const passRequest = z.object({
+  label: requiredText(TEXT_LIMITS.name),
+  days: z.int(DAYS).min(1, DAYS).max(DESK_LIMITS.reviewerDays, DAYS),
+});
+export type PassRequest = z.infer<typeof passRequest>;
+
+export const reviewersApi = {
+  'GET /reviewers': {
+    summary: "Store reviewers' sign-ins",
+    access: 'organiser',
+    response: z.array(reviewerPass),
+  },
+  'POST /reviewers': {
+    summary: 'Issue an address and code that sign in as a participant until they expire',
+    access: 'organiser',
+    body: passRequest,
+    response: issuedPass,
+    status: 201,
+  },
+  'DELETE /reviewers/:id': {
+    summary: "Revoke a reviewer's sign-in and delete its account",
+    access: 'organiser',
+  },
+} satisfies Endpoints;

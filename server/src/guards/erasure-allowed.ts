@@ -1,0 +1,17 @@
+import type { Forum } from '@core/types/api/forum';
+import { conflict, invalid } from '@core/types/errors';
+import { foldText } from '@core/utils/fold-text';
+import { wallTime } from '@core/utils/forum-time';
+import type { Actor } from '../types/actor';
+import { requireFreshSignIn } from './access';
+
+export const isForumOver = ({ timezone, endDate }: Forum, now: number): boolean =>
+  wallTime(now, timezone).date > endDate;
+
+export function requireErasureAllowed(actor: Actor, forum: Forum, typedName: string, now: number): void {
+  if (!isForumOver(forum, now))
+    throw conflict('forum_not_over', "Personal data can be erased after the forum's last day.");
+  requireFreshSignIn(actor, now);
+  if (foldText(typedName) !== foldText(forum.name))
+    throw invalid(`Type "${forum.name}" to confirm.`, 'forumName');
+}

@@ -1,0 +1,49 @@
+import type { ChangedPeople } from '../../lib/feature-shape';
+import type { Db, Tx } from '../../types/database';
+
+export const countPeople = (db: Db): Promise<{ registered: number; accounts: number }> =>
+  db
+    .selectFrom('participants')
+    .leftJoin('users', 'users.email', 'participants.email')
+    .select(({ fn }) => [fn.countAll<number>().as('registered'), fn.count<number>('users.id').as('accounts')])
+    .executeTakeFirstOrThrow();
+
+export async function selectEveryone(db: Db): Promise<ChangedPeople> {
+  const rows = await db
+    .selectFrom('participants')
+    .leftJoin('users', 'users.email', 'participants.email')
+    .select(['participants.email', 'users.id'])
+    .execute();
+  return { emails: rows.map(({ email }) => email), userIds: rows.flatMap(({ id }) => id ?? []) };
+}
+
+/** Mail, pushes and failures, all of which name people. */
+export async function deleteOutgoing(tx: Tx): Promise<void> {
+  await tx
+    .deleteFrom('jobs')
+    .where(({ eb, or }) => or([eb('lane', '!=', 'general'), eb('failedAt', 'is not', null)]))
+    .execute();
+}
+
+/** All that belongs to a user or an address goes with it, by the tables' references. */
+export async function deleteEveryone(tx: Tx): Promise<void> {
+  await tx.deleteFrom('images').where('id', 'in', tx.selectFrom('users').select('photoId')).execute();
+  for (const table of [
+    'users',
+    'participants',
+    'suspensions',
+    'invitationNotes',
+    'rateCounters',
+    'auditLog',
+  ] as const) {
+    await tx.deleteFrom(table).execute();
+  }
+}
+
+/** Gives the ids of the speakers, and of the sessions that had one. */
+export async function deleteSpeakers(tx: Tx): Promise<{ speakerIds: string[]; sessionIds: string[] }> {
+  const sessions = await tx.selectFrom('sessionSpeakers').select('sessionId').distinct().execute();
+  await tx.deleteFrom('images').where('id', 'in', tx.selectFrom('speakers').select('photoId')).execute();
+  const speakers = await tx.deleteFrom('speakers').returning('id').execute();
+  return { speakerIds: speakers.map(({ id }) => id), sessionIds: sessions.map(({ sessionId }) => sessionId) };
+}

@@ -1,0 +1,64 @@
+import type { ErasureRequest, ErasureStatus } from '@core/types/api/erasure';
+import { SIGN_IN } from '@core/types/limits';
+import { countOf } from '@core/utils/count-of';
+import { toIso } from '@core/utils/forum-time';
+import { isForumOver, requireErasureAllowed } from '../../guards/erasure-allowed';
+import type { Context } from '../../lib/context';
+import { scrubDeletedRows } from '../../lib/db/scrub';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import { announcePeople } from '../account/people-changes.service';
+import { recordAction } from '../audit/audit.service';
+import { getForum } from '../forum/forum.service';
+import { recordChanges } from '../sync/changes.service';
+import {
+  countPeople,
+  deleteEveryone,
+  deleteOutgoing,
+  deleteSpeakers,
+  selectEveryone,
+} from './erasure.queries';
+import { changeList } from './list-changes.service';
+import { insertRegistrant } from './registrants.queries';
+
+export async function getErasureStatus(ctx: Context, actor: Actor): Promise<ErasureStatus> {
+  return {
+    ...(await countPeople(ctx.db)),
+    forumOver: isForumOver(await getForum(ctx), ctx.clock.now()),
+    freshUntil: toIso(actor.signedInAt + SIGN_IN.freshFor),
+  };
+}
+
+async function eraseSpeakers(ctx: Context, tx: Tx): Promise<void> {
+  const { speakerIds, sessionIds } = await deleteSpeakers(tx);
+  await recordChanges(ctx, tx, 'speakers', speakerIds);
+  await recordChanges(ctx, tx, 'speakerTexts', speakerIds);
+  await recordChanges(ctx, tx, 'sessions', sessionIds);
+}
+
+/** Only the caller's address is left, with no account, so that the forum still has an organiser. */
+export async function erasePersonalData(
+  ctx: Context,
+  actor: Actor,
+  { forumName, keepSpeakers = false }: ErasureRequest,
+): Promise<void> {
+  requireErasureAllowed(actor, await getForum(ctx), forumName, ctx.clock.now());
+  await changeList(ctx, async (tx) => {
+    const everyone = await selectEveryone(tx);
+    // First, since the features below queue requests for vendors to forget people too.
+    await deleteOutgoing(tx);
+    await announcePeople(ctx, tx, everyone);
+    for (const feature of ctx.features) await feature.eraseEveryone?.(ctx, tx);
+    if (!keepSpeakers) await eraseSpeakers(ctx, tx);
+    await deleteEveryone(tx);
+    await insertRegistrant(tx, { email: actor.email, role: 'organiser', importedAt: ctx.clock.now() });
+    await recordAction(
+      ctx,
+      tx,
+      actor,
+      'forum.erased',
+      `Erased the personal data of ${countOf(everyone.emails.length, 'person', 'people')}.`,
+    );
+  });
+  await scrubDeletedRows(ctx.store, ctx.settings.dataDir);
+}

@@ -1,0 +1,76 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { DAY, HOUR } from '@core/types/limits';
+import { onPostgres, useForum } from '../../../../test/support/use-forum';
+
+describe('erasing all personal data', () => {
+  const forum = useForum({ sample: true });
+
+  async function everyTable() {
+    const tables: Record<string, string> = {};
+    for (const { name } of await forum.ctx.db.introspection.getTables()) {
+      const { rows } = await sql`select * from ${sql.table(name)}`.execute(forum.ctx.db);
+      tables[name] = JSON.stringify(rows, (key, value) => (key === 'data' ? undefined : value));
+    }
+    return tables;
+  }
+
+  it('waits for the end, a fresh sign-in and the name, and then leaves nothing of anyone in any table', async () => {
+    const { organiser, sample } = forum;
+    const body = { forumName: sample.forum.name };
+    const person = await forum.signIn(sample.participants[0].email);
+    const content = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+      .png()
+      .toBuffer();
+    const { photoUrl } = await person.call('PUT /me/photo', { file: { name: 'me.png', content } });
+    const { pushAlias } = await person.call('PATCH /me', { body: { bio: 'planted bio' } });
+    forum.mail.refuse = () => 451;
+    const banned = await organiser.call('POST /desk/people', {
+      body: { email: 'planted@example.org', name: 'planted name' },
+    });
+    await forum.nobody.call('POST /auth/link', { body: { email: banned.email } });
+    await organiser.call('PUT /desk/people/:id/suspension', {
+      params: { id: banned.id },
+      body: { reason: 'planted reason' },
+    });
+    await organiser.call('POST /invitations', { body: { note: 'planted note' } });
+    await organiser.call('POST /reviewers', { body: { label: 'planted reviewer', days: 30 } });
+    expect(await organiser.refusal('POST /erasure', { body })).toEqual([409, 'forum_not_over']);
+
+    forum.clock.advance(2 * DAY + HOUR);
+    expect(await organiser.refusal('POST /erasure', { body })).toEqual([403, 'sign_in_again']);
+    const fresh = await forum.signIn(organiser.email);
+    const socket = await person.connect();
+    await forum.ctx.outbox.flush();
+    expect(await fresh.refusal('POST /erasure', { body: { forumName: 'Another' } })).toEqual([
+      400,
+      'invalid',
+    ]);
+    await fresh.call('POST /erasure', { body });
+
+    const traces = [
+      ...['planted', pushAlias, photoUrl.split('/').at(-1)],
+      ...sample.people.flatMap(({ id, email, displayName }) => [id, displayName, email]),
+    ].filter((trace) => trace !== organiser.email);
+    const left = Object.entries(await everyTable()).flatMap(([table, rows]) =>
+      traces.filter((trace) => rows.includes(trace)).map((trace) => `${table}: ${trace}`),
+    );
+    expect(left).toEqual([]);
+    if (!onPostgres) {
+      const folder = forum.env['DATA_DIR']!;
+      const files = readdirSync(folder).filter((name) => name.includes('sqlite'));
+      expect(files.filter((name) => readFileSync(join(folder, name)).includes('planted'))).toEqual([]);
+    }
+    expect(await person.refusal('GET /me')).toEqual([401, 'unauthorized']);
+    await expect.poll(() => socket.connected).toBe(false);
+
+    const returning = await forum.signIn(organiser.email);
+    expect(await returning.call('GET /participants')).toEqual([
+      { email: organiser.email, role: 'organiser' },
+    ]);
+    expect((await returning.call('GET /log')).items).toMatchObject([{ action: 'forum.erased' }]);
+  });
+});

@@ -1,0 +1,122 @@
+import type { DeskFilter, DeskPerson, DeskSignIn, WalkIn } from '@core/types/api/help-desk';
+import { conflict, forbidden, notFound, tooSoon } from '@core/types/errors';
+import { HOUR } from '@core/types/limits';
+import { DESK_LIMITS } from '@core/types/participant-limits';
+import { searchWords } from '@core/utils/fold-text';
+import { toIso } from '@core/utils/forum-time';
+import { isOrganiser } from '../../guards/access';
+import { requireMaySignIn, requireOrdinaryAddress } from '../../guards/desk-reach';
+import type { Context } from '../../lib/context';
+import { count, type Rate } from '../../lib/db/rate-counters';
+import { newId } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import type { Registrant } from '../../types/participant-list';
+import { isReviewer, maskEmail } from '../../utils/desk-text';
+import { issueSignInLink } from '../account/sign-in.service';
+import { recordAction } from '../audit/audit.service';
+import { changeList, changePerson, indexList, tellOwner } from './list-changes.service';
+import {
+  insertRegistrant,
+  searchEmails,
+  selectEmailsByIds,
+  selectRegistrants,
+  selectSuspended,
+  updateRegistrant,
+} from './registrants.queries';
+
+/** One every three seconds, all hour. */
+const VOLUNTEER_ACTIONS: Rate = { limit: 1200, window: HOUR };
+
+function shownTo(actor: Actor, person: Registrant): DeskPerson {
+  const { deskId, email, name, organisation, role, doorVolunteer, suspended, invitedAt, userId } = person;
+  return {
+    ...{ name, organisation, role, doorVolunteer, suspended },
+    id: deskId ?? userId ?? '',
+    email: isOrganiser(actor) ? email : maskEmail(email),
+    signedIn: userId !== null,
+    storeReviewer: isReviewer(email),
+    invitedAt: invitedAt === null ? null : toIso(invitedAt),
+  };
+}
+
+export async function describePerson(db: Db, actor: Actor, email: string | undefined): Promise<DeskPerson> {
+  const [person] = await selectRegistrants(db, email ? [email] : []);
+  if (!person) throw notFound('person');
+  return shownTo(actor, person);
+}
+
+export const getPerson = async (ctx: Context, actor: Actor, id: string): Promise<DeskPerson> =>
+  describePerson(ctx.db, actor, (await selectEmailsByIds(ctx.db, [id]))[0]);
+
+export async function findPeople(
+  ctx: Context,
+  actor: Actor,
+  { q: text = '', filter, offset = 0 }: { q?: string; filter?: DeskFilter; offset?: number },
+): Promise<{ items: DeskPerson[]; next: number | null }> {
+  const browses = isOrganiser(actor);
+  if (!browses && searchWords(text).join('').length < DESK_LIMITS.volunteerSearchLetters)
+    return { items: [], next: null };
+  await indexList(ctx);
+  const search = browses
+    ? { text, inAddresses: true, filter, offset, limit: DESK_LIMITS.page + 1 }
+    : { text, inAddresses: false, offset: 0, limit: DESK_LIMITS.volunteerResults };
+  const emails = await searchEmails(ctx.db, search);
+  const people = await selectRegistrants(ctx.db, emails.slice(0, DESK_LIMITS.page));
+  return {
+    items: people.map((person) => shownTo(actor, person)),
+    next: emails.length > DESK_LIMITS.page ? offset + DESK_LIMITS.page : null,
+  };
+}
+
+async function countVolunteerAction(ctx: Context, tx: Tx, actor: Actor): Promise<void> {
+  const wait = isOrganiser(actor)
+    ? 0
+    : await count(tx, `desk:${actor.id}`, VOLUNTEER_ACTIONS, ctx.clock.now());
+  if (wait) throw tooSoon('That was many people in one hour. Ask an organiser to take over.', wait);
+}
+
+export async function requireFreeAddress(tx: Tx, email: string): Promise<void> {
+  requireOrdinaryAddress(email);
+  const [taken] = await selectRegistrants(tx, [email]);
+  if (taken) throw conflict('already_registered', 'Someone on the list has this address already.');
+}
+
+export function addWalkIn(
+  ctx: Context,
+  actor: Actor,
+  { role = 'participant', ...person }: WalkIn,
+): Promise<DeskPerson> {
+  if (role !== 'participant' && !isOrganiser(actor))
+    throw forbidden('Door volunteers add participants only.');
+  return changeList(ctx, async (tx) => {
+    await countVolunteerAction(ctx, tx, actor);
+    await requireFreeAddress(tx, person.email);
+    if (!isOrganiser(actor) && (await selectSuspended(tx, [person.email])).size > 0) {
+      throw forbidden('This address is suspended. Ask an organiser.');
+    }
+    await insertRegistrant(tx, { ...person, role, deskId: newId(), importedAt: ctx.clock.now() });
+    await recordAction(ctx, tx, actor, 'person.added', `Added ${person.email} as ${role}.`);
+    return describePerson(tx, actor, person.email);
+  });
+}
+
+export function signInAtDesk(ctx: Context, actor: Actor, id: string): Promise<DeskSignIn> {
+  return changePerson(ctx, id, async (tx, person) => {
+    requireMaySignIn(actor, person, await holdsDuty(ctx, tx, person));
+    await countVolunteerAction(ctx, tx, actor);
+    const { link, code, expiresAt } = await issueSignInLink(ctx, tx, person.email);
+    const deskSignInBy = isOrganiser(actor) ? (person.deskSignInBy ?? 'organiser') : 'volunteer';
+    await updateRegistrant(tx, person.email, { deskSignInBy });
+    await recordAction(ctx, tx, actor, 'person.signed-in', `Showed a one-time sign-in for ${person.email}.`);
+    const news =
+      'The help desk showed a one-time sign-in for your account. If you were not there, sign in and choose "Sign out everywhere".';
+    await tellOwner(ctx, tx, person.email, 'signed in at the help desk', news);
+    return { link, code, expiresAt: toIso(expiresAt) };
+  });
+}
+
+async function holdsDuty(ctx: Context, tx: Tx, person: Registrant): Promise<boolean> {
+  for (const feature of ctx.features) if (await feature.givesPowerTo?.(tx, person)) return true;
+  return false;
+}

@@ -1,0 +1,79 @@
+import type { InvitationStatus } from '@core/types/api/participants';
+import { toIso } from '@core/utils/forum-time';
+import { newId } from '../../lib/ids';
+import type { Db, Tx } from '../../types/database';
+import { REVIEWER_DOMAIN } from '../../utils/desk-text';
+
+const PAGE = 1000;
+
+export async function selectInvitationStatus(
+  db: Db,
+  remindBefore: number,
+  jobKind: string,
+): Promise<InvitationStatus> {
+  const { lastInvitedAt, ...people } = await db
+    .selectFrom('participants')
+    .leftJoin('users', 'users.email', 'participants.email')
+    .leftJoin('suspensions', 'suspensions.email', 'participants.email')
+    .where('participants.email', 'not like', `%${REVIEWER_DOMAIN}`)
+    .select(({ fn }) => {
+      const all = fn.countAll<number>();
+      const absent = all.filterWhere('users.id', 'is', null).filterWhere('suspensions.email', 'is', null);
+      return [
+        all.as('registered'),
+        fn.count<number>('users.id').as('signedIn'),
+        absent.filterWhere('invitedAt', 'is', null).as('uninvited'),
+        absent.filterWhere('invitedAt', '<=', remindBefore).as('remindable'),
+        fn.max('invitedAt').as('lastInvitedAt'),
+      ];
+    })
+    .executeTakeFirstOrThrow();
+  const mail = await db
+    .selectFrom('jobs')
+    .where('kind', '=', jobKind)
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('failedAt', 'is', null).as('sending'),
+      fn.count<number>('failedAt').as('failed'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...people, ...mail, lastInvitedAt: lastInvitedAt === null ? null : toIso(lastInvitedAt) };
+}
+
+/** Marks the next page of people without an account as invited, and gives their addresses in order. */
+export async function claimInvitees(
+  tx: Tx,
+  after: string,
+  remindBefore: number,
+  now: number,
+): Promise<string[]> {
+  const rows = await tx
+    .selectFrom('participants')
+    .leftJoin('users', 'users.email', 'participants.email')
+    .leftJoin('suspensions', 'suspensions.email', 'participants.email')
+    .select('participants.email')
+    .where('participants.email', '>', after)
+    .where('participants.email', 'not like', `%${REVIEWER_DOMAIN}`)
+    .where('users.id', 'is', null)
+    .where('suspensions.email', 'is', null)
+    .where(({ eb, or }) => or([eb('invitedAt', 'is', null), eb('invitedAt', '<=', remindBefore)]))
+    .orderBy('participants.email')
+    .limit(PAGE)
+    .execute();
+  const emails = rows.map(({ email }) => email);
+  if (emails.length > 0)
+    await tx.updateTable('participants').set({ invitedAt: now }).where('email', 'in', emails).execute();
+  return emails;
+}
+
+export async function insertNote(tx: Tx, text: string): Promise<string> {
+  const id = newId();
+  await tx.insertInto('invitationNotes').values({ id, text }).execute();
+  return id;
+}
+
+export async function selectNote(db: Db, id: string): Promise<string | null> {
+  return (
+    (await db.selectFrom('invitationNotes').select('text').where('id', '=', id).executeTakeFirst())?.text ??
+    null
+  );
+}

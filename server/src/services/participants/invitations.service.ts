@@ -1,0 +1,73 @@
+import type { InvitationRequest, InvitationStatus } from '@core/types/api/participants';
+import { DAY } from '@core/types/limits';
+import { DESK_LIMITS } from '@core/types/participant-limits';
+import { countOf } from '@core/utils/count-of';
+import { invitationText } from '@core/utils/invitation-text';
+import type { Context } from '../../lib/context';
+import { jobKind } from '../../lib/outbox/job';
+import type { Actor } from '../../types/actor';
+import { recordAction } from '../audit/audit.service';
+import { getForum } from '../forum/forum.service';
+import { claimInvitees, insertNote, selectInvitationStatus, selectNote } from './invitations.queries';
+import { changeList } from './list-changes.service';
+import { selectRegistrants } from './registrants.queries';
+
+interface Invitation {
+  email: string;
+  noteId: string | null;
+}
+
+/** Behind all other mail, and patient enough to outlast a provider's daily quota. */
+export const invitationJob = jobKind<Invitation>('invitation', {
+  lane: 'mail',
+  priority: 9,
+  giveUpAfter: 3 * DAY,
+});
+
+export const getInvitationStatus = (ctx: Context): Promise<InvitationStatus> =>
+  selectInvitationStatus(ctx.db, ctx.clock.now() - DESK_LIMITS.invitationGap, invitationJob.name);
+
+export async function invitePeople(
+  ctx: Context,
+  actor: Actor,
+  { remind, note }: InvitationRequest,
+): Promise<{ invited: number }> {
+  const now = ctx.clock.now();
+  const remindBefore = remind ? now - DESK_LIMITS.invitationGap : 0;
+  const noteId = note ? await ctx.write((tx) => insertNote(tx, note)) : null;
+  const queuePage = (after: string): Promise<string[]> =>
+    changeList(ctx, async (tx) => {
+      const emails = await claimInvitees(tx, after, remindBefore, now);
+      await ctx.outbox.addMany(
+        tx,
+        invitationJob,
+        emails.map((email) => ({ email, noteId })),
+      );
+      return emails;
+    });
+  let invited = 0;
+  for (let page = await queuePage(''); page.length > 0; page = await queuePage(page.at(-1) as string))
+    invited += page.length;
+  if (invited > 0)
+    await ctx.write((tx) =>
+      recordAction(
+        ctx,
+        tx,
+        actor,
+        'participants.invited',
+        `Invited ${countOf(invited, 'person', 'people')}.`,
+      ),
+    );
+  return { invited };
+}
+
+/** A long queue gives people time to sign in or be removed, so each is looked up again. */
+export async function sendInvitation(ctx: Context, { email, noteId }: Invitation): Promise<void> {
+  const [person] = await selectRegistrants(ctx.db, [email]);
+  if (!person || person.userId || person.suspended) return;
+  const note = noteId && (await selectNote(ctx.db, noteId));
+  await ctx.mailer.send({
+    to: email,
+    ...invitationText(await getForum(ctx), ctx.settings.publicUrl, email, note),
+  });
+}

@@ -1,0 +1,11 @@
+import type { Db, Tables, Tx } from '../../types/database';
+
+export type StoredPass = Tables['reviewerPasses'];
+
+/** There are at most ten. */
+export const selectPasses = (db: Db): Promise<StoredPass[]> =>
+  db.selectFrom('reviewerPasses').selectAll().orderBy('expiresAt', 'desc').execute();
+
+export async function insertPass(tx: Tx, pass: StoredPass): Promise<void> {
+  await tx.insertInto('reviewerPasses').values(pass).execute();
+}
