@@ -39,6 +39,31 @@ program
   .description('print a one-time sign-in link and code')
   .action((email: string) => run((ctx) => printSignIn(ctx, email)));
 
+program
+  .command('backup <file>')
+  .description('write all data and images to one file, also while the server runs')
+  .action(async (file: string) => {
+    const { backup } = await import('./services/operations/backup.service');
+    console.log(await backup(product, readSettings(process.env), file));
+  });
+
+program
+  .command('restore <file>')
+  .description('load a backup into SQLite or PostgreSQL, with the server stopped')
+  .option('--replace', 'delete the forum that is there now', false)
+  .action(async (file: string, options: { replace: boolean }) => {
+    const { restore } = await import('./services/operations/restore.service');
+    console.log(await restore(product, readSettings(process.env), file, options));
+  });
+
+program
+  .command('doctor')
+  .description('check settings, database, mail and push, and say what to mend')
+  .action(async () => {
+    const { doctor } = await import('./services/operations/doctor.service');
+    process.exitCode = (await doctor(product, process.env, console.log)) ? 0 : 1;
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

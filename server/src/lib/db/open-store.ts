@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import { conflict, invalid } from '@core/types/errors';
-import type { Migration } from '../../types/database';
+import type { Db, Dialect, Migration } from '../../types/database';
 import type { Settings } from '../../types/settings';
 import type { Store } from './store';
 
@@ -23,20 +23,46 @@ export async function openStore(settings: Settings, report: (error: unknown) => 
   }
 }
 
-/** Runs the missing migrations in one transaction. Data from a newer version is refused untouched. */
-export function migrate(store: Store, migrations: Migration[]): Promise<void> {
-  return store.write(async (tx) => {
-    // Nodes that start together take turns.
-    if (store.dialect === 'postgres')
-      await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(tx);
-    await sql`create table if not exists migrations (name text not null primary key)`.execute(tx);
-    const done = (await tx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-    if (done.some((name) => !migrations.some((migration) => migration.name === name))) {
-      throw conflict('newer_data', 'This data is from a newer version. Install that version to open it.');
-    }
-    for (const migration of migrations.filter(({ name }) => !done.includes(name))) {
-      await migration.up(tx as unknown as Kysely<unknown>, store.dialect);
-      await tx.insertInto('migrations').values({ name: migration.name }).execute();
-    }
-  });
+/** The migrations with these names. Data from a newer version has others, and is refused untouched. */
+export function migrationsNamed(names: string[], migrations: Migration[]): Migration[] {
+  const named = migrations.filter(({ name }) => names.includes(name));
+  if (named.length === names.length) return named;
+  throw conflict('newer_data', 'This data is from a newer version. Install that version to open it.');
 }
+
+/** Those that have run on this database, which is none if it is new. */
+export async function appliedMigrations(
+  db: Db,
+  dialect: Dialect,
+  migrations: Migration[],
+): Promise<Migration[]> {
+  const find =
+    dialect === 'postgres'
+      ? sql`select 1 where to_regclass('migrations') is not null`
+      : sql`select 1 from sqlite_schema where name = 'migrations'`;
+  if ((await find.execute(db)).rows.length === 0) return [];
+  const rows = await db.selectFrom('migrations').select('name').execute();
+  return migrationsNamed(
+    rows.map(({ name }) => name),
+    migrations,
+  );
+}
+
+/** Nodes that start together, and a restore, take turns. */
+export async function lockSchema(tx: Db, dialect: Dialect): Promise<void> {
+  if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(tx);
+}
+
+export async function runMissingMigrations(tx: Db, dialect: Dialect, migrations: Migration[]): Promise<void> {
+  await lockSchema(tx, dialect);
+  await sql`create table if not exists migrations (name text not null primary key)`.execute(tx);
+  const done = await appliedMigrations(tx, dialect, migrations);
+  for (const migration of migrations.filter((one) => !done.includes(one))) {
+    await migration.up(tx as unknown as Kysely<unknown>, dialect);
+    await tx.insertInto('migrations').values({ name: migration.name }).execute();
+  }
+}
+
+/** Runs the missing migrations in one transaction. */
+export const migrate = (store: Store, migrations: Migration[]): Promise<void> =>
+  store.write((tx) => runMissingMigrations(tx, store.dialect, migrations));

@@ -5,6 +5,8 @@ import { asTransaction, runAfterCommit, type Store } from './store';
 
 const DEADLOCK = '40P01';
 const TRIES = 5;
+const POOL_SIZES = { read: 8, write: 8, signals: 4 };
+export const CONNECTIONS_PER_NODE = POOL_SIZES.read + POOL_SIZES.write + POOL_SIZES.signals;
 const CONNECTION: pg.PoolConfig = {
   connectionTimeoutMillis: 15_000,
   keepAlive: true,
@@ -23,7 +25,11 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
       .on('error', report)
       // A connection that breaks while it is in use fails its query too, which reports it.
       .on('connect', (client) => client.on('error', () => undefined));
-  const pools = { read: newPool(8), write: newPool(8), signals: newPool(4) };
+  const pools = {
+    read: newPool(POOL_SIZES.read),
+    write: newPool(POOL_SIZES.write),
+    signals: newPool(POOL_SIZES.signals),
+  };
   const writer = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.write }) });
 
   async function write<T>(work: (tx: Tx) => Promise<T>, triesLeft = TRIES): Promise<T> {

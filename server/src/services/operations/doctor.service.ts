@@ -1,0 +1,125 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { Refusal } from '@core/types/errors';
+import { SECOND } from '@core/types/limits';
+import type { Product } from '../../lib/context';
+import { Mailer } from '../../lib/mailer';
+import { version, webAppFolder } from '../../lib/package-files';
+import { fail, ok, warn, type Finding } from '../../types/finding';
+import type { Settings } from '../../types/settings';
+import { isLoopback } from '../../utils/loopback';
+import { judgeOpenFiles } from '../../utils/open-files';
+import { readSettings } from '../../utils/read-settings';
+import { checkData } from './doctor-data.service';
+import { countParticipants } from './operations.queries';
+import { hasDatabase, withStore } from './stored-data.service';
+
+const PATIENCE = 5 * SECOND;
+
+function causeOf(error: unknown): string {
+  const { cause, message, code } = error as NodeJS.ErrnoException;
+  return cause ? causeOf(cause) : message || String(code);
+}
+
+async function checkAddress({ publicUrl, trustProxy }: Settings): Promise<Finding[]> {
+  const findings: Finding[] = [];
+  if (isLoopback(new URL(publicUrl).hostname)) {
+    findings.push(warn(`Only this machine can open ${publicUrl}. Set PUBLIC_URL before the forum.`));
+  } else if (!trustProxy) {
+    findings.push(warn('TRUST_PROXY is not set, so every client seems to come from your proxy. Set it.'));
+  }
+  const answer = await fetch(`${publicUrl}/api/ready`, { signal: AbortSignal.timeout(PATIENCE) }).then(
+    (response) => (response.ok && response.headers.has('x-server-time')) || `it answered ${response.status}`,
+    causeOf,
+  );
+  return [
+    ...findings,
+    answer === true
+      ? ok(`The server answers at ${publicUrl}.`)
+      : warn(`No server is ready at ${publicUrl} (${answer}). If one runs, check the proxy and PUBLIC_URL.`),
+  ];
+}
+
+async function checkMail(settings: Settings): Promise<Finding[]> {
+  if (!settings.smtpUrl) return [warn('SMTP_URL is not set, so mail is printed to the terminal.')];
+  const { host } = new URL(settings.smtpUrl);
+  const mailer = new Mailer(settings, () => undefined);
+  try {
+    await mailer.verify();
+    return [ok(`${host} accepts the connection. Mail comes from ${settings.mailFrom}.`)];
+  } catch (error) {
+    return [fail(`${host} cannot be used (${causeOf(error)}). Check the address and login in SMTP_URL.`)];
+  } finally {
+    await mailer.close();
+  }
+}
+
+/** Lists one past message, which proves the key and sends nothing. */
+async function checkPush({ oneSignal }: Settings): Promise<Finding[]> {
+  if (!oneSignal)
+    return [ok('Web Push needs no setting. Native apps need ONESIGNAL_APP_ID and ONESIGNAL_API_KEY.')];
+  const { apiUrl, appId, apiKey } = oneSignal;
+  try {
+    const { status } = await fetch(`${apiUrl}/notifications?app_id=${encodeURIComponent(appId)}&limit=1`, {
+      headers: { authorization: `Key ${apiKey}` },
+      signal: AbortSignal.timeout(PATIENCE),
+    });
+    if (status === 200) return [ok('OneSignal accepts the key.')];
+    return [400, 401, 403].includes(status)
+      ? [fail(`OneSignal refused (${status}). Check ONESIGNAL_APP_ID and ONESIGNAL_API_KEY.`)]
+      : [
+          warn(
+            `OneSignal answered ${status}, so the key is not proven. Try again, or check ONESIGNAL_API_URL.`,
+          ),
+        ];
+  } catch (error) {
+    return [
+      fail(`OneSignal cannot be reached (${causeOf(error)}). Check the firewall and ONESIGNAL_API_URL.`),
+    ];
+  }
+}
+
+async function checkOpenFiles(settings: Settings): Promise<Finding[]> {
+  const { userLimits } = process.report.getReport() as {
+    userLimits?: Record<string, { soft: number | string }>;
+  };
+  // Before the first start there is no list to count.
+  const participants = hasDatabase(settings)
+    ? await withStore(settings, ({ db }) => countParticipants(db)).catch(() => 0)
+    : 0;
+  return [judgeOpenFiles(Number(userLimits?.['open_files']?.soft) || Infinity, participants)];
+}
+
+const checkProgram = (): Finding[] =>
+  existsSync(join(webAppFolder, 'index.html'))
+    ? [ok(`Version ${version}, on Node.js ${process.version}.`)]
+    : [warn('The web app is not built, so only the API is served. Run "npm run build".')];
+
+/** Prints what is well and what to mend, and changes nothing. Gives whether nothing failed. */
+export async function doctor(
+  { migrations }: Product,
+  environment: NodeJS.ProcessEnv,
+  print: (line: string) => void,
+): Promise<boolean> {
+  let failures = 0;
+  const check = async (subject: string, look: () => Finding[] | Promise<Finding[]>): Promise<void> => {
+    const findings = await (async (): Promise<Finding[]> => look())().catch((error: unknown) => [
+      fail(error instanceof Refusal ? error.message : `The check failed: ${causeOf(error)}.`),
+    ]);
+    for (const { verdict, text } of findings) print(`${verdict.padEnd(5)} ${subject.padEnd(11)} ${text}`);
+    failures += findings.filter(({ verdict }) => verdict === 'fail').length;
+  };
+
+  await check('program', checkProgram);
+  await check('settings', () => readSettings(environment) && [ok('All are valid.')]);
+  if (failures === 0) {
+    const settings = readSettings(environment);
+    await check('open files', () => checkOpenFiles(settings));
+    await check('database', () => checkData(settings, migrations));
+    await check('address', () => checkAddress(settings));
+    await check('mail', () => checkMail(settings));
+    await check('push', () => checkPush(settings));
+  }
+  print(failures === 0 ? '\nNothing failed.' : `\n${failures} failed.`);
+  return failures === 0;
+}

@@ -1,0 +1,89 @@
+import { once } from 'node:events';
+import { existsSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { runCommand } from '../../../../test/support/command';
+import { ORGANISER } from '../../../../test/support/forum';
+import { freePort } from '../../../../test/support/free-port';
+import { temporaryFolder } from '../../../../test/support/temporary';
+import { ownForum } from '../../../../test/support/use-forum';
+import { product } from '../../routes';
+import { judgeOpenFiles } from '../../utils/open-files';
+import { doctor } from './doctor.service';
+
+async function examine(env: Record<string, string>) {
+  const lines: string[] = [];
+  const well = await doctor(product, env, (line) => void lines.push(line));
+  return { well, text: lines.join('\n') };
+}
+
+test('doctor passes a sound set-up, and names the setting behind each fault', async () => {
+  const forum = await ownForum();
+  const oneSignal = createServer(({ headers, url }, response) => {
+    const known = headers.authorization === 'Key right-key' && url === '/notifications?app_id=app&limit=1';
+    response.writeHead(known ? 200 : 403).end('{}');
+  }).listen(0, '127.0.0.1');
+  onTestFinished(() => void oneSignal.close());
+  await once(oneSignal, 'listening');
+  const env = {
+    ...forum.env,
+    PUBLIC_URL: forum.url,
+    ONESIGNAL_APP_ID: 'app',
+    ONESIGNAL_API_KEY: 'right-key',
+    ONESIGNAL_API_URL: `http://127.0.0.1:${(oneSignal.address() as AddressInfo).port}`,
+  };
+
+  const sound = await runCommand(['doctor'], env);
+  expect(sound.code).toBe(0);
+  for (const line of [
+    /ok +database +It holds Test Forum/,
+    /ok +address/,
+    /ok +mail/,
+    /ok +push/,
+    /open files/,
+  ]) {
+    expect(sound.output).toMatch(line);
+  }
+  expect(forum.mail.received).toEqual([]);
+
+  forum.mail.refuse = () => 550;
+  await forum.nobody.call('POST /auth/link', { body: { email: ORGANISER } });
+  await forum.ctx.outbox.flush();
+  const closed = `someone:hunter2@127.0.0.1:${await freePort()}`;
+  const broken = await examine({ ...env, SMTP_URL: `smtp://${closed}`, ONESIGNAL_API_KEY: 'wrong-key' });
+  expect(broken.well).toBe(false);
+  for (const line of [
+    /fail +mail .*SMTP_URL/,
+    /fail +push .*ONESIGNAL_API_KEY/,
+    /mail jobs, 1 were given up.*550/,
+  ]) {
+    expect(broken.text).toMatch(line);
+  }
+  const unreachable = await examine({ ...env, DATABASE_URL: `postgres://${closed}/forum` });
+  expect(unreachable.text).toMatch(/fail +database .*DATABASE_URL/);
+  expect(broken.text + unreachable.text).not.toMatch(/hunter2|wrong-key/);
+  expect(await runCommand(['doctor'], { PORT: 'many' })).toEqual({
+    code: 1,
+    output: expect.stringMatching(/fail +settings +PORT/),
+  });
+});
+
+test('doctor creates nothing, and sees a folder that cannot be one', async () => {
+  const folder = temporaryFolder();
+  const env = { DATA_DIR: join(folder, 'data'), PORT: String(await freePort()) };
+  expect(await examine(env)).toEqual({ well: true, text: expect.stringContaining('There is no forum yet') });
+  expect(existsSync(env.DATA_DIR)).toBe(false);
+  writeFileSync(env.DATA_DIR, '');
+  expect(await examine(env)).toEqual({ well: false, text: expect.stringContaining('cannot be written to') });
+});
+
+test('the open-file limit is held against the participant list', () => {
+  expect(judgeOpenFiles(1024, 0).verdict).toBe('warn');
+  expect(judgeOpenFiles(20_000, 5000).verdict).toBe('ok');
+  expect(judgeOpenFiles(20_000, 10_000)).toEqual({
+    verdict: 'warn',
+    text: expect.stringContaining('to 20500'),
+  });
+});

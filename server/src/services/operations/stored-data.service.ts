@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { invalid, Refusal } from '@core/types/errors';
+import { openStore } from '../../lib/db/open-store';
+import { SQLITE_FILE } from '../../lib/db/sqlite';
+import type { Store } from '../../lib/db/store';
+import type { Settings } from '../../types/settings';
+
+export const placeOf = ({ databaseUrl, dataDir }: Settings): string =>
+  databaseUrl ? 'the database of DATABASE_URL' : `DATA_DIR (${resolve(dataDir)})`;
+
+/** Opening a SQLite database would make one, which a command that only reads must not do. */
+export const hasDatabase = ({ databaseUrl, dataDir }: Settings): boolean =>
+  databaseUrl !== null || existsSync(join(dataDir, SQLITE_FILE));
+
+/** Opens the data as it is, without migrating it. */
+export async function withStore<T>(settings: Settings, work: (store: Store) => Promise<T>): Promise<T> {
+  // A connection that breaks also fails the work, which says so.
+  const store = await openStore(settings, () => undefined);
+  try {
+    return await work(store);
+  } finally {
+    await store.close();
+  }
+}
+
+/** Turns what a disk or a database says into one sentence, for the person at the terminal. */
+export function explained<T>(consequence: string, work: () => Promise<T>): Promise<T> {
+  return work().catch((error: Error) => {
+    throw error instanceof Refusal ? error : invalid(`${consequence}: ${error.message}.`);
+  });
+}
