@@ -1,7 +1,100 @@
+/*
+ * Following a session, on opening it and again on every reconnection:
+ *
+ * 1. Emit `join`, and from then on set the room's events aside.
+ * 2. Once it is acknowledged, fetch `GET /live/:sessionId`, with `since` = the `chat.rev` held so far,
+ *    and `GET /live/:sessionId/me`.
+ * 3. Apply the snapshot, then the events set aside, in order, then each event as it comes.
+ *
+ * The snapshot is no older than the last event that went out before the join, and each event holds the
+ * present state of what it names. Applying one twice is therefore harmless, and nothing falls between.
+ * `utils/live-state.ts` does the applying.
+ */
+import * as z from 'zod';
 import type { ClientEvents, Endpoints } from '../endpoint';
+import { id } from '../fields';
+import { chatMessage, messagePage, position } from './chat';
+import { moderationApi, moderationClientEvents, type ModerationEvents } from './moderation';
+import { poll } from './polls';
+import { question } from './questions';
+import { stageApi } from './stage';
 
-export const liveApi = {} satisfies Endpoints;
+export const roomSettings = z.object({
+  sessionId: z.string(),
+  chatPaused: z.boolean(),
+  /** The approved question that a moderator put on stage. */
+  stageQuestionId: z.string().nullable(),
+});
+export type RoomSettings = z.infer<typeof roomSettings>;
 
-export const liveClientEvents = {} satisfies ClientEvents;
+export const chatCatchUp = messagePage.extend({
+  rev: z.number(),
+  /** `messages` is the latest page and replaces what is held. Otherwise it is what changed, and `hasEarlier` says nothing. */
+  reset: z.boolean(),
+  hiddenIds: z.array(z.string()),
+});
+export type ChatCatchUp = z.infer<typeof chatCatchUp>;
 
-export interface LiveEvents {}
+/** What is the same for everyone in the room. */
+export const liveSnapshot = roomSettings.extend({
+  /** Open and closed ones, oldest first. */
+  polls: z.array(poll),
+  /** Approved and answered ones. */
+  questions: z.array(question),
+  chat: chatCatchUp,
+});
+export type LiveSnapshot = z.infer<typeof liveSnapshot>;
+
+/** What is the caller's own. */
+export const myLive = z.object({
+  moderator: z.boolean(),
+  muted: z.boolean(),
+  /** My option by poll id. */
+  votes: z.record(z.string(), z.string()),
+  /** Mine, in every state. */
+  questions: z.array(question),
+  upvotedIds: z.array(z.string()),
+  /** Mine that the word list holds for review. */
+  heldMessages: z.array(chatMessage),
+  reportedIds: z.array(z.string()),
+});
+export type MyLive = z.infer<typeof myLive>;
+
+export const roomPatch = z.object({ chatPaused: z.boolean(), stageQuestionId: id.nullable() }).partial();
+export type RoomPatch = z.infer<typeof roomPatch>;
+
+export const liveApi = {
+  'GET /live/:sessionId': {
+    summary: "A session's public polls, questions and discussion; readable outside the live window too",
+    access: 'user',
+    query: z.object({ since: position.optional() }),
+    response: liveSnapshot,
+  },
+  'GET /live/:sessionId/me': {
+    summary: 'My votes, questions and standing in a session',
+    access: 'user',
+    response: myLive,
+  },
+  'PATCH /live/:sessionId': {
+    summary: 'Pause or resume the discussion, or put a question on stage, which approves it',
+    access: 'moderator',
+    body: roomPatch,
+    response: roomSettings,
+  },
+  ...moderationApi,
+  ...stageApi,
+} satisfies Endpoints;
+
+const inSession = z.object({ sessionId: id });
+
+export const liveClientEvents = {
+  join: { summary: "Get a session's events", access: 'user', payload: inSession },
+  leave: { summary: 'Leave a session, or all of them', access: 'user', payload: inSession.partial() },
+  ...moderationClientEvents,
+} satisfies ClientEvents;
+
+export interface LiveEvents extends ModerationEvents {
+  'live:room': (event: RoomSettings) => void;
+  /** To one person, joined or not: their question or held message changed, so fetch `…/me` again. */
+  'live:me': (event: { sessionId: string }) => void;
+}

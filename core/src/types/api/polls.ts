@@ -1,5 +1,78 @@
+import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
+import { id, instant, requiredText } from '../fields';
+import { TEXT_LIMITS } from '../limits';
+import { LIVE_LIMITS } from '../live-limits';
 
-export const pollsApi = {} satisfies Endpoints;
+export const pollState = z.enum(['draft', 'open', 'closed']);
+export type PollState = z.infer<typeof pollState>;
 
-export interface PollsEvents {}
+/** Votes by option id. Every option is named, with 0 too. */
+export const pollCounts = z.record(z.string(), z.number());
+export type PollCounts = z.infer<typeof pollCounts>;
+
+export const poll = z.object({
+  id: z.string(),
+  sessionId: z.string(),
+  question: z.string(),
+  options: z.array(z.object({ id: z.string(), text: z.string() })),
+  state: pollState,
+  counts: pollCounts,
+  createdAt: instant,
+  openedAt: instant.nullable(),
+});
+export type Poll = z.infer<typeof poll>;
+
+export const myPoll = poll.extend({ myOptionId: z.string().nullable() });
+export type MyPoll = z.infer<typeof myPoll>;
+
+export const pollDraft = z.object({
+  question: requiredText(TEXT_LIMITS.pollQuestion),
+  options: z
+    .array(z.object({ text: requiredText(TEXT_LIMITS.pollOption) }))
+    .min(LIVE_LIMITS.fewestOptions, `Give at least ${LIVE_LIMITS.fewestOptions} options.`)
+    .max(LIVE_LIMITS.mostOptions, `Give at most ${LIVE_LIMITS.mostOptions} options.`),
+});
+export type PollDraft = z.infer<typeof pollDraft>;
+
+export const pollsApi = {
+  'GET /polls': {
+    summary: "A session's polls, oldest first; drafts go to its moderators only",
+    access: 'user',
+    query: z.object({ sessionId: id }),
+    response: z.array(myPoll),
+  },
+  'GET /polls/:id': { summary: 'A poll with its counts and my vote', access: 'user', response: myPoll },
+  'PUT /polls/:id/vote': {
+    summary: 'Vote, or change my vote; 409 `closed` if the poll or the session is',
+    access: 'user',
+    body: z.object({ optionId: id }),
+    response: myPoll,
+  },
+  'POST /polls': {
+    summary: 'Draft a poll',
+    access: 'moderator',
+    body: pollDraft.extend({ sessionId: id }),
+    response: poll,
+    status: 201,
+  },
+  'PATCH /polls/:id': {
+    summary: 'Change a draft; 409 `poll_frozen` once it has been opened',
+    access: 'moderator',
+    body: pollDraft.partial(),
+    response: poll,
+  },
+  'DELETE /polls/:id': { summary: 'Delete a poll and its votes', access: 'moderator' },
+  'POST /polls/:id/open': {
+    summary: 'Open or reopen a poll; 409 `another_poll_open` if the session has an open one',
+    access: 'moderator',
+    response: poll,
+  },
+  'POST /polls/:id/close': { summary: 'Close a poll', access: 'moderator', response: poll },
+} satisfies Endpoints;
+
+export interface PollsEvents {
+  'poll:update': (event: { pollId: string; counts: PollCounts }) => void;
+  /** Polls that were opened, closed or deleted. Never a draft. */
+  'poll:state': (event: { sessionId: string; polls: Poll[]; removedIds: string[] }) => void;
+}

@@ -1,1 +1,15 @@
-export interface PollsTables {}
+import type { PollState } from '@core/types/api/polls';
+
+export interface PollsTables {
+  polls: {
+    id: string;
+    sessionId: string;
+    question: string;
+    /** A JSON array of `{id, text}`. */
+    options: string;
+    state: PollState;
+    createdAt: number;
+    openedAt: number | null;
+  };
+  votes: { pollId: string; userId: string; optionId: string; at: number };
+}

@@ -1,0 +1,30 @@
+import { LIVE_GRACE } from '../types/limits';
+import type { SessionTiming } from '../utils/session-status';
+
+export interface LiveTiming extends SessionTiming {
+  liveEnabled: boolean;
+}
+
+/** `grace` is the quarter of an hour after the end. `off` is a session with no live features. */
+export type LivePhase = 'cancelled' | 'off' | 'early' | 'live' | 'grace' | 'over';
+
+export function livePhaseAt({ start, end, cancelled, liveEnabled }: LiveTiming, now: number): LivePhase {
+  if (cancelled) return 'cancelled';
+  if (!liveEnabled) return 'off';
+  if (now < start) return 'early';
+  if (now < end) return 'live';
+  return now <= end + LIVE_GRACE ? 'grace' : 'over';
+}
+
+const REASONS: Partial<Record<LivePhase, string>> = {
+  cancelled: 'This session was cancelled.',
+  off: 'This session has no polls, questions or discussion.',
+  early: 'This session has not started yet.',
+  over: 'This session has ended.',
+};
+
+/** Why votes, questions and messages are refused now, or `null` if they are accepted. */
+export const whyClosed = (session: LiveTiming, now: number): string | null =>
+  REASONS[livePhaseAt(session, now)] ?? null;
+
+export const inLiveWindow = (session: LiveTiming, now: number): boolean => whyClosed(session, now) === null;
