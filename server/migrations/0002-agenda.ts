@@ -38,6 +38,7 @@ export const agenda: Migration = {
       .addColumn('liveEnabled', 'integer', required)
       .addColumn('cancelled', 'integer', required)
       .addColumn('updatedAt', 'bigint', required)
+      .addColumn('edits', 'text')
       .addColumn('description', 'text', required)
       .execute();
     await db.schema.createIndex('sessions_by_roomId').on('sessions').columns(['roomId']).execute();
@@ -65,5 +66,14 @@ export const agenda: Migration = {
       .addPrimaryKeyConstraint('bookmarks_key', ['userId', 'sessionId'])
       .execute();
     await db.schema.createIndex('bookmarks_by_sessionId').on('bookmarks').columns(['sessionId']).execute();
+
+    await db.schema
+      .createTable('lostBookmarks')
+      .addColumn('userId', 'text', ownedBy('users.id'))
+      .addColumn('sessionId', 'text', required)
+      .addColumn('title', 'text', required)
+      .addColumn('start', 'bigint', required)
+      .addPrimaryKeyConstraint('lostBookmarks_key', ['userId', 'sessionId'])
+      .execute();
   },
 };

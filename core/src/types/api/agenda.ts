@@ -1,13 +1,35 @@
 import * as z from 'zod';
+import { AGENDA_LIMITS, SESSION_TYPES } from '../agenda-limits';
 import type { Endpoints } from '../endpoint';
-import { imageUrl, instant } from '../fields';
+import { clearableText, email, id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
 
-export const SESSION_TYPES = ['keynote', 'panel', 'workshop', 'talk', 'break'] as const;
+export { SESSION_TYPES };
 export const sessionType = z.enum(SESSION_TYPES);
 export type SessionType = z.infer<typeof sessionType>;
 
 export const sessionStatus = z.enum(['scheduled', 'live', 'ended', 'cancelled']);
 export type SessionStatus = z.infer<typeof sessionStatus>;
+
+/** One edit: the version that it made, and what the edited fields held before. Long values are only marked. */
+export const sessionEdit = z.object({
+  at: instant,
+  was: z
+    .object({
+      title: z.string(),
+      type: sessionType,
+      track: z.string().nullable(),
+      roomName: z.string().nullable(),
+      start: instant,
+      end: instant,
+      liveEnabled: z.boolean(),
+      cancelled: z.boolean(),
+      speakers: z.literal(true),
+      description: z.literal(true),
+    })
+    .partial(),
+});
+export type SessionEdit = z.infer<typeof sessionEdit>;
 
 /** A session as devices keep it: no long text, and nothing that follows the clock. */
 export const sessionRow = z.object({
@@ -22,6 +44,8 @@ export const sessionRow = z.object({
   liveEnabled: z.boolean(),
   cancelled: z.boolean(),
   updatedAt: instant,
+  /** Oldest first; left out while there are none. */
+  edits: z.array(sessionEdit).optional(),
 });
 export type SessionRow = z.infer<typeof sessionRow>;
 
@@ -45,10 +69,156 @@ export const speaker = z.object({
 });
 export type Speaker = z.infer<typeof speaker>;
 
-export const agendaApi = {} satisfies Endpoints;
+const listedSession = sessionRow.extend({ status: sessionStatus });
+export const session = listedSession.extend({ description: z.string() });
+export type Session = z.infer<typeof session>;
+
+/** The organiser's own entries, without what the linked person's profile lays over them. */
+export const speakerRecord = speaker.extend({ bio: z.string(), email: z.string().nullable() });
+export type SpeakerRecord = z.infer<typeof speakerRecord>;
+
+export const bookmark = z.object({ sessionId: z.string(), createdAt: instant, seenVersion: instant });
+export type Bookmark = z.infer<typeof bookmark>;
+
+/** A session that was deleted while this person had it bookmarked. */
+export const lostBookmark = z.object({ sessionId: z.string(), title: z.string(), start: instant });
+export type LostBookmark = z.infer<typeof lostBookmark>;
+
+export const sessionPatch = z
+  .object({
+    title: requiredText(TEXT_LIMITS.sessionTitle),
+    description: text(TEXT_LIMITS.sessionDescription),
+    type: sessionType,
+    track: clearableText(TEXT_LIMITS.track),
+    roomId: id.nullable(),
+    start: instantInput,
+    end: instantInput,
+    speakerIds: z.array(id).max(AGENDA_LIMITS.speakersPerSession),
+    liveEnabled: z.boolean(),
+    cancelled: z.boolean(),
+    /** Another way to say `cancelled`. The other statuses follow the clock. */
+    status: sessionStatus,
+  })
+  .partial();
+export type SessionPatch = z.output<typeof sessionPatch>;
+
+export const sessionInput = sessionPatch.required({ title: true, type: true, start: true, end: true });
+
+const fraction = z.number().min(0).max(1).nullable();
+export const roomPatch = z
+  .object({ name: requiredText(TEXT_LIMITS.roomName), floorId: id.nullable(), x: fraction, y: fraction })
+  .partial();
+export const roomInput = roomPatch.required({ name: true });
+
+export const speakerPatch = z
+  .object({
+    name: requiredText(TEXT_LIMITS.name),
+    title: clearableText(TEXT_LIMITS.jobTitle),
+    organisation: clearableText(TEXT_LIMITS.organisation),
+    bio: text(TEXT_LIMITS.speakerBio),
+    email: email.nullable(),
+  })
+  .partial();
+export const speakerInput = speakerPatch.required({ name: true });
+
+export const agendaApi = {
+  'GET /sessions': {
+    summary: 'Every session, cancelled ones included, without descriptions',
+    access: 'user',
+    response: z.array(listedSession),
+  },
+  'GET /sessions/:id': { summary: 'One session, with its description', access: 'user', response: session },
+  'POST /sessions': {
+    summary: 'Add a session',
+    access: 'organiser',
+    body: sessionInput,
+    response: session,
+    status: 201,
+  },
+  'PATCH /sessions/:id': {
+    summary: 'Change, cancel or restore a session',
+    access: 'organiser',
+    body: sessionPatch,
+    response: session,
+  },
+  'DELETE /sessions/:id': { summary: 'Delete a session, and tell its bookmarkers', access: 'organiser' },
+
+  'GET /rooms': { summary: 'Every room', access: 'user', response: z.array(room) },
+  'POST /rooms': { summary: 'Add a room', access: 'organiser', body: roomInput, response: room, status: 201 },
+  'PATCH /rooms/:id': {
+    summary: 'Rename a room, or place it on a floor',
+    access: 'organiser',
+    body: roomPatch,
+    response: room,
+  },
+  'DELETE /rooms/:id': { summary: 'Delete a room that no session uses', access: 'organiser' },
+
+  'GET /speakers': { summary: 'Every speaker, without bios', access: 'user', response: z.array(speaker) },
+  'GET /speakers/:id': {
+    summary: 'One speaker, with the bio',
+    access: 'user',
+    response: speaker.extend({ bio: z.string() }),
+  },
+  'GET /speakers/:id/record': {
+    summary: 'A speaker as organisers entered them, with the linked address',
+    access: 'organiser',
+    response: speakerRecord,
+  },
+  'POST /speakers': {
+    summary: 'Add a speaker',
+    access: 'organiser',
+    body: speakerInput,
+    response: speakerRecord,
+    status: 201,
+  },
+  'PATCH /speakers/:id': {
+    summary: "Change a speaker, or link them to a participant's address",
+    access: 'organiser',
+    body: speakerPatch,
+    response: speakerRecord,
+  },
+  'DELETE /speakers/:id': {
+    summary: 'Delete a speaker, and take them off their sessions',
+    access: 'organiser',
+  },
+  'PUT /speakers/:id/photo': {
+    summary: "Replace a speaker's photo",
+    access: 'organiser',
+    upload: { maxBytes: SIZE_LIMITS.imageBytes },
+    response: speakerRecord,
+  },
+  'DELETE /speakers/:id/photo': {
+    summary: "Remove a speaker's photo",
+    access: 'organiser',
+    response: speakerRecord,
+  },
+
+  'GET /bookmarks': { summary: 'My bookmarks', access: 'user', response: z.array(bookmark) },
+  'PUT /bookmarks/:sessionId': {
+    summary: 'Bookmark a session; `seenVersion` is the `updatedAt` that the user saw',
+    access: 'user',
+    body: z.object({ seenVersion: instantInput.optional() }),
+    response: bookmark,
+  },
+  'PATCH /bookmarks/:sessionId': {
+    summary: 'Note that I have seen a bookmarked session; it never adds a bookmark',
+    access: 'user',
+    body: z.object({ seenVersion: instantInput }),
+    response: bookmark,
+  },
+  'DELETE /bookmarks/:sessionId': { summary: 'Remove a bookmark', access: 'user' },
+  'GET /lost-bookmarks': {
+    summary: 'Sessions that were deleted while I had them bookmarked',
+    access: 'user',
+    response: z.array(lostBookmark),
+  },
+  'DELETE /lost-bookmarks': { summary: 'Dismiss the list of deleted sessions', access: 'user' },
+} satisfies Endpoints;
 
 export interface AgendaEvents {
   'session:changed': (event: { rev: number; sessions: SessionRow[]; removed: string[] }) => void;
+  /** One of this person's devices changed a bookmark; `null` means that it is gone. */
+  'bookmark:changed': (event: { sessionId: string; bookmark: Bookmark | null }) => void;
 }
 
 export interface AgendaCollections {

@@ -25,7 +25,10 @@ export interface AgendaTables {
     liveEnabled: Bit;
     cancelled: Bit;
     updatedAt: number;
+    /** A JSON array of `SessionEdit`. */
+    edits: string | null;
   };
   sessionSpeakers: { sessionId: string; speakerId: string; position: number };
   bookmarks: { userId: string; sessionId: string; createdAt: number; seenVersion: number };
+  lostBookmarks: { userId: string; sessionId: string; title: string; start: number };
 }

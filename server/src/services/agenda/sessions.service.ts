@@ -1,0 +1,72 @@
+import type { Session, SessionPatch } from '@core/types/api/agenda';
+import { notFound } from '@core/types/errors';
+import { sessionStatusAt } from '@core/utils/session-status';
+import type { Context } from '../../lib/context';
+import { JsonAnswer } from '../../lib/http/answers';
+import { newId } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { NewSession, SessionValues } from '../../types/agenda';
+import type { Db } from '../../types/database';
+import { toSessionRow } from '../../utils/session-versions';
+import { recordAction } from '../audit/audit.service';
+import { seesAgenda } from './agenda-access.service';
+import { changeSessions } from './session-changes.service';
+import { selectListedSessions, selectSessions } from './sessions.queries';
+
+/** For other features: sessions by id, or with `null` all, in order of start. They ignore the hold-back. */
+export {
+  selectListedSessions as readListedSessions,
+  selectSessionIdsInRoom as readSessionIdsInRoom,
+  selectSessions as readSessions,
+} from './sessions.queries';
+
+const toValues = ({ status, ...values }: SessionPatch): Partial<SessionValues> => ({
+  ...values,
+  cancelled: status ? status === 'cancelled' : values.cancelled,
+});
+
+async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
+  const [session] = await selectSessions(db, [id]);
+  if (!session) throw notFound('session');
+  return {
+    ...toSessionRow(session),
+    status: sessionStatusAt(session, ctx.clock.now()),
+    description: session.description,
+  };
+}
+
+export async function listSessions(ctx: Context, actor: Actor): Promise<JsonAnswer> {
+  const sessions = (await seesAgenda(ctx, actor)) ? await selectListedSessions(ctx.db, null) : [];
+  const now = ctx.clock.now();
+  return new JsonAnswer(
+    sessions.map((session) => ({ ...toSessionRow(session), status: sessionStatusAt(session, now) })),
+    false,
+  );
+}
+
+export async function getSession(ctx: Context, actor: Actor, id: string): Promise<Session> {
+  if (!(await seesAgenda(ctx, actor))) throw notFound('session');
+  return describe(ctx, ctx.db, id);
+}
+
+export function createSession(ctx: Context, input: SessionPatch & Omit<NewSession, 'id'>): Promise<Session> {
+  const id = newId();
+  return ctx.write(async (tx) => {
+    await changeSessions(ctx, tx, { create: [{ ...toValues(input), id } as NewSession] });
+    return describe(ctx, tx, id);
+  });
+}
+
+export function editSession(ctx: Context, id: string, patch: SessionPatch): Promise<Session> {
+  return ctx.write(async (tx) => {
+    await changeSessions(ctx, tx, { patch: [{ ...toValues(patch), id }] });
+    return describe(ctx, tx, id);
+  });
+}
+
+export function deleteSession(ctx: Context, actor: Actor, id: string): Promise<void> {
+  return ctx.write(async (tx) => {
+    const { removed } = await changeSessions(ctx, tx, { remove: [id] });
+    await recordAction(ctx, tx, actor, 'session.deleted', `Deleted the session "${removed[0]?.title}".`);
+  });
+}

@@ -1,0 +1,50 @@
+import type { SessionEdit, SessionType } from '@core/types/api/agenda';
+import type { AgendaTables } from './tables/agenda';
+
+/** What an organiser or a file says about a session. Times are epoch milliseconds. */
+export interface SessionValues {
+  title: string;
+  description: string;
+  type: SessionType;
+  track: string | null;
+  roomId: string | null;
+  start: number;
+  end: number;
+  speakerIds: string[];
+  liveEnabled: boolean;
+  cancelled: boolean;
+}
+
+export interface StoredSession extends SessionValues {
+  id: string;
+  updatedAt: number;
+  edits: SessionEdit[];
+}
+
+export type ListedSession = Omit<StoredSession, 'description'>;
+
+/** A field that is left out or `undefined` keeps its value. */
+export type Patch<Values> = { id: string } & Partial<Values>;
+
+export type NewSession = Patch<SessionValues> & Pick<SessionValues, 'title' | 'type' | 'start' | 'end'>;
+
+export interface SessionChanges {
+  create?: NewSession[];
+  patch?: Patch<SessionValues>[];
+  remove?: string[];
+}
+
+/** A session on both sides of a real edit. */
+export interface SessionRevision {
+  before: StoredSession;
+  after: StoredSession;
+}
+
+export type StoredRoom = AgendaTables['rooms'];
+export type StoredSpeaker = AgendaTables['speakers'];
+
+/** Rooms or speakers to add, under ids that the caller made, and to change. */
+export interface NamedChanges<Row> {
+  create?: (Patch<Row> & { name: string })[];
+  patch?: Patch<Row>[];
+}
