@@ -16,8 +16,16 @@ export const questions: Migration = {
       .addColumn('createdAt', 'bigint', required)
       .addUniqueConstraint('questions_sent_once', ['userId', 'sessionId', 'clientId'])
       .execute();
-    await db.schema.createIndex('questions_by_session').on('questions').columns(['sessionId', 'state']).execute();
-    await db.schema.createIndex('questions_by_state').on('questions').columns(['state', 'createdAt']).execute();
+    await db.schema
+      .createIndex('questions_by_session')
+      .on('questions')
+      .columns(['sessionId', 'state'])
+      .execute();
+    await db.schema
+      .createIndex('questions_by_state')
+      .on('questions')
+      .columns(['state', 'createdAt'])
+      .execute();
 
     await db.schema
       .createTable('upvotes')

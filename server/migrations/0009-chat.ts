@@ -54,7 +54,11 @@ export const chat: Migration = {
       .execute();
 
     for (const [table, ...columns] of INDEXES) {
-      await db.schema.createIndex(`${table}_by_${columns.join('_')}`).on(table).columns(columns).execute();
+      await db.schema
+        .createIndex(`${table}_by_${columns.join('_')}`)
+        .on(table)
+        .columns(columns)
+        .execute();
     }
   },
 };

@@ -72,7 +72,10 @@ export function withEvent(state: LiveState, [name, event]: RoomEvent): LiveState
     case 'question:update':
       return { ...state, questions: withQuestionUpdate(state.questions, event).filter(isPublicQuestion) };
     case 'chat:message':
-      return { ...state, chat: { ...chat, rev: event.rev, messages: withMessages(chat, event.messages, []) } };
+      return {
+        ...state,
+        chat: { ...chat, rev: event.rev, messages: withMessages(chat, event.messages, []) },
+      };
     case 'chat:hidden':
       return { ...state, chat: { ...chat, messages: withMessages(chat, [], event.messageIds) } };
     case 'live:room':

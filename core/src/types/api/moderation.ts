@@ -114,7 +114,11 @@ export const moderationClientEvents = {
     access: 'moderator',
     payload: z.object({ sessionId: id }),
   },
-  'desk:unwatch': { summary: 'Stop watching a session', access: 'user', payload: z.object({ sessionId: id }) },
+  'desk:unwatch': {
+    summary: 'Stop watching a session',
+    access: 'user',
+    payload: z.object({ sessionId: id }),
+  },
   'queue:watch': { summary: 'Get `queue:changed`', access: 'organiser', payload: z.object({}) },
   'queue:unwatch': { summary: 'Stop getting `queue:changed`', access: 'user', payload: z.object({}) },
 } satisfies ClientEvents;
