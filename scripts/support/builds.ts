@@ -34,7 +34,7 @@ async function precompress(file: string): Promise<void> {
 const TARGETS: Record<string, Target> = {
   app: {
     output: 'dist/app',
-    sources: ['app', 'angular.json', 'ngsw-config.json'],
+    sources: ['app', 'angular.json'],
     async build() {
       await run([...tool('@angular/cli', 'ng'), 'build'], { env: { NG_CLI_ANALYTICS: 'false' } });
       const files = filesIn(this.output).filter((file) => COMPRESSIBLE.test(file));

@@ -92,6 +92,14 @@ test('a first sign-in by code leads through profile set-up to the screen being o
     await expect(page.getByRole('tab', { name: 'Manage' })).toHaveCount(0);
     await expectAccessible(page);
     await page.getByRole('link', { name: /^Profile/ }).click();
+    const firstPhoto = await page.locator('app-photo img').getAttribute('src');
+    await page.context().grantPermissions(['camera']);
+    await button(page, 'Take a photo').click();
+    await expect(page.locator('pwa-camera video')).toHaveJSProperty('readyState', 4);
+    await page.locator('pwa-camera .shutter').click();
+    await page.locator('pwa-camera .accept-use').click();
+    await expect(page.locator('app-photo img')).not.toHaveAttribute('src', firstPhoto!);
+
     await page.getByLabel('Job title').fill('Analyst');
     await page.route('**/api/me', (route) =>
       route.request().method() === 'PATCH' ? route.fulfill({ status: 500 }) : route.continue(),

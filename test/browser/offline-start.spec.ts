@@ -48,3 +48,18 @@ test('the app starts on any screen with no network and on dead Wi-Fi, and catche
   await expect(page.getByText('Be kinder.')).toBeVisible({ timeout: 30_000 });
   await expect(banner).toHaveCount(0);
 });
+
+test('a screen whose code was missed offline opens once the network is back', async ({ forum, open }) => {
+  const page = await open(await forum.addPerson(), '/more');
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.context().setOffline(true);
+  await page.getByRole('link', { name: /^Profile/ }).click();
+  await expect(page.getByText('this screen is not saved on this device yet')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Offline — showing saved info')).toHaveCount(0);
+  await page.getByRole('link', { name: /^Profile/ }).click();
+  await expect(page.getByLabel('Display name')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { Injectable, signal, untracked } from '@angular/core';
+import { Network } from '@capacitor/network';
 import { SECOND } from '@core/types/limits';
-import { type Observable, Subject } from 'rxjs';
+import { firstValueFrom, type Observable, Subject } from 'rxjs';
 import { spread } from '../utils/delay';
 import { createHttp, serverTimeOf } from './http';
 import { resumed } from './resumed';
@@ -25,12 +26,20 @@ export class Connectivity {
   readonly online = this.reachable.asReadonly();
   readonly recovered: Observable<void> = this.recoveries;
 
-  async watchNetwork(): Promise<void> {
+  constructor() {
     resumed.subscribe(() => {
-      if (!this.reachable()) void this.probe();
+      if (!this.reachable()) void this.check();
     });
-    const { Network } = await import('@capacitor/network');
-    await Network.addListener('networkStatusChange', () => void this.probe());
+  }
+
+  /** The system's word on the network is only a reason to look. */
+  async watchNetwork(): Promise<void> {
+    await Network.addListener('networkStatusChange', () => void this.check());
+  }
+
+  async whenOnline(): Promise<void> {
+    await this.check();
+    if (!this.reachable()) await firstValueFrom(this.recovered);
   }
 
   reportAnswer(): void {
@@ -45,16 +54,16 @@ export class Connectivity {
   reportUnreachable(): void {
     this.reachable.set(false);
     clearTimeout(this.retry);
-    this.retry = setTimeout(() => void this.probe(), spread(this.retryMs));
+    this.retry = setTimeout(() => void this.check(), spread(this.retryMs));
     this.retryMs = Math.min(this.retryMs * 1.5, LAST_RETRY);
   }
 
   /** Something is slow or broke: asks the server whether it is there. */
   suspect(): void {
-    if (!this.probing) void this.probe();
+    if (!this.probing) void this.check();
   }
 
-  private async probe(): Promise<void> {
+  async check(): Promise<void> {
     const answersBefore = this.answers;
     const timeout = untracked(this.reachable) ? PROBE_TIMEOUT : RECOVERY_TIMEOUT;
     this.probing = true;

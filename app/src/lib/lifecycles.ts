@@ -1,10 +1,9 @@
-import { ErrorHandler, inject, Injectable, Injector, runInInjectionContext } from '@angular/core';
+import { ErrorHandler, inject, Injectable, Injector, runInInjectionContext, type Type } from '@angular/core';
 import { SECOND } from '@core/types/limits';
-import { firstValueFrom } from 'rxjs';
-import type { LazyLifecycle, Lifecycle } from '../types/feature';
+import type { Lifecycle } from '../types/feature';
 import { delay } from '../utils/delay';
-import { Connectivity } from './connectivity';
 import { FEATURES } from './features';
+import { LazyCode } from './lazy-code';
 
 /** A vendor that hangs must not keep anyone signed in. */
 const SIGN_OUT_PATIENCE = 4 * SECOND;
@@ -14,16 +13,14 @@ const SIGN_OUT_PATIENCE = 4 * SECOND;
 export class Lifecycles {
   private readonly injector = inject(Injector);
   private readonly features = inject(FEATURES);
-  private readonly connectivity = inject(Connectivity);
+  private readonly lazyCode = inject(LazyCode);
   private readonly started = new Set<string>();
 
   start(kind: 'boot' | 'lifecycle'): void {
     if (this.started.has(kind)) return;
     this.started.add(kind);
     for (const load of this.features.flatMap((feature) => feature[kind] ?? [])) {
-      const loadWhenOnline: LazyLifecycle = () =>
-        load().catch(() => firstValueFrom(this.connectivity.recovered).then(load));
-      void this.run(loadWhenOnline, 'start');
+      void this.run(() => this.lazyCode.load(load), 'start');
     }
   }
 
@@ -32,9 +29,11 @@ export class Lifecycles {
     await Promise.race([Promise.all(all.map((load) => this.run(load, step))), delay(SIGN_OUT_PATIENCE)]);
   }
 
-  private async run(load: LazyLifecycle, step: keyof Lifecycle): Promise<void> {
+  private async run(load: () => Promise<Type<Lifecycle> | undefined>, step: keyof Lifecycle): Promise<void> {
     try {
-      const service = this.injector.get(await load());
+      const type = await load();
+      if (!type) return;
+      const service = this.injector.get(type);
       await runInInjectionContext(this.injector, () => service[step]?.());
     } catch (error) {
       this.injector.get(ErrorHandler).handleError(error);

@@ -8,6 +8,7 @@ import type { Socket as Connection } from 'socket.io-client';
 import { ApiError, isErrorBody, offlineError, timeoutError } from './api-error';
 import { Connectivity } from './connectivity';
 import { Credentials } from './credentials';
+import { LazyCode } from './lazy-code';
 
 const ACK_TIMEOUT = 8 * SECOND;
 
@@ -21,6 +22,7 @@ type Ack<Name extends keyof ClientEventContract> = ClientEventContract[Name] ext
 export class Socket {
   private readonly credentials = inject(Credentials);
   private readonly connectivity = inject(Connectivity);
+  private readonly lazyCode = inject(LazyCode);
   private readonly events = new Subject<{ name: string; payload: unknown }>();
   private readonly opened = new Subject<void>();
   private readonly open = signal(false);
@@ -33,10 +35,7 @@ export class Socket {
   readonly connects: Observable<void> = this.opened;
 
   constructor() {
-    this.connectivity.recovered.subscribe(() => {
-      if (this.wanted && !this.connection) void this.dial();
-      else this.connection?.disconnect().connect();
-    });
+    this.connectivity.recovered.subscribe(() => this.connection?.disconnect().connect());
   }
 
   connect(): void {
@@ -70,9 +69,9 @@ export class Socket {
   }
 
   private async dial(): Promise<void> {
-    const client = await import('./open-socket').catch(() => this.connectivity.suspect());
+    const client = await this.lazyCode.load(() => import('./open-socket'));
     const token = this.credentials.token();
-    if (!client || !token || this.connection) return;
+    if (!client || !token) return;
 
     this.connection = client.openSocket({ token }, () => this.credentials.refused.next());
     this.connection.onAny((name: string, payload: unknown) => this.events.next({ name, payload }));

@@ -45,6 +45,8 @@ export async function newDevice(
     if (message.type() === 'error' && /^ERROR|Content Security Policy/.test(message.text()))
       problems.push(message.text());
   });
+  await context.addInitScript(`addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) =>
+    console.error('Content Security Policy', violatedDirective, blockedURI))`);
   const page = await context.newPage();
   await prepare?.(page);
   return { page, problems };

@@ -256,3 +256,17 @@ select.chip {
 .field.tick > .field-notes {
   grid-column: 1 / -1;
 }
+
+/* A long form's button, which stays in view. */
+.docked {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  padding-block: var(--s2);
+  border-top: 1px solid var(--rule);
+  background: var(--ground);
+}
+.pad .docked {
+  margin: 0 calc(-1 * var(--s4)) calc(-1 * var(--s4));
+  padding-inline: var(--s4);
+}

@@ -53,7 +53,7 @@ app-page.wide {
   min-height: 0;
   overflow: hidden auto;
   overscroll-behavior-y: contain;
-  scroll-padding-block: 48px;
+  scroll-padding-block: 48px 80px;
 }
 .page-body > .column {
   min-height: 100%;
@@ -157,7 +157,7 @@ html ion-alert .alert-button.alert-button-role-destructive {
 
 @media (min-width: 900px) {
   app-page:not(.wide) {
-    background: var(--sunken);
+    background: var(--margin);
   }
   app-page:not(.wide) :is(.page-toolbar, .page-footer, .page-body > .column) {
     background: var(--ground);

@@ -11,6 +11,7 @@
   --on-console-muted: #a9b2bf;
   --ground: #ffffff;
   --sunken: #eef1f4;
+  --margin: #f7f8fa;
   --rule: #d5dae1;
   --edge: #7d8796;
   --ink: #14181f;
@@ -66,6 +67,7 @@
     --console: #07090c;
     --ground: #11151b;
     --sunken: #1a2029;
+    --margin: #0d1015;
     --rule: #2b333f;
     --edge: #667183;
     --ink: #eef1f4;

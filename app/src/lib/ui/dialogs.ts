@@ -1,6 +1,7 @@
 import { inject, Injectable, Injector } from '@angular/core';
 import { SECOND } from '@core/types/limits';
 import { messageOf } from '../api-error';
+import { Announcer } from './announcer';
 
 interface ToastOptions {
   action?: { label: string; run: () => unknown };
@@ -24,7 +25,8 @@ export class Dialogs {
 
   /** Replaces the toast that is showing. */
   toast(message: string, options: ToastOptions = {}): void {
-    void this.present(message, options);
+    // The toast's own code may be out of reach; the message is then at least spoken.
+    this.present(message, options).catch(() => this.injector.get(Announcer).say(message));
   }
 
   /** Shows why an action failed. */

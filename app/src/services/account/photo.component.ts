@@ -15,7 +15,7 @@ import { Account } from './account.service';
   template: `
     <div class="photo">
       <app-avatar [name]="name()" [photoUrl]="account.me().photoUrl" [size]="96" />
-      <div class="cluster grow">
+      <div class="stack tight grow">
         <button
           type="button"
           class="btn small"
@@ -25,8 +25,8 @@ import { Account } from './account.service';
           <app-icon [icon]="icons.imageOutline" />Choose a photo
         </button>
         <div class="cluster">
-          <button type="button" class="btn small" (click)="photo.use(takePhoto())">
-            <app-icon [icon]="icons.cameraOutline" />Take one
+          <button type="button" class="btn small grow" (click)="photo.use(takePhoto())">
+            <app-icon [icon]="icons.cameraOutline" />Take a photo
           </button>
           @if (account.me().photoUrl) {
             <button type="button" class="icon-btn" aria-label="Remove photo" (click)="photo.remove()">
@@ -44,6 +44,7 @@ import { Account } from './account.service';
     .photo {
       display: flex;
       gap: var(--s4);
+      max-width: 24rem;
     }
   `,
 })

@@ -32,5 +32,5 @@
     </app-field>
   }
 
-  <app-submit [of]="save">{{ action() }}</app-submit>
+  <app-submit [class.docked]="!first()" [of]="save">{{ first() ? 'Save and continue' : 'Save' }}</app-submit>
 </form>

@@ -46,7 +46,8 @@ const CHOICES = [
   `,
 })
 export class ProfileFormComponent {
-  readonly action = input.required<string>();
+  /** Profile set-up, as against an edit. */
+  readonly first = input(false);
   readonly saved = output();
 
   private readonly account = inject(Account);

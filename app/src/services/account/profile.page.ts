@@ -11,7 +11,7 @@ import { ProfileFormComponent } from './profile-form.component';
   imports: [PageComponent, ProfileFormComponent],
   template: `
     <app-page heading="Profile">
-      <div class="pad"><app-profile-form action="Save" (saved)="leave()" /></div>
+      <div class="pad"><app-profile-form (saved)="leave()" /></div>
     </app-page>
   `,
 })

@@ -24,7 +24,7 @@ import { SignOut } from './sign-out.service';
       </div>
       <!-- The forum says whether there is a code of conduct to accept. -->
       @if (forum.state() === 'ready') {
-        <app-profile-form action="Save and continue" (saved)="enter()" />
+        <app-profile-form [first]="true" (saved)="enter()" />
       } @else {
         <app-load-state [source]="forum" />
       }

@@ -13,14 +13,3 @@ input[type='color'] {
   padding: var(--s1);
   cursor: pointer;
 }
-app-submit {
-  position: sticky;
-  bottom: 0;
-  z-index: 3;
-  padding-block: var(--s2);
-  border-top: 1px solid var(--rule);
-  background: var(--ground);
-}
-:is(input, textarea, button) {
-  scroll-margin-bottom: 48px;
-}

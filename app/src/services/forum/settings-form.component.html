@@ -79,5 +79,5 @@
     </div>
   </section>
 
-  <app-submit class="pad" [of]="save">Save settings</app-submit>
+  <app-submit class="pad docked" [of]="save">Save settings</app-submit>
 </form>

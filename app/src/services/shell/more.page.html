@@ -6,11 +6,13 @@
       @if (position()) {
         <span class="row-meta">{{ position() }}</span>
       }
-      <span class="row-meta">{{ me().email }}</span>
+      <span class="cluster"
+        ><span class="row-meta truncate">{{ me().email }}</span>
+        @if (me().role !== 'participant') {
+          <span class="badge">{{ me().role }}</span>
+        }
+      </span>
     </div>
-    @if (me().role !== 'participant') {
-      <span class="badge">{{ me().role }}</span>
-    }
   </div>
 
   @if (version.newVersionReady()) {

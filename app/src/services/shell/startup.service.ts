@@ -7,6 +7,7 @@ import { Connectivity } from '../../lib/connectivity';
 import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
 import { FirstScreen } from '../../lib/first-screen';
+import { LazyCode } from '../../lib/lazy-code';
 import { Lifecycles } from '../../lib/lifecycles';
 import { Sync } from '../../lib/sync';
 import { delay } from '../../utils/delay';
@@ -23,6 +24,8 @@ export class Startup {
   async restore(): Promise<void> {
     const { injector } = this;
     injector.get(Account).watchToken();
+    injector.get(LazyCode).watchNavigation();
+    void injector.get(Connectivity).watchNetwork();
     void this.afterFirstScreen();
     await Promise.all([
       injector.get(Credentials).restore(),
@@ -41,6 +44,5 @@ export class Startup {
     await delay(SETTLE_MS);
     injector.get(FirstScreen).markShown();
     injector.get(Lifecycles).start('boot');
-    await injector.get(Connectivity).watchNetwork();
   }
 }
