@@ -1,3 +1,22 @@
 import type { Feature } from '../../lib/context';
+import { serveAppFiles } from './app-files.service';
+import { eraseAliases, startDeliveries, webPushKeys } from './delivery.service';
+import { forgetDevice, registerDevice } from './devices.service';
+import { dispatch, dispatchJob } from './dispatch.service';
+import { startReminders } from './reminders.service';
 
-export const push: Feature = {};
+export const push: Feature = {
+  routes: {
+    'GET /push/key': async (ctx) => ({ publicKey: (await webPushKeys(ctx)).publicKey }),
+    'PUT /push/device': (ctx, { actor, body }) => registerDevice(ctx, actor, body),
+    'DELETE /push/device': (ctx, { actor }) => forgetDevice(ctx, actor),
+  },
+  async start(ctx, http) {
+    ctx.outbox.handle(dispatchJob, () => dispatch(ctx));
+    await startDeliveries(ctx);
+    startReminders(ctx);
+    serveAppFiles(ctx, http);
+  },
+  erasePerson: eraseAliases,
+  eraseEveryone: eraseAliases,
+};

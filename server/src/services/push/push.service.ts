@@ -1,10 +1,22 @@
 import type { Context } from '../../lib/context';
-import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
 import type { Notice } from '../../types/notices';
+import { selectRecipients } from './devices.queries';
+import { dispatchJob } from './dispatch.service';
+import { insertNotice } from './queues.queries';
 
-export const noticeJob = jobKind<Notice>('notice', { lane: 'push' });
+let lastSerial = 0;
 
 /** Pushes once `tx` has committed. A vendor's trouble never reaches the caller. */
-export const queueNotice = (ctx: Context, tx: Tx, notice: Notice): Promise<void> =>
-  ctx.outbox.add(tx, noticeJob, notice);
+export async function queueNotice(ctx: Context, tx: Tx, notice: Notice): Promise<void> {
+  // Microseconds, so that notices of one millisecond keep their order.
+  lastSerial = Math.max(lastSerial + 1, Date.now() * 1000);
+  await insertNotice(tx, lastSerial, notice);
+  await ctx.outbox.add(tx, dispatchJob, null);
+}
+
+/** Whether a push reaches the person: it is switched on, and a signed-in device of theirs takes it. */
+export async function hasPush(ctx: Context, userId: string): Promise<boolean> {
+  const [person] = await selectRecipients(ctx.db, [userId]);
+  return !!person && (person.browsers.length > 0 || (person.hasNativePush && !!ctx.settings.oneSignal));
+}

@@ -1,0 +1,31 @@
+import type { PushDevice } from '@core/types/api/push';
+import { invalid } from '@core/types/errors';
+import type { Context } from '../../lib/context';
+import { takeLock } from '../../lib/db/meta';
+import { isSubscriptionKey } from '../../lib/web-push';
+import type { Actor } from '../../types/actor';
+import type { WebSubscription } from '../../types/push';
+import { isPushService } from '../../utils/push-hosts';
+import { deleteDevice, saveDevice } from './devices.queries';
+
+const NO_SUBSCRIPTION = { endpoint: null, p256dh: null, auth: null };
+
+function readSubscription(ctx: Context, { endpoint, keys }: PushDevice & { channel: 'web' }): WebSubscription {
+  if (!isPushService(endpoint, ctx.settings.webPushHosts) || !/^[!-~]+$/.test(endpoint)) {
+    throw invalid("This forum does not send to this browser's push service.", 'endpoint');
+  }
+  if (!isSubscriptionKey(keys.p256dh)) throw invalid('This is not a key of a push subscription.', 'keys');
+  return { endpoint, p256dh: keys.p256dh.replaceAll('=', ''), auth: keys.auth.replaceAll('=', '') };
+}
+
+export function registerDevice(ctx: Context, actor: Actor, device: PushDevice): Promise<void> {
+  const subscription = device.channel === 'web' ? readSubscription(ctx, device) : NO_SUBSCRIPTION;
+  return ctx.write(async (tx) => {
+    // Two tokens may bring one endpoint at once. Its last character spreads a hall over many locks.
+    await takeLock(tx, `push-device:${subscription.endpoint?.at(-1) ?? actor.id.at(-1)}`);
+    await saveDevice(tx, { tokenHash: actor.tokenHash, userId: actor.id, ...subscription });
+  });
+}
+
+export const forgetDevice = (ctx: Context, actor: Actor): Promise<void> =>
+  ctx.write((tx) => deleteDevice(tx, actor.tokenHash));

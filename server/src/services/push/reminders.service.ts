@@ -1,0 +1,55 @@
+import { HOUR, REMINDER_LEAD, SECOND } from '@core/types/limits';
+import { repeat, type Context } from '../../lib/context';
+import type { DueReminder, PushMessage } from '../../types/push';
+import { reminderMessage, summarise } from '../../utils/push-messages';
+import { NAMED_MESSAGES } from '../../utils/push-queue';
+import { findForum } from '../forum/forum.service';
+import { queueDeliveries, type Delivery } from './delivery.service';
+import { selectRecipients } from './devices.queries';
+import { claimReminders, deleteSentReminders, selectDueSessions } from './reminders.queries';
+
+const LOOK_EVERY = 10 * SECOND;
+
+async function findDue(ctx: Context, withSessions: boolean): Promise<DueReminder[]> {
+  const from = ctx.clock.now();
+  const span = { from, to: from + REMINDER_LEAD };
+  const lists = await Promise.all([
+    withSessions ? selectDueSessions(ctx.db, span.from, span.to) : [],
+    ...ctx.features.map((feature) => feature.dueReminders?.(ctx, span) ?? []),
+  ]);
+  return lists.flat();
+}
+
+/**
+ * Reminds browsers of what starts within ten minutes; the native apps set their own alarms. It reads the
+ * agenda as it stands, so moves and cancellations need no bookkeeping. What is due together is one push.
+ */
+export async function sendDueReminders(ctx: Context): Promise<void> {
+  const forum = await findForum(ctx);
+  const due = forum ? await findDue(ctx, forum.agendaPublished) : [];
+  const concerned = await selectRecipients(ctx.db, [...new Set(due.flatMap(({ userIds }) => userIds))]);
+  const people = new Map(concerned.filter(({ browsers }) => browsers.length > 0).map((to) => [to.id, to]));
+  if (!forum || people.size === 0) return;
+
+  const messages = new Map(due.map((reminder) => [reminder.key, reminderMessage(reminder, forum.timezone)]));
+  const wanted = due.flatMap(({ key, start, userIds }) =>
+    userIds.filter((userId) => people.has(userId)).map((userId) => ({ userId, key, start })),
+  );
+  await ctx.write(async (tx) => {
+    const byUser = new Map<string, PushMessage[]>();
+    for (const { userId, key } of await claimReminders(tx, wanted)) {
+      const message = messages.get(key) as PushMessage;
+      if (!byUser.get(userId)?.push(message)) byUser.set(userId, [message]);
+    }
+    const deliveries = [...people.values()].flatMap((to): Delivery[] => {
+      const theirs = byUser.get(to.id);
+      return theirs ? [{ to, message: summarise('reminders', theirs.slice(0, NAMED_MESSAGES), theirs.length) }] : [];
+    });
+    await queueDeliveries(ctx, tx, deliveries, { native: false });
+  });
+}
+
+export function startReminders(ctx: Context): void {
+  repeat(ctx, LOOK_EVERY, () => sendDueReminders(ctx));
+  repeat(ctx, HOUR, () => ctx.write((tx) => deleteSentReminders(tx, ctx.clock.now() - HOUR)));
+}

@@ -1,0 +1,48 @@
+import type { Notice } from './notices';
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+  /** A device shows one message for each tag, the last that arrived. */
+  tag: string;
+  /** Orders messages of one tag. */
+  serial: number;
+  /** Not worth delivering after this time. */
+  expiresAt: number;
+}
+
+/** Messages of one kind that wait for one person, and will go as one push. */
+export interface Pile {
+  since: number;
+  /** The last few in full, newest first. */
+  latest: PushMessage[];
+  /** Of all, so that a session that changed twice counts once. */
+  tags: string[];
+}
+
+export interface PushQueue {
+  /** When the pushes of the present window went, oldest first. */
+  sentAt: number[];
+  sessionsSentAt?: number;
+  waiting: Partial<Record<Notice['kind'], Pile>>;
+}
+
+/** Something about to start, of which these people are to be reminded once. */
+export interface DueReminder {
+  /** Names the thing, such as `meeting:ID`. With a new `start`, it is reminded of anew. */
+  key: string;
+  /** It shows on a lock screen, so it holds no private text. */
+  title: string;
+  place: string | null;
+  start: number;
+  path: string;
+  userIds: string[];
+}
+
+export interface WebSubscription {
+  endpoint: string;
+  p256dh: string;
+  auth: string;
+}
