@@ -13,7 +13,8 @@ function objection(body: any) {
   if (!aliases?.length || aliases.length > 2000) return 'include_aliases takes 1 to 2,000 ids';
   if (body.idempotency_key && !UUID.test(body.idempotency_key)) return 'idempotency_key must be a UUID';
   if (body.collapse_id?.length > 64) return 'collapse_id is too long';
-  if (Buffer.byteLength(JSON.stringify(body.data ?? {})) > 2048) return 'Data must be no more than 2048 bytes';
+  if (Buffer.byteLength(JSON.stringify(body.data ?? {})) > 2048)
+    return 'Data must be no more than 2048 bytes';
   if (body.ttl < 0 || body.ttl > 2_419_200) return 'ttl is out of range';
   return null;
 }
@@ -26,7 +27,8 @@ export async function startOneSignal() {
   const answered = new Map<string, VendorReply>();
 
   const vendor = await startVendor(({ method, url, headers }, bytes) => {
-    if (headers.authorization !== `Key ${API_KEY}`) return { status: 403, body: { errors: ['Access denied.'] } };
+    if (headers.authorization !== `Key ${API_KEY}`)
+      return { status: 403, body: { errors: ['Access denied.'] } };
     const alias = new RegExp(`^/apps/${APP_ID}/users/by/external_id/(.+)$`).exec(url!)?.[1];
     if (method === 'DELETE' && alias) return { status: erased.push(alias) && 202 };
     if (!url!.startsWith('/notifications')) return { status: 404, body: { errors: ['Not found'] } };

@@ -1,4 +1,12 @@
-import { createDecipheriv, createECDH, createPublicKey, hkdfSync, randomBytes, verify, type ECDH } from 'node:crypto';
+import {
+  createDecipheriv,
+  createECDH,
+  createPublicKey,
+  hkdfSync,
+  randomBytes,
+  verify,
+  type ECDH,
+} from 'node:crypto';
 import { startVendor } from './vendor';
 
 const hkdf = (secret: Buffer, salt: Buffer, info: Buffer | string, length: number) =>
@@ -20,7 +28,8 @@ function decrypt(body: Buffer, browser: ECDH, auth: Buffer) {
 
 /** RFC 8292: a token for this service, signed with the key that the browser subscribed with. */
 function isSigned(authorization: string, publicKey: string, audience: string) {
-  const [, signed, claims, signature, key] = /^vapid t=([\w-]+\.([\w-]+))\.([\w-]+), k=(.+)$/.exec(authorization) ?? [];
+  const [, signed, claims, signature, key] =
+    /^vapid t=([\w-]+\.([\w-]+))\.([\w-]+), k=(.+)$/.exec(authorization) ?? [];
   if (key !== publicKey) return false;
   const point = Buffer.from(key, 'base64url');
   const [x, y] = [point.subarray(1, 33), point.subarray(33)].map((part) => part.toString('base64url'));
@@ -42,7 +51,8 @@ export async function startPushService() {
     const browser = browsers.get(url!);
     if (!browser) return { status: 410 };
     if (!isSigned(headers.authorization ?? '', browser.publicKey, vendor.url)) return { status: 403 };
-    if (!/^\d+$/.test(String(headers['ttl'])) || !/^[\w-]{1,32}$/.test(String(headers['topic']))) return { status: 400 };
+    if (!/^\d+$/.test(String(headers['ttl'])) || !/^[\w-]{1,32}$/.test(String(headers['topic'])))
+      return { status: 400 };
     if (body.length > 4096) return { status: 413 };
     browser.payloads.push(decrypt(body, browser.ecdh, browser.auth));
     return { status: 201 };
@@ -54,8 +64,16 @@ export async function startPushService() {
     /** A new browser, subscribed with the server's public key. */
     subscribe(publicKey: string) {
       const path = `/push/${randomBytes(16).toString('hex')}`;
-      const browser = { ecdh: createECDH('prime256v1'), auth: randomBytes(16), publicKey, payloads: [] as any[] };
-      const keys = { p256dh: browser.ecdh.generateKeys('base64url'), auth: browser.auth.toString('base64url') };
+      const browser = {
+        ecdh: createECDH('prime256v1'),
+        auth: randomBytes(16),
+        publicKey,
+        payloads: [] as any[],
+      };
+      const keys = {
+        p256dh: browser.ecdh.generateKeys('base64url'),
+        auth: browser.auth.toString('base64url'),
+      };
       browsers.set(path, browser);
       return {
         /** The body for `PUT /push/device`. */

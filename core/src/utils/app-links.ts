@@ -9,5 +9,9 @@ export const appLinks = {
   person: (id: string): string => `/people/person/${id}`,
   connectionRequests: (): string => '/people/requests',
   meetings: (): string => '/more/meetings',
+  updates: (): string => '/updates',
   announcement: (id: string): string => `/updates/post/${id}`,
 };
+
+/** Links that start so open in the native apps. Set-up, the stage screen and the API stay in the browser. */
+export const NATIVE_LINK_PATHS = ['/sign-in', '/agenda', '/live', '/people', '/updates', '/more'];

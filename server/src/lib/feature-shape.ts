@@ -6,6 +6,7 @@ import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { OutputOf, ParamsOf } from '@core/types/endpoint';
 import type { Actor } from '../types/actor';
 import type { Db, Tx } from '../types/database';
+import type { DueReminder } from '../types/push';
 import type { SampleForum } from '../types/sample';
 import type { FileAnswer, JsonAnswer } from './http/answers';
 import type { UserSocket } from './realtime';
@@ -67,6 +68,8 @@ export interface FeatureOf<Ctx> {
   givesPowerTo?(db: Db, person: { email: string; userId: string | null }): Promise<boolean>;
   /** Signs in an address whose code this feature issued, and leaves any other alone. */
   signInByCode?(ctx: Ctx, email: string, code: string): Promise<SignedIn | undefined>;
+  /** What starts after `from` and by `to`, for the reminders that the server sends to browsers. */
+  dueReminders?(ctx: Ctx, span: { from: number; to: number }): Promise<DueReminder[]>;
   /** This feature's sections of "Download my data". */
   exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
   /** Runs before the user's row, and all that cascades from it, is deleted. */

@@ -50,6 +50,10 @@ export class OneSignal {
 
   private call(path: string, request: Omit<VendorRequest, 'timeout'>): Promise<VendorAnswer> {
     const headers = { authorization: `Key ${this.account.apiKey}`, 'content-type': 'application/json' };
-    return callVendor('OneSignal', this.account.apiUrl + path, { ...request, headers, timeout: this.timeout });
+    return callVendor('OneSignal', this.account.apiUrl + path, {
+      ...request,
+      headers,
+      timeout: this.timeout,
+    });
   }
 }

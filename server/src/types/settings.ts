@@ -11,6 +11,13 @@ export interface Settings {
   mailFrom: string;
   mailRate: number | null;
   oneSignal: { appId: string; apiKey: string; apiUrl: string } | null;
+  /** Hosts, or `*.` patterns, to which Web Push may be sent. */
+  webPushHosts: string[];
+  /** How long a push vendor may take to answer. */
+  pushTimeout: number;
+  /** The team id and bundle id of the iOS app, joined by a dot. */
+  iosAppId: string | null;
+  androidApp: { packageName: string; fingerprints: string[] } | null;
   bugsnagApiKey: string | null;
   /** Without one there are no metrics. */
   metricsToken: string | null;

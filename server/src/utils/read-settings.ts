@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { invalid } from '@core/types/errors';
 import type { Settings } from '../types/settings';
 import { isLoopback } from './loopback';
+import { BROWSER_PUSH_HOSTS } from './push-hosts';
 
 const address = (protocol: RegExp, error: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, error, abort: true }).optional();
@@ -14,6 +15,14 @@ const UNSAFE = 'must start with https://, unless it is a loopback address';
 const isProxy = (entry: string): boolean =>
   /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.replace(/\/\d{1,3}$/, '')) !== 0;
 
+const listOf = (entry: RegExp, error: string): z.ZodOptional<z.ZodType<string[], string>> =>
+  z
+    .string()
+    .transform((value) => value.split(/\s*,\s*/))
+    .refine((entries) => entries.every((value) => entry.test(value)), error)
+    .optional();
+
+const SECONDS = 'must be a number of seconds, above 0 and at most 120';
 const PORT = 'must be a whole number from 0 to 65535';
 const RATE = 'must be a number of mails a second, above 0';
 
@@ -44,6 +53,26 @@ const environment = z.object({
   ONESIGNAL_APP_ID: z.string().optional(),
   ONESIGNAL_API_KEY: z.string().optional(),
   ONESIGNAL_API_URL: address(/^https?$/, 'must be an address').refine(isSafe, UNSAFE),
+  WEB_PUSH_HOSTS: listOf(
+    /^(\*\.)?[a-z0-9-]+(\.[a-z0-9-]+)*(:\d+)?$/,
+    'must be lower-case hosts parted by commas, such as fcm.googleapis.com,*.push.apple.com',
+  ),
+  PUSH_TIMEOUT: z.coerce.number(SECONDS).positive(SECONDS).max(120, SECONDS).default(10),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z0-9]{10}\.[\w.-]+$/,
+      'must be the team id and bundle id, such as A1B2C3D4E5.org.example.forum',
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be a package name, such as org.example.forum')
+    .optional(),
+  ANDROID_CERT_SHA256: listOf(
+    /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+    'must be SHA-256 fingerprints as Play Console shows them (AB:CD:…), parted by commas',
+  ),
   BUGSNAG_API_KEY: z.string().optional(),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
@@ -73,6 +102,9 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   }
   const { ONESIGNAL_APP_ID: appId, ONESIGNAL_API_KEY: apiKey } = env;
   if (!appId !== !apiKey) throw invalid('ONESIGNAL_APP_ID and ONESIGNAL_API_KEY must be set together.');
+  const { ANDROID_APP_ID: packageName, ANDROID_CERT_SHA256: fingerprints } = env;
+  if (!packageName !== !fingerprints)
+    throw invalid('ANDROID_APP_ID and ANDROID_CERT_SHA256 must be set together.');
   const apiUrl = (env.ONESIGNAL_API_URL ?? 'https://api.onesignal.com').replace(/\/$/, '');
 
   return {
@@ -87,6 +119,10 @@ export function readSettings(variables: Record<string, string | undefined>): Set
       env.MAIL_FROM ?? `no-reply@${isLoopback(publicUrl.hostname) ? 'localhost' : publicUrl.hostname}`,
     mailRate: env.MAIL_RATE ?? null,
     oneSignal: appId && apiKey ? { appId, apiKey, apiUrl } : null,
+    webPushHosts: env.WEB_PUSH_HOSTS ?? BROWSER_PUSH_HOSTS,
+    pushTimeout: Math.ceil(env.PUSH_TIMEOUT * 1000),
+    iosAppId: env.IOS_APP_ID ?? null,
+    androidApp: packageName && fingerprints ? { packageName, fingerprints } : null,
     bugsnagApiKey: env.BUGSNAG_API_KEY ?? null,
     metricsToken: env.METRICS_TOKEN ?? null,
     logLevel: env.LOG_LEVEL,

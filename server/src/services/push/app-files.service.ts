@@ -73,6 +73,10 @@ export function serveAppFiles(ctx: Context, http: FastifyInstance): void {
   for (const name of Object.keys(ICONS) as (keyof typeof ICONS)[]) {
     serve(`/icons/${name}`, 'image/png', () => icon(ctx, name));
   }
-  serve('/.well-known/apple-app-site-association', 'application/json', () => iosAppId && appleAssociation(iosAppId));
+  serve(
+    '/.well-known/apple-app-site-association',
+    'application/json',
+    () => iosAppId && appleAssociation(iosAppId),
+  );
   serve('/.well-known/assetlinks.json', 'application/json', () => androidApp && assetLinks(androidApp));
 }

@@ -26,7 +26,11 @@ const KEYS = 'web-push-keys';
 /** Push services refuse a loopback address as the operator's contact. */
 const NO_CONTACT = 'mailto:no-reply@example.org';
 
-const oneSignalJob = jobKind<OneSignalBatch>('onesignal', { lane: 'push', priority: 1, longestPause: MINUTE });
+const oneSignalJob = jobKind<OneSignalBatch>('onesignal', {
+  lane: 'push',
+  priority: 1,
+  longestPause: MINUTE,
+});
 const webPushJob = jobKind<BrowserPush>('web-push', { lane: 'push', priority: 2, longestPause: MINUTE });
 const eraseJob = jobKind<string>('onesignal-erase', { lane: 'push', priority: 9, giveUpAfter: 30 * DAY });
 
@@ -57,7 +61,9 @@ export async function queueDeliveries(
   { native }: { native: boolean },
 ): Promise<void> {
   if (native && ctx.settings.oneSignal) await ctx.outbox.addMany(tx, oneSignalJob, batchesOf(deliveries));
-  const pushes = deliveries.flatMap(({ to, message }) => to.browsers.map((tokenHash) => ({ tokenHash, message })));
+  const pushes = deliveries.flatMap(({ to, message }) =>
+    to.browsers.map((tokenHash) => ({ tokenHash, message })),
+  );
   await ctx.outbox.addMany(tx, webPushJob, pushes);
 }
 

@@ -10,7 +10,10 @@ import { deleteDevice, saveDevice } from './devices.queries';
 
 const NO_SUBSCRIPTION = { endpoint: null, p256dh: null, auth: null };
 
-function readSubscription(ctx: Context, { endpoint, keys }: PushDevice & { channel: 'web' }): WebSubscription {
+function readSubscription(
+  ctx: Context,
+  { endpoint, keys }: PushDevice & { channel: 'web' },
+): WebSubscription {
   if (!isPushService(endpoint, ctx.settings.webPushHosts) || !/^[!-~]+$/.test(endpoint)) {
     throw invalid("This forum does not send to this browser's push service.", 'endpoint');
   }

@@ -23,7 +23,9 @@ async function releaseQueues(
   people: Recipient[],
 ): Promise<void> {
   const now = ctx.clock.now();
-  const released = new Map([...waiting].map(([userId, queue]) => [userId, { userId, ...release(queue, now) }]));
+  const released = new Map(
+    [...waiting].map(([userId, queue]) => [userId, { userId, ...release(queue, now) }]),
+  );
   await queues.saveQueues(tx, [...released.values()]);
   const deliveries = people.flatMap((to): Delivery[] =>
     (released.get(to.id)?.pushes ?? []).map((message) => ({ to, message })),

@@ -27,17 +27,25 @@ export async function takeOldestNotice(tx: Tx): Promise<{ serial: number; notice
 }
 
 export async function saveSubjects(tx: Tx, messages: PushMessage[]): Promise<void> {
-  for (const chunk of chunks([...new Map(messages.map(({ tag, serial }) => [tag, { tag, serial }])).values()])) {
+  for (const chunk of chunks([
+    ...new Map(messages.map(({ tag, serial }) => [tag, { tag, serial }])).values(),
+  ])) {
     await tx
       .insertInto('pushSubjects')
       .values(chunk)
-      .onConflict((clash) => clash.column('tag').doUpdateSet((row) => ({ serial: row.ref('excluded.serial') })))
+      .onConflict((clash) =>
+        clash.column('tag').doUpdateSet((row) => ({ serial: row.ref('excluded.serial') })),
+      )
       .execute();
   }
 }
 
 export async function isSuperseded(db: Db, { tag, serial }: PushMessage): Promise<boolean> {
-  const newer = db.selectFrom('pushSubjects').select('tag').where('tag', '=', tag).where('serial', '>', serial);
+  const newer = db
+    .selectFrom('pushSubjects')
+    .select('tag')
+    .where('tag', '=', tag)
+    .where('serial', '>', serial);
   return (await newer.executeTakeFirst()) !== undefined;
 }
 

@@ -42,7 +42,12 @@ export async function claimReminders(
   const claimed = [];
   for (const chunk of chunks(reminders)) {
     const insert = tx.insertInto('sentReminders').values(chunk);
-    claimed.push(...(await insert.onConflict((clash) => clash.doNothing()).returningAll().execute()));
+    claimed.push(
+      ...(await insert
+        .onConflict((clash) => clash.doNothing())
+        .returningAll()
+        .execute()),
+    );
   }
   return claimed;
 }

@@ -43,7 +43,9 @@ export async function sendDueReminders(ctx: Context): Promise<void> {
     }
     const deliveries = [...people.values()].flatMap((to): Delivery[] => {
       const theirs = byUser.get(to.id);
-      return theirs ? [{ to, message: summarise('reminders', theirs.slice(0, NAMED_MESSAGES), theirs.length) }] : [];
+      return theirs
+        ? [{ to, message: summarise('reminders', theirs.slice(0, NAMED_MESSAGES), theirs.length) }]
+        : [];
     });
     await queueDeliveries(ctx, tx, deliveries, { native: false });
   });
