@@ -12,9 +12,14 @@ export interface RunningCommand {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Starts the built `conference` command with only these settings. */
-export function startCommand(args: string[], env: Record<string, string> = {}): RunningCommand {
-  const child = spawn(process.execPath, [resolve('dist/server/main.js'), ...args], {
+/** Starts the built `conference` command, or an installed one, with only these settings. */
+export function startCommand(
+  args: string[],
+  env: Record<string, string> = {},
+  { program = resolve('dist/server/main.js'), cwd = '.' } = {},
+): RunningCommand {
+  const child = spawn(process.execPath, [program, ...args], {
+    cwd,
     env: { PATH: process.env['PATH'], ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

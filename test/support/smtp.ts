@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -19,6 +20,7 @@ export function signInParts(text: string) {
 export async function startSmtp() {
   const received: ReceivedMail[] = [];
   const unread = new Map<string, ReceivedMail[]>();
+  const arrivals = new EventEmitter().setMaxListeners(0);
   let server: SMTPServer;
   let port = 0;
 
@@ -29,12 +31,14 @@ export async function startSmtp() {
     refuse: (_to: string): number | undefined => undefined,
     /** The next unread mail to an address, once it arrives. */
     async next(to: string, timeout = 30_000): Promise<ReceivedMail> {
-      for (const deadline = Date.now() + timeout; Date.now() < deadline;) {
+      const signal = AbortSignal.timeout(timeout);
+      for (;;) {
         const mail = unread.get(to)?.shift();
         if (mail) return mail;
-        await new Promise((resolve) => setTimeout(resolve, 20));
+        await once(arrivals, to, { signal }).catch(() => {
+          throw new Error(`No mail came for ${to}.`);
+        });
       }
-      throw new Error(`No mail came for ${to}.`);
     },
     /** Listens; after `stop`, on the same port again. */
     async start() {
@@ -53,6 +57,7 @@ export async function startSmtp() {
               const mail = { to, subject, text, html: html || '' };
               received.push(mail);
               unread.set(to, [...(unread.get(to) ?? []), mail]);
+              arrivals.emit(to);
             }
             done();
           }, done);
