@@ -1,0 +1,51 @@
+import { computed, inject, Injectable } from '@angular/core';
+import { appLinks } from '@core/utils/app-links';
+import { wallTime } from '@core/utils/forum-time';
+import { CurrentForum } from '../../lib/current-forum';
+import { Navigation } from '../../lib/navigation';
+import { Notifications } from '../../lib/notifications';
+import type { Session } from '../../types/agenda';
+import type { Lifecycle } from '../../types/feature';
+import type { Reminder } from '../../types/reminder';
+import { Agenda } from './agenda.service';
+import { Bookmarks } from './bookmarks.service';
+import { Reminders } from './reminders.service';
+
+/** Saves the whole programme for offline use, and keeps a reminder for each bookmark. */
+@Injectable({ providedIn: 'root' })
+export class AgendaLifecycle implements Lifecycle {
+  start(): Promise<void> {
+    const agenda = inject(Agenda);
+    const bookmarks = inject(Bookmarks);
+    const navigation = inject(Navigation);
+    const { zone } = inject(CurrentForum);
+    agenda.descriptions();
+    agenda.bios();
+
+    const toReminder = ({ id, start, title, roomId }: Session): Reminder => {
+      const room = agenda.room(roomId);
+      const body = `Starts at ${wallTime(start, zone()).time}${room ? ` in ${room.name}` : ''}`;
+      return { key: id, start, title, body, path: appLinks.session(id) };
+    };
+    inject(Reminders).register(
+      'sessions',
+      computed(() =>
+        agenda.ready() && bookmarks.source.state() !== 'loading'
+          ? bookmarks
+              .sessions()
+              .filter(({ cancelled }) => !cancelled)
+              .map(toReminder)
+          : undefined,
+      ),
+    );
+    return inject(Notifications).onTap((path) => void navigation.open(path));
+  }
+
+  beforeSignOut(): Promise<void> {
+    return inject(Bookmarks).flush();
+  }
+
+  afterSignOut(): Promise<void> {
+    return inject(Reminders).stop();
+  }
+}

@@ -1,0 +1,66 @@
+:host {
+  align-items: flex-start;
+  padding: var(--s3) var(--s1) var(--s3) var(--s4);
+}
+
+.times {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  width: 5ch;
+  font-size: 0.875rem;
+  line-height: 1.3rem;
+}
+
+.end {
+  color: var(--muted);
+  font-size: 0.75rem;
+}
+
+.row-title,
+.row-meta {
+  overflow-wrap: anywhere;
+}
+
+.speakers {
+  display: -webkit-box;
+  overflow: hidden;
+  color: var(--ink);
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.badges {
+  gap: 6px;
+  margin-top: var(--s1);
+}
+
+.badges:empty {
+  display: none;
+}
+
+.icon-btn {
+  margin: -10px 0 -10px calc(-1 * var(--s2));
+  color: var(--muted);
+}
+
+.icon-btn[aria-pressed='true'] {
+  color: var(--accent);
+}
+
+.elapsed {
+  position: absolute;
+  bottom: -1px;
+  left: 0;
+  height: 2px;
+  background: var(--tally);
+}
+
+:host([data-status='ended']) :is(.row-title, .times, .speakers),
+:host([data-status='cancelled']) :is(.row-title, .times, .speakers) {
+  color: var(--muted);
+}
+
+:host([data-status='cancelled']) :is(.row-title, .times) {
+  text-decoration: line-through;
+}

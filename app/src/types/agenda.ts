@@ -1,0 +1,12 @@
+import type { SessionRow } from '@core/types/api/agenda';
+
+/** A session with its times in epoch milliseconds, so it is also an `Interval` and a `SessionTiming`. */
+export interface Session extends Omit<SessionRow, 'start' | 'end'> {
+  start: number;
+  end: number;
+}
+
+/** What the user last did to one bookmark, until the server confirms it. */
+export type BookmarkIntent = { kind: 'add' | 'see'; seenVersion: string } | { kind: 'remove' };
+
+export type BookmarkQueue = Readonly<Record<string, BookmarkIntent>>;
