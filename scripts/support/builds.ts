@@ -36,7 +36,9 @@ const TARGETS: Record<string, Target> = {
     output: 'dist/app',
     sources: ['app', 'angular.json'],
     async build() {
-      await run([...tool('@angular/cli', 'ng'), 'build'], { env: { NG_CLI_ANALYTICS: 'false' } });
+      // Merging chunks makes the first download one script in place of thirty.
+      const env = { NG_CLI_ANALYTICS: 'false', NG_BUILD_OPTIMIZE_CHUNKS: '1' };
+      await run([...tool('@angular/cli', 'ng'), 'build'], { env });
       const files = filesIn(this.output).filter((file) => COMPRESSIBLE.test(file));
       await Promise.all(files.map(precompress));
     },

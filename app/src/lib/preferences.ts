@@ -1,4 +1,6 @@
 import { Preferences } from '@capacitor/preferences';
+// The plugin would fetch its web part by itself, which costs every start a round trip.
+import '@capacitor/preferences/dist/esm/web.js';
 
 /** JSON values in the device's Preferences. A value that cannot be read counts as missing. */
 export const preferences = {

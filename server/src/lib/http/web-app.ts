@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { notFound } from '@core/types/errors';
 import { webAppFolder } from '../package-files';
 
-const HASHED = /-[A-Z0-9]{8}\.\w+(\.br|\.gz)?$/;
+const HASHED = /(-[A-Z0-9]{8}|chunk-[\w-]{8})\.\w+(\.br|\.gz)?$/;
 /** Outside `/api`, with no file ending. */
 const SCREEN = /^\/(?!api\/)[^.?]*(\?|$)/;
 
@@ -24,9 +24,11 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
   const triedPage = new WeakSet<object>();
   http.setNotFoundHandler((request, reply) => {
     if (!['GET', 'HEAD'].includes(request.method) || !SCREEN.test(request.url) || triedPage.has(request)) {
-      return reply.code(404).send(notFound('address').body);
+      reply.code(404).send(notFound('address').body);
+      return;
     }
     triedPage.add(request);
-    return reply.sendFile('index.html');
+    // Not returned: Fastify would wait on the reply a second time, and exceed Node's listener limit.
+    reply.sendFile('index.html');
   });
 }
