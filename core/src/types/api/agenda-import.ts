@@ -99,7 +99,8 @@ const speakerMatch = z.object({
   organisation: z.string().nullable(),
   /** One of their sessions, to tell namesakes apart. */
   sessionTitle: z.string().nullable(),
-  matchedBy: z.enum(['email', 'name']),
+  /** With `several`, more than one participant or speaker has the name or address. */
+  matchedBy: z.enum(['email', 'name', 'several']),
   candidates: z.array(linkCandidate),
 });
 export type SpeakerMatch = z.infer<typeof speakerMatch>;

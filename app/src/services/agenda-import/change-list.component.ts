@@ -1,0 +1,78 @@
+import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angular/core';
+import type { ImportChange } from '@core/types/api/agenda-import';
+import { countOf } from '@core/utils/count-of';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+
+export type ListedChange = Pick<ImportChange, 'title' | 'details'> & Partial<ImportChange>;
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 100;
+
+/** One kind of change. A few rows of each kind show at first, so that no kind hides under a long one. */
+@Component({
+  selector: 'app-change-list',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe],
+  host: { role: 'group', '[attr.aria-label]': 'heading()' },
+  template: `
+    <h3 class="strip">
+      {{ heading() }} <span class="badge" [class]="tone()">{{ count().toLocaleString('en') }}</span>
+    </h3>
+    <ul class="rows">
+      @for (item of items().slice(0, shown()); track $index) {
+        <li class="row">
+          @if (item.start; as start) {
+            <span class="when">
+              <span class="mono">{{ start | forumTime }}</span>
+              <span class="row-meta">{{ start | forumTime: 'date' }}</span>
+            </span>
+          }
+          <span class="row-main">
+            <span class="row-title">{{ item.title }}</span>
+            @for (detail of item.details; track $index) {
+              <span class="row-meta">{{ detail }}</span>
+            }
+            @if (item.bookmarks) {
+              <span class="badge accent">{{ countOf(item.bookmarks, 'bookmark') }}</span>
+            }
+          </span>
+        </li>
+      }
+    </ul>
+    @if (items().length > shown()) {
+      <button type="button" class="btn quiet block" (click)="showMore()">
+        Show more ({{ (count() - shown()).toLocaleString('en') }} left)
+      </button>
+    } @else if (count() > items().length) {
+      <p class="meta pad">And {{ (count() - items().length).toLocaleString('en') }} more.</p>
+    }
+  `,
+  styles: `
+    :host {
+      display: block;
+    }
+    .row {
+      align-items: flex-start;
+      overflow-wrap: anywhere;
+    }
+    .when {
+      display: flex;
+      flex: none;
+      flex-direction: column;
+      width: 4.75rem;
+    }
+  `,
+})
+export class ChangeListComponent {
+  readonly heading = input.required<string>();
+  readonly tone = input.required<string>();
+  readonly count = input.required<number>();
+  readonly items = input.required<ListedChange[]>();
+
+  protected readonly countOf = countOf;
+  protected readonly shown = linkedSignal({ source: this.items, computation: () => FIRST_ROWS });
+
+  protected showMore(): void {
+    this.shown.update((rows) => rows + MORE_ROWS);
+  }
+}

@@ -1,0 +1,102 @@
+<app-page heading="Import agenda">
+  @let report = flow.report();
+  @let progress = flow.progress();
+  @if (flow.file(); as file) {
+    <div class="row">
+      <app-icon [icon]="fileIcon" />
+      <span class="row-main">
+        <span class="row-title">{{ file.name }}</span>
+        @if (report) {
+          <span class="row-meta">{{ formatNames[report.format] }}</span>
+        }
+      </span>
+      <button type="button" class="btn quiet small" [disabled]="flow.applying()" (click)="flow.clear()">
+        Another file
+      </button>
+    </div>
+
+    @if (flow.dateQuestion() && !report?.applied) {
+      <div class="pad">
+        <fieldset class="notice cue" [disabled]="flow.applying()">
+          <legend>Which comes first in this file’s dates?</legend>
+          <p>{{ flow.dateQuestion() }}</p>
+          @for (order of dateOrders; track order.value) {
+            <label class="check">
+              <input type="radio" name="date-order" (change)="flow.answer({ dateOrder: order.value })" />
+              {{ order.label }}
+            </label>
+          }
+        </fieldset>
+      </div>
+    }
+
+    @if (report) {
+      <app-import-report [report]="report">
+        @if (!report.applied && sources.value()?.length) {
+          <div class="field">
+            <label for="import-source">This file is</label>
+            <select
+              #choice
+              id="import-source"
+              [disabled]="flow.applying()"
+              (change)="flow.answer({ source: choice.value })"
+            >
+              @for (source of sources.value(); track source.id) {
+                <option [value]="source.id" [selected]="source.id === report.source?.id">
+                  An update of “{{ source.name }}” ({{ source.importedAt | forumTime: 'moment' }})
+                </option>
+              }
+              <option value="new" [selected]="!report.source">A separate programme</option>
+            </select>
+            <p class="field-notes">
+              <span>Sessions made by hand or from other files are never touched.</span>
+            </p>
+          </div>
+        }
+      </app-import-report>
+    } @else if (flow.failure(); as failure) {
+      <div class="stack pad">
+        <p class="notice danger" role="alert">{{ failure.message }} Nothing was changed.</p>
+        @if (failure.temporary) {
+          <button type="button" class="btn block" (click)="flow.preview()">Try again</button>
+        } @else {
+          <button type="button" class="btn block" (click)="flow.clear()">Choose another file</button>
+        }
+      </div>
+    }
+  } @else {
+    <app-import-start [sources]="sources" (picked)="flow.choose($event)" />
+  }
+
+  @if (progress || report) {
+    <div footer class="stack tight pad">
+      @if (progress) {
+        <p class="label" role="status">{{ progress.label }}…</p>
+        <span
+          class="meter"
+          role="progressbar"
+          aria-label="Import"
+          [attr.aria-valuenow]="progress.percent.toFixed()"
+          [style.--value]="progress.percent"
+        ></span>
+      } @else if (report?.applied) {
+        <div class="pair">
+          <a class="btn" appLink="/manage/link-speakers">Link speakers</a>
+          <a class="btn primary" appLink="/agenda">See the agenda</a>
+        </div>
+      } @else if (report) {
+        @if (flow.failure(); as failure) {
+          <p class="notice danger" role="alert">{{ failure.message }}</p>
+        }
+        <button
+          type="button"
+          class="btn primary block"
+          [disabled]="!action() || !online()"
+          (click)="apply(report)"
+        >
+          {{ action() || 'Nothing to import' }}
+        </button>
+      }
+    </div>
+  }
+</app-page>

@@ -1,0 +1,90 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
+import { countOf } from '@core/utils/count-of';
+import { documentTextOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { Connectivity } from '../../lib/connectivity';
+import { loader } from '../../lib/resource';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { PageComponent } from '../../lib/ui/page.component';
+import { ImportFlow } from './import-flow.service';
+import { ImportReportComponent } from './import-report.component';
+import { ImportStartComponent } from './import-start.component';
+
+const FORMAT_NAMES: Record<AgendaFormat, string> = {
+  'frab-xml': 'frab, pretalx or Pentabarf XML',
+  'frab-json': 'frab or pretalx JSON',
+  'pretalx-json': 'pretalx JSON',
+  sessionize: 'Sessionize JSON',
+  icalendar: 'iCalendar',
+  spreadsheet: 'Spreadsheet',
+};
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    ForumTimePipe,
+    IconComponent,
+    ImportReportComponent,
+    ImportStartComponent,
+    LinkDirective,
+    PageComponent,
+  ],
+  providers: [ImportFlow],
+  templateUrl: './import-agenda.page.html',
+  styles: `
+    .row-title {
+      overflow-wrap: anywhere;
+    }
+    .row .btn {
+      flex: none;
+    }
+    legend {
+      float: left;
+      font-weight: 600;
+    }
+    legend + * {
+      clear: left;
+    }
+  `,
+})
+export class ImportAgendaPage {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly flow = inject(ImportFlow);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly sources = loader(() => this.api.call('GET /import/agenda/sources'));
+  protected readonly fileIcon = documentTextOutline;
+  protected readonly formatNames = FORMAT_NAMES;
+  protected readonly dateOrders = [
+    { value: 'dmy', label: 'Day first, then month' },
+    { value: 'mdy', label: 'Month first, then day' },
+  ] as const;
+
+  /** What the main button would do, or nothing where the file changes nothing. */
+  protected readonly action = computed(() => {
+    const report = this.flow.report();
+    if (!report) return '';
+    const changes = report.changed + report.removed + report.changedSpeakers;
+    if (changes > 0) return `Apply ${countOf(changes + report.added, 'change')}`;
+    return report.added > 0 ? `Import ${countOf(report.added, 'session')}` : '';
+  });
+
+  protected async apply({ needsConfirmation, groups, source }: AgendaImportReport): Promise<void> {
+    const cancelled = countOf(groups.find(({ kind }) => kind === 'cancelled')?.count ?? 0, 'session');
+    const question = {
+      heading: `Cancel ${cancelled}?`,
+      text: `That is most of “${source?.name}”. Everyone who bookmarked them is told. Importing the whole programme again restores them.`,
+      confirm: 'Cancel them and import',
+      cancel: 'Go back',
+      danger: true,
+    };
+    if (needsConfirmation && !(await this.dialogs.confirm(question))) return;
+    await this.flow.apply(needsConfirmation);
+    await this.sources.reload();
+  }
+}

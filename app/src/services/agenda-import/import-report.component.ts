@@ -1,0 +1,146 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { AgendaImportReport, ChangeKind } from '@core/types/api/agenda-import';
+import { countOf } from '@core/utils/count-of';
+import { CurrentForum } from '../../lib/current-forum';
+import { ChangeListComponent, type ListedChange } from './change-list.component';
+
+const GROUPS: Record<ChangeKind, { heading: string; tone: string }> = {
+  cancelled: { heading: 'Cancelled', tone: 'danger' },
+  moved: { heading: 'Moved', tone: 'cue' },
+  retitled: { heading: 'Retitled', tone: 'cue' },
+  restored: { heading: 'Back on the programme', tone: 'go' },
+  edited: { heading: 'Other details changed', tone: 'cue' },
+  added: { heading: 'Added', tone: 'go' },
+  kept: { heading: 'Your edits that stay', tone: '' },
+};
+
+function bookmarkSentence({ touched, applied }: AgendaImportReport): string {
+  const whose = `${countOf(touched.bookmarks, 'bookmark')} of ${countOf(touched.people, 'person', 'people')}`;
+  const notified = applied
+    ? countOf(touched.peopleNotified, 'person was', 'people were')
+    : `${countOf(touched.peopleNotified, 'person', 'people')} will be`;
+  const told = touched.peopleNotified
+    ? `${notified} told of a new time, room or status, in one notification each.`
+    : 'Nobody is notified, since no time, room or status changes for them.';
+  return `This ${applied ? 'touched' : 'touches'} ${whose}. ${told}`;
+}
+
+function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImportReport): string {
+  const parts = [
+    newRooms && countOf(newRooms, 'new room'),
+    newSpeakers && countOf(newSpeakers, 'new speaker'),
+    changedSpeakers && countOf(changedSpeakers, 'updated speaker profile'),
+  ].filter((part) => part !== 0);
+  return parts.length ? `With ${new Intl.ListFormat('en-GB').format(parts)}.` : '';
+}
+
+/** A preview, or the report of an import that was applied. Its content follows the figures. */
+@Component({
+  selector: 'app-import-report',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ChangeListComponent],
+  template: `
+    @let result = report();
+    <section class="stack pad">
+      <div role="status">
+        <h2 class="title">{{ result.applied ? 'Imported' : 'Preview' }}</h2>
+        <p class="muted">
+          {{ result.applied ? 'The agenda is up to date with this file.' : 'Nothing has changed yet.' }}
+        </p>
+      </div>
+      <dl>
+        @for (figure of figures(); track figure.label) {
+          <div [style.--tone]="figure.value ? figure.tone : null">
+            <dt class="label">{{ figure.label }}</dt>
+            <dd class="mono">{{ figure.value.toLocaleString('en') }}</dd>
+          </div>
+        }
+      </dl>
+      @if (result.needsConfirmation && !result.applied) {
+        <p class="notice danger">
+          This file would cancel most of “{{ result.source?.name }}”. If it holds only a part of the
+          programme, import it as a separate one.
+        </p>
+      }
+      @if (result.touched.bookmarks) {
+        <p class="notice cue">{{ bookmarks() }}</p>
+      }
+      @if (notes().length) {
+        <ul class="notice">
+          @for (note of notes(); track $index) {
+            <li>{{ note }}</li>
+          }
+        </ul>
+      }
+      <ng-content />
+    </section>
+    @for (list of lists(); track list.heading) {
+      <app-change-list
+        [heading]="list.heading"
+        [tone]="list.tone"
+        [count]="list.count"
+        [items]="list.items"
+      />
+    }
+    @if (result.groups.length) {
+      <p class="meta pad">Times are shown in {{ zoneLabel() }}.</p>
+    }
+  `,
+  styles: `
+    dl {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
+      gap: var(--s3) var(--s2);
+    }
+    dl div {
+      padding-top: var(--s1);
+      border-top: 3px solid var(--tone, var(--rule));
+    }
+    dd {
+      color: var(--tone, var(--muted));
+      font-size: var(--text-display);
+      line-height: 1.2;
+    }
+    ul {
+      list-style: none;
+    }
+    li + li {
+      margin-top: var(--s2);
+    }
+  `,
+})
+export class ImportReportComponent {
+  readonly report = input.required<AgendaImportReport>();
+
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly bookmarks = computed(() => bookmarkSentence(this.report()));
+
+  protected readonly figures = computed(() => {
+    const { added, changed, removed, unchanged, skipped } = this.report();
+    return [
+      { label: 'Added', value: added, tone: 'var(--go)' },
+      { label: 'Changed', value: changed, tone: 'var(--cue)' },
+      { label: 'Removed', value: removed, tone: 'var(--danger)' },
+      { label: 'Unchanged', value: unchanged, tone: 'var(--ink)' },
+      { label: 'Skipped', value: skipped, tone: 'var(--danger)' },
+    ];
+  });
+
+  protected readonly notes = computed(() => {
+    const { assumedTimezone: zone, notes } = this.report();
+    const assumed = zone ? `Times with no zone in the file are read as ${zone}, the forum’s zone.` : '';
+    return [assumed, directorySentence(this.report()), ...notes].filter(Boolean);
+  });
+
+  protected readonly lists = computed(() => {
+    const { problems, groups } = this.report();
+    const skipped = problems.map(({ where, title, reason }): ListedChange => ({
+      title: title || 'No title',
+      details: [`${where}: ${reason}`],
+    }));
+    return [
+      { heading: 'Skipped', tone: 'danger', count: skipped.length, items: skipped },
+      ...groups.map(({ kind, count, items }) => ({ ...GROUPS[kind], count, items })),
+    ].filter(({ count }) => count > 0);
+  });
+}

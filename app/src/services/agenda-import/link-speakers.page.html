@@ -1,0 +1,95 @@
+<app-page heading="Link speakers">
+  @if (found.value(); as result) {
+    @if (result.matches.length) {
+      <div class="stack tight pad">
+        <p>
+          A linked speaker gets the speaker badge, shows their own photo and bio, and can be asked for a
+          meeting. Tick the participants who are these speakers.
+        </p>
+        <p class="label">
+          {{ result.linked }} linked · {{ result.matches.length }} to confirm · {{ result.unmatched }} with no
+          match
+        </p>
+      </div>
+      @for (group of groups(); track group.heading) {
+        <section [attr.aria-label]="group.heading">
+          <div class="strip">
+            <h2 class="label">{{ group.heading }} · {{ group.matches.length }}</h2>
+            @if (group.sure) {
+              <button type="button" class="btn quiet small" (click)="toggleAll(group.matches)">
+                {{ allChosen(group.matches) ? 'Untick all' : 'Tick all' }}
+              </button>
+            }
+          </div>
+          @for (match of group.matches.slice(0, shown()); track match.speakerId) {
+            <div class="row match" role="group" [attr.aria-label]="match.name">
+              <span class="row-main">
+                <span class="row-title">{{ match.name }}</span>
+                @if (match.organisation) {
+                  <span class="row-meta">{{ match.organisation }}</span>
+                }
+                @if (match.sessionTitle) {
+                  <span class="row-meta truncate">{{ match.sessionTitle }}</span>
+                }
+              </span>
+              <div>
+                @for (person of match.candidates; track person.email) {
+                  <label class="check">
+                    <input
+                      type="checkbox"
+                      [checked]="chosenFor(match) === person.email"
+                      (change)="toggle(match, person.email)"
+                    />
+                    <span class="row-main">
+                      <span>{{ person.email }}</span>
+                      <span class="row-meta"
+                        >{{ person.name }}{{ person.name && person.organisation ? ' · ' : ''
+                        }}{{ person.organisation }}</span
+                      >
+                    </span>
+                  </label>
+                }
+              </div>
+            </div>
+          }
+          @if (group.matches.length > shown()) {
+            <button type="button" class="btn quiet block" (click)="showMore()">
+              Show more ({{ group.matches.length - shown() }} left)
+            </button>
+          }
+        </section>
+      }
+    } @else if (result.unmatched) {
+      <app-empty
+        heading="No matches to confirm"
+        [icon]="icon"
+        [text]="
+          countOf(result.unmatched, 'speaker has', 'speakers have') +
+          ' no participant with the same address or name. Import the participant list, or link them in each speaker’s form.'
+        "
+      />
+    } @else if (result.linked) {
+      <app-empty heading="Every speaker is linked" text="Come back after the next import." [icon]="icon" />
+    } @else {
+      <app-empty heading="No speakers yet" text="Import the programme first." [icon]="icon">
+        <a class="btn primary" appLink="/manage/import-agenda">Import agenda</a>
+      </app-empty>
+    }
+  } @else {
+    <app-load-state [source]="found" offlineText="Linking speakers needs a connection." />
+  }
+
+  @if (found.value()?.matches?.length) {
+    <div footer class="pad">
+      <button
+        type="button"
+        class="btn primary block"
+        [disabled]="!links().length || !online() || saving()"
+        [attr.aria-busy]="saving()"
+        (click)="save()"
+      >
+        Link {{ countOf(links().length, 'speaker') }}
+      </button>
+    </div>
+  }
+</app-page>
