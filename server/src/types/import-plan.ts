@@ -1,19 +1,5 @@
-import type { SessionType } from '@core/types/api/agenda';
 import type { AgendaFormat, ChangeKind, ImportProblem } from '@core/types/api/agenda-import';
-
-/** The fields of a session that an import sets. */
-export interface SessionValues {
-  title: string;
-  description: string;
-  type: SessionType;
-  track: string | null;
-  roomId: string | null;
-  start: number;
-  end: number;
-  speakerIds: string[];
-  liveEnabled: boolean;
-  cancelled: boolean;
-}
+import type { SessionValues } from './agenda';
 
 /**
  * A session as its file last had it: the base of the three-way comparison. Rooms and speakers are kept under
@@ -25,7 +11,7 @@ export interface ImportedSession extends Omit<SessionValues, 'description'> {
   speakers: { key: string; name: string }[];
 }
 
-export interface StoredSession extends SessionValues {
+export interface SourcedSession extends SessionValues {
   id: string;
   source: string;
   sourceKey: string | null;
@@ -39,7 +25,7 @@ export interface SpeakerValues {
   bio: string;
 }
 
-export interface StoredSpeaker extends SpeakerValues {
+export interface KnownSpeaker extends SpeakerValues {
   id: string;
   /** The participant that an organiser linked. */
   email: string | null;
@@ -67,9 +53,9 @@ export interface StoredSource {
 /** The programme as it stands. Sessions made by hand are not in it, so no plan can touch them. */
 export interface StoredProgramme {
   sources: StoredSource[];
-  sessions: StoredSession[];
+  sessions: SourcedSession[];
   rooms: { id: string; name: string }[];
-  speakers: StoredSpeaker[];
+  speakers: KnownSpeaker[];
   origins: SpeakerOrigin[];
 }
 
@@ -94,7 +80,7 @@ export interface ImportWrites {
   newSpeakers: (SpeakerValues & { id: string })[];
   speakerUpdates: { id: string; patch: Partial<SpeakerValues> }[];
   origins: SpeakerOrigin[];
-  newSessions: StoredSession[];
+  newSessions: SourcedSession[];
   sessionUpdates: SessionUpdate[];
 }
 

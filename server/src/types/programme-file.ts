@@ -52,7 +52,7 @@ export interface RawProgramme {
 }
 
 export interface FileSpeaker {
-  /** The file's id for the person, or else their address or name. */
+  /** The file's id for the person, or else their name. */
   key: string;
   name: string;
   email: string | null;

@@ -21,7 +21,7 @@ function bookmarkSentence({ touched, applied }: AgendaImportReport): string {
     : `${countOf(touched.peopleNotified, 'person', 'people')} will be`;
   const told = touched.peopleNotified
     ? `${notified} told of a new time, room or status, in one notification each.`
-    : 'Nobody is notified, since no time, room or status changes for them.';
+    : 'Nobody gets a notification.';
   return `This ${applied ? 'touched' : 'touches'} ${whose}. ${told}`;
 }
 

@@ -1,3 +1,23 @@
 import type { Feature } from '../../lib/context';
+import { agendaTemplate } from '../../utils/agenda-formats/template';
+import { getForum } from '../forum/forum.service';
+import { clearFileEmails } from './agenda-import.queries';
+import { addSampleSpeakerMatches } from './agenda-import.sample';
+import { importAgenda, listSources } from './agenda-import.service';
+import { linkSpeakers, suggestLinks } from './speaker-links.service';
 
-export const agendaImport: Feature = {};
+export const agendaImport: Feature = {
+  routes: {
+    'POST /import/agenda': (ctx, { actor, file, query }) => importAgenda(ctx, actor, file, query),
+    'GET /import/agenda/sources': listSources,
+    'GET /import/agenda/template': async (ctx) => ({
+      content: agendaTemplate((await getForum(ctx)).startDate),
+      fileName: 'agenda-template.csv',
+    }),
+    'GET /import/speaker-links': suggestLinks,
+    'POST /import/speaker-links': (ctx, { actor, body }) => linkSpeakers(ctx, actor, body.links),
+  },
+  erasePerson: (_ctx, tx, userId) => clearFileEmails(tx, userId),
+  eraseEveryone: (_ctx, tx) => clearFileEmails(tx),
+  sample: addSampleSpeakerMatches,
+};

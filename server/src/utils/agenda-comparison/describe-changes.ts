@@ -1,6 +1,7 @@
 import type { ChangeKind } from '@core/types/api/agenda-import';
 import { momentLabel, wallTime } from '@core/utils/forum-time';
-import type { PlannedChange, SessionValues, StoredSession } from '../../types/import-plan';
+import type { SessionValues } from '../../types/agenda';
+import type { PlannedChange, SourcedSession } from '../../types/import-plan';
 import type { Directory, Merge, MergedField } from './merge-session';
 
 const LABELS: Record<MergedField, string> = {
@@ -22,7 +23,7 @@ export class ChangeDescriber {
     private readonly zone: string,
   ) {}
 
-  added(session: StoredSession): PlannedChange {
+  added(session: SourcedSession): PlannedChange {
     const facts = [
       this.directory.rooms.nameOf(session.roomId),
       this.speakerNames(session),
@@ -32,11 +33,11 @@ export class ChangeDescriber {
     return { kind: 'added', sessionId: session.id, title: session.title, start: session.start, details };
   }
 
-  removed({ id, title, start }: StoredSession): PlannedChange {
+  removed({ id, title, start }: SourcedSession): PlannedChange {
     return { kind: 'cancelled', sessionId: id, title, start, details: ['No longer on the file’s programme'] };
   }
 
-  merged(session: StoredSession, { patch, changed, kept, overwritten }: Merge): PlannedChange[] {
+  merged(session: SourcedSession, { patch, changed, kept, overwritten }: Merge): PlannedChange[] {
     const after = { ...session, ...patch };
     const change = (kind: ChangeKind, details: string[]): PlannedChange => ({
       kind,

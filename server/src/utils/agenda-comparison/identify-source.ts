@@ -1,5 +1,5 @@
 import type { AgendaFormat } from '@core/types/api/agenda-import';
-import type { ImportedSession, StoredProgramme, StoredSession, StoredSource } from '../../types/import-plan';
+import type { ImportedSession, StoredProgramme, SourcedSession, StoredSource } from '../../types/import-plan';
 import type { Programme } from '../../types/programme-file';
 import { groupBy, nameKey } from './comparable';
 
@@ -28,7 +28,7 @@ function telling<Item extends Evidence>(items: Item[]): Item[] {
 }
 
 /** The part of the smaller programme that is also in the other, from 0 to 1. */
-function overlap(programme: Programme, sessions: StoredSession[]): number {
+function overlap(programme: Programme, sessions: SourcedSession[]): number {
   const entries = telling(programme.entries);
   const stored = telling(sessions.map(({ imported, sourceKey }) => ({ ...imported, key: sourceKey })));
   const signs = new Set(stored.flatMap(sureSigns));

@@ -1,4 +1,4 @@
-import type { StoredSession } from '../../types/import-plan';
+import type { SourcedSession } from '../../types/import-plan';
 import type { FileEntry } from '../../types/programme-file';
 import { digestOf, groupBy, nameKey } from './comparable';
 import { pairNearest } from './pair-nearest';
@@ -43,8 +43,11 @@ const couldBeRetitled = (a: Traits, b: Traits): boolean =>
   !a.speakers.length || !b.speakers.length || a.speakers.some((name) => b.speakers.includes(name));
 
 /** For each entry of the file, the session of the same source that it updates, if any. No session is used twice. */
-export function matchEntries(entries: FileEntry[], sessions: StoredSession[]): (StoredSession | undefined)[] {
-  const matches = entries.map((): StoredSession | undefined => undefined);
+export function matchEntries(
+  entries: FileEntry[],
+  sessions: SourcedSession[],
+): (SourcedSession | undefined)[] {
+  const matches = entries.map((): SourcedSession | undefined => undefined);
   if (sessions.length === 0) return matches;
   const fresh = new Set(
     entries.map((entry, index) => traitsOf(entry, index, entry.key, digestOf(entry.description))),

@@ -1,4 +1,5 @@
-import type { ImportedSession, SessionValues, StoredSession } from '../../types/import-plan';
+import type { SessionValues } from '../../types/agenda';
+import type { ImportedSession, SourcedSession } from '../../types/import-plan';
 import type { FileEntry } from '../../types/programme-file';
 import { digestOf, nameKey } from './comparable';
 import type { RoomPlan } from './room-plan';
@@ -64,7 +65,7 @@ export function sessionValues(imported: ImportedSession, description: string): S
 }
 
 /** Three-way, field by field: the file's value is taken only where the file changed it since the last import. */
-export function mergeSession(session: StoredSession, entry: FileEntry, directory: Directory): Merge {
+export function mergeSession(session: SourcedSession, entry: FileEntry, directory: Directory): Merge {
   const imported = importedValues(entry, directory, session.imported);
   const values = sessionValues(imported, entry.description);
   const base = sessionValues(session.imported, session.imported.descriptionDigest);

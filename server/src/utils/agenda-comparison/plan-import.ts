@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { notFound } from '@core/types/errors';
 import { countOf } from '@core/utils/count-of';
 import { wallTime } from '@core/utils/forum-time';
-import type { ImportPlan, StoredProgramme, StoredSession, StoredSource } from '../../types/import-plan';
+import type { ImportPlan, StoredProgramme, SourcedSession, StoredSource } from '../../types/import-plan';
 import type { Programme, ReadSettings, SkippedEntry } from '../../types/programme-file';
 import { nameKey } from './comparable';
 import { ChangeDescriber } from './describe-changes';
@@ -32,7 +32,7 @@ function earlierImport(
 }
 
 /** A typing error in one row must not cancel its session and tell everyone who bookmarked it. */
-function sparedBy(skipped: SkippedEntry[]): (session: StoredSession) => boolean {
+function sparedBy(skipped: SkippedEntry[]): (session: SourcedSession) => boolean {
   const faulty = skipped.filter((entry) => entry.faulty);
   const signs = new Set(
     faulty.map(({ key, title }) => (key === null ? `title ${nameKey(title)}` : `id ${key}`)),

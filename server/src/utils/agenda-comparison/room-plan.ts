@@ -1,4 +1,4 @@
-import type { ImportWrites, StoredProgramme, StoredSession } from '../../types/import-plan';
+import type { ImportWrites, StoredProgramme, SourcedSession } from '../../types/import-plan';
 import { nameKey } from './comparable';
 
 /** Finds the room for each name in a file, and plans those that are missing. */
@@ -9,7 +9,7 @@ export class RoomPlan {
 
   constructor(
     rooms: StoredProgramme['rooms'],
-    ownSessions: StoredSession[],
+    ownSessions: SourcedSession[],
     private readonly newId: () => string,
   ) {
     this.names = new Map(rooms.map(({ id, name }) => [id, name]));

@@ -4,7 +4,7 @@ import type {
   SpeakerOrigin,
   SpeakerValues,
   StoredProgramme,
-  StoredSpeaker,
+  KnownSpeaker,
 } from '../../types/import-plan';
 import type { FileSpeaker } from '../../types/programme-file';
 import { digestOf, groupBy, nameKey } from './comparable';
@@ -21,7 +21,7 @@ const recordOf = ({ name, title, organisation, bio }: SpeakerValues): SpeakerOri
  * in the file erases nothing, since some exports of the same conference leave bios out.
  */
 function patchOf(
-  current: StoredSpeaker,
+  current: KnownSpeaker,
   person: FileSpeaker,
   base?: SpeakerOrigin['imported'],
 ): Partial<SpeakerValues> {
@@ -59,11 +59,11 @@ export class SpeakerPlan {
     const fileEmails = new Map(
       stored.origins.flatMap(({ speakerId, email }) => (email ? [[speakerId, email]] : [])),
     );
-    const emailOf = (speaker: StoredSpeaker): string | null =>
+    const emailOf = (speaker: KnownSpeaker): string | null =>
       speaker.email ?? fileEmails.get(speaker.id) ?? null;
 
     const unclaimed = new Set(stored.speakers);
-    const claim = (person: FileSpeaker, speaker: StoredSpeaker | undefined): boolean => {
+    const claim = (person: FileSpeaker, speaker: KnownSpeaker | undefined): boolean => {
       if (!speaker || !unclaimed.delete(speaker)) return false;
       const origin = own.get(person.key);
       const patch = patchOf(speaker, person, origin?.imported);

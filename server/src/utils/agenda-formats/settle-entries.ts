@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/agenda-import-limits';
 import { tooLarge } from '@core/types/errors';
 import { email } from '@core/types/fields';
@@ -11,6 +10,7 @@ import type {
   RawProgramme,
   RawSpeaker,
 } from '../../types/programme-file';
+import { digestOf } from '../agenda-comparison/comparable';
 import { oneLine, richText, shortened } from './clean-text';
 import { checkEntryCount } from './entry-count';
 import { sessionTypeOf } from './session-type';
@@ -20,7 +20,7 @@ const LONGEST_KEY = 200;
 
 function keyOf(id: string): string | null {
   const key = oneLine(id);
-  return key.length > LONGEST_KEY ? createHash('sha256').update(key).digest('hex') : key || null;
+  return key.length > LONGEST_KEY ? digestOf(key) : key || null;
 }
 
 function faultOf({ timing }: RawEntry, title: string): string | undefined {
@@ -72,7 +72,7 @@ class Cleaner {
     const id = keyOf(raw.id ?? '');
     let key = id ? `id:${id}` : `name:${name.toLowerCase()}`;
     const namesake = this.speakers.get(key);
-    if (!id && address && namesake?.email && namesake.email !== address) key = `email:${address}`;
+    if (!id && address && namesake?.email && namesake.email !== address) key += ` ${digestOf(address)}`;
     if (id && namesake && namesake.name.toLowerCase() !== name.toLowerCase()) key += ` ${name.toLowerCase()}`;
 
     const speaker = this.speakers.get(key) ?? {

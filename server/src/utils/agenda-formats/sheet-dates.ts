@@ -57,7 +57,8 @@ function findDate(cell: string): { parts?: DateParts; rest: string } {
   if (EXCEL_SERIAL.test(text))
     text = toIso(EXCEL_DAY_ZERO + Math.round(Number(text.replace(',', '.')) * 1440) * 60_000)
       .slice(0, 16)
-      .replace('T00:00', '');
+      .replace('T', ' ')
+      .replace(' 00:00', '');
   for (const spelling of SPELLINGS) {
     const match = spelling.exec(text);
     if (match)

@@ -1,0 +1,21 @@
+import { searchWords } from '@core/utils/fold-text';
+import type { Context } from '../../lib/context';
+import type { SampleForum } from '../../types/sample';
+import { peopleChanged } from '../account/people-changes.service';
+import { GUESTS } from '../agenda/programme.sample';
+
+/** Two guest speakers have registered since, so that "Link speakers" has matches to confirm. */
+export function addSampleSpeakerMatches(ctx: Context, { now }: SampleForum): Promise<void> {
+  const guests = GUESTS.slice(1, 3).map(([name, title, organisation]) => ({
+    ...{ name, title, organisation, role: 'participant' as const, importedAt: now },
+    email: `${searchWords(name).join('.')}@example.org`,
+  }));
+  return ctx.write(async (tx) => {
+    await tx.insertInto('participants').values(guests).execute();
+    await peopleChanged(
+      ctx,
+      tx,
+      guests.map(({ email }) => email),
+    );
+  });
+}

@@ -1,0 +1,94 @@
+import type {
+  AgendaImportQuery,
+  AgendaImportReport,
+  ImportSource,
+  ImportStage,
+} from '@core/types/api/agenda-import';
+import { conflict } from '@core/types/errors';
+import { countOf } from '@core/utils/count-of';
+import { type Context, perContext } from '../../lib/context';
+import type { Upload } from '../../lib/feature-shape';
+import { runInWorker } from '../../lib/worker-task';
+import type { Actor } from '../../types/actor';
+import type { ImportPlan } from '../../types/import-plan';
+import { cancelsMost, importReport, touchedSessions } from '../../utils/agenda-comparison/import-report';
+import { getForum } from '../forum/forum.service';
+import { selectBookmarksOn, selectSources } from './agenda-import.queries';
+import { applyPlan } from './apply-plan.service';
+import type { planAgendaImport } from './plan-import.task';
+import { selectProgrammeVersion } from './stored-programme.queries';
+import { readStoredProgramme } from './stored-programme.service';
+
+const ATTEMPTS = 4;
+
+const queue = perContext(() => ({ last: Promise.resolve() as Promise<unknown> }));
+
+export const listSources = (ctx: Context): Promise<ImportSource[]> => selectSources(ctx.db);
+
+function requireConfirmation(plan: ImportPlan, confirmed = false): void {
+  if (confirmed || !cancelsMost(plan)) return;
+  const { count, of } = plan.cancels;
+  throw conflict(
+    'confirmation_needed',
+    `This file would cancel ${count} of ${countOf(of, 'session')}. Send it with confirm=true to go ahead, or with source=new if it is a separate programme.`,
+  );
+}
+
+/** Plans outside any transaction, and plans again if the agenda changed before the plan could be applied. */
+async function planAndApply(
+  ctx: Context,
+  actor: Actor,
+  file: Upload,
+  query: AgendaImportQuery,
+): Promise<AgendaImportReport> {
+  const announce = (stage: ImportStage): void =>
+    ctx.realtime.toUsers([actor.id], 'agenda-import:progress', { stage });
+
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    announce('reading');
+    const { timezone, startDate, endDate, agendaPublished } = await getForum(ctx);
+    // Read before the rows, so that a write among the reads shows as another version.
+    const version = await selectProgrammeVersion(ctx.db);
+    const input = {
+      bytes: file.bytes,
+      fileName: file.name,
+      source: query.source,
+      forum: { timezone, startDate, endDate, dateOrder: query.dateOrder },
+      stored: await readStoredProgramme(ctx.db),
+    };
+    const plan = await runInWorker<typeof planAgendaImport>('planAgendaImport', input, () =>
+      announce('comparing'),
+    );
+    const report = importReport(
+      plan,
+      await selectBookmarksOn(ctx.db, touchedSessions(plan)),
+      await listSources(ctx),
+    );
+    // While the agenda is held back, nobody is told of its changes.
+    if (!agendaPublished) report.touched.peopleNotified = 0;
+    if (query.dryRun) return { ...report, applied: false };
+
+    requireConfirmation(plan, query.confirm);
+    announce('saving');
+    if (await applyPlan(ctx, actor, plan, version)) return { ...report, applied: true };
+  }
+  throw conflict(
+    'agenda_busy',
+    'The agenda kept being edited during this import, so nothing was imported. Try again.',
+  );
+}
+
+/** One at a time on each node, which bounds the memory of workers and spares imports from planning twice. */
+export function importAgenda(
+  ctx: Context,
+  actor: Actor,
+  file: Upload,
+  query: AgendaImportQuery,
+): Promise<AgendaImportReport> {
+  const report = queue(ctx).last.then(() => planAndApply(ctx, actor, file, query));
+  queue(ctx).last = report.then(
+    () => undefined,
+    () => undefined,
+  );
+  return report;
+}

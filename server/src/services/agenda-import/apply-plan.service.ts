@@ -1,0 +1,40 @@
+import type { Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+import type { ImportPlan } from '../../types/import-plan';
+import { sessionValues } from '../../utils/agenda-comparison/merge-session';
+import { lockAgenda } from '../agenda/agenda-access.service';
+import { changeRooms } from '../agenda/rooms.service';
+import { changeSessions } from '../agenda/session-changes.service';
+import { changeSpeakers } from '../agenda/speakers.service';
+import { recordAction } from '../audit/audit.service';
+import { saveImportRecord } from './agenda-import.queries';
+import { selectProgrammeVersion } from './stored-programme.queries';
+
+function logLine({ source, counts }: ImportPlan): string {
+  const figures = Object.entries(counts).map(([what, count]) => `${count} ${what}`);
+  return `Imported the agenda file “${source.fileName}”: ${figures.join(', ')}.`;
+}
+
+/** Writes a plan in one transaction. Writes nothing, and answers false, if the agenda is no longer at `version`. */
+export function applyPlan(ctx: Context, actor: Actor, plan: ImportPlan, version: string): Promise<boolean> {
+  const { newRooms, newSpeakers, speakerUpdates, newSessions, sessionUpdates } = plan.writes;
+  const sessions = {
+    create: newSessions.map(({ id, imported, description }) => ({
+      id,
+      ...sessionValues(imported, description),
+    })),
+    patch: sessionUpdates.map(({ id, patch }) => ({ id, ...patch })),
+  };
+  const speakers = { create: newSpeakers, patch: speakerUpdates.map(({ id, patch }) => ({ id, ...patch })) };
+
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    if ((await selectProgrammeVersion(tx)) !== version) return false;
+    await changeRooms(ctx, tx, { create: newRooms });
+    await changeSpeakers(ctx, tx, speakers);
+    await changeSessions(ctx, tx, sessions);
+    await saveImportRecord(tx, plan, ctx.clock.now());
+    await recordAction(ctx, tx, actor, 'agenda.imported', logLine(plan));
+    return true;
+  });
+}
