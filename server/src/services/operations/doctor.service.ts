@@ -10,6 +10,7 @@ import type { Settings } from '../../types/settings';
 import { isLoopback } from '../../utils/loopback';
 import { judgeOpenFiles } from '../../utils/open-files';
 import { readSettings } from '../../utils/read-settings';
+import { checkPush } from '../push/push-check.service';
 import { checkData } from './doctor-data.service';
 import { countParticipants } from './operations.queries';
 import { hasDatabase, withStore } from './stored-data.service';
@@ -51,31 +52,6 @@ async function checkMail(settings: Settings): Promise<Finding[]> {
     return [fail(`${host} cannot be used (${causeOf(error)}). Check the address and login in SMTP_URL.`)];
   } finally {
     await mailer.close();
-  }
-}
-
-/** Lists one past message, which proves the key and sends nothing. */
-async function checkPush({ oneSignal }: Settings): Promise<Finding[]> {
-  if (!oneSignal)
-    return [ok('Web Push needs no setting. Native apps need ONESIGNAL_APP_ID and ONESIGNAL_API_KEY.')];
-  const { apiUrl, appId, apiKey } = oneSignal;
-  try {
-    const { status } = await fetch(`${apiUrl}/notifications?app_id=${encodeURIComponent(appId)}&limit=1`, {
-      headers: { authorization: `Key ${apiKey}` },
-      signal: AbortSignal.timeout(PATIENCE),
-    });
-    if (status === 200) return [ok('OneSignal accepts the key.')];
-    return [400, 401, 403].includes(status)
-      ? [fail(`OneSignal refused (${status}). Check ONESIGNAL_APP_ID and ONESIGNAL_API_KEY.`)]
-      : [
-          warn(
-            `OneSignal answered ${status}, so the key is not proven. Try again, or check ONESIGNAL_API_URL.`,
-          ),
-        ];
-  } catch (error) {
-    return [
-      fail(`OneSignal cannot be reached (${causeOf(error)}). Check the firewall and ONESIGNAL_API_URL.`),
-    ];
   }
 }
 

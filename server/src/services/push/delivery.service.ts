@@ -32,7 +32,8 @@ const oneSignalJob = jobKind<OneSignalBatch>('onesignal', {
   longestPause: MINUTE,
 });
 const webPushJob = jobKind<BrowserPush>('web-push', { lane: 'push', priority: 2, longestPause: MINUTE });
-const eraseJob = jobKind<string>('onesignal-erase', { lane: 'push', priority: 9, giveUpAfter: 30 * DAY });
+// Not in the push lane, which erasure after the forum empties.
+const eraseJob = jobKind<string>('onesignal-erase', { priority: 9, giveUpAfter: 30 * DAY });
 
 /** Made once and kept in the database, so that every node and every restored backup has the same. */
 export async function webPushKeys(ctx: Context): Promise<VapidKeys> {

@@ -1,30 +1,26 @@
 import { OneSignal } from '../../lib/onesignal';
 import { PermanentFailure } from '../../lib/outbox/job';
+import { fail, ok, type Finding } from '../../types/finding';
 import type { Settings } from '../../types/settings';
 
-export interface PushFinding {
-  ok: boolean;
-  message: string;
-}
-
-async function checkOneSignal({ oneSignal, pushTimeout }: Settings): Promise<PushFinding> {
-  if (!oneSignal) return { ok: true, message: 'OneSignal is not set up. Only the native apps need it.' };
+async function checkOneSignal({ oneSignal, pushTimeout }: Settings): Promise<Finding> {
+  if (!oneSignal) return ok('OneSignal is off. The native apps need ONESIGNAL_APP_ID and ONESIGNAL_API_KEY.');
   try {
     await new OneSignal(oneSignal, pushTimeout).check();
-    return { ok: true, message: 'OneSignal accepts the app id and key.' };
+    return ok('OneSignal accepts the key.');
   } catch (error) {
     const mend =
       error instanceof PermanentFailure
         ? 'Check ONESIGNAL_APP_ID and ONESIGNAL_API_KEY.'
-        : `Check that this machine reaches ${oneSignal.apiUrl} (ONESIGNAL_API_URL).`;
-    return { ok: false, message: `${(error as Error).message}. ${mend}` };
+        : 'Try again, or check the firewall and ONESIGNAL_API_URL.';
+    return fail(`${(error as Error).message.replace(/\s+/g, ' ')}. ${mend}`);
   }
 }
 
 /** For `conference doctor`. It sends no push. */
-export async function checkPush(settings: Settings): Promise<PushFinding[]> {
+export async function checkPush(settings: Settings): Promise<Finding[]> {
   return [
-    { ok: true, message: `Web Push needs outgoing HTTPS to ${settings.webPushHosts.join(', ')}.` },
+    ok(`Web Push needs outgoing HTTPS to ${settings.webPushHosts.join(', ')}.`),
     await checkOneSignal(settings),
   ];
 }

@@ -3,6 +3,7 @@ import { serveAppFiles } from './app-files.service';
 import { eraseAliases, startDeliveries, webPushKeys } from './delivery.service';
 import { forgetDevice, registerDevice } from './devices.service';
 import { dispatch, dispatchJob } from './dispatch.service';
+import { deleteNotices } from './queues.queries';
 import { startReminders } from './reminders.service';
 
 export const push: Feature = {
@@ -18,5 +19,8 @@ export const push: Feature = {
     serveAppFiles(ctx, http);
   },
   erasePerson: eraseAliases,
-  eraseEveryone: eraseAliases,
+  async eraseEveryone(ctx, tx) {
+    await deleteNotices(tx);
+    await eraseAliases(ctx, tx);
+  },
 };

@@ -26,6 +26,10 @@ export async function takeOldestNotice(tx: Tx): Promise<{ serial: number; notice
   return row && { serial: row.serial, notice: JSON.parse(row.notice) as Notice };
 }
 
+export async function deleteNotices(tx: Tx): Promise<void> {
+  await tx.deleteFrom('notices').execute();
+}
+
 export async function saveSubjects(tx: Tx, messages: PushMessage[]): Promise<void> {
   for (const chunk of chunks([
     ...new Map(messages.map(({ tag, serial }) => [tag, { tag, serial }])).values(),
