@@ -47,6 +47,19 @@ test('the app starts on any screen with no network and on dead Wi-Fi, and catche
   await organiser.call('PATCH /forum', { body: { codeOfConduct: 'Be kinder.' } });
   await expect(page.getByText('Be kinder.')).toBeVisible({ timeout: 30_000 });
   await expect(banner).toHaveCount(0);
+
+  await test.step('a new version waits until it is taken', async () => {
+    const manifest = await (await fetch(`${forum.url}/ngsw.json`)).json();
+    await page
+      .context()
+      .route('**/ngsw.json*', (route) => route.fulfill({ json: { ...manifest, appData: 'next' } }));
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await openTab(page, 'More');
+    const restart = page.getByRole('button', { name: 'Restart to update' });
+    await Promise.all([page.waitForEvent('load'), restart.click()]);
+    await expect(page.getByText('Ada Lovelace')).toBeVisible();
+    await expect(restart).toHaveCount(0);
+  });
 });
 
 test('a screen whose code was missed offline opens once the network is back', async ({ forum, open }) => {

@@ -127,7 +127,13 @@ ion-toast.error {
   --background: #a51724;
   color: #fff;
 }
+/* A toast may lie over a form's button, which must still take the tap. */
+ion-toast::part(wrapper),
+ion-toast::part(container) {
+  pointer-events: none;
+}
 ion-toast::part(button) {
+  pointer-events: auto;
   font-weight: 700;
   text-decoration: underline;
   text-transform: none;

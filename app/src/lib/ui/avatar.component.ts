@@ -1,16 +1,24 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
+import { personOutline } from 'ionicons/icons';
 import { hueOf } from '../../utils/hue';
 import { initials } from '../../utils/initials';
+import { IconComponent } from './icon.component';
 import { ImageDirective } from './image.directive';
+
+const SLATE = 215;
 
 /** A person's photo, or their initials. Decorative: the name belongs beside it. */
 @Component({
   selector: 'app-avatar',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ImageDirective],
+  imports: [IconComponent, ImageDirective],
   host: { 'aria-hidden': 'true', '[style.--size.px]': 'size()', '[style.--hue]': 'hue()' },
   template: `
-    {{ letters() }}
+    @if (letters()) {
+      {{ letters() }}
+    } @else {
+      <app-icon [icon]="nameless" />
+    }
     @if (shown(); as path) {
       <img alt="" loading="lazy" [appSrc]="path" (error)="shown.set(null)" />
     }
@@ -45,5 +53,7 @@ export class AvatarComponent {
 
   protected readonly shown = linkedSignal(() => this.photoUrl());
   protected readonly letters = computed(() => initials(this.name()));
-  protected readonly hue = computed(() => hueOf(this.name()));
+  // By the initials, so that the colour holds still while a name is typed.
+  protected readonly hue = computed(() => (this.letters() ? hueOf(this.letters()) : SLATE));
+  protected readonly nameless = personOutline;
 }

@@ -26,6 +26,7 @@ import { IconComponent } from './icon.component';
       margin-inline: auto;
       padding: 48px var(--s5) var(--s6);
       text-align: center;
+      text-wrap: balance;
     }
     .card {
       display: grid;

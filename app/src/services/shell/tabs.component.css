@@ -14,6 +14,10 @@ ion-tab-button {
   min-width: 0;
   max-width: none;
 }
+ion-tab-button::part(native):focus-visible {
+  outline: 2px solid var(--on-console);
+  outline-offset: -4px;
+}
 .tab-selected {
   box-shadow: inset 0 3px var(--accent);
 }
@@ -26,7 +30,7 @@ app-icon {
 }
 /* Six labels share a phone's width, so they grow only a little with the text size. */
 .name {
-  font-size: min(0.6875rem, 14px);
+  font-size: min(0.6875rem, 3.5vw);
   font-weight: 600;
   letter-spacing: 0;
 }
