@@ -33,6 +33,8 @@ export type WalkIn = z.infer<typeof walkIn>;
 export const deskPatch = z.object({ email, role, doorVolunteer: z.boolean() }).partial();
 export type DeskPatch = z.infer<typeof deskPatch>;
 
+export const suspension = z.object({ reason: clearableText(DESK_LIMITS.reason).optional() });
+
 export const deskSignIn = z.object({ link: z.string(), code: z.string(), expiresAt: instant });
 export type DeskSignIn = z.infer<typeof deskSignIn>;
 
@@ -70,7 +72,7 @@ export const helpDeskApi = {
   'PUT /desk/people/:id/suspension': {
     summary: 'Sign a person out and keep them out',
     access: 'organiser',
-    body: z.object({ reason: clearableText(DESK_LIMITS.reason).optional() }),
+    body: suspension,
     response: deskPerson,
   },
   'DELETE /desk/people/:id/suspension': {

@@ -1,0 +1,68 @@
+<app-page heading="Help desk" wide>
+  <button actions type="button" class="btn primary small" aria-label="Add a walk-in" (click)="addWalkIn()">
+    <app-icon [icon]="icons.add" />Walk-in
+  </button>
+  <div toolbar>
+    <app-search label="Name, organisation or e-mail" [(value)]="text" />
+    @if (isOrganiser()) {
+      <div class="chips" role="group" aria-label="Show">
+        @for (choice of filters; track choice.label) {
+          <button
+            type="button"
+            class="chip"
+            [attr.aria-pressed]="filter() === choice.value"
+            (click)="filter.set(choice.value)"
+          >
+            {{ choice.label }}
+          </button>
+        }
+      </div>
+    }
+  </div>
+
+  @if (awaitsName()) {
+    <app-empty
+      heading="Who is next?"
+      text="Type part of a name or organisation, or a whole e-mail address."
+      [icon]="icons.search"
+    />
+  } @else if (people.items(); as items) {
+    <p class="sr-only" role="status">{{ items.length }}{{ people.hasMore() ? ' or more' : '' }} found</p>
+    @if (items.length) {
+      <app-desk-list [people]="items" (opened)="open($event)" (signIn)="signIn($event)" />
+      @if (people.hasMore()) {
+        <div class="pad">
+          <button
+            type="button"
+            class="btn block"
+            [attr.aria-busy]="people.loadingMore()"
+            (click)="people.loadMore()"
+          >
+            Show more
+          </button>
+        </div>
+      } @else if (!isOrganiser() && items.length === volunteerResults) {
+        <p class="meta pad">These are the first {{ volunteerResults }}. Type more to narrow them down.</p>
+      }
+    } @else if (people.source.busy()) {
+      <p class="meta pad">Searching…</p>
+    } @else if (filter()) {
+      <app-empty heading="Nobody here" text="Nobody under this filter matches." [icon]="icons.search">
+        <button type="button" class="btn" (click)="filter.set(undefined)">Look among everyone</button>
+      </app-empty>
+    } @else {
+      <app-empty
+        heading="Not on the list"
+        text="Try the family name alone, or the organisation. Accents do not matter."
+        [icon]="icons.search"
+      >
+        <button type="button" class="btn primary" (click)="addWalkIn()">Add as a walk-in</button>
+      </app-empty>
+    }
+  } @else {
+    <app-load-state
+      offlineText="The help desk needs a connection. It carries on by itself once there is one."
+      [source]="people.source"
+    />
+  }
+</app-page>

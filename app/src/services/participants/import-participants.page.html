@@ -1,0 +1,106 @@
+<app-page heading="Import participants">
+  @let report = flow.report();
+  @let progress = flow.progress();
+  @if (flow.file(); as file) {
+    <div class="row">
+      <app-icon [icon]="fileIcon" />
+      <span class="row-main">
+        <span class="row-title">{{ file.name }}</span>
+        @if (report?.source; as source) {
+          <span class="row-meta">{{ source }} export</span>
+        }
+      </span>
+      <button
+        type="button"
+        class="btn quiet small"
+        [disabled]="flow.stage() === 'saving'"
+        (click)="flow.clear()"
+      >
+        Another list
+      </button>
+    </div>
+    @if (report) {
+      <app-list-report [report]="report" />
+    } @else if (flow.failure(); as failure) {
+      <div class="stack pad">
+        <p class="notice danger" role="alert">{{ failure.message }} Nothing was changed.</p>
+        @if (failure.temporary) {
+          <button type="button" class="btn block" (click)="flow.preview()">Try again</button>
+        } @else {
+          <button type="button" class="btn block" (click)="flow.clear()">Choose another list</button>
+        }
+      </div>
+    }
+  } @else {
+    <div class="stack pad">
+      <p>Only people on the participant list can sign in. You see a preview before anything changes.</p>
+      @if (!online()) {
+        <p class="notice cue">Importing needs a connection.</p>
+      }
+      <app-file-picker
+        label="Choose a file"
+        hint="CSV or Excel, or an export of Eventbrite, pretix, Tito, Luma or Google Forms as downloaded"
+        accept=".csv,.tsv,.txt,.xlsx,text/*"
+        [disabled]="!online()"
+        (picked)="flow.choose($event)"
+      />
+      <app-field
+        label="Or paste addresses"
+        hint="From a mail’s recipients or a spreadsheet, with or without names."
+      >
+        <textarea
+          #box
+          rows="4"
+          autocapitalize="off"
+          spellcheck="false"
+          [value]="pasted()"
+          (input)="pasted.set(box.value)"
+        ></textarea>
+      </app-field>
+      <button
+        type="button"
+        class="btn block"
+        [disabled]="!pasted().trim() || !online()"
+        (click)="previewPasted()"
+      >
+        Preview addresses
+      </button>
+    </div>
+    <h2 class="strip">Your own spreadsheet</h2>
+    <div class="pad">
+      <ul class="stack tight muted">
+        <li>It needs a column <span class="mono">email</span>.</li>
+        <li>A column <span class="mono">role</span> may say participant, speaker, partner or organiser.</li>
+        <li>Names, organisations and job titles fill in people’s profiles.</li>
+        <li>Import again whenever the list grows. Nobody is removed, and blank cells change nothing.</li>
+      </ul>
+    </div>
+  }
+
+  @if (progress || report) {
+    <div footer class="stack tight">
+      @if (progress) {
+        <p class="label" role="status">{{ progress.label }}…</p>
+        <span
+          class="meter"
+          role="progressbar"
+          aria-label="Import"
+          [attr.aria-valuenow]="progress.percent.toFixed()"
+          [style.--value]="progress.percent"
+        ></span>
+      } @else if (flow.stage() === 'done') {
+        <div class="pair">
+          <a class="btn" appLink="desk">See the list</a>
+          <a class="btn primary" appLink="invitations">Invite them</a>
+        </div>
+      } @else {
+        @if (flow.failure(); as failure) {
+          <p class="notice danger" role="alert">{{ failure.message }} Importing again is safe.</p>
+        }
+        <button type="button" class="btn primary block" [disabled]="!action() || !online()" (click)="apply()">
+          {{ action() || 'Nothing new to import' }}
+        </button>
+      }
+    </div>
+  }
+</app-page>

@@ -1,0 +1,61 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { countOf } from '@core/utils/count-of';
+import { documentTextOutline } from 'ionicons/icons';
+import { Connectivity } from '../../lib/connectivity';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { FilePickerComponent } from '../../lib/ui/file-picker.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { PageComponent } from '../../lib/ui/page.component';
+import { ListReportComponent } from './list-report.component';
+import { ParticipantImport } from './participant-import.service';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    FieldComponent,
+    FilePickerComponent,
+    IconComponent,
+    LinkDirective,
+    ListReportComponent,
+    PageComponent,
+  ],
+  providers: [ParticipantImport],
+  templateUrl: './import-participants.page.html',
+  styles: `
+    .row-title {
+      overflow-wrap: anywhere;
+    }
+    .row .btn {
+      flex: none;
+    }
+    ul {
+      padding-left: 1.25em;
+    }
+  `,
+})
+export class ImportParticipantsPage {
+  protected readonly flow = inject(ParticipantImport);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly pasted = signal('');
+  protected readonly fileIcon = documentTextOutline;
+
+  protected readonly action = computed(() => {
+    const { added = 0, changed = 0, imported = 0 } = this.flow.report() ?? {};
+    const changesSomething = added + changed > 0 || this.flow.confirmOrganisers();
+    return changesSomething ? `Import ${countOf(imported, 'person', 'people')}` : '';
+  });
+
+  hasUnsavedChanges(): boolean {
+    return this.pasted().trim() !== '';
+  }
+
+  protected previewPasted(): Promise<void> {
+    return this.flow.choose(new File([this.pasted()], 'Pasted addresses'));
+  }
+
+  protected async apply(): Promise<void> {
+    await this.flow.apply();
+    if (this.flow.stage() === 'done') this.pasted.set('');
+  }
+}

@@ -1,0 +1,49 @@
+<app-page heading="Invitations">
+  @if (status.value(); as now) {
+    <div class="stack pad">
+      <app-figures [figures]="figures()" />
+      @if (now.sending) {
+        <p class="notice cue" role="status">
+          Still sending to {{ people(now.sending) }}. Sign-in mail goes first, and you can leave this screen.
+        </p>
+      } @else if (now.lastInvitedAt) {
+        <p class="meta">Last sent {{ now.lastInvitedAt | forumTime: 'zoned' }}.</p>
+      }
+      @if (now.failed) {
+        <p class="notice danger">The invitation to {{ people(now.failed) }} could not be delivered.</p>
+      }
+      @if (now.registered === now.signedIn) {
+        <p class="notice go">
+          Everyone on the list has signed in. <a appLink="import-participants">Import more participants</a>
+        </p>
+      }
+    </div>
+    <h2 class="strip">Write to those who have not signed in</h2>
+    <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
+      <app-field label="Your own words (optional)" [max]="noteLength">
+        <textarea rows="3" formControlName="note"></textarea>
+      </app-field>
+      @if (now.remindable) {
+        <app-field class="tick" [label]="'Also remind ' + people(now.remindable) + ' invited before'">
+          <input type="checkbox" formControlName="remind" />
+        </app-field>
+      }
+      @if (mail(); as mail) {
+        <section class="notice stack tight" aria-label="The mail">
+          <p class="label">The mail</p>
+          <h3>{{ mail.subject }}</h3>
+          <p class="prose">{{ mail.text }}</p>
+        </section>
+      }
+      <app-submit [of]="send" [disabled]="!recipients()">{{
+        recipients() ? 'Invite ' + people(recipients()) : 'Nobody to invite now'
+      }}</app-submit>
+      <p class="meta">
+        The mail holds no sign-in link, so it never expires and is safe to forward. People can be reminded the
+        next day.
+      </p>
+    </form>
+  } @else {
+    <app-load-state [source]="status" />
+  }
+</app-page>

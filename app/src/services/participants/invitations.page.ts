@@ -1,0 +1,105 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { type InvitationRequest, invitationRequest } from '@core/types/api/participants';
+import { MINUTE, SECOND, TEXT_LIMITS } from '@core/types/limits';
+import { countOf } from '@core/utils/count-of';
+import { invitationText } from '@core/utils/invitation-text';
+import { filter, interval } from 'rxjs';
+import { Api } from '../../lib/api';
+import { CurrentForum } from '../../lib/current-forum';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { loader } from '../../lib/resource';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { FiguresComponent } from '../../lib/ui/figures.component';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+
+const people = (count: number): string => countOf(count, 'person', 'people');
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    FieldComponent,
+    FiguresComponent,
+    ForumTimePipe,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
+  templateUrl: './invitations.page.html',
+  styles: `
+    .prose {
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class InvitationsPage {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly current = inject(CurrentForum);
+  private readonly whileSending = interval(2 * SECOND).pipe(
+    filter((): boolean => Boolean(this.status.value()?.sending)),
+  );
+
+  protected readonly status = loader(() => this.api.call('GET /invitations'), {
+    reloadOn: [this.whileSending],
+  });
+  protected readonly form = inject(NonNullableFormBuilder).group({ note: '', remind: false });
+  protected readonly send = submission({
+    form: this.form,
+    schema: invitationRequest,
+    send: (body) => this.invite(body),
+  });
+  private readonly draft = toSignal(this.form.valueChanges, { initialValue: this.form.value });
+
+  protected readonly people = people;
+  protected readonly noteLength = TEXT_LIMITS.comment;
+  protected readonly recipients = computed(() => {
+    const { uninvited = 0, remindable = 0 } = this.status.value() ?? {};
+    return uninvited + (this.draft().remind ? remindable : 0);
+  });
+  protected readonly figures = computed(() => {
+    const { registered = 0, signedIn = 0, uninvited = 0 } = this.status.value() ?? {};
+    return [
+      { label: 'Registered', value: registered, tone: 'var(--ink)' },
+      { label: 'Signed in', value: signedIn, tone: 'var(--go)' },
+      { label: 'To invite', value: uninvited, tone: 'var(--cue)' },
+    ];
+  });
+  protected readonly mail = computed(() => {
+    const [forum, config] = [this.current.forum(), this.current.config.value()];
+    return (
+      forum &&
+      config &&
+      invitationText(forum, config.publicUrl, '(their address)', this.draft().note?.trim() ?? null)
+    );
+  });
+
+  ionViewWillEnter(): void {
+    if (this.status.value()) void this.status.reload();
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.form.dirty && this.form.value.note !== '';
+  }
+
+  private async invite(body: InvitationRequest): Promise<void> {
+    const question = {
+      heading: `Mail ${people(this.recipients())}?`,
+      text: 'Sent mail cannot be taken back.',
+      confirm: 'Send',
+    };
+    if (!(await this.dialogs.confirm(question))) return this.form.markAsDirty();
+    const { invited } = await this.api.call('POST /invitations', { body, timeoutMs: 2 * MINUTE });
+    this.form.reset();
+    this.dialogs.toast(`Invited ${people(invited)}.`);
+    await this.status.reload();
+  }
+}

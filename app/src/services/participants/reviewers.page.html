@@ -1,0 +1,70 @@
+<app-page heading="Store reviewers">
+  @if (passes.value(); as list) {
+    <div class="stack pad">
+      <p>
+        Apple and Google need a way in to review your own build of the app. This gives them an address and a
+        code that work many times, as a participant only, until they expire.
+      </p>
+      <div role="status">
+        @if (issued(); as pass) {
+          <div class="notice go stack">
+            <dl class="stack tight">
+              <div>
+                <dt class="label">User name</dt>
+                <dd class="mono">{{ pass.email }}</dd>
+              </div>
+              <div>
+                <dt class="label">Code, as the password</dt>
+                <dd class="mono">{{ pass.code }}</dd>
+              </div>
+            </dl>
+            <p>Put both in the store’s review notes. The code is shown only now.</p>
+            <div class="pair">
+              <button type="button" class="btn primary" (click)="copy(pass)">Copy review notes</button>
+              <button type="button" class="btn" (click)="issued.set(undefined)">Done</button>
+            </div>
+          </div>
+        }
+      </div>
+      @if (!issued()) {
+        <form class="stack" novalidate [formGroup]="form" (ngSubmit)="issue.run()">
+          <div class="pair">
+            <app-field label="Name" hint="Also their name in the app"
+              ><input autocomplete="off" formControlName="label"
+            /></app-field>
+            <app-field label="Days it works" [hint]="'At most ' + longest"
+              ><input type="number" inputmode="numeric" formControlName="days"
+            /></app-field>
+          </div>
+          <app-submit [of]="issue">Issue a sign-in</app-submit>
+        </form>
+      }
+    </div>
+    <h2 class="strip">Issued</h2>
+    @for (pass of list; track pass.id) {
+      <div class="row">
+        <span class="row-main">
+          <span class="row-title">{{ pass.label }}</span>
+          <span class="row-meta">{{ pass.email }}</span>
+          @if (hasExpired(pass)) {
+            <span class="badge">Expired</span>
+          } @else {
+            <span class="row-meta">Until {{ pass.expiresAt | forumTime: 'zoned' }}</span>
+          }
+        </span>
+        <button
+          type="button"
+          class="btn danger small"
+          [attr.aria-label]="'Revoke ' + pass.label"
+          (click)="revoke(pass)"
+        >
+          Revoke
+        </button>
+      </div>
+    } @empty {
+      <p class="muted pad">None yet. The web app needs none.</p>
+    }
+  } @else {
+    <app-load-state [source]="passes" />
+  }
+</app-page>

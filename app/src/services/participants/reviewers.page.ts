@@ -1,0 +1,92 @@
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { type IssuedPass, passRequest, type ReviewerPass } from '@core/types/api/reviewers';
+import { DESK_LIMITS } from '@core/types/participant-limits';
+import { Api } from '../../lib/api';
+import { Clock } from '../../lib/clock';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { loader } from '../../lib/resource';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    FieldComponent,
+    ForumTimePipe,
+    LoadStateComponent,
+    PageComponent,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
+  templateUrl: './reviewers.page.html',
+  styles: `
+    dd {
+      font-size: 1.125rem;
+      user-select: all;
+    }
+    dd,
+    .row-main {
+      overflow-wrap: anywhere;
+    }
+    .row .btn {
+      flex: none;
+    }
+  `,
+})
+export class ReviewersPage {
+  private readonly api = inject(Api);
+  private readonly clock = inject(Clock);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly passes = loader(() => this.api.call('GET /reviewers'));
+  protected readonly issued = signal<IssuedPass | undefined>(undefined);
+  protected readonly longest = DESK_LIMITS.reviewerDays;
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    label: 'Store review',
+    days: Number(DESK_LIMITS.reviewerDefaultDays),
+  });
+  protected readonly issue = submission({
+    form: this.form,
+    schema: passRequest,
+    send: async (body) => {
+      this.issued.set(await this.api.call('POST /reviewers', { body }));
+      await this.passes.reload();
+    },
+  });
+
+  protected hasExpired({ expiresAt }: ReviewerPass): boolean {
+    return Date.parse(expiresAt) <= this.clock.time();
+  }
+
+  protected async copy({ email, code }: IssuedPass): Promise<void> {
+    const notes = `Sign in with the e-mail address ${email}. On the next screen, enter the code ${code}. No mail is needed, and the code works more than once.`;
+    try {
+      await navigator.clipboard.writeText(notes);
+      this.dialogs.toast('Copied.');
+    } catch {
+      this.dialogs.toast('Copying is not allowed here. Select the address and code instead.', {
+        tone: 'error',
+      });
+    }
+  }
+
+  protected async revoke({ id, label }: ReviewerPass): Promise<void> {
+    const text = 'The reviewer is signed out at once, and their account is deleted.';
+    if (
+      !(await this.dialogs.confirm({ heading: `Revoke “${label}”?`, text, confirm: 'Revoke', danger: true }))
+    )
+      return;
+    try {
+      await this.api.call('DELETE /reviewers/:id', { params: { id } });
+      if (this.issued()?.id === id) this.issued.set(undefined);
+    } catch (error) {
+      this.dialogs.failure(error);
+    }
+    await this.passes.reload();
+  }
+}

@@ -1,0 +1,53 @@
+import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
+import type { RowRemark } from '@core/types/api/participant-import';
+
+const FIRST_SHOWN = 10;
+const MORE_SHOWN = 200;
+
+/** Rows of the file, each with its number and a reason. */
+@Component({
+  selector: 'app-row-remarks',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (remarks().length; as count) {
+      <h3 class="strip">
+        {{ heading() }} <span>{{ count.toLocaleString('en') }}</span>
+      </h3>
+      <ul class="rows" [attr.aria-label]="heading()">
+        @for (remark of remarks().slice(0, shown()); track $index) {
+          <li class="row">
+            <span class="label">Row {{ remark.row }}</span>
+            <span class="row-main">
+              @if (remark.value) {
+                <span class="row-title">{{ remark.value }}</span>
+              }
+              <span class="row-meta">{{ remark.reason }}</span>
+            </span>
+          </li>
+        }
+      </ul>
+      @if (count > shown()) {
+        <div class="pad"><button type="button" class="btn block" (click)="showMore()">Show more</button></div>
+      }
+    }
+  `,
+  styles: `
+    .label {
+      flex: none;
+      min-width: 4.5em;
+    }
+    .row-main {
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class RowRemarksComponent {
+  readonly heading = input.required<string>();
+  readonly remarks = input.required<RowRemark[]>();
+
+  protected readonly shown = signal(FIRST_SHOWN);
+
+  protected showMore(): void {
+    this.shown.update((count) => count + MORE_SHOWN);
+  }
+}

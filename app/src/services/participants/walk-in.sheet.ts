@@ -1,0 +1,69 @@
+import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { walkIn } from '@core/types/api/help-desk';
+import { Api } from '../../lib/api';
+import { Credentials } from '../../lib/credentials';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { ROLE_CHOICES } from '../../utils/desk-person';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  template: `
+    <form class="stack pad" novalidate [formGroup]="form" (ngSubmit)="save.run()">
+      <app-field label="E-mail address">
+        <input type="email" autocomplete="off" autocapitalize="off" formControlName="email" />
+      </app-field>
+      <app-field label="Name (optional)">
+        <input autocomplete="off" autocapitalize="words" formControlName="name" />
+      </app-field>
+      <app-field label="Organisation (optional)"
+        ><input autocomplete="off" formControlName="organisation"
+      /></app-field>
+      @if (isOrganiser()) {
+        <app-field label="Role">
+          <select formControlName="role">
+            @for (role of roles; track role.value) {
+              <option [value]="role.value">{{ role.label }}</option>
+            }
+          </select>
+        </app-field>
+      }
+      <app-submit [of]="save">
+        {{ form.value.role === 'organiser' ? 'Add an organiser, with full control' : 'Add and show sign-in' }}
+      </app-submit>
+    </form>
+  `,
+})
+export class WalkInSheet implements OnInit {
+  /** A search that found nobody. */
+  readonly typed = input('');
+
+  private readonly api = inject(Api);
+  private readonly sheets = inject(Sheets);
+
+  protected readonly isOrganiser = inject(Credentials).isOrganiser;
+  protected readonly roles = ROLE_CHOICES;
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    email: '',
+    name: '',
+    organisation: '',
+    role: 'participant',
+  });
+  protected readonly save = submission({
+    form: this.form,
+    schema: walkIn,
+    send: async (body) => this.sheets.close(await this.api.call('POST /desk/people', { body })),
+  });
+
+  ngOnInit(): void {
+    this.form.patchValue(this.typed().includes('@') ? { email: this.typed() } : { name: this.typed() });
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.form.dirty;
+  }
+}
