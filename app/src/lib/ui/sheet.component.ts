@@ -2,6 +2,8 @@ import { NgComponentOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
+  computed,
+  effect,
   inject,
   input,
   type OnInit,
@@ -11,6 +13,7 @@ import {
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { close } from 'ionicons/icons';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { Navigation } from '../navigation';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
 
@@ -40,6 +43,16 @@ export class SheetComponent implements OnInit {
   private readonly outlet = viewChild.required(NgComponentOutlet);
   protected readonly overlay = inject(IonModalToken);
   protected readonly closeIcon = close;
+
+  constructor() {
+    // A sheet belongs to its screen, so the browser's Back or a link inside it closes it.
+    const { url } = inject(Navigation);
+    const screen = computed(() => url().split(/[?#]/)[0]);
+    const openedOn = screen();
+    effect(() => {
+      if (screen() !== openedOn) void this.overlay.dismiss();
+    });
+  }
 
   ngOnInit(): void {
     this.overlay.canDismiss = async (_result: unknown, role?: string): Promise<boolean> => {
