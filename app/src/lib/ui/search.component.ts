@@ -30,10 +30,13 @@ import { IconComponent } from './icon.component';
   `,
   styles: `
     :host {
-      position: relative;
-      display: flex;
+      display: grid;
+      grid-template-columns: minmax(0, 1fr);
       align-items: center;
       min-width: 0;
+    }
+    :host > * {
+      grid-area: 1 / 1;
     }
     input {
       padding-inline: calc(1.25em + 20px) 44px;
@@ -43,14 +46,13 @@ import { IconComponent } from './icon.component';
       display: none;
     }
     .glass {
-      position: absolute;
-      left: var(--s3);
+      position: relative;
+      margin-left: var(--s3);
       color: var(--muted);
       pointer-events: none;
     }
     button {
-      position: absolute;
-      right: 0;
+      justify-self: end;
     }
   `,
 })
