@@ -10,6 +10,8 @@ export const SQLITE_FILE = 'forum.sqlite';
 
 /** A group is committed once it has held the event loop this long. */
 const GROUP_MILLISECONDS = 20;
+const GATHER_MILLISECONDS = 10;
+const QUIET_TURNS = 8;
 const LONGEST_CACHED_STATEMENT = 2000;
 
 interface Waiting {
@@ -62,10 +64,23 @@ class GroupWriter {
 
   private async drain(): Promise<void> {
     do {
-      await new Promise(setImmediate);
+      await this.gather();
       await this.commitGroup();
     } while (this.queue.length > 0);
     this.draining = null;
+  }
+
+  /**
+   * Lets the event loop turn while more transactions keep coming. Node accepts one connection a turn, so a
+   * commit on every turn would make a crowd sync the disk once each. A lone write waits only microseconds.
+   */
+  private async gather(): Promise<void> {
+    const deadline = performance.now() + GATHER_MILLISECONDS;
+    for (let quietTurns = 0; quietTurns < QUIET_TURNS && performance.now() < deadline;) {
+      const waiting = this.queue.length;
+      await new Promise(setImmediate);
+      quietTurns = this.queue.length > waiting ? 0 : quietTurns + 1;
+    }
   }
 
   private async commitGroup(): Promise<void> {
@@ -114,6 +129,8 @@ export function openSqlite(dataDir: string, report: (error: unknown) => void): S
   const file = join(dataDir, SQLITE_FILE);
   const writing = new Sqlite(file);
   writing.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  // A hall rewrites the same pages, which a longer log copies back once. Savepoints keep theirs in memory.
+  writing.exec('pragma wal_autocheckpoint = 4000; pragma temp_store = memory');
   const writer = new GroupWriter(writing, report);
   const reading = new Sqlite(file, { readonly: true });
   return {

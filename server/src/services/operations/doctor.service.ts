@@ -94,7 +94,9 @@ export async function doctor(
     await check('database', () => checkData(settings, migrations));
     await check('address', () => checkAddress(settings));
     await check('mail', () => checkMail(settings));
-    await check('push', () => checkPush(settings));
+    await check('push', async () =>
+      (await checkPush(settings)).map((one) => (one.ok ? ok : fail)(one.message)),
+    );
   }
   print(failures === 0 ? '\nNothing failed.' : `\n${failures} failed.`);
   return failures === 0;
