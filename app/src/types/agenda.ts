@@ -10,3 +10,18 @@ export interface Session extends Omit<SessionRow, 'start' | 'end'> {
 export type BookmarkIntent = { kind: 'add' | 'see'; seenVersion: string } | { kind: 'remove' };
 
 export type BookmarkQueue = Readonly<Record<string, BookmarkIntent>>;
+
+export interface AgendaFilter {
+  track: string;
+  type: string;
+}
+
+/** A line of the agenda: a session, or the header of those that start together. */
+export type AgendaItem =
+  | { key: string; header?: false; session: Session }
+  | {
+      key: string;
+      header: true;
+      /** `null` over sessions that began on an earlier day. */ start: number | null;
+      sessions: Session[];
+    };

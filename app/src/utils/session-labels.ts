@@ -27,3 +27,7 @@ export function lengthLabel(milliseconds: number): string {
   if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
+
+/** Such as `Architect · Studio Estuary`. */
+export const affiliation = (person: { title: string | null; organisation: string | null }): string =>
+  [person.title, person.organisation].filter(Boolean).join(' · ');

@@ -1,0 +1,31 @@
+import { computed, inject, Injectable } from '@angular/core';
+import { dateLabel, datesBetween, wallTime } from '@core/utils/forum-time';
+import { Clock } from '../../lib/clock';
+import { CurrentForum } from '../../lib/current-forum';
+import { agendaDays, openingDay } from '../../utils/agenda-days';
+import { Agenda } from './agenda.service';
+
+/** The programme by day, in the forum's zone. */
+@Injectable({ providedIn: 'root' })
+export class AgendaDays {
+  private readonly agenda = inject(Agenda);
+  private readonly forum = inject(CurrentForum);
+  private readonly time = inject(Clock).time;
+  private readonly first = computed(() => this.forum.brand()?.startDate ?? '');
+  private readonly last = computed(() => this.forum.brand()?.endDate ?? '');
+
+  readonly today = computed(() => wallTime(this.time(), this.forum.zone()).date);
+  readonly byDate = computed(() =>
+    agendaDays(this.agenda.sessions(), datesBetween(this.first(), this.last()), this.forum.zone()),
+  );
+  readonly opening = computed(() => openingDay(this.byDate(), this.today()));
+  /** For `app-segments`. */
+  readonly options = computed(() =>
+    [...this.byDate().keys()].map((date) => ({ value: date, label: dateLabel(date) })),
+  );
+  readonly tracks = computed(() =>
+    [...new Set(this.agenda.sessions().map(({ track }) => track))]
+      .filter((track) => track !== null)
+      .sort((a, b) => a.localeCompare(b)),
+  );
+}

@@ -1,0 +1,158 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  Injector,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { Router } from '@angular/router';
+import { SESSION_TYPES } from '@core/types/agenda-limits';
+import { countOf } from '@core/utils/count-of';
+import { calendarClearOutline, close, searchOutline, star, starOutline } from 'ionicons/icons';
+import { Clock } from '../../lib/clock';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { FirstScreen } from '../../lib/first-screen';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { SearchComponent } from '../../lib/ui/search.component';
+import { SegmentsComponent } from '../../lib/ui/segments.component';
+import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
+import type { Session } from '../../types/agenda';
+import { agendaItems, indexOfNow } from '../../utils/agenda-days';
+import { TYPE_LABELS } from '../../utils/session-labels';
+import { AgendaDays } from './agenda-days.service';
+import { Agenda } from './agenda.service';
+import { Bookmarks } from './bookmarks.service';
+import { LostBookmarksComponent } from './lost-bookmarks.component';
+import { SessionRowComponent } from './session-row.component';
+import { SessionSearch } from './session-search.service';
+import { TimeStripComponent } from './time-strip.component';
+
+@Component({
+  selector: 'app-agenda',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    EmptyComponent,
+    IconComponent,
+    LinkDirective,
+    LoadStateComponent,
+    LostBookmarksComponent,
+    PageComponent,
+    SearchComponent,
+    SegmentsComponent,
+    SessionRowComponent,
+    TimeStripComponent,
+    VirtualListComponent,
+  ],
+  templateUrl: './agenda.page.html',
+  styleUrl: './agenda.page.css',
+})
+export class AgendaPage {
+  /** `?mine=1` opens My agenda. */
+  readonly mine = input<string>();
+
+  protected readonly agenda = inject(Agenda);
+  protected readonly days = inject(AgendaDays);
+  protected readonly forum = inject(CurrentForum);
+  protected readonly isOrganiser = inject(Credentials).isOrganiser;
+  private readonly bookmarks = inject(Bookmarks);
+  private readonly search = inject(SessionSearch);
+  private readonly clock = inject(Clock);
+  private readonly router = inject(Router);
+  private readonly injector = inject(Injector);
+  private readonly searchBox = viewChild(SearchComponent);
+
+  protected readonly icons = { calendarClearOutline, close, searchOutline, star, starOutline };
+  protected readonly typeLabels = TYPE_LABELS;
+  protected readonly settled = signal(false);
+
+  protected readonly chosenDay = signal('');
+  protected readonly day = computed(() =>
+    this.days.byDate().has(this.chosenDay()) ? this.chosenDay() : this.days.opening(),
+  );
+  protected readonly onlyMine = linkedSignal<string | undefined, boolean>({
+    source: this.mine,
+    // The tab's own button comes back without the parameter, and must not switch the filter off.
+    computation: (mine, previous) => mine === '1' || (previous?.value ?? false),
+  });
+  protected readonly track = signal('');
+  protected readonly type = signal('');
+  protected readonly searching = signal(false);
+  protected readonly query = signal('');
+  protected readonly allDays = computed(() => this.query().trim() !== '');
+  protected readonly narrowed = computed(() => this.track() !== '' || this.type() !== '' || this.allDays());
+  protected readonly types = computed(() =>
+    SESSION_TYPES.filter((type) => this.agenda.sessions().some((session) => session.type === type)),
+  );
+
+  private readonly shown = computed(() => {
+    const [track, type, onlyMine] = [this.track(), this.type(), this.onlyMine()];
+    const passes = (session: Session): boolean =>
+      (!track || session.track === track) &&
+      (!type || session.type === type) &&
+      (!onlyMine || this.bookmarks.has(session.id));
+    const day = this.allDays()
+      ? { sessions: this.search.find(this.query()), continuing: [] }
+      : this.days.byDate().get(this.day());
+    return { sessions: day?.sessions.filter(passes) ?? [], continuing: day?.continuing.filter(passes) ?? [] };
+  });
+  protected readonly items = computed(() => agendaItems(this.shown()));
+  protected readonly count = computed(() =>
+    countOf(this.shown().sessions.length + this.shown().continuing.length, 'session'),
+  );
+
+  private readonly jumps = signal(0);
+  private readonly isEmpty = computed(() => this.items().length === 0);
+  /** Today opens at now, and any other list at its top. A refresh or a star leaves the view where it is. */
+  protected readonly jump = computed(() => {
+    for (const choice of [this.jumps, this.isEmpty, this.track, this.type, this.onlyMine, this.query])
+      choice();
+    const atNow = this.day() === untracked(this.days.today) && !this.allDays();
+    return { index: atNow ? indexOfNow(untracked(this.items), this.clock.now()) : 0 };
+  });
+
+  constructor() {
+    void inject(FirstScreen).shown.then(() => this.settled.set(true));
+  }
+
+  protected jumpToNow(): void {
+    this.closeSearch();
+    this.chosenDay.set(this.days.today());
+    this.jumps.update((count) => count + 1);
+  }
+
+  protected toggleMine(): void {
+    this.onlyMine.update((on) => !on);
+    if (this.mine()) void this.router.navigate(['/agenda'], { replaceUrl: true });
+  }
+
+  protected openSearch(): void {
+    this.searching.set(true);
+    afterNextRender(
+      () => {
+        this.searchBox()?.focus();
+        setTimeout(this.search.texts);
+      },
+      { injector: this.injector },
+    );
+  }
+
+  protected closeSearch(): void {
+    this.searching.set(false);
+    this.query.set('');
+  }
+
+  protected clearFilters(): void {
+    for (const filter of [this.track, this.type, this.query]) filter.set('');
+  }
+}

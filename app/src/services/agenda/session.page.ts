@@ -1,0 +1,131 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  signal,
+  untracked,
+} from '@angular/core';
+import type { SessionStatus } from '@core/types/api/agenda';
+import { inLiveWindow } from '@core/guards/live-window';
+import { dateLabel, momentLabel, wallTime } from '@core/utils/forum-time';
+import { sessionStatusAt } from '@core/utils/session-status';
+import {
+  calendarClearOutline,
+  chevronForward,
+  createOutline,
+  locationOutline,
+  radioOutline,
+  star,
+  starOutline,
+  timeOutline,
+} from 'ionicons/icons';
+import { Clock } from '../../lib/clock';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { RichTextComponent } from '../../lib/ui/rich-text.component';
+import type { Session } from '../../types/agenda';
+import { changesSince } from '../../utils/session-changes';
+import { affiliation, lengthLabel, midnightsIn, trackColour, TYPE_LABELS } from '../../utils/session-labels';
+import { Agenda } from './agenda.service';
+import { Bookmarks } from './bookmarks.service';
+import { Starring } from './starring.service';
+
+@Component({
+  selector: 'app-session',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    AvatarComponent,
+    EmptyComponent,
+    ForumTimePipe,
+    IconComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    RichTextComponent,
+  ],
+  templateUrl: './session.page.html',
+  styleUrl: './session.page.css',
+})
+export class SessionPage {
+  readonly id = input.required<string>();
+
+  protected readonly agenda = inject(Agenda);
+  protected readonly bookmarks = inject(Bookmarks);
+  protected readonly starring = inject(Starring);
+  protected readonly forum = inject(CurrentForum);
+  protected readonly isOrganiser = inject(Credentials).isOrganiser;
+  protected readonly descriptions = this.agenda.descriptions();
+  private readonly time = inject(Clock).time;
+  private readonly visible = signal(true);
+  /** Kept from before this screen marked the session as seen, so that what changed stays readable. */
+  private readonly seenBefore = signal<string | undefined>(undefined);
+
+  protected readonly icons = {
+    calendarClearOutline,
+    chevronForward,
+    createOutline,
+    locationOutline,
+    radioOutline,
+    star,
+    starOutline,
+    timeOutline,
+  };
+  protected readonly typeLabels = TYPE_LABELS;
+  protected readonly trackColour = trackColour;
+  protected readonly affiliation = affiliation;
+  protected readonly session = computed(() => this.agenda.session(this.id()));
+
+  constructor() {
+    effect(() => {
+      const session = this.session();
+      if (!session || !this.visible() || !this.bookmarks.isChanged(session)) return;
+      untracked(() => {
+        this.seenBefore.update((seen) => seen ?? this.bookmarks.seenVersion(session.id));
+        this.bookmarks.markSeen(session);
+      });
+    });
+  }
+
+  ionViewWillEnter(): void {
+    this.visible.set(true);
+  }
+
+  ionViewDidLeave(): void {
+    this.visible.set(false);
+  }
+
+  protected status(session: Session): SessionStatus {
+    return sessionStatusAt(session, this.time());
+  }
+
+  protected joinable(session: Session): boolean {
+    return inLiveWindow(session, this.time());
+  }
+
+  protected when(session: Session): { span: string; length: string } {
+    const zone = this.forum.zone();
+    const [start, end] = [wallTime(session.start, zone), wallTime(session.end, zone)];
+    const until = midnightsIn(session, zone) > 0 ? ` – ${momentLabel(session.end, zone)}` : `–${end.time}`;
+    return {
+      span: `${dateLabel(start.date)}, ${start.time}${until}`,
+      length: lengthLabel(session.end - session.start),
+    };
+  }
+
+  protected changes(session: Session): string[] {
+    const seen = this.seenBefore();
+    return seen
+      ? changesSince(session, seen, this.agenda.room(session.roomId)?.name ?? null, this.forum.zone())
+      : [];
+  }
+}

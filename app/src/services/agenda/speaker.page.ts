@@ -1,0 +1,112 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { createOutline, personOutline } from 'ionicons/icons';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { RichTextComponent } from '../../lib/ui/rich-text.component';
+import { Agenda } from './agenda.service';
+import { SessionRowComponent } from './session-row.component';
+
+@Component({
+  selector: 'app-speaker',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    AvatarComponent,
+    EmptyComponent,
+    IconComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    RichTextComponent,
+    SessionRowComponent,
+  ],
+  template: `
+    <app-page heading="Speaker">
+      @if (credentials.isOrganiser() && speaker()) {
+        <a actions class="icon-btn" aria-label="Edit speaker" [appLink]="'edit-speaker/' + id()"
+          ><app-icon [icon]="icons.createOutline"
+        /></a>
+      }
+      @if (speaker(); as speaker) {
+        <div class="pad stack">
+          <header>
+            <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="88" />
+            <div>
+              <h2 class="display" dir="auto">{{ speaker.name }}</h2>
+              <p>{{ speaker.title }}</p>
+              <p class="muted">{{ speaker.organisation }}</p>
+            </div>
+          </header>
+          @if (!speaker.userId) {
+            <div class="stack tight">
+              <button type="button" class="btn block" disabled aria-describedby="not-in-app">
+                Request meeting
+              </button>
+              <p id="not-in-app" class="meta">
+                {{ speaker.name }} is not in the app, so a request could not reach them.
+              </p>
+            </div>
+          }
+          @if (bios.byId().get(speaker.id); as text) {
+            <app-rich-text [text]="text.bio" />
+          }
+        </div>
+        @if (sessions().length > 0) {
+          <h3 class="strip">
+            Sessions <span>{{ zoneLabel() }}</span>
+          </h3>
+          @for (session of sessions(); track session.id) {
+            <app-session-row dated [session]="session" />
+          }
+        }
+      } @else if (agenda.speakerSource.state() === 'ready') {
+        <app-empty
+          heading="This speaker is not on the agenda"
+          text="They were removed, or the agenda has not been published yet."
+          [icon]="icons.personOutline"
+        >
+          <a class="btn" appLink="/agenda">Open the agenda</a>
+        </app-empty>
+      } @else {
+        <app-load-state [source]="agenda.speakerSource" />
+      }
+    </app-page>
+  `,
+  styles: `
+    header {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: var(--s4);
+      padding-top: var(--s2);
+    }
+    header div {
+      flex: 1 1 10rem;
+      min-width: 0;
+    }
+    .strip span {
+      letter-spacing: 0;
+      text-align: end;
+      text-transform: none;
+    }
+  `,
+})
+export class SpeakerPage {
+  readonly id = input.required<string>();
+
+  protected readonly agenda = inject(Agenda);
+  protected readonly credentials = inject(Credentials);
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly bios = this.agenda.bios();
+  protected readonly icons = { createOutline, personOutline };
+
+  protected readonly speaker = computed(() => this.agenda.speaker(this.id()));
+  protected readonly sessions = computed(() =>
+    this.agenda.sessions().filter(({ speakerIds }) => speakerIds.includes(this.id())),
+  );
+}
