@@ -270,3 +270,9 @@ select.chip {
   margin: 0 calc(-1 * var(--s4)) calc(-1 * var(--s4));
   padding-inline: var(--s4);
 }
+
+/* The main button of a form that takes something away. */
+app-submit[danger] {
+  --accent: var(--danger);
+  --on-accent: var(--ground);
+}

@@ -43,7 +43,7 @@
       <app-field label="Reason (optional)" hint="Goes to the organisers’ log only." [max]="reasonLength">
         <input autocomplete="off" formControlName="reason" />
       </app-field>
-      <app-submit [of]="suspend">Suspend now</app-submit>
+      <app-submit danger [of]="suspend">Suspend now</app-submit>
       <button type="button" class="btn quiet" (click)="suspending.set(false)">Do not suspend</button>
     </form>
   } @else {

@@ -26,7 +26,7 @@ const CHECK_EVERY = 1.5 * SECOND;
           <p>Let them scan this with their phone’s camera.</p>
           <app-qr label="One-time sign-in QR code" [value]="shown.link" />
           <div>
-            <p class="meta">Or they enter {{ person().email }} in the app, and then this code:</p>
+            <p class="meta">Or they enter their address in the app, then this code:</p>
             <p class="mono code">{{ shown.code.slice(0, 4) }} {{ shown.code.slice(4) }}</p>
             <p class="meta">
               Works once, for <span class="mono" role="timer">{{ timeLeft() }}</span>. They are told by

@@ -32,7 +32,7 @@
           <app-field label="The forum’s name" [hint]="'Type “' + event.name + '” to confirm.'"
             ><input autocomplete="off" formControlName="forumName"
           /></app-field>
-          <app-submit [of]="erase">Erase all personal data</app-submit>
+          <app-submit danger [of]="erase">Erase all personal data</app-submit>
         </form>
       } @else if (signIn.attempt(); as attempt) {
         <app-sign-in-code [attempt]="attempt" [next]="here" />

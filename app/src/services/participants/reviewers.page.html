@@ -20,7 +20,7 @@
             </dl>
             <p>Put both in the store’s review notes. The code is shown only now.</p>
             <div class="pair">
-              <button type="button" class="btn primary" (click)="copy(pass)">Copy review notes</button>
+              <button type="button" class="btn primary" (click)="copy(pass)">Copy notes</button>
               <button type="button" class="btn" (click)="issued.set(undefined)">Done</button>
             </div>
           </div>

@@ -60,5 +60,6 @@ export async function erasePersonalData(
       `Erased the personal data of ${countOf(everyone.emails.length, 'person', 'people')}.`,
     );
   });
-  await scrubDeletedRows(ctx.store, ctx.settings.dataDir);
+  // The erasure stands by now, also if a running backup keeps the files from being rewritten.
+  await scrubDeletedRows(ctx.store, ctx.settings.dataDir).catch(ctx.report);
 }

@@ -1,4 +1,5 @@
 import { notFound } from '@core/types/errors';
+import { requireAnotherOrganiser } from '../../guards/desk-reach';
 import type { Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
 import type { Tx } from '../../types/database';
@@ -8,16 +9,19 @@ import { getForum } from '../forum/forum.service';
 import { queueMail } from '../mail/mail.service';
 import {
   renewPushAlias,
+  selectActiveOrganisers,
   selectEmailsByIds,
   selectRegistrants,
   updateRegistrant,
 } from './registrants.queries';
 import { hasUnindexed, indexSome } from './search-index.queries';
 
+const LIST_LOCK = 'participant-list';
+
 /** Changes to the list run one after another on all nodes, so that checks such as "another organiser is left" hold. */
 export const changeList = <T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> =>
   ctx.write(async (tx) => {
-    await takeLock(tx, 'participant-list');
+    await takeLock(tx, LIST_LOCK);
     return work(tx);
   });
 
@@ -31,6 +35,12 @@ export function changePerson<T>(
     if (!person) throw notFound('person');
     return work(tx, person);
   });
+}
+
+/** Refuses to let the last organiser go, and holds the list still until `tx` ends. */
+export async function requireMayLeave(tx: Tx, email: string): Promise<void> {
+  await takeLock(tx, LIST_LOCK);
+  requireAnotherOrganiser(await selectActiveOrganisers(tx), email);
 }
 
 /** Gives an id and search text to everyone who was added or changed since the last call. */

@@ -1,4 +1,3 @@
-import { requireAnotherOrganiser } from '../../guards/desk-reach';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
@@ -7,13 +6,8 @@ import { chunks } from '../../utils/chunks';
 import { peopleChanged } from '../account/people-changes.service';
 import { deleteAccount } from '../account/profile.service';
 import { recordAction } from '../audit/audit.service';
-import { changeList, changePerson, tellOwner } from './list-changes.service';
-import {
-  deleteRegistrants,
-  selectActiveOrganisers,
-  selectEmailsByIds,
-  selectRegistrants,
-} from './registrants.queries';
+import { changeList, changePerson, requireMayLeave, tellOwner } from './list-changes.service';
+import { deleteRegistrants, selectEmailsByIds, selectRegistrants } from './registrants.queries';
 
 /** Deleting an account touches every feature, so few share a transaction. */
 const REMOVED_TOGETHER = 20;
@@ -46,7 +40,7 @@ export async function removeRegistrants(
 
 export const removePerson = (ctx: Context, actor: Actor, id: string): Promise<void> =>
   changePerson(ctx, id, async (tx, person) => {
-    requireAnotherOrganiser(await selectActiveOrganisers(tx), person.email);
+    await requireMayLeave(tx, person.email);
     await removeRegistrants(ctx, tx, actor, [person]);
   });
 

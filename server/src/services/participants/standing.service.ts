@@ -1,7 +1,7 @@
 import type { DeskPatch, DeskPerson } from '@core/types/api/help-desk';
 import { conflict } from '@core/types/errors';
 import type { Role } from '@core/types/fields';
-import { requireAnotherOrganiser, requireOrdinaryAddress } from '../../guards/desk-reach';
+import { requireOrdinaryAddress } from '../../guards/desk-reach';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
@@ -10,14 +10,8 @@ import { toBit } from '../../utils/bits';
 import { peopleChanged } from '../account/people-changes.service';
 import { recordAction } from '../audit/audit.service';
 import { describePerson, requireFreeAddress } from './help-desk.service';
-import { changePerson, cutOff, endDeskSignIns, tellOwner } from './list-changes.service';
-import {
-  deleteSuspension,
-  insertSuspension,
-  selectActiveOrganisers,
-  selectSuspended,
-  updateRegistrant,
-} from './registrants.queries';
+import { changePerson, cutOff, endDeskSignIns, requireMayLeave, tellOwner } from './list-changes.service';
+import { deleteSuspension, insertSuspension, selectSuspended, updateRegistrant } from './registrants.queries';
 
 async function changeEmail(
   ctx: Context,
@@ -63,7 +57,7 @@ async function changeRole(
   { email, role: before }: Registrant,
   role: Role,
 ): Promise<void> {
-  requireAnotherOrganiser(await selectActiveOrganisers(tx), email);
+  await requireMayLeave(tx, email);
   if (role === 'organiser') await endDeskSignIns(ctx, tx, [email], 'organiser');
   await updateRegistrant(tx, email, { role });
   await recordAction(
@@ -125,7 +119,7 @@ export function suspendPerson(
 ): Promise<DeskPerson> {
   return changePerson(ctx, id, async (tx, { email, suspended }) => {
     if (!suspended) {
-      requireAnotherOrganiser(await selectActiveOrganisers(tx), email);
+      await requireMayLeave(tx, email);
       await insertSuspension(tx, email, ctx.clock.now());
       await cutOff(ctx, tx, email);
       await peopleChanged(ctx, tx, [email]);
