@@ -4,7 +4,7 @@ export const AGENDA_IMPORT_LIMITS = {
   nesting: 32,
   /** Open tags in one description; unclosed ones pile up in sloppy HTML. */
   htmlNesting: 500,
-  /** XML elements or JSON values in a file. */
+  /** XML elements, JSON values or calendar lines in a file. */
   nodes: 1_500_000,
   speakersPerSession: 100,
   speakers: 60_000,

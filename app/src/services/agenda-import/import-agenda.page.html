@@ -54,6 +54,12 @@
           </div>
         }
       </app-import-report>
+    } @else if (progress) {
+      <app-empty
+        heading="Preparing the preview"
+        text="Nothing changes until you apply it."
+        [icon]="fileIcon"
+      />
     } @else if (flow.failure(); as failure) {
       <div class="stack pad">
         <p class="notice danger" role="alert">{{ failure.message }} Nothing was changed.</p>
@@ -69,7 +75,7 @@
   }
 
   @if (progress || report) {
-    <div footer class="stack tight pad">
+    <div footer class="stack tight">
       @if (progress) {
         <p class="label" role="status">{{ progress.label }}…</p>
         <span

@@ -6,6 +6,7 @@ import { Api } from '../../lib/api';
 import { Connectivity } from '../../lib/connectivity';
 import { loader } from '../../lib/resource';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -26,6 +27,7 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    EmptyComponent,
     ForumTimePipe,
     IconComponent,
     ImportReportComponent,

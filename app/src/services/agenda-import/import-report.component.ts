@@ -16,11 +16,12 @@ const GROUPS: Record<ChangeKind, { heading: string; tone: string }> = {
 
 function bookmarkSentence({ touched, applied }: AgendaImportReport): string {
   const whose = `${countOf(touched.bookmarks, 'bookmark')} of ${countOf(touched.people, 'person', 'people')}`;
-  const notified = applied
-    ? countOf(touched.peopleNotified, 'person was', 'people were')
-    : `${countOf(touched.peopleNotified, 'person', 'people')} will be`;
+  const who =
+    touched.peopleNotified === touched.people
+      ? 'They are'
+      : `${touched.peopleNotified.toLocaleString('en')} of them ${touched.peopleNotified === 1 ? 'is' : 'are'}`;
   const told = touched.peopleNotified
-    ? `${notified} told of a new time, room or status, in one notification each.`
+    ? `${who} told of new times, rooms and cancellations in a single notification.`
     : 'Nobody gets a notification.';
   return `This ${applied ? 'touched' : 'touches'} ${whose}. ${told}`;
 }
@@ -31,7 +32,7 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
     newSpeakers && countOf(newSpeakers, 'new speaker'),
     changedSpeakers && countOf(changedSpeakers, 'updated speaker profile'),
   ].filter((part) => part !== 0);
-  return parts.length ? `With ${new Intl.ListFormat('en-GB').format(parts)}.` : '';
+  return parts.length ? `Also ${new Intl.ListFormat('en-GB').format(parts)}.` : '';
 }
 
 /** A preview, or the report of an import that was applied. Its content follows the figures. */

@@ -80,7 +80,7 @@
   }
 
   @if (found.value()?.matches?.length) {
-    <div footer class="pad">
+    <div footer>
       <button
         type="button"
         class="btn primary block"
@@ -88,7 +88,7 @@
         [attr.aria-busy]="saving()"
         (click)="save()"
       >
-        Link {{ countOf(links().length, 'speaker') }}
+        {{ links().length ? 'Link ' + countOf(links().length, 'speaker') : 'Tick someone to link' }}
       </button>
     </div>
   }

@@ -85,7 +85,7 @@ test('bookmarks do not vanish when the programme is refreshed, and a removed ses
   });
   expect(preview.groups).toMatchObject([
     { kind: 'cancelled', items: [{ title: 'Locks', bookmarks: 1 }] },
-    { kind: 'moved', items: [{ details: ['Time: Tue 4 May, 10:00–10:45 → Tue 4 May, 14:00–14:45'] }] },
+    { kind: 'moved', items: [{ details: ['Time: 10:00–10:45 → 14:00–14:45'] }] },
     { kind: 'retitled', items: [{ details: ['Title: Dams → Big dams'] }] },
     { kind: 'added', items: [{ title: 'Canals' }] },
     { kind: 'kept', items: [{ details: ['Title: Dikes, by hand'] }] },

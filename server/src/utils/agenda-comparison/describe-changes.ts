@@ -1,5 +1,5 @@
 import type { ChangeKind } from '@core/types/api/agenda-import';
-import { momentLabel, wallTime } from '@core/utils/forum-time';
+import { dateLabel, momentLabel, wallTime } from '@core/utils/forum-time';
 import type { SessionValues } from '../../types/agenda';
 import type { PlannedChange, SourcedSession } from '../../types/import-plan';
 import type { Directory, Merge, MergedField } from './merge-session';
@@ -34,7 +34,7 @@ export class ChangeDescriber {
   }
 
   removed({ id, title, start }: SourcedSession): PlannedChange {
-    return { kind: 'cancelled', sessionId: id, title, start, details: ['No longer on the file’s programme'] };
+    return { kind: 'cancelled', sessionId: id, title, start, details: ['Removed from the file’s programme'] };
   }
 
   merged(session: SourcedSession, { patch, changed, kept, overwritten }: Merge): PlannedChange[] {
@@ -49,12 +49,11 @@ export class ChangeDescriber {
     const details = new Map<ChangeKind, string[]>();
     for (const field of changed) {
       const kind = this.kindOf(field, after);
-      const what =
-        field === 'description'
-          ? 'rewritten'
-          : `${this.valueOf(field, session)} → ${this.valueOf(field, after)}`;
       const warning = overwritten.includes(field) ? ' (replaces a hand edit)' : '';
-      details.set(kind, [...(details.get(kind) ?? []), `${LABELS[field]}: ${what}${warning}`]);
+      details.set(kind, [
+        ...(details.get(kind) ?? []),
+        `${LABELS[field]}: ${this.changeOf(field, session, after)}${warning}`,
+      ]);
     }
     if (kept.length)
       details.set(
@@ -62,6 +61,15 @@ export class ChangeDescriber {
         kept.map((field) => `${LABELS[field]}: ${this.valueOf(field, session)}`),
       );
     return [...details].map(([kind, lines]) => change(kind, lines));
+  }
+
+  private changeOf(field: MergedField, before: SessionValues, after: SessionValues): string {
+    if (field === 'description') return 'rewritten';
+    const [from, to] = [this.valueOf(field, before), this.valueOf(field, after)];
+    // The day is named only where it changes.
+    const day = `${dateLabel(wallTime(after.start, this.zone).date)}, `;
+    const sameDay = field === 'time' && from.startsWith(day);
+    return sameDay ? `${from.slice(day.length)} → ${to.slice(day.length)}` : `${from} → ${to}`;
   }
 
   private kindOf(field: MergedField, after: SessionValues): ChangeKind {

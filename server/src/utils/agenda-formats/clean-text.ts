@@ -9,7 +9,11 @@ const storable = (text: string): string =>
     .replace(/\r\n?|[\v\u0085\u2028\u2029]/g, '\n')
     .replace(/[^\P{Cc}\n\t]|[\u200b\ufeff]/gu, '');
 
-export const oneLine = (text: string): string => storable(text).replace(/\s+/g, ' ').trim();
+/** Far beyond what is kept of any field, so that cleaning a huge one costs no more than a long one. */
+const LONGEST_SOURCE = { line: 5000, text: 500_000 };
+
+export const oneLine = (text: string): string =>
+  storable(text.trimStart().slice(0, LONGEST_SOURCE.line)).replace(/\s+/g, ' ').trim();
 
 /** At most `max` UTF-16 units, ending in an ellipsis where something was left out. */
 export const shortened = (text: string, max: number): string =>
@@ -34,7 +38,10 @@ const simplifyLine = (line: string): string =>
 
 /** Plain text, Markdown or HTML as the app's own text: paragraphs, `- ` and `1. ` items, and links. */
 export function richText(source: string, baseUrl?: string): string {
-  const text = source.replace(/\r\n?/g, '\n').replace(/<(https?:\/\/[^\s<>]{1,2000})>/g, '$1');
+  const text = source
+    .slice(0, LONGEST_SOURCE.text)
+    .replace(/\r\n?/g, '\n')
+    .replace(/<(https?:\/\/[^\s<>]{1,2000})>/g, '$1');
   const plain = looksLikeHtml(text) ? htmlToText(text, baseUrl) : decodeHTMLStrict(text);
   return storable(plain)
     .split('\n')

@@ -8,11 +8,25 @@ export interface StepBudget {
   steps: number;
 }
 
-function boundedIterator(rule: ICAL.Recur, dtstart: ICAL.Time, budget: StepBudget): ICAL.RecurIterator {
+/** Without an end, ical.js looks for the first match of a yearly rule up to the year 20000. */
+const FAR_END = '2200-01-01T00:00:00';
+const STEPS_TO_FAR_END = 200;
+
+function spend(budget: StepBudget, steps: number): void {
+  budget.steps -= steps;
+  if (budget.steps < 0) throw badFile('The repeat rules in this calendar are too long to work out.');
+}
+
+function boundedIterator(parts: object, dtstart: ICAL.Time, budget: StepBudget): ICAL.RecurIterator {
+  const rule = ICAL.Recur.fromData({ ...parts, until: ICAL.Time.fromDateTimeString(FAR_END) });
+  // ical.js walks through an interval, and through a month, day by day.
+  const searchesMonths = rule.freq === 'YEARLY' || rule.freq === 'MONTHLY';
+  const cost = (Math.abs(rule.interval) || 1) * (searchesMonths ? 31 : 1);
+  spend(budget, cost + (searchesMonths ? STEPS_TO_FAR_END : 0));
   const iterator = rule.iterator(dtstart);
   const matches = iterator.check_contracting_rules.bind(iterator);
   iterator.check_contracting_rules = (): boolean => {
-    if (--budget.steps < 0) throw badFile('The repeat rules in this calendar are too long to work out.');
+    spend(budget, cost);
     return matches();
   };
   return iterator;
@@ -35,9 +49,9 @@ function startsByRule(
   const utc = first.text.endsWith('Z') ? 'Z' : '';
   const local = first.text.replace('Z', '');
   const dtstart = isAllDay(first) ? ICAL.Time.fromDateString(local) : ICAL.Time.fromDateTimeString(local);
-  const iterator = boundedIterator(ICAL.Recur.fromData(parts), dtstart, budget);
+  const iterator = boundedIterator(parts, dtstart, budget);
 
-  const last = (until ?? (parts.count ? '9999-12-31' : lastDate)).replace(/T::$/, '');
+  const last = (until ?? (parts.count ? FAR_END : lastDate)).replace(/T::$/, '');
   const isPast = (time: CalendarTime): boolean =>
     last.length === 10
       ? time.text.slice(0, 10) > last
@@ -68,15 +82,12 @@ export function startsOf(
   first: CalendarTime,
   expansion: Expansion,
 ): Map<number, CalendarTime> {
-  const { zones } = expansion;
+  const { zones, budget } = expansion;
+  const [extras, exceptions] = [listedTimes(event, 'rdate'), listedTimes(event, 'exdate')];
+  spend(budget, extras.length + exceptions.length);
   const rules = event.getAllProperties('rrule').flatMap(rawValues);
-  const all = [
-    first,
-    ...rules.flatMap((rule) => startsByRule(first, rule, expansion)),
-    ...listedTimes(event, 'rdate'),
-  ];
+  const all = [first, ...rules.flatMap((rule) => startsByRule(first, rule, expansion)), ...extras];
 
-  const exceptions = listedTimes(event, 'exdate');
   const exceptDays = new Set(exceptions.filter(isAllDay).map(({ text }) => text));
   const starts = new Map(
     all.filter(({ text }) => !exceptDays.has(text.slice(0, 10))).map((time) => [zones.moment(time), time]),

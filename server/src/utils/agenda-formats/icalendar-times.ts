@@ -20,18 +20,25 @@ export function calendarTime(property: ICAL.Property, value: unknown = rawValues
   return { text: String(value).replace(/T::$/, ''), tzid: String(property.getParameter('tzid') ?? '') };
 }
 
-/** ical.js expands a zone's rules without any bound, so only the yearly ones that real zones have are trusted. */
-const hasYearlyRules = (zone: ICAL.Component): boolean =>
-  zone.getAllSubcomponents().length > 0 &&
-  zone
-    .getAllSubcomponents()
-    .flatMap((part) => part.getAllProperties('rrule').flatMap(rawValues))
-    .every((rule) =>
-      /^\{"freq":"YEARLY"(,"\w+":[^,[\]]+|,"bymonthday":\[[-\d,]+\])*\}$/.test(yearlyFirst(rule)),
-    );
+const MOST_ZONES = 50;
+const MOST_ZONE_RULES = 40;
 
-const yearlyFirst = (rule: unknown): string =>
-  JSON.stringify({ freq: '', ...(rule as object) }).slice(0, 300);
+/** A clock change: once a year, on one weekday or date of one month. */
+function isYearly(rule: unknown): boolean {
+  const { freq, bymonth, byday, byhour, byminute, bysecond, byyearday } = rule as Record<string, unknown>;
+  return (
+    freq === 'YEARLY' &&
+    bymonth !== undefined &&
+    ![bymonth, byday, byhour, byminute, bysecond, byyearday].some(Array.isArray)
+  );
+}
+
+/** ical.js expands a zone's rules without any bound, so only such as real zones have are trusted. */
+function hasYearlyRules(zone: ICAL.Component): boolean {
+  const parts = zone.getAllSubcomponents();
+  const rules = parts.flatMap((part) => part.getAllProperties('rrule').flatMap(rawValues));
+  return parts.length > 0 && rules.length <= MOST_ZONE_RULES && rules.every(isYearly);
+}
 
 /** The zones of one calendar: IANA names first, then its own definitions, as Outlook writes them. */
 export class CalendarZones {
@@ -44,7 +51,10 @@ export class CalendarZones {
     private readonly times: TimeReader,
   ) {
     this.defaultZone = times.knownZone(String(calendar.getFirstPropertyValue('x-wr-timezone') ?? ''));
-    for (const component of calendar.getAllSubcomponents('vtimezone').slice(0, 50).filter(hasYearlyRules)) {
+    for (const component of calendar
+      .getAllSubcomponents('vtimezone')
+      .slice(0, MOST_ZONES)
+      .filter(hasYearlyRules)) {
       const tzid = String(component.getFirstPropertyValue('tzid'));
       this.defined.set(tzid, new ICAL.Timezone({ component, tzid }));
     }

@@ -87,6 +87,11 @@ test('text, the calendar’s own zone, and replaced and cancelled occurrences', 
   ]);
 });
 
+test('old line ends and trailing spaces', async () => {
+  const { entries } = await readText(calendar(event(NINE)).replaceAll('\r\n', '  \r'));
+  expect(entries.map(span)).toEqual(['05-04 07:00 +60']);
+});
+
 test('what cannot be a session is named, and an unknown zone is noted', async () => {
   const { entries, skipped, notes } = await readText(
     calendar(
@@ -113,6 +118,20 @@ test.each([
   [
     'a rule that never matches',
     calendar(event(`${NINE} RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30`)),
+    /too long to work out/,
+  ],
+  [
+    'repeats that multiply its text',
+    calendar(
+      event(`${NINE} RRULE:FREQ=DAILY;COUNT=500 DESCRIPTION:${'x'.repeat(50_000)}`)
+        .concat('\r\n')
+        .repeat(3),
+    ),
+    /too long in all/,
+  ],
+  [
+    'an endless interval',
+    calendar(event(`${NINE} RRULE:FREQ=DAILY;INTERVAL=2000000000`)),
     /too long to work out/,
   ],
   ['a cut-off download', calendar(event(NINE)).slice(0, -20), /cut short or damaged/],

@@ -1,7 +1,7 @@
 import { decodeHTMLStrict } from 'entities';
 import ICAL from 'ical.js';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/agenda-import-limits';
-import { badFile, Refusal } from '@core/types/errors';
+import { badFile, Refusal, tooLarge } from '@core/types/errors';
 import { DAY, SECOND } from '@core/types/limits';
 import { addDays } from '@core/utils/forum-time';
 import type { RawEntry, RawProgramme, Timing } from '../../types/programme-file';
@@ -124,7 +124,11 @@ function orProblem(event: ICAL.Component, read: (event: ICAL.Component) => RawEn
 }
 
 function parseCalendars(text: string): ICAL.Component[] {
-  const parsed = ICAL.parse(text) as unknown[];
+  const lines = text.split(/\r\n?|\n/, AGENDA_IMPORT_LIMITS.nodes);
+  if (lines.length === AGENDA_IMPORT_LIMITS.nodes) throw tooLarge('This calendar has too many lines.');
+  // Spaces at the end of a line are text only where the line is folded.
+  const tidy = lines.map((line, index) => (/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()));
+  const parsed = ICAL.parse(tidy.join('\r\n')) as unknown[];
   return (typeof parsed[0] === 'string' ? [parsed] : parsed).map(
     (jCal) => new ICAL.Component(jCal as unknown[]),
   );

@@ -8,7 +8,10 @@ import { TimeReader } from './time-reader';
 
 /** Each reader loads on demand: its libraries take longer to load than a usual file takes to read. */
 async function readRaw(bytes: Uint8Array, settings: ReadSettings, times: TimeReader): Promise<RawProgramme> {
-  if (isWorkbook(bytes)) return (await import('./sheet')).readSheet(await readSheets(bytes), settings, times);
+  if (isWorkbook(bytes))
+    return (await import('./sheet')).readSheet(await readSheets(bytes), settings, times, {
+      isWorkbook: true,
+    });
   const whole = decodeText(bytes);
   const text = whole.trimStart();
   if (text.startsWith('<')) return (await import('./frab-xml')).readFrabXml(whole, times);

@@ -56,7 +56,8 @@ const SPELLED_LENGTH =
 /** `45`, `45 min`, `0:45`, `1h30` or `1.5 hours`, in minutes; or NaN. */
 export function lengthInMinutes(cell: string, bareUnit: 'hours' | 'minutes'): number {
   const text = foldText(cell.slice(0, 40)).replace(',', '.');
-  if (/^\d{1,4}(\.\d+)?$/.test(text)) {
+  // Three decimals may be thousands, as in 1.000.
+  if (/^\d{1,4}(\.\d\d?)?$/.test(text)) {
     if (bareUnit === 'hours') return Math.round(Number(text) * 60);
     return Number.isInteger(Number(text)) ? Number(text) : NaN;
   }

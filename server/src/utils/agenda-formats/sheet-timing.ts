@@ -14,6 +14,8 @@ export interface TimeCells {
   duration: string;
   durationUnit: 'hours' | 'minutes';
   timezone: string;
+  /** A workbook's date cell reads as a date alone when its time is midnight. */
+  hidesMidnight: boolean;
 }
 
 /** An end without a date that is earlier than its start is after midnight, unless that makes the session this long. */
@@ -48,9 +50,7 @@ export function sheetTiming(cells: TimeCells, dates: DateReader, times: TimeRead
   const endText = `${cells.endDate} ${cells.end}`.trim();
   const to = readPair(cells.endDate, cells.end, dates);
 
-  // A date cell of a workbook shows no time at midnight.
-  const startsAtMidnight =
-    cells.start && (to?.clocks.length || cells.duration) && (to?.date || cells.duration);
+  const startsAtMidnight = cells.hidesMidnight && cells.start && to?.date && to.clocks.length > 0;
   const startClock = from.clocks[0] ?? (startsAtMidnight ? MIDNIGHT : undefined);
   if (!startClock) return unreadable('start time', '');
   if (!from.date) return unreadable('date', '');

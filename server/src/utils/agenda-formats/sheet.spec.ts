@@ -125,6 +125,21 @@ test('Sched’s export', async () => {
   ]);
 });
 
+test('ids and tracks have one spelling, and no length or time is made up', async () => {
+  const rows = [
+    '12.0;A;2027-05-04 9:00;30;Water',
+    '13;B;2027-05-04 9:00;30;WATER',
+    '14;C;2027-05-04 9:00;1.000;',
+    '15;D;2027-05-04;30;',
+  ];
+  const { entries, skipped } = await readText(['ID;Title;Start;Duration;Track', ...rows].join('\n'));
+  expect(entries.map(({ key, track }) => `${key} ${track}`)).toEqual(['12 Water', '13 Water']);
+  expect(skipped.map(({ reason }) => reason)).toEqual([
+    'Its length “1.000” cannot be read.',
+    'It has no start time.',
+  ]);
+});
+
 test('our template', async () => {
   const { entries, skipped } = await readText(agendaTemplate('2027-05-04'));
   expect(entries.map(({ type }) => type)).toEqual(['keynote', 'break', 'panel']);

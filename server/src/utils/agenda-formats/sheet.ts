@@ -21,6 +21,7 @@ interface Sheet {
   /** Rows above the header, whose title may name the day. */
   above: TableRow[];
   where: (row: TableRow) => string;
+  isWorkbook: boolean;
 }
 
 function statusOf(cell: (field: SheetField) => string): Pick<RawEntry, 'cancelled' | 'withheld'> {
@@ -34,7 +35,11 @@ function loneCell({ cells }: TableRow): string {
   return filled.length === 1 ? filled.join() : '';
 }
 
-function entriesOf({ table, above, where }: Sheet, dates: DateReader, times: TimeReader): RawEntry[] {
+function entriesOf(
+  { table, above, where, isWorkbook }: Sheet,
+  dates: DateReader,
+  times: TimeReader,
+): RawEntry[] {
   const { columns, header } = table;
   const durationUnit = /hour|\bh(rs?)?\b/i.test(cellAt(header, columns.duration)) ? 'hours' : 'minutes';
   /** A row that holds only a date heads the rows under it, in sheets with no date column. */
@@ -63,7 +68,8 @@ function entriesOf({ table, above, where }: Sheet, dates: DateReader, times: Tim
     return [
       {
         where: where(row),
-        id: cell('id'),
+        // Some tools write the number 12 as 12.0.
+        id: cell('id').replace(/^(\d+)[.,]0$/, '$1'),
         title: label('title'),
         texts: [cell('subtitle'), cell('abstract'), cell('description')],
         kind: typeOfKind(cell('type')) ? cell('type') : cell('subtype'),
@@ -79,7 +85,13 @@ function entriesOf({ table, above, where }: Sheet, dates: DateReader, times: Tim
           },
         ),
         timing: sheetTiming(
-          { ...timeCells, date: cell('date') || day, durationUnit, timezone: cell('timezone') },
+          {
+            ...timeCells,
+            date: cell('date') || day,
+            durationUnit,
+            timezone: cell('timezone'),
+            hidesMidnight: isWorkbook,
+          },
           dates,
           times,
         ),
@@ -100,7 +112,12 @@ const dateCells = ({ table: { rows, columns }, above, where }: Sheet): { where: 
   );
 
 /** A session a row. Every sheet that has such a table is read, since organisers often keep one for each day. */
-export function readSheet(workbook: TableRow[][], settings: ReadSettings, times: TimeReader): RawProgramme {
+export function readSheet(
+  workbook: TableRow[][],
+  settings: ReadSettings,
+  times: TimeReader,
+  { isWorkbook = false } = {},
+): RawProgramme {
   const notes: string[] = [];
   const sheets = workbook.flatMap((rows, index): Sheet[] => {
     const table = findAgendaTable(rows);
@@ -108,7 +125,7 @@ export function readSheet(workbook: TableRow[][], settings: ReadSettings, times:
       notes.push(`Sheet ${index + 1} has no title and start columns, and was not read.`);
     const place = workbook.length > 1 ? `Sheet ${index + 1}, row` : 'Row';
     const above = rows.slice(0, table ? rows.indexOf(table.header) : 0);
-    return table ? [{ table, above, where: ({ number }) => `${place} ${number}` }] : [];
+    return table ? [{ table, above, isWorkbook, where: ({ number }) => `${place} ${number}` }] : [];
   });
   if (sheets.length === 0)
     throw badFile(
