@@ -247,6 +247,7 @@ export class TestForum {
       });
       await startSession(this.ctx, tx, ORGANISER);
       await tx.updateTable('users').set({ displayName: 'Olive Organiser', profileComplete: 1 }).execute();
+      await peopleChanged(this.ctx, tx, [ORGANISER]);
     });
   }
 }

@@ -70,6 +70,10 @@ export interface FeatureOf<Ctx> {
   signInByCode?(ctx: Ctx, email: string, code: string): Promise<SignedIn | undefined>;
   /** What starts after `from` and by `to`, for the reminders that the server sends to browsers. */
   dueReminders?(ctx: Ctx, span: { from: number; to: number }): Promise<DueReminder[]>;
+  /** Those of `userIds` whom this feature lets `viewerId` see, though they are hidden from the directory. */
+  acquaintances?(db: Db, viewerId: string, userIds: string[]): Promise<string[]>;
+  /** Runs in the transaction of a new block, which holds both people's rows locked. */
+  onBlocked?(ctx: Ctx, tx: Tx, blockerId: string, blockedId: string): Promise<void>;
   /** This feature's sections of "Download my data". */
   exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
   /** Runs before the user's row, and all that cascades from it, is deleted. */

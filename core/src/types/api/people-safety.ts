@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import type { Endpoints } from '../endpoint';
+import { clearableText, id, instant } from '../fields';
+import { PEOPLE_LIMITS } from '../people-limits';
+
+export const blockedPerson = z.object({ id: z.string(), displayName: z.string(), createdAt: instant });
+export type BlockedPerson = z.infer<typeof blockedPerson>;
+
+export const reportReason = z.enum(
+  ['harassment', 'spam', 'profile', 'impersonation', 'other'],
+  'Choose a reason.',
+);
+export type ReportReason = z.infer<typeof reportReason>;
+
+export const reportInput = z.object({
+  reason: reportReason,
+  note: clearableText(PEOPLE_LIMITS.reportNote).optional(),
+});
+export type ReportInput = z.infer<typeof reportInput>;
+
+export const reportOutcome = z.enum(['dismissed', 'warned', 'suspended']);
+export type ReportOutcome = z.infer<typeof reportOutcome>;
+
+export const personReport = z.object({
+  id: z.string(),
+  reason: reportReason,
+  note: z.string().nullable(),
+  createdAt: instant,
+  /** Null once the reporter has deleted their account. */
+  reporter: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+  reported: z.object({
+    /** Null while they have no account. */
+    userId: z.string().nullable(),
+    email: z.string(),
+    suspended: z.boolean(),
+    /** The name and the other text of the profile as they were when reported. */
+    displayName: z.string(),
+    profileText: z.string(),
+  }),
+  outcome: reportOutcome.nullable(),
+  handledAt: instant.nullable(),
+});
+export type PersonReport = z.infer<typeof personReport>;
+
+export const peopleSafetyApi = {
+  'GET /blocks': { summary: 'The people I have blocked', access: 'user', response: z.array(blockedPerson) },
+  'PUT /blocks/:userId': { summary: 'Block a person, ending our connection and meetings', access: 'user' },
+  'DELETE /blocks/:userId': { summary: 'Lift a block', access: 'user' },
+  'POST /users/:id/report': {
+    summary: 'Report a person to the organisers',
+    access: 'user',
+    body: reportInput,
+  },
+  'GET /person-reports': {
+    summary: 'Open reports and the latest handled ones, but for those about me',
+    access: 'organiser',
+    response: z.array(personReport),
+  },
+  'POST /person-reports/handle': {
+    summary: 'Close reports, noting what was done',
+    access: 'organiser',
+    body: z.object({ ids: z.array(id).min(1).max(1000), outcome: reportOutcome }),
+  },
+  'GET /me/export': { summary: 'All my data, as one file', access: 'user', file: 'application/json' },
+  'DELETE /me': { summary: 'Delete my account and its content', access: 'user' },
+} satisfies Endpoints;

@@ -1,0 +1,50 @@
+import type { Db, Tx } from '../../types/database';
+
+export async function selectCode(db: Db, userId: string): Promise<string | undefined> {
+  return (await db.selectFrom('badges').select('code').where('userId', '=', userId).executeTakeFirst())?.code;
+}
+
+/** Stores `code` unless the person has one, and gives the stored one. */
+export async function keepCode(tx: Tx, userId: string, code: string): Promise<string> {
+  const badge = await tx
+    .insertInto('badges')
+    .values({ userId, code })
+    .onConflict((clash) => clash.column('userId').doUpdateSet({ userId }))
+    .returning('code')
+    .executeTakeFirstOrThrow();
+  return badge.code;
+}
+
+export async function deleteBadge(tx: Tx, userId: string): Promise<void> {
+  await tx.deleteFrom('badges').where('userId', '=', userId).execute();
+  await tx.deleteFrom('badgeScans').where('ownerId', '=', userId).execute();
+}
+
+export async function selectOwner(db: Db, code: string): Promise<string | undefined> {
+  return (await db.selectFrom('badges').select('userId').where('code', '=', code).executeTakeFirst())?.userId;
+}
+
+export async function insertScan(tx: Tx, viewerId: string, ownerId: string): Promise<void> {
+  await tx
+    .insertInto('badgeScans')
+    .values({ viewerId, ownerId })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+}
+
+/** Those of `ids` whose badge the viewer scanned, and who have not blocked the viewer since. */
+export async function selectScanned(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
+  const blockers = db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.email', 'blocks.blockedEmail')
+    .select('blockerId')
+    .where('users.id', '=', viewerId);
+  const scans = await db
+    .selectFrom('badgeScans')
+    .select('ownerId')
+    .where('viewerId', '=', viewerId)
+    .where('ownerId', 'in', ids)
+    .where('ownerId', 'not in', blockers)
+    .execute();
+  return scans.map(({ ownerId }) => ownerId);
+}

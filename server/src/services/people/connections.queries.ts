@@ -1,0 +1,75 @@
+import type { Db, Tx } from '../../types/database';
+import type { ConnectionRow } from '../../types/tables/people';
+
+const pairOf = (one: string, other: string): string => [one, other].sort().join(':');
+
+export const selectBetween = (db: Db, one: string, other: string): Promise<ConnectionRow | undefined> =>
+  db.selectFrom('connections').selectAll().where('pair', '=', pairOf(one, other)).executeTakeFirst();
+
+export const selectConnection = (db: Db, id: string): Promise<ConnectionRow | undefined> =>
+  db.selectFrom('connections').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const selectConnectionsOf = (db: Db, userId: string): Promise<ConnectionRow[]> =>
+  db
+    .selectFrom('connections')
+    .selectAll()
+    .where((row) => row.or([row('fromUserId', '=', userId), row('toUserId', '=', userId)]))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+
+/** Those of `ids` who are connected to the viewer, or have asked to be. Asking someone reveals nothing of them. */
+export async function selectAcquainted(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('connections')
+    .select(['fromUserId', 'toUserId'])
+    .where(
+      'pair',
+      'in',
+      ids.map((id) => pairOf(viewerId, id)),
+    )
+    .where((row) =>
+      row.or([row('state', '=', 'accepted'), row('state', '=', 'pending').and('toUserId', '=', viewerId)]),
+    )
+    .execute();
+  return rows.map((row) => otherOf(row, viewerId));
+}
+
+export const otherOf = (row: Pick<ConnectionRow, 'fromUserId' | 'toUserId'>, userId: string): string =>
+  row.fromUserId === userId ? row.toUserId : row.fromUserId;
+
+export async function countOpenRequests(db: Db, fromUserId: string): Promise<number> {
+  const { total } = await db
+    .selectFrom('connections')
+    .select(({ fn }) => fn.countAll().as('total'))
+    .where('fromUserId', '=', fromUserId)
+    .where('state', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return Number(total);
+}
+
+export const insertConnection = (tx: Tx, row: Omit<ConnectionRow, 'pair'>): Promise<ConnectionRow> =>
+  tx
+    .insertInto('connections')
+    .values({ ...row, pair: pairOf(row.fromUserId, row.toUserId) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const updateState = (
+  tx: Tx,
+  id: string,
+  state: ConnectionRow['state'],
+  respondedAt: number,
+): Promise<ConnectionRow> =>
+  tx
+    .updateTable('connections')
+    .set({ state, respondedAt })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Gives whether there was one. */
+export async function deleteBetween(tx: Tx, one: string, other: string): Promise<boolean> {
+  const result = await tx.deleteFrom('connections').where('pair', '=', pairOf(one, other)).executeTakeFirst();
+  return result.numDeletedRows > 0;
+}

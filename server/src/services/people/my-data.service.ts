@@ -1,0 +1,69 @@
+import { conflict, tooSoon } from '@core/types/errors';
+import { HOUR } from '@core/types/limits';
+import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { toIso } from '@core/utils/forum-time';
+import { isOrganiser } from '../../guards/access';
+import type { Context } from '../../lib/context';
+import { takeLock } from '../../lib/db/meta';
+import { count, type Rate } from '../../lib/db/rate-counters';
+import type { FileAnswer } from '../../lib/http/answers';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import { deleteAccount } from '../account/profile.service';
+import { getForum } from '../forum/forum.service';
+import { listBlocked } from './blocks.service';
+import { refreshConnections } from './connection-news.service';
+import { otherOf, selectConnectionsOf } from './connections.queries';
+import { listConnections } from './connections.service';
+import { selectOrganiserIds } from './persons.queries';
+import { getPerson } from './persons.service';
+import { deleteHandledReports, selectReportsBy } from './reports.queries';
+
+const EXPORTS: Rate = { limit: PEOPLE_LIMITS.exportsPerHour, window: HOUR };
+
+export async function exportMyData(ctx: Context, actor: Actor): Promise<FileAnswer> {
+  const now = ctx.clock.now();
+  const wait = await ctx.write((tx) => count(tx, `exports:${actor.id}`, EXPORTS, now));
+  if (wait) throw tooSoon('You have downloaded your data many times. Try again in an hour.', wait);
+  const data = { forum: (await getForum(ctx)).name, exportedAt: toIso(now) };
+  for (const feature of ctx.features) Object.assign(data, await feature.exportPerson?.(ctx, actor.id));
+  return { content: Buffer.from(JSON.stringify(data, null, 2)), fileName: 'my-data.json' };
+}
+
+export function deleteMyAccount(ctx: Context, actor: Actor): Promise<void> {
+  return ctx.write(async (tx) => {
+    if (isOrganiser(actor)) {
+      await takeLock(tx, 'organisers');
+      if ((await selectOrganiserIds(tx)).every((id) => id === actor.id)) {
+        throw conflict(
+          'last_organiser',
+          'You are the last organiser. Another must have signed in before you can delete your account.',
+        );
+      }
+    }
+    await deleteAccount(ctx, tx, actor.id);
+  });
+}
+
+/** This feature's own sections. Reports about the person are left out, since they would name who reported. */
+export async function exportPeopleData(ctx: Context, userId: string): Promise<Record<string, unknown>> {
+  const connections = await listConnections(ctx, await getPerson(ctx.db, userId));
+  return {
+    connections: connections.map(({ person, fromUserId, state, createdAt, respondedAt }) => ({
+      with: person.displayName,
+      askedByMe: fromUserId === userId,
+      ...{ state, createdAt, respondedAt },
+    })),
+    blockedPeople: await listBlocked(ctx.db, userId),
+    reportsOfPeople: (await selectReportsBy(ctx.db, userId)).map(({ reason, note, createdAt }) => ({
+      ...{ reason, note },
+      createdAt: toIso(createdAt),
+    })),
+  };
+}
+
+export async function erasePeopleData(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const others = (await selectConnectionsOf(tx, userId)).map((row) => otherOf(row, userId));
+  refreshConnections(ctx, tx, others);
+  await deleteHandledReports(tx, userId);
+}

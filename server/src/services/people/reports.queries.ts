@@ -1,0 +1,71 @@
+import type { ReportOutcome } from '@core/types/api/people-safety';
+import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import type { Db, Tx } from '../../types/database';
+import type { PeopleTables } from '../../types/tables/people';
+
+type Report = PeopleTables['personReports'];
+
+export type ReportRow = Report & {
+  reporterName: string | null;
+  reportedId: string | null;
+  suspendedAt: number | null;
+};
+
+export async function insertReport(tx: Tx, report: Omit<Report, 'outcome' | 'handledAt'>): Promise<void> {
+  await tx.insertInto('personReports').values(report).execute();
+}
+
+/** The open reports, oldest first, then the latest handled ones. None is about `readerEmail`. */
+export async function selectReports(db: Db, readerEmail: string): Promise<ReportRow[]> {
+  const reports = db
+    .selectFrom('personReports')
+    .leftJoin('users as reporter', 'reporter.id', 'reporterId')
+    .leftJoin('users as reported', 'reported.email', 'reportedEmail')
+    .leftJoin('suspensions', 'suspensions.email', 'reportedEmail')
+    .selectAll('personReports')
+    .select(['reporter.displayName as reporterName', 'reported.id as reportedId'])
+    .select('suspensions.createdAt as suspendedAt')
+    .where('reportedEmail', '!=', readerEmail);
+  const open = await reports.where('outcome', 'is', null).orderBy('personReports.createdAt').execute();
+  const handled = await reports
+    .where('outcome', 'is not', null)
+    .orderBy('handledAt', 'desc')
+    .limit(PEOPLE_LIMITS.handledReports)
+    .execute();
+  return [...open, ...handled];
+}
+
+export const selectReportsBy = (db: Db, reporterId: string): Promise<Report[]> =>
+  db.selectFrom('personReports').selectAll().where('reporterId', '=', reporterId).execute();
+
+/** Gives the addresses that the closed reports were about. */
+export async function closeReports(
+  tx: Tx,
+  ids: string[],
+  readerEmail: string,
+  closing: { outcome: ReportOutcome; handledAt: number },
+): Promise<string[]> {
+  const closed = await tx
+    .updateTable('personReports')
+    .set(closing)
+    .where('id', 'in', ids)
+    .where('outcome', 'is', null)
+    .where('reportedEmail', '!=', readerEmail)
+    .returning('reportedEmail')
+    .execute();
+  return [...new Set(closed.map(({ reportedEmail }) => reportedEmail))];
+}
+
+/** Open reports stay until an organiser has read them. */
+export async function deleteHandledReports(tx: Tx, userId: string): Promise<void> {
+  const email = tx.selectFrom('users').select('email').where('id', '=', userId);
+  await tx
+    .deleteFrom('personReports')
+    .where('outcome', 'is not', null)
+    .where((row) => row.or([row('reporterId', '=', userId), row('reportedEmail', 'in', email)]))
+    .execute();
+}
+
+export async function deleteAllReports(tx: Tx): Promise<void> {
+  await tx.deleteFrom('personReports').execute();
+}

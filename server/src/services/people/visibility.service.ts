@@ -1,0 +1,36 @@
+import type { Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+import type { Db } from '../../types/database';
+import { chunks } from '../../utils/chunks';
+import type { PersonRow } from './persons.queries';
+
+export type Viewer = Pick<Actor, 'id' | 'role'>;
+
+const isPublic = (person: PersonRow): boolean =>
+  person.speakerId !== null || (person.directoryVisible === 1 && person.profileComplete === 1);
+
+/**
+ * The ids of those whose profile `viewer` may see. A hidden person is seen as a speaker, and by
+ * whomever a feature names as an acquaintance. A suspended one is seen by organisers alone.
+ */
+export async function visibleAmong(
+  ctx: Context,
+  db: Db,
+  viewer: Viewer,
+  people: PersonRow[],
+): Promise<Set<string>> {
+  if (viewer.role === 'organiser') return new Set(people.map(({ id }) => id));
+  const visible = new Set([viewer.id]);
+  const hidden: string[] = [];
+  for (const person of people) {
+    if (person.suspendedAt !== null) continue;
+    if (isPublic(person)) visible.add(person.id);
+    else hidden.push(person.id);
+  }
+  for (const ids of chunks(hidden)) {
+    for (const feature of ctx.features) {
+      for (const id of (await feature.acquaintances?.(db, viewer.id, ids)) ?? []) visible.add(id);
+    }
+  }
+  return visible;
+}

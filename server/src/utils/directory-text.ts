@@ -1,0 +1,43 @@
+import { invalid } from '@core/types/errors';
+import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { searchWords } from '@core/utils/fold-text';
+import type { PeopleTables } from '../types/tables/people';
+
+const SORTED_LETTERS = 40;
+
+/** Hyphens and commas part words, so that "luc" starts a word of "Jean-Luc" and "Holt, Maren" finds her. */
+const wordsOf = (text: string): string[] => searchWords(text.replace(/[\p{Pd},]/gu, ' '));
+
+export const queryWords = (query: string): string[] =>
+  [...new Set(wordsOf(query))].slice(0, PEOPLE_LIMITS.searchWords);
+
+export function directoryEntry(user: {
+  id: string;
+  displayName: string;
+  title: string | null;
+  organisation: string | null;
+}): PeopleTables['directory'] {
+  const name = wordsOf(user.displayName).join(' ');
+  return {
+    userId: user.id,
+    // The id makes the key unique; the separator sorts before any letter or space.
+    sortKey: `${[...name].slice(0, SORTED_LETTERS).join('')}\u0001${user.id}`,
+    nameText: ` ${name}`,
+    allText: [name, ...wordsOf(`${user.title ?? ''} ${user.organisation ?? ''}`)].join(' '),
+  };
+}
+
+/** Results come in two runs: people whose name starts with the words, then every other match. */
+export interface DirectoryPlace {
+  run: 'name' | 'other';
+  sortKey: string;
+}
+
+export const encodePlace = ({ run, sortKey }: DirectoryPlace): string =>
+  Buffer.from(`${run}:${sortKey}`).toString('base64url');
+
+export function decodePlace(cursor: string): DirectoryPlace {
+  const [, run, sortKey] = /^(name|other):([^\0]+)$/.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
+  if (!sortKey) throw invalid('Give the `next` of the page before.', 'after');
+  return { run: run as DirectoryPlace['run'], sortKey };
+}
