@@ -31,6 +31,8 @@ export const personReport = z.object({
   reported: z.object({
     /** Null while they have no account. */
     userId: z.string().nullable(),
+    /** What `/desk/people/:id` takes for them. */
+    deskId: z.string(),
     email: z.string(),
     suspended: z.boolean(),
     /** The name and the other text of the profile as they were when reported. */

@@ -4,7 +4,7 @@ import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import type { Person } from '../../../../test/support/forum';
 import { useForum } from '../../../../test/support/use-forum';
 
-const forum = useForum();
+const forum = useForum({ push: true });
 const two = async () => (await forum.addPeople(2)) as [Person, Person];
 const to = (person: Person) => ({ body: { toUserId: person.id } });
 const at = ({ id }: { id: string }) => ({ params: { id } });
@@ -17,6 +17,13 @@ describe('connections', () => {
     const request = await ask(a, b);
     expect(request).toMatchObject({ fromUserId: a.id, toUserId: b.id, state: 'pending', respondedAt: null });
     await expect.poll(() => socketB.events('connections:changed')).toEqual([{ news: 'requested' }]);
+    expect(await forum.pushesTo(b)).toEqual([
+      {
+        title: 'New connection request',
+        body: 'Someone at the forum would like to connect.',
+        path: '/people/requests',
+      },
+    ]);
     expect(await a.refusal('POST /connections', to(b))).toEqual([409, 'already_requested']);
     expect(await a.refusal('POST /connections/:id/accept', at(request))).toEqual([403, 'forbidden']);
 

@@ -1,8 +1,10 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { DirectoryFilter } from '@core/types/api/people';
+import { contains } from '../../lib/db/contains';
 import type { Actor } from '../../types/actor';
 import type { Db, Dialect, Tx } from '../../types/database';
 import { chunks } from '../../utils/chunks';
+import { REVIEWER_DOMAIN } from '../../utils/desk-text';
 import { directoryEntry, type DirectoryPlace } from '../../utils/directory-text';
 
 export interface DirectorySearch {
@@ -10,9 +12,6 @@ export interface DirectorySearch {
   words: string[];
   filter: DirectoryFilter;
 }
-
-const holds = (column: 'nameText' | 'allText', text: string): Expression<SqlBool> =>
-  sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
 /** The ids that a filter keeps to. Starting from these few is quicker than testing everyone. */
 function idsOf(
@@ -47,11 +46,11 @@ export function selectMatches(
   let query = db
     .selectFrom('directory')
     .select(['userId', 'sortKey'])
-    .where(({ and, not }) => {
-      const byName = and(words.map((word) => holds('nameText', ` ${word}`)));
+    .where(({ and, not, ref }) => {
+      const byName = and(words.map((word) => contains(ref('nameText'), ` ${word}`)));
       return place.run === 'name'
         ? byName
-        : and([...words.map((word) => holds('allText', word)), not(byName)]);
+        : and([...words.map((word) => contains(ref('allText'), word)), not(byName)]);
     });
   if (place.sortKey) query = query.where('sortKey', '>', place.sortKey);
   if (filter !== 'all') query = query.where(sql<SqlBool>`"userId" in ${idsOf(db, filter, viewer.id)}`);
@@ -63,7 +62,9 @@ export function selectMatches(
           .select('users.id')
           .whereRef('users.id', '=', 'directory.userId')
           .where('profileComplete', '=', 1)
-          .$if(filter !== 'connections', (listed) => listed.where('directoryVisible', '=', 1))
+          .$if(filter !== 'connections', (listed) =>
+            listed.where('directoryVisible', '=', 1).where('users.email', 'not like', `%${REVIEWER_DOMAIN}`),
+          )
           .where('users.email', 'not in', db.selectFrom('suspensions').select('suspensions.email'))
           .where('users.email', 'not in', blocks.select('blockedEmail').where('blockerId', '=', viewer.id))
           .where('users.id', 'not in', blocks.select('blockerId').where('blockedEmail', '=', viewer.email)),

@@ -2,15 +2,14 @@ import { conflict, tooSoon } from '@core/types/errors';
 import { HOUR } from '@core/types/limits';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import { toIso } from '@core/utils/forum-time';
-import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/context';
-import { takeLock } from '../../lib/db/meta';
 import { count, type Rate } from '../../lib/db/rate-counters';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { deleteAccount } from '../account/profile.service';
 import { getForum } from '../forum/forum.service';
+import { changeList } from '../participants/list-changes.service';
 import { listBlocked } from './blocks.service';
 import { refreshConnections } from './connection-news.service';
 import { otherOf, selectConnectionsOf } from './connections.queries';
@@ -30,16 +29,15 @@ export async function exportMyData(ctx: Context, actor: Actor): Promise<FileAnsw
   return { content: Buffer.from(JSON.stringify(data, null, 2)), fileName: 'my-data.json' };
 }
 
+/** Only organisers with an account count here: an address that nobody has signed in with may be mistyped. */
 export function deleteMyAccount(ctx: Context, actor: Actor): Promise<void> {
-  return ctx.write(async (tx) => {
-    if (isOrganiser(actor)) {
-      await takeLock(tx, 'organisers');
-      if ((await selectOrganiserIds(tx)).every((id) => id === actor.id)) {
-        throw conflict(
-          'last_organiser',
-          'You are the last organiser. Another must have signed in before you can delete your account.',
-        );
-      }
+  return changeList(ctx, async (tx) => {
+    const organisers = await selectOrganiserIds(tx);
+    if (organisers.length === 1 && organisers[0] === actor.id) {
+      throw conflict(
+        'last_organiser',
+        'You are the last organiser. Another must have signed in before you can delete your account.',
+      );
     }
     await deleteAccount(ctx, tx, actor.id);
   });

@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
 import type { Person } from '../../../../test/support/forum';
 import { ownForum, useForum } from '../../../../test/support/use-forum';
+import { REVIEWER_DOMAIN } from '../../utils/desk-text';
 
 const forum = useForum();
 const to = (person: Person) => ({ body: { toUserId: person.id } });
@@ -26,6 +27,7 @@ describe('what a stranger can learn', () => {
       role: 'speaker',
     });
     const unfinished = await forum.addPerson({ displayName: 'Planted Unfinished', profileComplete: false });
+    const reviewer = await forum.addPerson({ displayName: 'Planted Reviewer', email: `a${REVIEWER_DOMAIN}` });
     const suspended = await forum.addPerson({ displayName: 'Planted Suspended' });
     await forum.ctx.write((tx) =>
       tx.insertInto('suspensions').values({ email: suspended.email, createdAt: 0 }).execute(),
@@ -40,7 +42,7 @@ describe('what a stranger can learn', () => {
       await search(stranger, '', filter);
     }
     expect(await search(stranger, open.email)).toEqual([]);
-    for (const person of [hidden, unfinished, suspended]) {
+    for (const person of [hidden, unfinished, reviewer, suspended]) {
       expect(await stranger.refusal('GET /users/:id', at(person))).toEqual(NOT_FOUND);
       expect(await stranger.refusal('GET /users/:id/vcard', at(person))).toEqual(NOT_FOUND);
     }
@@ -164,10 +166,17 @@ it('keeps a report, with the profile as it was, until an organiser other than it
   expect(await forum.organiser.call('GET /person-reports')).toMatchObject([
     { outcome: null, reporter: null, reported: { displayName: 'Rude Name', profileText: 'Rude title' } },
   ]);
-  await forum.organiser.call('POST /person-reports/handle', {
-    body: { ids: [report.id], outcome: 'warned' },
+  const [{ reported }] = await forum.organiser.call('GET /person-reports');
+  await forum.organiser.call('PUT /desk/people/:id/suspension', {
+    params: { id: reported.deskId },
+    body: {},
   });
-  expect(await forum.organiser.call('GET /person-reports')).toMatchObject([{ outcome: 'warned' }]);
+  await forum.organiser.call('POST /person-reports/handle', {
+    body: { ids: [report.id], outcome: 'suspended' },
+  });
+  expect(await forum.organiser.call('GET /person-reports')).toMatchObject([
+    { outcome: 'suspended', reported: { suspended: true } },
+  ]);
 });
 
 describe('my data', () => {

@@ -8,6 +8,7 @@ type Report = PeopleTables['personReports'];
 export type ReportRow = Report & {
   reporterName: string | null;
   reportedId: string | null;
+  deskId: string | null;
   suspendedAt: number | null;
 };
 
@@ -19,11 +20,12 @@ export async function insertReport(tx: Tx, report: Omit<Report, 'outcome' | 'han
 export async function selectReports(db: Db, readerEmail: string): Promise<ReportRow[]> {
   const reports = db
     .selectFrom('personReports')
+    .innerJoin('participants', 'participants.email', 'reportedEmail')
     .leftJoin('users as reporter', 'reporter.id', 'reporterId')
     .leftJoin('users as reported', 'reported.email', 'reportedEmail')
     .leftJoin('suspensions', 'suspensions.email', 'reportedEmail')
     .selectAll('personReports')
-    .select(['reporter.displayName as reporterName', 'reported.id as reportedId'])
+    .select(['reporter.displayName as reporterName', 'reported.id as reportedId', 'deskId'])
     .select('suspensions.createdAt as suspendedAt')
     .where('reportedEmail', '!=', readerEmail);
   const open = await reports.where('outcome', 'is', null).orderBy('personReports.createdAt').execute();
@@ -33,6 +35,18 @@ export async function selectReports(db: Db, readerEmail: string): Promise<Report
     .limit(PEOPLE_LIMITS.handledReports)
     .execute();
   return [...open, ...handled];
+}
+
+export async function hasReportWithoutIds(db: Db): Promise<boolean> {
+  const found = await db
+    .selectFrom('personReports')
+    .innerJoin('participants', 'participants.email', 'reportedEmail')
+    .leftJoin('users', 'users.email', 'reportedEmail')
+    .select('personReports.id')
+    .where('users.id', 'is', null)
+    .where('deskId', 'is', null)
+    .executeTakeFirst();
+  return found !== undefined;
 }
 
 export const selectReportsBy = (db: Db, reporterId: string): Promise<Report[]> =>

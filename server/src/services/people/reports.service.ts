@@ -9,11 +9,12 @@ import { count, type Rate } from '../../lib/db/rate-counters';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import { recordAction } from '../audit/audit.service';
+import { indexList } from '../participants/list-changes.service';
 import { queueNotice } from '../push/push.service';
 import { lockOther } from './blocks.service';
 import { selectOrganiserIds } from './persons.queries';
 import { toCard } from './persons.service';
-import { closeReports, insertReport, selectReports } from './reports.queries';
+import { closeReports, hasReportWithoutIds, insertReport, selectReports } from './reports.queries';
 
 const REPORTS: Rate = { limit: PEOPLE_LIMITS.reportsPerDay, window: DAY };
 
@@ -48,6 +49,8 @@ export function reportPerson(ctx: Context, actor: Actor, userId: string, input: 
 
 /** An organiser never reads a report about themselves, which would name the reporter. */
 export async function listReports(ctx: Context, actor: Actor): Promise<PersonReport[]> {
+  // This gives a desk id to someone who has deleted their account, so that they can still be suspended.
+  if (await hasReportWithoutIds(ctx.db)) await indexList(ctx);
   return (await selectReports(ctx.db, actor.email)).map((row) => ({
     id: row.id,
     reason: row.reason,
@@ -56,6 +59,7 @@ export async function listReports(ctx: Context, actor: Actor): Promise<PersonRep
     reporter: row.reporterId ? { id: row.reporterId, displayName: row.reporterName ?? '' } : null,
     reported: {
       userId: row.reportedId,
+      deskId: row.reportedId ?? row.deskId ?? '',
       email: row.reportedEmail,
       suspended: row.suspendedAt !== null,
       displayName: row.reportedName,

@@ -2,12 +2,14 @@ import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
 import { chunks } from '../../utils/chunks';
+import { isReviewer } from '../../utils/desk-text';
 import type { PersonRow } from './persons.queries';
 
 export type Viewer = Pick<Actor, 'id' | 'role'>;
 
 const isPublic = (person: PersonRow): boolean =>
-  person.speakerId !== null || (person.directoryVisible === 1 && person.profileComplete === 1);
+  person.speakerId !== null ||
+  (person.directoryVisible === 1 && person.profileComplete === 1 && !isReviewer(person.email));
 
 /**
  * The ids of those whose profile `viewer` may see. A hidden person is seen as a speaker, and by
