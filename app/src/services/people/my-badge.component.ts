@@ -1,0 +1,90 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { Api } from '../../lib/api';
+import { Connectivity } from '../../lib/connectivity';
+import { CurrentForum } from '../../lib/current-forum';
+import { savedResource } from '../../lib/resource';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { QrComponent } from '../../lib/ui/qr.component';
+import { Account } from '../account/account.service';
+import { IdentityComponent } from './identity.component';
+
+@Component({
+  selector: 'app-my-badge',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IdentityComponent, LoadStateComponent, QrComponent],
+  template: `
+    @if (badge.value(); as badge) {
+      <div class="stack pad">
+        <div class="pass console">
+          <p class="label">{{ forum()?.name }}</p>
+          <app-identity [person]="card()" />
+          <div class="code"><app-qr label="My badge’s QR code" [value]="badge.link" /></div>
+        </div>
+        <p class="muted">
+          Let someone scan this to open your profile and connect.
+          @if (!me().directoryVisible) {
+            You are hidden from the directory, but whoever scans it can see your profile.
+          }
+        </p>
+        <button type="button" class="btn quiet small" [disabled]="!online()" (click)="renew()">
+          Replace this code
+        </button>
+      </div>
+    } @else {
+      <app-load-state [source]="badge" />
+    }
+  `,
+  styles: `
+    .stack {
+      gap: var(--s3);
+      max-width: 400px;
+      margin-inline: auto;
+    }
+    .pass {
+      overflow: hidden;
+      border: 1px solid var(--rule);
+      border-top: 6px solid var(--accent);
+      border-radius: var(--radius);
+    }
+    .label {
+      padding: var(--s4) var(--s4) 0;
+    }
+    .code {
+      padding: var(--s2);
+      background: #fff;
+    }
+    app-qr {
+      width: 264px;
+      margin-inline: auto;
+    }
+    .muted {
+      text-align: center;
+    }
+  `,
+})
+export class MyBadgeComponent {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly me = inject(Account).me;
+  protected readonly forum = inject(CurrentForum).forum;
+  protected readonly online = inject(Connectivity).online;
+  protected readonly card = computed(() => ({ ...this.me(), speaker: this.me().role === 'speaker' }));
+  protected readonly badge = savedResource('badge', () => this.api.call('GET /me/badge'));
+
+  protected async renew(): Promise<void> {
+    const sure = await this.dialogs.confirm({
+      heading: 'Replace your badge’s code?',
+      text: 'Copies of the old one stop working. If you are hidden, those who only scanned it lose sight of your profile. Your connections stay.',
+      confirm: 'Replace',
+    });
+    if (!sure) return;
+    try {
+      this.badge.set(await this.api.call('POST /me/badge/renew'));
+      this.dialogs.toast('Your badge has a new code');
+    } catch (error) {
+      this.dialogs.failure(error);
+    }
+  }
+}

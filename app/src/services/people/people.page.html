@@ -1,0 +1,81 @@
+<app-page heading="People" [scroll]="false">
+  <a actions class="icon-btn" appLink="requests" aria-label="Requests">
+    <app-icon [icon]="icons.personAddOutline" />
+  </a>
+  <a actions class="btn small" appLink="badge"><app-icon [icon]="icons.qrCodeOutline" />Badge</a>
+
+  <div toolbar>
+    <app-search label="Name, title or organisation" [disabled]="!online()" [(value)]="directory.text" />
+    <div class="chips" role="group" aria-label="Show">
+      @for (filter of filters; track filter) {
+        <button
+          type="button"
+          class="chip"
+          [disabled]="!online()"
+          [attr.aria-pressed]="filter === (online() ? directory.filter() : 'connections')"
+          (click)="directory.filter.set(filter)"
+        >
+          {{ labels[filter].label }}
+        </button>
+      }
+    </div>
+  </div>
+
+  @if (waiting(); as text) {
+    <a class="row tracked waiting" appLink="requests">
+      <span class="row-main row-title">{{ text }}</span>
+      <app-icon [icon]="icons.chevronForward" />
+    </a>
+  }
+  <p class="sr-only" role="status">{{ summary() }}</p>
+
+  @let results = directory.results.value();
+  @if (!online()) {
+    @if (savedPeople().length > 0) {
+      <p class="notice">Search needs a connection. These are your saved connections.</p>
+      <app-directory-list [people]="savedPeople()" />
+    } @else {
+      <div class="message">
+        <app-empty
+          heading="You're offline"
+          text="Search needs a connection. It comes back by itself."
+          [icon]="icons.cloudOfflineOutline"
+        />
+      </div>
+    }
+  } @else if (!results || directory.results.error()) {
+    <div class="message"><app-load-state [source]="failure" /></div>
+  } @else if (directory.people().length > 0) {
+    <app-directory-list
+      [people]="directory.people()"
+      [search]="results.query.filter + results.query.q"
+      (nearEnd)="directory.paging() === 'idle' && directory.loadMore()"
+    />
+    @if (directory.paging() === 'failed') {
+      <div class="notice cluster" role="alert">
+        <span class="grow">Couldn't load — retry</span>
+        <button type="button" class="btn small" (click)="directory.loadMore()">Retry</button>
+      </div>
+    }
+  } @else {
+    <div class="message">
+      @if (results.query.q; as text) {
+        <app-empty
+          heading="Nobody matches"
+          [text]="'Nothing was found for “' + text + '”. Try part of a name, or an organisation.'"
+          [icon]="icons.searchOutline"
+        >
+          @if (results.query.filter !== 'all') {
+            <button type="button" class="btn" (click)="directory.filter.set('all')">Search everyone</button>
+          }
+        </app-empty>
+      } @else {
+        <app-empty
+          [heading]="labels[results.query.filter].none"
+          [text]="labels[results.query.filter].why"
+          [icon]="icons.peopleOutline"
+        />
+      }
+    </div>
+  }
+</app-page>

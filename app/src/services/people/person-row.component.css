@@ -1,0 +1,45 @@
+:host {
+  display: block;
+  container-type: inline-size;
+}
+.row {
+  height: 100%;
+  padding-block: 0;
+  border-bottom-color: var(--row-rule, var(--rule));
+}
+.row-main {
+  gap: 0;
+}
+/* Names in right-to-left scripts stay beside their avatar. */
+.truncate {
+  text-align: left;
+}
+.row-meta:empty {
+  display: none;
+}
+.badges {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-end;
+  gap: var(--s1);
+}
+
+/* With large text, badges take the job title's line, and leave the width to the name. */
+@container (max-width: 18rem) {
+  .row {
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr);
+    align-content: center;
+    row-gap: 0;
+  }
+  app-avatar {
+    grid-row: span 2;
+  }
+  .job {
+    display: none;
+  }
+  .badges {
+    flex-direction: row;
+    overflow: hidden;
+  }
+}

@@ -1,0 +1,125 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { PersonProfile } from '@core/types/api/people';
+import {
+  banOutline,
+  chevronForward,
+  downloadOutline,
+  eyeOffOutline,
+  flagOutline,
+  mailOutline,
+  micOutline,
+  personRemoveOutline,
+} from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { hasCode } from '../../lib/api-error';
+import { Connectivity } from '../../lib/connectivity';
+import { loader } from '../../lib/resource';
+import { saveFile } from '../../lib/save-file';
+import { Socket } from '../../lib/socket';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Account } from '../account/account.service';
+import { Blocks } from './blocks.service';
+import { ConnectComponent } from './connect.component';
+import { Connections } from './connections.service';
+import { IdentityComponent } from './identity.component';
+import { Safety } from './safety.service';
+
+const SAVED_CARD_ONLY = {
+  bio: null,
+  speakerId: null,
+  blocked: false,
+  acceptsConnections: false,
+  acceptsMeetings: false,
+  connectAgainAt: null,
+};
+
+@Component({
+  selector: 'app-person-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    ConnectComponent,
+    EmptyComponent,
+    IconComponent,
+    IdentityComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+  ],
+  templateUrl: './person.page.html',
+  styles: `
+    .strip {
+      position: static;
+    }
+    .actions {
+      border-bottom: 1px solid var(--rule);
+    }
+    .prose {
+      border-bottom: 1px solid var(--rule);
+    }
+    button.row:disabled {
+      opacity: 0.5;
+    }
+  `,
+})
+export class PersonPage {
+  readonly id = input.required<string>();
+
+  private readonly api = inject(Api);
+  private readonly account = inject(Account);
+  private readonly blocks = inject(Blocks);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly connections = inject(Connections);
+  protected readonly safety = inject(Safety);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly icons = {
+    banOutline,
+    chevronForward,
+    downloadOutline,
+    eyeOffOutline,
+    flagOutline,
+    mailOutline,
+    micOutline,
+    personRemoveOutline,
+  };
+
+  protected readonly isMe = computed(() => this.id() === this.account.me().id);
+  protected readonly blocked = computed(() => this.blocks.ids().has(this.id()));
+  protected readonly connection = computed(() => this.connections.byPerson().get(this.id()));
+  protected readonly connected = computed(() => this.connection()?.state === 'accepted');
+
+  /** What a profile holds, and whether it may be seen at all, follows from these. */
+  private readonly relation = computed(() => `${this.connection()?.state} ${this.blocked()}`);
+  protected readonly profile = loader(
+    () => {
+      this.relation();
+      return this.api.call('GET /users/:id', { params: { id: this.id() } });
+    },
+    { keepPrevious: true, reloadOn: [inject(Socket).on('me:changed')] },
+  );
+  protected readonly unavailable = computed(() => hasCode(this.profile.error(), 'not_found'));
+
+  /** Offline, a connection's saved card stands in for the profile. */
+  protected readonly person = computed<PersonProfile | undefined>(() => {
+    const saved = this.online() ? undefined : this.connection()?.person;
+    return this.profile.value() ?? (saved && { ...saved, ...SAVED_CARD_ONLY });
+  });
+
+  protected async saveContact(): Promise<void> {
+    try {
+      await saveFile(await this.api.download('GET /users/:id/vcard', { params: { id: this.id() } }));
+    } catch (error) {
+      this.dialogs.failure(error);
+    }
+  }
+
+  /** Characters such as `?` are allowed in an address, and must not become a mail's headers. */
+  protected mailto(email: string): string {
+    return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+  }
+}

@@ -1,0 +1,63 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { chevronForward, downloadOutline, trashOutline } from 'ionicons/icons';
+import { Connectivity } from '../../lib/connectivity';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Account } from '../account/account.service';
+import { Blocks } from './blocks.service';
+import { MyData } from './my-data.service';
+import { Safety } from './safety.service';
+
+const CHOICES = [
+  {
+    key: 'directoryVisible',
+    label: 'Visible in directory',
+    hint: 'When off, only your connections, meeting partners and those who scan your badge see your profile. Speakers stay on their sessions.',
+  },
+  {
+    key: 'shareContact',
+    label: 'Share my e-mail with connections',
+    hint: 'They can save you as a contact. Organisers always see it.',
+  },
+  { key: 'meetingsEnabled', label: 'Take meeting requests', hint: 'Meetings that you already have stay.' },
+] as const;
+
+@Component({
+  selector: 'app-privacy-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AvatarComponent, IconComponent, LinkDirective, LoadStateComponent, PageComponent],
+  templateUrl: './privacy.page.html',
+  styles: `
+    .strip {
+      position: static;
+    }
+    .row > .error {
+      color: var(--danger);
+    }
+  `,
+})
+export class PrivacyPage {
+  private readonly account = inject(Account);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly me = this.account.me;
+  protected readonly blocked = inject(Blocks).list;
+  protected readonly myData = inject(MyData);
+  protected readonly safety = inject(Safety);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly choices = CHOICES;
+  protected readonly icons = { chevronForward, downloadOutline, trashOutline };
+
+  protected async choose(key: (typeof CHOICES)[number]['key'], control: HTMLInputElement): Promise<void> {
+    try {
+      await this.account.update({ [key]: control.checked });
+    } catch (error) {
+      control.checked = this.me()[key];
+      this.dialogs.failure(error);
+    }
+  }
+}

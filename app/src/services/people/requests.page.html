@@ -1,0 +1,70 @@
+<app-page heading="Requests">
+  @if (connections.list.value()) {
+    @if (!online()) {
+      <p class="notice">Answering and withdrawing need a connection.</p>
+    }
+    @if (incoming().length > 0) {
+      <section>
+        <h2 class="strip">
+          Waiting for you <span>{{ connections.incoming().length }}</span>
+        </h2>
+        <ul class="rows">
+          @for (request of incoming(); track request.id) {
+            <li>
+              <app-person-row [person]="request.person" />
+              <app-answer-buttons [request]="request" />
+            </li>
+          }
+        </ul>
+      </section>
+    } @else if (connections.outgoing().length + recent().length > 0) {
+      <h2 class="strip">Waiting for you</h2>
+      <p class="row muted">Nobody is waiting for your answer.</p>
+    } @else {
+      <app-empty heading="No requests" text="When someone asks to connect, you answer here." [icon]="icon">
+        <a class="btn" appLink="badge">Show my badge</a>
+      </app-empty>
+    }
+
+    @if (connections.outgoing().length > 0) {
+      <section>
+        <h2 class="strip">
+          Sent <span>{{ connections.outgoing().length }}</span>
+        </h2>
+        <ul class="rows">
+          @for (request of connections.outgoing(); track request.id) {
+            <li class="sent">
+              <app-person-row [person]="request.person" />
+              <button
+                type="button"
+                class="btn quiet small"
+                [attr.aria-label]="'Withdraw the request to ' + request.person.displayName"
+                [disabled]="!online() || connections.isBusy(request.person.id)"
+                (click)="connections.remove(request)"
+              >
+                Withdraw
+              </button>
+            </li>
+          }
+        </ul>
+      </section>
+    }
+
+    @if (recent().length > 0) {
+      <section>
+        <h2 class="strip">Recently connected</h2>
+        <ul class="rows">
+          @for (connection of recent(); track connection.id) {
+            <li>
+              <app-person-row [person]="connection.person"
+                ><span class="badge go">Connected</span></app-person-row
+              >
+            </li>
+          }
+        </ul>
+      </section>
+    }
+  } @else {
+    <app-load-state [source]="connections.list" />
+  }
+</app-page>

@@ -1,0 +1,58 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { personAddOutline } from 'ionicons/icons';
+import { Connectivity } from '../../lib/connectivity';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { AnswerButtonsComponent } from './answer-buttons.component';
+import { Connections } from './connections.service';
+import { PersonRowComponent } from './person-row.component';
+
+const RECENT = 5;
+/** A popular speaker's further requests move up as these are answered. */
+const SHOWN = 100;
+
+@Component({
+  selector: 'app-requests-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    AnswerButtonsComponent,
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    PersonRowComponent,
+  ],
+  templateUrl: './requests.page.html',
+  styles: `
+    li {
+      --row-rule: transparent;
+      border-bottom: 1px solid var(--rule);
+    }
+    app-answer-buttons {
+      max-width: 26rem;
+      padding: 0 var(--s4) var(--s3) 76px;
+    }
+    .sent {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      justify-content: flex-end;
+    }
+    .sent app-person-row {
+      flex: 1 1 16rem;
+    }
+  `,
+})
+export class RequestsPage {
+  protected readonly connections = inject(Connections);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly icon = personAddOutline;
+  protected readonly incoming = computed(() => this.connections.incoming().slice(0, SHOWN));
+  protected readonly recent = computed(() =>
+    [...this.connections.accepted()]
+      .sort((one, other) => (other.respondedAt ?? '').localeCompare(one.respondedAt ?? ''))
+      .slice(0, RECENT),
+  );
+}
