@@ -1,5 +1,7 @@
 import type { ChangedPeople } from '../../lib/feature-shape';
 import type { Db, Tx } from '../../types/database';
+import type { ImportedSession } from '../../types/import-plan';
+import { chunks } from '../../utils/chunks';
 
 export const countPeople = (db: Db): Promise<{ registered: number; accounts: number }> =>
   db
@@ -46,4 +48,25 @@ export async function deleteSpeakers(tx: Tx): Promise<{ speakerIds: string[]; se
   await tx.deleteFrom('images').where('id', 'in', tx.selectFrom('speakers').select('photoId')).execute();
   const speakers = await tx.deleteFrom('speakers').returning('id').execute();
   return { speakerIds: speakers.map(({ id }) => id), sessionIds: sessions.map(({ sessionId }) => sessionId) };
+}
+
+/** An imported session remembers the speakers that its file named. */
+export async function forgetImportedSpeakers(tx: Tx): Promise<void> {
+  for (const chunk of chunks(await tx.selectFrom('importedSessions').selectAll().execute())) {
+    const rows = chunk.map((row) => {
+      const imported: ImportedSession = {
+        ...(JSON.parse(row.imported) as ImportedSession),
+        speakers: [],
+        speakerIds: [],
+      };
+      return { ...row, imported: JSON.stringify(imported) };
+    });
+    await tx
+      .insertInto('importedSessions')
+      .values(rows)
+      .onConflict((clash) =>
+        clash.column('sessionId').doUpdateSet(({ ref }) => ({ imported: ref('excluded.imported') })),
+      )
+      .execute();
+  }
 }

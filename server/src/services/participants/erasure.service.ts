@@ -8,6 +8,7 @@ import { scrubDeletedRows } from '../../lib/db/scrub';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { announcePeople } from '../account/people-changes.service';
+import { publishSpeakers } from '../agenda/speakers.service';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
 import { recordChanges } from '../sync/changes.service';
@@ -16,6 +17,7 @@ import {
   deleteEveryone,
   deleteOutgoing,
   deleteSpeakers,
+  forgetImportedSpeakers,
   selectEveryone,
 } from './erasure.queries';
 import { changeList } from './list-changes.service';
@@ -31,8 +33,8 @@ export async function getErasureStatus(ctx: Context, actor: Actor): Promise<Eras
 
 async function eraseSpeakers(ctx: Context, tx: Tx): Promise<void> {
   const { speakerIds, sessionIds } = await deleteSpeakers(tx);
-  await recordChanges(ctx, tx, 'speakers', speakerIds);
-  await recordChanges(ctx, tx, 'speakerTexts', speakerIds);
+  await forgetImportedSpeakers(tx);
+  await publishSpeakers(ctx, tx, speakerIds);
   await recordChanges(ctx, tx, 'sessions', sessionIds);
 }
 

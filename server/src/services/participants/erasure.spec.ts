@@ -10,10 +10,12 @@ describe('erasing all personal data', () => {
   const forum = useForum({ sample: true });
 
   async function everyTable() {
-    const tables: Record<string, string> = {};
+    const tables: Record<string, Record<string, unknown>[]> = {};
     for (const { name } of await forum.ctx.db.introspection.getTables()) {
-      const { rows } = await sql`select * from ${sql.table(name)}`.execute(forum.ctx.db);
-      tables[name] = JSON.stringify(rows, (key, value) => (key === 'data' ? undefined : value));
+      const { rows } = await sql<Record<string, unknown>>`select * from ${sql.table(name)}`.execute(
+        forum.ctx.db,
+      );
+      tables[name] = rows.map((row) => ({ ...row, data: undefined }));
     }
     return tables;
   }
@@ -27,6 +29,8 @@ describe('erasing all personal data', () => {
       .toBuffer();
     const { photoUrl } = await person.call('PUT /me/photo', { file: { name: 'me.png', content } });
     const { pushAlias } = await person.call('PATCH /me', { body: { bio: 'planted bio' } });
+    const programme = `title,start,end,speakers\nTides,${sample.forum.startDate} 09:00,${sample.forum.startDate} 10:00,planted speaker`;
+    await organiser.call('POST /import/agenda', { file: { name: 'more.csv', content: programme } });
     forum.mail.refuse = () => 451;
     const banned = await organiser.call('POST /desk/people', {
       body: { email: 'planted@example.org', name: 'planted name' },
@@ -49,14 +53,23 @@ describe('erasing all personal data', () => {
       400,
       'invalid',
     ]);
+    // What people wrote counts too, also in a row that no longer names them.
+    const words = Object.values(await everyTable())
+      .flat()
+      .filter((row) => ['userId', 'requesterId', 'reporterId'].some((column) => column in row))
+      .flatMap(({ text, note, comment, reason }) => [text, note, comment, reason])
+      .filter((value) => typeof value === 'string' && value.length > 20);
     await fresh.call('POST /erasure', { body });
 
     const traces = [
+      ...words,
       ...['planted', pushAlias, photoUrl.split('/').at(-1)],
       ...sample.people.flatMap(({ id, email, displayName }) => [id, displayName, email]),
     ].filter((trace) => trace !== organiser.email);
     const left = Object.entries(await everyTable()).flatMap(([table, rows]) =>
-      traces.filter((trace) => rows.includes(trace)).map((trace) => `${table}: ${trace}`),
+      traces
+        .filter((trace) => JSON.stringify(rows).includes(JSON.stringify(trace).slice(1, -1)))
+        .map((trace) => `${table}: ${trace}`),
     );
     expect(left).toEqual([]);
     if (!onPostgres) {

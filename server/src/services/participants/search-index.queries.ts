@@ -46,12 +46,10 @@ export async function indexSome(tx: Tx): Promise<void> {
     .insertInto('participants')
     .values(indexed)
     .onConflict((clash) =>
-      clash
-        .column('email')
-        .doUpdateSet(({ ref }) => ({
-          deskId: ref('excluded.deskId'),
-          searchText: ref('excluded.searchText'),
-        })),
+      clash.column('email').doUpdateSet(({ ref }) => ({
+        deskId: ref('excluded.deskId'),
+        searchText: ref('excluded.searchText'),
+      })),
     )
     .execute();
 }
