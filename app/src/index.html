@@ -14,6 +14,7 @@
     <meta name="mobile-web-app-capable" content="yes" />
     <meta name="apple-mobile-web-app-status-bar-style" content="black-translucent" />
     <link rel="icon" href="favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
   </head>
   <body>

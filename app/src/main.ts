@@ -1,4 +1,9 @@
-import { inject, provideAppInitializer, provideBrowserGlobalErrorListeners } from '@angular/core';
+import {
+  ErrorHandler,
+  inject,
+  provideAppInitializer,
+  provideBrowserGlobalErrorListeners,
+} from '@angular/core';
 import { bootstrapApplication } from '@angular/platform-browser';
 import {
   provideRouter,
@@ -12,8 +17,10 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { from } from 'rxjs';
 import { features, routes } from './app.routes';
+import { CrashReports } from './lib/crash-reports';
 import { FEATURES } from './lib/features';
 import { FirstScreen } from './lib/first-screen';
+import { Installation } from './lib/installation';
 import { AppComponent } from './services/shell/app.component';
 import { Startup } from './services/shell/startup.service';
 
@@ -35,6 +42,8 @@ void bootstrapApplication(AppComponent, {
       registrationStrategy: () => from(inject(FirstScreen).shown),
     }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    { provide: ErrorHandler, useExisting: CrashReports },
+    provideAppInitializer(() => void inject(Installation)),
     { provide: FEATURES, useValue: features },
     provideAppInitializer(() => inject(Startup).restore()),
   ],

@@ -12,9 +12,16 @@ type Extra = Partial<Pick<Alarm, 'source' | 'path'>> | null | undefined;
 const withPlugin = <Result>(use: (plugin: LocalNotificationsPlugin) => Promise<Result>): Promise<Result> =>
   import('@capacitor/local-notifications').then(({ LocalNotifications }) => use(LocalNotifications));
 
+/** The plugin takes phones' browsers for unsupported, though they show pushes once they are allowed to. */
+async function inBrowser(read: () => string | Promise<string>): Promise<{ display: string }> {
+  const permission = await read();
+  return { display: permission === 'default' ? 'prompt' : permission };
+}
+
 /** The device's scheduled notifications. In a browser they are timers, which end with the page. */
 @Injectable({ providedIn: 'root' })
 export class Notifications {
+  private readonly native = Capacitor.isNativePlatform();
   private readonly android = Capacitor.getPlatform() === 'android';
   private readonly allowed = signal<NotificationPermission | undefined>(undefined);
   private readonly punctual = signal(true);
@@ -32,12 +39,20 @@ export class Notifications {
       );
       this.punctual.set(setting?.exact_alarm === 'granted');
     }
-    await this.note(withPlugin((plugin) => plugin.checkPermissions()));
+    await this.note(
+      this.native
+        ? withPlugin((plugin) => plugin.checkPermissions())
+        : inBrowser(() => Notification.permission),
+    );
   }
 
   /** Shows the system's question. Call it from a tap. */
   request(): Promise<void> {
-    return this.note(withPlugin((plugin) => plugin.requestPermissions()));
+    return this.note(
+      this.native
+        ? withPlugin((plugin) => plugin.requestPermissions())
+        : inBrowser(() => Notification.requestPermission()),
+    );
   }
 
   /** Opens Android's "Alarms & reminders" setting. */

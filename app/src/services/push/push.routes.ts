@@ -1,3 +1,23 @@
+import { notificationsOutline } from 'ionicons/icons';
 import type { Feature } from '../../types/feature';
 
-export const pushFeature: Feature = {};
+export const pushFeature: Feature = {
+  details: [
+    {
+      path: 'notifications',
+      loadComponent: () => import('./notifications.page').then((m) => m.NotificationsPage),
+    },
+  ],
+  more: [
+    {
+      group: 'Settings',
+      order: 10,
+      label: 'Notification settings',
+      hint: 'Reminders and pushes',
+      icon: notificationsOutline,
+      path: 'notifications',
+    },
+  ],
+  boot: () => import('./device.lifecycle').then((m) => m.DeviceLifecycle),
+  lifecycle: () => import('./push.service').then((m) => m.Push),
+};

@@ -1,0 +1,68 @@
+import { inject, Injectable, Injector } from '@angular/core';
+import { toObservable } from '@angular/core/rxjs-interop';
+import { Capacitor } from '@capacitor/core';
+import { NATIVE_LINK_PATHS } from '@core/utils/app-links';
+import { filter, firstValueFrom } from 'rxjs';
+import { ApiError } from '../../lib/api-error';
+import { startBugsnag } from '../../lib/bugsnag';
+import { CrashReports } from '../../lib/crash-reports';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { LazyCode } from '../../lib/lazy-code';
+import { Navigation } from '../../lib/navigation';
+import { serverAddress } from '../../lib/server-address';
+import type { Lifecycle } from '../../types/feature';
+
+/** Screens with nothing behind them. */
+const FIRST_SCREENS = ['/agenda', '/sign-in', '/welcome'];
+
+/** What the device does for anyone, signed in or not: crash reports, and in the native apps links and Back. */
+@Injectable({ providedIn: 'root' })
+export class DeviceLifecycle implements Lifecycle {
+  private readonly injector = inject(Injector);
+  private readonly navigation = inject(Navigation);
+  private readonly user = inject(Credentials).user;
+  private readonly config = inject(CurrentForum).config.value;
+
+  async start(): Promise<void> {
+    await Promise.all([this.reportCrashes(), Capacitor.isNativePlatform() && this.joinSystem()]);
+  }
+
+  private async reportCrashes(): Promise<void> {
+    const { injector } = this;
+    const configs = toObservable(this.config, { injector }).pipe(filter((config) => !!config?.bugsnagApiKey));
+    const config = await firstValueFrom(configs, { defaultValue: undefined });
+    if (!config?.bugsnagApiKey) return;
+    const options = {
+      apiKey: config.bugsnagApiKey,
+      appVersion: config.version,
+      userId: (): string | undefined => this.user()?.id,
+    };
+    const report = await injector.get(LazyCode).load(() => startBugsnag(options));
+    injector.get(CrashReports).errors.subscribe((error) => {
+      // A bad network is no crash. Anything but an Error would be sent whole, with whatever it holds.
+      if (error instanceof ApiError && error.temporary) return;
+      report?.(error instanceof Error ? error : new Error(String(error)));
+    });
+  }
+
+  private async joinSystem(): Promise<void> {
+    const native = await import('../../lib/native/native-app');
+    native.onBack(() => this.goBack(native.leaveApp));
+    await Promise.all([native.onLink((url) => this.openLink(url)), native.styleStatusBar()]);
+  }
+
+  /** Any app on the phone can hand over any address, so only the forum's own screens open. */
+  private openLink({ origin, pathname, search, hash }: URL): void {
+    const ours = origin === (serverAddress || location.origin);
+    if (ours && NATIVE_LINK_PATHS.some((path) => pathname.startsWith(path))) {
+      void this.navigation.open(pathname + search + hash);
+    }
+  }
+
+  private goBack(leave: () => Promise<void>): Promise<unknown> {
+    const [path = ''] = this.navigation.url().split(/[?#]/);
+    if (FIRST_SCREENS.includes(path)) return leave();
+    return path === `/${this.navigation.tab()}` ? this.navigation.open('/agenda') : this.navigation.back();
+  }
+}

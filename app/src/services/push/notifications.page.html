@@ -1,0 +1,96 @@
+<app-page heading="Notification settings">
+  <section class="status stack pad" aria-live="polite">
+    @if (allowed()) {
+      <h2 class="title state on"><app-icon [icon]="icons.notificationsOutline" />Reminders are on</h2>
+      <p class="muted">You are reminded 10 minutes before each starred session and accepted meeting.</p>
+      @if (!push.native && !push.on() && !push.connecting()) {
+        <p class="notice cue">
+          Without push notifications, this browser can remind you only while the app is open.
+        </p>
+      }
+    } @else if (reminders.permission(); as permission) {
+      <h2 class="title state"><app-icon [icon]="icons.notificationsOffOutline" />Reminders are off</h2>
+      @if (installation.byHand) {
+        <p class="muted">An iPhone or iPad shows them once this app is on your Home Screen.</p>
+        <app-install-steps />
+      } @else if (permission === 'prompt') {
+        <p class="muted">
+          Allow notifications to be reminded 10 minutes before each starred session, and to hear when one
+          moves.
+        </p>
+        <button type="button" class="btn primary block" (click)="reminders.ask()">Allow notifications</button>
+      } @else if (push.native) {
+        <p class="muted">
+          Your phone does not let this app show notifications. Badges in the app keep working.
+        </p>
+        <button type="button" class="btn primary block" (click)="openSettings()">Open system settings</button>
+      } @else if (permission === 'denied') {
+        <p class="muted">
+          Your browser blocks notifications from this app. Allow them in its site settings, behind the icon
+          next to the address. For an installed app, look under Notifications in the system settings. Badges
+          in the app keep working.
+        </p>
+        <button type="button" class="btn block" (click)="reminders.refresh()">Check again</button>
+      } @else {
+        <p class="muted">
+          This browser cannot show notifications. Open the app in Chrome, Safari, Firefox or Edge to get them.
+          Badges in the app keep working.
+        </p>
+      }
+    } @else {
+      <p class="muted">Checking this device…</p>
+    }
+  </section>
+
+  @if (allowed() && !reminders.exact()) {
+    <div class="row">
+      <app-icon class="row-icon" [icon]="icons.alarmOutline" />
+      <span class="row-main">
+        <span class="row-title">Reminders may come late</span>
+        <span class="row-meta">Android holds them back by up to an hour until you allow exact alarms.</span>
+      </span>
+      <button type="button" class="btn primary small" (click)="reminders.askExact()">
+        Allow exact alarms
+      </button>
+    </div>
+  }
+  @if (installation.offered()) {
+    <div class="row">
+      <app-icon class="row-icon" [icon]="icons.downloadOutline" />
+      <span class="row-main">
+        <span class="row-title">Keep the forum one tap away</span>
+        <span class="row-meta">The app opens from your home screen, and works offline.</span>
+      </span>
+      <button type="button" class="btn small" (click)="installation.install()">Install the app</button>
+    </div>
+  }
+
+  <h2 class="strip">On all your devices</h2>
+  <label class="row">
+    <span class="row-main">
+      <span class="row-title">Push notifications</span>
+      <span class="row-meta">
+        Changes to your starred sessions, announcements, and meeting and connection requests.
+      </span>
+    </span>
+    <input
+      #toggle
+      type="checkbox"
+      role="switch"
+      class="switch"
+      [checked]="pushEnabled()"
+      [disabled]="!online()"
+      (change)="switchPush(toggle)"
+    />
+  </label>
+  <p class="meta pad">
+    @if (!online()) {
+      You can change this when you are back online.
+    } @else if (push.on()) {
+      Pushes reach this device. News that comes in a burst is merged into one.
+    } @else if (!push.connecting()) {
+      No pushes reach this device. If none of your devices has them, meeting requests that you have not seen
+      come by e-mail.
+    }
+  </p>
+</app-page>

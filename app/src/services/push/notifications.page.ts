@@ -1,0 +1,75 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline } from 'ionicons/icons';
+import { Connectivity } from '../../lib/connectivity';
+import { Installation } from '../../lib/installation';
+import { openNotificationSettings } from '../../lib/native/system-settings';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Account } from '../account/account.service';
+import { Reminders } from '../agenda/reminders.service';
+import { InstallStepsComponent } from './install-steps.component';
+import { Push } from './push.service';
+
+@Component({
+  selector: 'app-notifications',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent, InstallStepsComponent, PageComponent],
+  templateUrl: './notifications.page.html',
+  styles: `
+    .state {
+      display: flex;
+      align-items: center;
+      gap: var(--s3);
+    }
+    .state app-icon {
+      color: var(--cue);
+      font-size: 22px;
+    }
+    .state.on app-icon {
+      color: var(--go);
+    }
+    .status {
+      border-bottom: 1px solid var(--rule);
+    }
+    .row:has(.btn) {
+      flex-wrap: wrap;
+    }
+    .row:has(.btn) .row-main {
+      min-width: 9rem;
+    }
+  `,
+})
+export class NotificationsPage {
+  private readonly account = inject(Account);
+  private readonly dialogs = inject(Dialogs);
+  protected readonly reminders = inject(Reminders);
+  protected readonly push = inject(Push);
+  protected readonly installation = inject(Installation);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly icons = { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline };
+
+  protected readonly allowed = computed(() => this.reminders.permission() === 'granted');
+  protected readonly pushEnabled = computed(() => this.account.me().pushEnabled);
+  protected readonly saving = signal(false);
+
+  ionViewWillEnter(): void {
+    void this.reminders.refresh();
+  }
+
+  protected openSettings(): void {
+    openNotificationSettings().catch(() =>
+      this.dialogs.toast("Open your phone's settings, and allow notifications for this app."),
+    );
+  }
+
+  protected async switchPush(toggle: HTMLInputElement): Promise<void> {
+    if (this.saving()) return;
+    this.saving.set(true);
+    await this.account
+      .update({ pushEnabled: toggle.checked })
+      .catch((error: unknown) => this.dialogs.failure(error));
+    this.saving.set(false);
+    toggle.checked = this.pushEnabled();
+  }
+}
