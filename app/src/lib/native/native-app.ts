@@ -16,8 +16,10 @@ export async function onLink(open: (url: URL) => void): Promise<void> {
 
 /** Android's back button and gesture, when no sheet or question is open. */
 export function onBack(handler: () => unknown): void {
+  // Ionic would ignore Back until a returned promise settles, also while a question about unsaved text is open.
+  const run = (): void => void handler();
   document.addEventListener('ionBackButton', (event) =>
-    (event as BackEvent).detail.register(BACK_PRIORITY, handler),
+    (event as BackEvent).detail.register(BACK_PRIORITY, run),
   );
 }
 

@@ -134,4 +134,9 @@
       }
     </div>
   }
+  <div footer>
+    @defer (when settled()) {
+      <app-notification-nudge />
+    } @error {}
+  </div>
 </app-page>

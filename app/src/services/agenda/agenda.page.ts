@@ -30,6 +30,7 @@ import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { Session } from '../../types/agenda';
 import { agendaItems, indexOfNow } from '../../utils/agenda-days';
 import { TYPE_LABELS } from '../../utils/session-labels';
+import { NotificationNudgeComponent } from '../push/notification-nudge.component';
 import { AgendaDays } from './agenda-days.service';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
@@ -47,6 +48,7 @@ import { TimeStripComponent } from './time-strip.component';
     LinkDirective,
     LoadStateComponent,
     LostBookmarksComponent,
+    NotificationNudgeComponent,
     PageComponent,
     SearchComponent,
     SegmentsComponent,

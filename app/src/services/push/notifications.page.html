@@ -5,7 +5,8 @@
       <p class="muted">You are reminded 10 minutes before each starred session and accepted meeting.</p>
       @if (!push.native && !push.on() && !push.connecting()) {
         <p class="notice cue">
-          Without push notifications, this browser can remind you only while the app is open.
+          Without push notifications, a computer's browser reminds you only while the app is open, and a
+          phone's browser not at all.
         </p>
       }
     } @else if (reminders.permission(); as permission) {
