@@ -8,6 +8,7 @@ import type { SessionValues } from './agenda';
 export interface ImportedSession extends Omit<SessionValues, 'description'> {
   descriptionDigest: string;
   room: string | null;
+  /** Digests of the file's key and name for each. */
   speakers: { key: string; name: string }[];
 }
 

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import type { AgendaImportReport, ChangeKind } from '@core/types/api/agenda-import';
 import { countOf } from '@core/utils/count-of';
 import { CurrentForum } from '../../lib/current-forum';
+import { FiguresComponent } from '../../lib/ui/figures.component';
 import { ChangeListComponent, type ListedChange } from './change-list.component';
 
 const GROUPS: Record<ChangeKind, { heading: string; tone: string }> = {
@@ -39,7 +40,7 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
 @Component({
   selector: 'app-import-report',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ChangeListComponent],
+  imports: [ChangeListComponent, FiguresComponent],
   template: `
     @let result = report();
     <section class="stack pad">
@@ -49,14 +50,7 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
           {{ result.applied ? 'The agenda is up to date with this file.' : 'Nothing has changed yet.' }}
         </p>
       </div>
-      <dl>
-        @for (figure of figures(); track figure.label) {
-          <div [style.--tone]="figure.value ? figure.tone : null">
-            <dt class="label">{{ figure.label }}</dt>
-            <dd class="mono">{{ figure.value.toLocaleString('en') }}</dd>
-          </div>
-        }
-      </dl>
+      <app-figures [figures]="figures()" />
       @if (result.needsConfirmation && !result.applied) {
         <p class="notice danger">
           This file would cancel most of “{{ result.source?.name }}”. If it holds only a part of the
@@ -88,20 +82,6 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
     }
   `,
   styles: `
-    dl {
-      display: grid;
-      grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
-      gap: var(--s3) var(--s2);
-    }
-    dl div {
-      padding-top: var(--s1);
-      border-top: 3px solid var(--tone, var(--rule));
-    }
-    dd {
-      color: var(--tone, var(--muted));
-      font-size: var(--text-display);
-      line-height: 1.2;
-    }
     ul {
       list-style: none;
     }

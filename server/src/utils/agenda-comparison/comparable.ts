@@ -8,6 +8,18 @@ export const nameKey = (name: string | null): string =>
 export const digestOf = (text: string): string =>
   createHash('sha256').update(text).digest('base64url').slice(0, 22);
 
+/** A person in the record of a session. Only digests, so that deleting the speaker leaves no name behind. */
+export const personDigests = ({
+  key,
+  name,
+}: {
+  key: string;
+  name: string;
+}): { key: string; name: string } => ({
+  key: digestOf(key),
+  name: digestOf(nameKey(name)),
+});
+
 export function groupBy<Item>(
   items: Iterable<Item>,
   keyOf: (item: Item) => string | null,

@@ -1,6 +1,6 @@
 import type { SourcedSession } from '../../types/import-plan';
 import type { FileEntry } from '../../types/programme-file';
-import { digestOf, groupBy, nameKey } from './comparable';
+import { digestOf, groupBy, nameKey, personDigests } from './comparable';
 import { pairNearest } from './pair-nearest';
 
 /** What matching looks at. For a session these are the values last imported, so hand edits never break a match. */
@@ -19,7 +19,7 @@ type Source = Omit<FileEntry, 'key' | 'description' | 'speakers'> & { speakers: 
 
 function traitsOf(values: Source, index: number, key: string | null, digest: string): Traits {
   const { title, start, end, room, track, type, cancelled } = values;
-  const speakers = values.speakers.map(({ name }) => nameKey(name));
+  const speakers = values.speakers.map(({ name }) => name);
   const whole = JSON.stringify([title, start, end, room, track, type, cancelled, speakers, digest]);
   return { index, key, title: nameKey(title), start, room: nameKey(room), speakers, gone: cancelled, whole };
 }
@@ -50,7 +50,14 @@ export function matchEntries(
   const matches = entries.map((): SourcedSession | undefined => undefined);
   if (sessions.length === 0) return matches;
   const fresh = new Set(
-    entries.map((entry, index) => traitsOf(entry, index, entry.key, digestOf(entry.description))),
+    entries.map((entry, index) =>
+      traitsOf(
+        { ...entry, speakers: entry.speakers.map(personDigests) },
+        index,
+        entry.key,
+        digestOf(entry.description),
+      ),
+    ),
   );
   const stored = new Set(
     sessions.map(({ imported, sourceKey }, index) =>

@@ -1,7 +1,7 @@
 import type { SessionValues } from '../../types/agenda';
 import type { ImportedSession, SourcedSession } from '../../types/import-plan';
 import type { FileEntry } from '../../types/programme-file';
-import { digestOf, nameKey } from './comparable';
+import { digestOf, nameKey, personDigests } from './comparable';
 import type { RoomPlan } from './room-plan';
 import type { SpeakerPlan } from './speaker-plan';
 
@@ -45,7 +45,7 @@ export function importedValues(
   base?: ImportedSession,
 ): ImportedSession {
   const { title, type, track, room, start, end, cancelled } = entry;
-  const people = entry.speakers.map(({ key, name }) => ({ key, name }));
+  const people = entry.speakers.map(personDigests);
   return {
     ...{ title, type, track, room, start, end, cancelled },
     descriptionDigest: digestOf(entry.description),

@@ -50,7 +50,9 @@ export function sheetTiming(cells: TimeCells, dates: DateReader, times: TimeRead
   const endText = `${cells.endDate} ${cells.end}`.trim();
   const to = readPair(cells.endDate, cells.end, dates);
 
-  const startsAtMidnight = cells.hidesMidnight && cells.start && to?.date && to.clocks.length > 0;
+  const isSerialNumber = /^\d{5}$/.test(cells.start);
+  const startsAtMidnight =
+    (cells.hidesMidnight || isSerialNumber) && cells.start && to?.date && to.clocks.length > 0;
   const startClock = from.clocks[0] ?? (startsAtMidnight ? MIDNIGHT : undefined);
   if (!startClock) return unreadable('start time', '');
   if (!from.date) return unreadable('date', '');

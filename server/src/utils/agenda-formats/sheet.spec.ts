@@ -69,6 +69,7 @@ test('nights, and times that cannot be used', async () => {
   const rows = [
     '2027-05-04,23:00,01:00',
     '2027-05-04,22:00,24:00',
+    ',46512,46512.0625',
     '2027-05-04,11:30,1:00',
     '2027-05-04,TBA,TBA',
     '2027-02-30,9:00,10:00',
@@ -79,6 +80,7 @@ test('nights, and times that cannot be used', async () => {
   expect(await outcome(['Title,Date,Start,End', ...rows.map((row) => `Talk,${row}`)].join('\n'))).toEqual([
     '05-04 21:00 +120',
     '05-04 20:00 +120',
+    '05-04 22:00 +90',
     'It ends before it starts.',
     'Its start “2027-05-04 TBA” cannot be read.',
     'Its start “2027-02-30 9:00” cannot be read.',
