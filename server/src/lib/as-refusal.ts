@@ -6,13 +6,15 @@ const RACE = /^(23503|23505|SQLITE_CONSTRAINT_(FOREIGNKEY|UNIQUE|PRIMARYKEY))$/;
 const OUTAGE = /^(08...|53...|57P0.|SQLITE_(FULL|BUSY|IOERR).*|ECONN.*|EPIPE|ETIMEDOUT)$/;
 const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
 
+export const isRace = (error: unknown): boolean => RACE.test(String((error as { code?: string }).code));
+
 /** What a caller is told of any error. One that is not the caller's doing is logged. */
 export function asRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof Refusal) return error;
   const { code = '', statusCode = 500, message } = error as Error & { code?: string; statusCode?: number };
   if (statusCode === 413) return tooLarge('This request is too large.');
   if (statusCode < 500) return new Refusal(statusCode, 'invalid', message);
-  if (RACE.test(code)) return conflict('conflict', 'Something else changed at the same moment. Try again.');
+  if (isRace(error)) return conflict('conflict', 'Something else changed at the same moment. Try again.');
 
   log.error({ err: error }, 'a request failed');
   return OUTAGE.test(code) || OUTAGE_MESSAGE.test(message)
@@ -20,4 +22,10 @@ export function asRefusal(error: unknown, log: Logger): Refusal {
         retryAfter: 2,
       })
     : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
+/** The same for a socket that is refused as it connects. */
+export function asSocketError(error: unknown, log: Logger): Error {
+  const { code, body } = asRefusal(error, log);
+  return Object.assign(new Error(code), { data: body });
 }

@@ -36,10 +36,20 @@ export class Realtime {
     if (userIds.length > 0) this.io.to(userIds.map(userRoom)).emit(event, ...(payload as never));
   }
 
+  /** The sockets in a room on this node, for `broadcast`. */
+  localSocketsIn(room: string): UserSocket[] {
+    const { adapter, sockets } = this.io.sockets;
+    const found: UserSocket[] = [];
+    for (const id of adapter.rooms.get(room) ?? []) {
+      const socket = sockets.get(id);
+      if (socket) found.push(socket);
+    }
+    return found;
+  }
+
   /** The sockets of one user on this node. */
   localSocketsOf(userId: string): UserSocket[] {
-    const { adapter, sockets } = this.io.sockets;
-    return [...(adapter.rooms.get(userRoom(userId)) ?? [])].flatMap((id) => sockets.get(id) ?? []);
+    return this.localSocketsIn(userRoom(userId));
   }
 
   async attach(server: HttpServer, { pool }: Store, report: (error: unknown) => void): Promise<void> {

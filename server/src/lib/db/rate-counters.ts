@@ -30,6 +30,29 @@ export async function count(tx: Tx, key: string, { limit, window }: Rate, now: n
   return row.count > limit ? row.resetAt - now : 0;
 }
 
+/** A limit of one in a window, for many keys at once. Gives the keys whose turn it was; the others are untouched. */
+export async function takeTurns(tx: Tx, keys: string[], window: number, now: number): Promise<Set<string>> {
+  if (keys.length === 0) return new Set();
+  const rows = await tx
+    .insertInto('rateCounters')
+    .values([...keys].sort().map((key) => ({ key, count: 1, resetAt: now + window })))
+    .onConflict((clash) =>
+      clash
+        .column('key')
+        .doUpdateSet({ resetAt: now + window })
+        .where('rateCounters.resetAt', '<=', now),
+    )
+    .returning('key')
+    .execute();
+  return new Set(rows.map(({ key }) => key));
+}
+
+/** When each of these counters starts afresh. */
+export async function resetTimes(db: Db, keys: string[]): Promise<Map<string, number>> {
+  const rows = await db.selectFrom('rateCounters').select(['key', 'resetAt']).where('key', 'in', keys).execute();
+  return new Map(rows.map(({ key, resetAt }) => [key, resetAt]));
+}
+
 export async function resetCounters(tx: Tx, keys: string[]): Promise<void> {
   await tx.deleteFrom('rateCounters').where('key', 'in', keys).execute();
 }

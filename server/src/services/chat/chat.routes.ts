@@ -1,3 +1,36 @@
 import type { Feature } from '../../lib/context';
+import { hiddenByModerator, restoredByModerator } from '../../utils/message-states';
+import { visibleSession } from '../live/live-sessions.service';
+import { exportChat, messagePage } from './chat-reads.service';
+import { listHeldWords, setHeldWords, setMute } from './chat-rules.service';
+import { addSampleChat } from './chat.sample';
+import {
+  deleteAllMessages,
+  deleteMessage,
+  reportMessage,
+  reviewMessage,
+  withdrawMessagesOf,
+} from './message-changes.service';
+import { sendMessage } from './send-message.service';
 
-export const chat: Feature = {};
+export const chat: Feature = {
+  routes: {
+    async 'GET /messages'(ctx, { actor, query: { sessionId, limit, before } }) {
+      await visibleSession(ctx, actor, sessionId);
+      return messagePage(ctx.db, sessionId, limit, before);
+    },
+    'DELETE /messages/:id': (ctx, { actor, params }) => deleteMessage(ctx, actor, params.id),
+    'POST /messages/:id/report': (ctx, { actor, params }) => reportMessage(ctx, actor, params.id),
+    'POST /messages/:id/hide': (ctx, { actor, params }) => reviewMessage(ctx, actor, params.id, hiddenByModerator),
+    'POST /messages/:id/restore': (ctx, { actor, params }) => reviewMessage(ctx, actor, params.id, restoredByModerator),
+    'PUT /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, true),
+    'DELETE /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, false),
+    'GET /moderation/words': async (ctx) => ({ words: await listHeldWords(ctx.db) }),
+    'PUT /moderation/words': async (ctx, { actor, body }) => ({ words: await setHeldWords(ctx, actor, body.words) }),
+  },
+  socketEvents: { 'chat:send': (ctx, socket, message) => sendMessage(ctx, socket.data.actor, message) },
+  exportPerson: (ctx, userId) => exportChat(ctx.db, userId),
+  erasePerson: withdrawMessagesOf,
+  eraseEveryone: (_ctx, tx) => deleteAllMessages(tx),
+  sample: addSampleChat,
+};

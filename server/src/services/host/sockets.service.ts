@@ -4,7 +4,7 @@ import { invalid } from '@core/types/errors';
 import { MINUTE } from '@core/types/limits';
 import { requireAccess } from '../../guards/access';
 import type { ActionRate } from '../../guards/action-rate';
-import { asRefusal } from '../../lib/as-refusal';
+import { asRefusal, asSocketError } from '../../lib/as-refusal';
 import { signalsLost } from '../../lib/bus';
 import { repeat, type Context } from '../../lib/context';
 import { userRoom, type UserSocket } from '../../lib/realtime';
@@ -65,10 +65,7 @@ export function mountSockets(ctx: Context, rate: ActionRate): void {
         socket.data = { actor: requireAccess('user', actor), token };
         next();
       })
-      .catch((error: unknown) => {
-        const { code, body } = asRefusal(error, ctx.log);
-        next(Object.assign(new Error(code), { data: body }));
-      });
+      .catch((error: unknown) => next(asSocketError(error, ctx.log)));
   });
   io.on('connection', (socket) => {
     void socket.join(userRoom(socket.data.actor.id));

@@ -1,3 +1,21 @@
 import type { Feature } from '../../lib/context';
+import { listPolls, showPoll } from './poll-reads.service';
+import { addSamplePolls } from './polls.sample';
+import { closePoll, createPoll, deletePoll, editPoll, openPoll } from './polls.service';
+import { announceLostVotes, exportVotes, vote } from './votes.service';
 
-export const polls: Feature = {};
+export const polls: Feature = {
+  routes: {
+    'GET /polls': (ctx, { actor, query }) => listPolls(ctx, actor, query.sessionId),
+    'GET /polls/:id': (ctx, { actor, params }) => showPoll(ctx, actor, params.id),
+    'PUT /polls/:id/vote': (ctx, { actor, params, body }) => vote(ctx, actor, params.id, body.optionId),
+    'POST /polls': (ctx, { actor, body }) => createPoll(ctx, actor, body.sessionId, body),
+    'PATCH /polls/:id': (ctx, { actor, params, body }) => editPoll(ctx, actor, params.id, body),
+    'DELETE /polls/:id': (ctx, { actor, params }) => deletePoll(ctx, actor, params.id),
+    'POST /polls/:id/open': (ctx, { actor, params }) => openPoll(ctx, actor, params.id),
+    'POST /polls/:id/close': (ctx, { actor, params }) => closePoll(ctx, actor, params.id),
+  },
+  exportPerson: async (ctx, userId) => ({ votes: await exportVotes(ctx.db, userId) }),
+  erasePerson: announceLostVotes,
+  sample: addSamplePolls,
+};

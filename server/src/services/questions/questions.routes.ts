@@ -1,3 +1,27 @@
 import type { Feature } from '../../lib/context';
+import { listQuestions } from './question-reads.service';
+import { addSampleQuestions } from './questions.sample';
+import {
+  announceLostQuestions,
+  askQuestion,
+  deleteAllQuestions,
+  deleteQuestion,
+  exportQuestions,
+  reviewQuestion,
+} from './questions.service';
+import { setUpvote } from './upvotes.service';
 
-export const questions: Feature = {};
+export const questions: Feature = {
+  routes: {
+    'GET /questions': (ctx, { actor, query }) => listQuestions(ctx, actor, query.sessionId),
+    'POST /questions': (ctx, { actor, body }) => askQuestion(ctx, actor, body),
+    'PATCH /questions/:id': (ctx, { actor, params, body }) => reviewQuestion(ctx, actor, params.id, body.state),
+    'DELETE /questions/:id': (ctx, { actor, params }) => deleteQuestion(ctx, actor, params.id),
+    'PUT /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, true),
+    'DELETE /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, false),
+  },
+  exportPerson: (ctx, userId) => exportQuestions(ctx.db, userId),
+  erasePerson: announceLostQuestions,
+  eraseEveryone: (_ctx, tx) => deleteAllQuestions(tx),
+  sample: addSampleQuestions,
+};

@@ -1,0 +1,27 @@
+import { Refusal, tooSoon } from '@core/types/errors';
+import { MUTED_NOTICE } from '@core/types/live-limits';
+import type { LiveSession } from '../types/live';
+import { closed, refusalOutsideWindow } from './live-session';
+
+export interface ChatFacts {
+  session: LiveSession;
+  paused: boolean;
+  muted: boolean;
+  /** When the sender's five seconds are over. */
+  nextTurnAt: number;
+}
+
+export const notYourTurn = (waitMs: number): Refusal =>
+  tooSoon('You can send one message every 5 seconds. Wait a moment.', waitMs);
+
+export const roomIsFull = (waitMs: number): Refusal =>
+  tooSoon('The discussion is very busy. Wait a moment, then send again.', waitMs);
+
+/** Why this person may not send a message now, or `null` if they may. */
+export function refusalToChat({ session, paused, muted, nextTurnAt }: ChatFacts, now: number): Refusal | null {
+  const outside = refusalOutsideWindow(session, now);
+  if (outside) return outside;
+  if (muted) return new Refusal(403, 'muted', MUTED_NOTICE);
+  if (paused) return closed('A moderator has paused the discussion.');
+  return nextTurnAt > now ? notYourTurn(nextTurnAt - now) : null;
+}

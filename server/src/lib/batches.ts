@@ -1,0 +1,65 @@
+import { Refusal } from '@core/types/errors';
+import { isRace } from './as-refusal';
+import { Pacer } from './pacer';
+
+/** As many rows of a dozen columns as fit one statement. */
+const LARGEST = 2000;
+const GATHER_MILLISECONDS_PER_ITEM = 2;
+const LONGEST_GATHER_MILLISECONDS = 40;
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/** Gives one outcome for each item, in their order. */
+type Run<Item, Result> = (key: string, items: Item[]) => Promise<(Result | Refusal)[]>;
+
+/**
+ * Calls with the same key share their statements and their commit. A lone call runs at once; the busier
+ * a key is, the longer its calls gather. None is answered before its batch has run.
+ */
+export class Batches<Item, Result> {
+  private readonly lanes = new Map<string, { queue: Waiting<Item, Result>[]; pacer: Pacer }>();
+
+  constructor(private readonly run: Run<Item, Result>) {}
+
+  add(key: string, item: Item): Promise<Result> {
+    const { queue, pacer } = this.lanes.get(key) ?? this.open(key);
+    pacer.request();
+    return new Promise((resolve, reject) => queue.push({ item, resolve, reject }));
+  }
+
+  private open(key: string): { queue: Waiting<Item, Result>[]; pacer: Pacer } {
+    const queue: Waiting<Item, Result>[] = [];
+    const pacer: Pacer = new Pacer(
+      async () => {
+        const batch = queue.splice(0, LARGEST);
+        if (queue.length > 0) pacer.request();
+        await this.settle(key, batch);
+        return Math.min(LONGEST_GATHER_MILLISECONDS, batch.length * GATHER_MILLISECONDS_PER_ITEM);
+      },
+      () => this.lanes.delete(key),
+    );
+    this.lanes.set(key, { queue, pacer });
+    return { queue, pacer };
+  }
+
+  private async settle(key: string, batch: Waiting<Item, Result>[]): Promise<void> {
+    try {
+      const items = batch.map(({ item }) => item);
+      const outcomes = await this.run(key, items);
+      batch.forEach(({ resolve, reject }, index) => {
+        const outcome = outcomes[index];
+        if (outcome instanceof Refusal) reject(outcome);
+        else resolve(outcome as Result);
+      });
+    } catch (error) {
+      if (batch.length === 1 || !isRace(error)) return batch.forEach(({ reject }) => reject(error));
+      // One caller's account was deleted meanwhile, say. Halving finds them, and spares the rest.
+      await this.settle(key, batch.slice(0, batch.length >> 1));
+      await this.settle(key, batch.slice(batch.length >> 1));
+    }
+  }
+}

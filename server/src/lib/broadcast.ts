@@ -1,0 +1,39 @@
+import type { Socket } from 'socket.io';
+import type { ServerEvents } from '@core/types/events';
+
+export type Outgoing = {
+  [Name in keyof ServerEvents]: [Name, ...Parameters<ServerEvents[Name]>];
+}[keyof ServerEvents];
+
+const EVENT_PACKET = 2;
+const FINAL_TEXT_FRAME = 0x81;
+
+/** An Engine.IO message as the unmasked WebSocket frame of RFC 6455, section 5.2. */
+function frame(packet: string): Buffer[] {
+  const data = Buffer.from(`4${packet}`);
+  const { length } = data;
+  if (length < 126) return [Buffer.of(FINAL_TEXT_FRAME, length), data];
+  const [marker, bytes] = length < 2 ** 16 ? [126, 2] : [127, 8];
+  const header = Buffer.alloc(2 + bytes);
+  header.set([FINAL_TEXT_FRAME, marker]);
+  header.writeUIntBE(length, header.length - Math.min(bytes, 6), Math.min(bytes, 6));
+  return [header, data];
+}
+
+/**
+ * Sends events to sockets of one namespace on this node. A system call for each socket is most of what
+ * a broadcast costs, so the events are encoded once and each WebSocket gets them all in one write.
+ * `wsPreEncodedFrame` is how Socket.IO's own adapter hands Engine.IO a frame, and keeps the order.
+ */
+export function broadcast(sockets: readonly Socket[], events: readonly Outgoing[]): void {
+  const nsp = sockets[0]?.nsp;
+  if (!nsp || events.length === 0) return;
+  const packets = events.flatMap(
+    (data) => nsp.server.encoder.encode({ type: EVENT_PACKET, nsp: nsp.name, data }) as string[],
+  );
+  const together = { compress: false, wsPreEncodedFrame: [Buffer.concat(packets.flatMap(frame))] };
+  for (const { conn } of sockets) {
+    if (conn.transport.name === 'websocket') conn.write(packets[0], together);
+    else for (const packet of packets) conn.write(packet);
+  }
+}

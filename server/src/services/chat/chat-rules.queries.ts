@@ -1,0 +1,50 @@
+import type { Mute } from '@core/types/api/chat';
+import { toIso } from '@core/utils/forum-time';
+import type { Db, Tables, Tx } from '../../types/database';
+import { authorName } from '../../utils/author-name';
+
+export async function selectMuted(db: Db, sessionId: string, userIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('mutes')
+    .select('userId')
+    .where('sessionId', '=', sessionId)
+    .where('userId', 'in', userIds)
+    .execute();
+  return new Set(rows.map(({ userId }) => userId));
+}
+
+export async function selectMutes(db: Db, by: 'sessionId' | 'userId', value: string): Promise<(Mute & { sessionId: string })[]> {
+  const rows = await db
+    .selectFrom('mutes')
+    .innerJoin('users', 'users.id', 'mutes.userId')
+    .select(['sessionId', 'userId', 'displayName', 'mutes.createdAt'])
+    .where(by, '=', value)
+    .orderBy('mutes.createdAt', 'desc')
+    .execute();
+  return rows.map((row) => ({ ...row, displayName: authorName(row.displayName), createdAt: toIso(row.createdAt) }));
+}
+
+export async function selectEmail(db: Db, userId: string): Promise<string | undefined> {
+  return (await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst())?.email;
+}
+
+export async function insertMute(tx: Tx, mute: Tables['mutes']): Promise<void> {
+  await tx.insertInto('mutes').values(mute).execute();
+}
+
+export async function deleteMute(tx: Tx, sessionId: string, userId: string): Promise<void> {
+  await tx.deleteFrom('mutes').where('sessionId', '=', sessionId).where('userId', '=', userId).execute();
+}
+
+export async function selectHeldWords(db: Db): Promise<string[]> {
+  return (await db.selectFrom('heldWords').select('word').orderBy('position').execute()).map(({ word }) => word);
+}
+
+export async function replaceHeldWords(tx: Tx, words: string[]): Promise<void> {
+  await tx.deleteFrom('heldWords').execute();
+  if (words.length === 0) return;
+  await tx
+    .insertInto('heldWords')
+    .values(words.map((word, position) => ({ word, position })))
+    .execute();
+}

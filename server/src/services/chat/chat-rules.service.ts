@@ -1,0 +1,61 @@
+import { notFound } from '@core/types/errors';
+import { topic } from '../../lib/bus';
+import { perContext, type Context } from '../../lib/context';
+import { takeLock } from '../../lib/db/meta';
+import { SharedReads } from '../../lib/shared-reads';
+import type { Actor } from '../../types/actor';
+import { wordMatcher } from '../../utils/held-words';
+import { recordAction } from '../audit/audit.service';
+import { lockRoom, moderatedSession, signalRoom } from '../live/live-sessions.service';
+import {
+  deleteMute,
+  insertMute,
+  replaceHeldWords,
+  selectEmail,
+  selectHeldWords,
+  selectMuted,
+} from './chat-rules.queries';
+
+export { selectHeldWords as listHeldWords } from './chat-rules.queries';
+
+const wordsChanged = topic('held-words-changed');
+
+const matchers = perContext((ctx) => {
+  const matcher = new SharedReads(ctx, async () => wordMatcher(await selectHeldWords(ctx.db)), 1);
+  ctx.bus.on(wordsChanged, () => matcher.clear());
+  return matcher;
+});
+
+export const heldWordMatcher = (ctx: Context): Promise<(text: string) => boolean> => matchers(ctx).get('list');
+
+export async function setHeldWords(ctx: Context, actor: Actor, entries: string[]): Promise<string[]> {
+  const words = [...new Set(entries)];
+  await ctx.write(async (tx) => {
+    await takeLock(tx, 'held-words');
+    await replaceHeldWords(tx, words);
+    await recordAction(ctx, tx, actor, 'words.changed', 'Changed the words that hold a message for review.');
+    await ctx.bus.publish(tx, wordsChanged, null);
+  });
+  return words;
+}
+
+export async function setMute(
+  ctx: Context,
+  actor: Actor,
+  { sessionId, userId }: { sessionId: string; userId: string },
+  muted: boolean,
+): Promise<void> {
+  const { title } = await moderatedSession(ctx, actor, sessionId);
+  await ctx.write(async (tx) => {
+    await lockRoom(tx, sessionId);
+    const email = await selectEmail(tx, userId);
+    if (!email) throw notFound('person');
+    if ((await selectMuted(tx, sessionId, [userId])).has(userId) === muted) return;
+    if (muted) await insertMute(tx, { sessionId, userId, byOrganiserId: actor.id, createdAt: ctx.clock.now() });
+    else await deleteMute(tx, sessionId, userId);
+    const [action, verb] = muted ? ['chat.muted', 'Muted'] : ['chat.unmuted', 'Unmuted'];
+    await recordAction(ctx, tx, actor, action, `${verb} ${email} in "${title}".`);
+    await signalRoom(ctx, tx, sessionId, { desk: [] });
+    tx.afterCommit(() => ctx.realtime.toUsers([userId], 'muted', { sessionId, muted }));
+  });
+}

@@ -1,0 +1,68 @@
+import type { ModeratedMessage } from '@core/types/api/chat';
+import { forbidden, invalid, notFound } from '@core/types/errors';
+import type { Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import { groupBy } from '../../utils/group-by';
+import { reported, withdrawn, type Transition } from '../../utils/message-states';
+import { lockRoom, moderatedSession, signalRoom, tellPerson, visibleSession } from '../live/live-sessions.service';
+import { toModerated } from './chat-reads.service';
+import { insertReport, selectMessage, selectSentBy, updateMessage, type MessageRow } from './messages.queries';
+
+export { deleteAllMessages } from './messages.queries';
+
+async function getMessage(db: Db, id: string): Promise<MessageRow> {
+  const message = await selectMessage(db, id);
+  if (!message) throw notFound('message');
+  return message;
+}
+
+/** Moves messages of one session. One that appears or leaves takes the room's next revision. */
+async function move(ctx: Context, tx: Tx, sessionId: string, ids: string[], transition: Transition): Promise<void> {
+  const room = await lockRoom(tx, sessionId);
+  let { chatRev } = room;
+  for (const id of ids) {
+    const before = await getMessage(tx, id);
+    const columns = transition(before);
+    const flips = (before.state === 'visible') !== ((columns.state ?? before.state) === 'visible');
+    const rev = flips ? ++chatRev : before.rev;
+    // A held message joins the discussion at its end, where people are reading.
+    await updateMessage(tx, id, { ...columns, rev, seq: before.rev === null && rev ? rev : before.seq });
+    if (before.state === 'held') tellPerson(ctx, tx, before.userId, sessionId);
+  }
+  const seen = chatRev > room.chatRev;
+  if (seen) await lockRoom(tx, sessionId, { chatRev });
+  await signalRoom(ctx, tx, sessionId, { desk: [], ...(seen && { chat: [] }) });
+}
+
+export async function reportMessage(ctx: Context, actor: Actor, id: string): Promise<void> {
+  const { sessionId, userId, rev } = await getMessage(ctx.db, id);
+  await visibleSession(ctx, actor, sessionId);
+  if (userId === actor.id) throw invalid('This is your own message. You can delete it.');
+  if (rev === null) throw notFound('message');
+  await ctx.write(async (tx) => {
+    const first = await insertReport(tx, { messageId: id, userId: actor.id, createdAt: ctx.clock.now() });
+    if (first) await move(ctx, tx, sessionId, [id], reported);
+  });
+}
+
+export async function deleteMessage(ctx: Context, actor: Actor, id: string): Promise<void> {
+  const { sessionId, userId } = await getMessage(ctx.db, id);
+  if (userId !== actor.id) throw forbidden('Only its author can delete a message.');
+  await ctx.write((tx) => move(ctx, tx, sessionId, [id], withdrawn));
+}
+
+export async function reviewMessage(ctx: Context, actor: Actor, id: string, verdict: Transition): Promise<ModeratedMessage> {
+  const { sessionId } = await getMessage(ctx.db, id);
+  await moderatedSession(ctx, actor, sessionId);
+  return ctx.write(async (tx) => {
+    await move(ctx, tx, sessionId, [id], verdict);
+    return toModerated(await getMessage(tx, id));
+  });
+}
+
+export async function withdrawMessagesOf(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  for (const [sessionId, messages] of groupBy(await selectSentBy(tx, userId), (message) => message.sessionId)) {
+    await move(ctx, tx, sessionId, messages.map(({ id }) => id), withdrawn);
+  }
+}

@@ -1,0 +1,115 @@
+import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { Db, Tables, Tx } from '../../types/database';
+
+export type NewMessageRow = Insertable<Tables['chatMessages']>;
+export type MessageRow = Selectable<Tables['chatMessages']> & { displayName: string | null };
+
+const messages = (db: Db): SelectQueryBuilder<Tables, 'chatMessages', MessageRow> =>
+  db
+    .selectFrom('chatMessages')
+    .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom('users').select('displayName').whereRef('users.id', '=', 'chatMessages.userId').as('displayName'),
+    );
+
+export const selectMessage = (db: Db, id: string): Promise<MessageRow | undefined> =>
+  messages(db).where('id', '=', id).executeTakeFirst();
+
+/** Newest first. */
+export const selectVisible = (db: Db, sessionId: string, limit: number, before?: number): Promise<MessageRow[]> =>
+  messages(db)
+    .where('sessionId', '=', sessionId)
+    .where('state', '=', 'visible')
+    .$if(before !== undefined, (query) => query.where('seq', '<', before as number))
+    .orderBy('seq', 'desc')
+    .limit(limit)
+    .execute();
+
+/** Those that appeared or left after a revision, in that order. */
+export const selectChanged = (db: Db, sessionId: string, since: number): Promise<MessageRow[]> =>
+  messages(db).where('sessionId', '=', sessionId).where('rev', '>', since).orderBy('rev').execute();
+
+export const selectToReview = (db: Db, limit: number, sessionId?: string): Promise<MessageRow[]> =>
+  messages(db)
+    .where('needsReview', '=', 1)
+    .$if(sessionId !== undefined, (query) => query.where('sessionId', '=', sessionId as string))
+    .orderBy('createdAt')
+    .limit(limit)
+    .execute();
+
+export const selectHidden = (db: Db, limit: number, sessionId: string): Promise<MessageRow[]> =>
+  messages(db)
+    .where((row) => row.and({ sessionId, state: 'hidden', needsReview: 0 }))
+    .orderBy('seq', 'desc')
+    .limit(limit)
+    .execute();
+
+export const selectHeld = (db: Db, sessionId: string, userIds: string[]): Promise<MessageRow[]> =>
+  messages(db)
+    .where((row) => row.and({ sessionId, state: 'held', needsReview: 1 }))
+    .where('userId', 'in', userIds)
+    .orderBy('seq')
+    .execute();
+
+export const selectSentBy = (db: Db, userId: string): Promise<MessageRow[]> =>
+  messages(db).where('userId', '=', userId).orderBy('createdAt').execute();
+
+export async function countToReview(db: Db): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('chatMessages')
+    .select(({ fn }) => ['sessionId', fn.countAll<number>().as('count')])
+    .where('needsReview', '=', 1)
+    .groupBy('sessionId')
+    .execute();
+  return new Map(rows.map(({ sessionId, count }) => [sessionId, count]));
+}
+
+export function selectResent(
+  db: Db,
+  sessionId: string,
+  userIds: string[],
+  clientIds: string[],
+): Promise<Pick<MessageRow, 'userId' | 'clientId' | 'state'>[]> {
+  return db
+    .selectFrom('chatMessages')
+    .select(['userId', 'clientId', 'state'])
+    .where('userId', 'in', userIds)
+    .where('sessionId', '=', sessionId)
+    // An expression, or the index would be probed for every pair of person and id.
+    .where((row) => row(row.fn.coalesce('clientId', row.val('')), 'in', clientIds))
+    .execute();
+}
+
+export async function insertMessages(tx: Tx, rows: NewMessageRow[]): Promise<void> {
+  await tx.insertInto('chatMessages').values(rows).execute();
+}
+
+export async function updateMessage(tx: Tx, id: string, columns: Updateable<Tables['chatMessages']>): Promise<void> {
+  await tx.updateTable('chatMessages').set(columns).where('id', '=', id).execute();
+}
+
+export async function deleteAllMessages(tx: Tx): Promise<void> {
+  await tx.deleteFrom('chatMessages').execute();
+  await tx.deleteFrom('mutes').execute();
+}
+
+/** Gives whether this person had not reported it before. */
+export async function insertReport(tx: Tx, report: Tables['messageReports']): Promise<boolean> {
+  const row = await tx
+    .insertInto('messageReports')
+    .values(report)
+    .onConflict((clash) => clash.doNothing())
+    .returning('userId')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export function selectReports(db: Db, userIds: string[], sessionId?: string): Promise<Tables['messageReports'][]> {
+  return db
+    .selectFrom('messageReports')
+    .innerJoin('chatMessages', 'chatMessages.id', 'messageReports.messageId')
+    .selectAll('messageReports')
+    .where('messageReports.userId', 'in', userIds)
+    .$if(sessionId !== undefined, (query) => query.where('sessionId', '=', sessionId as string))
+    .execute();
+}

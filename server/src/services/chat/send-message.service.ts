@@ -1,0 +1,105 @@
+import type { NewMessage } from '@core/types/api/chat';
+import type { Refusal } from '@core/types/errors';
+import { CHAT_INTERVAL } from '@core/types/limits';
+import { notYourTurn, refusalToChat, roomIsFull } from '../../guards/may-chat';
+import { Batches } from '../../lib/batches';
+import { perContext, type Context } from '../../lib/context';
+import { resetTimes, takeTurns } from '../../lib/db/rate-counters';
+import { newId } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import type { LiveSession } from '../../types/live';
+import { toBit } from '../../utils/bits';
+import { CHAT_BURST, messageCost } from '../../utils/room-pace';
+import { getSession, listenersRoom, lockRoom, requireAgenda, signalRoom, tellPerson } from '../live/live-sessions.service';
+import { selectMuted } from './chat-rules.queries';
+import { heldWordMatcher } from './chat-rules.service';
+import { insertMessages, selectResent, type NewMessageRow } from './messages.queries';
+
+interface Draft {
+  userId: string;
+  text: string;
+  /** The sender's, or else made up, so that every draft has a name. */
+  clientId: string;
+}
+
+interface Receipt {
+  held?: true;
+}
+
+const turnKey = ({ userId }: Draft): string => `chat:${userId}`;
+const nameOf = ({ userId, clientId }: { userId: string | null; clientId: string | null }): string =>
+  `${userId} ${clientId}`;
+const receipt = (held: boolean): Receipt => (held ? { held } : {});
+
+interface Admission {
+  /** By `nameOf`. A draft that is sent again gets the outcome of the first. */
+  outcomes: Map<string, Receipt | Refusal>;
+  admitted: Draft[];
+  chatRev: number;
+  chatFreeAt: number;
+}
+
+/** A refusal costs neither the sender's turn nor the room's capacity. */
+async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]): Promise<Admission> {
+  const room = await lockRoom(tx, session.id);
+  const userIds = drafts.map(({ userId }) => userId);
+  const resent = await selectResent(tx, session.id, userIds, drafts.map(({ clientId }) => clientId));
+  const muted = await selectMuted(tx, session.id, userIds);
+  const turns = await resetTimes(tx, drafts.map(turnKey));
+  const listeners = ctx.realtime.io.sockets.adapter.rooms.get(listenersRoom(session.id))?.size ?? 0;
+  const now = ctx.clock.now();
+
+  const outcomes: Admission['outcomes'] = new Map(resent.map((row) => [nameOf(row), receipt(row.state === 'held')]));
+  const admitted: Draft[] = [];
+  // The upper bound holds if the clock was set back.
+  let chatFreeAt = Math.min(Math.max(room.chatFreeAt, now), now + 2 * CHAT_BURST);
+  for (const draft of drafts) {
+    if (outcomes.has(nameOf(draft))) continue;
+    const facts = { paused: room.chatPaused === 1, muted: muted.has(draft.userId), nextTurnAt: turns.get(turnKey(draft)) ?? 0 };
+    const refusal =
+      refusalToChat({ session, ...facts }, now) ??
+      // A random wait, so that those turned away do not all come back together.
+      (chatFreeAt - now >= CHAT_BURST ? roomIsFull(CHAT_INTERVAL * (0.4 + Math.random())) : null);
+    outcomes.set(nameOf(draft), refusal ?? {});
+    if (refusal) continue;
+    admitted.push(draft);
+    turns.set(turnKey(draft), now + CHAT_INTERVAL);
+    chatFreeAt += messageCost(Buffer.byteLength(draft.text), listeners);
+  }
+
+  // The lock covers one session; the counters settle a race with the same person's message to another.
+  const won = await takeTurns(tx, admitted.map(turnKey), CHAT_INTERVAL, now);
+  for (const draft of admitted) if (!won.has(turnKey(draft))) outcomes.set(nameOf(draft), notYourTurn(CHAT_INTERVAL));
+  return { outcomes, admitted: admitted.filter((draft) => won.has(turnKey(draft))), chatRev: room.chatRev, chatFreeAt };
+}
+
+async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Promise<(Receipt | Refusal)[]> {
+  const [session, isHeld] = await Promise.all([getSession(ctx, sessionId), heldWordMatcher(ctx)]);
+  return ctx.write(async (tx) => {
+    const { outcomes, admitted, chatRev, chatFreeAt } = await admit(ctx, tx, session, drafts);
+    const rows = admitted.map((draft, index): NewMessageRow => {
+      const [seq, held] = [chatRev + index + 1, isHeld(draft.text)];
+      outcomes.set(nameOf(draft), receipt(held));
+      if (held) tellPerson(ctx, tx, draft.userId, sessionId);
+      return {
+        ...{ ...draft, id: newId(), sessionId, seq, createdAt: ctx.clock.now() },
+        ...{ state: held ? 'held' : 'visible', rev: held ? null : seq, needsReview: toBit(held) },
+      };
+    });
+    if (rows.length > 0) {
+      await insertMessages(tx, rows);
+      await lockRoom(tx, sessionId, { chatRev: chatRev + rows.length, chatFreeAt });
+      await signalRoom(ctx, tx, sessionId, { chat: [], ...(rows.some((row) => row.needsReview) && { desk: [] }) });
+    }
+    return drafts.map((draft) => outcomes.get(nameOf(draft)) as Receipt | Refusal);
+  });
+}
+
+const postbags = perContext((ctx) => new Batches<Draft, Receipt>((sessionId, drafts) => storeDrafts(ctx, sessionId, drafts)));
+
+export async function sendMessage(ctx: Context, actor: Actor, message: NewMessage): Promise<Receipt> {
+  const { sessionId, text, clientId = newId() } = message;
+  await requireAgenda(ctx, actor);
+  return postbags(ctx).add(sessionId, { userId: actor.id, text, clientId });
+}

@@ -1,0 +1,107 @@
+import { SECOND } from '@core/types/limits';
+import { isOrganiser } from '../../guards/access';
+import { broadcast, type Outgoing } from '../../lib/broadcast';
+import type { Context } from '../../lib/context';
+import { Pacer } from '../../lib/pacer';
+import type { UserSocket } from '../../lib/realtime';
+import type { RoomChanges, RoomPart } from '../../types/live';
+import { tickInterval } from '../../utils/room-pace';
+import { chatEvents } from '../chat/chat-reads.service';
+import { getForum } from '../forum/forum.service';
+import { pollEvents } from '../polls/poll-reads.service';
+import { questionEvents, type Audience } from '../questions/question-reads.service';
+import { listenersRoom, moderatorsOf, readRoom } from './live-sessions.service';
+import { dropSnapshots } from './snapshots.service';
+import { hasScreens, refreshScreens } from './stage-screens.service';
+
+/**
+ * One session's listeners on this node. Changes gather as ids; each tick reads their present state and
+ * writes it to every socket once. Ticks never overlap, so no client is sent an older state after a newer.
+ */
+export class Room {
+  private pending = new Map<RoomPart, Set<string>>();
+  /** The discussion has been sent up to here. */
+  private chatRev: Promise<number> | undefined;
+  private readonly pacer = new Pacer(() => this.tick());
+
+  constructor(
+    private readonly ctx: Context,
+    private readonly sessionId: string,
+    private readonly onEmpty: () => void,
+  ) {}
+
+  /** Once this resolves, every later change reaches the room's sockets. */
+  ready(): Promise<number> {
+    this.chatRev ??= readRoom(this.ctx.db, this.sessionId).then(
+      ({ chatRev }) => chatRev,
+      (error: unknown) => {
+        this.chatRev = undefined;
+        throw error;
+      },
+    );
+    return this.chatRev;
+  }
+
+  note(changes: RoomChanges): void {
+    for (const [part, ids] of Object.entries(changes) as [RoomPart, string[]][]) {
+      const known = this.pending.get(part) ?? new Set();
+      for (const id of ids) known.add(id);
+      this.pending.set(part, known);
+    }
+    this.pacer.request();
+  }
+
+  private async tick(): Promise<number> {
+    const { ctx, sessionId } = this;
+    const changes: RoomChanges = Object.fromEntries([...this.pending].map(([part, ids]) => [part, [...ids]]));
+    this.pending = new Map();
+    dropSnapshots(ctx, sessionId);
+    if (!ctx.realtime.io.sockets.adapter.rooms.has(listenersRoom(sessionId)) && !hasScreens(ctx, sessionId)) {
+      this.onEmpty();
+      return 0;
+    }
+    try {
+      const interval = await this.send(changes);
+      await refreshScreens(ctx, sessionId);
+      return interval;
+    } catch (error) {
+      ctx.report(error);
+      this.note(changes);
+      return SECOND;
+    }
+  }
+
+  private async send(changes: RoomChanges): Promise<number> {
+    const { ctx, sessionId } = this;
+    const since = await this.ready();
+    const [polls, questions, chat, room, moderators, { agendaPublished }] = await Promise.all([
+      pollEvents(ctx, sessionId, changes),
+      questionEvents(ctx, sessionId, changes),
+      changes.chat ? chatEvents(ctx.db, sessionId, since) : { rev: since, events: [] },
+      changes.settings && readRoom(ctx.db, sessionId),
+      moderatorsOf(ctx, sessionId),
+      getForum(ctx),
+    ]);
+    this.chatRev = Promise.resolve(chat.rev);
+    // Whoever joins from now on misses these events, so their snapshot must be read after them.
+    dropSnapshots(ctx, sessionId);
+
+    const settings: Outgoing[] = room ? [['live:room', room.settings]] : [];
+    const eventsFor = (audience: Audience): Outgoing[] => [...polls, ...questions[audience], ...settings, ...chat.events];
+    if (eventsFor('organisers').length === 0) return 0;
+    const audiences = this.audiences(moderators, agendaPublished);
+    for (const [audience, sockets] of Object.entries(audiences)) broadcast(sockets, eventsFor(audience as Audience));
+    return tickInterval(audiences.participants.length, eventsFor('participants').length);
+  }
+
+  /** Worked out at every tick, so a right that ended is never used. */
+  private audiences(moderators: ReadonlySet<string>, agendaPublished: boolean): Record<Audience, UserSocket[]> {
+    const audiences: Record<Audience, UserSocket[]> = { organisers: [], moderators: [], participants: [] };
+    for (const socket of this.ctx.realtime.localSocketsIn(listenersRoom(this.sessionId))) {
+      const { actor } = socket.data;
+      if (isOrganiser(actor)) audiences.organisers.push(socket);
+      else if (agendaPublished) audiences[moderators.has(actor.email) ? 'moderators' : 'participants'].push(socket);
+    }
+    return audiences;
+  }
+}

@@ -1,0 +1,83 @@
+import type { Poll, PollDraft } from '@core/types/api/polls';
+import { conflict, notFound } from '@core/types/errors';
+import { LIVE_LIMITS } from '@core/types/live-limits';
+import { closed } from '../../guards/live-session';
+import { isRace } from '../../lib/as-refusal';
+import type { Context } from '../../lib/context';
+import { newId } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import type { LiveSession } from '../../types/live';
+import { moderatedSession, signalRoom } from '../live/live-sessions.service';
+import { allPolls, getPoll } from './poll-reads.service';
+import { deletePollRow, insertPoll, lockPoll, type PollRow } from './polls.queries';
+
+const storedOptions = (options: PollDraft['options']): string =>
+  JSON.stringify(options.map(({ text }) => ({ id: newId(), text })));
+
+export async function createPoll(ctx: Context, actor: Actor, sessionId: string, draft: PollDraft): Promise<Poll> {
+  await moderatedSession(ctx, actor, sessionId);
+  if ((await allPolls(ctx, sessionId)).length >= LIVE_LIMITS.pollsPerSession) {
+    throw conflict('too_many', `A session can have ${LIVE_LIMITS.pollsPerSession} polls. Delete one first.`);
+  }
+  const id = newId();
+  await ctx.write(async (tx) => {
+    await insertPoll(tx, {
+      ...{ id, sessionId, question: draft.question, options: storedOptions(draft.options) },
+      ...{ state: 'draft', createdAt: ctx.clock.now(), openedAt: null },
+    });
+    await signalRoom(ctx, tx, sessionId, { desk: [id] });
+  });
+  return getPoll(ctx, id);
+}
+
+/** Runs a moderator's change with the poll locked, so that it falls wholly before or after each group of votes. */
+async function changePoll(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  change: (tx: Tx, poll: PollRow, session: LiveSession) => Promise<PollRow | undefined>,
+): Promise<void> {
+  const session = await moderatedSession(ctx, actor, (await getPoll(ctx, id)).sessionId);
+  await ctx.write(async (tx) => {
+    const before = await lockPoll(tx, id);
+    if (!before) throw notFound('poll');
+    const { state } = (await change(tx, before, session)) ?? before;
+    await signalRoom(ctx, tx, session.id, { desk: [id], ...(state !== 'draft' && { polls: [id] }) });
+  });
+}
+
+export async function editPoll(ctx: Context, actor: Actor, id: string, patch: Partial<PollDraft>): Promise<Poll> {
+  await changePoll(ctx, actor, id, (tx, { state }) => {
+    if (state !== 'draft') throw conflict('poll_frozen', 'A poll cannot be changed once it has been opened.');
+    return lockPoll(tx, id, { question: patch.question, options: patch.options && storedOptions(patch.options) });
+  });
+  return getPoll(ctx, id);
+}
+
+export async function openPoll(ctx: Context, actor: Actor, id: string): Promise<Poll> {
+  await changePoll(ctx, actor, id, async (tx, poll, session) => {
+    if (session.cancelled) throw closed('This session was cancelled.');
+    if (poll.state === 'open') return poll;
+    // A unique index allows a session one open poll.
+    return lockPoll(tx, id, { state: 'open', openedAt: ctx.clock.now() }).catch((error: unknown) => {
+      throw isRace(error) ? conflict('another_poll_open', 'Another poll is open. Close it first.') : error;
+    });
+  });
+  return getPoll(ctx, id);
+}
+
+export async function closePoll(ctx: Context, actor: Actor, id: string): Promise<Poll> {
+  await changePoll(ctx, actor, id, (tx, { state }) => {
+    if (state === 'draft') throw conflict('not_open', 'This poll has not been opened yet.');
+    return lockPoll(tx, id, { state: 'closed' });
+  });
+  return getPoll(ctx, id);
+}
+
+export function deletePoll(ctx: Context, actor: Actor, id: string): Promise<void> {
+  return changePoll(ctx, actor, id, async (tx, poll) => {
+    await deletePollRow(tx, id);
+    return poll;
+  });
+}

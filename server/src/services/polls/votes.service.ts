@@ -1,0 +1,62 @@
+import type { MyPoll } from '@core/types/api/polls';
+import { invalid, notFound, type Refusal } from '@core/types/errors';
+import { toIso } from '@core/utils/forum-time';
+import { closed, requireLiveWindow } from '../../guards/live-session';
+import { Batches } from '../../lib/batches';
+import { perContext, type Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import { getSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
+import { getPoll } from './poll-reads.service';
+import { lockPoll, optionsOf, selectVotesOf, upsertVotes } from './polls.queries';
+
+interface Ballot {
+  userId: string;
+  optionId: string;
+}
+
+async function storeBallots(ctx: Context, tx: Tx, pollId: string, ballots: Ballot[]): Promise<(Refusal | null)[]> {
+  const poll = await lockPoll(tx, pollId);
+  if (!poll) throw notFound('poll');
+  if (poll.state !== 'open') throw closed('This poll is not open.');
+  const at = ctx.clock.now();
+  requireLiveWindow(await getSession(ctx, poll.sessionId), at);
+
+  const optionIds = new Set(optionsOf(poll).map(({ id }) => id));
+  const valid = ballots.filter(({ optionId }) => optionIds.has(optionId));
+  const latest = new Map(valid.map((ballot) => [ballot.userId, { ...ballot, pollId, at }]));
+  if (latest.size > 0) {
+    await upsertVotes(tx, [...latest.values()]);
+    await signalRoom(ctx, tx, poll.sessionId, { counts: [pollId] });
+  }
+  return ballots.map(({ optionId }) =>
+    optionIds.has(optionId) ? null : invalid('This is not one of the options.', 'optionId'),
+  );
+}
+
+const ballotBoxes = perContext(
+  (ctx) => new Batches<Ballot, null>((pollId, ballots) => ctx.write((tx) => storeBallots(ctx, tx, pollId, ballots))),
+);
+
+/** Answers once the vote is committed, with counts that include it. */
+export async function vote(ctx: Context, actor: Actor, pollId: string, optionId: string): Promise<MyPoll> {
+  await requireAgenda(ctx, actor);
+  await ballotBoxes(ctx).add(pollId, { userId: actor.id, optionId });
+  return { ...(await getPoll(ctx, pollId)), myOptionId: optionId };
+}
+
+export async function exportVotes(db: Db, userId: string): Promise<object[]> {
+  return (await selectVotesOf(db, userId)).map((row) => ({
+    sessionId: row.sessionId,
+    question: row.question,
+    answer: optionsOf(row).find(({ id }) => id === row.optionId)?.text,
+    at: toIso(row.at),
+  }));
+}
+
+/** The votes go with the account; the rooms must hear of it. */
+export async function announceLostVotes(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  for (const { sessionId, pollId } of await selectVotesOf(tx, userId)) {
+    await signalRoom(ctx, tx, sessionId, { polls: [pollId] });
+  }
+}

@@ -1,0 +1,130 @@
+import type { MyQuestion, NewQuestion, Question, QuestionState } from '@core/types/api/questions';
+import { conflict, forbidden, notFound, Refusal } from '@core/types/errors';
+import { LIVE_LIMITS } from '@core/types/live-limits';
+import { isPublicQuestion } from '@core/utils/question-order';
+import { requireLiveWindow } from '../../guards/live-session';
+import type { Context } from '../../lib/context';
+import { newId } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import { toBit } from '../../utils/bits';
+import { groupBy } from '../../utils/group-by';
+import { questionFor } from '../../utils/question-audiences';
+import { lockRoom, moderatedSession, signalRoom, tellPerson, visibleSession } from '../live/live-sessions.service';
+import { asSeenBy } from './question-reads.service';
+import {
+  deleteQuestionRow,
+  insertQuestions,
+  selectAskedBy,
+  selectOwnRows,
+  selectQuestions,
+  selectUpvotedBy,
+  updateState,
+  type QuestionRow,
+} from './questions.queries';
+
+export { deleteAllQuestions } from './questions.queries';
+
+async function getQuestion(db: Db, id: string): Promise<Question> {
+  const [question] = await selectQuestions(db, [id]);
+  if (!question) throw notFound('question');
+  return question;
+}
+
+function requireRoomForQuestion(asked: QuestionRow[]): void {
+  const { pendingQuestions, questionsPerPerson } = LIVE_LIMITS;
+  const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);
+  if (asked.length >= questionsPerPerson) {
+    throw tooMany(`You can ask ${questionsPerPerson} questions in one session.`);
+  }
+  if (asked.filter(({ state }) => state === 'pending').length >= pendingQuestions) {
+    throw tooMany(`You have ${pendingQuestions} questions awaiting review. Wait for those, or delete one.`);
+  }
+}
+
+export async function askQuestion(ctx: Context, actor: Actor, input: NewQuestion): Promise<MyQuestion> {
+  const { sessionId, text, anonymous, clientId = null } = input;
+  const session = await visibleSession(ctx, actor, sessionId);
+  const id = await ctx.write(async (tx) => {
+    const asked = await selectOwnRows(tx, sessionId, actor.id);
+    const resent = clientId && asked.find((row) => row.clientId === clientId);
+    if (resent) return resent.id;
+    const [id, createdAt] = [newId(), ctx.clock.now()];
+    requireLiveWindow(session, createdAt);
+    requireRoomForQuestion(asked);
+    await insertQuestions(tx, [
+      { id, sessionId, userId: actor.id, clientId, text, anonymous: toBit(anonymous), state: 'pending', createdAt },
+    ]);
+    await signalRoom(ctx, tx, sessionId, { privateQuestions: [id] });
+    tellPerson(ctx, tx, actor.id, sessionId);
+    return id;
+  });
+  return asSeenBy(actor, await getQuestion(ctx.db, id), false);
+}
+
+/** Every change of state locks the room first, which keeps the stage free of all but approved questions. */
+export async function moveQuestion(
+  ctx: Context,
+  tx: Tx,
+  sessionId: string,
+  id: string,
+  state: QuestionState,
+): Promise<Question> {
+  const { stageQuestionId } = await lockRoom(tx, sessionId);
+  const before = await getQuestion(tx, id);
+  if (before.sessionId !== sessionId) throw notFound('question');
+  if (before.state === state) return before;
+  const after = { ...before, state };
+  await updateState(tx, id, state);
+  const leavesStage = stageQuestionId === id;
+  if (leavesStage) await lockRoom(tx, sessionId, { stageQuestionId: null });
+  await signalRoom(ctx, tx, sessionId, {
+    [isPublicQuestion(before) || isPublicQuestion(after) ? 'questions' : 'privateQuestions']: [id],
+    ...(leavesStage && { settings: [] }),
+  });
+  tellPerson(ctx, tx, before.userId, sessionId);
+  return after;
+}
+
+export async function reviewQuestion(ctx: Context, actor: Actor, id: string, state: QuestionState): Promise<Question> {
+  const { sessionId } = await getQuestion(ctx.db, id);
+  await moderatedSession(ctx, actor, sessionId);
+  return questionFor(await ctx.write((tx) => moveQuestion(ctx, tx, sessionId, id, state)), actor);
+}
+
+export async function deleteQuestion(ctx: Context, actor: Actor, id: string): Promise<void> {
+  const { sessionId, userId } = await getQuestion(ctx.db, id);
+  if (userId !== actor.id) throw forbidden('Only its author can delete a question.');
+  await ctx.write(async (tx) => {
+    await lockRoom(tx, sessionId);
+    if ((await getQuestion(tx, id)).state !== 'pending') {
+      throw conflict('not_pending', 'This question has been reviewed, so it can no longer be deleted.');
+    }
+    await deleteQuestionRow(tx, id);
+    await signalRoom(ctx, tx, sessionId, { privateQuestions: [id] });
+    tellPerson(ctx, tx, userId, sessionId);
+  });
+}
+
+export async function exportQuestions(db: Db, userId: string): Promise<Record<string, unknown>> {
+  return {
+    questions: await selectAskedBy(db, userId),
+    upvotes: (await selectUpvotedBy(db, userId)).map(({ id, sessionId }) => ({ questionId: id, sessionId })),
+  };
+}
+
+/** Questions and upvotes go with the account; the rooms and their stages must hear of it. */
+export async function announceLostQuestions(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  const touched = [...(await selectAskedBy(tx, userId)), ...(await selectUpvotedBy(tx, userId))];
+  for (const [sessionId, questions] of groupBy(touched, (question) => question.sessionId)) {
+    const { stageQuestionId } = await lockRoom(tx, sessionId);
+    if (questions.some((question) => question.id === stageQuestionId && question.userId === userId)) {
+      await lockRoom(tx, sessionId, { stageQuestionId: null });
+    }
+    await signalRoom(ctx, tx, sessionId, {
+      questions: questions.filter(isPublicQuestion).map(({ id }) => id),
+      privateQuestions: questions.map(({ id }) => id),
+      settings: [],
+    });
+  }
+}

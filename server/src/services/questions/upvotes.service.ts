@@ -1,0 +1,58 @@
+import type { MyQuestion, Question } from '@core/types/api/questions';
+import { notFound, type Refusal } from '@core/types/errors';
+import { isPublicQuestion } from '@core/utils/question-order';
+import { refusalOutsideWindow } from '../../guards/live-session';
+import { Batches } from '../../lib/batches';
+import { perContext, type Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+import { groupBy } from '../../utils/group-by';
+import { findSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
+import { asSeenBy } from './question-reads.service';
+import { deleteUpvotes, insertUpvotes, selectQuestions, selectStandings, type Upvote } from './questions.queries';
+
+interface Toggle {
+  upvote: Upvote;
+  on: boolean;
+}
+
+/** The session of each question that takes upvotes now, and the refusal for each whose session does not. */
+async function judge(ctx: Context, ids: string[]): Promise<{ open: Map<string, string>; refusals: Map<string, Refusal> }> {
+  const open = new Map<string, string>();
+  const refusals = new Map<string, Refusal>();
+  for (const { id, sessionId } of (await selectStandings(ctx.db, ids)).filter(isPublicQuestion)) {
+    const session = await findSession(ctx, sessionId);
+    const refusal = session ? refusalOutsideWindow(session, ctx.clock.now()) : notFound('session');
+    if (refusal) refusals.set(id, refusal);
+    else open.set(id, sessionId);
+  }
+  return { open, refusals };
+}
+
+async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question | Refusal)[]> {
+  const { open, refusals } = await judge(ctx, [...new Set(toggles.map(({ upvote }) => upvote.questionId))]);
+  const latest = new Map(toggles.map((toggle) => [toggle.upvote.userId + toggle.upvote.questionId, toggle]));
+  // In one order on every node, so that two groups cannot deadlock.
+  const accepted = [...latest.keys()]
+    .sort()
+    .map((key) => latest.get(key) as Toggle)
+    .filter(({ upvote }) => open.has(upvote.questionId));
+  const those = (on: boolean): Upvote[] => accepted.flatMap((toggle) => (toggle.on === on ? toggle.upvote : []));
+  await ctx.write(async (tx) => {
+    await insertUpvotes(tx, those(true));
+    await deleteUpvotes(tx, those(false));
+    for (const [sessionId, ids] of groupBy([...open.keys()], (id) => open.get(id) as string)) {
+      await signalRoom(ctx, tx, sessionId, { upvotes: ids });
+    }
+  });
+  const counted = (await selectQuestions(ctx.db, [...open.keys()])).filter(isPublicQuestion);
+  const byId = new Map(counted.map((question) => [question.id, question]));
+  return toggles.map(({ upvote: { questionId } }) => byId.get(questionId) ?? refusals.get(questionId) ?? notFound('question'));
+}
+
+const tallies = perContext((ctx) => new Batches<Toggle, Question>((_, toggles) => storeToggles(ctx, toggles)));
+
+/** Upvotes of all questions share their commits. Repeating one changes nothing. */
+export async function setUpvote(ctx: Context, actor: Actor, questionId: string, on: boolean): Promise<MyQuestion> {
+  await requireAgenda(ctx, actor);
+  return asSeenBy(actor, await tallies(ctx).add('all', { upvote: { questionId, userId: actor.id }, on }), on);
+}

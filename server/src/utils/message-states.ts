@@ -1,0 +1,31 @@
+import type { MessageState } from '@core/types/api/chat';
+import { LIVE_LIMITS } from '@core/types/live-limits';
+import type { Bit } from '../types/tables/columns';
+
+export interface Standing {
+  state: MessageState;
+  text: string;
+  reportCount: number;
+  needsReview: Bit;
+  restored: Bit;
+}
+
+export type Transition = (message: Standing) => Partial<Standing>;
+
+/** One more person has reported it. What a moderator has ruled on stays as they left it. */
+export const reported: Transition = ({ state, restored, reportCount: before }) => {
+  const reportCount = before + 1;
+  if (state !== 'visible' || restored) return { reportCount };
+  return { reportCount, needsReview: 1, state: reportCount >= LIVE_LIMITS.reportsToHide ? 'hidden' : state };
+};
+
+/** Its author deleted it, or their account. Deleting is no way to escape a report. */
+export const withdrawn: Transition = ({ needsReview, reportCount }) =>
+  needsReview && reportCount > 0 ? { state: 'deleted' } : { state: 'deleted', text: '', needsReview: 0 };
+
+const reviewed =
+  (verdict: Partial<Standing>): Transition =>
+  ({ state }) => ({ needsReview: 0, ...(state === 'deleted' ? { text: '' } : verdict) });
+
+export const hiddenByModerator = reviewed({ state: 'hidden' });
+export const restoredByModerator = reviewed({ state: 'visible', restored: 1 });
