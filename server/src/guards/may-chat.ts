@@ -18,7 +18,10 @@ export const roomIsFull = (waitMs: number): Refusal =>
   tooSoon('The discussion is very busy. Wait a moment, then send again.', waitMs);
 
 /** Why this person may not send a message now, or `null` if they may. */
-export function refusalToChat({ session, paused, muted, nextTurnAt }: ChatFacts, now: number): Refusal | null {
+export function refusalToChat(
+  { session, paused, muted, nextTurnAt }: ChatFacts,
+  now: number,
+): Refusal | null {
   const outside = refusalOutsideWindow(session, now);
   if (outside) return outside;
   if (muted) return new Refusal(403, 'muted', MUTED_NOTICE);

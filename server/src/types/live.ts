@@ -19,14 +19,6 @@ export interface LiveSession {
  * - `stage`: anything else that a projector shows.
  */
 export type RoomPart =
-  | 'counts'
-  | 'upvotes'
-  | 'polls'
-  | 'questions'
-  | 'privateQuestions'
-  | 'chat'
-  | 'settings'
-  | 'desk'
-  | 'stage';
+  'counts' | 'upvotes' | 'polls' | 'questions' | 'privateQuestions' | 'chat' | 'settings' | 'desk' | 'stage';
 
 export type RoomChanges = Partial<Record<RoomPart, string[]>>;

@@ -2,7 +2,8 @@ import { foldText } from '@core/utils/fold-text';
 
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 /** Scripts written without spaces are matched letter by letter, and so are emoji. */
-const STANDS_ALONE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{Extended_Pictographic}]/gu;
+const STANDS_ALONE =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{Extended_Pictographic}]/gu;
 const WORD = /[\p{L}\p{M}\p{N}\p{Extended_Pictographic}]+/gu;
 
 const wordsOf = (text: string): string =>

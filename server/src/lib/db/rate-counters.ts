@@ -49,7 +49,11 @@ export async function takeTurns(tx: Tx, keys: string[], window: number, now: num
 
 /** When each of these counters starts afresh. */
 export async function resetTimes(db: Db, keys: string[]): Promise<Map<string, number>> {
-  const rows = await db.selectFrom('rateCounters').select(['key', 'resetAt']).where('key', 'in', keys).execute();
+  const rows = await db
+    .selectFrom('rateCounters')
+    .select(['key', 'resetAt'])
+    .where('key', 'in', keys)
+    .execute();
   return new Map(rows.map(({ key, resetAt }) => [key, resetAt]));
 }
 

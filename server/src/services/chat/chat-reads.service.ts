@@ -25,7 +25,16 @@ export { countToReview } from './messages.queries';
 
 type OwnChat = Pick<MyLive, 'muted' | 'heldMessages' | 'reportedIds'>;
 
-function toMessage({ id, sessionId, seq, userId, displayName, text, clientId, createdAt }: MessageRow): ChatMessage {
+function toMessage({
+  id,
+  sessionId,
+  seq,
+  userId,
+  displayName,
+  text,
+  clientId,
+  createdAt,
+}: MessageRow): ChatMessage {
   return {
     ...{ id, sessionId, seq, userId: userId ?? '', authorName: authorName(displayName) },
     ...{ text, clientId, createdAt: toIso(createdAt) },
@@ -34,15 +43,31 @@ function toMessage({ id, sessionId, seq, userId, displayName, text, clientId, cr
 
 export function toModerated(row: MessageRow): ModeratedMessage {
   const { userId, state, reportCount, needsReview } = row;
-  return { ...toMessage(row), userId, state, hidden: state !== 'visible', reportCount, needsReview: needsReview === 1 };
+  return {
+    ...toMessage(row),
+    userId,
+    state,
+    hidden: state !== 'visible',
+    reportCount,
+    needsReview: needsReview === 1,
+  };
 }
 
-export async function messagePage(db: Db, sessionId: string, limit: number, before?: number): Promise<ChatMessage[]> {
+export async function messagePage(
+  db: Db,
+  sessionId: string,
+  limit: number,
+  before?: number,
+): Promise<ChatMessage[]> {
   return (await selectVisible(db, sessionId, limit, before)).reverse().map(toMessage);
 }
 
 /** Revisions are given under the room's lock, so none that is committed later can be smaller. */
-async function changesSince(db: Db, sessionId: string, since: number): Promise<Pick<ChatCatchUp, 'rev' | 'messages' | 'hiddenIds'>> {
+async function changesSince(
+  db: Db,
+  sessionId: string,
+  since: number,
+): Promise<Pick<ChatCatchUp, 'rev' | 'messages' | 'hiddenIds'>> {
   const rows = await selectChanged(db, sessionId, since);
   return {
     rev: rows.at(-1)?.rev ?? since,
@@ -58,10 +83,20 @@ export async function catchUp(db: Db, sessionId: string, rev: number, since?: nu
     return { ...(await changesSince(db, sessionId, since)), reset: false, hasEarlier: false };
   }
   const page = await messagePage(db, sessionId, messagesPerPage + 1);
-  return { rev, reset: true, messages: page.slice(-messagesPerPage), hasEarlier: page.length > messagesPerPage, hiddenIds: [] };
+  return {
+    rev,
+    reset: true,
+    messages: page.slice(-messagesPerPage),
+    hasEarlier: page.length > messagesPerPage,
+    hiddenIds: [],
+  };
 }
 
-export async function chatEvents(db: Db, sessionId: string, since: number): Promise<{ rev: number; events: Outgoing[] }> {
+export async function chatEvents(
+  db: Db,
+  sessionId: string,
+  since: number,
+): Promise<{ rev: number; events: Outgoing[] }> {
   const { rev, messages, hiddenIds } = await changesSince(db, sessionId, since);
   const events: Outgoing[] = [];
   // The event with the cursor goes last, so a device that holds the cursor has had both.
@@ -106,8 +141,19 @@ export async function chatDesk(db: Db, sessionId: string): Promise<Omit<Moderati
 export async function exportChat(db: Db, userId: string): Promise<Record<string, unknown>> {
   const sent = (await selectSentBy(db, userId)).filter(({ text }) => text !== '');
   return {
-    messages: sent.map(({ sessionId, text, state, createdAt }) => ({ sessionId, text, state, createdAt: toIso(createdAt) })),
-    messageReports: (await selectReports(db, [userId])).map(({ messageId, createdAt }) => ({ messageId, createdAt: toIso(createdAt) })),
-    mutes: (await selectMutes(db, 'userId', userId)).map(({ sessionId, createdAt }) => ({ sessionId, createdAt })),
+    messages: sent.map(({ sessionId, text, state, createdAt }) => ({
+      sessionId,
+      text,
+      state,
+      createdAt: toIso(createdAt),
+    })),
+    messageReports: (await selectReports(db, [userId])).map(({ messageId, createdAt }) => ({
+      messageId,
+      createdAt: toIso(createdAt),
+    })),
+    mutes: (await selectMutes(db, 'userId', userId)).map(({ sessionId, createdAt }) => ({
+      sessionId,
+      createdAt,
+    })),
   };
 }

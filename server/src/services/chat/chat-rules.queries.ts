@@ -13,7 +13,11 @@ export async function selectMuted(db: Db, sessionId: string, userIds: string[]):
   return new Set(rows.map(({ userId }) => userId));
 }
 
-export async function selectMutes(db: Db, by: 'sessionId' | 'userId', value: string): Promise<(Mute & { sessionId: string })[]> {
+export async function selectMutes(
+  db: Db,
+  by: 'sessionId' | 'userId',
+  value: string,
+): Promise<(Mute & { sessionId: string })[]> {
   const rows = await db
     .selectFrom('mutes')
     .innerJoin('users', 'users.id', 'mutes.userId')
@@ -21,7 +25,11 @@ export async function selectMutes(db: Db, by: 'sessionId' | 'userId', value: str
     .where(by, '=', value)
     .orderBy('mutes.createdAt', 'desc')
     .execute();
-  return rows.map((row) => ({ ...row, displayName: authorName(row.displayName), createdAt: toIso(row.createdAt) }));
+  return rows.map((row) => ({
+    ...row,
+    displayName: authorName(row.displayName),
+    createdAt: toIso(row.createdAt),
+  }));
 }
 
 export async function selectEmail(db: Db, userId: string): Promise<string | undefined> {
@@ -37,7 +45,9 @@ export async function deleteMute(tx: Tx, sessionId: string, userId: string): Pro
 }
 
 export async function selectHeldWords(db: Db): Promise<string[]> {
-  return (await db.selectFrom('heldWords').select('word').orderBy('position').execute()).map(({ word }) => word);
+  return (await db.selectFrom('heldWords').select('word').orderBy('position').execute()).map(
+    ({ word }) => word,
+  );
 }
 
 export async function replaceHeldWords(tx: Tx, words: string[]): Promise<void> {

@@ -26,7 +26,8 @@ const matchers = perContext((ctx) => {
   return matcher;
 });
 
-export const heldWordMatcher = (ctx: Context): Promise<(text: string) => boolean> => matchers(ctx).get('list');
+export const heldWordMatcher = (ctx: Context): Promise<(text: string) => boolean> =>
+  matchers(ctx).get('list');
 
 export async function setHeldWords(ctx: Context, actor: Actor, entries: string[]): Promise<string[]> {
   const words = [...new Set(entries)];
@@ -51,7 +52,8 @@ export async function setMute(
     const email = await selectEmail(tx, userId);
     if (!email) throw notFound('person');
     if ((await selectMuted(tx, sessionId, [userId])).has(userId) === muted) return;
-    if (muted) await insertMute(tx, { sessionId, userId, byOrganiserId: actor.id, createdAt: ctx.clock.now() });
+    if (muted)
+      await insertMute(tx, { sessionId, userId, byOrganiserId: actor.id, createdAt: ctx.clock.now() });
     else await deleteMute(tx, sessionId, userId);
     const [action, verb] = muted ? ['chat.muted', 'Muted'] : ['chat.unmuted', 'Unmuted'];
     await recordAction(ctx, tx, actor, action, `${verb} ${email} in "${title}".`);

@@ -21,12 +21,16 @@ export const chat: Feature = {
     },
     'DELETE /messages/:id': (ctx, { actor, params }) => deleteMessage(ctx, actor, params.id),
     'POST /messages/:id/report': (ctx, { actor, params }) => reportMessage(ctx, actor, params.id),
-    'POST /messages/:id/hide': (ctx, { actor, params }) => reviewMessage(ctx, actor, params.id, hiddenByModerator),
-    'POST /messages/:id/restore': (ctx, { actor, params }) => reviewMessage(ctx, actor, params.id, restoredByModerator),
+    'POST /messages/:id/hide': (ctx, { actor, params }) =>
+      reviewMessage(ctx, actor, params.id, hiddenByModerator),
+    'POST /messages/:id/restore': (ctx, { actor, params }) =>
+      reviewMessage(ctx, actor, params.id, restoredByModerator),
     'PUT /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, true),
     'DELETE /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, false),
     'GET /moderation/words': async (ctx) => ({ words: await listHeldWords(ctx.db) }),
-    'PUT /moderation/words': async (ctx, { actor, body }) => ({ words: await setHeldWords(ctx, actor, body.words) }),
+    'PUT /moderation/words': async (ctx, { actor, body }) => ({
+      words: await setHeldWords(ctx, actor, body.words),
+    }),
   },
   socketEvents: { 'chat:send': (ctx, socket, message) => sendMessage(ctx, socket.data.actor, message) },
   exportPerson: (ctx, userId) => exportChat(ctx.db, userId),

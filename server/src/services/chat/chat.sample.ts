@@ -39,17 +39,15 @@ export async function addSampleChat(ctx: Context, sample: SampleForum): Promise<
     await replaceHeldWords(tx, ['crypto*', 'casino', 'idiot*']);
     for (const [session, texts] of Object.entries(DISCUSSIONS)) {
       const sessionId = sessions[session as keyof typeof DISCUSSIONS];
-      const rows = texts.map(
-        (text, index): NewMessageRow => ({
-          ...{ id: newId(), sessionId, text, seq: index + 1, rev: text === HELD ? null : index + 1 },
-          // The fifth message answers the fourth, and is by the author of the third.
-          userId: audience[30 + 5 * (index === 4 ? 2 : index)] as string,
-          state: text === HELD ? 'held' : 'visible',
-          reportCount: toBit(text === REPORTED),
-          needsReview: toBit(text === HELD || text === REPORTED),
-          createdAt: sample.now - (texts.length - index) * 45 * SECOND,
-        }),
-      );
+      const rows = texts.map((text, index): NewMessageRow => ({
+        ...{ id: newId(), sessionId, text, seq: index + 1, rev: text === HELD ? null : index + 1 },
+        // The fifth message answers the fourth, and is by the author of the third.
+        userId: audience[30 + 5 * (index === 4 ? 2 : index)] as string,
+        state: text === HELD ? 'held' : 'visible',
+        reportCount: toBit(text === REPORTED),
+        needsReview: toBit(text === HELD || text === REPORTED),
+        createdAt: sample.now - (texts.length - index) * 45 * SECOND,
+      }));
       await insertMessages(tx, rows);
       await lockRoom(tx, sessionId, { chatRev: rows.length });
       for (const { id } of rows.filter(({ reportCount }) => reportCount)) {

@@ -5,9 +5,21 @@ import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/group-by';
 import { reported, withdrawn, type Transition } from '../../utils/message-states';
-import { lockRoom, moderatedSession, signalRoom, tellPerson, visibleSession } from '../live/live-sessions.service';
+import {
+  lockRoom,
+  moderatedSession,
+  signalRoom,
+  tellPerson,
+  visibleSession,
+} from '../live/live-sessions.service';
 import { toModerated } from './chat-reads.service';
-import { insertReport, selectMessage, selectSentBy, updateMessage, type MessageRow } from './messages.queries';
+import {
+  insertReport,
+  selectMessage,
+  selectSentBy,
+  updateMessage,
+  type MessageRow,
+} from './messages.queries';
 
 export { deleteAllMessages } from './messages.queries';
 
@@ -18,7 +30,13 @@ async function getMessage(db: Db, id: string): Promise<MessageRow> {
 }
 
 /** Moves messages of one session. One that appears or leaves takes the room's next revision. */
-async function move(ctx: Context, tx: Tx, sessionId: string, ids: string[], transition: Transition): Promise<void> {
+async function move(
+  ctx: Context,
+  tx: Tx,
+  sessionId: string,
+  ids: string[],
+  transition: Transition,
+): Promise<void> {
   const room = await lockRoom(tx, sessionId);
   let { chatRev } = room;
   for (const id of ids) {
@@ -52,7 +70,12 @@ export async function deleteMessage(ctx: Context, actor: Actor, id: string): Pro
   await ctx.write((tx) => move(ctx, tx, sessionId, [id], withdrawn));
 }
 
-export async function reviewMessage(ctx: Context, actor: Actor, id: string, verdict: Transition): Promise<ModeratedMessage> {
+export async function reviewMessage(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  verdict: Transition,
+): Promise<ModeratedMessage> {
   const { sessionId } = await getMessage(ctx.db, id);
   await moderatedSession(ctx, actor, sessionId);
   return ctx.write(async (tx) => {
@@ -62,7 +85,16 @@ export async function reviewMessage(ctx: Context, actor: Actor, id: string, verd
 }
 
 export async function withdrawMessagesOf(ctx: Context, tx: Tx, userId: string): Promise<void> {
-  for (const [sessionId, messages] of groupBy(await selectSentBy(tx, userId), (message) => message.sessionId)) {
-    await move(ctx, tx, sessionId, messages.map(({ id }) => id), withdrawn);
+  for (const [sessionId, messages] of groupBy(
+    await selectSentBy(tx, userId),
+    (message) => message.sessionId,
+  )) {
+    await move(
+      ctx,
+      tx,
+      sessionId,
+      messages.map(({ id }) => id),
+      withdrawn,
+    );
   }
 }

@@ -9,14 +9,22 @@ const messages = (db: Db): SelectQueryBuilder<Tables, 'chatMessages', MessageRow
     .selectFrom('chatMessages')
     .selectAll()
     .select(({ selectFrom }) =>
-      selectFrom('users').select('displayName').whereRef('users.id', '=', 'chatMessages.userId').as('displayName'),
+      selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'chatMessages.userId')
+        .as('displayName'),
     );
 
 export const selectMessage = (db: Db, id: string): Promise<MessageRow | undefined> =>
   messages(db).where('id', '=', id).executeTakeFirst();
 
 /** Newest first. */
-export const selectVisible = (db: Db, sessionId: string, limit: number, before?: number): Promise<MessageRow[]> =>
+export const selectVisible = (
+  db: Db,
+  sessionId: string,
+  limit: number,
+  before?: number,
+): Promise<MessageRow[]> =>
   messages(db)
     .where('sessionId', '=', sessionId)
     .where('state', '=', 'visible')
@@ -70,21 +78,27 @@ export function selectResent(
   userIds: string[],
   clientIds: string[],
 ): Promise<Pick<MessageRow, 'userId' | 'clientId' | 'state'>[]> {
-  return db
-    .selectFrom('chatMessages')
-    .select(['userId', 'clientId', 'state'])
-    .where('userId', 'in', userIds)
-    .where('sessionId', '=', sessionId)
-    // An expression, or the index would be probed for every pair of person and id.
-    .where((row) => row(row.fn.coalesce('clientId', row.val('')), 'in', clientIds))
-    .execute();
+  return (
+    db
+      .selectFrom('chatMessages')
+      .select(['userId', 'clientId', 'state'])
+      .where('userId', 'in', userIds)
+      .where('sessionId', '=', sessionId)
+      // An expression, or the index would be probed for every pair of person and id.
+      .where((row) => row(row.fn.coalesce('clientId', row.val('')), 'in', clientIds))
+      .execute()
+  );
 }
 
 export async function insertMessages(tx: Tx, rows: NewMessageRow[]): Promise<void> {
   await tx.insertInto('chatMessages').values(rows).execute();
 }
 
-export async function updateMessage(tx: Tx, id: string, columns: Updateable<Tables['chatMessages']>): Promise<void> {
+export async function updateMessage(
+  tx: Tx,
+  id: string,
+  columns: Updateable<Tables['chatMessages']>,
+): Promise<void> {
   await tx.updateTable('chatMessages').set(columns).where('id', '=', id).execute();
 }
 
@@ -104,7 +118,11 @@ export async function insertReport(tx: Tx, report: Tables['messageReports']): Pr
   return row !== undefined;
 }
 
-export function selectReports(db: Db, userIds: string[], sessionId?: string): Promise<Tables['messageReports'][]> {
+export function selectReports(
+  db: Db,
+  userIds: string[],
+  sessionId?: string,
+): Promise<Tables['messageReports'][]> {
   return db
     .selectFrom('messageReports')
     .innerJoin('chatMessages', 'chatMessages.id', 'messageReports.messageId')

@@ -11,7 +11,14 @@ import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import { toBit } from '../../utils/bits';
 import { CHAT_BURST, messageCost } from '../../utils/room-pace';
-import { getSession, listenersRoom, lockRoom, requireAgenda, signalRoom, tellPerson } from '../live/live-sessions.service';
+import {
+  getSession,
+  listenersRoom,
+  lockRoom,
+  requireAgenda,
+  signalRoom,
+  tellPerson,
+} from '../live/live-sessions.service';
 import { selectMuted } from './chat-rules.queries';
 import { heldWordMatcher } from './chat-rules.service';
 import { insertMessages, selectResent, type NewMessageRow } from './messages.queries';
@@ -44,19 +51,30 @@ interface Admission {
 async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]): Promise<Admission> {
   const room = await lockRoom(tx, session.id);
   const userIds = drafts.map(({ userId }) => userId);
-  const resent = await selectResent(tx, session.id, userIds, drafts.map(({ clientId }) => clientId));
+  const resent = await selectResent(
+    tx,
+    session.id,
+    userIds,
+    drafts.map(({ clientId }) => clientId),
+  );
   const muted = await selectMuted(tx, session.id, userIds);
   const turns = await resetTimes(tx, drafts.map(turnKey));
   const listeners = ctx.realtime.io.sockets.adapter.rooms.get(listenersRoom(session.id))?.size ?? 0;
   const now = ctx.clock.now();
 
-  const outcomes: Admission['outcomes'] = new Map(resent.map((row) => [nameOf(row), receipt(row.state === 'held')]));
+  const outcomes: Admission['outcomes'] = new Map(
+    resent.map((row) => [nameOf(row), receipt(row.state === 'held')]),
+  );
   const admitted: Draft[] = [];
   // The upper bound holds if the clock was set back.
   let chatFreeAt = Math.min(Math.max(room.chatFreeAt, now), now + 2 * CHAT_BURST);
   for (const draft of drafts) {
     if (outcomes.has(nameOf(draft))) continue;
-    const facts = { paused: room.chatPaused === 1, muted: muted.has(draft.userId), nextTurnAt: turns.get(turnKey(draft)) ?? 0 };
+    const facts = {
+      paused: room.chatPaused === 1,
+      muted: muted.has(draft.userId),
+      nextTurnAt: turns.get(turnKey(draft)) ?? 0,
+    };
     const refusal =
       refusalToChat({ session, ...facts }, now) ??
       // A random wait, so that those turned away do not all come back together.
@@ -70,8 +88,14 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
 
   // The lock covers one session; the counters settle a race with the same person's message to another.
   const won = await takeTurns(tx, admitted.map(turnKey), CHAT_INTERVAL, now);
-  for (const draft of admitted) if (!won.has(turnKey(draft))) outcomes.set(nameOf(draft), notYourTurn(CHAT_INTERVAL));
-  return { outcomes, admitted: admitted.filter((draft) => won.has(turnKey(draft))), chatRev: room.chatRev, chatFreeAt };
+  for (const draft of admitted)
+    if (!won.has(turnKey(draft))) outcomes.set(nameOf(draft), notYourTurn(CHAT_INTERVAL));
+  return {
+    outcomes,
+    admitted: admitted.filter((draft) => won.has(turnKey(draft))),
+    chatRev: room.chatRev,
+    chatFreeAt,
+  };
 }
 
 async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Promise<(Receipt | Refusal)[]> {
@@ -90,13 +114,18 @@ async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Pr
     if (rows.length > 0) {
       await insertMessages(tx, rows);
       await lockRoom(tx, sessionId, { chatRev: chatRev + rows.length, chatFreeAt });
-      await signalRoom(ctx, tx, sessionId, { chat: [], ...(rows.some((row) => row.needsReview) && { desk: [] }) });
+      await signalRoom(ctx, tx, sessionId, {
+        chat: [],
+        ...(rows.some((row) => row.needsReview) && { desk: [] }),
+      });
     }
     return drafts.map((draft) => outcomes.get(nameOf(draft)) as Receipt | Refusal);
   });
 }
 
-const postbags = perContext((ctx) => new Batches<Draft, Receipt>((sessionId, drafts) => storeDrafts(ctx, sessionId, drafts)));
+const postbags = perContext(
+  (ctx) => new Batches<Draft, Receipt>((sessionId, drafts) => storeDrafts(ctx, sessionId, drafts)),
+);
 
 export async function sendMessage(ctx: Context, actor: Actor, message: NewMessage): Promise<Receipt> {
   const { sessionId, text, clientId = newId() } = message;

@@ -25,7 +25,12 @@ const IDS_PER_SIGNAL = 300;
 
 export const listenersRoom = (sessionId: string): string => `live:${sessionId}`;
 
-export async function signalRoom(ctx: Context, tx: Tx, sessionId: string, changes: RoomChanges): Promise<void> {
+export async function signalRoom(
+  ctx: Context,
+  tx: Tx,
+  sessionId: string,
+  changes: RoomChanges,
+): Promise<void> {
   if (Object.values(changes).flat().length <= IDS_PER_SIGNAL) {
     return ctx.bus.publish(tx, roomChanged, { sessionId, changes });
   }
@@ -87,7 +92,10 @@ export async function moderatedSession(ctx: Context, actor: Actor, id: string): 
   return session;
 }
 
-export async function readRoom(db: Db, sessionId: string): Promise<{ settings: RoomSettings; chatRev: number }> {
+export async function readRoom(
+  db: Db,
+  sessionId: string,
+): Promise<{ settings: RoomSettings; chatRev: number }> {
   const { chatPaused = 0, stageQuestionId = null, chatRev = 0 } = (await selectRoom(db, sessionId)) ?? {};
   return { settings: { sessionId, chatPaused: chatPaused === 1, stageQuestionId }, chatRev };
 }

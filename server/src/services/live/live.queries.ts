@@ -37,7 +37,11 @@ export function upsertRoom(tx: Tx, sessionId: string, columns: Updateable<RoomRo
   return tx
     .insertInto('liveRooms')
     .values({ ...columns, sessionId })
-    .onConflict((clash) => clash.column('sessionId').doUpdateSet({ ...columns, chatRev: columns.chatRev ?? ((row) => row.ref('liveRooms.chatRev')) }))
+    .onConflict((clash) =>
+      clash
+        .column('sessionId')
+        .doUpdateSet({ ...columns, chatRev: columns.chatRev ?? ((row) => row.ref('liveRooms.chatRev')) }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -2,7 +2,13 @@ import { signalsLost } from '../../lib/bus';
 import type { Feature } from '../../lib/context';
 import { addSampleModerators } from './live.sample';
 import { getDesk, getQueue } from './moderation.service';
-import { assignModerator, listModerators, moderatesAnything, myDuties, removeModerator } from './moderators.service';
+import {
+  assignModerator,
+  listModerators,
+  moderatesAnything,
+  myDuties,
+  removeModerator,
+} from './moderators.service';
 import { changeRoom, followRooms, joinRoom, leaveRooms } from './rooms.service';
 import { getMyLive, getSnapshot } from './snapshots.service';
 import { createStageLink, listStageLinks, revokeStageLink } from './stage-links.service';
@@ -10,9 +16,11 @@ import { QUEUE_ROOM, unwatchDesk, watchDesk, watchers } from './watchers.service
 
 export const live: Feature = {
   routes: {
-    'GET /live/:sessionId': (ctx, { actor, params, query }) => getSnapshot(ctx, actor, params.sessionId, query.since),
+    'GET /live/:sessionId': (ctx, { actor, params, query }) =>
+      getSnapshot(ctx, actor, params.sessionId, query.since),
     'GET /live/:sessionId/me': (ctx, { actor, params }) => getMyLive(ctx, actor, params.sessionId),
-    'PATCH /live/:sessionId': (ctx, { actor, params, body }) => changeRoom(ctx, actor, params.sessionId, body),
+    'PATCH /live/:sessionId': (ctx, { actor, params, body }) =>
+      changeRoom(ctx, actor, params.sessionId, body),
     'GET /live/:sessionId/desk': (ctx, { actor, params }) => getDesk(ctx, actor, params.sessionId),
     'GET /moderation/mine': (ctx, { actor }) => myDuties(ctx, actor),
     'GET /moderation/queue': (ctx) => getQueue(ctx),
@@ -20,7 +28,8 @@ export const live: Feature = {
     'POST /moderators': (ctx, { actor, body }) => assignModerator(ctx, actor, body),
     'DELETE /moderators/:id': (ctx, { actor, params }) => removeModerator(ctx, actor, params.id),
     'GET /live/:sessionId/stage-links': (ctx, { params }) => listStageLinks(ctx, params.sessionId),
-    'POST /live/:sessionId/stage-links': (ctx, { actor, params }) => createStageLink(ctx, actor, params.sessionId),
+    'POST /live/:sessionId/stage-links': (ctx, { actor, params }) =>
+      createStageLink(ctx, actor, params.sessionId),
     'DELETE /stage-links/:id': (ctx, { actor, params }) => revokeStageLink(ctx, actor, params.id),
   },
   socketEvents: {

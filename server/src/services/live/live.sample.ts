@@ -19,8 +19,15 @@ export const sampleAudience = ({ people }: SampleForum): SamplePerson[] => peopl
 
 export async function addSampleModerators(ctx: Context, sample: SampleForum): Promise<void> {
   const { panel } = await sampleLiveSessions(ctx, sample);
-  const { track, roomId } = await ctx.db.selectFrom('sessions').select(['track', 'roomId']).where('id', '=', panel).executeTakeFirstOrThrow();
-  const [first, second] = sample.people.filter(({ role }) => role === 'participant').slice(-2) as [SamplePerson, SamplePerson];
+  const { track, roomId } = await ctx.db
+    .selectFrom('sessions')
+    .select(['track', 'roomId'])
+    .where('id', '=', panel)
+    .executeTakeFirstOrThrow();
+  const [first, second] = sample.people.filter(({ role }) => role === 'participant').slice(-2) as [
+    SamplePerson,
+    SamplePerson,
+  ];
   await ctx.write(async (tx) => {
     await insertAssignment(tx, { id: newId(), email: first.email, sessionId: null, roomId, track: null });
     await insertAssignment(tx, { id: newId(), email: second.email, sessionId: null, roomId: null, track });

@@ -27,7 +27,9 @@ export async function getQueue(ctx: Context): Promise<ModerationQueue> {
     oldestPending(db, LIVE_LIMITS.queueItems),
     messagesToReview(db),
   ]);
-  const candidates = await selectLiveSessions(db, [...new Set([...recentIds, ...pending.keys(), ...toReview.keys()])]);
+  const candidates = await selectLiveSessions(db, [
+    ...new Set([...recentIds, ...pending.keys(), ...toReview.keys()]),
+  ]);
   const sessions = candidates
     .sort((a, b) => a.start - b.start || a.title.localeCompare(b.title))
     .map((session) => ({
@@ -37,6 +39,8 @@ export async function getQueue(ctx: Context): Promise<ModerationQueue> {
       pendingQuestions: pending.get(session.id) ?? 0,
       messagesToReview: toReview.get(session.id) ?? 0,
     }))
-    .filter(({ live, pendingQuestions, messagesToReview }) => live || pendingQuestions + messagesToReview > 0);
+    .filter(
+      ({ live, pendingQuestions, messagesToReview }) => live || pendingQuestions + messagesToReview > 0,
+    );
   return { sessions, questions, messages };
 }

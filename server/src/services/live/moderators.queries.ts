@@ -54,7 +54,11 @@ export function selectAssignments(
 }
 
 export async function isRegistered(db: Db, email: string): Promise<boolean> {
-  return !!(await db.selectFrom('participants').select('email').where('email', '=', email).executeTakeFirst());
+  return !!(await db
+    .selectFrom('participants')
+    .select('email')
+    .where('email', '=', email)
+    .executeTakeFirst());
 }
 
 export async function selectRoomName(db: Db, id: string): Promise<string | undefined> {

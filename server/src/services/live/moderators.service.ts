@@ -45,7 +45,8 @@ export function assignModerator(ctx: Context, actor: Actor, input: NewModerator)
   const row = { id: newId(), email, sessionId, roomId, track };
   return ctx.write(async (tx) => {
     await takeLock(tx, 'moderators');
-    if (!(await isRegistered(tx, email))) throw invalid('This address is not on the participant list.', 'email');
+    if (!(await isRegistered(tx, email)))
+      throw invalid('This address is not on the participant list.', 'email');
     const scope = await describeScope(tx, row);
     const same = (await selectAssignments(tx, { email })).find(
       (other) => other.sessionId === sessionId && other.roomId === roomId && other.track === track,

@@ -87,20 +87,30 @@ export class Room {
     dropSnapshots(ctx, sessionId);
 
     const settings: Outgoing[] = room ? [['live:room', room.settings]] : [];
-    const eventsFor = (audience: Audience): Outgoing[] => [...polls, ...questions[audience], ...settings, ...chat.events];
+    const eventsFor = (audience: Audience): Outgoing[] => [
+      ...polls,
+      ...questions[audience],
+      ...settings,
+      ...chat.events,
+    ];
     if (eventsFor('organisers').length === 0) return 0;
     const audiences = this.audiences(moderators, agendaPublished);
-    for (const [audience, sockets] of Object.entries(audiences)) broadcast(sockets, eventsFor(audience as Audience));
+    for (const [audience, sockets] of Object.entries(audiences))
+      broadcast(sockets, eventsFor(audience as Audience));
     return tickInterval(audiences.participants.length, eventsFor('participants').length);
   }
 
   /** Worked out at every tick, so a right that ended is never used. */
-  private audiences(moderators: ReadonlySet<string>, agendaPublished: boolean): Record<Audience, UserSocket[]> {
+  private audiences(
+    moderators: ReadonlySet<string>,
+    agendaPublished: boolean,
+  ): Record<Audience, UserSocket[]> {
     const audiences: Record<Audience, UserSocket[]> = { organisers: [], moderators: [], participants: [] };
     for (const socket of this.ctx.realtime.localSocketsIn(listenersRoom(this.sessionId))) {
       const { actor } = socket.data;
       if (isOrganiser(actor)) audiences.organisers.push(socket);
-      else if (agendaPublished) audiences[moderators.has(actor.email) ? 'moderators' : 'participants'].push(socket);
+      else if (agendaPublished)
+        audiences[moderators.has(actor.email) ? 'moderators' : 'participants'].push(socket);
     }
     return audiences;
   }

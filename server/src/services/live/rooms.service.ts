@@ -27,7 +27,8 @@ const roomsOf = perContext(() => new Map<string, Room>());
 function openRoom(ctx: Context, sessionId: string): Room {
   const rooms = roomsOf(ctx);
   const room: Room =
-    rooms.get(sessionId) ?? new Room(ctx, sessionId, () => rooms.get(sessionId) === room && rooms.delete(sessionId));
+    rooms.get(sessionId) ??
+    new Room(ctx, sessionId, () => rooms.get(sessionId) === room && rooms.delete(sessionId));
   rooms.set(sessionId, room);
   return room;
 }
@@ -69,7 +70,12 @@ export function leaveRooms(socket: UserSocket, sessionId?: string): void {
   for (const name of names) if (name.startsWith(listenersRoom(''))) void socket.leave(name);
 }
 
-export async function changeRoom(ctx: Context, actor: Actor, sessionId: string, patch: RoomPatch): Promise<RoomSettings> {
+export async function changeRoom(
+  ctx: Context,
+  actor: Actor,
+  sessionId: string,
+  patch: RoomPatch,
+): Promise<RoomSettings> {
   await moderatedSession(ctx, actor, sessionId);
   const { stageQuestionId, chatPaused } = patch;
   return ctx.write(async (tx) => {

@@ -33,7 +33,12 @@ const snapshots = perContext(
 
 export const dropSnapshots = (ctx: Context, sessionId: string): void => snapshots(ctx).clear(`${sessionId} `);
 
-export async function getSnapshot(ctx: Context, actor: Actor, sessionId: string, since?: number): Promise<JsonAnswer> {
+export async function getSnapshot(
+  ctx: Context,
+  actor: Actor,
+  sessionId: string,
+  since?: number,
+): Promise<JsonAnswer> {
   await visibleSession(ctx, actor, sessionId);
   return snapshots(ctx).get(`${sessionId} ${since ?? ''}`);
 }

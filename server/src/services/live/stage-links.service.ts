@@ -30,7 +30,13 @@ export async function createStageLink(
     await insertStageLink(tx, { id, sessionId, hash: hashSecret(token), createdAt });
     await recordAction(ctx, tx, actor, 'stage.linked', `Made a stage link for "${title}".`);
   });
-  return { id, sessionId, createdAt: toIso(createdAt), token, url: ctx.settings.publicUrl + appLinks.stage(token) };
+  return {
+    id,
+    sessionId,
+    createdAt: toIso(createdAt),
+    token,
+    url: ctx.settings.publicUrl + appLinks.stage(token),
+  };
 }
 
 export function revokeStageLink(ctx: Context, actor: Actor, id: string): Promise<void> {

@@ -24,10 +24,21 @@ interface Screen {
 
 /** A namespace of its own, so that nothing sent to signed-in people can reach a projector. */
 const stage = perContext(
-  (ctx) => ctx.realtime.io.of(STAGE_NAMESPACE) as unknown as Namespace<DefaultEventsMap, StageEvents, DefaultEventsMap, Screen>,
+  (ctx) =>
+    ctx.realtime.io.of(STAGE_NAMESPACE) as unknown as Namespace<
+      DefaultEventsMap,
+      StageEvents,
+      DefaultEventsMap,
+      Screen
+    >,
 );
 
-const forStage = ({ id, text, authorName, upvoteCount }: Question): StageQuestion => ({ id, text, authorName, upvoteCount });
+const forStage = ({ id, text, authorName, upvoteCount }: Question): StageQuestion => ({
+  id,
+  text,
+  authorName,
+  upvoteCount,
+});
 
 const lastOpened = (polls: Poll[]): Poll | undefined =>
   [...polls].sort((a, b) => Date.parse(b.openedAt ?? '') - Date.parse(a.openedAt ?? ''))[0];
@@ -61,7 +72,8 @@ async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
   };
 }
 
-export const hasScreens = (ctx: Context, sessionId: string): boolean => stage(ctx).adapter.rooms.has(sessionId);
+export const hasScreens = (ctx: Context, sessionId: string): boolean =>
+  stage(ctx).adapter.rooms.has(sessionId);
 
 /** Links are read again with the state, so a screen is sent nothing that happened after its link ended. */
 export async function refreshScreens(ctx: Context, sessionId: string): Promise<void> {

@@ -38,7 +38,8 @@ class Watchers {
     return 500;
   });
   private readonly desks = new Pacer(() => {
-    for (const sessionId of this.staleDesks) this.ctx.realtime.io.local.to(DESK + sessionId).emit('desk:changed', { sessionId });
+    for (const sessionId of this.staleDesks)
+      this.ctx.realtime.io.local.to(DESK + sessionId).emit('desk:changed', { sessionId });
     this.staleDesks.clear();
     return 200;
   });
@@ -54,11 +55,16 @@ class Watchers {
       this.desks.request();
     });
     ctx.bus.on(sessionsChanged, () => this.queue.request());
-    ctx.bus.on(watching, ({ node, sessionIds, watched }) => sessionIds.forEach((id) => this.hear(node, id, watched)));
+    ctx.bus.on(watching, ({ node, sessionIds, watched }) =>
+      sessionIds.forEach((id) => this.hear(node, id, watched)),
+    );
     ctx.bus.on(rollCall, () => this.announce([...this.local], true));
     ctx.bus.on(signalsLost, () => ctx.bus.announce(rollCall, null));
     onModeratorsChanged(ctx, () => this.review.request());
-    ctx.realtime.io.sockets.adapter.on('delete-room', (room: string) => room.startsWith(DESK) && this.review.request());
+    ctx.realtime.io.sockets.adapter.on(
+      'delete-room',
+      (room: string) => room.startsWith(DESK) && this.review.request(),
+    );
     repeat(ctx, HEARTBEAT, async () => this.beat());
     ctx.bus.announce(rollCall, null);
   }
@@ -77,7 +83,8 @@ class Watchers {
     for (const sessionId of [...this.local]) {
       const room = DESK + sessionId;
       const { realtime } = this.ctx;
-      const moderators = realtime.localSocketsIn(room).length > 0 && (await moderatorsOf(this.ctx, sessionId));
+      const moderators =
+        realtime.localSocketsIn(room).length > 0 && (await moderatorsOf(this.ctx, sessionId));
       for (const socket of realtime.localSocketsIn(room)) {
         if (moderators && moderates(socket.data.actor, moderators)) continue;
         socket.emit('desk:changed', { sessionId });
@@ -107,7 +114,8 @@ class Watchers {
   }
 
   private announce(ids: string[], watched: boolean): void {
-    for (const sessionIds of chunks(ids, IDS_PER_SIGNAL)) this.ctx.bus.announce(watching, { node: this.node, sessionIds, watched });
+    for (const sessionIds of chunks(ids, IDS_PER_SIGNAL))
+      this.ctx.bus.announce(watching, { node: this.node, sessionIds, watched });
   }
 }
 
@@ -118,4 +126,5 @@ export async function watchDesk(ctx: Context, socket: UserSocket, sessionId: str
   if (socket.connected) watchers(ctx).add(socket, sessionId);
 }
 
-export const unwatchDesk = (socket: UserSocket, sessionId: string): void => void socket.leave(DESK + sessionId);
+export const unwatchDesk = (socket: UserSocket, sessionId: string): void =>
+  void socket.leave(DESK + sessionId);

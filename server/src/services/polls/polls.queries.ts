@@ -17,7 +17,11 @@ export async function selectPolls(db: Db, by: 'id' | 'sessionId', value: string)
   const tallies = await db
     .selectFrom('votes')
     .select(({ fn }) => ['pollId', 'optionId', fn.countAll<number>().as('votes')])
-    .where('pollId', 'in', rows.map(({ id }) => id))
+    .where(
+      'pollId',
+      'in',
+      rows.map(({ id }) => id),
+    )
     .groupBy(['pollId', 'optionId'])
     .execute();
   const votes = new Map(tallies.map((tally) => [tally.optionId, tally.votes]));
@@ -34,7 +38,11 @@ export async function selectPolls(db: Db, by: 'id' | 'sessionId', value: string)
 }
 
 /** Locks the poll until the transaction ends, and gives it as it is after any change. */
-export function lockPoll(tx: Tx, id: string, columns: Updateable<PollRow> = {}): Promise<PollRow | undefined> {
+export function lockPoll(
+  tx: Tx,
+  id: string,
+  columns: Updateable<PollRow> = {},
+): Promise<PollRow | undefined> {
   return tx
     .updateTable('polls')
     .set((row) => ({ ...columns, createdAt: row.ref('createdAt') }))

@@ -6,7 +6,12 @@ import type { SampleForum } from '../../types/sample';
 import { sampleAudience, sampleLiveSessions } from '../live/live.sample';
 import { insertPoll, upsertVotes } from './polls.queries';
 
-type Entry = [session: 'keynote' | 'panel', state: PollState, question: string, votes: Record<string, number>];
+type Entry = [
+  session: 'keynote' | 'panel',
+  state: PollState,
+  question: string,
+  votes: Record<string, number>,
+];
 
 // prettier-ignore
 const POLLS: Entry[] = [

@@ -15,7 +15,12 @@ import { deletePollRow, insertPoll, lockPoll, type PollRow } from './polls.queri
 const storedOptions = (options: PollDraft['options']): string =>
   JSON.stringify(options.map(({ text }) => ({ id: newId(), text })));
 
-export async function createPoll(ctx: Context, actor: Actor, sessionId: string, draft: PollDraft): Promise<Poll> {
+export async function createPoll(
+  ctx: Context,
+  actor: Actor,
+  sessionId: string,
+  draft: PollDraft,
+): Promise<Poll> {
   await moderatedSession(ctx, actor, sessionId);
   if ((await allPolls(ctx, sessionId)).length >= LIVE_LIMITS.pollsPerSession) {
     throw conflict('too_many', `A session can have ${LIVE_LIMITS.pollsPerSession} polls. Delete one first.`);
@@ -47,10 +52,18 @@ async function changePoll(
   });
 }
 
-export async function editPoll(ctx: Context, actor: Actor, id: string, patch: Partial<PollDraft>): Promise<Poll> {
+export async function editPoll(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  patch: Partial<PollDraft>,
+): Promise<Poll> {
   await changePoll(ctx, actor, id, (tx, { state }) => {
     if (state !== 'draft') throw conflict('poll_frozen', 'A poll cannot be changed once it has been opened.');
-    return lockPoll(tx, id, { question: patch.question, options: patch.options && storedOptions(patch.options) });
+    return lockPoll(tx, id, {
+      question: patch.question,
+      options: patch.options && storedOptions(patch.options),
+    });
   });
   return getPoll(ctx, id);
 }

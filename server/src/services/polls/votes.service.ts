@@ -15,7 +15,12 @@ interface Ballot {
   optionId: string;
 }
 
-async function storeBallots(ctx: Context, tx: Tx, pollId: string, ballots: Ballot[]): Promise<(Refusal | null)[]> {
+async function storeBallots(
+  ctx: Context,
+  tx: Tx,
+  pollId: string,
+  ballots: Ballot[],
+): Promise<(Refusal | null)[]> {
   const poll = await lockPoll(tx, pollId);
   if (!poll) throw notFound('poll');
   if (poll.state !== 'open') throw closed('This poll is not open.');
@@ -35,7 +40,8 @@ async function storeBallots(ctx: Context, tx: Tx, pollId: string, ballots: Ballo
 }
 
 const ballotBoxes = perContext(
-  (ctx) => new Batches<Ballot, null>((pollId, ballots) => ctx.write((tx) => storeBallots(ctx, tx, pollId, ballots))),
+  (ctx) =>
+    new Batches<Ballot, null>((pollId, ballots) => ctx.write((tx) => storeBallots(ctx, tx, pollId, ballots))),
 );
 
 /** Answers once the vote is committed, with counts that include it. */

@@ -64,7 +64,9 @@ export async function listQuestions(ctx: Context, actor: Actor, sessionId: strin
   ]);
   const upvoted = new Set(upvotedIds);
   const all = new Map([...others, ...questions].map((question) => [question.id, question]));
-  return [...all.values()].sort(byUpvotes).map((question) => asSeenBy(actor, question, upvoted.has(question.id)));
+  return [...all.values()]
+    .sort(byUpvotes)
+    .map((question) => asSeenBy(actor, question, upvoted.has(question.id)));
 }
 
 export type Audience = 'participants' | 'moderators' | 'organisers';
@@ -81,8 +83,12 @@ export async function questionEvents(
     const found = new Map(visible.map((question) => [question.id, question]));
     const questions = ids.flatMap((id) => found.get(id) ?? []);
     const removedIds = ids.filter((id) => !found.delete(id));
-    const upvotes = counted.flatMap((id) => found.get(id) ?? []).map(({ id, upvoteCount }) => ({ id, upvoteCount }));
-    return ids.length + upvotes.length > 0 ? [['question:update', { sessionId, questions, removedIds, upvotes }]] : [];
+    const upvotes = counted
+      .flatMap((id) => found.get(id) ?? [])
+      .map(({ id, upvoteCount }) => ({ id, upvoteCount }));
+    return ids.length + upvotes.length > 0
+      ? [['question:update', { sessionId, questions, removedIds, upvotes }]]
+      : [];
   };
   const masked = rows.map(withoutAnonymousAuthor);
   return {

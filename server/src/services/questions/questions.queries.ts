@@ -16,7 +16,10 @@ async function selectWhere(db: Db, condition: Condition, limit?: number): Promis
     .selectFrom('questions')
     .select(['id', 'sessionId', 'userId', 'text', 'anonymous', 'state', 'createdAt'])
     .select(({ selectFrom, fn }) => [
-      selectFrom('users').select('displayName').whereRef('users.id', '=', 'questions.userId').as('authorName'),
+      selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'questions.userId')
+        .as('authorName'),
       selectFrom('upvotes')
         .select(fn.countAll<number>().as('count'))
         .whereRef('upvotes.questionId', '=', 'questions.id')
@@ -36,7 +39,9 @@ async function selectWhere(db: Db, condition: Condition, limit?: number): Promis
 }
 
 export async function selectQuestions(db: Db, ids: string[]): Promise<Question[]> {
-  return (await Promise.all(chunks(ids).map((chunk) => selectWhere(db, (row) => row('id', 'in', chunk))))).flat();
+  return (
+    await Promise.all(chunks(ids).map((chunk) => selectWhere(db, (row) => row('id', 'in', chunk))))
+  ).flat();
 }
 
 export const selectInSession = (db: Db, sessionId: string, states: QuestionState[]): Promise<Question[]> =>
@@ -49,7 +54,9 @@ export const selectAskedBy = (db: Db, userId: string): Promise<Question[]> =>
   selectWhere(db, (row) => row('userId', '=', userId));
 
 export const selectUpvotedBy = (db: Db, userId: string): Promise<Question[]> =>
-  selectWhere(db, (row) => row('id', 'in', row.selectFrom('upvotes').select('questionId').where('upvotes.userId', '=', userId)));
+  selectWhere(db, (row) =>
+    row('id', 'in', row.selectFrom('upvotes').select('questionId').where('upvotes.userId', '=', userId)),
+  );
 
 export const selectOldestPending = (db: Db, limit: number): Promise<Question[]> =>
   selectWhere(db, (row) => row('state', '=', 'pending'), limit);
@@ -64,11 +71,19 @@ export async function countPending(db: Db): Promise<Map<string, number>> {
   return new Map(rows.map(({ sessionId, count }) => [sessionId, count]));
 }
 
-export const selectStandings = (db: Db, ids: string[]): Promise<Pick<QuestionRow, 'id' | 'sessionId' | 'state'>[]> =>
+export const selectStandings = (
+  db: Db,
+  ids: string[],
+): Promise<Pick<QuestionRow, 'id' | 'sessionId' | 'state'>[]> =>
   db.selectFrom('questions').select(['id', 'sessionId', 'state']).where('id', 'in', ids).execute();
 
 export const selectOwnRows = (db: Db, sessionId: string, userId: string): Promise<QuestionRow[]> =>
-  db.selectFrom('questions').selectAll().where('userId', '=', userId).where('sessionId', '=', sessionId).execute();
+  db
+    .selectFrom('questions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('sessionId', '=', sessionId)
+    .execute();
 
 export async function insertQuestions(tx: Tx, rows: QuestionRow[]): Promise<void> {
   await tx.insertInto('questions').values(rows).execute();

@@ -6,7 +6,13 @@ import type { SampleForum, SamplePerson } from '../../types/sample';
 import { sampleAudience, sampleLiveSessions } from '../live/live.sample';
 import { insertQuestions, insertUpvotes } from './questions.queries';
 
-type Entry = [session: 'keynote' | 'panel', state: QuestionState, upvotes: number, anonymous: 0 | 1, text: string];
+type Entry = [
+  session: 'keynote' | 'panel',
+  state: QuestionState,
+  upvotes: number,
+  anonymous: 0 | 1,
+  text: string,
+];
 
 // prettier-ignore
 const QUESTIONS: Entry[] = [
@@ -27,7 +33,13 @@ export async function addSampleQuestions(ctx: Context, sample: SampleForum): Pro
   const audience = sampleAudience(sample).reverse();
   const rows = QUESTIONS.map(([session, state, , anonymous, text], index) => ({
     ...{ id: newId(), sessionId: sessions[session], userId: (audience[3 + 4 * index] as SamplePerson).id },
-    ...{ clientId: null, text, anonymous, state, createdAt: sample.now - (QUESTIONS.length - index) * 50 * SECOND },
+    ...{
+      clientId: null,
+      text,
+      anonymous,
+      state,
+      createdAt: sample.now - (QUESTIONS.length - index) * 50 * SECOND,
+    },
   }));
   const upvotes = rows.flatMap(({ id: questionId }, index) =>
     audience.slice(0, QUESTIONS[index]?.[2]).map(({ id: userId }) => ({ questionId, userId })),

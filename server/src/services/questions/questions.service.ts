@@ -10,7 +10,13 @@ import type { Db, Tx } from '../../types/database';
 import { toBit } from '../../utils/bits';
 import { groupBy } from '../../utils/group-by';
 import { questionFor } from '../../utils/question-audiences';
-import { lockRoom, moderatedSession, signalRoom, tellPerson, visibleSession } from '../live/live-sessions.service';
+import {
+  lockRoom,
+  moderatedSession,
+  signalRoom,
+  tellPerson,
+  visibleSession,
+} from '../live/live-sessions.service';
 import { asSeenBy } from './question-reads.service';
 import {
   deleteQuestionRow,
@@ -53,7 +59,16 @@ export async function askQuestion(ctx: Context, actor: Actor, input: NewQuestion
     requireLiveWindow(session, createdAt);
     requireRoomForQuestion(asked);
     await insertQuestions(tx, [
-      { id, sessionId, userId: actor.id, clientId, text, anonymous: toBit(anonymous), state: 'pending', createdAt },
+      {
+        id,
+        sessionId,
+        userId: actor.id,
+        clientId,
+        text,
+        anonymous: toBit(anonymous),
+        state: 'pending',
+        createdAt,
+      },
     ]);
     await signalRoom(ctx, tx, sessionId, { privateQuestions: [id] });
     tellPerson(ctx, tx, actor.id, sessionId);
@@ -86,7 +101,12 @@ export async function moveQuestion(
   return after;
 }
 
-export async function reviewQuestion(ctx: Context, actor: Actor, id: string, state: QuestionState): Promise<Question> {
+export async function reviewQuestion(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  state: QuestionState,
+): Promise<Question> {
   const { sessionId } = await getQuestion(ctx.db, id);
   await moderatedSession(ctx, actor, sessionId);
   return questionFor(await ctx.write((tx) => moveQuestion(ctx, tx, sessionId, id, state)), actor);

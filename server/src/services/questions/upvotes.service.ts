@@ -8,7 +8,13 @@ import type { Actor } from '../../types/actor';
 import { groupBy } from '../../utils/group-by';
 import { findSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
 import { asSeenBy } from './question-reads.service';
-import { deleteUpvotes, insertUpvotes, selectQuestions, selectStandings, type Upvote } from './questions.queries';
+import {
+  deleteUpvotes,
+  insertUpvotes,
+  selectQuestions,
+  selectStandings,
+  type Upvote,
+} from './questions.queries';
 
 interface Toggle {
   upvote: Upvote;
@@ -16,7 +22,10 @@ interface Toggle {
 }
 
 /** The session of each question that takes upvotes now, and the refusal for each whose session does not. */
-async function judge(ctx: Context, ids: string[]): Promise<{ open: Map<string, string>; refusals: Map<string, Refusal> }> {
+async function judge(
+  ctx: Context,
+  ids: string[],
+): Promise<{ open: Map<string, string>; refusals: Map<string, Refusal> }> {
   const open = new Map<string, string>();
   const refusals = new Map<string, Refusal>();
   for (const { id, sessionId } of (await selectStandings(ctx.db, ids)).filter(isPublicQuestion)) {
@@ -36,7 +45,8 @@ async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question 
     .sort()
     .map((key) => latest.get(key) as Toggle)
     .filter(({ upvote }) => open.has(upvote.questionId));
-  const those = (on: boolean): Upvote[] => accepted.flatMap((toggle) => (toggle.on === on ? toggle.upvote : []));
+  const those = (on: boolean): Upvote[] =>
+    accepted.flatMap((toggle) => (toggle.on === on ? toggle.upvote : []));
   await ctx.write(async (tx) => {
     await insertUpvotes(tx, those(true));
     await deleteUpvotes(tx, those(false));
@@ -46,13 +56,22 @@ async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question 
   });
   const counted = (await selectQuestions(ctx.db, [...open.keys()])).filter(isPublicQuestion);
   const byId = new Map(counted.map((question) => [question.id, question]));
-  return toggles.map(({ upvote: { questionId } }) => byId.get(questionId) ?? refusals.get(questionId) ?? notFound('question'));
+  return toggles.map(
+    ({ upvote: { questionId } }) => byId.get(questionId) ?? refusals.get(questionId) ?? notFound('question'),
+  );
 }
 
-const tallies = perContext((ctx) => new Batches<Toggle, Question>((_, toggles) => storeToggles(ctx, toggles)));
+const tallies = perContext(
+  (ctx) => new Batches<Toggle, Question>((_, toggles) => storeToggles(ctx, toggles)),
+);
 
 /** Upvotes of all questions share their commits. Repeating one changes nothing. */
-export async function setUpvote(ctx: Context, actor: Actor, questionId: string, on: boolean): Promise<MyQuestion> {
+export async function setUpvote(
+  ctx: Context,
+  actor: Actor,
+  questionId: string,
+  on: boolean,
+): Promise<MyQuestion> {
   await requireAgenda(ctx, actor);
   return asSeenBy(actor, await tallies(ctx).add('all', { upvote: { questionId, userId: actor.id }, on }), on);
 }
