@@ -51,7 +51,11 @@ const MORE_ROWS = 100;
     :host {
       display: block;
     }
+    .row-main {
+      min-width: 10rem;
+    }
     .row {
+      flex-wrap: wrap;
       align-items: flex-start;
       overflow-wrap: anywhere;
     }

@@ -56,8 +56,8 @@
       </app-import-report>
     } @else if (progress) {
       <app-empty
-        heading="Preparing the preview"
-        text="Nothing changes until you apply it."
+        heading="Working out the changes"
+        text="Nothing changes until you agree."
         [icon]="fileIcon"
       />
     } @else if (flow.failure(); as failure) {

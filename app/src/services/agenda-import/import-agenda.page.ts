@@ -38,7 +38,11 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
   providers: [ImportFlow],
   templateUrl: './import-agenda.page.html',
   styles: `
-    .row-title {
+    .row {
+      flex-wrap: wrap;
+    }
+    .row-main {
+      min-width: 8rem;
       overflow-wrap: anywhere;
     }
     .row .btn {
