@@ -1,3 +1,31 @@
+import { informationCircleOutline } from 'ionicons/icons';
+import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
-export const essentialsFeature: Feature = {};
+const entry = { label: 'Essentials', icon: informationCircleOutline, path: 'essentials' };
+
+export const essentialsFeature: Feature = {
+  tabs: {
+    more: [
+      { path: 'essentials', loadComponent: () => import('./essentials.page').then((m) => m.EssentialsPage) },
+      {
+        path: 'essentials/:id',
+        loadComponent: () => import('./essential.page').then((m) => m.EssentialPageView),
+      },
+    ],
+    manage: [
+      {
+        path: 'essentials',
+        loadComponent: () => import('./manage-essentials.page').then((m) => m.ManageEssentialsPage),
+      },
+      {
+        path: 'essentials/:id',
+        canDeactivate: [unsavedChanges],
+        loadComponent: () => import('./essential-form.page').then((m) => m.EssentialFormPage),
+      },
+    ],
+  },
+  more: [{ ...entry, group: 'At the forum', order: 10, hint: 'Wi-Fi, travel and other practical matters' }],
+  manage: [{ ...entry, group: 'Content', order: 20, hint: 'Pages such as Wi-Fi, transport and dress code' }],
+  lifecycle: () => import('./essentials.service').then((m) => m.Essentials),
+};

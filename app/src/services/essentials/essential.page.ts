@@ -1,0 +1,32 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { documentOutline } from 'ionicons/icons';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Essentials } from './essentials.service';
+
+@Component({
+  selector: 'app-essential',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Essentials" back="essentials">
+      @if (source.byId().get(id()); as page) {
+        <article class="stack pad">
+          <h2 class="display">{{ page.title }}</h2>
+          <p class="prose">{{ page.body }}</p>
+        </article>
+      } @else if (source.state() === 'ready') {
+        <app-empty heading="This page was removed" text="Go back for the others." [icon]="icon" />
+      } @else {
+        <app-load-state [source]="source" />
+      }
+    </app-page>
+  `,
+})
+export class EssentialPageView {
+  readonly id = input.required<string>();
+
+  protected readonly source = inject(Essentials).source;
+  protected readonly icon = documentOutline;
+}

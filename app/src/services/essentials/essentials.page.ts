@@ -1,0 +1,41 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { chevronForward, informationCircleOutline } from 'ionicons/icons';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Essentials } from './essentials.service';
+
+@Component({
+  selector: 'app-essentials',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, IconComponent, LinkDirective, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Essentials">
+      @if (essentials.source.state() === 'ready') {
+        @for (page of essentials.pages(); track page.id) {
+          <a class="row" [appLink]="'essentials/' + page.id">
+            <span class="row-main">
+              <span class="row-title">{{ page.title }}</span>
+              <span class="row-meta truncate">{{ page.body.slice(0, 160) }}</span>
+            </span>
+            <app-icon [icon]="icons.chevronForward" />
+          </a>
+        } @empty {
+          <app-empty
+            heading="Nothing here yet"
+            text="Wi-Fi, travel and other practical pages appear here once the organisers add them."
+            [icon]="icons.informationCircleOutline"
+          />
+        }
+      } @else {
+        <app-load-state [source]="essentials.source" />
+      }
+    </app-page>
+  `,
+})
+export class EssentialsPage {
+  protected readonly essentials = inject(Essentials);
+  protected readonly icons = { chevronForward, informationCircleOutline };
+}

@@ -1,0 +1,11 @@
+import { computed, inject, Injectable } from '@angular/core';
+import { Sync } from '../../lib/sync';
+import type { Lifecycle } from '../../types/feature';
+import { byOrder } from '../../utils/by-order';
+
+/** Made at start-up, which saves every page for offline use. */
+@Injectable({ providedIn: 'root' })
+export class Essentials implements Lifecycle {
+  readonly source = inject(Sync).collection('essentials', { background: true });
+  readonly pages = computed(() => byOrder(this.source.rows()));
+}

@@ -1,0 +1,45 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { informationCircleOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Essentials } from './essentials.service';
+
+@Component({
+  selector: 'app-manage-essentials',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ArrangeListComponent, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Essentials">
+      <a actions class="btn small primary" appLink="essentials/new">New page</a>
+      @if (essentials.source.state() !== 'ready') {
+        <app-load-state [source]="essentials.source" />
+      } @else if (items().length) {
+        <app-arrange-list [items]="items()" [save]="arrange" />
+      } @else {
+        <app-empty
+          heading="No pages yet"
+          text="Start with what people ask at the desk: Wi-Fi, getting here, food."
+          [icon]="icon"
+        />
+      }
+    </app-page>
+  `,
+})
+export class ManageEssentialsPage {
+  private readonly api = inject(Api);
+  protected readonly essentials = inject(Essentials);
+  protected readonly icon = informationCircleOutline;
+
+  protected readonly items = computed(() =>
+    this.essentials
+      .pages()
+      .map(({ id, title, body }) => ({ id, title, note: body.slice(0, 160), path: `essentials/${id}` })),
+  );
+
+  protected readonly arrange = (ids: string[]): Promise<unknown> =>
+    this.api.call('PUT /essentials/order', { body: { ids } });
+}

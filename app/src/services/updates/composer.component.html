@@ -1,0 +1,72 @@
+<form [formGroup]="form" (ngSubmit)="save.run()">
+  <div class="stack pad">
+    <app-field label="Title" [max]="limits.pageTitle"><input formControlName="title" /></app-field>
+    <app-field label="Text" [max]="limits.pageBody">
+      <textarea rows="6" formControlName="body"></textarea>
+    </app-field>
+    <div class="cluster">
+      <button type="button" class="btn small" (click)="picture.use(pickImage())">
+        {{ imageUrl() ? 'Replace the image' : 'Add an image' }}
+      </button>
+      @if (imageUrl()) {
+        <button type="button" class="btn small quiet danger" (click)="picture.remove()">
+          Remove the image
+        </button>
+      }
+    </div>
+    @if (picture.error(); as message) {
+      <p class="notice danger" role="alert">{{ message }}</p>
+    }
+  </div>
+
+  <h2 class="strip">Delivery</h2>
+  <label class="row">
+    <span class="row-main">
+      <span class="row-title">Pin to the top</span>
+      <span class="row-meta">It stays above newer updates.</span>
+    </span>
+    <input type="checkbox" role="switch" class="switch" formControlName="pinned" />
+  </label>
+  <label class="row">
+    <span class="row-main">
+      <span class="row-title">Send a push</span>
+      <span class="row-meta">{{
+        form.controls.pushed.disabled
+          ? 'Sent. An edit sends no second one.'
+          : 'Reaches people whose app is closed.'
+      }}</span>
+    </span>
+    <input type="checkbox" role="switch" class="switch" formControlName="pushed" />
+  </label>
+  @if (!isOut()) {
+    <label class="row">
+      <span class="row-main">
+        <span class="row-title">Publish later</span>
+        <span class="row-meta">Until then only organisers see it.</span>
+      </span>
+      <input type="checkbox" role="switch" class="switch" formControlName="later" />
+    </label>
+  }
+
+  <div class="stack pad">
+    @if (draft().later) {
+      <div class="pair">
+        <app-field label="Day"><input type="date" formControlName="date" /></app-field>
+        <app-field label="Time" path="publishedAt" [hint]="forum.zoneLabel()"
+          ><input type="time" formControlName="time"
+        /></app-field>
+      </div>
+    }
+    <app-submit [of]="save">{{
+      isOut() ? 'Save' : draft().later ? 'Schedule' : draft().pushed ? 'Publish and push' : 'Publish'
+    }}</app-submit>
+    @if (post(); as post) {
+      <button type="button" class="btn quiet danger" (click)="remove(post)">Delete announcement</button>
+    }
+  </div>
+</form>
+
+<section aria-label="Preview">
+  <h2 class="strip">Preview</h2>
+  <app-post [post]="preview()" />
+</section>

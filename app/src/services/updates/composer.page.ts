@@ -1,0 +1,37 @@
+import { ChangeDetectionStrategy, Component, inject, input, viewChild } from '@angular/core';
+import { Api } from '../../lib/api';
+import { loader } from '../../lib/resource';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { ComposerComponent } from './composer.component';
+
+@Component({
+  selector: 'app-composer-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ComposerComponent, LoadStateComponent, PageComponent],
+  template: `
+    <app-page wide back="announcements" [heading]="id() === 'new' ? 'New announcement' : 'Edit announcement'">
+      @if (post.value() !== undefined) {
+        <app-composer [post]="post.value() ?? null" />
+      } @else {
+        <app-load-state [source]="post" />
+      }
+    </app-page>
+  `,
+})
+export class ComposerPage implements HoldsUnsavedChanges {
+  /** An announcement's id, or `new`. */
+  readonly id = input.required<string>();
+
+  private readonly api = inject(Api);
+  private readonly composer = viewChild(ComposerComponent);
+
+  protected readonly post = loader(async () =>
+    this.id() === 'new' ? null : this.api.call('GET /announcements/:id', { params: { id: this.id() } }),
+  );
+
+  hasUnsavedChanges(): boolean {
+    return this.composer()?.form.dirty ?? false;
+  }
+}

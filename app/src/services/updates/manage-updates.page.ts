@@ -1,0 +1,76 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { megaphoneOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { CurrentForum } from '../../lib/current-forum';
+import { loader } from '../../lib/resource';
+import { Socket } from '../../lib/socket';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { OlderPostsComponent } from './older-posts.component';
+import { PostRowComponent } from './post-row.component';
+import { Updates } from './updates.service';
+
+@Component({
+  selector: 'app-manage-updates',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    OlderPostsComponent,
+    PageComponent,
+    PostRowComponent,
+  ],
+  template: `
+    <app-page heading="Announcements">
+      <a actions class="btn small primary" appLink="announcements/new">Write</a>
+      @if (scheduled.value(); as waiting) {
+        @if (waiting.length) {
+          <section>
+            <h2 class="strip">
+              <span>Scheduled</span><span>{{ zoneLabel() }}</span>
+            </h2>
+            @for (post of waiting; track post.id) {
+              <app-post-row path="announcements" [post]="post" [flag]="post.pushed ? 'Will push' : ''" />
+            }
+          </section>
+        }
+        @if (feed().length) {
+          <section>
+            <h2 class="strip">
+              <span>Published</span><span>{{ zoneLabel() }}</span>
+            </h2>
+            @for (post of feed(); track post.id) {
+              <app-post-row path="announcements" [post]="post" [flag]="post.pushed ? 'Pushed' : ''" />
+            }
+            <app-older-posts path="announcements" />
+          </section>
+        } @else if (!waiting.length) {
+          <app-empty
+            heading="No announcements yet"
+            text="Write one, and it reaches every open app at once."
+            [icon]="icon"
+          />
+        }
+      } @else {
+        <app-load-state [source]="scheduled" />
+      }
+    </app-page>
+  `,
+})
+export class ManageUpdatesPage {
+  private readonly api = inject(Api);
+
+  protected readonly feed = inject(Updates).feed;
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly icon = megaphoneOutline;
+  protected readonly scheduled = loader(() => this.api.call('GET /announcements/scheduled'), {
+    reloadOn: [inject(Socket).on('announcement:new')],
+  });
+
+  ionViewWillEnter(): void {
+    void this.scheduled.reload();
+  }
+}

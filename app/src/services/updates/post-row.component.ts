@@ -1,0 +1,60 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Announcement } from '@core/types/api/updates';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { ImageDirective } from '../../lib/ui/image.directive';
+import { LinkDirective } from '../../lib/ui/link.directive';
+
+@Component({
+  selector: 'app-post-row',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe, ImageDirective, LinkDirective],
+  template: `
+    <a class="row" [appLink]="path() + '/' + post().id">
+      <span class="row-main">
+        <span class="cluster">
+          <span class="label">{{ post().publishedAt | forumTime: 'moment' }}</span>
+          @if (post().pinned) {
+            <span class="badge accent">Pinned</span>
+          }
+          @if (flag()) {
+            <span class="badge cue">{{ flag() }}</span>
+          }
+        </span>
+        <span class="row-title">{{ post().title }}</span>
+        <span class="excerpt muted">{{ post().body.slice(0, 240) }}</span>
+      </span>
+      @if (post().imageUrl; as imageUrl) {
+        <img alt="" loading="lazy" [appSrc]="imageUrl" />
+      }
+    </a>
+  `,
+  styles: `
+    .row {
+      padding-block: var(--s3);
+    }
+    .row-main {
+      gap: var(--s1);
+    }
+    .excerpt {
+      display: -webkit-box;
+      overflow: hidden;
+      font-size: 0.875rem;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 2;
+    }
+    img {
+      flex: none;
+      width: 76px;
+      height: 76px;
+      border-radius: var(--radius);
+      background: var(--sunken);
+      object-fit: cover;
+    }
+  `,
+})
+export class PostRowComponent {
+  readonly post = input.required<Announcement>();
+  /** The screen that a tap opens, before the id. */
+  readonly path = input('post');
+  readonly flag = input('');
+}

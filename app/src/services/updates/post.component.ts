@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Announcement } from '@core/types/api/updates';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { ImageDirective } from '../../lib/ui/image.directive';
+
+/** An announcement in full, as readers see it and as the composer previews it. */
+@Component({
+  selector: 'app-post',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe, ImageDirective],
+  template: `
+    <article class="stack pad">
+      <header class="stack tight">
+        <p class="cluster">
+          <span class="label">{{ post().publishedAt | forumTime: 'zoned' }}</span>
+          @if (post().pinned) {
+            <span class="badge accent">Pinned</span>
+          }
+        </p>
+        <h2 class="display">{{ post().title }}</h2>
+      </header>
+      @if (post().imageUrl; as imageUrl) {
+        <img alt="" [appSrc]="imageUrl" />
+      }
+      <p class="prose">{{ post().body }}</p>
+    </article>
+  `,
+  styles: `
+    img {
+      align-self: flex-start;
+      border-radius: var(--radius);
+    }
+  `,
+})
+export class PostComponent {
+  readonly post =
+    input.required<Pick<Announcement, 'title' | 'body' | 'imageUrl' | 'pinned' | 'publishedAt'>>();
+}

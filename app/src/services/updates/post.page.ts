@@ -1,0 +1,41 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { megaphoneOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { hasCode } from '../../lib/api-error';
+import { loader } from '../../lib/resource';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { PostComponent } from './post.component';
+import { Updates } from './updates.service';
+
+@Component({
+  selector: 'app-post-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, LoadStateComponent, PageComponent, PostComponent],
+  template: `
+    <app-page heading="Update">
+      @if (saved() ?? post.value(); as post) {
+        <app-post [post]="post" />
+      } @else if (removed()) {
+        <app-empty heading="This update was removed" text="Go back for the others." [icon]="icon" />
+      } @else {
+        <app-load-state [source]="post" />
+      }
+    </app-page>
+  `,
+})
+export class PostPage {
+  readonly id = input.required<string>();
+
+  private readonly api = inject(Api);
+  private readonly source = inject(Updates).source;
+
+  protected readonly saved = computed(() => this.source.byId().get(this.id()));
+  /** An older one is not on the device. */
+  protected readonly post = loader(
+    async () => this.saved() ?? this.api.call('GET /announcements/:id', { params: { id: this.id() } }),
+  );
+  protected readonly removed = computed(() => hasCode(this.post.error(), 'not_found'));
+  protected readonly icon = megaphoneOutline;
+}

@@ -1,0 +1,73 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
+import { megaphoneOutline } from 'ionicons/icons';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { Navigation } from '../../lib/navigation';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { OlderPostsComponent } from './older-posts.component';
+import { PostRowComponent } from './post-row.component';
+import { Updates } from './updates.service';
+
+@Component({
+  selector: 'app-updates',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    OlderPostsComponent,
+    PageComponent,
+    PostRowComponent,
+  ],
+  template: `
+    <app-page heading="Updates">
+      @if (isOrganiser()) {
+        <a actions class="btn small" appLink="/manage/announcements/new">Write</a>
+      }
+      @if (updates.source.state() !== 'ready') {
+        <app-load-state [source]="updates.source" />
+      } @else if (updates.feed().length) {
+        <h2 class="strip">
+          <span>Latest</span><span>{{ zoneLabel() }}</span>
+        </h2>
+        @for (post of updates.feed(); track post.id) {
+          <app-post-row [post]="post" [flag]="isNew(post.publishedAt) ? 'New' : ''" />
+        }
+        <app-older-posts />
+      } @else {
+        <app-empty
+          heading="No updates yet"
+          text="News from the organisers arrives here by itself."
+          [icon]="icon"
+        />
+      }
+    </app-page>
+  `,
+})
+export class UpdatesPage {
+  private readonly navigation = inject(Navigation);
+  private readonly inView = computed(() => this.navigation.tab() === 'updates');
+  /** What had been read when this visit began, so that "New" marks last for the visit. */
+  private readonly readBefore = signal<string | undefined>(undefined);
+
+  protected readonly updates = inject(Updates);
+  protected readonly isOrganiser = inject(Credentials).isOrganiser;
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly icon = megaphoneOutline;
+
+  constructor() {
+    effect(() => {
+      if (!this.inView()) return this.readBefore.set(undefined);
+      const readUntil = this.updates.readUntil();
+      this.readBefore.update((before) => before ?? readUntil);
+      this.updates.markAllRead();
+    });
+  }
+
+  protected isNew(publishedAt: string): boolean {
+    return publishedAt > (this.readBefore() ?? publishedAt);
+  }
+}

@@ -1,0 +1,3 @@
+/** A list that organisers arranged, in the server's order. */
+export const byOrder = <Row extends { id: string; order: number }>(rows: readonly Row[]): Row[] =>
+  [...rows].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
