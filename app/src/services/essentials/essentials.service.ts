@@ -3,9 +3,12 @@ import { Sync } from '../../lib/sync';
 import type { Lifecycle } from '../../types/feature';
 import { byOrder } from '../../utils/by-order';
 
-/** Made at start-up, which saves every page for offline use. */
 @Injectable({ providedIn: 'root' })
 export class Essentials implements Lifecycle {
   readonly source = inject(Sync).collection('essentials', { background: true });
   readonly pages = computed(() => byOrder(this.source.rows()));
+
+  start(): void {
+    // Being made is enough: the open collection saves every page for offline use.
+  }
 }

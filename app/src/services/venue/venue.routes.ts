@@ -1,3 +1,33 @@
+import { mapOutline } from 'ionicons/icons';
 import type { Feature } from '../../types/feature';
 
-export const venueFeature: Feature = {};
+export const venueFeature: Feature = {
+  details: [{ path: 'map', loadComponent: () => import('./map.page').then((m) => m.MapPage) }],
+  tabs: {
+    manage: [
+      { path: 'floors', loadComponent: () => import('./floors.page').then((m) => m.FloorsPage) },
+      { path: 'floors/:id', loadComponent: () => import('./floor.page').then((m) => m.FloorPage) },
+    ],
+  },
+  more: [
+    {
+      group: 'At the forum',
+      order: 0,
+      label: 'Map',
+      hint: 'Floors, rooms and what is on in them',
+      icon: mapOutline,
+      path: 'map',
+    },
+  ],
+  manage: [
+    {
+      group: 'Content',
+      order: 10,
+      label: 'Floor plans',
+      hint: 'Upload plans and pin the rooms',
+      icon: mapOutline,
+      path: 'floors',
+    },
+  ],
+  lifecycle: () => import('./venue.service').then((m) => m.Venue),
+};

@@ -10,3 +10,7 @@ export function selectRooms(db: Db, ids: string[] | null): Promise<StoredRoom[]>
 export async function deleteRoomRow(tx: Tx, id: string): Promise<boolean> {
   return (await tx.deleteFrom('rooms').where('id', '=', id).executeTakeFirst()).numDeletedRows > 0;
 }
+
+export async function selectFloorIds(db: Db): Promise<string[]> {
+  return (await db.selectFrom('floors').select('id').execute()).map(({ id }) => id);
+}

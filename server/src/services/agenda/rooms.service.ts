@@ -7,7 +7,7 @@ import type { Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/patches';
 import { recordChanges } from '../sync/changes.service';
 import { lockAgenda } from './agenda-access.service';
-import { deleteRoomRow, selectRooms } from './rooms.queries';
+import { deleteRoomRow, selectFloorIds, selectRooms } from './rooms.queries';
 import { selectSessionIdsInRoom } from './sessions.queries';
 
 export { selectRooms as readRooms } from './rooms.queries';
@@ -26,6 +26,8 @@ export async function changeRooms(
     ),
     ...revised.map(({ after }) => after),
   ];
+  const floorIds = await selectFloorIds(tx);
+  if (rooms.some(({ floorId }) => floorId && !floorIds.includes(floorId))) throw notFound('floor');
   await upsertRows(tx, 'rooms', rooms);
   await recordChanges(ctx, tx, 'rooms', idsOf(rooms));
 }

@@ -1,0 +1,102 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  type ElementRef,
+  input,
+  output,
+  viewChild,
+} from '@angular/core';
+import type { Room } from '@core/types/api/agenda';
+import type { Floor } from '@core/types/api/venue';
+import { ImageDirective } from '../../lib/ui/image.directive';
+import { ARROWS, ZoomViewComponent } from '../../lib/ui/zoom-view.component';
+
+/** A place on a plan, as fractions of its width and height. */
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+/** With more pins than this, only the chosen one shows its name. */
+const NAMED_PINS = 12;
+const KEY_STEP = 0.01;
+
+const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, fraction)) * 10_000) / 10_000;
+
+/** A floor's plan, zoomable, with a pin for each of its rooms. */
+@Component({
+  selector: 'app-floor-plan',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ImageDirective, ZoomViewComponent],
+  template: `
+    <app-zoom-view [label]="'Plan of ' + floor().name" (tapped)="tap($event)">
+      <div #plan class="plan" [class.placing]="placing()" [style.--ratio]="floor().aspectRatio ?? 1">
+        @if (floor().imageUrl; as imageUrl) {
+          <img draggable="false" [alt]="floor().name" [appSrc]="imageUrl" />
+        }
+        @for (room of pins(); track room.id) {
+          <button
+            type="button"
+            class="pin"
+            [class.live]="liveRoomIds().has(room.id)"
+            [style.left.%]="room.x * 100"
+            [style.top.%]="room.y * 100"
+            [attr.aria-label]="room.name"
+            [attr.aria-pressed]="room.id === chosenId()"
+            (click)="chosen.emit(room.id)"
+            (keydown)="nudge(room, $event)"
+          >
+            @if (named() || room.id === chosenId()) {
+              <span class="truncate">{{ room.name }}</span>
+            }
+          </button>
+        }
+      </div>
+    </app-zoom-view>
+  `,
+  styleUrl: './floor-plan.component.css',
+})
+export class FloorPlanComponent {
+  readonly floor = input.required<Floor>();
+  readonly rooms = input.required<readonly Room[]>();
+  readonly chosenId = input<string>();
+  readonly liveRoomIds = input<ReadonlySet<string>>(new Set());
+  /** A tap on the plan, or an arrow key on the chosen pin, gives `placed`. */
+  readonly placing = input(false);
+  readonly chosen = output<string>();
+  readonly placed = output<Spot>();
+
+  private readonly plan = viewChild.required<ElementRef<HTMLElement>>('plan');
+  private readonly view = viewChild.required(ZoomViewComponent);
+  private readonly floorId = computed(() => this.floor().id);
+
+  protected readonly pins = computed(() =>
+    this.rooms().filter(
+      (room): room is Room & Spot => room.floorId === this.floorId() && room.x !== null && room.y !== null,
+    ),
+  );
+  protected readonly named = computed(() => this.pins().length <= NAMED_PINS);
+
+  constructor() {
+    effect(() => {
+      this.floorId();
+      this.view().reset();
+    });
+  }
+
+  protected tap({ clientX, clientY, target }: MouseEvent): void {
+    const plan = this.plan().nativeElement;
+    if (!this.placing() || target !== plan) return;
+    const { left, top, width, height } = plan.getBoundingClientRect();
+    this.placed.emit({ x: within((clientX - left) / width), y: within((clientY - top) / height) });
+  }
+
+  protected nudge({ id, x, y }: Room & Spot, event: KeyboardEvent): void {
+    const arrow = ARROWS[event.key];
+    if (!arrow || !this.placing() || id !== this.chosenId()) return;
+    event.preventDefault();
+    this.placed.emit({ x: within(x + arrow[0] * KEY_STEP), y: within(y + arrow[1] * KEY_STEP) });
+  }
+}

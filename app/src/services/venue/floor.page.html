@@ -1,0 +1,80 @@
+<app-page wide back="floors" [heading]="floor()?.name ?? 'Floor'" [scroll]="false">
+  @if (floor(); as floor) {
+    <div class="chips">
+      <button
+        type="button"
+        class="btn small chip"
+        [attr.aria-busy]="plan.busy()"
+        (click)="plan.use(pickImage())"
+      >
+        {{ floor.imageUrl ? 'Replace plan' : 'Upload plan' }}
+      </button>
+      <button type="button" class="chip" (click)="rename(floor)">Rename</button>
+      <button type="button" class="btn small quiet danger" (click)="remove(floor)">Delete</button>
+    </div>
+    @if (plan.error(); as message) {
+      <p class="notice danger" role="alert">{{ message }}</p>
+    }
+    @if (floor.imageUrl) {
+      <div class="split">
+        <app-floor-plan
+          [floor]="floor"
+          [rooms]="rooms()"
+          [chosenId]="chosenId()"
+          [placing]="!!chosen()"
+          (chosen)="chosenId.set($event)"
+          (placed)="place(chosen()!, $event)"
+        />
+        <div class="panel">
+          <h2 class="strip" aria-live="polite">
+            {{ chosen() ? 'Now tap its place on the plan' : 'Choose a room to pin' }}
+          </h2>
+          @for (room of rooms(); track room.id) {
+            <div class="row">
+              <label class="check grow">
+                <input
+                  type="radio"
+                  name="room"
+                  [checked]="room.id === chosenId()"
+                  (change)="chosenId.set(room.id)"
+                />
+                <span class="row-main">
+                  <span class="row-title">{{ room.name }}</span>
+                  <span class="row-meta">{{ whereIs(room) }}</span>
+                </span>
+              </label>
+              @if (room.floorId === floor.id) {
+                <button
+                  type="button"
+                  class="icon-btn"
+                  [attr.aria-label]="'Remove the pin of ' + room.name"
+                  (click)="place(room, null)"
+                >
+                  <app-icon [icon]="icons.close" />
+                </button>
+              } @else if (room.id === chosenId()) {
+                <button type="button" class="btn small" (click)="place(room, { x: 0.5, y: 0.5 })">
+                  Pin in the middle
+                </button>
+              }
+            </div>
+          } @empty {
+            <p class="pad muted">
+              There are no rooms yet. Import the programme, or add rooms under Programme.
+            </p>
+          }
+        </div>
+      </div>
+    } @else {
+      <app-empty
+        heading="No plan yet"
+        text="Upload a JPEG, PNG, WebP or SVG of this floor. Then pin the rooms on it."
+        [icon]="icons.mapOutline"
+      />
+    }
+  } @else if (venue.source.state() === 'ready') {
+    <app-empty heading="This floor was removed" text="Go back for the others." [icon]="icons.mapOutline" />
+  } @else {
+    <app-load-state [source]="venue.source" />
+  }
+</app-page>

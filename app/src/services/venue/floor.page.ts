@@ -1,0 +1,90 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+} from '@angular/core';
+import { close, mapOutline } from 'ionicons/icons';
+import type { Room } from '@core/types/api/agenda';
+import type { Floor } from '@core/types/api/venue';
+import { Api } from '../../lib/api';
+import { pickImage } from '../../lib/gallery';
+import { Navigation } from '../../lib/navigation';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { imageChooser } from '../../lib/ui/image-chooser';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { FloorNameComponent } from './floor-name.component';
+import { FloorPlanComponent, type Spot } from './floor-plan.component';
+import { Venue } from './venue.service';
+
+@Component({
+  selector: 'app-floor',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, FloorPlanComponent, IconComponent, LoadStateComponent, PageComponent],
+  templateUrl: './floor.page.html',
+  styleUrl: './plan-layout.css',
+})
+export class FloorPage {
+  readonly id = input.required<string>();
+
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly navigation = inject(Navigation);
+  private readonly sheets = inject(Sheets);
+  private saving: Promise<unknown> = Promise.resolve();
+
+  protected readonly venue = inject(Venue);
+  protected readonly icons = { close, mapOutline };
+  protected readonly pickImage = pickImage;
+  protected readonly floor = computed(() => this.venue.source.byId().get(this.id()));
+  /** Shows a pin where it was put, before the server has confirmed it. */
+  protected readonly rooms = linkedSignal(() => this.venue.rooms());
+  protected readonly chosenId = signal<string | undefined>(undefined);
+  protected readonly chosen = computed(() => this.rooms().find(({ id }) => id === this.chosenId()));
+
+  protected readonly plan = imageChooser({
+    upload: async (file) => {
+      await this.api.call('PUT /floors/:id/image', { params: { id: this.id() }, file });
+      await this.venue.source.reload();
+    },
+    remove: async () => {
+      await this.api.call('DELETE /floors/:id', { params: { id: this.id() } });
+      await Promise.all([this.navigation.back('floors'), this.venue.source.reload()]);
+    },
+    denied: "The app may not use your photos. You can allow it in the phone's settings.",
+  });
+
+  protected whereIs({ floorId }: Room): string {
+    if (floorId === this.id()) return 'Pinned here';
+    return floorId ? `On ${this.venue.source.byId().get(floorId)?.name}` : 'No pin yet';
+  }
+
+  /** With `null`, takes the pin away. */
+  protected place({ id }: Room, spot: Spot | null): void {
+    const body = spot ? { ...spot, floorId: this.id() } : { floorId: null, x: null, y: null };
+    this.rooms.update((rooms) => rooms.map((room) => (room.id === id ? { ...room, ...body } : room)));
+    this.saving = this.saving
+      .then(() => this.api.call('PATCH /rooms/:id', { params: { id }, body }))
+      .catch((error: unknown) => {
+        this.rooms.set(this.venue.rooms());
+        this.dialogs.failure(error);
+      });
+  }
+
+  protected rename(floor: Floor): void {
+    void this.sheets.open('Rename floor', FloorNameComponent, { floor });
+  }
+
+  protected async remove({ name }: Floor): Promise<void> {
+    const text = 'Its plan and pins go. The rooms and their sessions stay.';
+    if (await this.dialogs.confirm({ heading: `Delete ${name}?`, text, confirm: 'Delete', danger: true }))
+      await this.plan.remove();
+  }
+}

@@ -1,0 +1,62 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { mapOutline } from 'ionicons/icons';
+import type { Floor } from '@core/types/api/venue';
+import { countOf } from '@core/utils/count-of';
+import { Api } from '../../lib/api';
+import { Navigation } from '../../lib/navigation';
+import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { FloorNameComponent } from './floor-name.component';
+import { Venue } from './venue.service';
+
+@Component({
+  selector: 'app-floors',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ArrangeListComponent, EmptyComponent, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Floor plans">
+      <button actions type="button" class="btn small primary" (click)="add()">New floor</button>
+      @if (venue.source.state() !== 'ready') {
+        <app-load-state [source]="venue.source" />
+      } @else if (items().length) {
+        <app-arrange-list [items]="items()" [save]="arrange" />
+      } @else {
+        <app-empty
+          heading="No floors yet"
+          text="Add a floor, upload its plan, and tap where each room is."
+          [icon]="icon"
+        />
+      }
+    </app-page>
+  `,
+})
+export class FloorsPage {
+  private readonly api = inject(Api);
+  private readonly navigation = inject(Navigation);
+  private readonly sheets = inject(Sheets);
+
+  protected readonly venue = inject(Venue);
+  protected readonly icon = mapOutline;
+  protected readonly items = computed(() =>
+    this.venue.floors().map(({ id, name, imageUrl }) => {
+      const pins = this.venue.rooms().filter(({ floorId }) => floorId === id).length;
+      return {
+        id,
+        title: name,
+        note: imageUrl ? `${countOf(pins, 'room')} pinned` : 'No plan yet',
+        path: `floors/${id}`,
+      };
+    }),
+  );
+
+  protected readonly arrange = (ids: string[]): Promise<unknown> =>
+    this.api.call('PUT /floors/order', { body: { ids } });
+
+  protected async add(): Promise<void> {
+    const floor = await this.sheets.open<Floor>('New floor', FloorNameComponent);
+    if (floor) await this.navigation.open(`floors/${floor.id}`);
+  }
+}

@@ -1,0 +1,27 @@
+import { computed, effect, inject, Injectable } from '@angular/core';
+import { ImageCache } from '../../lib/image-cache';
+import { Sync } from '../../lib/sync';
+import type { Lifecycle } from '../../types/feature';
+import { byOrder } from '../../utils/by-order';
+
+@Injectable({ providedIn: 'root' })
+export class Venue implements Lifecycle {
+  readonly source = inject(Sync).collection('floors');
+  readonly roomSource = inject(Sync).collection('rooms');
+  readonly floors = computed(() => byOrder(this.source.rows()));
+  readonly rooms = computed(() =>
+    [...this.roomSource.rows()].sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true })),
+  );
+
+  /** Saves every plan, also those that were never opened. */
+  start(): void {
+    const images = inject(ImageCache);
+    effect(() => {
+      if (this.source.state() === 'ready')
+        void images.keep(
+          'floors',
+          this.floors().map(({ imageUrl }) => imageUrl),
+        );
+    });
+  }
+}

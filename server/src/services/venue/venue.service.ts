@@ -1,0 +1,71 @@
+import type { Floor, FloorInput } from '@core/types/api/venue';
+import { CONTENT_LIMITS } from '@core/types/content-limits';
+import { notFound } from '@core/types/errors';
+import type { Context } from '../../lib/context';
+import { arrange, nextPlace } from '../../lib/db/arranged';
+import { newId } from '../../lib/ids';
+import { encodeImage } from '../../lib/images';
+import type { Tx } from '../../types/database';
+import { lockAgenda } from '../agenda/agenda-access.service';
+import { changeRooms, readRooms } from '../agenda/rooms.service';
+import { deleteImage, imageUrl, storeImage } from '../images/images.service';
+import { recordChanges } from '../sync/changes.service';
+import { deleteFloor, insertFloor, selectFloors, updateFloor, type FloorRow } from './venue.queries';
+
+/** Small print stays readable when zoomed, and a phone can still decode it. */
+const PLAN_EDGE = 3200;
+
+const toFloor = ({ imageId, ...floor }: FloorRow): Floor => ({ ...floor, imageUrl: imageUrl(imageId) });
+
+export const listFloors = async (ctx: Context, ids: string[] | null): Promise<Floor[]> =>
+  (await selectFloors(ctx.db, ids)).map(toFloor);
+
+async function published(ctx: Context, tx: Tx, row: FloorRow | undefined): Promise<Floor> {
+  if (!row) throw notFound('floor');
+  await recordChanges(ctx, tx, 'floors', [row.id]);
+  return toFloor(row);
+}
+
+export function addFloor(ctx: Context, { name, order }: FloorInput): Promise<Floor> {
+  return ctx.write(async (tx) => {
+    const last = await nextPlace(tx, 'floors', CONTENT_LIMITS.floors);
+    const row = { id: newId(), name, order: order ?? last, imageId: null, aspectRatio: null };
+    await insertFloor(tx, row);
+    return published(ctx, tx, row);
+  });
+}
+
+export function changeFloor(ctx: Context, id: string, patch: Partial<FloorInput>): Promise<Floor> {
+  return ctx.write(async (tx) => published(ctx, tx, await updateFloor(tx, id, patch)));
+}
+
+export async function replacePlan(
+  ctx: Context,
+  id: string,
+  bytes: Buffer,
+  maxEdge = PLAN_EDGE,
+): Promise<Floor> {
+  const image = await encodeImage(bytes, { maxEdge });
+  return ctx.write(async (tx) => {
+    await deleteImage(tx, (await updateFloor(tx, id, {}))?.imageId ?? null);
+    const plan = { imageId: await storeImage(tx, image), aspectRatio: image.width / image.height };
+    return published(ctx, tx, await updateFloor(tx, id, plan));
+  });
+}
+
+export function removeFloor(ctx: Context, id: string): Promise<unknown> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const pinned = (await readRooms(tx, null)).filter(({ floorId }) => floorId === id);
+    await changeRooms(ctx, tx, {
+      patch: pinned.map((room) => ({ id: room.id, floorId: null, x: null, y: null })),
+    });
+    const row = await deleteFloor(tx, id);
+    await deleteImage(tx, row?.imageId ?? null);
+    return published(ctx, tx, row);
+  });
+}
+
+export function arrangeFloors(ctx: Context, ids: string[]): Promise<unknown> {
+  return ctx.write(async (tx) => recordChanges(ctx, tx, 'floors', await arrange(tx, 'floors', ids)));
+}
