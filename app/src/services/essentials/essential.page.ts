@@ -3,18 +3,19 @@ import { documentOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { Essentials } from './essentials.service';
 
 @Component({
   selector: 'app-essential',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LoadStateComponent, PageComponent],
+  imports: [EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
   template: `
     <app-page heading="Essentials" back="essentials">
       @if (source.byId().get(id()); as page) {
         <article class="stack pad">
           <h2 class="display">{{ page.title }}</h2>
-          <p class="prose">{{ page.body }}</p>
+          <app-rich-text [text]="page.body" />
         </article>
       } @else if (source.state() === 'ready') {
         <app-empty heading="This page was removed" text="Go back for the others." [icon]="icon" />

@@ -2,12 +2,13 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
+import { RichTextComponent } from '../../lib/ui/rich-text.component';
 
 /** An announcement in full, as readers see it and as the composer previews it. */
 @Component({
   selector: 'app-post',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective],
+  imports: [ForumTimePipe, ImageDirective, RichTextComponent],
   template: `
     <article class="stack pad">
       <header class="stack tight">
@@ -22,7 +23,7 @@ import { ImageDirective } from '../../lib/ui/image.directive';
       @if (post().imageUrl; as imageUrl) {
         <img alt="" [appSrc]="imageUrl" />
       }
-      <p class="prose">{{ post().body }}</p>
+      <app-rich-text [text]="post().body" />
     </article>
   `,
   styles: `

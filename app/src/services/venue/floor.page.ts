@@ -20,6 +20,7 @@ import { imageChooser } from '../../lib/ui/image-chooser';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
+import { Agenda } from '../agenda/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
 import { FloorPlanComponent, type Spot } from './floor-plan.component';
 import { Venue } from './venue.service';
@@ -34,6 +35,7 @@ import { Venue } from './venue.service';
 export class FloorPage {
   readonly id = input.required<string>();
 
+  private readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
@@ -45,7 +47,7 @@ export class FloorPage {
   protected readonly pickImage = pickImage;
   protected readonly floor = computed(() => this.venue.source.byId().get(this.id()));
   /** Shows a pin where it was put, before the server has confirmed it. */
-  protected readonly rooms = linkedSignal(() => this.venue.rooms());
+  protected readonly rooms = linkedSignal(() => this.agenda.rooms());
   protected readonly chosenId = signal<string | undefined>(undefined);
   protected readonly chosen = computed(() => this.rooms().find(({ id }) => id === this.chosenId()));
 
@@ -73,7 +75,7 @@ export class FloorPage {
     this.saving = this.saving
       .then(() => this.api.call('PATCH /rooms/:id', { params: { id }, body }))
       .catch((error: unknown) => {
-        this.rooms.set(this.venue.rooms());
+        this.rooms.set(this.agenda.rooms());
         this.dialogs.failure(error);
       });
   }

@@ -9,6 +9,7 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
+import { Agenda } from '../agenda/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
 import { Venue } from './venue.service';
 
@@ -34,6 +35,7 @@ import { Venue } from './venue.service';
   `,
 })
 export class FloorsPage {
+  private readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
   private readonly navigation = inject(Navigation);
   private readonly sheets = inject(Sheets);
@@ -42,7 +44,7 @@ export class FloorsPage {
   protected readonly icon = mapOutline;
   protected readonly items = computed(() =>
     this.venue.floors().map(({ id, name, imageUrl }) => {
-      const pins = this.venue.rooms().filter(({ floorId }) => floorId === id).length;
+      const pins = this.agenda.rooms().filter(({ floorId }) => floorId === id).length;
       return {
         id,
         title: name,

@@ -7,11 +7,7 @@ import { byOrder } from '../../utils/by-order';
 @Injectable({ providedIn: 'root' })
 export class Venue implements Lifecycle {
   readonly source = inject(Sync).collection('floors');
-  readonly roomSource = inject(Sync).collection('rooms');
   readonly floors = computed(() => byOrder(this.source.rows()));
-  readonly rooms = computed(() =>
-    [...this.roomSource.rows()].sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true })),
-  );
 
   /** Saves every plan, also those that were never opened. */
   start(): void {

@@ -1,0 +1,75 @@
+<app-page wide heading="Map" [scroll]="false">
+  @if (floor(); as floor) {
+    <app-segments
+      console
+      label="Floor"
+      [options]="options()"
+      [value]="floor.id"
+      (valueChange)="showFloor($event)"
+    />
+  }
+  @if (venue.source.state() !== 'ready') {
+    <app-load-state [source]="venue.source" />
+  } @else if (floor(); as floor) {
+    <div class="split">
+      <app-floor-plan
+        [floor]="floor"
+        [rooms]="rooms()"
+        [chosenId]="chosenId()"
+        [liveRoomIds]="liveRoomIds()"
+        (chosen)="chosenId.set($event)"
+      />
+      <div #panel class="panel">
+        @if (chosen(); as room) {
+          <div class="row">
+            <div class="row-main" aria-live="polite">
+              <h2 class="title">{{ room.name }}</h2>
+              <span class="row-meta"
+                >{{ room.floorId === floor.id && room.x !== null ? floor.name : 'Not marked on the map' }} ·
+                {{ zoneLabel() }}</span
+              >
+            </div>
+            <button
+              type="button"
+              class="icon-btn"
+              aria-label="Show all rooms"
+              (click)="chosenId.set(undefined)"
+            >
+              <app-icon [icon]="icons.close" />
+            </button>
+          </div>
+          <app-room-sessions [sessions]="sessionsByRoom().get(room.id) ?? []" />
+        } @else {
+          <h2 class="strip">
+            <span>Rooms</span><span>{{ zoneLabel() }}</span>
+          </h2>
+          @for (room of rooms(); track room.id) {
+            <button type="button" class="row" (click)="chosenId.set(room.id)">
+              <span class="row-main">
+                <span class="row-title">{{ room.name }}</span>
+                <span class="row-meta truncate">
+                  @if (room.session; as session) {
+                    {{ room.live ? 'Now' : (session.start | forumTime: 'moment') }} · {{ session.title }}
+                  } @else {
+                    No more sessions
+                  }
+                </span>
+              </span>
+              @if (room.live) {
+                <span class="badge live">Live</span>
+              }
+            </button>
+          } @empty {
+            <p class="pad muted">No rooms are marked on this floor.</p>
+          }
+        }
+      </div>
+    </div>
+  } @else {
+    <app-empty
+      heading="No maps yet"
+      text="Floor plans appear here once the organisers add them."
+      [icon]="icons.mapOutline"
+    />
+  }
+</app-page>

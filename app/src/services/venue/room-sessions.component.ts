@@ -1,0 +1,48 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Clock } from '../../lib/clock';
+import type { Session } from '../../types/agenda';
+import { AgendaDays } from '../agenda/agenda-days.service';
+import { SessionRowComponent } from '../agenda/session-row.component';
+
+/** A room's sessions: now, next, the later ones, then those that are over. */
+@Component({
+  selector: 'app-room-sessions',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [SessionRowComponent],
+  template: `
+    @for (group of groups(); track group.label) {
+      <section>
+        <h3 class="strip">{{ group.label }}</h3>
+        @for (session of group.sessions; track session.id) {
+          <app-session-row [session]="session" [dated]="!today().has(session)" />
+        }
+      </section>
+    } @empty {
+      <p class="pad muted">No sessions are held in this room.</p>
+    }
+  `,
+  styles: `
+    .strip {
+      position: static;
+    }
+  `,
+})
+export class RoomSessionsComponent {
+  /** By start. */
+  readonly sessions = input.required<readonly Session[]>();
+
+  private readonly days = inject(AgendaDays);
+  private readonly time = inject(Clock).time;
+
+  protected readonly today = computed(() => new Set(this.days.byDate().get(this.days.today())));
+  protected readonly groups = computed(() => {
+    const now = this.time();
+    const coming = this.sessions().filter(({ start }) => start > now);
+    return [
+      { label: 'Now', sessions: this.sessions().filter(({ start, end }) => start <= now && now < end) },
+      { label: 'Next', sessions: coming.slice(0, 1) },
+      { label: 'Later', sessions: coming.slice(1) },
+      { label: 'Earlier', sessions: this.sessions().filter(({ end }) => end <= now) },
+    ].filter(({ sessions }) => sessions.length > 0);
+  });
+}

@@ -1,0 +1,66 @@
+import sharp from 'sharp';
+import { addDays, wallTime } from '@core/utils/forum-time';
+import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
+
+test('an organiser publishes, schedules and deletes news, and a reader follows it live', async ({
+  forum,
+  open,
+}) => {
+  const phone = await open(await forum.addPerson(), '/more');
+  const laptop = await open(forum.organiser, '/manage/announcements', { viewport: LAPTOP });
+  const updatesTab = phone.getByRole('tab', { name: 'Updates' });
+
+  await laptop.getByRole('link', { name: 'Write' }).click();
+  await laptop.getByLabel('Title').fill('Lunch is <b>served</b>');
+  await laptop.getByLabel('Text').fill('In the café.\nMenu: https://example.org/menu');
+  const chooser = laptop.waitForEvent('filechooser');
+  await laptop.getByRole('button', { name: 'Add an image' }).click();
+  const buffer = await sharp({ create: { width: 320, height: 90, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  await (await chooser).setFiles({ name: 'lunch.png', mimeType: 'image/png', buffer });
+  await laptop.getByRole('switch', { name: 'Pin to the top' }).check();
+  await expect(laptop.getByRole('region', { name: 'Preview' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    320,
+  );
+  await expectAccessible(laptop);
+  await laptop.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(updatesTab).toContainText('1');
+
+  // The organiser's device is in Honolulu; the time that they type is the forum's.
+  const tomorrow = addDays(wallTime(forum.clock.now(), 'Europe/Brussels').date, 1);
+  await laptop.getByRole('link', { name: 'Write' }).click();
+  await laptop.getByLabel('Title').fill('Doors open');
+  await laptop.getByRole('switch', { name: 'Publish later' }).check();
+  await laptop.getByLabel('Day', { exact: true }).fill('2020-01-01');
+  await laptop.getByLabel('Time', { exact: true }).fill('08:30');
+  await laptop.getByRole('button', { name: 'Schedule' }).click();
+  await expect(laptop.getByText('Choose a time that is still to come.')).toBeVisible();
+  await laptop.getByLabel('Day', { exact: true }).fill(tomorrow);
+  await laptop.getByRole('button', { name: 'Schedule' }).click();
+  await expect(laptop.getByRole('link', { name: /08:30.*Doors open/ })).toBeVisible();
+  const due = Date.parse((await forum.organiser.call('GET /announcements/scheduled'))[0].publishedAt);
+  expect(wallTime(due, 'Europe/Brussels')).toEqual({ date: tomorrow, time: '08:30' });
+  forum.clock.set(due);
+  await expect(updatesTab).toContainText('2');
+
+  await openTab(phone, 'Updates');
+  await expect(phone.locator('app-post-row')).toHaveText([
+    /Pinned.*New.*Lunch is <b>served<\/b>/,
+    /New.*Doors open/,
+  ]);
+  await expect(updatesTab).not.toContainText(/\d/);
+  await expectAccessible(phone);
+  await phone.getByRole('link', { name: 'Lunch is' }).click();
+  await expect(phone.getByRole('article').getByRole('link')).toHaveAttribute(
+    'href',
+    'https://example.org/menu',
+  );
+  await expect(phone.getByRole('article').locator('img')).toHaveJSProperty('naturalWidth', 320);
+
+  await laptop.getByRole('link', { name: 'Lunch is' }).click();
+  await laptop.getByRole('button', { name: 'Delete announcement' }).click();
+  await laptop.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(phone.getByText('This update was removed')).toBeVisible();
+});
