@@ -34,7 +34,7 @@ export class RoomSessionsComponent {
   private readonly days = inject(AgendaDays);
   private readonly time = inject(Clock).time;
 
-  protected readonly today = computed(() => new Set(this.days.byDate().get(this.days.today())));
+  protected readonly today = computed(() => new Set(this.days.byDate().get(this.days.today())?.sessions));
   protected readonly groups = computed(() => {
     const now = this.time();
     const coming = this.sessions().filter(({ start }) => start > now);
