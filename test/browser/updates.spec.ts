@@ -8,7 +8,7 @@ test('an organiser publishes, schedules and deletes news, and a reader follows i
 }) => {
   const phone = await open(await forum.addPerson(), '/more');
   const laptop = await open(forum.organiser, '/manage/announcements', { viewport: LAPTOP });
-  const updatesTab = phone.getByRole('tab', { name: 'Updates' });
+  const updatesTab = phone.locator('ion-tab-button', { hasText: 'Updates' });
 
   await laptop.getByRole('link', { name: 'Write' }).click();
   await laptop.getByLabel('Title').fill('Lunch is <b>served</b>');

@@ -25,7 +25,7 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
 
   const laptop = await open(organiser, '/manage/floors', { viewport: LAPTOP });
   await laptop.getByRole('button', { name: 'New floor' }).click();
-  await laptop.getByRole('dialog').getByLabel('Name').fill('Roof');
+  await laptop.getByLabel('Name').fill('Roof');
   await laptop.getByRole('button', { name: 'Save floor' }).click();
   const chooser = laptop.waitForEvent('filechooser');
   await laptop.getByRole('button', { name: 'Upload plan' }).click();
