@@ -11,11 +11,6 @@ export type BookmarkIntent = { kind: 'add' | 'see'; seenVersion: string } | { ki
 
 export type BookmarkQueue = Readonly<Record<string, BookmarkIntent>>;
 
-export interface AgendaFilter {
-  track: string;
-  type: string;
-}
-
 /** A line of the agenda: a session, or the header of those that start together. */
 export type AgendaItem =
   | { key: string; header?: false; session: Session }

@@ -2,7 +2,6 @@ import type { SessionType } from '@core/types/api/agenda';
 import { wallTime } from '@core/utils/forum-time';
 import type { Interval } from '@core/utils/intervals';
 import { DAY, MINUTE } from '@core/types/limits';
-import { hueOf } from './hue';
 
 export const TYPE_LABELS: Record<SessionType, string> = {
   keynote: 'Keynote',
@@ -12,9 +11,23 @@ export const TYPE_LABELS: Record<SessionType, string> = {
   break: 'Break',
 };
 
-/** Readable on the light ground and on the dark one. */
-export const trackColour = (track: string | null): string | null =>
-  track ? `hsl(${hueOf(track)} 62% 50%)` : null;
+/** Clear on both grounds. None is red, which means on air. */
+const TRACK_COLOURS = [
+  '#12a594',
+  '#e08a1e',
+  '#8e5ce6',
+  '#3e8ef7',
+  '#6aa82f',
+  '#d85fc0',
+  '#a9784f',
+  '#3cc0e0',
+  '#c2b324',
+  '#6b7bb0',
+];
+
+/** By its place among the programme's tracks, so that the first ten all differ. */
+export const trackColour = (track: string | null, tracks: readonly string[]): string | null =>
+  TRACK_COLOURS[tracks.indexOf(track ?? '') % TRACK_COLOURS.length] ?? null;
 
 /** How many midnights of the zone a session runs past. One that ends at midnight passes none. */
 export function midnightsIn({ start, end }: Interval, zone: string): number {

@@ -4,7 +4,9 @@ import type { SignedIn } from '@core/types/api/account';
 import type { CollectionName, Collections } from '@core/types/collections';
 import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { OutputOf, ParamsOf } from '@core/types/endpoint';
+import type { Interval } from '@core/utils/intervals';
 import type { Actor } from '../types/actor';
+import type { Appointment } from '../types/agenda';
 import type { Db, Tx } from '../types/database';
 import type { DueReminder } from '../types/push';
 import type { SampleForum } from '../types/sample';
@@ -74,6 +76,8 @@ export interface FeatureOf<Ctx> {
   acquaintances?(db: Db, viewerId: string, userIds: string[]): Promise<string[]>;
   /** Runs in the transaction of a new block, which holds both people's rows locked. */
   onBlocked?(ctx: Ctx, tx: Tx, blockerId: string, blockedId: string): Promise<void>;
+  /** These people's appointments that overlap a span of time. */
+  appointments?(db: Db, userIds: string[], within: Interval): Promise<Appointment[]>;
   /** This feature's sections of "Download my data". */
   exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
   /** Runs before the user's row, and all that cascades from it, is deleted. */

@@ -1,4 +1,5 @@
 import type { SessionEdit, SessionType } from '@core/types/api/agenda';
+import type { Interval } from '@core/utils/intervals';
 import type { AgendaTables } from './tables/agenda';
 
 /** What an organiser or a file says about a session. Times are epoch milliseconds. */
@@ -47,4 +48,16 @@ export type StoredSpeaker = AgendaTables['speakers'];
 export interface NamedChanges<Row> {
   create?: (Patch<Row> & { name: string })[];
   patch?: Patch<Row>[];
+}
+
+/** One session's part in a delay. */
+export interface Move {
+  sessionId: string;
+  from: Interval;
+  to: Interval;
+}
+
+/** A time that a person has promised to someone, such as an accepted meeting. */
+export interface Appointment extends Interval {
+  userId: string;
 }

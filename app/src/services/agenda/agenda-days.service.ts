@@ -23,9 +23,9 @@ export class AgendaDays {
   readonly options = computed(() =>
     [...this.byDate().keys()].map((date) => ({ value: date, label: dateLabel(date) })),
   );
-  readonly tracks = computed(() =>
-    [...new Set(this.agenda.sessions().map(({ track }) => track))]
-      .filter((track) => track !== null)
-      .sort((a, b) => a.localeCompare(b)),
-  );
+
+  /** A chosen day, while there is such a day. */
+  orOpening(date: string): string {
+    return this.byDate().has(date) ? date : this.opening();
+  }
 }

@@ -32,7 +32,7 @@
       <button type="button" class="chip" [attr.aria-pressed]="onlyMine()" (click)="toggleMine()">
         <app-icon [icon]="onlyMine() ? icons.star : icons.starOutline" />My agenda
       </button>
-      @if (days.tracks().length > 0 || track()) {
+      @if (agenda.tracks().length > 0 || track()) {
         <select
           #trackBox
           class="chip"
@@ -42,7 +42,7 @@
           (change)="track.set(trackBox.value)"
         >
           <option value="">All tracks</option>
-          @for (name of days.tracks(); track name) {
+          @for (name of agenda.tracks(); track name) {
             <option [value]="name">{{ name }}</option>
           }
         </select>

@@ -79,9 +79,7 @@ export class AgendaPage {
   protected readonly settled = signal(false);
 
   protected readonly chosenDay = signal('');
-  protected readonly day = computed(() =>
-    this.days.byDate().has(this.chosenDay()) ? this.chosenDay() : this.days.opening(),
-  );
+  protected readonly day = computed(() => this.days.orOpening(this.chosenDay()));
   protected readonly onlyMine = linkedSignal<string | undefined, boolean>({
     source: this.mine,
     // The tab's own button comes back without the parameter, and must not switch the filter off.

@@ -1,14 +1,66 @@
+import type { Route } from '@angular/router';
+import { easelOutline, listOutline, micOutline } from 'ionicons/icons';
+import { organiser } from '../../guards/role.guard';
+import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 import { AgendaPage } from './agenda.page';
+
+/** Under every tab, so that an organiser can edit from wherever they see a mistake. */
+const editor = (thing: string, loadComponent: Route['loadComponent']): Route[] =>
+  [`new-${thing}`, `edit-${thing}/:id`].map((path) => ({
+    path,
+    loadComponent,
+    canActivate: [organiser],
+    canDeactivate: [unsavedChanges],
+  }));
 
 export const agendaFeature: Feature = {
   tabs: {
     // Not lazy: it is the first screen, and a second round trip would delay it.
     agenda: [{ path: '', component: AgendaPage }],
+    manage: [
+      {
+        path: 'sessions',
+        loadComponent: () => import('./sessions-manage.page').then((m) => m.SessionsManagePage),
+      },
+      {
+        path: 'speakers',
+        loadComponent: () => import('./speakers-manage.page').then((m) => m.SpeakersManagePage),
+      },
+      { path: 'rooms', loadComponent: () => import('./rooms-manage.page').then((m) => m.RoomsManagePage) },
+    ],
   },
   details: [
     { path: 'session/:id', loadComponent: () => import('./session.page').then((m) => m.SessionPage) },
     { path: 'speaker/:id', loadComponent: () => import('./speaker.page').then((m) => m.SpeakerPage) },
+    ...editor('session', () => import('./session-edit.page').then((m) => m.SessionEditPage)),
+    ...editor('speaker', () => import('./speaker-edit.page').then((m) => m.SpeakerEditPage)),
+  ],
+  manage: [
+    {
+      group: 'Programme',
+      order: 10,
+      label: 'Sessions',
+      hint: 'Add, edit, cancel or delete',
+      icon: listOutline,
+      path: 'sessions',
+    },
+    {
+      group: 'Programme',
+      order: 20,
+      label: 'Speakers',
+      hint: 'Names, photos and bios',
+      icon: micOutline,
+      path: 'speakers',
+    },
+    {
+      group: 'Programme',
+      order: 30,
+      label: 'Rooms',
+      hint: 'Where sessions are held',
+      icon: easelOutline,
+      path: 'rooms',
+    },
   ],
   lifecycle: () => import('./agenda.lifecycle').then((m) => m.AgendaLifecycle),
 };

@@ -1,11 +1,13 @@
 import { computed, effect, inject, Injectable, untracked } from '@angular/core';
 import type { Room, SessionRow, Speaker } from '@core/types/api/agenda';
 import type { Collections } from '@core/types/collections';
+import { foldText } from '@core/utils/fold-text';
 import type { Collection } from '../../lib/collection';
 import { CurrentForum } from '../../lib/current-forum';
 import { Socket } from '../../lib/socket';
 import { Sync } from '../../lib/sync';
 import type { Session } from '../../types/agenda';
+import { trackColour } from '../../utils/session-labels';
 
 const LISTS = ['sessions', 'rooms', 'speakers'];
 const TEXTS = ['sessionTexts', 'speakerTexts'];
@@ -44,6 +46,14 @@ export class Agenda {
           compare(a.id, b.id),
       );
   });
+  /** In alphabetical order. */
+  readonly tracks = computed<readonly string[]>(
+    () =>
+      [...new Set(this.source.rows().map(({ track }) => track))]
+        .filter((track) => track !== null)
+        .sort((a, b) => compare(foldText(a), foldText(b))),
+    { equal: (a, b) => a.join('\n') === b.join('\n') },
+  );
 
   constructor() {
     inject(Socket)
@@ -74,6 +84,16 @@ export class Agenda {
 
   speakersOf({ speakerIds }: Pick<Session, 'speakerIds'>): Speaker[] {
     return speakerIds.flatMap((id) => this.speaker(id) ?? []);
+  }
+
+  speakerNames(session: Pick<Session, 'speakerIds'>): string {
+    return this.speakersOf(session)
+      .map(({ name }) => name)
+      .join(', ');
+  }
+
+  colourOf({ track }: Pick<Session, 'track'>): string | null {
+    return trackColour(track, this.tracks());
   }
 
   /** The sessions that a participant presents. */

@@ -7,7 +7,7 @@ import { CurrentForum } from '../../lib/current-forum';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import type { Session } from '../../types/agenda';
-import { midnightsIn, trackColour, TYPE_LABELS } from '../../utils/session-labels';
+import { midnightsIn, TYPE_LABELS } from '../../utils/session-labels';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Starring } from './starring.service';
@@ -104,11 +104,8 @@ export class SessionRowComponent {
       start: start.time,
       end: end.time,
       place: place.filter(Boolean).join(' · '),
-      speakers: this.agenda
-        .speakersOf(session)
-        .map(({ name }) => name)
-        .join(', '),
-      colour: trackColour(session.track),
+      speakers: this.agenda.speakerNames(session),
+      colour: this.agenda.colourOf(session),
     };
   });
 }

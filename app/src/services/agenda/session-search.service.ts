@@ -11,9 +11,9 @@ export class SessionSearch {
   /** One text for each of `agenda.sessions()`. Reading it early makes the first keystroke as quick as the rest. */
   readonly texts = computed(() =>
     this.agenda.sessions().map((session) => {
-      const speakers = this.agenda.speakersOf(session).map(({ name }) => name);
+      const speakers = this.agenda.speakerNames(session);
       return foldText(
-        [session.title, session.track, this.agenda.room(session.roomId)?.name, ...speakers].join(' '),
+        [session.title, session.track, this.agenda.room(session.roomId)?.name, speakers].join(' '),
       );
     }),
   );

@@ -7,7 +7,7 @@
   @if (session(); as session) {
     @let starred = bookmarks.has(session.id);
     @let state = status(session);
-    <header class="stack tight pad" [style.--track]="trackColour(session.track)">
+    <header class="stack tight pad" [style.--track]="agenda.colourOf(session)">
       <p class="cluster">
         @switch (state) {
           @case ('live') {

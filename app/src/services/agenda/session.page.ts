@@ -35,7 +35,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import type { Session } from '../../types/agenda';
 import { changesSince } from '../../utils/session-changes';
-import { affiliation, lengthLabel, midnightsIn, trackColour, TYPE_LABELS } from '../../utils/session-labels';
+import { affiliation, lengthLabel, midnightsIn, TYPE_LABELS } from '../../utils/session-labels';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Starring } from './starring.service';
@@ -81,7 +81,6 @@ export class SessionPage {
     timeOutline,
   };
   protected readonly typeLabels = TYPE_LABELS;
-  protected readonly trackColour = trackColour;
   protected readonly affiliation = affiliation;
   protected readonly session = computed(() => this.agenda.session(this.id()));
 

@@ -1,1 +1,13 @@
-export interface ScheduleTables {}
+import type { Generated } from 'kysely';
+import type { Bit } from './columns';
+
+export interface ScheduleTables {
+  delays: {
+    id: string;
+    at: number;
+    summary: string;
+    /** A JSON array of `Move`. */
+    moves: string;
+    undone: Generated<Bit>;
+  };
+}

@@ -1,0 +1,77 @@
+import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { type Room, roomInput } from '@core/types/api/agenda';
+import { countOf } from '@core/utils/count-of';
+import { Api } from '../../lib/api';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { Agenda } from './agenda.service';
+import { Removal } from './removal.service';
+
+@Component({
+  selector: 'app-room-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  template: `
+    <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
+      <app-field label="Name"><input autocomplete="off" formControlName="name" /></app-field>
+      <app-submit [of]="save">{{ room() ? 'Save' : 'Add room' }}</app-submit>
+      @if (room(); as room) {
+        <button type="button" class="btn danger" [disabled]="sessions() > 0" (click)="remove(room)">
+          Delete room
+        </button>
+        @if (sessions() > 0) {
+          <p class="meta">
+            A room in use cannot be deleted. This one holds {{ countOf(sessions(), 'session') }}.
+          </p>
+        }
+      }
+    </form>
+  `,
+})
+export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
+  readonly room = input<Room>();
+  readonly sessions = input(0);
+
+  private readonly agenda = inject(Agenda);
+  private readonly api = inject(Api);
+  private readonly removal = inject(Removal);
+  private readonly sheets = inject(Sheets);
+
+  protected readonly countOf = countOf;
+  protected readonly form = inject(NonNullableFormBuilder).group({ name: '' });
+  protected readonly save = submission({
+    form: this.form,
+    schema: roomInput,
+    send: async (body) => {
+      const id = this.room()?.id;
+      if (id) await this.api.call('PATCH /rooms/:id', { params: { id }, body });
+      else await this.api.call('POST /rooms', { body });
+      await this.agenda.reload();
+      await this.sheets.close();
+    },
+  });
+
+  ngOnInit(): void {
+    this.form.reset({ name: this.room()?.name ?? '' });
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.form.dirty;
+  }
+
+  protected async remove({ id, name }: Room): Promise<void> {
+    const request = (): Promise<unknown> => this.api.call('DELETE /rooms/:id', { params: { id } });
+    if (
+      await this.removal.confirmed(
+        { heading: `Delete ${name}?`, confirm: 'Delete' },
+        request,
+        'Room deleted.',
+      )
+    )
+      await this.sheets.close();
+  }
+}

@@ -1,0 +1,97 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { Api } from '../../lib/api';
+import { Navigation } from '../../lib/navigation';
+import { loader } from '../../lib/resource';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { Agenda } from './agenda.service';
+import { Removal } from './removal.service';
+import { SessionFormComponent } from './session-form.component';
+
+@Component({
+  selector: 'app-session-edit',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LoadStateComponent, PageComponent, SessionFormComponent],
+  template: `
+    <app-page back="/manage/sessions" [heading]="id() ? 'Edit session' : 'New session'">
+      @if (session.state() === 'ready' && agenda.ready()) {
+        @if (cancelled()) {
+          <p class="notice danger">This session is cancelled.</p>
+        }
+        <app-session-form class="stack pad" [session]="session.value() ?? undefined" (saved)="leave()" />
+        @if (id(); as id) {
+          <div class="pad pair">
+            <button type="button" class="btn" (click)="setCancelled(id, !cancelled())">
+              {{ cancelled() ? 'Restore session' : 'Cancel session' }}
+            </button>
+            <button type="button" class="btn danger" (click)="remove(id)">Delete session</button>
+          </div>
+        }
+      } @else {
+        <app-load-state [source]="agenda.ready() ? session : agenda.source" />
+      }
+    </app-page>
+  `,
+})
+export class SessionEditPage implements HoldsUnsavedChanges {
+  readonly id = input<string>();
+
+  protected readonly agenda = inject(Agenda);
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly navigation = inject(Navigation);
+  private readonly removal = inject(Removal);
+  private readonly editor = viewChild(SessionFormComponent);
+
+  protected readonly cancelled = computed(() => this.agenda.session(this.id() ?? '')?.cancelled ?? false);
+  protected readonly session = loader(async () => {
+    const id = this.id();
+    return id ? this.api.call('GET /sessions/:id', { params: { id } }) : null;
+  });
+
+  hasUnsavedChanges(): boolean {
+    return this.editor()?.form.dirty ?? false;
+  }
+
+  protected async leave(): Promise<void> {
+    this.dialogs.toast('Session saved.');
+    await this.navigation.back('/manage/sessions');
+  }
+
+  protected async setCancelled(id: string, cancelled: boolean): Promise<void> {
+    const question = cancelled
+      ? {
+          heading: 'Cancel this session?',
+          text: 'It stays on the agenda, struck out. Everyone who bookmarked it is told.',
+          confirm: 'Cancel session',
+          cancel: 'Keep it',
+        }
+      : {
+          heading: 'Restore this session?',
+          text: 'Everyone who bookmarked it is told.',
+          confirm: 'Restore',
+          danger: false,
+        };
+    const request = (): Promise<unknown> =>
+      this.api.call('PATCH /sessions/:id', { params: { id }, body: { cancelled } });
+    await this.removal.confirmed(question, request, cancelled ? 'Session cancelled.' : 'Session restored.');
+  }
+
+  protected async remove(id: string): Promise<void> {
+    const text =
+      'Its polls, questions and discussion go with it, for good. Everyone who bookmarked it is told.';
+    const request = (): Promise<unknown> => this.api.call('DELETE /sessions/:id', { params: { id } });
+    if (
+      !(await this.removal.confirmed(
+        { heading: 'Delete this session?', text, confirm: 'Delete' },
+        request,
+        'Session deleted.',
+      ))
+    )
+      return;
+    this.editor()?.form.markAsPristine();
+    await this.navigation.back('/manage/sessions');
+  }
+}

@@ -1,0 +1,22 @@
+import { computed, inject, Injectable } from '@angular/core';
+import type { Speaker } from '@core/types/api/agenda';
+import { foldText, searchWords } from '@core/utils/fold-text';
+import { Agenda } from './agenda.service';
+
+@Injectable({ providedIn: 'root' })
+export class SpeakerSearch {
+  private readonly speakers = inject(Agenda).speakerSource.rows;
+  private readonly index = computed(() =>
+    this.speakers()
+      .map((speaker) => ({ speaker, text: foldText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
+      .sort((a, b) => (a.text < b.text ? -1 : 1)),
+  );
+
+  /** By name or organisation, in alphabetical order. */
+  find(query: string): Speaker[] {
+    const words = searchWords(query);
+    return this.index()
+      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .map(({ speaker }) => speaker);
+  }
+}

@@ -1,0 +1,141 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+} from '@angular/core';
+import { AGENDA_LIMITS } from '@core/types/agenda-limits';
+import type { DelayMode, DelayOutcome } from '@core/types/api/schedule';
+import { countOf } from '@core/utils/count-of';
+import { Api } from '../../lib/api';
+import { messageOf } from '../../lib/api-error';
+import { Clock } from '../../lib/clock';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { loader } from '../../lib/resource';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { Agenda } from '../agenda/agenda.service';
+import { ClashLabels } from '../agenda/clash-labels.service';
+
+const MODES: { mode: DelayMode; label: string }[] = [
+  { mode: 'overrun', label: 'Ends later; the room’s day follows' },
+  { mode: 'shift', label: 'Starts later; the room’s day follows' },
+  { mode: 'extend', label: 'Ends later; nothing else moves' },
+];
+
+/** How late one session is, with a preview of all that follows from it. Closes with the delay's id. */
+@Component({
+  selector: 'app-delay-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FieldComponent, ForumTimePipe, LoadStateComponent],
+  templateUrl: './delay-form.component.html',
+  styles: `
+    .minutes {
+      align-items: flex-end;
+    }
+    .minutes app-field {
+      flex: 1 0 5rem;
+    }
+    .move {
+      min-height: 0;
+      padding-block: var(--s2);
+      font-size: 0.875rem;
+    }
+    .move .mono {
+      display: flex;
+      flex: none;
+      flex-direction: column;
+    }
+    footer {
+      position: sticky;
+      bottom: 0;
+      z-index: 3;
+      border-top: 1px solid var(--rule);
+      background: var(--ion-overlay-background-color);
+    }
+  `,
+})
+export class DelayFormComponent {
+  readonly sessionId = input.required<string>();
+
+  private readonly agenda = inject(Agenda);
+  private readonly api = inject(Api);
+  private readonly clashLabels = inject(ClashLabels);
+  private readonly clock = inject(Clock);
+  private readonly sheets = inject(Sheets);
+
+  protected readonly modes = MODES;
+  protected readonly usualMinutes = [5, 10, 15, 30];
+  protected readonly countOf = countOf;
+  protected readonly minutes = signal(10);
+  protected readonly mode = linkedSignal({
+    source: this.sessionId,
+    computation: (id): DelayMode =>
+      untracked(() => this.agenda.session(id)?.start ?? 0) > this.clock.now() ? 'shift' : 'overrun',
+  });
+  protected readonly busy = signal(false);
+  protected readonly error = signal<string | undefined>(undefined);
+  protected readonly minutesError = computed(() => {
+    const minutes = this.minutes();
+    return Number.isInteger(minutes) && minutes >= 1 && minutes <= AGENDA_LIMITS.lateMinutes
+      ? undefined
+      : `1 to ${AGENDA_LIMITS.lateMinutes}`;
+  });
+  private readonly request = computed(() => ({
+    sessionId: this.sessionId(),
+    mode: this.mode(),
+    minutes: this.minutes(),
+  }));
+
+  protected readonly preview = loader(
+    async () => {
+      // Anyone's change to the programme makes the preview stale.
+      this.agenda.sessions();
+      return this.minutesError()
+        ? null
+        : this.api.call('POST /delays', { query: { dryRun: 'true' }, body: this.request() });
+    },
+    { keepPrevious: true },
+  );
+  protected readonly newClashes = computed(() => {
+    const moved = new Map(
+      this.preview
+        .value()
+        ?.moves.map(({ sessionId, to }) => [
+          sessionId,
+          { start: Date.parse(to.start), end: Date.parse(to.end) },
+        ]),
+    );
+    const after = this.agenda
+      .sessions()
+      .map((session) => (moved.has(session.id) ? { ...session, ...moved.get(session.id) } : session));
+    const known = new Set(
+      this.agenda
+        .sessions()
+        .filter(({ id }) => moved.has(id))
+        .flatMap((session) => this.clashLabels.against(session)),
+    );
+    const clashes = after
+      .filter(({ id }) => moved.has(id))
+      .flatMap((session) => this.clashLabels.against(session, after));
+    return [...new Set(clashes)].filter((clash) => !known.has(clash));
+  });
+
+  protected async apply({ version }: DelayOutcome): Promise<void> {
+    this.busy.set(true);
+    this.error.set(undefined);
+    try {
+      const { id } = await this.api.call('POST /delays', { query: {}, body: { ...this.request(), version } });
+      await this.sheets.close(id);
+    } catch (error) {
+      this.error.set(messageOf(error));
+      await this.preview.reload();
+    }
+    this.busy.set(false);
+  }
+}

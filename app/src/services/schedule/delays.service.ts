@@ -1,0 +1,35 @@
+import { inject, Injectable, signal } from '@angular/core';
+import { Api } from '../../lib/api';
+import { loader } from '../../lib/resource';
+import { Socket } from '../../lib/socket';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { Agenda } from '../agenda/agenda.service';
+
+/** The latest delays, by any organiser. */
+@Injectable()
+export class Delays {
+  private readonly api = inject(Api);
+  private readonly agenda = inject(Agenda);
+  private readonly dialogs = inject(Dialogs);
+
+  readonly latest = loader(() => this.api.call('GET /delays'), {
+    reloadOn: [inject(Socket).on('session:changed')],
+  });
+  readonly undoing = signal(false);
+
+  async reload(): Promise<void> {
+    await Promise.all([this.agenda.reload(), this.latest.reload()]);
+  }
+
+  async undo(id: string): Promise<void> {
+    this.undoing.set(true);
+    try {
+      await this.api.call('POST /delays/:id/undo', { params: { id } });
+      await this.reload();
+      this.dialogs.toast('The sessions are back at their earlier times.');
+    } catch (error) {
+      this.dialogs.failure(error);
+    }
+    this.undoing.set(false);
+  }
+}

@@ -1,0 +1,107 @@
+import type { DelayInput, DelayOutcome } from '@core/types/api/schedule';
+import { conflict, notFound } from '@core/types/errors';
+import { toIso } from '@core/utils/forum-time';
+import type { Interval } from '@core/utils/intervals';
+import type { Context } from '../../lib/context';
+import { newId } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { Move } from '../../types/agenda';
+import type { Db, Tx } from '../../types/database';
+import { describeDelay, planDelay } from '../../utils/delay-plan';
+import { lockAgenda } from '../agenda/agenda-access.service';
+import { readBookmarkers } from '../agenda/bookmarks.service';
+import { changeSessions } from '../agenda/session-changes.service';
+import { readListedSessions, readSessionIdsInRoom } from '../agenda/sessions.service';
+import { recordAction } from '../audit/audit.service';
+import { getForum } from '../forum/forum.service';
+import { insertDelay, markUndone, selectDelay } from './delays.queries';
+import { speakersWithNewClashes, tellSpeakers } from './meeting-clashes.service';
+
+const toSpan = ({ start, end }: Interval): { start: string; end: string } => ({
+  start: toIso(start),
+  end: toIso(end),
+});
+
+async function workOut(
+  ctx: Context,
+  db: Db,
+  input: DelayInput,
+): Promise<{ moves: Move[]; title: string; outcome: DelayOutcome }> {
+  const [late] = await readListedSessions(db, [input.sessionId]);
+  if (!late) throw notFound('session');
+  if (late.cancelled) throw conflict('cancelled', 'This session is cancelled.');
+  if (input.version !== undefined && input.version !== late.updatedAt) {
+    throw conflict('changed', 'This session has just been changed. Check the new preview.');
+  }
+  const inRoom = late.roomId ? await readListedSessions(db, await readSessionIdsInRoom(db, late.roomId)) : [];
+  const moves = planDelay(late, inRoom, input, (await getForum(ctx)).timezone);
+  const titles = new Map(inRoom.map(({ id, title }) => [id, title]));
+  const bookmarkers = await readBookmarkers(
+    db,
+    moves.map(({ sessionId }) => sessionId),
+  );
+  const outcome = {
+    id: null,
+    version: toIso(late.updatedAt),
+    moves: moves.map(({ sessionId, from, to }) => ({
+      sessionId,
+      title: titles.get(sessionId) ?? late.title,
+      from: toSpan(from),
+      to: toSpan(to),
+    })),
+    bookmarkers: new Set([...bookmarkers.values()].flat()).size,
+    speakersWithMeetings: (await speakersWithNewClashes(ctx, db, moves)).length,
+  };
+  return { moves, title: late.title, outcome };
+}
+
+async function carryOut(ctx: Context, tx: Tx, moves: Move[]): Promise<void> {
+  await changeSessions(ctx, tx, { patch: moves.map(({ sessionId, to }) => ({ id: sessionId, ...to })) });
+  if ((await getForum(ctx)).agendaPublished)
+    await tellSpeakers(ctx, tx, await speakersWithNewClashes(ctx, tx, moves));
+}
+
+export const previewDelay = async (ctx: Context, input: DelayInput): Promise<DelayOutcome> =>
+  (await workOut(ctx, ctx.db, input)).outcome;
+
+export function applyDelay(ctx: Context, actor: Actor, input: DelayInput): Promise<DelayOutcome> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const { moves, title, outcome } = await workOut(ctx, tx, input);
+    const delay = {
+      id: newId(),
+      at: ctx.clock.now(),
+      summary: describeDelay(title, input, moves.length),
+      moves,
+    };
+    await carryOut(ctx, tx, moves);
+    await insertDelay(tx, delay);
+    await recordAction(ctx, tx, actor, 'schedule.delayed', delay.summary);
+    return { ...outcome, id: delay.id };
+  });
+}
+
+/** All or nothing: putting back only some would leave a timetable that nobody chose. */
+export function undoDelay(ctx: Context, actor: Actor, id: string): Promise<void> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const delay = await selectDelay(tx, id);
+    if (!delay) throw notFound('delay');
+    if (delay.undone) return;
+    const moveOf = new Map(delay.moves.map((move) => [move.sessionId, move]));
+    const back = (await readListedSessions(tx, [...moveOf.keys()])).map(
+      ({ id: sessionId, title, start, end }) => {
+        const { from, to } = moveOf.get(sessionId) as Move;
+        if (start !== to.start || end !== to.end)
+          throw conflict(
+            'changed',
+            `“${title}” has been retimed since. Undo that first, or edit the sessions.`,
+          );
+        return { sessionId, from: to, to: from };
+      },
+    );
+    await carryOut(ctx, tx, back);
+    await markUndone(tx, id);
+    await recordAction(ctx, tx, actor, 'schedule.undone', `Undid: ${delay.summary}`);
+  });
+}
