@@ -127,6 +127,17 @@ describe('the help desk', () => {
     await expect(spend(unspent)).rejects.toThrow('invalid_link');
   });
 
+  it('keeps volunteers away from moderators, present and future', async () => {
+    const volunteer = await forum.addPerson({ doorVolunteer: true });
+    const guest = await add({ email: 'future-moderator@example.org' }, volunteer);
+    const kept = await spend(await volunteer.call('POST /desk/people/:id/sign-in', at(guest)));
+    await forum.organiser.call('POST /moderators', {
+      body: { email: 'future-moderator@example.org', track: 'Ports' },
+    });
+    expect(await kept.refusal('GET /me')).toEqual([401, 'unauthorized']);
+    expect(await volunteer.refusal('POST /desk/people/:id/sign-in', at(guest))).toEqual([403, 'forbidden']);
+  });
+
   it('pages through the log without losing an entry', async () => {
     await Promise.all(Array.from({ length: 55 }, (_, index) => add({ email: `paged${index}@example.org` })));
     const first = await forum.organiser.call('GET /log', { query: { q: 'paged' } });
