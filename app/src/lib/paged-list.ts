@@ -1,6 +1,7 @@
 import { computed, effect, inject, type Signal, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { debounceTime } from 'rxjs';
+import { messageOf } from './api-error';
 import { loader, type Resource } from './resource';
 import { Dialogs } from './ui/dialogs';
 
@@ -45,7 +46,7 @@ export function pagedList<Item extends { id: string }, Cursor>(
       if (source.value() === shown)
         source.show({ items: [...shown.items, ...items.filter(({ id }) => !ids.has(id))], next });
     } catch (error) {
-      dialogs.failure(error);
+      dialogs.toast(messageOf(error), { tone: 'error', action: { label: 'Retry', run: loadMore } });
     }
     loadingMore.set(false);
   }

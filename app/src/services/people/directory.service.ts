@@ -1,40 +1,24 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
-import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import type { DirectoryFilter, DirectoryPage } from '@core/types/api/people';
+import { computed, inject, Injectable, signal, untracked } from '@angular/core';
+import type { DirectoryFilter, PersonCard } from '@core/types/api/people';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
-import { debounce, map, timer } from 'rxjs';
 import { Api } from '../../lib/api';
-import { loader } from '../../lib/resource';
+import { pagedList, settled } from '../../lib/paged-list';
 import { Blocks } from './blocks.service';
 import { Connections } from './connections.service';
-
-const TYPING_PAUSE = 150;
-
-export interface Results extends DirectoryPage {
-  /** What was asked, which lags behind the search box. */
-  query: { q: string; filter: DirectoryFilter };
-}
 
 /** One search of the directory, and the pages of it that have been scrolled to. */
 @Injectable()
 export class Directory {
   private readonly api = inject(Api);
-  private readonly blocks = inject(Blocks);
+  private readonly blocked = inject(Blocks).ids;
   private readonly connections = inject(Connections);
 
   readonly text = signal('');
   readonly filter = signal<DirectoryFilter>('all');
-  readonly paging = signal<'idle' | 'loading' | 'failed'>('idle');
 
-  private readonly q = toSignal(
-    toObservable(this.text).pipe(
-      map((text) => text.trim()),
-      debounce((text) => timer(text ? TYPING_PAUSE : 0)),
-    ),
-    { initialValue: '' },
-  );
-  /** Changes when the answer to the same search would. */
-  private readonly relations = computed(() =>
+  private readonly q = settled(computed(() => this.text().trim()));
+  /** Changes when the same search would give other people. */
+  private readonly members = computed(() =>
     this.filter() === 'connections'
       ? this.connections
           .accepted()
@@ -43,38 +27,20 @@ export class Directory {
       : '',
   );
 
-  readonly results = loader<Results>(
-    async () => {
-      this.relations();
-      const query = { q: this.q(), filter: this.filter() };
-      const page = await this.api.call('GET /users', { query });
-      this.paging.set('idle');
-      return { ...page, query };
-    },
-    { keepPrevious: true },
-  );
-  readonly people = computed(
-    () => this.results.value()?.items.filter(({ id }) => !this.blocks.ids().has(id)) ?? [],
-  );
+  readonly list = pagedList<PersonCard, string>((after) => {
+    this.members();
+    return this.api.call('GET /users', { query: { q: this.q(), filter: this.filter(), after } });
+  });
 
-  refreshFirstPage(): void {
-    if ((this.results.value()?.items.length ?? 0) <= PEOPLE_LIMITS.page) void this.results.reload();
-  }
+  /** The people found, with the search that found them, which lags behind the search box. */
+  readonly results = computed(() => {
+    const people = this.list.items()?.filter(({ id }) => !this.blocked().has(id));
+    return people && { people, q: untracked(this.q), filter: untracked(this.filter) };
+  });
 
-  async loadMore(): Promise<void> {
-    const before = this.results.value();
-    if (!before?.next || this.paging() === 'loading') return;
-    this.paging.set('loading');
-    try {
-      const page = await this.api.call('GET /users', { query: { ...before.query, after: before.next } });
-      if (this.results.value() !== before) return;
-      // Someone who changed their name meanwhile may come twice.
-      const arrived = new Set(page.items.map(({ id }) => id));
-      const items = [...before.items.filter(({ id }) => !arrived.has(id)), ...page.items];
-      this.results.show({ query: before.query, items, next: page.next });
-      this.paging.set('idle');
-    } catch {
-      if (this.results.value() === before) this.paging.set('failed');
-    }
+  /** A list that was paged through stays as it is, so that Back keeps its place. */
+  refresh(): void {
+    const shown = this.list.items();
+    if (shown && shown.length <= PEOPLE_LIMITS.page) void this.list.source.reload();
   }
 }

@@ -29,7 +29,7 @@
   }
   <p class="sr-only" role="status">{{ summary() }}</p>
 
-  @let results = directory.results.value();
+  @let results = directory.results();
   @if (!online()) {
     @if (savedPeople().length > 0) {
       <p class="notice">Search needs a connection. These are your saved connections.</p>
@@ -43,36 +43,30 @@
         />
       </div>
     }
-  } @else if (!results || directory.results.error()) {
-    <div class="message"><app-load-state [source]="failure" /></div>
-  } @else if (directory.people().length > 0) {
+  } @else if (!results) {
+    <div class="message"><app-load-state [source]="directory.list.source" /></div>
+  } @else if (results.people.length > 0) {
     <app-directory-list
-      [people]="directory.people()"
-      [search]="results.query.filter + results.query.q"
-      (nearEnd)="directory.paging() === 'idle' && directory.loadMore()"
+      [people]="results.people"
+      [search]="results.filter + results.q"
+      (nearEnd)="directory.list.loadMore()"
     />
-    @if (directory.paging() === 'failed') {
-      <div class="notice cluster" role="alert">
-        <span class="grow">Couldn't load — retry</span>
-        <button type="button" class="btn small" (click)="directory.loadMore()">Retry</button>
-      </div>
-    }
   } @else {
     <div class="message">
-      @if (results.query.q; as text) {
+      @if (results.q; as text) {
         <app-empty
           heading="Nobody matches"
           [text]="'Nothing was found for “' + text + '”. Try part of a name, or an organisation.'"
           [icon]="icons.searchOutline"
         >
-          @if (results.query.filter !== 'all') {
+          @if (results.filter !== 'all') {
             <button type="button" class="btn" (click)="directory.filter.set('all')">Search everyone</button>
           }
         </app-empty>
       } @else {
         <app-empty
-          [heading]="labels[results.query.filter].none"
-          [text]="labels[results.query.filter].why"
+          [heading]="labels[results.filter].none"
+          [text]="labels[results.filter].why"
           [icon]="icons.peopleOutline"
         />
       }

@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { DirectoryFilter } from '@core/types/api/people';
-import { MINUTE } from '@core/types/limits';
 import { countOf } from '@core/utils/count-of';
 import {
   chevronForward,
@@ -10,7 +9,6 @@ import {
   qrCodeOutline,
   searchOutline,
 } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -63,6 +61,11 @@ const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: strin
     app-search {
       margin: var(--s3) var(--s4) 0;
     }
+    .chip {
+      flex: 1 0 auto;
+      max-width: 11rem;
+      padding-inline: var(--s2);
+    }
     .chips {
       border-bottom: 1px solid var(--rule);
     }
@@ -78,9 +81,7 @@ const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: strin
   `,
 })
 export class PeoplePage {
-  private readonly clock = inject(Clock);
   private readonly connections = inject(Connections);
-  private enteredAt = this.clock.now();
 
   protected readonly directory = inject(Directory);
   protected readonly online = inject(Connectivity).online;
@@ -105,22 +106,14 @@ export class PeoplePage {
       .map(({ person }) => person)
       .sort((one, other) => one.displayName.localeCompare(other.displayName)),
   );
-  /** The results of an earlier search must not pass for those of one that failed. */
-  protected readonly failure = {
-    state: computed(() => (this.directory.results.error() ? ('error' as const) : ('loading' as const))),
-    error: this.directory.results.error,
-    reload: (): Promise<void> => this.directory.results.reload(),
-  };
   protected readonly summary = computed(() => {
-    const results = this.directory.results.value();
-    if (!results?.query.q) return '';
-    return `${results.next ? 'At least ' : ''}${countOf(this.directory.people().length, 'person', 'people')} found`;
+    const results = this.directory.results();
+    if (!results?.q) return '';
+    return `${this.directory.list.hasMore() ? 'At least ' : ''}${countOf(results.people.length, 'person', 'people')} found`;
   });
 
-  /** People keep arriving. A list that was paged through stays as it is, so that Back keeps its place. */
+  /** People keep arriving. */
   ionViewWillEnter(): void {
-    const stale = this.clock.now() - this.enteredAt > MINUTE;
-    this.enteredAt = this.clock.now();
-    if (stale) this.directory.refreshFirstPage();
+    this.directory.refresh();
   }
 }

@@ -54,7 +54,7 @@
           <span class="row-meta">A card for your address book</span>
         </span>
       </button>
-    } @else if (connected() && online() && !profile.busy()) {
+    } @else if (connected() && online()) {
       <h2 class="strip">Contact</h2>
       <p class="row muted">This person has not shared their contact details.</p>
     }

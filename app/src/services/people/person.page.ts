@@ -110,6 +110,11 @@ export class PersonPage {
     return this.profile.value() ?? (saved && { ...saved, ...SAVED_CARD_ONLY });
   });
 
+  /** Ionic returns to this very page when the same person is opened again, perhaps after their badge was scanned. */
+  ionViewWillEnter(): void {
+    if (this.profile.state() !== 'loading') void this.profile.reload();
+  }
+
   protected async saveContact(): Promise<void> {
     try {
       await saveFile(await this.api.download('GET /users/:id/vcard', { params: { id: this.id() } }));

@@ -3,6 +3,7 @@ import { HOUR } from '@core/types/limits';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import type { Person } from '../../../../test/support/forum';
 import { useForum } from '../../../../test/support/use-forum';
+import { insertConnection } from './connections.queries';
 
 const forum = useForum({ push: true });
 const two = async () => (await forum.addPeople(2)) as [Person, Person];
@@ -77,7 +78,20 @@ describe('connections', () => {
 
   it('are capped for each sender, also when requests race', async () => {
     const [me, ...others] = await forum.addPeople(PEOPLE_LIMITS.openRequests + 6);
-    const outcomes = await Promise.all(others.map((other) => me!.refusal('POST /connections', to(other))));
+    const [asked, racing] = [others.slice(0, -10), others.slice(-10)];
+    await forum.ctx.write(async (tx) => {
+      for (const { id } of asked) {
+        await insertConnection(tx, {
+          id,
+          fromUserId: me!.id,
+          toUserId: id,
+          state: 'pending',
+          createdAt: 0,
+          respondedAt: null,
+        });
+      }
+    });
+    const outcomes = await Promise.all(racing.map((other) => me!.refusal('POST /connections', to(other))));
     expect(outcomes.filter(([status]) => status !== 201)).toEqual(Array(5).fill([409, 'too_many_requests']));
   });
 });

@@ -1,4 +1,4 @@
-import { conflict, tooSoon } from '@core/types/errors';
+import { tooSoon } from '@core/types/errors';
 import { HOUR } from '@core/types/limits';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import { toIso } from '@core/utils/forum-time';
@@ -9,12 +9,11 @@ import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { deleteAccount } from '../account/profile.service';
 import { getForum } from '../forum/forum.service';
-import { changeList } from '../participants/list-changes.service';
+import { requireMayLeave } from '../participants/list-changes.service';
 import { listBlocked } from './blocks.service';
 import { refreshConnections } from './connection-news.service';
 import { otherOf, selectConnectionsOf } from './connections.queries';
 import { listConnections } from './connections.service';
-import { selectOrganiserIds } from './persons.queries';
 import { getPerson } from './persons.service';
 import { deleteHandledReports, selectReportsBy } from './reports.queries';
 
@@ -29,16 +28,9 @@ export async function exportMyData(ctx: Context, actor: Actor): Promise<FileAnsw
   return { content: Buffer.from(JSON.stringify(data, null, 2)), fileName: 'my-data.json' };
 }
 
-/** Only organisers with an account count here: an address that nobody has signed in with may be mistyped. */
 export function deleteMyAccount(ctx: Context, actor: Actor): Promise<void> {
-  return changeList(ctx, async (tx) => {
-    const organisers = await selectOrganiserIds(tx);
-    if (organisers.length === 1 && organisers[0] === actor.id) {
-      throw conflict(
-        'last_organiser',
-        'You are the last organiser. Another must have signed in before you can delete your account.',
-      );
-    }
+  return ctx.write(async (tx) => {
+    await requireMayLeave(tx, actor.email);
     await deleteAccount(ctx, tx, actor.id);
   });
 }

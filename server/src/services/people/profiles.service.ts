@@ -7,6 +7,7 @@ import type { Context } from '../../lib/context';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import { toVcard } from '../../utils/vcard';
+import { seesAgenda } from '../agenda/agenda-access.service';
 import { getForum } from '../forum/forum.service';
 import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
@@ -30,7 +31,7 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   return {
     ...toCard(person),
     bio: person.bio,
-    speakerId: person.speakerId,
+    speakerId: (await seesAgenda(ctx, actor)) ? person.speakerId : null,
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,
     acceptsConnections: reachable,
