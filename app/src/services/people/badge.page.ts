@@ -1,5 +1,6 @@
 import {
   ChangeDetectionStrategy,
+  ChangeDetectorRef,
   Component,
   computed,
   inject,
@@ -12,7 +13,6 @@ import { cloudOfflineOutline } from 'ionicons/icons';
 import { fromEvent, map } from 'rxjs';
 import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
-import { Navigation } from '../../lib/navigation';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -69,8 +69,7 @@ export class BadgePage {
 
   private readonly incoming = inject(Connections).incoming;
   private readonly openedAt = inject(Clock).now();
-  private readonly url = inject(Navigation).url;
-  private readonly ownUrl = signal('');
+  private readonly view = inject(ChangeDetectorRef);
 
   protected readonly online = inject(Connectivity).online;
   protected readonly offlineIcon = cloudOfflineOutline;
@@ -84,16 +83,19 @@ export class BadgePage {
     this.incoming().find(({ createdAt }) => Date.parse(createdAt) >= this.openedAt),
   );
 
-  // The page lives on under other screens and tabs, and the camera must not.
-  protected readonly inView = computed(() => this.url() === this.ownUrl());
+  protected readonly inView = signal(false);
   protected readonly inFront = toSignal(
     fromEvent(document, 'visibilitychange').pipe(map(() => !document.hidden)),
-    {
-      initialValue: true,
-    },
+    { initialValue: true },
   );
 
   ionViewDidEnter(): void {
-    this.ownUrl.set(this.url());
+    this.inView.set(true);
+  }
+
+  /** The page lives on, undrawn, under other screens and tabs. It is drawn once more so that the camera stops. */
+  ionViewWillLeave(): void {
+    this.inView.set(false);
+    this.view.detectChanges();
   }
 }

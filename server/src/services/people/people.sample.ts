@@ -25,7 +25,7 @@ export function addSampleConnections(ctx: Context, sample: SampleForum): Promise
     );
     for (const [offset, me] of printed.entries()) {
       for (let index = 0; index < CONNECTED + INCOMING + OUTGOING; index++) {
-        const them = other(offset * 3 + index * 11);
+        const them = other(offset * 3 + index * 13);
         const accepted = index < CONNECTED;
         const incoming = accepted ? index % 2 === 0 : index < CONNECTED + INCOMING;
         const createdAt = now - (accepted ? 20 * HOUR : 0) - (index + 1) * 9 * MINUTE;
