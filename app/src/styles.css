@@ -4,4 +4,5 @@
 @import './lib/theme/base.css';
 @import './lib/theme/controls.css';
 @import './lib/theme/parts.css';
+@import './lib/theme/panes.css';
 @import './lib/theme/frame.css';

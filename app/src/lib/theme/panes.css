@@ -1,0 +1,35 @@
+/* A part of a screen that fills what is left, and the piece of it that scrolls. */
+.pane {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  min-height: 0;
+}
+.pane-scroll {
+  position: relative;
+  display: block;
+  flex: 1;
+  min-height: 0;
+  overflow: hidden auto;
+  overscroll-behavior-y: contain;
+  scroll-padding-top: 40px;
+}
+/* A button that lies over a list, so that its coming and going moves nothing. */
+.btn.floating {
+  position: absolute;
+  bottom: var(--s3);
+  left: 50%;
+  z-index: 3;
+  width: max-content;
+  max-width: 90%;
+  border-color: transparent;
+  background: var(--ink);
+  color: var(--ground);
+  translate: -50%;
+}
+.said {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}

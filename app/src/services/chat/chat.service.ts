@@ -1,0 +1,92 @@
+import { inject, Injectable } from '@angular/core';
+import type { ChatMessage } from '@core/types/api/chat';
+import { CHAT_INTERVAL, SECOND } from '@core/types/limits';
+import { withEarlierPage } from '@core/utils/live-state';
+import { Api } from '../../lib/api';
+import { ApiError, hasCode } from '../../lib/api-error';
+import { Socket } from '../../lib/socket';
+import { Dialogs } from '../../lib/ui/dialogs';
+import type { LiveRoom } from '../live/live-room';
+
+const EARLIER_PAGE = 200;
+
+/** What a participant does in a discussion. */
+@Injectable({ providedIn: 'root' })
+export class Chat {
+  private readonly api = inject(Api);
+  private readonly socket = inject(Socket);
+  private readonly dialogs = inject(Dialogs);
+  /** By `performance.now()`. The limit is the person's, whatever the session. */
+  private nextTurnAt = 0;
+
+  async send(room: LiveRoom, text: string, clientId: string): Promise<void> {
+    const wait = this.nextTurnAt - performance.now();
+    if (wait > 0)
+      throw new ApiError(429, {
+        error: 'rate_limited',
+        message: 'Wait a moment.',
+        retryAfter: wait / SECOND,
+      });
+    this.nextTurnAt = performance.now() + CHAT_INTERVAL;
+    try {
+      await this.socket.emit('chat:send', { sessionId: room.sessionId, text, clientId });
+      this.nextTurnAt = performance.now() + CHAT_INTERVAL;
+    } catch (error) {
+      const seconds = hasCode(error, 'rate_limited') ? (error.retryAfter ?? 0) : 0;
+      this.nextTurnAt = performance.now() + seconds * SECOND;
+      throw error;
+    }
+  }
+
+  async loadEarlier(room: LiveRoom): Promise<void> {
+    const oldest = room.messages()[0];
+    // The page may have been read before one of its messages was hidden.
+    const hiddenMeanwhile = new Set<string>();
+    const watch = this.socket
+      .on('chat:hidden')
+      .subscribe(({ messageIds }) => messageIds.forEach((id) => hiddenMeanwhile.add(id)));
+    try {
+      const page = await this.api.call('GET /messages', {
+        query: { sessionId: room.sessionId, limit: EARLIER_PAGE, ...(oldest && { before: oldest.seq }) },
+      });
+      // If the discussion started afresh meanwhile, this page no longer adjoins it.
+      if (room.messages()[0]?.id !== oldest?.id) return;
+      const messages = page.filter(({ id }) => !hiddenMeanwhile.has(id));
+      room.content.update((state) =>
+        withEarlierPage(state, { messages, hasEarlier: page.length === EARLIER_PAGE }),
+      );
+    } finally {
+      watch.unsubscribe();
+    }
+  }
+
+  async delete(room: LiveRoom, { id, text }: ChatMessage): Promise<void> {
+    const sure = await this.dialogs.confirm({
+      heading: 'Delete your message?',
+      text,
+      confirm: 'Delete',
+      danger: true,
+    });
+    if (!sure) return;
+    try {
+      await this.api.call('DELETE /messages/:id', { params: { id } });
+      room.apply(['chat:hidden', { sessionId: room.sessionId, messageIds: [id] }]);
+      room.mine.confirm((mine) => ({
+        ...mine,
+        heldMessages: mine.heldMessages.filter((one) => one.id !== id),
+      }));
+    } catch (error) {
+      this.dialogs.failure(error);
+    }
+  }
+
+  async report(room: LiveRoom, { id }: ChatMessage): Promise<void> {
+    try {
+      await this.api.call('POST /messages/:id/report', { params: { id } });
+      room.mine.confirm((mine) => ({ ...mine, reportedIds: [...mine.reportedIds, id] }));
+      this.dialogs.toast('Reported to the moderators');
+    } catch (error) {
+      this.dialogs.failure(error);
+    }
+  }
+}

@@ -1,0 +1,151 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import type { ChatMessage } from '@core/types/api/chat';
+import { TEXT_LIMITS } from '@core/types/limits';
+import { MUTED_NOTICE } from '@core/types/live-limits';
+import { flag, flagOutline, trashOutline } from 'ionicons/icons';
+import { Credentials } from '../../lib/credentials';
+import { Announcer } from '../../lib/ui/announcer';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { ComposerComponent, type Send } from '../live/composer.component';
+import type { LiveRoom } from '../live/live-room';
+import { Blocks } from '../people/blocks.service';
+import { Safety } from '../people/safety.service';
+import { Chat } from './chat.service';
+import { type MessageOption, MessageOptionsSheet } from './message-options.sheet';
+import { MessageComponent } from './message.component';
+import { StreamComponent } from './stream.component';
+
+/** The Discussion segment. */
+@Component({
+  selector: 'app-discussion',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ComposerComponent, IconComponent, MessageComponent, StreamComponent],
+  host: { class: 'pane' },
+  template: `
+    <app-stream
+      [room]="room()"
+      [messages]="messages()"
+      [emptyText]="room().closed() ? undefined : 'Say what you think. Everyone in this session can read it.'"
+    >
+      <ng-template let-message>
+        @let own = message.userId === user()?.id;
+        <app-message [class.own]="own" [message]="message">
+          @if (heldIds().has(message.id)) {
+            <span badges class="badge cue">Awaiting review</span>
+          }
+          <button
+            type="button"
+            class="icon-btn"
+            [attr.aria-label]="own ? 'Delete your message' : 'Report message from ' + message.authorName"
+            [disabled]="room().interrupted()"
+            (click)="own ? chat.delete(room(), message) : showOptions(message)"
+          >
+            <app-icon
+              [icon]="
+                own ? icons.trashOutline : reportedIds().has(message.id) ? icons.flag : icons.flagOutline
+              "
+            />
+          </button>
+        </app-message>
+      </ng-template>
+    </app-stream>
+    <div role="status">
+      @if (silenced(); as reason) {
+        <p class="notice cue">{{ reason }}</p>
+      }
+    </div>
+    @if (!room().closed()) {
+      <app-composer
+        label="Write a message"
+        action="Send"
+        [max]="max"
+        [draft]="'message-draft:' + room().sessionId"
+        [send]="send"
+        [disabled]="!room().accepting() || !!silenced()"
+      />
+    }
+  `,
+  styles: `
+    app-composer {
+      border-top: 1px solid var(--rule);
+    }
+    .own {
+      box-shadow: inset 3px 0 var(--accent);
+    }
+    .icon-btn {
+      color: var(--muted);
+      font-size: 13px;
+    }
+  `,
+})
+export class DiscussionComponent {
+  readonly room = input.required<LiveRoom>();
+  /** In view, so that new messages are worth speaking. */
+  readonly heard = input.required<boolean>();
+
+  private readonly sheets = inject(Sheets);
+  private readonly safety = inject(Safety);
+  private readonly blocked = inject(Blocks).ids;
+  private readonly stream = viewChild.required(StreamComponent);
+  private readonly mine = computed(() => this.room().mine.value());
+  private readonly held = computed(() => {
+    const shown = this.room().messages();
+    return (this.mine()?.heldMessages ?? []).filter(({ id }) => !shown.some((one) => one.id === id));
+  });
+
+  protected readonly chat = inject(Chat);
+  protected readonly user = inject(Credentials).user;
+  protected readonly icons = { flag, flagOutline, trashOutline };
+  protected readonly max = TEXT_LIMITS.chatMessage;
+  protected readonly heldIds = computed(() => new Set(this.held().map(({ id }) => id)));
+  protected readonly reportedIds = computed(() => new Set(this.mine()?.reportedIds));
+  protected readonly messages = computed(() => {
+    const blocked = this.blocked();
+    const shown = this.room()
+      .messages()
+      .filter(({ userId }) => !blocked.has(userId));
+    return this.held().length > 0 ? [...shown, ...this.held()].sort((a, b) => a.seq - b.seq) : shown;
+  });
+  protected readonly silenced = computed(() => {
+    if (this.room().closed()) return undefined;
+    if (this.mine()?.muted) return MUTED_NOTICE;
+    return this.room().chatPaused() ? 'A moderator has paused the discussion.' : undefined;
+  });
+
+  constructor() {
+    const announcer = inject(Announcer);
+    let spokenUpTo: number | undefined;
+    effect(() => {
+      const last = this.messages().at(-1);
+      const isNew = last && spokenUpTo !== undefined && last.seq > spokenUpTo;
+      spokenUpTo = Math.max(spokenUpTo ?? 0, last?.seq ?? 0);
+      if (isNew && untracked(() => this.heard() && last.userId !== this.user()?.id))
+        announcer.say(`${last.authorName}: ${last.text}`);
+    });
+  }
+
+  protected readonly send: Send = async (text, clientId) => {
+    await this.chat.send(this.room(), text, clientId);
+    this.stream().follow();
+  };
+
+  protected async showOptions(message: ChatMessage): Promise<void> {
+    const reported = this.reportedIds().has(message.id);
+    const option = await this.sheets.open<MessageOption>('Report or block', MessageOptionsSheet, {
+      message,
+      reported,
+    });
+    if (option === 'report') await this.chat.report(this.room(), message);
+    if (option === 'block') await this.safety.block({ id: message.userId, displayName: message.authorName });
+  }
+}

@@ -1,0 +1,47 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { ChatMessage } from '@core/types/api/chat';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+
+/** A message. Content marked `badges` follows its time; the rest stands at its right. */
+@Component({
+  selector: 'app-message',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AvatarComponent, ForumTimePipe],
+  host: { role: 'article' },
+  template: `
+    <app-avatar [name]="message().authorName" [size]="32" />
+    <div class="row-main">
+      <p class="byline">
+        <strong class="truncate">{{ message().authorName }}</strong>
+        <span class="mono muted">{{ message().createdAt | forumTime }}</span>
+        <ng-content select="[badges]" />
+      </p>
+      <p class="said" dir="auto">{{ message().text }}</p>
+    </div>
+    <ng-content />
+  `,
+  styles: `
+    :host {
+      display: flex;
+      align-items: flex-start;
+      padding: 0 var(--s1) 0 var(--s4);
+    }
+    app-avatar {
+      margin: var(--s3) var(--s3) 0 0;
+    }
+    .row-main {
+      padding-block: 10px;
+    }
+    .byline {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: baseline;
+      gap: 0 var(--s2);
+      font-size: var(--text-meta);
+    }
+  `,
+})
+export class MessageComponent {
+  readonly message = input.required<Pick<ChatMessage, 'authorName' | 'text' | 'createdAt'>>();
+}

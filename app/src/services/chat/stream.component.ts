@@ -1,0 +1,154 @@
+import { NgTemplateOutlet } from '@angular/common';
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  contentChild,
+  DestroyRef,
+  ElementRef,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  TemplateRef,
+} from '@angular/core';
+import type { ChatMessage } from '@core/types/api/chat';
+import { countOf } from '@core/utils/count-of';
+import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
+import type { LiveRoom } from '../live/live-room';
+import { Chat } from './chat.service';
+
+/** In pixels: how near the end counts as there, and how near the start fetches the page before. */
+const AT_END = 4;
+const NEAR_START = 800;
+
+/** A discussion of any length, drawn from its `ng-template`. It follows the end only for a reader who is there. */
+@Component({
+  selector: 'app-stream',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, IconComponent, NgTemplateOutlet, VirtualListComponent],
+  host: {
+    class: 'pane',
+    '(touchstart)': 'touched.set(true)',
+    '(touchend)': 'touched.set(false)',
+    '(touchcancel)': 'touched.set(false)',
+  },
+  template: `
+    @if (items().length > 0) {
+      <!-- A log is read aloud as it changes, which scrolling and a busy room would turn into a flood. -->
+      <app-virtual-list
+        role="log"
+        aria-live="off"
+        aria-label="Messages"
+        tabindex="0"
+        [items]="items()"
+        [guess]="80"
+        [jump]="jump()"
+      >
+        <ng-template let-item>
+          <ng-container *ngTemplateOutlet="template(); context: { $implicit: item.message }" />
+        </ng-template>
+      </app-virtual-list>
+    } @else if (!room().hasEarlier()) {
+      <app-empty
+        class="pane-scroll"
+        heading="No messages yet"
+        [text]="emptyText()"
+        [icon]="icons.chatbubblesOutline"
+      />
+    }
+    @if (room().hasEarlier() && (atStart() || items().length < 12)) {
+      <button
+        type="button"
+        class="btn small floating earlier"
+        [attr.aria-busy]="loading()"
+        (click)="loadEarlier()"
+      >
+        Earlier messages
+      </button>
+    }
+    @if (readUpTo() !== undefined) {
+      <button type="button" class="btn small floating" (click)="follow()">
+        <app-icon [icon]="icons.arrowDown" />{{ unread() }}
+      </button>
+    }
+  `,
+  styles: `
+    .btn.earlier {
+      inset-block: var(--s2) auto;
+    }
+  `,
+})
+export class StreamComponent {
+  readonly room = input.required<LiveRoom>();
+  readonly messages = input.required<readonly ChatMessage[]>();
+  readonly emptyText = input<string>();
+
+  private readonly chat = inject(Chat);
+  private readonly dialogs = inject(Dialogs);
+  private readonly resizes = signal(0);
+  private lastTop = 0;
+
+  protected readonly template = contentChild.required(TemplateRef);
+  protected readonly icons = { arrowDown, chatbubblesOutline };
+  protected readonly touched = signal(false);
+  protected readonly atStart = signal(false);
+  protected readonly loading = signal(false);
+  /** The last message when the reader left the end; undefined while they are there. */
+  protected readonly readUpTo = signal<number | undefined>(undefined);
+  protected readonly items = computed(() => this.messages().map((message) => ({ key: message.id, message })));
+  protected readonly unread = computed(() => {
+    const [messages, seen] = [this.messages(), this.readUpTo() ?? Infinity];
+    const count = messages.length - 1 - messages.findLastIndex(({ seq }) => seq <= seen);
+    return count > 0 ? countOf(count, 'new message') : 'Latest';
+  });
+  protected readonly jump = linkedSignal({
+    source: () => ({
+      end: this.items().length,
+      following: this.readUpTo() === undefined && !this.touched(),
+      resizes: this.resizes(),
+    }),
+    computation: ({ end, following }, previous?: { value: { index: number } }) =>
+      following || !previous ? { index: end } : previous.value,
+  });
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // Outside the template, so that scrolling by itself redraws nothing.
+    host.addEventListener('scroll', ({ target }) => this.scrolled(target as HTMLElement), {
+      capture: true,
+      passive: true,
+    });
+    const observer = new ResizeObserver(() => this.resizes.update((count) => count + 1));
+    afterNextRender(() => observer.observe(host));
+    inject(DestroyRef).onDestroy(() => observer.disconnect());
+  }
+
+  follow(): void {
+    this.readUpTo.set(undefined);
+  }
+
+  protected async loadEarlier(): Promise<void> {
+    if (this.loading()) return;
+    this.loading.set(true);
+    await this.chat.loadEarlier(this.room()).catch((error: unknown) => this.dialogs.failure(error));
+    this.loading.set(false);
+  }
+
+  private scrolled({ scrollTop, scrollHeight, clientHeight }: HTMLElement): void {
+    if (clientHeight === 0) return;
+    const upwards = scrollTop < this.lastTop;
+    this.lastTop = scrollTop;
+    this.atStart.set(scrollTop === 0);
+    if (scrollHeight - scrollTop - clientHeight <= AT_END) return this.follow();
+    if (!upwards) return;
+    this.readUpTo.update((seq) => seq ?? this.messages().at(-1)?.seq);
+    if (scrollTop < NEAR_START && this.room().hasEarlier() && !this.room().interrupted())
+      void this.loadEarlier();
+  }
+}

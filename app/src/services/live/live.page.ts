@@ -1,0 +1,64 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { type LivePhase, livePhaseAt } from '@core/guards/live-window';
+import { chevronForward, cloudOfflineOutline, optionsOutline, radioOutline } from 'ionicons/icons';
+import { Clock } from '../../lib/clock';
+import { Connectivity } from '../../lib/connectivity';
+import { Credentials } from '../../lib/credentials';
+import { CurrentForum } from '../../lib/current-forum';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import type { Session } from '../../types/agenda';
+import { Agenda } from '../agenda/agenda.service';
+import { SessionRowComponent } from '../agenda/session-row.component';
+import { Duties } from './duties.service';
+
+@Component({
+  selector: 'app-live',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    EmptyComponent,
+    IconComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    SessionRowComponent,
+  ],
+  templateUrl: './live.page.html',
+})
+export class LivePage {
+  private readonly time = inject(Clock).time;
+  private readonly duties = inject(Duties);
+
+  protected readonly agenda = inject(Agenda);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly isOrganiser = inject(Credentials).isOrganiser;
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly icons = { chevronForward, cloudOfflineOutline, optionsOutline, radioOutline };
+
+  private readonly scheduled = computed(() =>
+    this.agenda
+      .sessions()
+      .filter(({ cancelled, type, liveEnabled }) => !cancelled && (liveEnabled || type !== 'break')),
+  );
+  protected readonly running = computed(() =>
+    this.scheduled().filter(({ start, end }) => start <= this.time() && this.time() < end),
+  );
+  protected readonly justEnded = computed(() => this.scheduled().filter(this.isIn('grace')));
+  protected readonly next = computed(() => {
+    const coming = this.scheduled().filter(({ start }) => start > this.time());
+    return coming.filter(({ start }) => start === coming[0]?.start);
+  });
+  protected readonly moderated = computed(() =>
+    this.scheduled()
+      .filter(({ id }) => this.duties.assigned().has(id))
+      .filter(this.isIn('early', 'live', 'grace')),
+  );
+
+  private isIn(...phases: LivePhase[]): (session: Session) => boolean {
+    const now = this.time();
+    return (session) => phases.includes(livePhaseAt(session, now));
+  }
+}

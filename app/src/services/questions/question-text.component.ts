@@ -1,0 +1,61 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Question } from '@core/types/api/questions';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+
+/** A question with its author, time and standing. Its content joins the line under the text. */
+@Component({
+  selector: 'app-question-text',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe],
+  host: { class: 'row-main' },
+  template: `
+    <p class="said" dir="auto">{{ question().text }}</p>
+    <p class="row-meta">
+      @switch (question().state) {
+        @case ('pending') {
+          <span class="badge cue">Awaiting review</span>
+        }
+        @case ('answered') {
+          <span class="badge go">Answered</span>
+        }
+        @case ('hidden') {
+          <span class="badge">Not shown</span>
+        }
+        @default {
+          @if (onStage()) {
+            <span class="badge live">On stage</span>
+          }
+        }
+      }
+      <span class="truncate">{{ author() }}</span>
+      <span class="mono">{{ question().createdAt | forumTime }}</span>
+      <ng-content />
+    </p>
+  `,
+  styles: `
+    :host {
+      gap: 6px;
+    }
+    .row-meta {
+      display: flex;
+      align-items: center;
+      gap: var(--s2);
+      min-height: 1.25rem;
+      overflow: hidden;
+    }
+    .mono {
+      flex: none;
+    }
+  `,
+})
+export class QuestionTextComponent {
+  readonly question = input.required<Question>();
+  readonly onStage = input(false);
+  readonly mine = input(false);
+
+  protected readonly author = computed(() => {
+    const { anonymous, authorName } = this.question();
+    const name = this.mine() ? 'You' : authorName;
+    return name && anonymous ? `${name} (anonymous)` : (name ?? 'Anonymous');
+  });
+}

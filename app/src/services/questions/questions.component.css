@@ -1,0 +1,40 @@
+app-composer {
+  padding-top: var(--s4);
+}
+.check {
+  margin-top: var(--s2);
+}
+.check .row-main {
+  gap: 0;
+}
+.strip {
+  border-top: 1px solid var(--rule);
+}
+.rows {
+  padding-bottom: 64px;
+}
+.row {
+  align-items: flex-start;
+  min-height: 77px;
+  padding-block: var(--s3);
+  --track: var(--tally);
+}
+.gone > * {
+  visibility: hidden;
+}
+.row > button {
+  flex: none;
+  width: 3.25rem;
+  min-height: 52px;
+}
+.upvote {
+  flex-direction: column;
+  gap: 0;
+  padding: var(--s1);
+  font-size: 0.875rem;
+}
+.upvote[aria-pressed='true'] {
+  border-color: transparent;
+  background: var(--accent);
+  color: var(--on-accent);
+}

@@ -1,0 +1,76 @@
+<div #scroller class="pane-scroll" tabindex="0" (scroll)="scrolled.set(scroller.scrollTop > 24)">
+  @if (!room().closed()) {
+    <app-composer
+      label="Ask a question"
+      action="Ask"
+      [max]="max"
+      [draft]="'question-draft:' + room().sessionId"
+      [send]="ask"
+      [disabled]="!room().accepting()"
+    >
+      <label class="check">
+        <input #box type="checkbox" [checked]="anonymous()" (change)="setAnonymous(box.checked)" />
+        <span class="row-main">
+          <span>Ask anonymously</span>
+          <span class="meta">Only organisers can see who asked.</span>
+        </span>
+      </label>
+    </app-composer>
+  }
+  @if (list.places().length > 0) {
+    <h2 class="strip">Most upvoted first</h2>
+    <ul class="rows">
+      @for (place of list.places().slice(0, limit()); track place.item.id) {
+        @let question = place.item;
+        @let onStage = question.id === room().stageQuestionId();
+        <li class="row" [class.tracked]="onStage" [class.gone]="place.gone">
+          <app-question-text [question]="question" [onStage]="onStage" [mine]="ownIds().has(question.id)" />
+          @if (question.state === 'pending') {
+            <button
+              type="button"
+              class="icon-btn"
+              [attr.aria-label]="'Delete your question: ' + question.text"
+              [disabled]="room().interrupted()"
+              (click)="withdraw(question)"
+            >
+              <app-icon [icon]="icons.trashOutline" />
+            </button>
+          } @else if (question.state !== 'hidden') {
+            <button
+              type="button"
+              class="btn upvote mono"
+              [attr.aria-pressed]="asking.upvoted(room(), question.id)"
+              [attr.aria-label]="'Upvote, ' + question.upvoteCount + ' so far: ' + question.text"
+              [disabled]="!room().accepting() || question.state === 'answered'"
+              (click)="asking.toggleUpvote(room(), question)"
+            >
+              <app-icon [icon]="icons.caretUp" />{{ question.upvoteCount }}
+            </button>
+          }
+        </li>
+      }
+    </ul>
+    @if (list.places().length > limit()) {
+      <div class="pad">
+        <button type="button" class="btn block" (click)="limit.set(limit() + page)">
+          Show more questions
+        </button>
+      </div>
+    }
+  } @else {
+    <app-empty
+      heading="No questions yet"
+      [text]="
+        room().closed()
+          ? undefined
+          : 'Be the first to ask. Everyone sees a question once a moderator has approved it.'
+      "
+      [icon]="icons.helpCircleOutline"
+    />
+  }
+</div>
+@if (scrolled() && list.outdated()) {
+  <button type="button" class="btn small floating" (click)="showLatest()">
+    <app-icon [icon]="icons.swapVertical" />Show the latest order
+  </button>
+}

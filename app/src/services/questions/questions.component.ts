@@ -1,0 +1,100 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  type ElementRef,
+  inject,
+  input,
+  type OnInit,
+  signal,
+  viewChild,
+} from '@angular/core';
+import type { Question } from '@core/types/api/questions';
+import { TEXT_LIMITS } from '@core/types/limits';
+import { caretUp, helpCircleOutline, swapVertical, trashOutline } from 'ionicons/icons';
+import { DeviceCache } from '../../lib/device-cache';
+import { Announcer } from '../../lib/ui/announcer';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { handsOn } from '../../lib/ui/hands-on';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { withOwnQuestions } from '../../utils/question-list';
+import { ComposerComponent, type Send } from '../live/composer.component';
+import type { LiveRoom } from '../live/live-room';
+import { Blocks } from '../people/blocks.service';
+import { Asking } from './asking.service';
+import { QuestionTextComponent } from './question-text.component';
+import { steadyList } from './steady-list';
+
+const PAGE = 60;
+const ANONYMOUS = 'ask-anonymously';
+
+/** The Questions segment. */
+@Component({
+  selector: 'app-questions',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ComposerComponent, EmptyComponent, IconComponent, QuestionTextComponent],
+  host: { class: 'pane' },
+  templateUrl: './questions.component.html',
+  styleUrl: './questions.component.css',
+})
+export class QuestionsComponent implements OnInit {
+  readonly room = input.required<LiveRoom>();
+
+  private readonly cache = inject(DeviceCache);
+  private readonly announcer = inject(Announcer);
+  private readonly blocked = inject(Blocks).ids;
+  private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  private readonly own = computed(() => this.room().mine.value()?.questions ?? []);
+  private readonly ranked = computed(() =>
+    withOwnQuestions(this.room().questions(), this.own()).filter(
+      ({ userId }) => !this.blocked().has(userId ?? ''),
+    ),
+  );
+
+  protected readonly asking = inject(Asking);
+  protected readonly icons = { caretUp, helpCircleOutline, swapVertical, trashOutline };
+  protected readonly max = TEXT_LIMITS.question;
+  protected readonly page = PAGE;
+  protected readonly limit = signal(PAGE);
+  protected readonly anonymous = signal(false);
+  protected readonly scrolled = signal(false);
+  protected readonly list = steadyList(this.ranked, handsOn(), this.scrolled);
+  protected readonly ownIds = computed(() => new Set(this.own().map(({ id }) => id)));
+
+  constructor() {
+    let waiting = new Set<string>();
+    effect(() => {
+      const own = this.own();
+      if (own.some(({ id, state }) => state === 'approved' && waiting.has(id)))
+        this.announcer.say('Your question was approved.');
+      waiting = new Set(own.filter(({ state }) => state === 'pending').map(({ id }) => id));
+    });
+  }
+
+  ngOnInit(): void {
+    // Kept with the text, or a restored draft could go out under a name that was meant to be hidden.
+    void this.cache.get<boolean>(ANONYMOUS).then((saved) => saved && this.anonymous.set(true));
+  }
+
+  protected readonly ask: Send = async (text, clientId) => {
+    await this.asking.ask(this.room(), { text, clientId, anonymous: this.anonymous() });
+    this.showLatest();
+    this.announcer.say('Your question is awaiting review.');
+  };
+
+  protected setAnonymous(anonymous: boolean): void {
+    this.anonymous.set(anonymous);
+    void this.cache.set(ANONYMOUS, anonymous);
+  }
+
+  protected async withdraw(question: Question): Promise<void> {
+    await this.asking.withdraw(this.room(), question);
+    this.list.settle();
+  }
+
+  protected showLatest(): void {
+    this.list.settle();
+    this.scroller().nativeElement.scrollTop = 0;
+  }
+}

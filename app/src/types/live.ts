@@ -1,0 +1,1 @@
+export type LivePart = 'poll' | 'questions' | 'discussion';
