@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { HOUR, MINUTE } from '@core/types/limits';
 import { hasPush } from '../../server/src/services/push/push.service';
 import { addSession, moveSession } from '../support/starred-sessions';
@@ -168,4 +169,20 @@ test('with notifications and the gallery denied, the app says so and keeps its b
   await page.getByRole('button', { name: 'Choose a photo' }).click();
   await expect(page.getByRole('alert').filter({ hasText: 'may not use your photos' })).toBeVisible();
   await expect(page.locator('app-photo app-avatar')).toHaveText('AL');
+
+  await test.step('once allowed, the gallery gives a photo; and a file goes to the share sheet', async () => {
+    const photo = await sharp({ create: { width: 40, height: 40, channels: 3, background: 'teal' } })
+      .webp()
+      .toBuffer();
+    phone.photo = `data:image/webp;base64,${photo.toString('base64')}`;
+    await page.getByRole('button', { name: 'Choose a photo' }).click();
+    await expect(page.locator('app-photo img')).toBeVisible();
+
+    await phone.openLink(`${forum.url}/more/privacy`);
+    await page.getByRole('button', { name: 'Download my data' }).click();
+    await expect
+      .poll(() => phone.callsTo('Share.share'))
+      .toMatchObject([{ files: [expect.stringMatching(/^file:/)] }]);
+    expect(atob(phone.callsTo('Filesystem.writeFile')[0].data)).toContain(ada.email);
+  });
 });

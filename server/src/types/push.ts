@@ -3,6 +3,8 @@ import type { Notice } from './notices';
 export interface PushMessage {
   title: string;
   body: string;
+  /** A summary's text with nothing named in it, which many people can share. */
+  sharedBody?: string;
   /** The screen that a tap opens. */
   path: string;
   /** A device shows one message for each tag, the last that arrived. */

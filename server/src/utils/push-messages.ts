@@ -83,6 +83,7 @@ export function summarise(kind: Kind, latest: PushMessage[], count: number): Pus
     ...newest,
     title: `${count} ${SUMMARIES[kind].title}`,
     body: lines.join('\n'),
+    sharedBody: 'Open the app to see them.',
     path: SUMMARIES[kind].path ?? newest.path,
     tag: `${kind}:${newest.serial}`,
   };

@@ -5,6 +5,7 @@ type Permission = 'prompt' | 'granted' | 'denied';
 const METHODS: Record<string, string[]> = {
   App: ['minimizeApp'],
   Camera: ['chooseFromGallery'],
+  Filesystem: ['writeFile'],
   LocalNotifications: [
     'checkPermissions',
     'requestPermissions',
@@ -18,6 +19,7 @@ const METHODS: Record<string, string[]> = {
   NativeSettings: ['open'],
   Network: ['getStatus'],
   Preferences: ['get', 'set', 'remove', 'keys'],
+  Share: ['share'],
   StatusBar: ['setStyle'],
 };
 const IOS_KEEPS = 64;
@@ -85,6 +87,8 @@ export class NativePhone {
   /** What the user says to the system's question. */
   answer: Permission = 'granted';
   exactAlarms = false;
+  /** The address of the photo that the user picks; without one, the gallery is denied. */
+  photo?: string;
   settingsOpened = 0;
   oneSignal = { appId: '', alias: null as string | null };
   private readonly channels = new Set<string>();
@@ -160,10 +164,11 @@ export class NativePhone {
     const exact = () => ({ exact_alarm: this.exactAlarms ? 'granted' : 'denied' });
     const granted = () => this.permission === 'granted';
     const answers: Record<string, () => unknown> = {
-      'Camera.chooseFromGallery': () => ({
-        code: 'OS-PLUG-CAMR-0005',
-        message: "Couldn't access your photo gallery",
-      }),
+      'Camera.chooseFromGallery': () =>
+        this.photo
+          ? { results: [{ webPath: this.photo }] }
+          : { code: 'OS-PLUG-CAMR-0005', message: "Couldn't access your photo gallery" },
+      'Filesystem.writeFile': () => ({ uri: `file:///cache/${options.path}` }),
       'LocalNotifications.checkPermissions': () => ({ display: this.permission }),
       'LocalNotifications.requestPermissions': () => ({ display: this.ask() }),
       'LocalNotifications.checkExactNotificationSetting': exact,

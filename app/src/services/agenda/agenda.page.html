@@ -134,9 +134,7 @@
       }
     </div>
   }
-  <div footer>
-    @defer (when settled()) {
-      <app-notification-nudge />
-    } @error {}
-  </div>
+  @defer (when settled()) {
+    <app-notification-nudge />
+  } @error {}
 </app-page>

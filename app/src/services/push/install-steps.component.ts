@@ -23,6 +23,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
     }
     app-icon {
       color: var(--accent);
+      margin-left: var(--s1);
       vertical-align: text-bottom;
     }
   `,

@@ -34,6 +34,9 @@ interface Nudge {
     }
   `,
   styles: `
+    :host {
+      flex: none;
+    }
     aside {
       display: flex;
       flex-wrap: wrap;

@@ -36,7 +36,10 @@ import { Push } from './push.service';
       flex-wrap: wrap;
     }
     .row:has(.btn) .row-main {
-      min-width: 9rem;
+      flex-basis: 75%;
+    }
+    .row .btn {
+      flex: 1;
     }
   `,
 })

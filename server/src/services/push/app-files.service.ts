@@ -32,8 +32,8 @@ async function icon(ctx: Context, name: keyof typeof ICONS): Promise<Buffer> {
 
   const logoId = brand.logoUrl?.split('/').at(-1);
   const logo = logoId ? await readImage(ctx.db, logoId) : null;
-  const ground = logo ? '#ffffff' : CONSOLE_COLOUR;
-  const png = drawIcon({ ...ICONS[name], logo, ground, accent: brand.accentColor });
+  // The ground on which the header shows the logo, so the organisers have seen that it reads there.
+  const png = drawIcon({ ...ICONS[name], logo, ground: CONSOLE_COLOUR, accent: brand.accentColor });
   drawn(ctx).set(name, { version, png });
   return png;
 }

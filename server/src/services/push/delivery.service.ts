@@ -22,6 +22,8 @@ interface BrowserPush {
   message: PushMessage;
 }
 
+/** Each text is a call, and OneSignal's free plan takes 150 a second. Past this many, summaries name nothing. */
+const MOST_TEXTS = 500;
 const KEYS = 'web-push-keys';
 /** Push services refuse a loopback address as the operator's contact. */
 const NO_CONTACT = 'mailto:no-reply@example.org';
@@ -43,13 +45,26 @@ export async function webPushKeys(ctx: Context): Promise<VapidKeys> {
   return JSON.parse(await ctx.write((tx) => keepMeta(tx, KEYS, made))) as VapidKeys;
 }
 
-function batchesOf(deliveries: Delivery[]): OneSignalBatch[] {
+function groupByText(deliveries: Delivery[]): { message: PushMessage; aliases: string[] }[] {
   const groups = new Map<string, { message: PushMessage; aliases: string[] }>();
   for (const { to, message } of deliveries) {
     const same = [message.tag, message.serial, message.title, message.body].join('\n');
     if (!groups.get(same)?.aliases.push(to.alias)) groups.set(same, { message, aliases: [to.alias] });
   }
-  return [...groups.values()].flatMap(({ message, aliases: all }) =>
+  return [...groups.values()];
+}
+
+function batchesOf(deliveries: Delivery[]): OneSignalBatch[] {
+  let groups = groupByText(deliveries);
+  if (groups.length > MOST_TEXTS) {
+    groups = groupByText(
+      deliveries.map(({ to, message }) => ({
+        to,
+        message: { ...message, body: message.sharedBody ?? message.body },
+      })),
+    );
+  }
+  return groups.flatMap(({ message, aliases: all }) =>
     chunks(all, ALIASES_PER_CALL).map((aliases) => ({ message, aliases, idempotencyKey: randomUUID() })),
   );
 }

@@ -223,11 +223,20 @@ test('a native device has push only while it says so and the switch is on', asyn
   expect(await hasPush(forum.ctx, ada.id)).toBe(false);
 });
 
-test('a crowd goes to OneSignal in batches of 2,000, each person once', async () => {
+test('a crowd goes to OneSignal in batches of 2,000, each person once, and a large reshuffle in few calls', async () => {
   const userIds = (await forum.addPeople(2100)).map(({ id }) => id);
   forum.oneSignal.sent.length = 0;
   await notify({ kind: 'personal', userIds, title: 'Doors open', body: 'Come in.', path: '/updates' });
   const batches = forum.oneSignal.sent.map((body) => body.include_aliases.external_id);
   expect(batches.map(({ length }) => length).sort((a, b) => a - b)).toEqual([100, 2000]);
   expect(new Set(batches.flat()).size).toBe(2100);
+
+  forum.oneSignal.sent.length = 0;
+  const talks = Array.from({ length: 60 }, (_, talk) => ({
+    title: `Talk ${talk}`,
+    userIds: userIds.slice(0, 900).filter((_, at) => talk === at % 30 || talk === 30 + Math.floor(at / 30)),
+  }));
+  await change([{ id: 'crowd' }], ...talks);
+  expect(forum.oneSignal.sent).toMatchObject([{ headings: { en: '2 of your sessions changed' } }]);
+  expect(forum.oneSignal.sent[0].include_aliases.external_id).toHaveLength(900);
 });
