@@ -64,16 +64,16 @@
       @let link = connection();
       @if (link && connected()) {
         <button type="button" class="row" [disabled]="!online()" (click)="connections.remove(link)">
-          <app-icon [icon]="icons.personRemoveOutline" />Remove connection
+          <app-icon class="row-icon muted" [icon]="icons.personRemoveOutline" />Remove connection
         </button>
       }
       @if (!blocked()) {
         <button type="button" class="row" [disabled]="!online()" (click)="safety.block(person)">
-          <app-icon [icon]="icons.banOutline" />Block
+          <app-icon class="row-icon muted" [icon]="icons.banOutline" />Block
         </button>
       }
       <button type="button" class="row" [disabled]="!online()" (click)="safety.report(person)">
-        <app-icon [icon]="icons.flagOutline" />Report to the organisers
+        <app-icon class="row-icon muted" [icon]="icons.flagOutline" />Report to the organisers
       </button>
     }
   } @else {

@@ -55,11 +55,12 @@ const SAVED_CARD_ONLY = {
     .strip {
       position: static;
     }
-    .actions {
-      border-bottom: 1px solid var(--rule);
-    }
+    .actions,
     .prose {
       border-bottom: 1px solid var(--rule);
+    }
+    .row > .row-icon.muted {
+      color: var(--muted);
     }
     button.row:disabled {
       opacity: 0.5;
