@@ -94,9 +94,7 @@ export async function doctor(
     await check('database', () => checkData(settings, migrations));
     await check('address', () => checkAddress(settings));
     await check('mail', () => checkMail(settings));
-    await check('push', async () =>
-      (await checkPush(settings)).map((one) => (one.ok ? ok : fail)(one.message)),
-    );
+    await check('push', () => checkPush(settings));
   }
   print(failures === 0 ? '\nNothing failed.' : `\n${failures} failed.`);
   return failures === 0;
