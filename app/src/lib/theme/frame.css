@@ -59,6 +59,8 @@ app-page.wide {
   min-height: 100%;
 }
 .page-body.fixed {
+  overscroll-behavior-y: auto;
+  min-height: var(--least-body, 0);
   overflow: hidden;
 }
 .page-body.fixed > .column {

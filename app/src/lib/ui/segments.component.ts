@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+  model,
+} from '@angular/core';
 
 export interface Segment<Value> {
   value: Value;
@@ -34,6 +42,18 @@ export class SegmentsComponent<Value> {
   readonly label = input.required<string>();
   readonly options = input.required<readonly Segment<Value>[]>();
   readonly value = model.required<Value>();
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterRenderEffect({
+      read: () => {
+        const tab = host.children[this.options().findIndex(({ value }) => value === this.value())];
+        if (!tab || host.scrollWidth <= host.clientWidth) return;
+        const [box, frame] = [tab.getBoundingClientRect(), host.getBoundingClientRect()];
+        host.scrollLeft += box.left - frame.left - (frame.width - box.width) / 2;
+      },
+    });
+  }
 
   protected step(event: Event, index: number): void {
     const tabs = [...((event.target as HTMLElement).parentElement?.querySelectorAll('button') ?? [])];

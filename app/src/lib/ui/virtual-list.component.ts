@@ -60,9 +60,9 @@ const OVERSCAN = 500;
       min-height: 0;
       overflow: hidden auto;
       overflow-anchor: none;
-      overscroll-behavior-y: contain;
       scroll-padding-top: 3rem;
       contain: strict;
+      container-type: inline-size;
     }
     .header {
       position: sticky;

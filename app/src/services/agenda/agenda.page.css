@@ -1,3 +1,9 @@
+/* With large text on a small phone the header scrolls away, rather than leave the list no room. */
+app-page {
+  --least-body: min(16rem, 75%);
+  overflow-y: auto;
+}
+
 .actions {
   display: flex;
 }

@@ -64,3 +64,17 @@
 :host([data-status='cancelled']) :is(.row-title, .times) {
   text-decoration: line-through;
 }
+
+/* Large text leaves no room for a column of times. */
+@container (max-width: 17rem) {
+  :host {
+    flex-wrap: wrap;
+    row-gap: 0;
+  }
+
+  .times {
+    flex-direction: row;
+    gap: 1ch;
+    width: 100%;
+  }
+}

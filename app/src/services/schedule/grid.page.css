@@ -78,7 +78,6 @@ section {
 }
 
 .now {
-  z-index: 1;
   width: 100%;
   height: 2px;
   background: var(--tally);

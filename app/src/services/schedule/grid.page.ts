@@ -23,7 +23,7 @@ import { PublishingComponent } from './publishing.component';
 
 const CLASHES_LISTED = 100;
 /** In rem. A day of short talks is drawn taller, so that each stays a target. */
-const MINUTE_HEIGHT = { least: 0.085, most: 0.32, shortestBlock: 3 };
+const MINUTE_HEIGHT = { least: 0.1, most: 0.32, shortestBlock: 3 };
 
 @Component({
   selector: 'app-grid',

@@ -119,8 +119,8 @@ export class RunningLatePage {
     return sessionStatusAt(session, this.time()) === 'live';
   }
 
-  protected async choose({ id, title }: Session): Promise<void> {
-    const delayId = await this.sheets.open<string>(title, DelayFormComponent, { sessionId: id });
+  protected async choose({ id }: Session): Promise<void> {
+    const delayId = await this.sheets.open<string>('How late is it?', DelayFormComponent, { sessionId: id });
     if (!delayId) return;
     this.dialogs.toast('The new times are out.', {
       action: { label: 'Undo', run: () => this.delays.undo(delayId) },

@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { parseRichText } from './rich-text';
+
+const links = (text: string) =>
+  parseRichText(text).flatMap(({ items }) => items.flat().flatMap(({ href }) => href ?? []));
+
+it('keeps paragraphs, line breaks and lists', () => {
+  expect(parseRichText('One\ntwo\n\nBring:\n- a\n- b\n\n3. c\n\n4. d\n-5 degrees')).toEqual([
+    { kind: 'paragraph', items: [[{ text: 'One\ntwo' }]] },
+    { kind: 'paragraph', items: [[{ text: 'Bring:' }]] },
+    { kind: 'bullets', items: [[{ text: 'a' }], [{ text: 'b' }]] },
+    { kind: 'numbers', start: 3, items: [[{ text: 'c' }], [{ text: 'd' }]] },
+    { kind: 'paragraph', items: [[{ text: '-5 degrees' }]] },
+  ]);
+});
+
+it('finds links without the punctuation around them', () => {
+  expect(
+    links(
+      'See https://a.org/x. Or (https://b.org), https://c.org/Go_(game) and [this](https://d.org/a_(b)).',
+    ),
+  ).toEqual(['https://a.org/x', 'https://b.org', 'https://c.org/Go_(game)', 'https://d.org/a_(b)']);
+});
+
+it('links to nothing but the web and mail, whatever the text', () => {
+  const piece = fc.constantFrom(
+    '[',
+    ']',
+    '(',
+    ')',
+    '](',
+    'javascript:',
+    'data:',
+    'https://',
+    'mailto:',
+    'a',
+    ' ',
+    '\n',
+    '<b>',
+    '- ',
+    '.',
+  );
+  const property = fc.property(fc.array(piece, { maxLength: 30 }), (pieces) => {
+    for (const href of links(pieces.join(''))) expect(href).toMatch(/^(https:\/\/|mailto:)/);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

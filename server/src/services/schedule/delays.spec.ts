@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+import { addSession, editSession, star } from '../../../../test/support/agenda';
+import { useForum } from '../../../../test/support/use-forum';
+
+describe('Running late', () => {
+  const forum = useForum({ push: true, now: '2027-05-04T08:10:00Z' });
+  const delay = (body: object, dryRun = false) =>
+    forum.organiser.try('POST /delays', { query: { dryRun }, body: { minutes: 20, ...body } });
+  const undo = (id: string) => forum.organiser.try('POST /delays/:id/undo', { params: { id } });
+  const times = async (roomId: string) =>
+    (await forum.organiser.call('GET /sessions'))
+      .filter((s: any) => s.roomId === roomId)
+      .map((s: any) => `${s.start.slice(11, 16)}-${s.end.slice(11, 16)}`);
+  const at = (start: string, end: string, day = '04') => ({
+    start: `2027-05-${day}T${start}:00Z`,
+    end: `2027-05-${day}T${end}:00Z`,
+  });
+
+  async function roomWithDay(fields = {}) {
+    const { id: roomId } = await forum.organiser.call('POST /rooms', { body: { name: 'Hall' } });
+    const add = (title: string, more: object) => addSession(forum, title, { roomId, ...more });
+    await add('Earlier', at('07:00', '07:45'));
+    const late = await add('Late', at('08:00', '08:45'));
+    const next = await add('Next', { ...at('09:00', '09:45'), ...fields });
+    await add('Cancelled', { ...at('10:00', '10:45'), cancelled: true });
+    await add('Tomorrow', at('07:00', '07:45', '05'));
+    return { roomId, late, next };
+  }
+
+  it("previews without a change, moves the rest of the room's day with one push each, and undoes it", async () => {
+    const { roomId, late, next } = await roomWithDay();
+    const before = await times(roomId);
+    const fan = await forum.addPerson();
+    for (const session of [late, next]) await star(fan, session);
+    const request = { sessionId: late.id, mode: 'overrun' };
+
+    const { body: preview } = await delay(request, true);
+    expect(preview).toMatchObject({
+      id: null,
+      bookmarkers: 1,
+      moves: [{ title: 'Late' }, { title: 'Next' }],
+    });
+    expect(await times(roomId)).toEqual(before);
+
+    const taps = await Promise.all([1, 2, 3].map(() => delay({ ...request, version: preview.version })));
+    expect(taps.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+    expect(await times(roomId)).toEqual([
+      '07:00-07:45',
+      '08:00-09:05',
+      '09:20-10:05',
+      '10:00-10:45',
+      '07:00-07:45',
+    ]);
+    expect(await forum.pushesTo(fan)).toHaveLength(1);
+
+    const [{ id }] = await forum.organiser.call('GET /delays');
+    for (let again = 0; again < 2; again++) expect((await undo(id)).status).toBe(204);
+    expect(await times(roomId)).toEqual(before);
+  });
+
+  it('extends alone or shifts whole, and undoes only in reverse order', async () => {
+    const { roomId, late, next } = await roomWithDay();
+    const extended = await delay({ sessionId: late.id, mode: 'extend', minutes: 5 });
+    expect((await times(roomId)).slice(1, 3)).toEqual(['08:00-08:50', '09:00-09:45']);
+    const shifted = await delay({ sessionId: late.id, mode: 'shift' });
+    expect((await times(roomId)).slice(1, 3)).toEqual(['08:20-09:10', '09:20-10:05']);
+
+    expect((await undo(extended.body.id)).status).toBe(409);
+    await editSession(forum, next, { title: 'Retitled since' });
+    for (const { body } of [shifted, extended]) await undo(body.id);
+    expect((await times(roomId)).slice(1, 3)).toEqual(['08:00-08:45', '09:00-09:45']);
+    for (const minutes of [0, -5, 2.5, 241])
+      expect((await delay({ sessionId: late.id, mode: 'shift', minutes })).status).toBe(400);
+  });
+});
