@@ -15,11 +15,16 @@ export const people: Migration = {
       .addColumn('sortKey', dialect === 'postgres' ? sql`text collate "C"` : 'text', required)
       .addColumn('nameText', 'text', required)
       .addColumn('allText', 'text', required)
+      .addColumn('listed', 'integer', required)
+      .addColumn('speaker', 'integer', required)
+      .addColumn('partner', 'integer', required)
       .execute();
     // SQLite then searches the index alone. PostgreSQL limits the size of an index entry.
     await index(
       'directory',
-      dialect === 'sqlite' ? ['sortKey', 'nameText', 'allText', 'userId'] : ['sortKey'],
+      dialect === 'sqlite'
+        ? ['sortKey', 'nameText', 'allText', 'listed', 'speaker', 'partner', 'userId']
+        : ['sortKey'],
     );
 
     await db.schema

@@ -11,15 +11,14 @@ const wordsOf = (text: string): string[] => searchWords(text.replace(/[\p{Pd},]/
 export const queryWords = (query: string): string[] =>
   [...new Set(wordsOf(query))].slice(0, PEOPLE_LIMITS.searchWords);
 
-export function directoryEntry(user: {
+export function directoryText(user: {
   id: string;
   displayName: string;
   title: string | null;
   organisation: string | null;
-}): PeopleTables['directory'] {
+}): Pick<PeopleTables['directory'], 'sortKey' | 'nameText' | 'allText'> {
   const name = wordsOf(user.displayName).join(' ');
   return {
-    userId: user.id,
     // The id makes the key unique; the separator sorts before any letter or space.
     sortKey: `${[...name].slice(0, SORTED_LETTERS).join('')}\u0001${user.id}`,
     nameText: ` ${name}`,

@@ -19,23 +19,25 @@ import type { NamedPerson } from './blocks.service';
     <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
       <fieldset class="field">
         <legend>What is wrong?</legend>
-        @for (reason of reasons; track reason[0]) {
-          <label class="check">
-            <input type="radio" name="reason" formControlName="reason" [value]="reason[0]" />{{ reason[1] }}
-          </label>
-        }
+        <div>
+          @for (reason of reasons; track reason[0]) {
+            <label class="check">
+              <input type="radio" name="reason" formControlName="reason" [value]="reason[0]" />{{ reason[1] }}
+            </label>
+          }
+        </div>
       </fieldset>
       <app-field label="What happened? (optional)" [max]="noteLimit">
         <textarea formControlName="note" rows="3"></textarea>
       </app-field>
       <p class="meta">
-        The organisers see your name. This person is not told who reported them. If it is urgent, speak to any
-        member of staff.
+        The organisers see your name. {{ person().displayName }} is not told who reported them. If it is
+        urgent, speak to any member of staff.
         @if (forum()?.contactEmail; as address) {
           You can also write to <a [href]="'mailto:' + address">{{ address }}</a>.
         }
       </p>
-      <app-submit [of]="send">Send report</app-submit>
+      <app-submit class="docked" [of]="send">Send report</app-submit>
     </form>
   `,
 })

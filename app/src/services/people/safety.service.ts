@@ -26,7 +26,7 @@ export class Safety {
 
   async report(person: NamedPerson): Promise<void> {
     const { ReportSheetComponent } = await import('./report-sheet.component');
-    const sent = await this.sheets.open<boolean>(`Report ${person.displayName}`, ReportSheetComponent, {
+    const sent = await this.sheets.open<boolean>('Report this person', ReportSheetComponent, {
       person,
     });
     if (!sent) return;

@@ -3,9 +3,20 @@ import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
-import { decodePlace, encodePlace, queryWords, type DirectoryPlace } from '../../utils/directory-text';
-import { selectMatches, writeEntries } from './directory.queries';
-import { loadCards } from './persons.service';
+import type { PeopleTables } from '../../types/tables/people';
+import { toBit } from '../../utils/bits';
+import { chunks } from '../../utils/chunks';
+import {
+  decodePlace,
+  directoryText,
+  encodePlace,
+  queryWords,
+  type DirectoryPlace,
+} from '../../utils/directory-text';
+import { lockProfiles, replaceEntries, selectMatches } from './directory.queries';
+import { selectPersons, type PersonRow } from './persons.queries';
+import { loadCards, toCard } from './persons.service';
+import { isListed } from './visibility.service';
 
 /** The database does the searching, so it costs no start-up time or memory, and every node agrees. */
 export async function searchDirectory(
@@ -31,5 +42,20 @@ export async function searchDirectory(
   return { items: ids.flatMap((id) => cards.get(id) ?? []), next: last ? encodePlace(last) : null };
 }
 
-export const indexPeople = (ctx: Context, tx: Tx, userIds: string[]): Promise<void> =>
-  writeEntries(tx, ctx.store.dialect, userIds);
+const entryOf = (person: PersonRow): PeopleTables['directory'] => ({
+  ...directoryText(person),
+  userId: person.id,
+  listed: toBit(isListed(person)),
+  speaker: toBit(toCard(person).speaker),
+  partner: toBit(person.role === 'partner'),
+});
+
+/** Runs in the transaction that changed these people, so a search never finds someone who has just hidden. */
+export async function indexPeople(ctx: Context, tx: Tx, userIds: string[]): Promise<void> {
+  for (const ids of chunks(userIds)) {
+    // Without the lock, a change made meanwhile could be overwritten here by older facts.
+    if (ctx.store.dialect === 'postgres') await lockProfiles(tx, ids);
+    const people = (await selectPersons(tx, ids)).filter(({ suspendedAt }) => suspendedAt === null);
+    await replaceEntries(tx, ids, people.map(entryOf));
+  }
+}

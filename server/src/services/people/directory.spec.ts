@@ -68,14 +68,16 @@ describe('the directory', () => {
     const me = await forum.addPerson({ displayName: 'Filter Plain' });
     await forum.addPerson({ displayName: 'Filter Role', role: 'speaker' });
     const linked = await forum.addPerson({ displayName: 'Filter Linked', role: 'partner' });
-    await forum.ctx.write((tx) =>
-      tx.insertInto('speakers').values({ id: 'linked', name: 'L', bio: '', email: linked.email }).execute(),
-    );
+    const speaker = await forum.organiser.call('POST /speakers', {
+      body: { name: 'L', email: linked.email },
+    });
     expect(await names(me, { q: 'filter', filter: 'speakers' })).toEqual(['Filter Linked', 'Filter Role']);
     expect((await me.call('GET /users', { query: { q: 'filter', filter: 'partners' } })).items).toMatchObject(
       [{ id: linked.id, role: 'partner', speaker: true }],
     );
     expect(await names(me, { filter: 'connections' })).toEqual([]);
+    await forum.organiser.call('DELETE /speakers/:id', { params: { id: speaker.id } });
+    expect(await names(me, { q: 'filter', filter: 'speakers' })).toEqual(['Filter Role']);
   });
 
   it('refuses bad searches, and takes names that grow when folded', async () => {

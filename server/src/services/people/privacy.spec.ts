@@ -29,9 +29,7 @@ describe('what a stranger can learn', () => {
     const unfinished = await forum.addPerson({ displayName: 'Planted Unfinished', profileComplete: false });
     const reviewer = await forum.addPerson({ displayName: 'Planted Reviewer', email: `a${REVIEWER_DOMAIN}` });
     const suspended = await forum.addPerson({ displayName: 'Planted Suspended' });
-    await forum.ctx.write((tx) =>
-      tx.insertInto('suspensions').values({ email: suspended.email, createdAt: 0 }).execute(),
-    );
+    await forum.organiser.call('PUT /desk/people/:id/suspension', { ...at(suspended), body: {} });
     await open.call('PATCH /me', { body: { shareContact: true } });
     const theirs = await hidden.call('POST /connections', to(open));
     const stranger = await forum.addPerson();
@@ -82,9 +80,7 @@ describe('a hidden person', () => {
       expect(await viewer.call('GET /users/:id', at(hidden))).toMatchObject({ displayName: 'Shy Violet' });
     }
     expect(await search(friend, 'violet', 'connections')).toEqual([hidden.id]);
-    await forum.ctx.write((tx) =>
-      tx.insertInto('speakers').values({ id: 'violet', name: 'V', bio: '', email: hidden.email }).execute(),
-    );
+    await forum.organiser.call('POST /speakers', { body: { name: 'V', email: hidden.email } });
     expect(await listener.call('GET /users/:id', at(hidden))).toMatchObject({ speaker: true });
     for (const filter of ['all', 'speakers']) expect(await search(listener, 'violet', filter)).toEqual([]);
   });

@@ -7,9 +7,8 @@ import type { PersonRow } from './persons.queries';
 
 export type Viewer = Pick<Actor, 'id' | 'role'>;
 
-const isPublic = (person: PersonRow): boolean =>
-  person.speakerId !== null ||
-  (person.directoryVisible === 1 && person.profileComplete === 1 && !isReviewer(person.email));
+export const isListed = (person: PersonRow): boolean =>
+  person.directoryVisible === 1 && person.profileComplete === 1 && !isReviewer(person.email);
 
 /**
  * The ids of those whose profile `viewer` may see. A hidden person is seen as a speaker, and by
@@ -26,7 +25,7 @@ export async function visibleAmong(
   const hidden: string[] = [];
   for (const person of people) {
     if (person.suspendedAt !== null) continue;
-    if (isPublic(person)) visible.add(person.id);
+    if (isListed(person) || person.speakerId !== null) visible.add(person.id);
     else hidden.push(person.id);
   }
   for (const ids of chunks(hidden)) {

@@ -1,9 +1,19 @@
 import type { Connection } from '@core/types/api/people';
 import type { ReportOutcome, ReportReason } from '@core/types/api/people-safety';
+import type { Bit } from './columns';
 
 export interface PeopleTables {
-  /** Folded text to search by. Who may be found is decided from `users` on each search. */
-  directory: { userId: string; sortKey: string; nameText: string; allText: string };
+  /** All that a search needs, for everyone who is not suspended. `onPeopleChanged` keeps it. */
+  directory: {
+    userId: string;
+    sortKey: string;
+    nameText: string;
+    allText: string;
+    /** Anyone may find them, and not only their connections. */
+    listed: Bit;
+    speaker: Bit;
+    partner: Bit;
+  };
   connections: {
     id: string;
     /** Both ids in order: one row for each pair, whoever asked. */
