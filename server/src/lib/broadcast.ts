@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import type { Socket } from 'socket.io';
 import type { ServerEvents } from '@core/types/events';
 
@@ -6,6 +7,7 @@ export type Outgoing = {
 }[keyof ServerEvents];
 
 const EVENT_PACKET = 2;
+const WEBSOCKET_OPEN = 1;
 const FINAL_TEXT_FRAME = 0x81;
 
 /** An Engine.IO message as the unmasked WebSocket frame of RFC 6455, section 5.2. */
@@ -20,10 +22,21 @@ function frame(packet: string): Buffer[] {
   return [header, data];
 }
 
+/** The parts of Engine.IO's WebSocket transport, and of `ws`, that their types keep private. */
+interface WebSocketTransport {
+  socket?: { readyState: number; _socket?: Writable };
+}
+
+/** The TCP stream of an open WebSocket for which Engine.IO holds nothing back, so that writing keeps the order. */
+function idleStream({ transport }: Socket['conn']): Writable | undefined {
+  const { socket } = transport as unknown as WebSocketTransport;
+  return transport.writable && socket?.readyState === WEBSOCKET_OPEN ? socket._socket : undefined;
+}
+
 /**
  * Sends events to sockets of one namespace on this node. A system call for each socket is most of what
- * a broadcast costs, so the events are encoded once and each WebSocket gets them all in one write.
- * `wsPreEncodedFrame` is how Socket.IO's own adapter hands Engine.IO a frame, and keeps the order.
+ * a broadcast costs, so the events are framed once and each idle WebSocket gets them all in one write.
+ * Any other socket gets them through Engine.IO's queue.
  */
 export function broadcast(sockets: readonly Socket[], events: readonly Outgoing[]): void {
   const nsp = sockets[0]?.nsp;
@@ -31,9 +44,10 @@ export function broadcast(sockets: readonly Socket[], events: readonly Outgoing[
   const packets = events.flatMap(
     (data) => nsp.server.encoder.encode({ type: EVENT_PACKET, nsp: nsp.name, data }) as string[],
   );
-  const together = { compress: false, wsPreEncodedFrame: [Buffer.concat(packets.flatMap(frame))] };
+  const frames = Buffer.concat(packets.flatMap(frame));
   for (const { conn } of sockets) {
-    if (conn.transport.name === 'websocket') conn.write(packets[0], together);
+    const stream = idleStream(conn);
+    if (stream) stream.write(frames);
     else for (const packet of packets) conn.write(packet);
   }
 }

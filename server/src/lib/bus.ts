@@ -56,6 +56,7 @@ export class Bus {
 
   /** Signals at once, for news that no write stands behind. */
   announce<Payload>({ name }: Topic<Payload>, payload: Payload): void {
+    if (this.stopped) return;
     this.deliver(name, payload);
     this.store.pool
       ?.query('select pg_notify($1, $2)', [CHANNEL, this.encode(name, payload)])

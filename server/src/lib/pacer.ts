@@ -2,7 +2,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 
 /**
  * Runs work on request: at once when idle, never overlapping, and once more for any number of requests
- * that came meanwhile. The work must not fail, and gives the least time from its start to the next.
+ * that came meanwhile. The work must not fail, and gives the milliseconds to rest after it.
  */
 export class Pacer {
   private wanted = false;
@@ -23,9 +23,7 @@ export class Pacer {
     while (this.wanted) {
       await nextTurn();
       this.wanted = false;
-      const started = performance.now();
-      const interval = await this.work();
-      const rest = started + interval - performance.now();
+      const rest = await this.work();
       if (rest >= 1) await sleep(rest, undefined, { ref: false });
     }
     this.running = false;

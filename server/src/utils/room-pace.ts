@@ -1,15 +1,18 @@
 import { SECOND } from '@core/types/limits';
 
 const SMALL_ROOM = 200;
-const TICK_PER_LISTENER = 0.025;
+const REST_PER_LISTENER = 0.015;
+const REST_PER_MILLISECOND_SPENT = 2;
 
 /**
- * Milliseconds from one broadcast to the next. A small room does not wait. A large one waits in
- * proportion to the work: a quarter of a second for one event to 10,000, and half for three.
+ * Milliseconds from the end of one broadcast to the next. A small room does not wait. A large one waits
+ * in proportion to its size and its events, and at least twice as long as the broadcast took: on a slow
+ * or busy machine, broadcasts would otherwise leave no time to take in the votes that they report.
  */
-export function tickInterval(listeners: number, events: number): number {
+export function restAfterBroadcast(listeners: number, events: number, spent: number): number {
   if (listeners <= SMALL_ROOM || events === 0) return 0;
-  return Math.min(SECOND, (listeners * TICK_PER_LISTENER * (1 + events)) / 2);
+  const bySize = (listeners * REST_PER_LISTENER * (1 + events)) / 2;
+  return Math.min(2 * SECOND, Math.max(bySize, REST_PER_MILLISECOND_SPENT * spent));
 }
 
 const NODE_BYTES_PER_SECOND = 80_000_000;

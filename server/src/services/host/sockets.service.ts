@@ -68,6 +68,9 @@ export function mountSockets(ctx: Context, rate: ActionRate): void {
       .catch((error: unknown) => next(asSocketError(error, ctx.log)));
   });
   io.on('connection', (socket) => {
+    // Nothing reads the opening request again, and a hall's worth of them is tens of megabytes.
+    Object.assign(socket.conn, { request: null });
+    socket.handshake.headers = {};
     void socket.join(userRoom(socket.data.actor.id));
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge =

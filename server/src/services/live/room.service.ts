@@ -5,7 +5,7 @@ import type { Context } from '../../lib/context';
 import { Pacer } from '../../lib/pacer';
 import type { UserSocket } from '../../lib/realtime';
 import type { RoomChanges, RoomPart } from '../../types/live';
-import { tickInterval } from '../../utils/room-pace';
+import { restAfterBroadcast } from '../../utils/room-pace';
 import { chatEvents } from '../chat/chat-reads.service';
 import { getForum } from '../forum/forum.service';
 import { pollEvents } from '../polls/poll-reads.service';
@@ -61,9 +61,9 @@ export class Room {
       return 0;
     }
     try {
-      const interval = await this.send(changes);
+      const rest = await this.send(changes);
       await refreshScreens(ctx, sessionId);
-      return interval;
+      return rest;
     } catch (error) {
       ctx.report(error);
       this.note(changes);
@@ -94,10 +94,11 @@ export class Room {
       ...chat.events,
     ];
     if (eventsFor('organisers').length === 0) return 0;
+    const started = performance.now();
     const audiences = this.audiences(moderators, agendaPublished);
     for (const [audience, sockets] of Object.entries(audiences))
       broadcast(sockets, eventsFor(audience as Audience));
-    return tickInterval(audiences.participants.length, eventsFor('participants').length);
+    return restAfterBroadcast(audiences.participants.length, eventsFor('participants').length, performance.now() - started);
   }
 
   /** Worked out at every tick, so a right that ended is never used. */
