@@ -37,7 +37,9 @@ export class Batches<Item, Result> {
       async () => {
         const batch = queue.splice(0, LARGEST);
         if (queue.length > 0) pacer.request();
-        const gathered = performance.now() + Math.min(LONGEST_GATHER_MILLISECONDS, batch.length * GATHER_MILLISECONDS_PER_ITEM);
+        const gathered =
+          performance.now() +
+          Math.min(LONGEST_GATHER_MILLISECONDS, batch.length * GATHER_MILLISECONDS_PER_ITEM);
         await this.settle(key, batch);
         return gathered - performance.now();
       },

@@ -3,6 +3,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { ServerEvents } from '@core/types/events';
 import { SIZE_LIMITS } from '@core/types/limits';
 import type { Actor } from '../types/actor';
+import { broadcast, type Outgoing } from './broadcast';
 import type { Store } from './db/store';
 
 interface SocketData {
@@ -16,16 +17,30 @@ export type UserSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap
 /** The origins of the iOS and Android apps. */
 export const NATIVE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 
+const TO_EVERYONE = 'to-everyone';
+
 export const userRoom = (userId: string): string => `user:${userId}`;
 
 /** Socket.IO, joined across nodes on PostgreSQL. Emit only after a commit. */
 export class Realtime {
-  /** `io.emit` reaches everyone who is signed in; `io.local` keeps to this node. */
+  /** `io.local` keeps to this node. */
   readonly io: Io = new Server({
     serveClient: false,
     maxHttpBufferSize: SIZE_LIMITS.socketMessageBytes,
     cors: { origin: NATIVE_ORIGINS },
   });
+
+  private hasPeers = false;
+
+  /** To everyone who is signed in, on every node, by the fastest way. */
+  toEveryone(...event: Outgoing): void {
+    if (this.hasPeers) this.io.serverSideEmit(TO_EVERYONE, event);
+    this.toEveryoneHere(event);
+  }
+
+  toEveryoneHere(event: Outgoing): void {
+    broadcast([...this.io.sockets.sockets.values()], [event]);
+  }
 
   toUsers<Event extends keyof ServerEvents>(
     userIds: string[],
@@ -56,6 +71,8 @@ export class Realtime {
     if (pool) {
       const { createAdapter } = await import('@socket.io/postgres-adapter');
       this.io.adapter(createAdapter(pool, { errorHandler: report }));
+      this.io.on(TO_EVERYONE, (event: Outgoing) => this.toEveryoneHere(event));
+      this.hasPeers = true;
     }
     this.io.attach(server);
   }

@@ -1,15 +1,12 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits';
 import { asRefusal } from '../as-refusal';
 import type { Context } from '../context';
 import { NATIVE_ORIGINS } from '../realtime';
+import { securityHeaders } from './security-headers';
 import { logRequests } from './watch-requests';
-
-/** The camera scans badges and takes profile photos. */
-const PERMISSIONS = 'camera=(self), microphone=(), geolocation=(), payment=(), usb=()';
 
 /** The HTTP server with its limits, headers and error answers, and no routes yet. */
 export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
@@ -42,33 +39,9 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     exposedHeaders: ['x-server-time', 'etag', 'content-disposition'],
     maxAge: 7200,
   });
-  await http.register(helmet, {
-    // Other sites of the organiser's may sit under this name, and are not ours to bind.
-    strictTransportSecurity: { includeSubDomains: false },
-    xFrameOptions: { action: 'deny' },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: [
-          "'self'",
-          'data:',
-          'blob:',
-          ...(settings.bugsnagApiKey ? ['https://notify.bugsnag.com'] : []),
-        ],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
+  const headers = securityHeaders(settings);
   http.addHook('onRequest', (_request, reply, done) => {
-    reply.header('permissions-policy', PERMISSIONS);
+    reply.headers(headers);
     done();
   });
   return http;

@@ -32,7 +32,17 @@ async function readCall(endpoint: Endpoint, request: FastifyRequest): Promise<Re
   const query = endpoint.query && parseInput(endpoint.query, { ...(request.query as object) });
   const upload = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
   const body = endpoint.body && parseInput(endpoint.body, (upload ? upload.options : request.body) ?? {});
-  return { actor: request.actor, params, query, body, file: upload?.file, ip: request.ip };
+  return {
+    actor: request.actor,
+    params,
+    query,
+    body,
+    file: upload?.file,
+    // A system call, and few handlers ask.
+    get ip() {
+      return request.ip;
+    },
+  };
 }
 
 function answer(endpoint: Endpoint, result: unknown, request: FastifyRequest, reply: FastifyReply): unknown {

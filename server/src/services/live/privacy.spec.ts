@@ -63,7 +63,7 @@ describe('what each audience is sent', () => {
     const [held] = (await organiser.call('GET /live/:sessionId/desk', { params })).toReview;
 
     for (const client of [participant, moderator, projector]) {
-      for (const query of [{}, { since: 0 }] as const)
+      for (const query of [undefined, { since: 0 }])
         await client.try('GET /live/:sessionId', { params, query });
       for (const key of [
         'GET /live/:sessionId/me',

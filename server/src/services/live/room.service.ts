@@ -98,7 +98,11 @@ export class Room {
     const audiences = this.audiences(moderators, agendaPublished);
     for (const [audience, sockets] of Object.entries(audiences))
       broadcast(sockets, eventsFor(audience as Audience));
-    return restAfterBroadcast(audiences.participants.length, eventsFor('participants').length, performance.now() - started);
+    return restAfterBroadcast(
+      audiences.participants.length,
+      eventsFor('participants').length,
+      performance.now() - started,
+    );
   }
 
   /** Worked out at every tick, so a right that ended is never used. */

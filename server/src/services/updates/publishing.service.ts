@@ -84,7 +84,7 @@ async function save(
   const rev = await recordFeedChange(ctx, tx, id, saved, goesOut);
 
   const announcement = toAnnouncement(row);
-  if (goesOut) tx.afterCommit(() => ctx.realtime.io.emit('announcement:new', { ...announcement, rev }));
+  if (goesOut) tx.afterCommit(() => ctx.realtime.toEveryone('announcement:new', { ...announcement, rev }));
   if (row.scheduled) await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt });
   else if (row.pushed && !wasPushed)
     await queueNotice(ctx, tx, { kind: 'everyone', title, body, path: appLinks.announcement(id) });

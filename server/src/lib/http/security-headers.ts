@@ -1,0 +1,39 @@
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
+import helmet from 'helmet';
+import type { Settings } from '../../types/settings';
+
+/** The camera scans badges and takes profile photos. */
+const PERMISSIONS = 'camera=(self), microphone=(), geolocation=(), payment=(), usb=()';
+
+/** The same on every answer, so they are worked out once: Helmet would otherwise cost an eighth of a vote. */
+export function securityHeaders(settings: Settings): OutgoingHttpHeaders {
+  const setHeaders = helmet({
+    // Other sites of the organiser's may sit under this name, and are not ours to bind.
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: [
+          "'self'",
+          'data:',
+          'blob:',
+          ...(settings.bugsnagApiKey ? ['https://notify.bugsnag.com'] : []),
+        ],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  const blank = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(blank.req, blank, () => undefined);
+  return { ...blank.getHeaders(), 'permissions-policy': PERMISSIONS };
+}
