@@ -5,7 +5,7 @@ import type { Actor } from '../types/actor';
 
 export const needsToken = (access: Access): boolean => access !== 'public' && access !== 'link';
 
-export const isOrganiser = (actor: Actor): boolean => actor.role === 'organiser';
+export const isOrganiser = (actor: Pick<Actor, 'role'>): boolean => actor.role === 'organiser';
 
 export const notSignedIn = (): Refusal => new Refusal(401, 'unauthorized', 'Sign in to go on.');
 

@@ -1,5 +1,121 @@
+import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
+import { clearableText, id, instant, instantInput, text } from '../fields';
+import { TEXT_LIMITS } from '../limits';
+import { MEETING_LENGTHS } from '../meeting-limits';
+import { personCard } from './people';
 
-export const meetingsApi = {} satisfies Endpoints;
+const length = z.literal(MEETING_LENGTHS, 'A meeting lasts 15 or 30 minutes.');
 
-export interface MeetingsEvents {}
+export const meeting = z.object({
+  id: z.string(),
+  /** `null` once that person has deleted their account. */
+  requesterId: z.string().nullable(),
+  inviteeId: z.string().nullable(),
+  start: instant,
+  durationMin: length,
+  meetingPoint: z.string(),
+  note: z.string().nullable(),
+  state: z.enum(['pending', 'accepted', 'declined', 'cancelled']),
+  /** Still pending at its start. */
+  expired: z.boolean(),
+  /** Who declined or cancelled it; `proposal` where another time took its place. */
+  endedBy: z.enum(['requester', 'invitee', 'proposal']).nullable(),
+  /** The request or meeting for which this proposes another time. */
+  replacesId: z.string().nullable(),
+  /** The other person changed it, and the caller has not looked since. */
+  unseen: z.boolean(),
+  updatedAt: instant,
+  /** The other person. */
+  person: personCard.nullable(),
+});
+export type Meeting = z.infer<typeof meeting>;
+
+export const meetingTerms = z.object({
+  start: instantInput,
+  durationMin: length,
+  meetingPoint: text(TEXT_LIMITS.meetingPoint).min(1, 'Say where to meet.'),
+  note: clearableText(TEXT_LIMITS.meetingNote).optional(),
+  /** A request sent again with the same `clientId` and start is stored once. */
+  clientId: id.optional(),
+});
+export type MeetingTerms = z.output<typeof meetingTerms>;
+
+export const freeDay = z.object({
+  date: z.string(),
+  slots: z.array(z.object({ start: instant, longestMin: length })),
+});
+export type FreeDay = z.infer<typeof freeDay>;
+
+export const calendarFeed = z.object({ createdAt: instant.nullable() });
+export type CalendarFeed = z.infer<typeof calendarFeed>;
+
+export const meetingsApi = {
+  'GET /meetings': {
+    summary: 'My meetings and requests, earliest first',
+    access: 'user',
+    response: z.array(meeting),
+  },
+  'GET /meetings/slots': {
+    summary: 'The times at which I and another person are both free, for each remaining day',
+    access: 'user',
+    query: z.object({ inviteeId: id }),
+    response: z.array(freeDay),
+  },
+  'POST /meetings': {
+    summary: 'Request a meeting',
+    access: 'user',
+    body: meetingTerms.extend({ inviteeId: id }),
+    response: meeting,
+    status: 201,
+  },
+  'POST /meetings/:id/accept': { summary: 'Accept a request', access: 'owner', response: meeting },
+  'POST /meetings/:id/decline': { summary: 'Decline a request', access: 'owner', response: meeting },
+  'POST /meetings/:id/cancel': {
+    summary: 'Cancel a meeting or withdraw a request',
+    access: 'owner',
+    response: meeting,
+  },
+  'GET /meetings/:id/slots': {
+    summary: 'The times to which a request or meeting could move',
+    access: 'owner',
+    response: z.array(freeDay),
+  },
+  'POST /meetings/:id/propose': {
+    summary: 'Propose another time; an accepted meeting stands until the proposal is accepted',
+    access: 'owner',
+    body: meetingTerms,
+    response: meeting,
+    status: 201,
+  },
+  'POST /meetings/seen': {
+    summary: 'Mark as seen what had changed by a time',
+    access: 'user',
+    body: z.object({ upTo: instantInput }),
+  },
+  'GET /me/calendar': { summary: 'My day as an iCalendar file', access: 'user', file: 'text/calendar' },
+  'GET /me/calendar-feed': {
+    summary: 'When my private calendar address was made, if I have one',
+    access: 'user',
+    response: calendarFeed,
+  },
+  'POST /me/calendar-feed': {
+    summary: 'Make a private calendar address, which ends the one before and is shown only now',
+    access: 'user',
+    response: calendarFeed.extend({ url: z.string() }),
+    status: 201,
+  },
+  'DELETE /me/calendar-feed': { summary: 'End my private calendar address', access: 'user' },
+  'GET /calendars/:secret/my-day.ics': {
+    summary: 'My day, for calendar apps that follow my private address',
+    access: 'link',
+    file: 'text/calendar',
+  },
+} satisfies Endpoints;
+
+export type MeetingNews = 'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled';
+
+export interface MeetingsEvents {
+  /** `news` is set for the person who did not act, where it is worth telling them. */
+  'meetings:changed': (event: { news: MeetingNews | null }) => void;
+}

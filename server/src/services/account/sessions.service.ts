@@ -28,6 +28,7 @@ export async function revokeAccess(ctx: Context, tx: Tx, email: string): Promise
   await deleteLinks(tx, email);
   for (const userId of await selectUserIds(tx, [email])) {
     await deleteTokens(tx, userId);
+    for (const feature of ctx.features) await feature.onAccessRevoked?.(tx, userId);
     await ctx.bus.publish(tx, usersChanged, [userId]);
   }
 }

@@ -7,7 +7,7 @@ import type { Db, Tx } from '../../types/database';
 import { getForum } from '../forum/forum.service';
 
 /** While the agenda is held back, its sessions and speakers exist for organisers alone. Costs no query. */
-export async function seesAgenda(ctx: Context, actor: Actor): Promise<boolean> {
+export async function seesAgenda(ctx: Context, actor: Pick<Actor, 'role'>): Promise<boolean> {
   return isOrganiser(actor) || (await getForum(ctx)).agendaPublished;
 }
 

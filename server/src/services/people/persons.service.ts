@@ -5,6 +5,7 @@ import { imageUrl } from '../images/images.service';
 import { lockUser, selectPersons, type PersonRow } from './persons.queries';
 
 export type { PersonRow };
+export { selectPersons as readPersons };
 
 export const toCard = (person: PersonRow): PersonCard => ({
   id: person.id,

@@ -1,0 +1,76 @@
+import { requireMeetingHours } from '@core/guards/meeting-hours';
+import type { Meeting } from '@core/types/api/meetings';
+import { conflict, forbidden } from '@core/types/errors';
+import { requireFree, requireOpen } from '../../guards/meeting-request';
+import type { Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import type { MeetingRow } from '../../types/tables/meetings';
+import { isOpen } from '../../utils/meeting-sides';
+import { getForum } from '../forum/forum.service';
+import { cancelAs, proposalsFor, supersede } from './endings.service';
+import { refreshMeetings, tellPartners } from './meeting-news.service';
+import { selectMeeting, updateMeetings } from './meetings.queries';
+import { getOwn, lockOwn, presentOne } from './meetings.service';
+import { busyTimes } from './slots.service';
+
+/** `decide` runs with both people locked, and gives what else changes. The same answer twice changes nothing. */
+function answer(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  state: 'accepted' | 'declined',
+  decide: (tx: Tx, request: MeetingRow, now: number) => Promise<Partial<MeetingRow>>,
+): Promise<Meeting> {
+  return ctx.write(async (tx) => {
+    const request = await lockOwn(tx, actor.id, id);
+    if (request.inviteeId !== actor.id) throw forbidden('Only the person who was asked can answer.');
+    if (request.state === state) return presentOne(ctx, tx, actor, request);
+    const now = ctx.clock.now();
+    requireOpen(request, now);
+    if (request.state === 'accepted') {
+      throw conflict('already_answered', 'You accepted this meeting. Cancel it instead.');
+    }
+    const decided = await decide(tx, request, now);
+    const change = { ...decided, state, unseenBy: 'requester', mailDue: 0, updatedAt: now } as const;
+    await updateMeetings(tx, [id], change);
+    const answered = { ...request, ...change };
+    refreshMeetings(ctx, tx, [actor.id]);
+    await tellPartners(ctx, tx, state, actor.id, [answered]);
+    return presentOne(ctx, tx, actor, answered);
+  });
+}
+
+export async function acceptMeeting(ctx: Context, actor: Actor, id: string): Promise<Meeting> {
+  const forum = await getForum(ctx);
+  return answer(ctx, actor, id, 'accepted', async (tx, request, now) => {
+    const { requesterId, replacesId } = request;
+    // The forum's dates or zone may have changed since the request was sent.
+    requireMeetingHours(forum, request, now);
+    requireFree(
+      await busyTimes(tx, requesterId as string, { inviteeId: actor.id, replacesId }, now),
+      request,
+    );
+    const moved = replacesId ? await selectMeeting(tx, replacesId) : undefined;
+    if (moved && isOpen(moved, now)) await supersede(ctx, tx, [moved]);
+    return { acceptedAt: now };
+  });
+}
+
+export const declineMeeting = (ctx: Context, actor: Actor, id: string): Promise<Meeting> =>
+  answer(ctx, actor, id, 'declined', async () => ({ endedBy: 'invitee' }));
+
+/** A proposal to move the meeting goes with it. */
+export function cancelMeeting(ctx: Context, actor: Actor, id: string): Promise<Meeting> {
+  return ctx.write(async (tx) => {
+    const row = await lockOwn(tx, actor.id, id);
+    // Someone who cancels what has just been moved must not believe that the new time is off too.
+    if (row.endedBy === 'proposal') throw conflict('moved', 'Another time has taken the place of this one.');
+    if (row.state !== 'cancelled') {
+      requireOpen(row, ctx.clock.now());
+      await supersede(ctx, tx, await proposalsFor(tx, actor.id, row));
+      await cancelAs(ctx, tx, actor.id, [row]);
+    }
+    return presentOne(ctx, tx, actor, await getOwn(tx, actor.id, id));
+  });
+}

@@ -1,0 +1,76 @@
+import type { Context } from '../../lib/context';
+import type { Db, Tx } from '../../types/database';
+import type { MeetingRow } from '../../types/tables/meetings';
+import { groupBy } from '../../utils/group-by';
+import { isOpen, otherSideOf, partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
+import { idsOf } from '../../utils/patches';
+import { lockPeople } from '../people/persons.service';
+import { refreshMeetings, tellPartners } from './meeting-news.service';
+import { deleteTracesOf, selectMeetingsOf, selectSuspendedIds, updateMeetings } from './meetings.queries';
+
+/** The unanswered proposals to move one of this person's meetings. */
+export const proposalsFor = async (db: Db, userId: string, { id }: MeetingRow): Promise<MeetingRow[]> =>
+  (await selectMeetingsOf(db, userId)).filter((row) => row.replacesId === id && row.state === 'pending');
+
+/** Ends, with no news of their own, meetings whose place another time has taken. */
+export const supersede = (ctx: Context, tx: Tx, rows: MeetingRow[]): Promise<void> =>
+  updateMeetings(tx, idsOf(rows), {
+    state: 'cancelled',
+    endedBy: 'proposal',
+    unseenBy: null,
+    mailDue: 0,
+    updatedAt: ctx.clock.now(),
+  });
+
+/** Cancels open meetings in this person's name. Withdrawing a request disturbs nobody. */
+export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: MeetingRow[]): Promise<void> {
+  for (const alike of groupBy(rows, (row) => `${row.state} ${sideOf(row, userId)}`).values()) {
+    const first = alike[0] as MeetingRow;
+    const withdrawn = first.state === 'pending' && first.requesterId === userId;
+    const change: Partial<MeetingRow> = {
+      state: 'cancelled',
+      endedBy: sideOf(first, userId),
+      unseenBy: withdrawn ? null : otherSideOf(first, userId),
+      mailDue: withdrawn ? 0 : 1,
+      updatedAt: ctx.clock.now(),
+    };
+    await updateMeetings(tx, idsOf(alike), change);
+    refreshMeetings(ctx, tx, withdrawn ? [...new Set(alike.flatMap(peopleIn))] : [userId]);
+    const cancelled = alike.map((row) => ({ ...row, ...change }));
+    if (!withdrawn) await tellPartners(ctx, tx, 'cancelled', userId, cancelled);
+  }
+}
+
+const openMeetingsOf = async (ctx: Context, db: Db, userId: string): Promise<MeetingRow[]> =>
+  (await selectMeetingsOf(db, userId)).filter((row) => isOpen(row, ctx.clock.now()));
+
+/** The blocked person sees ordinary cancellations. */
+export async function endMeetingsBetween(
+  ctx: Context,
+  tx: Tx,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  const open = await openMeetingsOf(ctx, tx, blockerId);
+  await cancelAs(
+    ctx,
+    tx,
+    blockerId,
+    open.filter((row) => partnerOf(row, blockerId) === blockedId),
+  );
+}
+
+/** Nobody is left waiting for a person who can no longer sign in. */
+export async function endMeetingsOfSuspended(ctx: Context, tx: Tx, changedIds: string[]): Promise<void> {
+  if (changedIds.length === 0) return;
+  const changed = new Set(changedIds);
+  for (const userId of (await selectSuspendedIds(tx)).filter((id) => changed.has(id))) {
+    await lockPeople(tx, [userId]);
+    await cancelAs(ctx, tx, userId, await openMeetingsOf(ctx, tx, userId));
+  }
+}
+
+export async function eraseMeetingsOf(ctx: Context, tx: Tx, userId: string): Promise<void> {
+  await cancelAs(ctx, tx, userId, await openMeetingsOf(ctx, tx, userId));
+  await deleteTracesOf(tx, userId);
+}

@@ -1,0 +1,88 @@
+import type { MeetingNews } from '@core/types/api/meetings';
+import { MEETING_LIMITS } from '@core/types/meeting-limits';
+import { appLinks } from '@core/utils/app-links';
+import type { Context } from '../../lib/context';
+import { jobKind } from '../../lib/outbox/job';
+import type { Tx } from '../../types/database';
+import type { MeetingRow } from '../../types/tables/meetings';
+import { meetingMail } from '../../utils/meeting-mail';
+import { partnerOf, sideOf } from '../../utils/meeting-sides';
+import { getForum } from '../forum/forum.service';
+import { queueMail } from '../mail/mail.service';
+import { lockPeople, readPersons } from '../people/persons.service';
+import { hasPush, queueNotice } from '../push/push.service';
+import { selectMeetingsOf, updateMeetings } from './meetings.queries';
+
+// Pushes pass through a vendor and show on locked screens, so they name nobody and no place.
+const PUSHES: Record<MeetingNews, { title: string; body: string }> = {
+  requested: { title: 'New meeting request', body: 'Someone at the forum would like to meet you.' },
+  proposed: { title: 'Another time was proposed', body: 'See whether it suits you.' },
+  accepted: { title: 'Meeting accepted', body: 'It is now in your day.' },
+  declined: { title: 'Meeting request declined', body: 'Open My meetings to see which.' },
+  cancelled: { title: 'Meeting cancelled', body: 'Open My meetings to see which.' },
+};
+
+interface UnseenNews {
+  meetingId: string;
+  userId: string;
+}
+
+export const unseenNewsJob = jobKind<UnseenNews>('meeting-unseen');
+
+/** Makes these people's open apps reload their meetings. */
+export function refreshMeetings(
+  ctx: Context,
+  tx: Tx,
+  userIds: string[],
+  news: MeetingNews | null = null,
+): void {
+  if (userIds.length > 0) tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'meetings:changed', { news }));
+}
+
+/** Tells the other person in each meeting what `actorId` did: by socket, by push and, where it is due, by mail. */
+export async function tellPartners(
+  ctx: Context,
+  tx: Tx,
+  news: MeetingNews,
+  actorId: string,
+  meetings: MeetingRow[],
+): Promise<void> {
+  const userIds = [...new Set(meetings.flatMap((row) => partnerOf(row, actorId) ?? []))];
+  if (userIds.length === 0) return;
+  refreshMeetings(ctx, tx, userIds, news);
+  await queueNotice(ctx, tx, { kind: 'personal', userIds, ...PUSHES[news], path: appLinks.meetings() });
+
+  const now = ctx.clock.now();
+  const { mailAfter } = MEETING_LIMITS;
+  for (const [soon, dueAt] of [
+    [true, now],
+    [false, now + mailAfter],
+  ] as const) {
+    // News of a meeting that is about to start cannot wait.
+    const jobs = meetings
+      .filter(({ mailDue, start }) => mailDue && start - now <= 3 * mailAfter === soon)
+      .map((row) => ({ meetingId: row.id, userId: partnerOf(row, actorId) as string }));
+    if (jobs.length > 0) await ctx.outbox.addMany(tx, unseenNewsJob, jobs, { dueAt });
+  }
+}
+
+/** One mail covers all that is unseen by then, so the jobs of the later changes find nothing to send. */
+export async function mailUnseenNews(ctx: Context, { meetingId, userId }: UnseenNews): Promise<void> {
+  if (await hasPush(ctx, userId)) return;
+  const forum = await getForum(ctx);
+  await ctx.write(async (tx) => {
+    await lockPeople(tx, [userId]);
+    const unseen = (await selectMeetingsOf(tx, userId)).filter(
+      (row) =>
+        row.mailDue &&
+        row.unseenBy === sideOf(row, userId) &&
+        (row.state === 'pending' ? row.start : row.end) > ctx.clock.now(),
+    );
+    const ids = unseen.map(({ id }) => id);
+    const [person] = ids.includes(meetingId) ? await readPersons(tx, [userId]) : [];
+    if (!person || person.suspendedAt !== null) return;
+    await updateMeetings(tx, ids, { mailDue: 0 });
+    const link = ctx.settings.publicUrl + appLinks.meetings();
+    await queueMail(ctx, tx, { to: person.email, ...meetingMail(forum, unseen, link) });
+  });
+}

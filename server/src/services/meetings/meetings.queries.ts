@@ -1,0 +1,137 @@
+import type { Interval } from '@core/utils/intervals';
+import { inChunks } from '../../lib/db/bulk';
+import type { Appointment } from '../../types/agenda';
+import type { Db, Tx } from '../../types/database';
+import type { MeetingRow } from '../../types/tables/meetings';
+
+const SIDES = ['requester', 'invitee'] as const;
+
+export const selectMeeting = (db: Db, id: string): Promise<MeetingRow | undefined> =>
+  db.selectFrom('meetings').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const selectMeetingsOf = (db: Db, userId: string): Promise<MeetingRow[]> =>
+  db
+    .selectFrom('meetings')
+    .selectAll()
+    .where((row) => row.or([row('requesterId', '=', userId), row('inviteeId', '=', userId)]))
+    .orderBy('start')
+    .orderBy('id')
+    .execute();
+
+export const selectPendingFrom = (db: Db, userId: string, now: number): Promise<MeetingRow[]> =>
+  db
+    .selectFrom('meetings')
+    .selectAll()
+    .where('requesterId', '=', userId)
+    .where('start', '>', now)
+    .where('state', '=', 'pending')
+    .execute();
+
+/** Accepted meetings that start after `from` and by `to`. */
+export const selectStarting = (db: Db, from: number, to: number): Promise<MeetingRow[]> =>
+  db
+    .selectFrom('meetings')
+    .selectAll()
+    .where('start', '>', from)
+    .where('start', '<=', to)
+    .where('state', '=', 'accepted')
+    .execute();
+
+/** These people's accepted meetings that overlap a span, once for each of them who is in it. */
+export async function selectAppointments(
+  db: Db,
+  userIds: string[],
+  within: Interval,
+): Promise<(Appointment & { id: string })[]> {
+  const found: (Appointment & { id: string })[][] = [];
+  for (const side of SIDES) {
+    const rows = await inChunks(userIds, (chunk) =>
+      db
+        .selectFrom('meetings')
+        .select(['id', 'start', 'end', `${side}Id as userId`])
+        .where(`${side}Id`, 'in', chunk)
+        .where('start', '<', within.end)
+        .where('end', '>', within.start)
+        .where('state', '=', 'accepted')
+        .$castTo<Appointment & { id: string }>()
+        .execute(),
+    );
+    found.push(rows);
+  }
+  return found.flat();
+}
+
+/** The sessions that these people present, other than cancelled ones. */
+export const selectTalks = (db: Db, userIds: string[]): Promise<Interval[]> =>
+  db
+    .selectFrom('users')
+    .innerJoin('speakers', 'speakers.email', 'users.email')
+    .innerJoin('sessionSpeakers', 'sessionSpeakers.speakerId', 'speakers.id')
+    .innerJoin('sessions', 'sessions.id', 'sessionSpeakers.sessionId')
+    .select(['sessions.start', 'sessions.end'])
+    .where('users.id', 'in', userIds)
+    .where('sessions.cancelled', '=', 0)
+    .execute();
+
+/** Those who asked the viewer for a meeting, or agreed to one, and have not blocked them since. */
+export async function selectPartners(db: Db, viewerId: string, userIds: string[]): Promise<string[]> {
+  const blockers = db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.email', 'blocks.blockedEmail')
+    .select('blockerId')
+    .where('users.id', '=', viewerId);
+  const asked = db.selectFrom('meetings').select('requesterId as id').where('inviteeId', '=', viewerId);
+  const agreed = db
+    .selectFrom('meetings')
+    .select('inviteeId as id')
+    .where('requesterId', '=', viewerId)
+    .where('acceptedAt', 'is not', null);
+  const rows = await db
+    .selectFrom(asked.union(agreed).as('partners'))
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('id', 'not in', blockers)
+    .$castTo<{ id: string }>()
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function selectSuspendedIds(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', 'in', db.selectFrom('suspensions').select('suspensions.email'))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function insertMeetings(tx: Tx, rows: MeetingRow[]): Promise<void> {
+  await inChunks(rows, (chunk) => tx.insertInto('meetings').values(chunk).execute());
+}
+
+export async function updateMeetings(tx: Tx, ids: string[], change: Partial<MeetingRow>): Promise<void> {
+  await inChunks(ids, (chunk) => tx.updateTable('meetings').set(change).where('id', 'in', chunk).execute());
+}
+
+export async function updateSeen(tx: Tx, userId: string, upTo: number): Promise<void> {
+  for (const side of SIDES) {
+    await tx
+      .updateTable('meetings')
+      .set({ unseenBy: null, mailDue: 0 })
+      .where(`${side}Id`, '=', userId)
+      .where('unseenBy', '=', side)
+      .where('updatedAt', '<=', upTo)
+      .execute();
+  }
+}
+
+/** Removes a leaving person's notes, and the meetings that nobody would be left to see. */
+export async function deleteTracesOf(tx: Tx, userId: string): Promise<void> {
+  await tx.updateTable('meetings').set({ note: null }).where('requesterId', '=', userId).execute();
+  await tx.deleteFrom('meetings').where('requesterId', '=', userId).where('inviteeId', 'is', null).execute();
+  await tx.deleteFrom('meetings').where('inviteeId', '=', userId).where('requesterId', 'is', null).execute();
+}
+
+export async function deleteAllMeetings(tx: Tx): Promise<void> {
+  await tx.deleteFrom('meetings').execute();
+}

@@ -1,0 +1,86 @@
+import type { Meeting } from '@core/types/api/meetings';
+import { notFound } from '@core/types/errors';
+import { MINUTE } from '@core/types/limits';
+import type { MeetingLength } from '@core/types/meeting-limits';
+import { appLinks } from '@core/utils/app-links';
+import { toIso } from '@core/utils/forum-time';
+import type { Context } from '../../lib/context';
+import type { Db, Tx } from '../../types/database';
+import type { DueReminder } from '../../types/push';
+import type { MeetingRow } from '../../types/tables/meetings';
+import { partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
+import { getPerson, lockPeople, privateCard, readPersons, toCard } from '../people/persons.service';
+import { visibleAmong, type Viewer } from '../people/visibility.service';
+import { refreshMeetings } from './meeting-news.service';
+import { selectMeeting, selectMeetingsOf, selectStarting, updateSeen } from './meetings.queries';
+
+/** Rows as `viewer` sees them. Asking a hidden person for a meeting does not reveal who they are. */
+async function present(ctx: Context, db: Db, viewer: Viewer, rows: MeetingRow[]): Promise<Meeting[]> {
+  const people = await readPersons(
+    db,
+    rows.flatMap((row) => partnerOf(row, viewer.id) ?? []),
+  );
+  const visible = await visibleAmong(ctx, db, viewer, people);
+  const cards = new Map(people.filter(({ id }) => visible.has(id)).map((one) => [one.id, toCard(one)]));
+  const now = ctx.clock.now();
+  return rows.map((row) => {
+    const partnerId = partnerOf(row, viewer.id);
+    return {
+      ...row,
+      start: toIso(row.start),
+      durationMin: ((row.end - row.start) / MINUTE) as MeetingLength,
+      expired: row.state === 'pending' && row.start <= now,
+      unseen: row.unseenBy === sideOf(row, viewer.id),
+      updatedAt: toIso(row.updatedAt),
+      person: partnerId === null ? null : (cards.get(partnerId) ?? privateCard(partnerId)),
+    };
+  });
+}
+
+export const presentOne = async (ctx: Context, db: Db, viewer: Viewer, row: MeetingRow): Promise<Meeting> =>
+  (await present(ctx, db, viewer, [row]))[0] as Meeting;
+
+export const listMeetings = async (ctx: Context, viewer: Viewer): Promise<Meeting[]> =>
+  present(ctx, ctx.db, viewer, await selectMeetingsOf(ctx.db, viewer.id));
+
+/** Other people's meetings do not exist for the caller, even for an organiser. */
+export async function getOwn(db: Db, userId: string, id: string): Promise<MeetingRow> {
+  const row = await selectMeeting(db, id);
+  if (!row || !peopleIn(row).includes(userId)) throw notFound('meeting');
+  return row;
+}
+
+/** The caller's own meeting, read again once its two people are locked. */
+export async function lockOwn(tx: Tx, userId: string, id: string): Promise<MeetingRow> {
+  await lockPeople(tx, peopleIn(await getOwn(tx, userId, id)));
+  return getOwn(tx, userId, id);
+}
+
+export function markSeen(ctx: Context, userId: string, upTo: number): Promise<void> {
+  return ctx.write(async (tx) => {
+    await updateSeen(tx, userId, upTo);
+    refreshMeetings(ctx, tx, [userId]);
+  });
+}
+
+export async function dueMeetings(ctx: Context, span: { from: number; to: number }): Promise<DueReminder[]> {
+  return (await selectStarting(ctx.db, span.from, span.to)).map((row) => ({
+    key: `meeting:${row.id}`,
+    title: 'Your meeting',
+    place: row.meetingPoint,
+    start: row.start,
+    path: appLinks.meetings(),
+    userIds: peopleIn(row),
+  }));
+}
+
+export async function exportMeetings(ctx: Context, userId: string): Promise<Record<string, unknown>> {
+  const meetings = await listMeetings(ctx, await getPerson(ctx.db, userId));
+  return {
+    meetings: meetings.map(({ person, requesterId, start, durationMin, meetingPoint, note, state }) => ({
+      with: person?.displayName ?? null,
+      askedByMe: requesterId === userId,
+      ...{ start, durationMin, meetingPoint, note, state },
+    })),
+  };
+}
