@@ -56,6 +56,12 @@
       </a>
     }
 
+    @if (ratable(session)) {
+      @defer (on immediate) {
+        <app-session-rating [sessionId]="session.id" />
+      }
+    }
+
     <div class="pad stack">
       <div class="cluster buttons">
         @if (joinable(session)) {

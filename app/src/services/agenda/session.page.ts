@@ -10,6 +10,7 @@ import {
 } from '@angular/core';
 import type { SessionStatus } from '@core/types/api/agenda';
 import { inLiveWindow } from '@core/guards/live-window';
+import { isRatable } from '@core/guards/ratable';
 import { dateLabel, momentLabel, wallTime } from '@core/utils/forum-time';
 import { sessionStatusAt } from '@core/utils/session-status';
 import {
@@ -36,6 +37,7 @@ import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import type { Session } from '../../types/agenda';
 import { changesSince } from '../../utils/session-changes';
 import { affiliation, lengthLabel, midnightsIn, TYPE_LABELS } from '../../utils/session-labels';
+import { SessionRatingComponent } from '../insights/session-rating.component';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Starring } from './starring.service';
@@ -52,6 +54,7 @@ import { Starring } from './starring.service';
     LoadStateComponent,
     PageComponent,
     RichTextComponent,
+    SessionRatingComponent,
   ],
   templateUrl: './session.page.html',
   styleUrl: './session.page.css',
@@ -109,6 +112,10 @@ export class SessionPage {
 
   protected joinable(session: Session): boolean {
     return inLiveWindow(session, this.time());
+  }
+
+  protected ratable(session: Session): boolean {
+    return isRatable(session, this.time());
   }
 
   protected when(session: Session): { span: string; length: string } {

@@ -1,3 +1,22 @@
 import type { Feature } from '../../lib/context';
+import { addSampleRatings } from './insights.sample';
+import { getOverview } from './overview.service';
+import { deleteRating, selectRatings } from './ratings.queries';
+import { rateSession } from './ratings.service';
 
-export const insights: Feature = {};
+export const insights: Feature = {
+  routes: {
+    'GET /ratings/mine': (ctx, { actor }) => selectRatings(ctx.db, 'userId', actor.id),
+    'PUT /sessions/:id/rating': (ctx, { actor, params, body }) => rateSession(ctx, actor, params.id, body),
+    'DELETE /sessions/:id/rating': (ctx, { actor, params }) =>
+      ctx.write((tx) => deleteRating(tx, params.id, actor.id)),
+    'GET /ratings': (ctx, { query }) => selectRatings(ctx.db, 'sessionId', query.sessionId),
+    'GET /overview': (ctx) => getOverview(ctx),
+    async 'GET /exports'(ctx, { actor, query }) {
+      const { exportTable } = await import('./exports.service');
+      return exportTable(ctx, actor, query.name, query.separator === 'comma' ? ',' : ';');
+    },
+  },
+  exportPerson: async (ctx, userId) => ({ ratings: await selectRatings(ctx.db, 'userId', userId) }),
+  sample: addSampleRatings,
+};

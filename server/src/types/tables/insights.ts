@@ -1,1 +1,3 @@
-export interface InsightsTables {}
+export interface InsightsTables {
+  ratings: { sessionId: string; userId: string; stars: number; comment: string | null };
+}

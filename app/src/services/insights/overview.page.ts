@@ -1,0 +1,101 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { downloadOutline } from 'ionicons/icons';
+import { filter, interval } from 'rxjs';
+import type { ExportName } from '@core/types/api/insights';
+import { MINUTE } from '@core/types/limits';
+import { countOf } from '@core/utils/count-of';
+import { Api } from '../../lib/api';
+import { CurrentForum } from '../../lib/current-forum';
+import { Navigation } from '../../lib/navigation';
+import { loader } from '../../lib/resource';
+import { saveFile } from '../../lib/save-file';
+import { BarChartComponent } from '../../lib/ui/bar-chart.component';
+import { ColumnChartComponent } from '../../lib/ui/column-chart.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { FiguresComponent, type Figure } from '../../lib/ui/figures.component';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { overviewCharts } from '../../utils/overview-charts';
+import { starBars } from '../../utils/star-bars';
+
+const EXPORT_LABELS: [ExportName, string][] = [
+  ['participants', 'Participants'],
+  ['polls', 'Polls'],
+  ['questions', 'Questions'],
+  ['ratings', 'Ratings'],
+];
+
+const figures = (values: Record<string, number>): Figure[] =>
+  Object.entries(values).map(([label, value]) => ({ label, value, tone: 'var(--ink)' }));
+
+@Component({
+  selector: 'app-overview',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    BarChartComponent,
+    ColumnChartComponent,
+    FiguresComponent,
+    ForumTimePipe,
+    IconComponent,
+    LoadStateComponent,
+    PageComponent,
+  ],
+  templateUrl: './overview.page.html',
+  styles: `
+    .panels {
+      display: grid;
+      grid-template-columns: repeat(auto-fill, minmax(min(21rem, 100%), 1fr));
+    }
+    section {
+      box-shadow: 1px 1px var(--rule);
+      margin: 0 1px 1px 0;
+    }
+  `,
+})
+export class OverviewPage {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly url = inject(Navigation).url;
+
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly countOf = countOf;
+  protected readonly icon = downloadOutline;
+  protected readonly exports = EXPORT_LABELS;
+  protected readonly channels = [
+    ['mail', 'Mail'],
+    ['push', 'Push'],
+  ] as const;
+  protected readonly exporting = signal<ExportName | undefined>(undefined);
+  protected readonly overview = loader(() => this.api.call('GET /overview'), {
+    reloadOn: [interval(MINUTE / 2).pipe(filter(() => this.url() === '/manage/overview'))],
+  });
+  protected readonly view = computed(() => {
+    const overview = this.overview.value();
+    if (!overview) return undefined;
+    const { people, live, ratings } = overview;
+    return {
+      ...overview,
+      charts: overviewCharts(overview),
+      stars: starBars(ratings.byStars),
+      peopleFigures: figures({
+        Registered: people.registered,
+        'Signed in': people.signedIn,
+        Profiles: people.withProfile,
+      }),
+      liveFigures: figures({ Votes: live.votes, Questions: live.questions, Messages: live.messages }),
+    };
+  });
+
+  protected async export(name: ExportName): Promise<void> {
+    // Excel splits on semicolons wherever the decimal mark is a comma.
+    const separator = (1.5).toLocaleString().includes(',') ? 'semicolon' : 'comma';
+    this.exporting.set(name);
+    await this.api
+      .download('GET /exports', { query: { name, separator }, timeoutMs: MINUTE })
+      .then(saveFile)
+      .catch((error: unknown) => this.dialogs.failure(error));
+    this.exporting.set(undefined);
+  }
+}

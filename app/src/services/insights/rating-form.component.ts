@@ -1,0 +1,105 @@
+import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { star, starOutline } from 'ionicons/icons';
+import { ratingInput, STARS } from '@core/types/api/insights';
+import { TEXT_LIMITS } from '@core/types/limits';
+import { countOf } from '@core/utils/count-of';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { Ratings } from './ratings.service';
+
+@Component({
+  selector: 'app-rating-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FieldComponent, IconComponent, ReactiveFormsModule, SubmitComponent],
+  template: `
+    <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
+      <fieldset class="cluster">
+        <legend class="sr-only">Stars</legend>
+        @for (value of stars; track value) {
+          <label class="icon-btn">
+            <input
+              type="radio"
+              formControlName="stars"
+              [value]="value"
+              [attr.aria-label]="countOf(value, 'star')"
+            />
+            <app-icon [icon]="value <= chosen() ? icons.star : icons.starOutline" />
+          </label>
+        }
+      </fieldset>
+      <app-field label="Comment (optional)" hint="Organisers read it without your name." [max]="limit">
+        <textarea rows="3" formControlName="comment"></textarea>
+      </app-field>
+      <app-submit [of]="save">Send rating</app-submit>
+      @if (ratings.of(sessionId())) {
+        <button type="button" class="btn quiet danger" (click)="withdraw()">Withdraw my rating</button>
+      }
+    </form>
+  `,
+  styles: `
+    fieldset {
+      justify-content: center;
+    }
+    label {
+      position: relative;
+      color: var(--accent);
+      font-size: 30px;
+    }
+    label:has(:focus-visible) {
+      outline: 2px solid;
+    }
+    label input[type='radio'] {
+      position: absolute;
+      z-index: 1;
+      width: 100%;
+      height: 100%;
+      opacity: 0;
+      cursor: pointer;
+    }
+  `,
+})
+export class RatingFormComponent implements OnInit, HoldsUnsavedChanges {
+  readonly sessionId = input.required<string>();
+
+  private readonly dialogs = inject(Dialogs);
+  private readonly sheets = inject(Sheets);
+
+  protected readonly ratings = inject(Ratings);
+  protected readonly stars = STARS;
+  protected readonly limit = TEXT_LIMITS.comment;
+  protected readonly icons = { star, starOutline };
+  protected readonly countOf = countOf;
+  protected readonly form = inject(NonNullableFormBuilder).group({ stars: 0, comment: '' });
+  protected readonly chosen = toSignal(this.form.controls.stars.valueChanges, { initialValue: 0 });
+  protected readonly save = submission({
+    form: this.form,
+    schema: ratingInput,
+    send: async (body) => {
+      await this.ratings.rate(this.sessionId(), body);
+      await this.sheets.close();
+    },
+  });
+
+  ngOnInit(): void {
+    const rating = this.ratings.of(this.sessionId());
+    this.form.setValue({ stars: rating?.stars ?? 0, comment: rating?.comment ?? '' });
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.form.dirty;
+  }
+
+  protected withdraw(): void {
+    this.ratings.withdraw(this.sessionId()).then(
+      () => this.sheets.close(),
+      (error: unknown) => this.dialogs.failure(error),
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { STARS } from '@core/types/api/insights';
+import { Api } from '../../lib/api';
+import { loader } from '../../lib/resource';
+import { BarChartComponent } from '../../lib/ui/bar-chart.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { starBars } from '../../utils/star-bars';
+
+@Component({
+  selector: 'app-rating-results',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [BarChartComponent, LoadStateComponent],
+  template: `
+    @if (ratings.value(); as all) {
+      <p class="strip">{{ stars().summary || 'Stars' }}</p>
+      <app-bar-chart class="pad" empty="Nobody has rated this session yet." [bars]="stars().bars" />
+      @for (rating of all; track $index) {
+        @if (rating.comment) {
+          <p class="row">
+            <span class="mono">{{ rating.stars }}/5</span>
+            <span class="grow prose" dir="auto">{{ rating.comment }}</span>
+          </p>
+        }
+      }
+    } @else {
+      <app-load-state [source]="ratings" />
+    }
+  `,
+})
+export class RatingResultsComponent {
+  readonly sessionId = input.required<string>();
+
+  private readonly api = inject(Api);
+
+  protected readonly ratings = loader(() =>
+    this.api.call('GET /ratings', { query: { sessionId: this.sessionId() } }),
+  );
+  protected readonly stars = computed(() =>
+    starBars(STARS.map((value) => this.ratings.value()?.filter(({ stars }) => stars === value).length ?? 0)),
+  );
+}

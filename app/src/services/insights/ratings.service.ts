@@ -1,0 +1,27 @@
+import { inject, Injectable } from '@angular/core';
+import type { Rating } from '@core/types/api/insights';
+import { Api } from '../../lib/api';
+import { savedResource } from '../../lib/resource';
+
+@Injectable({ providedIn: 'root' })
+export class Ratings {
+  private readonly api = inject(Api);
+  private readonly mine = savedResource('ratings', () => this.api.call('GET /ratings/mine'));
+
+  of(sessionId: string): Rating | undefined {
+    return this.mine.value()?.find((rating) => rating.sessionId === sessionId);
+  }
+
+  async rate(id: string, body: { stars: number; comment?: string | null }): Promise<void> {
+    this.keep(id, [await this.api.call('PUT /sessions/:id/rating', { params: { id }, body })]);
+  }
+
+  async withdraw(id: string): Promise<void> {
+    await this.api.call('DELETE /sessions/:id/rating', { params: { id } });
+    this.keep(id, []);
+  }
+
+  private keep(id: string, ratings: Rating[]): void {
+    this.mine.update((all) => [...all.filter(({ sessionId }) => sessionId !== id), ...ratings]);
+  }
+}
