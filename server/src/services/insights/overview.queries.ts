@@ -68,8 +68,14 @@ export function countByStars(db: Db): Promise<{ stars: number; count: number }[]
   return db.selectFrom('ratings').select(['stars', count]).groupBy('stars').execute();
 }
 
+/** A request that another time replaced is the same meeting. */
 export function countMeetings(db: Db): Promise<{ state: string; count: number }[]> {
-  return db.selectFrom('meetings').select(['state', count]).groupBy('state').execute();
+  return db
+    .selectFrom('meetings')
+    .select(['state', count])
+    .where('endedBy', 'is distinct from', 'proposal')
+    .groupBy('state')
+    .execute();
 }
 
 /** The highest counts, with their sessions' titles. */
