@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Tables, Tx } from '../../types/database';
@@ -18,6 +19,12 @@ const CONNECTION: pg.PoolConfig = {
 // Times and counts are `bigint`, sums and means `numeric`; all fit a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** A pool that is ending never serves the queries in its queue, such as a last event for the other nodes. */
+async function endPool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) await sleep(5);
+  await pool.end();
+}
 
 export function openPostgres(connectionString: string, report: (error: unknown) => void): Store {
   const newPool = (max: number): pg.Pool =>
@@ -54,7 +61,7 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     write: (work) => write(work),
     pool: pools.signals,
     async close() {
-      await Promise.all(Object.values(pools).map((pool) => pool.end()));
+      await Promise.all(Object.values(pools).map(endPool));
     },
   };
 }
