@@ -19,7 +19,8 @@ const SLATE = 215;
     } @else {
       <app-icon [icon]="nameless" />
     }
-    @if (shown(); as path) {
+    <!-- A new element for each photo: a reused one shows the last person until the next has loaded. -->
+    @for (path of shown() ? [shown()!] : []; track path) {
       <img alt="" loading="lazy" [appSrc]="path" (error)="shown.set(null)" />
     }
   `,

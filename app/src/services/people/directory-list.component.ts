@@ -28,7 +28,6 @@ const rowPixels = (): number =>
   selector: 'app-directory-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport, PersonRowComponent],
-  // Rows are not recycled: one would show the last person's photo until the next had loaded.
   template: `
     <cdk-virtual-scroll-viewport
       role="list"
@@ -39,7 +38,7 @@ const rowPixels = (): number =>
       (scrolledIndexChange)="firstInView.set($event)"
     >
       <app-person-row
-        *cdkVirtualFor="let person of people(); trackBy: idOf; templateCacheSize: 0"
+        *cdkVirtualFor="let person of people(); trackBy: idOf"
         role="listitem"
         [person]="person"
       >

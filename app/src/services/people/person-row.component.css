@@ -1,6 +1,7 @@
 :host {
   display: block;
   container-type: inline-size;
+  contain: strict;
 }
 .row {
   height: 100%;
