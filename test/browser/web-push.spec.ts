@@ -86,6 +86,12 @@ test('a browser gets its reminder from the server, by one path, and the service 
     );
   await expect.poll(shown).toEqual(['Opening keynote']);
 
+  await page.evaluate(
+    `dispatchEvent(Object.assign(new Event('beforeinstallprompt'), { prompt: async () => (window.asked = true) }))`,
+  );
+  await page.getByRole('button', { name: 'Install the app' }).click();
+  expect(await page.evaluate('window.asked')).toBe(true);
+
   await page.getByRole('switch', { name: 'Push notifications' }).uncheck();
   await expect(page.getByText('No pushes reach this device')).toBeVisible();
   expect(await hasPush(forum.ctx, ada.id)).toBe(false);
