@@ -14,7 +14,7 @@ test.use({
   },
 });
 
-/** Chromium cannot reach a push service here, so subscribing leads to the stand-in. Long timers are counted. */
+/** Chromium cannot reach a push service here, so subscribing leads to the stand-in. The user allows notifications. */
 const SUBSCRIBE_AT_STAND_IN = `
   let subscription = null;
   PushManager.prototype.getSubscription = async () => subscription;
@@ -23,6 +23,9 @@ const SUBSCRIBE_AT_STAND_IN = `
     const device = await subscribeAtStandIn([...applicationServerKey]);
     return (subscription = { options: { applicationServerKey }, toJSON: () => device, unsubscribe: unsubscribeAtStandIn });
   };
+  let answer = 'default';
+  Object.defineProperty(Notification, 'permission', { get: () => answer });
+  Notification.requestPermission = () => allow().then(() => (answer = 'granted'));
   window.pageReminders = 0;
   window.Notification = new Proxy(Notification, { construct: (_, [title]) => {
     if (!title) throw new TypeError('Illegal constructor, as in Chrome on Android');
@@ -62,12 +65,12 @@ test('a browser gets its reminder from the server, by one path, and the service 
         return browser.device;
       });
       await page.exposeFunction('unsubscribeAtStandIn', () => (unsubscribed = true));
+      await page.exposeFunction('allow', () => page.context().grantPermissions(['notifications']));
       await page.addInitScript(SUBSCRIBE_AT_STAND_IN);
     },
   });
   await expect(page.getByRole('heading', { name: 'Reminders are off' })).toBeVisible();
-  await page.context().grantPermissions(['notifications']);
-  await page.getByRole('button', { name: /Allow notifications|Check again/ }).click();
+  await page.getByRole('button', { name: 'Allow notifications' }).click();
   await expect(page.getByText(/Pushes reach this device/)).toBeVisible({ timeout: 60_000 });
   await expectAccessible(page);
 
