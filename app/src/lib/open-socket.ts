@@ -6,8 +6,8 @@ import { serverAddress } from './server-address';
 const RETRY_AFTER_REFUSAL = 5 * SECOND;
 
 /** A connection that keeps coming back until the server says that `auth` is no good. Import this lazily. */
-export function openSocket(auth: Record<string, string>, onUnauthorized: () => void): Socket {
-  const socket = io(serverAddress || location.origin, {
+export function openSocket(auth: Record<string, string>, onUnauthorized: () => void, namespace = ''): Socket {
+  const socket = io((serverAddress || location.origin) + namespace, {
     auth,
     forceNew: true,
     transports: ['websocket', 'polling'],

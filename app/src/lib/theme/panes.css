@@ -33,3 +33,18 @@
   white-space: pre-line;
   overflow-wrap: anywhere;
 }
+/* Something that awaits a decision, with its buttons beneath. */
+.case {
+  display: flex;
+  flex-direction: column;
+  gap: var(--s2);
+  padding: var(--s3) var(--s4);
+  border-bottom: 1px solid var(--rule);
+}
+.case.on-air {
+  box-shadow: inset 3px 0 var(--tally);
+}
+.pane > .filters {
+  flex: none;
+  border-bottom: 1px solid var(--rule);
+}

@@ -62,6 +62,10 @@
       }
     }
 
+    @defer (on immediate) {
+      <app-live-links [session]="session" />
+    }
+
     <div class="pad stack">
       <div class="cluster buttons">
         @if (joinable(session)) {

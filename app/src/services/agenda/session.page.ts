@@ -38,6 +38,7 @@ import type { Session } from '../../types/agenda';
 import { changesSince } from '../../utils/session-changes';
 import { affiliation, lengthLabel, midnightsIn, TYPE_LABELS } from '../../utils/session-labels';
 import { SessionRatingComponent } from '../insights/session-rating.component';
+import { LiveLinksComponent } from '../live/live-links.component';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Starring } from './starring.service';
@@ -51,6 +52,7 @@ import { Starring } from './starring.service';
     ForumTimePipe,
     IconComponent,
     LinkDirective,
+    LiveLinksComponent,
     LoadStateComponent,
     PageComponent,
     RichTextComponent,

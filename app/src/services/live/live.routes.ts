@@ -1,8 +1,59 @@
+import { optionsOutline, shieldHalfOutline, statsChartOutline, textOutline } from 'ionicons/icons';
+import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
 export const liveFeature: Feature = {
   tabs: {
     live: [{ path: '', loadComponent: () => import('./live.page').then((m) => m.LivePage) }],
+    manage: [
+      { path: 'moderation', loadComponent: () => import('./queue.page').then((m) => m.QueuePage) },
+      { path: 'polls', loadComponent: () => import('./prepare.page').then((m) => m.PreparePage) },
+      { path: 'moderators', loadComponent: () => import('./moderators.page').then((m) => m.ModeratorsPage) },
+      {
+        path: 'word-list',
+        canDeactivate: [unsavedChanges],
+        loadComponent: () => import('../chat/word-list.page').then((m) => m.WordListPage),
+      },
+    ],
   },
-  details: [{ path: 'room/:id', loadComponent: () => import('./room.page').then((m) => m.RoomPage) }],
+  details: [
+    { path: 'room/:id', loadComponent: () => import('./room.page').then((m) => m.RoomPage) },
+    // No guard: who moderates what changes during a session, so the server decides on every fetch.
+    { path: 'moderate/:id', loadComponent: () => import('./moderate.page').then((m) => m.ModeratePage) },
+  ],
+  top: [{ path: 'stage', loadComponent: () => import('./stage.page').then((m) => m.StagePage) }],
+  manage: [
+    {
+      group: 'On the day',
+      order: 20,
+      label: 'Moderation queue',
+      hint: 'Questions and messages from every session',
+      icon: optionsOutline,
+      path: 'moderation',
+    },
+    {
+      group: 'On the day',
+      order: 25,
+      label: 'Polls and stage',
+      hint: 'Write polls, and link a projector',
+      icon: statsChartOutline,
+      path: 'polls',
+    },
+    {
+      group: 'People',
+      order: 20,
+      label: 'Moderators',
+      hint: 'By session, room or track',
+      icon: shieldHalfOutline,
+      path: 'moderators',
+    },
+    {
+      group: 'Forum',
+      order: 15,
+      label: 'Word list',
+      hint: 'Hold messages for review',
+      icon: textOutline,
+      path: 'word-list',
+    },
+  ],
 };

@@ -14,8 +14,8 @@ interface SteadyList<Item> {
  */
 export function steadyList<Item extends { id: string }>(
   items: Signal<Item[]>,
-  touched: Signal<boolean>,
-  read: () => boolean = () => false,
+  touched: () => boolean,
+  read: () => boolean,
 ): SteadyList<Item> {
   const places = linkedSignal({
     source: () => ({ items: items(), touched: touched(), read: read() }),

@@ -1,0 +1,108 @@
+@let room = desk().room;
+@let off = desk().interrupted();
+<div class="chips filters" role="group" aria-label="Messages to show">
+  @for (option of views(); track option.value) {
+    <button
+      type="button"
+      class="chip"
+      [attr.aria-pressed]="option.value === view()"
+      (click)="view.set(option.value)"
+    >
+      {{ option.label }}
+      @if (option.count) {
+        <span class="mono">{{ option.count }}</span>
+      }
+    </button>
+  }
+</div>
+@if (view() === 'all') {
+  <app-stream emptyText="Messages appear here as they are sent." [room]="room" [messages]="room.messages()">
+    <ng-template let-message>
+      @let muted = mutedIds().has(message.userId);
+      <app-message data-row tabindex="-1" [message]="message">
+        <button
+          type="button"
+          class="icon-btn"
+          title="Hide"
+          aria-keyshortcuts="H"
+          [attr.aria-label]="'Hide message from ' + message.authorName"
+          [disabled]="off"
+          (click)="desk().decideMessage(message, 'hide')"
+        >
+          <app-icon [icon]="icons.eyeOffOutline" />
+        </button>
+        <button
+          type="button"
+          class="icon-btn"
+          title="Mute"
+          aria-keyshortcuts="M"
+          [attr.aria-label]="'Mute ' + message.authorName"
+          [attr.aria-pressed]="muted"
+          [disabled]="off"
+          (click)="desk().decideMessage(message, muted ? 'unmute' : 'mute')"
+        >
+          <app-icon [icon]="muted ? icons.volumeMute : icons.volumeMuteOutline" />
+        </button>
+      </app-message>
+    </ng-template>
+  </app-stream>
+} @else {
+  <div class="pane-scroll" tabindex="0">
+    @if (view() === 'muted') {
+      @for (mute of mutes(); track mute.userId) {
+        <div class="row" data-row tabindex="-1">
+          <app-avatar [name]="mute.displayName" [size]="32" />
+          <span class="row-main row-title">{{ mute.displayName }}</span>
+          <button
+            type="button"
+            class="btn small"
+            aria-keyshortcuts="M"
+            [attr.aria-label]="'Unmute ' + mute.displayName"
+            [disabled]="off"
+            (click)="unmute(mute)"
+          >
+            Unmute
+          </button>
+        </div>
+      } @empty {
+        <p class="pad muted">Nobody is muted in this session.</p>
+      }
+    } @else {
+      @for (message of view() === 'review' ? desk().toReview() : hidden(); track message.id) {
+        <app-message-case
+          [message]="message"
+          [muted]="mutedIds().has(message.userId ?? '')"
+          [disabled]="off"
+          (decided)="desk().decideMessage(message, $event)"
+        />
+      } @empty {
+        <p class="pad muted">
+          {{
+            view() === 'review'
+              ? 'Nothing to review. Reported messages, and those that the word list holds, appear here.'
+              : 'No message is hidden.'
+          }}
+        </p>
+      }
+    }
+  </div>
+}
+<div class="cluster pause">
+  <span class="grow" role="status">
+    @if (room.chatPaused()) {
+      <span class="badge cue">Paused</span>
+    }
+  </span>
+  <button
+    type="button"
+    class="btn small"
+    aria-keyshortcuts="P"
+    [disabled]="off"
+    (click)="setPaused(!room.chatPaused())"
+  >
+    <app-icon [icon]="room.chatPaused() ? icons.play : icons.pause" />{{
+      room.chatPaused() ? 'Resume' : 'Pause'
+    }}
+    discussion
+  </button>
+</div>

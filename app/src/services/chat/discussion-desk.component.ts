@@ -1,0 +1,68 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  untracked,
+} from '@angular/core';
+import type { Mute } from '@core/types/api/chat';
+import { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { Decisions } from '../live/decisions.service';
+import type { Desk } from '../live/moderation-desk';
+import { MessageCaseComponent } from './message-case.component';
+import { MessageComponent } from './message.component';
+import { StreamComponent } from './stream.component';
+
+type View = 'review' | 'all' | 'hidden' | 'muted';
+
+/** A session's discussion for its moderators. People whom they have blocked are shown here. */
+@Component({
+  selector: 'app-discussion-desk',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AvatarComponent, IconComponent, MessageCaseComponent, MessageComponent, StreamComponent],
+  host: { class: 'pane' },
+  templateUrl: './discussion-desk.component.html',
+  styles: `
+    .pause {
+      padding: var(--s2) var(--s4);
+      border-top: 1px solid var(--rule);
+    }
+    .icon-btn {
+      font-size: 15px;
+    }
+  `,
+})
+export class DiscussionDeskComponent {
+  readonly desk = input.required<Desk>();
+
+  private readonly api = inject(Api);
+  private readonly decisions = inject(Decisions);
+
+  protected readonly icons = { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline };
+  protected readonly view = linkedSignal<View>(() =>
+    untracked(this.desk().toReview).length > 0 ? 'review' : 'all',
+  );
+  protected readonly hidden = computed(() => this.desk().review.value()?.hidden ?? []);
+  protected readonly mutes = computed(() => this.desk().review.value()?.mutes ?? []);
+  protected readonly mutedIds = computed(() => new Set(this.mutes().map(({ userId }) => userId)));
+  protected readonly views = computed<{ value: View; label: string; count?: number }[]>(() => [
+    { value: 'review', label: 'To review', count: this.desk().toReview().length },
+    { value: 'all', label: 'All' },
+    { value: 'hidden', label: 'Hidden', count: this.hidden().length },
+    { value: 'muted', label: 'Muted', count: this.mutes().length },
+  ]);
+
+  protected async unmute(mute: Mute): Promise<void> {
+    await this.decisions.mute(this.desk().room.sessionId, mute, false);
+  }
+
+  protected async setPaused(chatPaused: boolean): Promise<void> {
+    const params = { sessionId: this.desk().room.sessionId };
+    await this.decisions.attempt(this.api.call('PATCH /live/:sessionId', { params, body: { chatPaused } }));
+  }
+}

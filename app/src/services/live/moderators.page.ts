@@ -1,0 +1,105 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import type { Moderator } from '@core/types/api/moderation';
+import { add, close, shieldCheckmarkOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { loader } from '../../lib/resource';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { Agenda } from '../agenda/agenda.service';
+import { Decisions } from './decisions.service';
+import { ModeratorFormSheet } from './moderator-form.sheet';
+
+@Component({
+  selector: 'app-moderators',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AvatarComponent, EmptyComponent, IconComponent, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Moderators">
+      <button actions type="button" class="btn small" aria-label="Add a moderator" (click)="assign()">
+        <app-icon [icon]="icons.add" />Add
+      </button>
+      <p class="pad muted">
+        A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
+        power. Organisers moderate every session, and linked speakers their own.
+      </p>
+      @if (moderators.value(); as list) {
+        @if (list.length > 0) {
+          <h2 class="strip">
+            Assigned <span>{{ list.length }}</span>
+          </h2>
+        }
+        @for (moderator of list; track moderator.id) {
+          @let name = moderator.name || moderator.email;
+          @let duty = dutyOf(moderator);
+          <div class="row">
+            <app-avatar [name]="name" />
+            <span class="row-main">
+              <span class="row-title">{{ name }}</span>
+              @if (moderator.name) {
+                <span class="row-meta">{{ moderator.email }}</span>
+              }
+              <span
+                ><span class="badge">{{ duty.kind }}</span> {{ duty.name }}</span
+              >
+            </span>
+            <button
+              type="button"
+              class="icon-btn"
+              [attr.aria-label]="'Remove ' + name + ' from ' + duty.name"
+              (click)="remove(moderator)"
+            >
+              <app-icon [icon]="icons.close" />
+            </button>
+          </div>
+        } @empty {
+          <app-empty
+            heading="No moderators yet"
+            text="Give someone a session, a room or a track."
+            [icon]="icons.shieldCheckmarkOutline"
+          />
+        }
+      } @else {
+        <app-load-state [source]="moderators" />
+      }
+    </app-page>
+  `,
+})
+export class ModeratorsPage {
+  private readonly api = inject(Api);
+  private readonly agenda = inject(Agenda);
+  private readonly sheets = inject(Sheets);
+  private readonly dialogs = inject(Dialogs);
+  private readonly decisions = inject(Decisions);
+
+  protected readonly icons = { add, close, shieldCheckmarkOutline };
+  protected readonly moderators = loader(() => this.api.call('GET /moderators'));
+
+  protected dutyOf({ sessionId, roomId, track }: Moderator): { kind: string; name: string } {
+    if (sessionId) return { kind: 'Session', name: this.agenda.session(sessionId)?.title ?? '' };
+    return track
+      ? { kind: 'Track', name: track }
+      : { kind: 'Room', name: this.agenda.room(roomId)?.name ?? '' };
+  }
+
+  protected async assign(): Promise<void> {
+    if (await this.sheets.open<boolean>('Add a moderator', ModeratorFormSheet))
+      await this.moderators.reload();
+  }
+
+  protected async remove(moderator: Moderator): Promise<void> {
+    const sure = await this.dialogs.confirm({
+      heading: `Remove ${moderator.name || moderator.email}?`,
+      text: `They stop moderating ${this.dutyOf(moderator).name} at once.`,
+      confirm: 'Remove',
+      danger: true,
+    });
+    if (!sure) return;
+    await this.decisions.attempt(this.api.call('DELETE /moderators/:id', { params: { id: moderator.id } }));
+    await this.moderators.reload();
+  }
+}

@@ -1,0 +1,89 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { checkmarkDoneOutline, chevronForward } from 'ionicons/icons';
+import { holdFeeds } from '../../lib/feed';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { MessageCaseComponent } from '../chat/message-case.component';
+import { QuestionCaseComponent } from '../questions/question-case.component';
+import { InterruptionComponent } from './interruption.component';
+import { Queue } from './moderation-queue.service';
+import { ShortcutsComponent } from './shortcuts.component';
+
+const LEGEND = [
+  ['1', 'questions'],
+  ['2', 'messages'],
+  ['A', 'approve'],
+  ['S', 'stage'],
+  ['H', 'hide'],
+  ['R', 'restore'],
+  ['M', 'mute'],
+] as const;
+
+@Component({
+  selector: 'app-queue',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    EmptyComponent,
+    IconComponent,
+    InterruptionComponent,
+    LinkDirective,
+    LoadStateComponent,
+    MessageCaseComponent,
+    PageComponent,
+    QuestionCaseComponent,
+    ShortcutsComponent,
+  ],
+  templateUrl: './queue.page.html',
+  styles: `
+    .pane-scroll {
+      container-type: inline-size;
+    }
+    @container (width >= 56rem) {
+      .columns {
+        display: grid;
+        grid-template-columns: minmax(0, 3fr) minmax(0, 4fr) minmax(0, 4fr);
+        min-height: 100%;
+      }
+      section + section {
+        border-left: 1px solid var(--rule);
+      }
+    }
+    .row .cluster {
+      margin-top: var(--s1);
+    }
+  `,
+})
+export class QueuePage {
+  private readonly visible = signal(true);
+
+  protected readonly queue = inject(Queue);
+  protected readonly icons = { checkmarkDoneOutline, chevronForward };
+  protected readonly legend = LEGEND;
+  protected readonly titles = computed(
+    () => new Map(this.queue.feed.value()?.sessions.map(({ id, title }) => [id, title])),
+  );
+  protected readonly totals = computed(() =>
+    (this.queue.feed.value()?.sessions ?? []).reduce(
+      (sum, session) => ({
+        questions: sum.questions + session.pendingQuestions,
+        messages: sum.messages + session.messagesToReview,
+      }),
+      { questions: 0, messages: 0 },
+    ),
+  );
+
+  constructor() {
+    holdFeeds(computed(() => (this.visible() ? [this.queue.feed] : [])));
+  }
+
+  ionViewWillEnter(): void {
+    this.visible.set(true);
+  }
+
+  ionViewDidLeave(): void {
+    this.visible.set(false);
+  }
+}

@@ -1,0 +1,122 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  ElementRef,
+  inject,
+  input,
+  signal,
+} from '@angular/core';
+import { preferences } from '../../lib/preferences';
+
+const OFF = 'shortcuts-off';
+const ROW = '[data-row]';
+const PANE = '[data-pane]';
+
+const shown = (root: Element, selector: string): HTMLElement[] =>
+  [...root.querySelectorAll<HTMLElement>(selector)].filter((element) => element.offsetParent !== null);
+
+/**
+ * Keys for the screen that it is in, and their legend. J and K move through the `data-row`s of a
+ * `data-pane`, a digit picks the pane that it names, and any other key presses the button with that
+ * `aria-keyshortcuts`, in the focused row or outside all rows.
+ */
+@Component({
+  selector: 'app-shortcuts',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'cluster meta laptop-only', '(document:keydown)': 'press($event)' },
+  template: `
+    @if (enabled()) {
+      <span><kbd>J</kbd><kbd>K</kbd> next, previous</span>
+      @for (entry of legend(); track entry[0]) {
+        <span
+          ><kbd>{{ entry[0] }}</kbd> {{ entry[1] }}</span
+        >
+      }
+    }
+    <label class="check"
+      ><input #box type="checkbox" [checked]="enabled()" (change)="enable(box.checked)" />Shortcuts</label
+    >
+  `,
+  styles: `
+    :host {
+      gap: 0 var(--s3);
+      padding-inline: var(--s4);
+      border-top: 1px solid var(--rule);
+    }
+    kbd {
+      margin-right: 2px;
+      padding: 1px 5px;
+      border: 1px solid var(--edge);
+      border-radius: 2px;
+      color: var(--ink);
+      font: 600 var(--text-label) var(--mono);
+    }
+    .check {
+      gap: var(--s2);
+      margin-left: auto;
+    }
+  `,
+})
+export class ShortcutsComponent {
+  readonly legend = input.required<readonly (readonly [string, string])[]>();
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly observer = new MutationObserver(() => this.keepFocus());
+  private last?: { row: HTMLElement; pane: Element; index: number };
+
+  /** Speech input can set off single keys, so they can be turned off. */
+  protected readonly enabled = signal(true);
+
+  constructor() {
+    void preferences.get<boolean>(OFF).then((off) => this.enabled.set(!off));
+    inject(DestroyRef).onDestroy(() => this.observer.disconnect());
+  }
+
+  protected enable(enabled: boolean): void {
+    this.enabled.set(enabled);
+    void preferences.set(OFF, !enabled);
+  }
+
+  protected press(event: KeyboardEvent): void {
+    const page = this.host.closest<HTMLElement>('app-page');
+    const target = event.target as HTMLElement;
+    if (!this.enabled() || !page?.offsetParent || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (target.matches('textarea, select, input:not([type=checkbox])')) return;
+    if (document.querySelector('ion-modal, ion-alert') || !/^[a-z1-9]$/i.test(event.key)) return;
+
+    const key = event.key.toUpperCase();
+    const row = page.contains(target) ? target.closest<HTMLElement>(ROW) : null;
+    const named = shown(page, `[data-pane="${key}"]`)[0];
+    const pane = named ?? row?.closest(PANE) ?? shown(page, `${PANE}[data-first]`)[0] ?? shown(page, PANE)[0];
+    if (!pane) return;
+    const index = row && !named ? shown(pane, ROW).indexOf(row) : -1;
+    event.preventDefault();
+
+    if (named || key === 'J' || key === 'K') return this.focus(pane, index + (key === 'K' ? -1 : 1));
+    // A held key must not work its way through the queue.
+    if (event.repeat) return;
+    if (row) this.focus(pane, index);
+    shown(page, `[aria-keyshortcuts="${key}"]`)
+      .find((button) => [row, null].includes(button.closest(ROW)))
+      ?.click();
+  }
+
+  private focus(pane: Element, wanted: number): void {
+    const rows = shown(pane, ROW);
+    const index = Math.max(0, Math.min(wanted, rows.length - 1));
+    const row = rows[index];
+    this.observer.disconnect();
+    if (!row) return;
+    row.focus();
+    this.last = { row, pane, index };
+    this.observer.observe(pane, { childList: true, subtree: true });
+  }
+
+  /** A row that was decided leaves, and the focus goes to the one that takes its place. */
+  private keepFocus(): void {
+    if (!this.last || document.activeElement !== document.body) return;
+    const { row, pane, index } = this.last;
+    if (!row.isConnected) this.focus(pane, index);
+  }
+}

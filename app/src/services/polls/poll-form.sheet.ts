@@ -1,0 +1,123 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  Injector,
+  input,
+  type OnInit,
+} from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { type Poll, pollDraft } from '@core/types/api/polls';
+import { TEXT_LIMITS } from '@core/types/limits';
+import { LIVE_LIMITS } from '@core/types/live-limits';
+import { add, close } from 'ionicons/icons';
+import { Api } from '../../lib/api';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { submission } from '../../lib/forms/submission';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { Sheets } from '../../lib/ui/sheets';
+
+/** The poll builder. It closes with the saved draft. */
+@Component({
+  selector: 'app-poll-form',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FieldComponent, IconComponent, ReactiveFormsModule, SubmitComponent],
+  template: `
+    <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
+      <app-field label="Question" [max]="limits.pollQuestion">
+        <textarea formControlName="question" rows="2" dir="auto"></textarea>
+      </app-field>
+      @for (option of options.controls; track option) {
+        <div class="option">
+          <app-field class="grow" [label]="'Option ' + ($index + 1)" [path]="'options.' + $index">
+            <input autocomplete="off" dir="auto" [formControl]="option" />
+          </app-field>
+          @if (options.length > limits.fewestOptions) {
+            <button
+              type="button"
+              class="icon-btn"
+              [attr.aria-label]="'Remove option ' + ($index + 1)"
+              (click)="remove($index)"
+            >
+              <app-icon [icon]="icons.close" />
+            </button>
+          }
+        </div>
+      }
+      @if (options.length < limits.mostOptions) {
+        <button type="button" class="btn" (click)="addOption()">
+          <app-icon [icon]="icons.add" />Add an option
+        </button>
+      }
+      <p class="meta">Nobody sees the poll until you open it. From then on it cannot be edited.</p>
+      <app-submit class="docked" [of]="save">Save poll</app-submit>
+    </form>
+  `,
+  styles: `
+    .option {
+      display: flex;
+      align-items: flex-start;
+      gap: var(--s1);
+    }
+    .icon-btn {
+      margin-top: calc(1.225rem + 6px);
+    }
+  `,
+})
+export class PollFormSheet implements OnInit {
+  readonly sessionId = input.required<string>();
+  /** The draft to change. */
+  readonly poll = input<Poll>();
+
+  private readonly api = inject(Api);
+  private readonly sheets = inject(Sheets);
+  private readonly builder = inject(NonNullableFormBuilder);
+  private readonly injector = inject(Injector);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  protected readonly icons = { add, close };
+  protected readonly limits = { ...TEXT_LIMITS, ...LIVE_LIMITS };
+  protected readonly options = this.builder.array<string>([]);
+  protected readonly form = this.builder.group({ question: '', options: this.options });
+  protected readonly save = submission({
+    form: this.form,
+    schema: pollDraft,
+    body: () => ({
+      question: this.form.controls.question.value,
+      options: this.options.getRawValue().map((text) => ({ text })),
+    }),
+    send: async (body) => {
+      const id = this.poll()?.id;
+      const saved = await (id
+        ? this.api.call('PATCH /polls/:id', { params: { id }, body })
+        : this.api.call('POST /polls', { body: { ...body, sessionId: this.sessionId() } }));
+      await this.sheets.close(saved);
+    },
+  });
+
+  ngOnInit(): void {
+    const poll = this.poll();
+    this.form.controls.question.setValue(poll?.question ?? '');
+    for (const text of poll?.options.map((option) => option.text) ?? ['', ''])
+      this.options.push(this.builder.control(text));
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.form.dirty;
+  }
+
+  protected addOption(): void {
+    this.options.push(this.builder.control(''));
+    afterNextRender(() => [...this.host.querySelectorAll('input')].at(-1)?.focus(), {
+      injector: this.injector,
+    });
+  }
+
+  protected remove(index: number): void {
+    this.options.removeAt(index);
+    this.form.markAsDirty();
+  }
+}
