@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import assert from 'node:assert/strict';
 import { ROOM_EVENTS, withEvent, withSnapshot, type LiveState, type RoomEvent } from '@core/utils/live-state';
 import type { Client, TestSocket } from './client';
 import type { TestForum } from './forum';
@@ -45,7 +45,7 @@ export const heard = (socket: TestSocket): any[] =>
 
 export async function joined(person: Client, sessionId: string, options?: Parameters<Client['connect']>[0]) {
   const socket = await person.connect(options);
-  expect(await socket.emitWithAck('join', { sessionId })).toEqual({ ok: true });
+  assert.deepEqual(await socket.emitWithAck('join', { sessionId }), { ok: true });
   return socket;
 }
 

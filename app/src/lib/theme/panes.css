@@ -46,5 +46,16 @@
 }
 .pane > .filters {
   flex: none;
+  gap: 6px;
   border-bottom: 1px solid var(--rule);
+}
+.pane > .filters .chip {
+  gap: 6px;
+  padding-inline: var(--s2);
+}
+/* A mouse cannot swipe to what is out of sight. */
+@media (min-width: 900px) {
+  .pane > .filters {
+    flex-wrap: wrap;
+  }
 }

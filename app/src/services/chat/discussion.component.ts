@@ -1,17 +1,10 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  untracked,
-  viewChild,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { takeUntilDestroyed, toObservable } from '@angular/core/rxjs-interop';
 import type { ChatMessage } from '@core/types/api/chat';
-import { TEXT_LIMITS } from '@core/types/limits';
+import { SECOND, TEXT_LIMITS } from '@core/types/limits';
 import { MUTED_NOTICE } from '@core/types/live-limits';
 import { flag, flagOutline, trashOutline } from 'ionicons/icons';
+import { asyncScheduler, throttleTime } from 'rxjs';
 import { Credentials } from '../../lib/credentials';
 import { Announcer } from '../../lib/ui/announcer';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -24,6 +17,9 @@ import { Chat } from './chat.service';
 import { type MessageOption, MessageOptionsSheet } from './message-options.sheet';
 import { MessageComponent } from './message.component';
 import { StreamComponent } from './stream.component';
+
+/** A screen reader gets a lone message in full, and a count of several. */
+const SPEAK_EVERY = 10 * SECOND;
 
 /** The Discussion segment. */
 @Component({
@@ -124,14 +120,22 @@ export class DiscussionComponent {
 
   constructor() {
     const announcer = inject(Announcer);
-    let spokenUpTo: number | undefined;
-    effect(() => {
-      const last = this.messages().at(-1);
-      const isNew = last && spokenUpTo !== undefined && last.seq > spokenUpTo;
-      spokenUpTo = Math.max(spokenUpTo ?? 0, last?.seq ?? 0);
-      if (isNew && untracked(() => this.heard() && last.userId !== this.user()?.id))
-        announcer.say(`${last.authorName}: ${last.text}`);
-    });
+    let known: number | undefined;
+    toObservable(this.messages)
+      .pipe(
+        throttleTime(SPEAK_EVERY, asyncScheduler, { leading: true, trailing: true }),
+        takeUntilDestroyed(),
+      )
+      .subscribe((messages) => {
+        const news = messages.filter(
+          ({ seq, userId }) => seq > (known ?? Infinity) && userId !== this.user()?.id,
+        );
+        known = Math.max(known ?? 0, messages.at(-1)?.seq ?? 0);
+        if (!news[0] || !this.heard()) return;
+        announcer.say(
+          news.length > 1 ? `${news.length} new messages` : `${news[0].authorName}: ${news[0].text}`,
+        );
+      });
   }
 
   protected readonly send: Send = async (text, clientId) => {

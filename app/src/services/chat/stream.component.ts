@@ -18,6 +18,7 @@ import { countOf } from '@core/utils/count-of';
 import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
+import { fingerDown } from '../../lib/ui/hands-on';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { LiveRoom } from '../live/live-room';
@@ -32,12 +33,7 @@ const NEAR_START = 800;
   selector: 'app-stream',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [EmptyComponent, IconComponent, NgTemplateOutlet, VirtualListComponent],
-  host: {
-    class: 'pane',
-    '(touchstart)': 'touched.set(true)',
-    '(touchend)': 'touched.set(false)',
-    '(touchcancel)': 'touched.set(false)',
-  },
+  host: { class: 'pane' },
   template: `
     @if (items().length > 0) {
       <!-- A log is read aloud as it changes, which scrolling and a busy room would turn into a flood. -->
@@ -91,12 +87,12 @@ export class StreamComponent {
 
   private readonly chat = inject(Chat);
   private readonly dialogs = inject(Dialogs);
+  private readonly touched = fingerDown();
   private readonly resizes = signal(0);
   private lastTop = 0;
 
   protected readonly template = contentChild.required(TemplateRef);
   protected readonly icons = { arrowDown, chatbubblesOutline };
-  protected readonly touched = signal(false);
   protected readonly atStart = signal(false);
   protected readonly loading = signal(false);
   /** The last message when the reader left the end; undefined while they are there. */

@@ -28,7 +28,7 @@
               [link]="(session.liveEnabled ? 'room/' : 'session/') + session.id"
             >
               @if (session.liveEnabled) {
-                <span class="badge accent">Vote · Ask · Discuss</span>
+                <span class="badge accent">Join</span>
               }
             </app-session-row>
           }
@@ -51,14 +51,6 @@
         </section>
       }
     }
-    @if (next().length > 0) {
-      <section>
-        <h2 class="strip">Starting next</h2>
-        @for (session of next(); track session.id) {
-          <app-session-row dated [session]="session"><span class="badge cue">Next</span></app-session-row>
-        }
-      </section>
-    }
     @if (online() && moderated().length > 0) {
       <section>
         <h2 class="strip">You moderate</h2>
@@ -66,6 +58,14 @@
           <app-session-row dated [session]="session" [link]="'moderate/' + session.id">
             <span class="badge go">Moderate</span>
           </app-session-row>
+        }
+      </section>
+    }
+    @if (next().length > 0) {
+      <section>
+        <h2 class="strip">Starting next</h2>
+        @for (session of next(); track session.id) {
+          <app-session-row dated [session]="session"><span class="badge cue">Next</span></app-session-row>
         }
       </section>
     }

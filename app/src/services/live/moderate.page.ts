@@ -39,8 +39,7 @@ const LEGEND = [
   ['M', 'mute'],
   ['P', 'pause'],
   ['N', 'new poll'],
-  ['E', 'edit'],
-  ['O', 'open, close'],
+  ['O', 'open'],
 ] as const;
 
 /** Runs one session: three segments on a phone, three columns where they fit. */

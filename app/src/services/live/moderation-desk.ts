@@ -2,7 +2,7 @@ import { computed, inject, Injectable } from '@angular/core';
 import type { ModerationDesk } from '@core/types/api/moderation';
 import type { Question } from '@core/types/api/questions';
 import { withQuestionUpdate } from '@core/utils/live-state';
-import { filter, map } from 'rxjs';
+import { filter, map, merge } from 'rxjs';
 import { Api } from '../../lib/api';
 import { type Change, Feed } from '../../lib/feed';
 import { perKey } from '../../lib/per-key';
@@ -37,7 +37,10 @@ export class Desk {
       join: () => socket.emit('desk:watch', params),
       leave: () => socket.emit('desk:unwatch', params),
       fetch: () => api.call('GET /live/:sessionId/desk', { params }).then((desk) => () => desk),
-      stale: socket.on('desk:changed').pipe(filter((event) => event.sessionId === sessionId)),
+      stale: merge(
+        socket.on('desk:changed').pipe(filter((event) => event.sessionId === sessionId)),
+        socket.on('moderation:changed'),
+      ),
     });
     // Held together with the room's content, which does the leaving.
     this.questions = new Feed<Question[]>({

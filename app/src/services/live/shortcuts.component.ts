@@ -27,7 +27,7 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
   host: { class: 'cluster meta laptop-only', '(document:keydown)': 'press($event)' },
   template: `
     @if (enabled()) {
-      <span><kbd>J</kbd><kbd>K</kbd> next, previous</span>
+      <span><kbd>J</kbd><kbd>K</kbd> move</span>
       @for (entry of legend(); track entry[0]) {
         <span
           ><kbd>{{ entry[0] }}</kbd> {{ entry[1] }}</span

@@ -79,6 +79,7 @@ app-poll-results {
   --meter-height: 0.5em;
   --sunken: #2b333f;
   gap: 0.45em;
+  margin-top: 0.2em;
   font-weight: 600;
 }
 .alone h2 {
@@ -120,6 +121,7 @@ app-qr {
   font-size: 1.2em;
   font-weight: 700;
   line-height: 1.2;
+  text-wrap: balance;
 }
 .hint {
   color: var(--muted);

@@ -39,9 +39,14 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
     .row-meta {
       display: flex;
       align-items: center;
-      gap: var(--s2);
+      flex-wrap: wrap;
+      gap: 0 var(--s2);
       min-height: 1.25rem;
-      overflow: hidden;
+    }
+    /* A long name is cut before it wraps, so that a new badge does not change the row's height. */
+    .truncate {
+      flex: 1 1 3em;
+      max-width: max-content;
     }
     .mono {
       flex: none;

@@ -24,7 +24,7 @@ app-composer {
 }
 .row > button {
   flex: none;
-  width: 3.25rem;
+  min-width: 52px;
   min-height: 52px;
 }
 .upvote {

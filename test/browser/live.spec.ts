@@ -1,0 +1,213 @@
+import type { Page } from '@playwright/test';
+import { addHistory } from '../support/discussion';
+import { addLiveSession, addOpenPoll, ask, draftPoll, joined, review, say } from '../support/live';
+import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
+import { button, confirm, segment, shown, write } from './support/live-screens';
+
+test('Acceptance check 5: two votes for A and one for B show 67%, 33% and 0% to everyone', async ({
+  forum,
+  open,
+}) => {
+  const [ann, ...others] = await forum.addPeople(3);
+  const start = forum.clock.now() + 3_600_000;
+  await addLiveSession(forum, {
+    title: 'Later talk',
+    start: new Date(start),
+    end: new Date(start + 600_000),
+  });
+  const first = await open(ann!, '/live');
+  await expect(shown(first, 'No session is live right now')).toBeVisible();
+  await expect(shown(first, 'Later talk')).toBeVisible();
+
+  const { id } = await addLiveSession(forum);
+  await first.getByRole('link', { name: 'Keynote' }).click();
+  await expect(shown(first, 'No poll is open')).toBeVisible();
+  const poll = await addOpenPoll(forum.organiser, id);
+  const phones = [first, ...(await Promise.all(others.map((person) => open(person, `/live/room/${id}`))))];
+  const option = (page: Page, text: string) => page.getByRole('radio', { name: new RegExp(`^${text}`) });
+  const expectShares = (...shares: string[]) =>
+    Promise.all(phones.map((page) => expect(shown(page, /^\d+%$/)).toHaveText(shares)));
+
+  await option(phones[1]!, 'A').check();
+  await expect(shown(first, '1 vote')).toBeVisible();
+  await expect(shown(first, /%/), 'no results before voting').toHaveCount(0);
+  await option(first, 'A').check();
+  await option(phones[2]!, 'B').check();
+  await expectShares('67%', '33%', '0%');
+  await expectAccessible(first);
+
+  await option(first, 'C').check();
+  await expectShares('33%', '33%', '33%');
+  await forum.organiser.call('POST /polls/:id/close', { params: { id: poll.id } });
+  await expect(first.getByRole('listitem').filter({ hasText: 'Your vote' })).toContainText('C');
+  await expect(first.getByRole('radio')).toHaveCount(0);
+});
+
+test("Acceptance check 6: a question is its author's alone until approved, and an upvote counts once", async ({
+  forum,
+  open,
+}) => {
+  const { id } = await addLiveSession(forum);
+  const [ann, bob, cy] = await forum.addPeople(3, (index) => ({ displayName: ['Ann', 'Bob', 'Cy'][index] }));
+  const [author, other, desk] = await Promise.all([
+    open(ann!, `/live/room/${id}`),
+    open(bob!, `/live/room/${id}`),
+    open(forum.organiser, `/live/moderate/${id}`),
+  ]);
+  await Promise.all([segment(author, 'Questions'), segment(other, 'Questions')]);
+  const rows = (page: Page) => page.getByRole('listitem');
+
+  await write(author, 'Ask a question', 'x'.repeat(281));
+  await expect(shown(author, 'This is 1 character too long.')).toBeVisible();
+  await write(author, 'Ask a question', 'Never mind');
+  await button(author, /^Delete your question/).click();
+  await confirm(author, 'Delete');
+  await author.getByLabel('Ask anonymously').check();
+  await write(author, 'Ask a question', 'Who <b>pays</b>?');
+  await expect(rows(author)).toHaveText([/Who <b>pays<\/b>\?\s*Awaiting review/]);
+  await expect(desk.getByRole('article')).toHaveText([/Who <b>pays.*Ann \(anonymous\)/]);
+  await expect(shown(other, 'No questions yet')).toBeVisible();
+
+  await button(desk, 'Approve').click();
+  await expect(rows(other)).toHaveText([/Who <b>pays<\/b>\?\s*Anonymous/]);
+  await expect(rows(author)).not.toContainText('Awaiting review');
+
+  await button(other, /^Upvote/).click();
+  await expect(button(author, /^Upvote/)).toHaveText('1');
+  const [question] = await bob!.call('GET /questions', { query: { sessionId: id } });
+  expect(await bob!.call('PUT /questions/:id/upvote', { params: { id: question.id } })).toMatchObject({
+    upvoteCount: 1,
+  });
+  await expect(button(other, /^Upvote/)).toHaveText('1');
+  await expect(button(other, /^Upvote/)).toHaveAttribute('aria-pressed', 'true');
+  await expectAccessible(other);
+
+  await test.step('the list holds still under a finger', async () => {
+    await rows(other).dispatchEvent('touchstart');
+    const rival = await review(forum.organiser, await ask(cy!, id, 'And when?'), 'approved');
+    for (const voter of [ann!, cy!])
+      await voter.call('PUT /questions/:id/upvote', { params: { id: rival.id } });
+    await expect(button(other, /^Upvote/)).toHaveText(['1', '2']);
+    await rows(other).first().dispatchEvent('touchend');
+    await expect(button(other, /^Upvote/)).toHaveText(['2', '1']);
+    await review(forum.organiser, rival, 'answered');
+    await expect(rows(other)).toHaveText([/Who/, /And when\?\s*Answered/]);
+  });
+});
+
+test('Acceptance check 7: a second message within five seconds gets a wait notice', async ({
+  forum,
+  open,
+}) => {
+  const { id } = await addLiveSession(forum);
+  const [ann, bob] = await forum.addPeople(2, (index) => ({ displayName: ['Ann', 'Bob'][index] }));
+  const [sender, reader, desk] = await Promise.all([
+    open(ann!, `/live/room/${id}`),
+    open(bob!, `/live/room/${id}`),
+    open(forum.organiser, `/live/moderate/${id}`, { viewport: LAPTOP }),
+  ]);
+  await Promise.all([segment(sender, 'Discussion'), segment(reader, 'Discussion')]);
+  // Its stopwatch stands still, so that a slow machine cannot use up the five seconds.
+  await sender.evaluate('{ const now = performance.now(); performance.now = () => now; }');
+  const messages = (page: Page) => page.getByRole('log').getByRole('article');
+
+  await write(sender, 'Write a message', 'First');
+  await expect(sender.getByLabel('Write a message')).toHaveValue('');
+  await write(sender, 'Write a message', 'Second');
+  await expect(sender.getByRole('alert').filter({ hasText: 'Please wait' })).toBeVisible();
+  await expect(sender.getByLabel('Write a message')).toHaveValue('Second');
+  await expect(messages(reader)).toHaveText([/Ann.*First/]);
+  expect(await bob!.call('GET /messages', { query: { sessionId: id } })).toHaveLength(1);
+  await expectAccessible(reader);
+
+  await test.step('report, hide, restore, mute and pause', async () => {
+    await button(reader, 'Report message from Ann').click();
+    await button(reader, /^Report this message/).click();
+    const column = desk.getByRole('region', { name: 'Discussion' });
+    await button(column, 'To review 1').click();
+    await expect(column).toContainText('1 report');
+    await expectAccessible(desk);
+    await desk.keyboard.press('3');
+    await desk.keyboard.press('m');
+    await expect(shown(sender, 'You have been muted in this session.')).toBeVisible();
+    await desk.keyboard.press('h');
+    await expect(messages(reader)).toHaveCount(0);
+    await button(column, 'Hidden 1').click();
+    await button(column, 'Restore').click();
+    await expect(messages(reader)).toHaveCount(1);
+    await button(column, 'Muted 1').click();
+    await button(column, 'Unmute Ann').click();
+    await expect(button(sender, 'Send')).toBeEnabled();
+    await desk.keyboard.press('p');
+    await expect(shown(sender, 'A moderator has paused the discussion.')).toBeVisible();
+    await expect(button(sender, 'Send')).toBeDisabled();
+  });
+
+  await test.step('blocking hides a message from one reader, and deleting from all', async () => {
+    await button(reader, 'Report message from Ann').click();
+    await button(reader, /^Block Ann/).click();
+    await confirm(reader, 'Block');
+    await expect(shown(reader, 'No messages yet')).toBeVisible();
+    await button(desk, 'All').click();
+    await expect(messages(desk)).toHaveCount(1);
+    await button(sender, 'Delete your message').click();
+    await confirm(sender, 'Delete');
+    await expect(messages(desk)).toHaveCount(0);
+  });
+});
+
+test('a reconnection catches up with no gap or duplicate, keeps typed text, and leaves a reader in place', async ({
+  forum,
+  open,
+}) => {
+  const { id } = await addLiveSession(forum);
+  const [reader, ...writers] = await forum.addPeople(6);
+  await addHistory(forum, id, writers, 120);
+  const send = async (text: string) =>
+    expect(await say(await joined(writers.pop()!, id), id, text)).toEqual({ ok: true });
+  const page = await open(reader!, `/live/room/${id}`);
+  await segment(page, 'Discussion');
+  const log = page.getByRole('log');
+  const texts = log.locator('.said');
+  await send('Before');
+  await expect(log.getByText('Before')).toBeInViewport();
+  await page.getByLabel('Write a message').fill('Half a thought');
+
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Live features need a connection')).toBeVisible();
+  await expect(button(page, 'Send')).toBeDisabled();
+  // The browser's offline switch leaves an open WebSocket alone, so the server drops it.
+  await forum.restart();
+  await send('Missed one');
+  await send('Missed two');
+  const [last] = await reader!.call('GET /messages', { query: { sessionId: id, before: 121, limit: 1 } });
+  await forum.organiser.call('POST /messages/:id/hide', { params: { id: last.id } });
+  const poll = await draftPoll(forum.organiser, id, 'Missed poll');
+  await forum.organiser.call('POST /polls/:id/open', { params: { id: poll.id } });
+  await page.context().setOffline(false);
+  await expect(log.getByText('Missed two')).toBeVisible();
+  await send('After');
+  await expect(log.getByText('After')).toBeInViewport();
+  expect((await texts.allTextContents()).slice(-5).map((text) => text.split('.')[0])).toEqual([
+    'Message 119',
+    'Before',
+    'Missed one',
+    'Missed two',
+    'After',
+  ]);
+  await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+
+  await expect(async () => {
+    await log.evaluate((list) => list.scrollTo(0, 0));
+    await expect(log.getByText('Message 1.')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await send('While reading');
+  await expect(button(page, '1 new message')).toBeVisible();
+  await expect(log.getByText('Message 1.')).toBeInViewport();
+  await button(page, '1 new message').click();
+  await expect(log.getByText('While reading')).toBeInViewport();
+
+  await page.reload();
+  await expect(shown(page, 'Missed poll').first()).toBeVisible();
+  await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+});
