@@ -4,8 +4,7 @@ import { Pacer } from './pacer';
 
 /** As many rows of a dozen columns as fit one statement. */
 const LARGEST = 2000;
-const GATHER_MILLISECONDS_PER_ITEM = 2;
-const LONGEST_GATHER_MILLISECONDS = 40;
+const GATHER_MILLISECONDS = { first: 10, longest: 40 };
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -17,8 +16,8 @@ interface Waiting<Item, Result> {
 type Run<Item, Result> = (key: string, items: Item[]) => Promise<(Result | Refusal)[]>;
 
 /**
- * Calls with the same key share their statements and their commit. A lone call runs at once; the busier
- * a key is, the longer its calls gather. None is answered before its batch has run.
+ * Calls with the same key share their statements and their commit. A lone call runs at once; the longer
+ * a key stays busy, the longer its calls gather. None is answered before its batch has run.
  */
 export class Batches<Item, Result> {
   private readonly lanes = new Map<string, { queue: Waiting<Item, Result>[]; pacer: Pacer }>();
@@ -33,15 +32,16 @@ export class Batches<Item, Result> {
 
   private open(key: string): { queue: Waiting<Item, Result>[]; pacer: Pacer } {
     const queue: Waiting<Item, Result>[] = [];
+    let gather = GATHER_MILLISECONDS.first;
     const pacer: Pacer = new Pacer(
       async () => {
         const batch = queue.splice(0, LARGEST);
         if (queue.length > 0) pacer.request();
-        const gathered =
-          performance.now() +
-          Math.min(LONGEST_GATHER_MILLISECONDS, batch.length * GATHER_MILLISECONDS_PER_ITEM);
+        // Busy lanes keep to one beat, so that on SQLite they share a sync of the disk too.
+        const nextBeat = Math.round(performance.now() / gather + 1) * gather;
+        gather = Math.min(GATHER_MILLISECONDS.longest, 2 * gather);
         await this.settle(key, batch);
-        return gathered - performance.now();
+        return nextBeat - performance.now();
       },
       () => this.lanes.delete(key),
     );

@@ -3,6 +3,7 @@ import { invalid } from '@core/types/errors';
 import { email } from '@core/types/fields';
 import { MINUTE, SECOND, SIGN_IN } from '@core/types/limits';
 import { openContext, type Context, type Product } from '../../lib/context';
+import { keepHeapSmall } from '../../lib/heap';
 import { version } from '../../lib/package-files';
 import type { Settings } from '../../types/settings';
 import { parseInput } from '../../utils/parse-input';
@@ -42,6 +43,7 @@ export const untilStopped = (): Promise<void> =>
   });
 
 export async function serve(ctx: Context): Promise<void> {
+  keepHeapSmall();
   const stopped = untilStopped();
   // Neither a log on a full disk nor one forgotten promise is worth a hall's connections.
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);

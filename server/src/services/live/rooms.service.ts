@@ -48,11 +48,14 @@ export function followRooms(ctx: Context): void {
   admitScreens(ctx, (sessionId) => openRoom(ctx, sessionId).note({ stage: [] }));
 }
 
+const followed = (socket: UserSocket): string[] =>
+  [...socket.rooms].filter((name) => name.startsWith(listenersRoom('')));
+
 /** Takes effect before it first waits, so a `leave` that follows is never overtaken. */
 export async function joinRoom(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
   const name = listenersRoom(sessionId);
   if (!socket.connected) return;
-  if (socket.rooms.size > LIVE_LIMITS.roomsPerSocket && !socket.rooms.has(name)) {
+  if (!socket.rooms.has(name) && followed(socket).length >= LIVE_LIMITS.roomsPerSocket) {
     throw conflict('too_many', 'You follow too many sessions at once. Leave one first.');
   }
   void socket.join(name);
@@ -66,8 +69,7 @@ export async function joinRoom(ctx: Context, socket: UserSocket, sessionId: stri
 }
 
 export function leaveRooms(socket: UserSocket, sessionId?: string): void {
-  const names = sessionId ? [listenersRoom(sessionId)] : [...socket.rooms];
-  for (const name of names) if (name.startsWith(listenersRoom(''))) void socket.leave(name);
+  for (const name of sessionId ? [listenersRoom(sessionId)] : followed(socket)) void socket.leave(name);
 }
 
 export async function changeRoom(
