@@ -41,10 +41,10 @@ export const chat: Migration = {
     await db.schema
       .createTable('mutes')
       .addColumn('sessionId', 'text', ownedBy('sessions.id'))
-      .addColumn('userId', 'text', ownedBy('users.id'))
+      .addColumn('email', 'text', ownedBy('participants.email'))
       .addColumn('byOrganiserId', 'text', linkedTo('users.id'))
       .addColumn('createdAt', 'bigint', required)
-      .addPrimaryKeyConstraint('mutes_key', ['userId', 'sessionId'])
+      .addPrimaryKeyConstraint('mutes_key', ['email', 'sessionId'])
       .execute();
 
     await db.schema

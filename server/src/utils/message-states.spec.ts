@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { hiddenByModerator, reported, restoredByModerator, withdrawn, type Standing } from './message-states';
+import {
+  hiddenByModerator,
+  reportedBy,
+  restoredByModerator,
+  withdrawn,
+  type Standing,
+} from './message-states';
+
+const reported = (message: Standing) => reportedBy(message.reportCount + 1)(message);
 
 it("never lets reports undo a moderator's ruling, nor a deleted message return or outlast its review", () => {
   const steps = fc.array(

@@ -12,12 +12,21 @@ export interface Standing {
 
 export type Transition = (message: Standing) => Partial<Standing>;
 
-/** One more person has reported it. What a moderator has ruled on stays as they left it. */
-export const reported: Transition = ({ state, restored, reportCount: before }) => {
-  const reportCount = before + 1;
-  if (state !== 'visible' || restored) return { reportCount };
-  return { reportCount, needsReview: 1, state: reportCount >= LIVE_LIMITS.reportsToHide ? 'hidden' : state };
-};
+/**
+ * Someone has reported it, and `reporters` accounts now have. Deleted accounts do not add up, since they
+ * may all be one person's. What a moderator has ruled on stays as they left it.
+ */
+export const reportedBy =
+  (reporters: number): Transition =>
+  ({ state, restored, reportCount: before }) => {
+    const reportCount = Math.max(before, reporters);
+    if (state !== 'visible' || restored) return { reportCount };
+    return {
+      reportCount,
+      needsReview: 1,
+      state: reportCount >= LIVE_LIMITS.reportsToHide ? 'hidden' : state,
+    };
+  };
 
 /** Its author deleted it, or their account. Deleting is no way to escape a report. */
 export const withdrawn: Transition = ({ needsReview, reportCount }) =>

@@ -151,7 +151,7 @@ export async function exportChat(db: Db, userId: string): Promise<Record<string,
       messageId,
       createdAt: toIso(createdAt),
     })),
-    mutes: (await selectMutes(db, 'userId', userId)).map(({ sessionId, createdAt }) => ({
+    mutes: (await selectMutes(db, 'users.id', userId)).map(({ sessionId, createdAt }) => ({
       sessionId,
       createdAt,
     })),

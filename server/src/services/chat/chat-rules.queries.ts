@@ -6,22 +6,23 @@ import { authorName } from '../../utils/author-name';
 export async function selectMuted(db: Db, sessionId: string, userIds: string[]): Promise<Set<string>> {
   const rows = await db
     .selectFrom('mutes')
-    .select('userId')
+    .innerJoin('users', 'users.email', 'mutes.email')
+    .select('users.id as userId')
     .where('sessionId', '=', sessionId)
-    .where('userId', 'in', userIds)
+    .where('users.id', 'in', userIds)
     .execute();
   return new Set(rows.map(({ userId }) => userId));
 }
 
 export async function selectMutes(
   db: Db,
-  by: 'sessionId' | 'userId',
+  by: 'sessionId' | 'users.id',
   value: string,
 ): Promise<(Mute & { sessionId: string })[]> {
   const rows = await db
     .selectFrom('mutes')
-    .innerJoin('users', 'users.id', 'mutes.userId')
-    .select(['sessionId', 'userId', 'displayName', 'mutes.createdAt'])
+    .innerJoin('users', 'users.email', 'mutes.email')
+    .select(['sessionId', 'users.id as userId', 'displayName', 'mutes.createdAt'])
     .where(by, '=', value)
     .orderBy('mutes.createdAt', 'desc')
     .execute();
@@ -40,8 +41,8 @@ export async function insertMute(tx: Tx, mute: Tables['mutes']): Promise<void> {
   await tx.insertInto('mutes').values(mute).execute();
 }
 
-export async function deleteMute(tx: Tx, sessionId: string, userId: string): Promise<void> {
-  await tx.deleteFrom('mutes').where('sessionId', '=', sessionId).where('userId', '=', userId).execute();
+export async function deleteMute(tx: Tx, sessionId: string, email: string): Promise<void> {
+  await tx.deleteFrom('mutes').where('sessionId', '=', sessionId).where('email', '=', email).execute();
 }
 
 export async function selectHeldWords(db: Db): Promise<string[]> {

@@ -53,8 +53,8 @@ export async function setMute(
     if (!email) throw notFound('person');
     if ((await selectMuted(tx, sessionId, [userId])).has(userId) === muted) return;
     if (muted)
-      await insertMute(tx, { sessionId, userId, byOrganiserId: actor.id, createdAt: ctx.clock.now() });
-    else await deleteMute(tx, sessionId, userId);
+      await insertMute(tx, { sessionId, email, byOrganiserId: actor.id, createdAt: ctx.clock.now() });
+    else await deleteMute(tx, sessionId, email);
     const [action, verb] = muted ? ['chat.muted', 'Muted'] : ['chat.unmuted', 'Unmuted'];
     await recordAction(ctx, tx, actor, action, `${verb} ${email} in "${title}".`);
     await signalRoom(ctx, tx, sessionId, { desk: [] });

@@ -4,7 +4,7 @@ import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/group-by';
-import { reported, withdrawn, type Transition } from '../../utils/message-states';
+import { reportedBy, withdrawn, type Transition } from '../../utils/message-states';
 import {
   lockRoom,
   moderatedSession,
@@ -14,6 +14,7 @@ import {
 } from '../live/live-sessions.service';
 import { toModerated } from './chat-reads.service';
 import {
+  countReporters,
   insertReport,
   selectMessage,
   selectSentBy,
@@ -59,8 +60,9 @@ export async function reportMessage(ctx: Context, actor: Actor, id: string): Pro
   if (userId === actor.id) throw invalid('This is your own message. You can delete it.');
   if (rev === null) throw notFound('message');
   await ctx.write(async (tx) => {
+    await lockRoom(tx, sessionId);
     const first = await insertReport(tx, { messageId: id, userId: actor.id, createdAt: ctx.clock.now() });
-    if (first) await move(ctx, tx, sessionId, [id], reported);
+    if (first) await move(ctx, tx, sessionId, [id], reportedBy(await countReporters(tx, id)));
   });
 }
 

@@ -118,6 +118,15 @@ export async function insertReport(tx: Tx, report: Tables['messageReports']): Pr
   return row !== undefined;
 }
 
+export async function countReporters(db: Db, messageId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('messageReports')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('messageId', '=', messageId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function selectReports(
   db: Db,
   userIds: string[],

@@ -10,7 +10,7 @@ import {
 } from '../../guards/connection-request';
 import type { Context } from '../../lib/context';
 import { count, resetCounters, waitFor, type Rate } from '../../lib/db/rate-counters';
-import { newId } from '../../lib/ids';
+import { hashSecret, newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { ConnectionRow } from '../../types/tables/people';
@@ -18,20 +18,22 @@ import { requireReachable } from './blocks.service';
 import { refreshConnections, tellOfConnection } from './connection-news.service';
 import * as queries from './connections.queries';
 import { selectPersons } from './persons.queries';
-import { lockPeople, privateCard, toCard } from './persons.service';
+import { getPerson, lockPeople, privateCard, toCard } from './persons.service';
 import { visibleAmong, type Viewer } from './visibility.service';
 
 const REQUESTS: Rate = { limit: PEOPLE_LIMITS.requestsPerDay, window: DAY };
 
 /** The wait is a counter apart from the request, so deleting the request does not lift it. */
 const COOLDOWN: Rate = { limit: 1, window: PEOPLE_LIMITS.waitAfterDecline };
-const cooldownKey = (fromId: string, toId: string): string => `declined:${fromId}:${toId}`;
+/** By the sender's address, so deleting their account does not lift it either. */
+const cooldownKey = (fromEmail: string, toId: string): string => `declined:${hashSecret(fromEmail)}:${toId}`;
 
-export const cooldownLeft = (db: Db, fromId: string, toId: string, now: number): Promise<number> =>
-  waitFor(db, cooldownKey(fromId, toId), COOLDOWN, now);
+export const cooldownLeft = (db: Db, from: Actor, toId: string, now: number): Promise<number> =>
+  waitFor(db, cooldownKey(from.email, toId), COOLDOWN, now);
 
 async function startCooldown(ctx: Context, tx: Tx, { fromUserId, toUserId }: ConnectionRow): Promise<void> {
-  await count(tx, cooldownKey(fromUserId, toUserId), COOLDOWN, ctx.clock.now());
+  const { email } = await getPerson(tx, fromUserId);
+  await count(tx, cooldownKey(email, toUserId), COOLDOWN, ctx.clock.now());
 }
 
 /** Rows as `viewer` sees them. Those with a suspended person wait unseen until the suspension is lifted. */
@@ -63,7 +65,8 @@ export const listConnections = async (ctx: Context, actor: Viewer): Promise<Conn
   present(ctx, ctx.db, actor, await queries.selectConnectionsOf(ctx.db, actor.id));
 
 async function accept(ctx: Context, tx: Tx, row: ConnectionRow): Promise<ConnectionRow> {
-  await resetCounters(tx, [cooldownKey(row.toUserId, row.fromUserId)]);
+  const { email } = await getPerson(tx, row.toUserId);
+  await resetCounters(tx, [cooldownKey(email, row.fromUserId)]);
   await tellOfConnection(ctx, tx, 'accepted', row.toUserId, row.fromUserId);
   return queries.updateState(tx, row.id, 'accepted', ctx.clock.now());
 }
@@ -83,7 +86,7 @@ export function requestConnection(ctx: Context, actor: Actor, toUserId: string):
     }
     const now = ctx.clock.now();
     requireNoOpenConnection(existing);
-    requireCooldownOver(await cooldownLeft(tx, actor.id, toUserId, now));
+    requireCooldownOver(await cooldownLeft(tx, actor, toUserId, now));
     requireRoomForRequest(await queries.countOpenRequests(tx, actor.id));
     const wait = await count(tx, `connection-requests:${actor.id}`, REQUESTS, now);
     if (wait) throw tooSoon('That was many requests for one day. Try again tomorrow.', wait);

@@ -23,7 +23,7 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const [connection, blocks, wait] = await Promise.all([
     selectBetween(ctx.db, actor.id, id),
     selectBlocksBetween(ctx.db, actor.id, id),
-    cooldownLeft(ctx.db, actor.id, id, now),
+    cooldownLeft(ctx.db, actor, id, now),
   ]);
   const isMe = id === actor.id;
   const shared = connection?.state === 'accepted' && person.shareContact === 1;

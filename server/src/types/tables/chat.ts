@@ -20,6 +20,7 @@ export interface ChatTables {
     createdAt: number;
   };
   messageReports: { messageId: string; userId: string; createdAt: number };
-  mutes: { sessionId: string; userId: string; byOrganiserId: string | null; createdAt: number };
+  /** By address, so that deleting the account and signing in again does not lift one. */
+  mutes: { sessionId: string; email: string; byOrganiserId: string | null; createdAt: number };
   heldWords: { word: string; position: number };
 }
