@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 
 await rm('dist/server', { recursive: true, force: true });
 await build({
-  entryPoints: ['server/src/main.ts', 'server/src/worker.ts'],
+  entryPoints: ['server/src/main.ts', 'server/src/worker.ts', 'server/src/image-worker.ts'],
   outdir: 'dist/server',
   tsconfig: 'server/tsconfig.json',
   bundle: true,

@@ -29,7 +29,12 @@ export const TEXT_LIMITS = {
 } as const;
 
 export const SIZE_LIMITS = {
+  /** A body that only organisers may send, any other body, and the `options` beside a file. */
   jsonBytes: MEGABYTE,
+  participantJsonBytes: 64 * 1024,
+  optionsBytes: 128 * 1024,
+  /** All the files that one node is receiving or working on. */
+  heldUploadBytes: 200 * MEGABYTE,
   socketMessageBytes: 16 * 1024,
   importBytes: 50 * MEGABYTE,
   imageBytes: 20 * MEGABYTE,

@@ -1,10 +1,13 @@
 import { parentPort, Worker, workerData } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import { Refusal, tooLarge, type ErrorBody } from '@core/types/errors';
 import { MINUTE } from '@core/types/limits';
 import { workerFile } from './package-files';
 
 const HEAP_MEGABYTES = 1024;
 const LONGEST_RUN = 2 * MINUTE;
+/** One worker at a time, so that their heaps do not add up. */
+const inTurn = pLimit(1);
 
 /** Pure work on values that can be cloned. A Buffer arrives as a Uint8Array. */
 export type WorkerTask = (input: never, progress: (fraction: number) => void) => unknown;
@@ -16,6 +19,14 @@ type Message = { progress: number } | { result: unknown } | { status: number; re
  * Name the task's type with `import type`, which keeps its libraries out of the server's memory.
  */
 export function runInWorker<Task extends WorkerTask>(
+  name: string,
+  input: Parameters<Task>[0],
+  onProgress?: (fraction: number) => void,
+): Promise<Awaited<ReturnType<Task>>> {
+  return inTurn(() => startWorker<Task>(name, input, onProgress));
+}
+
+function startWorker<Task extends WorkerTask>(
   name: string,
   input: Parameters<Task>[0],
   onProgress?: (fraction: number) => void,
@@ -40,7 +51,7 @@ export function runInWorker<Task extends WorkerTask>(
     });
   }).finally(() => {
     clearTimeout(timer);
-    void worker.terminate();
+    return worker.terminate();
   });
 }
 

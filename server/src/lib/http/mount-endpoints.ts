@@ -2,11 +2,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { contract } from '@core/types/contract';
 import type { Access, Endpoint, Method } from '@core/types/endpoint';
 import { notFound } from '@core/types/errors';
+import { SIZE_LIMITS } from '@core/types/limits';
 import type { Actor } from '../../types/actor';
 import { parseInput } from '../../utils/parse-input';
 import type { Context } from '../context';
 import { JsonAnswer, sendFile, type FileAnswer } from './answers';
 import { readUpload } from './read-upload';
+import { UploadRoom, type Hold } from './upload-room';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,8 +16,8 @@ declare module 'fastify' {
   }
 }
 
-/** Gives the caller if they have the access, and refuses otherwise. It runs before the body is read. */
-export type Admit = (access: Access, token: string | undefined, method: string) => Promise<Actor | null>;
+/** Gives the caller if they have the access, and refuses otherwise. An action counts towards their rate. */
+export type Admit = (access: Access, token: string | undefined, isAction: boolean) => Promise<Actor | null>;
 
 type Handler = (ctx: Context, call: Record<string, unknown>) => unknown;
 
@@ -26,14 +28,23 @@ export const splitKey = (key: string): [method: Method, path: string] => key.spl
 export const statusOf = ({ status, response, file }: Endpoint): number =>
   status ?? (response || file ? 200 : 204);
 
-async function readCall(endpoint: Endpoint, request: FastifyRequest): Promise<Record<string, unknown>> {
+const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
+async function readCall(
+  endpoint: Endpoint,
+  request: FastifyRequest,
+  admit: Admit,
+  hold?: Hold,
+): Promise<Record<string, unknown>> {
   const params = request.params as Record<string, string>;
   if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
   const query = endpoint.query && parseInput(endpoint.query, { ...(request.query as object) });
-  const upload = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
+  const upload = endpoint.upload && hold && (await readUpload(request, endpoint.upload.maxBytes, hold));
   const body = endpoint.body && parseInput(endpoint.body, (upload ? upload.options : request.body) ?? {});
   return {
-    actor: request.actor,
+    // A body may take minutes to arrive, and the token may have ended meanwhile.
+    actor: request.method === 'GET' ? request.actor : await admit(endpoint.access, tokenOf(request), false),
     params,
     query,
     body,
@@ -56,6 +67,7 @@ function answer(endpoint: Endpoint, result: unknown, request: FastifyRequest, re
 
 /** Serves each feature's routes under `/api`, with the access and schemas that the contract declares. */
 export function mountEndpoints(ctx: Context, http: FastifyInstance, admit: Admit): void {
+  const uploads = new UploadRoom();
   http.decorateRequest('actor', null);
   for (const [key, handler] of ctx.features.flatMap(({ routes = {} }) => Object.entries<unknown>(routes))) {
     const endpoint = endpoints[key] as Endpoint;
@@ -63,18 +75,17 @@ export function mountEndpoints(ctx: Context, http: FastifyInstance, admit: Admit
     http.route({
       method,
       url: `/api${path}`,
+      bodyLimit: endpoint.access === 'organiser' ? SIZE_LIMITS.jsonBytes : SIZE_LIMITS.participantJsonBytes,
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now());
-        const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        request.actor = await admit(endpoint.access, token, method);
+        request.actor = await admit(endpoint.access, tokenOf(request), method !== 'GET');
       },
       async handler(request, reply) {
-        return answer(
-          endpoint,
-          await (handler as Handler)(ctx, await readCall(endpoint, request)),
-          request,
-          reply,
-        );
+        const run = async (hold?: Hold): Promise<unknown> =>
+          (handler as Handler)(ctx, await readCall(endpoint, request, admit, hold));
+        const { upload } = endpoint;
+        const result = await (upload ? uploads.lend(request.actor?.id ?? '', upload.maxBytes, run) : run());
+        return answer(endpoint, result, request, reply);
       },
     });
   }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type {
   AgendaImportQuery,
   AgendaImportReport,
@@ -21,7 +22,7 @@ import { readStoredProgramme } from './stored-programme.service';
 
 const ATTEMPTS = 4;
 
-const queue = perContext(() => ({ last: Promise.resolve() as Promise<unknown> }));
+const inTurn = perContext(() => pLimit(1));
 
 export const listSources = (ctx: Context): Promise<ImportSource[]> => selectSources(ctx.db);
 
@@ -78,17 +79,12 @@ async function planAndApply(
   );
 }
 
-/** One at a time on each node, which bounds the memory of workers and spares imports from planning twice. */
+/** One at a time on each node, which spares imports from planning twice. */
 export function importAgenda(
   ctx: Context,
   actor: Actor,
   file: Upload,
   query: AgendaImportQuery,
 ): Promise<AgendaImportReport> {
-  const report = queue(ctx).last.then(() => planAndApply(ctx, actor, file, query));
-  queue(ctx).last = report.then(
-    () => undefined,
-    () => undefined,
-  );
-  return report;
+  return inTurn(ctx)(() => planAndApply(ctx, actor, file, query));
 }

@@ -30,10 +30,10 @@ export async function startServer(ctx: Context): Promise<number> {
   await ctx.realtime.attach(http.server, ctx.store, ctx.report);
   ctx.onStop(() => ctx.realtime.close());
   mountSockets(ctx, rate);
-  mountEndpoints(ctx, http, async (access, token, method) => {
+  mountEndpoints(ctx, http, async (access, token, isAction) => {
     if (!needsToken(access)) return null;
     const actor = requireAccess(access, await authenticate(ctx, token));
-    if (method !== 'GET') rate.require(actor, ctx.clock.now());
+    if (isAction) rate.require(actor, ctx.clock.now());
     return actor;
   });
   for (const feature of ctx.features) await feature.start?.(ctx, http);

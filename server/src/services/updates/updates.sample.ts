@@ -51,7 +51,7 @@ const NEWS = [
 ];
 
 export async function addSampleNews(ctx: Context, { now }: SampleForum): Promise<void> {
-  const picture = await encodeImage(Buffer.from(HARBOUR_AT_DUSK), { maxEdge: 1200 });
+  const picture = await encodeImage(HARBOUR_AT_DUSK, { maxEdge: 1200 });
   await ctx.write(async (tx) => {
     for (const { ago, pinned = false, image, title, body } of NEWS) {
       const imageId = image ? await storeImage(tx, picture) : null;

@@ -52,7 +52,7 @@ export async function addSampleFloors(ctx: Context): Promise<void> {
 ${spaces.map((space) => drawSpace(space, roomIds.has(space[0]))).join('')}
 <rect x="60" y="60" width="880" height="880" fill="none" stroke="#14181f" stroke-width="12"/></svg>`;
     const { id: floorId } = await addFloor(ctx, { name });
-    await replacePlan(ctx, floorId, Buffer.from(plan), 1400);
+    await replacePlan(ctx, floorId, plan, 1400);
     const patch = spaces.flatMap(([room, x, y, width, height]) => {
       const id = roomIds.get(room);
       return id ? { id, floorId, x: (x + width / 2) / WIDTH, y: (y + height / 2) / HEIGHT } : [];

@@ -4,7 +4,7 @@ import { notFound } from '@core/types/errors';
 import type { Context } from '../../lib/context';
 import { arrange, nextPlace } from '../../lib/db/arranged';
 import { newId } from '../../lib/ids';
-import { encodeImage } from '../../lib/images';
+import { encodeImage, type ImageSource } from '../../lib/images';
 import type { Tx } from '../../types/database';
 import { lockAgenda } from '../agenda/agenda-access.service';
 import { changeRooms, readRooms } from '../agenda/rooms.service';
@@ -42,10 +42,10 @@ export function changeFloor(ctx: Context, id: string, patch: Partial<FloorInput>
 export async function replacePlan(
   ctx: Context,
   id: string,
-  bytes: Buffer,
+  source: ImageSource,
   maxEdge = PLAN_EDGE,
 ): Promise<Floor> {
-  const image = await encodeImage(bytes, { maxEdge });
+  const image = await encodeImage(source, { maxEdge });
   return ctx.write(async (tx) => {
     await deleteImage(tx, (await updateFloor(tx, id, {}))?.imageId ?? null);
     const plan = { imageId: await storeImage(tx, image), aspectRatio: image.width / image.height };

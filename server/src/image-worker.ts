@@ -1,0 +1,19 @@
+// Encodes one image, in a process that ends itself before it takes too much memory.
+import type { Refusal } from '@core/types/errors';
+import { toWebp } from './lib/image-codec';
+import type { ImageOrder, ImageOutcome } from './types/image';
+
+const MOST_BYTES = 512 * 1024 * 1024;
+
+// An ordinary exit would wait for the decoder's threads.
+const die = (): void => void process.kill(process.pid, 'SIGKILL');
+
+setInterval(() => process.memoryUsage.rss() > MOST_BYTES && die(), 20);
+process.once('disconnect', die);
+process.once('message', ({ bytes, shape }: ImageOrder) => {
+  const answer = (outcome: ImageOutcome): unknown => process.send?.(outcome);
+  toWebp(bytes, shape).then(
+    (image) => answer({ image }),
+    ({ status, body }: Refusal) => answer({ status, refusal: body }),
+  );
+});

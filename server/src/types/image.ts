@@ -1,0 +1,22 @@
+import type { ErrorBody } from '@core/types/errors';
+
+export interface EncodedImage {
+  data: Buffer;
+  width: number;
+  height: number;
+}
+
+export interface ImageShape {
+  /** The longest side, in pixels. */
+  maxEdge: number;
+  /** Crop to a square. */
+  square?: boolean;
+}
+
+/** What the image worker is sent, and what it answers. */
+export interface ImageOrder {
+  bytes: Buffer;
+  shape: ImageShape;
+}
+
+export type ImageOutcome = { image: EncodedImage } | { status: number; refusal: ErrorBody };
