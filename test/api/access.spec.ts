@@ -71,7 +71,10 @@ async function attempt(caller: Client, name: CallName, input: Input) {
 }
 
 it('has a case and one handler for every endpoint and event, and agrees with the contract on access', () => {
-  const declared = Object.entries({ ...contract, ...clientEvents }).map(([name, { access }]) => [name, access]);
+  const declared = Object.entries({ ...contract, ...clientEvents }).map(([name, { access }]) => [
+    name,
+    access,
+  ]);
   const handled = product.features.flatMap(({ routes, socketEvents }) =>
     Object.keys({ ...routes, ...socketEvents }),
   );
@@ -126,7 +129,10 @@ describe('access', () => {
       const place = name === 'POST /setup' ? await ownForum({ forum: null }) : forum;
       const { scene, outsiders, insiders } = shared;
       const input = await prepare(place === forum ? scene : new Scene(place), scene.owner);
-      const guess = { params: { id: 'x'.repeat(32), secret: 'x'.repeat(43) }, body: input.body && { ...input.body, token: 'x'.repeat(43) } };
+      const guess = {
+        params: { id: 'x'.repeat(32), secret: 'x'.repeat(43) },
+        body: input.body && { ...input.body, token: 'x'.repeat(43) },
+      };
       for (const [who, { token }] of Object.entries({ ...outsiders, ...insiders })) {
         expect(await attempt(place.client(token), name, guess), who).toMatch(/^40[034] (?!invalid$)/);
       }

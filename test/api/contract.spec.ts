@@ -69,7 +69,11 @@ let [organiser, ann, ben, cem] = [nobody, nobody, nobody, nobody];
 
 async function signIn(proof: object, displayName: string) {
   const answer = await nobody.ok('POST', '/auth/verify', proof);
-  expect(answer).toMatchObject({ accessToken: text, user: { id, email: text, role: text }, firstSignIn: true });
+  expect(answer).toMatchObject({
+    accessToken: text,
+    user: { id, email: text, role: text },
+    firstSignIn: true,
+  });
   const person = script(answer.accessToken, answer.user);
   expect(await person.ok('PATCH', '/me', { displayName })).toMatchObject({ id, displayName });
   return person;
@@ -97,7 +101,8 @@ beforeAll(async () => {
   const { token } = signInParts((await runCommand(['sign-in', 'olive@example.org'], env)).output);
   organiser = await signIn({ token }, 'Olive');
 
-  const list = 'email,role\n Ann@Example.org ,\nBen <ben@example.org>,speaker\ncem@example.org,partner\nnonsense,\n';
+  const list =
+    'email,role\n Ann@Example.org ,\nBen <ben@example.org>,speaker\ncem@example.org,partner\nnonsense,\n';
   expect(await organiser.ok('POST', '/import/participants', upload(list))).toMatchObject({
     ...{ imported: 3, skipped: 1 },
     problems: [{ row: 5, reason: text }],
@@ -159,7 +164,10 @@ it('imports and edits the agenda, and tells bookmarkers', async () => {
     { id, name: 'Hall' },
     { id, name: 'Ada' },
   ]);
-  expect(sessions).toMatchObject([{ title: 'One', roomId: room.id, speakerIds: [speaker.id] }, { title: 'Two' }]);
+  expect(sessions).toMatchObject([
+    { title: 'One', roomId: room.id, speakerIds: [speaker.id] },
+    { title: 'Two' },
+  ]);
   expect(JSON.stringify(sessions)).not.toContain('Long text');
 
   const session = await addSession(30 * MINUTE, { description: 'Welcome', track: 'Main', roomId: room.id });
@@ -177,7 +185,9 @@ it('imports and edits the agenda, and tells bookmarkers', async () => {
   await last('session:changed').toMatchObject({ sessions: [{ id: session.id, title: 'Opening' }] });
   expect(await ann.get('/sessions')).toContainEqual(expect.objectContaining({ status: 'cancelled' }));
   const { pushAlias } = await ann.get('/me');
-  await expect.poll(() => oneSignal.shownTo(pushAlias)).toMatchObject([{ title: 'Session changed: Opening' }]);
+  await expect
+    .poll(() => oneSignal.shownTo(pushAlias))
+    .toMatchObject([{ title: 'Session changed: Opening' }]);
 });
 
 it('runs polls, questions and the discussion', async () => {
@@ -186,9 +196,15 @@ it('runs polls, questions and the discussion', async () => {
   const [hall, sender] = [await ben.listen(sessionId), await ann.listen(sessionId)];
 
   const draft = { sessionId, question: 'Which?', options: [{ text: 'A' }, { text: 'B' }, { text: 'C' }] };
-  const [poll, second] = [await organiser.ok('POST', '/polls', draft), await organiser.ok('POST', '/polls', draft)];
+  const [poll, second] = [
+    await organiser.ok('POST', '/polls', draft),
+    await organiser.ok('POST', '/polls', draft),
+  ];
   expect(poll).toMatchObject({ ...draft, id, state: 'draft', options: [{ id }, { id }, { id }] });
-  expect(await organiser.ok('POST', `/polls/${poll.id}/open`)).toMatchObject({ state: 'open', openedAt: time });
+  expect(await organiser.ok('POST', `/polls/${poll.id}/open`)).toMatchObject({
+    state: 'open',
+    openedAt: time,
+  });
   expect(await organiser.send('POST', `/polls/${second.id}/open`)).toMatchObject(refused(409));
   const [a, b, c] = poll.options.map((option: any) => option.id);
   await ann.ok('PUT', `/polls/${poll.id}/vote`, { optionId: b });
@@ -235,7 +251,13 @@ it('finds and connects people', async () => {
   expect(JSON.stringify(found)).not.toMatch(/pushAlias|@example/);
 
   const request = await ann.ok('POST', '/connections', { toUserId: ben.id });
-  expect(request).toMatchObject({ id, fromUserId: ann.id, toUserId: ben.id, state: 'pending', createdAt: time });
+  expect(request).toMatchObject({
+    id,
+    fromUserId: ann.id,
+    toUserId: ben.id,
+    state: 'pending',
+    createdAt: time,
+  });
   await ben.ok('POST', `/connections/${request.id}/accept`);
   expect(await ann.get('/connections')).toMatchObject([{ state: 'accepted', respondedAt: time }]);
 
@@ -246,10 +268,22 @@ it('finds and connects people', async () => {
 });
 
 it('arranges meetings', async () => {
-  const slot = { inviteeId: cem.id, start: `${day(1)}T14:00:00.000Z`, durationMin: 30, meetingPoint: 'Foyer' };
+  const slot = {
+    inviteeId: cem.id,
+    start: `${day(1)}T14:00:00.000Z`,
+    durationMin: 30,
+    meetingPoint: 'Foyer',
+  };
   const first = await ann.ok('POST', '/meetings', { ...slot, note: 'Coffee?' });
   const second = await ben.ok('POST', '/meetings', slot);
-  expect(first).toMatchObject({ ...slot, id, requesterId: ann.id, note: 'Coffee?', state: 'pending', updatedAt: time });
+  expect(first).toMatchObject({
+    ...slot,
+    id,
+    requesterId: ann.id,
+    note: 'Coffee?',
+    state: 'pending',
+    updatedAt: time,
+  });
   await cem.ok('POST', `/meetings/${first.id}/accept`);
   expect(await cem.send('POST', `/meetings/${second.id}/accept`)).toEqual({
     status: 409,
@@ -257,7 +291,10 @@ it('arranges meetings', async () => {
   });
   await cem.ok('POST', `/meetings/${second.id}/decline`);
   await ann.ok('POST', `/meetings/${first.id}/cancel`);
-  expect((await cem.get('/meetings')).map(({ state }: any) => state).sort()).toEqual(['cancelled', 'declined']);
+  expect((await cem.get('/meetings')).map(({ state }: any) => state).sort()).toEqual([
+    'cancelled',
+    'declined',
+  ]);
 });
 
 it('publishes announcements, floors and essentials', async () => {

@@ -65,7 +65,9 @@ export class Scene {
   }
 
   async closeAllPolls() {
-    for (const { id, state } of await this.host.call('GET /polls', { query: { sessionId: this.sessionId } })) {
+    for (const { id, state } of await this.host.call('GET /polls', {
+      query: { sessionId: this.sessionId },
+    })) {
       if (state === 'open') await this.host.call('POST /polls/:id/close', { params: { id } });
     }
   }
@@ -109,7 +111,11 @@ export class Scene {
   /** The terms of a meeting on the last day, later each time. */
   freeSlot() {
     const start = Date.parse('2027-05-05T08:00:00+02:00') + (this.slots++ % 48) * 15 * 60_000;
-    return { start: new Date(start).toISOString(), durationMin: 15, meetingPoint: SCENE_FORUM.meetingPoints[0] };
+    return {
+      start: new Date(start).toISOString(),
+      durationMin: 15,
+      meetingPoint: SCENE_FORUM.meetingPoints[0],
+    };
   }
 
   async personReport() {

@@ -43,7 +43,11 @@ const draft: Make = (scene) => scene.draftPoll();
 const approved: Make = (scene) => scene.approvedQuestion();
 const message: Make = (scene) => scene.message();
 const requestToOwner: Make = (scene) => scene.connectionRequestTo(scene.owner);
-const delayOf = async (scene: Scene) => ({ sessionId: (await scene.session()).id, mode: 'extend', minutes: 5 });
+const delayOf = async (scene: Scene) => ({
+  sessionId: (await scene.session()).id,
+  mode: 'extend',
+  minutes: 5,
+});
 const muteOf: Prepare = async (scene) => ({
   params: { sessionId: scene.sessionId, userId: (await scene.person()).id },
 });
@@ -90,7 +94,9 @@ const signedIn: Calls = {
   'GET /meetings/slots': ({ moderator, owner }, caller) => ({
     query: { inviteeId: (caller === owner ? moderator : owner).id },
   }),
-  'POST /meetings': async (scene) => ({ body: { ...scene.freeSlot(), inviteeId: (await scene.person()).id } }),
+  'POST /meetings': async (scene) => ({
+    body: { ...scene.freeSlot(), inviteeId: (await scene.person()).id },
+  }),
   'POST /meetings/seen': sending({ body: { upTo: SCENE_TIME } }),
   'PATCH /me': sending({ body: { bio: 'Hello' } }),
   'PUT /me/photo': sending(file),
@@ -146,7 +152,8 @@ const owner: Calls = {
   'POST /meetings/:id/decline': on(meetingWithOwner),
   'POST /meetings/:id/cancel': on(meetingWithOwner),
   'GET /meetings/:id/slots': on(meetingWithOwner),
-  'POST /meetings/:id/propose': (scene, caller) => on(meetingWithOwner, { body: scene.freeSlot() })(scene, caller),
+  'POST /meetings/:id/propose': (scene, caller) =>
+    on(meetingWithOwner, { body: scene.freeSlot() })(scene, caller),
 };
 
 const moderator: Calls = {
@@ -228,7 +235,9 @@ const organiser: Calls = {
   'GET /live/:sessionId/stage-links': inSession('params'),
   'POST /live/:sessionId/stage-links': inSession('params'),
   'DELETE /stage-links/:id': on(async (scene) =>
-    scene.host.call('POST /live/:sessionId/stage-links', { params: { sessionId: (await scene.session()).id } }),
+    scene.host.call('POST /live/:sessionId/stage-links', {
+      params: { sessionId: (await scene.session()).id },
+    }),
   ),
   'POST /announcements': sending({ body: { title: 'News' } }),
   'POST /announcements/with-image': sending({ body: { title: 'News' }, ...file }),
@@ -254,7 +263,11 @@ const BY_ACCESS: Record<Access, Calls> = {
 
 /** Every endpoint and event. Who may call each is stated here a second time, so that a slip in the contract shows. */
 export const VALID_CALLS = Object.entries(BY_ACCESS).flatMap(([access, calls]) =>
-  Object.entries(calls).map(([name, prepare]) => ({ name: name as CallName, access: access as Access, prepare })),
+  Object.entries(calls).map(([name, prepare]) => ({
+    name: name as CallName,
+    access: access as Access,
+    prepare,
+  })),
 );
 
 /** These end their caller's token. */

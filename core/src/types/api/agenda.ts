@@ -77,7 +77,12 @@ export type Session = z.infer<typeof session>;
 export const speakerRecord = speaker.extend({ bio: z.string(), email: z.string().nullable() });
 export type SpeakerRecord = z.infer<typeof speakerRecord>;
 
-export const bookmark = z.object({ sessionId: z.string(), createdAt: instant, seenVersion: instant });
+export const bookmark = z.object({
+  userId: z.string(),
+  sessionId: z.string(),
+  createdAt: instant,
+  seenVersion: instant,
+});
 export type Bookmark = z.infer<typeof bookmark>;
 
 /** A session that was deleted while this person had it bookmarked. */

@@ -6,7 +6,7 @@ import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { announcePeople, usersChanged } from './people-changes.service';
 import { deleteLinks, deleteTokens, insertToken } from './tokens.queries';
-import { ensureUser, selectMe, selectRegistration, selectUserIds } from './users.queries';
+import { ensureUser, selectMe, selectRegistration, selectUserIds, updateUser } from './users.queries';
 
 /** Signs a registered address in, and makes its account the first time. The caller has checked the proof. */
 export async function startSession(
@@ -23,11 +23,13 @@ export async function startSession(
   return { accessToken, user: (await selectMe(tx, id)) as Me, firstSignIn: created };
 }
 
-/** Ends every token, socket and unspent link of an address. */
+/** Ends every token, socket, push and unspent link of an address. */
 export async function revokeAccess(ctx: Context, tx: Tx, email: string): Promise<void> {
   await deleteLinks(tx, email);
   for (const userId of await selectUserIds(tx, [email])) {
     await deleteTokens(tx, userId);
+    // Phones that were signed in keep the old alias.
+    await updateUser(tx, userId, { pushAlias: newSecret() });
     for (const feature of ctx.features) await feature.onAccessRevoked?.(tx, userId);
     await ctx.bus.publish(tx, usersChanged, [userId]);
   }

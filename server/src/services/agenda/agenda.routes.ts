@@ -74,6 +74,7 @@ export const agenda: Feature = {
     // Only an account shows on a speaker.
     if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
   },
+  givesPowerTo: async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0,
   eraseEveryone: async (ctx, tx) => publishSpeakers(ctx, tx, await selectLinkedSpeakerIds(tx)),
   exportPerson: async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) }),
   sample: addSampleAgenda,

@@ -6,7 +6,8 @@ import type { AgendaTables } from '../../types/tables/agenda';
 
 type BookmarkRow = AgendaTables['bookmarks'];
 
-const toBookmark = ({ sessionId, createdAt, seenVersion }: BookmarkRow): Bookmark => ({
+const toBookmark = ({ userId, sessionId, createdAt, seenVersion }: BookmarkRow): Bookmark => ({
+  userId,
   sessionId,
   createdAt: toIso(createdAt),
   seenVersion: toIso(seenVersion),

@@ -10,6 +10,7 @@ import type { Db, Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/patches';
 import { peopleChanged } from '../account/people-changes.service';
 import { deleteImage, imageUrl, storeImage } from '../images/images.service';
+import { endDeskSignIns } from '../participants/list-changes.service';
 import { recordChanges } from '../sync/changes.service';
 import { lockAgenda, seesAgenda } from './agenda-access.service';
 import { changeSessions } from './session-changes.service';
@@ -59,6 +60,9 @@ export async function changeSpeakers(
   const speakers = [...created, ...revised.map(({ after }) => after)];
   await upsertRows(tx, 'speakers', speakers);
   await publishSpeakers(ctx, tx, idsOf(speakers));
+  // A linked speaker moderates their sessions.
+  const linked = [...created, ...relinked.map(({ after }) => after)].flatMap(({ email }) => email ?? []);
+  await endDeskSignIns(ctx, tx, linked, 'helper');
   await peopleChanged(ctx, tx, emails);
 }
 

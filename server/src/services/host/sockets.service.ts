@@ -19,10 +19,10 @@ type Handler = (
 ) => object | undefined | Promise<object | undefined>;
 
 /** A socket whose token ended is dismissed. One whose role changed reconnects, and joins what it now may. */
-async function recheck(ctx: Context, socket: UserSocket): Promise<void> {
+async function recheck(ctx: Context, socket: UserSocket, ifUnchanged?: () => void): Promise<void> {
   const actor = await authenticate(ctx, socket.data.token).catch(() => undefined);
   if (actor === null) socket.disconnect(true);
-  else if (actor?.role === socket.data.actor.role) socket.emit('me:changed');
+  else if (actor?.role === socket.data.actor.role) ifUnchanged?.();
   else socket.conn.close();
 }
 
@@ -31,7 +31,9 @@ function followAccounts(ctx: Context): void {
   // The cache must hear of a change before the sockets ask it.
   actorCache(ctx);
   ctx.bus.on(usersChanged, (userIds) => {
-    for (const socket of userIds.flatMap((id) => ctx.realtime.localSocketsOf(id))) void recheck(ctx, socket);
+    for (const socket of userIds.flatMap((id) => ctx.realtime.localSocketsOf(id))) {
+      void recheck(ctx, socket, () => socket.emit('me:changed'));
+    }
   });
   // Events from other nodes were lost too, and reconnecting is how clients catch up.
   ctx.bus.on(signalsLost, () => io.sockets.sockets.forEach((socket) => socket.conn.close()));
@@ -72,6 +74,8 @@ export function mountSockets(ctx: Context, rate: ActionRate): void {
     Object.assign(socket.conn, { request: null });
     socket.handshake.headers = {};
     void socket.join(userRoom(socket.data.actor.id));
+    // A change since the handshake found no socket to tell.
+    void recheck(ctx, socket);
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge =
         typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;

@@ -2,13 +2,7 @@ import { signalsLost } from '../../lib/bus';
 import type { Feature } from '../../lib/context';
 import { addSampleModerators } from './live.sample';
 import { getDesk, getQueue } from './moderation.service';
-import {
-  assignModerator,
-  listModerators,
-  moderatesAnything,
-  myDuties,
-  removeModerator,
-} from './moderators.service';
+import { assignModerator, listModerators, isAssigned, myDuties, removeModerator } from './moderators.service';
 import { changeRoom, followRooms, joinRoom, leaveRooms } from './rooms.service';
 import { getMyLive, getSnapshot } from './snapshots.service';
 import { createStageLink, listStageLinks, revokeStageLink } from './stage-links.service';
@@ -44,7 +38,7 @@ export const live: Feature = {
     followRooms(ctx);
     watchers(ctx).start();
   },
-  givesPowerTo: (db, { email }) => moderatesAnything(db, email),
+  givesPowerTo: (db, { email }) => isAssigned(db, email),
   // Every room loses everything at once, so every node and every device starts afresh.
   eraseEveryone: (ctx, tx) => ctx.bus.publish(tx, signalsLost, null),
   sample: addSampleModerators,

@@ -79,9 +79,5 @@ export async function myDuties(ctx: Context, actor: Actor): Promise<{ all: boole
 }
 
 /** An assignment counts even while its room or track has no session. */
-export async function moderatesAnything(db: Db, email: string): Promise<boolean> {
-  return (
-    (await selectAssignments(db, { email })).length > 0 ||
-    (await selectModeratedSessionIds(db, email)).length > 0
-  );
-}
+export const isAssigned = async (db: Db, email: string): Promise<boolean> =>
+  (await selectAssignments(db, { email })).length > 0;

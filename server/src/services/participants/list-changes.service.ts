@@ -8,7 +8,6 @@ import { revokeAccess } from '../account/sessions.service';
 import { getForum } from '../forum/forum.service';
 import { queueMail } from '../mail/mail.service';
 import {
-  renewPushAlias,
   selectActiveOrganisers,
   selectEmailsByIds,
   selectRegistrants,
@@ -50,7 +49,6 @@ export async function indexList(ctx: Context): Promise<void> {
 
 /** Ends every token, socket, link and push of an address. */
 export async function cutOff(ctx: Context, tx: Tx, email: string): Promise<void> {
-  await renewPushAlias(tx, email);
   await updateRegistrant(tx, email, { deskSignInBy: null });
   await revokeAccess(ctx, tx, email);
 }

@@ -4,7 +4,6 @@ import type { Role } from '@core/types/fields';
 import { searchWords } from '@core/utils/fold-text';
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { contains } from '../../lib/db/contains';
-import { newSecret } from '../../lib/ids';
 import type { Db, Tables, Tx } from '../../types/database';
 import type { Registrant } from '../../types/participant-list';
 import { chunks } from '../../utils/chunks';
@@ -117,11 +116,6 @@ export async function updateRegistrant(
 
 export async function deleteRegistrants(tx: Tx, emails: string[]): Promise<void> {
   await tx.deleteFrom('participants').where('email', 'in', emails).execute();
-}
-
-/** Phones that were signed in before keep the old alias, and so get no more pushes. */
-export async function renewPushAlias(tx: Tx, email: string): Promise<void> {
-  await tx.updateTable('users').set({ pushAlias: newSecret() }).where('email', '=', email).execute();
 }
 
 export async function selectSuspended(db: Db, emails: string[]): Promise<Set<string>> {

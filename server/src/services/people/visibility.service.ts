@@ -3,6 +3,7 @@ import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
 import { chunks } from '../../utils/chunks';
 import { isReviewer } from '../../utils/desk-text';
+import { seesAgenda } from '../agenda/agenda-access.service';
 import type { PersonRow } from './persons.queries';
 
 export type Viewer = Pick<Actor, 'id' | 'role'>;
@@ -23,9 +24,10 @@ export async function visibleAmong(
   if (viewer.role === 'organiser') return new Set(people.map(({ id }) => id));
   const visible = new Set([viewer.id]);
   const hidden: string[] = [];
+  const seesSpeakers = await seesAgenda(ctx, viewer);
   for (const person of people) {
     if (person.suspendedAt !== null) continue;
-    if (isListed(person) || person.speakerId !== null) visible.add(person.id);
+    if (isListed(person) || (seesSpeakers && person.speakerId !== null)) visible.add(person.id);
     else hidden.push(person.id);
   }
   for (const ids of chunks(hidden)) {

@@ -17,6 +17,7 @@ import {
   tellPerson,
   visibleSession,
 } from '../live/live-sessions.service';
+import { lockPeople } from '../people/persons.service';
 import { asSeenBy } from './question-reads.service';
 import {
   deleteQuestionRow,
@@ -52,6 +53,7 @@ export async function askQuestion(ctx: Context, actor: Actor, input: NewQuestion
   const { sessionId, text, anonymous, clientId = null } = input;
   const session = await visibleSession(ctx, actor, sessionId);
   const id = await ctx.write(async (tx) => {
+    await lockPeople(tx, [actor.id]);
     const asked = await selectOwnRows(tx, sessionId, actor.id);
     const resent = clientId && asked.find((row) => row.clientId === clientId);
     if (resent) return resent.id;
