@@ -1,13 +1,21 @@
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
+import { chromium } from '@playwright/test';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { appLinks } from '@core/utils/app-links';
+import { launchOptions } from '../browser/support/chromium';
+import { waitUntilSavedForOffline } from '../browser/support/helpers';
+import { newDevice } from '../browser/support/open-app';
 import { startBalancer } from '../support/balancer';
+import type { Client } from '../support/client';
 import { runCommand } from '../support/command';
+import type { TestForum } from '../support/forum';
 import { freePort } from '../support/free-port';
+import { draftPoll } from '../support/live';
 import { createDatabase, findPostgres, startPostgres } from '../support/postgres';
 import { signInParts } from '../support/smtp';
-import { hallOptions, prepareHall } from '../support/steady-load/hall';
+import { hallOptions, prepareHall, type Hall } from '../support/steady-load/hall';
 import { SteadyLoad } from '../support/steady-load/steady-load';
 import { ownForum } from '../support/use-forum';
 
@@ -15,12 +23,30 @@ const PEOPLE = 45;
 const PACE = { vote: 500, bookmark: 1000, message: 5000, meeting: 4000 };
 const SLOWLY = { timeout: 90_000, interval: 100 };
 
+/** The real app, open on the keynote. The check that it gives passes once a new poll shows with no reload. */
+async function watchInApp(forum: TestForum, url: string, { keynoteId, pollId }: Hall) {
+  const browser = await chromium.launch(launchOptions());
+  onTestFinished(() => browser.close());
+  const person = forum.client((await forum.addPerson()).token, url);
+  const { page, problems } = await newDevice(browser, person, { serviceWorkers: 'allow' });
+  await page.goto(appLinks.liveSession(keynoteId));
+  await page.getByText('How did you come?').first().waitFor(SLOWLY);
+  await waitUntilSavedForOffline(page);
+  return async (organiser: Client) => {
+    await organiser.call('POST /polls/:id/close', { params: { id: pollId } });
+    const { id } = await draftPoll(organiser, keynoteId, 'Still with us?');
+    await organiser.call('POST /polls/:id/open', { params: { id } });
+    await page.getByText('Still with us?').first().waitFor(SLOWLY);
+    expect(problems).toEqual([]);
+  };
+}
+
 /** Server processes behind one address, under a steady load that has got going. */
 async function underLoad(nodeCount: number, env: Record<string, string> = {}) {
-  const forum = await ownForum(hallOptions({ ...env, LOG_LEVEL: 'warn' }));
+  const forum = await ownForum(hallOptions({ ...env, LOG_LEVEL: 'silent' }));
   const everyNode: { output(): string }[] = [];
   const spawn = async (PORT: string) => {
-    const node = await forum.spawn({ PORT });
+    const node = await forum.spawn({ PORT, LOG_LEVEL: 'warn' });
     everyNode.push(node);
     return node;
   };
@@ -29,6 +55,7 @@ async function underLoad(nodeCount: number, env: Record<string, string> = {}) {
   const { url, stop } = await startBalancer(nodes.map(({ port }) => port));
   const organiser = forum.client(forum.organiser.token, nodes[0]!.url);
   const hall = await prepareHall(forum, organiser, PEOPLE);
+  const expectAppToFollow = await watchInApp(forum, url, hall);
   const load = new SteadyLoad(hall, url, PACE);
   onTestFinished(() => {
     load.leave();
@@ -39,6 +66,7 @@ async function underLoad(nodeCount: number, env: Record<string, string> = {}) {
   async function verify() {
     await load.progress();
     await load.stopAndVerify(forum);
+    await expectAppToFollow(organiser);
     expect(everyNode.flatMap((node) => node.output().match(/.*(unhandled|"status":500).*/g) ?? [])).toEqual(
       [],
     );
