@@ -45,7 +45,7 @@ export default {
       from: { path: '^core/src/', pathNot: SPEC },
       to: {
         path: 'node_modules/',
-        pathNot: 'node_modules/(@types/)?(zod|luxon|papaparse|minisearch|entities|htmlparser2)/',
+        pathNot: 'node_modules/(@types/)?(zod|luxon|papaparse|entities|htmlparser2)/',
       },
     },
     {
