@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@core/types/limits';
 import { wallTime } from '@core/utils/forum-time';
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import type { Session } from '../types/agenda';
 
 /** Minutes from the top of the grid. Sessions that overlap in a room share its width as lanes. */

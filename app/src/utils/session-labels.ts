@@ -1,6 +1,6 @@
 import type { SessionType } from '@core/types/api/agenda';
 import { wallTime } from '@core/utils/forum-time';
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import { DAY, MINUTE } from '@core/types/limits';
 
 export const TYPE_LABELS: Record<SessionType, string> = {

@@ -2,7 +2,7 @@ import { invalid } from '../types/errors';
 import { MEETING_HOURS, SLOT_STEP } from '../types/meeting-limits';
 import { wallTime } from '../utils/forum-time';
 import { meetingHours, type ForumDates } from '../utils/free-slots';
-import type { Interval } from '../utils/intervals';
+import type { Interval } from '../types/interval';
 
 export function requireMeetingHours(forum: ForumDates, { start, end }: Interval, now: number): void {
   const { date } = wallTime(start, forum.timezone);

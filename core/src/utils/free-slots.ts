@@ -1,7 +1,8 @@
 import { MINUTE } from '../types/limits';
 import { MEETING_HOURS, MEETING_LENGTHS, SLOT_STEP, type MeetingLength } from '../types/meeting-limits';
 import { datesBetween } from './forum-time';
-import { overlaps, type Interval } from './intervals';
+import type { Interval } from '../types/interval';
+import { overlaps } from './intervals';
 import { zonedInstant } from './zoned-instant';
 
 export interface ForumDates {

@@ -1,7 +1,3 @@
-/** From `start` up to, but not including, `end`; in epoch milliseconds. */
-export interface Interval {
-  start: number;
-  end: number;
-}
+import type { Interval } from '../types/interval';
 
 export const overlaps = (a: Interval, b: Interval): boolean => a.start < b.end && b.start < a.end;

@@ -1,6 +1,7 @@
 import { conflict, invalid, Refusal } from '@core/types/errors';
 import { MEETING_LIMITS } from '@core/types/meeting-limits';
-import { overlaps, type Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
+import { overlaps } from '@core/utils/intervals';
 import type { Bit } from '../types/tables/columns';
 import type { MeetingRow } from '../types/tables/meetings';
 import { isOpen } from '../utils/meeting-sides';

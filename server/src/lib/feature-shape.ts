@@ -4,7 +4,7 @@ import type { SignedIn } from '@core/types/api/account';
 import type { CollectionName, Collections } from '@core/types/collections';
 import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { OutputOf, ParamsOf } from '@core/types/endpoint';
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import type { Actor } from '../types/actor';
 import type { Appointment } from '../types/agenda';
 import type { Db, Tx } from '../types/database';

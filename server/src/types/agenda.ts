@@ -1,5 +1,5 @@
 import type { SessionEdit, SessionType } from '@core/types/api/agenda';
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import type { AgendaTables } from './tables/agenda';
 
 /** What an organiser or a file says about a session. Times are epoch milliseconds. */

@@ -1,4 +1,4 @@
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import { inChunks } from '../../lib/db/bulk';
 import type { Appointment } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';

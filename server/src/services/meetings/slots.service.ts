@@ -1,7 +1,7 @@
 import type { FreeDay } from '@core/types/api/meetings';
 import { toIso } from '@core/utils/forum-time';
 import { freeSlots } from '@core/utils/free-slots';
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import { requireOpen, requireTakesMeetings } from '../../guards/meeting-request';
 import type { Context } from '../../lib/context';
 import type { Db } from '../../types/database';

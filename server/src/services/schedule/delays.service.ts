@@ -1,7 +1,7 @@
 import type { DelayInput, DelayOutcome } from '@core/types/api/schedule';
 import { conflict, notFound } from '@core/types/errors';
 import { toIso } from '@core/utils/forum-time';
-import type { Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
 import type { Context } from '../../lib/context';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
