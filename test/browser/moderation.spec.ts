@@ -115,7 +115,7 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
   await button(desk, 'Stage screen').click();
   await button(desk, 'Create a stage link').click();
   const url = new URL(await desk.getByLabel('New link').inputValue());
-  await button(desk.getByRole('dialog'), 'Close').click();
+  await button(desk, 'Close').click();
 
   const stage = await open(forum.nobody, url.pathname + url.hash, { viewport: { width: 1024, height: 768 } });
   await expect(stage.getByRole('img', { name: 'QR code' })).toHaveAttribute(

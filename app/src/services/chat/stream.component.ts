@@ -142,8 +142,7 @@ export class StreamComponent {
     this.lastTop = scrollTop;
     this.atStart.set(scrollTop === 0);
     if (scrollHeight - scrollTop - clientHeight <= AT_END) return this.follow();
-    if (!upwards) return;
-    this.readUpTo.update((seq) => seq ?? this.messages().at(-1)?.seq);
+    if (upwards) this.readUpTo.update((seq) => seq ?? this.messages().at(-1)?.seq);
     if (scrollTop < NEAR_START && this.room().hasEarlier() && !this.room().interrupted())
       void this.loadEarlier();
   }
