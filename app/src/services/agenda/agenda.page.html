@@ -79,7 +79,14 @@
     } @error {}
   </div>
 
-  @if (items().length > 0) {
+  @defer (when settled() || onlyMine()) {
+    @if (onlyMine() && !narrowed() && agenda.ready()) {
+      <app-my-day #myDay [day]="day()" />
+    }
+  } @error {}
+  @if (myDayShown()) {
+    <!-- My day takes the list's place. Until its code arrives, the list shows the bookmarks. -->
+  } @else if (items().length > 0) {
     <app-virtual-list [items]="items()" [jump]="jump()">
       <ng-template let-item>
         @if (item.header) {

@@ -30,6 +30,7 @@ import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { Session } from '../../types/agenda';
 import { agendaItems, indexOfNow } from '../../utils/agenda-days';
 import { TYPE_LABELS } from '../../utils/session-labels';
+import { MyDayComponent } from '../meetings/my-day.component';
 import { NotificationNudgeComponent } from '../push/notification-nudge.component';
 import { AgendaDays } from './agenda-days.service';
 import { Agenda } from './agenda.service';
@@ -48,6 +49,7 @@ import { TimeStripComponent } from './time-strip.component';
     LinkDirective,
     LoadStateComponent,
     LostBookmarksComponent,
+    MyDayComponent,
     NotificationNudgeComponent,
     PageComponent,
     SearchComponent,
@@ -73,6 +75,7 @@ export class AgendaPage {
   private readonly router = inject(Router);
   private readonly injector = inject(Injector);
   private readonly searchBox = viewChild(SearchComponent);
+  private readonly myDay = viewChild<{ planned(): boolean }>('myDay');
 
   protected readonly icons = { calendarClearOutline, close, searchOutline, star, starOutline };
   protected readonly typeLabels = TYPE_LABELS;
@@ -91,6 +94,7 @@ export class AgendaPage {
   protected readonly query = signal('');
   protected readonly allDays = computed(() => this.query().trim() !== '');
   protected readonly narrowed = computed(() => this.track() !== '' || this.type() !== '' || this.allDays());
+  protected readonly myDayShown = computed(() => this.myDay()?.planned() ?? false);
   protected readonly types = computed(() =>
     SESSION_TYPES.filter((type) => this.agenda.sessions().some((session) => session.type === type)),
   );

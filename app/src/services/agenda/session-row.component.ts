@@ -42,7 +42,7 @@ import { Starring } from './starring.service';
         @if (changed()) {
           <span class="badge cue">Changed</span>
         }
-        @if (clashing()) {
+        @if (clash() ?? clashing()) {
           <span class="badge">Clash</span>
         }
         <ng-content />
@@ -68,6 +68,8 @@ export class SessionRowComponent {
   readonly dated = input(false, { transform: booleanAttribute });
   /** Where a tap leads; by default to the session's detail. */
   readonly link = input<string>();
+  /** Whether it clashes, where the list knows of more than bookmarks. */
+  readonly clash = input<boolean>();
 
   private readonly agenda = inject(Agenda);
   private readonly bookmarks = inject(Bookmarks);

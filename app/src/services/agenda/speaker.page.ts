@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { createOutline, personOutline } from 'ionicons/icons';
+import { Connectivity } from '../../lib/connectivity';
 import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
@@ -9,6 +10,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
+import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Agenda } from './agenda.service';
 import { SessionRowComponent } from './session-row.component';
 
@@ -22,6 +24,7 @@ import { SessionRowComponent } from './session-row.component';
     LinkDirective,
     LoadStateComponent,
     PageComponent,
+    RequestMeetingComponent,
     RichTextComponent,
     SessionRowComponent,
   ],
@@ -51,6 +54,11 @@ import { SessionRowComponent } from './session-row.component';
                 {{ speaker.name }} is not in the app, so a request could not reach them.
               </p>
             </div>
+          } @else if (speaker.userId !== credentials.user()?.id) {
+            <app-request-meeting [person]="{ id: speaker.userId, displayName: speaker.name }" />
+            @if (!online()) {
+              <p class="meta">You're offline. Requests need a connection.</p>
+            }
           }
           @if (bios.byId().get(speaker.id); as text) {
             <app-rich-text [text]="text.bio" />
@@ -101,6 +109,7 @@ export class SpeakerPage {
 
   protected readonly agenda = inject(Agenda);
   protected readonly credentials = inject(Credentials);
+  protected readonly online = inject(Connectivity).online;
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly bios = this.agenda.bios();
   protected readonly icons = { createOutline, personOutline };

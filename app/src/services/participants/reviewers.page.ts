@@ -8,6 +8,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { loader } from '../../lib/resource';
+import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -41,6 +42,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 export class ReviewersPage {
   private readonly api = inject(Api);
   private readonly clock = inject(Clock);
+  private readonly copier = inject(Copier);
   private readonly dialogs = inject(Dialogs);
 
   protected readonly passes = loader(() => this.api.call('GET /reviewers'));
@@ -65,14 +67,7 @@ export class ReviewersPage {
 
   protected async copy({ email, code }: IssuedPass): Promise<void> {
     const notes = `Sign in with the e-mail address ${email}. On the next screen, enter the code ${code}. No mail is needed, and the code works more than once.`;
-    try {
-      await navigator.clipboard.writeText(notes);
-      this.dialogs.toast('Copied.');
-    } catch {
-      this.dialogs.toast('Copying is not allowed here. Select the address and code instead.', {
-        tone: 'error',
-      });
-    }
+    await this.copier.copy(notes);
   }
 
   protected async revoke({ id, label }: ReviewerPass): Promise<void> {

@@ -23,6 +23,7 @@
         </button>
       } @else {
         <app-connect [person]="person" />
+        <app-request-meeting [person]="person" [available]="person.acceptsMeetings" />
         @if (!online()) {
           <p class="meta">You're offline. Requests and the full profile need a connection.</p>
         }

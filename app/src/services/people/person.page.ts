@@ -23,6 +23,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from '../account/account.service';
+import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Blocks } from './blocks.service';
 import { ConnectComponent } from './connect.component';
 import { Connections } from './connections.service';
@@ -49,6 +50,7 @@ const SAVED_CARD_ONLY = {
     LinkDirective,
     LoadStateComponent,
     PageComponent,
+    RequestMeetingComponent,
   ],
   templateUrl: './person.page.html',
   styles: `

@@ -1,0 +1,46 @@
+@if (!online()) {
+  <p class="notice">You're offline. Saving and following your day need a connection.</p>
+}
+<h3 class="strip">Follow it</h3>
+<div class="stack pad">
+  <p class="muted">
+    Your calendar fetches your starred sessions, talks and meetings from a private address. Some calendars
+    take hours to show a change.
+  </p>
+  @if (url()) {
+    <p class="notice mono address">{{ url() }}</p>
+    <div class="cluster">
+      <a class="btn primary" [href]="webcal()">Open in calendar</a>
+      <button type="button" class="btn" (click)="copier.copy(url())">Copy address</button>
+    </div>
+    <p class="meta">
+      Anyone with this address can read your day, so keep it to yourself. It is shown only now.
+    </p>
+  } @else if (feed.value()?.createdAt; as createdAt) {
+    <p class="notice go">Your address has been working since {{ createdAt | forumTime: 'moment' }}.</p>
+    <button type="button" class="btn block" [disabled]="disabled()" (click)="renew()">
+      Make a new address
+    </button>
+  } @else if (feed.state() === 'error') {
+    <button type="button" class="btn block" (click)="feed.reload()">Couldn't load — retry</button>
+  } @else {
+    <button
+      type="button"
+      class="btn primary block"
+      [disabled]="disabled() || !feed.value()"
+      (click)="renew()"
+    >
+      Make a private address
+    </button>
+  }
+  @if (feed.value()?.createdAt) {
+    <button type="button" class="btn quiet danger" [disabled]="disabled()" (click)="end()">
+      End this address
+    </button>
+  }
+</div>
+<h3 class="strip">Or save a copy</h3>
+<div class="stack pad">
+  <p class="muted">A file with all your days as they are now. Later changes do not reach it.</p>
+  <button type="button" class="btn block" [disabled]="disabled()" (click)="save()">Save .ics file</button>
+</div>

@@ -1,0 +1,78 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { Api } from '../../lib/api';
+import { Connectivity } from '../../lib/connectivity';
+import { loader } from '../../lib/resource';
+import { saveFile } from '../../lib/save-file';
+import { Copier } from '../../lib/ui/copier';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { Bookmarks } from '../agenda/bookmarks.service';
+
+/** Saves My day as a file, and makes or ends the address at which a calendar follows it. */
+@Component({
+  selector: 'app-calendar-sheet',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe],
+  templateUrl: './calendar-sheet.component.html',
+  styles: `
+    .address {
+      font-size: 0.8125rem;
+      overflow-wrap: anywhere;
+      user-select: all;
+    }
+    .cluster .btn {
+      flex: 1 1 8rem;
+    }
+  `,
+})
+export class CalendarSheetComponent {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly bookmarks = inject(Bookmarks);
+  private readonly busy = signal(false);
+
+  protected readonly copier = inject(Copier);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly disabled = computed(() => this.busy() || !this.online());
+  protected readonly feed = loader(() => this.api.call('GET /me/calendar-feed'));
+  /** Known only just after it was made: the server keeps a hash. */
+  protected readonly url = signal('');
+  protected readonly webcal = computed(() => this.url().replace(/^https?:/, 'webcal:'));
+
+  protected save(): Promise<void> {
+    return this.attempt(async () => {
+      await this.bookmarks.flush();
+      await saveFile(await this.api.download('GET /me/calendar'));
+    });
+  }
+
+  protected async renew(): Promise<void> {
+    if (this.feed.value()?.createdAt && !(await this.confirmEnd('Make a new address?', 'Make a new one')))
+      return;
+    await this.attempt(async () => {
+      const { url, createdAt } = await this.api.call('POST /me/calendar-feed');
+      this.url.set(url);
+      this.feed.set({ createdAt });
+    });
+  }
+
+  protected async end(): Promise<void> {
+    if (!(await this.confirmEnd('End this address?', 'End it'))) return;
+    await this.attempt(async () => {
+      await this.api.call('DELETE /me/calendar-feed');
+      this.url.set('');
+      this.feed.set({ createdAt: null });
+    });
+  }
+
+  private confirmEnd(heading: string, confirm: string): Promise<boolean> {
+    const text = 'Calendars that follow the present address get no more changes.';
+    return this.dialogs.confirm({ heading, text, confirm, danger: true });
+  }
+
+  private async attempt(work: () => Promise<void>): Promise<void> {
+    this.busy.set(true);
+    await work().catch((error: unknown) => this.dialogs.failure(error));
+    this.busy.set(false);
+  }
+}

@@ -1,0 +1,99 @@
+import { inject, Injectable, signal } from '@angular/core';
+import type { PersonCard } from '@core/types/api/people';
+import { momentLabel } from '@core/utils/forum-time';
+import { Api } from '../../lib/api';
+import { hasCode, messageOf } from '../../lib/api-error';
+import { CurrentForum } from '../../lib/current-forum';
+import { LazyCode } from '../../lib/lazy-code';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { Sheets } from '../../lib/ui/sheets';
+import type { Meeting } from '../../types/meeting';
+import { Reminders } from '../agenda/reminders.service';
+import { Meetings } from './meetings.service';
+
+export type Invitee = Pick<PersonCard, 'id' | 'displayName'>;
+
+/** What the buttons on a meeting or a profile do. Each action shows its own outcome. */
+@Injectable({ providedIn: 'root' })
+export class MeetingActions {
+  private readonly api = inject(Api);
+  private readonly meetings = inject(Meetings);
+  private readonly dialogs = inject(Dialogs);
+  private readonly sheets = inject(Sheets);
+  private readonly lazy = inject(LazyCode);
+  private readonly reminders = inject(Reminders);
+  private readonly zone = inject(CurrentForum).zone;
+  private readonly working = signal<readonly string[]>([]);
+
+  /** The last request that could not be accepted for its time. It stays open, so the reason shows beside it. */
+  readonly taken = signal<{ id: string; message: string } | undefined>(undefined);
+
+  isBusy({ id }: Meeting): boolean {
+    return this.working().includes(id);
+  }
+
+  request(person: Invitee): Promise<void> {
+    return this.openSheet(`Meet ${person.displayName}`, { inviteeId: person.id }, 'Meeting request sent');
+  }
+
+  propose(meeting: Meeting): Promise<void> {
+    return this.openSheet('Propose another time', { replacing: meeting }, 'Another time proposed');
+  }
+
+  accept(meeting: Meeting): Promise<void> {
+    void this.reminders.ask();
+    return this.change(meeting, 'accept', `You meet ${meeting.name} on ${this.when(meeting)}`);
+  }
+
+  decline(meeting: Meeting): Promise<void> {
+    return this.change(meeting, 'decline', 'Request declined');
+  }
+
+  withdraw(meeting: Meeting): Promise<void> {
+    return this.change(meeting, 'cancel', 'Request withdrawn');
+  }
+
+  async cancel(meeting: Meeting): Promise<void> {
+    const sure = await this.dialogs.confirm({
+      heading: 'Cancel this meeting?',
+      text: `${meeting.name} is told that ${this.when(meeting)} is off.`,
+      confirm: 'Cancel meeting',
+      cancel: 'Keep it',
+      danger: true,
+    });
+    if (sure) await this.change(meeting, 'cancel', 'Meeting cancelled');
+  }
+
+  private when({ start }: Meeting): string {
+    return momentLabel(start, this.zone());
+  }
+
+  private async openSheet(heading: string, inputs: Record<string, unknown>, done: string): Promise<void> {
+    const code = await this.lazy.load(() => import('./meeting-sheet.component'));
+    if (code && (await this.sheets.open<boolean>(heading, code.MeetingSheetComponent, inputs))) {
+      this.dialogs.toast(done);
+    }
+  }
+
+  private async change(
+    meeting: Meeting,
+    action: 'accept' | 'decline' | 'cancel',
+    done: string,
+  ): Promise<void> {
+    if (this.isBusy(meeting)) return;
+    const { id } = meeting;
+    this.working.update((ids) => [...ids, id]);
+    this.taken.set(undefined);
+    try {
+      this.meetings.apply(await this.api.call(`POST /meetings/:id/${action}`, { params: { id } }));
+      this.dialogs.toast(done);
+    } catch (error) {
+      if (hasCode(error, 'slot_taken')) this.taken.set({ id, message: messageOf(error) });
+      else this.dialogs.failure(error);
+      // A refusal mostly means that the other person acted first.
+      void this.meetings.source.reload();
+    } finally {
+      this.working.update((ids) => ids.filter((other) => other !== id));
+    }
+  }
+}

@@ -1,0 +1,66 @@
+@let one = meeting();
+<app-meeting-row
+  [meeting]="one"
+  [heading]="one.name"
+  [place]="(one.start | forumTime: 'date') + ' · ' + one.meetingPoint"
+  [link]="one.person ? 'person/' + one.person.id : undefined"
+>
+  @if (group() !== 'incoming') {
+    <span class="badge" [class]="status().tone">{{ status().label }}</span>
+  } @else if (one.replacesId) {
+    <span class="badge cue">Another time</span>
+  }
+  @if (fresh() && group() !== 'past') {
+    <span class="badge accent">New</span>
+  }
+</app-meeting-row>
+
+@if (one.note) {
+  <p class="note prose" dir="auto">{{ one.note }}</p>
+}
+@if (group() !== 'past') {
+  @if (moves(); as moved) {
+    <p class="meta">
+      Would move your meeting of {{ moved.start | forumTime: 'moment' }}, which stands until then.
+    </p>
+  }
+  @if (overlap(); as hint) {
+    <p class="meta overlap">{{ hint }}</p>
+  }
+  @let taken = actions.taken();
+  @if (taken && taken.id === one.id) {
+    <p class="notice danger" role="alert">{{ taken.message }}</p>
+  }
+  <div class="cluster buttons">
+    @if (group() === 'incoming') {
+      <button type="button" class="btn primary answer" [disabled]="disabled()" (click)="actions.accept(one)">
+        Accept
+      </button>
+      <button type="button" class="btn answer" [disabled]="disabled()" (click)="actions.decline(one)">
+        Decline
+      </button>
+    }
+    <button type="button" class="btn quiet small" [disabled]="disabled()" (click)="actions.propose(one)">
+      Propose another time
+    </button>
+    @if (group() === 'upcoming') {
+      <button
+        type="button"
+        class="btn quiet small danger"
+        [disabled]="disabled()"
+        (click)="actions.cancel(one)"
+      >
+        Cancel
+      </button>
+    } @else if (group() === 'sent') {
+      <button
+        type="button"
+        class="btn quiet small danger"
+        [disabled]="disabled()"
+        (click)="actions.withdraw(one)"
+      >
+        Withdraw
+      </button>
+    }
+  </div>
+}

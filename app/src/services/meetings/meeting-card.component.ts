@@ -1,0 +1,42 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Clock } from '../../lib/clock';
+import { Connectivity } from '../../lib/connectivity';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import type { Meeting } from '../../types/meeting';
+import { groupOf, statusOf } from '../../utils/meeting-groups';
+import { DayPlan } from './day-plan.service';
+import { MeetingActions } from './meeting-actions.service';
+import { MeetingRowComponent } from './meeting-row.component';
+import { Meetings } from './meetings.service';
+
+/** A meeting with its note, and what the user can do about it. */
+@Component({
+  selector: 'app-meeting-card',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe, MeetingRowComponent],
+  host: { role: 'article', '[attr.aria-label]': '"Meeting with " + meeting().name' },
+  templateUrl: './meeting-card.component.html',
+  styleUrl: './meeting-card.component.css',
+})
+export class MeetingCardComponent {
+  readonly meeting = input.required<Meeting>();
+  /** It had changed when the user came to look. */
+  readonly fresh = input(false);
+
+  private readonly time = inject(Clock).time;
+  private readonly online = inject(Connectivity).online;
+  private readonly plan = inject(DayPlan);
+  private readonly meetings = inject(Meetings);
+  protected readonly actions = inject(MeetingActions);
+
+  protected readonly group = computed(() => groupOf(this.meeting(), this.time()));
+  protected readonly status = computed(() => statusOf(this.meeting(), this.time()));
+  protected readonly disabled = computed(() => !this.online() || this.actions.isBusy(this.meeting()));
+  protected readonly moves = computed(() =>
+    this.meetings.accepted().find(({ id }) => id === this.meeting().replacesId),
+  );
+  protected readonly overlap = computed(() => {
+    const meeting = this.meeting();
+    return this.plan.hintFor(meeting, meeting.id, meeting.replacesId);
+  });
+}

@@ -1,0 +1,24 @@
+.instead {
+  padding: var(--s3) var(--s4) 0;
+}
+.lengths {
+  padding: var(--s2) var(--s4);
+  border-bottom: 1px solid var(--rule);
+}
+.lengths .meta {
+  flex-basis: 9rem;
+  font-size: var(--text-label);
+  text-align: end;
+}
+/* Keeps its height with and without a hint, so that the sheet does not jump under the finger. */
+.choice {
+  min-height: 3.75rem;
+  margin-block: calc(-1 * var(--s1)) calc(-1 * var(--s2));
+}
+.overlap {
+  display: -webkit-box;
+  overflow: hidden;
+  color: var(--cue);
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}

@@ -1,0 +1,37 @@
+<app-page heading="My meetings">
+  <a actions class="btn quiet small" [appLink]="myDay">My day</a>
+  @if (meetings.all().length > 0) {
+    @if (!online()) {
+      <p class="notice">Answering, moving and cancelling meetings need a connection.</p>
+    }
+    <p class="zone meta">{{ zoneLabel() }}</p>
+    @for (section of sections(); track section.heading) {
+      <section [attr.aria-label]="section.heading">
+        <h2 class="strip">
+          {{ section.heading }} <span>{{ section.all.length }}</span>
+        </h2>
+        @for (meeting of section.shown; track meeting.id) {
+          <app-meeting-card [meeting]="meeting" [fresh]="fresh().has(meeting.id)" />
+        } @empty {
+          <p class="row muted">{{ section.none }}</p>
+        }
+        @if (section.all.length > section.shown.length) {
+          <button type="button" class="btn quiet block" (click)="showMore(section.heading)">Show more</button>
+        }
+      </section>
+    }
+  } @else if (meetings.source.value()) {
+    <app-empty
+      heading="No meetings yet"
+      text="Open anyone’s profile and tap Request meeting. You are offered the times at which you are both free."
+      [icon]="icon"
+    >
+      <a class="btn primary" appLink="/people">Find people</a>
+    </app-empty>
+  } @else {
+    <app-load-state
+      offlineText="Your meetings have not been saved on this device yet."
+      [source]="meetings.source"
+    />
+  }
+</app-page>

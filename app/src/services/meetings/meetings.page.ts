@@ -1,0 +1,104 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  signal,
+  untracked,
+} from '@angular/core';
+import { appLinks } from '@core/utils/app-links';
+import { cafeOutline } from 'ionicons/icons';
+import { Clock } from '../../lib/clock';
+import { Connectivity } from '../../lib/connectivity';
+import { CurrentForum } from '../../lib/current-forum';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import type { Meeting } from '../../types/meeting';
+import { MeetingCardComponent } from './meeting-card.component';
+import { Meetings } from './meetings.service';
+
+const PAGE = 15;
+
+@Component({
+  selector: 'app-meetings-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, LinkDirective, LoadStateComponent, MeetingCardComponent, PageComponent],
+  host: { '(document:visibilitychange)': 'followVisibility()' },
+  templateUrl: './meetings.page.html',
+  styles: `
+    .zone {
+      padding: var(--s1) var(--s4);
+      border-bottom: 1px solid var(--rule);
+      font-size: var(--text-label);
+      text-align: end;
+    }
+  `,
+})
+export class MeetingsPage {
+  private readonly time = inject(Clock).time;
+  private readonly onScreen = signal(false);
+  private readonly inForeground = signal(!document.hidden);
+  private readonly pages = signal<Record<string, number>>({});
+
+  protected readonly meetings = inject(Meetings);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly icon = cafeOutline;
+  protected readonly myDay = appLinks.myAgenda();
+  /** What was unseen during this visit, which stays marked until the user leaves. */
+  protected readonly fresh = signal<ReadonlySet<string>>(new Set());
+
+  protected readonly sections = computed(() => {
+    const { incoming, upcoming, sent, past } = this.meetings.groups();
+    const justOff = ({ id, end }: Meeting): boolean => this.fresh().has(id) && end > this.time();
+    return [
+      { heading: 'Called off', all: past.filter(justOff) },
+      { heading: 'Incoming', all: incoming, none: 'Nobody is waiting for your answer.' },
+      { heading: 'Upcoming', all: upcoming, none: 'Accepted meetings appear here and in My agenda.' },
+      { heading: 'Sent', all: sent },
+      { heading: 'Past', all: past.filter((meeting) => !justOff(meeting)) },
+    ]
+      .filter(({ all, none }) => all.length > 0 || none)
+      .map((section) => ({
+        ...section,
+        shown: section.all.slice(0, PAGE * (this.pages()[section.heading] ?? 1)),
+      }));
+  });
+
+  private readonly unseen = computed(() => this.meetings.all().filter(({ unseen }) => unseen));
+  private readonly lastUnseen = computed(() =>
+    this.unseen().reduce((last, { updatedAt }) => (updatedAt > last ? updatedAt : last), ''),
+  );
+
+  constructor() {
+    effect(() => {
+      const ids = this.onScreen() ? this.unseen().map(({ id }) => id) : [];
+      if (ids.length > 0) this.fresh.update((fresh) => new Set([...fresh, ...ids]));
+    });
+    effect(() => {
+      const upTo = this.lastUnseen();
+      const looking = this.onScreen() && this.inForeground() && this.online();
+      if (upTo && looking) untracked(() => void this.meetings.markSeen(upTo));
+    });
+  }
+
+  ionViewWillEnter(): void {
+    this.onScreen.set(true);
+  }
+
+  ionViewDidLeave(): void {
+    this.onScreen.set(false);
+    this.fresh.set(new Set());
+  }
+
+  protected followVisibility(): void {
+    this.inForeground.set(!document.hidden);
+  }
+
+  protected showMore(heading: string): void {
+    this.pages.update((pages) => ({ ...pages, [heading]: (pages[heading] ?? 1) + 1 }));
+  }
+}

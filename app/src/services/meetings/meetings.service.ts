@@ -1,0 +1,59 @@
+import { computed, inject, Injectable } from '@angular/core';
+import type { Meeting as MeetingAnswer } from '@core/types/api/meetings';
+import { Api } from '../../lib/api';
+import { Clock } from '../../lib/clock';
+import { Credentials } from '../../lib/credentials';
+import { savedResource } from '../../lib/resource';
+import { Socket } from '../../lib/socket';
+import type { Meeting, MeetingGroup } from '../../types/meeting';
+import { groupOf, readMeeting } from '../../utils/meeting-groups';
+
+/** The user's meetings and requests, saved on the device. */
+@Injectable({ providedIn: 'root' })
+export class Meetings {
+  private readonly api = inject(Api);
+  private readonly user = inject(Credentials).user;
+  private readonly time = inject(Clock).time;
+
+  /** For `<app-load-state [source]>`. */
+  readonly source = savedResource('meetings', () => this.api.call('GET /meetings'), {
+    reloadOn: [inject(Socket).on('meetings:changed')],
+  });
+
+  /** Earliest first. Those whose place another time took are left out. */
+  readonly all = computed(() =>
+    (this.source.value() ?? [])
+      .filter(({ endedBy }) => endedBy !== 'proposal')
+      .map((answer) => readMeeting(answer, this.user()?.id))
+      .sort((a, b) => a.start - b.start),
+  );
+  readonly accepted = computed(() => this.all().filter(({ state }) => state === 'accepted'));
+  readonly groups = computed(() => {
+    const groups: Record<MeetingGroup, Meeting[]> = { incoming: [], upcoming: [], sent: [], past: [] };
+    for (const meeting of this.all()) groups[groupOf(meeting, this.time())].push(meeting);
+    groups.past.reverse();
+    return groups;
+  });
+
+  /** Requests to answer, and answers and cancellations that the user has not seen and that still matter. */
+  readonly waiting = computed(
+    () =>
+      this.groups().incoming.length +
+      this.all().filter(({ unseen, state, end }) => unseen && state !== 'pending' && end > this.time())
+        .length,
+  );
+
+  /** Shows the answer to a write, and fetches what else it changed. */
+  apply(changed: MeetingAnswer): void {
+    this.source.update((all) => [...all.filter(({ id }) => id !== changed.id), changed]);
+    void this.source.reload();
+  }
+
+  /** A failure is harmless: the next visit marks them again. */
+  async markSeen(upTo: string): Promise<void> {
+    await this.api.call('POST /meetings/seen', { body: { upTo } }).then(
+      () => this.source.reload(),
+      () => undefined,
+    );
+  }
+}

@@ -1,0 +1,43 @@
+@if (planned()) {
+  <app-virtual-list [items]="items()" [jump]="jump()">
+    <ng-template let-item>
+      @if (item.entry; as entry) {
+        @let clashing = entry.clashing && entry.end > time();
+        @if (item.free) {
+          <p class="free meta">Free for {{ item.free }}</p>
+        }
+        @if (entry.meeting; as meeting) {
+          <app-meeting-row
+            class="tracked"
+            link="meetings"
+            [attr.data-status]="entry.end > time() ? null : 'ended'"
+            [meeting]="meeting"
+            [heading]="'Meeting with ' + meeting.name"
+            [place]="meeting.meetingPoint"
+          >
+            @if (clashing) {
+              <span class="badge">Clash</span>
+            }
+          </app-meeting-row>
+        } @else {
+          <app-session-row [session]="entry.session" [clash]="clashing">
+            @if (entry.speaking) {
+              <span class="badge accent">You speak</span>
+            }
+          </app-session-row>
+        }
+      } @else if (item.header) {
+        <div class="strip">
+          <h2 class="label">{{ date() }}</h2>
+          <button type="button" class="btn quiet small" (click)="openCalendar()">
+            <app-icon [icon]="icon" />Add to calendar
+          </button>
+        </div>
+      } @else if (item.key === 'next') {
+        <app-up-next />
+      } @else {
+        <p class="row muted">Nothing starred on this day, and no meetings.</p>
+      }
+    </ng-template>
+  </app-virtual-list>
+}

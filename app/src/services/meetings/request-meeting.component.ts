@@ -1,0 +1,65 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { cafeOutline } from 'ionicons/icons';
+import { Clock } from '../../lib/clock';
+import { Connectivity } from '../../lib/connectivity';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { statusOf } from '../../utils/meeting-groups';
+import { MeetingActions, type Invitee } from './meeting-actions.service';
+import { Meetings } from './meetings.service';
+
+/** A profile's Request meeting button, with what is already arranged with that person. */
+@Component({
+  selector: 'app-request-meeting',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe, IconComponent, LinkDirective],
+  host: { class: 'stack tight' },
+  template: `
+    <button
+      type="button"
+      class="btn block"
+      [disabled]="!online() || !available()"
+      (click)="actions.request(person())"
+    >
+      <app-icon [icon]="icon" />Request meeting
+    </button>
+    @if (online() && !available()) {
+      <p class="meta">This person is not taking meeting requests.</p>
+    }
+    @for (meeting of arranged(); track meeting.id) {
+      <a class="notice cluster" appLink="meetings" [class]="meeting.status.tone">
+        <span>{{ meeting.start | forumTime: 'moment' }} · {{ meeting.meetingPoint }}</span>
+        <span class="badge" [class]="meeting.status.tone">{{ meeting.status.label }}</span>
+      </a>
+    }
+  `,
+  styles: `
+    a {
+      justify-content: space-between;
+      color: var(--ink);
+      text-decoration: none;
+    }
+    a:active {
+      background: var(--pressed);
+    }
+  `,
+})
+export class RequestMeetingComponent {
+  readonly person = input.required<Invitee>();
+  readonly available = input(true);
+
+  private readonly meetings = inject(Meetings);
+  private readonly time = inject(Clock).time;
+  protected readonly actions = inject(MeetingActions);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly icon = cafeOutline;
+
+  protected readonly arranged = computed(() => {
+    const { upcoming, incoming, sent } = this.meetings.groups();
+    return [...upcoming, ...incoming, ...sent]
+      .filter(({ person }) => person?.id === this.person().id)
+      .slice(0, 3)
+      .map((meeting) => ({ ...meeting, status: statusOf(meeting, this.time()) }));
+  });
+}

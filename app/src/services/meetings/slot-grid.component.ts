@@ -1,0 +1,84 @@
+import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
+import { star } from 'ionicons/icons';
+import { IconComponent } from '../../lib/ui/icon.component';
+
+export interface Slot {
+  start: string;
+  /** `HH:mm` */
+  time: string;
+  /** What a meeting then would overlap. */
+  hint: string | undefined;
+}
+
+/** One day's free starts: a line for each hour, and a column for each quarter. */
+@Component({
+  selector: 'app-slot-grid',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent],
+  host: { role: 'radiogroup', 'aria-label': 'Time' },
+  template: `
+    @for (slot of placed(); track slot.start) {
+      <label class="chip mono" [class.on]="slot.start === value()" [style.grid-area]="slot.area">
+        <input type="radio" name="slot" [checked]="slot.start === value()" (change)="value.set(slot.start)" />
+        {{ slot.time }}
+        @if (slot.hint) {
+          <app-icon [icon]="star" /><span class="sr-only">{{ slot.hint }}</span>
+        }
+      </label>
+    }
+  `,
+  styles: `
+    :host {
+      display: grid;
+      grid-template-columns: repeat(4, minmax(0, 1fr));
+      align-content: start;
+      gap: 6px;
+      /* Ends within a line, which shows that there is more. */
+      height: 231px;
+      padding: 6px var(--s4);
+      overflow-y: auto;
+      border-bottom: 1px solid var(--rule);
+      background: var(--sunken);
+    }
+    .chip {
+      position: relative;
+      padding: 0;
+      font-size: min(0.875rem, 6vw);
+    }
+    .chip:has(:focus-visible) {
+      outline: 2px solid var(--accent);
+      outline-offset: 1px;
+    }
+    input[type='radio'] {
+      position: absolute;
+      inset: 0;
+      z-index: 1;
+      width: 100%;
+      height: 100%;
+      opacity: 0;
+      cursor: pointer;
+    }
+    app-icon {
+      position: absolute;
+      top: 3px;
+      right: 3px;
+      font-size: 9px;
+    }
+    .chip:not(.on) app-icon {
+      color: var(--cue);
+    }
+  `,
+})
+export class SlotGridComponent {
+  readonly slots = input.required<Slot[]>();
+  readonly value = model.required<string>();
+
+  protected readonly star = star;
+  protected readonly placed = computed(() => {
+    const hours = [...new Set(this.slots().map(({ time }) => time.slice(0, 2)))];
+    return this.slots().map((slot) => ({
+      ...slot,
+      area: `${hours.indexOf(slot.time.slice(0, 2)) + 1} / ${Number(slot.time.slice(3)) / 15 + 1}`,
+    }));
+  });
+}
