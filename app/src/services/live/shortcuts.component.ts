@@ -1,15 +1,9 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  DestroyRef,
-  ElementRef,
-  inject,
-  input,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, ElementRef, inject, input, signal } from '@angular/core';
+import { SECOND } from '@core/types/limits';
 import { preferences } from '../../lib/preferences';
 
 const OFF = 'shortcuts-off';
+const LEAVES_WITHIN = 5 * SECOND;
 const ROW = '[data-row]';
 const PANE = '[data-pane]';
 
@@ -62,15 +56,12 @@ export class ShortcutsComponent {
   readonly legend = input.required<readonly (readonly [string, string])[]>();
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private readonly observer = new MutationObserver(() => this.keepFocus());
-  private last?: { row: HTMLElement; pane: Element; index: number };
 
   /** Speech input can set off single keys, so they can be turned off. */
   protected readonly enabled = signal(true);
 
   constructor() {
     void preferences.get<boolean>(OFF).then((off) => this.enabled.set(!off));
-    inject(DestroyRef).onDestroy(() => this.observer.disconnect());
   }
 
   protected enable(enabled: boolean): void {
@@ -96,27 +87,28 @@ export class ShortcutsComponent {
     if (named || key === 'J' || key === 'K') return this.focus(pane, index + (key === 'K' ? -1 : 1));
     // A held key must not work its way through the queue.
     if (event.repeat) return;
-    if (row) this.focus(pane, index);
+    if (row) this.passFocusOn(row, pane, index);
     shown(page, `[aria-keyshortcuts="${key}"]`)
       .find((button) => [row, null].includes(button.closest(ROW)))
       ?.click();
   }
 
-  private focus(pane: Element, wanted: number): void {
+  private focus(pane: Element, index: number): void {
     const rows = shown(pane, ROW);
-    const index = Math.max(0, Math.min(wanted, rows.length - 1));
-    const row = rows[index];
-    this.observer.disconnect();
-    if (!row) return;
-    row.focus();
-    this.last = { row, pane, index };
-    this.observer.observe(pane, { childList: true, subtree: true });
+    rows[Math.max(0, Math.min(index, rows.length - 1))]?.focus();
   }
 
-  /** A row that was decided leaves, and the focus goes to the one that takes its place. */
-  private keepFocus(): void {
-    if (!this.last || document.activeElement !== document.body) return;
-    const { row, pane, index } = this.last;
-    if (!row.isConnected) this.focus(pane, index);
+  /**
+   * A row that was just decided leaves, and the one in its place gets the focus. A row that leaves for
+   * any other reason passes nothing on, or the next key would hit something that was never chosen.
+   */
+  private passFocusOn(row: Element, pane: Element, index: number): void {
+    const observer = new MutationObserver(() => {
+      if (row.isConnected) return;
+      observer.disconnect();
+      if (document.activeElement === document.body) this.focus(pane, index);
+    });
+    observer.observe(pane, { childList: true, subtree: true });
+    setTimeout(() => observer.disconnect(), LEAVES_WITHIN);
   }
 }
