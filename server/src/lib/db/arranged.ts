@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { conflict } from '@core/types/errors';
 import type { Tx } from '../../types/database';
 import { takeLock } from './meta';
@@ -23,7 +24,13 @@ export async function arrange(tx: Tx, table: Arranged, ids: string[]): Promise<s
   const moved = [...new Set([...ids.filter((id) => places.has(id)), ...places.keys()])]
     .map((id, order) => ({ id, order }))
     .filter(({ id, order }) => places.get(id) !== order);
-  for (const { id, order } of moved)
-    await tx.updateTable(table).set({ order }).where('id', '=', id).execute();
-  return moved.map(({ id }) => id);
+  const movedIds = moved.map(({ id }) => id);
+  if (moved.length === 0) return movedIds;
+  const cases = moved.map(({ id, order }) => sql`when ${id} then ${sql.lit(order)}`);
+  await tx
+    .updateTable(table)
+    .set({ order: sql`case id ${sql.join(cases, sql` `)} end` })
+    .where('id', 'in', movedIds)
+    .execute();
+  return movedIds;
 }
