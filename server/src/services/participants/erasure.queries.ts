@@ -27,10 +27,21 @@ export async function deleteOutgoing(tx: Tx): Promise<void> {
     .execute();
 }
 
+/** Emptying a table in its own order is several times quicker than following each user into it. */
+const LARGEST_PERSONAL_TABLES = [
+  'bookmarks',
+  'votes',
+  'upvotes',
+  'ratings',
+  'connections',
+  'tokens',
+] as const;
+
 /** All that belongs to a user or an address goes with it, by the tables' references. */
 export async function deleteEveryone(tx: Tx): Promise<void> {
   await tx.deleteFrom('images').where('id', 'in', tx.selectFrom('users').select('photoId')).execute();
   for (const table of [
+    ...LARGEST_PERSONAL_TABLES,
     'users',
     'participants',
     'suspensions',
