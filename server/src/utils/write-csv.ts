@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { chunks } from './chunks';
 
 export type Cell = string | number | null;
 
@@ -7,9 +6,9 @@ export type Cell = string | number | null;
 const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
 /** CSV in pieces. The byte order mark makes Excel read UTF-8, and a cell that looks like a formula stays text. */
-export function* writeCsv(rows: Cell[][], delimiter = ','): Generator<string> {
-  yield Papa.BYTE_ORDER_MARK;
-  for (const chunk of chunks(rows)) {
-    yield `${Papa.unparse(chunk, { delimiter, escapeFormulae: FORMULA, quotes: (cell) => /[,;\t]/.test(String(cell)) })}\r\n`;
-  }
+export function* writeCsv(head: string[], pieces: Iterable<Cell[][]>, delimiter: string): Generator<string> {
+  const lines = (rows: Cell[][]): string =>
+    `${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA, quotes: (cell) => /[,;\t]/.test(String(cell)) })}\r\n`;
+  yield Papa.BYTE_ORDER_MARK + lines([head]);
+  for (const rows of pieces) yield lines(rows);
 }

@@ -37,6 +37,7 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     write: newPool(POOL_SIZES.write),
     signals: newPool(POOL_SIZES.signals),
   };
+  const reader = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.read }) });
   const writer = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.write }) });
 
   async function write<T>(work: (tx: Tx) => Promise<T>, triesLeft = TRIES): Promise<T> {
@@ -57,7 +58,8 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
 
   return {
     dialect: 'postgres',
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.read }) }),
+    db: reader,
+    scans: reader,
     write: (work) => write(work),
     pool: pools.signals,
     async close() {

@@ -1,9 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Tables, Tx } from '../../types/database';
+import { SqliteThread } from './sqlite-thread';
 import { asTransaction, runAfterCommit, type Store } from './store';
 
 export const SQLITE_FILE = 'forum.sqlite';
@@ -124,6 +125,17 @@ class GroupWriter {
   }
 }
 
+function onThread(file: string): Db {
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => new SqliteThread(file),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
 export function openSqlite(dataDir: string, report: (error: unknown) => void): Store {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, SQLITE_FILE);
@@ -133,12 +145,15 @@ export function openSqlite(dataDir: string, report: (error: unknown) => void): S
   writing.exec('pragma wal_autocheckpoint = 4000; pragma temp_store = memory');
   const writer = new GroupWriter(writing, report);
   const reading = new Sqlite(file, { readonly: true });
+  const scans = onThread(file);
   return {
     dialect: 'sqlite',
     db: queryBuilder(reading),
+    scans,
     write: (work) => writer.write(work),
     pool: null,
     async close() {
+      await scans.destroy();
       reading.close();
       await writer.close();
     },

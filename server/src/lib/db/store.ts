@@ -5,6 +5,8 @@ import type { Db, Dialect, Tx, Write } from '../../types/database';
 export interface Store {
   dialect: Dialect;
   db: Db;
+  /** For reads of whole tables: slower to begin than `db`, but they never hold the event loop. */
+  scans: Db;
   write: Write;
   /** PostgreSQL's connections for listening and notifying. */
   pool: pg.Pool | null;

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { ExportName } from '@core/types/api/insights';
 import { wallTime } from '@core/utils/forum-time';
 import { percentages } from '@core/utils/percentages';
@@ -6,6 +7,7 @@ import type { Context } from '../../lib/context';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
+import { chunks } from '../../utils/chunks';
 import { writeCsv, type Cell } from '../../utils/write-csv';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
@@ -18,69 +20,81 @@ function cellTime(at: number | null, zone: string): string | null {
   return `${date} ${time}`;
 }
 
-const TABLES: Record<ExportName, (db: Db, zone: string) => Promise<Cell[][]>> = {
-  participants: async (db, zone) => [
-    ['Email', 'Role', 'Name', 'Job title', 'Organisation', `First sign-in (${zone})`, 'Suspended'],
-    ...(await queries.selectParticipantLines(db)).map(
-      ({ email, role, name, title, organisation, signedInAt, suspendedAt }) => [
-        email,
-        role,
-        name,
-        title,
-        organisation,
-        cellTime(signedInAt, zone),
-        suspendedAt === null ? 'no' : 'yes',
-      ],
-    ),
-  ],
+interface Table {
+  head: string[];
+  /** Each is made when it is asked for. */
+  pieces: Iterable<Cell[][]>;
+}
+
+function* inPieces<Line>(lines: Line[], toRow: (line: Line) => Cell[]): Generator<Cell[][]> {
+  for (const chunk of chunks(lines)) yield chunk.map(toRow);
+}
+
+const TABLES: Record<ExportName, (db: Db, zone: string) => Promise<Table>> = {
+  participants: async (db, zone) => ({
+    head: ['Email', 'Role', 'Name', 'Job title', 'Organisation', `First sign-in (${zone})`, 'Suspended'],
+    pieces: inPieces(await queries.selectParticipantLines(db), (line) => [
+      line.email,
+      line.role,
+      line.name,
+      line.title,
+      line.organisation,
+      cellTime(line.signedInAt, zone),
+      line.suspendedAt === null ? 'no' : 'yes',
+    ]),
+  }),
 
   async polls(db, zone) {
     const votes = await queries.countVotesByOption(db);
-    const rows = (await queries.selectPollLines(db)).flatMap(
-      ({ id: pollId, session, start, question, state, ...poll }) => {
-        const options = JSON.parse(poll.options) as { id: string; text: string }[];
-        const counts = Object.fromEntries(options.map(({ id }) => [id, votes.get(`${pollId} ${id}`) ?? 0]));
-        const shares = percentages(counts);
-        return options.map(({ id, text }) => [
-          session,
-          cellTime(start, zone),
-          question,
-          state,
-          text,
-          counts[id] ?? 0,
-          shares[id] ?? 0,
-        ]);
-      },
-    );
-    return [['Session', `Start (${zone})`, 'Poll', 'State', 'Option', 'Votes', 'Percent'], ...rows];
+    const lines = (await queries.selectPollLines(db)).flatMap((poll) => {
+      const options = JSON.parse(poll.options) as { id: string; text: string }[];
+      const counts = Object.fromEntries(options.map(({ id }) => [id, votes.get(`${poll.id} ${id}`) ?? 0]));
+      const shares = percentages(counts);
+      return options.map(({ id, text }) => ({ poll, text, count: counts[id] ?? 0, share: shares[id] ?? 0 }));
+    });
+    return {
+      head: ['Session', `Start (${zone})`, 'Poll', 'State', 'Option', 'Votes', 'Percent'],
+      pieces: inPieces(lines, ({ poll, text, count, share }) => [
+        poll.session,
+        cellTime(poll.start, zone),
+        poll.question,
+        poll.state,
+        text,
+        count,
+        share,
+      ]),
+    };
   },
 
   // The file may be passed to speakers, so it names no anonymous author.
-  questions: async (db, zone) => [
-    ['Session', `Start (${zone})`, 'Question', 'Author', 'State', 'Upvotes', `Asked (${zone})`],
-    ...(await queries.selectQuestionLines(db)).map(
-      ({ session, start, text, author, anonymous, state, upvotes, createdAt }) => [
-        session,
-        cellTime(start, zone),
-        text,
-        anonymous ? 'Anonymous' : author,
-        state,
-        upvotes,
-        cellTime(createdAt, zone),
-      ],
-    ),
-  ],
+  questions: async (db, zone) => ({
+    head: ['Session', `Start (${zone})`, 'Question', 'Author', 'State', 'Upvotes', `Asked (${zone})`],
+    pieces: inPieces(await queries.selectQuestionLines(db), (line) => [
+      line.session,
+      cellTime(line.start, zone),
+      line.text,
+      line.anonymous ? 'Anonymous' : line.author,
+      line.state,
+      line.upvotes,
+      cellTime(line.createdAt, zone),
+    ]),
+  }),
 
-  ratings: async (db, zone) => [
-    ['Session', `Start (${zone})`, 'Stars', 'Comment'],
-    ...(await queries.selectRatingLines(db)).map(({ session, start, stars, comment }) => [
+  ratings: async (db, zone) => ({
+    head: ['Session', `Start (${zone})`, 'Stars', 'Comment'],
+    pieces: inPieces(await queries.selectRatingLines(db), ({ session, start, stars, comment }) => [
       session,
       cellTime(start, zone),
       stars,
       comment,
     ]),
-  ],
+  }),
 };
+
+/** A fast client never makes a stream wait, so other requests are let in between the pieces. */
+async function* takingTurns(texts: Iterable<string>): AsyncGenerator<string> {
+  for (const text of texts) yield await setImmediate(text);
+}
 
 export async function exportTable(
   ctx: Context,
@@ -88,7 +102,7 @@ export async function exportTable(
   name: ExportName,
   delimiter: string,
 ): Promise<FileAnswer> {
-  const rows = await TABLES[name](ctx.db, (await getForum(ctx)).timezone);
+  const { head, pieces } = await TABLES[name](ctx.store.scans, (await getForum(ctx)).timezone);
   await ctx.write((tx) => recordAction(ctx, tx, actor, 'export.downloaded', `Exported the ${name} as CSV.`));
-  return { content: Readable.from(writeCsv(rows, delimiter)), fileName: `${name}.csv` };
+  return { content: Readable.from(takingTurns(writeCsv(head, pieces, delimiter))), fileName: `${name}.csv` };
 }

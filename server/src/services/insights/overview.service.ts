@@ -8,7 +8,7 @@ import * as queries from './overview.queries';
 const sum = (rows: { count: number }[]): number => rows.reduce((total, { count }) => total + count, 0);
 
 export async function getOverview(ctx: Context): Promise<Overview> {
-  const { db } = ctx;
+  const db = ctx.store.scans;
   const now = ctx.clock.now();
   const { timezone } = await getForum(ctx);
   const { polls, messages, connections, ...people } = await queries.selectTotals(db);

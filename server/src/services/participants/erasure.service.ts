@@ -25,7 +25,7 @@ import { insertRegistrant } from './registrants.queries';
 
 export async function getErasureStatus(ctx: Context, actor: Actor): Promise<ErasureStatus> {
   return {
-    ...(await countPeople(ctx.db)),
+    ...(await countPeople(ctx.store.scans)),
     forumOver: isForumOver(await getForum(ctx), ctx.clock.now()),
     freshUntil: toIso(actor.signedInAt + SIGN_IN.freshFor),
   };

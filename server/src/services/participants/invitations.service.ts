@@ -25,7 +25,7 @@ export const invitationJob = jobKind<Invitation>('invitation', {
 });
 
 export const getInvitationStatus = (ctx: Context): Promise<InvitationStatus> =>
-  selectInvitationStatus(ctx.db, ctx.clock.now() - DESK_LIMITS.invitationGap, invitationJob.name);
+  selectInvitationStatus(ctx.store.scans, ctx.clock.now() - DESK_LIMITS.invitationGap, invitationJob.name);
 
 export async function invitePeople(
   ctx: Context,

@@ -13,7 +13,7 @@ import { editPerson, liftSuspension, suspendPerson } from './standing.service';
 
 export const participants: Feature = {
   routes: {
-    'GET /participants': (ctx) => selectRoles(ctx.db),
+    'GET /participants': (ctx) => selectRoles(ctx.store.scans),
     'POST /import/participants': (ctx, { actor, file, query, body }) =>
       importParticipants(ctx, actor, file.bytes, { ...body, ...query }),
     'GET /desk/people': (ctx, { actor, query }) => findPeople(ctx, actor, query),
