@@ -33,6 +33,7 @@ export const SIZE_LIMITS = {
   jsonBytes: MEGABYTE,
   participantJsonBytes: 64 * 1024,
   optionsBytes: 128 * 1024,
+  jsonNesting: 32,
   /** All the files that one node is receiving or working on. */
   heldUploadBytes: 200 * MEGABYTE,
   socketMessageBytes: 16 * 1024,

@@ -1,10 +1,15 @@
 import type * as z from 'zod';
-import { Refusal } from '@core/types/errors';
+import { invalid, Refusal } from '@core/types/errors';
+import { SIZE_LIMITS } from '@core/types/limits';
 
 const FIELDS_NAMED = 20;
 
+const nestsPast = (value: unknown, levels: number): boolean =>
+  typeof value === 'object' && value !== null && (levels === 0 || Object.values(value).some((item) => nestsPast(item, levels - 1)));
+
 /** Validates what a caller sent, or refuses it with a message for each field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  if (nestsPast(input, SIZE_LIMITS.jsonNesting)) throw invalid('This request is nested too deeply.');
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const problems = result.error.issues
