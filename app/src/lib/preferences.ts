@@ -1,4 +1,9 @@
-import { Preferences } from '@capacitor/preferences';
+import { Capacitor } from '@capacitor/core';
+import { Preferences as NativePreferences } from '@capacitor/preferences';
+import { PreferencesWeb } from '@capacitor/preferences/dist/esm/web';
+
+// The plugin would fetch its web half on first use, and the whole start would wait for that round trip.
+const Preferences = Capacitor.isNativePlatform() ? NativePreferences : new PreferencesWeb();
 // The plugin would fetch its web part by itself, which costs every start a round trip.
 import '@capacitor/preferences/dist/esm/web.js';
 

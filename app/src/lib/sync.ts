@@ -58,6 +58,7 @@ export class Sync {
   private readonly lists = new Lane(inject(Api));
   private readonly texts = new Lane(inject(Api));
   private readonly collections = new Map<string, Collection<AnyRow>>();
+  private readonly restoring: Promise<void>[] = [];
   private readonly foreground = signal<Collection<AnyRow>[]>([]);
 
   /** A list that a screen asked for has nothing to show yet. */
@@ -81,6 +82,13 @@ export class Sync {
     return collection as unknown as Collection<Collections[Name]>;
   }
 
+  /** Resolves once the open lists are read from the device and, if one was not there, asked for. */
+  async started(): Promise<void> {
+    await Promise.all(this.restoring);
+    // Longer than a lane waits for its request to fill.
+    if (this.loading()) await delay(2);
+  }
+
   /** Refreshes those of the named collections that are in use, in one request. */
   async refresh(names: readonly string[]): Promise<void> {
     await Promise.all(names.flatMap((name) => this.collections.get(name)?.reload() ?? []));
@@ -98,7 +106,10 @@ export class Sync {
       .then((saved) => collection.restore(saved));
 
     this.collections.set(name, collection);
-    if (!background) this.foreground.update((lists) => [...lists, collection]);
+    if (!background) {
+      this.foreground.update((lists) => [...lists, collection]);
+      this.restoring.push(restored);
+    }
     void collection.reload();
     return collection;
   }

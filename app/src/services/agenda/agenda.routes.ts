@@ -1,9 +1,18 @@
+import { inject } from '@angular/core';
 import type { Route } from '@angular/router';
 import { easelOutline, listOutline, micOutline } from 'ionicons/icons';
 import { organiser } from '../../guards/role.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
+import { Sync } from '../../lib/sync';
 import type { Feature } from '../../types/feature';
 import { AgendaPage } from './agenda.page';
+import { Bookmarks } from './bookmarks.service';
+
+/** A saved programme is in the first frame, and an unsaved one downloads while that frame is built. */
+function startLoading(): Promise<void> {
+  inject(Bookmarks);
+  return inject(Sync).started();
+}
 
 /** Under every tab, so that an organiser can edit from wherever they see a mistake. */
 const editor = (thing: string, loadComponent: Route['loadComponent']): Route[] =>
@@ -17,7 +26,7 @@ const editor = (thing: string, loadComponent: Route['loadComponent']): Route[] =
 export const agendaFeature: Feature = {
   tabs: {
     // Not lazy: it is the first screen, and a second round trip would delay it.
-    agenda: [{ path: '', component: AgendaPage }],
+    agenda: [{ path: '', component: AgendaPage, resolve: { started: startLoading } }],
     manage: [
       {
         path: 'sessions',
