@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { overlaps, type Interval } from '@core/utils/intervals';
+import type { Interval } from '@core/types/interval';
+import { overlaps } from '@core/utils/intervals';
 import { Credentials } from '../../lib/credentials';
 import type { PlanEntry } from '../../types/meeting';
 import { planOf, takesTime } from '../../utils/day-plan';
