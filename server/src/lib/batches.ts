@@ -4,7 +4,10 @@ import { Pacer } from './pacer';
 
 /** As many rows of a dozen columns as fit one statement. */
 const LARGEST = 2000;
-const GATHER_MILLISECONDS = { first: 10, longest: 40 };
+/** Each is twice the one before, so that longer beats fall on shorter ones. */
+const BEATS_MILLISECONDS = [10, 20, 40, 80, 160, 320];
+/** One busy key slows this far. Only many busy keys, which share the node, slow further. */
+const SLOWEST_FOR_ONE_KEY = 2;
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -32,14 +35,14 @@ export class Batches<Item, Result> {
 
   private open(key: string): { queue: Waiting<Item, Result>[]; pacer: Pacer } {
     const queue: Waiting<Item, Result>[] = [];
-    let gather = GATHER_MILLISECONDS.first;
+    let runs = 0;
     const pacer: Pacer = new Pacer(
       async () => {
         const batch = queue.splice(0, LARGEST);
         if (queue.length > 0) pacer.request();
         // Busy lanes keep to one beat, so that on SQLite they share a sync of the disk too.
-        const nextBeat = Math.round(performance.now() / gather + 1) * gather;
-        gather = Math.min(GATHER_MILLISECONDS.longest, 2 * gather);
+        const beat = this.beatAfter(runs++);
+        const nextBeat = Math.round(performance.now() / beat + 1) * beat;
         await this.settle(key, batch);
         return nextBeat - performance.now();
       },
@@ -47,6 +50,11 @@ export class Batches<Item, Result> {
     );
     this.lanes.set(key, { queue, pacer });
     return { queue, pacer };
+  }
+
+  private beatAfter(runs: number): number {
+    const step = Math.max(Math.min(runs, SLOWEST_FOR_ONE_KEY), Math.floor(Math.log2(this.lanes.size / 2)));
+    return BEATS_MILLISECONDS[Math.min(step, BEATS_MILLISECONDS.length - 1)] as number;
   }
 
   private async settle(key: string, batch: Waiting<Item, Result>[]): Promise<void> {

@@ -3,16 +3,32 @@ import { SECOND } from '@core/types/limits';
 const SMALL_ROOM = 200;
 const REST_PER_LISTENER = 0.015;
 const REST_PER_MILLISECOND_SPENT = 2;
+const LONGEST_REST = 2 * SECOND;
+
+export interface Broadcast {
+  listeners: number;
+  events: number;
+  started: number;
+  ended: number;
+}
 
 /**
- * Milliseconds from the end of one broadcast to the next. A small room does not wait. A large one waits
- * in proportion to its size and its events, and at least twice as long as the broadcast took: on a slow
- * or busy machine, broadcasts would otherwise leave no time to take in the votes that they report.
+ * Keeps one node's broadcasts from starving the votes that they report, on a slow machine or with many
+ * busy rooms: each earns a rest of twice its length, and the rests of all rooms add up. Small rooms keep
+ * an account of their own, so that they never wait for a hall.
  */
-export function restAfterBroadcast(listeners: number, events: number, spent: number): number {
-  if (listeners <= SMALL_ROOM || events === 0) return 0;
-  const bySize = (listeners * REST_PER_LISTENER * (1 + events)) / 2;
-  return Math.min(2 * SECOND, Math.max(bySize, REST_PER_MILLISECOND_SPENT * spent));
+export class BroadcastPace {
+  private readonly restedAt = { small: 0, large: 0 };
+
+  /** Milliseconds until this room's next broadcast. A large room also rests by its size and its events. */
+  restAfter({ listeners, events, started, ended }: Broadcast): number {
+    if (events === 0) return 0;
+    const size = listeners <= SMALL_ROOM ? 'small' : 'large';
+    const owed = Math.max(0, this.restedAt[size] - started) + REST_PER_MILLISECOND_SPENT * (ended - started);
+    this.restedAt[size] = ended + Math.min(LONGEST_REST, owed);
+    const bySize = size === 'small' ? 0 : (listeners * REST_PER_LISTENER * (1 + events)) / 2;
+    return Math.min(LONGEST_REST, Math.max(owed, bySize));
+  }
 }
 
 const NODE_BYTES_PER_SECOND = 80_000_000;

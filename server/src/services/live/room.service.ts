@@ -1,11 +1,11 @@
 import { SECOND } from '@core/types/limits';
 import { isOrganiser } from '../../guards/access';
 import { broadcast, type Outgoing } from '../../lib/broadcast';
-import type { Context } from '../../lib/context';
+import { perContext, type Context } from '../../lib/context';
 import { Pacer } from '../../lib/pacer';
 import type { UserSocket } from '../../lib/realtime';
 import type { RoomChanges, RoomPart } from '../../types/live';
-import { restAfterBroadcast } from '../../utils/room-pace';
+import { BroadcastPace } from '../../utils/room-pace';
 import { chatEvents } from '../chat/chat-reads.service';
 import { getForum } from '../forum/forum.service';
 import { pollEvents } from '../polls/poll-reads.service';
@@ -13,6 +13,8 @@ import { questionEvents, type Audience } from '../questions/question-reads.servi
 import { listenersRoom, moderatorsOf, readRoom } from './live-sessions.service';
 import { dropSnapshots } from './snapshots.service';
 import { hasScreens, refreshScreens } from './stage-screens.service';
+
+const paceOf = perContext(() => new BroadcastPace());
 
 /**
  * One session's listeners on this node. Changes gather as ids; each tick reads their present state and
@@ -98,11 +100,8 @@ export class Room {
     const audiences = this.audiences(moderators, agendaPublished);
     for (const [audience, sockets] of Object.entries(audiences))
       broadcast(sockets, eventsFor(audience as Audience));
-    return restAfterBroadcast(
-      audiences.participants.length,
-      eventsFor('participants').length,
-      performance.now() - started,
-    );
+    const [listeners, events] = [audiences.participants.length, eventsFor('participants').length];
+    return paceOf(ctx).restAfter({ listeners, events, started, ended: performance.now() });
   }
 
   /** Worked out at every tick, so a right that ended is never used. */

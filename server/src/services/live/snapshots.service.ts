@@ -8,6 +8,9 @@ import { publicPolls, votesOf } from '../polls/poll-reads.service';
 import { publicQuestions, questionsOf } from '../questions/question-reads.service';
 import { isModerator, readRoom, visibleSession } from './live-sessions.service';
 
+/** A long catch-up is most of a megabyte, and callers choose the cursor. */
+const KEPT_SNAPSHOTS = 64;
+
 async function readSnapshot(ctx: Context, sessionId: string, since?: number): Promise<LiveSnapshot> {
   const { settings, chatRev } = await readRoom(ctx.db, sessionId);
   const [polls, questions, chat] = await Promise.all([
@@ -27,7 +30,7 @@ const snapshots = perContext(
         const [sessionId = '', since] = key.split(' ');
         return new JsonAnswer(await readSnapshot(ctx, sessionId, since ? Number(since) : undefined), false);
       },
-      200,
+      KEPT_SNAPSHOTS,
     ),
 );
 
