@@ -24,6 +24,6 @@ app-segments {
     border-left: 1px solid var(--rule);
   }
   section[data-first] {
-    flex: 1.5;
+    flex: 1.7;
   }
 }
