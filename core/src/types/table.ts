@@ -10,7 +10,12 @@ export const TABLE_LIMITS = {
   sheetRows: 1_048_576,
   columns: 1000,
   cells: 12_000_000,
-  unpackedBytes: 200 * 1024 * 1024,
+  /** Those within cells included. */
+  lineBreaks: 2_000_000,
+  unpackedBytes: 120 * 1024 * 1024,
+  /** Of a workbook's XML. */
+  elements: 8_000_000,
+  nesting: 64,
   archiveEntries: 2000,
   /** How far down the header may be, under titles and notes. */
   headerSearchRows: 30,

@@ -12,6 +12,18 @@ export const tableTooLarge = (): Refusal =>
       `columns and ${TABLE_LIMITS.cells.toLocaleString('en')} cells. Delete what is not needed, or split the file.`,
   );
 
+function requireAtMost(most: number, character: string, text: string): void {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) {
+    if (++count > most) throw tableTooLarge();
+  }
+}
+
+/** Call before splitting or replacing, which cost many times the one byte of each line break. */
+export function requireFewLines(text: string): void {
+  for (const lineBreak of '\r\n') requireAtMost(TABLE_LIMITS.lineBreaks, lineBreak, text);
+}
+
 /** How many sample rows agree on a width, with the width to break ties. */
 function separatorScore(sample: string, delimiter: string): number {
   const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE.rows });
@@ -29,15 +41,19 @@ function bestSeparator(text: string): string {
 
 /** The rows of text separated by commas, semicolons, tabs or bars. */
 export function parseCsv(source: string): TableRow[] {
+  requireFewLines(source);
   const lines = source.replace(/\r\n?/g, '\n');
   const declared = EXCEL_SEPARATOR_LINE.exec(lines);
   const text = lines.slice(declared?.[0].length ?? 0);
+  const delimiter = declared?.[1] ?? bestSeparator(text);
+  // A row is built whole before its cells can be counted.
+  requireAtMost(TABLE_LIMITS.cells, delimiter, text);
   const rows: TableRow[] = [];
   let number = 0;
   let cellCount = 0;
 
   Papa.parse<string[]>(text, {
-    delimiter: declared?.[1] ?? bestSeparator(text),
+    delimiter,
     newline: '\n',
     // Fast mode splits the whole text into lines before the limits below can stop it.
     fastMode: false,

@@ -5,7 +5,9 @@ import { SIZE_LIMITS } from '@core/types/limits';
 const FIELDS_NAMED = 20;
 
 const nestsPast = (value: unknown, levels: number): boolean =>
-  typeof value === 'object' && value !== null && (levels === 0 || Object.values(value).some((item) => nestsPast(item, levels - 1)));
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((item) => nestsPast(item, levels - 1)));
 
 /** Validates what a caller sent, or refuses it with a message for each field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {

@@ -1,6 +1,6 @@
 import { email as emailSchema } from '@core/types/fields';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
-import { tableTooLarge } from '@core/utils/parse-csv';
+import { requireFewLines, tableTooLarge } from '@core/utils/parse-csv';
 
 const LONGEST_ENTRY = 1000;
 // Copying from mail and web pages brings these along.
@@ -40,6 +40,7 @@ export function isAddressList(text: string): boolean {
 
 /** One row for each address, numbered by its line. */
 export function readAddressList(text: string): TableRow[] {
+  requireFewLines(text);
   const rows: TableRow[] = [];
   for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
     for (const entry of splitAddresses(line)) rows.push({ number: index + 1, cells: [entry] });

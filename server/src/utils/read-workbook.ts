@@ -27,6 +27,22 @@ function cellsSpanned(xml: string): number {
   return rows * Math.max(columns, 1);
 }
 
+/** The reader keeps every open element, so a part that only opens them takes gigabytes. */
+function countElements(xml: string): number {
+  let elements = 0;
+  let depth = 0;
+  for (let at = xml.indexOf('<'); at >= 0; at = xml.indexOf('<', at + 1)) {
+    if (xml[at + 1] === '/') depth = Math.max(0, depth - 1);
+    else if (++elements > TABLE_LIMITS.elements) break;
+    else if (!'!?'.includes(xml[at + 1] ?? '')) {
+      at = xml.indexOf('>', at);
+      if (at < 0) break;
+      if (xml[at - 1] !== '/' && ++depth > TABLE_LIMITS.nesting) throw tableTooLarge();
+    }
+  }
+  return elements;
+}
+
 /** The workbook's XML parts. yauzl stops an entry that unpacks to more than it declared. */
 async function unpackWithinLimits(bytes: Uint8Array): Promise<Record<string, Uint8Array>> {
   const archive = await yauzl.fromBufferPromise(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
@@ -34,13 +50,17 @@ async function unpackWithinLimits(bytes: Uint8Array): Promise<Record<string, Uin
   const parts: Record<string, Uint8Array> = {};
   let size = 0;
   let cells = 0;
+  let elements = 0;
   for await (const entry of archive.eachEntry()) {
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
     size += entry.uncompressedSize;
     if (size > TABLE_LIMITS.unpackedBytes)
       throw tooLarge('The workbook is too large once unpacked. Save it as CSV.');
     const part = await buffer(await archive.openReadStreamPromise(entry));
-    cells += cellsSpanned(part.toString('latin1'));
+    const xml = part.toString('latin1');
+    elements += countElements(xml);
+    if (elements > TABLE_LIMITS.elements) throw tableTooLarge();
+    cells += cellsSpanned(xml);
     if (cells > TABLE_LIMITS.cells) throw tableTooLarge();
     parts[entry.fileName] = part;
   }
