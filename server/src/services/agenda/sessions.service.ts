@@ -1,14 +1,16 @@
 import type { Session, SessionPatch } from '@core/types/api/agenda';
 import { notFound } from '@core/types/errors';
 import { sessionStatusAt } from '@core/utils/session-status';
-import type { Context } from '../../lib/context';
+import { perContext, type Context } from '../../lib/context';
 import { JsonAnswer } from '../../lib/http/answers';
 import { newId } from '../../lib/ids';
+import { SharedReads } from '../../lib/shared-reads';
 import type { Actor } from '../../types/actor';
 import type { NewSession, SessionValues } from '../../types/agenda';
 import type { Db } from '../../types/database';
 import { toSessionRow } from '../../utils/session-versions';
 import { recordAction } from '../audit/audit.service';
+import { revisionOf } from '../sync/changes.service';
 import { seesAgenda } from './agenda-access.service';
 import { changeSessions } from './session-changes.service';
 import { selectListedSessions, selectSessions } from './sessions.queries';
@@ -35,13 +37,32 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
   };
 }
 
+/** The sessions of one revision, and their answer for as long as no session starts or ends. */
+const lists = perContext(
+  (ctx) =>
+    new SharedReads(
+      ctx,
+      async () => ({
+        sessions: await selectListedSessions(ctx.db, null),
+        statuses: '',
+        answer: new JsonAnswer([]),
+      }),
+      1,
+    ),
+);
+
 export async function listSessions(ctx: Context, actor: Actor): Promise<JsonAnswer> {
-  const sessions = (await seesAgenda(ctx, actor)) ? await selectListedSessions(ctx.db, null) : [];
+  if (!(await seesAgenda(ctx, actor))) return new JsonAnswer([]);
+  const list = await lists(ctx).get(String(await revisionOf(ctx.db, 'sessions')));
   const now = ctx.clock.now();
-  return new JsonAnswer(
-    sessions.map((session) => ({ ...toSessionRow(session), status: sessionStatusAt(session, now) })),
-    false,
-  );
+  const statuses = list.sessions.map((session) => sessionStatusAt(session, now));
+  if (list.statuses !== statuses.join()) {
+    list.statuses = statuses.join();
+    list.answer = new JsonAnswer(
+      list.sessions.map((session, index) => ({ ...toSessionRow(session), status: statuses[index] })),
+    );
+  }
+  return list.answer;
 }
 
 export async function getSession(ctx: Context, actor: Actor, id: string): Promise<Session> {

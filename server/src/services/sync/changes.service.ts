@@ -2,8 +2,8 @@ import type { CollectionName } from '@core/types/collections';
 import { SECOND } from '@core/types/limits';
 import { topic } from '../../lib/bus';
 import type { Context } from '../../lib/context';
-import type { Tx } from '../../types/database';
-import { insertChanges } from './sync.queries';
+import type { Db, Tx } from '../../types/database';
+import { insertChanges, selectHeads } from './sync.queries';
 
 const collectionChanged = topic<CollectionName>('collection-changed');
 
@@ -22,6 +22,9 @@ export async function recordChanges(
   if (!quiet) await ctx.bus.publish(tx, collectionChanged, collection);
   return insertChanges(tx, collection, ids);
 }
+
+export const revisionOf = async (db: Db, collection: CollectionName): Promise<number> =>
+  (await selectHeads(db)).get(collection) ?? 0;
 
 /** Tells this node's clients what to refresh. The more there are, the longer changes gather and refreshes spread. */
 export function announceChanges(ctx: Context): void {
