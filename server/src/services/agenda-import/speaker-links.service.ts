@@ -10,7 +10,7 @@ import { changeSpeakers, readSpeakers } from '../agenda/speakers.service';
 import { recordAction } from '../audit/audit.service';
 import { selectLinkableSpeakers, selectParticipantsAfter } from './speaker-links.queries';
 
-const PAGE = 2000;
+const PAGE = 500;
 
 /** Goes through the participants a page at a time, so that a long list holds up no other request. */
 export async function suggestLinks(ctx: Context): Promise<SpeakerMatches> {

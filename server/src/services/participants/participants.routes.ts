@@ -1,8 +1,10 @@
-import type { Feature } from '../../lib/context';
+import { MINUTE } from '@core/types/limits';
+import { repeat, type Feature } from '../../lib/context';
 import { selectLogPage } from './action-log.queries';
 import { erasePersonalData, getErasureStatus } from './erasure.service';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
+import { indexList } from './list-changes.service';
 import { importParticipants } from './participant-import.service';
 import { addSampleRegistrants } from './participants.sample';
 import { selectRoles } from './registrants.queries';
@@ -35,7 +37,11 @@ export const participants: Feature = {
     'GET /erasure': (ctx, { actor }) => getErasureStatus(ctx, actor),
     'POST /erasure': (ctx, { actor, body }) => erasePersonalData(ctx, actor, body),
   },
-  start: (ctx) => ctx.outbox.handle(invitationJob, (invitation) => sendInvitation(ctx, invitation)),
+  start(ctx) {
+    ctx.outbox.handle(invitationJob, (invitation) => sendInvitation(ctx, invitation));
+    // Otherwise the desk's first search would wait for everyone who has signed in since the import.
+    repeat(ctx, MINUTE, () => indexList(ctx));
+  },
   onPeopleChanged: (_ctx, tx, { emails }) => markUnindexed(tx, emails),
   signInByCode: signInReviewer,
   sample: addSampleRegistrants,
