@@ -78,7 +78,8 @@ export function changeForum(ctx: Context, actor: Actor, patch: ForumPatch): Prom
 
 /** With `null`, removes it. */
 export async function replaceLogo(ctx: Context, bytes: Buffer | null): Promise<Forum> {
-  const image = bytes && (await encodeImage(bytes, { maxEdge: 512 }));
+  const { plateIfDark } = await import('../../lib/logo-plate');
+  const image = bytes && (await plateIfDark(await encodeImage(bytes, { maxEdge: 512 })));
   return ctx.write(async (tx) => {
     await deleteImage(tx, await updateForumRow(tx, {}));
     if (image) await updateForumRow(tx, { logoId: await storeImage(tx, image) });
