@@ -46,7 +46,7 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
   await laptop.getByRole('button', { name: 'Save page' }).click();
   await laptop.getByRole('button', { name: 'Move Wi-Fi up' }).click();
 
-  const phone = await open(await forum.addPerson(), `/agenda/session/${running.id}`);
+  const phone = await open(await forum.addPerson(), `/agenda/session/${running.id}`, { hasTouch: true });
   await phone.getByRole('link', { name: 'Show on the map' }).click();
   await expect(phone.getByRole('tab', { name: 'Roof' })).toHaveAttribute('aria-selected', 'true');
   await expect(phone.getByRole('button', { name: 'Attic', pressed: true })).toBeVisible();
@@ -60,6 +60,20 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
   await phone.mouse.move(195, 300);
   await phone.mouse.wheel(0, -200);
   await expect.poll(width).toBeGreaterThan(before * 1.1);
+  await phone.getByRole('button', { name: 'Zoom out' }).click();
+  await expect.poll(width).toBeCloseTo(before);
+
+  const touches = await phone.context().newCDPSession(phone);
+  const fingers = (type, gap) =>
+    touches.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: gap ? [-1, 1].map((side, id) => ({ id, x: 195 + side * gap, y: 220 })) : [],
+    });
+  await fingers('touchStart', 30);
+  for (const gap of [50, 70, 90, 110]) await fingers('touchMove', gap);
+  await fingers('touchEnd', 0);
+  await expect.poll(width).toBeGreaterThan(before * 1.5);
+  expect(await phone.evaluate(() => visualViewport!.scale), 'a pinch zooms the plan, not the page').toBe(1);
 
   await phone.goto('/more/essentials');
   await expect(phone.locator('app-essentials .row-title')).toHaveText(['Wi-Fi', 'Travel']);

@@ -10,8 +10,6 @@ import {
   viewChild,
 } from '@angular/core';
 import Panzoom, { type PanzoomObject } from '@panzoom/panzoom';
-import { add, remove } from 'ionicons/icons';
-import { IconComponent } from './icon.component';
 
 /** A pointer that moves further than this many pixels pans, and does not tap. */
 const TAP_SLOP = 8;
@@ -23,11 +21,10 @@ export const ARROWS: Partial<Record<string, [x: number, y: number]>> = {
   ArrowDown: [0, 1],
 };
 
-/** Zooms its content by pinch, wheel and buttons, and pans by dragging and arrow keys. `--zoom` holds the scale. */
+/** Zooms its content by pinch and wheel, and pans by dragging and arrow keys. `--zoom` holds the scale. */
 @Component({
   selector: 'app-zoom-view',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
   template: `
     <div
       #frame
@@ -38,14 +35,6 @@ export const ARROWS: Partial<Record<string, [x: number, y: number]>> = {
       (keydown)="panByKey($event)"
     >
       <div #stage class="stage"><ng-content /></div>
-    </div>
-    <div class="buttons">
-      <button type="button" class="icon-btn" aria-label="Zoom out" (click)="panzoom?.zoomOut()">
-        <app-icon [icon]="icons.remove" />
-      </button>
-      <button type="button" class="icon-btn" aria-label="Zoom in" (click)="panzoom?.zoomIn()">
-        <app-icon [icon]="icons.add" />
-      </button>
     </div>
   `,
   styles: `
@@ -65,14 +54,6 @@ export const ARROWS: Partial<Record<string, [x: number, y: number]>> = {
       height: 100%;
       container-type: size;
     }
-    .buttons {
-      position: absolute;
-      top: var(--s2);
-      right: var(--s2);
-      border: 1px solid var(--edge);
-      border-radius: var(--radius);
-      background: var(--ground);
-    }
   `,
 })
 export class ZoomViewComponent {
@@ -83,12 +64,19 @@ export class ZoomViewComponent {
   private readonly frame = viewChild.required<ElementRef<HTMLElement>>('frame');
   private readonly stage = viewChild.required<ElementRef<HTMLElement>>('stage');
 
-  protected readonly icons = { add, remove };
-  protected panzoom?: PanzoomObject;
+  private panzoom?: PanzoomObject;
 
   constructor() {
     afterNextRender(() => this.attach(this.frame().nativeElement, this.stage().nativeElement));
     inject(DestroyRef).onDestroy(() => this.panzoom?.destroy());
+  }
+
+  zoomIn(): void {
+    this.panzoom?.zoomIn();
+  }
+
+  zoomOut(): void {
+    this.panzoom?.zoomOut();
   }
 
   reset(): void {

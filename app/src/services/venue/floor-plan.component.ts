@@ -67,9 +67,9 @@ export class FloorPlanComponent {
   readonly placing = input(false);
   readonly chosen = output<string>();
   readonly placed = output<Spot>();
+  readonly view = viewChild(ZoomViewComponent);
 
   private readonly plan = viewChild.required<ElementRef<HTMLElement>>('plan');
-  private readonly view = viewChild.required(ZoomViewComponent);
   private readonly floorId = computed(() => this.floor().id);
 
   protected readonly pins = computed(() =>
@@ -82,7 +82,7 @@ export class FloorPlanComponent {
   constructor() {
     effect(() => {
       this.floorId();
-      this.view().reset();
+      this.view()?.reset();
     });
   }
 

@@ -1,4 +1,5 @@
 <app-page wide back="floors" [heading]="floor()?.name ?? 'Floor'" [scroll]="false">
+  <app-zoom-buttons actions [view]="shownPlan()?.view()" />
   @if (floor(); as floor) {
     <div class="chips">
       <button

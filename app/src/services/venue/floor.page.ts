@@ -6,6 +6,7 @@ import {
   input,
   linkedSignal,
   signal,
+  viewChild,
 } from '@angular/core';
 import { close, mapOutline } from 'ionicons/icons';
 import type { Room } from '@core/types/api/agenda';
@@ -20,6 +21,7 @@ import { imageChooser } from '../../lib/ui/image-chooser';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
+import { ZoomButtonsComponent } from '../../lib/ui/zoom-buttons.component';
 import { Agenda } from '../agenda/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
 import { FloorPlanComponent, type Spot } from './floor-plan.component';
@@ -28,7 +30,14 @@ import { Venue } from './venue.service';
 @Component({
   selector: 'app-floor',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, FloorPlanComponent, IconComponent, LoadStateComponent, PageComponent],
+  imports: [
+    EmptyComponent,
+    FloorPlanComponent,
+    IconComponent,
+    LoadStateComponent,
+    PageComponent,
+    ZoomButtonsComponent,
+  ],
   templateUrl: './floor.page.html',
   styleUrl: './plan-layout.css',
 })
@@ -42,6 +51,7 @@ export class FloorPage {
   private readonly sheets = inject(Sheets);
   private saving: Promise<unknown> = Promise.resolve();
 
+  protected readonly shownPlan = viewChild(FloorPlanComponent);
   protected readonly venue = inject(Venue);
   protected readonly icons = { close, mapOutline };
   protected readonly pickImage = pickImage;

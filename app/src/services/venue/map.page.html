@@ -1,4 +1,5 @@
 <app-page wide heading="Map" [scroll]="false">
+  <app-zoom-buttons actions [view]="plan()?.view()" />
   @if (floor(); as floor) {
     <app-segments
       console
@@ -41,7 +42,7 @@
           <app-room-sessions [sessions]="sessionsByRoom().get(room.id) ?? []" />
         } @else {
           <h2 class="strip">
-            <span>Rooms</span><span>{{ zoneLabel() }}</span>
+            <span>Rooms</span><span class="aside">{{ zoneLabel() }}</span>
           </h2>
           @for (room of rooms(); track room.id) {
             <button type="button" class="row" (click)="chosenId.set(room.id)">

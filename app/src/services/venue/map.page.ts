@@ -18,6 +18,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
+import { ZoomButtonsComponent } from '../../lib/ui/zoom-buttons.component';
 import type { Session } from '../../types/agenda';
 import { Agenda } from '../agenda/agenda.service';
 import { FloorPlanComponent } from './floor-plan.component';
@@ -36,6 +37,7 @@ import { Venue } from './venue.service';
     PageComponent,
     RoomSessionsComponent,
     SegmentsComponent,
+    ZoomButtonsComponent,
   ],
   templateUrl: './map.page.html',
   styleUrl: './plan-layout.css',
@@ -47,6 +49,7 @@ export class MapPage {
   private readonly time = inject(Clock).time;
   private readonly panel = viewChild<ElementRef<HTMLElement>>('panel');
 
+  protected readonly plan = viewChild(FloorPlanComponent);
   protected readonly agenda = inject(Agenda);
   protected readonly venue = inject(Venue);
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
