@@ -35,7 +35,6 @@ void bootstrapApplication(AppComponent, {
     provideIonicAngular({
       useSetInputAPI: true,
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
-      focusManagerPriority: ['heading'],
     }),
     provideServiceWorker('ngsw-worker.js', {
       enabled: !Capacitor.isNativePlatform(),

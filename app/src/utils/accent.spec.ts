@@ -30,3 +30,8 @@ test('any accent can be read on every ground of its theme', () => {
 test('a colour that can be read already is left alone', () => {
   expect(readableOn('#12693f', '#ffffff')).toBe('#12693f');
 });
+
+test('a pale colour darkens to a full one, and a grey stays grey', () => {
+  expect(readableOn('#ffe98a', '#ffffff')).toMatch(/^#[89].[67].0.$/);
+  expect(readableOn('#dddddd', '#ffffff')).toMatch(/^#(..)\1\1$/);
+});

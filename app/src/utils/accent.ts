@@ -21,10 +21,18 @@ export function contrast(first: string, second: string): number {
 
 /** The colour, darkened or lightened just enough to be read as text on the ground. */
 export function readableOn(colour: string, ground: string): string {
-  const target = contrast('#000000', ground) > contrast('#ffffff', ground) ? 0 : 255;
+  const darken = contrast('#000000', ground) > contrast('#ffffff', ground);
+  const parts = toRgb(colour);
+  const [least, most] = [Math.min(...parts), Math.max(...parts)];
+  // A pale colour loses its white as it darkens; mixed with black alone it would turn to mud.
+  const shade = (part: number, by: number): number =>
+    (1 - by) *
+    Math.max(0, most - (most - part) * (1 + (Math.min(1, 2 * by) * least) / Math.max(most - least, 64)));
+  const tint = (part: number, by: number): number => part + (255 - part) * by;
+
   let mixed = colour;
   for (let step = 1; step <= STEPS && contrast(mixed, ground) < TEXT_CONTRAST; step++) {
-    mixed = toHex(toRgb(colour).map((part) => Math.round(part + ((target - part) * step) / STEPS)));
+    mixed = toHex(parts.map((part) => Math.round((darken ? shade : tint)(part, step / STEPS))));
   }
   return mixed;
 }

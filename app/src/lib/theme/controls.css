@@ -190,7 +190,7 @@ input[type='checkbox'].switch:checked {
 
 .chips {
   display: flex;
-  gap: var(--s2);
+  gap: 6px;
   padding: var(--s2) var(--s4);
   overflow-x: auto;
   scrollbar-width: none;

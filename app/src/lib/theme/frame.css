@@ -1,5 +1,11 @@
 app-page {
+  --safe-left: var(--ion-safe-area-left, 0px);
+  --safe-right: var(--ion-safe-area-right, 0px);
+  padding-inline: var(--safe-left) var(--safe-right);
+  /* With large text or an open keyboard the header scrolls away, rather than leave the body no room. */
+  overflow-y: auto;
   background: var(--ground);
+  container-type: inline-size;
 }
 app-page.wide {
   --column: 100%;
@@ -9,12 +15,9 @@ app-page.wide {
   max-width: var(--column);
   margin-inline: auto;
 }
-.page-header,
-.page-body {
-  padding-inline: var(--ion-safe-area-left, 0) var(--ion-safe-area-right, 0);
-}
 .page-header {
-  padding-top: var(--ion-safe-area-top, 0);
+  margin-inline: calc(-1 * var(--safe-left)) calc(-1 * var(--safe-right));
+  padding: var(--ion-safe-area-top, 0) var(--safe-right) 0 var(--safe-left);
 }
 .page-bar {
   display: flex;
@@ -31,8 +34,9 @@ app-page.wide {
 }
 .page-logo {
   width: auto;
-  max-width: 88px;
-  height: 36px;
+  max-width: min(96px, 22cqw);
+  height: auto;
+  max-height: 36px;
   margin-right: var(--s2);
   border-radius: var(--radius);
   object-fit: contain;
@@ -42,7 +46,15 @@ app-page.wide {
   min-width: 0;
 }
 .page-titles h1 {
+  display: -webkit-box;
+  overflow: hidden;
   font-size: var(--text-title);
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+.page-titles h1.long {
+  font-size: 1rem;
 }
 .page-titles .label {
   color: var(--accent);
@@ -60,7 +72,7 @@ app-page.wide {
 }
 .page-body.fixed {
   overscroll-behavior-y: auto;
-  min-height: var(--least-body, 0);
+  min-height: min(14rem, 60%);
   overflow: hidden;
 }
 .page-body.fixed > .column {
@@ -83,6 +95,19 @@ app-page.wide {
   color: #14181f;
   font-size: var(--text-meta);
   font-weight: 600;
+}
+
+/* Large text on a phone: ornaments give way to words. */
+@container (max-width: 17rem) {
+  .if-roomy {
+    display: none;
+  }
+  .page-titles h1 {
+    font-size: 1rem;
+  }
+  .strip {
+    position: static;
+  }
 }
 
 ion-modal.sheet {
@@ -164,6 +189,11 @@ html ion-alert .alert-button.alert-button-role-destructive {
 }
 
 @media (min-width: 900px) {
+  /* The tabs lie beside the screen here, and no longer under it. */
+  app-page {
+    --safe-left: 0px;
+    padding-bottom: var(--ion-safe-area-bottom, 0);
+  }
   app-page:not(.wide) {
     background: var(--margin);
   }
@@ -175,6 +205,10 @@ html ion-alert .alert-button.alert-button-role-destructive {
   }
   app-page.in-side-menu .page-back {
     display: none;
+  }
+  app-page.wide .page-header .segments button {
+    flex-grow: 0;
+    padding-inline: var(--s5);
   }
   .page-bar {
     min-height: 64px;

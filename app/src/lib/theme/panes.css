@@ -46,7 +46,6 @@
 }
 .pane > .filters {
   flex: none;
-  gap: 6px;
   border-bottom: 1px solid var(--rule);
 }
 .pane > .filters .chip {

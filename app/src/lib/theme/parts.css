@@ -69,13 +69,19 @@
   z-index: 2;
   display: flex;
   align-items: center;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: var(--s2);
+  gap: 0 var(--s2);
   min-height: 32px;
   padding: var(--s1) var(--s4);
   border-bottom: 1px solid var(--rule);
   background: var(--sunken);
   color: var(--muted);
+}
+.strip .aside {
+  font: var(--text-label) var(--sans);
+  letter-spacing: 0;
+  text-transform: none;
 }
 
 .badge {

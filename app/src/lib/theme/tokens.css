@@ -51,8 +51,9 @@
   --mono: 'IBM Plex Mono', ui-monospace, monospace;
   --text-label: 0.75rem;
   --text-meta: 0.8125rem;
-  --text-title: 1.25rem;
-  --text-display: 1.625rem;
+  /* Headings grow by as much as the body text and not in proportion, so that words still fit a line. */
+  --text-title: calc(1rem + 4px);
+  --text-display: calc(1rem + 10px);
 
   --ion-font-family: var(--sans);
   --ion-background-color: var(--ground);

@@ -8,13 +8,14 @@ const QUIET_FOR = 4 * SECOND;
 @Injectable({ providedIn: 'root' })
 export class Announcer {
   private readonly messages = new Subject<string>();
-  private readonly latest = signal('');
+  /** A new object each time, so that the same words are spoken again. */
+  private readonly latest = signal<{ text: string }[]>([]);
   readonly spoken = this.latest.asReadonly();
 
   constructor() {
     this.messages
       .pipe(throttleTime(QUIET_FOR, asyncScheduler, { leading: true, trailing: true }))
-      .subscribe((message) => this.latest.set(message));
+      .subscribe((text) => this.latest.set([{ text }]));
   }
 
   say(message: string): void {

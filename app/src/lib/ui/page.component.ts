@@ -34,13 +34,13 @@ import { ImageDirective } from './image.directive';
             <app-icon [icon]="backIcon" />
           </button>
         } @else if (brand()?.logoUrl; as logo) {
-          <img class="page-logo" alt="" [appSrc]="logo" />
+          <img class="page-logo if-roomy" alt="" [appSrc]="logo" />
         }
         <div class="page-titles">
           @if (eyebrow() ?? (hasBack ? '' : brand()?.name); as text) {
-            <p class="label truncate">{{ text }}</p>
+            <p class="label truncate" [class.if-roomy]="!eyebrow()">{{ text }}</p>
           }
-          <h1 class="truncate">{{ heading() }}</h1>
+          <h1 [class.long]="heading().length > 24">{{ heading() }}</h1>
         </div>
         <ng-content select="[actions]" />
       </div>

@@ -11,13 +11,13 @@
 
   <fieldset>
     <legend class="label">Who can reach you</legend>
-    @for (choice of choices; track choice.name) {
+    @for (choice of choices; track choice.key) {
       <label class="row">
         <span class="row-main">
           <span class="row-title">{{ choice.label }}</span>
           <span class="row-meta">{{ choice.hint }}</span>
         </span>
-        <input type="checkbox" role="switch" class="switch" [formControlName]="choice.name" />
+        <input type="checkbox" role="switch" class="switch" [formControlName]="choice.key" />
       </label>
     }
   </fieldset>

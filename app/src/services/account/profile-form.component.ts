@@ -7,22 +7,9 @@ import { CurrentForum } from '../../lib/current-forum';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { REACH_CHOICES } from '../../utils/reach-choices';
 import { Account } from './account.service';
 import { PhotoComponent } from './photo.component';
-
-const CHOICES = [
-  {
-    name: 'directoryVisible',
-    label: 'Visible in directory',
-    hint: 'Others can find you in People. Your connections always can.',
-  },
-  { name: 'meetingsEnabled', label: 'Allow meeting requests', hint: 'You accept or decline each one.' },
-  {
-    name: 'shareContact',
-    label: 'Share my e-mail with connections',
-    hint: 'Otherwise only organisers see it.',
-  },
-] as const;
 
 @Component({
   selector: 'app-profile-form',
@@ -65,7 +52,7 @@ export class ProfileFormComponent {
     conductAccepted: false,
   });
 
-  protected readonly choices = CHOICES;
+  protected readonly choices = REACH_CHOICES;
   protected readonly bioLimit = TEXT_LIMITS.bio;
   protected readonly name = toSignal(this.form.controls.displayName.valueChanges, {
     initialValue: this.initial.displayName,

@@ -1,9 +1,3 @@
-/* With large text on a small phone the header scrolls away, rather than leave the list no room. */
-app-page {
-  --least-body: min(16rem, 75%);
-  overflow-y: auto;
-}
-
 .actions {
   display: flex;
 }
@@ -20,9 +14,16 @@ app-search {
   padding-bottom: var(--s1);
 }
 
+.chip {
+  gap: 6px;
+  padding-inline: var(--s2);
+}
+
 .chips select {
   flex: 1 0 auto;
-  width: 6.75rem;
+  width: 6.25rem;
+  padding-right: 22px;
+  background-position: right 7px center;
 }
 
 .summary {

@@ -27,3 +27,9 @@ app-search {
   max-width: 32rem;
   margin: var(--s3) var(--s4);
 }
+
+@container (max-width: 17rem) {
+  .when {
+    white-space: normal;
+  }
+}

@@ -36,6 +36,7 @@ header {
   align-items: center;
   gap: var(--s3);
   min-height: var(--target);
+  padding-block: var(--s1);
   text-decoration: none;
 }
 

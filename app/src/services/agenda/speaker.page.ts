@@ -3,9 +3,9 @@ import { createOutline, personOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/connectivity';
 import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
-import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { IdentityComponent } from '../../lib/ui/identity.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -18,9 +18,9 @@ import { SessionRowComponent } from './session-row.component';
   selector: 'app-speaker',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    AvatarComponent,
     EmptyComponent,
     IconComponent,
+    IdentityComponent,
     LinkDirective,
     LoadStateComponent,
     PageComponent,
@@ -36,15 +36,8 @@ import { SessionRowComponent } from './session-row.component';
         /></a>
       }
       @if (speaker(); as speaker) {
+        <app-identity [person]="{ ...speaker, displayName: speaker.name }" />
         <div class="pad stack">
-          <header>
-            <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="88" />
-            <div>
-              <h2 class="display" dir="auto">{{ speaker.name }}</h2>
-              <p>{{ speaker.title }}</p>
-              <p class="muted">{{ speaker.organisation }}</p>
-            </div>
-          </header>
           @if (!speaker.userId) {
             <div class="stack tight">
               <button type="button" class="btn block" disabled aria-describedby="not-in-app">
@@ -66,7 +59,7 @@ import { SessionRowComponent } from './session-row.component';
         </div>
         @if (sessions().length > 0) {
           <h3 class="strip">
-            Sessions <span>{{ zoneLabel() }}</span>
+            Sessions <span class="aside">{{ zoneLabel() }}</span>
           </h3>
           @for (session of sessions(); track session.id) {
             <app-session-row dated [session]="session" />
@@ -84,24 +77,6 @@ import { SessionRowComponent } from './session-row.component';
         <app-load-state [source]="agenda.speakerSource" />
       }
     </app-page>
-  `,
-  styles: `
-    header {
-      display: flex;
-      flex-wrap: wrap;
-      align-items: center;
-      gap: var(--s4);
-      padding-top: var(--s2);
-    }
-    header div {
-      flex: 1 1 10rem;
-      min-width: 0;
-    }
-    .strip span {
-      letter-spacing: 0;
-      text-align: end;
-      text-transform: none;
-    }
   `,
 })
 export class SpeakerPage {

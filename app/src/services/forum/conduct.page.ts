@@ -6,17 +6,18 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { Account } from '../account/account.service';
 
 @Component({
   selector: 'app-conduct',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LoadStateComponent, PageComponent],
+  imports: [EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
   template: `
     <app-page heading="Code of conduct">
       @if (forum()?.codeOfConduct; as conduct) {
         <div class="stack pad">
-          <p class="prose">{{ conduct }}</p>
+          <app-rich-text [text]="conduct" />
           @if (forum()?.contactEmail; as address) {
             <p class="notice">
               To report a problem, write to <a [href]="'mailto:' + address">{{ address }}</a>.

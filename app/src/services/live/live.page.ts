@@ -12,6 +12,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { Session } from '../../types/agenda';
 import { Agenda } from '../agenda/agenda.service';
+import { Bookmarks } from '../agenda/bookmarks.service';
 import { SessionRowComponent } from '../agenda/session-row.component';
 import { Duties } from './duties.service';
 
@@ -31,6 +32,8 @@ import { Duties } from './duties.service';
 export class LivePage {
   private readonly time = inject(Clock).time;
   private readonly duties = inject(Duties);
+  private readonly bookmarks = inject(Bookmarks);
+  private readonly user = inject(Credentials).user;
 
   protected readonly agenda = inject(Agenda);
   protected readonly online = inject(Connectivity).online;
@@ -43,9 +46,19 @@ export class LivePage {
       .sessions()
       .filter(({ cancelled, type, liveEnabled }) => !cancelled && (liveEnabled || type !== 'break')),
   );
-  protected readonly running = computed(() =>
-    this.scheduled().filter(({ start, end }) => start <= this.time() && this.time() < end),
-  );
+  /** The user's own come first, since a large forum has dozens at once. */
+  protected readonly running = computed(() => {
+    const presented = this.agenda.presentedBy(this.user()?.id ?? '');
+    const own = (session: Session): number =>
+      Number(
+        this.bookmarks.has(session.id) ||
+          presented.includes(session) ||
+          this.duties.assigned().has(session.id),
+      );
+    return this.scheduled()
+      .filter(({ start, end }) => start <= this.time() && this.time() < end)
+      .sort((a, b) => own(b) - own(a));
+  });
   protected readonly justEnded = computed(() => this.scheduled().filter(this.isIn('grace')));
   protected readonly next = computed(() => {
     const coming = this.scheduled().filter(({ start }) => start > this.time());

@@ -1,10 +1,9 @@
-<app-page heading="My meetings">
+<app-page heading="My meetings" [eyebrow]="zoneLabel()">
   <a actions class="btn quiet small" [appLink]="myDay">My day</a>
   @if (meetings.all().length > 0) {
     @if (!online()) {
       <p class="notice">Answering, moving and cancelling meetings need a connection.</p>
     }
-    <p class="zone meta">{{ zoneLabel() }}</p>
     @for (section of sections(); track section.heading) {
       <section [attr.aria-label]="section.heading">
         <h2 class="strip">

@@ -28,14 +28,6 @@ const PAGE = 15;
   imports: [EmptyComponent, LinkDirective, LoadStateComponent, MeetingCardComponent, PageComponent],
   host: { '(document:visibilitychange)': 'followVisibility()' },
   templateUrl: './meetings.page.html',
-  styles: `
-    .zone {
-      padding: var(--s1) var(--s4);
-      border-bottom: 1px solid var(--rule);
-      font-size: var(--text-label);
-      text-align: end;
-    }
-  `,
 })
 export class MeetingsPage {
   private readonly time = inject(Clock).time;

@@ -18,7 +18,7 @@ import { MyData } from './my-data.service';
       position: static;
     }
     ul {
-      padding-left: var(--s6);
+      padding-left: calc(var(--s4) + 1em);
       border-bottom: 1px solid var(--rule);
     }
   `,

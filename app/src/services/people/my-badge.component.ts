@@ -4,22 +4,23 @@ import { Connectivity } from '../../lib/connectivity';
 import { CurrentForum } from '../../lib/current-forum';
 import { savedResource } from '../../lib/resource';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { IdentityComponent } from '../../lib/ui/identity.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { QrComponent } from '../../lib/ui/qr.component';
 import { Account } from '../account/account.service';
-import { IdentityComponent } from './identity.component';
+import { RoleBadgesComponent } from './role-badges.component';
 
 @Component({
   selector: 'app-my-badge',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IdentityComponent, LoadStateComponent, QrComponent],
+  imports: [RoleBadgesComponent, IdentityComponent, LoadStateComponent, QrComponent],
   template: `
     @if (badge.value(); as badge) {
       <div class="stack pad">
         <div class="pass console">
-          <p class="label">{{ forum()?.name }}</p>
-          <app-identity [person]="card()" />
+          <p class="label truncate">{{ forum()?.name }}</p>
           <div class="code"><app-qr label="My badge’s QR code" [value]="badge.link" /></div>
+          <app-identity [person]="card()"><app-role-badges [person]="card()" /></app-identity>
         </div>
         <p class="muted">
           Let someone scan this to open your profile and connect.
@@ -48,14 +49,14 @@ import { IdentityComponent } from './identity.component';
       border-radius: var(--radius);
     }
     .label {
-      padding: var(--s4) var(--s4) 0;
+      padding: var(--s3) var(--s4);
     }
     .code {
       padding: var(--s2);
       background: #fff;
     }
     app-qr {
-      width: 264px;
+      width: min(264px, 100%);
       margin-inline: auto;
     }
     .muted {

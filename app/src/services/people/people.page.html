@@ -2,7 +2,9 @@
   <a actions class="icon-btn" appLink="requests" aria-label="Requests">
     <app-icon [icon]="icons.personAddOutline" />
   </a>
-  <a actions class="btn small" appLink="badge"><app-icon [icon]="icons.qrCodeOutline" />Badge</a>
+  <a actions class="btn small" appLink="badge" aria-label="Badge"
+    ><app-icon [icon]="icons.qrCodeOutline" /><span class="if-roomy">Badge</span></a
+  >
 
   <div toolbar>
     <app-search label="Name, title or organisation" [disabled]="!online()" [(value)]="directory.text" />

@@ -64,7 +64,7 @@ const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: strin
     .chip {
       flex: 1 0 auto;
       max-width: 11rem;
-      padding-inline: var(--s2);
+      padding-inline: 5px;
     }
     .chips {
       border-bottom: 1px solid var(--rule);

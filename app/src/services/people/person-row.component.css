@@ -40,6 +40,7 @@
     display: none;
   }
   .badges {
+    --text-label: 0.625rem;
     flex-direction: row;
     overflow: hidden;
   }

@@ -20,6 +20,7 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
+import { IdentityComponent } from '../../lib/ui/identity.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from '../account/account.service';
@@ -27,7 +28,6 @@ import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Blocks } from './blocks.service';
 import { ConnectComponent } from './connect.component';
 import { Connections } from './connections.service';
-import { IdentityComponent } from './identity.component';
 import { Safety } from './safety.service';
 
 const SAVED_CARD_ONLY = {
@@ -38,11 +38,13 @@ const SAVED_CARD_ONLY = {
   acceptsMeetings: false,
   connectAgainAt: null,
 };
+import { RoleBadgesComponent } from './role-badges.component';
 
 @Component({
   selector: 'app-person-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    RoleBadgesComponent,
     ConnectComponent,
     EmptyComponent,
     IconComponent,

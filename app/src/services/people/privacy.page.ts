@@ -7,24 +7,11 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { REACH_CHOICES } from '../../utils/reach-choices';
 import { Account } from '../account/account.service';
 import { Blocks } from './blocks.service';
 import { MyData } from './my-data.service';
 import { Safety } from './safety.service';
-
-const CHOICES = [
-  {
-    key: 'directoryVisible',
-    label: 'Visible in directory',
-    hint: 'When off, only your connections, meeting partners and those who scan your badge see your profile. Speakers stay on their sessions.',
-  },
-  {
-    key: 'shareContact',
-    label: 'Share my e-mail with connections',
-    hint: 'They can save you as a contact. Organisers always see it.',
-  },
-  { key: 'meetingsEnabled', label: 'Take meeting requests', hint: 'Meetings that you already have stay.' },
-] as const;
 
 @Component({
   selector: 'app-privacy-page',
@@ -49,10 +36,13 @@ export class PrivacyPage {
   protected readonly myData = inject(MyData);
   protected readonly safety = inject(Safety);
   protected readonly online = inject(Connectivity).online;
-  protected readonly choices = CHOICES;
+  protected readonly choices = REACH_CHOICES;
   protected readonly icons = { chevronForward, downloadOutline, trashOutline };
 
-  protected async choose(key: (typeof CHOICES)[number]['key'], control: HTMLInputElement): Promise<void> {
+  protected async choose(
+    key: (typeof REACH_CHOICES)[number]['key'],
+    control: HTMLInputElement,
+  ): Promise<void> {
     try {
       await this.account.update({ [key]: control.checked });
     } catch (error) {

@@ -56,9 +56,7 @@
         <ul class="rows">
           @for (connection of recent(); track connection.id) {
             <li>
-              <app-person-row [person]="connection.person"
-                ><span class="badge go">Connected</span></app-person-row
-              >
+              <app-person-row [person]="connection.person" />
             </li>
           }
         </ul>

@@ -3,6 +3,7 @@ import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { CurrentForum } from '../../lib/current-forum';
 import { Announcer } from '../../lib/ui/announcer';
+import { ScreenFocus } from '../../lib/ui/screen-focus';
 import { accentTokens } from '../../utils/accent';
 
 @Component({
@@ -11,7 +12,11 @@ import { accentTokens } from '../../utils/accent';
   imports: [IonApp, IonRouterOutlet],
   template: `
     <ion-app><ion-router-outlet [animated]="false" [swipeGesture]="false" /></ion-app>
-    <div class="sr-only" aria-live="polite">{{ spoken() }}</div>
+    <div class="sr-only" aria-live="polite">
+      @for (message of spoken(); track message) {
+        <p>{{ message.text }}</p>
+      }
+    </div>
   `,
 })
 export class AppComponent {
@@ -19,10 +24,14 @@ export class AppComponent {
 
   constructor() {
     const { brand } = inject(CurrentForum);
+    const { heading } = inject(ScreenFocus);
+    effect(() => {
+      const title = [heading(), brand()?.name].filter(Boolean).join(' · ');
+      if (title) document.title = title;
+    });
     effect(() => {
       const forum = brand();
       if (!forum) return;
-      document.title = forum.name;
       for (const [token, colour] of Object.entries(accentTokens(forum.accentColor))) {
         document.documentElement.style.setProperty(token, colour);
       }

@@ -2,9 +2,9 @@
   <div class="row">
     <app-avatar [name]="me().displayName" [photoUrl]="me().photoUrl" [size]="56" />
     <div class="row-main">
-      <span class="row-title">{{ me().displayName }}</span>
+      <span class="row-title truncate">{{ me().displayName }}</span>
       @if (position()) {
-        <span class="row-meta">{{ position() }}</span>
+        <span class="row-meta truncate">{{ position() }}</span>
       }
       <span class="cluster"
         ><span class="row-meta truncate">{{ me().email }}</span>

@@ -1,4 +1,8 @@
+[slot='top'] {
+  display: contents;
+}
 ion-tab-bar {
+  order: 1;
   --background: var(--console);
   --border: 0;
   height: 56px;
@@ -45,6 +49,12 @@ aside {
   width: 232px;
   overflow-y: auto;
   border-inline: 1px solid var(--rule);
+}
+/* The phone's keyboard is open, and the form needs what room is left. */
+@media (max-height: 480px) and (max-width: 899.98px) {
+  ion-tabs:has(form:focus-within, input[type='search']:focus) ion-tab-bar {
+    display: none;
+  }
 }
 @media (min-width: 900px) {
   ion-tabs {

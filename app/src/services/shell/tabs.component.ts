@@ -35,24 +35,27 @@ const BUTTONS = [
   styleUrl: './tabs.component.css',
   template: `
     <ion-tabs>
-      <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
-        @for (button of buttons(); track button.tab) {
-          <ion-tab-button [tab]="button.tab" [href]="'/' + button.tab">
-            <app-icon [icon]="button.icon" />
-            <span class="name">{{ button.label }}</span>
-            @if (badges.count(button.tab); as count) {
-              <span class="count">{{ count > 99 ? '99+' : count }}<span class="sr-only"> new</span></span>
-            }
-          </ion-tab-button>
-        }
-      </ion-tab-bar>
-      @if (tab() === 'manage') {
-        <aside class="console laptop-only">
-          @defer (on immediate) {
-            <app-side-menu />
+      <!-- Before the screen in the tab order: after it, a long list would lie in the way. -->
+      <div slot="top">
+        <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
+          @for (button of buttons(); track button.tab) {
+            <ion-tab-button [tab]="button.tab" [href]="'/' + button.tab">
+              <app-icon [icon]="button.icon" />
+              <span class="name">{{ button.label }}</span>
+              @if (badges.count(button.tab); as count) {
+                <span class="count">{{ count > 99 ? '99+' : count }}<span class="sr-only"> new</span></span>
+              }
+            </ion-tab-button>
           }
-        </aside>
-      }
+        </ion-tab-bar>
+        @if (tab() === 'manage') {
+          <aside class="console laptop-only">
+            @defer (on immediate) {
+              <app-side-menu />
+            }
+          </aside>
+        }
+      </div>
     </ion-tabs>
   `,
 })

@@ -13,7 +13,7 @@ import { RichTextComponent } from '../../lib/ui/rich-text.component';
     <article class="stack pad">
       <header class="stack tight">
         <p class="cluster">
-          <span class="label">{{ post().publishedAt | forumTime: 'zoned' }}</span>
+          <span class="meta">{{ post().publishedAt | forumTime: 'zoned' }}</span>
           @if (post().pinned) {
             <span class="badge accent">Pinned</span>
           }

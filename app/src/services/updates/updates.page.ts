@@ -31,7 +31,7 @@ import { Updates } from './updates.service';
         <app-load-state [source]="updates.source" />
       } @else if (updates.feed().length) {
         <h2 class="strip">
-          <span>Latest</span><span>{{ zoneLabel() }}</span>
+          <span>Latest</span><span class="aside">{{ zoneLabel() }}</span>
         </h2>
         @for (post of updates.feed(); track post.id) {
           <app-post-row [post]="post" [flag]="isNew(post.publishedAt) ? 'New' : ''" />

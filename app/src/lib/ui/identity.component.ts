@@ -1,22 +1,27 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { PersonCard } from '@core/types/api/people';
-import { AvatarComponent } from '../../lib/ui/avatar.component';
-import { RoleBadgesComponent } from './role-badges.component';
+import { AvatarComponent } from './avatar.component';
 
-/** Who someone is, at full size: the head of a profile and of a badge. */
+interface Identity {
+  displayName: string;
+  photoUrl?: string | null;
+  title?: string | null;
+  organisation?: string | null;
+}
+
+/** Who someone is, at full size: the head of a profile and of a badge. Its content is their badges. */
 @Component({
   selector: 'app-identity',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, RoleBadgesComponent],
+  imports: [AvatarComponent],
   host: { class: 'console' },
   template: `
     @let card = person();
     <app-avatar [name]="card.displayName" [photoUrl]="card.photoUrl" [size]="88" />
     <div>
-      <h2 class="display" dir="auto">{{ card.displayName }}</h2>
+      <h2 class="display" [class.long]="card.displayName.length > 32" dir="auto">{{ card.displayName }}</h2>
       <p dir="auto">{{ card.title }}</p>
       <p class="muted" dir="auto">{{ card.organisation }}</p>
-      <p class="cluster"><app-role-badges [person]="card" /></p>
+      <p class="cluster"><ng-content /></p>
     </div>
   `,
   styles: `
@@ -27,9 +32,15 @@ import { RoleBadgesComponent } from './role-badges.component';
       gap: var(--s4);
       padding: var(--s4) var(--s4) var(--s5);
     }
+    app-avatar {
+      align-self: flex-start;
+    }
     div {
       flex: 1 1 11rem;
       min-width: 0;
+    }
+    .long {
+      font-size: var(--text-title);
     }
     h2 {
       margin-bottom: var(--s1);
@@ -43,5 +54,5 @@ import { RoleBadgesComponent } from './role-badges.component';
   `,
 })
 export class IdentityComponent {
-  readonly person = input.required<PersonCard>();
+  readonly person = input.required<Identity>();
 }
