@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { HOUR } from '@core/types/limits';
+import { toIso } from '@core/utils/forum-time';
 import { issueSetupLink } from '../../server/src/services/forum/setup.service';
 import { signInParts } from '../support/smtp';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
@@ -168,6 +170,40 @@ test('a link is spent by its button, a 401 keeps the queue for that user only, a
   expect((await bob.try('GET /me')).status).toBe(200);
 });
 
+test.describe('with no mail server', () => {
+  test.use({ forumOptions: { env: { SMTP_URL: '' } } });
+
+  test('the code is in the terminal, Sign out everywhere reaches another device, and the next user sees nothing of the last', async ({
+    forum,
+    open,
+  }) => {
+    const [ada, bob] = [await forum.addPerson(), await forum.addPerson()];
+    const [start, end] = [1, 2].map((hours) => toIso(forum.clock.now() + hours * HOUR));
+    const { id } = await forum.organiser.call('POST /sessions', {
+      body: { title: 'Tides', type: 'talk', start, end },
+    });
+    await ada.call('PUT /bookmarks/:sessionId', { params: { sessionId: id }, body: {} });
+    const lost = await open(ada, `/agenda/session/${id}`);
+    await expect(lost.getByRole('button', { name: /^Bookmark/, pressed: true })).toBeVisible();
+
+    const home = await open(await forum.signIn(ada.email), '/more');
+    await home.getByRole('button', { name: 'Sign out everywhere' }).click();
+    await home.getByRole('alertdialog').getByRole('button', { name: 'Sign out everywhere' }).click();
+    await expect(heading(home, 'Sign in')).toBeVisible();
+    await expect(lost.getByText('You were signed out.')).toBeVisible();
+
+    await expect(lost.getByText('The link and code are printed in the terminal')).toBeVisible();
+    await askForMail(lost, bob.email);
+    await expect.poll(() => forum.printed.join()).toContain(bob.email);
+    await lost.getByLabel('Code').fill(signInParts(forum.printed.join('\n')).code);
+    await button(lost, 'Sign in').click();
+    await expect(lost.locator('ion-tab-bar')).toBeVisible();
+    await lost.goto(`/agenda/session/${id}`);
+    await expect(lost.getByRole('button', { name: /^Bookmark/, pressed: false })).toBeVisible();
+    expect(await savedKeys(lost)).not.toContain(ada.id);
+  });
+});
+
 test.describe('on an empty server', () => {
   test.use({ forumOptions: { forum: null } });
 
@@ -199,7 +235,7 @@ test.describe('on an empty server', () => {
     await expect(button(page, 'Remove the logo')).toBeVisible();
     await button(page, 'Save settings').click();
     await expect(page.getByText('Settings saved.')).toBeVisible();
-    await expect(page).toHaveTitle('Harbour Days');
+    await expect(page).toHaveTitle('Forum settings · Harbour Days');
     // Yellow is unreadable on white, so this passes only if the accent is corrected.
     await expectAccessible(page);
     expect(await (await forum.signIn('olive@example.org')).call('GET /forum')).toMatchObject({

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { axeFindings } from './support/helpers';
+import { declaredRoutes, sampleScreens, screenOpener } from './support/screens';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+/** Parts that scroll sideways, or are cut off, by design. */
+const MAY_BE_WIDER =
+  '.chips, .segments, .table-wrap, .sr-only, app-stage, app-zoom-view *, app-grid .viewport, app-grid .viewport *, input, select';
+
+/** What is wider than its frame when the browser's text size is doubled. */
+async function overflowsInLargeText(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+  const overflows = await page.evaluate(
+    (excused) =>
+      [...document.querySelectorAll('body *')]
+        .filter((element) => element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
+        .filter((element) => {
+          const { overflowX, textOverflow } = getComputedStyle(element);
+          const frames = overflowX !== 'visible' || element.matches('.ion-page');
+          return frames && textOverflow !== 'ellipsis' && !element.matches(excused);
+        })
+        .map(
+          ({ localName, className, scrollWidth }) => `${localName}.${className} is ${scrollWidth} px wide`,
+        ),
+    MAY_BE_WIDER,
+  );
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 } });
+  await browser.detach();
+  return overflows;
+}
+
+const isAt = (route: string, path: string) =>
+  new RegExp(`/${route.replace('**', 'no-such-screen').replace(/:\w+/g, '[^/]+')}(#|$)`).test(path);
+
+test.use({ forumOptions: { sample: true } });
+
+test('every screen passes axe in light and dark, and fits a small phone with text at 200%', async ({
+  forum,
+  open,
+}) => {
+  test.setTimeout(600_000);
+  const visitors = Object.values(await sampleScreens(forum));
+  const paths = visitors.flatMap(({ screens }) => screens.map(([path]) => path));
+  const missed = declaredRoutes().filter((route) => route && !paths.some((path) => isAt(route, path)));
+  expect(missed, 'routes that support/screens.ts does not list').toEqual([]);
+
+  const findings: string[] = [];
+  for (const { person, screens } of visitors) {
+    const page = await open(person, screens[0][0], { viewport: SMALL_PHONE });
+    const show = screenOpener(page);
+    for (const screen of screens) {
+      await show(screen);
+      const lost = await page.getByRole('heading', { name: 'There is no such screen' }).isVisible();
+      expect([new URL(page.url()).pathname, lost]).toEqual([
+        screen[0].split('#')[0],
+        screen[0].endsWith('no-such-screen'),
+      ]);
+      const found = await axeFindings(page);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      found.push(...(await axeFindings(page, 'color-contrast')), ...(await overflowsInLargeText(page)));
+      await page.emulateMedia({ colorScheme: 'light' });
+      findings.push(...found.map((finding) => `${screen.join(' > ')}: ${finding}`));
+    }
+    await page.close();
+  }
+  expect(findings).toEqual([]);
+});
