@@ -40,6 +40,8 @@ export class Batches<Item, Result> {
       async () => {
         const batch = queue.splice(0, LARGEST);
         if (queue.length > 0) pacer.request();
+        // Calls that come one by one gain nothing from a longer wait.
+        if (batch.length === 1) runs = 0;
         // Busy lanes keep to one beat, so that on SQLite they share a sync of the disk too.
         const beat = this.beatAfter(runs++);
         const nextBeat = Math.round(performance.now() / beat + 1) * beat;
