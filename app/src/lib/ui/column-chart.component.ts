@@ -7,8 +7,7 @@ import type { Bar } from '../../types/chart';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <p class="ends label">
-      <span>{{ label() }}</span
-      ><span>Peak {{ peak().toLocaleString('en') }}</span>
+      <span>{{ label() }}</span><span>Peak {{ peak().toLocaleString('en') }}</span>
     </p>
     <ol [attr.aria-label]="label()">
       @for (bar of bars(); track $index) {
@@ -22,8 +21,7 @@ import type { Bar } from '../../types/chart';
       }
     </ol>
     <p class="ends meta mono" aria-hidden="true">
-      <span>{{ bars()[0]?.label }}</span
-      ><span>{{ bars().at(-1)?.label }}</span>
+      <span>{{ bars()[0]?.label }}</span><span>{{ bars().at(-1)?.label }}</span>
     </p>
   `,
   styles: `

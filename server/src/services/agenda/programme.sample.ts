@@ -25,7 +25,13 @@ export const GUESTS = [
 ] as const;
 
 export const LUNCH: Block = [
-  ['break', CAFE, null, 'Lunch', 'A buffet from the harbour market. Vegan and gluten-free dishes are marked.'],
+  [
+    'break',
+    CAFE,
+    null,
+    'Lunch',
+    'A buffet from the harbour market. Vegan and gluten-free dishes are marked.',
+  ],
 ];
 
 // prettier-ignore
