@@ -76,10 +76,20 @@ app-icon {
   flex: none;
   width: 1.25em;
   height: 1.25em;
-  background: currentColor;
   vertical-align: -0.25em;
-  mask: var(--icon) center / contain no-repeat;
-  forced-color-adjust: none;
+}
+app-icon svg {
+  display: block;
+  width: 100%;
+  height: 100%;
+  fill: currentColor;
+  stroke: currentColor;
+}
+.ionicon-fill-none {
+  fill: none;
+}
+.ionicon-stroke-width {
+  stroke-width: 32px;
 }
 
 .display {

@@ -1,20 +1,33 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, ElementRef, inject, input, type OnChanges } from '@angular/core';
 
-// Ionicons leave these rules to the page, which a mask cannot see.
-const RULES =
-  '<style>svg{stroke:#000}.ionicon-fill-none{fill:none}.ionicon-stroke-width{stroke-width:32px}</style>';
+const drawings = new Map<string, DocumentFragment>();
 
-const toMask = (icon: string): string =>
-  `url("data:image/svg+xml,${encodeURIComponent(icon.slice(icon.indexOf('<')).replace('>', `>${RULES}`))}")`;
+function drawingOf(icon: string): Node {
+  let drawing = drawings.get(icon);
+  if (!drawing) {
+    const template = document.createElement('template');
+    template.innerHTML = icon.slice(icon.indexOf('<'));
+    drawings.set(icon, (drawing = template.content));
+  }
+  return drawing.cloneNode(true);
+}
 
-/** An icon from `ionicons/icons` in the text's colour. As one masked element it is cheap enough for long lists. */
+/**
+ * An icon in the text's colour. `icon` becomes markup, so it is only ever a constant from `ionicons/icons`.
+ * It is drawn inline: as an image or a mask, each kind would cost the browser a document of its own.
+ */
 @Component({
   selector: 'app-icon',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { 'aria-hidden': 'true', '[style.--icon]': 'mask()' },
+  host: { 'aria-hidden': 'true' },
   template: '',
 })
-export class IconComponent {
+export class IconComponent implements OnChanges {
   readonly icon = input.required<string>();
-  protected readonly mask = computed(() => toMask(this.icon()));
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  ngOnChanges(): void {
+    this.host.replaceChildren(drawingOf(this.icon()));
+  }
 }

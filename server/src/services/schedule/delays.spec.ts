@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { addSession, editSession, star } from '../../../../test/support/agenda';
-import { useForum } from '../../../../test/support/use-forum';
+import { addTalk, agree, listMeetingPoints, MEETING_FORUM } from '../../../../test/support/meetings';
+import { ownForum, useForum } from '../../../../test/support/use-forum';
 
 describe('Running late', () => {
   const forum = useForum({ push: true, now: '2027-05-04T08:10:00Z' });
@@ -72,4 +73,23 @@ describe('Running late', () => {
     for (const minutes of [0, -5, 2.5, 241])
       expect((await delay({ sessionId: late.id, mode: 'shift', minutes })).status).toBe(400);
   });
+});
+
+it('tells a speaker whose meeting now clashes, and no other', async () => {
+  const forum = await ownForum({ ...MEETING_FORUM, push: true });
+  await listMeetingPoints(forum);
+  const [speaker, guest] = await forum.addPeople(2);
+  const talk = await addTalk(forum, speaker!, 'Tides', '10:00', '10:45');
+  await agree(guest!, speaker!, '11:00');
+  const delay = (minutes: number) =>
+    forum.organiser.call('POST /delays', { body: { sessionId: talk.id, mode: 'shift', minutes } });
+  const told = () =>
+    forum.mail.received.filter(({ subject }) => subject.includes('clashes')).map(({ to }) => to);
+
+  const counts = [await delay(15), await delay(5), await delay(5)].map(
+    (outcome) => outcome.speakersWithMeetings,
+  );
+  expect(counts).toEqual([0, 1, 0]);
+  await expect.poll(told).toEqual([speaker!.email]);
+  expect((await forum.pushesTo(speaker!)).filter(({ title }) => title.includes('clashes'))).toHaveLength(1);
 });
