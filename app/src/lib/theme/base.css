@@ -135,6 +135,13 @@ app-icon svg {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.two-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
 .sr-only {
   position: absolute;
   width: 1px;

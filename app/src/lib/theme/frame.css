@@ -46,12 +46,7 @@ app-page.wide {
   min-width: 0;
 }
 .page-titles h1 {
-  display: -webkit-box;
-  overflow: hidden;
   font-size: var(--text-title);
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }
 .page-titles h1.long {
   font-size: 1rem;
@@ -132,7 +127,7 @@ ion-modal.sheet > .ion-page {
 .sheet-bar h2 {
   flex: 1;
   min-width: 0;
-  font-size: 1.125rem;
+  font-size: calc(1rem + 2px);
 }
 .sheet-body {
   min-height: 0;

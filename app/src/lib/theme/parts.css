@@ -143,6 +143,10 @@
   background: var(--sunken);
   font-size: 0.9375rem;
 }
+:is(.column, .pane) > .notice {
+  padding-inline: 13px var(--s4);
+  border-bottom: 1px solid var(--rule);
+}
 .notice.cue {
   --tone: var(--cue);
 }

@@ -40,7 +40,7 @@ import { ImageDirective } from './image.directive';
           @if (eyebrow() ?? (hasBack ? '' : brand()?.name); as text) {
             <p class="label truncate" [class.if-roomy]="!eyebrow()">{{ text }}</p>
           }
-          <h1 [class.long]="heading().length > 24">{{ heading() }}</h1>
+          <h1 class="two-lines" [class.long]="heading().length > 24">{{ heading() }}</h1>
         </div>
         <ng-content select="[actions]" />
       </div>

@@ -24,7 +24,7 @@ import { IconComponent } from './icon.component';
   imports: [IconComponent, NgComponentOutlet],
   template: `
     <div class="sheet-bar">
-      <h2>{{ heading() }}</h2>
+      <h2 class="two-lines">{{ heading() }}</h2>
       <button type="button" class="icon-btn" aria-label="Close" (click)="overlay.dismiss()">
         <app-icon [icon]="closeIcon" />
       </button>

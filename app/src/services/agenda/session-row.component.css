@@ -23,11 +23,7 @@
 }
 
 .speakers {
-  display: -webkit-box;
-  overflow: hidden;
   color: var(--ink);
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }
 
 .badges {

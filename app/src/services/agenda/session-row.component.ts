@@ -30,7 +30,7 @@ import { Starring } from './starring.service';
         session().title
       }}</a>
       @if (row.speakers) {
-        <span class="row-meta speakers">{{ row.speakers }}</span>
+        <span class="row-meta speakers two-lines">{{ row.speakers }}</span>
       }
       <span class="row-meta">{{ row.place }}</span>
       <div class="cluster badges">

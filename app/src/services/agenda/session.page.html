@@ -92,7 +92,7 @@
             @for (other of clashes; track other.id) {
               <a class="clash" [appLink]="'session/' + other.id"
                 ><span class="mono">{{ other.start | forumTime }}</span
-                >{{ other.title }}</a
+                ><span class="two-lines">{{ other.title }}</span></a
               >
             }
           </div>

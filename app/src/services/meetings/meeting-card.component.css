@@ -34,3 +34,8 @@ p {
 .buttons:not(:has(.answer)) {
   margin-top: calc(-1 * var(--s2));
 }
+@container (max-width: 17rem) {
+  :host {
+    --indent: var(--s4);
+  }
+}

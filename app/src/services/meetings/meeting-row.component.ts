@@ -23,7 +23,7 @@ import type { Meeting } from '../../types/meeting';
         <span class="row-title">{{ heading() }}</span>
       }
       @if (one.person?.organisation; as organisation) {
-        <span class="row-meta speakers">{{ organisation }}</span>
+        <span class="row-meta speakers two-lines">{{ organisation }}</span>
       }
       <span class="row-meta">{{ place() }}</span>
       <div class="cluster badges"><ng-content /></div>

@@ -16,9 +16,5 @@
   margin-block: calc(-1 * var(--s1)) calc(-1 * var(--s2));
 }
 .overlap {
-  display: -webkit-box;
-  overflow: hidden;
   color: var(--cue);
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }

@@ -32,7 +32,7 @@
       @if (slot(); as slot) {
         <p class="mono">{{ slot.start | forumTime: 'moment' }}–{{ slot.end | forumTime }}</p>
         @if (slot.hint) {
-          <p class="meta overlap">{{ slot.hint }}</p>
+          <p class="meta overlap two-lines">{{ slot.hint }}</p>
         }
       } @else {
         <p class="mono">Choose a time</p>

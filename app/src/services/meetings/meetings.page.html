@@ -1,5 +1,7 @@
 <app-page heading="My meetings" [eyebrow]="zoneLabel()">
-  <a actions class="btn quiet small" [appLink]="myDay">My day</a>
+  <a actions class="btn small" aria-label="My day" [appLink]="myDay"
+    ><app-icon [icon]="dayIcon" /><span class="if-roomy">My day</span></a
+  >
   @if (meetings.all().length > 0) {
     @if (!online()) {
       <p class="notice">Answering, moving and cancelling meetings need a connection.</p>

@@ -8,11 +8,12 @@ import {
   untracked,
 } from '@angular/core';
 import { appLinks } from '@core/utils/app-links';
-import { cafeOutline } from 'ionicons/icons';
+import { cafeOutline, todayOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
 import { CurrentForum } from '../../lib/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
+import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -25,7 +26,14 @@ const PAGE = 15;
 @Component({
   selector: 'app-meetings-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, LoadStateComponent, MeetingCardComponent, PageComponent],
+  imports: [
+    EmptyComponent,
+    IconComponent,
+    LinkDirective,
+    LoadStateComponent,
+    MeetingCardComponent,
+    PageComponent,
+  ],
   host: { '(document:visibilitychange)': 'followVisibility()' },
   templateUrl: './meetings.page.html',
 })
@@ -38,6 +46,7 @@ export class MeetingsPage {
   protected readonly meetings = inject(Meetings);
   protected readonly online = inject(Connectivity).online;
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly dayIcon = todayOutline;
   protected readonly icon = cafeOutline;
   protected readonly myDay = appLinks.myAgenda();
   /** What was unseen during this visit, which stays marked until the user leaves. */

@@ -22,7 +22,7 @@ const COUNTDOWN = 6 * HOUR;
       <a class="row console" [class.next]="cue.next" [appLink]="cue.link">
         <span class="badge" [class]="cue.next ? 'cue' : 'go'">{{ cue.next ? 'Next' : 'Now' }}</span>
         <span class="row-main">
-          <span class="row-title">{{ cue.title }}</span>
+          <span class="row-title two-lines">{{ cue.title }}</span>
           <span class="row-meta">{{ cue.detail }}</span>
         </span>
       </a>
@@ -40,11 +40,14 @@ const COUNTDOWN = 6 * HOUR;
       width: 2.625rem;
       padding: 0;
     }
-    .row-title {
-      overflow-wrap: anywhere;
-    }
     .next .row-title {
-      font-size: 1.125rem;
+      font-size: calc(1rem + 2px);
+    }
+    @container (max-width: 17rem) {
+      .row {
+        flex-direction: column;
+        gap: var(--s1);
+      }
     }
   `,
 })

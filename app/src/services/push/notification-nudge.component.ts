@@ -48,7 +48,7 @@ interface Nudge {
     }
     p {
       flex: 1 1 10rem;
-      font-size: 0.875rem;
+      font-size: min(0.875rem, 6vw);
     }
   `,
 })

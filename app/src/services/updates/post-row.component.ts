@@ -21,7 +21,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
           }
         </span>
         <span class="row-title">{{ post().title }}</span>
-        <span class="excerpt muted">{{ post().body.slice(0, 240) }}</span>
+        <span class="excerpt muted two-lines">{{ post().body.slice(0, 240) }}</span>
       </span>
       @if (post().imageUrl; as imageUrl) {
         <img alt="" loading="lazy" [appSrc]="imageUrl" />
@@ -36,11 +36,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
       gap: var(--s1);
     }
     .excerpt {
-      display: -webkit-box;
-      overflow: hidden;
       font-size: 0.875rem;
-      -webkit-box-orient: vertical;
-      -webkit-line-clamp: 2;
     }
     img {
       flex: none;

@@ -1,4 +1,4 @@
-/* The plan above its list on a phone, and beside it on a laptop. */
+/* The plan above its list on a phone, and beside it on a laptop or a phone on its side. */
 .split {
   display: grid;
   flex: 1;
@@ -9,9 +9,9 @@
   overflow-y: auto;
   border-top: 1px solid var(--rule);
 }
-@media (min-width: 900px) {
+@media (min-width: 900px), (min-width: 560px) and (orientation: landscape) {
   .split {
-    grid-template: minmax(0, 1fr) / minmax(0, 1fr) 380px;
+    grid-template: minmax(0, 1fr) / minmax(0, 1fr) min(380px, 40%);
   }
   .panel {
     border-top: 0;
