@@ -17,7 +17,7 @@ test('venueless fault: questions and moderator rights survive a reload', async (
     open(mo!, '/live'),
   ]);
 
-  await button(laptop, 'Add a moderator').click();
+  await button(laptop, 'New moderator').click();
   await laptop.getByLabel('Person', { exact: true }).fill('Derator');
   await button(laptop, /^Mo Derator/).click();
   await segment(laptop, 'Track');
@@ -34,12 +34,19 @@ test('venueless fault: questions and moderator rights survive a reload', async (
     await button(phone, 'New poll').click();
     await phone.getByLabel('Question', { exact: true }).fill('Tea or coffee?');
     await phone.getByLabel('Option 1').fill('Tea');
-    await button(phone, 'Save poll').click();
+    await button(phone, 'Add poll').click();
     await expect(phone.getByLabel('Option 2')).toBeFocused();
     await phone.getByLabel('Option 2').fill('Coffee');
     await expectAccessible(phone);
-    await button(phone, 'Save poll').click();
+    await button(phone, 'Add poll').click();
     await expect(phone.getByRole('article')).toHaveText([/Draft.*Tea or coffee\?.*Tea.*Coffee/]);
+    await button(phone, 'Edit').click();
+    await phone.getByLabel('Option 2').fill('Cocoa');
+    await button(phone, 'Save poll').click();
+    await expect(phone.getByRole('article')).toHaveText([/Draft.*Tea.*Cocoa/]);
+    await button(phone, 'Delete poll: Tea or coffee?').click();
+    await confirm(phone, 'Delete');
+    await expect(shown(phone, 'No polls yet')).toBeVisible();
     await button(phone, 'Back').click();
   });
 
@@ -91,6 +98,13 @@ test('one queue holds every session, marks those that nobody watches, and is wor
   await page.keyboard.press('a');
   await expect(questions.filter({ hasText: 'Two' })).toBeFocused();
   await page.keyboard.press('h');
+  await button(page, 'Undo').click();
+  await expect(questions).toHaveText([/Panel\s*Two/]);
+  await button(questions, 'Hide').click();
+  await button(page, 'Mute author').click();
+  await expect(shown(page, 'Author muted')).toBeVisible();
+  await button(page, 'Unmute author').click();
+  await expect(button(page, 'Mute author')).toBeVisible();
   await page.keyboard.press('2');
   await page.keyboard.press('r');
   const seen = async (key: 'GET /questions' | 'GET /messages', sessionId: string) =>
@@ -110,11 +124,17 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
   const words = (length: number) => 'Many long words '.repeat(20).slice(0, length);
   const options = Array.from({ length: 6 }, () => ({ text: words(120) }));
   await forum.organiser.call('POST /polls', { body: { sessionId: id, question: words(280), options } });
-  const desk = await open(forum.organiser, `/agenda/session/${id}`, { viewport: LAPTOP });
-  await desk.getByRole('link', { name: 'Moderate' }).click();
+  const desk = await open(forum.organiser, '/manage/polls', {
+    viewport: LAPTOP,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await desk.getByLabel('Find a session').fill('keyn');
+  await desk.getByRole('link', { name: 'Keynote' }).click();
   await button(desk, 'Stage screen').click();
   await button(desk, 'Create a stage link').click();
-  const url = new URL(await desk.getByLabel('New link').inputValue());
+  await button(desk, 'Copy link').click();
+  await expect(shown(desk, 'Copied.')).toBeVisible();
+  const url = new URL(await desk.evaluate(() => navigator.clipboard.readText()));
   await button(desk, 'Close').click();
 
   const stage = await open(forum.nobody, url.pathname + url.hash, { viewport: { width: 1024, height: 768 } });
@@ -152,4 +172,12 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
   await confirm(desk, 'Revoke');
   await expect(shown(stage, 'This stage link no longer works')).toBeVisible();
   await expect(stage.getByText('Chosen while it was away')).toHaveCount(0);
+
+  await test.step('once it has ended, a participant looks back at its results', async () => {
+    forum.clock.advance(3 * 3_600_000);
+    const phone = await open(ann, `/agenda/session/${id}`);
+    await phone.getByRole('link', { name: 'Look back' }).click();
+    await segment(phone, 'Poll');
+    await expect(shown(phone, '100%')).toBeVisible();
+  });
 });

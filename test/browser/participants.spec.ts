@@ -38,7 +38,7 @@ test('an organiser previews an export, removes a cancellation, invites, and find
   await page.getByLabel('Or paste addresses').fill('nobody here');
   await button(page, 'Preview addresses').click();
   await expect(page.getByRole('alert')).toContainText('No e-mail addresses were found');
-  await button(page, 'Choose another list').click();
+  await button(page, 'Choose another file').click();
   await expect(page.getByLabel('Or paste addresses')).toHaveValue('nobody here');
 
   await choose(
@@ -141,6 +141,7 @@ test('a store reviewer gets in by code, and after the forum a fresh sign-in eras
   await button(reviewer, 'Sign in').click();
   await expect(reviewer.getByLabel(/name/i).first()).toHaveValue('Store review');
 
+  await forum.organiser.call('POST /speakers', { body: { name: 'Kept Speaker' } });
   forum.clock.advance(3 * DAY);
   await page.goto('/manage/erase');
   await button(page, 'Mail me a code').click();
@@ -151,8 +152,12 @@ test('a store reviewer gets in by code, and after the forum a fresh sign-in eras
   await expect(visible(page, 'This is not the forum’s name.')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('The forum’s name').fill('Test Forum');
+  await page.getByLabel('Keep speakers’ names').check();
   await button(page, 'Erase all personal data').click();
   await confirm(page, 'Erase');
   await expect(button(page, 'Send sign-in link')).toBeVisible();
   expect(await forum.ctx.db.selectFrom('users').select('id').execute()).toEqual([]);
+  expect(await forum.ctx.db.selectFrom('speakers').select('name').execute()).toEqual([
+    { name: 'Kept Speaker' },
+  ]);
 });

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { addDays, wallTime } from '@core/utils/forum-time';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
 
-test('an organiser publishes, schedules and deletes news, and a reader follows it live', async ({
+test('an organiser publishes, schedules, edits and deletes news, and a reader follows it live', async ({
   forum,
   open,
 }) => {
@@ -10,7 +10,7 @@ test('an organiser publishes, schedules and deletes news, and a reader follows i
   const laptop = await open(forum.organiser, '/manage/announcements', { viewport: LAPTOP });
   const updatesTab = phone.locator('ion-tab-button', { hasText: 'Updates' });
 
-  await laptop.getByRole('link', { name: 'Write' }).click();
+  await laptop.getByRole('link', { name: 'New announcement' }).click();
   await laptop.getByLabel('Title').fill('Lunch is <b>served</b>');
   await laptop.getByLabel('Text').fill('In the café.\nMenu: https://example.org/menu');
   const chooser = laptop.waitForEvent('filechooser');
@@ -30,7 +30,7 @@ test('an organiser publishes, schedules and deletes news, and a reader follows i
 
   // The organiser's device is in Honolulu; the time that they type is the forum's.
   const tomorrow = addDays(wallTime(forum.clock.now(), 'Europe/Brussels').date, 1);
-  await laptop.getByRole('link', { name: 'Write' }).click();
+  await laptop.getByRole('link', { name: 'New announcement' }).click();
   await laptop.getByLabel('Title').fill('Doors open');
   await laptop.getByRole('switch', { name: 'Publish later' }).check();
   await laptop.getByLabel('Day', { exact: true }).fill('2020-01-01');
@@ -60,6 +60,13 @@ test('an organiser publishes, schedules and deletes news, and a reader follows i
   await expect(phone.getByRole('article').locator('img')).toHaveJSProperty('naturalWidth', 320);
 
   await laptop.getByRole('link', { name: 'Lunch is' }).click();
+  await laptop.getByLabel('Title').fill('Lunch is late');
+  await laptop.getByRole('button', { name: 'Remove the image' }).click();
+  await laptop.getByRole('button', { name: 'Save announcement' }).click();
+  await expect(phone.getByRole('article')).toContainText('Lunch is late');
+  await expect(phone.getByRole('article').locator('img')).toHaveCount(0);
+
+  await laptop.getByRole('link', { name: 'Lunch is late' }).click();
   await laptop.getByRole('button', { name: 'Delete announcement' }).click();
   await laptop.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
   await expect(phone.getByText('This update was removed')).toBeVisible();

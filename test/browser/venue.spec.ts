@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { HOUR } from '@core/types/limits';
 import { toIso } from '@core/utils/forum-time';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
+import { button, confirm } from './support/live-screens';
 
 test('an organiser pins a room and writes pages, and a participant finds both', async ({ forum, open }) => {
   const { organiser } = forum;
@@ -26,7 +27,7 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
   const laptop = await open(organiser, '/manage/floors', { viewport: LAPTOP });
   await laptop.getByRole('button', { name: 'New floor' }).click();
   await laptop.getByLabel('Name').fill('Roof');
-  await laptop.getByRole('button', { name: 'Save floor' }).click();
+  await laptop.getByRole('button', { name: 'Add floor' }).click();
   const chooser = laptop.waitForEvent('filechooser');
   await laptop.getByRole('button', { name: 'Upload plan' }).click();
   await (await chooser).setFiles({ name: 'plan.png', mimeType: 'image/png', buffer });
@@ -43,7 +44,7 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
   await laptop.getByRole('link', { name: 'New page' }).click();
   await laptop.getByLabel('Title').fill('Wi-Fi');
   await laptop.getByLabel('Text').fill('Network: Forum\nPassword: <i>secret</i>');
-  await laptop.getByRole('button', { name: 'Save page' }).click();
+  await laptop.getByRole('button', { name: 'Add page' }).click();
   await laptop.getByRole('button', { name: 'Move Wi-Fi up' }).click();
 
   const phone = await open(await forum.addPerson(), `/agenda/session/${running.id}`, { hasTouch: true });
@@ -82,4 +83,22 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
     .poll(() => phone.locator('app-rich-text').evaluate((text: HTMLElement) => text.innerText))
     .toBe('Network: Forum\nPassword: <i>secret</i>');
   await expectAccessible(phone);
+
+  await test.step('pages and floors are deleted, and rooms outlive their floor', async () => {
+    await laptop.getByRole('link', { name: 'Travel' }).click();
+    await button(laptop, 'Delete page').click();
+    await confirm(laptop, 'Delete');
+    await expect(laptop.locator('app-manage-essentials .row-title')).toHaveText(['Wi-Fi']);
+
+    await laptop.getByRole('link', { name: 'Floor plans' }).click();
+    await laptop.getByRole('link', { name: 'Roof' }).click();
+    await button(laptop, 'Rename').click();
+    await laptop.getByLabel('Name', { exact: true }).fill('Loft');
+    await button(laptop, 'Save floor').click();
+    await expect(laptop.getByRole('heading', { name: 'Loft' })).toBeVisible();
+    await button(laptop, 'Delete floor').click();
+    await confirm(laptop, 'Delete');
+    await expect(laptop.locator('app-floors .row-title')).toHaveText(['Ground']);
+    expect(await organiser.call('GET /rooms')).toMatchObject([{ name: 'Attic', floorId: null }]);
+  });
 });

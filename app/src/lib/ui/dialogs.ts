@@ -34,6 +34,23 @@ export class Dialogs {
     this.toast(messageOf(error), { tone: 'error' });
   }
 
+  /** Resolves to whether the work succeeded, and shows `done` or why it failed. */
+  async attempt(work: Promise<unknown>, done?: string): Promise<boolean> {
+    try {
+      await work;
+    } catch (error) {
+      this.failure(error);
+      return false;
+    }
+    if (done) this.toast(done);
+    return true;
+  }
+
+  /** Asks, then attempts. The question counts as dangerous unless it says otherwise. */
+  async attemptIfSure(question: Question, work: () => Promise<unknown>, done?: string): Promise<boolean> {
+    return (await this.confirm({ danger: true, ...question })) && this.attempt(work(), done);
+  }
+
   async confirm({ heading, text, confirm, cancel = 'Cancel', danger }: Question): Promise<boolean> {
     const { AlertController } = await import('./overlays');
     const role = danger ? 'destructive' : 'confirm';

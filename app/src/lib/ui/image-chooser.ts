@@ -14,13 +14,15 @@ export interface ImageChooser {
 
 interface ImageChooserOptions {
   upload: (file: Blob) => Promise<unknown>;
-  remove: () => Promise<unknown>;
+  remove?: () => Promise<unknown>;
   /** What to say when the system refuses access. */
-  denied: string;
+  denied?: string;
 }
 
+const DENIED = "The app may not use your photos. You can allow it in the phone's settings.";
+
 /** The state of one image that is saved as soon as it is chosen. */
-export function imageChooser({ upload, remove, denied }: ImageChooserOptions): ImageChooser {
+export function imageChooser({ upload, remove, denied = DENIED }: ImageChooserOptions): ImageChooser {
   const announcer = inject(Announcer);
   const busy = signal(false);
   const error = signal<string | undefined>(undefined);
@@ -45,5 +47,5 @@ export function imageChooser({ upload, remove, denied }: ImageChooserOptions): I
     } else await save(() => upload(file));
   }
 
-  return { busy, error, use, remove: () => save(remove) };
+  return { busy, error, use, remove: async () => remove && save(remove) };
 }

@@ -61,14 +61,7 @@
         [icon]="fileIcon"
       />
     } @else if (flow.failure(); as failure) {
-      <div class="stack pad">
-        <p class="notice danger" role="alert">{{ failure.message }} Nothing was changed.</p>
-        @if (failure.temporary) {
-          <button type="button" class="btn block" (click)="flow.preview()">Try again</button>
-        } @else {
-          <button type="button" class="btn block" (click)="flow.clear()">Choose another file</button>
-        }
-      </div>
+      <app-refused-file [failure]="failure" (retry)="flow.preview()" (another)="flow.clear()" />
     }
   } @else {
     <app-import-start [sources]="sources" (picked)="flow.choose($event)" />
@@ -77,14 +70,7 @@
   @if (progress || report) {
     <div footer class="stack tight">
       @if (progress) {
-        <p class="label" role="status">{{ progress.label }}…</p>
-        <span
-          class="meter"
-          role="progressbar"
-          aria-label="Import"
-          [attr.aria-valuenow]="progress.percent.toFixed()"
-          [style.--value]="progress.percent"
-        ></span>
+        <app-progress [step]="progress.label" [percent]="progress.percent" />
       } @else if (report?.applied) {
         <div class="pair">
           <a class="btn" appLink="/manage/link-speakers">Link speakers</a>

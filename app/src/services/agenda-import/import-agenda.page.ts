@@ -11,6 +11,8 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
+import { ProgressComponent } from '../../lib/ui/progress.component';
+import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
 import { ImportFlow } from './import-flow.service';
 import { ImportReportComponent } from './import-report.component';
 import { ImportStartComponent } from './import-start.component';
@@ -34,6 +36,8 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
     ImportStartComponent,
     LinkDirective,
     PageComponent,
+    ProgressComponent,
+    RefusedFileComponent,
   ],
   providers: [ImportFlow],
   templateUrl: './import-agenda.page.html',

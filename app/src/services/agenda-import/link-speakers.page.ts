@@ -114,7 +114,7 @@ export class LinkSpeakersPage {
     this.saving.set(true);
     try {
       const { linked } = await this.api.call('POST /import/speaker-links', { body: { links: this.links() } });
-      this.dialogs.toast(`${countOf(linked, 'speaker')} linked`);
+      this.dialogs.toast(`${countOf(linked, 'speaker')} linked.`);
     } catch (error) {
       this.dialogs.failure(error);
     }

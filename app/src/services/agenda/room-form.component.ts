@@ -6,10 +6,10 @@ import { Api } from '../../lib/api';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Agenda } from './agenda.service';
-import { Removal } from './removal.service';
 
 @Component({
   selector: 'app-room-form',
@@ -18,7 +18,7 @@ import { Removal } from './removal.service';
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field label="Name"><input autocomplete="off" formControlName="name" /></app-field>
-      <app-submit [of]="save">{{ room() ? 'Save' : 'Add room' }}</app-submit>
+      <app-submit [of]="save">{{ room() ? 'Save room' : 'Add room' }}</app-submit>
       @if (room(); as room) {
         <button type="button" class="btn danger" [disabled]="sessions() > 0" (click)="remove(room)">
           Delete room
@@ -38,7 +38,7 @@ export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
 
   private readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
-  private readonly removal = inject(Removal);
+  private readonly dialogs = inject(Dialogs);
   private readonly sheets = inject(Sheets);
 
   protected readonly countOf = countOf;
@@ -50,8 +50,8 @@ export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
       const id = this.room()?.id;
       if (id) await this.api.call('PATCH /rooms/:id', { params: { id }, body });
       else await this.api.call('POST /rooms', { body });
-      await this.agenda.reload();
-      await this.sheets.close();
+      this.dialogs.toast('Room saved.');
+      await this.leave();
     },
   });
 
@@ -64,14 +64,17 @@ export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
   }
 
   protected async remove({ id, name }: Room): Promise<void> {
-    const request = (): Promise<unknown> => this.api.call('DELETE /rooms/:id', { params: { id } });
-    if (
-      await this.removal.confirmed(
-        { heading: `Delete ${name}?`, confirm: 'Delete' },
-        request,
-        'Room deleted.',
-      )
-    )
-      await this.sheets.close();
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: `Delete ${name}?`, text: 'Its pin on the map goes too.', confirm: 'Delete' },
+      () => this.api.call('DELETE /rooms/:id', { params: { id } }),
+      'Room deleted.',
+    );
+    if (deleted) await this.leave();
+  }
+
+  private async leave(): Promise<void> {
+    this.form.markAsPristine();
+    await this.agenda.reload();
+    await this.sheets.close();
   }
 }

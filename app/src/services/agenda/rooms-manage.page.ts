@@ -1,10 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
 import { countOf } from '@core/utils/count-of';
-import { add, chevronForward, easelOutline } from 'ionicons/icons';
+import { chevronForward, easelOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { tally } from '../../utils/tally';
@@ -14,12 +15,10 @@ import { RoomFormComponent } from './room-form.component';
 @Component({
   selector: 'app-rooms-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, IconComponent, LoadStateComponent, PageComponent],
+  imports: [EmptyComponent, IconComponent, LoadStateComponent, NewButtonComponent, PageComponent],
   template: `
     <app-page heading="Rooms">
-      <button actions type="button" class="btn primary small" (click)="edit()">
-        <app-icon [icon]="icons.add" />New room
-      </button>
+      <button actions type="button" appNew="room" (click)="edit()"></button>
       @for (room of agenda.rooms(); track room.id) {
         <button type="button" class="row" (click)="edit(room)">
           <span class="row-main">
@@ -49,7 +48,7 @@ export class RoomsManagePage {
   protected readonly agenda = inject(Agenda);
   private readonly sheets = inject(Sheets);
 
-  protected readonly icons = { add, chevronForward, easelOutline };
+  protected readonly icons = { chevronForward, easelOutline };
   protected readonly countOf = countOf;
   protected readonly uses = computed(() => tally(this.agenda.sessions().map(({ roomId }) => roomId)));
 

@@ -7,7 +7,6 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Agenda } from './agenda.service';
-import { Removal } from './removal.service';
 import { SessionFormComponent } from './session-form.component';
 
 @Component({
@@ -42,7 +41,6 @@ export class SessionEditPage implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
-  private readonly removal = inject(Removal);
   private readonly editor = viewChild(SessionFormComponent);
 
   protected readonly cancelled = computed(() => this.agenda.session(this.id() ?? '')?.cancelled ?? false);
@@ -74,24 +72,25 @@ export class SessionEditPage implements HoldsUnsavedChanges {
           confirm: 'Restore',
           danger: false,
         };
-    const request = (): Promise<unknown> =>
-      this.api.call('PATCH /sessions/:id', { params: { id }, body: { cancelled } });
-    await this.removal.confirmed(question, request, cancelled ? 'Session cancelled.' : 'Session restored.');
+    const changed = await this.dialogs.attemptIfSure(
+      question,
+      () => this.api.call('PATCH /sessions/:id', { params: { id }, body: { cancelled } }),
+      cancelled ? 'Session cancelled.' : 'Session restored.',
+    );
+    if (changed) await this.agenda.reload();
   }
 
   protected async remove(id: string): Promise<void> {
     const text =
       'Its polls, questions and discussion go with it, for good. Everyone who bookmarked it is told.';
-    const request = (): Promise<unknown> => this.api.call('DELETE /sessions/:id', { params: { id } });
-    if (
-      !(await this.removal.confirmed(
-        { heading: 'Delete this session?', text, confirm: 'Delete' },
-        request,
-        'Session deleted.',
-      ))
-    )
-      return;
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: 'Delete this session?', text, confirm: 'Delete' },
+      () => this.api.call('DELETE /sessions/:id', { params: { id } }),
+      'Session deleted.',
+    );
+    if (!deleted) return;
     this.editor()?.form.markAsPristine();
+    await this.agenda.reload();
     await this.navigation.back('/manage/sessions');
   }
 }

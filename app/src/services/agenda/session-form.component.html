@@ -55,5 +55,5 @@
     </span>
     <input type="checkbox" role="switch" class="switch" formControlName="liveEnabled" />
   </label>
-  <app-submit class="docked" [of]="save">{{ session() ? 'Save' : 'Add session' }}</app-submit>
+  <app-submit class="docked" [of]="save">{{ session() ? 'Save session' : 'Add session' }}</app-submit>
 </form>

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
-import { add, calendarClearOutline, searchOutline } from 'ionicons/icons';
+import { calendarClearOutline, searchOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
-import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { TYPE_LABELS } from '../../utils/session-labels';
@@ -20,18 +20,16 @@ const PAGE = 60;
   imports: [
     EmptyComponent,
     ForumTimePipe,
-    IconComponent,
     LinkDirective,
     LoadStateComponent,
+    NewButtonComponent,
     PageComponent,
     SearchComponent,
   ],
   styleUrl: './manage-table.css',
   template: `
     <app-page wide heading="Sessions" [eyebrow]="zoneLabel()">
-      <a actions class="btn primary small" appLink="new-session"
-        ><app-icon [icon]="icons.add" />New session</a
-      >
+      <a actions appNew="session" appLink="new-session"></a>
       <app-search toolbar label="Find a session" [(value)]="query" />
       @if (found().length > 0) {
         <table class="table">
@@ -99,7 +97,7 @@ export class SessionsManagePage {
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   private readonly search = inject(SessionSearch);
 
-  protected readonly icons = { add, calendarClearOutline, searchOutline };
+  protected readonly icons = { calendarClearOutline, searchOutline };
   protected readonly typeLabels = TYPE_LABELS;
   protected readonly query = signal('');
   protected readonly limit = linkedSignal({ source: this.query, computation: () => PAGE });

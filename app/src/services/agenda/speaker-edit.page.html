@@ -5,7 +5,7 @@
         <div class="cluster">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="72" />
           <button type="button" class="btn" [attr.aria-busy]="photo.busy()" (click)="photo.use(pickImage())">
-            Choose photo
+            Choose a photo
           </button>
           @if (speaker.photoUrl) {
             <button type="button" class="btn quiet danger" (click)="photo.remove()">Remove photo</button>
@@ -31,7 +31,7 @@
         <input type="email" autocomplete="off" autocapitalize="off" formControlName="email" />
       </app-field>
       <app-field label="Bio"><textarea rows="6" formControlName="bio"></textarea></app-field>
-      <app-submit class="docked" [of]="save">{{ id() ? 'Save' : 'Add speaker' }}</app-submit>
+      <app-submit class="docked" [of]="save">{{ id() ? 'Save speaker' : 'Add speaker' }}</app-submit>
     </form>
     @if (id()) {
       <div class="pad pair">

@@ -15,7 +15,6 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Agenda } from './agenda.service';
-import { Removal } from './removal.service';
 
 @Component({
   selector: 'app-speaker-edit',
@@ -37,7 +36,6 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
-  private readonly removal = inject(Removal);
 
   protected readonly pickImage = pickImage;
   protected readonly record = loader(async () =>
@@ -58,16 +56,14 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
     send: async (body) => {
       if (this.id()) await this.api.call('PATCH /speakers/:id', { ...this.target(), body });
       else await this.api.call('POST /speakers', { body });
-      await this.agenda.reload();
       this.dialogs.toast('Speaker saved.');
-      await this.navigation.back('/manage/speakers');
+      await this.leave();
     },
   });
 
   protected readonly photo = imageChooser({
     upload: (file) => this.show(this.api.call('PUT /speakers/:id/photo', { ...this.target(), file })),
     remove: () => this.show(this.api.call('DELETE /speakers/:id/photo', this.target())),
-    denied: 'Allow access to your photos in the system’s settings.',
   });
 
   constructor() {
@@ -92,20 +88,18 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
   }
 
   protected async remove(): Promise<void> {
-    const question = {
-      heading: 'Delete this speaker?',
-      text: 'Their sessions stay, without them. A linked participant keeps their account.',
-      confirm: 'Delete',
-    };
-    if (
-      !(await this.removal.confirmed(
-        question,
-        () => this.api.call('DELETE /speakers/:id', this.target()),
-        'Speaker deleted.',
-      ))
-    )
-      return;
+    const text = 'Their sessions stay, without them. A linked participant keeps their account.';
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: 'Delete this speaker?', text, confirm: 'Delete' },
+      () => this.api.call('DELETE /speakers/:id', this.target()),
+      'Speaker deleted.',
+    );
+    if (deleted) await this.leave();
+  }
+
+  private async leave(): Promise<void> {
     this.form.markAsPristine();
+    await this.agenda.reload();
     await this.navigation.back('/manage/speakers');
   }
 

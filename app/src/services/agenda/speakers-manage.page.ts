@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
-import { add, micOutline } from 'ionicons/icons';
+import { micOutline } from 'ionicons/icons';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
-import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { affiliation } from '../../utils/session-labels';
@@ -20,18 +20,16 @@ const PAGE = 60;
   imports: [
     AvatarComponent,
     EmptyComponent,
-    IconComponent,
     LinkDirective,
     LoadStateComponent,
+    NewButtonComponent,
     PageComponent,
     SearchComponent,
   ],
   styleUrl: './manage-table.css',
   template: `
     <app-page wide heading="Speakers">
-      <a actions class="btn primary small" appLink="new-speaker"
-        ><app-icon [icon]="icons.add" />New speaker</a
-      >
+      <a actions appNew="speaker" appLink="new-speaker"></a>
       <app-search toolbar label="Find a speaker" [(value)]="query" />
       @if (found().length > 0) {
         <table class="table">
@@ -94,7 +92,7 @@ export class SpeakersManagePage {
   protected readonly agenda = inject(Agenda);
   private readonly search = inject(SpeakerSearch);
 
-  protected readonly icons = { add, micOutline };
+  protected readonly icons = { micOutline };
   protected readonly affiliation = affiliation;
   protected readonly query = signal('');
   protected readonly limit = linkedSignal({ source: this.query, computation: () => PAGE });

@@ -11,6 +11,7 @@ import type { Mute } from '@core/types/api/chat';
 import { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline } from 'ionicons/icons';
 import { Api } from '../../lib/api';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Decisions } from '../live/decisions.service';
 import type { Desk } from '../live/moderation-desk';
@@ -42,6 +43,7 @@ export class DiscussionDeskComponent {
 
   private readonly api = inject(Api);
   private readonly decisions = inject(Decisions);
+  private readonly dialogs = inject(Dialogs);
 
   protected readonly icons = { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline };
   protected readonly view = linkedSignal<View>(() =>
@@ -63,6 +65,6 @@ export class DiscussionDeskComponent {
 
   protected async setPaused(chatPaused: boolean): Promise<void> {
     const params = { sessionId: this.desk().room.sessionId };
-    await this.decisions.attempt(this.api.call('PATCH /live/:sessionId', { params, body: { chatPaused } }));
+    await this.dialogs.attempt(this.api.call('PATCH /live/:sessionId', { params, body: { chatPaused } }));
   }
 }

@@ -25,6 +25,9 @@ import { MessageComponent } from './message.component';
       @if (message().reportCount > 0) {
         <span class="badge danger">{{ reports() }}</span>
       }
+      @if (muted()) {
+        <span class="badge">Author muted</span>
+      }
     </p>
     <div class="cluster">
       @if (state !== 'deleted') {

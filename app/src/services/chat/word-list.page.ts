@@ -54,7 +54,7 @@ export class WordListPage {
     body: () => ({ words: this.form.controls.words.value.split('\n').filter((line) => line.trim()) }),
     send: async (body) => {
       this.list.set(await this.api.call('PUT /moderation/words', { body }));
-      this.dialogs.toast('Word list saved');
+      this.dialogs.toast('Word list saved.');
     },
   });
 

@@ -27,11 +27,13 @@ import { Essentials } from './essentials.service';
         >
           <textarea rows="12" formControlName="body"></textarea>
         </app-field>
-        <app-submit [of]="save">Save page</app-submit>
-        @if (page()) {
-          <button type="button" class="btn quiet danger" (click)="remove()">Delete page</button>
-        }
+        <app-submit class="docked" [of]="save">{{ id() === 'new' ? 'Add page' : 'Save page' }}</app-submit>
       </form>
+      @if (page()) {
+        <div class="pad pair">
+          <button type="button" class="btn danger" (click)="remove()">Delete page</button>
+        </div>
+      }
     </app-page>
   `,
 })
@@ -54,6 +56,7 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
       const id = this.id();
       if (id === 'new') await this.api.call('POST /essentials', { body });
       else await this.api.call('PATCH /essentials/:id', { params: { id }, body });
+      this.dialogs.toast('Page saved.');
       await this.leave();
     },
   });
@@ -70,17 +73,12 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
   }
 
   protected async remove(): Promise<void> {
-    const question = {
-      heading: 'Delete this page?',
-      text: 'This cannot be undone.',
-      confirm: 'Delete',
-      danger: true,
-    };
-    if (!(await this.dialogs.confirm(question))) return;
-    await this.api.call('DELETE /essentials/:id', { params: { id: this.id() } }).then(
-      () => this.leave(),
-      (error: unknown) => this.dialogs.failure(error),
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: 'Delete this page?', text: 'This cannot be undone.', confirm: 'Delete' },
+      () => this.api.call('DELETE /essentials/:id', { params: { id: this.id() } }),
+      'Page deleted.',
     );
+    if (deleted) await this.leave();
   }
 
   private async leave(): Promise<void> {

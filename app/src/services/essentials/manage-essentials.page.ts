@@ -5,16 +5,24 @@ import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Essentials } from './essentials.service';
 
 @Component({
   selector: 'app-manage-essentials',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ArrangeListComponent, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent],
+  imports: [
+    ArrangeListComponent,
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    NewButtonComponent,
+    PageComponent,
+  ],
   template: `
     <app-page heading="Essentials">
-      <a actions class="btn small primary" appLink="essentials/new">New page</a>
+      <a actions appNew="page" appLink="essentials/new"></a>
       @if (essentials.source.state() !== 'ready') {
         <app-load-state [source]="essentials.source" />
       } @else if (items().length) {

@@ -59,7 +59,6 @@ export class SettingsFormComponent implements OnChanges {
   protected readonly logo = imageChooser({
     upload: (file) => this.api.call('PUT /forum/logo', { file }).then(() => this.current.reload()),
     remove: () => this.api.call('DELETE /forum/logo').then(() => this.current.reload()),
-    denied: "The app may not use your photos. You can allow it in the phone's settings.",
   });
 
   protected readonly save = submission({

@@ -17,19 +17,19 @@ export class Decisions {
     const { id, sessionId } = question;
     if (decision === 'stage' || decision === 'unstage') {
       const body = { stageQuestionId: decision === 'stage' ? id : null };
-      return this.attempt(this.api.call('PATCH /live/:sessionId', { params: { sessionId }, body }));
+      return this.dialogs.attempt(this.api.call('PATCH /live/:sessionId', { params: { sessionId }, body }));
     }
-    const taken = await this.attempt(
+    const taken = await this.dialogs.attempt(
       this.api.call('PATCH /questions/:id', { params: { id }, body: { state: decision } }),
     );
     if (taken && decision === 'hidden')
-      this.offerUndo('Question hidden', () => this.question(question, question.state));
+      this.offerUndo('Question hidden.', () => this.question(question, question.state));
     return taken;
   }
 
   message({ id, sessionId, userId, authorName }: JudgedMessage, decision: MessageDecision): Promise<boolean> {
     if (decision === 'hide' || decision === 'restore')
-      return this.attempt(this.api.call(`POST /messages/:id/${decision}`, { params: { id } }));
+      return this.dialogs.attempt(this.api.call(`POST /messages/:id/${decision}`, { params: { id } }));
     return userId
       ? this.mute(sessionId, { userId, displayName: authorName }, decision === 'mute')
       : Promise.resolve(false);
@@ -41,24 +41,14 @@ export class Decisions {
     muted: boolean,
   ): Promise<boolean> {
     const params = { sessionId, userId: person.userId };
-    const taken = await this.attempt(
+    const taken = await this.dialogs.attempt(
       this.api.call(`${muted ? 'PUT' : 'DELETE'} /live/:sessionId/mutes/:userId`, { params }),
     );
     if (taken && muted)
-      this.offerUndo(`${person.displayName} is muted in this session`, () =>
+      this.offerUndo(`${person.displayName} is muted in this session.`, () =>
         this.mute(sessionId, person, false),
       );
     return taken;
-  }
-
-  attempt(request: Promise<unknown>): Promise<boolean> {
-    return request.then(
-      () => true,
-      (error: unknown) => {
-        this.dialogs.failure(error);
-        return false;
-      },
-    );
   }
 
   private offerUndo(text: string, run: () => unknown): void {

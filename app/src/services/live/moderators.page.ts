@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import type { Moderator } from '@core/types/api/moderation';
-import { add, close, shieldCheckmarkOutline } from 'ionicons/icons';
+import { close, shieldCheckmarkOutline } from 'ionicons/icons';
 import { Api } from '../../lib/api';
 import { loader } from '../../lib/resource';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
@@ -8,21 +8,26 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Agenda } from '../agenda/agenda.service';
-import { Decisions } from './decisions.service';
 import { ModeratorFormSheet } from './moderator-form.sheet';
 
 @Component({
   selector: 'app-moderators',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, EmptyComponent, IconComponent, LoadStateComponent, PageComponent],
+  imports: [
+    AvatarComponent,
+    EmptyComponent,
+    IconComponent,
+    LoadStateComponent,
+    NewButtonComponent,
+    PageComponent,
+  ],
   template: `
     <app-page heading="Moderators">
-      <button actions type="button" class="btn small" aria-label="Add a moderator" (click)="assign()">
-        <app-icon [icon]="icons.add" />Add
-      </button>
+      <button actions type="button" appNew="moderator" (click)="assign()"></button>
       <p class="pad muted">
         A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
         power. Organisers moderate every session, and linked speakers their own.
@@ -74,9 +79,8 @@ export class ModeratorsPage {
   private readonly agenda = inject(Agenda);
   private readonly sheets = inject(Sheets);
   private readonly dialogs = inject(Dialogs);
-  private readonly decisions = inject(Decisions);
 
-  protected readonly icons = { add, close, shieldCheckmarkOutline };
+  protected readonly icons = { close, shieldCheckmarkOutline };
   protected readonly moderators = loader(() => this.api.call('GET /moderators'));
 
   protected dutyOf({ sessionId, roomId, track }: Moderator): { kind: string; name: string } {
@@ -87,19 +91,19 @@ export class ModeratorsPage {
   }
 
   protected async assign(): Promise<void> {
-    if (await this.sheets.open<boolean>('Add a moderator', ModeratorFormSheet))
-      await this.moderators.reload();
+    if (await this.sheets.open<boolean>('New moderator', ModeratorFormSheet)) await this.moderators.reload();
   }
 
   protected async remove(moderator: Moderator): Promise<void> {
-    const sure = await this.dialogs.confirm({
-      heading: `Remove ${moderator.name || moderator.email}?`,
-      text: `They stop moderating ${this.dutyOf(moderator).name} at once.`,
-      confirm: 'Remove',
-      danger: true,
-    });
-    if (!sure) return;
-    await this.decisions.attempt(this.api.call('DELETE /moderators/:id', { params: { id: moderator.id } }));
-    await this.moderators.reload();
+    const removed = await this.dialogs.attemptIfSure(
+      {
+        heading: `Remove ${moderator.name || moderator.email}?`,
+        text: `They stop moderating ${this.dutyOf(moderator).name} at once.`,
+        confirm: 'Remove',
+      },
+      () => this.api.call('DELETE /moderators/:id', { params: { id: moderator.id } }),
+      'Moderator removed.',
+    );
+    if (removed) await this.moderators.reload();
   }
 }

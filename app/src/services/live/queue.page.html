@@ -60,6 +60,7 @@
             @for (message of waiting.messages; track message.id) {
               <app-message-case
                 [message]="message"
+                [muted]="message.authorMuted"
                 [disabled]="off"
                 (decided)="queue.decideMessage(message, $event)"
               >

@@ -1,15 +1,16 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
 import { Api } from '../../lib/api';
+import { FieldComponent } from '../../lib/forms/field.component';
 import { loader } from '../../lib/resource';
+import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
-import { Decisions } from './decisions.service';
 
 @Component({
   selector: 'app-stage-links',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, LoadStateComponent],
+  imports: [FieldComponent, ForumTimePipe, LoadStateComponent],
   template: `
     <div class="stack pad">
       <p>
@@ -17,12 +18,11 @@ import { Decisions } from './decisions.service';
         poll, its approved questions and a QR code to join.
       </p>
       @if (made(); as link) {
-        <label class="field">
-          <span class="label">New link, shown only this once</span>
+        <app-field label="New link" hint="It is shown only this once.">
           <input #address readonly [value]="link.url" (focus)="address.select()" />
-        </label>
+        </app-field>
         <div class="pair">
-          <button type="button" class="btn primary" (click)="copy(link.url)">Copy link</button>
+          <button type="button" class="btn primary" (click)="copier.copy(link.url)">Copy link</button>
           <a class="btn" target="_blank" rel="noopener" [href]="link.url">Open</a>
         </div>
       } @else {
@@ -45,19 +45,14 @@ import { Decisions } from './decisions.service';
       <app-load-state [source]="links" />
     }
   `,
-  styles: `
-    .field {
-      gap: 6px;
-    }
-  `,
 })
 export class StageLinksSheet {
   readonly sessionId = input.required<string>();
 
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
-  private readonly decisions = inject(Decisions);
 
+  protected readonly copier = inject(Copier);
   protected readonly busy = signal(false);
   protected readonly made = signal<{ id: string; url: string } | undefined>(undefined);
   protected readonly links = loader(() =>
@@ -70,31 +65,20 @@ export class StageLinksSheet {
     const request = this.api.call('POST /live/:sessionId/stage-links', {
       params: { sessionId: this.sessionId() },
     });
-    if (await this.decisions.attempt(request)) this.made.set(await request);
+    if (await this.dialogs.attempt(request)) this.made.set(await request);
     this.busy.set(false);
     await this.links.reload();
   }
 
   protected async revoke(id: string): Promise<void> {
-    const sure = await this.dialogs.confirm({
-      heading: 'Revoke this link?',
-      text: 'Every screen that uses it goes blank at once.',
-      confirm: 'Revoke',
-      danger: true,
-    });
-    if (
-      !sure ||
-      !(await this.decisions.attempt(this.api.call('DELETE /stage-links/:id', { params: { id } })))
-    )
-      return;
+    const text = 'Every screen that uses it goes blank at once.';
+    const revoked = await this.dialogs.attemptIfSure(
+      { heading: 'Revoke this link?', text, confirm: 'Revoke' },
+      () => this.api.call('DELETE /stage-links/:id', { params: { id } }),
+      'Link revoked.',
+    );
+    if (!revoked) return;
     this.made.update((link) => (link?.id === id ? undefined : link));
     await this.links.reload();
-  }
-
-  protected copy(url: string): void {
-    navigator.clipboard.writeText(url).then(
-      () => this.dialogs.toast('Link copied'),
-      () => this.dialogs.toast('Could not copy. Select the link and copy it by hand.', { tone: 'error' }),
-    );
   }
 }

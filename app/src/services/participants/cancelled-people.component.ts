@@ -75,10 +75,7 @@ export class CancelledPeopleComponent {
     if (!(await this.dialogs.confirm({ heading: `Remove ${count}?`, text, confirm: 'Remove', danger: true })))
       return;
     this.busy.set(true);
-    await this.flow.removeCancelled(ids).then(
-      () => this.dialogs.toast(`Removed ${count}.`),
-      (error: unknown) => this.dialogs.failure(error),
-    );
+    await this.dialogs.attempt(this.flow.removeCancelled(ids), `Removed ${count}.`);
     this.busy.set(false);
   }
 }

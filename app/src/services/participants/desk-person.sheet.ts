@@ -99,16 +99,14 @@ export class DeskPersonSheet implements OnInit {
     const text = this.current().signedIn
       ? 'Their account is deleted, with their profile, bookmarks, messages and meetings. This cannot be undone.'
       : 'They can no longer sign in, unless they are added or imported again.';
-    if (!(await this.dialogs.confirm({ heading: `Remove ${name}?`, text, confirm: 'Remove', danger: true })))
-      return;
-    try {
-      await this.api.call('DELETE /desk/people/:id', { params: this.params() });
-      this.changed()(null);
-      this.dialogs.toast(`${name} was removed.`);
-      await this.sheets.close();
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+    const removed = await this.dialogs.attemptIfSure(
+      { heading: `Remove ${name}?`, text, confirm: 'Remove' },
+      () => this.api.call('DELETE /desk/people/:id', { params: this.params() }),
+      `${name} was removed.`,
+    );
+    if (!removed) return;
+    this.changed()(null);
+    await this.sheets.close();
   }
 
   private async edit(values: DeskPatch): Promise<void> {
@@ -125,7 +123,7 @@ export class DeskPersonSheet implements OnInit {
     if (body.role === 'organiser' && !(await this.dialogs.confirm(question))) return this.form.markAsDirty();
     this.show(await this.api.call('PATCH /desk/people/:id', { params: this.params(), body }));
     this.form.reset(this.current());
-    this.dialogs.toast('Saved.');
+    this.dialogs.toast('Changes saved.');
   }
 
   private show(person: DeskPerson): void {

@@ -16,20 +16,13 @@
         [disabled]="flow.stage() === 'saving'"
         (click)="flow.clear()"
       >
-        Another list
+        Another file
       </button>
     </div>
     @if (report) {
       <app-list-report [report]="report" />
     } @else if (flow.failure(); as failure) {
-      <div class="stack pad">
-        <p class="notice danger" role="alert">{{ failure.message }} Nothing was changed.</p>
-        @if (failure.temporary) {
-          <button type="button" class="btn block" (click)="flow.preview()">Try again</button>
-        } @else {
-          <button type="button" class="btn block" (click)="flow.clear()">Choose another list</button>
-        }
-      </div>
+      <app-refused-file [failure]="failure" (retry)="flow.preview()" (another)="flow.clear()" />
     }
   } @else {
     <div class="stack pad">
@@ -80,14 +73,7 @@
   @if (progress || report) {
     <div footer class="stack tight">
       @if (progress) {
-        <p class="label" role="status">{{ progress.label }}…</p>
-        <span
-          class="meter"
-          role="progressbar"
-          aria-label="Import"
-          [attr.aria-valuenow]="progress.percent.toFixed()"
-          [style.--value]="progress.percent"
-        ></span>
+        <app-progress [step]="progress.label" [percent]="progress.percent" />
       } @else if (flow.stage() === 'done') {
         <div class="pair">
           <a class="btn" appLink="desk">See the list</a>

@@ -7,6 +7,8 @@ import { FilePickerComponent } from '../../lib/ui/file-picker.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
+import { ProgressComponent } from '../../lib/ui/progress.component';
+import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
 import { ListReportComponent } from './list-report.component';
 import { ParticipantImport } from './participant-import.service';
 
@@ -19,6 +21,8 @@ import { ParticipantImport } from './participant-import.service';
     LinkDirective,
     ListReportComponent,
     PageComponent,
+    ProgressComponent,
+    RefusedFileComponent,
   ],
   providers: [ParticipantImport],
   templateUrl: './import-participants.page.html',

@@ -72,16 +72,13 @@ export class ReviewersPage {
 
   protected async revoke({ id, label }: ReviewerPass): Promise<void> {
     const text = 'The reviewer is signed out at once, and their account is deleted.';
-    if (
-      !(await this.dialogs.confirm({ heading: `Revoke “${label}”?`, text, confirm: 'Revoke', danger: true }))
-    )
-      return;
-    try {
-      await this.api.call('DELETE /reviewers/:id', { params: { id } });
-      if (this.issued()?.id === id) this.issued.set(undefined);
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+    const revoked = await this.dialogs.attemptIfSure(
+      { heading: `Revoke “${label}”?`, text, confirm: 'Revoke' },
+      () => this.api.call('DELETE /reviewers/:id', { params: { id } }),
+      'Sign-in revoked.',
+    );
+    if (!revoked) return;
+    if (this.issued()?.id === id) this.issued.set(undefined);
     await this.passes.reload();
   }
 }

@@ -51,8 +51,8 @@ export class ReportCaseComponent {
   protected readonly reasons = REPORT_REASONS;
 
   protected close(outcome: ReportOutcome): Promise<void> {
-    const done = `${this.of().reported.displayName}: ${REPORT_OUTCOMES[outcome].toLowerCase()}`;
-    return this.act(() => this.reports.close(this.of(), outcome), done);
+    const done = `${this.of().reported.displayName}: ${REPORT_OUTCOMES[outcome].toLowerCase()}.`;
+    return this.act(this.reports.close(this.of(), outcome), done);
   }
 
   protected async suspend(): Promise<void> {
@@ -73,18 +73,12 @@ export class ReportCaseComponent {
       confirm: 'Remove',
       danger: true,
     });
-    if (sure) await this.act(() => this.reports.remove(this.of()), `${displayName}: removed`);
+    if (sure) await this.act(this.reports.remove(this.of()), `${displayName}: removed.`);
   }
 
-  private async act(action: () => Promise<void>, done: string): Promise<void> {
+  private async act(action: Promise<void>, done: string): Promise<void> {
     this.busy.set(true);
-    try {
-      await action();
-      this.dialogs.toast(done);
-    } catch (error) {
-      this.dialogs.failure(error);
-    } finally {
-      this.busy.set(false);
-    }
+    await this.dialogs.attempt(action, done);
+    this.busy.set(false);
   }
 }

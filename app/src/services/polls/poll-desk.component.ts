@@ -6,7 +6,6 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { lastOpenedFirst, votesIn } from '../../utils/poll-labels';
-import { Decisions } from '../live/decisions.service';
 import type { Desk } from '../live/moderation-desk';
 import { PollFormSheet } from './poll-form.sheet';
 import { PollResultsComponent } from './poll-results.component';
@@ -125,7 +124,6 @@ export class PollDeskComponent {
   private readonly api = inject(Api);
   private readonly sheets = inject(Sheets);
   private readonly dialogs = inject(Dialogs);
-  private readonly decisions = inject(Decisions);
 
   protected readonly icons = { add, trashOutline };
   protected readonly votesIn = votesIn;
@@ -168,13 +166,17 @@ export class PollDeskComponent {
   protected async delete(poll: Poll): Promise<void> {
     const text =
       poll.state === 'draft' ? poll.question : `“${poll.question}” goes with its ${votesIn(poll)}.`;
-    if (await this.dialogs.confirm({ heading: 'Delete this poll?', text, confirm: 'Delete', danger: true }))
-      await this.change(this.api.call('DELETE /polls/:id', { params: { id: poll.id } }));
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: 'Delete this poll?', text, confirm: 'Delete' },
+      () => this.api.call('DELETE /polls/:id', { params: { id: poll.id } }),
+      'Poll deleted.',
+    );
+    if (deleted) this.desk().review.refresh();
   }
 
   private async change(request: Promise<unknown>): Promise<boolean> {
     this.busy.set(true);
-    const taken = await this.decisions.attempt(request);
+    const taken = await this.dialogs.attempt(request);
     this.busy.set(false);
     this.desk().review.refresh();
     return taken;

@@ -53,7 +53,7 @@ import { Sheets } from '../../lib/ui/sheets';
         </button>
       }
       <p class="meta">Nobody sees the poll until you open it. From then on it cannot be edited.</p>
-      <app-submit class="docked" [of]="save">Save poll</app-submit>
+      <app-submit class="docked" [of]="save">{{ poll() ? 'Save poll' : 'Add poll' }}</app-submit>
     </form>
   `,
   styles: `

@@ -23,13 +23,10 @@ export class Delays {
 
   async undo(id: string): Promise<void> {
     this.undoing.set(true);
-    try {
-      await this.api.call('POST /delays/:id/undo', { params: { id } });
-      await this.reload();
-      this.dialogs.toast('The sessions are back at their earlier times.');
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+    await this.dialogs.attempt(
+      this.api.call('POST /delays/:id/undo', { params: { id } }).then(() => this.reload()),
+      'The sessions are back at their earlier times.',
+    );
     this.undoing.set(false);
   }
 }

@@ -1,5 +1,5 @@
 <app-page wide heading="Grid" [eyebrow]="forum.zoneLabel()" [scroll]="false">
-  <a actions class="btn primary small" appLink="new-session"><app-icon [icon]="icons.add" />New session</a>
+  <a actions appNew="session" appLink="new-session"></a>
   <app-segments
     console
     label="Day"

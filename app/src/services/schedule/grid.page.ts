@@ -4,14 +4,14 @@ import { findClashes } from '@core/utils/clashes';
 import { countOf } from '@core/utils/count-of';
 import { wallTime } from '@core/utils/forum-time';
 import { zonedInstant } from '@core/utils/zoned-instant';
-import { add, gridOutline } from 'ionicons/icons';
+import { gridOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
-import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
 import type { Session } from '../../types/agenda';
@@ -31,9 +31,9 @@ const MINUTE_HEIGHT = { least: 0.1, most: 0.32, shortestBlock: 3 };
   imports: [
     EmptyComponent,
     ForumTimePipe,
-    IconComponent,
     LinkDirective,
     LoadStateComponent,
+    NewButtonComponent,
     PageComponent,
     PublishingComponent,
     SegmentsComponent,
@@ -48,7 +48,7 @@ export class GridPage {
   protected readonly clashLabels = inject(ClashLabels);
   private readonly time = inject(Clock).time;
 
-  protected readonly icons = { add, gridOutline };
+  protected readonly icons = { gridOutline };
   protected readonly chosenDay = signal('');
   protected readonly day = computed(() => this.days.orOpening(this.chosenDay()));
   protected readonly listing = signal(false);

@@ -47,10 +47,8 @@ export class PublishingComponent {
         };
     if (!(await this.dialogs.confirm(question))) return;
     this.busy.set(true);
-    await this.api.call('PATCH /forum', { body: { agendaPublished } }).then(
-      () => this.forum.reload(),
-      (error: unknown) => this.dialogs.failure(error),
-    );
+    if (await this.dialogs.attempt(this.api.call('PATCH /forum', { body: { agendaPublished } })))
+      await this.forum.reload();
     this.busy.set(false);
   }
 }

@@ -58,10 +58,16 @@
       </div>
     }
     <app-submit [of]="save">{{
-      isOut() ? 'Save' : draft().later ? 'Schedule' : draft().pushed ? 'Publish and push' : 'Publish'
+      isOut()
+        ? 'Save announcement'
+        : draft().later
+          ? 'Schedule'
+          : draft().pushed
+            ? 'Publish and push'
+            : 'Publish'
     }}</app-submit>
     @if (post(); as post) {
-      <button type="button" class="btn quiet danger" (click)="remove(post)">Delete announcement</button>
+      <button type="button" class="btn danger" (click)="remove(post)">Delete announcement</button>
     }
   </div>
 </form>

@@ -81,7 +81,6 @@ export class ComposerComponent implements OnInit {
   protected readonly picture = imageChooser({
     upload: async (file) => this.setImage(file),
     remove: async () => this.setImage(null),
-    denied: "The app may not use your photos. You can allow it in the phone's settings.",
   });
 
   protected readonly save = submission({
@@ -97,7 +96,7 @@ export class ComposerComponent implements OnInit {
     },
     send: async (body) => {
       await this.store(body);
-      await this.leave(this.isOut() ? 'Saved.' : body.publishedAt ? 'Scheduled.' : 'Published.');
+      await this.leave(this.isOut() ? 'saved' : body.publishedAt ? 'scheduled' : 'published');
     },
   });
 
@@ -120,19 +119,11 @@ export class ComposerComponent implements OnInit {
 
   protected async remove({ id }: Announcement): Promise<void> {
     const text = "It goes from everyone's Updates. A push that was sent cannot be taken back.";
-    if (
-      !(await this.dialogs.confirm({
-        heading: 'Delete this announcement?',
-        text,
-        confirm: 'Delete',
-        danger: true,
-      }))
-    )
-      return;
-    await this.api.call('DELETE /announcements/:id', { params: { id } }).then(
-      () => this.leave('Deleted.'),
-      (error: unknown) => this.dialogs.failure(error),
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: 'Delete this announcement?', text, confirm: 'Delete' },
+      () => this.api.call('DELETE /announcements/:id', { params: { id } }),
     );
+    if (deleted) await this.leave('deleted');
   }
 
   /** `null` for now, and empty while the fields hold no time. */
@@ -163,7 +154,7 @@ export class ComposerComponent implements OnInit {
 
   private async leave(outcome: string): Promise<void> {
     this.form.markAsPristine();
-    this.dialogs.toast(outcome);
+    this.dialogs.toast(`Announcement ${outcome}.`);
     await Promise.all([this.updates.source.reload(), this.navigation.back('announcements')]);
   }
 }

@@ -7,6 +7,7 @@ import { Socket } from '../../lib/socket';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { OlderPostsComponent } from './older-posts.component';
 import { PostRowComponent } from './post-row.component';
@@ -19,13 +20,14 @@ import { Updates } from './updates.service';
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
+    NewButtonComponent,
     OlderPostsComponent,
     PageComponent,
     PostRowComponent,
   ],
   template: `
     <app-page heading="Announcements">
-      <a actions class="btn small primary" appLink="announcements/new">Write</a>
+      <a actions appNew="announcement" appLink="announcements/new"></a>
       @if (scheduled.value(); as waiting) {
         @if (waiting.length) {
           <section>

@@ -19,7 +19,7 @@ import { Venue } from './venue.service';
       <app-field label="Name" hint="Such as Ground floor, or Building B"
         ><input formControlName="name"
       /></app-field>
-      <app-submit [of]="save">Save floor</app-submit>
+      <app-submit [of]="save">{{ floor() ? 'Save floor' : 'Add floor' }}</app-submit>
     </form>
   `,
 })

@@ -4,14 +4,15 @@
     <div class="chips">
       <button
         type="button"
-        class="btn small chip"
+        class="btn small"
+        [class.primary]="!floor.imageUrl"
         [attr.aria-busy]="plan.busy()"
         (click)="plan.use(pickImage())"
       >
         {{ floor.imageUrl ? 'Replace plan' : 'Upload plan' }}
       </button>
-      <button type="button" class="chip" (click)="rename(floor)">Rename</button>
-      <button type="button" class="btn small quiet danger" (click)="remove(floor)">Delete</button>
+      <button type="button" class="btn small" (click)="rename(floor)">Rename</button>
+      <button type="button" class="btn small danger" (click)="remove(floor)">Delete floor</button>
     </div>
     @if (plan.error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>

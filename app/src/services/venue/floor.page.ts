@@ -66,11 +66,6 @@ export class FloorPage {
       await this.api.call('PUT /floors/:id/image', { params: { id: this.id() }, file });
       await this.venue.source.reload();
     },
-    remove: async () => {
-      await this.api.call('DELETE /floors/:id', { params: { id: this.id() } });
-      await Promise.all([this.navigation.back('floors'), this.venue.source.reload()]);
-    },
-    denied: "The app may not use your photos. You can allow it in the phone's settings.",
   });
 
   protected whereIs({ floorId }: Room): string {
@@ -94,9 +89,13 @@ export class FloorPage {
     void this.sheets.open('Rename floor', FloorNameComponent, { floor });
   }
 
-  protected async remove({ name }: Floor): Promise<void> {
+  protected async remove({ id, name }: Floor): Promise<void> {
     const text = 'Its plan and pins go. The rooms and their sessions stay.';
-    if (await this.dialogs.confirm({ heading: `Delete ${name}?`, text, confirm: 'Delete', danger: true }))
-      await this.plan.remove();
+    const deleted = await this.dialogs.attemptIfSure(
+      { heading: `Delete ${name}?`, text, confirm: 'Delete' },
+      () => this.api.call('DELETE /floors/:id', { params: { id } }),
+      'Floor deleted.',
+    );
+    if (deleted) await Promise.all([this.navigation.back('floors'), this.venue.source.reload()]);
   }
 }

@@ -7,6 +7,7 @@ import { Navigation } from '../../lib/navigation';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Agenda } from '../agenda/agenda.service';
@@ -16,10 +17,10 @@ import { Venue } from './venue.service';
 @Component({
   selector: 'app-floors',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ArrangeListComponent, EmptyComponent, LoadStateComponent, PageComponent],
+  imports: [ArrangeListComponent, EmptyComponent, LoadStateComponent, NewButtonComponent, PageComponent],
   template: `
     <app-page heading="Floor plans">
-      <button actions type="button" class="btn small primary" (click)="add()">New floor</button>
+      <button actions type="button" appNew="floor" (click)="add()"></button>
       @if (venue.source.state() !== 'ready') {
         <app-load-state [source]="venue.source" />
       } @else if (items().length) {

@@ -60,7 +60,7 @@ export const moderationQueue = z.object({
   ),
   /** The oldest pending questions, and the oldest held or reported messages. */
   questions: z.array(question),
-  messages: z.array(moderatedMessage),
+  messages: z.array(moderatedMessage.extend({ authorMuted: z.boolean() })),
 });
 export type ModerationQueue = z.infer<typeof moderationQueue>;
 

@@ -1,6 +1,6 @@
 import type { ChatMessage, ModeratedMessage } from '@core/types/api/chat';
 import type { ChatCatchUp, MyLive } from '@core/types/api/live';
-import type { ModerationDesk } from '@core/types/api/moderation';
+import type { ModerationDesk, ModerationQueue } from '@core/types/api/moderation';
 import { LIVE_LIMITS } from '@core/types/live-limits';
 import { toIso } from '@core/utils/forum-time';
 import { Batches } from '../../lib/batches';
@@ -9,7 +9,7 @@ import { perContext, type Context } from '../../lib/context';
 import type { Db } from '../../types/database';
 import { authorName } from '../../utils/author-name';
 import { groupBy } from '../../utils/group-by';
-import { selectMuted, selectMutes } from './chat-rules.queries';
+import { selectByMuted, selectMuted, selectMutes } from './chat-rules.queries';
 import {
   selectChanged,
   selectHeld,
@@ -127,8 +127,17 @@ export const chatOf = (ctx: Context, sessionId: string, userId: string): Promise
   ownReads(ctx).add(sessionId, userId);
 
 /** The oldest of one session, or of all. */
-export const messagesToReview = async (db: Db, sessionId?: string): Promise<ModeratedMessage[]> =>
+const messagesToReview = async (db: Db, sessionId?: string): Promise<ModeratedMessage[]> =>
   (await selectToReview(db, LIVE_LIMITS.queueItems, sessionId)).map(toModerated);
+
+export async function queuedMessages(db: Db): Promise<ModerationQueue['messages']> {
+  const messages = await messagesToReview(db);
+  const byMuted = await selectByMuted(
+    db,
+    messages.map(({ id }) => id),
+  );
+  return messages.map((message) => ({ ...message, authorMuted: byMuted.has(message.id) }));
+}
 
 export async function chatDesk(db: Db, sessionId: string): Promise<Omit<ModerationDesk, 'polls'>> {
   return {

@@ -14,6 +14,21 @@ export async function selectMuted(db: Db, sessionId: string, userIds: string[]):
   return new Set(rows.map(({ userId }) => userId));
 }
 
+/** Those of the messages whose author is muted in their session. */
+export async function selectByMuted(db: Db, messageIds: string[]): Promise<Set<string>> {
+  if (messageIds.length === 0) return new Set();
+  const rows = await db
+    .selectFrom('chatMessages')
+    .innerJoin('users', 'users.id', 'chatMessages.userId')
+    .innerJoin('mutes', (join) =>
+      join.onRef('mutes.email', '=', 'users.email').onRef('mutes.sessionId', '=', 'chatMessages.sessionId'),
+    )
+    .select('chatMessages.id')
+    .where('chatMessages.id', 'in', messageIds)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 export async function selectMutes(
   db: Db,
   by: 'sessionId' | 'users.id',

@@ -4,7 +4,7 @@ import { LIVE_LIMITS } from '@core/types/live-limits';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
-import { chatDesk, countToReview, messagesToReview } from '../chat/chat-reads.service';
+import { chatDesk, countToReview, queuedMessages } from '../chat/chat-reads.service';
 import { allPolls } from '../polls/poll-reads.service';
 import { countPending, oldestPending } from '../questions/question-reads.service';
 import { moderatedSession } from './live-sessions.service';
@@ -25,7 +25,7 @@ export async function getQueue(ctx: Context): Promise<ModerationQueue> {
     countPending(db),
     countToReview(db),
     oldestPending(db, LIVE_LIMITS.queueItems),
-    messagesToReview(db),
+    queuedMessages(db),
   ]);
   const candidates = await selectLiveSessions(db, [
     ...new Set([...recentIds, ...pending.keys(), ...toReview.keys()]),

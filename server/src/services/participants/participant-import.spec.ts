@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { ORGANISER } from '../../../../test/support/forum';
 import { useForum } from '../../../../test/support/use-forum';
@@ -98,5 +99,26 @@ describe('importing participants', () => {
     await expect
       .poll(() => socket.events('participants:progress').map(({ done }) => done))
       .toEqual([1000, 2000, 2500]);
+  });
+});
+
+const EXPORTS = '../shared/participants';
+
+describe.skipIf(!existsSync(EXPORTS))('exports of registration services', () => {
+  const forum = useForum();
+
+  it('import as downloaded, with no options', async () => {
+    const expected = JSON.parse(readFileSync(`${EXPORTS}/expected.json`, 'utf8'));
+    const known = new Set([ORGANISER]);
+    expect(Object.keys(expected)).toHaveLength(6);
+    for (const name of Object.keys(expected)) {
+      const file = { name, content: readFileSync(`${EXPORTS}/${name}`) };
+      const { skipped } = await forum.organiser.call('POST /import/participants', { file });
+      const emails: string[] = (await forum.organiser.call('GET /participants'))
+        .map(({ email }: any) => email)
+        .filter((email: string) => !known.has(email));
+      expect({ emails: emails.sort(), skipped }, name).toEqual(expected[name]);
+      for (const email of emails) known.add(email);
+    }
   });
 });

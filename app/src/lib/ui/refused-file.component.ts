@@ -1,0 +1,22 @@
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import type { ApiError } from '../api-error';
+
+/** Why a file could not be read, and the way on: again if that may help, or else another file. */
+@Component({
+  selector: 'app-refused-file',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack pad' },
+  template: `
+    <p class="notice danger" role="alert">{{ failure().message }} Nothing was changed.</p>
+    @if (failure().temporary) {
+      <button type="button" class="btn block" (click)="retry.emit()">Try again</button>
+    } @else {
+      <button type="button" class="btn block" (click)="another.emit()">Choose another file</button>
+    }
+  `,
+})
+export class RefusedFileComponent {
+  readonly failure = input.required<Pick<ApiError, 'message' | 'temporary'>>();
+  readonly retry = output();
+  readonly another = output();
+}
