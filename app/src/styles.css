@@ -6,3 +6,4 @@
 @import './lib/theme/parts.css';
 @import './lib/theme/panes.css';
 @import './lib/theme/frame.css';
+@import './lib/theme/manage.css';

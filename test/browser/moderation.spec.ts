@@ -129,7 +129,7 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await desk.getByLabel('Find a session').fill('keyn');
-  await desk.getByRole('link', { name: 'Keynote' }).click();
+  await button(desk, /^Keynote/).click();
   await button(desk, 'Stage screen').click();
   await button(desk, 'Create a stage link').click();
   await button(desk, 'Copy link').click();

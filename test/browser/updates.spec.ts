@@ -33,11 +33,10 @@ test('an organiser publishes, schedules, edits and deletes news, and a reader fo
   await laptop.getByRole('link', { name: 'New announcement' }).click();
   await laptop.getByLabel('Title').fill('Doors open');
   await laptop.getByRole('switch', { name: 'Publish later' }).check();
-  await laptop.getByLabel('Day', { exact: true }).fill('2020-01-01');
-  await laptop.getByLabel('Time', { exact: true }).fill('08:30');
+  await laptop.getByLabel('Publish at').fill('2020-01-01T08:30');
   await laptop.getByRole('button', { name: 'Schedule' }).click();
   await expect(laptop.getByText('Choose a time that is still to come.')).toBeVisible();
-  await laptop.getByLabel('Day', { exact: true }).fill(tomorrow);
+  await laptop.getByLabel('Publish at').fill(`${tomorrow}T08:30`);
   await laptop.getByRole('button', { name: 'Schedule' }).click();
   await expect(laptop.getByRole('link', { name: /08:30.*Doors open/ })).toBeVisible();
   const due = Date.parse((await forum.organiser.call('GET /announcements/scheduled'))[0].publishedAt);

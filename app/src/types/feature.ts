@@ -17,6 +17,8 @@ export interface MenuEntry<Group extends string = string> {
   icon: string;
   /** Under the menu's tab, such as `meetings`. */
   path: string;
+  /** Other paths on which the side menu marks this entry. */
+  covers?: string[];
   /** Door volunteers see this Manage entry too. */
   desk?: boolean;
 }

@@ -1,6 +1,5 @@
 import type { Session, SessionType } from '@core/types/api/agenda';
-import { toIso, wallTime } from '@core/utils/forum-time';
-import { zonedInstant } from '@core/utils/zoned-instant';
+import { isoFromField, toField } from './time-field';
 
 /** A session as its form holds it. Times are `YYYY-MM-DDTHH:mm` in the forum's zone. */
 export interface SessionFields {
@@ -13,17 +12,6 @@ export interface SessionFields {
   speakerIds: string[];
   liveEnabled: boolean;
   description: string;
-}
-
-export function toField(at: number, zone: string): string {
-  const { date, time } = wallTime(at, zone);
-  return `${date}T${time}`;
-}
-
-/** NaN while the field is empty or half typed. */
-export function fromField(value: string, zone: string): number {
-  const [date = '', time = ''] = value.split('T');
-  return zonedInstant({ date, time }, zone);
 }
 
 export const fieldsOf = (session: Session, zone: string): SessionFields => ({
@@ -47,15 +35,11 @@ export function requestOf(
   zone: string,
   loaded?: SessionFields,
 ): Record<string, unknown> {
-  const instant = (value: string): string => {
-    const at = fromField(value, zone);
-    return Number.isNaN(at) ? '' : toIso(at);
-  };
   const request = {
     ...fields,
     roomId: fields.roomId || null,
-    start: instant(fields.start),
-    end: instant(fields.end),
+    start: isoFromField(fields.start, zone),
+    end: isoFromField(fields.end, zone),
   };
   const edited = (name: keyof SessionFields): boolean =>
     !loaded || String(fields[name]) !== String(loaded[name]);

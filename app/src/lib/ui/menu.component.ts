@@ -33,6 +33,11 @@ import { LinkDirective } from './link.directive';
       </section>
     }
   `,
+  styles: `
+    section {
+      break-inside: avoid;
+    }
+  `,
 })
 export class MenuComponent {
   readonly tab = input.required<Tab>();

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angula
 import type { ImportChange } from '@core/types/api/agenda-import';
 import { countOf } from '@core/utils/count-of';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { ShowMoreComponent } from '../../lib/ui/show-more.component';
 
 export type ListedChange = Pick<ImportChange, 'title' | 'details'> & Partial<ImportChange>;
 
@@ -12,7 +13,7 @@ const MORE_ROWS = 100;
 @Component({
   selector: 'app-change-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe],
+  imports: [ForumTimePipe, ShowMoreComponent],
   host: { role: 'group', '[attr.aria-label]': 'heading()' },
   template: `
     <h3 class="strip">
@@ -40,9 +41,7 @@ const MORE_ROWS = 100;
       }
     </ul>
     @if (items().length > shown()) {
-      <button type="button" class="btn quiet block" (click)="showMore()">
-        Show more ({{ (count() - shown()).toLocaleString('en') }} left)
-      </button>
+      <app-show-more [total]="count()" [(limit)]="shown" />
     } @else if (count() > items().length) {
       <p class="meta pad">And {{ (count() - items().length).toLocaleString('en') }} more.</p>
     }
@@ -75,8 +74,4 @@ export class ChangeListComponent {
 
   protected readonly countOf = countOf;
   protected readonly shown = linkedSignal({ source: this.items, computation: () => FIRST_ROWS });
-
-  protected showMore(): void {
-    this.shown.update((rows) => rows + MORE_ROWS);
-  }
 }

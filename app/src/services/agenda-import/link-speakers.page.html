@@ -52,11 +52,7 @@
               </div>
             </div>
           }
-          @if (group.matches.length > shown()) {
-            <button type="button" class="btn quiet block" (click)="showMore()">
-              Show more ({{ group.matches.length - shown() }} left)
-            </button>
-          }
+          <app-show-more [total]="group.matches.length" [(limit)]="shown" />
         </section>
       }
     } @else if (result.unmatched) {
@@ -67,7 +63,9 @@
           countOf(result.unmatched, 'speaker has', 'speakers have') +
           ' no participant with the same address or name. Import the participant list, or link them in each speaker’s form.'
         "
-      />
+      >
+        <a class="btn primary" appLink="/manage/import-participants">Import participants</a>
+      </app-empty>
     } @else if (result.linked) {
       <app-empty heading="Every speaker is linked" text="Come back after the next import." [icon]="icon" />
     } @else {

@@ -12,6 +12,7 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { ShowMoreComponent } from '../../lib/ui/show-more.component';
 
 const ROWS_AT_ONCE = 100;
 
@@ -31,7 +32,7 @@ const GROUPS = [
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent],
+  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, ShowMoreComponent],
   templateUrl: './link-speakers.page.html',
   styles: `
     .match {
@@ -104,10 +105,6 @@ export class LinkSpeakersPage {
       ({ speakerId, candidates }) => [speakerId, clear ? null : (candidates[0]?.email ?? null)] as const,
     );
     this.choices.update((choices) => new Map([...choices, ...ticks]));
-  }
-
-  protected showMore(): void {
-    this.shown.update((rows) => rows + ROWS_AT_ONCE);
   }
 
   protected async save(): Promise<void> {

@@ -53,6 +53,7 @@ export const agendaFeature: Feature = {
       hint: 'Add, edit, cancel or delete',
       icon: listOutline,
       path: 'sessions',
+      covers: ['new-session', 'edit-session'],
     },
     {
       group: 'Programme',
@@ -61,6 +62,7 @@ export const agendaFeature: Feature = {
       hint: 'Names, photos and bios',
       icon: micOutline,
       path: 'speakers',
+      covers: ['new-speaker', 'edit-speaker'],
     },
     {
       group: 'Programme',

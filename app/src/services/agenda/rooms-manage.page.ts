@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
 import { countOf } from '@core/utils/count-of';
-import { chevronForward, easelOutline } from 'ionicons/icons';
+import { easelOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
-import { IconComponent } from '../../lib/ui/icon.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -15,31 +15,46 @@ import { RoomFormComponent } from './room-form.component';
 @Component({
   selector: 'app-rooms-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, IconComponent, LoadStateComponent, NewButtonComponent, PageComponent],
+  imports: [EmptyComponent, LinkDirective, LoadStateComponent, NewButtonComponent, PageComponent],
   template: `
     <app-page heading="Rooms">
       <button actions type="button" appNew="room" (click)="edit()"></button>
-      @for (room of agenda.rooms(); track room.id) {
-        <button type="button" class="row" (click)="edit(room)">
-          <span class="row-main">
-            <span class="row-title">{{ room.name }}</span>
-            <span class="row-meta"
-              >{{ countOf(uses().get(room.id) ?? 0, 'session') }} ·
-              {{ room.floorId ? 'On the map' : 'Not on the map' }}</span
-            >
-          </span>
-          <app-icon [icon]="icons.chevronForward" />
-        </button>
-      } @empty {
-        @if (agenda.roomSource.state() === 'ready') {
-          <app-empty
-            heading="No rooms yet"
-            text="Add the places where sessions are held. An imported programme brings its own."
-            [icon]="icons.easelOutline"
-          />
-        } @else {
-          <app-load-state [source]="agenda.roomSource" />
-        }
+      @if (agenda.rooms().length > 0) {
+        <table class="table linked">
+          <thead>
+            <tr>
+              <th>Room</th>
+              <th class="laptop-only number">Sessions</th>
+              <th class="laptop-only">Map</th>
+            </tr>
+          </thead>
+          <tbody>
+            @for (room of agenda.rooms(); track room.id) {
+              @let sessions = uses().get(room.id) ?? 0;
+              @let map = room.floorId ? 'On the map' : 'Not on the map';
+              <tr>
+                <td>
+                  <button type="button" class="row-link" (click)="edit(room)">{{ room.name }}</button>
+                  <div class="meta phone-only">{{ countOf(sessions, 'session') }} · {{ map }}</div>
+                </td>
+                <td class="laptop-only number">{{ sessions }}</td>
+                <td class="laptop-only">
+                  <span class="badge" [class.go]="room.floorId">{{ map }}</span>
+                </td>
+              </tr>
+            }
+          </tbody>
+        </table>
+      } @else if (agenda.roomSource.state() === 'ready') {
+        <app-empty
+          heading="No rooms yet"
+          text="Add the places where sessions are held. An imported programme brings its own."
+          [icon]="icon"
+        >
+          <a class="btn primary" appLink="import-agenda">Import agenda</a>
+        </app-empty>
+      } @else {
+        <app-load-state [source]="agenda.roomSource" />
       }
     </app-page>
   `,
@@ -48,7 +63,7 @@ export class RoomsManagePage {
   protected readonly agenda = inject(Agenda);
   private readonly sheets = inject(Sheets);
 
-  protected readonly icons = { chevronForward, easelOutline };
+  protected readonly icon = easelOutline;
   protected readonly countOf = countOf;
   protected readonly uses = computed(() => tally(this.agenda.sessions().map(({ roomId }) => roomId)));
 

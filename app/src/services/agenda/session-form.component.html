@@ -24,10 +24,10 @@
         }
       </select>
     </app-field>
-    <app-field label="Track"
-      ><input list="known-tracks" autocomplete="off" formControlName="track"
-    /></app-field>
   </div>
+  <app-field label="Track"
+    ><input list="known-tracks" autocomplete="off" formControlName="track"
+  /></app-field>
   <datalist id="known-tracks">
     @for (track of agenda.tracks(); track track) {
       <option [value]="track"></option>

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { calendarClearOutline, searchOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -8,11 +8,10 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
+import { rowLimit, ShowMoreComponent } from '../../lib/ui/show-more.component';
 import { TYPE_LABELS } from '../../utils/session-labels';
 import { Agenda } from './agenda.service';
 import { SessionSearch } from './session-search.service';
-
-const PAGE = 60;
 
 @Component({
   selector: 'app-sessions-manage',
@@ -25,14 +24,14 @@ const PAGE = 60;
     NewButtonComponent,
     PageComponent,
     SearchComponent,
+    ShowMoreComponent,
   ],
-  styleUrl: './manage-table.css',
   template: `
     <app-page wide heading="Sessions" [eyebrow]="zoneLabel()">
       <a actions appNew="session" appLink="new-session"></a>
-      <app-search toolbar label="Find a session" [(value)]="query" />
+      <app-search toolbar class="above-list" label="Find a session" [(value)]="query" />
       @if (found().length > 0) {
-        <table class="table">
+        <table class="table linked">
           <thead>
             <tr>
               <th>When</th>
@@ -45,7 +44,7 @@ const PAGE = 60;
           <tbody>
             @for (session of found().slice(0, limit()); track session.id) {
               <tr [style.--track]="agenda.colourOf(session)">
-                <td class="when mono">
+                <td class="when">
                   <div class="muted">{{ session.start | forumTime: 'date' }}</div>
                   {{ session.start | forumTime }}–{{ session.end | forumTime }}
                 </td>
@@ -65,13 +64,7 @@ const PAGE = 60;
             }
           </tbody>
         </table>
-        @if (found().length > limit()) {
-          <div class="pad">
-            <button type="button" class="btn block" (click)="limit.set(limit() * 3)">
-              Show more of {{ found().length }}
-            </button>
-          </div>
-        }
+        <app-show-more [total]="found().length" [(limit)]="limit" />
       } @else if (!agenda.ready()) {
         <app-load-state [source]="agenda.source" />
       } @else if (agenda.sessions().length > 0) {
@@ -86,7 +79,7 @@ const PAGE = 60;
           text="Bring the programme that you already have, or add sessions one by one."
           [icon]="icons.calendarClearOutline"
         >
-          <a class="btn primary" appLink="import-agenda">Import a programme</a>
+          <a class="btn primary" appLink="import-agenda">Import agenda</a>
         </app-empty>
       }
     </app-page>
@@ -100,6 +93,6 @@ export class SessionsManagePage {
   protected readonly icons = { calendarClearOutline, searchOutline };
   protected readonly typeLabels = TYPE_LABELS;
   protected readonly query = signal('');
-  protected readonly limit = linkedSignal({ source: this.query, computation: () => PAGE });
+  protected readonly limit = rowLimit(this.query);
   protected readonly found = computed(() => this.search.find(this.query()));
 }

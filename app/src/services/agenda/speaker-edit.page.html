@@ -18,12 +18,8 @@
       <app-field label="Name" [hint]="id() ? undefined : 'You can add a photo once the speaker is saved.'"
         ><input autocomplete="off" formControlName="name"
       /></app-field>
-      <div class="pair">
-        <app-field label="Job title"><input autocomplete="off" formControlName="title" /></app-field>
-        <app-field label="Organisation"
-          ><input autocomplete="off" formControlName="organisation"
-        /></app-field>
-      </div>
+      <app-field label="Job title"><input autocomplete="off" formControlName="title" /></app-field>
+      <app-field label="Organisation"><input autocomplete="off" formControlName="organisation" /></app-field>
       <app-field
         label="Participant’s e-mail"
         hint="Links the speaker to someone on the participant list, who can then be asked for meetings. Their own photo and bio are shown where they have one."

@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { countOf } from '@core/utils/count-of';
 import { micOutline } from 'ionicons/icons';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -7,12 +8,11 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
+import { rowLimit, ShowMoreComponent } from '../../lib/ui/show-more.component';
 import { affiliation } from '../../utils/session-labels';
 import { tally } from '../../utils/tally';
 import { Agenda } from './agenda.service';
 import { SpeakerSearch } from './speaker-search.service';
-
-const PAGE = 60;
 
 @Component({
   selector: 'app-speakers-manage',
@@ -25,49 +25,47 @@ const PAGE = 60;
     NewButtonComponent,
     PageComponent,
     SearchComponent,
+    ShowMoreComponent,
   ],
-  styleUrl: './manage-table.css',
   template: `
     <app-page wide heading="Speakers">
       <a actions appNew="speaker" appLink="new-speaker"></a>
-      <app-search toolbar label="Find a speaker" [(value)]="query" />
+      <app-search toolbar class="above-list" label="Find a speaker" [(value)]="query" />
       @if (found().length > 0) {
-        <table class="table">
+        <table class="table linked">
           <thead>
             <tr>
               <th>Speaker</th>
               <th class="laptop-only">Title and organisation</th>
               <th class="laptop-only number">Sessions</th>
-              <th>Account</th>
+              <th class="laptop-only">Account</th>
             </tr>
           </thead>
           <tbody>
             @for (speaker of found().slice(0, limit()); track speaker.id) {
+              @let account = speaker.userId ? 'In the app' : 'Not in the app';
               <tr>
                 <td>
                   <span class="cluster">
                     <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
-                    <a class="row-link grow" [appLink]="'edit-speaker/' + speaker.id">{{ speaker.name }}</a>
+                    <span class="row-main"
+                      ><a class="row-link" [appLink]="'edit-speaker/' + speaker.id">{{ speaker.name }}</a>
+                      <span class="row-meta phone-only"
+                        >{{ countOf(sessionCounts().get(speaker.id) ?? 0, 'session') }} · {{ account }}</span
+                      ></span
+                    >
                   </span>
                 </td>
                 <td class="laptop-only muted">{{ affiliation(speaker) }}</td>
                 <td class="laptop-only number">{{ sessionCounts().get(speaker.id) ?? 0 }}</td>
-                <td>
-                  <span class="badge" [class.go]="speaker.userId">{{
-                    speaker.userId ? 'In the app' : 'None'
-                  }}</span>
+                <td class="laptop-only">
+                  <span class="badge" [class.go]="speaker.userId">{{ account }}</span>
                 </td>
               </tr>
             }
           </tbody>
         </table>
-        @if (found().length > limit()) {
-          <div class="pad">
-            <button type="button" class="btn block" (click)="limit.set(limit() * 3)">
-              Show more of {{ found().length }}
-            </button>
-          </div>
-        }
+        <app-show-more [total]="found().length" [(limit)]="limit" />
       } @else if (agenda.speakerSource.state() !== 'ready') {
         <app-load-state [source]="agenda.speakerSource" />
       } @else if (query()) {
@@ -82,7 +80,7 @@ const PAGE = 60;
           text="An imported programme brings its speakers with it."
           [icon]="icons.micOutline"
         >
-          <a class="btn primary" appLink="import-agenda">Import a programme</a>
+          <a class="btn primary" appLink="import-agenda">Import agenda</a>
         </app-empty>
       }
     </app-page>
@@ -93,9 +91,10 @@ export class SpeakersManagePage {
   private readonly search = inject(SpeakerSearch);
 
   protected readonly icons = { micOutline };
+  protected readonly countOf = countOf;
   protected readonly affiliation = affiliation;
   protected readonly query = signal('');
-  protected readonly limit = linkedSignal({ source: this.query, computation: () => PAGE });
+  protected readonly limit = rowLimit(this.query);
   protected readonly found = computed(() => this.search.find(this.query()));
   protected readonly sessionCounts = computed(() =>
     tally(this.agenda.sessions().flatMap(({ speakerIds }) => speakerIds)),

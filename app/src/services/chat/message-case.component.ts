@@ -44,7 +44,7 @@ import { MessageComponent } from './message.component';
       @if (message().needsReview) {
         <button
           type="button"
-          class="btn small danger"
+          class="btn small quiet danger"
           aria-keyshortcuts="H"
           [disabled]="disabled()"
           (click)="decided.emit('hide')"

@@ -18,7 +18,7 @@ import { PageComponent } from '../../lib/ui/page.component';
     <app-page heading="Word list">
       @if (list.value()) {
         <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-          <p class="muted">
+          <p>
             A message with one of these words is held until a moderator shows or hides it. Meanwhile only its
             author sees it. The list applies to every session.
           </p>

@@ -32,7 +32,9 @@ import { Essentials } from './essentials.service';
           heading="No pages yet"
           text="Start with what people ask at the desk: Wi-Fi, getting here, food."
           [icon]="icon"
-        />
+        >
+          <a class="btn primary" appLink="essentials/new">Write the first</a>
+        </app-empty>
       }
     </app-page>
   `,

@@ -1,4 +1,4 @@
-import { statsChartOutline } from 'ionicons/icons';
+import { speedometerOutline } from 'ionicons/icons';
 import type { Feature } from '../../types/feature';
 
 export const insightsFeature: Feature = {
@@ -13,7 +13,7 @@ export const insightsFeature: Feature = {
       order: -1,
       label: 'Overview',
       hint: 'Sign-ins, activity, ratings, delivery and exports',
-      icon: statsChartOutline,
+      icon: speedometerOutline,
       path: 'overview',
     },
   ],

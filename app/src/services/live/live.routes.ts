@@ -1,4 +1,4 @@
-import { optionsOutline, shieldHalfOutline, statsChartOutline, textOutline } from 'ionicons/icons';
+import { chatbubblesOutline, shieldHalfOutline, statsChartOutline, textOutline } from 'ionicons/icons';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
@@ -28,7 +28,7 @@ export const liveFeature: Feature = {
       order: 20,
       label: 'Moderation queue',
       hint: 'Questions and messages from every session',
-      icon: optionsOutline,
+      icon: chatbubblesOutline,
       path: 'moderation',
     },
     {
@@ -38,6 +38,7 @@ export const liveFeature: Feature = {
       hint: 'Write polls, and link a projector',
       icon: statsChartOutline,
       path: 'polls',
+      covers: ['moderate'],
     },
     {
       group: 'People',
@@ -48,8 +49,8 @@ export const liveFeature: Feature = {
       path: 'moderators',
     },
     {
-      group: 'Forum',
-      order: 15,
+      group: 'People',
+      order: 22,
       label: 'Word list',
       hint: 'Hold messages for review',
       icon: textOutline,

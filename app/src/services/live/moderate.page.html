@@ -1,7 +1,9 @@
 <app-page wide eyebrow="Moderation" [heading]="desk().room.session()?.title ?? 'Session'" [scroll]="false">
   @if (isOrganiser()) {
     <button actions type="button" class="btn small" aria-label="Stage screen" (click)="showStageLinks()">
-      <app-icon [icon]="stageIcon" /><span>Stage<span class="laptop-only"> screen</span></span>
+      <app-icon [icon]="stageIcon" /><span class="if-roomy"
+        >Stage<span class="laptop-only"> screen</span></span
+      >
     </button>
   }
   <app-room-status console [room]="desk().room" />

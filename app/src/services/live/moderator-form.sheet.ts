@@ -44,7 +44,7 @@ type Scope = (typeof SCOPES)[number]['value'];
       </div>
       <app-segments label="Moderates" [options]="scopes" [value]="scope()" (valueChange)="choose($event)" />
       <app-field
-        label="Moderates"
+        [label]="scopeLabel()"
         [path]="scope()"
         [hint]="scope() === 'sessionId' ? undefined : 'Sessions that are added to it later count too.'"
       >
@@ -67,6 +67,9 @@ export class ModeratorFormSheet {
 
   protected readonly scopes = SCOPES;
   protected readonly scope = signal<Scope>('sessionId');
+  protected readonly scopeLabel = computed(
+    () => SCOPES.find(({ value }) => value === this.scope())?.label ?? '',
+  );
   protected readonly form = inject(NonNullableFormBuilder).group({ email: '', target: '' });
   protected readonly save = submission({
     form: this.form,

@@ -28,7 +28,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
   template: `
     <app-page heading="Moderators">
       <button actions type="button" appNew="moderator" (click)="assign()"></button>
-      <p class="pad muted">
+      <p class="pad">
         A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
         power. Organisers moderate every session, and linked speakers their own.
       </p>
@@ -66,7 +66,9 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
             heading="No moderators yet"
             text="Give someone a session, a room or a track."
             [icon]="icons.shieldCheckmarkOutline"
-          />
+          >
+            <button type="button" class="btn primary" (click)="assign()">Add the first</button>
+          </app-empty>
         }
       } @else {
         <app-load-state [source]="moderators" />

@@ -1,77 +1,39 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { foldText } from '@core/utils/fold-text';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { statsChartOutline } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
+import { Navigation } from '../../lib/navigation';
 import { EmptyComponent } from '../../lib/ui/empty.component';
-import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
-import { SearchComponent } from '../../lib/ui/search.component';
-import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
-import { Agenda } from '../agenda/agenda.service';
-import { SessionRowComponent } from '../agenda/session-row.component';
+import type { Session } from '../../types/agenda';
+import { SessionPickerComponent } from '../agenda/session-picker.component';
 
 /** The way to any session's moderation screen, to write its polls or make its stage link ahead of time. */
 @Component({
   selector: 'app-prepare',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [
-    EmptyComponent,
-    LoadStateComponent,
-    PageComponent,
-    SearchComponent,
-    SessionRowComponent,
-    VirtualListComponent,
-  ],
+  imports: [EmptyComponent, LinkDirective, PageComponent, SessionPickerComponent],
   template: `
-    <app-page heading="Polls and stage" [scroll]="false">
-      <div toolbar class="stack tight pad">
-        <app-search label="Find a session" [(value)]="query" />
-        <p class="meta">
-          Choose a session to write its polls or make its stage link. Times are in {{ zoneLabel() }}.
-        </p>
-      </div>
-      @if (!agenda.ready()) {
-        <app-load-state [source]="agenda.source" />
-      } @else if (items().length > 0) {
-        <app-virtual-list [items]="items()" [jump]="jump()">
-          <ng-template let-item>
-            <app-session-row dated [session]="item.session" [link]="'moderate/' + item.key" />
-          </ng-template>
-        </app-virtual-list>
-      } @else {
+    <app-page heading="Polls and stage" [eyebrow]="zoneLabel()">
+      <app-session-picker
+        heading="For which session?"
+        [offers]="offers"
+        (chosen)="navigation.open('moderate/' + $event.id)"
+      >
         <app-empty
-          heading="No session found"
-          text="Sessions with live features are listed here."
+          heading="No session to prepare"
+          text="Sessions with polls, questions and discussion are listed here."
           [icon]="icon"
-        />
-      }
+        >
+          <a class="btn" appLink="sessions">See the sessions</a>
+        </app-empty>
+      </app-session-picker>
     </app-page>
-  `,
-  styles: `
-    [toolbar] {
-      border-bottom: 1px solid var(--rule);
-    }
   `,
 })
 export class PreparePage {
-  private readonly openedAt = inject(Clock).now();
-
-  protected readonly agenda = inject(Agenda);
+  protected readonly navigation = inject(Navigation);
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly icon = statsChartOutline;
-  protected readonly query = signal('');
-  protected readonly jump = computed(() => ({ index: 0, query: this.query() }));
-  /** Those that have ended come last. */
-  protected readonly items = computed(() => {
-    const wanted = foldText(this.query());
-    return this.agenda
-      .sessions()
-      .filter(
-        ({ liveEnabled, cancelled, title }) =>
-          liveEnabled && !cancelled && (!wanted || foldText(title).includes(wanted)),
-      )
-      .sort((a, b) => Number(a.end < this.openedAt) - Number(b.end < this.openedAt))
-      .map((session) => ({ key: session.id, session }));
-  });
+  protected readonly offers = ({ liveEnabled }: Session): boolean => liveEnabled;
 }

@@ -13,30 +13,6 @@
         </app-empty>
       } @else {
         <div class="columns">
-          <section aria-label="Sessions">
-            <h2 class="strip">Sessions</h2>
-            @for (session of waiting.sessions; track session.id) {
-              <a class="row" [appLink]="'moderate/' + session.id">
-                <span class="row-main">
-                  <span class="row-title" dir="auto">{{ session.title }}</span>
-                  <span class="cluster">
-                    @if (!session.live) {
-                      <span class="badge">Not live</span>
-                    }
-                    @if (session.watched) {
-                      <span class="badge go">Watched</span>
-                    } @else {
-                      <span class="badge cue">Nobody watching</span>
-                    }
-                  </span>
-                </span>
-                @if (session.pendingQuestions + session.messagesToReview; as count) {
-                  <span class="count">{{ count }}<span class="sr-only"> to review</span></span>
-                }
-                <app-icon [icon]="icons.chevronForward" />
-              </a>
-            }
-          </section>
           <section aria-label="Questions" data-pane="1">
             <h2 class="strip">
               Questions <span>{{ totals().questions }}</span>
@@ -68,6 +44,30 @@
               </app-message-case>
             } @empty {
               <p class="pad muted">No message awaits review.</p>
+            }
+          </section>
+          <section aria-label="Sessions">
+            <h2 class="strip">Sessions</h2>
+            @for (session of sessions(); track session.id) {
+              <a class="row" [appLink]="'moderate/' + session.id">
+                <span class="row-main">
+                  <span class="row-title" dir="auto">{{ session.title }}</span>
+                  <span class="cluster">
+                    @if (!session.live) {
+                      <span class="badge">Not live</span>
+                    }
+                    @if (session.watched) {
+                      <span class="badge go">Watched</span>
+                    } @else {
+                      <span class="badge cue">Nobody watching</span>
+                    }
+                  </span>
+                </span>
+                @if (session.pendingQuestions + session.messagesToReview; as count) {
+                  <span class="count">{{ count }}<span class="sr-only"> to review</span></span>
+                }
+                <app-icon [icon]="icons.chevronForward" />
+              </a>
             }
           </section>
         </div>

@@ -44,7 +44,7 @@ const LEGEND = [
     @container (width >= 56rem) {
       .columns {
         display: grid;
-        grid-template-columns: minmax(0, 3fr) minmax(0, 4fr) minmax(0, 4fr);
+        grid-template-columns: repeat(3, minmax(0, 1fr));
         min-height: 100%;
       }
       section + section {
@@ -65,6 +65,14 @@ export class QueuePage {
   protected readonly titles = computed(
     () => new Map(this.queue.feed.value()?.sessions.map(({ id, title }) => [id, title])),
   );
+  /** Those with something waiting come first, since a large forum has dozens live. */
+  protected readonly sessions = computed(() => {
+    const all = this.queue.feed.value()?.sessions ?? [];
+    const waiting = all.filter(
+      ({ pendingQuestions, messagesToReview }) => pendingQuestions + messagesToReview > 0,
+    );
+    return [...new Set([...waiting, ...all])];
+  });
   protected readonly totals = computed(() =>
     (this.queue.feed.value()?.sessions ?? []).reduce(
       (sum, session) => ({

@@ -36,7 +36,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
         <h3 class="strip">Links that work</h3>
       }
       @for (link of list; track link.id) {
-        <div class="row">
+        <div class="row wraps">
           <span class="row-main">Made {{ link.createdAt | forumTime: 'moment' }}</span>
           <button type="button" class="btn small danger" (click)="revoke(link.id)">Revoke</button>
         </div>

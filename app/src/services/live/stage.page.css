@@ -150,3 +150,21 @@ footer .btn {
   letter-spacing: 0;
   text-transform: none;
 }
+
+/* A screen on its side, such as one at the hall's door: the code goes under the text. */
+@media (orientation: portrait) {
+  :host {
+    --u: min(0.62vh, 1.15vw);
+    grid-template: auto minmax(0, 1fr) auto auto / minmax(0, 1fr);
+  }
+  main {
+    grid-row: 2;
+  }
+  aside {
+    width: calc(42 * var(--u));
+    justify-self: center;
+  }
+  footer {
+    grid-area: 4 / 1;
+  }
+}

@@ -1,4 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+} from '@angular/core';
 import { Badges } from '../../lib/badges';
 import { Navigation } from '../../lib/navigation';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -41,6 +48,7 @@ import { ManageMenu } from './manage-menu.service';
       padding-block: var(--s1);
       border: 0;
       font-size: 0.875rem;
+      scroll-margin-block: var(--target);
     }
     [aria-current] {
       background: var(--sunken);
@@ -56,14 +64,19 @@ export class SideMenuComponent {
   protected readonly groups = inject(ManageMenu).groups;
   protected readonly badges = inject(Badges);
 
-  /** The entry with the longest path that the open screen lies under. */
   protected readonly current = computed(() => {
-    const url = `${this.navigation.url().split(/[?#]/)[0]}/`;
+    const [, , screen = ''] = this.navigation.url().split(/[/?#]/);
     return this.groups()
-      .flatMap((group) => group.entries.map((entry) => entry.path))
-      .filter((path) => url.startsWith(`/manage/${path}/`))
-      .sort((a, b) => b.length - a.length)[0];
+      .flatMap((group) => group.entries)
+      .find(({ path, covers }) => path === screen || covers?.includes(screen))?.path;
   });
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterRenderEffect(() => {
+      if (this.current()) host.querySelector('[aria-current]')?.scrollIntoView({ block: 'nearest' });
+    });
+  }
 
   protected open(event: MouseEvent, path: string): void {
     if (event.ctrlKey || event.metaKey || event.shiftKey) return;

@@ -41,7 +41,7 @@ import { StandingComponent } from './standing.component';
       }
     </ul>
     <div class="table-wrap laptop-only">
-      <table class="table">
+      <table class="table linked">
         <thead>
           <tr>
             <th scope="col">Name</th>
@@ -55,7 +55,9 @@ import { StandingComponent } from './standing.component';
           @for (person of people(); track person.id) {
             <tr>
               <td>
-                <button type="button" class="name" (click)="opened.emit(person)">{{ nameOf(person) }}</button>
+                <button type="button" class="row-link" (click)="opened.emit(person)">
+                  {{ nameOf(person) }}
+                </button>
               </td>
               <td>{{ person.organisation }}</td>
               <td class="muted">{{ person.email }}</td>
@@ -83,18 +85,8 @@ import { StandingComponent } from './standing.component';
     td {
       overflow-wrap: anywhere;
     }
-    .row-link,
-    .name {
+    .row-link {
       text-align: start;
-    }
-    .name {
-      width: 100%;
-      min-height: var(--target);
-      color: var(--accent);
-      font-weight: 600;
-    }
-    .name:hover {
-      text-decoration: underline;
     }
     .table td {
       padding-block: 2px;

@@ -1,7 +1,10 @@
 @let who = current();
 <div class="stack pad">
   <div class="stack tight">
-    <p class="muted">{{ who.organisation ? who.organisation + ' · ' : '' }}{{ who.email }}</p>
+    @if (who.organisation) {
+      <p class="muted">{{ who.organisation }}</p>
+    }
+    <p class="muted said">{{ who.email }}</p>
     <app-standing [person]="who" />
   </div>
   @if (obstacle(); as reason) {

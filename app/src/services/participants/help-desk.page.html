@@ -1,9 +1,9 @@
 <app-page heading="Help desk" wide>
   <button actions type="button" class="btn primary small" aria-label="Add a walk-in" (click)="addWalkIn()">
-    <app-icon [icon]="icons.add" />Walk-in
+    <app-icon [icon]="icons.add" /><span class="if-roomy">Walk-in</span>
   </button>
   <div toolbar>
-    <app-search label="Name, organisation or e-mail" [(value)]="text" />
+    <app-search class="above-list" label="Name, organisation or e-mail" [(value)]="text" />
     @if (isOrganiser()) {
       <div class="chips" role="group" aria-label="Show">
         @for (choice of filters; track choice.label) {

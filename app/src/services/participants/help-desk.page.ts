@@ -51,12 +51,8 @@ const FILTERS: { value: DeskFilter | undefined; label: string }[] = [
   ],
   templateUrl: './help-desk.page.html',
   styles: `
-    app-search {
-      max-width: 40rem;
-      margin: var(--s3) var(--s4) 0;
-    }
-    app-search:last-child {
-      margin-bottom: var(--s3);
+    .chips {
+      margin-top: calc(-1 * var(--s3));
     }
     [toolbar] {
       border-bottom: 1px solid var(--rule);

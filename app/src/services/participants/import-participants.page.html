@@ -2,7 +2,7 @@
   @let report = flow.report();
   @let progress = flow.progress();
   @if (flow.file(); as file) {
-    <div class="row">
+    <div class="row wraps">
       <app-icon [icon]="fileIcon" />
       <span class="row-main">
         <span class="row-title">{{ file.name }}</span>

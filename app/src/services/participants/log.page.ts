@@ -13,8 +13,8 @@ import { SearchComponent } from '../../lib/ui/search.component';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [EmptyComponent, ForumTimePipe, LoadStateComponent, PageComponent, SearchComponent],
   template: `
-    <app-page heading="Log" wide>
-      <app-search toolbar label="Search by address or word" [(value)]="text" />
+    <app-page heading="Log" wide [eyebrow]="zoneLabel()">
+      <app-search toolbar class="above-list" label="Search by address or word" [(value)]="text" />
       @if (log.items(); as entries) {
         @if (entries.length) {
           <ul class="rows phone-only">
@@ -39,7 +39,7 @@ import { SearchComponent } from '../../lib/ui/search.component';
             <tbody>
               @for (entry of entries; track entry.id) {
                 <tr>
-                  <td class="mono meta when">{{ entry.at | forumTime: 'moment' }}</td>
+                  <td class="when">{{ entry.at | forumTime: 'moment' }}</td>
                   <td>{{ entry.detail }}</td>
                   <td class="muted who">{{ entry.actorEmail }}</td>
                 </tr>
@@ -57,7 +57,7 @@ import { SearchComponent } from '../../lib/ui/search.component';
                 Show older
               </button>
             }
-            <p class="meta">Times are in {{ zoneLabel() }}. Entries cannot be edited.</p>
+            <p class="meta">Entries cannot be edited.</p>
           </div>
         } @else if (query()) {
           <app-empty
@@ -78,20 +78,12 @@ import { SearchComponent } from '../../lib/ui/search.component';
     </app-page>
   `,
   styles: `
-    app-search {
-      max-width: 40rem;
-      margin: var(--s3) var(--s4);
-    }
     .rows {
       border-top: 1px solid var(--rule);
     }
     .row-main,
     td {
       overflow-wrap: anywhere;
-    }
-    .when {
-      width: 0;
-      white-space: nowrap;
     }
     .who {
       width: 28%;

@@ -1,13 +1,14 @@
 import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
 import type { RowRemark } from '@core/types/api/participant-import';
+import { ShowMoreComponent } from '../../lib/ui/show-more.component';
 
 const FIRST_SHOWN = 10;
-const MORE_SHOWN = 200;
 
 /** Rows of the file, each with its number and a reason. */
 @Component({
   selector: 'app-row-remarks',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ShowMoreComponent],
   template: `
     @if (remarks().length; as count) {
       <h3 class="strip">
@@ -26,9 +27,7 @@ const MORE_SHOWN = 200;
           </li>
         }
       </ul>
-      @if (count > shown()) {
-        <div class="pad"><button type="button" class="btn block" (click)="showMore()">Show more</button></div>
-      }
+      <app-show-more [total]="count" [(limit)]="shown" />
     }
   `,
   styles: `
@@ -46,8 +45,4 @@ export class RowRemarksComponent {
   readonly remarks = input.required<RowRemark[]>();
 
   protected readonly shown = signal(FIRST_SHOWN);
-
-  protected showMore(): void {
-    this.shown.update((count) => count + MORE_SHOWN);
-  }
 }

@@ -73,9 +73,13 @@
   }
   <footer class="stack tight pad">
     <p class="meta" role="status">
-      {{ countOf(outcome.bookmarkers, 'person', 'people') }} with a bookmark will be told.
+      @if (outcome.bookmarkers > 0) {
+        {{ countOf(outcome.bookmarkers, 'person', 'people') }} with a bookmark will be told.
+      } @else {
+        Nobody has bookmarked what moves.
+      }
       @if (outcome.speakersWithMeetings > 0) {
-        So will {{ countOf(outcome.speakersWithMeetings, 'speaker') }} whose meeting now clashes.
+        {{ countOf(outcome.speakersWithMeetings, 'speaker') }} whose meeting now clashes will be told.
       }
     </p>
     @if (error(); as message) {

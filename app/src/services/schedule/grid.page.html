@@ -43,7 +43,7 @@
   }
 
   @if (grid(); as grid) {
-    <div class="viewport">
+    <div #viewport class="viewport">
       <div class="grid" [style.--minute.rem]="grid.minuteHeight" [style.--hours]="grid.hours.length">
         <div class="hours mono" aria-hidden="true">
           <div class="head"></div>
@@ -99,7 +99,7 @@
       text="Add one, or bring the programme that you already have."
       [icon]="icons.gridOutline"
     >
-      <a class="btn" appLink="import-agenda">Import a programme</a>
+      <a class="btn primary" appLink="import-agenda">Import agenda</a>
     </app-empty>
   } @else {
     <app-load-state [source]="agenda.source" />

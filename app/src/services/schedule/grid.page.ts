@@ -1,4 +1,14 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
 import { HOUR, MINUTE } from '@core/types/limits';
 import { findClashes } from '@core/utils/clashes';
 import { countOf } from '@core/utils/count-of';
@@ -47,6 +57,7 @@ export class GridPage {
   protected readonly forum = inject(CurrentForum);
   protected readonly clashLabels = inject(ClashLabels);
   private readonly time = inject(Clock).time;
+  private readonly viewport = viewChild<ElementRef<HTMLElement>>('viewport');
 
   protected readonly icons = { gridOutline };
   protected readonly chosenDay = signal('');
@@ -101,4 +112,23 @@ export class GridPage {
       ? Math.ceil((this.time() - span.start) / MINUTE)
       : undefined;
   });
+
+  constructor() {
+    afterRenderEffect(() => {
+      this.day();
+      const viewport = this.viewport()?.nativeElement;
+      if (viewport) untracked(() => this.openDay(viewport));
+    });
+  }
+
+  /** A day opens at now, or else where its first room begins: the hours above may be empty in every room in view. */
+  private openDay(viewport: HTMLElement): void {
+    const { rooms = [], minuteHeight = 0 } = this.grid() ?? {};
+    const minute = this.nowMinute() ?? rooms[0]?.blocks[0]?.top ?? 0;
+    const rem = parseFloat(getComputedStyle(document.documentElement).fontSize);
+    // Scrolling needs the page's size, which it lacks until Ionic has shown it.
+    requestAnimationFrame(
+      () => (viewport.scrollTop = minute * minuteHeight * rem - viewport.clientHeight / 3),
+    );
+  }
 }

@@ -50,12 +50,9 @@
 
   <div class="stack pad">
     @if (draft().later) {
-      <div class="pair">
-        <app-field label="Day"><input type="date" formControlName="date" /></app-field>
-        <app-field label="Time" path="publishedAt" [hint]="forum.zoneLabel()"
-          ><input type="time" formControlName="time"
-        /></app-field>
-      </div>
+      <app-field label="Publish at" [hint]="forum.zoneLabel()"
+        ><input type="datetime-local" formControlName="publishedAt"
+      /></app-field>
     }
     <app-submit [of]="save">{{
       isOut()

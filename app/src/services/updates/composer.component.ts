@@ -14,8 +14,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import type * as z from 'zod';
 import { announcementInput, type Announcement } from '@core/types/api/updates';
 import { HOUR, TEXT_LIMITS } from '@core/types/limits';
-import { toIso, wallTime } from '@core/utils/forum-time';
-import { zonedInstant } from '@core/utils/zoned-instant';
+import { toIso } from '@core/utils/forum-time';
 import { Api } from '../../lib/api';
 import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
@@ -26,6 +25,7 @@ import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { imageChooser } from '../../lib/ui/image-chooser';
+import { isoFromField, toField } from '../../utils/time-field';
 import { PostComponent } from './post.component';
 import { Updates } from './updates.service';
 
@@ -61,8 +61,7 @@ export class ComposerComponent implements OnInit {
     pinned: false,
     pushed: false,
     later: false,
-    date: '',
-    time: '',
+    publishedAt: '',
   });
 
   protected readonly forum = inject(CurrentForum);
@@ -113,7 +112,11 @@ export class ComposerComponent implements OnInit {
   ngOnInit(): void {
     const post = this.post();
     const at = post?.scheduled ? Date.parse(post.publishedAt) : this.clock.now() + HOUR;
-    this.form.patchValue({ ...post, ...wallTime(at, this.forum.zone()), later: post?.scheduled ?? false });
+    this.form.patchValue({
+      ...post,
+      publishedAt: toField(at, this.forum.zone()),
+      later: post?.scheduled ?? false,
+    });
     if (this.isOut() && post?.pushed) this.form.controls.pushed.disable();
   }
 
@@ -126,12 +129,10 @@ export class ComposerComponent implements OnInit {
     if (deleted) await this.leave('deleted');
   }
 
-  /** `null` for now, and empty while the fields hold no time. */
+  /** `null` for now, and empty while the field holds no time. */
   private publishTime(): string | null {
-    const { later, date, time } = this.form.getRawValue();
-    if (!later) return null;
-    const at = zonedInstant({ date, time }, this.forum.zone());
-    return Number.isNaN(at) ? '' : toIso(at);
+    const { later, publishedAt } = this.form.getRawValue();
+    return later ? isoFromField(publishedAt, this.forum.zone()) : null;
   }
 
   private setImage(image: Blob | null): void {

@@ -26,14 +26,12 @@ import { Updates } from './updates.service';
     PostRowComponent,
   ],
   template: `
-    <app-page heading="Announcements">
+    <app-page heading="Announcements" [eyebrow]="zoneLabel()">
       <a actions appNew="announcement" appLink="announcements/new"></a>
       @if (scheduled.value(); as waiting) {
         @if (waiting.length) {
           <section>
-            <h2 class="strip">
-              <span>Scheduled</span><span>{{ zoneLabel() }}</span>
-            </h2>
+            <h2 class="strip">Scheduled</h2>
             @for (post of waiting; track post.id) {
               <app-post-row path="announcements" [post]="post" [flag]="post.pushed ? 'Will push' : ''" />
             }
@@ -41,9 +39,7 @@ import { Updates } from './updates.service';
         }
         @if (feed().length) {
           <section>
-            <h2 class="strip">
-              <span>Published</span><span>{{ zoneLabel() }}</span>
-            </h2>
+            <h2 class="strip">Published</h2>
             @for (post of feed(); track post.id) {
               <app-post-row path="announcements" [post]="post" [flag]="post.pushed ? 'Pushed' : ''" />
             }
@@ -54,7 +50,9 @@ import { Updates } from './updates.service';
             heading="No announcements yet"
             text="Write one, and it reaches every open app at once."
             [icon]="icon"
-          />
+          >
+            <a class="btn primary" appLink="announcements/new">Write the first</a>
+          </app-empty>
         }
       } @else {
         <app-load-state [source]="scheduled" />

@@ -30,7 +30,9 @@ import { Venue } from './venue.service';
           heading="No floors yet"
           text="Add a floor, upload its plan, and tap where each room is."
           [icon]="icon"
-        />
+        >
+          <button type="button" class="btn primary" (click)="add()">Add the first</button>
+        </app-empty>
       }
     </app-page>
   `,

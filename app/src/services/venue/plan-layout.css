@@ -18,3 +18,6 @@
     border-left: 1px solid var(--rule);
   }
 }
+.chips .btn {
+  flex: none;
+}
