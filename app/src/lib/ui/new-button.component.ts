@@ -9,7 +9,7 @@ import { IconComponent } from './icon.component';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [IconComponent],
   host: { class: 'btn primary small', '[attr.aria-label]': "'New ' + appNew()" },
-  template: `<app-icon [icon]="icon" /><span
+  template: `<app-icon [icon]="icon" /><span class="if-roomy"
       >New<span class="laptop-only"> {{ appNew() }}</span></span
     >`,
 })

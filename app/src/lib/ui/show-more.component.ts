@@ -20,7 +20,7 @@ export const rowLimit = (query: () => string): WritableSignal<number> =>
   template: `
     @if (total() > limit()) {
       <div class="pad">
-        <button type="button" class="btn block" (click)="limit.set(limit() * 3)">
+        <button type="button" class="btn block" (click)="showMore()">
           Show more ({{ (total() - limit()).toLocaleString('en') }} left)
         </button>
       </div>
@@ -30,4 +30,8 @@ export const rowLimit = (query: () => string): WritableSignal<number> =>
 export class ShowMoreComponent {
   readonly total = input.required<number>();
   readonly limit = model.required<number>();
+
+  protected showMore(): void {
+    this.limit.update((limit) => Math.max(FIRST_ROWS, limit * 3));
+  }
 }

@@ -7,7 +7,6 @@ import { ShowMoreComponent } from '../../lib/ui/show-more.component';
 export type ListedChange = Pick<ImportChange, 'title' | 'details'> & Partial<ImportChange>;
 
 const FIRST_ROWS = 5;
-const MORE_ROWS = 100;
 
 /** One kind of change. A few rows of each kind show at first, so that no kind hides under a long one. */
 @Component({

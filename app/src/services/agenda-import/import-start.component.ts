@@ -52,7 +52,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 
     <h2 class="strip">Files that work</h2>
     <ul class="rows">
-      <li class="row">
+      <li class="row wraps">
         <span class="row-main">
           <span class="row-title">Your own spreadsheet</span>
           <span class="row-meta">One session a row, with a title, a date, a start and an end</span>

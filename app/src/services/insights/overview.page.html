@@ -1,10 +1,8 @@
-<app-page wide heading="Overview">
+<app-page wide heading="Overview" [eyebrow]="zoneLabel()">
   @if (view(); as view) {
     <div class="panels">
       <section>
-        <h2 class="strip">
-          <span>Sign-ins</span><span>{{ zoneLabel() }}</span>
-        </h2>
+        <h2 class="strip">Sign-ins</h2>
         <div class="stack pad">
           <app-figures [figures]="view.peopleFigures" />
           <app-column-chart label="New, last 24 hours" [bars]="view.charts.hours" />
