@@ -63,6 +63,8 @@ export default defineConfig(
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
     rules: {
       '@angular-eslint/template/eqeqeq': ['error', { allowNullOrUndefined: true }],
+      // NewButtonComponent fills and names its host.
+      '@angular-eslint/template/elements-content': ['error', { allowList: ['appNew'] }],
     },
   },
 );

@@ -47,7 +47,7 @@ test("an organiser builds a held-back programme in the forum's zone, sees its cl
   await menu('Speakers');
   await menu('Zoë Novák');
   await page.getByLabel('Participant’s e-mail').fill(forum.organiser.email);
-  await button('Save session').click();
+  await button('Save speaker').click();
   await expect(page.getByRole('row', { name: /Zoë Novák.*In the app/i })).toBeVisible();
 
   await addSession(forum, 'Ferries', { from: 120, roomId: tides.roomId, speakerIds: tides.speakerIds });

@@ -4,7 +4,6 @@ import { IconComponent } from './icon.component';
 
 /** The link or button in a list's header that adds to it. A phone leaves the noun to the screen's title. */
 @Component({
-  // eslint-disable-next-line @angular-eslint/component-selector -- its host must stay a native link or button
   selector: 'a[appNew], button[appNew]',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [IconComponent],
