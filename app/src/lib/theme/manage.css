@@ -58,7 +58,7 @@ app-search.above-list {
 
 /* Beside the side menu every screen starts at the same edge, so titles do not jump from one to the next. */
 @media (min-width: 900px) {
-  ion-tabs:has(> aside) .column {
+  ion-tabs.with-side-menu app-page .column {
     margin-inline-start: 0;
   }
 }

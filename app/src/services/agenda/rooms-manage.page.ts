@@ -17,7 +17,7 @@ import { RoomFormComponent } from './room-form.component';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [EmptyComponent, LinkDirective, LoadStateComponent, NewButtonComponent, PageComponent],
   template: `
-    <app-page heading="Rooms">
+    <app-page wide heading="Rooms">
       <button actions type="button" appNew="room" (click)="edit()"></button>
       @if (agenda.rooms().length > 0) {
         <table class="table linked">

@@ -13,7 +13,7 @@ import type { Session } from '../../types/agenda';
 import { Agenda } from './agenda.service';
 import { SessionSearch } from './session-search.service';
 
-/** Sessions to act on, from what is on now; those that are over come last. Its content is shown when none is offered. */
+/** Sessions to act on, live ones first and those that are over last. Its content is shown when none is offered. */
 @Component({
   selector: 'app-session-picker',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -94,9 +94,11 @@ export class SessionPickerComponent {
   protected readonly found = computed(() => {
     const [offers, now] = [this.offers(), this.time()];
     const isOver = ({ end }: Session): boolean => end + LIVE_GRACE < now;
+    const rank = (session: Session): number =>
+      isOver(session) ? 2 : Number(sessionStatusAt(session, now) !== 'live');
     return this.search
       .find(this.query())
       .filter((session) => !session.cancelled && offers(session, isOver(session)))
-      .sort((a, b) => Number(isOver(a)) - Number(isOver(b)));
+      .sort((a, b) => rank(a) - rank(b));
   });
 }

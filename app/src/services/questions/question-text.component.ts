@@ -61,6 +61,7 @@ export class QuestionTextComponent {
   protected readonly author = computed(() => {
     const { anonymous, authorName } = this.question();
     const name = this.mine() ? 'You' : authorName;
-    return name && anonymous ? `${name} (anonymous)` : (name ?? 'Anonymous');
+    // The word comes first, so that a moderator still sees it where a long name is cut.
+    return name && anonymous ? `Anonymous (${name})` : (name ?? 'Anonymous');
   });
 }

@@ -51,7 +51,7 @@
     Preview <span>{{ countOf(outcome.moves.length, 'session') }}</span>
   </h3>
   @for (move of outcome.moves; track move.sessionId) {
-    <div class="row move">
+    <div class="row move wraps">
       <span class="mono">
         <span>{{ move.to.start | forumTime }}–{{ move.to.end | forumTime }}</span>
         <s class="muted"

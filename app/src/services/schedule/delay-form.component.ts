@@ -41,6 +41,9 @@ const MODES: { mode: DelayMode; label: string }[] = [
     .minutes app-field {
       flex: 1 0 5rem;
     }
+    .check {
+      padding-block: 0.375rem;
+    }
     .move {
       min-height: 0;
       padding-block: var(--s2);

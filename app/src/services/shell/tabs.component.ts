@@ -34,7 +34,7 @@ const BUTTONS = [
   imports: [IconComponent, IonTabBar, IonTabButton, IonTabs, SideMenuComponent],
   styleUrl: './tabs.component.css',
   template: `
-    <ion-tabs>
+    <ion-tabs [class.with-side-menu]="tab() === 'manage'">
       <!-- Before the screen in the tab order: after it, a long list would lie in the way. -->
       <div slot="top">
         <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
