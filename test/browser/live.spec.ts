@@ -65,7 +65,7 @@ test("Acceptance check 6: a question is its author's alone until approved, and a
   await author.getByLabel('Ask anonymously').check();
   await write(author, 'Ask a question', 'Who <b>pays</b>?');
   await expect(rows(author)).toHaveText([/Who <b>pays<\/b>\?\s*Awaiting review/]);
-  await expect(desk.getByRole('article')).toHaveText([/Who <b>pays.*Ann \(anonymous\)/]);
+  await expect(desk.getByRole('article')).toHaveText([/Who <b>pays.*Anonymous \(Ann\)/]);
   await expect(shown(other, 'No questions yet')).toBeVisible();
 
   await button(desk, 'Approve').click();

@@ -140,6 +140,9 @@ test('a store reviewer gets in by code, and after the forum a fresh sign-in eras
   await reviewer.getByLabel('Code').fill(code!);
   await button(reviewer, 'Sign in').click();
   await expect(reviewer.getByLabel(/name/i).first()).toHaveValue('Store review');
+  await button(page, /^Revoke/).click();
+  await confirm(page, 'Revoke');
+  await expect(page.getByRole('definition')).toHaveCount(0);
 
   await forum.organiser.call('POST /speakers', { body: { name: 'Kept Speaker' } });
   forum.clock.advance(3 * DAY);

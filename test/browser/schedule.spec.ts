@@ -73,6 +73,18 @@ test("an organiser builds a held-back programme in the forum's zone, sees its cl
   await button('Delete session').click();
   await confirm('Delete');
   await expect(phone.locator('app-session-row')).toHaveCount(1);
+
+  await menu('Speakers');
+  await menu('Zoë Novák');
+  await button('Delete speaker').click();
+  await confirm('Delete');
+  await expect(page.getByText('No speakers yet')).toBeVisible();
+  await forum.organiser.call('PATCH /sessions/:id', { params: { id: tides.id }, body: { roomId: null } });
+  await menu('Rooms');
+  await button('Main Hall').click();
+  await button('Delete room').click();
+  await confirm('Delete');
+  await expect(page.getByText('No rooms yet')).toBeVisible();
 });
 
 test('Running late is previewed, reaches a participant at once, and is undone', async ({ forum, open }) => {

@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import type { Client } from '../../../../test/support/client';
-import { addLiveSession, addOpenPoll, ask, joined, review, voteFor } from '../../../../test/support/live';
+import {
+  addLiveSession,
+  addOpenPoll,
+  ask,
+  joined,
+  review,
+  say,
+  voteFor,
+} from '../../../../test/support/live';
 import { ownForum, useForum } from '../../../../test/support/use-forum';
 
 describe('moderation', () => {
@@ -73,6 +81,22 @@ describe('moderation', () => {
     await expect.poll(() => socket.events('poll:state')).toHaveLength(1);
     expect(JSON.stringify(socket.received)).not.toContain('rights ended');
     expect(socket.events('moderation:changed')).toHaveLength(1);
+  });
+
+  it("marks a queued message whose author is muted in that message's session", async () => {
+    const [here, elsewhere] = [await addLiveSession(forum), await addLiveSession(forum)];
+    const [author, reader] = await forum.addPeople(2);
+    await say(await joined(author!, here.id), here.id, 'Buy now');
+    const [{ id }] = await reader!.call('GET /messages', { query: { sessionId: here.id } });
+    await reader!.call('POST /messages/:id/report', { params: { id } });
+    const markAfterMuteIn = async (sessionId: string) => {
+      await forum.organiser.call('PUT /live/:sessionId/mutes/:userId', {
+        params: { sessionId, userId: author!.id },
+      });
+      const { messages } = await forum.organiser.call('GET /moderation/queue');
+      return messages.find((message: any) => message.id === id).authorMuted;
+    };
+    expect([await markAfterMuteIn(elsewhere.id), await markAfterMuteIn(here.id)]).toEqual([false, true]);
   });
 
   it('gives organisers one queue, which marks the sessions that nobody watches', async () => {
