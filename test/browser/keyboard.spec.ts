@@ -151,3 +151,19 @@ test("a form stays usable above a phone's keyboard, Back keeps the scroll positi
   await expect(title(page, 'More')).toBeVisible();
   expect(await scrolled()).toBe(200);
 });
+
+test('a link across tabs does not lose the back button, nor does a link from outside', async ({
+  forum,
+  open,
+}) => {
+  const { participants, speaker } = forum.sample;
+  const page = await open(await forum.signIn(participants[0].email), `/people/person/${speaker.id}`);
+  for (const name of ['Sessions by this speaker', 'Living with the water', 'Show on the map'])
+    await page.getByRole('link', { name }).click();
+  await expect(title(page, 'Map')).toBeFocused();
+  await expect(page.getByRole('tab', { name: 'People' })).toHaveAttribute('aria-selected', 'true');
+  for (const name of ['Session', 'Speaker', 'Profile', 'People']) {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(title(page, name)).toBeVisible();
+  }
+});

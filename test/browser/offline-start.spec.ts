@@ -76,3 +76,23 @@ test('a screen whose code was missed offline opens once the network is back', as
   await page.getByRole('link', { name: /^Profile/ }).click();
   await expect(page.getByLabel('Display name')).toBeVisible();
 });
+
+test("a plugin's code that was missed comes with the next screen, and is no crash", async ({
+  forum,
+  open,
+}) => {
+  let asked = 0;
+  const page = await open(await forum.addPerson(), '/agenda', {
+    prepare: (page) =>
+      page.route('**/chunk-*.js', async (route) => {
+        const response = await route.fetch();
+        const isPlugin = (await response.text()).includes('hasNotificationSupport');
+        await (isPlugin && ++asked === 1 ? route.abort() : route.fulfill({ response }));
+      }),
+  });
+  await expect.poll(() => asked).toBe(1);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect.poll(() => asked).toBe(2);
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});

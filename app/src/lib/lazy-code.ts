@@ -1,15 +1,13 @@
-import { ErrorHandler, inject, Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import { NavigationEnd, NavigationError, Router } from '@angular/router';
 import { SECOND } from '@core/types/limits';
+import { isImportFailure } from '../utils/import-failure';
 import { Connectivity } from './connectivity';
+import { CrashReports } from './crash-reports';
 import { Dialogs } from './ui/dialogs';
 
 const RELOADED_AT = 'reloaded-for-code';
 const RELOAD_GAP = 10 * SECOND;
-
-/** Each engine words this failure its own way. */
-const isImportFailure = (error: unknown): boolean =>
-  error instanceof TypeError && /dynamically imported module|module script/i.test(error.message);
 
 /**
  * Code that fails to arrive: on a bad network before the service worker has saved it, or after an upgrade
@@ -19,11 +17,12 @@ const isImportFailure = (error: unknown): boolean =>
 export class LazyCode {
   private readonly connectivity = inject(Connectivity);
   private readonly dialogs = inject(Dialogs);
-  private readonly errors = inject(ErrorHandler);
+  private readonly errors = inject(CrashReports);
   private readonly router = inject(Router);
   private reloadOnNextScreen = false;
 
   watchNavigation(): void {
+    this.errors.missedCode.subscribe(() => (this.reloadOnNextScreen = true));
     this.router.events.subscribe((event) => {
       if (event instanceof NavigationError) {
         if (isImportFailure(event.error)) void this.recoverScreen(event.url);
