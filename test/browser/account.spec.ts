@@ -94,6 +94,7 @@ test('a first sign-in by code leads through profile set-up to the screen being o
     await expect(page.getByRole('tab', { name: 'Manage' })).toHaveCount(0);
     await expectAccessible(page);
     await page.getByRole('link', { name: /^Profile/ }).click();
+    await expect(page.locator('app-photo img')).toHaveAttribute('src');
     const firstPhoto = await page.locator('app-photo img').getAttribute('src');
     await page.context().grantPermissions(['camera']);
     await button(page, 'Take a photo').click();

@@ -102,15 +102,19 @@ test('the main flows work by keyboard alone, and the focus follows screens and s
     await reach(link(forum.sample.speaker.displayName), 'Enter');
     await expect(title(page, 'Profile')).toBeFocused();
     await reach(button('Back'), 'Enter', 'Shift+Tab');
+    await expect(link(forum.sample.speaker.displayName)).toBeFocused();
     await reach(link('My day'), 'Enter', 'Shift+Tab');
+    await expect(title(page, 'Agenda')).toBeFocused();
     await expect(button('My agenda')).toHaveAttribute('aria-pressed', 'true');
     await reach(page.getByRole('tab', { name: 'More' }), 'Enter', 'Shift+Tab');
-    await reach(button('Back'), 'Enter');
-    await expect(title(page, 'More')).toBeVisible();
+    await expect(link('My day')).toBeFocused();
+    await reach(button('Back'), 'Enter', 'Shift+Tab');
+    await expect(link(/^My meetings/)).toBeFocused();
   });
 
   await test.step('find a room, and sign out', async () => {
-    await reach(link(/^Map/), 'Enter');
+    await reach(link(/^Map/), 'Enter', 'Shift+Tab');
+    await expect(title(page, 'Map')).toBeFocused();
     await reach(page.getByRole('button', { name: 'Main Hall', exact: true }), 'Enter');
     await expect(page.getByRole('heading', { name: 'Main Hall' })).toBeVisible();
     await reach(button('Back'), 'Enter', 'Shift+Tab');

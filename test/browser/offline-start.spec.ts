@@ -81,18 +81,21 @@ test("a plugin's code that was missed comes with the next screen, and is no cras
   forum,
   open,
 }) => {
-  let asked = 0;
+  const plugin = { lost: true, asked: 0 };
   const page = await open(await forum.addPerson(), '/agenda', {
     prepare: (page) =>
       page.route('**/chunk-*.js', async (route) => {
         const response = await route.fetch();
         const isPlugin = (await response.text()).includes('hasNotificationSupport');
-        await (isPlugin && ++asked === 1 ? route.abort() : route.fulfill({ response }));
+        if (isPlugin) plugin.asked++;
+        await (isPlugin && plugin.lost ? route.abort() : route.fulfill({ response }));
       }),
   });
-  await expect.poll(() => asked).toBe(1);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await expect.poll(() => asked).toBe(2);
+  await expect.poll(() => plugin.asked).toBeGreaterThan(0);
+  await expect(page.getByText('The agenda has not been published yet.')).toBeVisible();
+  Object.assign(plugin, { lost: false, asked: 0 });
+  await Promise.all([page.waitForEvent('load'), page.getByRole('tab', { name: 'More' }).click()]);
+  await expect.poll(() => plugin.asked).toBeGreaterThan(0);
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -39,7 +39,12 @@ const BUTTONS = [
       <div slot="top">
         <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
           @for (button of buttons(); track button.tab) {
-            <ion-tab-button [tab]="button.tab" [href]="'/' + button.tab">
+            <!-- Ionic acts when Enter is released. Following the link as well would return the tab to its root. -->
+            <ion-tab-button
+              [tab]="button.tab"
+              [href]="'/' + button.tab"
+              (keydown.enter)="$event.preventDefault()"
+            >
               <app-icon [icon]="button.icon" />
               <span class="name">{{ button.label }}</span>
               @if (badges.count(button.tab); as count) {
