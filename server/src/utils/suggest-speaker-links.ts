@@ -1,6 +1,6 @@
 import type { SpeakerMatch, SpeakerMatches } from '@core/types/api/agenda-import';
 import { foldText } from '@core/utils/fold-text';
-import { groupBy } from './agenda-comparison/comparable';
+import { groupBy } from './group-by';
 
 export interface LinkableSpeaker {
   id: string;

@@ -52,7 +52,6 @@ export type ImportChange = z.infer<typeof importChange>;
 
 /** A session that is both moved and retitled is in both groups. `kept` holds hand edits that stay. */
 const changeGroup = z.object({ kind: z.enum(CHANGE_KINDS), count: z.number(), items: z.array(importChange) });
-export type ChangeGroup = z.infer<typeof changeGroup>;
 
 const importSource = z.object({
   id: z.string(),

@@ -1,7 +1,8 @@
 import type { AgendaFormat } from '@core/types/api/agenda-import';
 import type { ImportedSession, StoredProgramme, SourcedSession, StoredSource } from '../../types/import-plan';
 import type { Programme } from '../../types/programme-file';
-import { groupBy, nameKey } from './comparable';
+import { groupBy } from '../group-by';
+import { nameKey } from './comparable';
 
 /** frab's XML and JSON carry the same ids. Between other formats the organiser chooses the source. */
 const familyOf = (format: AgendaFormat): string => (format === 'frab-json' ? 'frab-xml' : format);

@@ -7,7 +7,7 @@ import {
 } from '@core/types/api/agenda-import';
 import { toIso } from '@core/utils/forum-time';
 import type { ImportPlan } from '../../types/import-plan';
-import { groupBy } from './comparable';
+import { groupBy } from '../group-by';
 
 const PUSHED: ChangeKind[] = ['moved', 'cancelled', 'restored'];
 const MOST_NOTES = 20;

@@ -1,6 +1,7 @@
 import type { SourcedSession } from '../../types/import-plan';
 import type { FileEntry } from '../../types/programme-file';
-import { digestOf, groupBy, nameKey, personDigests } from './comparable';
+import { groupBy } from '../group-by';
+import { digestOf, nameKey, personDigests } from './comparable';
 import { pairNearest } from './pair-nearest';
 
 /** What matching looks at. For a session these are the values last imported, so hand edits never break a match. */

@@ -7,7 +7,8 @@ import type {
   KnownSpeaker,
 } from '../../types/import-plan';
 import type { FileSpeaker } from '../../types/programme-file';
-import { digestOf, groupBy, nameKey } from './comparable';
+import { groupBy } from '../group-by';
+import { digestOf, nameKey } from './comparable';
 
 const recordOf = ({ name, title, organisation, bio }: SpeakerValues): SpeakerOrigin['imported'] => ({
   name,
