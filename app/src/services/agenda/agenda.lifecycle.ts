@@ -1,7 +1,8 @@
-import { computed, inject, Injectable } from '@angular/core';
+import { computed, effect, inject, Injectable } from '@angular/core';
 import { appLinks } from '@core/utils/app-links';
 import { wallTime } from '@core/utils/forum-time';
 import { CurrentForum } from '../../lib/current-forum';
+import { ImageCache } from '../../lib/image-cache';
 import { Navigation } from '../../lib/navigation';
 import { Notifications } from '../../lib/notifications';
 import type { Session } from '../../types/agenda';
@@ -21,6 +22,11 @@ export class AgendaLifecycle implements Lifecycle {
     const { zone } = inject(CurrentForum);
     agenda.descriptions();
     agenda.bios();
+    const images = inject(ImageCache);
+    effect(() => {
+      const photos = agenda.speakerSource.rows().map(({ photoUrl }) => photoUrl);
+      if (agenda.speakerSource.state() === 'ready') void images.keep('speakers', photos);
+    });
 
     const toReminder = ({ id, start, title, roomId }: Session): Reminder => {
       const room = agenda.room(roomId);
