@@ -40,8 +40,8 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     maxAge: 7200,
   });
   const headers = securityHeaders(settings);
-  http.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
+  http.addHook('onRequest', (request, reply, done) => {
+    reply.headers(request.url.startsWith('/api/') ? headers.api : headers.pages);
     done();
   });
   return http;

@@ -6,8 +6,8 @@ import type { Settings } from '../../types/settings';
 /** The camera scans badges and takes profile photos. */
 const PERMISSIONS = 'camera=(self), microphone=(), geolocation=(), payment=(), usb=()';
 
-/** The same on every answer, so they are worked out once: Helmet would otherwise cost an eighth of a vote. */
-export function securityHeaders(settings: Settings): OutgoingHttpHeaders {
+/** They never vary, so they are worked out once: Helmet would otherwise cost an eighth of a vote. */
+export function securityHeaders(settings: Settings): Record<'pages' | 'api', OutgoingHttpHeaders> {
   const setHeaders = helmet({
     // Other sites of the organiser's may sit under this name, and are not ours to bind.
     strictTransportSecurity: { includeSubDomains: false },
@@ -35,5 +35,14 @@ export function securityHeaders(settings: Settings): OutgoingHttpHeaders {
   });
   const blank = new ServerResponse(new IncomingMessage(new Socket()));
   setHeaders(blank.req, blank, () => undefined);
-  return { ...blank.getHeaders(), 'permissions-policy': PERMISSIONS };
+  const all = blank.getHeaders();
+  return {
+    pages: { ...all, 'permissions-policy': PERMISSIONS },
+    // Data runs nothing, and a page's headers would be most of a small answer.
+    api: {
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'strict-transport-security': all['strict-transport-security'],
+      'x-content-type-options': all['x-content-type-options'],
+    },
+  };
 }

@@ -36,13 +36,15 @@ test('every answer carries the security headers, and scripts come only from the 
   const forum = await ownForum();
   for (const path of ['/api/health', '/api/me', '/nothing.js']) {
     const { headers } = await fetch(forum.url + path);
-    expect(headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
     expect(headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
     expect(headers.get('x-content-type-options')).toBe('nosniff');
-    expect(headers.get('referrer-policy')).toBe('no-referrer');
     expect(headers.get('strict-transport-security')).toMatch(/^max-age=\d+$/);
-    expect(headers.get('permissions-policy')).toContain('microphone=()');
   }
+  const [page, data] = [await fetch(`${forum.url}/agenda`), await fetch(`${forum.url}/api/health`)];
+  expect(page.headers.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
+  expect(page.headers.get('referrer-policy')).toBe('no-referrer');
+  expect(page.headers.get('permissions-policy')).toContain('microphone=()');
+  expect(data.headers.get('content-security-policy')).toContain("default-src 'none'");
 });
 
 test('the log is JSON with the right client address and no secrets, and a stop finishes what is under way', async () => {
