@@ -11,21 +11,22 @@ export const optionsOf = (row: PollRow): Poll['options'] => JSON.parse(row.optio
 /** Counts are never stored, so they cannot drift from the votes. Oldest first. */
 export async function selectPolls(db: Db, by: 'id' | 'sessionId', value: string): Promise<Poll[]> {
   const polls = db.selectFrom('polls').where(by, '=', value);
-  const rows = await polls.selectAll().orderBy('createdAt').orderBy('id').execute();
-  if (rows.length === 0) return [];
-  // Read after the polls, so that a poll seen as closed has its final counts.
-  const tallies = await db
+  const tallies = db
     .selectFrom('votes')
     .select(({ fn }) => ['pollId', 'optionId', fn.countAll<number>().as('votes')])
-    .where(
-      'pollId',
-      'in',
-      rows.map(({ id }) => id),
-    )
-    .groupBy(['pollId', 'optionId'])
+    .where('pollId', 'in', polls.select('id'))
+    .groupBy(['pollId', 'optionId']);
+  // One statement: a poll seen as closed has its final counts, and a busy node waits for one answer only.
+  const rows = await polls
+    .leftJoin(tallies.as('tallies'), 'tallies.pollId', 'polls.id')
+    .selectAll('polls')
+    .select(['optionId', 'votes'])
+    .orderBy('createdAt')
+    .orderBy('id')
     .execute();
-  const votes = new Map(tallies.map((tally) => [tally.optionId, tally.votes]));
-  return rows.map((row) => {
+  const votes = new Map(rows.map((row) => [row.optionId, row.votes]));
+  const byId = new Map(rows.map(({ optionId: _option, votes: _votes, ...row }) => [row.id, row]));
+  return [...byId.values()].map((row) => {
     const options = optionsOf(row);
     return {
       ...row,
