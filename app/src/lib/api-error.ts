@@ -21,6 +21,8 @@ export class ApiError extends Error {
 
   /** The same request may succeed later, so queued work should be kept. */
   get temporary(): boolean {
+    // Not the server's verdict: some proxies answer 404 while it restarts. Only their size limit is final.
+    if (this.code === 'server') return this.status !== 413;
     return this.status === 0 || this.status >= 500 || [401, 408, 429].includes(this.status);
   }
 }

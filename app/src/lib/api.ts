@@ -31,13 +31,13 @@ export class Api {
   }
 
   async call<Key extends EndpointKey>(key: Key, ...[options]: CallArguments<Key>): Promise<Answer<Key>> {
-    const started = performance.now();
+    const elapsed = stopwatch();
     const response = await this.tagged.revalidate(
       requestFor(key, options as UntypedOptions | undefined),
       (request) => this.send(request),
     );
     const serverTime = serverTimeOf(response);
-    if (serverTime) this.clock.observe(serverTime, performance.now() - started);
+    if (serverTime) this.clock.observe(serverTime, elapsed());
     return (response.data === '' ? undefined : response.data) as Answer<Key>;
   }
 
@@ -86,6 +86,12 @@ export class Api {
     if (status === 401 && aboutOwnToken) this.credentials.refused.next();
     return new ApiError(status, body);
   }
+}
+
+/** The steady clock stands still while a phone sleeps, and the wall clock can be set back. */
+function stopwatch(): () => number {
+  const [steady, wall] = [performance.now(), Date.now()];
+  return () => Math.max(performance.now() - steady, Date.now() - wall);
 }
 
 function requestFor(key: string, options: UntypedOptions = {}): AxiosRequestConfig {

@@ -14,6 +14,8 @@ const KEY = 'credentials';
 @Injectable({ providedIn: 'root' })
 export class Credentials {
   private readonly saved = signal<Saved | null>(null);
+  /** False where the browser refuses storage. */
+  private stored = false;
 
   readonly token = computed(() => this.saved()?.token ?? null);
   readonly user = computed(() => this.saved()?.user ?? null);
@@ -25,17 +27,23 @@ export class Credentials {
 
   async restore(): Promise<void> {
     this.saved.set((await preferences.get<Saved>(KEY)) ?? null);
+    this.stored = this.saved() !== null;
   }
 
   async save(token: string, user: Me): Promise<void> {
     this.saved.set({ token, user });
-    await preferences.set(KEY, { token, user });
+    if (await preferences.set(KEY, { token, user })) this.stored = true;
   }
 
   /** Another browser tab has signed in since this one started. */
   async superseded(): Promise<boolean> {
     const saved = await preferences.get<Saved>(KEY);
     return saved !== undefined && saved.token !== this.token();
+  }
+
+  /** Another browser tab has signed out. If it had no network, the token still works. */
+  async forgotten(): Promise<boolean> {
+    return this.stored && (await preferences.get<Saved>(KEY)) === undefined;
   }
 
   /** Forgets the saved copy only: open screens keep their user until the app reloads. */

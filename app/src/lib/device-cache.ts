@@ -4,11 +4,16 @@ import { Credentials } from './credentials';
 import { preferences } from './preferences';
 
 /**
- * - `list`: Preferences.
+ * - `list`: Preferences, or IndexedDB once that is full.
  * - `large`: IndexedDB, for long text and images. The system may evict it.
  * - `queue`: Preferences, for unsent work. It outlives a 401, for the same user only.
  */
 export type Shelf = 'list' | 'large' | 'queue';
+
+/** Stands in Preferences for a value that did not fit there, and is in IndexedDB. */
+const MOVED = { movedToIndexedDb: true };
+
+const hasMoved = (value: unknown): boolean => value instanceof Object && 'movedToIndexedDb' in value;
 
 /** What this device keeps for the signed-in user. Storage that fails acts as empty. */
 @Injectable({ providedIn: 'root' })
@@ -16,15 +21,20 @@ export class DeviceCache {
   private readonly credentials = inject(Credentials);
   private closed = false;
 
-  get<Value>(name: string, shelf: Shelf = 'list'): Promise<Value | undefined> {
+  async get<Value>(name: string, shelf: Shelf = 'list'): Promise<Value | undefined> {
     const key = this.key(name, shelf);
-    return shelf === 'large' ? attempt(() => idb.get<Value>(key)) : preferences.get<Value>(key);
+    const value = shelf === 'large' ? MOVED : await preferences.get(key);
+    return hasMoved(value) ? attempt(() => idb.get<Value>(key)) : (value as Value | undefined);
   }
 
   async set(name: string, value: unknown, shelf: Shelf = 'list'): Promise<void> {
     if (this.closed) return;
     const key = this.key(name, shelf);
-    await (shelf === 'large' ? attempt(() => idb.set(key, value)) : preferences.set(key, value));
+    if (shelf !== 'large') {
+      if (await preferences.set(key, value)) return;
+      await preferences.set(key, MOVED);
+    }
+    await attempt(() => idb.set(key, value));
   }
 
   async remove(name: string, shelf: Shelf = 'list'): Promise<void> {

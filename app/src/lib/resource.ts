@@ -5,6 +5,7 @@ import type { Loadable } from '../types/loadable';
 import { Connectivity } from './connectivity';
 import { DeviceCache } from './device-cache';
 import { loadState } from './load-state';
+import { Retry } from './retry';
 import { Staleness } from './staleness';
 
 /** One fetched value. Only the newest request counts. */
@@ -81,12 +82,16 @@ export function savedResource<Value>(
   { reloadOn = [] }: ResourceOptions = {},
 ): Resource<Value> {
   const cache = inject(DeviceCache);
-  const resource = new Resource(fetch, (value) => void cache.set(name, value));
+  const retry = new Retry();
+  const resource = new Resource(
+    () => retry.watch(fetch()),
+    (value) => void cache.set(name, value),
+  );
   void cache.get<Value>(name).then((saved) => {
     if (resource.value() === undefined) resource.show(saved);
     return resource.reload();
   });
-  reloadWhen(resource, [inject(Staleness).suspected, ...reloadOn]);
+  reloadWhen(resource, [inject(Staleness).suspected, retry.due, ...reloadOn]);
   return resource;
 }
 

@@ -1,52 +1,18 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
-import type { CollectionDelta } from '@core/types/api/sync';
 import type { CollectionName, Collections } from '@core/types/collections';
-import { MINUTE } from '@core/types/limits';
 import { delay } from '../utils/delay';
 import { Api } from './api';
 import { Collection, type SavedCollection } from './collection';
 import { Connectivity } from './connectivity';
 import { DeviceCache } from './device-cache';
 import { FirstScreen } from './first-screen';
+import { type AnyRow, Lane } from './lane';
 import { Socket } from './socket';
 import { Staleness } from './staleness';
-
-interface AnyRow {
-  id: string;
-}
 
 /** Long text: kept in IndexedDB, and fetched apart from the lists, after the first screen. */
 interface CollectionOptions {
   background?: boolean;
-}
-
-/** Collections that share requests. One is in flight at a time, so answers cannot overtake each other. */
-class Lane {
-  private readonly due = new Map<string, Collection<AnyRow>>();
-  private last: Promise<void> = Promise.resolve();
-  private next?: Promise<void>;
-
-  constructor(private readonly api: Api) {}
-
-  refresh(name: string, collection: Collection<AnyRow>): Promise<void> {
-    this.due.set(name, collection);
-    this.next ??= this.last = this.last.then(() => delay(0)).then(() => this.send());
-    return this.next;
-  }
-
-  private async send(): Promise<void> {
-    const batch = [...this.due].map(([name, collection]) => ({ name, ...collection.beginRefresh() }));
-    this.due.clear();
-    this.next = undefined;
-    try {
-      const query = Object.fromEntries(batch.map(({ name, cursor }) => [name, cursor]));
-      const timeoutMs = batch.some(({ cursor }) => !cursor) ? MINUTE : undefined;
-      const deltas = await this.api.call('GET /sync', { query, timeoutMs });
-      for (const { name, finish } of batch) finish(deltas[name] as CollectionDelta<AnyRow> | undefined);
-    } catch (error) {
-      for (const { fail } of batch) fail(error);
-    }
-  }
 }
 
 /** The shared collections: shown from the device at once, and refreshed by their changes only. */

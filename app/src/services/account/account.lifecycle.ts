@@ -5,6 +5,7 @@ import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
 import { ImageCache } from '../../lib/image-cache';
 import { Navigation } from '../../lib/navigation';
+import { Retry } from '../../lib/retry';
 import { Socket } from '../../lib/socket';
 import { Staleness } from '../../lib/staleness';
 import type { Lifecycle } from '../../types/feature';
@@ -17,10 +18,11 @@ export class AccountLifecycle implements Lifecycle {
   private readonly api = inject(Api);
 
   start(): void {
-    merge(inject(Socket).on('me:changed'), inject(Staleness).suspected)
+    const retry = new Retry();
+    merge(inject(Socket).on('me:changed'), inject(Staleness).suspected, retry.due)
       .pipe(
         startWith(undefined),
-        switchMap(() => from(this.api.call('GET /me')).pipe(catchError(() => EMPTY))),
+        switchMap(() => from(retry.watch(this.api.call('GET /me'))).pipe(catchError(() => EMPTY))),
       )
       .subscribe((user) => void this.account.accept(user));
     this.leaveManageWithTheRole();

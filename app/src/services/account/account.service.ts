@@ -60,9 +60,11 @@ export class Account {
   /** Takes a profile that the server answered with. */
   async accept(user: Me): Promise<void> {
     const superseded = await this.credentials.superseded();
+    const forgotten = await this.credentials.forgotten();
     const token = this.credentials.token();
     if (!token || this.leaving) return;
     if (superseded) location.reload();
+    else if (forgotten) await this.expire();
     else await this.credentials.save(token, user);
   }
 

@@ -1,0 +1,108 @@
+import type { Page, Route } from '@playwright/test';
+import { MINUTE } from '@core/types/limits';
+import { addSession, star } from '../support/agenda';
+import { expect, openTab, test } from './support/fixtures';
+
+const starOf = (page: Page, title: string) =>
+  page.getByRole('button', { name: `Bookmark ${title}`, exact: true });
+const resume = (page: Page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+const saved = (page: Page, key: string) =>
+  page.evaluate((key) => localStorage.getItem(`CapacitorStorage.${key}`), key);
+
+test('a proxy’s 404 loses no star, and a failed refresh is repeated unasked', async ({ forum, open }) => {
+  const earlier = await addSession(forum, 'Earlier');
+  const tapped = await addSession(forum, 'Tapped', { from: 240 });
+  const person = await forum.addPerson();
+  const page = await open(person, '/agenda', { prepare: (page) => page.clock.install() });
+  await expect(starOf(page, 'Earlier')).toBeVisible();
+  await star(person, earlier);
+  await expect(starOf(page, 'Earlier')).toHaveAttribute('aria-pressed', 'true');
+
+  const paths = ['/api/me', '/api/bookmarks', `/api/bookmarks/${tapped.id}`];
+  const answered: string[] = [];
+  page.on('response', (response) =>
+    answered.push(`${response.status() < 400} ${new URL(response.url()).pathname}`),
+  );
+  const all = (ok: boolean) => expect.arrayContaining(paths.map((path) => `${ok} ${path}`));
+  await page.route(/\/api\/(me$|bookmarks)/, (route) =>
+    route.fulfill({ status: 404, body: '404 page not found' }),
+  );
+  await resume(page);
+  await starOf(page, 'Tapped').click();
+  await expect.poll(() => answered).toEqual(all(false));
+
+  answered.length = 0;
+  await page.unrouteAll();
+  await expect.poll(() => page.clock.fastForward(5000).then(() => answered)).toEqual(all(true));
+  expect(await person.call('GET /bookmarks')).toHaveLength(2);
+  await expect(starOf(page, 'Tapped')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('a programme that does not fit in Preferences is still there offline', async ({ forum, open }) => {
+  const person = await forum.addPerson();
+  const page = await open(person, '/agenda');
+  await expect.poll(() => saved(page, `list:${person.id}:sync:sessions`)).not.toBeNull();
+  await page.evaluate(() => {
+    let ballast = '';
+    for (let step = 2 ** 23; step >= 1; step /= 2) {
+      try {
+        localStorage.setItem('ballast', ballast + 'x'.repeat(step));
+        ballast += 'x'.repeat(step);
+      } catch {
+        // The next step is smaller.
+      }
+    }
+  });
+  await addSession(forum, 'Overflow');
+  await expect(starOf(page, 'Overflow')).toBeVisible();
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(starOf(page, 'Overflow')).toBeVisible();
+});
+
+test('an answer that waited while the phone slept does not set the clock back', async ({ forum, open }) => {
+  const person = await forum.addPerson();
+  const page = await open(person, '/agenda', {
+    prepare: (page) =>
+      page.addInitScript(`{ const now = Date.now; window.slept = 0; Date.now = () => now() + slept; }`),
+  });
+  await expect(page.getByText('The agenda has not been published yet.')).toBeVisible();
+  const user = { ...(await person.call('GET /me')), displayName: 'Awake' };
+  const held: Route[] = [];
+  await page.route('**/api/**', (route) =>
+    route.request().url().endsWith('/health') ? route.continue() : held.push(route),
+  );
+  const profile = () => held.findLast((route) => route.request().url().endsWith('/me'));
+  await expect.poll(() => resume(page).then(profile)).toBeDefined();
+  await page.evaluate(`slept = ${30 * MINUTE}`);
+  const headers = { 'x-server-time': String(forum.clock.now()) };
+  await expect
+    .poll(async () => {
+      const route = profile();
+      if (route) await held.splice(held.indexOf(route), 1)[0]?.fulfill({ json: user, headers });
+      return saved(page, 'credentials');
+    })
+    .toContain('Awake');
+  expect(Number(await saved(page, 'clock-offset')) - (forum.clock.now() - Date.now())).toBeGreaterThan(
+    -MINUTE,
+  );
+});
+
+test('a second tab does not undo a sign-out made with no network', async ({ forum, open }) => {
+  const page = await open(await forum.addPerson(), '/agenda');
+  const other = await page.context().newPage();
+  await other.goto('/agenda');
+  await expect(other.getByText('The agenda has not been published yet.')).toBeVisible();
+  await page.bringToFront();
+  await page.route('**/api/auth/sign-out', (route) => route.abort());
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Clear this device' }).click();
+  await expect(page).toHaveURL(/sign-in/);
+
+  // It may be leaving already.
+  await resume(other).catch(() => undefined);
+  await expect(other).toHaveURL(/sign-in/);
+  expect(await saved(page, 'credentials')).toBeNull();
+});
