@@ -169,5 +169,6 @@ test('a link across tabs does not lose the back button, nor does a link from out
   for (const name of ['Session', 'Speaker', 'Profile', 'People']) {
     await page.getByRole('button', { name: 'Back' }).click();
     await expect(title(page, name)).toBeVisible();
+    await expect(page.locator('app-page').filter({ visible: true })).toHaveCount(1);
   }
 });

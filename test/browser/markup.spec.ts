@@ -108,6 +108,7 @@ async function tour(page: Page, screens: Record<string, string>) {
     await expect(page.locator('ion-modal:visible, .ion-page-invisible')).toHaveCount(0);
     for (const name of presses)
       await page.getByRole('tab', { name }).or(page.getByRole('button', { name })).first().click();
+    if (presses.includes('Request meeting')) await page.locator('ion-modal form').waitFor();
     await expectAsText(page, fields, screen);
   }
 }

@@ -106,3 +106,24 @@ test('a second tab does not undo a sign-out made with no network', async ({ foru
   await expect(other).toHaveURL(/sign-in/);
   expect(await saved(page, 'credentials')).toBeNull();
 });
+
+test('stars set offline in two tabs both reach the server', async ({ forum, open }) => {
+  const sessions = [await addSession(forum, 'First'), await addSession(forum, 'Second', { from: 240 })];
+  const person = await forum.addPerson();
+  const first = await open(person, '/agenda');
+  const device = first.context();
+  const second = await device.newPage();
+  await second.goto('/agenda');
+  await device.route('**/api/bookmarks/*', (route) => route.abort());
+  for (const [index, tab] of [first, second].entries()) {
+    await starOf(tab, sessions[index].title).click();
+    await expect.poll(() => saved(tab, `queue:${person.id}:bookmarks`)).toContain(sessions[index].id);
+    if (tab === first)
+      await expect.poll(() => saved(second, `queue:${person.id}:bookmarks`)).toContain(sessions[0].id);
+  }
+  await first.close();
+  await second.goto('about:blank');
+  await device.unrouteAll();
+  await second.goto('/agenda');
+  await expect.poll(() => person.call('GET /bookmarks')).toHaveLength(2);
+});

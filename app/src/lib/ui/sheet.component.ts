@@ -2,7 +2,6 @@ import { NgComponentOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
-  computed,
   effect,
   inject,
   input,
@@ -10,6 +9,7 @@ import {
   type Type,
   viewChild,
 } from '@angular/core';
+import { Router } from '@angular/router';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { close } from 'ionicons/icons';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
@@ -38,6 +38,8 @@ export class SheetComponent implements OnInit {
   readonly heading = input.required<string>();
   readonly content = input.required<Type<unknown>>();
   readonly inputs = input.required<Record<string, unknown>>();
+  /** The address of the screen that asked for it. */
+  readonly openedOn = input.required<string>();
 
   private readonly dialogs = inject(Dialogs);
   private readonly outlet = viewChild.required(NgComponentOutlet);
@@ -47,10 +49,12 @@ export class SheetComponent implements OnInit {
   constructor() {
     // A sheet belongs to its screen, so the browser's Back or a link inside it closes it.
     const { url } = inject(Navigation);
-    const screen = computed(() => url().split(/[?#]/)[0]);
-    const openedOn = screen();
+    const router = inject(Router);
+    const screenOf = (address: string): string | undefined => address.split(/[?#]/)[0];
     effect(() => {
-      if (screen() !== openedOn) void this.overlay.dismiss();
+      // The signal only wakes this: it trails the router while a new screen opens its own sheet.
+      url();
+      if (screenOf(router.url) !== screenOf(this.openedOn())) void this.overlay.dismiss();
     });
   }
 

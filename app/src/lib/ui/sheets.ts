@@ -1,10 +1,12 @@
 import { inject, Injectable, type Type } from '@angular/core';
+import { Router } from '@angular/router';
 import { ModalController } from '@ionic/angular/modal-controller';
 
 /** Bottom sheets on a phone, dialogs on a laptop. */
 @Injectable({ providedIn: 'root' })
 export class Sheets {
   private readonly modals = inject(ModalController);
+  private readonly router = inject(Router);
 
   /** Resolves to what the content gave `close`, or to undefined if the user dismissed it. */
   async open<Result = void>(
@@ -12,10 +14,12 @@ export class Sheets {
     content: Type<unknown>,
     inputs: Record<string, unknown> = {},
   ): Promise<Result | undefined> {
+    // Noted first, since the user may leave while the sheet's code loads.
+    const openedOn = this.router.url;
     const { SheetComponent } = await import('./sheet.component');
     const sheet = await this.modals.create({
       component: SheetComponent,
-      componentProps: { heading, content, inputs },
+      componentProps: { heading, content, inputs, openedOn },
       cssClass: 'sheet',
       htmlAttributes: { 'aria-label': heading },
     });

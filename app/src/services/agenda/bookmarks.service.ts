@@ -44,6 +44,7 @@ export class Bookmarks {
   private readonly restored = this.cache
     .get<BookmarkQueue>(QUEUE, 'queue')
     .then((saved) => this.queue.update((queue) => ({ ...saved, ...queue })));
+  private saving: Promise<void> = this.restored;
   private sending: Promise<void> = Promise.resolve();
   private retry?: ReturnType<typeof setTimeout>;
 
@@ -102,13 +103,16 @@ export class Bookmarks {
 
   private intend(sessionId: string, intent: BookmarkIntent): void {
     this.queue.update((queue) => withIntent(queue, sessionId, intent));
-    void this.saveQueue();
+    void this.saveIntent(sessionId);
     void this.flush();
   }
 
-  private async saveQueue(): Promise<void> {
-    await this.restored;
-    await this.cache.set(QUEUE, this.queue(), 'queue');
+  /** Writes one session's entry and leaves the rest as saved, since another tab may have queued its own. */
+  private saveIntent(sessionId: string): Promise<void> {
+    return (this.saving = this.saving.then(async () => {
+      const saved = await this.cache.get<BookmarkQueue>(QUEUE, 'queue');
+      await this.cache.set(QUEUE, { ...saved, [sessionId]: this.queue()[sessionId] }, 'queue');
+    }));
   }
 
   private async drain(): Promise<void> {
@@ -129,7 +133,7 @@ export class Bookmarks {
       this.queue.update((queue) =>
         Object.fromEntries(Object.entries(queue).filter(([, other]) => other !== intent)),
       );
-      await this.saveQueue();
+      await this.saveIntent(sessionId);
     }
   }
 

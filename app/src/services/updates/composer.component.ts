@@ -52,6 +52,7 @@ export class ComposerComponent implements OnInit {
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
   private readonly updates = inject(Updates);
+  private readonly clientId = crypto.randomUUID();
   /** A new image, `null` to remove the stored one, or `undefined` to keep it. */
   private readonly image = signal<Blob | null | undefined>(undefined);
 
@@ -91,7 +92,7 @@ export class ComposerComponent implements OnInit {
     }),
     body: () => {
       const { title, body, pinned, pushed } = this.form.getRawValue();
-      return { title, body, pinned, pushed, publishedAt: this.publishTime() };
+      return { title, body, pinned, pushed, publishedAt: this.publishTime(), clientId: this.clientId };
     },
     send: async (body) => {
       await this.store(body);

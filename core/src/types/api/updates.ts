@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { CONTENT_LIMITS } from '../content-limits';
 import type { Endpoints } from '../endpoint';
-import { imageUrl, instant, instantInput, requiredText, text } from '../fields';
+import { id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
 
 export const announcement = z.object({
@@ -29,7 +29,10 @@ const announcementFields = z.object({
 export const announcementPatch = announcementFields.partial();
 export type AnnouncementPatch = z.infer<typeof announcementPatch>;
 
-export const announcementInput = announcementPatch.required({ title: true });
+export const announcementInput = announcementPatch.required({ title: true }).extend({
+  /** Sent again with the same `clientId`, it replaces the first, and is pushed once. */
+  clientId: id.optional(),
+});
 export type AnnouncementInput = z.infer<typeof announcementInput>;
 
 const upload = { maxBytes: SIZE_LIMITS.imageBytes };

@@ -4,7 +4,7 @@ import { conflict, notFound } from '@core/types/errors';
 import { appLinks } from '@core/utils/app-links';
 import type { Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
-import { newId } from '../../lib/ids';
+import { hashSecret, newId } from '../../lib/ids';
 import { encodeImage, type EncodedImage } from '../../lib/images';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
@@ -97,18 +97,21 @@ export async function createAnnouncement(
   bytes: Buffer | null = null,
 ): Promise<Announcement> {
   const image = await encode(bytes);
-  return inTurn(ctx, async (tx) =>
-    save(ctx, tx, null, {
-      id: newId(),
+  const id = input.clientId ? hashSecret(input.clientId) : newId();
+  return inTurn(ctx, async (tx) => {
+    const before = (await selectAnnouncement(tx, id)) ?? null;
+    await deleteImage(tx, before?.imageId ?? null);
+    return save(ctx, tx, before, {
+      id,
       title: input.title,
       body: input.body ?? '',
       imageId: image && (await storeImage(tx, image)),
       pinned: toBit(input.pinned ?? false),
       pushed: toBit(input.pushed ?? false),
-      publishedAt: input.publishedAt ?? 0,
+      publishedAt: before?.scheduled === 0 ? before.publishedAt : (input.publishedAt ?? 0),
       scheduled: 1,
-    }),
-  );
+    });
+  });
 }
 
 export function changeAnnouncement(

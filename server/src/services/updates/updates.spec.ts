@@ -97,3 +97,14 @@ test('a scheduled announcement stays secret, survives a restart, and is publishe
   await organiser.call('DELETE /announcements/:id', { params });
   expect((await fetch(forum.url + created.imageUrl)).status).toBe(404);
 });
+
+test('an announcement sent again after a lost answer is published and pushed once', async () => {
+  const forum = await ownForum({ push: true });
+  const reader = await forum.addPerson();
+  const post = (title) =>
+    forum.organiser.call('POST /announcements', { body: { title, pushed: true, clientId: 'one-form' } });
+  const first = await post('Doors opne');
+  await post('Doors open');
+  expect(await reader.call('GET /announcements')).toEqual([{ ...first, title: 'Doors open' }]);
+  expect(await forum.pushesTo(reader)).toHaveLength(1);
+});
