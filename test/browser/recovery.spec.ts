@@ -127,3 +127,26 @@ test('stars set offline in two tabs both reach the server', async ({ forum, open
   await second.goto('/agenda');
   await expect.poll(() => person.call('GET /bookmarks')).toHaveLength(2);
 });
+
+test('a sheet whose code arrives late does not stay open over another screen', async ({ forum, open }) => {
+  const other = await forum.addPerson();
+  const page = await open(await forum.addPerson(), `/people/person/${other.id}`);
+  await openTab(page, 'More');
+  await openTab(page, 'People');
+  const request = page.getByRole('button', { name: 'Request meeting' });
+  await expect(request).toBeVisible();
+  const held: Route[] = [];
+  await page.route('**/chunk-*.js', (route) => void held.push(route));
+  await request.click();
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await openTab(page, 'More');
+  await expect(page).toHaveURL(/\/more$/);
+
+  const dismissed = page.evaluate(
+    () => new Promise((done) => addEventListener('ionModalDidDismiss', () => done(true))),
+  );
+  await page.route('**/chunk-*.js', (route) => route.continue());
+  for (const route of held) await route.continue();
+  expect(await dismissed).toBe(true);
+  await expect(page.locator('ion-modal')).toHaveCount(0);
+});

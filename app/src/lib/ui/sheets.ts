@@ -11,12 +11,13 @@ export class Sheets {
   /** Resolves to what the content gave `close`, or to undefined if the user dismissed it. */
   async open<Result = void>(
     heading: string,
-    content: Type<unknown>,
+    loading: Type<unknown> | Promise<Type<unknown> | undefined>,
     inputs: Record<string, unknown> = {},
   ): Promise<Result | undefined> {
     // Noted first, since the user may leave while the sheet's code loads.
     const openedOn = this.router.url;
-    const { SheetComponent } = await import('./sheet.component');
+    const [{ SheetComponent }, content] = await Promise.all([import('./sheet.component'), loading]);
+    if (!content) return undefined;
     const sheet = await this.modals.create({
       component: SheetComponent,
       componentProps: { heading, content, inputs, openedOn },

@@ -69,8 +69,10 @@ export class MeetingActions {
   }
 
   private async openSheet(heading: string, inputs: Record<string, unknown>, done: string): Promise<void> {
-    const code = await this.lazy.load(() => import('./meeting-sheet.component'));
-    if (code && (await this.sheets.open<boolean>(heading, code.MeetingSheetComponent, inputs))) {
+    const sheet = this.lazy.load(() =>
+      import('./meeting-sheet.component').then((m) => m.MeetingSheetComponent),
+    );
+    if (await this.sheets.open<boolean>(heading, sheet, inputs)) {
       this.dialogs.toast(done);
     }
   }
