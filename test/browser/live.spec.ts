@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import { SECOND } from '@core/types/limits';
 import { addHistory } from '../support/discussion';
 import { addLiveSession, addOpenPoll, ask, draftPoll, joined, review, say } from '../support/live';
+import { signInParts } from '../support/smtp';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 import { button, confirm, segment, shown, write } from './support/live-screens';
 
-test('Acceptance check 5: two votes for A and one for B show 67%, 33% and 0% to everyone', async ({
+test('Acceptance check 5: two votes for A and one for B show 67%, 33% and 0% to everyone within 2 seconds', async ({
   forum,
   open,
 }) => {
@@ -26,7 +28,9 @@ test('Acceptance check 5: two votes for A and one for B show 67%, 33% and 0% to 
   const phones = [first, ...(await Promise.all(others.map((person) => open(person, `/live/room/${id}`))))];
   const option = (page: Page, text: string) => page.getByRole('radio', { name: new RegExp(`^${text}`) });
   const expectShares = (...shares: string[]) =>
-    Promise.all(phones.map((page) => expect(shown(page, /^\d+%$/)).toHaveText(shares)));
+    Promise.all(
+      phones.map((page) => expect(shown(page, /^\d+%$/)).toHaveText(shares, { timeout: 2 * SECOND })),
+    );
 
   await option(phones[1]!, 'A').check();
   await expect(shown(first, '1 vote')).toBeVisible();
@@ -210,4 +214,38 @@ test('a reconnection catches up with no gap or duplicate, keeps typed text, and 
   await page.reload();
   await expect(shown(page, 'Missed poll').first()).toBeVisible();
   await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+});
+
+test('a 401 keeps a typed question and message for the same person, and for nobody else', async ({
+  forum,
+  open,
+}) => {
+  const { id } = await addLiveSession(forum);
+  const [ann, bob] = [await forum.addPerson(), await forum.addPerson()];
+  const page = await open(ann, `/live/room/${id}`);
+  const [question, message] = [page.getByLabel('Ask a question'), page.getByLabel('Write a message')];
+  const endAnnsTokenAndSignIn = async (email: string) => {
+    await (await forum.signIn(ann.email)).call('POST /auth/sign-out', { body: { everywhere: true } });
+    await expect(shown(page, 'You were signed out.')).toBeVisible();
+    await page.getByLabel('E-mail address').fill(email);
+    await button(page, 'Send sign-in link').click();
+    await page.getByLabel('Code').fill(signInParts((await forum.mail.next(email)).text).code);
+    await button(page, 'Sign in').click();
+    await segment(page, 'Questions');
+  };
+  await segment(page, 'Discussion');
+  await message.fill('Half a thought');
+  await segment(page, 'Questions');
+  await page.getByLabel('Ask anonymously').check();
+  await question.fill('Who pays?');
+
+  await endAnnsTokenAndSignIn(ann.email);
+  await expect(question).toHaveValue('Who pays?');
+  await expect(page.getByLabel('Ask anonymously')).toBeChecked();
+  await expect(message).toHaveValue('Half a thought');
+
+  await endAnnsTokenAndSignIn(bob.email);
+  await expect(question).toHaveValue('');
+  await expect(page.getByLabel('Ask anonymously')).not.toBeChecked();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Who pays|Half a thought/);
 });

@@ -19,7 +19,7 @@ export type Send = (text: string, clientId: string) => Promise<void>;
 
 let composers = 0;
 
-/** The box for a question or a message. Its text stays on the device until the server has it. */
+/** The box for a question or a message. Its text stays on the device until the server has it, also through a 401. */
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -127,13 +127,15 @@ export class ComposerComponent implements OnInit {
   });
 
   ngOnInit(): void {
-    void this.cache.get<string>(this.draft()).then((saved) => saved && !this.text() && this.show(saved));
+    void this.cache
+      .get<string>(this.draft(), 'queue')
+      .then((saved) => saved && !this.text() && this.show(saved));
   }
 
   protected edit(text: string): void {
     this.text.set(text);
     this.error.set(undefined);
-    void (text ? this.cache.set(this.draft(), text) : this.cache.remove(this.draft()));
+    void (text ? this.cache.set(this.draft(), text, 'queue') : this.cache.remove(this.draft(), 'queue'));
   }
 
   protected async submit(event: Event): Promise<void> {

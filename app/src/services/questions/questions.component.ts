@@ -74,7 +74,7 @@ export class QuestionsComponent implements OnInit {
 
   ngOnInit(): void {
     // Kept with the text, or a restored draft could go out under a name that was meant to be hidden.
-    void this.cache.get<boolean>(ANONYMOUS).then((saved) => saved && this.anonymous.set(true));
+    void this.cache.get<boolean>(ANONYMOUS, 'queue').then((saved) => saved && this.anonymous.set(true));
   }
 
   protected readonly ask: Send = async (text, clientId) => {
@@ -85,7 +85,7 @@ export class QuestionsComponent implements OnInit {
 
   protected setAnonymous(anonymous: boolean): void {
     this.anonymous.set(anonymous);
-    void this.cache.set(ANONYMOUS, anonymous);
+    void this.cache.set(ANONYMOUS, anonymous, 'queue');
   }
 
   protected async withdraw(question: Question): Promise<void> {
