@@ -149,6 +149,14 @@ test('our template', async () => {
   expect(skipped).toMatchObject([{ reason: 'The file marks it as “draft”.' }]);
 });
 
+test('the template is written like the exports: marked as UTF-8, with semicolons inside quotation marks', () => {
+  const lines = agendaTemplate('2027-05-04').split('\r\n');
+  expect(lines[0]).toMatch(/^\ufeffID,Title,Date,/);
+  expect(lines[3]).toContain(
+    '3,Example: panel,2027-05-04,10:15,11:00,Main hall,Policy,panel,"Ada Example; Ben Example","ada@example.org; ben@example.org",',
+  );
+});
+
 test('a sheet as people type it: a title, day headings, empty rows and Excel’s encoding', async () => {
   const text =
     'Programm;;;\r\n4. Mai 2027;;;\r\nUhrzeit;Titel*;Raum;Referent 1;Referent 2\r\n9:00 - 9:45;Grüße aus Köln;Säulenhalle;Jörg Öz <JO@example.org>;Li Wei and Al Po\r\n;;;\r\nMittwoch, 5. Mai;;;\r\n12:00 - 13:00;Lunch;;TBA';
