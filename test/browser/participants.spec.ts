@@ -45,6 +45,12 @@ test('an organiser previews an export, removes a cancellation, invites, and find
     page,
     'Guests\n\nName;E-Mail;Works for;Role;Status\nZoë Ek;zoe@example.org;Ek & Co;organiser;paid\nGo Ne;gone@example.org;;;refunded',
   );
+  await expect(page.getByRole('region', { name: 'How the file starts' }).getByRole('row')).toHaveText([
+    /1\s*Guests/,
+    /3\s*Name\s*E-Mail\s*Works for/,
+    /4\s*Zoë Ek\s*zoe@example.org\s*Ek & Co/,
+    /5\s*Go Ne/,
+  ]);
   await button(page, 'Use more columns').click();
   await page.getByLabel('Organisation', { exact: true }).selectOption('Works for');
   await expect(visible(page, 'zoe@example.org · Ek & Co')).toBeVisible();

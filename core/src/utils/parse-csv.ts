@@ -39,8 +39,8 @@ function bestSeparator(text: string): string {
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).separator;
 }
 
-/** The rows of text separated by commas, semicolons, tabs or bars. */
-export function parseCsv(source: string): TableRow[] {
+/** The rows of text separated by commas, semicolons, tabs or bars. What follows `mostRows` is not read. */
+export function parseCsv(source: string, mostRows = Infinity): TableRow[] {
   requireFewLines(source);
   const lines = source.replace(/\r\n?/g, '\n');
   const declared = EXCEL_SEPARATOR_LINE.exec(lines);
@@ -57,7 +57,7 @@ export function parseCsv(source: string): TableRow[] {
     newline: '\n',
     // Fast mode splits the whole text into lines before the limits below can stop it.
     fastMode: false,
-    step: ({ data, errors }) => {
+    step: ({ data, errors }, parser) => {
       number += 1;
       cellCount += data.length;
       // A stray quotation mark swallows the rows after it, which must not vanish unnoticed.
@@ -68,6 +68,7 @@ export function parseCsv(source: string): TableRow[] {
       const width = cells.findLastIndex(Boolean) + 1;
       if (width > 0) rows.push({ number, cells });
       if (rows.length > TABLE_LIMITS.rows || width > TABLE_LIMITS.columns) throw tableTooLarge();
+      if (rows.length === mostRows) parser.abort();
     },
   });
   return rows;

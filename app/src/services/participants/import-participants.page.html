@@ -24,6 +24,9 @@
     } @else if (flow.failure(); as failure) {
       <app-refused-file [failure]="failure" (retry)="flow.preview()" (another)="flow.clear()" />
     }
+    @if (flow.stage() !== 'done') {
+      <app-first-rows [file]="file" />
+    }
   } @else {
     <div class="stack pad">
       <p>Only people on the participant list can sign in. You see a preview before anything changes.</p>

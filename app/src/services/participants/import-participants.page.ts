@@ -9,6 +9,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProgressComponent } from '../../lib/ui/progress.component';
 import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
+import { FirstRowsComponent } from './first-rows.component';
 import { ListReportComponent } from './list-report.component';
 import { ParticipantImport } from './participant-import.service';
 
@@ -17,6 +18,7 @@ import { ParticipantImport } from './participant-import.service';
   imports: [
     FieldComponent,
     FilePickerComponent,
+    FirstRowsComponent,
     IconComponent,
     LinkDirective,
     ListReportComponent,
