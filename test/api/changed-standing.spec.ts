@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { expect, it } from 'vitest';
 import type { Person } from '../support/forum';
 import { say } from '../support/live';
+import { invite, listMeetingPoints, MEETING_FORUM } from '../support/meetings';
 import { Scene, SCENE_TIME } from '../support/scene';
 import { signInParts } from '../support/smtp';
 import { ownForum, useForum } from '../support/use-forum';
@@ -73,6 +74,34 @@ it('shows a hidden person as a speaker only once the agenda is published', async
     await forum.organiser.call('PATCH /forum', { body: { agendaPublished } });
     const { status } = await viewer.try('GET /users/:id', { params: { id: speaker.id } });
     expect(status).toBe(agendaPublished ? 200 : 404);
+  }
+});
+
+it('gives no speaker badge for a link to a held-back agenda, on any card or filter', async () => {
+  const own = await ownForum(MEETING_FORUM);
+  await listMeetingPoints(own);
+  const [guest, viewer] = [await own.addPerson(), await own.addPerson()];
+  const byRole = await own.addPerson({ role: 'speaker' });
+  await own.organiser.call('POST /speakers', { body: { name: 'Surprise guest', email: guest.email } });
+  await guest.call('POST /connections', { body: { toUserId: viewer.id } });
+  await invite(guest, viewer, '10:00');
+  const speakersFor = async (person: Person) =>
+    (await person.call('GET /users', { query: { filter: 'speakers' } })).items
+      .map(({ id }: any) => id)
+      .sort();
+
+  for (const agendaPublished of [false, true]) {
+    await own.organiser.call('PATCH /forum', { body: { agendaPublished } });
+    const cards = [
+      await viewer.call('GET /users/:id', { params: { id: guest.id } }),
+      (await viewer.call('GET /users')).items.find(({ id }: any) => id === guest.id),
+      (await viewer.call('GET /connections'))[0].person,
+      (await viewer.call('GET /meetings'))[0].person,
+    ];
+    expect(cards).toMatchObject(Array(4).fill({ id: guest.id, speaker: agendaPublished }));
+    const both = [guest.id, byRole.id].sort();
+    expect(await speakersFor(viewer)).toEqual(agendaPublished ? both : [byRole.id]);
+    expect(await speakersFor(own.organiser)).toEqual(both);
   }
 });
 

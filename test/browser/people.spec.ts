@@ -133,6 +133,21 @@ test('a person is reported, blocked and suspended; my data is downloaded and del
   await expect(text(desk, 'Nothing to review')).toBeVisible();
   expect((await pest.try('GET /me')).status).toBe(401);
 
+  await test.step('a report about the only organiser says that nobody can read it yet', async () => {
+    await page.goto(`/people/person/${forum.organiser.id}`);
+    await button(page, 'Report to the organisers').click();
+    await page.getByLabel('Harassment or threats').check();
+    await page.getByLabel('What happened?').fill('Shouted at me');
+    await button(page, 'Send report').click();
+    await expect(page.locator('app-report-sheet').getByRole('alert')).toHaveText(
+      'Nobody can read your report yet.',
+    );
+    await expect(button(page, 'Done')).toBeFocused();
+    await button(page, 'Done').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page.getByText('Reported to the organisers')).toHaveCount(0);
+  });
+
   await openTab(page, 'More');
   await page.getByRole('link', { name: 'Privacy' }).click();
   await page.getByRole('switch', { name: 'Visible in directory' }).uncheck();

@@ -1,4 +1,13 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  effect,
+  type ElementRef,
+  inject,
+  input,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { reportInput } from '@core/types/api/people-safety';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
@@ -16,37 +25,53 @@ import type { NamedPerson } from './blocks.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
-    <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
-      <fieldset class="field">
-        <legend>What is wrong?</legend>
-        <div>
-          @for (reason of reasons; track reason[0]) {
-            <label class="check">
-              <input type="radio" name="reason" formControlName="reason" [value]="reason[0]" />{{ reason[1] }}
-            </label>
+    @if (undelivered()) {
+      <div class="stack pad">
+        <p class="notice cue" role="alert">Nobody can read your report yet.</p>
+        <p>
+          {{ person().displayName }} is the only organiser, and is never shown a report about themselves.
+          Yours is kept, and reaches the next organiser who joins them.
+        </p>
+        <p>To be heard now, speak to the venue’s staff or to whoever is behind the forum.</p>
+        <button #done type="button" class="btn block" (click)="sheets.close(false)">Done</button>
+      </div>
+    } @else {
+      <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
+        <fieldset class="field">
+          <legend>What is wrong?</legend>
+          <div>
+            @for (reason of reasons; track reason[0]) {
+              <label class="check">
+                <input type="radio" name="reason" formControlName="reason" [value]="reason[0]" />{{
+                  reason[1]
+                }}
+              </label>
+            }
+          </div>
+        </fieldset>
+        <app-field label="What happened? (optional)" [max]="noteLimit">
+          <textarea formControlName="note" rows="3"></textarea>
+        </app-field>
+        <p class="meta">
+          The organisers see your name. {{ person().displayName }} is not told who reported them. If it is
+          urgent, speak to any member of staff.
+          @if (forum()?.contactEmail; as address) {
+            You can also write to <a [href]="'mailto:' + address">{{ address }}</a>.
           }
-        </div>
-      </fieldset>
-      <app-field label="What happened? (optional)" [max]="noteLimit">
-        <textarea formControlName="note" rows="3"></textarea>
-      </app-field>
-      <p class="meta">
-        The organisers see your name. {{ person().displayName }} is not told who reported them. If it is
-        urgent, speak to any member of staff.
-        @if (forum()?.contactEmail; as address) {
-          You can also write to <a [href]="'mailto:' + address">{{ address }}</a>.
-        }
-      </p>
-      <app-submit class="docked" [of]="send">Send report</app-submit>
-    </form>
+        </p>
+        <app-submit class="docked" [of]="send">Send report</app-submit>
+      </form>
+    }
   `,
 })
 export class ReportSheetComponent {
   readonly person = input.required<NamedPerson>();
 
   private readonly api = inject(Api);
-  private readonly sheets = inject(Sheets);
+  private readonly done = viewChild<ElementRef<HTMLElement>>('done');
 
+  protected readonly sheets = inject(Sheets);
+  protected readonly undelivered = signal(false);
   protected readonly forum = inject(CurrentForum).forum;
   protected readonly reasons = Object.entries(REPORT_REASONS);
   protected readonly noteLimit = PEOPLE_LIMITS.reportNote;
@@ -55,12 +80,20 @@ export class ReportSheetComponent {
     form: this.form,
     schema: reportInput,
     send: async (body) => {
-      await this.api.call('POST /users/:id/report', { params: { id: this.person().id }, body });
-      await this.sheets.close(true);
+      const { delivered } = await this.api.call('POST /users/:id/report', {
+        params: { id: this.person().id },
+        body,
+      });
+      if (delivered) await this.sheets.close(true);
+      else this.undelivered.set(true);
     },
   });
 
+  constructor() {
+    effect(() => this.done()?.nativeElement.focus());
+  }
+
   hasUnsavedChanges(): boolean {
-    return this.form.controls.note.value.trim() !== '';
+    return !this.undelivered() && this.form.controls.note.value.trim() !== '';
   }
 }

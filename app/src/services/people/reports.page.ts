@@ -35,7 +35,7 @@ type Shown = 'open' | 'handled';
         } @empty {
           <app-empty
             heading="Nothing to review"
-            text="When a participant reports someone, it shows here and you get a push."
+            text="When a participant reports someone, it shows here and you get a push. Reports about you go to the other organisers alone, so have at least two."
             [icon]="icon"
           />
         }

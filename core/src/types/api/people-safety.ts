@@ -18,6 +18,12 @@ export const reportInput = z.object({
 });
 export type ReportInput = z.infer<typeof reportInput>;
 
+export const reportReceipt = z.object({
+  /** False when the only organiser is the one reported. The report then waits for a second organiser. */
+  delivered: z.boolean(),
+});
+export type ReportReceipt = z.infer<typeof reportReceipt>;
+
 export const reportOutcome = z.enum(['dismissed', 'warned', 'suspended']);
 export type ReportOutcome = z.infer<typeof reportOutcome>;
 
@@ -52,6 +58,7 @@ export const peopleSafetyApi = {
     summary: 'Report a person to the organisers',
     access: 'user',
     body: reportInput,
+    response: reportReceipt,
   },
   'GET /person-reports': {
     summary: 'Open reports and the latest handled ones, but for those about me',

@@ -13,7 +13,7 @@ export const personCard = z.object({
   organisation: z.string().nullable(),
   photoUrl: imageUrl,
   role,
-  /** Has the speaker role, or is linked to a speaker of the agenda. */
+  /** Has the speaker role, or is linked to a speaker of an agenda that the caller can see. */
   speaker: z.boolean(),
 });
 export type PersonCard = z.infer<typeof personCard>;

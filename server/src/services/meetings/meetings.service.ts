@@ -9,6 +9,7 @@ import type { Db, Tx } from '../../types/database';
 import type { DueReminder } from '../../types/push';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
+import { seesAgenda } from '../agenda/agenda-access.service';
 import { getPerson, lockPeople, privateCard, readPersons, toCard } from '../people/persons.service';
 import { visibleAmong, type Viewer } from '../people/visibility.service';
 import { refreshMeetings } from './meeting-news.service';
@@ -21,7 +22,10 @@ async function present(ctx: Context, db: Db, viewer: Viewer, rows: MeetingRow[])
     rows.flatMap((row) => partnerOf(row, viewer.id) ?? []),
   );
   const visible = await visibleAmong(ctx, db, viewer, people);
-  const cards = new Map(people.filter(({ id }) => visible.has(id)).map((one) => [one.id, toCard(one)]));
+  const seesSpeakers = await seesAgenda(ctx, viewer);
+  const cards = new Map(
+    people.filter(({ id }) => visible.has(id)).map((one) => [one.id, toCard(one, seesSpeakers)]),
+  );
   const now = ctx.clock.now();
   return rows.map((row) => {
     const partnerId = partnerOf(row, viewer.id);

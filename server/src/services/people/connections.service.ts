@@ -14,6 +14,7 @@ import { hashSecret, newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { ConnectionRow } from '../../types/tables/people';
+import { seesAgenda } from '../agenda/agenda-access.service';
 import { requireReachable } from './blocks.service';
 import { refreshConnections, tellOfConnection } from './connection-news.service';
 import * as queries from './connections.queries';
@@ -43,10 +44,14 @@ async function present(ctx: Context, db: Db, viewer: Viewer, rows: ConnectionRow
     rows.map((row) => queries.otherOf(row, viewer.id)),
   );
   const visible = await visibleAmong(ctx, db, viewer, people);
+  const seesSpeakers = await seesAgenda(ctx, viewer);
   const cards = new Map(
     people
       .filter(({ suspendedAt }) => suspendedAt === null)
-      .map((person) => [person.id, visible.has(person.id) ? toCard(person) : privateCard(person.id)]),
+      .map((person) => [
+        person.id,
+        visible.has(person.id) ? toCard(person, seesSpeakers) : privateCard(person.id),
+      ]),
   );
   return rows.flatMap((row) => {
     const person = cards.get(queries.otherOf(row, viewer.id));

@@ -7,6 +7,8 @@ import type { DirectoryPlace } from '../../utils/directory-text';
 
 export interface DirectorySearch {
   viewer: Actor;
+  /** False while the agenda is held back from the viewer: then only the role makes a speaker. */
+  seesSpeakers: boolean;
   words: string[];
   filter: DirectoryFilter;
 }
@@ -17,7 +19,7 @@ export interface DirectorySearch {
  */
 export function selectMatches(
   db: Db,
-  { viewer, words, filter }: DirectorySearch,
+  { viewer, seesSpeakers, words, filter }: DirectorySearch,
   place: DirectoryPlace,
   limit: number,
 ): Promise<{ userId: string; sortKey: string }[]> {
@@ -37,6 +39,17 @@ export function selectMatches(
   if (place.sortKey) query = query.where('sortKey', '>', place.sortKey);
   query = filter === 'connections' ? query.where('userId', 'in', connected) : query.where('listed', '=', 1);
   if (filter === 'speakers') query = query.where('speaker', '=', 1);
+  if (filter === 'speakers' && !seesSpeakers) {
+    query = query.where(
+      ({ selectFrom }) =>
+        selectFrom('users')
+          .innerJoin('participants', 'participants.email', 'users.email')
+          .select('role')
+          .whereRef('users.id', '=', 'directory.userId'),
+      '=',
+      'speaker',
+    );
+  }
   if (filter === 'partners') query = query.where('partner', '=', 1);
   return query
     .where(({ and, not, ref }) => {

@@ -13,6 +13,7 @@ import {
   queryWords,
   type DirectoryPlace,
 } from '../../utils/directory-text';
+import { seesAgenda } from '../agenda/agenda-access.service';
 import { lockProfiles, replaceEntries, selectMatches } from './directory.queries';
 import { selectPersons, type PersonRow } from './persons.queries';
 import { loadCards, toCard } from './persons.service';
@@ -24,7 +25,8 @@ export async function searchDirectory(
   viewer: Actor,
   { q = '', filter = 'all', after, limit = PEOPLE_LIMITS.page }: DirectoryQuery,
 ): Promise<DirectoryPage> {
-  const search = { viewer, filter, words: queryWords(q) };
+  const seesSpeakers = await seesAgenda(ctx, viewer);
+  const search = { viewer, seesSpeakers, filter, words: queryWords(q) };
   const start: DirectoryPlace = after ? decodePlace(after) : { run: 'name', sortKey: '' };
   const runs = [start];
   if (start.run === 'name' && search.words.length > 0) runs.push({ run: 'other', sortKey: '' });
@@ -37,7 +39,7 @@ export async function searchDirectory(
     matches.push(...found.map((match) => ({ ...match, run: place.run })));
   }
   const ids = matches.slice(0, limit).map(({ userId }) => userId);
-  const cards = await loadCards(ctx.db, ids);
+  const cards = await loadCards(ctx.db, ids, seesSpeakers);
   const last = matches.length > limit ? matches[limit - 1] : undefined;
   return { items: ids.flatMap((id) => cards.get(id) ?? []), next: last ? encodePlace(last) : null };
 }
@@ -46,7 +48,7 @@ const entryOf = (person: PersonRow): PeopleTables['directory'] => ({
   ...directoryText(person),
   userId: person.id,
   listed: toBit(isListed(person)),
-  speaker: toBit(toCard(person).speaker),
+  speaker: toBit(toCard(person, true).speaker),
   partner: toBit(person.role === 'partner'),
 });
 

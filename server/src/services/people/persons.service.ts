@@ -7,14 +7,17 @@ import { lockUser, selectPersons, type PersonRow } from './persons.queries';
 export type { PersonRow };
 export { selectPersons as readPersons };
 
-export const toCard = (person: PersonRow): PersonCard => ({
+export const nameOf = (person: PersonRow): string => person.displayName || 'New participant';
+
+/** A link to a speaker is part of the agenda, so it gives no badge to a viewer who cannot see that. */
+export const toCard = (person: PersonRow, seesSpeakers: boolean): PersonCard => ({
   id: person.id,
-  displayName: person.displayName || 'New participant',
+  displayName: nameOf(person),
   title: person.title,
   organisation: person.organisation,
   photoUrl: imageUrl(person.photoId),
   role: person.role,
-  speaker: person.role === 'speaker' || person.speakerId !== null,
+  speaker: person.role === 'speaker' || (seesSpeakers && person.speakerId !== null),
 });
 
 /** Stands for someone whom the caller asked by id, but may not see. */
@@ -29,8 +32,12 @@ export const privateCard = (id: string): PersonCard => ({
 });
 
 /** Cards by id, whatever their visibility: the caller has a reason to show each. */
-export async function loadCards(db: Db, ids: string[]): Promise<Map<string, PersonCard>> {
-  return new Map((await selectPersons(db, ids)).map((person) => [person.id, toCard(person)]));
+export async function loadCards(
+  db: Db,
+  ids: string[],
+  seesSpeakers: boolean,
+): Promise<Map<string, PersonCard>> {
+  return new Map((await selectPersons(db, ids)).map((person) => [person.id, toCard(person, seesSpeakers)]));
 }
 
 export async function getPerson(db: Db, id: string): Promise<PersonRow> {

@@ -175,6 +175,21 @@ it('keeps a report, with the profile as it was, until an organiser other than it
   ]);
 });
 
+it('tells the reporter when the only organiser is the one reported, and keeps the report for the next', async () => {
+  const own = await ownForum();
+  const [me, other] = [await own.addPerson(), await own.addPerson()];
+  const report = (about: Person) =>
+    me.call('POST /users/:id/report', { ...at(about), body: { reason: 'harassment' } });
+  expect(await report(own.organiser)).toEqual({ delivered: false });
+  expect(await own.organiser.call('GET /person-reports')).toEqual([]);
+  expect(await report(other)).toEqual({ delivered: true });
+
+  const second = await own.addPerson({ role: 'organiser' });
+  const reports = await second.call('GET /person-reports');
+  expect(reports.map(({ reported }: any) => reported.userId)).toContain(own.organiser.id);
+  expect(await report(own.organiser)).toEqual({ delivered: true });
+});
+
 describe('my data', () => {
   it('can be downloaded, and deleting the account leaves its id and name in no table', async () => {
     const me = await forum.addPerson({ displayName: 'Ephemeral Person' });

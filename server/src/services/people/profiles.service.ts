@@ -28,10 +28,11 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const isMe = id === actor.id;
   const shared = connection?.state === 'accepted' && person.shareContact === 1;
   const reachable = !isMe && !blocks.byMe && !blocks.byThem && person.suspendedAt === null;
+  const seesSpeakers = await seesAgenda(ctx, actor);
   return {
-    ...toCard(person),
+    ...toCard(person, seesSpeakers),
     bio: person.bio,
-    speakerId: (await seesAgenda(ctx, actor)) ? person.speakerId : null,
+    speakerId: seesSpeakers ? person.speakerId : null,
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,
     acceptsConnections: reachable,

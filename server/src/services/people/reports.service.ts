@@ -1,4 +1,4 @@
-import type { PersonReport, ReportInput, ReportOutcome } from '@core/types/api/people-safety';
+import type { PersonReport, ReportInput, ReportOutcome, ReportReceipt } from '@core/types/api/people-safety';
 import { tooSoon } from '@core/types/errors';
 import { DAY } from '@core/types/limits';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
@@ -13,13 +13,21 @@ import { indexList } from '../participants/list-changes.service';
 import { queueNotice } from '../push/push.service';
 import { lockOther } from './blocks.service';
 import { selectOrganiserIds } from './persons.queries';
-import { toCard } from './persons.service';
+import { nameOf } from './persons.service';
 import { closeReports, hasReportWithoutIds, insertReport, selectReports } from './reports.queries';
 
 const REPORTS: Rate = { limit: PEOPLE_LIMITS.reportsPerDay, window: DAY };
 
-/** Anyone can be reported, also one who is hidden or has blocked the reporter. */
-export function reportPerson(ctx: Context, actor: Actor, userId: string, input: ReportInput): Promise<void> {
+/**
+ * Anyone can be reported, also one who is hidden or has blocked the reporter. A report about the only
+ * organiser waits for a second one: the forum's contact address may well be the first one's mailbox.
+ */
+export function reportPerson(
+  ctx: Context,
+  actor: Actor,
+  userId: string,
+  input: ReportInput,
+): Promise<ReportReceipt> {
   return ctx.write(async (tx) => {
     const person = await lockOther(tx, actor.id, userId);
     const now = ctx.clock.now();
@@ -29,7 +37,7 @@ export function reportPerson(ctx: Context, actor: Actor, userId: string, input: 
       id: newId(),
       reporterId: actor.id,
       reportedEmail: person.email,
-      reportedName: toCard(person).displayName,
+      reportedName: nameOf(person),
       profileText: [person.title, person.organisation, person.bio].filter(Boolean).join('\n'),
       reason: input.reason,
       note: input.note ?? null,
@@ -44,6 +52,7 @@ export function reportPerson(ctx: Context, actor: Actor, userId: string, input: 
       body: 'Open Manage to review the report.',
       path: appLinks.personReports(),
     });
+    return { delivered: userIds.length > 0 };
   });
 }
 
