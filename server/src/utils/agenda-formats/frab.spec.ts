@@ -220,6 +220,19 @@ describe('JSON', () => {
   });
 
   test.each([
+    [['Ek, Ada'], ['ada@example.org']],
+    [['Ada Ek and the Harbour Choir'], ['ada@example.org']],
+    [
+      ['Ek, Ada', 'Li Wei'],
+      ['ada@example.org', 'li@example.org'],
+    ],
+  ])('pretalx’s session export keeps the names %j whole', async (names, emails) => {
+    const record = { 'Proposal title': title, 'Speaker names': names, 'Speaker emails': emails };
+    const { entries } = await readText([{ ...record, Start: slot.start, End: slot.end }]);
+    expect(entries[0]?.speakers).toMatchObject(names.map((name, index) => ({ name, email: emails[index] })));
+  });
+
+  test.each([
     ['one page of several', '{"next":"https://pretalx.example/?page=2","results":[{}]}', /one page/],
     ['deep nesting', '['.repeat(1_000_000), /nested more than 32/],
     ['a cut-off download', '{"schedule":{"conference":', /cut short or damaged/],

@@ -9,11 +9,15 @@ import { readSessionize } from './sessionize-json';
 import { readSheet } from './sheet';
 import type { TimeReader } from './time-reader';
 
+/** Every item of a list ends its line, a lone one too, so that "Ek, Ada" is not parted at its comma. */
+const asCell = (value: unknown): string =>
+  Array.isArray(value) ? value.map((item) => `${textOf(item)}\n`).join('') : textOf(value);
+
 /** pretalx's session export for organisers is its CSV table, written as one object a row. */
 function asTable(records: JsonObject[]): TableRow[] {
   checkEntryCount(records.length);
   const header = Object.keys(records[0] ?? {}).slice(0, TABLE_LIMITS.columns);
-  const rows = records.map((record) => header.map((name) => listOf(record[name]).map(textOf).join(';\n')));
+  const rows = records.map((record) => header.map((name) => asCell(record[name])));
   return [header, ...rows].map((cells, number) => ({ number, cells }));
 }
 

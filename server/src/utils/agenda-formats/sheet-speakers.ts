@@ -31,7 +31,13 @@ export interface SpeakerDetails {
 export function sheetSpeakers(cells: string[], details: SpeakerDetails): RawSpeaker[] {
   const names = cells.flatMap(namesIn);
   const forEach = (cell: string, separator: RegExp): string[] => {
-    const values = names.length === 1 ? [cell] : cell.split(separator).map((value) => value.trim());
+    const values =
+      names.length === 1
+        ? [cell]
+        : cell
+            .replace(/\n$/, '')
+            .split(separator)
+            .map((value) => value.trim());
     return values.length === names.length ? values : [];
   };
   const emails = forEach(details.email, /[;,\n]/);
