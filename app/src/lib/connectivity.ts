@@ -2,15 +2,13 @@ import { Injectable, signal, untracked } from '@angular/core';
 import { Network } from '@capacitor/network';
 import { SECOND } from '@core/types/limits';
 import { firstValueFrom, type Observable, Subject } from 'rxjs';
-import { spread } from '../utils/delay';
+import { Backoff } from './backoff';
 import { createHttp, serverTimeOf } from './http';
 import { resumed } from './resumed';
 
 const PROBE_TIMEOUT = 3 * SECOND;
 /** Once offline, a slow answer is still worth waiting for. */
 const RECOVERY_TIMEOUT = 8 * SECOND;
-const FIRST_RETRY = SECOND;
-const LAST_RETRY = 10 * SECOND;
 
 /** Whether the server can be reached. Requests decide, since venue Wi-Fi is often connected and dead. */
 @Injectable({ providedIn: 'root' })
@@ -20,8 +18,7 @@ export class Connectivity {
   private readonly recoveries = new Subject<void>();
   private answers = 0;
   private probing = false;
-  private retryMs = FIRST_RETRY;
-  private retry?: ReturnType<typeof setTimeout>;
+  private readonly retries = new Backoff({ first: SECOND, last: 10 * SECOND, growth: 1.5 });
 
   readonly online = this.reachable.asReadonly();
   readonly recovered: Observable<void> = this.recoveries;
@@ -45,17 +42,15 @@ export class Connectivity {
   reportAnswer(): void {
     this.answers++;
     if (untracked(this.reachable)) return;
-    clearTimeout(this.retry);
-    this.retryMs = FIRST_RETRY;
+    this.retries.cancel();
+    this.retries.reset();
     this.reachable.set(true);
     this.recoveries.next();
   }
 
   reportUnreachable(): void {
     this.reachable.set(false);
-    clearTimeout(this.retry);
-    this.retry = setTimeout(() => void this.check(), spread(this.retryMs));
-    this.retryMs = Math.min(this.retryMs * 1.5, LAST_RETRY);
+    this.retries.schedule(() => void this.check());
   }
 
   /** Something is slow or broke: asks the server whether it is there. */

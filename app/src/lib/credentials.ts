@@ -1,5 +1,6 @@
 import { computed, Injectable, signal } from '@angular/core';
 import type { Me } from '@core/types/api/account';
+import { worksDesk } from '@core/utils/roles';
 import { Subject } from 'rxjs';
 import { preferences } from './preferences';
 
@@ -20,7 +21,10 @@ export class Credentials {
   readonly token = computed(() => this.saved()?.token ?? null);
   readonly user = computed(() => this.saved()?.user ?? null);
   readonly isOrganiser = computed(() => this.user()?.role === 'organiser');
-  readonly worksDesk = computed(() => this.isOrganiser() || this.user()?.doorVolunteer === true);
+  readonly worksDesk = computed(() => {
+    const user = this.user();
+    return user !== null && worksDesk(user);
+  });
 
   /** The server no longer accepts the token. */
   readonly refused = new Subject<void>();

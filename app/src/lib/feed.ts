@@ -3,14 +3,11 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { SECOND } from '@core/types/limits';
 import type { Observable } from 'rxjs';
 import type { Loadable } from '../types/loadable';
-import { spread } from '../utils/delay';
 import { hasCode } from './api-error';
+import { Backoff } from './backoff';
 import { Connectivity } from './connectivity';
 import { loadState } from './load-state';
 import { Socket } from './socket';
-
-const FIRST_RETRY = 2 * SECOND;
-const LAST_RETRY = 20 * SECOND;
 
 export type Change<Value> = (value: Value) => Value;
 
@@ -42,8 +39,7 @@ export class Feed<Value> implements Loadable {
   private fetchAgain = false;
   /** Set while a fetch is under way. */
   private aside?: Change<Value>[];
-  private retry?: ReturnType<typeof setTimeout>;
-  private retryMs = FIRST_RETRY;
+  private readonly retries = new Backoff({ first: 2 * SECOND, last: 20 * SECOND });
 
   readonly value = this.current.asReadonly();
   readonly error = this.failure.asReadonly();
@@ -101,7 +97,7 @@ export class Feed<Value> implements Loadable {
     this.joined = false;
     this.aside = undefined;
     this.inStep = false;
-    clearTimeout(this.retry);
+    this.retries.cancel();
   }
 
   private async catchUp(): Promise<void> {
@@ -121,7 +117,7 @@ export class Feed<Value> implements Loadable {
       this.aside = undefined;
       this.inStep = this.joined;
       this.failure.set(undefined);
-      this.retryMs = FIRST_RETRY;
+      this.retries.reset();
       if (this.fetchAgain) this.refresh();
     } catch (error) {
       if (turn !== this.turn) return;
@@ -133,8 +129,7 @@ export class Feed<Value> implements Loadable {
   }
 
   private retryLater(): void {
-    this.retry = setTimeout(() => void this.reload(), spread(this.retryMs));
-    this.retryMs = Math.min(2 * this.retryMs, LAST_RETRY);
+    this.retries.schedule(() => void this.reload());
   }
 }
 

@@ -1,6 +1,6 @@
 import { SECOND } from '@core/types/limits';
 import { io, type Socket } from 'socket.io-client';
-import { spread } from '../utils/delay';
+import { spread } from './backoff';
 import { serverAddress } from './server-address';
 
 const RETRY_AFTER_REFUSAL = 5 * SECOND;

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { SECOND } from '@core/types/limits';
 import { auditTime, filter, interval, merge, type Observable, share } from 'rxjs';
-import { spread } from '../utils/delay';
+import { spread } from './backoff';
 import { Connectivity } from './connectivity';
 import { resumed } from './resumed';
 import { Socket } from './socket';

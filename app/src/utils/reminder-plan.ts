@@ -1,4 +1,5 @@
 import { DAY, REMINDER_LEAD } from '@core/types/limits';
+import { compareText } from '@core/utils/compare-text';
 import type { Alarm, Reminder } from '../types/reminder';
 
 /** iOS silently keeps 64. */
@@ -32,7 +33,7 @@ export function planAlarms(
   return Object.entries(sources)
     .flatMap(([source, reminders]) => reminders.map((reminder) => ({ ...reminder, source })))
     .filter(({ start }) => start > now && start - REMINDER_LEAD - now < horizon)
-    .sort((a, b) => a.start - b.start || (a.key < b.key ? -1 : 1))
+    .sort((a, b) => a.start - b.start || compareText(a.key, b.key))
     .slice(0, MOST_ALARMS)
     .map(({ key, start, ...content }) => {
       let id = idOf(key);

@@ -12,6 +12,12 @@ const offsetFormats = new Map<string, Intl.DateTimeFormat>();
 const offsets = new Map<string, number>();
 const OFFSETS_KEPT = 20_000;
 
+/** `+05:30`, `-0800` or `+02` in milliseconds. Text with no sign, such as `Z`, is 0. */
+export function parseOffset(text: string): number {
+  const [, sign, hours = 0, minutes = 0] = /^([+-])(\d\d):?(\d\d)?/.exec(text) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE;
+}
+
 /** Zones change offset on a quarter hour, so one look-up serves each; a programme needs thousands. */
 function offsetAt(at: number, zone: string): number {
   const key = `${zone} ${Math.floor(at / (15 * MINUTE))}`;
@@ -23,8 +29,7 @@ function offsetAt(at: number, zone: string): number {
     format = new Intl.DateTimeFormat('en-US', { timeZone: zone, timeZoneName: 'longOffset' });
     offsetFormats.set(zone, format);
   }
-  const [, sign, hours = 0, minutes = 0] = /GMT([+-])(\d+):(\d+)/.exec(format.format(at)) ?? [];
-  const offset = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE;
+  const offset = parseOffset(format.format(at).split('GMT')[1] ?? '');
   if (offsets.size >= OFFSETS_KEPT) offsets.clear();
   offsets.set(key, offset);
   return offset;

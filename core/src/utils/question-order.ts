@@ -1,8 +1,7 @@
 import type { Question } from '../types/api/questions';
+import { compareText } from './compare-text';
 
 type Ranked = Pick<Question, 'id' | 'upvoteCount' | 'createdAt'>;
-
-const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Most upvoted first, then oldest first. */
 export const byUpvotes = (a: Ranked, b: Ranked): number =>

@@ -1,6 +1,7 @@
 import type { Access } from '@core/types/endpoint';
 import { forbidden, Refusal } from '@core/types/errors';
 import { SIGN_IN } from '@core/types/limits';
+import { worksDesk } from '@core/utils/roles';
 import type { Actor } from '../types/actor';
 
 export const needsToken = (access: Access): boolean => access !== 'public' && access !== 'link';
@@ -13,7 +14,7 @@ export const notSignedIn = (): Refusal => new Refusal(401, 'unauthorized', 'Sign
 export function requireAccess(access: Access, actor: Actor | null): Actor {
   if (!actor) throw notSignedIn();
   if (access === 'organiser' && !isOrganiser(actor)) throw forbidden('Only organisers can do this.');
-  if (access === 'desk' && !isOrganiser(actor) && !actor.doorVolunteer) {
+  if (access === 'desk' && !worksDesk(actor)) {
     throw forbidden('Only organisers and door volunteers can do this.');
   }
   return actor;

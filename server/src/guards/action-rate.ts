@@ -3,7 +3,7 @@ import { MINUTE } from '@core/types/limits';
 import type { Actor } from '../types/actor';
 import { isOrganiser } from './access';
 
-export const ACTIONS_PER_MINUTE = 1200;
+const ACTIONS_PER_MINUTE = 1200;
 
 /** A ceiling on one person's writes and socket events on one node, far above what fingers manage. */
 export class ActionRate {

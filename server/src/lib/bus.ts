@@ -8,6 +8,8 @@ import { within } from './within';
 const CHANNEL = 'conference';
 /** PostgreSQL's limit on a notification, less a margin. */
 const LONGEST_BYTES = 7900;
+/** As many ids as fit in one signal. */
+export const IDS_PER_SIGNAL = 300;
 const RECONNECT_MILLISECONDS = 500;
 const HEARTBEAT_MILLISECONDS = 5000;
 

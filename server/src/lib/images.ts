@@ -5,8 +5,6 @@ import { SECOND } from '@core/types/limits';
 import type { EncodedImage, ImageOrder, ImageOutcome, ImageShape } from '../types/image';
 import { imageWorkerFile } from './package-files';
 
-export type { EncodedImage };
-
 /** An upload, or as a string an SVG that this program drew. */
 export type ImageSource = Buffer | string;
 

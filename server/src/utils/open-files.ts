@@ -1,4 +1,5 @@
-import { ok, warn, type Finding } from '../types/finding';
+import type { Finding } from '../types/finding';
+import { ok, warn } from './findings';
 
 /** Each person holds a socket, and in a vote an HTTP connection too. */
 const FILES_PER_PERSON = 2;

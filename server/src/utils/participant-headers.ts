@@ -1,7 +1,5 @@
 import type { ParticipantField } from '@core/types/participant-columns';
-import { headerKey, type HeaderSynonyms } from './read-table';
-
-const names = (list: string): string[] => list.split(', ');
+import { headerKey, type HeaderSynonyms, names } from './read-table';
 
 /** The attendee's own columns come before plainer ones, which a shop's export uses for the buyer. */
 export const PARTICIPANT_HEADERS: HeaderSynonyms<ParticipantField> = {

@@ -6,6 +6,9 @@ import { decodeText } from './decode-text';
 /** The headers that each field goes by, best first. */
 export type HeaderSynonyms<Field extends string> = Record<Field, readonly string[]>;
 
+/** A list of synonyms, written as one string to keep it short. */
+export const names = (list: string): string[] => list.split(', ');
+
 export interface HeadedTable<Field extends string> {
   header: TableRow;
   /** The index of each field's column. */

@@ -10,7 +10,7 @@ const WORDS = [
 const JSON_VALUES = [null, true, -1, 1e21, [], [null], {}, [[]], { en: null }, ...WORDS];
 
 /** Replaces, repeats or drops a word or a line, so that the file mostly still parses. */
-export function mutateText(dice: Dice, text: string) {
+function mutateText(dice: Dice, text: string) {
   const pieces = text.split(dice.chance(0.75) ? /\b/ : /(?<=\n)/);
   const words = pieces.flatMap((piece, index) => (/\w/.test(piece) ? index : []));
   const at = words.length > 0 ? dice.pick(words) : 0;
@@ -18,7 +18,7 @@ export function mutateText(dice: Dice, text: string) {
   return pieces.join('');
 }
 
-export function mutateJson(dice: Dice, value: any): unknown {
+function mutateJson(dice: Dice, value: any): unknown {
   const keys = value && typeof value === 'object' ? Object.keys(value) : [];
   if (keys.length === 0 || dice.chance(0.1)) {
     return typeof value === 'string' && dice.chance(0.5) ? mutateText(dice, value) : dice.pick(JSON_VALUES);
@@ -29,7 +29,7 @@ export function mutateJson(dice: Dice, value: any): unknown {
   });
 }
 
-export function mutateBytes(dice: Dice, original: Uint8Array) {
+function mutateBytes(dice: Dice, original: Uint8Array) {
   if (dice.chance(0.2)) return original.subarray(0, dice.below(original.length));
   const bytes = Uint8Array.from(original);
   // Headers hold the sizes, so half the changes fall there.

@@ -1,6 +1,7 @@
 import { computed, effect, inject, Injectable, untracked } from '@angular/core';
 import type { Room, SessionRow, Speaker } from '@core/types/api/agenda';
 import type { Collections } from '@core/types/collections';
+import { compareText } from '@core/utils/compare-text';
 import { foldText } from '@core/utils/fold-text';
 import type { Collection } from '../../lib/collection';
 import { CurrentForum } from '../../lib/current-forum';
@@ -11,8 +12,6 @@ import { trackColour } from '../../utils/session-labels';
 
 const LISTS = ['sessions', 'rooms', 'speakers'];
 const TEXTS = ['sessionTexts', 'speakerTexts'];
-
-const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** The programme as this device knows it. */
 @Injectable({ providedIn: 'root' })
@@ -42,8 +41,8 @@ export class Agenda {
         (a, b) =>
           a.start - b.start ||
           Number(b.type === 'keynote') - Number(a.type === 'keynote') ||
-          compare(roomOf(a), roomOf(b)) ||
-          compare(a.id, b.id),
+          compareText(roomOf(a), roomOf(b)) ||
+          compareText(a.id, b.id),
       );
   });
   /** In alphabetical order. */
@@ -51,7 +50,7 @@ export class Agenda {
     () =>
       [...new Set(this.source.rows().map(({ track }) => track))]
         .filter((track) => track !== null)
-        .sort((a, b) => compare(foldText(a), foldText(b))),
+        .sort((a, b) => compareText(foldText(a), foldText(b))),
     { equal: (a, b) => a.join('\n') === b.join('\n') },
   );
 

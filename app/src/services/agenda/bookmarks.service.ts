@@ -6,6 +6,7 @@ import { overlaps } from '@core/utils/intervals';
 import { filter, skip } from 'rxjs';
 import { Api } from '../../lib/api';
 import { ApiError } from '../../lib/api-error';
+import { spread } from '../../lib/backoff';
 import { CurrentForum } from '../../lib/current-forum';
 import { DeviceCache } from '../../lib/device-cache';
 import { savedResource } from '../../lib/resource';
@@ -14,7 +15,6 @@ import { Staleness } from '../../lib/staleness';
 import { Dialogs } from '../../lib/ui/dialogs';
 import type { BookmarkIntent, BookmarkQueue, Session } from '../../types/agenda';
 import { seenVersions, withIntent } from '../../utils/bookmark-queue';
-import { spread } from '../../utils/delay';
 import { Agenda } from './agenda.service';
 
 const QUEUE = 'bookmarks';

@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Speaker } from '@core/types/api/agenda';
+import { compareText } from '@core/utils/compare-text';
 import { foldText, searchWords } from '@core/utils/fold-text';
 import { Agenda } from './agenda.service';
 
@@ -9,7 +10,7 @@ export class SpeakerSearch {
   private readonly index = computed(() =>
     this.speakers()
       .map((speaker) => ({ speaker, text: foldText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
-      .sort((a, b) => (a.text < b.text ? -1 : 1)),
+      .sort((a, b) => compareText(a.text, b.text)),
   );
 
   /** By name or organisation, in alphabetical order. */

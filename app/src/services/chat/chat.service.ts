@@ -61,32 +61,20 @@ export class Chat {
   }
 
   async delete(room: LiveRoom, { id, text }: ChatMessage): Promise<void> {
-    const sure = await this.dialogs.confirm({
-      heading: 'Delete your message?',
-      text,
-      confirm: 'Delete',
-      danger: true,
-    });
-    if (!sure) return;
-    try {
+    const question = { heading: 'Delete your message?', text, confirm: 'Delete' };
+    await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /messages/:id', { params: { id } });
       room.apply(['chat:hidden', { sessionId: room.sessionId, messageIds: [id] }]);
       room.mine.confirm((mine) => ({
         ...mine,
         heldMessages: mine.heldMessages.filter((one) => one.id !== id),
       }));
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+    });
   }
 
   async report(room: LiveRoom, { id }: ChatMessage): Promise<void> {
-    try {
-      await this.api.call('POST /messages/:id/report', { params: { id } });
+    const sent = this.api.call('POST /messages/:id/report', { params: { id } });
+    if (await this.dialogs.attempt(sent, 'Reported to the moderators'))
       room.mine.confirm((mine) => ({ ...mine, reportedIds: [...mine.reportedIds, id] }));
-      this.dialogs.toast('Reported to the moderators');
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
   }
 }

@@ -1,32 +1,27 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { ParticipantImportOptions, ParticipantImportReport } from '@core/types/api/participant-import';
-import { MINUTE, SIZE_LIMITS } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits';
 import type { ParticipantField } from '@core/types/participant-columns';
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { Api } from '../../lib/api';
-import { ApiError, messageOf } from '../../lib/api-error';
+import { PreviewedImport, UPLOAD_SHARE } from '../../lib/previewed-import';
 import { Socket } from '../../lib/socket';
 
-/** The part of the progress bar that the upload fills. */
-const UPLOAD_SHARE = 25;
 const REMOVED_PER_REQUEST = DESK_LIMITS.removedAtOnce / 10;
 
-/** One list on its way from being chosen, through a preview, to being imported. */
+/** The import of a participant list, with the columns that the organiser chose. */
 @Injectable()
-export class ParticipantImport {
+export class ParticipantImport extends PreviewedImport<ParticipantImportReport> {
   private readonly api = inject(Api);
-  private request?: AbortController;
+  protected readonly noun = 'list';
   private columns: ParticipantImportOptions['columns'] = {};
 
-  readonly file = signal<File | undefined>(undefined);
-  readonly report = signal<ParticipantImportReport | undefined>(undefined);
   readonly stage = signal<'preview' | 'saving' | 'done'>('preview');
-  readonly progress = signal<{ label: string; percent: number } | undefined>(undefined);
-  readonly failure = signal<{ message: string; temporary: boolean } | undefined>(undefined);
   readonly confirmOrganisers = signal(false);
 
   constructor() {
+    super();
     inject(Socket)
       .on('participants:progress')
       .pipe(takeUntilDestroyed())
@@ -36,22 +31,6 @@ export class ParticipantImport {
         const percent = UPLOAD_SHARE + ((100 - UPLOAD_SHARE) * done) / total;
         this.progress.update((running) => running && { label, percent });
       });
-  }
-
-  async choose(file: File): Promise<void> {
-    this.clear();
-    this.file.set(file);
-    if (file.size > SIZE_LIMITS.importBytes) {
-      return this.failure.set({
-        message: `This file is larger than ${SIZE_LIMITS.importBytes / 2 ** 20} MB.`,
-        temporary: false,
-      });
-    }
-    // A copy, so that what is imported is what was previewed.
-    const bytes = await file.arrayBuffer().catch(() => undefined);
-    if (!bytes) return this.failure.set({ message: 'This file could not be opened.', temporary: false });
-    this.file.set(new File([bytes], file.name));
-    await this.preview();
   }
 
   chooseColumn(field: ParticipantField, column: number | null): Promise<void> {
@@ -81,51 +60,18 @@ export class ParticipantImport {
     }
   }
 
-  clear(): void {
-    this.request?.abort();
-    for (const state of [this.file, this.report, this.progress, this.failure]) state.set(undefined);
+  override clear(): void {
+    super.clear();
     this.columns = {};
     this.stage.set('preview');
     this.confirmOrganisers.set(false);
   }
 
-  private async send(dryRun: boolean): Promise<boolean> {
-    const file = this.file();
-    if (!file) return false;
-    this.request?.abort();
-    const { signal: cancelled } = (this.request = new AbortController());
-    const onProgress = (sent: number): void => {
-      const label = sent < 1 ? 'Sending the list' : 'Reading the list';
-      this.progress.update((running) =>
-        running && running.percent <= UPLOAD_SHARE ? { label, percent: sent * UPLOAD_SHARE } : running,
-      );
-    };
-    this.failure.set(undefined);
-    this.progress.set({ label: 'Sending the list', percent: 0 });
-    try {
-      const body = { columns: this.columns, confirmOrganisers: !dryRun && this.confirmOrganisers() };
-      const query = { dryRun: String(dryRun) };
-      this.report.set(
-        await this.api.call('POST /import/participants', {
-          file,
-          query,
-          body,
-          onProgress,
-          signal: cancelled,
-        }),
-      );
-      return true;
-    } catch (error) {
-      if (cancelled.aborted) return false;
-      // An older preview would not show what the chosen columns import.
-      if (dryRun) this.report.set(undefined);
-      this.failure.set({
-        message: messageOf(error),
-        temporary: error instanceof ApiError && error.temporary,
-      });
-      return false;
-    } finally {
-      if (!cancelled.aborted) this.progress.set(undefined);
-    }
+  private send(dryRun: boolean): Promise<boolean> {
+    const body = { columns: this.columns, confirmOrganisers: !dryRun && this.confirmOrganisers() };
+    const query = { dryRun: String(dryRun) };
+    return this.upload(dryRun, (upload) =>
+      this.api.call('POST /import/participants', { ...upload, query, body }),
+    );
   }
 }

@@ -75,17 +75,13 @@ export class MyBadgeComponent {
   protected readonly badge = savedResource('badge', () => this.api.call('GET /me/badge'));
 
   protected async renew(): Promise<void> {
-    const sure = await this.dialogs.confirm({
+    const question = {
       heading: 'Replace your badge’s code?',
       text: 'Copies of the old one stop working. If you are hidden, those who only scanned it lose sight of your profile. Your connections stay.',
       confirm: 'Replace',
-    });
-    if (!sure) return;
-    try {
-      this.badge.set(await this.api.call('POST /me/badge/renew'));
-      this.dialogs.toast('Your badge has a new code');
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+      danger: false,
+    };
+    const replace = async (): Promise<void> => this.badge.set(await this.api.call('POST /me/badge/renew'));
+    await this.dialogs.attemptIfSure(question, replace, 'Your badge has a new code');
   }
 }

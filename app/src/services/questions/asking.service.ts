@@ -22,19 +22,11 @@ export class Asking {
   }
 
   async withdraw(room: LiveRoom, { id, text }: Question): Promise<void> {
-    const sure = await this.dialogs.confirm({
-      heading: 'Delete your question?',
-      text,
-      confirm: 'Delete',
-      danger: true,
-    });
-    if (!sure) return;
-    try {
+    const question = { heading: 'Delete your question?', text, confirm: 'Delete' };
+    await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /questions/:id', { params: { id } });
       room.mine.confirm((mine) => ({ ...mine, questions: mine.questions.filter((one) => one.id !== id) }));
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+    });
   }
 
   upvoted(room: LiveRoom, id: string): boolean {

@@ -107,15 +107,15 @@ export const sessionPatch = z
   .partial();
 export type SessionPatch = z.output<typeof sessionPatch>;
 
-export const sessionInput = sessionPatch.required({ title: true, type: true, start: true, end: true });
+const sessionInput = sessionPatch.required({ title: true, type: true, start: true, end: true });
 
 const fraction = z.number().min(0).max(1).nullable();
-export const roomPatch = z
+const roomPatch = z
   .object({ name: requiredText(TEXT_LIMITS.roomName), floorId: id.nullable(), x: fraction, y: fraction })
   .partial();
 export const roomInput = roomPatch.required({ name: true });
 
-export const speakerPatch = z
+const speakerPatch = z
   .object({
     name: requiredText(TEXT_LIMITS.name),
     title: clearableText(TEXT_LIMITS.jobTitle),

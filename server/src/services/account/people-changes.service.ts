@@ -1,4 +1,4 @@
-import { topic } from '../../lib/bus';
+import { IDS_PER_SIGNAL, topic } from '../../lib/bus';
 import type { Context } from '../../lib/context';
 import type { ChangedPeople } from '../../lib/feature-shape';
 import type { Tx } from '../../types/database';
@@ -7,9 +7,6 @@ import { selectUserIds } from './users.queries';
 
 /** The ids of users whose profile, role, standing or tokens changed, or who are gone. */
 export const usersChanged = topic<string[]>('users-changed');
-
-/** As many ids as fit one signal. */
-const IDS_PER_SIGNAL = 300;
 
 export async function announcePeople(ctx: Context, tx: Tx, people: ChangedPeople): Promise<void> {
   for (const feature of ctx.features) await feature.onPeopleChanged?.(ctx, tx, people);

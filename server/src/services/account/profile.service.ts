@@ -4,11 +4,10 @@ import { HOUR } from '@core/types/limits';
 import { notSignedIn } from '../../guards/access';
 import type { Context } from '../../lib/context';
 import { count, type Rate } from '../../lib/db/rate-counters';
-import { encodeImage } from '../../lib/images';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { toBit } from '../../utils/bits';
-import { deleteImage, storeImage } from '../images/images.service';
+import { deleteImage, encodePortrait, storeImage } from '../images/images.service';
 import { announcePeople } from './people-changes.service';
 import { deleteLinks } from './tokens.queries';
 import { deleteUser, selectMe, updateUser } from './users.queries';
@@ -49,7 +48,7 @@ export function changeProfile(
 export async function replacePhoto(ctx: Context, actor: Actor, bytes: Buffer | null): Promise<Me> {
   const wait = bytes && (await ctx.write((tx) => count(tx, `photos:${actor.id}`, PHOTOS, ctx.clock.now())));
   if (wait) throw tooSoon('That was many photos. Try again later.', wait);
-  const image = bytes && (await encodeImage(bytes, { maxEdge: 384, square: true }));
+  const image = bytes && (await encodePortrait(bytes));
   return ctx.write(async (tx) => {
     await deleteImage(tx, (await updateUser(tx, actor.id, {}))?.photoId ?? null);
     if (image) await updateUser(tx, actor.id, { photoId: await storeImage(tx, image) });

@@ -1,6 +1,6 @@
 import { AGENDA_LIMITS } from '@core/types/agenda-limits';
 import { invalid, notFound } from '@core/types/errors';
-import { topic } from '../../lib/bus';
+import { IDS_PER_SIGNAL, topic } from '../../lib/bus';
 import type { Context } from '../../lib/context';
 import type { SessionChanges, SessionRevision, StoredSession } from '../../types/agenda';
 import type { Tx } from '../../types/database';
@@ -24,9 +24,6 @@ import { countSpeakers } from './speakers.queries';
 
 /** The ids of sessions that were added, changed or deleted. */
 export const sessionsChanged = topic<string[]>('sessions-changed');
-
-/** As many ids as fit one signal. */
-const IDS_PER_SIGNAL = 300;
 
 export interface ChangedSessions {
   created: StoredSession[];

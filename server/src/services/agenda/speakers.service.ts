@@ -2,14 +2,13 @@ import type { Speaker, SpeakerRecord } from '@core/types/api/agenda';
 import { invalid, notFound } from '@core/types/errors';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
-import { encodeImage } from '../../lib/images';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { NamedChanges, StoredSpeaker } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/patches';
 import { peopleChanged } from '../account/people-changes.service';
-import { deleteImage, imageUrl, storeImage } from '../images/images.service';
+import { deleteImage, encodePortrait, imageUrl, storeImage } from '../images/images.service';
 import { endDeskSignIns } from '../participants/list-changes.service';
 import { recordChanges } from '../sync/changes.service';
 import { lockAgenda, seesAgenda } from './agenda-access.service';
@@ -119,7 +118,7 @@ export async function replaceSpeakerPhoto(
   id: string,
   bytes: Buffer | null,
 ): Promise<SpeakerRecord> {
-  const image = bytes && (await encodeImage(bytes, { maxEdge: 384, square: true }));
+  const image = bytes && (await encodePortrait(bytes));
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     const { photoId } = await storedSpeaker(tx, id);

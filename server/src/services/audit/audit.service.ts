@@ -2,6 +2,7 @@ import type { Context } from '../../lib/context';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
+import { insertAction } from './audit.queries';
 
 /** Adds to the log that organisers read. `action` is a stable code; `detail` is a sentence for people. */
 export async function recordAction(
@@ -11,8 +12,5 @@ export async function recordAction(
   action: string,
   detail: string,
 ): Promise<void> {
-  await tx
-    .insertInto('auditLog')
-    .values({ id: newId(), at: ctx.clock.now(), actorEmail: actor.email, action, detail })
-    .execute();
+  await insertAction(tx, { id: newId(), at: ctx.clock.now(), actorEmail: actor.email, action, detail });
 }

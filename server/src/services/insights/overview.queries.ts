@@ -1,4 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { compareText } from '@core/utils/compare-text';
 import type { Db, Tables } from '../../types/database';
 import { QUARTER } from '../../utils/sign-in-series';
 
@@ -84,7 +85,7 @@ export async function rank<Row extends SessionCount>(
   counts: Row[],
 ): Promise<(Row & { title: string })[]> {
   const top = counts
-    .toSorted((a, b) => b.count - a.count || (a.sessionId < b.sessionId ? -1 : 1))
+    .toSorted((a, b) => b.count - a.count || compareText(a.sessionId, b.sessionId))
     .slice(0, RANKED);
   if (top.length === 0) return [];
   const sessions = await db

@@ -1,7 +1,7 @@
 import type { RoomSettings } from '@core/types/api/live';
 import { notFound } from '@core/types/errors';
 import { moderates, requireModerator } from '../../guards/live-session';
-import { topic } from '../../lib/bus';
+import { IDS_PER_SIGNAL, topic } from '../../lib/bus';
 import { perContext, type Context } from '../../lib/context';
 import { SharedReads } from '../../lib/shared-reads';
 import type { Actor } from '../../types/actor';
@@ -20,8 +20,6 @@ export { upsertRoom as lockRoom } from './live.queries';
 /** Holds ids only. Each node reads the rows itself, so all send their clients what the database holds. */
 export const roomChanged = topic<{ sessionId: string; changes: RoomChanges }>('room-changed');
 export const moderatorsChanged = topic('moderators-changed');
-
-const IDS_PER_SIGNAL = 300;
 
 export const listenersRoom = (sessionId: string): string => `live:${sessionId}`;
 

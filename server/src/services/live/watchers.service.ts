@@ -1,6 +1,6 @@
 import { SECOND } from '@core/types/limits';
 import { moderates } from '../../guards/live-session';
-import { signalsLost, topic } from '../../lib/bus';
+import { IDS_PER_SIGNAL, signalsLost, topic } from '../../lib/bus';
 import { perContext, repeat, type Context } from '../../lib/context';
 import { newId } from '../../lib/ids';
 import { Pacer } from '../../lib/pacer';
@@ -12,7 +12,6 @@ import { moderatedSession, moderatorsOf, onModeratorsChanged, roomChanged } from
 const HEARTBEAT = 10 * SECOND;
 /** A node that is silent this long has died, and its watchers with it. */
 const SILENCE = 2.5 * HEARTBEAT;
-const IDS_PER_SIGNAL = 300;
 
 export const QUEUE_ROOM = 'queue';
 const DESK = 'desk:';

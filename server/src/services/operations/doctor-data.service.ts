@@ -4,7 +4,8 @@ import { MINUTE } from '@core/types/limits';
 import { appliedMigrations } from '../../lib/db/open-store';
 import { CONNECTIONS_PER_NODE } from '../../lib/db/postgres';
 import type { Db, Migration } from '../../types/database';
-import { fail, ok, warn, type Finding } from '../../types/finding';
+import type { Finding } from '../../types/finding';
+import { fail, ok, warn } from '../../utils/findings';
 import type { Settings } from '../../types/settings';
 import {
   checkSqliteFile,

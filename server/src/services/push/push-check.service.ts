@@ -1,6 +1,7 @@
 import { OneSignal } from '../../lib/onesignal';
 import { PermanentFailure } from '../../lib/outbox/job';
-import { fail, ok, type Finding } from '../../types/finding';
+import type { Finding } from '../../types/finding';
+import { fail, ok } from '../../utils/findings';
 import type { Settings } from '../../types/settings';
 
 async function checkOneSignal({ oneSignal, pushTimeout }: Settings): Promise<Finding> {

@@ -15,12 +15,6 @@ function speakerOf(person: unknown): RawSpeaker {
 
 function entryOf(event: JsonObject, room: string, day: FrabDay, times: TimeReader): RawEntry {
   const field = (...names: string[]): string => fieldOf(event, ...names);
-  const fields = {
-    date: field('date'),
-    start: field('start'),
-    duration: field('duration'),
-    end: field('end'),
-  };
   return {
     id: field('guid', 'id'),
     title: field('title'),
@@ -29,7 +23,7 @@ function entryOf(event: JsonObject, room: string, day: FrabDay, times: TimeReade
     track: field('track'),
     room: field('room') || room,
     speakers: listOf(event['persons']).map(speakerOf),
-    timing: frabTiming(fields, day, times),
+    timing: frabTiming(field, day, times),
   };
 }
 

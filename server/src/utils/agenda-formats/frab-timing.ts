@@ -4,7 +4,7 @@ import type { Timing } from '../../types/programme-file';
 import { isRealDate, type TimeReader, unreadable } from './time-reader';
 
 /** The time fields of an event in frab's XML or JSON; any may be empty. */
-export interface FrabTimes {
+interface FrabTimes {
   date: string;
   start: string;
   duration: string;
@@ -40,7 +40,17 @@ function durationMinutes({ duration, date }: FrabTimes): number {
   return countsDays ? (Number(first) * 24 + Number(second)) * 60 + Number(third) : minutes;
 }
 
-export function frabTiming(fields: FrabTimes, day: FrabDay, times: TimeReader): Timing {
+export function frabTiming(
+  field: (name: keyof FrabTimes) => string,
+  day: FrabDay,
+  times: TimeReader,
+): Timing {
+  const fields = {
+    date: field('date'),
+    start: field('start'),
+    duration: field('duration'),
+    end: field('end'),
+  };
   const startText = startStamp(fields, day);
   if (!fields.duration && fields.end) {
     if (hasDateAndTime(fields.end)) return times.between(startText, fields.end, day.zone);

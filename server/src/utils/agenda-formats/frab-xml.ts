@@ -62,12 +62,6 @@ export function readFrabXml(xml: string, times: TimeReader): RawProgramme {
 
   const entries = placedEvents(schedule).map(({ event, day, room }): RawEntry => {
     const field = (name: string): string => textIn(event, name);
-    const fields = {
-      date: field('date'),
-      start: field('start'),
-      duration: field('duration'),
-      end: field('end'),
-    };
     return {
       id: event.attributes['guid'] || event.attributes['id'] || '',
       title: field('title'),
@@ -78,7 +72,7 @@ export function readFrabXml(xml: string, times: TimeReader): RawProgramme {
       speakers: childrenOf(childOf(event, 'persons'), 'person').map(
         (person) => listed.get(personId(person)) ?? speakerOf(xml, person),
       ),
-      timing: frabTiming(fields, dayOf(day), times),
+      timing: frabTiming(field, dayOf(day), times),
     };
   });
 

@@ -1,7 +1,5 @@
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
-import { findTable, type HeadedTable, headerKey, type HeaderSynonyms, rowsUnder } from '../read-table';
-
-const names = (list: string): string[] => list.split(', ');
+import { findTable, type HeadedTable, headerKey, type HeaderSynonyms, names, rowsUnder } from '../read-table';
 
 /** Ours first, then Sched's, pretalx's and Sessionize's, then what people type. A column goes to the first field that names it. */
 const SYNONYMS = {

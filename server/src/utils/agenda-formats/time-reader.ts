@@ -1,6 +1,5 @@
 import { IANAZone } from 'luxon';
-import { MINUTE } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
+import { parseOffset, toIso } from '@core/utils/forum-time';
 import { zonedInstant } from '@core/utils/zoned-instant';
 import type { Timing } from '../../types/programme-file';
 
@@ -11,11 +10,6 @@ const STAMP =
 export function isRealDate(date: string): boolean {
   const midnight = Date.parse(`${date}T00:00Z`);
   return !Number.isNaN(midnight) && toIso(midnight).startsWith(date);
-}
-
-function offsetMinutes(offset: string): number {
-  const [, sign, hours = 0, minutes = 0] = /^([+-])(\d\d):?(\d\d)?$/.exec(offset) ?? [];
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
 /** Quotes a value from the file in a message, briefly. */
@@ -46,7 +40,7 @@ export class TimeReader {
     const [, date = '', hours = '', minutes = '', seconds = '00', offset] = STAMP.exec(text) ?? [];
     if (!isRealDate(date)) return NaN;
     const time = `${hours.padStart(2, '0')}:${minutes}:${seconds}`;
-    if (offset) return Date.parse(`${date}T${time}Z`) - offsetMinutes(offset) * MINUTE;
+    if (offset) return Date.parse(`${date}T${time}Z`) - parseOffset(offset);
 
     this.assumedForumZone ||= !zone;
     const key = `${date} ${time} ${zone}`;
