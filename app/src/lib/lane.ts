@@ -1,6 +1,6 @@
 import type { CollectionDelta } from '@core/types/api/sync';
 import { MINUTE } from '@core/types/limits';
-import { delay } from '../utils/delay';
+import { delay } from './delay';
 import type { Api } from './api';
 import { ApiError, hasCode } from './api-error';
 import type { Collection } from './collection';

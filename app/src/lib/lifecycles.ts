@@ -1,7 +1,7 @@
 import { ErrorHandler, inject, Injectable, Injector, runInInjectionContext, type Type } from '@angular/core';
 import { SECOND } from '@core/types/limits';
 import type { Lifecycle } from '../types/feature';
-import { delay } from '../utils/delay';
+import { delay } from './delay';
 import { FEATURES } from './features';
 import { LazyCode } from './lazy-code';
 

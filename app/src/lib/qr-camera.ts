@@ -1,5 +1,5 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
-import { delay } from '../utils/delay';
+import { delay } from './delay';
 
 const BETWEEN_FRAMES = 150;
 

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
 import type { CollectionName, Collections } from '@core/types/collections';
-import { delay } from '../utils/delay';
+import { delay } from './delay';
 import { Api } from './api';
 import { Collection, type SavedCollection } from './collection';
 import { Connectivity } from './connectivity';

@@ -16,7 +16,7 @@ import { Navigation } from '../../lib/navigation';
 import type { CameraTrouble } from '../../lib/qr-camera';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { badgeCodeIn } from '../../utils/badge-code';
-import { delay } from '../../utils/delay';
+import { delay } from '../../lib/delay';
 
 const AFTER_REFUSAL = 2 * SECOND;
 

@@ -10,7 +10,7 @@ import { FirstScreen } from '../../lib/first-screen';
 import { LazyCode } from '../../lib/lazy-code';
 import { Lifecycles } from '../../lib/lifecycles';
 import { Sync } from '../../lib/sync';
-import { delay } from '../../utils/delay';
+import { delay } from '../../lib/delay';
 import { Account } from '../account/account.service';
 
 /** Time for the first rows to be drawn before background work begins. */
