@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 import { htmlToText, looksLikeHtml } from './html-to-text';
+import { singleSpaced } from './single-spaced';
 
 /** Without control characters and broken surrogates, which PostgreSQL refuses, and with one kind of line break. */
 const storable = (text: string): string =>
@@ -13,7 +14,7 @@ const storable = (text: string): string =>
 const LONGEST_SOURCE = { line: 5000, text: 500_000 };
 
 export const oneLine = (text: string): string =>
-  storable(text.trimStart().slice(0, LONGEST_SOURCE.line)).replace(/\s+/g, ' ').trim();
+  singleSpaced(storable(text.trimStart().slice(0, LONGEST_SOURCE.line))).trim();
 
 /** At most `max` UTF-16 units, ending in an ellipsis where something was left out. */
 export const shortened = (text: string, max: number): string =>
@@ -26,8 +27,7 @@ export const shortened = (text: string, max: number): string =>
 
 /** Markdown that the app does not draw becomes the nearest thing that it does. */
 const simplifyLine = (line: string): string =>
-  line
-    .replace(/\s+/g, ' ')
+  singleSpaced(line)
     .trim()
     .replace(/^([-*_=])(?: ?\1){2,}$|^-$/, '')
     .replace(/^#{1,6} /, '')

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/agenda-import-limits';
 import { badFile } from '@core/types/errors';
+import { singleSpaced } from './single-spaced';
 
 const words = (list: string): Set<string> => new Set(list.split(' '));
 const PARAGRAPHS = words('p div h1 h2 h3 h4 h5 h6 blockquote pre table section article figure dl hr center');
@@ -29,7 +30,7 @@ function linkText(label: string, href: string | undefined, baseUrl: string | und
   const url = href && !href.startsWith('#') && URL.canParse(href, base) ? new URL(href, base) : undefined;
   if (!url || !/^https?:$/.test(url.protocol)) return label;
   const address = url.href.replaceAll('(', '%28').replaceAll(')', '%29');
-  const name = label.replace(/\s+/g, ' ').replaceAll('[', '(').replaceAll(']', ')').trim();
+  const name = singleSpaced(label).replaceAll('[', '(').replaceAll(']', ')').trim();
   const link = !name || name === href || name === url.href ? address : `[${name}](${address})`;
   return `${/^\s/.test(label) ? ' ' : ''}${link}${/\s$/.test(label) ? ' ' : ''}`;
 }
@@ -81,7 +82,7 @@ export function htmlToText(html: string, baseUrl?: string): string {
       if (within.hidden) return;
       // Converted Markdown often leaves its lists as lines inside one paragraph.
       const flows = within.item || (within.block && !within.pre && !/\n ?(?:[-*•]|\d\d?\.) /.test(text));
-      if (flows) out.push(text.replace(/\s+/g, ' '));
+      if (flows) out.push(singleSpaced(text));
       else out.push(afterBreak ? text.replace(/^ ?\n/, '') : text);
       afterBreak = false;
     },
