@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Tables, Tx } from '../../types/database';
+import type { Db, Tables, Tx } from '../../types/database';
 import { asTransaction, runAfterCommit, type Store } from './store';
 
 const DEADLOCK = '40P01';
@@ -24,6 +24,14 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 async function endPool(pool: pg.Pool): Promise<void> {
   while (pool.waitingCount > 0) await sleep(5);
   await pool.end();
+}
+
+async function scrub(db: Db): Promise<void> {
+  await sql`delete from socket_io_attachments`.execute(db);
+  const { rows } = await sql<{
+    name: string;
+  }>`select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
+  await sql`vacuum full ${sql.join(rows.map(({ name }) => sql.id(name)))}`.execute(db);
 }
 
 export function openPostgres(connectionString: string, report: (error: unknown) => void): Store {
@@ -61,6 +69,8 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     db: reader,
     scans: reader,
     write: (work) => write(work),
+    longWrite: (work) => write(work),
+    scrub: () => scrub(reader),
     pool: pools.signals,
     async close() {
       await Promise.all(Object.values(pools).map(endPool));

@@ -1,8 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Db, Tables, Tx } from '../../types/database';
 import { SqliteThread } from './sqlite-thread';
 import { asTransaction, runAfterCommit, type Store } from './store';
@@ -14,6 +15,9 @@ const GROUP_MILLISECONDS = 20;
 const GATHER_MILLISECONDS = 10;
 const QUIET_TURNS = 8;
 const LONGEST_CACHED_STATEMENT = 2000;
+const WRITER_PRAGMAS = ['synchronous = full', 'foreign_keys = on'];
+/** A long write comes back to pages all over the file. The memory is freed with its thread. */
+const LONG_WRITE_CACHE_KILOBYTES = 128_000;
 
 interface Waiting {
   work(tx: Tx): Promise<unknown>;
@@ -40,6 +44,8 @@ function queryBuilder(connection: Sqlite.Database): Db {
  * Each runs alone under its own savepoint, and none is answered before the commit.
  */
 class GroupWriter {
+  /** Runs between two groups and keeps the next waiting, so that another connection can write. */
+  readonly inTurn = pLimit(1);
   private readonly queue: Waiting[] = [];
   private readonly db: Db;
   private draining: Promise<void> | null = null;
@@ -60,13 +66,13 @@ class GroupWriter {
 
   async close(): Promise<void> {
     await this.draining;
-    this.connection.close();
+    await this.inTurn(() => this.connection.close());
   }
 
   private async drain(): Promise<void> {
     do {
       await this.gather();
-      await this.commitGroup();
+      await this.inTurn(() => this.commitGroup());
     } while (this.queue.length > 0);
     this.draining = null;
   }
@@ -125,10 +131,10 @@ class GroupWriter {
   }
 }
 
-function onThread(file: string): Db {
+function onThread(file: string, role: 'reader' | 'writer'): Db {
   return new Kysely<Tables>({
     dialect: {
-      createDriver: () => new SqliteThread(file),
+      createDriver: () => new SqliteThread(file, role),
       createAdapter: () => new SqliteAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
@@ -136,21 +142,48 @@ function onThread(file: string): Db {
   });
 }
 
+/** Lends a connection on a thread of its own. Ending the thread rolls back whatever `work` left open. */
+async function writeOnThread<T>(file: string, writer: GroupWriter, work: (db: Db) => Promise<T>): Promise<T> {
+  const db = onThread(file, 'writer');
+  try {
+    for (const pragma of [...WRITER_PRAGMAS, `cache_size = -${LONG_WRITE_CACHE_KILOBYTES}`])
+      await sql.raw(`pragma ${pragma}`).execute(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return writer.inTurn(() => work(db).finally(() => db.destroy()));
+}
+
 export function openSqlite(dataDir: string, report: (error: unknown) => void): Store {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, SQLITE_FILE);
   const writing = new Sqlite(file);
-  writing.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  for (const pragma of ['journal_mode = wal', ...WRITER_PRAGMAS]) writing.pragma(pragma);
   // A hall rewrites the same pages, which a longer log copies back once. Savepoints keep theirs in memory.
   writing.exec('pragma wal_autocheckpoint = 4000; pragma temp_store = memory');
   const writer = new GroupWriter(writing, report);
   const reading = new Sqlite(file, { readonly: true });
-  const scans = onThread(file);
+  const scans = onThread(file, 'reader');
   return {
     dialect: 'sqlite',
     db: queryBuilder(reading),
     scans,
     write: (work) => writer.write(work),
+    longWrite: (work) =>
+      writeOnThread(file, writer, async (db) => {
+        const { tx, actions } = asTransaction(db.withoutPlugins());
+        await sql`begin immediate`.execute(db);
+        const result = await work(tx);
+        await sql`commit`.execute(db);
+        runAfterCommit(actions, report);
+        return result;
+      }),
+    scrub: () =>
+      writeOnThread(file, writer, async (db) => {
+        await sql`vacuum`.execute(db);
+        await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      }),
     pool: null,
     async close() {
       await scans.destroy();

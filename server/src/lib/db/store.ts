@@ -8,6 +8,10 @@ export interface Store {
   /** For reads of whole tables: slower to begin than `db`, but they never hold the event loop. */
   scans: Db;
   write: Write;
+  /** For a write that takes seconds. On SQLite other writes wait for it, but reads and the event loop do not. */
+  longWrite: Write;
+  /** Rewrites the database's files, in which deleted rows otherwise stay readable. Writes wait meanwhile. */
+  scrub(): Promise<void>;
   /** PostgreSQL's connections for listening and notifying. */
   pool: pg.Pool | null;
   close(): Promise<void>;

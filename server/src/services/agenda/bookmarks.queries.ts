@@ -65,6 +65,15 @@ export async function selectBookmarkers(db: Db, sessionIds: string[]): Promise<M
   return bookmarkers;
 }
 
+export async function countBookmarkers(db: Db, sessionId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('bookmarks')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Call before the sessions are deleted. */
 export async function insertLostBookmarks(tx: Tx, sessionIds: string[]): Promise<void> {
   await inChunks(sessionIds, (chunk) =>

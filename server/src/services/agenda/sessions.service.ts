@@ -12,6 +12,7 @@ import { toSessionRow } from '../../utils/session-versions';
 import { recordAction } from '../audit/audit.service';
 import { revisionOf } from '../sync/changes.service';
 import { seesAgenda } from './agenda-access.service';
+import { countBookmarkers } from './bookmarks.queries';
 import { changeSessions } from './session-changes.service';
 import { selectListedSessions, selectSessions } from './sessions.queries';
 
@@ -85,8 +86,12 @@ export function editSession(ctx: Context, id: string, patch: SessionPatch): Prom
   });
 }
 
-export function deleteSession(ctx: Context, actor: Actor, id: string): Promise<void> {
-  return ctx.write(async (tx) => {
+/** From this many bookmarks, a session and the votes and messages that go with it are slow to delete. */
+export const FULL_HALL = 2000;
+
+export async function deleteSession(ctx: Context, actor: Actor, id: string): Promise<void> {
+  const write = (await countBookmarkers(ctx.db, id)) >= FULL_HALL ? ctx.store.longWrite : ctx.write;
+  return write(async (tx) => {
     const { removed } = await changeSessions(ctx, tx, { remove: [id] });
     await recordAction(ctx, tx, actor, 'session.deleted', `Deleted the session "${removed[0]?.title}".`);
   });

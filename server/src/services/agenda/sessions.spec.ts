@@ -2,9 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { AGENDA_LIMITS } from '@core/types/agenda-limits';
 import { HOUR, MINUTE } from '@core/types/limits';
 import { addSession, editSession, star } from '../../../../test/support/agenda';
-import { useForum } from '../../../../test/support/use-forum';
+import { ownForum, useForum } from '../../../../test/support/use-forum';
 import { newId } from '../../lib/ids';
+import { insertBookmarks } from './bookmarks.queries';
 import { changeSessions } from './session-changes.service';
+import { FULL_HALL } from './sessions.service';
 
 const later = (time: string, by = HOUR) => new Date(Date.parse(time) + by).toISOString();
 
@@ -127,6 +129,27 @@ describe('sessions', () => {
     ]);
     await fan.call('DELETE /lost-bookmarks');
     expect(await fan.call('GET /lost-bookmarks')).toEqual([]);
+  });
+
+  it('deletes a session that a full hall has starred as it does any other', async () => {
+    const own = await ownForum();
+    const fans = await own.addPeople(FULL_HALL);
+    const session = await addSession(own, 'Keynote');
+    const starred = { sessionId: session.id, createdAt: 0, seenVersion: 0 };
+    await own.ctx.write((tx) =>
+      insertBookmarks(
+        tx,
+        fans.map(({ id }) => ({ ...starred, userId: id })),
+      ),
+    );
+    const socket = await fans[0]!.connect();
+
+    await own.organiser.call('DELETE /sessions/:id', byId(session));
+
+    await expect.poll(() => socket.events('session:changed')).toMatchObject([{ removed: [session.id] }]);
+    expect(await fans.at(-1)!.call('GET /bookmarks')).toEqual([]);
+    expect(await fans.at(-1)!.call('GET /lost-bookmarks')).toMatchObject([{ title: 'Keynote' }]);
+    expect(await own.organiser.refusal('DELETE /sessions/:id', byId(session))).toEqual([404, 'not_found']);
   });
 
   it('hides a held-back agenda from participants on every route, event and push', async () => {

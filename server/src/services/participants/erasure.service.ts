@@ -4,7 +4,6 @@ import { countOf } from '@core/utils/count-of';
 import { toIso } from '@core/utils/forum-time';
 import { isForumOver, requireErasureAllowed } from '../../guards/erasure-allowed';
 import type { Context } from '../../lib/context';
-import { scrubDeletedRows } from '../../lib/db/scrub';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { announcePeople } from '../account/people-changes.service';
@@ -20,7 +19,7 @@ import {
   forgetImportedSpeakers,
   selectEveryone,
 } from './erasure.queries';
-import { changeList } from './list-changes.service';
+import { lockList } from './list-changes.service';
 import { insertRegistrant } from './registrants.queries';
 
 export async function getErasureStatus(ctx: Context, actor: Actor): Promise<ErasureStatus> {
@@ -45,7 +44,8 @@ export async function erasePersonalData(
   { forumName, keepSpeakers = false }: ErasureRequest,
 ): Promise<void> {
   requireErasureAllowed(actor, await getForum(ctx), forumName, ctx.clock.now());
-  await changeList(ctx, async (tx) => {
+  await ctx.store.longWrite(async (tx) => {
+    await lockList(tx);
     const everyone = await selectEveryone(tx);
     // First, since the features below queue requests for vendors to forget people too.
     await deleteOutgoing(tx);
@@ -63,5 +63,5 @@ export async function erasePersonalData(
     );
   });
   // The erasure stands by now, also if a running backup keeps the files from being rewritten.
-  await scrubDeletedRows(ctx.store, ctx.settings.dataDir).catch(ctx.report);
+  await ctx.store.scrub().catch(ctx.report);
 }

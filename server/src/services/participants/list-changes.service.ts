@@ -15,12 +15,12 @@ import {
 } from './registrants.queries';
 import { hasUnindexed, indexSome } from './search-index.queries';
 
-const LIST_LOCK = 'participant-list';
-
 /** Changes to the list run one after another on all nodes, so that checks such as "another organiser is left" hold. */
+export const lockList = (tx: Tx): Promise<void> => takeLock(tx, 'participant-list');
+
 export const changeList = <T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> =>
   ctx.write(async (tx) => {
-    await takeLock(tx, LIST_LOCK);
+    await lockList(tx);
     return work(tx);
   });
 
@@ -38,7 +38,7 @@ export function changePerson<T>(
 
 /** Refuses to let the last organiser go, and holds the list still until `tx` ends. */
 export async function requireMayLeave(tx: Tx, email: string): Promise<void> {
-  await takeLock(tx, LIST_LOCK);
+  await lockList(tx);
   requireAnotherOrganiser(await selectActiveOrganisers(tx), email);
 }
 
