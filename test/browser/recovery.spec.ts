@@ -150,3 +150,16 @@ test('a sheet whose code arrives late does not stay open over another screen', a
   expect(await dismissed).toBe(true);
   await expect(page.locator('ion-modal')).toHaveCount(0);
 });
+
+test('My agenda does not call itself empty while the bookmarks cannot be loaded', async ({ forum, open }) => {
+  const person = await forum.addPerson();
+  await star(person, await addSession(forum, 'Starred elsewhere', { from: 0 }));
+  const page = await open(person, '/agenda?mine=1', {
+    prepare: (page) => page.route('**/api/bookmarks', (route) => route.fulfill({ status: 500 })),
+  });
+  await expect(page.getByText("Couldn't load — retry")).toBeVisible();
+  await expect(page.getByText('Nothing starred')).toHaveCount(0);
+  await page.unrouteAll();
+  await resume(page);
+  await expect(starOf(page, 'Starred elsewhere')).toBeVisible();
+});

@@ -21,6 +21,11 @@ export class DayPlan {
     planOf(this.bookmarks.sessions(), this.talks(), this.meetings.accepted()),
   );
 
+  /** A list that has not been loaded on this device, without which an empty plan proves nothing. */
+  readonly missing = computed(() =>
+    [this.bookmarks.source, this.meetings.source].find((source) => source.state() !== 'ready'),
+  );
+
   /** A sentence on what a meeting at this time would run into, leaving out the entries with these keys. */
   hintFor(span: Interval, ...apartFrom: (string | null | undefined)[]): string | undefined {
     const [first, ...more] = this.entries().filter(

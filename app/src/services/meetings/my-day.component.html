@@ -1,4 +1,6 @@
-@if (planned()) {
+@if (awaited(); as source) {
+  <app-load-state offlineText="Your agenda has not been saved on this device yet." [source]="source" />
+} @else if (planned()) {
   <app-virtual-list [items]="items()" [jump]="jump()">
     <ng-template let-item>
       @if (item.entry; as entry) {

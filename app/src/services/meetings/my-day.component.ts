@@ -5,6 +5,7 @@ import { calendarOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import { lengthLabel } from '../../utils/session-labels';
@@ -17,11 +18,18 @@ import { UpNextComponent } from './up-next.component';
 /** Shorter gaps are spent walking. */
 const WORTH_NAMING = 30 * MINUTE;
 
-/** One day of the user's plan, under what is next. It draws nothing while no day has a plan. */
+/** One day of the user's plan, under what is next. It draws nothing once no day is known to have a plan. */
 @Component({
   selector: 'app-my-day',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, MeetingRowComponent, SessionRowComponent, UpNextComponent, VirtualListComponent],
+  imports: [
+    IconComponent,
+    LoadStateComponent,
+    MeetingRowComponent,
+    SessionRowComponent,
+    UpNextComponent,
+    VirtualListComponent,
+  ],
   templateUrl: './my-day.component.html',
   styles: `
     :host {
@@ -56,7 +64,11 @@ export class MyDayComponent {
   protected readonly time = inject(Clock).time;
   protected readonly icon = calendarOutline;
 
-  readonly planned = computed(() => this.plan.entries().length > 0);
+  /** With no entries, the list that may yet bring some. */
+  protected readonly awaited = computed(() =>
+    this.plan.entries().length > 0 ? undefined : this.plan.missing(),
+  );
+  readonly planned = computed(() => this.plan.entries().length > 0 || !!this.awaited());
   protected readonly items = computed(() => {
     const day = this.day();
     const dateOf = (at: number): string => wallTime(at, this.zone()).date;

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { cafeOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
+import { CurrentForum } from '../../lib/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -33,6 +34,9 @@ import { Meetings } from './meetings.service';
         <span class="badge" [class]="meeting.status.tone">{{ meeting.status.label }}</span>
       </a>
     }
+    @if (arranged().length > 0) {
+      <p class="meta">Times are in {{ zoneLabel() }}.</p>
+    }
   `,
   styles: `
     a {
@@ -53,6 +57,7 @@ export class RequestMeetingComponent {
   private readonly time = inject(Clock).time;
   protected readonly actions = inject(MeetingActions);
   protected readonly online = inject(Connectivity).online;
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly icon = cafeOutline;
 
   protected readonly arranged = computed(() => {
