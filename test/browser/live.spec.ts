@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { SECOND } from '@core/types/limits';
+import { MINUTE, SECOND } from '@core/types/limits';
+import { editSession } from '../support/agenda';
 import { addHistory } from '../support/discussion';
 import { addLiveSession, addOpenPoll, ask, draftPoll, joined, review, say } from '../support/live';
 import { signInParts } from '../support/smtp';
@@ -248,4 +249,50 @@ test('a 401 keeps a typed question and message for the same person, and for nobo
   await expect(question).toHaveValue('');
   await expect(page.getByLabel('Ask anonymously')).not.toBeChecked();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Who pays|Half a thought/);
+});
+
+test('open live screens follow a session that is given to a speaker, held back, cancelled, ended and deleted', async ({
+  forum,
+  open,
+}) => {
+  const { organiser } = forum;
+  const session = await addLiveSession(forum);
+  await addOpenPoll(organiser, session.id);
+  const sam = await forum.addPerson();
+  const link = await organiser.call('POST /live/:sessionId/stage-links', {
+    params: { sessionId: session.id },
+  });
+  const [room, desk, stage] = await Promise.all([
+    open(await forum.addPerson(), `/live/room/${session.id}`),
+    open(sam, `/live/moderate/${session.id}`),
+    open(forum.nobody, `/stage#token=${link.token}`),
+  ]);
+  const expectOnBoth = async (text: string) => {
+    for (const page of [room, desk]) await expect(shown(page, text).first()).toBeVisible();
+  };
+  const publish = (agendaPublished: boolean) => organiser.call('PATCH /forum', { body: { agendaPublished } });
+
+  await expect(shown(desk, "Only this session's moderators can do this.")).toBeVisible();
+  const speaker = await organiser.call('POST /speakers', { body: { name: 'Sam', email: sam.email } });
+  await editSession(forum, session, { speakerIds: [speaker.id] });
+  await segment(desk, 'Polls');
+  await expectOnBoth('Which?');
+
+  await publish(false);
+  await expectOnBoth('This session does not exist, or was removed.');
+  await publish(true);
+  await expectOnBoth('Which?');
+
+  await editSession(forum, session, { cancelled: true });
+  await expect(shown(room, 'Not taking votes')).toBeVisible();
+  await expect(shown(room, /Poll open$|Choose one/)).toHaveCount(0);
+  await editSession(forum, session, { cancelled: false });
+  await expect(shown(stage, 'Vote now')).toBeVisible();
+  const [start, end] = [-60, -16].map((minutes) => new Date(forum.clock.now() + minutes * MINUTE));
+  await editSession(forum, session, { start, end });
+  await expect(shown(stage, 'Result')).toBeVisible();
+  await expect(shown(stage, 'Vote now')).toHaveCount(0);
+
+  await organiser.call('DELETE /sessions/:id', { params: { id: session.id } });
+  await expectOnBoth('This session does not exist, or was removed.');
 });

@@ -1,12 +1,11 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { toObservable } from '@angular/core/rxjs-interop';
 import type { Bookmark } from '@core/types/api/agenda';
 import { SECOND } from '@core/types/limits';
 import { overlaps } from '@core/utils/intervals';
-import { filter, skip } from 'rxjs';
 import { Api } from '../../lib/api';
 import { ApiError } from '../../lib/api-error';
 import { spread } from '../../lib/backoff';
+import { changesOf } from '../../lib/changes-of';
 import { CurrentForum } from '../../lib/current-forum';
 import { DeviceCache } from '../../lib/device-cache';
 import { savedResource } from '../../lib/resource';
@@ -28,16 +27,10 @@ export class Bookmarks {
   private readonly agenda = inject(Agenda);
   private readonly dialogs = inject(Dialogs);
   private readonly forum = inject(CurrentForum).forum;
-  private readonly published = computed(() => this.forum()?.agendaPublished);
 
   /** For `<app-load-state [source]>`. */
   readonly source = savedResource('bookmarks', () => this.api.call('GET /bookmarks'), {
-    reloadOn: [
-      toObservable(this.published).pipe(
-        filter((published) => published !== undefined),
-        skip(1),
-      ),
-    ],
+    reloadOn: [changesOf(() => this.forum()?.agendaPublished)],
   });
   private readonly queue = signal<BookmarkQueue>({});
   private readonly seen = computed(() => seenVersions(this.source.value() ?? [], this.queue()));

@@ -1,10 +1,12 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { filter } from 'rxjs';
 import { Api } from '../../lib/api';
+import { changesOf } from '../../lib/changes-of';
 import { Credentials } from '../../lib/credentials';
 import { type Resource, savedResource } from '../../lib/resource';
 import { Socket } from '../../lib/socket';
 import type { Answer } from '../../types/api-call';
+import { Agenda } from '../agenda/agenda.service';
 
 /** The sessions that the user moderates. */
 @Injectable({ providedIn: 'root' })
@@ -19,12 +21,16 @@ export class Duties {
     {
       reloadOn: [
         this.socket.on('moderation:changed'),
-        // Moderators only, or each change to the programme would make the whole hall ask.
-        this.socket.on('session:changed').pipe(filter(() => this.assigned().size > 0)),
+        // The user may have been linked to a speaker.
+        this.socket.on('me:changed'),
+        // Moderators and speakers only, or each change to the programme would make the whole hall ask.
+        changesOf(inject(Agenda).source.rows).pipe(filter(() => this.source.value()?.onCall === true)),
       ],
     },
   );
   readonly assigned = computed<ReadonlySet<string>>(() => new Set(this.source.value()?.sessionIds));
+  /** Emits when the user gains or loses a session. */
+  readonly changes = changesOf(() => this.source.value()?.sessionIds.toSorted().join());
 
   moderates(sessionId: string): boolean {
     return this.isOrganiser() || this.assigned().has(sessionId);

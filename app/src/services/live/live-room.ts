@@ -4,6 +4,7 @@ import type { MyLive } from '@core/types/api/live';
 import { type LiveState, ROOM_EVENTS, type RoomEvent, withEvent, withSnapshot } from '@core/utils/live-state';
 import { filter, map, merge } from 'rxjs';
 import { Api } from '../../lib/api';
+import { changesOf } from '../../lib/changes-of';
 import { Clock } from '../../lib/clock';
 import { type Change, Feed } from '../../lib/feed';
 import { Socket } from '../../lib/socket';
@@ -44,6 +45,8 @@ export class LiveRoom {
     const { api, socket } = this;
     const params = { sessionId };
     const here = (event: { sessionId: string }): boolean => event.sessionId === sessionId;
+    // The session was deleted, held back or published, of which its room hears nothing.
+    const cameOrWent = changesOf(() => (this.agenda.ready() ? !!this.session() : undefined));
 
     this.content = new Feed<LiveState>({
       join: () => socket.emit('join', params),
@@ -62,6 +65,7 @@ export class LiveRoom {
               withEvent(state, event),
         ),
       ),
+      stale: cameOrWent,
     });
     // A person's own events reach them whether or not they have joined.
     this.mine = new Feed<MyLive>({
@@ -73,7 +77,12 @@ export class LiveRoom {
         filter((event) => here(event)),
         map(({ muted }): Change<MyLive> => (mine) => ({ ...mine, muted })),
       ),
-      stale: merge(socket.on('live:me').pipe(filter(here)), socket.on('moderation:changed')),
+      stale: merge(
+        socket.on('live:me').pipe(filter(here)),
+        socket.on('moderation:changed'),
+        socket.on('me:changed'),
+        cameOrWent,
+      ),
     });
   }
 

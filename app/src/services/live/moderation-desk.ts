@@ -9,6 +9,7 @@ import { perKey } from '../../lib/per-key';
 import { Socket } from '../../lib/socket';
 import type { MessageDecision, QuestionDecision } from '../../types/live';
 import { Decisions, type JudgedMessage } from './decisions.service';
+import { Duties } from './duties.service';
 import type { LiveRoom } from './live-room';
 import { LiveRooms } from './live-rooms.service';
 
@@ -32,6 +33,7 @@ export class Desk {
     const { api, socket } = this;
     const { sessionId } = room;
     const params = { sessionId };
+    const rightsChanged = merge(socket.on('moderation:changed'), inject(Duties).changes);
 
     this.review = new Feed<ModerationDesk>({
       join: () => socket.emit('desk:watch', params),
@@ -39,7 +41,7 @@ export class Desk {
       fetch: () => api.call('GET /live/:sessionId/desk', { params }).then((desk) => () => desk),
       stale: merge(
         socket.on('desk:changed').pipe(filter((event) => event.sessionId === sessionId)),
-        socket.on('moderation:changed'),
+        rightsChanged,
       ),
     });
     // Held together with the room's content, which does the leaving.
@@ -54,7 +56,7 @@ export class Desk {
               withQuestionUpdate(held, update),
         ),
       ),
-      stale: socket.on('moderation:changed'),
+      stale: rightsChanged,
     });
   }
 

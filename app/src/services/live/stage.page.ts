@@ -1,8 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, effect, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
+import { inLiveWindow } from '@core/guards/live-window';
 import type { StageState } from '@core/types/api/stage';
 import { SECOND } from '@core/types/limits';
 import { STAGE_NAMESPACE } from '@core/types/live-limits';
 import { caretUp, expand } from 'ionicons/icons';
+import { Clock } from '../../lib/clock';
 import { linkToken } from '../../lib/link-token';
 import { openSocket } from '../../lib/open-socket';
 import { stayAwake } from '../../lib/stay-awake';
@@ -30,6 +32,7 @@ const RESULT_STAYS = 45 * SECOND;
 })
 export class StagePage {
   private readonly token = linkToken();
+  private readonly time = inject(Clock).second;
   private readonly resultIsFresh = signal(false);
 
   protected readonly icons = { caretUp, expand };
@@ -42,9 +45,20 @@ export class StagePage {
     const colour = this.state()?.forum.accentColor;
     return colour ? accentTokens(colour) : {};
   });
+  private readonly inWindow = computed(() => {
+    const session = this.state()?.session;
+    if (!session) return false;
+    const [start, end] = [Date.parse(session.start), Date.parse(session.end)];
+    return inLiveWindow({ ...session, start, end, liveEnabled: true }, this.time());
+  });
+  /** A poll that was left open takes no votes outside the live window, so it shows as a result. */
+  private readonly poll = computed(() => {
+    const poll = this.state()?.poll ?? null;
+    return poll && !this.inWindow() ? { ...poll, state: 'closed' as const } : poll;
+  });
   protected readonly scene = computed(() => {
     const state = this.state();
-    return state && stageScene(state, this.resultIsFresh());
+    return state && stageScene({ ...state, poll: this.poll() }, this.resultIsFresh());
   });
 
   constructor() {
@@ -69,7 +83,7 @@ export class StagePage {
       onCleanup(() => socket.off().disconnect());
     });
 
-    const pollIsOpen = computed(() => this.state()?.poll?.state === 'open');
+    const pollIsOpen = computed(() => this.poll()?.state === 'open');
     effect((onCleanup) => {
       if (pollIsOpen()) return this.resultIsFresh.set(true);
       const timer = setTimeout(() => this.resultIsFresh.set(false), RESULT_STAYS);

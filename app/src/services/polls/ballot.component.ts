@@ -14,7 +14,11 @@ import { Voting } from './voting.service';
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">
-      <span class="badge live">Poll open</span>
+      @if (room().closed()) {
+        <span class="badge">Not taking votes</span>
+      } @else {
+        <span class="badge live">Poll open</span>
+      }
       <span class="label">{{ votes() }}</span>
     </p>
     <h2 class="title said" dir="auto">{{ poll().question }}</h2>
@@ -33,7 +37,9 @@ import { Voting } from './voting.service';
       }
     </div>
     <p class="meta" role="status">
-      @if (choice() !== counted()) {
+      @if (room().closed()) {
+        {{ counted() ? 'Your vote is counted.' : '' }}
+      } @else if (choice() !== counted()) {
         Sending your vote…
       } @else if (counted()) {
         Your vote is counted. You can change it while the poll is open.

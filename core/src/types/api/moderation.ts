@@ -73,7 +73,12 @@ export const moderationApi = {
   'GET /moderation/mine': {
     summary: 'The sessions that I moderate; `all` for an organiser',
     access: 'user',
-    response: z.object({ all: z.boolean(), sessionIds: z.array(z.string()) }),
+    response: z.object({
+      all: z.boolean(),
+      sessionIds: z.array(z.string()),
+      /** I am an assigned moderator or a linked speaker, so a change to the programme may change my sessions. */
+      onCall: z.boolean(),
+    }),
   },
   'GET /live/:sessionId/desk': {
     summary: "A session's drafts, messages to review, hidden messages and mutes",

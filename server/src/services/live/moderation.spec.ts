@@ -44,7 +44,11 @@ describe('moderation', () => {
 
     for (const person of people) {
       expect([await moderates(person, session.id), await moderates(person, other.id)]).toEqual([true, false]);
-      expect(await person.call('GET /moderation/mine')).toEqual({ all: false, sessionIds: [session.id] });
+      expect(await person.call('GET /moderation/mine')).toEqual({
+        all: false,
+        onCall: true,
+        sessionIds: [session.id],
+      });
       expect(
         await person.refusal('PATCH /sessions/:id', { params: session, body: { title: 'Mine' } }),
       ).toEqual([403, 'forbidden']);

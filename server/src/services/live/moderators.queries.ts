@@ -35,6 +35,13 @@ export async function selectModeratedSessionIds(db: Db, email: string): Promise<
   return rows.map(({ sessionId }) => sessionId);
 }
 
+/** True also while they have no session. */
+export async function isModeratorOrSpeaker(db: Db, email: string): Promise<boolean> {
+  const linked = db.selectFrom('speakers').select('id').where('email', '=', email);
+  const assigned = db.selectFrom('moderators').select('id').where('email', '=', email);
+  return (await assigned.unionAll(linked).executeTakeFirst()) !== undefined;
+}
+
 export function selectAssignments(
   db: Db,
   only: { id?: string; email?: string } = {},

@@ -14,6 +14,7 @@ import { selectLiveSessions } from './live.queries';
 import {
   deleteAssignment,
   insertAssignment,
+  isModeratorOrSpeaker,
   isRegistered,
   selectAssignments,
   selectModeratedSessionIds,
@@ -72,10 +73,14 @@ export function removeModerator(ctx: Context, actor: Actor, id: string): Promise
   });
 }
 
-export async function myDuties(ctx: Context, actor: Actor): Promise<{ all: boolean; sessionIds: string[] }> {
+export async function myDuties(
+  ctx: Context,
+  actor: Actor,
+): Promise<{ all: boolean; sessionIds: string[]; onCall: boolean }> {
   const all = isOrganiser(actor);
-  const some = !all && (await seesAgenda(ctx, actor));
-  return { all, sessionIds: some ? await selectModeratedSessionIds(ctx.db, actor.email) : [] };
+  const onCall = !all && (await isModeratorOrSpeaker(ctx.db, actor.email));
+  const some = onCall && (await seesAgenda(ctx, actor));
+  return { all, onCall, sessionIds: some ? await selectModeratedSessionIds(ctx.db, actor.email) : [] };
 }
 
 /** An assignment counts even while its room or track has no session. */
