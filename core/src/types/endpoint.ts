@@ -18,6 +18,8 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export interface Endpoint {
   summary: string;
   access: Access;
+  /** A read whose work grows with the forum. It counts as several towards the caller's limit. */
+  costly?: true;
   query?: z.ZodType;
   /** The JSON body. With `upload`, the JSON in the multipart field `options`, which may be left out. */
   body?: z.ZodType;

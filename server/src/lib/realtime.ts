@@ -8,7 +8,6 @@ import type { Store } from './db/store';
 
 interface SocketData {
   actor: Actor;
-  token: string;
 }
 
 export type Io = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;

@@ -130,6 +130,7 @@ export const agendaApi = {
   'GET /sessions': {
     summary: 'Every session, cancelled ones included, without descriptions',
     access: 'user',
+    costly: true,
     response: z.array(listedSession),
   },
   'GET /sessions/:id': { summary: 'One session, with its description', access: 'user', response: session },
@@ -158,7 +159,12 @@ export const agendaApi = {
   },
   'DELETE /rooms/:id': { summary: 'Delete a room that no session uses', access: 'organiser' },
 
-  'GET /speakers': { summary: 'Every speaker, without bios', access: 'user', response: z.array(speaker) },
+  'GET /speakers': {
+    summary: 'Every speaker, without bios',
+    access: 'user',
+    costly: true,
+    response: z.array(speaker),
+  },
   'GET /speakers/:id': {
     summary: 'One speaker, with the bio',
     access: 'user',

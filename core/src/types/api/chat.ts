@@ -58,6 +58,7 @@ export const chatApi = {
   'GET /messages': {
     summary: 'Visible messages before a `seq`, or the latest; oldest first. A short page is the first',
     access: 'user',
+    costly: true,
     query: z.object({
       sessionId: id,
       before: position.optional(),

@@ -67,6 +67,7 @@ export const liveApi = {
   'GET /live/:sessionId': {
     summary: "A session's public polls, questions and discussion; readable outside the live window too",
     access: 'user',
+    costly: true,
     query: z.object({ since: position.optional() }),
     response: liveSnapshot,
   },

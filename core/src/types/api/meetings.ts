@@ -59,6 +59,7 @@ export const meetingsApi = {
   'GET /meetings/slots': {
     summary: 'The times at which I and another person are both free, for each remaining day',
     access: 'user',
+    costly: true,
     query: z.object({ inviteeId: id }),
     response: z.array(freeDay),
   },
@@ -79,6 +80,7 @@ export const meetingsApi = {
   'GET /meetings/:id/slots': {
     summary: 'The times to which a request or meeting could move',
     access: 'owner',
+    costly: true,
     response: z.array(freeDay),
   },
   'POST /meetings/:id/propose': {
@@ -93,7 +95,12 @@ export const meetingsApi = {
     access: 'user',
     body: z.object({ upTo: instantInput }),
   },
-  'GET /me/calendar': { summary: 'My day as an iCalendar file', access: 'user', file: 'text/calendar' },
+  'GET /me/calendar': {
+    summary: 'My day as an iCalendar file',
+    access: 'user',
+    costly: true,
+    file: 'text/calendar',
+  },
   'GET /me/calendar-feed': {
     summary: 'When my private calendar address was made, if I have one',
     access: 'user',

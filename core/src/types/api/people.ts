@@ -66,6 +66,7 @@ export const peopleApi = {
   'GET /users': {
     summary: 'Search the directory by name, title and organisation',
     access: 'user',
+    costly: true,
     query: directoryQuery,
     response: directoryPage,
   },

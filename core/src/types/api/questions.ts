@@ -36,6 +36,7 @@ export const questionsApi = {
   'GET /questions': {
     summary: 'Approved and answered questions and my own, or all for a moderator; most upvoted first',
     access: 'user',
+    costly: true,
     query: z.object({ sessionId: id }),
     response: z.array(myQuestion),
   },

@@ -18,6 +18,7 @@ export const syncApi = {
     summary:
       'Changes to shared collections. Name each with its last cursor, or an empty one for all rows; unchanged ones are left out',
     access: 'user',
+    costly: true,
     query: z.record(z.string().max(40), z.string().max(120)),
     response: z.record(
       z.string(),

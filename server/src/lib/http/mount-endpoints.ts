@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { contract } from '@core/types/contract';
-import type { Access, Endpoint, Method } from '@core/types/endpoint';
+import type { Endpoint, Method } from '@core/types/endpoint';
 import { notFound } from '@core/types/errors';
 import { SIZE_LIMITS } from '@core/types/limits';
 import type { Actor } from '../../types/actor';
@@ -16,10 +16,24 @@ declare module 'fastify' {
   }
 }
 
-/** Gives the caller if they have the access, and refuses otherwise. An action counts towards their rate. */
-export type Admit = (access: Access, token: string | undefined, isAction: boolean) => Promise<Actor | null>;
+export interface Gate {
+  /** Gives the caller if they have the access and are within their limits, and refuses otherwise. */
+  admit(method: Method, endpoint: Endpoint, token: string | undefined): Promise<Actor | null>;
+  /** Checks the access of someone who was admitted, and gives them as they are now. */
+  readmit(endpoint: Endpoint, actor: Actor): Promise<Actor>;
+}
 
-type Handler = (ctx: Context, call: Record<string, unknown>) => unknown;
+/** A class, since a getter in an object literal is built anew for each request. */
+class Call {
+  constructor(private readonly request: FastifyRequest) {}
+
+  /** A system call, and few handlers ask. */
+  get ip(): string {
+    return this.request.ip;
+  }
+}
+
+type Handler = (ctx: Context, call: Call) => unknown;
 
 export const endpoints: Record<string, Endpoint> = contract;
 
@@ -31,29 +45,16 @@ export const statusOf = ({ status, response, file }: Endpoint): number =>
 const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
   /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
-async function readCall(
-  endpoint: Endpoint,
-  request: FastifyRequest,
-  admit: Admit,
-  hold?: Hold,
-): Promise<Record<string, unknown>> {
+async function readCall(endpoint: Endpoint, request: FastifyRequest, gate: Gate, hold?: Hold): Promise<Call> {
   const params = request.params as Record<string, string>;
   if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
   const query = endpoint.query && parseInput(endpoint.query, { ...(request.query as object) });
   const upload = endpoint.upload && hold && (await readUpload(request, endpoint.upload.maxBytes, hold));
   const body = endpoint.body && parseInput(endpoint.body, (upload ? upload.options : request.body) ?? {});
-  return {
-    // A body may take minutes to arrive, and the token may have ended meanwhile.
-    actor: request.method === 'GET' ? request.actor : await admit(endpoint.access, tokenOf(request), false),
-    params,
-    query,
-    body,
-    file: upload?.file,
-    // A system call, and few handlers ask.
-    get ip() {
-      return request.ip;
-    },
-  };
+  // A body may take minutes to arrive, and the token may have ended meanwhile.
+  const actor =
+    request.actor && request.method !== 'GET' ? await gate.readmit(endpoint, request.actor) : request.actor;
+  return Object.assign(new Call(request), { actor, params, query, body, file: upload?.file });
 }
 
 function answer(endpoint: Endpoint, result: unknown, request: FastifyRequest, reply: FastifyReply): unknown {
@@ -66,7 +67,7 @@ function answer(endpoint: Endpoint, result: unknown, request: FastifyRequest, re
 }
 
 /** Serves each feature's routes under `/api`, with the access and schemas that the contract declares. */
-export function mountEndpoints(ctx: Context, http: FastifyInstance, admit: Admit): void {
+export function mountEndpoints(ctx: Context, http: FastifyInstance, gate: Gate): void {
   const uploads = new UploadRoom();
   http.decorateRequest('actor', null);
   for (const [key, handler] of ctx.features.flatMap(({ routes = {} }) => Object.entries<unknown>(routes))) {
@@ -78,11 +79,11 @@ export function mountEndpoints(ctx: Context, http: FastifyInstance, admit: Admit
       bodyLimit: endpoint.access === 'organiser' ? SIZE_LIMITS.jsonBytes : SIZE_LIMITS.participantJsonBytes,
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now());
-        request.actor = await admit(endpoint.access, tokenOf(request), method !== 'GET');
+        request.actor = await gate.admit(method, endpoint, tokenOf(request));
       },
       async handler(request, reply) {
         const run = async (hold?: Hold): Promise<unknown> =>
-          (handler as Handler)(ctx, await readCall(endpoint, request, admit, hold));
+          (handler as Handler)(ctx, await readCall(endpoint, request, gate, hold));
         const { upload } = endpoint;
         const result = await (upload ? uploads.lend(request.actor?.id ?? '', upload.maxBytes, run) : run());
         return answer(endpoint, result, request, reply);

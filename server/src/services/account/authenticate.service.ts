@@ -71,8 +71,15 @@ export async function hasExpired(ctx: Context, actor: Actor): Promise<boolean> {
   return !forum || ctx.clock.now() >= tokenExpiry(actor, forum.endDate);
 }
 
-/** The caller behind an access token, or `null` if it is not valid now. */
-export async function authenticate(ctx: Context, token: unknown): Promise<Actor | null> {
-  const actor = typeof token === 'string' ? await actorCache(ctx).find(hashSecret(token)) : undefined;
+/** The holder of a token as they are now, or `null` if it is not valid now. */
+export async function reauthenticate(
+  ctx: Context,
+  { tokenHash }: Pick<Actor, 'tokenHash'>,
+): Promise<Actor | null> {
+  const actor = await actorCache(ctx).find(tokenHash);
   return actor && !(await hasExpired(ctx, actor)) ? actor : null;
 }
+
+/** The same for an access token as a caller sent it. */
+export const authenticate = (ctx: Context, token: unknown): Promise<Actor | null> =>
+  typeof token === 'string' ? reauthenticate(ctx, { tokenHash: hashSecret(token) }) : Promise.resolve(null);

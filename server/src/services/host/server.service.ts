@@ -1,14 +1,12 @@
 import type { AddressInfo } from 'node:net';
 import { invalid } from '@core/types/errors';
 import { SECOND } from '@core/types/limits';
-import { needsToken, requireAccess } from '../../guards/access';
-import { ActionRate } from '../../guards/action-rate';
 import type { Context } from '../../lib/context';
 import { createHttp } from '../../lib/http/create-http';
 import { mountEndpoints } from '../../lib/http/mount-endpoints';
 import { trackRequests } from '../../lib/http/watch-requests';
 import { serveWebApp } from '../../lib/http/web-app';
-import { authenticate } from '../account/authenticate.service';
+import { gateOf } from './gate.service';
 import { mountSockets } from './sockets.service';
 
 /** A hall connects at once; the system caps this at its own limit. */
@@ -23,19 +21,13 @@ export async function startServer(ctx: Context): Promise<number> {
     ctx.onStop((await import('../../lib/db/folder-lock')).lockFolder(settings.dataDir));
   const http = await createHttp(ctx);
   const untilAnswered = trackRequests(http);
-  const rate = new ActionRate();
 
   ctx.onStop(() => ctx.bus.stop());
   await ctx.bus.start();
   await ctx.realtime.attach(http.server, ctx.store, ctx.report);
   ctx.onStop(() => ctx.realtime.close());
-  mountSockets(ctx, rate);
-  mountEndpoints(ctx, http, async (access, token, isAction) => {
-    if (!needsToken(access)) return null;
-    const actor = requireAccess(access, await authenticate(ctx, token));
-    if (isAction) rate.require(actor, ctx.clock.now());
-    return actor;
-  });
+  mountSockets(ctx);
+  mountEndpoints(ctx, http, gateOf(ctx));
   for (const feature of ctx.features) await feature.start?.(ctx, http);
   await serveWebApp(http);
 

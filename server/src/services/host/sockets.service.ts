@@ -3,13 +3,13 @@ import type { ClientEvent } from '@core/types/endpoint';
 import { invalid } from '@core/types/errors';
 import { MINUTE } from '@core/types/limits';
 import { requireAccess } from '../../guards/access';
-import type { ActionRate } from '../../guards/action-rate';
 import { asRefusal, asSocketError } from '../../lib/as-refusal';
 import { signalsLost } from '../../lib/bus';
 import { repeat, type Context } from '../../lib/context';
 import { userRoom, type UserSocket } from '../../lib/realtime';
 import { parseInput } from '../../utils/parse-input';
-import { actorCache, authenticate, hasExpired } from '../account/authenticate.service';
+import { actorCache, authenticate, hasExpired, reauthenticate } from '../account/authenticate.service';
+import { personLimits } from '../account/limits.service';
 import { usersChanged } from '../account/people-changes.service';
 
 type Handler = (
@@ -20,7 +20,7 @@ type Handler = (
 
 /** A socket whose token ended is dismissed. One whose role changed reconnects, and joins what it now may. */
 async function recheck(ctx: Context, socket: UserSocket, ifUnchanged?: () => void): Promise<void> {
-  const actor = await authenticate(ctx, socket.data.token).catch(() => undefined);
+  const actor = await reauthenticate(ctx, socket.data.actor).catch(() => undefined);
   if (actor === null) socket.disconnect(true);
   else if (actor?.role === socket.data.actor.role) ifUnchanged?.();
   else socket.conn.close();
@@ -45,8 +45,9 @@ function followAccounts(ctx: Context): void {
 }
 
 /** Admits sockets by their token, and serves each feature's events with the contract's access and schemas. */
-export function mountSockets(ctx: Context, rate: ActionRate): void {
+export function mountSockets(ctx: Context): void {
   const { io } = ctx.realtime;
+  const limits = personLimits(ctx);
   const handlers = new Map(
     ctx.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents) as [string, Handler][]),
   );
@@ -54,17 +55,19 @@ export function mountSockets(ctx: Context, rate: ActionRate): void {
   async function dispatch(socket: UserSocket, name: string, payload: unknown): Promise<object> {
     const handler = handlers.get(name);
     const event = (clientEvents as Record<string, ClientEvent>)[name];
-    rate.require(socket.data.actor, ctx.clock.now());
+    limits.requireAction(socket.data.actor, ctx.clock.now());
     if (!handler || !event) throw invalid('There is no such event.');
-    requireAccess(event.access, await authenticate(ctx, socket.data.token));
+    requireAccess(event.access, await reauthenticate(ctx, socket.data.actor));
     return { ok: true, ...(await handler(ctx, socket, parseInput(event.payload, payload ?? {}))) };
   }
 
   io.use((socket, next) => {
-    const token = socket.handshake.auth['token'] as string;
-    authenticate(ctx, token)
-      .then((actor) => {
-        socket.data = { actor: requireAccess('user', actor), token };
+    authenticate(ctx, socket.handshake.auth['token'])
+      .then((found) => {
+        const actor = requireAccess('user', found);
+        limits.requireAction(actor, ctx.clock.now());
+        limits.requireSocket(actor.id, socket.conn);
+        socket.data = { actor };
         next();
       })
       .catch((error: unknown) => next(asSocketError(error, ctx.log)));

@@ -10,6 +10,7 @@ import { asSocketError } from '../../lib/as-refusal';
 import { signalsLost } from '../../lib/bus';
 import { perContext, type Context } from '../../lib/context';
 import { hashSecret } from '../../lib/ids';
+import { personLimits } from '../account/limits.service';
 import { getForum } from '../forum/forum.service';
 import { publicPolls } from '../polls/poll-reads.service';
 import { publicQuestions } from '../questions/question-reads.service';
@@ -99,13 +100,13 @@ async function linkOf(ctx: Context, token: unknown): Promise<StageLinkRow> {
 export function admitScreens(ctx: Context, onScreen: (sessionId: string) => void): void {
   const screens = stage(ctx);
   screens.use((screen, next) => {
-    linkOf(ctx, screen.handshake.auth['token']).then(
-      (link) => {
+    linkOf(ctx, screen.handshake.auth['token'])
+      .then((link) => {
+        personLimits(ctx).requireSocket(link.id, screen.conn);
         screen.data = { link };
         next();
-      },
-      (error: unknown) => next(asSocketError(error, ctx.log)),
-    );
+      })
+      .catch((error: unknown) => next(asSocketError(error, ctx.log)));
   });
   screens.on('connection', (screen) => {
     void screen.join(screen.data.link.sessionId);

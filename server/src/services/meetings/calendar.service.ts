@@ -9,6 +9,7 @@ import type { FileAnswer } from '../../lib/http/answers';
 import { hashSecret, newSecret } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import { tokenExpiry } from '../../utils/token-expiry';
+import { personLimits } from '../account/limits.service';
 import { seesAgenda } from '../agenda/agenda-access.service';
 import { getForum } from '../forum/forum.service';
 import { getPerson } from '../people/persons.service';
@@ -53,6 +54,7 @@ export async function followedCalendar(ctx: Context, secret: string): Promise<Fi
   const ends = tokenExpiry({ ...feed, signedInAt: feed.createdAt }, (await getForum(ctx)).endDate);
   const owner = await getPerson(ctx.db, feed.userId);
   if (ends <= ctx.clock.now() || owner.suspendedAt !== null) throw notFound('calendar');
+  personLimits(ctx).requireRead(owner, { costly: true }, ctx.clock.now());
   return myCalendar(ctx, owner);
 }
 
