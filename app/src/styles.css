@@ -7,3 +7,5 @@
 @import './lib/theme/panes.css';
 @import './lib/theme/frame.css';
 @import './lib/theme/manage.css';
+@import './lib/theme/transitions.css';
+@import './lib/theme/start.css';

@@ -27,7 +27,7 @@ test('venueless fault: questions and moderator rights survive a reload', async (
 
   await test.step('a moderator with no Manage tab writes a poll before its session starts', async () => {
     await phone
-      .locator('section', { hasText: 'You moderate' })
+      .locator('app-session-row', { hasText: 'Moderate' })
       .getByRole('link', { name: 'Later talk' })
       .click();
     await expect(phone.getByRole('tab', { name: 'Manage' })).toHaveCount(0);
@@ -51,7 +51,7 @@ test('venueless fault: questions and moderator rights survive a reload', async (
   });
 
   await ask(ann!, id, 'Before the reload', true);
-  await phone.locator('section', { hasText: 'On now' }).getByRole('link', { name: 'Keynote' }).click();
+  await phone.locator('app-session-row', { hasText: 'Join' }).getByRole('link', { name: 'Keynote' }).click();
   await phone.getByRole('link', { name: 'Moderate' }).click();
   await expect(phone.getByRole('article')).toHaveText([/Before the reload.*Anonymous/]);
   await phone.reload();

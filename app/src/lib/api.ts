@@ -1,6 +1,12 @@
 import { inject, Injectable, untracked } from '@angular/core';
 import { MINUTE, SECOND } from '@core/types/limits';
-import { type AxiosRequestConfig, type AxiosResponse, isAxiosError, isCancel } from 'axios';
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 import type { Answer, CallArguments, EndpointKey, UntypedOptions } from '../types/api-call';
 import { ApiError, isErrorBody, LOAD_FAILED, offlineError, timeoutError } from './api-error';
 import { Clock } from './clock';
@@ -20,15 +26,7 @@ export class Api {
   private readonly connectivity = inject(Connectivity);
   private readonly clock = inject(Clock);
   private readonly tagged = new TaggedAnswers();
-  private readonly http = createHttp();
-
-  constructor() {
-    this.http.interceptors.request.use((request) => {
-      const token = untracked(this.credentials.token);
-      if (token) request.headers.set('Authorization', `Bearer ${token}`, false);
-      return request;
-    });
-  }
+  private client?: AxiosInstance;
 
   async call<Key extends EndpointKey>(key: Key, ...[options]: CallArguments<Key>): Promise<Answer<Key>> {
     const elapsed = stopwatch();
@@ -48,6 +46,18 @@ export class Api {
     const blob = response.data as Blob;
     const name = /filename="?([^";]+)/.exec(String(response.headers['content-disposition']))?.[1];
     return new File([blob], name ?? 'download', { type: blob.type });
+  }
+
+  /** Made on first use, which is after the first frame where the device has saved data. */
+  private get http(): AxiosInstance {
+    if (this.client) return this.client;
+    this.client = createHttp();
+    this.client.interceptors.request.use((request) => {
+      const token = untracked(this.credentials.token);
+      if (token) request.headers.set('Authorization', `Bearer ${token}`, false);
+      return request;
+    });
+    return this.client;
   }
 
   private async send(request: AxiosRequestConfig): Promise<AxiosResponse> {

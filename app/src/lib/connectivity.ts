@@ -13,7 +13,6 @@ const RECOVERY_TIMEOUT = 8 * SECOND;
 /** Whether the server can be reached. Requests decide, since venue Wi-Fi is often connected and dead. */
 @Injectable({ providedIn: 'root' })
 export class Connectivity {
-  private readonly http = createHttp();
   private readonly reachable = signal(true);
   private readonly recoveries = new Subject<void>();
   private answers = 0;
@@ -62,7 +61,9 @@ export class Connectivity {
     const answersBefore = this.answers;
     const timeout = untracked(this.reachable) ? PROBE_TIMEOUT : RECOVERY_TIMEOUT;
     this.probing = true;
-    const answered = await this.http.get('/health', { timeout }).then(serverTimeOf, () => undefined);
+    const answered = await createHttp()
+      .get('/health', { timeout })
+      .then(serverTimeOf, () => undefined);
     this.probing = false;
     if (answered) this.reportAnswer();
     else if (this.answers === answersBefore) this.reportUnreachable();

@@ -37,8 +37,7 @@ export class CurrentForum {
   });
 
   async restore(): Promise<void> {
-    this.config.show(await preferences.get<AppConfig>(KEY));
-    void this.config.reload();
+    this.config.start(await preferences.get<AppConfig>(KEY));
   }
 
   /** Call after a write to the forum. */

@@ -4,8 +4,6 @@ import { PreferencesWeb } from '@capacitor/preferences/dist/esm/web';
 
 // The plugin would fetch its web half on first use, and the whole start would wait for that round trip.
 const Preferences = Capacitor.isNativePlatform() ? NativePreferences : new PreferencesWeb();
-// The plugin would fetch its web part by itself, which costs every start a round trip.
-import '@capacitor/preferences/dist/esm/web.js';
 
 /** JSON values in the device's Preferences. A value that cannot be read counts as missing. */
 export const preferences = {

@@ -26,6 +26,13 @@ export class Resource<Value> implements Loadable {
     private readonly onChange?: (value: Value) => void,
   ) {}
 
+  /** Shows what the device had saved, and lets that be drawn before asking for more. */
+  start(saved: Value | undefined): void {
+    if (this.value() === undefined) this.show(saved);
+    if (saved === undefined) void this.reload();
+    else setTimeout(() => void this.reload());
+  }
+
   reload(): Promise<void> {
     return untracked(() => this.follow(this.fetch()));
   }
@@ -87,10 +94,7 @@ export function savedResource<Value>(
     () => retry.watch(fetch()),
     (value) => void cache.set(name, value),
   );
-  void cache.get<Value>(name).then((saved) => {
-    if (resource.value() === undefined) resource.show(saved);
-    return resource.reload();
-  });
+  void cache.get<Value>(name).then((saved) => resource.start(saved));
   reloadWhen(resource, [inject(Staleness).suspected, retry.due, ...reloadOn]);
   return resource;
 }

@@ -1,4 +1,5 @@
 import type { QuestionState } from '@core/types/api/questions';
+import type { Session } from './agenda';
 
 export type LivePart = 'poll' | 'questions' | 'discussion';
 
@@ -6,3 +7,17 @@ export type LivePart = 'poll' | 'questions' | 'discussion';
 export type QuestionDecision = QuestionState | 'stage' | 'unstage';
 
 export type MessageDecision = 'hide' | 'restore' | 'mute' | 'unmute';
+
+/** A session on the Live tab, with where a tap leads and the badge that says so. */
+export interface LiveRow {
+  session: Session;
+  link: string;
+  badge?: { text: string; tone: 'accent' | 'go' | 'cue' };
+  dated?: boolean;
+}
+
+/** A line of the Live tab. */
+export type LiveItem =
+  | { key: 'offline' | 'queue' | 'none' | 'zone' }
+  | { key: string; header: true }
+  | ({ key: string } & LiveRow);

@@ -18,18 +18,31 @@ export function parseOffset(text: string): number {
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE;
 }
 
-/** Zones change offset on a quarter hour, so one look-up serves each; a programme needs thousands. */
-function offsetAt(at: number, zone: string): number {
-  const key = `${zone} ${Math.floor(at / (15 * MINUTE))}`;
-  const known = offsets.get(key);
-  if (known !== undefined) return known;
+/** The part of the standard `Temporal` that is used here. Node 20 and older browsers have none. */
+interface TemporalApi {
+  ZonedDateTime: new (epochNanoseconds: bigint, zone: string) => { offset: string };
+}
+
+function offsetText(at: number, zone: string): string {
+  // It spares a slow phone the 80 ms that a page's first `DateTimeFormat` takes.
+  const { Temporal } = globalThis as { Temporal?: TemporalApi };
+  if (Temporal) return new Temporal.ZonedDateTime(BigInt(Math.floor(at)) * 1_000_000n, zone).offset;
 
   let format = offsetFormats.get(zone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', { timeZone: zone, timeZoneName: 'longOffset' });
     offsetFormats.set(zone, format);
   }
-  const offset = parseOffset(format.format(at).split('GMT')[1] ?? '');
+  return format.format(at).split('GMT')[1] ?? '';
+}
+
+/** Zones change offset on a quarter hour, so one look-up serves each; a programme needs thousands. */
+function offsetAt(at: number, zone: string): number {
+  const key = `${zone} ${Math.floor(at / (15 * MINUTE))}`;
+  const known = offsets.get(key);
+  if (known !== undefined) return known;
+
+  const offset = parseOffset(offsetText(at, zone));
   if (offsets.size >= OFFSETS_KEPT) offsets.clear();
   offsets.set(key, offset);
   return offset;

@@ -10,7 +10,9 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { Session } from '../../types/agenda';
+import { liveItems } from '../../utils/live-items';
 import { Agenda } from '../agenda/agenda.service';
 import { Bookmarks } from '../agenda/bookmarks.service';
 import { SessionRowComponent } from '../agenda/session-row.component';
@@ -26,6 +28,7 @@ import { Duties } from './duties.service';
     LoadStateComponent,
     PageComponent,
     SessionRowComponent,
+    VirtualListComponent,
   ],
   templateUrl: './live.page.html',
 })
@@ -34,10 +37,10 @@ export class LivePage {
   private readonly duties = inject(Duties);
   private readonly bookmarks = inject(Bookmarks);
   private readonly user = inject(Credentials).user;
+  private readonly isOrganiser = inject(Credentials).isOrganiser;
+  private readonly online = inject(Connectivity).online;
 
   protected readonly agenda = inject(Agenda);
-  protected readonly online = inject(Connectivity).online;
-  protected readonly isOrganiser = inject(Credentials).isOrganiser;
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly icons = { chevronForward, cloudOfflineOutline, optionsOutline, radioOutline };
 
@@ -47,7 +50,7 @@ export class LivePage {
       .filter(({ cancelled, type, liveEnabled }) => !cancelled && (liveEnabled || type !== 'break')),
   );
   /** The user's own come first, since a large forum has dozens at once. */
-  protected readonly running = computed(() => {
+  private readonly running = computed(() => {
     const presented = this.agenda.presentedBy(this.user()?.id ?? '');
     const own = (session: Session): number =>
       Number(
@@ -59,15 +62,26 @@ export class LivePage {
       .filter(({ start, end }) => start <= this.time() && this.time() < end)
       .sort((a, b) => own(b) - own(a));
   });
-  protected readonly justEnded = computed(() => this.scheduled().filter(this.isIn('grace')));
-  protected readonly next = computed(() => {
+  private readonly justEnded = computed(() => this.scheduled().filter(this.isIn('grace')));
+  private readonly next = computed(() => {
     const coming = this.scheduled().filter(({ start }) => start > this.time());
     return coming.filter(({ start }) => start === coming[0]?.start);
   });
-  protected readonly moderated = computed(() =>
+  private readonly moderated = computed(() =>
     this.scheduled()
       .filter(({ id }) => this.duties.assigned().has(id))
       .filter(this.isIn('early', 'live', 'grace')),
+  );
+
+  protected readonly items = computed(() =>
+    liveItems({
+      online: this.online(),
+      isOrganiser: this.isOrganiser(),
+      running: this.running(),
+      justEnded: this.justEnded(),
+      moderated: this.moderated(),
+      next: this.next(),
+    }),
   );
 
   private isIn(...phases: LivePhase[]): (session: Session) => boolean {

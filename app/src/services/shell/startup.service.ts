@@ -25,7 +25,7 @@ export class Startup {
     const { injector } = this;
     injector.get(Account).watchToken();
     injector.get(LazyCode).watchNavigation();
-    void injector.get(Connectivity).watchNetwork();
+    setTimeout(() => void injector.get(Connectivity).watchNetwork());
     void this.afterFirstScreen();
     await Promise.all([
       injector.get(Credentials).restore(),

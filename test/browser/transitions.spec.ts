@@ -1,0 +1,34 @@
+import { addSession } from '../support/agenda';
+import { expect, test } from './support/fixtures';
+
+test('the app says that it is loading, and a screen takes no taps while it slides away', async ({
+  forum,
+  open,
+}) => {
+  await addSession(forum, 'Opening', { from: 1 });
+  let release!: () => void;
+  const held = new Promise<void>((resolve) => (release = resolve));
+  const page = await open(await forum.addPerson(), '/api/health', { reducedMotion: 'no-preference' });
+  await page.route('**/main-*.js', (route) => held.then(() => route.continue()));
+  await page.goto('/agenda', { waitUntil: 'commit' });
+  const label = () => page.locator('app-root').evaluate((root) => getComputedStyle(root, '::before').content);
+  await expect.poll(label).toBe('"Loading"');
+  release();
+
+  const link = page.getByRole('link', { name: 'Opening' });
+  await expect(link).toBeVisible();
+  expect(await label()).toBe('none');
+  const tapped = await link.evaluate(
+    (element: HTMLElement) =>
+      new Promise((resolve) => {
+        const { x, y } = element.getBoundingClientRect();
+        const look = () => resolve(document.elementFromPoint(x + 4, y + 4)?.localName);
+        document.addEventListener('ionViewWillLeave', look, true);
+        element.click();
+      }),
+  );
+  expect(['app-agenda', 'app-session']).toContain(tapped);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await link.click();
+  await expect(page.getByRole('heading', { name: 'Opening' })).toBeVisible();
+});
