@@ -72,14 +72,17 @@ test('an answer that waited while the phone slept does not set the clock back', 
   await page.route('**/api/**', (route) =>
     route.request().url().endsWith('/health') ? route.continue() : held.push(route),
   );
-  const profile = () => held.findLast((route) => route.request().url().endsWith('/me'));
-  await expect.poll(() => resume(page).then(profile)).toBeDefined();
+  const profiles = () => held.filter((route) => route.request().url().endsWith('/me'));
+  await expect.poll(() => resume(page).then(profiles)).not.toHaveLength(0);
+  const beforeSleep = new Set(held);
   await page.evaluate(`slept = ${30 * MINUTE}`);
-  const headers = { 'x-server-time': String(forum.clock.now()) };
   await expect
     .poll(async () => {
-      const route = profile();
-      if (route) await held.splice(held.indexOf(route), 1)[0]?.fulfill({ json: user, headers });
+      for (const route of profiles()) {
+        held.splice(held.indexOf(route), 1);
+        const answeredAt = forum.clock.now() + (beforeSleep.has(route) ? 0 : 30 * MINUTE);
+        await route.fulfill({ json: user, headers: { 'x-server-time': String(answeredAt) } });
+      }
       return saved(page, 'credentials');
     })
     .toContain('Awake');
