@@ -1,6 +1,7 @@
 import type { Feature } from '../../lib/context';
 import { version } from '../../lib/package-files';
 import { selectForum } from './forum.queries';
+import { addSampleLogo } from './forum.sample';
 import { changeForum, findForum, getForum, replaceLogo } from './forum.service';
 import { claimForum } from './setup.service';
 
@@ -20,6 +21,7 @@ export const forum: Feature = {
     'PUT /forum/logo': (ctx, { file }) => replaceLogo(ctx, file.bytes),
     'DELETE /forum/logo': (ctx) => replaceLogo(ctx, null),
   },
+  sample: addSampleLogo,
   collections: {
     // Not from the cache, which may trail the revision by a signal's journey.
     forum: { load: async (ctx) => [await selectForum(ctx.db)].filter((row) => row !== null) },
