@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { parseRichText } from './rich-text';
+import { excerptOf, parseRichText } from './rich-text';
 
 const links = (text: string) =>
   parseRichText(text).flatMap(({ items }) => items.flat().flatMap(({ href }) => href ?? []));
@@ -45,4 +45,11 @@ it('links to nothing but the web and mail, whatever the text', () => {
     for (const href of links(pieces.join(''))) expect(href).toMatch(/^(https:\/\/|mailto:)/);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+it('gives an excerpt with no markup, whose lines stay apart', () => {
+  expect(
+    excerptOf('Network: Forum\nPassword: tide\n\nSee [the map](https://example.org/map).\nBring:\n- a\n- b'),
+  ).toBe('Network: Forum · Password: tide · See the map. Bring: a · b');
+  expect(excerptOf('word '.repeat(500))).toHaveLength(240);
 });

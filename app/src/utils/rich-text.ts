@@ -46,3 +46,15 @@ export function parseRichText(text: string): TextBlock[] {
     items: (block.kind === 'paragraph' ? [lines.join('\n')] : lines).map(spansOf),
   }));
 }
+
+const EXCERPT_LENGTH = 240;
+
+/** The start of a text as one line for a list: links by their labels, and a dot between unfinished lines. */
+export function excerptOf(text: string): string {
+  return parseRichText(text)
+    .flatMap(({ items }) => items.map((spans) => spans.map((span) => span.text).join('')))
+    .join('\n')
+    .slice(0, EXCERPT_LENGTH)
+    .replace(/([.,:;!?])\n/g, '$1 ')
+    .replaceAll('\n', ' · ');
+}

@@ -53,7 +53,7 @@
 }
 .icon-btn {
   flex: none;
-  font-size: 18px;
+  font-size: calc(0.5rem + 10px);
 }
 .icon-btn[aria-pressed='true'] {
   color: var(--accent);
@@ -99,11 +99,11 @@
   color: var(--ink);
   font: inherit;
   line-height: 1.35;
+  text-overflow: ellipsis;
   appearance: none;
 }
 :where(select) {
   padding-right: var(--s6);
-  text-overflow: ellipsis;
   background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 12'%3E%3Cpath d='m2 4 4 4 4-4' fill='none' stroke='%237d8796' stroke-width='1.8'/%3E%3C/svg%3E");
   background-position: right 10px center;
   background-repeat: no-repeat;
@@ -124,43 +124,70 @@ textarea {
   border-color: var(--danger);
   outline-color: var(--danger);
 }
+/* A date and a time have to fit a phone's width with large text. */
+input[type='datetime-local'] {
+  font-size: min(1rem, 6.4vw);
+}
 input:is([type='checkbox'], [type='radio']) {
   flex: none;
   width: 24px;
   height: 24px;
   margin: 0;
   outline-offset: 2px;
-  accent-color: var(--accent);
-}
-input[type='checkbox'].switch {
-  width: 48px;
-  height: 28px;
-  padding: 3px;
-  border-radius: var(--radius);
-  background: var(--edge);
-  appearance: none;
   cursor: pointer;
 }
-.switch::before {
-  content: '';
-  display: block;
-  width: 22px;
-  height: 22px;
-  border-radius: 2px;
-  background: var(--ground);
-  transition: translate 0.12s;
-}
-input[type='checkbox'].switch:checked {
-  background: var(--accent);
-}
-.switch:checked::before {
-  translate: 20px;
+/* With forced colours the browser's own marks stay, since those drawn here would vanish. */
+@media not (forced-colors: active) {
+  input:is([type='checkbox'], [type='radio']) {
+    border: 2px solid var(--edge);
+    border-radius: var(--radius);
+    background: var(--ground);
+    appearance: none;
+  }
+  input:is([type='checkbox'], [type='radio']):checked {
+    border-color: var(--accent);
+    background: var(--accent);
+  }
+  input[type='radio'] {
+    border-radius: 50%;
+  }
+  input[type='radio']:checked {
+    box-shadow: inset 0 0 0 4px var(--ground);
+  }
+  input[type='checkbox']::before {
+    content: '';
+    display: block;
+    width: 20px;
+    height: 20px;
+  }
+  input[type='checkbox']:checked::before {
+    background: var(--on-accent);
+  }
+  input[type='checkbox']:not(.switch)::before {
+    clip-path: polygon(10% 54%, 20% 44%, 39% 63%, 80% 21%, 90% 31%, 39% 83%);
+  }
+  input[type='checkbox'].switch {
+    width: 48px;
+    height: 28px;
+    padding: 2px;
+  }
+  .switch::before {
+    border-radius: 2px;
+    background: var(--edge);
+    scale: 0.8;
+    transition: 0.12s;
+  }
+  .switch:checked::before {
+    scale: 1;
+    translate: 20px;
+  }
 }
 .check {
   display: flex;
   align-items: center;
   gap: var(--s3);
   min-height: var(--target);
+  padding-block: calc(0.5rem - 8px);
   cursor: pointer;
 }
 
@@ -186,6 +213,12 @@ input[type='checkbox'].switch:checked {
 }
 .field-notes .mono {
   flex: none;
+}
+@container (max-width: 17rem) {
+  .field-notes {
+    flex-direction: column;
+    gap: 0;
+  }
 }
 
 .chips {

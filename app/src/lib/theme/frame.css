@@ -97,8 +97,13 @@ app-page.wide {
   .if-roomy {
     display: none;
   }
-  .page-titles h1 {
-    font-size: 1rem;
+  .page-titles :is(h1, h1.long) {
+    font-size: min(1rem, 8cqw);
+  }
+  .page-titles .label {
+    font-family: var(--sans);
+    letter-spacing: 0;
+    text-transform: none;
   }
   .strip {
     position: static;
@@ -110,7 +115,7 @@ ion-modal.sheet {
   --height: auto;
   --border-radius: 10px 10px 0 0;
   --backdrop-opacity: 0.55;
-  --box-shadow: 0 -4px 32px rgb(0 0 0 / 0.3);
+  --box-shadow: 0 0 0 1px var(--rule), 0 -4px 32px rgb(0 0 0 / 0.3);
   align-items: flex-end;
 }
 ion-modal.sheet > .ion-page {
@@ -127,12 +132,14 @@ ion-modal.sheet > .ion-page {
 .sheet-bar h2 {
   flex: 1;
   min-width: 0;
+  margin-block: 6px;
   font-size: calc(1rem + 2px);
 }
 .sheet-body {
   min-height: 0;
   padding-bottom: var(--ion-safe-area-bottom, 0);
   overflow-y: auto;
+  container-type: inline-size;
 }
 
 ion-toast {
@@ -140,7 +147,7 @@ ion-toast {
   --color: var(--on-console);
   --button-color: #fff;
   --border-radius: var(--radius);
-  --box-shadow: 0 4px 20px rgb(0 0 0 / 0.35);
+  --box-shadow: 0 0 0 1px #667183, 0 4px 20px rgb(0 0 0 / 0.35);
   --max-width: 520px;
   margin-top: -60px;
   font-size: 0.9375rem;
@@ -160,26 +167,70 @@ ion-toast::part(button) {
   text-decoration: underline;
   text-transform: none;
 }
-html ion-alert {
+/* One look in both of Ionic's modes. The class outweighs Ionic's own scoped rules. */
+ion-alert.question {
   --backdrop-opacity: 0.55;
-  --max-width: 340px;
+  --width: calc(100% - var(--s6));
+  --max-width: 24rem;
+  --ion-background-color-step-100: var(--pressed);
 }
-html ion-alert .alert-wrapper.alert-wrapper {
+ion-alert.question .alert-wrapper {
+  overflow-y: auto;
+  gap: var(--s3);
+  padding: var(--s5) var(--s4) 0;
+  border: 1px solid var(--rule);
   border-radius: var(--radius);
 }
-html ion-alert .alert-message.alert-message {
-  color: var(--muted);
+ion-alert.question :is(.alert-head, .alert-title, .alert-message, .alert-button-group, .alert-button) {
+  margin: 0;
+  padding: 0;
+  text-align: start;
 }
-html ion-alert .alert-button.alert-button {
+ion-alert.question .alert-title {
+  font-size: calc(1rem + 2px);
+  font-weight: 700;
+}
+ion-alert.question .alert-message {
+  flex: none;
+  max-height: none;
+  color: var(--muted);
+  font-size: 1rem;
+}
+ion-alert.question .alert-button-group {
+  position: sticky;
+  bottom: 0;
+  gap: var(--s2);
+  padding-block: var(--s2) var(--s4);
+  background: var(--background);
+}
+ion-alert.question .alert-button {
+  flex: 1 1 auto;
+  min-width: 6rem;
+  height: auto;
   min-height: var(--target);
-  color: var(--ink);
-  font-weight: 600;
+  padding: var(--s2) var(--s3);
+  border: 0;
+  border-radius: var(--radius);
+  box-shadow: inset 0 0 0 1px;
+  color: var(--accent);
+  font: 600 1rem / 1.2 var(--sans);
+  text-align: center;
   text-transform: none;
 }
-html ion-alert .alert-button.alert-button-role-confirm {
-  color: var(--accent);
+ion-alert.question .alert-button:focus-visible {
+  outline: 2px solid;
+  outline-offset: 2px;
 }
-html ion-alert .alert-button.alert-button-role-destructive {
+ion-alert.question .alert-button-inner {
+  display: block;
+  height: auto;
+  min-height: 0;
+}
+ion-alert.question .alert-button-role-cancel {
+  box-shadow: inset 0 0 0 1px var(--edge);
+  color: var(--ink);
+}
+ion-alert.question .alert-button-role-destructive {
   color: var(--danger);
 }
 

@@ -22,13 +22,18 @@
   width: 3px;
   background: var(--track, var(--rule));
 }
+.row.muted,
 .row > app-icon {
   color: var(--muted);
+}
+/* The chevron of a row that leads on. */
+.row > app-icon:last-child:not(.row-icon) {
+  font-size: calc(0.25rem + 10px);
 }
 .row > .row-icon {
   margin-right: var(--s1);
   color: var(--accent);
-  font-size: 18px;
+  font-size: calc(0.25rem + 14px);
 }
 .row-main {
   display: flex;

@@ -57,6 +57,7 @@ export class Dialogs {
     const alert = await this.injector.get(AlertController).create({
       header: heading,
       message: text,
+      cssClass: 'question',
       buttons: [
         { text: cancel, role: 'cancel' },
         { text: confirm, role },

@@ -24,7 +24,7 @@ import { IconComponent } from './icon.component';
       gap: var(--s3);
       max-width: 26rem;
       margin-inline: auto;
-      padding: 48px var(--s5) var(--s6);
+      padding: 48px var(--s4) var(--s6);
       text-align: center;
       text-wrap: balance;
     }
@@ -48,8 +48,11 @@ import { IconComponent } from './icon.component';
       color: var(--on-console);
       font-size: 18px;
     }
+    p {
+      margin-bottom: var(--s1);
+    }
     h2 {
-      font-size: 1.125rem;
+      font-size: calc(1rem + 2px);
     }
   `,
 })

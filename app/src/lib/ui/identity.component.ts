@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { AvatarComponent } from './avatar.component';
 
 interface Identity {
@@ -13,12 +13,12 @@ interface Identity {
   selector: 'app-identity',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [AvatarComponent],
-  host: { class: 'console' },
+  host: { class: 'console', '[class.long]': 'long()' },
   template: `
     @let card = person();
     <app-avatar [name]="card.displayName" [photoUrl]="card.photoUrl" [size]="88" />
     <div>
-      <h2 class="display" [class.long]="card.displayName.length > 32" dir="auto">{{ card.displayName }}</h2>
+      <h2 class="display" dir="auto">{{ card.displayName }}</h2>
       <p dir="auto">{{ card.title }}</p>
       <p class="muted" dir="auto">{{ card.organisation }}</p>
       <p class="cluster"><ng-content /></p>
@@ -39,7 +39,15 @@ interface Identity {
       flex: 1 1 11rem;
       min-width: 0;
     }
-    .long {
+    /* On a laptop it continues the header across the window. */
+    :host(.banner) {
+      box-shadow: 0 0 0 100vw var(--console);
+      clip-path: inset(0 -100vw);
+    }
+    :host(.long) div {
+      flex-basis: 20rem;
+    }
+    :host(.long) h2 {
       font-size: var(--text-title);
     }
     h2 {
@@ -55,4 +63,7 @@ interface Identity {
 })
 export class IdentityComponent {
   readonly person = input.required<Identity>();
+
+  /** Such a name needs a phone's whole width, or it breaks within a word. */
+  protected readonly long = computed(() => /.{33}|[^\s-]{14}/.test(this.person().displayName));
 }

@@ -1,10 +1,13 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { booleanAttribute, ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
 import type { Loadable } from '../../types/loadable';
 import { ApiError, LOAD_FAILED } from '../api-error';
 import { EmptyComponent } from './empty.component';
 
-/** What a screen shows until its data is ready: rows in outline, the failure, or the offline message. */
+/**
+ * What a screen shows until its data is ready: rows in outline, the failure, or the offline message.
+ * Its content is the next action after a refusal.
+ */
 @Component({
   selector: 'app-load-state',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -13,8 +16,16 @@ import { EmptyComponent } from './empty.component';
     @switch (source().state()) {
       @case ('loading') {
         <div role="status" aria-label="Loading">
-          @for (width of widths; track $index) {
-            <div class="row skeleton"><i></i><b [style.width.%]="width"></b></div>
+          @if (prose()) {
+            <div class="stack pad skeleton">
+              @for (width of widths; track $index) {
+                <b [style.width.%]="width + 30"></b>
+              }
+            </div>
+          } @else {
+            @for (width of widths; track $index) {
+              <div class="row skeleton"><i></i><b [style.width.%]="width"></b></div>
+            }
           }
         </div>
       }
@@ -23,7 +34,9 @@ import { EmptyComponent } from './empty.component';
       }
       @case ('error') {
         @if (refusal(); as message) {
-          <app-empty role="alert" heading="Not available" [icon]="errorIcon" [text]="message" />
+          <app-empty role="alert" heading="Not available" [icon]="errorIcon" [text]="message"
+            ><ng-content
+          /></app-empty>
         } @else {
           <app-empty
             role="alert"
@@ -41,6 +54,8 @@ import { EmptyComponent } from './empty.component';
 export class LoadStateComponent {
   readonly source = input.required<Loadable>();
   readonly offlineText = input('This loads by itself once you are connected again.');
+  /** Outlines a text in place of rows. */
+  readonly prose = input(false, { transform: booleanAttribute });
 
   protected readonly refusal = computed(() => {
     const error = this.source().error();

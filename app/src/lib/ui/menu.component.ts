@@ -27,7 +27,7 @@ import { LinkDirective } from './link.directive';
             @if (badges.count(tab() + '/' + entry.path); as count) {
               <span class="count">{{ count }}</span>
             }
-            <app-icon class="meta" [icon]="chevron" />
+            <app-icon [icon]="chevron" />
           </a>
         }
       </section>

@@ -20,7 +20,7 @@ import { ImageDirective } from './image.directive';
   selector: 'app-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [IconComponent, ImageDirective],
-  host: { class: 'ion-page', '[class.wide]': 'wide()', '[class.in-side-menu]': 'inSideMenu' },
+  host: { class: 'ion-page', '[class.wide]': 'wide()', '[class.in-side-menu]': 'inSideMenu && !back()' },
   template: `
     <header class="page-header console">
       <div class="page-bar column">
@@ -38,7 +38,7 @@ import { ImageDirective } from './image.directive';
         }
         <div class="page-titles">
           @if (eyebrow() ?? (hasBack ? '' : brand()?.name); as text) {
-            <p class="label truncate" [class.if-roomy]="!eyebrow()">{{ text }}</p>
+            <p class="label" [class]="eyebrow() ? '' : 'truncate if-roomy'">{{ text }}</p>
           }
           <h1 class="two-lines" [class.long]="heading().length > 24">{{ heading() }}</h1>
         </div>

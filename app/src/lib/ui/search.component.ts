@@ -40,7 +40,6 @@ import { IconComponent } from './icon.component';
     }
     input {
       padding-inline: calc(1.25em + 20px) 44px;
-      text-overflow: ellipsis;
     }
     input::-webkit-search-cancel-button {
       display: none;

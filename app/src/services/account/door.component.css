@@ -33,6 +33,9 @@ img {
 .label {
   color: var(--accent);
 }
+header p {
+  text-wrap: balance;
+}
 main {
   padding: var(--s5) var(--s5) calc(var(--s6) + var(--ion-safe-area-bottom, 0px));
 }
@@ -57,7 +60,7 @@ main > div {
     height: 88px;
   }
   .display {
-    font-size: 3rem;
+    font-size: min(3rem, 4.5vw);
   }
   main {
     display: flex;

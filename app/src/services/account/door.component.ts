@@ -17,6 +17,9 @@ import { dateRange } from '../../utils/date-range';
         }
         <p class="label">{{ dates() }}</p>
         <p class="display">{{ forum.name }}</p>
+        <p class="muted laptop-only">
+          The agenda, live polls and questions, and the people you came to meet.
+        </p>
       } @else if (config()) {
         <p class="label">Stand by</p>
         <p class="display">A new forum</p>

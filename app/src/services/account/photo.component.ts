@@ -43,8 +43,12 @@ import { Account } from './account.service';
   styles: `
     .photo {
       display: flex;
+      flex-wrap: wrap;
       gap: var(--s4);
       max-width: 24rem;
+    }
+    .photo > .grow {
+      flex-basis: 10rem;
     }
   `,
 })

@@ -53,6 +53,11 @@ const RESEND_AFTER = 30 * SECOND;
       letter-spacing: 0.2em;
       text-align: center;
     }
+    /* The countdown is there to be read. */
+    .btn:disabled {
+      color: var(--muted);
+      opacity: 1;
+    }
     strong {
       color: var(--ink);
     }

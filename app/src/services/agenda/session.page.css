@@ -12,14 +12,25 @@ header {
   font-size: var(--text-title);
 }
 
-.notice.cue {
-  padding-left: 13px;
-  border-bottom: 1px solid var(--rule);
-}
-
 .notice.cue .label {
   margin-bottom: var(--s1);
   color: var(--cue);
+}
+
+.notice.cue p + p {
+  margin-top: var(--s1);
+}
+
+/* Stays in reach under a long title. */
+.buttons {
+  margin-top: -1px;
+  padding: var(--s3) var(--s4);
+}
+
+@container (max-width: 17rem) {
+  .buttons {
+    position: static;
+  }
 }
 
 .buttons .btn {
@@ -29,6 +40,11 @@ header {
 
 .star[aria-pressed='true'] app-icon {
   color: var(--accent);
+}
+
+.notice.clashes {
+  margin: 0 var(--s4) var(--s3);
+  border-bottom: 0;
 }
 
 .clash {

@@ -50,7 +50,7 @@
         <app-icon class="row-icon" [icon]="icons.locationOutline" />
         <span class="row-main">
           <span class="row-title">{{ room.name }}</span>
-          <span class="row-meta">Show on the map</span>
+          <span class="row-meta">{{ room.floorId ? 'Show on the map' : 'All sessions in this room' }}</span>
         </span>
         <app-icon [icon]="icons.chevronForward" />
       </a>
@@ -66,39 +66,37 @@
       <app-live-links [session]="session" />
     }
 
-    <div class="pad stack">
-      <div class="cluster buttons">
-        @if (joinable(session)) {
-          <a class="btn live" [appLink]="'room/' + session.id"
-            ><app-icon [icon]="icons.radioOutline" />Join live</a
-          >
-        }
-        <button
-          type="button"
-          class="btn star"
-          [class.primary]="!starred && state === 'scheduled'"
-          [attr.aria-pressed]="starred"
-          (click)="starring.toggle(session)"
+    <div class="cluster buttons" [class.docked]="state !== 'ended'">
+      @if (joinable(session)) {
+        <a class="btn live" [appLink]="'room/' + session.id"
+          ><app-icon [icon]="icons.radioOutline" />Join live</a
         >
-          <app-icon [icon]="starred ? icons.star : icons.starOutline" />{{
-            starred ? 'Bookmarked' : 'Bookmark'
-          }}
-        </button>
-      </div>
-      @if (state !== 'ended' && bookmarks.clashesWith(session); as clashes) {
-        @if (clashes.length > 0) {
-          <div class="notice">
-            <h3 class="label">{{ starred ? 'Clashes with' : 'At the same time in your agenda' }}</h3>
-            @for (other of clashes; track other.id) {
-              <a class="clash" [appLink]="'session/' + other.id"
-                ><span class="mono">{{ other.start | forumTime }}</span
-                ><span class="two-lines">{{ other.title }}</span></a
-              >
-            }
-          </div>
-        }
       }
+      <button
+        type="button"
+        class="btn star"
+        [class.primary]="!starred && state === 'scheduled'"
+        [attr.aria-pressed]="starred"
+        (click)="starring.toggle(session)"
+      >
+        <app-icon [icon]="starred ? icons.star : icons.starOutline" />{{
+          starred ? 'Bookmarked' : 'Bookmark'
+        }}
+      </button>
     </div>
+    @if (state !== 'ended' && bookmarks.clashesWith(session); as clashes) {
+      @if (clashes.length > 0) {
+        <div class="notice clashes">
+          <h3 class="label">{{ starred ? 'Clashes with' : 'At the same time in your agenda' }}</h3>
+          @for (other of clashes; track other.id) {
+            <a class="clash" [appLink]="'session/' + other.id"
+              ><span class="mono">{{ other.start | forumTime }}</span
+              ><span class="two-lines">{{ other.title }}</span></a
+            >
+          }
+        </div>
+      }
+    }
 
     @if (agenda.speakersOf(session); as speakers) {
       @if (speakers.length > 0) {
@@ -120,6 +118,7 @@
 
     @if (descriptions.state() !== 'ready') {
       <app-load-state
+        prose
         offlineText="The description has not been saved on this device yet."
         [source]="descriptions"
       />

@@ -36,25 +36,20 @@ import { SessionRowComponent } from './session-row.component';
         /></a>
       }
       @if (speaker(); as speaker) {
-        <app-identity [person]="{ ...speaker, displayName: speaker.name }" />
-        <div class="pad stack">
+        <app-identity class="banner" [person]="{ ...speaker, displayName: speaker.name }" />
+        <div class="pad stack tight request">
           @if (!speaker.userId) {
-            <div class="stack tight">
-              <button type="button" class="btn block" disabled aria-describedby="not-in-app">
-                Request meeting
-              </button>
-              <p id="not-in-app" class="meta">
-                {{ speaker.name }} is not in the app, so a request could not reach them.
-              </p>
-            </div>
+            <button type="button" class="btn block" disabled aria-describedby="not-in-app">
+              Request meeting
+            </button>
+            <p id="not-in-app" class="meta">
+              {{ speaker.name }} is not in the app, so a request could not reach them.
+            </p>
           } @else if (speaker.userId !== credentials.user()?.id) {
             <app-request-meeting [person]="{ id: speaker.userId, displayName: speaker.name }" />
             @if (!online()) {
               <p class="meta">You're offline. Requests need a connection.</p>
             }
-          }
-          @if (bios.byId().get(speaker.id); as text) {
-            <app-rich-text [text]="text.bio" />
           }
         </div>
         @if (sessions().length > 0) {
@@ -64,6 +59,10 @@ import { SessionRowComponent } from './session-row.component';
           @for (session of sessions(); track session.id) {
             <app-session-row dated [session]="session" />
           }
+        }
+        @if (bios.byId().get(speaker.id)?.bio; as bio) {
+          <h3 class="strip">About</h3>
+          <app-rich-text class="pad" [text]="bio" />
         }
       } @else if (agenda.speakerSource.state() === 'ready') {
         <app-empty
@@ -77,6 +76,11 @@ import { SessionRowComponent } from './session-row.component';
         <app-load-state [source]="agenda.speakerSource" />
       }
     </app-page>
+  `,
+  styles: `
+    .request:empty {
+      display: none;
+    }
   `,
 })
 export class SpeakerPage {

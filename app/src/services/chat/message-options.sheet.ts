@@ -30,6 +30,7 @@ export type MessageOption = 'report' | 'block';
   `,
   styles: `
     app-message {
+      padding-right: var(--s4);
       background: var(--sunken);
     }
   `,

@@ -30,6 +30,11 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
     app-avatar {
       margin: var(--s3) var(--s3) 0 0;
     }
+    @container (max-width: 17rem) {
+      :host app-avatar {
+        display: none;
+      }
+    }
     .row-main {
       padding-block: 10px;
     }

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { documentOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
@@ -9,7 +10,7 @@ import { Essentials } from './essentials.service';
 @Component({
   selector: 'app-essential',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
+  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, RichTextComponent],
   template: `
     <app-page heading="Essentials" back="essentials">
       @if (source.byId().get(id()); as page) {
@@ -18,9 +19,11 @@ import { Essentials } from './essentials.service';
           <app-rich-text [text]="page.body" />
         </article>
       } @else if (source.state() === 'ready') {
-        <app-empty heading="This page was removed" text="Go back for the others." [icon]="icon" />
+        <app-empty heading="This page was removed" text="The organisers took it down." [icon]="icon"
+          ><a class="btn" appLink="essentials">See the other pages</a></app-empty
+        >
       } @else {
-        <app-load-state [source]="source" />
+        <app-load-state prose [source]="source" />
       }
     </app-page>
   `,

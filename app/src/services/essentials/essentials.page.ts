@@ -5,6 +5,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { excerptOf } from '../../utils/rich-text';
 import { Essentials } from './essentials.service';
 
 @Component({
@@ -18,7 +19,7 @@ import { Essentials } from './essentials.service';
           <a class="row" [appLink]="'essentials/' + page.id">
             <span class="row-main">
               <span class="row-title">{{ page.title }}</span>
-              <span class="row-meta truncate">{{ page.body.slice(0, 160) }}</span>
+              <span class="row-meta two-lines">{{ excerptOf(page.body) }}</span>
             </span>
             <app-icon [icon]="icons.chevronForward" />
           </a>
@@ -37,5 +38,6 @@ import { Essentials } from './essentials.service';
 })
 export class EssentialsPage {
   protected readonly essentials = inject(Essentials);
+  protected readonly excerptOf = excerptOf;
   protected readonly icons = { chevronForward, informationCircleOutline };
 }

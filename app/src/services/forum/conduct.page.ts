@@ -24,7 +24,7 @@ import { Account } from '../account/account.service';
             </p>
           }
           @if (account.me().conductAccepted) {
-            <span class="badge go">Accepted</span>
+            <p class="cluster meta"><span class="badge go">Accepted</span>You have agreed to this code.</p>
           } @else {
             <button type="button" class="btn primary block" (click)="accept()">
               I accept the code of conduct
@@ -38,7 +38,7 @@ import { Account } from '../account/account.service';
           [icon]="icon"
         />
       } @else {
-        <app-load-state [source]="source" />
+        <app-load-state prose [source]="source" />
       }
     </app-page>
   `,

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { LIVE_GRACE } from '@core/types/limits';
+import { offsetLabel } from '@core/utils/forum-time';
 import { CurrentForum } from '../../lib/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { Agenda } from '../agenda/agenda.service';
@@ -15,15 +16,17 @@ import type { LiveRoom } from './live-room';
       @switch (room().phase()) {
         @case ('live') {
           <span class="badge live">Live</span>
-          <span>Until {{ session.end | forumTime }}</span>
+          <span>Until {{ session.end | forumTime }} {{ offsetLabel(session.end, zone()) }}</span>
         }
         @case ('grace') {
           <span class="badge cue">Ended</span>
-          <span>Open until {{ session.end + grace | forumTime }}</span>
+          <span>Open until {{ session.end + grace | forumTime }} {{ offsetLabel(session.end, zone()) }}</span>
         }
         @case ('early') {
           <span class="badge cue">Stand by</span>
-          <span>Opens {{ session.start | forumTime: 'moment' }}</span>
+          <span
+            >Opens {{ session.start | forumTime: 'moment' }} {{ offsetLabel(session.start, zone()) }}</span
+          >
         }
         @case ('cancelled') {
           <span class="badge danger">Cancelled</span>
@@ -32,7 +35,7 @@ import type { LiveRoom } from './live-room';
           <span class="badge">Closed</span>
         }
       }
-      <span class="grow truncate">{{ place() }}</span>
+      <span class="grow truncate if-roomy">{{ place() }}</span>
     }
   `,
   styles: `
@@ -44,6 +47,9 @@ import type { LiveRoom } from './live-room';
       padding: 0 var(--s4) var(--s3);
       font-size: var(--text-meta);
     }
+    :host(:empty) {
+      display: none;
+    }
     .grow {
       color: var(--muted);
     }
@@ -53,12 +59,9 @@ export class RoomStatusComponent {
   readonly room = input.required<LiveRoom>();
 
   private readonly agenda = inject(Agenda);
-  private readonly zoneLabel = inject(CurrentForum).zoneLabel;
 
+  protected readonly zone = inject(CurrentForum).zone;
+  protected readonly offsetLabel = offsetLabel;
   protected readonly grace = LIVE_GRACE;
-  protected readonly place = computed(() =>
-    [this.zoneLabel(), this.agenda.room(this.room().session()?.roomId ?? null)?.name]
-      .filter(Boolean)
-      .join(' · '),
-  );
+  protected readonly place = computed(() => this.agenda.room(this.room().session()?.roomId ?? null)?.name);
 }

@@ -42,12 +42,16 @@ import { RoomStatusComponent } from './room-status.component';
   template: `
     <app-page [heading]="room().session()?.title ?? 'Live session'" [scroll]="false">
       @if (room().mine.value()?.moderator) {
-        <a actions class="btn small" [appLink]="'moderate/' + id()"><app-icon [icon]="deskIcon" />Moderate</a>
+        <a actions class="btn small" aria-label="Moderate" [appLink]="'moderate/' + id()"
+          ><app-icon [icon]="deskIcon" /><span class="if-roomy">Moderate</span></a
+        >
       }
       <app-room-status console [room]="room()" />
       <app-segments toolbar label="Live session" [options]="parts()" [(value)]="part" />
       @if (awaited(); as source) {
-        <app-load-state offlineText="Live features need a connection." [source]="source" />
+        <app-load-state offlineText="Live features need a connection." [source]="source"
+          ><a class="btn" appLink="/live">See what is live</a></app-load-state
+        >
       } @else {
         <app-interruption [shown]="room().interrupted()" />
         @if (room().closed(); as reason) {

@@ -7,7 +7,7 @@
     }
     <div class="grow">
       <p class="tag accent truncate">{{ now?.forum?.name }}</p>
-      <h1 class="truncate" dir="auto">{{ now?.session?.title }}</h1>
+      <h1 class="two-lines" dir="auto">{{ now?.session?.title }}</h1>
     </div>
   </header>
   <main [appFit]="picture">

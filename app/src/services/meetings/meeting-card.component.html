@@ -11,7 +11,7 @@
     <span class="badge cue">Another time</span>
   }
   @if (fresh() && group() !== 'past') {
-    <span class="badge accent">New</span>
+    <span class="badge cue">New</span>
   }
 </app-meeting-row>
 

@@ -35,7 +35,7 @@
           <p class="meta overlap two-lines">{{ slot.hint }}</p>
         }
       } @else {
-        <p class="mono">Choose a time</p>
+        <p class="row-title">Choose a time above</p>
         @if (hinted()) {
           <p class="meta">A star marks a time that overlaps a session you starred.</p>
         }

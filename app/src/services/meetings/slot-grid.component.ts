@@ -43,7 +43,7 @@ export interface Slot {
     .chip {
       position: relative;
       padding: 0;
-      font-size: min(0.875rem, 6vw);
+      font-size: min(0.875rem, 5vw);
     }
     .chip:has(:focus-visible) {
       outline: 2px solid var(--accent);

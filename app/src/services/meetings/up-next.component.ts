@@ -19,8 +19,8 @@ const COUNTDOWN = 6 * HOUR;
   imports: [LinkDirective],
   template: `
     @for (cue of cues(); track cue.key) {
-      <a class="row console" [class.next]="cue.next" [appLink]="cue.link">
-        <span class="badge" [class]="cue.next ? 'cue' : 'go'">{{ cue.next ? 'Next' : 'Now' }}</span>
+      <a class="row console" [appLink]="cue.link">
+        <span class="badge" [class]="cue.tone">{{ cue.next ? 'Next' : 'Now' }}</span>
         <span class="row-main">
           <span class="row-title two-lines">{{ cue.title }}</span>
           <span class="row-meta">{{ cue.detail }}</span>
@@ -37,11 +37,9 @@ const COUNTDOWN = 6 * HOUR;
     }
     .badge {
       justify-content: center;
+      gap: 3px;
       width: 2.625rem;
       padding: 0;
-    }
-    .next .row-title {
-      font-size: calc(1rem + 2px);
     }
     @container (max-width: 17rem) {
       .row {
@@ -61,9 +59,11 @@ export class UpNextComponent {
     nowAndNext(this.plan.entries(), this.time()).map((entry) => {
       const { key, start, meeting, session } = entry;
       const place = meeting ? meeting.meetingPoint : this.agenda.room(session.roomId)?.name;
+      const next = start > this.time();
       return {
         key,
-        next: start > this.time(),
+        next,
+        tone: next ? 'cue' : meeting ? 'go' : 'live',
         link: meeting ? 'meetings' : `session/${key}`,
         title: meeting ? `Meeting with ${meeting.name}` : session.title,
         detail: [this.when(entry), place, session && entry.speaking && 'You speak']

@@ -21,7 +21,7 @@ import { Connections } from './connections.service';
   `,
   styles: `
     .btn {
-      flex: 1 1 6rem;
+      flex: 1 1 40%;
     }
   `,
 })

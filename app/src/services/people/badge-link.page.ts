@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, effect, inject, input, untracked } 
 import { Api } from '../../lib/api';
 import { Navigation } from '../../lib/navigation';
 import { loader } from '../../lib/resource';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 
@@ -9,8 +10,14 @@ import { PageComponent } from '../../lib/ui/page.component';
 @Component({
   selector: 'app-badge-link-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LoadStateComponent, PageComponent],
-  template: `<app-page heading="Badge"><app-load-state [source]="scan" /></app-page>`,
+  imports: [LinkDirective, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Badge">
+      <app-load-state [source]="scan"
+        ><a class="btn" appLink="/people">Search for the person</a></app-load-state
+      >
+    </app-page>
+  `,
 })
 export class BadgeLinkPage {
   readonly code = input.required<string>();

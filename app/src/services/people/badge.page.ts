@@ -48,7 +48,7 @@ type Side = 'mine' | 'scan';
       } @else if (!online()) {
         <app-empty
           heading="You're offline"
-          text="Scanning needs a connection. Your own badge still works."
+          text="Scanning needs a connection. It comes back by itself."
           [icon]="offlineIcon"
         />
       } @else if (inView() && inFront()) {

@@ -18,7 +18,7 @@ import { RoleBadgesComponent } from './role-badges.component';
     @if (badge.value(); as badge) {
       <div class="stack pad">
         <div class="pass console">
-          <p class="label truncate">{{ forum()?.name }}</p>
+          <p class="label two-lines">{{ forum()?.name }}</p>
           <div class="code"><app-qr label="My badge’s QR code" [value]="badge.link" /></div>
           <app-identity [person]="card()"><app-role-badges [person]="card()" /></app-identity>
         </div>
@@ -33,7 +33,10 @@ import { RoleBadgesComponent } from './role-badges.component';
         </button>
       </div>
     } @else {
-      <app-load-state [source]="badge" />
+      <app-load-state
+        offlineText="Open your badge once with a connection. After that it works without one."
+        [source]="badge"
+      />
     }
   `,
   styles: `
@@ -49,7 +52,7 @@ import { RoleBadgesComponent } from './role-badges.component';
       border-radius: var(--radius);
     }
     .label {
-      padding: var(--s3) var(--s4);
+      margin: var(--s3) var(--s4);
     }
     .code {
       padding: var(--s2);
@@ -61,6 +64,7 @@ import { RoleBadgesComponent } from './role-badges.component';
     }
     .muted {
       text-align: center;
+      text-wrap: balance;
     }
   `,
 })

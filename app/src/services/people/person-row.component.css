@@ -25,8 +25,8 @@
   gap: var(--s1);
 }
 
-/* With large text, badges take the job title's line, and leave the width to the name. */
-@container (max-width: 18rem) {
+/* With large text or beside a button, badges take the job title's line, and leave the width to the name. */
+@container (max-width: 19.5rem) {
   .row {
     display: grid;
     grid-template-columns: auto minmax(0, 1fr);

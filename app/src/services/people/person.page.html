@@ -8,7 +8,7 @@
       <a class="btn" appLink="badge?show=scan">Scan a badge</a>
     </app-empty>
   } @else if (person(); as person) {
-    <app-identity [person]="person"><app-role-badges [person]="person" /></app-identity>
+    <app-identity class="banner" [person]="person"><app-role-badges [person]="person" /></app-identity>
 
     <div class="actions stack tight pad">
       @if (isMe()) {

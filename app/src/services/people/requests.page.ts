@@ -43,6 +43,14 @@ const SHOWN = 100;
     .sent app-person-row {
       flex: 1 1 16rem;
     }
+    .sent .btn {
+      padding-inline: var(--s1) var(--s4);
+    }
+    @container (max-width: 17rem) {
+      app-answer-buttons {
+        padding-left: var(--s4);
+      }
+    }
   `,
 })
 export class RequestsPage {

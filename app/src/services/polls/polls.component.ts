@@ -19,7 +19,9 @@ import { Voting } from './voting.service';
     } @else if (earlier().length === 0) {
       <app-empty
         heading="No poll is open"
-        [text]="room().closed() ? undefined : 'A poll appears here the moment it opens.'"
+        [text]="
+          room().closed() ? 'None has been held in this session.' : 'A poll appears here the moment it opens.'
+        "
         [icon]="icon"
       />
     }

@@ -47,8 +47,12 @@ interface Nudge {
       border-top: 1px solid var(--rule);
     }
     p {
-      flex: 1 1 10rem;
-      font-size: min(0.875rem, 6vw);
+      flex: 1 1 160px;
+    }
+    /* It lies over the agenda, which needs the room more when text is large. */
+    p,
+    .btn.small {
+      font-size: min(0.875rem, 5.4vw);
     }
   `,
 })

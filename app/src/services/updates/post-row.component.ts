@@ -1,8 +1,9 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
+import { excerptOf } from '../../utils/rich-text';
 
 @Component({
   selector: 'app-post-row',
@@ -21,7 +22,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
           }
         </span>
         <span class="row-title">{{ post().title }}</span>
-        <span class="excerpt muted two-lines">{{ post().body.slice(0, 240) }}</span>
+        <span class="excerpt muted two-lines">{{ excerpt() }}</span>
       </span>
       @if (post().imageUrl; as imageUrl) {
         <img alt="" loading="lazy" [appSrc]="imageUrl" />
@@ -53,4 +54,6 @@ export class PostRowComponent {
   /** The screen that a tap opens, before the id. */
   readonly path = input('post');
   readonly flag = input('');
+
+  protected readonly excerpt = computed(() => excerptOf(this.post().body));
 }

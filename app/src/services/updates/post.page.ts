@@ -4,6 +4,7 @@ import { Api } from '../../lib/api';
 import { hasCode } from '../../lib/api-error';
 import { loader } from '../../lib/resource';
 import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { PostComponent } from './post.component';
@@ -12,15 +13,17 @@ import { Updates } from './updates.service';
 @Component({
   selector: 'app-post-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LoadStateComponent, PageComponent, PostComponent],
+  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, PostComponent],
   template: `
     <app-page heading="Update">
       @if (saved() ?? post.value(); as post) {
         <app-post [post]="post" />
       } @else if (removed()) {
-        <app-empty heading="This update was removed" text="Go back for the others." [icon]="icon" />
+        <app-empty heading="This update was removed" text="The organisers took it down." [icon]="icon"
+          ><a class="btn" appLink="/updates">See the other updates</a></app-empty
+        >
       } @else {
-        <app-load-state [source]="post" />
+        <app-load-state prose [source]="post" />
       }
     </app-page>
   `,

@@ -1,4 +1,4 @@
-<app-page wide heading="Map" [scroll]="false">
+<app-page [heading]="chosen() && !floor() ? 'Room' : 'Map'" [wide]="!!floor()" [scroll]="false">
   <app-zoom-buttons actions [view]="plan()?.view()" />
   @if (floor(); as floor) {
     <app-segments
@@ -11,33 +11,40 @@
   }
   @if (venue.source.state() !== 'ready') {
     <app-load-state [source]="venue.source" />
-  } @else if (floor(); as floor) {
-    <div class="split">
-      <app-floor-plan
-        [floor]="floor"
-        [rooms]="rooms()"
-        [chosenId]="chosenId()"
-        [liveRoomIds]="liveRoomIds()"
-        (chosen)="chosenId.set($event)"
-      />
+  } @else if (floor() || chosen()) {
+    @let shown = floor();
+    <div [class]="shown ? 'split' : 'pane'">
+      @if (shown) {
+        <app-floor-plan
+          [floor]="shown"
+          [rooms]="rooms()"
+          [chosenId]="chosenId()"
+          [liveRoomIds]="liveRoomIds()"
+          (chosen)="chosenId.set($event)"
+        />
+      }
       <div #panel class="panel">
         @if (chosen(); as room) {
           <div class="row">
             <div class="row-main" aria-live="polite">
               <h2 class="title">{{ room.name }}</h2>
               <span class="row-meta"
-                >{{ room.floorId === floor.id && room.x !== null ? floor.name : 'Not marked on the map' }} ·
-                {{ zoneLabel() }}</span
+                >{{
+                  shown && room.floorId === shown.id && room.x !== null ? shown.name : 'Not marked on the map'
+                }}
+                · {{ zoneLabel() }}</span
               >
             </div>
-            <button
-              type="button"
-              class="icon-btn"
-              aria-label="Show all rooms"
-              (click)="chosenId.set(undefined)"
-            >
-              <app-icon [icon]="icons.close" />
-            </button>
+            @if (floors().length > 0) {
+              <button
+                type="button"
+                class="icon-btn"
+                aria-label="Show all rooms"
+                (click)="chosenId.set(undefined)"
+              >
+                <app-icon [icon]="icons.close" />
+              </button>
+            }
           </div>
           <app-room-sessions [sessions]="sessionsByRoom().get(room.id) ?? []" />
         } @else {

@@ -63,8 +63,11 @@ export class MapPage {
   protected readonly chosen = computed(() => this.agenda.room(this.chosenId() ?? null));
   private readonly openingFloorId = computed(() => this.agenda.room(this.room() ?? null)?.floorId);
   private readonly floorId = linkedSignal(() => this.openingFloorId());
-  protected readonly floor = computed(
-    () => this.floors().find(({ id }) => id === this.floorId()) ?? this.floors()[0],
+  /** None while the chosen room is on no floor, since any plan would mislead. */
+  protected readonly floor = computed(() =>
+    this.chosen()?.floorId === null
+      ? undefined
+      : (this.floors().find(({ id }) => id === this.floorId()) ?? this.floors()[0]),
   );
 
   protected readonly sessionsByRoom = computed(() => {
