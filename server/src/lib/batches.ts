@@ -15,6 +15,13 @@ interface Waiting<Item, Result> {
   reject(error: unknown): void;
 }
 
+interface Lane<Item, Result> {
+  queue: Waiting<Item, Result>[];
+  pacer: Pacer;
+  /** The answer to the newest call. */
+  last?: Promise<Result>;
+}
+
 /** Gives one outcome for each item, in their order. */
 type Run<Item, Result> = (key: string, items: Item[]) => Promise<(Result | Refusal)[]>;
 
@@ -23,17 +30,25 @@ type Run<Item, Result> = (key: string, items: Item[]) => Promise<(Result | Refus
  * a key stays busy, the longer its calls gather. None is answered before its batch has run.
  */
 export class Batches<Item, Result> {
-  private readonly lanes = new Map<string, { queue: Waiting<Item, Result>[]; pacer: Pacer }>();
+  private readonly lanes = new Map<string, Lane<Item, Result>>();
 
   constructor(private readonly run: Run<Item, Result>) {}
 
   add(key: string, item: Item): Promise<Result> {
-    const { queue, pacer } = this.lanes.get(key) ?? this.open(key);
-    pacer.request();
-    return new Promise((resolve, reject) => queue.push({ item, resolve, reject }));
+    const lane = this.lanes.get(key) ?? this.open(key);
+    lane.pacer.request();
+    lane.last = new Promise((resolve, reject) => lane.queue.push({ item, resolve, reject }));
+    return lane.last;
   }
 
-  private open(key: string): { queue: Waiting<Item, Result>[]; pacer: Pacer } {
+  /** Runs the calls that wait, without gathering more. Resolves once they are answered or refused. */
+  async flush(key: string): Promise<void> {
+    const lane = this.lanes.get(key);
+    if (lane?.queue.length) lane.pacer.hurry();
+    await Promise.allSettled([lane?.last]);
+  }
+
+  private open(key: string): Lane<Item, Result> {
     const queue: Waiting<Item, Result>[] = [];
     let runs = 0;
     const pacer: Pacer = new Pacer(
@@ -50,8 +65,9 @@ export class Batches<Item, Result> {
       },
       () => this.lanes.delete(key),
     );
-    this.lanes.set(key, { queue, pacer });
-    return { queue, pacer };
+    const lane = { queue, pacer };
+    this.lanes.set(key, lane);
+    return lane;
   }
 
   private beatAfter(runs: number): number {

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /**
  * Runs work on request: at once when idle, never overlapping, and once more for any number of requests
@@ -7,6 +7,8 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 export class Pacer {
   private wanted = false;
   private running = false;
+  private hurried = false;
+  private wake: (() => void) | undefined;
 
   constructor(
     private readonly work: () => Promise<number> | number,
@@ -18,13 +20,28 @@ export class Pacer {
     if (!this.running) void this.run();
   }
 
+  /** Ends the rest, or skips the one that follows the work under way. */
+  hurry(): void {
+    this.hurried = true;
+    this.wake?.();
+  }
+
+  private async rest(milliseconds: number): Promise<void> {
+    let timer: NodeJS.Timeout | undefined;
+    await new Promise<void>((wake) => {
+      this.wake = wake;
+      timer = setTimeout(wake, milliseconds).unref();
+    });
+    clearTimeout(timer);
+  }
+
   private async run(): Promise<void> {
     this.running = true;
     while (this.wanted) {
       await nextTurn();
-      this.wanted = false;
+      this.wanted = this.hurried = false;
       const rest = await this.work();
-      if (rest >= 1) await sleep(rest, undefined, { ref: false });
+      if (rest >= 1 && !this.hurried) await this.rest(rest);
     }
     this.running = false;
     this.onIdle?.();

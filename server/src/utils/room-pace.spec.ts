@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { BroadcastPace, messageCost } from './room-pace';
+import { BroadcastPace, chatBurst, messageCost } from './room-pace';
 
 it('rests a hall by its size, and keeps no small room waiting for it', () => {
   const pace = new BroadcastPace();
@@ -34,4 +34,8 @@ it('gives a hall room for twenty ordinary messages a second, and a smaller room 
   expect(20 * messageCost(150, 10_000)).toBeLessThan(1000);
   expect(200 * messageCost(150, 1000)).toBeLessThanOrEqual(1000);
   expect(messageCost(500, 0)).toBeLessThan(messageCost(500, 10_000));
+});
+
+it('lets a small room take three seconds of messages at once, and a hall one', () => {
+  expect([0, 300, 500, 1000, 10_000].map(chatBurst)).toEqual([3000, 3000, 2000, 1000, 1000]);
 });

@@ -34,8 +34,16 @@ export class BroadcastPace {
 const NODE_BYTES_PER_SECOND = 80_000_000;
 const ROOM_BYTES_PER_SECOND = { least: 8000, most: 80_000 };
 const MESSAGE_OVERHEAD_BYTES = 200;
-/** A quiet room takes this much of its capacity at once. */
-export const CHAT_BURST = 3 * SECOND;
+export const CHAT_BURST = { shortest: SECOND, longest: 3 * SECOND };
+
+/**
+ * How much of its capacity a quiet room takes at once. One tick sends all of it, and the room's votes
+ * wait behind that, so it is at most what the node sends in a second.
+ */
+export function chatBurst(listeners: number): number {
+  const affordable = (SECOND * NODE_BYTES_PER_SECOND) / (listeners * ROOM_BYTES_PER_SECOND.most);
+  return Math.min(CHAT_BURST.longest, Math.max(CHAT_BURST.shortest, affordable));
+}
 
 /** How long a message keeps a room busy: a hall of 10,000 takes about 30 short ones a second, or 11 long ones. */
 export function messageCost(textBytes: number, listeners: number): number {

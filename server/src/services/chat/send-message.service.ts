@@ -10,7 +10,7 @@ import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import { toBit } from '../../utils/bits';
-import { CHAT_BURST, messageCost } from '../../utils/room-pace';
+import { CHAT_BURST, chatBurst, messageCost } from '../../utils/room-pace';
 import {
   getSession,
   listenersRoom,
@@ -67,7 +67,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
   );
   const admitted: Draft[] = [];
   // The upper bound holds if the clock was set back.
-  let chatFreeAt = Math.min(Math.max(room.chatFreeAt, now), now + 2 * CHAT_BURST);
+  let chatFreeAt = Math.min(Math.max(room.chatFreeAt, now), now + 2 * CHAT_BURST.longest);
   for (const draft of drafts) {
     if (outcomes.has(nameOf(draft))) continue;
     const facts = {
@@ -78,7 +78,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
     const refusal =
       refusalToChat({ session, ...facts }, now) ??
       // A random wait, so that those turned away do not all come back together.
-      (chatFreeAt - now >= CHAT_BURST ? roomIsFull(CHAT_INTERVAL * (0.4 + Math.random())) : null);
+      (chatFreeAt - now >= chatBurst(listeners) ? roomIsFull(CHAT_INTERVAL * (0.4 + Math.random())) : null);
     outcomes.set(nameOf(draft), refusal ?? {});
     if (refusal) continue;
     admitted.push(draft);

@@ -1,18 +1,24 @@
+import { isDeepStrictEqual } from 'node:util';
 import { SECOND } from '@core/types/limits';
 import { isOrganiser } from '../../guards/access';
 import { broadcast, type Outgoing } from '../../lib/broadcast';
 import { perContext, type Context } from '../../lib/context';
 import { Pacer } from '../../lib/pacer';
 import type { UserSocket } from '../../lib/realtime';
+import { within } from '../../lib/within';
 import type { RoomChanges, RoomPart } from '../../types/live';
 import { BroadcastPace } from '../../utils/room-pace';
 import { chatEvents } from '../chat/chat-reads.service';
 import { getForum } from '../forum/forum.service';
 import { pollEvents } from '../polls/poll-reads.service';
+import { flushVotes } from '../polls/votes.service';
 import { questionEvents, type Audience } from '../questions/question-reads.service';
 import { listenersRoom, moderatorsOf, readRoom } from './live-sessions.service';
 import { dropSnapshots } from './snapshots.service';
 import { hasScreens, refreshScreens } from './stage-screens.service';
+
+const LONG_REST = 100;
+const FLUSH_PATIENCE = 50;
 
 const paceOf = perContext(() => new BroadcastPace());
 
@@ -24,6 +30,7 @@ export class Room {
   private pending = new Map<RoomPart, Set<string>>();
   /** The discussion has been sent up to here. */
   private chatRev: Promise<number> | undefined;
+  private rest = 0;
   private readonly pacer = new Pacer(() => this.tick());
 
   constructor(
@@ -55,6 +62,7 @@ export class Room {
 
   private async tick(): Promise<number> {
     const { ctx, sessionId } = this;
+    if (this.rest >= LONG_REST) await this.takeLastVotes();
     const changes: RoomChanges = Object.fromEntries([...this.pending].map(([part, ids]) => [part, [...ids]]));
     this.pending = new Map();
     dropSnapshots(ctx, sessionId);
@@ -63,14 +71,20 @@ export class Room {
       return 0;
     }
     try {
-      const rest = await this.send(changes);
+      this.rest = await this.send(changes);
       await refreshScreens(ctx, sessionId);
-      return rest;
+      return this.rest;
     } catch (error) {
       ctx.report(error);
       this.note(changes);
       return SECOND;
     }
+  }
+
+  /** A vote that just misses a hall's tick waits a whole rest for the next. A slow commit holds no tick up. */
+  private async takeLastVotes(): Promise<void> {
+    const flushed = flushVotes(this.ctx, this.pending.get('counts') ?? []);
+    await within(FLUSH_PATIENCE, flushed).catch(() => undefined);
   }
 
   private async send(changes: RoomChanges): Promise<number> {
@@ -97,7 +111,13 @@ export class Room {
     ];
     if (eventsFor('organisers').length === 0) return 0;
     const started = performance.now();
-    const audiences = this.audiences(moderators, agendaPublished);
+    const present = ctx.realtime.localSocketsIn(listenersRoom(sessionId));
+    // Sorting a hall costs milliseconds, and most ticks say the same to everyone.
+    const alike = Object.values(questions).every((own) => isDeepStrictEqual(own, questions.participants));
+    const audiences =
+      alike && agendaPublished
+        ? { participants: present }
+        : this.audiences(present, moderators, agendaPublished);
     for (const [audience, sockets] of Object.entries(audiences))
       broadcast(sockets, eventsFor(audience as Audience));
     const [listeners, events] = [audiences.participants.length, eventsFor('participants').length];
@@ -106,11 +126,12 @@ export class Room {
 
   /** Worked out at every tick, so a right that ended is never used. */
   private audiences(
+    present: UserSocket[],
     moderators: ReadonlySet<string>,
     agendaPublished: boolean,
   ): Record<Audience, UserSocket[]> {
     const audiences: Record<Audience, UserSocket[]> = { organisers: [], moderators: [], participants: [] };
-    for (const socket of this.ctx.realtime.localSocketsIn(listenersRoom(this.sessionId))) {
+    for (const socket of present) {
       const { actor } = socket.data;
       if (isOrganiser(actor)) audiences.organisers.push(socket);
       else if (agendaPublished)

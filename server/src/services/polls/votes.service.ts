@@ -1,9 +1,10 @@
-import type { MyPoll } from '@core/types/api/polls';
+import { myPoll, type Poll } from '@core/types/api/polls';
 import { invalid, notFound, type Refusal } from '@core/types/errors';
 import { toIso } from '@core/utils/forum-time';
 import { closed, requireLiveWindow } from '../../guards/live-session';
 import { Batches } from '../../lib/batches';
 import { perContext, type Context } from '../../lib/context';
+import { JsonAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { getSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
@@ -44,12 +45,31 @@ const ballotBoxes = perContext(
     new Batches<Ballot, null>((pollId, ballots) => ctx.write((tx) => storeBallots(ctx, tx, pollId, ballots))),
 );
 
+/** Those of one group who chose alike share an answer, for as long as its recount is kept. */
+const answers = new WeakMap<Poll, Map<string, JsonAnswer>>();
+
+function answerFor(poll: Poll, myOptionId: string): JsonAnswer {
+  const byOption = answers.get(poll) ?? new Map<string, JsonAnswer>();
+  const answer = byOption.get(myOptionId) ?? new JsonAnswer(myPoll.parse({ ...poll, myOptionId }), false);
+  answers.set(poll, byOption.set(myOptionId, answer));
+  return answer;
+}
+
 /** Answers once the vote is committed, with counts that include it. */
-export async function vote(ctx: Context, actor: Actor, pollId: string, optionId: string): Promise<MyPoll> {
+export async function vote(
+  ctx: Context,
+  actor: Actor,
+  pollId: string,
+  optionId: string,
+): Promise<JsonAnswer> {
   await requireAgenda(ctx, actor);
   await ballotBoxes(ctx).add(pollId, { userId: actor.id, optionId });
-  return { ...(await getPoll(ctx, pollId)), myOptionId: optionId };
+  return answerFor(await getPoll(ctx, pollId), optionId);
 }
+
+/** Commits the votes that are gathering for these polls on this node. */
+export const flushVotes = (ctx: Context, pollIds: Iterable<string>): Promise<unknown> =>
+  Promise.all([...pollIds].map((id) => ballotBoxes(ctx).flush(id)));
 
 export async function exportVotes(db: Db, userId: string): Promise<object[]> {
   return (await selectVotesOf(db, userId)).map((row) => ({
