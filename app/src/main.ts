@@ -4,7 +4,7 @@ import {
   provideAppInitializer,
   provideBrowserGlobalErrorListeners,
 } from '@angular/core';
-import { bootstrapApplication } from '@angular/platform-browser';
+import { bootstrapApplication, REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
 import {
   provideRouter,
   RouteReuseStrategy,
@@ -41,6 +41,8 @@ void bootstrapApplication(AppComponent, {
       registrationStrategy: () => from(inject(FirstScreen).shown),
     }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    // Adding or removing a style sheet makes the browser index all the rules again.
+    { provide: REMOVE_STYLES_ON_COMPONENT_DESTROY, useValue: false },
     { provide: ErrorHandler, useExisting: CrashReports },
     provideAppInitializer(() => void inject(Installation)),
     { provide: FEATURES, useValue: features },

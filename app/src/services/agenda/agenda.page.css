@@ -41,3 +41,11 @@ app-search {
   min-height: 0;
   overflow-y: auto;
 }
+
+/* With large text, the count is only spoken, so that the list keeps its room. */
+@container (max-width: 17rem) {
+  .summary [role='status'] {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+}

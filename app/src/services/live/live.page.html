@@ -26,7 +26,11 @@
             heading="No session is live right now"
             text="Polls, questions and discussion open here when a session starts."
             [icon]="icons.radioOutline"
-          />
+          >
+            @if (next().length === 0) {
+              <a class="btn" appLink="/agenda">Open the agenda</a>
+            }
+          </app-empty>
         } @else if (item.key === 'offline') {
           <app-empty
             heading="You're offline"

@@ -63,7 +63,7 @@ export class LivePage {
       .sort((a, b) => own(b) - own(a));
   });
   private readonly justEnded = computed(() => this.scheduled().filter(this.isIn('grace')));
-  private readonly next = computed(() => {
+  protected readonly next = computed(() => {
     const coming = this.scheduled().filter(({ start }) => start > this.time());
     return coming.filter(({ start }) => start === coming[0]?.start);
   });

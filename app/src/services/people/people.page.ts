@@ -64,9 +64,10 @@ const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: strin
     .chip {
       flex: 1 0 auto;
       max-width: 11rem;
-      padding-inline: 5px;
+      padding-inline: var(--s1);
     }
     .chips {
+      gap: 5px;
       border-bottom: 1px solid var(--rule);
     }
     .waiting {

@@ -1,5 +1,5 @@
 <app-page heading="More">
-  <div class="row">
+  <a class="row" [appLink]="'person/' + me().id">
     <app-avatar [name]="me().displayName" [photoUrl]="me().photoUrl" [size]="56" />
     <div class="row-main">
       <span class="row-title truncate">{{ me().displayName }}</span>
@@ -13,7 +13,8 @@
         }
       </span>
     </div>
-  </div>
+    <app-icon class="meta" [icon]="icons.chevronForward" />
+  </a>
 
   @if (version.newVersionReady()) {
     <button type="button" class="row" (click)="version.restart()">

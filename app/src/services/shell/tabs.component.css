@@ -40,8 +40,8 @@ app-icon {
 }
 .count {
   position: absolute;
-  top: 6px;
-  left: calc(50% + 7px);
+  top: 4px;
+  left: calc(50% + 10px);
   font-size: 11px;
 }
 aside {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, ElementRef, inject } from '@angular/core';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
@@ -73,6 +73,13 @@ export class TabsComponent {
   );
 
   constructor() {
+    // Ionic would hide the screen that was left a frame later, and until then it covers the next tab's.
+    inject<ElementRef<HTMLElement>>(ElementRef).nativeElement.addEventListener(
+      'ionViewDidLeave',
+      ({ target }) => (target as HTMLElement).classList.add('ion-page-hidden'),
+      true,
+    );
+
     const socket = inject(Socket);
     const lifecycles = inject(Lifecycles);
     void inject(FirstScreen).shown.then(() => {
