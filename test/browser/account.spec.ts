@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { HOUR } from '@core/types/limits';
 import { toIso } from '@core/utils/forum-time';
 import { issueSetupLink } from '../../server/src/services/forum/setup.service';
+import { addSession, star } from '../support/agenda';
 import { signInParts } from '../support/smtp';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
 
@@ -155,11 +156,14 @@ test('a link is spent by its button, a 401 keeps the queue for that user only, a
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('used already');
   await button(page, 'Get a new link').click();
+  await star(bob, await addSession(forum, 'Tides', { from: 0 }));
   await askForMail(page, bob.email);
   await page.goto(await linkFor(bob.email));
   await button(page, 'Sign in').click();
   await expect(page).toHaveURL('/agenda');
   expect(await savedKeys(page)).not.toContain(ada.id);
+  await test.step('bookmarks are not stale after sign-in', () =>
+    expect(button(page, 'Bookmark Tides')).toHaveAttribute('aria-pressed', 'true'));
 
   const token = await page.evaluate(() => JSON.parse(localStorage['CapacitorStorage.credentials']).token);
   await openTab(page, 'More');

@@ -106,8 +106,11 @@ test('Acceptance check 7: a second message within five seconds gets a wait notic
 }) => {
   const { id } = await addLiveSession(forum);
   const [ann, bob] = await forum.addPeople(2, (index) => ({ displayName: ['Ann', 'Bob'][index] }));
+  const frames: string[] = [];
+  const recordFrames = (page: Page) =>
+    page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => frames.push(String(payload))));
   const [sender, reader, desk] = await Promise.all([
-    open(ann!, `/live/room/${id}`),
+    open(ann!, `/live/room/${id}`, { prepare: recordFrames }),
     open(bob!, `/live/room/${id}`),
     open(forum.organiser, `/live/moderate/${id}`, { viewport: LAPTOP }),
   ]);
@@ -122,6 +125,10 @@ test('Acceptance check 7: a second message within five seconds gets a wait notic
   await expect(sender.getByRole('alert').filter({ hasText: 'Please wait' })).toBeVisible();
   await expect(sender.getByLabel('Write a message')).toHaveValue('Second');
   await expect(messages(reader)).toHaveText([/Ann.*First/]);
+  expect(
+    frames.filter((frame) => frame.includes('chat:send')),
+    'the app keeps the limit itself',
+  ).toHaveLength(1);
   expect(await bob!.call('GET /messages', { query: { sessionId: id } })).toHaveLength(1);
   await expectAccessible(reader);
 
