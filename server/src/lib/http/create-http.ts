@@ -13,6 +13,9 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
   const refuse = (error: unknown, _request: unknown, reply: FastifyReply): void => {
     const { status, body } = asRefusal(error, log);
     if (body.retryAfter) reply.header('retry-after', body.retryAfter);
+    // Node serves every open connection on each turn and accepts only one new one, so a caller who keeps
+    // on asking would starve a hall's votes. Without a connection, they queue with everyone else.
+    if (status === 429) reply.header('connection', 'close');
     void reply.code(status).type('application/json').send(body);
   };
   const http = Fastify({

@@ -8,10 +8,10 @@ import { personLimits } from '../account/limits.service';
 export const gateOf = (ctx: Context): Gate => ({
   async admit(method, endpoint, token) {
     if (!needsToken(endpoint.access)) return null;
-    const actor = requireAccess(endpoint.access, await authenticate(ctx, token));
+    const actor = requireAccess('user', await authenticate(ctx, token));
     if (method === 'GET') personLimits(ctx).requireRead(actor, endpoint, ctx.clock.now());
     else personLimits(ctx).requireAction(actor, ctx.clock.now());
-    return actor;
+    return requireAccess(endpoint.access, actor);
   },
   readmit: async ({ access }, actor) => requireAccess(access, await reauthenticate(ctx, actor)),
 });

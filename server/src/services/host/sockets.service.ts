@@ -55,7 +55,6 @@ export function mountSockets(ctx: Context): void {
   async function dispatch(socket: UserSocket, name: string, payload: unknown): Promise<object> {
     const handler = handlers.get(name);
     const event = (clientEvents as Record<string, ClientEvent>)[name];
-    limits.requireAction(socket.data.actor, ctx.clock.now());
     if (!handler || !event) throw invalid('There is no such event.');
     requireAccess(event.access, await reauthenticate(ctx, socket.data.actor));
     return { ok: true, ...(await handler(ctx, socket, parseInput(event.payload, payload ?? {}))) };
@@ -82,6 +81,13 @@ export function mountSockets(ctx: Context): void {
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge =
         typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;
+      try {
+        limits.requireAction(socket.data.actor, ctx.clock.now());
+      } catch (error) {
+        acknowledge?.(asRefusal(error, ctx.log).body);
+        // Refusing a stream of events one by one would still take the node's time.
+        return void socket.conn.close();
+      }
       void dispatch(socket, name, args[0])
         .catch((error: unknown) => asRefusal(error, ctx.log).body)
         .then(acknowledge);
