@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures';
+import { expect, LAPTOP, test } from './support/fixtures';
 import { axeFindings } from './support/helpers';
 import { declaredRoutes, sampleScreens, screenOpener } from './support/screens';
 
@@ -7,7 +7,7 @@ const SMALL_PHONE = { width: 360, height: 640 };
 
 /** Parts that scroll sideways, or are cut off, by design. */
 const MAY_BE_WIDER =
-  '.chips, .segments, .table-wrap, .sr-only, app-stage, app-zoom-view *, app-grid .viewport, app-grid .viewport *, input, select';
+  '.chips, .segments, .table-wrap, .sr-only, app-stage, app-zoom-view *, app-day-grid, app-day-grid *, input, select';
 
 /** What is wider than its frame when the browser's text size is doubled. */
 async function overflowsInLargeText(page: Page) {
@@ -38,7 +38,7 @@ const isAt = (route: string, path: string) =>
 
 test.use({ forumOptions: { sample: true } });
 
-test('every screen passes axe in light and dark, and fits a small phone with text at 200%', async ({
+test('every screen passes axe on a phone, in the dark and on a laptop, and fits a small phone with text at 200%', async ({
   forum,
   open,
 }) => {
@@ -63,6 +63,9 @@ test('every screen passes axe in light and dark, and fits a small phone with tex
       await page.emulateMedia({ colorScheme: 'dark' });
       found.push(...(await axeFindings(page, 'color-contrast')), ...(await overflowsInLargeText(page)));
       await page.emulateMedia({ colorScheme: 'light' });
+      await page.setViewportSize(LAPTOP);
+      found.push(...(await axeFindings(page)).map((finding) => `on a laptop, ${finding}`));
+      await page.setViewportSize(SMALL_PHONE);
       findings.push(...found.map((finding) => `${screen.join(' > ')}: ${finding}`));
     }
     await page.close();

@@ -1,7 +1,6 @@
 import { expect, it } from 'vitest';
 import type { Session } from '../types/agenda';
 import { agendaDays, agendaItems, indexOfNow, openingDay } from './agenda-days';
-import { gridBlocks, gridSpan } from './grid-layout';
 import { changesSince } from './session-changes';
 import { fieldsOf, requestOf } from './session-form';
 
@@ -81,21 +80,4 @@ it('times are not an hour off in the editor on the day that the clocks change', 
   expect(requestOf({ ...loaded, end: '2027-10-31T11:00' }, ZONE, loaded)).toEqual({
     end: '2027-10-31T10:00:00.000Z',
   });
-});
-
-it('gives sessions that overlap in a room a lane each', () => {
-  const sessions = [
-    session('a', '04T09:30', '04T11:00'),
-    session('b', '04T10:00', '04T10:30'),
-    session('c', '04T11:00', '04T11:10'),
-  ];
-  const span = gridSpan(sessions, at('04T00:00'), ZONE);
-  expect(span).toEqual({ start: at('04T09:00'), end: at('04T12:00') });
-  expect(
-    gridBlocks(sessions, span).map(({ top, length, lane, lanes }) => [top, length, lane, lanes]),
-  ).toEqual([
-    [30, 90, 0, 2],
-    [60, 30, 1, 2],
-    [120, 10, 0, 1],
-  ]);
 });

@@ -1,19 +1,16 @@
+import type { Interval } from '@core/types/interval';
 import { DAY, HOUR, MINUTE } from '@core/types/limits';
 import { wallTime } from '@core/utils/forum-time';
-import type { Interval } from '@core/types/interval';
 import type { Session } from '../types/agenda';
+import type { DayGrid, GridBlock, GridColumn } from '../types/grid';
 
-/** Minutes from the top of the grid. Sessions that overlap in a room share its width as lanes. */
-export interface GridBlock {
-  session: Session;
-  top: number;
-  length: number;
-  lane: number;
-  lanes: number;
-}
+/** Anything shorter is drawn this long, so that it can be read and tapped. */
+const SHORTEST_DRAWN = 5 * MINUTE;
+/** In rem. A column widens for more than two lanes. */
+const LANE_WIDTH = 5.25;
 
 /** From the whole hour before the first start to the last end, and at most a day. */
-export function gridSpan(sessions: readonly Session[], midnight: number, zone: string): Interval {
+function gridSpan(sessions: readonly Session[], midnight: number, zone: string): Interval {
   const first = Math.max(
     midnight,
     sessions.reduce((least, { start }) => Math.min(least, start), Infinity),
@@ -23,21 +20,23 @@ export function gridSpan(sessions: readonly Session[], midnight: number, zone: s
   return { start, end: start + Math.min(DAY + HOUR, Math.ceil((last - start) / HOUR) * HOUR) };
 }
 
-/** One room's sessions, sorted by start. */
-export function gridBlocks(sessions: readonly Session[], span: Interval): GridBlock[] {
+function gridColumn(roomId: string | null, sessions: readonly Session[], span: Interval): GridColumn {
   const blocks: GridBlock[] = [];
   let cluster: GridBlock[] = [];
   let laneEnds: number[] = [];
+  let widest = 2;
   const closeCluster = (): void => {
     for (const block of cluster) blocks.push({ ...block, lanes: laneEnds.length });
+    widest = Math.max(widest, laneEnds.length);
     [cluster, laneEnds] = [[], []];
   };
   for (const session of sessions) {
-    if (laneEnds.every((end) => end <= session.start)) closeCluster();
-    const free = laneEnds.findIndex((end) => end <= session.start);
+    const start = Math.max(session.start, span.start);
+    const end = Math.max(Math.min(session.end, span.end), start + SHORTEST_DRAWN);
+    if (laneEnds.every((laneEnd) => laneEnd <= start)) closeCluster();
+    const free = laneEnds.findIndex((laneEnd) => laneEnd <= start);
     const lane = free < 0 ? laneEnds.length : free;
-    laneEnds[lane] = session.end;
-    const [start, end] = [Math.max(session.start, span.start), Math.min(session.end, span.end)];
+    laneEnds[lane] = end;
     cluster.push({
       session,
       lane,
@@ -47,5 +46,45 @@ export function gridBlocks(sessions: readonly Session[], span: Interval): GridBl
     });
   }
   closeCluster();
-  return blocks;
+  return { roomId, width: widest * LANE_WIDTH, blocks };
+}
+
+/** Lays out a day's sessions, sorted by start, under rooms in the given order. The rest share a last column. */
+export function dayGrid(
+  sessions: readonly Session[],
+  roomIds: readonly string[],
+  midnight: number,
+  zone: string,
+): DayGrid {
+  const span = gridSpan(sessions, midnight, zone);
+  const byRoom = new Map<string | null, Session[]>([...roomIds, null].map((id) => [id, []]));
+  for (const session of sessions) (byRoom.get(session.roomId) ?? byRoom.get(null))?.push(session);
+  const columns = [...byRoom]
+    .filter(([, held]) => held.length > 0)
+    .map(([id, held]) => gridColumn(id, held, span));
+  return {
+    span,
+    hours: Array.from(
+      { length: (span.end - span.start) / HOUR },
+      (_, hour) => wallTime(span.start + hour * HOUR, zone).time,
+    ),
+    shortest: columns
+      .flatMap(({ blocks }) => blocks)
+      .reduce((least, { length }) => Math.min(least, length), 60),
+    columns,
+  };
+}
+
+/** Where an arrow key leads: to the room's next block, or to the one nearest in time in the next room. */
+export function blockBeside(
+  columns: readonly GridColumn[],
+  column: number,
+  from: GridBlock,
+  [x, y]: readonly [number, number],
+): GridBlock | undefined {
+  const blocks = columns[column + x]?.blocks ?? [];
+  if (x === 0) return blocks[blocks.indexOf(from) + y];
+  const running = blocks.find(({ top, length }) => top <= from.top && from.top < top + length);
+  const distance = ({ top }: GridBlock): number => Math.abs(top - from.top);
+  return running ?? [...blocks].sort((a, b) => distance(a) - distance(b))[0];
 }

@@ -43,56 +43,7 @@
   }
 
   @if (grid(); as grid) {
-    <div #viewport class="viewport">
-      <div class="grid" [style.--minute.rem]="grid.minuteHeight" [style.--hours]="grid.hours.length">
-        <div class="hours mono" aria-hidden="true">
-          <div class="head"></div>
-          @for (hour of grid.hours; track $index) {
-            <div class="hour">{{ hour }}</div>
-          }
-        </div>
-        @for (room of grid.rooms; track room.id) {
-          <section>
-            <h2 class="head label">
-              <span class="truncate" [title]="room.name">{{ room.name }}</span>
-            </h2>
-            <div class="lanes">
-              @if (nowMinute(); as minute) {
-                <i class="now" [style.--top]="minute"></i>
-              }
-              @for (block of room.blocks; track block.session.id) {
-                @let session = block.session;
-                @let kinds = clashKinds().get(session.id);
-                <a
-                  class="slot"
-                  [class.clashing]="kinds"
-                  [class.cancelled]="session.cancelled"
-                  [appLink]="'edit-session/' + session.id"
-                  [title]="session.title"
-                  [style]="{
-                    '--top': block.top,
-                    '--length': block.length,
-                    '--lane': block.lane,
-                    '--lanes': block.lanes,
-                    '--track': agenda.colourOf(session),
-                  }"
-                >
-                  <span class="mono">{{ session.start | forumTime }}–{{ session.end | forumTime }}</span>
-                  @for (kind of kinds; track kind) {
-                    <span class="mono error">{{ kind === 'room' ? 'Room' : 'Speaker' }} clash</span>
-                  }
-                  @if (session.cancelled) {
-                    <span class="mono">Cancelled</span>
-                  }
-                  <strong>{{ session.title }}</strong>
-                  <span class="muted">{{ agenda.speakerNames(session) }}</span>
-                </a>
-              }
-            </div>
-          </section>
-        }
-      </div>
-    </div>
+    <app-day-grid [day]="day()" [grid]="grid" [clashKinds]="clashKinds()" />
   } @else if (agenda.ready()) {
     <app-empty
       heading="No sessions on this day"

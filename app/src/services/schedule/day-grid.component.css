@@ -1,0 +1,128 @@
+:host {
+  display: block;
+  flex: 1;
+  min-height: 0;
+  overflow: auto;
+  scroll-padding: 2.5rem 0 0 4rem;
+  contain: strict;
+}
+
+.grid {
+  --hour: calc(60 * var(--minute));
+  display: flex;
+  width: max-content;
+  min-width: 100%;
+}
+
+section {
+  flex: 1 0 auto;
+  border-right: 1px solid var(--rule);
+}
+
+.head {
+  position: sticky;
+  top: 0;
+  z-index: 3;
+  display: flex;
+  align-items: center;
+  height: 2.25rem;
+  padding-inline: var(--s2);
+  border-bottom: 1px solid var(--rule);
+  background: var(--sunken);
+  color: var(--ink);
+}
+
+.hours {
+  position: sticky;
+  left: 0;
+  z-index: 4;
+  border-right: 1px solid var(--rule);
+  background: var(--sunken);
+  color: var(--muted);
+  font-size: var(--text-label);
+}
+
+.hour {
+  height: var(--hour);
+  padding: 2px var(--s2);
+  border-bottom: 1px solid var(--rule);
+}
+
+.lanes {
+  position: relative;
+  height: calc(var(--hours) * var(--hour));
+  background: linear-gradient(to top, var(--rule) 1px, transparent 0) 0 0 / 100% var(--hour);
+}
+
+.slot,
+.now {
+  position: absolute;
+  top: calc(var(--top) * var(--minute));
+}
+
+.now {
+  width: 100%;
+  height: 2px;
+  background: var(--tally);
+  pointer-events: none;
+}
+
+/* Blocks cover the line, so the hours carry its mark. */
+.hours .now {
+  margin-top: 2.25rem;
+}
+
+.slot {
+  left: calc(100% * var(--lane) / var(--lanes) + 2px);
+  width: calc(100% / var(--lanes) - 4px);
+  height: calc(var(--length) * var(--minute) - 2px);
+  padding: 2px 6px;
+  overflow: clip;
+  border: 1px solid var(--rule);
+  border-left: 3px solid var(--track, var(--edge));
+  background: var(--sunken);
+  color: var(--ink);
+  font-size: var(--text-label);
+  line-height: 1.25;
+  text-decoration: none;
+}
+
+/* The words of a long session stay in view under the room's name. */
+.words {
+  position: sticky;
+  top: 2.5rem;
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: var(--lines);
+}
+
+.slot:not(.brief) .words > :not(.sr-only) {
+  display: block;
+}
+
+/* With room for a line or two, the title follows the start time and fills them. */
+.brief {
+  display: grid;
+  align-items: center;
+  word-break: break-all;
+}
+
+.slot:hover {
+  border-block-color: var(--edge);
+  border-right-color: var(--edge);
+}
+
+.slot.clashing {
+  box-shadow: 0 0 0 2px var(--danger);
+}
+
+.slot.cancelled {
+  border-style: dashed;
+  background: var(--ground);
+  color: var(--muted);
+}
+
+.cancelled strong {
+  text-decoration: line-through;
+}

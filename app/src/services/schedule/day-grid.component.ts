@@ -1,0 +1,111 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  ElementRef,
+  inject,
+  Injector,
+  input,
+  signal,
+} from '@angular/core';
+import { MINUTE } from '@core/types/limits';
+import { Clock } from '../../lib/clock';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import type { DayGrid, GridBlock } from '../../types/grid';
+import { ARROWS } from '../../utils/arrow-keys';
+import { blockBeside } from '../../utils/grid-layout';
+import { indexAt, offsetsOf } from '../../utils/list-window';
+import { Agenda } from '../agenda/agenda.service';
+
+/** In rem. A day of short talks is drawn taller, so that each stays a target, and taller still for a finger. */
+const MINUTE_HEIGHT = { least: 0.1, most: 0.36, mostByTouch: 0.6, shortestBlock: 3 };
+/** In rem: a line of a block's text, and what its margin, border and padding take. */
+const BLOCK = { line: 0.9375, frame: 0.5 };
+
+const rem = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize);
+
+/** A day by room and time. Only the rooms in view, and those next to them, draw their sessions. */
+@Component({
+  selector: 'app-day-grid',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [ForumTimePipe, LinkDirective],
+  templateUrl: './day-grid.component.html',
+  styleUrl: './day-grid.component.css',
+})
+export class DayGridComponent {
+  readonly day = input.required<string>();
+  readonly grid = input.required<DayGrid>();
+  /** By session id. */
+  readonly clashKinds = input.required<ReadonlyMap<string, ReadonlySet<string>>>();
+
+  protected readonly agenda = inject(Agenda);
+  private readonly time = inject(Clock).time;
+  private readonly injector = inject(Injector);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly byTouch = matchMedia('(pointer: coarse)').matches;
+  /** The left and right edges of the view, in rem. */
+  private readonly view = signal({ left: 0, right: innerWidth / rem() });
+  private openedDay = '';
+
+  private readonly offsets = computed(() => offsetsOf(this.grid().columns, ({ width }) => width));
+  private readonly firstInView = computed(() => indexAt(this.offsets(), this.view().left));
+  private readonly lastInView = computed(() => indexAt(this.offsets(), this.view().right));
+
+  /** The column that had the focus last stays drawn with its neighbours, so that keys always lead on. */
+  protected readonly focused = signal(NaN);
+  protected readonly minuteHeight = computed(() => {
+    const { least, most, mostByTouch, shortestBlock } = MINUTE_HEIGHT;
+    return Math.min(this.byTouch ? mostByTouch : most, Math.max(least, shortestBlock / this.grid().shortest));
+  });
+  protected readonly nowMinute = computed(() => {
+    const { start, end } = this.grid().span;
+    return this.time() > start && this.time() < end ? Math.ceil((this.time() - start) / MINUTE) : undefined;
+  });
+
+  constructor() {
+    const observer = new ResizeObserver(() => this.follow());
+    observer.observe(this.host);
+    inject(DestroyRef).onDestroy(() => observer.disconnect());
+    this.host.addEventListener('scroll', () => this.follow(), { passive: true });
+    effect(() => {
+      this.day();
+      afterNextRender(() => this.follow(), { injector: this.injector });
+    });
+  }
+
+  protected isDrawn(column: number): boolean {
+    const inView = column >= this.firstInView() - 1 && column <= this.lastInView() + 1;
+    return inView || Math.abs(column - this.focused()) <= 1;
+  }
+
+  protected linesIn({ length }: GridBlock): number {
+    return Math.max(1, Math.floor((length * this.minuteHeight() - BLOCK.frame) / BLOCK.line));
+  }
+
+  protected step(event: KeyboardEvent, column: number, from: GridBlock): void {
+    const arrow = ARROWS[event.key];
+    if (!arrow || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    const to = blockBeside(this.grid().columns, column, from, arrow);
+    if (to) this.host.querySelector<HTMLElement>(`[data-session="${CSS.escape(to.session.id)}"]`)?.focus();
+  }
+
+  private follow(): void {
+    const { scrollLeft, clientWidth } = this.host;
+    // A screen has no size until Ionic shows it, nor while it lies under another.
+    if (clientWidth === 0) return;
+    this.view.set({ left: scrollLeft / rem(), right: (scrollLeft + clientWidth) / rem() });
+    if (this.openedDay !== this.day()) this.openDay();
+  }
+
+  /** A day opens at now, or else where the first room in view begins: the hours above may be empty. */
+  private openDay(): void {
+    this.openedDay = this.day();
+    const minute = this.nowMinute() ?? this.grid().columns[this.firstInView()]?.blocks[0]?.top ?? 0;
+    this.host.scrollTop = minute * this.minuteHeight() * rem() - this.host.clientHeight / 3;
+  }
+}
