@@ -1,0 +1,63 @@
+import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
+import { countOf } from '@core/utils/count-of';
+import { searchOutline } from 'ionicons/icons';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { NewButtonComponent } from '../../lib/ui/new-button.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { SearchComponent } from '../../lib/ui/search.component';
+import { rowLimit, ShowMoreComponent } from '../../lib/ui/show-more.component';
+import type { Loadable } from '../../types/loadable';
+
+/** A Manage screen that searches one list of the programme. Its content is the table of `shown()`. */
+@Component({
+  selector: 'app-programme-list',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    NewButtonComponent,
+    PageComponent,
+    SearchComponent,
+    ShowMoreComponent,
+  ],
+  template: `
+    <app-page wide [heading]="heading()" [eyebrow]="eyebrow()">
+      <a actions [appNew]="noun()" [appLink]="'new-' + noun()"></a>
+      <app-search toolbar class="above-list" [label]="'Find a ' + noun()" [(value)]="query" />
+      <p class="sr-only" role="status">{{ query() && countOf(found().length, noun()) + ' found' }}</p>
+      @if (found().length > 0) {
+        <ng-content />
+        <app-show-more [total]="found().length" [(limit)]="limit" />
+      } @else if (source().state() !== 'ready') {
+        <app-load-state [source]="source()" />
+      } @else if (query()) {
+        <app-empty [heading]="'No ' + noun() + ' matches'" [text]="searchHint()" [icon]="searchIcon" />
+      } @else {
+        <app-empty [heading]="'No ' + noun() + 's yet'" [text]="emptyText()" [icon]="icon()">
+          <a class="btn primary" appLink="import-agenda">Import agenda</a>
+        </app-empty>
+      }
+    </app-page>
+  `,
+})
+export class ProgrammeListComponent<Row> {
+  readonly heading = input.required<string>();
+  readonly eyebrow = input<string>();
+  readonly noun = input.required<'session' | 'speaker'>();
+  readonly source = input.required<Loadable>();
+  readonly search = input.required<{ find(query: string): readonly Row[] }>();
+  readonly searchHint = input.required<string>();
+  readonly emptyText = input.required<string>();
+  readonly icon = input.required<string>();
+
+  protected readonly countOf = countOf;
+  protected readonly searchIcon = searchOutline;
+  protected readonly query = signal('');
+  protected readonly limit = rowLimit(this.query);
+  protected readonly found = computed(() => this.search().find(this.query()));
+
+  readonly shown = computed(() => this.found().slice(0, this.limit()));
+}
