@@ -1,17 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { signInParts } from '../support/smtp';
 import { expect, LAPTOP, test } from './support/fixtures';
-
-/** Walks there with Tab alone, and presses a key on it. */
-async function reach(target: Locator, key?: string, step = 'Tab') {
-  await expect(target).toBeVisible();
-  const { keyboard } = target.page();
-  for (let presses = 0; !(await target.evaluate((element) => element.matches(':focus'))); presses++) {
-    expect(presses, `presses of ${step} on the way to ${String(target)}`).toBeLessThan(40);
-    await keyboard.press(step);
-  }
-  if (key) await keyboard.press(key);
-}
+import { reach } from './support/keyboard';
 
 const title = (page: Page, name: string | RegExp) => page.getByRole('heading', { level: 1, name });
 

@@ -19,6 +19,11 @@
     background: var(--sunken);
   }
 }
+.table.linked th {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+}
 .table .when {
   width: 1%;
   font: 600 var(--text-meta) / 1.4 var(--mono);
@@ -46,7 +51,7 @@
   .row.wraps {
     flex-wrap: wrap;
   }
-  .row.wraps > .row-main {
+  .row.wraps > :is(.row-main, .grow) {
     flex-basis: 70%;
   }
 }

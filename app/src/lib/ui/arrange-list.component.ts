@@ -1,5 +1,6 @@
-import { ChangeDetectionStrategy, Component, inject, input, linkedSignal } from '@angular/core';
+import { afterNextRender, ChangeDetectionStrategy, Component, inject, Injector, input } from '@angular/core';
 import { arrowDown, arrowUp } from 'ionicons/icons';
+import { optimistic } from '../optimistic';
 import { Announcer } from './announcer';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
@@ -26,20 +27,22 @@ export interface ArrangedItem {
             <span class="row-meta truncate">{{ item.note }}</span>
           </a>
           <button
+            #up
             type="button"
             class="icon-btn"
             [attr.aria-label]="'Move ' + item.title + ' up'"
-            [disabled]="$first"
-            (click)="move($index, -1)"
+            [attr.aria-disabled]="$first"
+            (click)="move(item.id, -1, up)"
           >
             <app-icon [icon]="icons.arrowUp" />
           </button>
           <button
+            #down
             type="button"
             class="icon-btn"
             [attr.aria-label]="'Move ' + item.title + ' down'"
-            [disabled]="$last"
-            (click)="move($index, 1)"
+            [attr.aria-disabled]="$last"
+            (click)="move(item.id, 1, down)"
           >
             <app-icon [icon]="icons.arrowDown" />
           </button>
@@ -52,31 +55,34 @@ export interface ArrangedItem {
       gap: 0;
       padding-right: var(--s2);
     }
+    /* Not disabled, which would drop the focus when a row reaches an end. */
+    [aria-disabled='true'] {
+      opacity: 0.45;
+      cursor: default;
+    }
   `,
 })
 export class ArrangeListComponent {
   readonly items = input.required<ArrangedItem[]>();
-  /** Stores the ids' new order. */
+  /** Stores the ids' new order, and resolves once `items` has it. */
   readonly save = input.required<(ids: string[]) => Promise<unknown>>();
 
   private readonly announcer = inject(Announcer);
   private readonly dialogs = inject(Dialogs);
-  private saving: Promise<unknown> = Promise.resolve();
+  private readonly injector = inject(Injector);
+  private readonly order = optimistic(this.items, (error) => this.dialogs.failure(error));
 
   protected readonly icons = { arrowDown, arrowUp };
-  protected readonly shown = linkedSignal(() => this.items());
+  protected readonly shown = this.order.value;
 
-  protected move(from: number, by: number): void {
+  protected move(movedId: string, by: number, button: HTMLElement): void {
     const items = [...this.shown()];
+    const from = items.findIndex(({ id }) => id === movedId);
+    if (from < 0 || !items[from + by]) return;
     items.splice(from + by, 0, ...items.splice(from, 1));
-    this.shown.set(items);
+    this.order.change(items, () => this.save()(items.map(({ id }) => id)));
     this.announcer.say(`Now ${from + by + 1} of ${items.length}.`);
-    // In turn, so that the last tap's order is the last one stored.
-    this.saving = this.saving
-      .then(() => this.save()(items.map(({ id }) => id)))
-      .catch((error: unknown) => {
-        this.shown.set(this.items());
-        this.dialogs.failure(error);
-      });
+    // A row that is moved in the document loses the focus.
+    afterNextRender(() => button.focus(), { injector: this.injector });
   }
 }

@@ -11,7 +11,7 @@ import { LinkDirective } from './link.directive';
     @for (bar of bars(); track $index) {
       <div class="bar" [class.linked]="bar.path">
         @if (bar.path; as path) {
-          <a class="row-link truncate" [appLink]="path">{{ bar.label }}</a>
+          <a class="row-link two-lines" dir="auto" [appLink]="path">{{ bar.label }}</a>
         } @else {
           <span class="truncate">{{ bar.label }}</span>
         }

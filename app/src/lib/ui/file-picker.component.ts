@@ -15,6 +15,7 @@ import { IconComponent } from './icon.component';
       <input
         #field
         type="file"
+        data-landing
         [attr.aria-label]="label()"
         [accept]="accept()"
         [disabled]="disabled()"

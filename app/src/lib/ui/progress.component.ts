@@ -6,7 +6,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack tight' },
   template: `
-    <p class="label" role="status">{{ step() }}…</p>
+    <div class="label" role="status" data-landing>{{ step() }}…</div>
     <span
       class="meter"
       role="progressbar"

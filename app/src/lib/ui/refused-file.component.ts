@@ -9,9 +9,11 @@ import type { ApiError } from '../api-error';
   template: `
     <p class="notice danger" role="alert">{{ failure().message }} Nothing was changed.</p>
     @if (failure().temporary) {
-      <button type="button" class="btn block" (click)="retry.emit()">Try again</button>
+      <button type="button" class="btn block" data-landing (click)="retry.emit()">Try again</button>
     } @else {
-      <button type="button" class="btn block" (click)="another.emit()">Choose another file</button>
+      <button type="button" class="btn block" data-landing (click)="another.emit()">
+        Choose another file
+      </button>
     }
   `,
 })

@@ -10,16 +10,11 @@ import {
   viewChild,
 } from '@angular/core';
 import Panzoom, { type PanzoomObject } from '@panzoom/panzoom';
+import { ARROWS } from '../../utils/arrow-keys';
 
 /** A pointer that moves further than this many pixels pans, and does not tap. */
 const TAP_SLOP = 8;
 const KEY_STEP = 40;
-export const ARROWS: Partial<Record<string, [x: number, y: number]>> = {
-  ArrowLeft: [-1, 0],
-  ArrowRight: [1, 0],
-  ArrowUp: [0, -1],
-  ArrowDown: [0, 1],
-};
 
 /** Zooms its content by pinch and wheel, and pans by dragging and arrow keys. `--zoom` holds the scale. */
 @Component({

@@ -1,4 +1,4 @@
-<app-page heading="Import agenda">
+<app-page appKeepFocus heading="Import agenda">
   @let report = flow.report();
   @let progress = flow.progress();
   @if (flow.file(); as file) {
@@ -17,7 +17,7 @@
 
     @if (flow.dateQuestion() && !report?.applied) {
       <div class="pad">
-        <fieldset class="notice cue" [disabled]="flow.applying()">
+        <fieldset class="notice cue" [attr.data-landing]="report ? null : ''" [disabled]="flow.applying()">
           <legend>Which comes first in this file’s dates?</legend>
           <p>{{ flow.dateQuestion() }}</p>
           @for (order of dateOrders; track order.value) {

@@ -9,6 +9,7 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProgressComponent } from '../../lib/ui/progress.component';
@@ -34,6 +35,7 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
     IconComponent,
     ImportReportComponent,
     ImportStartComponent,
+    KeepFocusDirective,
     LinkDirective,
     PageComponent,
     ProgressComponent,

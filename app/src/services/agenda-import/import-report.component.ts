@@ -44,7 +44,7 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
   template: `
     @let result = report();
     <section class="stack pad">
-      <div role="status">
+      <div role="status" data-landing>
         <h2 class="title">{{ result.applied ? 'Imported' : 'Preview' }}</h2>
         <p class="muted">
           {{ result.applied ? 'The agenda is up to date with this file.' : 'Nothing has changed yet.' }}

@@ -29,7 +29,7 @@ import { SessionFormComponent } from './session-form.component';
           </div>
         }
       } @else {
-        <app-load-state [source]="agenda.ready() ? session : agenda.source" />
+        <app-load-state prose [source]="agenda.ready() ? session : agenda.source" />
       }
     </app-page>
   `,

@@ -35,6 +35,6 @@
       </div>
     }
   } @else {
-    <app-load-state [source]="record" />
+    <app-load-state prose [source]="record" />
   }
 </app-page>

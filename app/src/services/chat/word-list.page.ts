@@ -37,7 +37,7 @@ import { PageComponent } from '../../lib/ui/page.component';
           <app-submit class="docked" [of]="save">Save word list</app-submit>
         </form>
       } @else {
-        <app-load-state [source]="list" />
+        <app-load-state prose [source]="list" />
       }
     </app-page>
   `,

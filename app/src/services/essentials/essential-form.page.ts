@@ -48,7 +48,7 @@ import { Essentials } from './essentials.service';
       } @else if (source.state() === 'ready') {
         <app-empty heading="This page was removed" text="Go back for the others." [icon]="icon" />
       } @else {
-        <app-load-state [source]="source" />
+        <app-load-state prose [source]="source" />
       }
     </app-page>
   `,

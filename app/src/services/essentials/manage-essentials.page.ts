@@ -51,5 +51,5 @@ export class ManageEssentialsPage {
   );
 
   protected readonly arrange = (ids: string[]): Promise<unknown> =>
-    this.api.call('PUT /essentials/order', { body: { ids } });
+    this.api.call('PUT /essentials/order', { body: { ids } }).then(() => this.essentials.source.reload());
 }

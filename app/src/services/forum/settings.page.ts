@@ -15,7 +15,7 @@ import { SettingsFormComponent } from './settings-form.component';
       @if (forum(); as forum) {
         <app-settings-form [forum]="forum" />
       } @else {
-        <app-load-state [source]="source" />
+        <app-load-state prose [source]="source" />
       }
     </app-page>
   `,

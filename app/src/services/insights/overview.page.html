@@ -51,7 +51,7 @@
         <h2 class="strip">Mail and push</h2>
         @for (channel of channels; track channel[0]) {
           @let counts = view.deliveries[channel[0]];
-          <p class="row">
+          <p class="row wraps">
             <span class="row-main">
               <span class="row-title">{{ channel[1] }}</span>
               <span class="row-meta"

@@ -51,6 +51,8 @@ const figures = (values: Record<string, number>): Figure[] =>
     section {
       box-shadow: 1px 1px var(--rule);
       margin: 0 1px 1px 0;
+      content-visibility: auto;
+      contain-intrinsic-height: auto 26rem;
     }
   `,
 })

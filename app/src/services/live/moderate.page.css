@@ -23,7 +23,7 @@ app-segments {
     flex: 1.3;
     border-left: 1px solid var(--rule);
   }
-  section[data-first] {
+  section + [data-first] {
     flex: 1.7;
   }
 }

@@ -2,18 +2,15 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  effect,
   inject,
   input,
   linkedSignal,
   signal,
   untracked,
 } from '@angular/core';
-import { countOf } from '@core/utils/count-of';
 import { easelOutline } from 'ionicons/icons';
 import { Credentials } from '../../lib/credentials';
 import { holdFeeds } from '../../lib/feed';
-import { Announcer } from '../../lib/ui/announcer';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -25,6 +22,7 @@ import { PollDeskComponent } from '../polls/poll-desk.component';
 import { QuestionDeskComponent } from '../questions/question-desk.component';
 import { InterruptionComponent } from './interruption.component';
 import { Desks } from './moderation-desk';
+import { announceReviews } from './review-announcements';
 import { RoomStatusComponent } from './room-status.component';
 import { ShortcutsComponent } from './shortcuts.component';
 import { StageLinksSheet } from './stage-links.sheet';
@@ -89,14 +87,7 @@ export class ModeratePage {
 
   constructor() {
     holdFeeds(computed(() => (this.visible() ? this.feeds() : [])));
-
-    const announcer = inject(Announcer);
-    let before = 0;
-    effect(() => {
-      const waiting = this.desk().pending() + this.desk().toReview().length;
-      if (waiting > before) announcer.say(`${countOf(waiting, 'item')} to review`);
-      before = waiting;
-    });
+    announceReviews(() => this.desk().pending() + this.desk().toReview().length);
   }
 
   ionViewWillEnter(): void {

@@ -7,6 +7,7 @@ import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -21,13 +22,14 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
     AvatarComponent,
     EmptyComponent,
     IconComponent,
+    KeepFocusDirective,
     LoadStateComponent,
     NewButtonComponent,
     PageComponent,
   ],
   template: `
-    <app-page heading="Moderators">
-      <button actions type="button" appNew="moderator" (click)="assign()"></button>
+    <app-page appKeepFocus heading="Moderators">
+      <button actions type="button" appNew="moderator" data-landing (click)="assign()"></button>
       <p class="pad">
         A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
         power. Organisers moderate every session, and linked speakers their own.
@@ -48,7 +50,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
               @if (moderator.name) {
                 <span class="row-meta">{{ moderator.email }}</span>
               }
-              <span
+              <span class="two-lines"
                 ><span class="badge">{{ duty.kind }}</span> {{ duty.name }}</span
               >
             </span>

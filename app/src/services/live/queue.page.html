@@ -1,4 +1,4 @@
-<app-page wide heading="Moderation queue" [scroll]="false">
+<app-page wide heading="Moderation queue" [eyebrow]="zoneLabel()" [scroll]="false">
   @if (queue.feed.value(); as waiting) {
     @let off = queue.feed.interrupted();
     <app-interruption [shown]="off" />

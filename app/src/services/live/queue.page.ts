@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { checkmarkDoneOutline, chevronForward } from 'ionicons/icons';
+import { CurrentForum } from '../../lib/current-forum';
 import { holdFeeds } from '../../lib/feed';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -10,6 +11,7 @@ import { MessageCaseComponent } from '../chat/message-case.component';
 import { QuestionCaseComponent } from '../questions/question-case.component';
 import { InterruptionComponent } from './interruption.component';
 import { Queue } from './moderation-queue.service';
+import { announceReviews } from './review-announcements';
 import { ShortcutsComponent } from './shortcuts.component';
 
 const LEGEND = [
@@ -60,6 +62,7 @@ export class QueuePage {
   private readonly visible = signal(true);
 
   protected readonly queue = inject(Queue);
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly icons = { checkmarkDoneOutline, chevronForward };
   protected readonly legend = LEGEND;
   protected readonly titles = computed(
@@ -85,6 +88,7 @@ export class QueuePage {
 
   constructor() {
     holdFeeds(computed(() => (this.visible() ? [this.queue.feed] : [])));
+    announceReviews(() => this.totals().questions + this.totals().messages);
   }
 
   ionViewWillEnter(): void {

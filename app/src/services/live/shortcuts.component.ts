@@ -18,7 +18,11 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
 @Component({
   selector: 'app-shortcuts',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'cluster meta laptop-only', '(document:keydown)': 'press($event)' },
+  host: {
+    class: 'cluster meta laptop-only',
+    '(document:keydown)': 'press($event)',
+    '(document:click)': 'follow($event)',
+  },
   template: `
     @if (enabled()) {
       <span><kbd>J</kbd><kbd>K</kbd> move</span>
@@ -87,10 +91,17 @@ export class ShortcutsComponent {
     if (named || key === 'J' || key === 'K') return this.focus(pane, index + (key === 'K' ? -1 : 1));
     // A held key must not work its way through the queue.
     if (event.repeat) return;
-    if (row) this.passFocusOn(row, pane, index);
     shown(page, `[aria-keyshortcuts="${key}"]`)
       .find((button) => [row, null].includes(button.closest(ROW)))
       ?.click();
+  }
+
+  /** A click with no count was made by a key: a shortcut, Enter or Space. */
+  protected follow({ detail, target }: MouseEvent): void {
+    const row = (target as Element).closest<HTMLElement>(ROW);
+    const pane = row?.closest(PANE);
+    if (detail === 0 && row && pane && this.host.closest('app-page')?.contains(pane))
+      this.passFocusOn(row, pane, shown(pane, ROW).indexOf(row));
   }
 
   private focus(pane: Element, index: number): void {
@@ -99,14 +110,16 @@ export class ShortcutsComponent {
   }
 
   /**
-   * A row that was just decided leaves, and the one in its place gets the focus. A row that leaves for
-   * any other reason passes nothing on, or the next key would hit something that was never chosen.
+   * A row that was just decided leaves, and the one in its place gets the focus; one that stays gets it
+   * from a button that has gone. A row that leaves for any other reason passes nothing on, or the next
+   * key would hit something that was never chosen.
    */
-  private passFocusOn(row: Element, pane: Element, index: number): void {
+  private passFocusOn(row: HTMLElement, pane: Element, index: number): void {
     const observer = new MutationObserver(() => {
-      if (row.isConnected) return;
+      const lost = document.activeElement === document.body;
+      if (row.isConnected) return lost ? row.focus() : undefined;
       observer.disconnect();
-      if (document.activeElement === document.body) this.focus(pane, index);
+      if (lost) this.focus(pane, index);
     });
     observer.observe(pane, { childList: true, subtree: true });
     setTimeout(() => observer.disconnect(), LEAVES_WITHIN);

@@ -5,12 +5,14 @@ import { loader } from '../../lib/resource';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 
 @Component({
   selector: 'app-stage-links',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [FieldComponent, ForumTimePipe, LoadStateComponent],
+  hostDirectives: [KeepFocusDirective],
   template: `
     <div class="stack pad">
       <p>
@@ -19,14 +21,20 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
       </p>
       @if (made(); as link) {
         <app-field label="New link" hint="It is shown only this once.">
-          <input #address readonly [value]="link.url" (focus)="address.select()" />
+          <input #address data-landing readonly [value]="link.url" (focus)="address.select()" />
         </app-field>
         <div class="pair">
           <button type="button" class="btn primary" (click)="copier.copy(link.url)">Copy link</button>
           <a class="btn" target="_blank" rel="noopener" [href]="link.url">Open</a>
         </div>
       } @else {
-        <button type="button" class="btn primary block" [attr.aria-busy]="busy()" (click)="create()">
+        <button
+          type="button"
+          class="btn primary block"
+          data-landing
+          [attr.aria-busy]="busy()"
+          (click)="create()"
+        >
           Create a stage link
         </button>
       }

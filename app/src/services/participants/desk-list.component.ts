@@ -91,6 +91,13 @@ import { StandingComponent } from './standing.component';
     .table td {
       padding-block: 2px;
     }
+    /* Set widths keep the columns still from one search to the next. */
+    th:nth-child(-n + 2) {
+      width: 20%;
+    }
+    th:nth-child(3) {
+      width: 28%;
+    }
     td:last-child {
       width: 0;
       white-space: nowrap;

@@ -40,23 +40,27 @@
   }
 
   <h3 class="strip">Access</h3>
-  @if (suspending()) {
-    <form class="stack pad" [formGroup]="reasonForm" (ngSubmit)="suspend.run()">
-      <p>They are signed out at once and stay out, also after a new import. Their account is kept.</p>
-      <app-field label="Reason (optional)" hint="Goes to the organisers’ log only." [max]="reasonLength">
-        <input autocomplete="off" formControlName="reason" />
-      </app-field>
-      <app-submit danger [of]="suspend">Suspend now</app-submit>
-      <button type="button" class="btn quiet" (click)="suspending.set(false)">Do not suspend</button>
-    </form>
-  } @else {
-    <div class="pair pad">
-      @if (who.suspended) {
-        <button type="button" class="btn" (click)="lift()">Lift suspension</button>
-      } @else {
-        <button type="button" class="btn danger" (click)="suspending.set(true)">Suspend</button>
-      }
-      <button type="button" class="btn danger" (click)="remove()">Remove</button>
-    </div>
-  }
+  <div appKeepFocus>
+    @if (suspending()) {
+      <form class="stack pad" data-landing [formGroup]="reasonForm" (ngSubmit)="suspend.run()">
+        <p>They are signed out at once and stay out, also after a new import. Their account is kept.</p>
+        <app-field label="Reason (optional)" hint="Goes to the organisers’ log only." [max]="reasonLength">
+          <input autocomplete="off" formControlName="reason" />
+        </app-field>
+        <app-submit danger [of]="suspend">Suspend now</app-submit>
+        <button type="button" class="btn quiet" (click)="suspending.set(false)">Do not suspend</button>
+      </form>
+    } @else {
+      <div class="pair pad">
+        @if (who.suspended) {
+          <button type="button" class="btn" data-landing (click)="lift()">Lift suspension</button>
+        } @else {
+          <button type="button" class="btn danger" data-landing (click)="suspending.set(true)">
+            Suspend
+          </button>
+        }
+        <button type="button" class="btn danger" (click)="remove()">Remove</button>
+      </div>
+    }
+  </div>
 }

@@ -19,6 +19,7 @@ import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import { nameOf, ROLE_CHOICES, signInObstacle } from '../../utils/desk-person';
 import { StandingComponent } from './standing.component';
@@ -26,7 +27,14 @@ import { StandingComponent } from './standing.component';
 /** Closes with the person when their sign-in should be shown next. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IconComponent, ReactiveFormsModule, StandingComponent, SubmitComponent],
+  imports: [
+    FieldComponent,
+    IconComponent,
+    KeepFocusDirective,
+    ReactiveFormsModule,
+    StandingComponent,
+    SubmitComponent,
+  ],
   templateUrl: './desk-person.sheet.html',
   styles: `
     .muted {

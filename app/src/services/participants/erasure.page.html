@@ -42,6 +42,6 @@
       }
     </div>
   } @else {
-    <app-load-state [source]="status" />
+    <app-load-state prose [source]="status" />
   }
 </app-page>

@@ -1,4 +1,4 @@
-<app-page heading="Import participants">
+<app-page appKeepFocus heading="Import participants">
   @let report = flow.report();
   @let progress = flow.progress();
   @if (flow.file(); as file) {

@@ -5,6 +5,7 @@ import { Connectivity } from '../../lib/connectivity';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { FilePickerComponent } from '../../lib/ui/file-picker.component';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProgressComponent } from '../../lib/ui/progress.component';
@@ -20,6 +21,7 @@ import { ParticipantImport } from './participant-import.service';
     FilePickerComponent,
     FirstRowsComponent,
     IconComponent,
+    KeepFocusDirective,
     LinkDirective,
     ListReportComponent,
     PageComponent,

@@ -35,15 +35,15 @@
           <p class="prose">{{ mail.text }}</p>
         </section>
       }
-      <app-submit [of]="send" [disabled]="!recipients()">{{
-        recipients() ? 'Invite ' + people(recipients()) : 'Nobody to invite now'
-      }}</app-submit>
       <p class="meta">
         The mail holds no sign-in link, so it never expires and is safe to forward. People can be reminded the
         next day.
       </p>
+      <app-submit class="docked" [of]="send" [disabled]="!recipients()">{{
+        recipients() ? 'Invite ' + people(recipients()) : 'Nobody to invite now'
+      }}</app-submit>
     </form>
   } @else {
-    <app-load-state [source]="status" />
+    <app-load-state prose [source]="status" />
   }
 </app-page>

@@ -14,7 +14,7 @@ import { RowRemarksComponent } from './row-remarks.component';
   template: `
     @let result = report();
     <section class="stack pad">
-      <div role="status">
+      <div role="status" data-landing>
         <h2 class="title">{{ done() ? summary() : 'Preview' }}</h2>
         <p class="muted">
           {{ done() ? 'Everyone imported can sign in now. No mail was sent.' : 'Nothing has changed yet.' }}
@@ -52,7 +52,7 @@ import { RowRemarksComponent } from './row-remarks.component';
         <h3 class="strip">{{ result.imported > result.sample.length ? 'The first people' : 'People' }}</h3>
         <ul class="rows">
           @for (person of result.sample; track person.email) {
-            <li class="row">
+            <li class="row wraps">
               <span class="row-main">
                 <span class="row-title">{{ person.name ?? person.email }}</span>
                 @if (person.name || person.organisation) {

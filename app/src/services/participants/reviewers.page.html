@@ -1,4 +1,4 @@
-<app-page heading="Store reviewers">
+<app-page appKeepFocus heading="Store reviewers">
   @if (passes.value(); as list) {
     <div class="stack pad">
       <p>
@@ -7,7 +7,7 @@
       </p>
       <div role="status">
         @if (issued(); as pass) {
-          <div class="notice go stack">
+          <div class="notice go stack" data-landing>
             <dl class="stack tight">
               <div>
                 <dt class="label">User name</dt>
@@ -28,7 +28,7 @@
       </div>
       @if (!issued()) {
         <form class="stack" novalidate [formGroup]="form" (ngSubmit)="issue.run()">
-          <div class="pair">
+          <div class="pair" data-landing>
             <app-field label="Name" hint="Also their name in the app"
               ><input autocomplete="off" formControlName="label"
             /></app-field>
@@ -42,7 +42,7 @@
     </div>
     <h2 class="strip">Issued</h2>
     @for (pass of list; track pass.id) {
-      <div class="row">
+      <div class="row wraps">
         <span class="row-main">
           <span class="row-title">{{ pass.label }}</span>
           <span class="row-meta">{{ pass.email }}</span>
@@ -65,6 +65,6 @@
       <p class="muted pad">None yet. The web app needs none.</p>
     }
   } @else {
-    <app-load-state [source]="passes" />
+    <app-load-state prose [source]="passes" />
   }
 </app-page>

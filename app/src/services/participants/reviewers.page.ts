@@ -11,6 +11,7 @@ import { loader } from '../../lib/resource';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 
@@ -19,6 +20,7 @@ import { PageComponent } from '../../lib/ui/page.component';
   imports: [
     FieldComponent,
     ForumTimePipe,
+    KeepFocusDirective,
     LoadStateComponent,
     PageComponent,
     ReactiveFormsModule,

@@ -16,7 +16,7 @@ const FIRST_SHOWN = 10;
       </h3>
       <ul class="rows" [attr.aria-label]="heading()">
         @for (remark of remarks().slice(0, shown()); track $index) {
-          <li class="row">
+          <li class="row wraps">
             <span class="label">Row {{ remark.row }}</span>
             <span class="row-main">
               @if (remark.value) {

@@ -35,6 +35,10 @@ const MODES: { mode: DelayMode; label: string }[] = [
   imports: [FieldComponent, ForumTimePipe, LoadStateComponent],
   templateUrl: './delay-form.component.html',
   styles: `
+    :host {
+      display: block;
+      container-type: inline-size;
+    }
     .minutes {
       align-items: flex-end;
     }
@@ -60,6 +64,12 @@ const MODES: { mode: DelayMode; label: string }[] = [
       z-index: 3;
       border-top: 1px solid var(--rule);
       background: var(--ion-overlay-background-color);
+    }
+    /* With large text it would cover the preview. */
+    @container (max-width: 17rem) {
+      footer {
+        position: static;
+      }
     }
   `,
 })

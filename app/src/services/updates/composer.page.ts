@@ -15,7 +15,7 @@ import { ComposerComponent } from './composer.component';
       @if (post.value() !== undefined) {
         <app-composer [post]="post.value() ?? null" />
       } @else {
-        <app-load-state [source]="post" />
+        <app-load-state prose [source]="post" />
       }
     </app-page>
   `,

@@ -11,7 +11,8 @@ import {
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
 import { ImageDirective } from '../../lib/ui/image.directive';
-import { ARROWS, ZoomViewComponent } from '../../lib/ui/zoom-view.component';
+import { ZoomViewComponent } from '../../lib/ui/zoom-view.component';
+import { ARROWS } from '../../utils/arrow-keys';
 
 /** A place on a plan, as fractions of its width and height. */
 export interface Spot {
@@ -21,9 +22,7 @@ export interface Spot {
 
 /** With more pins than this, only the chosen one shows its name. */
 const NAMED_PINS = 12;
-const KEY_STEP = 0.01;
-
-const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, fraction)) * 10_000) / 10_000;
+const KEY_STEP = { plain: 0.01, shifted: 0.1 };
 
 /** A floor's plan, zoomable, with a pin for each of its rooms. */
 @Component({
@@ -43,6 +42,7 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
             [class.live]="liveRoomIds().has(room.id)"
             [style.left.%]="room.x * 100"
             [style.top.%]="room.y * 100"
+            [attr.data-landing]="placing() && room.id === chosenId() ? '' : null"
             [attr.aria-label]="room.name"
             [attr.aria-pressed]="room.id === chosenId()"
             (click)="chosen.emit(room.id)"
@@ -63,10 +63,12 @@ export class FloorPlanComponent {
   readonly rooms = input.required<readonly Room[]>();
   readonly chosenId = input<string>();
   readonly liveRoomIds = input<ReadonlySet<string>>(new Set());
-  /** A tap on the plan, or an arrow key on the chosen pin, gives `placed`. */
+  /** A tap on the plan gives `placed`, and an arrow key on the chosen pin `nudged`. */
   readonly placing = input(false);
   readonly chosen = output<string>();
   readonly placed = output<Spot>();
+  /** A step, since keys can come faster than `rooms` follows them. */
+  readonly nudged = output<Spot>();
   readonly view = viewChild(ZoomViewComponent);
 
   private readonly plan = viewChild.required<ElementRef<HTMLElement>>('plan');
@@ -90,13 +92,14 @@ export class FloorPlanComponent {
     const plan = this.plan().nativeElement;
     if (!this.placing() || target !== plan) return;
     const { left, top, width, height } = plan.getBoundingClientRect();
-    this.placed.emit({ x: within((clientX - left) / width), y: within((clientY - top) / height) });
+    this.placed.emit({ x: (clientX - left) / width, y: (clientY - top) / height });
   }
 
-  protected nudge({ id, x, y }: Room & Spot, event: KeyboardEvent): void {
+  protected nudge({ id }: Room, event: KeyboardEvent): void {
     const arrow = ARROWS[event.key];
     if (!arrow || !this.placing() || id !== this.chosenId()) return;
     event.preventDefault();
-    this.placed.emit({ x: within(x + arrow[0] * KEY_STEP), y: within(y + arrow[1] * KEY_STEP) });
+    const step = event.shiftKey ? KEY_STEP.shifted : KEY_STEP.plain;
+    this.nudged.emit({ x: arrow[0] * step, y: arrow[1] * step });
   }
 }

@@ -18,7 +18,7 @@
       <p class="notice danger" role="alert">{{ message }}</p>
     }
     @if (floor.imageUrl) {
-      <div class="split">
+      <div class="split" appKeepFocus>
         <app-floor-plan
           [floor]="floor"
           [rooms]="rooms()"
@@ -26,17 +26,20 @@
           [placing]="!!chosen()"
           (chosen)="chosenId.set($event)"
           (placed)="place(chosen()!, $event)"
+          (nudged)="nudge(chosen()!, $event)"
         />
         <div class="panel">
           <h2 class="strip" aria-live="polite">
             {{ chosen() ? 'Now tap its place on the plan' : 'Choose a room to pin' }}
           </h2>
+          <p class="row meta laptop-only">Arrow keys move the focused pin; Shift moves it further.</p>
           @for (room of rooms(); track room.id) {
-            <div class="row">
+            <div class="row" [class.wraps]="room.id === chosenId() && room.floorId !== floor.id">
               <label class="check grow">
                 <input
                   type="radio"
                   name="room"
+                  [attr.data-landing]="room.id === chosenId() ? '' : null"
                   [checked]="room.id === chosenId()"
                   (change)="chosenId.set(room.id)"
                 />
@@ -50,7 +53,7 @@
                   type="button"
                   class="icon-btn"
                   [attr.aria-label]="'Remove the pin of ' + room.name"
-                  (click)="place(room, null)"
+                  (click)="chosenId.set(room.id); place(room, null)"
                 >
                   <app-icon [icon]="icons.close" />
                 </button>

@@ -4,7 +4,6 @@ import {
   computed,
   inject,
   input,
-  linkedSignal,
   signal,
   viewChild,
 } from '@angular/core';
@@ -14,10 +13,12 @@ import type { Floor } from '@core/types/api/venue';
 import { Api } from '../../lib/api';
 import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
+import { optimistic } from '../../lib/optimistic';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { imageChooser } from '../../lib/ui/image-chooser';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
@@ -27,6 +28,8 @@ import { FloorNameComponent } from './floor-name.component';
 import { FloorPlanComponent, type Spot } from './floor-plan.component';
 import { Venue } from './venue.service';
 
+const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, fraction)) * 10_000) / 10_000;
+
 @Component({
   selector: 'app-floor',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -34,6 +37,7 @@ import { Venue } from './venue.service';
     EmptyComponent,
     FloorPlanComponent,
     IconComponent,
+    KeepFocusDirective,
     LoadStateComponent,
     PageComponent,
     ZoomButtonsComponent,
@@ -49,15 +53,15 @@ export class FloorPage {
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
   private readonly sheets = inject(Sheets);
-  private saving: Promise<unknown> = Promise.resolve();
+  /** Shows a pin where it was put, before the server has confirmed it. */
+  private readonly pinned = optimistic(this.agenda.rooms, (error) => this.dialogs.failure(error));
 
   protected readonly shownPlan = viewChild(FloorPlanComponent);
   protected readonly venue = inject(Venue);
   protected readonly icons = { close, mapOutline };
   protected readonly pickImage = pickImage;
   protected readonly floor = computed(() => this.venue.source.byId().get(this.id()));
-  /** Shows a pin where it was put, before the server has confirmed it. */
-  protected readonly rooms = linkedSignal(() => this.agenda.rooms());
+  protected readonly rooms = this.pinned.value;
   protected readonly chosenId = signal<string | undefined>(undefined);
   protected readonly chosen = computed(() => this.rooms().find(({ id }) => id === this.chosenId()));
 
@@ -75,14 +79,19 @@ export class FloorPage {
 
   /** With `null`, takes the pin away. */
   protected place({ id }: Room, spot: Spot | null): void {
-    const body = spot ? { ...spot, floorId: this.id() } : { floorId: null, x: null, y: null };
-    this.rooms.update((rooms) => rooms.map((room) => (room.id === id ? { ...room, ...body } : room)));
-    this.saving = this.saving
-      .then(() => this.api.call('PATCH /rooms/:id', { params: { id }, body }))
-      .catch((error: unknown) => {
-        this.rooms.set(this.agenda.rooms());
-        this.dialogs.failure(error);
-      });
+    const body = spot
+      ? { x: within(spot.x), y: within(spot.y), floorId: this.id() }
+      : { floorId: null, x: null, y: null };
+    const rooms = this.rooms().map((room) => (room.id === id ? { ...room, ...body } : room));
+    const save = async (): Promise<void> => {
+      await this.api.call('PATCH /rooms/:id', { params: { id }, body });
+      await this.agenda.roomSource.reload();
+    };
+    this.pinned.change(rooms, save, id);
+  }
+
+  protected nudge(room: Room, { x, y }: Spot): void {
+    this.place(room, { x: (room.x ?? 0) + x, y: (room.y ?? 0) + y });
   }
 
   protected rename(floor: Floor): void {

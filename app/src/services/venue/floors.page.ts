@@ -58,7 +58,7 @@ export class FloorsPage {
   );
 
   protected readonly arrange = (ids: string[]): Promise<unknown> =>
-    this.api.call('PUT /floors/order', { body: { ids } });
+    this.api.call('PUT /floors/order', { body: { ids } }).then(() => this.venue.source.reload());
 
   protected async add(): Promise<void> {
     const floor = await this.sheets.open<Floor>('New floor', FloorNameComponent);
