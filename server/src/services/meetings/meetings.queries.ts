@@ -73,13 +73,8 @@ export const selectTalks = (db: Db, userIds: string[]): Promise<Interval[]> =>
     .where('sessions.cancelled', '=', 0)
     .execute();
 
-/** Those who asked the viewer for a meeting, or agreed to one, and have not blocked them since. */
+/** Those who asked the viewer for a meeting, or agreed to one. */
 export async function selectPartners(db: Db, viewerId: string, userIds: string[]): Promise<string[]> {
-  const blockers = db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.email', 'blocks.blockedEmail')
-    .select('blockerId')
-    .where('users.id', '=', viewerId);
   const asked = db.selectFrom('meetings').select('requesterId as id').where('inviteeId', '=', viewerId);
   const agreed = db
     .selectFrom('meetings')
@@ -90,7 +85,6 @@ export async function selectPartners(db: Db, viewerId: string, userIds: string[]
     .selectFrom(asked.union(agreed).as('partners'))
     .select('id')
     .where('id', 'in', userIds)
-    .where('id', 'not in', blockers)
     .$castTo<{ id: string }>()
     .execute();
   return rows.map(({ id }) => id);

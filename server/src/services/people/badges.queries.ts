@@ -32,19 +32,13 @@ export async function insertScan(tx: Tx, viewerId: string, ownerId: string): Pro
     .execute();
 }
 
-/** Those of `ids` whose badge the viewer scanned, and who have not blocked the viewer since. */
+/** Those of `ids` whose badge the viewer scanned. */
 export async function selectScanned(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
-  const blockers = db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.email', 'blocks.blockedEmail')
-    .select('blockerId')
-    .where('users.id', '=', viewerId);
   const scans = await db
     .selectFrom('badgeScans')
     .select('ownerId')
     .where('viewerId', '=', viewerId)
     .where('ownerId', 'in', ids)
-    .where('ownerId', 'not in', blockers)
     .execute();
   return scans.map(({ ownerId }) => ownerId);
 }

@@ -1,11 +1,14 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { BlocksBetween } from '../../guards/not-blocked';
-import type { Db, Tx } from '../../types/database';
+import type { Db, Tables, Tx } from '../../types/database';
 import type { PeopleTables } from '../../types/tables/people';
 
+/** A block names an address, so that it outlasts the account. This joins the account that has it now. */
+const blocksOfUsers = (db: Db): SelectQueryBuilder<Tables, 'blocks' | 'users', object> =>
+  db.selectFrom('blocks').innerJoin('users', 'users.email', 'blocks.blockedEmail');
+
 export async function selectBlocksBetween(db: Db, myId: string, theirId: string): Promise<BlocksBetween> {
-  const rows = await db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.email', 'blocks.blockedEmail')
+  const rows = await blocksOfUsers(db)
     .select('blockerId')
     .where('blockerId', 'in', [myId, theirId])
     .where('users.id', 'in', [myId, theirId])
@@ -16,13 +19,21 @@ export async function selectBlocksBetween(db: Db, myId: string, theirId: string)
   };
 }
 
+/** Those of `ids` who have blocked this person. */
+export async function selectBlockers(db: Db, blockedId: string, ids: string[]): Promise<string[]> {
+  const rows = await blocksOfUsers(db)
+    .select('blockerId')
+    .where('blockerId', 'in', ids)
+    .where('users.id', '=', blockedId)
+    .execute();
+  return rows.map(({ blockerId }) => blockerId);
+}
+
 export const selectBlocked = (
   db: Db,
   blockerId: string,
 ): Promise<{ id: string; displayName: string; createdAt: number }[]> =>
-  db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.email', 'blocks.blockedEmail')
+  blocksOfUsers(db)
     .select(['users.id', 'displayName', 'blocks.createdAt'])
     .where('blockerId', '=', blockerId)
     .orderBy('blocks.createdAt', 'desc')

@@ -1,9 +1,11 @@
+import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
 import { chunks } from '../../utils/chunks';
 import { isReviewer } from '../../utils/desk-text';
 import { seesAgenda } from '../agenda/agenda-access.service';
+import { selectBlockers } from './blocks.queries';
 import type { PersonRow } from './persons.queries';
 
 export type Viewer = Pick<Actor, 'id' | 'role'>;
@@ -13,7 +15,8 @@ export const isListed = (person: PersonRow): boolean =>
 
 /**
  * The ids of those whose profile `viewer` may see. A hidden person is seen as a speaker, and by
- * whomever a feature names as an acquaintance. A suspended one is seen by organisers alone.
+ * whomever a feature names as an acquaintance, unless they have blocked them.
+ * A suspended one is seen by organisers alone.
  */
 export async function visibleAmong(
   ctx: Context,
@@ -21,12 +24,12 @@ export async function visibleAmong(
   viewer: Viewer,
   people: PersonRow[],
 ): Promise<Set<string>> {
-  if (viewer.role === 'organiser') return new Set(people.map(({ id }) => id));
+  if (isOrganiser(viewer)) return new Set(people.map(({ id }) => id));
   const visible = new Set([viewer.id]);
   const hidden: string[] = [];
   const seesSpeakers = await seesAgenda(ctx, viewer);
   for (const person of people) {
-    if (person.suspendedAt !== null) continue;
+    if (person.id === viewer.id || person.suspendedAt !== null) continue;
     if (isListed(person) || (seesSpeakers && person.speakerId !== null)) visible.add(person.id);
     else hidden.push(person.id);
   }
@@ -34,6 +37,7 @@ export async function visibleAmong(
     for (const feature of ctx.features) {
       for (const id of (await feature.acquaintances?.(db, viewer.id, ids)) ?? []) visible.add(id);
     }
+    for (const id of await selectBlockers(db, viewer.id, ids)) visible.delete(id);
   }
   return visible;
 }
