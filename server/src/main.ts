@@ -37,7 +37,7 @@ program
 program
   .command('sign-in <email>')
   .description('print a one-time sign-in link and code')
-  .action((email: string) => run((ctx) => printSignIn(ctx, email)));
+  .action((email: string) => printSignIn(product, readSettings(process.env), email));
 
 program
   .command('backup <file>')

@@ -37,14 +37,16 @@ const CALENDAR_RANGE = 'Use a year from 1970 to 2199.';
 
 /** A time in a request: ISO 8601 with a zone, read as epoch milliseconds. */
 export const instantInput = z.iso
-  .datetime({ offset: true, error: 'Give a time such as 2027-05-04T09:30:00Z.' })
+  .datetime({ offset: true, abort: true, error: 'Give a time such as 2027-05-04T09:30:00Z.' })
   .refine(withinCalendar, CALENDAR_RANGE)
   .transform((value) => Date.parse(value));
 
 /** A time in an answer: ISO 8601 in UTC. */
 export const instant = z.string().meta({ format: 'date-time' });
 
-export const date = z.iso.date('Give a date as YYYY-MM-DD.').refine(withinCalendar, CALENDAR_RANGE);
+export const date = z.iso
+  .date({ abort: true, error: 'Give a date as YYYY-MM-DD.' })
+  .refine(withinCalendar, CALENDAR_RANGE);
 
 /** `true` or `false` in a query string. */
 export const flag = z.stringbool();

@@ -9,10 +9,13 @@ const nestsPast = (value: unknown, levels: number): boolean =>
   value !== null &&
   (levels === 0 || Object.values(value).some((item) => nestsPast(item, levels - 1)));
 
+const sayIfMissing: z.core.$ZodErrorMap = ({ code, input }) =>
+  code === 'invalid_type' && input === undefined ? 'This is required.' : undefined;
+
 /** Validates what a caller sent, or refuses it with a message for each field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   if (nestsPast(input, SIZE_LIMITS.jsonNesting)) throw invalid('This request is nested too deeply.');
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: sayIfMissing });
   if (result.success) return result.data;
   const problems = result.error.issues
     .slice(0, FIELDS_NAMED)

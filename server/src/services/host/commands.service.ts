@@ -10,6 +10,7 @@ import { parseInput } from '../../utils/parse-input';
 import { issueSignInLink } from '../account/sign-in.service';
 import { findForum } from '../forum/forum.service';
 import { createForum, issueSetupLink } from '../forum/setup.service';
+import { hasDatabase, noForumIn } from '../operations/stored-data.service';
 import { startServer } from './server.service';
 
 export type InitOptions = Record<'name' | 'timezone' | 'start' | 'end' | 'organiser', string>;
@@ -87,7 +88,11 @@ export async function init(
   ctx.print(`${setup.name} is set up. Run "conference serve", and sign in as ${setup.organiserEmail}.`);
 }
 
-export async function printSignIn(ctx: Context, address: string): Promise<void> {
-  const { link, code } = await ctx.write((tx) => issueSignInLink(ctx, tx, parseInput(email, address)));
-  ctx.print(`Link: ${link}\nCode: ${code}\nThey work once, for ${SIGN_IN.validFor / MINUTE} minutes.`);
+export async function printSignIn(product: Product, settings: Settings, address: string): Promise<void> {
+  if (!hasDatabase(settings)) throw noForumIn(settings);
+  await withContext(product, settings, async (ctx) => {
+    if (!(await findForum(ctx))) throw noForumIn(settings);
+    const { link, code } = await ctx.write((tx) => issueSignInLink(ctx, tx, parseInput(email, address)));
+    ctx.print(`Link: ${link}\nCode: ${code}\nThey work once, for ${SIGN_IN.validFor / MINUTE} minutes.`);
+  });
 }

@@ -1,4 +1,6 @@
-import { conflict, invalid } from '@core/types/errors';
+import { existsSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { conflict } from '@core/types/errors';
 import { isReplaceable, writeBackup } from '../../lib/backup-file';
 import type { Product } from '../../lib/context';
 import { appliedMigrations } from '../../lib/db/open-store';
@@ -8,7 +10,7 @@ import type { RowBatch } from '../../types/backup';
 import type { Db, Dialect, Migration } from '../../types/database';
 import type { Settings } from '../../types/settings';
 import { selectForumName } from './operations.queries';
-import { explained, hasDatabase, placeOf, withStore } from './stored-data.service';
+import { explained, hasDatabase, noForumIn, withStore } from './stored-data.service';
 
 async function* readEverything(
   snapshot: Db,
@@ -22,9 +24,11 @@ async function* readEverything(
 
 /** Writes the data of one moment to a file. It migrates nothing, so it is safe just before an upgrade. */
 export function backup({ migrations }: Product, settings: Settings, file: string): Promise<string> {
-  const noForum = invalid(`There is no forum in ${placeOf(settings)}. Use the same settings as the server.`);
   return explained('No backup was made', async () => {
-    if (!hasDatabase(settings)) throw noForum;
+    if (!hasDatabase(settings)) throw noForumIn(settings);
+    // A missing folder may be a disk that is not mounted, so it is not made.
+    const folder = dirname(resolve(file));
+    if (!existsSync(folder)) throw new Error(`there is no folder ${folder}`);
     if (!(await isReplaceable(file))) {
       throw conflict('file_exists', `${file} exists and is not a backup. Choose another name.`);
     }
@@ -32,7 +36,7 @@ export function backup({ migrations }: Product, settings: Settings, file: string
       inSnapshot(db, dialect, async (snapshot) => {
         const applied = await appliedMigrations(snapshot, dialect, migrations);
         const forum = applied.length > 0 && (await selectForumName(snapshot));
-        if (!forum) throw noForum;
+        if (!forum) throw noForumIn(settings);
         const header = {
           version,
           createdAt: new Date().toISOString(),

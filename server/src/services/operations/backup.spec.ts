@@ -71,6 +71,21 @@ test('the sample forum moves to SQLite and back with every row, its images, and 
   await expect(load(home, join(folder, 'live'), true)).rejects.toThrow(/Stop (it|every node) first/);
 });
 
+test('a command that has the wrong place says so, and makes nothing there', async () => {
+  const missing = join(temporaryFolder(), 'missing');
+  for (const command of [
+    ['sign-in', 'olive@example.org'],
+    ['backup', join(temporaryFolder(), 'backup')],
+  ]) {
+    const { code, output } = await runCommand(command, { DATA_DIR: missing });
+    expect([code, output]).toEqual([
+      1,
+      expect.stringContaining(`There is no forum in DATA_DIR (${missing})`),
+    ]);
+  }
+  expect(existsSync(missing)).toBe(false);
+});
+
 test('a backup made among writes holds one moment', async () => {
   const forum = await ownForum({ serve: false });
   const file = join(temporaryFolder(), 'backup');
@@ -119,7 +134,9 @@ test('a restore checks the file first, overwrites nothing unasked, and upgrades 
 
   writeFileSync(bad, 'my notes');
   await expect(save(forum.env, bad)).rejects.toThrow('is not a backup');
-  await expect(save(forum.env, join(folder, 'no', 'folder'))).rejects.toThrow('No backup was made');
+  await expect(save(forum.env, join(folder, 'no', 'folder'))).rejects.toThrow(
+    `No backup was made: there is no folder ${join(folder, 'no')}.`,
+  );
 
   // A whole file whose rows break a reference fails after the old tables were dropped.
   const header = { version: '', createdAt: '', migrations: product.migrations.map(({ name }) => name) };

@@ -9,6 +9,9 @@ import type { Settings } from '../../types/settings';
 export const placeOf = ({ databaseUrl, dataDir }: Settings): string =>
   databaseUrl ? 'the database of DATABASE_URL' : `DATA_DIR (${resolve(dataDir)})`;
 
+export const noForumIn = (settings: Settings): Refusal =>
+  invalid(`There is no forum in ${placeOf(settings)}. Use the same settings as the server.`);
+
 /** Opening a SQLite database would make one, which a command that only reads must not do. */
 export const hasDatabase = ({ databaseUrl, dataDir }: Settings): boolean =>
   databaseUrl !== null || existsSync(join(dataDir, SQLITE_FILE));
