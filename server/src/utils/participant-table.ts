@@ -67,6 +67,14 @@ function tableInText(text: string): ParticipantTable | undefined {
   return { headers: [], columns: { ...NO_COLUMNS, email: 0 }, rows: readAddressList(text) };
 }
 
+function requireColumns({ headers, rows }: ParticipantTable, chosen: Partial<ParticipantColumns>): void {
+  const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), headers.length);
+  for (const [field, column] of Object.entries(chosen)) {
+    if ((column ?? 0) >= width)
+      throw invalid(`There is no column ${column}: the file's are 0 to ${width - 1}.`, `columns.${field}`);
+  }
+}
+
 /** Finds the people in a file. `chosen` columns replace the recognised ones. */
 export async function readParticipantTable(
   bytes: Uint8Array,
@@ -74,6 +82,7 @@ export async function readParticipantTable(
 ): Promise<ParticipantTable> {
   const table = isWorkbook(bytes) ? tableIn(await readSheets(bytes)) : tableInText(decodeText(bytes));
   if (!table) throw badFile('No e-mail addresses were found. The file needs a column named "email".');
+  requireColumns(table, chosen);
   const columns = { ...table.columns, ...chosen };
   if (columns.email === null)
     throw invalid('Choose the column that holds the e-mail addresses.', 'columns.email');

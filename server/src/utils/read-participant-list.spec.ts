@@ -123,6 +123,17 @@ describe('a participant list', () => {
     expect(chosen.notes[0]?.reason).toContain('Only a column named "role"');
   });
 
+  it('refuses a chosen column that the file does not have', async () => {
+    const file = Buffer.from('email,kind\nada@example.org,speaker\n');
+    expect((await readParticipantList(file, { role: 1 })).people).toMatchObject([{ role: 'speaker' }]);
+    await expect(readParticipantList(file, { role: 2 })).rejects.toThrow("the file's are 0 to 1");
+  });
+
+  it('stores a name the same however its accents are encoded', async () => {
+    const list = await read('email,name', 'zoe@example.org,Zoe\u0308\u200b  Ek');
+    expect(list.people[0]?.name).toBe('Zo\u00eb Ek');
+  });
+
   it('refuses a file without addresses', async () => {
     await expect(read('name,role', 'Al,speaker')).rejects.toThrow('needs a column named "email"');
   });

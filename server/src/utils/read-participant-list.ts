@@ -10,6 +10,7 @@ import { sourceOf } from './participant-headers';
 import { readParticipantTable } from './participant-table';
 import { parseAddress } from './read-addresses';
 import { cellAt, headerKey } from './read-table';
+import { oneLine, shortened } from './storable-text';
 import { statusReader } from './ticket-status';
 
 const QUOTED_LENGTH = 80;
@@ -25,15 +26,12 @@ const ROLE_WORDS = new Map<string, Role>([
 ]);
 
 /** One line that a database can store, or `null` if blank. */
-const oneLine = (cell: string, max: number): string | null =>
-  cell
-    .slice(0, max)
-    .replace(/[\s\p{Cc}\p{Surrogate}]+/gu, ' ')
-    .trim() || null;
+const fitted = (cell: string, max: number): string | null =>
+  cell ? shortened(oneLine(cell), max) || null : null;
 
 const remark = (row: number, value: string, reason: string): RowRemark => ({
   row,
-  value: oneLine(value, QUOTED_LENGTH) ?? '',
+  value: fitted(value, QUOTED_LENGTH) ?? '',
   reason,
 });
 
@@ -50,7 +48,7 @@ function nameIn(row: TableRow, columns: ParticipantColumns): string {
 function roleIn(cell: string, header: string): [Role | null, string?] {
   if (!cell) return [null];
   const role = ROLE_WORDS.get(headerKey(cell).replace(/s$/, ''));
-  if (!role) return [null, `"${oneLine(cell, QUOTED_LENGTH)}" is not a role, so no role was set.`];
+  if (!role) return [null, `"${fitted(cell, QUOTED_LENGTH)}" is not a role, so no role was set.`];
   // In a registration form, people describe themselves.
   if (role === 'organiser' && header.toLowerCase() !== 'role') {
     return [null, 'Only a column named "role" can make an organiser.'];
@@ -72,8 +70,8 @@ function describeColumns({ headers, rows }: ParticipantTable): ParticipantList['
     ...[headers, ...first.map(({ cells }) => cells)].map((cells) => cells.findLastIndex(Boolean) + 1),
   );
   return Array.from({ length: width }, (_, column) => ({
-    name: oneLine(headers[column] ?? '', QUOTED_LENGTH) ?? `Column ${column + 1}`,
-    example: oneLine(first.map((row) => cellAt(row, column)).find(Boolean) ?? '', QUOTED_LENGTH) ?? '',
+    name: fitted(headers[column] ?? '', QUOTED_LENGTH) ?? `Column ${column + 1}`,
+    example: fitted(first.map((row) => cellAt(row, column)).find(Boolean) ?? '', QUOTED_LENGTH) ?? '',
   }));
 }
 
@@ -94,7 +92,7 @@ function judgeRows({
     const name = nameIn(row, columns) || (address?.name ?? '');
     const skip = (reason: string): number => problems.push(remark(row.number, written || name, reason));
     const status = statusOf(cellAt(row, columns.status));
-    const statusWord = (): string => `"${oneLine(cellAt(row, columns.status), QUOTED_LENGTH)}"`;
+    const statusWord = (): string => `"${fitted(cellAt(row, columns.status), QUOTED_LENGTH)}"`;
 
     if (status === 'cancelled' || status === 'unconfirmed') {
       if (address) (status === 'cancelled' ? cancelled : waiting).add(address.email);
@@ -116,9 +114,9 @@ function judgeRows({
       row: row.number,
       email: address.email,
       role,
-      name: oneLine(name, TEXT_LIMITS.name),
-      organisation: oneLine(cellAt(row, columns.organisation), TEXT_LIMITS.organisation),
-      title: oneLine(cellAt(row, columns.title), TEXT_LIMITS.jobTitle),
+      name: fitted(name, TEXT_LIMITS.name),
+      organisation: fitted(cellAt(row, columns.organisation), TEXT_LIMITS.organisation),
+      title: fitted(cellAt(row, columns.title), TEXT_LIMITS.jobTitle),
     };
     const earlier = people.get(person.email);
     if (earlier) {

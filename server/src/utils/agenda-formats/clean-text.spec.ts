@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { text } from '@core/types/fields';
-import { richText, shortened } from './clean-text';
+import { shortened } from '../storable-text';
+import { richText } from './clean-text';
 import { sessionTypeOf } from './session-type';
 
 test.each([

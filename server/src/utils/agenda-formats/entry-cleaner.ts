@@ -4,7 +4,8 @@ import { email } from '@core/types/fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '@core/types/limits';
 import type { FileEntry, FileSpeaker, RawEntry, RawSpeaker } from '../../types/programme-file';
 import { digestOf, nameKey } from '../agenda-comparison/comparable';
-import { oneLine, richText, shortened } from './clean-text';
+import { oneLine, shortened } from '../storable-text';
+import { richText } from './clean-text';
 import { sessionTypeOf } from './session-type';
 
 const LONGEST_KEY = 200;

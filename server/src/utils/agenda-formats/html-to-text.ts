@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/agenda-import-limits';
 import { badFile } from '@core/types/errors';
-import { singleSpaced } from './single-spaced';
+import { singleSpaced } from '../storable-text';
 
 const words = (list: string): Set<string> => new Set(list.split(' '));
 const PARAGRAPHS = words('p div h1 h2 h3 h4 h5 h6 blockquote pre table section article figure dl hr center');

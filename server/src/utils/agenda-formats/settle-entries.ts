@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@core/types/limits';
 import type { Programme, RawEntry, RawProgramme } from '../../types/programme-file';
-import { oneLine, shortened } from './clean-text';
+import { oneLine, shortened } from '../storable-text';
 import { EntryCleaner, keyOf } from './entry-cleaner';
 import { checkEntryCount } from './entry-count';
 
