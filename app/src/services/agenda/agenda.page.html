@@ -80,9 +80,7 @@
   </div>
 
   @defer (when settled() || onlyMine()) {
-    @if (onlyMine() && !narrowed() && agenda.ready()) {
-      <app-my-day #myDay [day]="day()" />
-    }
+    <app-my-day #myDay [day]="day()" [shown]="myDayShown()" />
   } @error {}
   @if (myDayShown()) {
     <!-- My day takes the list's place. Until its code arrives, the list shows the bookmarks. -->

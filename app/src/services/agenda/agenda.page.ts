@@ -94,7 +94,9 @@ export class AgendaPage {
   protected readonly query = signal('');
   protected readonly allDays = computed(() => this.query().trim() !== '');
   protected readonly narrowed = computed(() => this.track() !== '' || this.type() !== '' || this.allDays());
-  protected readonly myDayShown = computed(() => this.myDay()?.planned() ?? false);
+  protected readonly myDayShown = computed(
+    () => this.onlyMine() && !this.narrowed() && this.agenda.ready() && !!this.myDay()?.planned(),
+  );
   protected readonly types = computed(() =>
     SESSION_TYPES.filter((type) => this.agenda.sessions().some((session) => session.type === type)),
   );

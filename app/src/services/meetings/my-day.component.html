@@ -1,6 +1,6 @@
-@if (awaited(); as source) {
+@if (shown() && awaited(); as source) {
   <app-load-state offlineText="Your agenda has not been saved on this device yet." [source]="source" />
-} @else if (planned()) {
+} @else if (shown()) {
   <app-virtual-list [items]="items()" [jump]="jump()">
     <ng-template let-item>
       @if (item.entry; as entry) {

@@ -18,7 +18,7 @@ import { UpNextComponent } from './up-next.component';
 /** Shorter gaps are spent walking. */
 const WORTH_NAMING = 30 * MINUTE;
 
-/** One day of the user's plan, under what is next. It draws nothing once no day is known to have a plan. */
+/** One day of the user's plan, under what is next. */
 @Component({
   selector: 'app-my-day',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -57,6 +57,8 @@ const WORTH_NAMING = 30 * MINUTE;
 export class MyDayComponent {
   /** `YYYY-MM-DD` */
   readonly day = input.required<string>();
+  /** It exists before it is shown, so that its host can ask `planned` without drawing another list first. */
+  readonly shown = input.required<boolean>();
 
   private readonly sheets = inject(Sheets);
   private readonly zone = inject(CurrentForum).zone;
@@ -68,6 +70,7 @@ export class MyDayComponent {
   protected readonly awaited = computed(() =>
     this.plan.entries().length > 0 ? undefined : this.plan.missing(),
   );
+  /** False once no day is known to have a plan. */
   readonly planned = computed(() => this.plan.entries().length > 0 || !!this.awaited());
   protected readonly items = computed(() => {
     const day = this.day();
