@@ -30,6 +30,15 @@ test('a long title and large text hide no main action, room or time zone', async
   });
 
   await page.setViewportSize(SMALL_PHONE);
+  await test.step('a tall sheet stays under the status bar', async () => {
+    await page.goto(`/people/person/${forum.organiser.id}`);
+    await page.addStyleTag({ content: 'html:root { --ion-safe-area-top: 47px }' });
+    await page.getByRole('button', { name: 'Request meeting' }).click();
+    const sheet = page.getByRole('dialog');
+    await expect(page.getByRole('radio').first()).toBeAttached();
+    await expect.poll(async () => (await sheet.boundingBox())?.y).toBe(47 + 32);
+  });
+
   await page.goto(`/live/room/${session.id}`);
   expect(await isCut(shown(page, 'Lighthouse Room'))).toBe(false);
 

@@ -110,6 +110,10 @@ app-page.wide {
   }
 }
 
+/* Ionic sets its own inset to 0 inside a sheet, which must still stay under the status bar. */
+ion-app {
+  --status-bar: var(--ion-safe-area-top, 0px);
+}
 ion-modal.sheet {
   --width: min(100%, 560px);
   --height: auto;
@@ -120,7 +124,7 @@ ion-modal.sheet {
 }
 ion-modal.sheet > .ion-page {
   position: relative;
-  max-height: calc(100dvh - var(--ion-safe-area-top, 0px) - 32px);
+  max-height: calc(100dvh - var(--status-bar) - 32px);
   contain: content;
 }
 .sheet-bar {

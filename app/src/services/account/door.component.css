@@ -14,7 +14,8 @@ header {
   justify-content: flex-end;
   gap: var(--s2);
   min-height: 27dvh;
-  padding: calc(var(--s5) + var(--ion-safe-area-top, 0px)) var(--s5) var(--s6);
+  padding: calc(var(--s5) + var(--ion-safe-area-top, 0px)) max(var(--s5), var(--ion-safe-area-right, 0px))
+    var(--s6) max(var(--s5), var(--ion-safe-area-left, 0px));
 }
 header::after {
   content: '';

@@ -27,6 +27,12 @@ header {
   padding: var(--s3) var(--s4);
 }
 
+@media (max-height: 480px) {
+  .buttons {
+    position: static;
+  }
+}
+
 @container (max-width: 17rem) {
   .buttons {
     position: static;

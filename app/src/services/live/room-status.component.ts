@@ -33,6 +33,7 @@ import type { LiveRoom } from './live-room';
         }
         @default {
           <span class="badge">Closed</span>
+          <span>Ended {{ session.end | forumTime: 'moment' }} {{ offsetLabel(session.end, zone()) }}</span>
         }
       }
       <span class="grow truncate if-roomy">{{ place() }}</span>
@@ -51,6 +52,7 @@ import type { LiveRoom } from './live-room';
       display: none;
     }
     .grow {
+      flex-basis: auto;
       color: var(--muted);
     }
   `,

@@ -21,7 +21,7 @@ import { Bookmarks } from '../agenda/bookmarks.service';
       user-select: all;
     }
     .cluster .btn {
-      flex: 1 1 8rem;
+      flex: 1 1 auto;
     }
   `,
 })

@@ -20,7 +20,9 @@ import { Voting } from './voting.service';
       <app-empty
         heading="No poll is open"
         [text]="
-          room().closed() ? 'None has been held in this session.' : 'A poll appears here the moment it opens.'
+          room().closed() && room().phase() !== 'early'
+            ? 'None has been held in this session.'
+            : 'A poll appears here the moment it opens.'
         "
         [icon]="icon"
       />
