@@ -166,3 +166,17 @@ test('My agenda does not call itself empty while the bookmarks cannot be loaded'
   await resume(page);
   await expect(starOf(page, 'Starred elsewhere')).toBeVisible();
 });
+
+test('a form that is sent again after a lost answer adds one session', async ({ forum, open }) => {
+  const page = await open(forum.organiser, '/manage/new-session');
+  const add = page.getByRole('button', { name: 'Add session' });
+  await page.route('**/api/sessions', (route) => route.fetch().then(() => route.fulfill({ status: 504 })));
+  await page.getByLabel('Title').fill('Tydes');
+  await add.click();
+  await expect(page.getByText("Couldn't load — retry")).toBeVisible();
+  await page.unrouteAll();
+  await page.getByLabel('Title').fill('Tides');
+  await add.click();
+  await expect(page).toHaveURL('/manage/sessions');
+  expect(await forum.organiser.call('GET /sessions')).toMatchObject([{ title: 'Tides' }]);
+});

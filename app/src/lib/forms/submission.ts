@@ -12,7 +12,8 @@ interface SubmissionOptions<Schema extends z.ZodType> {
   schema: Schema;
   /** The request's body, where it differs from the form's value. */
   body?: () => unknown;
-  send: (body: z.input<Schema>) => Promise<unknown>;
+  /** `clientId` stays the same until a send succeeds, so that a create that is tried again makes one thing. */
+  send: (body: z.input<Schema>, clientId: string) => Promise<unknown>;
 }
 
 export interface Submission {
@@ -28,6 +29,7 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
   const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   const injector = inject(Injector);
   const validator = schemaValidator(schema, body);
+  let clientId = crypto.randomUUID();
   const busy = signal(false);
   const error = signal<string | undefined>(undefined);
 
@@ -52,7 +54,8 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
     // Pristine before sending, so that `send` may leave the page without a question.
     form.markAsPristine();
     try {
-      await send(body() as z.input<Schema>);
+      await send(body() as z.input<Schema>, clientId);
+      clientId = crypto.randomUUID();
       form.removeValidators(validator);
       form.updateValueAndValidity();
     } catch (failure) {

@@ -46,10 +46,10 @@ export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
   protected readonly save = submission({
     form: this.form,
     schema: roomInput,
-    send: async (body) => {
+    send: async (body, clientId) => {
       const id = this.room()?.id;
       if (id) await this.api.call('PATCH /rooms/:id', { params: { id }, body });
-      else await this.api.call('POST /rooms', { body });
+      else await this.api.call('POST /rooms', { body: { ...body, clientId } });
       this.dialogs.toast('Room saved.');
       await this.leave();
     },

@@ -91,10 +91,13 @@ export class SessionFormComponent implements OnInit {
     form: this.form,
     schema: sessionPatch,
     body: () => requestOf(this.form.getRawValue(), this.zone, this.loaded),
-    send: async (body) => {
+    send: async (body, clientId) => {
       const id = this.session()?.id;
       if (id) await this.api.call('PATCH /sessions/:id', { params: { id }, body });
-      else await this.api.call('POST /sessions', { body: body as Required<z.input<typeof sessionPatch>> });
+      else
+        await this.api.call('POST /sessions', {
+          body: { ...(body as Required<z.input<typeof sessionPatch>>), clientId },
+        });
       await this.agenda.reload();
       this.saved.emit();
     },

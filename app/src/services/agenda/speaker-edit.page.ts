@@ -53,9 +53,9 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
     form: this.form,
     schema: speakerInput,
     body: () => ({ ...this.form.getRawValue(), email: this.form.controls.email.value.trim() || null }),
-    send: async (body) => {
+    send: async (body, clientId) => {
       if (this.id()) await this.api.call('PATCH /speakers/:id', { ...this.target(), body });
-      else await this.api.call('POST /speakers', { body });
+      else await this.api.call('POST /speakers', { body: { ...body, clientId } });
       this.dialogs.toast('Speaker saved.');
       await this.leave();
     },

@@ -89,11 +89,11 @@ export class PollFormSheet implements OnInit {
       question: this.form.controls.question.value,
       options: this.options.getRawValue().map((text) => ({ text })),
     }),
-    send: async (body) => {
+    send: async (body, clientId) => {
       const id = this.poll()?.id;
       const saved = await (id
         ? this.api.call('PATCH /polls/:id', { params: { id }, body })
-        : this.api.call('POST /polls', { body: { ...body, sessionId: this.sessionId() } }));
+        : this.api.call('POST /polls', { body: { ...body, clientId, sessionId: this.sessionId() } }));
       await this.sheets.close(saved);
     },
   });

@@ -34,11 +34,11 @@ export class FloorNameComponent implements OnInit, HoldsUnsavedChanges {
   protected readonly save = submission({
     form: this.form,
     schema: floorInput,
-    send: async (body) => {
+    send: async (body, clientId) => {
       const id = this.floor()?.id;
       const floor = await (id
         ? this.api.call('PATCH /floors/:id', { params: { id }, body })
-        : this.api.call('POST /floors', { body }));
+        : this.api.call('POST /floors', { body: { ...body, clientId } }));
       await this.venue.source.reload();
       await this.sheets.close(floor);
     },

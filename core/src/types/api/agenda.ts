@@ -3,6 +3,7 @@ import { AGENDA_LIMITS, SESSION_TYPES } from '../agenda-limits';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { resendable } from '../resendable';
 
 export { SESSION_TYPES };
 export const sessionType = z.enum(SESSION_TYPES);
@@ -137,7 +138,7 @@ export const agendaApi = {
   'POST /sessions': {
     summary: 'Add a session',
     access: 'organiser',
-    body: sessionInput,
+    body: sessionInput.extend(resendable),
     response: session,
     status: 201,
   },
@@ -150,7 +151,13 @@ export const agendaApi = {
   'DELETE /sessions/:id': { summary: 'Delete a session, and tell its bookmarkers', access: 'organiser' },
 
   'GET /rooms': { summary: 'Every room', access: 'user', response: z.array(room) },
-  'POST /rooms': { summary: 'Add a room', access: 'organiser', body: roomInput, response: room, status: 201 },
+  'POST /rooms': {
+    summary: 'Add a room',
+    access: 'organiser',
+    body: roomInput.extend(resendable),
+    response: room,
+    status: 201,
+  },
   'PATCH /rooms/:id': {
     summary: 'Rename a room, or place it on a floor',
     access: 'organiser',
@@ -178,7 +185,7 @@ export const agendaApi = {
   'POST /speakers': {
     summary: 'Add a speaker',
     access: 'organiser',
-    body: speakerInput,
+    body: speakerInput.extend(resendable),
     response: speakerRecord,
     status: 201,
   },

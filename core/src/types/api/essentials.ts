@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { ordering, position, requiredText, text } from '../fields';
 import { TEXT_LIMITS } from '../limits';
+import { resendable } from '../resendable';
 
 export const essentialPage = z.object({
   id: z.string(),
@@ -27,7 +28,7 @@ export const essentialsApi = {
   'POST /essentials': {
     summary: 'Add a page, by default at the end',
     access: 'organiser',
-    body: essentialInput,
+    body: essentialInput.extend(resendable),
     response: essentialPage,
     status: 201,
   },

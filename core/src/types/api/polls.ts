@@ -3,6 +3,7 @@ import type { Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
 import { LIVE_LIMITS } from '../live-limits';
+import { resendable } from '../resendable';
 
 export const pollState = z.enum(['draft', 'open', 'closed']);
 export type PollState = z.infer<typeof pollState>;
@@ -52,7 +53,7 @@ export const pollsApi = {
   'POST /polls': {
     summary: 'Draft a poll',
     access: 'moderator',
-    body: pollDraft.extend({ sessionId: id }),
+    body: pollDraft.extend({ sessionId: id, ...resendable }),
     response: poll,
     status: 201,
   },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { imageUrl, ordering, position, requiredText } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { resendable } from '../resendable';
 
 export const floor = z.object({
   id: z.string(),
@@ -21,7 +22,7 @@ export const venueApi = {
   'POST /floors': {
     summary: 'Add a floor, by default at the end',
     access: 'organiser',
-    body: floorInput,
+    body: floorInput.extend(resendable),
     response: floor,
     status: 201,
   },

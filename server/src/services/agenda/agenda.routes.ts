@@ -1,4 +1,5 @@
 import type { Feature } from '../../lib/context';
+import { createOnce } from '../../lib/db/create-once';
 import { toSessionRow } from '../../utils/session-versions';
 import { heldBack } from './agenda-access.service';
 import { addSampleAgenda } from './agenda.sample';
@@ -35,19 +36,40 @@ export const agenda: Feature = {
   routes: {
     'GET /sessions': (ctx, { actor }) => listSessions(ctx, actor),
     'GET /sessions/:id': (ctx, { actor, params }) => getSession(ctx, actor, params.id),
-    'POST /sessions': (ctx, { body }) => createSession(ctx, body),
+    'POST /sessions': (ctx, { actor, body: { clientId, ...body } }) =>
+      createOnce(ctx.db, {
+        table: 'sessions',
+        userId: actor.id,
+        clientId,
+        create: (id) => createSession(ctx, id, body),
+        edit: (id) => editSession(ctx, id, body),
+      }),
     'PATCH /sessions/:id': (ctx, { params, body }) => editSession(ctx, params.id, body),
     'DELETE /sessions/:id': (ctx, { actor, params }) => deleteSession(ctx, actor, params.id),
 
     'GET /rooms': (ctx) => selectRooms(ctx.db, null),
-    'POST /rooms': (ctx, { body }) => createRoom(ctx, body),
+    'POST /rooms': (ctx, { actor, body: { clientId, ...body } }) =>
+      createOnce(ctx.db, {
+        table: 'rooms',
+        userId: actor.id,
+        clientId,
+        create: (id) => createRoom(ctx, id, body),
+        edit: (id) => editRoom(ctx, id, body),
+      }),
     'PATCH /rooms/:id': (ctx, { params, body }) => editRoom(ctx, params.id, body),
     'DELETE /rooms/:id': (ctx, { params }) => deleteRoom(ctx, params.id),
 
     'GET /speakers': (ctx, { actor }) => listSpeakers(ctx, actor),
     'GET /speakers/:id': (ctx, { actor, params }) => getSpeaker(ctx, actor, params.id),
     'GET /speakers/:id/record': (ctx, { params }) => getSpeakerRecord(ctx.db, params.id),
-    'POST /speakers': (ctx, { body }) => createSpeaker(ctx, body),
+    'POST /speakers': (ctx, { actor, body: { clientId, ...body } }) =>
+      createOnce(ctx.db, {
+        table: 'speakers',
+        userId: actor.id,
+        clientId,
+        create: (id) => createSpeaker(ctx, id, body),
+        edit: (id) => editSpeaker(ctx, id, body),
+      }),
     'PATCH /speakers/:id': (ctx, { params, body }) => editSpeaker(ctx, params.id, body),
     'DELETE /speakers/:id': (ctx, { params }) => deleteSpeaker(ctx, params.id),
     'PUT /speakers/:id/photo': (ctx, { params, file }) => replaceSpeakerPhoto(ctx, params.id, file.bytes),

@@ -1,7 +1,6 @@
 import { conflict, notFound } from '@core/types/errors';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
-import { newId } from '../../lib/ids';
 import type { NamedChanges, StoredRoom } from '../../types/agenda';
 import type { Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/patches';
@@ -39,8 +38,11 @@ function saveRoom(ctx: Context, id: string, changes: NamedChanges<StoredRoom>): 
   });
 }
 
-export function createRoom(ctx: Context, room: Partial<StoredRoom> & { name: string }): Promise<StoredRoom> {
-  const id = newId();
+export function createRoom(
+  ctx: Context,
+  id: string,
+  room: Partial<StoredRoom> & { name: string },
+): Promise<StoredRoom> {
   return saveRoom(ctx, id, { create: [{ ...room, id }] });
 }
 

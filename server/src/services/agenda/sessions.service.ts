@@ -3,7 +3,6 @@ import { notFound } from '@core/types/errors';
 import { sessionStatusAt } from '@core/utils/session-status';
 import { perContext, type Context } from '../../lib/context';
 import { JsonAnswer } from '../../lib/http/answers';
-import { newId } from '../../lib/ids';
 import { SharedReads } from '../../lib/shared-reads';
 import type { Actor } from '../../types/actor';
 import type { NewSession, SessionValues } from '../../types/agenda';
@@ -71,8 +70,11 @@ export async function getSession(ctx: Context, actor: Actor, id: string): Promis
   return describe(ctx, ctx.db, id);
 }
 
-export function createSession(ctx: Context, input: SessionPatch & Omit<NewSession, 'id'>): Promise<Session> {
-  const id = newId();
+export function createSession(
+  ctx: Context,
+  id: string,
+  input: SessionPatch & Omit<NewSession, 'id'>,
+): Promise<Session> {
   return ctx.write(async (tx) => {
     await changeSessions(ctx, tx, { create: [{ ...toValues(input), id } as NewSession] });
     return describe(ctx, tx, id);

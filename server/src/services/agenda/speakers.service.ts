@@ -2,7 +2,6 @@ import type { Speaker, SpeakerRecord } from '@core/types/api/agenda';
 import { invalid, notFound } from '@core/types/errors';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
-import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { NamedChanges, StoredSpeaker } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
@@ -96,9 +95,9 @@ export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecor
 
 export function createSpeaker(
   ctx: Context,
+  id: string,
   speaker: Partial<StoredSpeaker> & { name: string },
 ): Promise<SpeakerRecord> {
-  const id = newId();
   return ctx.write(async (tx) => {
     await changeSpeakers(ctx, tx, { create: [{ ...speaker, id }] });
     return getSpeakerRecord(tx, id);

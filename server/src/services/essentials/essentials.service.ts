@@ -7,10 +7,10 @@ import { newId } from '../../lib/ids';
 import { recordChanges } from '../sync/changes.service';
 import { deletePage, insertPage, updatePage } from './essentials.queries';
 
-export function addPage(ctx: Context, input: EssentialInput): Promise<EssentialPage> {
+export function addPage(ctx: Context, input: EssentialInput, id = newId()): Promise<EssentialPage> {
   return ctx.write(async (tx) => {
     const last = await nextPlace(tx, 'essentials', CONTENT_LIMITS.essentialPages);
-    const page = { ...input, id: newId(), order: input.order ?? last };
+    const page = { ...input, id, order: input.order ?? last };
     await insertPage(tx, page);
     await recordChanges(ctx, tx, 'essentials', [page.id]);
     return page;

@@ -18,6 +18,7 @@ const storedOptions = (options: PollDraft['options']): string =>
 export async function createPoll(
   ctx: Context,
   actor: Actor,
+  id: string,
   sessionId: string,
   draft: PollDraft,
 ): Promise<Poll> {
@@ -25,7 +26,6 @@ export async function createPoll(
   if ((await allPolls(ctx, sessionId)).length >= LIVE_LIMITS.pollsPerSession) {
     throw conflict('too_many', `A session can have ${LIVE_LIMITS.pollsPerSession} polls. Delete one first.`);
   }
-  const id = newId();
   await ctx.write(async (tx) => {
     await insertPoll(tx, {
       ...{ id, sessionId, question: draft.question, options: storedOptions(draft.options) },

@@ -26,10 +26,10 @@ async function published(ctx: Context, tx: Tx, row: FloorRow | undefined): Promi
   return toFloor(row);
 }
 
-export function addFloor(ctx: Context, { name, order }: FloorInput): Promise<Floor> {
+export function addFloor(ctx: Context, { name, order }: FloorInput, id = newId()): Promise<Floor> {
   return ctx.write(async (tx) => {
     const last = await nextPlace(tx, 'floors', CONTENT_LIMITS.floors);
-    const row = { id: newId(), name, order: order ?? last, imageId: null, aspectRatio: null };
+    const row = { id, name, order: order ?? last, imageId: null, aspectRatio: null };
     await insertFloor(tx, row);
     return published(ctx, tx, row);
   });
