@@ -69,9 +69,9 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
   protected readonly save = submission({
     form: this.form,
     schema: essentialInput,
-    send: async (body) => {
+    send: async (body, clientId) => {
       const id = this.id();
-      if (id === 'new') await this.api.call('POST /essentials', { body });
+      if (id === 'new') await this.api.call('POST /essentials', { body: { ...body, clientId } });
       else await this.api.call('PATCH /essentials/:id', { params: { id }, body });
       this.dialogs.toast('Page saved.');
       await this.leave();
