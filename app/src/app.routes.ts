@@ -1,6 +1,7 @@
 import type { Route, Routes } from '@angular/router';
 import { desk, organiser } from './guards/role.guard';
 import { profileComplete, signedIn } from './guards/signed-in.guard';
+import { afterTabSwitch } from './guards/tab-switch.guard';
 import { accountFeature } from './services/account/account.routes';
 import { agendaFeature } from './services/agenda/agenda.routes';
 import { agendaImportFeature } from './services/agenda-import/agenda-import.routes';
@@ -56,6 +57,7 @@ export const routes: Routes = [
     path: '',
     component: TabsComponent,
     canActivate: [signedIn, profileComplete],
+    canActivateChild: [afterTabSwitch],
     children: [
       ...TABS.map(tabRoute),
       {

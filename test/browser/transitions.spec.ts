@@ -1,5 +1,5 @@
 import { addSession } from '../support/agenda';
-import { expect, test } from './support/fixtures';
+import { expect, openTab, test } from './support/fixtures';
 
 test('the app says that it is loading, and a screen takes no taps while it slides away', async ({
   forum,
@@ -31,4 +31,27 @@ test('the app says that it is loading, and a screen takes no taps while it slide
   await page.getByRole('button', { name: 'Back' }).click();
   await link.click();
   await expect(page.getByRole('heading', { name: 'Opening' })).toBeVisible();
+});
+
+test('quick taps on the tabs of a slow phone end on the last one, alone', async ({ forum, open }) => {
+  const page = await open(await forum.addPerson(), '/agenda');
+  for (const name of ['Live', 'More', 'Agenda']) await openTab(page, name);
+  await expect(page.getByRole('heading', { name: 'Agenda', exact: true })).toBeFocused();
+  await page.evaluate(`window.due = []; window.requestAnimationFrame = (draw) => due.push(draw)`);
+  const shown = page.locator('ion-tabs ion-router-outlet > :not(.ion-page-hidden, .ion-page-invisible) h1');
+
+  // A dot is a frame.
+  for (const [steps, heading] of [
+    ['live agenda . live . . more . live', 'Live'],
+    ['agenda . . . . live . . more . agenda more . . agenda live . more', 'More'],
+  ] as const) {
+    await page.evaluate(`(async () => {
+      for (const step of '${steps}${' .'.repeat(20)}'.split(' ')) {
+        if (step === '.') for (const draw of due.splice(0)) draw(performance.now());
+        else document.querySelector('#tab-button-' + step).click();
+        await new Promise((resolve) => setTimeout(resolve, 10));
+      }
+    })()`);
+    await expect(shown).toHaveText([heading]);
+  }
 });

@@ -16,6 +16,7 @@ import { FirstScreen } from '../../lib/first-screen';
 import { Lifecycles } from '../../lib/lifecycles';
 import { Navigation } from '../../lib/navigation';
 import { Socket } from '../../lib/socket';
+import { TabSwitch } from '../../lib/tab-switch';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { SideMenuComponent } from '../manage/side-menu.component';
 
@@ -34,7 +35,11 @@ const BUTTONS = [
   imports: [IconComponent, IonTabBar, IonTabButton, IonTabs, SideMenuComponent],
   styleUrl: './tabs.component.css',
   template: `
-    <ion-tabs [class.with-side-menu]="tab() === 'manage'">
+    <ion-tabs
+      (ionTabsWillChange)="switching.begin()"
+      (ionTabsDidChange)="switching.end()"
+      [class.with-side-menu]="tab() === 'manage'"
+    >
       <!-- Before the screen in the tab order: after it, a long list would lie in the way. -->
       <div slot="top">
         <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
@@ -66,6 +71,7 @@ const BUTTONS = [
 })
 export class TabsComponent {
   private readonly worksDesk = inject(Credentials).worksDesk;
+  protected readonly switching = inject(TabSwitch);
   protected readonly badges = inject(Badges);
   protected readonly tab = inject(Navigation).tab;
   protected readonly buttons = computed(() =>
