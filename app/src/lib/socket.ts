@@ -38,6 +38,11 @@ export class Socket {
     this.connectivity.recovered.subscribe(() => this.connection?.disconnect().connect());
   }
 
+  /** There is a connection, open or not, which starts afresh when the network returns. */
+  get dialled(): boolean {
+    return this.connection !== undefined;
+  }
+
   connect(): void {
     if (this.wanted) return;
     this.wanted = true;

@@ -36,4 +36,6 @@ export const syncApi = {
 export interface SyncEvents {
   /** Refresh these collections at a random moment within `spreadMs`. */
   'sync:changed': (event: { collections: string[]; spreadMs: number }) => void;
+  /** Follows a connection that is one of a crowd: catch up on a live session now, and on the rest after `waitMs`. */
+  'sync:wait': (event: { waitMs: number }) => void;
 }
