@@ -7,6 +7,7 @@ export class Allowance {
   private readonly millisecondsEach: number;
   private readonly fillTime: number;
   private sweptAt = 0;
+  private lastAt = 0;
 
   constructor({ atOnce, perMinute }: { atOnce: number; perMinute: number }) {
     this.millisecondsEach = MINUTE / perMinute;
@@ -15,12 +16,14 @@ export class Allowance {
 
   /** Gives 0, or how long to wait if the bucket holds less than `amount`. A refusal takes nothing. */
   take(key: string, amount: number, now: number): number {
+    // A clock that was set back would count as time owed.
+    if (now < this.lastAt) this.fullAt.clear();
+    this.lastAt = now;
     if (Math.abs(now - this.sweptAt) >= MINUTE) this.sweep(now);
-    // The upper bound holds if the clock was set back.
-    const owed = Math.min(Math.max(0, (this.fullAt.get(key) ?? now) - now), this.fillTime);
+    const owed = Math.max(0, (this.fullAt.get(key) ?? now) - now);
     const cost = amount * this.millisecondsEach;
     const wait = Math.max(0, owed + cost - this.fillTime);
-    this.fullAt.set(key, now + owed + (wait ? 0 : cost));
+    if (wait === 0) this.fullAt.set(key, now + owed + cost);
     return wait;
   }
 
