@@ -1,4 +1,61 @@
-import { PersonLimits } from '../../guards/person-limits';
+import type { EventEmitter } from 'node:events';
+import { tooSoon } from '@core/types/errors';
+import { SECOND } from '@core/types/limits';
+import { isOrganiser } from '../../guards/access';
+import { Allowance } from '../../lib/allowance';
 import { perContext } from '../../lib/context';
+import type { Actor } from '../../types/actor';
+
+/** Far above what fingers manage. The reads let every socket's app catch up at the same moment. */
+const PERSON_LIMITS = {
+  actions: { atOnce: 1200, perMinute: 1200 },
+  reads: { atOnce: 600, perMinute: 1200 },
+  readsPerCostlyRead: 5,
+  sockets: 30,
+} as const;
+
+const SOCKET_RETRY = 5 * SECOND;
+
+type Person = Pick<Actor, 'id' | 'role'>;
+
+/** Bounds one person's share of one node. Organisers' calls are not counted: they load whole programmes by script. */
+class PersonLimits {
+  private readonly actions = new Allowance(PERSON_LIMITS.actions);
+  private readonly reads = new Allowance(PERSON_LIMITS.reads);
+  private readonly sockets = new Map<string, number>();
+
+  /** A write, a socket event or a new socket. */
+  requireAction(person: Person, now: number): void {
+    const wait = !isOrganiser(person) && this.actions.take(person.id, 1, now);
+    if (wait) throw tooSoon('That was too many actions. Wait a moment.', wait);
+  }
+
+  requireRead(person: Person, { costly = false }: { costly?: boolean }, now: number): void {
+    const amount = costly ? PERSON_LIMITS.readsPerCostlyRead : 1;
+    const wait = !isOrganiser(person) && this.reads.take(person.id, amount, now);
+    if (wait) throw tooSoon('That was too many requests. Wait a moment.', wait);
+  }
+
+  /**
+   * Gives a person or a stage link one more socket. The place is held until the transport closes, since
+   * a client can leave its namespace and stay connected.
+   */
+  requireSocket(holderId: string, transport: Pick<EventEmitter, 'once'> & { readyState: string }): void {
+    const open = this.sockets.get(holderId) ?? 0;
+    if (open >= PERSON_LIMITS.sockets) {
+      const message = `This is already open in ${open} tabs or devices. Close some of them.`;
+      throw tooSoon(message, SOCKET_RETRY, 'too_many_sockets');
+    }
+    if (transport.readyState === 'closed') return;
+    this.sockets.set(holderId, open + 1);
+    transport.once('close', () => this.freeSocket(holderId));
+  }
+
+  private freeSocket(holderId: string): void {
+    const left = (this.sockets.get(holderId) ?? 0) - 1;
+    if (left > 0) this.sockets.set(holderId, left);
+    else this.sockets.delete(holderId);
+  }
+}
 
 export const personLimits = perContext(() => new PersonLimits());
