@@ -19,7 +19,8 @@ test('a long title and large text hide no main action, room or time zone', async
   const track = 'Building and keeping public infrastructure on the waterfront';
   const session = await addSession(forum, TITLE, { from: -5, roomId: room.id, track, liveEnabled: true });
   await addSession(forum, 'Locks and weirs', { roomId: room.id });
-  const page = await open(await forum.addPerson(), `/agenda/session/${session.id}`, {
+  const person = await forum.addPerson();
+  const page = await open(person, `/agenda/session/${session.id}`, {
     viewport: { ...SMALL_PHONE, height: 560 },
   });
   await expect(page.getByRole('link', { name: 'Join live' })).toBeInViewport({ ratio: 1 });
@@ -51,4 +52,16 @@ test('a long title and large text hide no main action, room or time zone', async
     await expect(shown(page, zone)).toBeInViewport({ ratio: 1 });
     expect(await isCut(shown(page, zone))).toBe(false);
   }
+
+  await test.step('offline, the saved connections have room', async () => {
+    const { id } = await person.call('POST /connections', { body: { toUserId: forum.organiser.id } });
+    await forum.organiser.call('POST /connections/:id/accept', { params: { id } });
+    await (await forum.addPerson()).call('POST /connections', { body: { toUserId: person.id } });
+    await page.goto('/people');
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+    await expect(page.getByRole('link', { name: '1 connection request' })).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(shown(page, 'These are your saved connections.')).toBeVisible();
+    await expect(page.getByRole('link', { name: 'Olive Organiser' })).toBeInViewport({ ratio: 1 });
+  });
 });

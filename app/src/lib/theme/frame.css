@@ -88,7 +88,7 @@ app-page.wide {
   padding: 6px var(--s4);
   background: #ffbe45;
   color: #14181f;
-  font-size: var(--text-meta);
+  font-size: min(var(--text-meta), 5.4vw);
   font-weight: 600;
 }
 

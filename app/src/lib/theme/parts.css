@@ -212,7 +212,7 @@
 }
 .skeleton > * {
   height: 14px;
-  background: var(--sunken);
+  background: var(--pressed);
 }
 .skeleton i {
   width: 44px;

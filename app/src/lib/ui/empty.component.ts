@@ -38,6 +38,11 @@ import { IconComponent } from './icon.component';
       border-radius: var(--radius);
       background: var(--colour-bars);
     }
+    @container (max-width: 17rem) {
+      .card {
+        display: none;
+      }
+    }
     span {
       display: grid;
       place-items: center;

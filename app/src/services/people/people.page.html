@@ -6,7 +6,8 @@
     ><app-icon [icon]="icons.qrCodeOutline" /><span class="if-roomy">Badge</span></a
   >
 
-  <div toolbar>
+  <!-- Offline it is disabled, and with large text it would leave the saved list no room. -->
+  <div toolbar [class.if-roomy]="!online()">
     <app-search label="Name, title or organisation" [disabled]="!online()" [(value)]="directory.text" />
     <div class="chips" role="group" aria-label="Show">
       @for (filter of filters; track filter) {
@@ -34,7 +35,9 @@
   @let results = directory.results();
   @if (!online()) {
     @if (savedPeople().length > 0) {
-      <p class="notice">Search needs a connection. These are your saved connections.</p>
+      <p class="notice">
+        <span class="if-roomy">Search needs a connection. </span>These are your saved connections.
+      </p>
       <app-directory-list [people]="savedPeople()" />
     } @else {
       <div class="message">
