@@ -2,8 +2,24 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-/** A sticky bar covers part of whatever happens to lie under it, until the user scrolls on. */
-const SCROLLED_UNDER_A_BAR = /^target-size:.*partially obscured/s;
+
+type Finding = Awaited<ReturnType<AxeBuilder['analyze']>>['violations'][number]['nodes'][number];
+
+/** A sticky bar covers what lies under it until the user scrolls on, and a toast until it goes. Any other cover is a fault. */
+async function isCoveredInPassing(page: Page, { target, any }: Finding) {
+  const size = any.find(({ id }) => id === 'target-size');
+  if (!/^partiallyObscured/.test(size?.data?.messageKey ?? '')) return false;
+  const covers = size?.relatedNodes?.map((node) => String(node.target.flat()[0])) ?? [];
+  return page.locator(String(target.flat()[0])).evaluate((control, covers) => {
+    const passes = (element: Element | null): boolean =>
+      !!element &&
+      !element.contains(control) &&
+      (element.matches('ion-toast') ||
+        getComputedStyle(element).position === 'sticky' ||
+        passes(element.parentElement));
+    return covers.length > 0 && covers.every((cover) => passes(document.querySelector(cover)));
+  }, covers);
+}
 
 /** No serious or critical axe finding on what the page shows now. */
 export async function expectAccessible(page: Page) {
@@ -13,12 +29,19 @@ export async function expectAccessible(page: Page) {
 /** By all of WCAG 2.2 AA, or by one rule. */
 export async function axeFindings(page: Page, rule?: string) {
   await expect(page.locator('.ion-page-invisible')).toHaveCount(0);
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+  // Sending axe's source takes longer than most checks, so a page gets it once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).options({ resultTypes: ['violations'] }).setLegacyMode();
   const { violations } = await (rule ? axe.withRules(rule) : axe.withTags(WCAG)).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`))
-    .filter((finding) => !SCROLLED_UNDER_A_BAR.test(finding));
+  const findings: string[] = [];
+  for (const { id, nodes } of violations.filter(
+    ({ impact }) => impact === 'serious' || impact === 'critical',
+  )) {
+    for (const node of nodes)
+      if (!(await isCoveredInPassing(page, node)))
+        findings.push(`${id}: ${node.html}\n${node.failureSummary}`);
+  }
+  return findings;
 }
 
 export const openTab = (page: Page, name: 'Agenda' | 'Live' | 'People' | 'Updates' | 'More' | 'Manage') =>
