@@ -116,4 +116,13 @@ test("an organiser's flows work by keyboard alone, and never drop the focus", as
       await ask(person, sessionId, `Why, asks ${person.displayName}?`);
     await expect(spoken).toHaveText('12 items to review');
   });
+
+  await test.step('close one poll and open the next', async () => {
+    await page.getByRole('link', { name: /^Living with the water/ }).press('Enter');
+    await reach(button(page, 'Close poll'), 'Enter');
+    await expect(focused).toHaveText(/^\s*Closed.*Where should the next million go/s);
+    await press('1');
+    await reach(button(page, 'Open poll'), 'Enter');
+    await expect(focused).toHaveText(/^\s*Open.*After this talk/s);
+  });
 });

@@ -60,6 +60,7 @@ export class ShortcutsComponent {
   readonly legend = input.required<readonly (readonly [string, string])[]>();
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private watching?: MutationObserver;
 
   /** Speech input can set off single keys, so they can be turned off. */
   protected readonly enabled = signal(true);
@@ -115,12 +116,15 @@ export class ShortcutsComponent {
    * key would hit something that was never chosen.
    */
   private passFocusOn(row: HTMLElement, pane: Element, index: number): void {
+    // Only the latest decision has a say in where the focus goes.
+    this.watching?.disconnect();
     const observer = new MutationObserver(() => {
       const lost = document.activeElement === document.body;
       if (row.isConnected) return lost ? row.focus() : undefined;
       observer.disconnect();
       if (lost) this.focus(pane, index);
     });
+    this.watching = observer;
     observer.observe(pane, { childList: true, subtree: true });
     setTimeout(() => observer.disconnect(), LEAVES_WITHIN);
   }
