@@ -41,6 +41,9 @@ test("an organiser builds a held-back programme in the forum's zone, sees its cl
   await page.getByLabel('Ends').fill('2027-05-04T15:00');
   await button('Add session').click();
   await expect(page.getByRole('row', { name: /14:00–15:00.*Tides.*Main Hall.*Zoë Novák/ })).toBeVisible();
+  await page.setViewportSize({ width: 920, height: 700 });
+  await expect(page.getByRole('columnheader'), 'beside the menu on a tablet').toHaveText(['When', 'Session']);
+  await page.setViewportSize(LAPTOP);
   const [tides] = await forum.organiser.call('GET /sessions');
   expect(tides.start).toBe('2027-05-04T12:00:00.000Z');
 

@@ -6,8 +6,8 @@ import type { DayGrid, GridBlock, GridColumn } from '../types/grid';
 
 /** Anything shorter is drawn this long, so that it can be read and tapped. */
 const SHORTEST_DRAWN = 5 * MINUTE;
-/** In rem. A column widens for more than two lanes. */
-const LANE_WIDTH = 5.25;
+/** In rem. It holds two lanes, and a column widens for more. */
+export const ROOM_WIDTH = 10.5;
 
 /** From the whole hour before the first start to the last end, and at most a day. */
 function gridSpan(sessions: readonly Session[], midnight: number, zone: string): Interval {
@@ -46,7 +46,7 @@ function gridColumn(roomId: string | null, sessions: readonly Session[], span: I
     });
   }
   closeCluster();
-  return { roomId, width: widest * LANE_WIDTH, blocks };
+  return { roomId, width: (widest * ROOM_WIDTH) / 2, blocks };
 }
 
 /** Lays out a day's sessions, sorted by start, under rooms in the given order. The rest share a last column. */

@@ -30,6 +30,18 @@
   white-space: nowrap;
 }
 
+/* A table needs the page's width in letters: a tablet's side menu and large text both take from it. */
+@container (width < 52rem) {
+  .if-wide {
+    display: none;
+  }
+}
+@container (width >= 52rem) {
+  .if-narrow {
+    display: none;
+  }
+}
+
 /* Large text on a phone: cells stack, and a row's button goes under its words. */
 @container (max-width: 17rem) {
   .table.linked tr {
@@ -48,6 +60,9 @@
   .table.linked thead {
     display: none;
   }
+  .page-bar > .btn.small[actions] {
+    padding-inline: 0;
+  }
   .row.wraps {
     flex-wrap: wrap;
   }
@@ -65,5 +80,9 @@ app-search.above-list {
 @media (min-width: 900px) {
   ion-tabs.with-side-menu app-page .column {
     margin-inline-start: 0;
+  }
+  /* A mouse cannot swipe to what is out of sight. */
+  .chips.wraps {
+    flex-wrap: wrap;
   }
 }

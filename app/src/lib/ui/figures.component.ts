@@ -24,7 +24,7 @@ export interface Figure {
   styles: `
     dl {
       display: grid;
-      grid-template-columns: repeat(auto-fit, minmax(5rem, 1fr));
+      grid-template-columns: repeat(auto-fit, minmax(min(5.5rem, 100%), 1fr));
       gap: var(--s3) var(--s2);
     }
     div {

@@ -24,8 +24,8 @@ import { RoomFormComponent } from './room-form.component';
           <thead>
             <tr>
               <th>Room</th>
-              <th class="laptop-only number">Sessions</th>
-              <th class="laptop-only">Map</th>
+              <th class="if-wide number">Sessions</th>
+              <th class="if-wide">Map</th>
             </tr>
           </thead>
           <tbody>
@@ -35,10 +35,10 @@ import { RoomFormComponent } from './room-form.component';
               <tr>
                 <td>
                   <button type="button" class="row-link" (click)="edit(room)">{{ room.name }}</button>
-                  <div class="meta phone-only">{{ countOf(sessions, 'session') }} · {{ map }}</div>
+                  <div class="meta if-narrow">{{ countOf(sessions, 'session') }} · {{ map }}</div>
                 </td>
-                <td class="laptop-only number">{{ sessions }}</td>
-                <td class="laptop-only">
+                <td class="if-wide number">{{ sessions }}</td>
+                <td class="if-wide">
                   <span class="badge" [class.go]="room.floorId">{{ map }}</span>
                 </td>
               </tr>

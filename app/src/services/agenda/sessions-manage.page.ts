@@ -29,9 +29,9 @@ import { SessionSearch } from './session-search.service';
           <tr>
             <th>When</th>
             <th>Session</th>
-            <th class="laptop-only room">Room</th>
-            <th class="laptop-only speakers">Speakers</th>
-            <th class="laptop-only track">Type and track</th>
+            <th class="if-wide room">Room</th>
+            <th class="if-wide speakers">Speakers</th>
+            <th class="if-wide track">Type and track</th>
           </tr>
         </thead>
         <tbody>
@@ -43,14 +43,14 @@ import { SessionSearch } from './session-search.service';
               </td>
               <td>
                 <a class="row-link" [appLink]="'edit-session/' + session.id">{{ session.title }}</a>
-                <div class="meta phone-only">{{ agenda.room(session.roomId)?.name }}</div>
+                <div class="meta if-narrow">{{ agenda.room(session.roomId)?.name }}</div>
                 @if (session.cancelled) {
                   <div><span class="badge danger">Cancelled</span></div>
                 }
               </td>
-              <td class="laptop-only">{{ agenda.room(session.roomId)?.name }}</td>
-              <td class="laptop-only">{{ agenda.speakerNames(session) }}</td>
-              <td class="laptop-only muted">
+              <td class="if-wide">{{ agenda.room(session.roomId)?.name }}</td>
+              <td class="if-wide">{{ agenda.speakerNames(session) }}</td>
+              <td class="if-wide muted">
                 {{ typeLabels[session.type] }}{{ session.track ? ' · ' + session.track : '' }}
               </td>
             </tr>

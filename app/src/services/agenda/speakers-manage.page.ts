@@ -28,9 +28,9 @@ import { SpeakerSearch } from './speaker-search.service';
         <thead>
           <tr>
             <th>Speaker</th>
-            <th class="laptop-only affiliation">Title and organisation</th>
-            <th class="laptop-only number">Sessions</th>
-            <th class="laptop-only account">Account</th>
+            <th class="if-wide affiliation">Title and organisation</th>
+            <th class="if-wide number">Sessions</th>
+            <th class="if-wide account">Account</th>
           </tr>
         </thead>
         <tbody>
@@ -42,15 +42,15 @@ import { SpeakerSearch } from './speaker-search.service';
                   <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
                   <span class="row-main"
                     ><a class="row-link" [appLink]="'edit-speaker/' + speaker.id">{{ speaker.name }}</a>
-                    <span class="row-meta phone-only"
+                    <span class="row-meta if-narrow"
                       >{{ countOf(sessionCounts().get(speaker.id) ?? 0, 'session') }} · {{ account }}</span
                     ></span
                   >
                 </span>
               </td>
-              <td class="laptop-only muted">{{ affiliation(speaker) }}</td>
-              <td class="laptop-only number">{{ sessionCounts().get(speaker.id) ?? 0 }}</td>
-              <td class="laptop-only">
+              <td class="if-wide muted">{{ affiliation(speaker) }}</td>
+              <td class="if-wide number">{{ sessionCounts().get(speaker.id) ?? 0 }}</td>
+              <td class="if-wide">
                 <span class="badge" [class.go]="speaker.userId">{{ account }}</span>
               </td>
             </tr>

@@ -39,6 +39,13 @@ import { ManageMenu } from './manage-menu.service';
   styles: `
     nav {
       padding: calc(var(--s1) + var(--ion-safe-area-top, 0px)) 0 var(--s4);
+      container-type: inline-size;
+    }
+    /* Large text needs the icons' room. */
+    @container (width < 10rem) {
+      app-icon {
+        display: none;
+      }
     }
     .label {
       padding: var(--s4) var(--s4) var(--s1);

@@ -12,7 +12,7 @@ import { StandingComponent } from './standing.component';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [IconComponent, StandingComponent],
   template: `
-    <ul class="rows phone-only">
+    <ul class="rows if-narrow">
       @for (person of people(); track person.id) {
         <li class="row">
           <span class="row-main">
@@ -40,7 +40,7 @@ import { StandingComponent } from './standing.component';
         </li>
       }
     </ul>
-    <div class="table-wrap laptop-only">
+    <div class="table-wrap if-wide">
       <table class="table linked">
         <thead>
           <tr>

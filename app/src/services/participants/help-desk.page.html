@@ -5,7 +5,7 @@
   <div toolbar>
     <app-search class="above-list" label="Name, organisation or e-mail" [(value)]="text" />
     @if (isOrganiser()) {
-      <div class="chips" role="group" aria-label="Show">
+      <div class="chips wraps" role="group" aria-label="Show">
         @for (choice of filters; track choice.label) {
           <button
             type="button"

@@ -17,7 +17,7 @@ import { SearchComponent } from '../../lib/ui/search.component';
       <app-search toolbar class="above-list" label="Search by address or word" [(value)]="text" />
       @if (log.items(); as entries) {
         @if (entries.length) {
-          <ul class="rows phone-only">
+          <ul class="rows if-narrow">
             @for (entry of entries; track entry.id) {
               <li class="row">
                 <span class="row-main">
@@ -28,7 +28,7 @@ import { SearchComponent } from '../../lib/ui/search.component';
               </li>
             }
           </ul>
-          <table class="table laptop-only">
+          <table class="table if-wide">
             <thead>
               <tr>
                 <th scope="col">When</th>

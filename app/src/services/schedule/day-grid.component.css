@@ -54,6 +54,12 @@ section {
   background: linear-gradient(to top, var(--rule) 1px, transparent 0) 0 0 / 100% var(--hour);
 }
 
+/* What is out of view costs no layout. */
+section,
+.slot {
+  content-visibility: auto;
+}
+
 .slot,
 .now {
   position: absolute;

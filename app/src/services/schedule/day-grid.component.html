@@ -10,7 +10,7 @@
   </div>
   @for (column of grid().columns; track column.roomId; let place = $index) {
     @let name = agenda.room(column.roomId)?.name ?? 'No room';
-    <section [style.width.rem]="column.width">
+    <section [style.width.rem]="widthOf(column)">
       <h2 class="head label">
         <span class="truncate" [title]="name">{{ name }}</span>
       </h2>

@@ -15,9 +15,9 @@ import { MINUTE } from '@core/types/limits';
 import { Clock } from '../../lib/clock';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
-import type { DayGrid, GridBlock } from '../../types/grid';
+import type { DayGrid, GridBlock, GridColumn } from '../../types/grid';
 import { ARROWS } from '../../utils/arrow-keys';
-import { blockBeside } from '../../utils/grid-layout';
+import { blockBeside, ROOM_WIDTH } from '../../utils/grid-layout';
 import { indexAt, offsetsOf } from '../../utils/list-window';
 import { Agenda } from '../agenda/agenda.service';
 
@@ -25,6 +25,9 @@ import { Agenda } from '../agenda/agenda.service';
 const MINUTE_HEIGHT = { least: 0.1, most: 0.36, mostByTouch: 0.6, shortestBlock: 3 };
 /** In rem: a line of a block's text, and what its margin, border and padding take. */
 const BLOCK = { line: 0.9375, frame: 0.5 };
+
+/** In rem. */
+const HOURS_WIDTH = 3.5;
 
 const rem = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize);
 
@@ -47,13 +50,14 @@ export class DayGridComponent {
   private readonly injector = inject(Injector);
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly byTouch = matchMedia('(pointer: coarse)').matches;
-  /** The left and right edges of the view, in rem. */
-  private readonly view = signal({ left: 0, right: innerWidth / rem() });
+  /** In rem. */
+  private readonly viewLeft = signal(0);
+  private readonly viewWidth = signal(innerWidth / rem());
   private openedDay = '';
 
-  private readonly offsets = computed(() => offsetsOf(this.grid().columns, ({ width }) => width));
-  private readonly firstInView = computed(() => indexAt(this.offsets(), this.view().left));
-  private readonly lastInView = computed(() => indexAt(this.offsets(), this.view().right));
+  private readonly offsets = computed(() => offsetsOf(this.grid().columns, (column) => this.widthOf(column)));
+  private readonly firstInView = computed(() => indexAt(this.offsets(), this.viewLeft()));
+  private readonly lastInView = computed(() => indexAt(this.offsets(), this.viewLeft() + this.viewWidth()));
 
   /** The column that had the focus last stays drawn with its neighbours, so that keys always lead on. */
   protected readonly focused = signal(NaN);
@@ -82,6 +86,11 @@ export class DayGridComponent {
     return inView || Math.abs(column - this.focused()) <= 1;
   }
 
+  /** With large text on a phone, a room narrows to fit beside the hours. */
+  protected widthOf({ width }: GridColumn): number {
+    return width * Math.min(1, (this.viewWidth() - HOURS_WIDTH) / ROOM_WIDTH);
+  }
+
   protected linesIn({ length }: GridBlock): number {
     return Math.max(1, Math.floor((length * this.minuteHeight() - BLOCK.frame) / BLOCK.line));
   }
@@ -98,7 +107,8 @@ export class DayGridComponent {
     const { scrollLeft, clientWidth } = this.host;
     // A screen has no size until Ionic shows it, nor while it lies under another.
     if (clientWidth === 0) return;
-    this.view.set({ left: scrollLeft / rem(), right: (scrollLeft + clientWidth) / rem() });
+    this.viewLeft.set(scrollLeft / rem());
+    this.viewWidth.set(clientWidth / rem());
     if (this.openedDay !== this.day()) this.openDay();
   }
 
