@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, LAPTOP, test } from './support/fixtures';
+import { expect, LAPTOP, SMALL_PHONE, test } from './support/fixtures';
 import { axeFindings } from './support/helpers';
 import { declaredRoutes, sampleScreens, screenOpener } from './support/screens';
-
-const SMALL_PHONE = { width: 360, height: 640 };
 
 /** Parts that scroll sideways, or are cut off, by design. */
 const MAY_BE_WIDER =

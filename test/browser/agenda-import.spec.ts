@@ -56,6 +56,7 @@ test('an organiser imports a spreadsheet, links its speakers, and imports it aga
   await page.getByLabel(sam!.email).check();
   await expectAccessible(page);
   await tap(page, 'Link 3 speakers');
+  await expect(page.locator('[data-landing]:focus')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Every speaker is linked' })).toBeVisible();
   const speakers: { userId: string }[] = await zoe.call('GET /speakers');
   expect(speakers.map(({ userId }) => userId).sort()).toEqual([zoe.id, li!.id, sam!.id].sort());

@@ -162,9 +162,12 @@ test('a request from a speaker’s profile becomes part of My day and its calend
   });
 
   await test.step('a profile offers a meeting unless its owner turned requests off', async () => {
-    await page.goto(`${forum.url}/people/person/${cy!.id}`);
-    await expect(page.getByText('This person is not taking meeting requests.')).toBeVisible();
-    await expect(button(page, 'Request meeting')).toBeDisabled();
+    await ben!.call('PATCH /me', { body: { meetingsEnabled: false } });
+    for (const path of [`agenda/speaker/${speakerIds[0]}`, `people/person/${cy!.id}`]) {
+      await page.goto(`${forum.url}/${path}`);
+      await expect(page.getByText('This person is not taking meeting requests.')).toBeVisible();
+      await expect(button(page, 'Request meeting')).toBeDisabled();
+    }
     await cy!.call('PATCH /me', { body: { meetingsEnabled: true } });
     await page.reload();
     await button(page, 'Request meeting').click();

@@ -116,6 +116,7 @@ test('Running late is previewed, reaches a participant at once, and is undone', 
   await expect(row('Keynote')).toContainText(/12:35.*Live/s);
   await expect(row('Next')).toContainText(/12:45.*Changed/s);
   await desk.getByRole('button', { name: /^Undo: “Keynote” ends 30 min later/ }).click();
+  await expect(desk.locator('[data-landing]:focus')).toBeVisible();
   await expect(row('Next')).toContainText('12:15');
   await expect(row('Keynote')).not.toContainText('Live');
 });

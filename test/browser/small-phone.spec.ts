@@ -1,9 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { addSession } from '../support/agenda';
-import { expect, test } from './support/fixtures';
+import { expect, SMALL_PHONE, test } from './support/fixtures';
 import { shown } from './support/live-screens';
 
-const SMALL_PHONE = { width: 360, height: 640 };
 const TITLE =
   'How harbour cities measure, document and share the upkeep of their flood barriers, especially regarding inspections, spare parts, traceability and the training of volunteers';
 

@@ -5,7 +5,7 @@ import { newDevice, type OpenOptions } from './open-app';
 
 export { expect } from '@playwright/test';
 export { expectAccessible, openTab, waitUntilSavedForOffline } from './helpers';
-export { LAPTOP, PHONE } from './open-app';
+export { LAPTOP, SMALL_PHONE } from './open-app';
 
 interface Fixtures {
   /** Set with `test.use({ forumOptions })`. */

@@ -67,7 +67,7 @@ button:disabled {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
-[tabindex='-1']:is(h1, h2, div):focus {
+[tabindex='-1']:is(h1, h2, div, [data-landing]):focus {
   outline: none;
 }
 

@@ -1,7 +1,7 @@
-<app-page heading="Link speakers">
+<app-page appKeepFocus heading="Link speakers">
   @if (found.value(); as result) {
     @if (result.matches.length) {
-      <div class="stack tight pad">
+      <div class="stack tight pad" data-landing>
         <p>
           A linked speaker gets the speaker badge, shows their own photo and bio, and can be asked for a
           meeting. Tick the participants who are these speakers.
@@ -57,6 +57,7 @@
       }
     } @else if (result.unmatched) {
       <app-empty
+        data-landing
         heading="No matches to confirm"
         [icon]="icon"
         [text]="
@@ -67,9 +68,14 @@
         <a class="btn primary" appLink="/manage/import-participants">Import participants</a>
       </app-empty>
     } @else if (result.linked) {
-      <app-empty heading="Every speaker is linked" text="Come back after the next import." [icon]="icon" />
+      <app-empty
+        data-landing
+        heading="Every speaker is linked"
+        text="Come back after the next import."
+        [icon]="icon"
+      />
     } @else {
-      <app-empty heading="No speakers yet" text="Import the programme first." [icon]="icon">
+      <app-empty data-landing heading="No speakers yet" text="Import the programme first." [icon]="icon">
         <a class="btn primary" appLink="/manage/import-agenda">Import agenda</a>
       </app-empty>
     }

@@ -9,6 +9,7 @@ import { loader } from '../../lib/resource';
 import { Sync } from '../../lib/sync';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -32,7 +33,14 @@ const GROUPS = [
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, ShowMoreComponent],
+  imports: [
+    EmptyComponent,
+    KeepFocusDirective,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    ShowMoreComponent,
+  ],
   templateUrl: './link-speakers.page.html',
   styles: `
     .match {

@@ -66,6 +66,8 @@ export class SpeakerPickerComponent {
 
   protected readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
+  /** Kept until it is answered, so that a second try adds no second speaker. */
+  private attempt?: { name: string; clientId: string };
   private readonly dialogs = inject(Dialogs);
   private readonly search = inject(SpeakerSearch);
 
@@ -92,8 +94,10 @@ export class SpeakerPickerComponent {
 
   protected async create(name: string): Promise<void> {
     this.busy.set(true);
+    if (this.attempt?.name !== name) this.attempt = { name, clientId: crypto.randomUUID() };
     try {
-      const { id } = await this.api.call('POST /speakers', { body: { name } });
+      const { id } = await this.api.call('POST /speakers', { body: this.attempt });
+      this.attempt = undefined;
       await this.agenda.reload();
       this.choose(id);
     } catch (error) {

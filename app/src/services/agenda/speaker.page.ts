@@ -1,8 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { createOutline, personOutline } from 'ionicons/icons';
+import { Api } from '../../lib/api';
 import { Connectivity } from '../../lib/connectivity';
 import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
+import { loader } from '../../lib/resource';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { IdentityComponent } from '../../lib/ui/identity.component';
@@ -46,7 +48,10 @@ import { SessionRowComponent } from './session-row.component';
               {{ speaker.name }} is not in the app, so a request could not reach them.
             </p>
           } @else if (speaker.userId !== credentials.user()?.id) {
-            <app-request-meeting [person]="{ id: speaker.userId, displayName: speaker.name }" />
+            <app-request-meeting
+              [person]="{ id: speaker.userId, displayName: speaker.name }"
+              [available]="profile.value()?.acceptsMeetings ?? true"
+            />
             @if (!online()) {
               <p class="meta">You're offline. Requests need a connection.</p>
             }
@@ -86,6 +91,7 @@ import { SessionRowComponent } from './session-row.component';
 export class SpeakerPage {
   readonly id = input.required<string>();
 
+  private readonly api = inject(Api);
   protected readonly agenda = inject(Agenda);
   protected readonly credentials = inject(Credentials);
   protected readonly online = inject(Connectivity).online;
@@ -94,6 +100,11 @@ export class SpeakerPage {
   protected readonly icons = { createOutline, personOutline };
 
   protected readonly speaker = computed(() => this.agenda.speaker(this.id()));
+  private readonly userId = computed(() => this.speaker()?.userId);
+  protected readonly profile = loader(async () => {
+    const id = this.userId();
+    return id ? this.api.call('GET /users/:id', { params: { id } }) : null;
+  });
   protected readonly sessions = computed(() =>
     this.agenda.sessions().filter(({ speakerIds }) => speakerIds.includes(this.id())),
   );

@@ -13,6 +13,7 @@ import {
   viewChild,
 } from '@angular/core';
 import type { PersonCard } from '@core/types/api/people';
+import { rem } from '../../lib/ui/rem';
 import { Account } from '../account/account.service';
 import { Connections } from './connections.service';
 import { PERSON_ROW_REM, PersonRowComponent } from './person-row.component';
@@ -20,8 +21,7 @@ import { PERSON_ROW_REM, PersonRowComponent } from './person-row.component';
 /** The next page is asked for this many rows before the end, so that it is there in time. */
 const ROWS_AHEAD = 45;
 
-const rowPixels = (): number =>
-  PERSON_ROW_REM * parseFloat(getComputedStyle(document.documentElement).fontSize);
+const rowPixels = (): number => PERSON_ROW_REM * rem();
 
 /** Any number of people, of whom only those in view are drawn. */
 @Component({

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { flagOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -18,6 +19,7 @@ type Shown = 'open' | 'handled';
   imports: [
     EmptyComponent,
     ForumTimePipe,
+    KeepFocusDirective,
     LinkDirective,
     LoadStateComponent,
     PageComponent,
@@ -25,15 +27,16 @@ type Shown = 'open' | 'handled';
     SegmentsComponent,
   ],
   template: `
-    <app-page heading="Reported people" wide>
+    <app-page appKeepFocus heading="Reported people" wide>
       <app-segments toolbar label="Reports" [options]="options()" [(value)]="shown" />
       @if (!reports.list.value()) {
         <app-load-state [source]="reports.list" />
       } @else if (shown() === 'open') {
         @for (open of reports.open(); track open.reported.email) {
-          <app-report-case [of]="open" />
+          <app-report-case data-landing [of]="open" />
         } @empty {
           <app-empty
+            data-landing
             heading="Nothing to review"
             text="When a participant reports someone, it shows here and you get a push. Reports about you go to the other organisers alone, so have at least two."
             [icon]="icon"

@@ -12,6 +12,7 @@ import {
   signal,
 } from '@angular/core';
 import { MINUTE } from '@core/types/limits';
+import { rem } from '../../lib/ui/rem';
 import { Clock } from '../../lib/clock';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -28,8 +29,6 @@ const BLOCK = { line: 0.9375, frame: 0.5 };
 
 /** In rem. */
 const HOURS_WIDTH = 3.5;
-
-const rem = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize);
 
 /** A day by room and time. Only the rooms in view, and those next to them, draw their sessions. */
 @Component({

@@ -3,6 +3,7 @@ import { timerOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -16,13 +17,13 @@ const DELAYS_SHOWN = 3;
 @Component({
   selector: 'app-running-late',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, ForumTimePipe, PageComponent, SessionPickerComponent],
+  imports: [EmptyComponent, ForumTimePipe, KeepFocusDirective, PageComponent, SessionPickerComponent],
   providers: [Delays],
   template: `
-    <app-page heading="Running late" [eyebrow]="zoneLabel()">
+    <app-page appKeepFocus heading="Running late" [eyebrow]="zoneLabel()">
       @if (undoable().length > 0) {
         <section>
-          <h2 class="strip">Latest delays</h2>
+          <h2 class="strip" data-landing>Latest delays</h2>
           @for (delay of undoable(); track delay.id) {
             <div class="row wraps">
               <span class="row-main">
@@ -42,7 +43,12 @@ const DELAYS_SHOWN = 3;
           }
         </section>
       }
-      <app-session-picker heading="Which session is late?" [offers]="offers" (chosen)="choose($event)">
+      <app-session-picker
+        data-landing
+        heading="Which session is late?"
+        [offers]="offers"
+        (chosen)="choose($event)"
+      >
         <app-empty
           heading="No session to delay"
           text="Sessions are listed here until 15 minutes after they end."

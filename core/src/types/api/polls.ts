@@ -32,7 +32,18 @@ export const pollDraft = z.object({
   options: z
     .array(z.object({ text: requiredText(TEXT_LIMITS.pollOption) }))
     .min(LIVE_LIMITS.fewestOptions, `Give at least ${LIVE_LIMITS.fewestOptions} options.`)
-    .max(LIVE_LIMITS.mostOptions, `Give at most ${LIVE_LIMITS.mostOptions} options.`),
+    .max(LIVE_LIMITS.mostOptions, `Give at most ${LIVE_LIMITS.mostOptions} options.`)
+    .superRefine((options, context) => {
+      for (const [index, { text }] of options.entries()) {
+        const first = options.findIndex((other) => other.text === text);
+        if (text && first < index)
+          context.addIssue({
+            code: 'custom',
+            path: [index, 'text'],
+            message: `This is the same as option ${first + 1}.`,
+          });
+      }
+    }),
 });
 export type PollDraft = z.infer<typeof pollDraft>;
 

@@ -58,6 +58,9 @@ describe('polls', () => {
     const { organiser } = forum;
     await expect(draftPoll(organiser, sessionId, 'Few?', ['A'])).rejects.toThrow('400');
     await expect(draftPoll(organiser, sessionId, 'Many?', [...'ABCDEFG'])).rejects.toThrow('400');
+    await expect(draftPoll(organiser, sessionId, 'Twice?', ['A', 'B', 'A '])).rejects.toThrow(
+      'same as option 1',
+    );
     await expect(draftPoll(ann, sessionId)).rejects.toThrow('403');
     const draft = await draftPoll(organiser, sessionId);
     const params = { id: draft.id };
