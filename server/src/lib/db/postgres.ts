@@ -6,6 +6,8 @@ import { asTransaction, runAfterCommit, type Store } from './store';
 
 const DEADLOCK = '40P01';
 const TRIES = 5;
+/** How long a stop waits for the last events to reach the other nodes. */
+const LAST_SIGNALS_MILLISECONDS = 1000;
 const POOL_SIZES = { read: 8, write: 8, signals: 4 };
 export const CONNECTIONS_PER_NODE = POOL_SIZES.read + POOL_SIZES.write + POOL_SIZES.signals;
 const CONNECTION: pg.PoolConfig = {
@@ -24,6 +26,16 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 async function endPool(pool: pg.Pool): Promise<void> {
   while (pool.waitingCount > 0) await sleep(5);
   await pool.end();
+}
+
+/** Socket.IO's adapter never gives back a connection that it was still opening when it was closed. */
+function reclaimerOf(pool: pg.Pool): () => void {
+  const lent = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client)).on('release', (_error, client) => lent.delete(client));
+  return () => {
+    // The adapter would take the end for a fault, and connect again.
+    for (const client of lent) client.removeAllListeners('end').release(true);
+  };
 }
 
 async function scrub(db: Db): Promise<void> {
@@ -45,6 +57,7 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     write: newPool(POOL_SIZES.write),
     signals: newPool(POOL_SIZES.signals),
   };
+  const reclaim = reclaimerOf(pools.signals);
   const reader = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.read }) });
   const writer = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pools.write }) });
 
@@ -73,7 +86,8 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     scrub: () => scrub(reader),
     pool: pools.signals,
     async close() {
-      await Promise.all(Object.values(pools).map(endPool));
+      const sweep = setInterval(reclaim, LAST_SIGNALS_MILLISECONDS);
+      await Promise.all(Object.values(pools).map(endPool)).finally(() => clearInterval(sweep));
     },
   };
 }

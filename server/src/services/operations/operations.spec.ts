@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { createServer, request } from 'node:http';
 import { expect, test } from 'vitest';
 import { runCommand } from '../../../../test/support/command';
 import { ORGANISER } from '../../../../test/support/forum';
@@ -112,3 +112,12 @@ test.skipIf(onPostgres)(
     expect((await fetch(`${third.url}/api/ready`)).status).toBe(200);
   },
 );
+
+test.runIf(onPostgres)('a stop ends while the sockets’ adapter is still connecting', async () => {
+  const forum = await ownForum({ serve: false });
+  const { realtime, store, report } = forum.ctx;
+  await realtime.attach(createServer(), store, report);
+  await realtime.close();
+  await forum.halt();
+  expect(store.pool).toMatchObject({ ended: true, totalCount: 0 });
+});
