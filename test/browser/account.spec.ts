@@ -29,7 +29,10 @@ const picture = () =>
     .toBuffer();
 
 test('Acceptance check 1: unregistered sign-in', async ({ forum, open }) => {
-  const page = await open(forum.nobody);
+  const page = await open(forum.nobody, '/', {
+    // As on a phone that tries the app over plain http.
+    prepare: (page) => page.addInitScript('delete Crypto.prototype.randomUUID'),
+  });
   await askForMail(page, 'stranger');
   await expect(page.getByLabel('E-mail address')).toHaveAccessibleDescription(/Enter an e-mail address/);
 

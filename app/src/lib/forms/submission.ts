@@ -2,6 +2,7 @@ import { afterNextRender, ElementRef, inject, Injector, type Signal, signal } fr
 import type { AbstractControl } from '@angular/forms';
 import * as z from 'zod';
 import { ApiError, messageOf } from '../api-error';
+import { randomId } from '../random-id';
 import { fieldErrorsOf, schemaValidator } from './schema-validator';
 
 // Zod would otherwise try `new Function`, which the content security policy reports.
@@ -29,7 +30,7 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
   const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   const injector = inject(Injector);
   const validator = schemaValidator(schema, body);
-  let clientId = crypto.randomUUID();
+  let clientId = randomId();
   const busy = signal(false);
   const error = signal<string | undefined>(undefined);
 
@@ -55,7 +56,7 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
     form.markAsPristine();
     try {
       await send(body() as z.input<Schema>, clientId);
-      clientId = crypto.randomUUID();
+      clientId = randomId();
       form.removeValidators(validator);
       form.updateValueAndValidity();
     } catch (failure) {

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, model, signal } from '@angular/core';
 import { add, close } from 'ionicons/icons';
 import { Api } from '../../lib/api';
+import { randomId } from '../../lib/random-id';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -94,7 +95,7 @@ export class SpeakerPickerComponent {
 
   protected async create(name: string): Promise<void> {
     this.busy.set(true);
-    if (this.attempt?.name !== name) this.attempt = { name, clientId: crypto.randomUUID() };
+    if (this.attempt?.name !== name) this.attempt = { name, clientId: randomId() };
     try {
       const { id } = await this.api.call('POST /speakers', { body: this.attempt });
       this.attempt = undefined;

@@ -14,6 +14,7 @@ import { countOf } from '@core/utils/count-of';
 import { hasCode, messageOf } from '../../lib/api-error';
 import { Clock } from '../../lib/clock';
 import { DeviceCache } from '../../lib/device-cache';
+import { randomId } from '../../lib/random-id';
 
 export type Send = (text: string, clientId: string) => Promise<void>;
 
@@ -147,7 +148,7 @@ export class ComposerComponent implements OnInit {
     if (this.disabled() || this.sending() === text) return;
     if (this.excess() > 0) return this.error.set(`This is ${countOf(this.excess(), 'character')} too long.`);
 
-    if (this.attempt?.text !== text) this.attempt = { text, clientId: crypto.randomUUID() };
+    if (this.attempt?.text !== text) this.attempt = { text, clientId: randomId() };
     this.error.set(undefined);
     this.sending.set(text);
     try {

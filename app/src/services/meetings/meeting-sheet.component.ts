@@ -22,6 +22,7 @@ import { CurrentForum } from '../../lib/current-forum';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { randomId } from '../../lib/random-id';
 import { loader } from '../../lib/resource';
 import { Socket } from '../../lib/socket';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -62,7 +63,7 @@ export class MeetingSheetComponent implements OnInit {
   private readonly sheets = inject(Sheets);
   private readonly reminders = inject(Reminders);
   private readonly time = inject(Clock).time;
-  private readonly clientId = crypto.randomUUID();
+  private readonly clientId = randomId();
 
   protected readonly forum = inject(CurrentForum);
   protected readonly online = inject(Connectivity).online;

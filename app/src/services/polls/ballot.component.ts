@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/percentages';
+import { randomId } from '../../lib/random-id';
 import { votesIn } from '../../utils/poll-labels';
 import type { LiveRoom } from '../live/live-room';
 import { PollBarComponent } from './poll-bar.component';
@@ -82,7 +83,7 @@ export class BallotComponent {
 
   protected readonly voting = inject(Voting);
   /** The same poll may be open in two tabs of the app. */
-  protected readonly group = crypto.randomUUID();
+  protected readonly group = randomId();
   protected readonly choice = computed(() => this.voting.choice(this.room(), this.poll().id));
   protected readonly counted = computed(() => this.voting.counted(this.room(), this.poll().id));
   protected readonly shares = computed(() => percentages(this.poll().counts));

@@ -23,6 +23,7 @@ import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
+import { randomId } from '../../lib/random-id';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { imageChooser } from '../../lib/ui/image-chooser';
 import { isoFromField, toField } from '../../utils/time-field';
@@ -52,7 +53,7 @@ export class ComposerComponent implements OnInit {
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
   private readonly updates = inject(Updates);
-  private readonly clientId = crypto.randomUUID();
+  private readonly clientId = randomId();
   /** A new image, `null` to remove the stored one, or `undefined` to keep it. */
   private readonly image = signal<Blob | null | undefined>(undefined);
 

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits';
 import { asRefusal } from '../as-refusal';
 import type { Context } from '../context';
@@ -10,12 +10,14 @@ import { logRequests } from './watch-requests';
 
 /** The HTTP server with its limits, headers and error answers, and no routes yet. */
 export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
-  const refuse = (error: unknown, _request: unknown, reply: FastifyReply): void => {
+  const refuse = (error: unknown, { raw }: FastifyRequest, reply: FastifyReply): void => {
     const { status, body } = asRefusal(error, log);
     if (body.retryAfter) reply.header('retry-after', body.retryAfter);
     // Node serves every open connection on each turn and accepts only one new one, so a caller who keeps
     // on asking would starve a hall's votes. Without a connection, they queue with everyone else.
     if (status === 429) reply.header('connection', 'close');
+    // The rest of a half-read upload is never taken, and a browser reads no answer until it can stop sending.
+    if (raw.readableDidRead && !raw.complete) reply.header('connection', 'close');
     void reply.code(status).type('application/json').send(body);
   };
   const http = Fastify({
