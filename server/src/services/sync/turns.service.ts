@@ -1,6 +1,6 @@
 import type { Clock } from '../../lib/clock';
 import type { Io } from '../../lib/realtime';
-import { RefreshTurns } from '../../utils/refresh-turns';
+import { RefreshTurns } from './refresh-turns';
 
 /** Tells each socket that connects in a crowd how long its app should wait before it refreshes. */
 export function giveRefreshTurns(io: Io, clock: Pick<Clock, 'now'>): void {
