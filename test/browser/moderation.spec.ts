@@ -122,7 +122,7 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
   const ann = await forum.addPerson();
   const poll = await addOpenPoll(forum.organiser, id);
   const words = (length: number) => 'Many long words '.repeat(20).slice(0, length);
-  const options = Array.from({ length: 6 }, () => ({ text: words(120) }));
+  const options = Array.from({ length: 6 }, (_, index) => ({ text: `${index} ${words(118)}` }));
   await forum.organiser.call('POST /polls', { body: { sessionId: id, question: words(280), options } });
   const desk = await open(forum.organiser, '/manage/polls', {
     viewport: LAPTOP,
