@@ -40,8 +40,10 @@ test('a proxy’s 404 loses no star, and a failed refresh is repeated unasked', 
 
 test('a programme that does not fit in Preferences is still there offline', async ({ forum, open }) => {
   const person = await forum.addPerson();
+  await addSession(forum, 'First');
   const page = await open(person, '/agenda');
-  await expect.poll(() => saved(page, `list:${person.id}:sync:sessions`)).not.toBeNull();
+  const list = () => saved(page, `list:${person.id}:sync:sessions`);
+  await expect.poll(list).toContain('First');
   await page.evaluate(() => {
     let ballast = '';
     for (let step = 2 ** 23; step >= 1; step /= 2) {
@@ -53,8 +55,15 @@ test('a programme that does not fit in Preferences is still there offline', asyn
       }
     }
   });
-  await addSession(forum, 'Overflow');
-  await expect(starOf(page, 'Overflow')).toBeVisible();
+  await test.step('a move to IndexedDB that does not finish leaves the earlier programme', async () => {
+    await page.evaluate(`IDBObjectStore.prototype.put = () => { throw new Error('Cut short') }`);
+    await addSession(forum, 'Overflow');
+    await expect(starOf(page, 'Overflow')).toBeVisible();
+    expect(await list()).toContain('First');
+  });
+
+  await page.reload();
+  await expect.poll(list).toContain('movedToIndexedDb');
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await expect(starOf(page, 'Overflow')).toBeVisible();

@@ -19,6 +19,8 @@ const hasMoved = (value: unknown): boolean => value instanceof Object && 'movedT
 @Injectable({ providedIn: 'root' })
 export class DeviceCache {
   private readonly credentials = inject(Credentials);
+  /** The newest write of each key, which a slower, older one must not undo. */
+  private readonly latest = new Map<string, symbol>();
   private closed = false;
 
   async get<Value>(name: string, shelf: Shelf = 'list'): Promise<Value | undefined> {
@@ -30,15 +32,18 @@ export class DeviceCache {
   async set(name: string, value: unknown, shelf: Shelf = 'list'): Promise<void> {
     if (this.closed) return;
     const key = this.key(name, shelf);
-    if (shelf !== 'large') {
-      if (await preferences.set(key, value)) return;
+    const turn = Symbol();
+    this.latest.set(key, turn);
+    if (shelf !== 'large' && (await preferences.set(key, value))) return;
+    const stored = await attempt(() => idb.set(key, value).then(() => true));
+    // The marker goes last, so that an app closed meanwhile still has the value from before.
+    if (stored && shelf !== 'large' && !this.closed && this.latest.get(key) === turn)
       await preferences.set(key, MOVED);
-    }
-    await attempt(() => idb.set(key, value));
   }
 
   async remove(name: string, shelf: Shelf = 'list'): Promise<void> {
     const key = this.key(name, shelf);
+    this.latest.delete(key);
     await (shelf === 'large' ? attempt(() => idb.del(key)) : preferences.remove(key));
   }
 
