@@ -279,8 +279,22 @@ test('open live screens follow a session that is given to a speaker, held back, 
   const publish = (agendaPublished: boolean) => organiser.call('PATCH /forum', { body: { agendaPublished } });
 
   await expect(shown(desk, "Only this session's moderators can do this.")).toBeVisible();
+  // The answer that Sam is a speaker is still on its way when the session becomes theirs.
+  await desk.waitForLoadState('networkidle');
+  let answered = false;
+  await desk.route(
+    '**/api/moderation/mine',
+    async (route) => {
+      const response = await route.fetch();
+      answered = true;
+      await expect(desk.getByRole('heading', { name: 'Sam’s keynote' })).toBeVisible();
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
   const speaker = await organiser.call('POST /speakers', { body: { name: 'Sam', email: sam.email } });
-  await editSession(forum, session, { speakerIds: [speaker.id] });
+  await expect.poll(() => answered).toBe(true);
+  await editSession(forum, session, { title: 'Sam’s keynote', speakerIds: [speaker.id] });
   await segment(desk, 'Polls');
   await expectOnBoth('Which?');
 

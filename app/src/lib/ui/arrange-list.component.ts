@@ -1,4 +1,12 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, inject, Injector, input } from '@angular/core';
+import {
+  afterNextRender,
+  ApplicationRef,
+  ChangeDetectionStrategy,
+  Component,
+  inject,
+  Injector,
+  input,
+} from '@angular/core';
 import { arrowDown, arrowUp } from 'ionicons/icons';
 import { optimistic } from '../optimistic';
 import { Announcer } from './announcer';
@@ -64,9 +72,10 @@ export interface ArrangedItem {
 })
 export class ArrangeListComponent {
   readonly items = input.required<ArrangedItem[]>();
-  /** Stores the ids' new order, and resolves once `items` has it. */
+  /** Stores the ids' new order, and resolves once the source of `items` has it. */
   readonly save = input.required<(ids: string[]) => Promise<unknown>>();
 
+  private readonly app = inject(ApplicationRef);
   private readonly announcer = inject(Announcer);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
@@ -80,7 +89,11 @@ export class ArrangeListComponent {
     const from = items.findIndex(({ id }) => id === movedId);
     if (from < 0 || !items[from + by]) return;
     items.splice(from + by, 0, ...items.splice(from, 1));
-    this.order.change(items, () => this.save()(items.map(({ id }) => id)));
+    this.order.change(items, async () => {
+      await this.save()(items.map(({ id }) => id));
+      // `items` is an input, so it has the saved order only after the next render.
+      await this.app.whenStable();
+    });
     this.announcer.say(`Now ${from + by + 1} of ${items.length}.`);
     // A row that is moved in the document loses the focus.
     afterNextRender(() => button.focus(), { injector: this.injector });

@@ -24,13 +24,16 @@ export class Duties {
         // The user may have been linked to a speaker.
         this.socket.on('me:changed'),
         // Moderators and speakers only, or each change to the programme would make the whole hall ask.
-        changesOf(inject(Agenda).source.rows).pipe(filter(() => this.source.value()?.onCall === true)),
+        // An answer under way may say that the user is one, and predate the change.
+        changesOf(inject(Agenda).source.rows).pipe(
+          filter(() => this.source.busy() || this.source.value()?.onCall === true),
+        ),
       ],
     },
   );
   readonly assigned = computed<ReadonlySet<string>>(() => new Set(this.source.value()?.sessionIds));
   /** Emits when the user gains or loses a session. */
-  readonly changes = changesOf(() => this.source.value()?.sessionIds.toSorted().join());
+  readonly changes = changesOf(() => this.source.value()?.sessionIds.toSorted().join() ?? '');
 
   moderates(sessionId: string): boolean {
     return this.isOrganiser() || this.assigned().has(sessionId);
