@@ -47,13 +47,31 @@ export class DeviceCache {
     await (shelf === 'large' ? attempt(() => idb.del(key)) : preferences.remove(key));
   }
 
+  /** The names of the user's unsent work. */
+  async queueNames(): Promise<string[]> {
+    const prefix = this.key('', 'queue');
+    const keys = await preferences.keys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  /** Calls `changed` with the name of any unsent work that another browser tab writes or removes. */
+  watchQueue(changed: (name: string) => void): void {
+    preferences.watch((key) => {
+      const prefix = this.key('', 'queue');
+      if (key.startsWith(prefix)) changed(key.slice(prefix.length));
+    });
+  }
+
   /** Empties the cache and takes no more writes, since requests in flight would fill it again. */
   async close({ keepQueue }: { keepQueue: boolean }): Promise<void> {
     this.closed = true;
     await preferences.removeWhere(
       (key) => key.startsWith('list:') || (!keepQueue && key.startsWith('queue:')),
     );
-    await attempt(() => idb.clear());
+    await attempt(async () => {
+      const keys = await idb.keys<string>();
+      await idb.delMany(keys.filter((key) => !keepQueue || !String(key).startsWith('queue:')));
+    });
   }
 
   dropOtherUsers(userId: string): Promise<void> {

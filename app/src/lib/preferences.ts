@@ -5,6 +5,9 @@ import { PreferencesWeb } from '@capacitor/preferences/dist/esm/web';
 // The plugin would fetch its web half on first use, and the whole start would wait for that round trip.
 const Preferences = Capacitor.isNativePlatform() ? NativePreferences : new PreferencesWeb();
 
+/** What the plugin puts before each key in localStorage. */
+const WEB_PREFIX = 'CapacitorStorage.';
+
 /** JSON values in the device's Preferences. A value that cannot be read counts as missing. */
 export const preferences = {
   async get<Value>(key: string): Promise<Value | undefined> {
@@ -24,6 +27,19 @@ export const preferences = {
     ),
 
   remove: (key: string): Promise<void> => Preferences.remove({ key }),
+
+  keys: (): Promise<string[]> =>
+    Preferences.keys().then(
+      ({ keys }) => keys,
+      () => [],
+    ),
+
+  /** Calls `changed` with each key that another browser tab writes or removes. */
+  watch(changed: (key: string) => void): void {
+    addEventListener('storage', ({ key }) => {
+      if (key?.startsWith(WEB_PREFIX)) changed(key.slice(WEB_PREFIX.length));
+    });
+  },
 
   async removeWhere(matches: (key: string) => boolean): Promise<void> {
     const { keys } = await Preferences.keys();
