@@ -15,6 +15,7 @@ import { venue } from './0013-venue';
 import { essentials } from './0014-essentials';
 import { push } from './0015-push';
 import { insights } from './0016-insights';
+import { registrations } from './0022-registrations';
 
 /** In the order in which they run. A released migration never changes. */
 export const migrations: Migration[] = [
@@ -34,4 +35,5 @@ export const migrations: Migration[] = [
   essentials,
   push,
   insights,
+  registrations,
 ];

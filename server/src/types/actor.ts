@@ -3,6 +3,8 @@ import type { Role } from '@core/types/fields';
 /** Who is calling, as their access token proves it. */
 export interface Actor {
   id: string;
+  /** Outlives the account and a change of address. Every per-person limit is keyed on it. */
+  registrationId: string;
   email: string;
   role: Role;
   doorVolunteer: boolean;

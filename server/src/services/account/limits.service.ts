@@ -16,7 +16,7 @@ const PERSON_LIMITS = {
 
 const SOCKET_RETRY = 5 * SECOND;
 
-type Person = Pick<Actor, 'id' | 'role'>;
+type Person = Pick<Actor, 'registrationId' | 'role'>;
 
 /** Bounds one person's share of one node. Organisers' calls are not counted: they load whole programmes by script. */
 class PersonLimits {
@@ -26,13 +26,13 @@ class PersonLimits {
 
   /** A write, a socket event or a new socket. */
   requireAction(person: Person, now: number): void {
-    const wait = !isOrganiser(person) && this.actions.take(person.id, 1, now);
+    const wait = !isOrganiser(person) && this.actions.take(person.registrationId, 1, now);
     if (wait) throw tooSoon('That was too many actions. Wait a moment.', wait);
   }
 
   requireRead(person: Person, { costly = false }: { costly?: boolean }, now: number): void {
     const amount = costly ? PERSON_LIMITS.readsPerCostlyRead : 1;
-    const wait = !isOrganiser(person) && this.reads.take(person.id, amount, now);
+    const wait = !isOrganiser(person) && this.reads.take(person.registrationId, amount, now);
     if (wait) throw tooSoon('That was too many requests. Wait a moment.', wait);
   }
 

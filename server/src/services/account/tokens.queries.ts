@@ -10,6 +10,7 @@ export async function selectActors(db: Db, tokenHashes: string[]): Promise<Actor
     .select([
       'users.id',
       'users.email',
+      'participants.registrationId',
       'role',
       'doorVolunteer',
       'hash as tokenHash',

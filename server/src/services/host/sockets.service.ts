@@ -65,7 +65,7 @@ export function mountSockets(ctx: Context): void {
       .then((found) => {
         const actor = requireAccess('user', found);
         limits.requireAction(actor, ctx.clock.now());
-        limits.requireSocket(actor.id, socket.conn);
+        limits.requireSocket(actor.registrationId, socket.conn);
         socket.data = { actor };
         next();
       })

@@ -25,6 +25,8 @@ export interface FoundationTables {
   /** The participant list: who may sign in, and the one source of roles. */
   participants: DeskColumns & {
     email: string;
+    /** Made by the database. It stays when the account is deleted or the address changes. */
+    registrationId: Generated<string>;
     role: Role;
     name: string | null;
     title: string | null;
