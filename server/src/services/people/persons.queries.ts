@@ -5,6 +5,7 @@ import { chunks } from '../../utils/chunks';
 
 export interface PersonRow {
   id: string;
+  registrationId: string;
   email: string;
   displayName: string;
   title: string | null;
@@ -29,6 +30,7 @@ export async function selectPersons(db: Db, ids: string[]): Promise<PersonRow[]>
       .leftJoin('suspensions', 'suspensions.email', 'users.email')
       .select([
         'users.id',
+        'participants.registrationId',
         'users.email',
         'displayName',
         'users.title',
