@@ -39,10 +39,10 @@
             <button
               type="button"
               class="btn upvote mono"
-              [attr.aria-pressed]="asking.upvoted(room(), question.id)"
+              [attr.aria-pressed]="upvoting.upvoted(room(), question.id)"
               [attr.aria-label]="'Upvote, ' + question.upvoteCount + ' so far: ' + question.text"
               [disabled]="!room().accepting() || question.state === 'answered'"
-              (click)="asking.toggleUpvote(room(), question)"
+              (click)="upvoting.toggleUpvote(room(), question)"
             >
               <app-icon [icon]="icons.caretUp" />{{ question.upvoteCount }}
             </button>

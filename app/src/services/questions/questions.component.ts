@@ -25,6 +25,7 @@ import { Blocks } from '../people/blocks.service';
 import { Asking } from './asking.service';
 import { QuestionTextComponent } from './question-text.component';
 import { steadyList } from './steady-list';
+import { Upvoting } from './upvoting.service';
 
 const PAGE = 60;
 const ANONYMOUS = 'ask-anonymously';
@@ -53,6 +54,7 @@ export class QuestionsComponent implements OnInit {
   );
 
   protected readonly asking = inject(Asking);
+  protected readonly upvoting = inject(Upvoting);
   protected readonly icons = { caretUp, helpCircleOutline, swapVertical, trashOutline };
   protected readonly max = TEXT_LIMITS.question;
   protected readonly page = PAGE;
