@@ -6,7 +6,7 @@ export interface TextSpan {
 /** A paragraph has one item. */
 export interface TextBlock {
   kind: 'paragraph' | 'bullets' | 'numbers';
-  /** The number of a numbered list's first item. */
-  start?: number;
+  /** A numbered list's markers as they were typed, such as `71)`. They may be bus lines or dates. */
+  markers?: string[];
   items: TextSpan[][];
 }

@@ -10,7 +10,7 @@ it('keeps paragraphs, line breaks and lists', () => {
     { kind: 'paragraph', items: [[{ text: 'One\ntwo' }]] },
     { kind: 'paragraph', items: [[{ text: 'Bring:' }]] },
     { kind: 'bullets', items: [[{ text: 'a' }], [{ text: 'b' }]] },
-    { kind: 'numbers', start: 3, items: [[{ text: 'c' }], [{ text: 'd' }]] },
+    { kind: 'numbers', markers: ['3.', '4.'], items: [[{ text: 'c' }], [{ text: 'd' }]] },
     { kind: 'paragraph', items: [[{ text: '-5 degrees' }]] },
   ]);
 });
@@ -52,4 +52,18 @@ it('gives an excerpt with no markup, whose lines stay apart', () => {
     excerptOf('Network: Forum\nPassword: tide\n\nSee [the map](https://example.org/map).\nBring:\n- a\n- b'),
   ).toBe('Network: Forum · Password: tide · See the map. Bring: a · b');
   expect(excerptOf('word '.repeat(500))).toHaveLength(240);
+});
+
+it('keeps the numbers that were typed, in the text and in its excerpt', () => {
+  const text = '71) Harbour\n95) Old town\n\nDates:\n5. January\n7. January';
+  expect(parseRichText(text).flatMap(({ markers }) => markers ?? [])).toEqual(['71)', '95)', '5.', '7.']);
+  expect(excerptOf(text)).toBe('71) Harbour · 95) Old town · Dates: 5. January · 7. January');
+});
+
+it('links an address that starts with www', () => {
+  expect(parseRichText('See www.example.org/map. Awww.')[0]!.items[0]).toEqual([
+    { text: 'See ' },
+    { text: 'www.example.org/map', href: 'https://www.example.org/map' },
+    { text: '. Awww.' },
+  ]);
 });

@@ -1,9 +1,9 @@
 import type { TextBlock, TextSpan } from '../types/rich-text';
 
-const ITEM = /^\s*(?:[-*•]|(\d{1,4})[.)])\s+(?=\S)/;
+const ITEM = /^\s*(?:[-*•]|(\d{1,4}[.)]))\s+(?=\S)/;
 // Every repetition is bounded or consumes its match, so that hostile text costs linear time.
 const LINK =
-  /\[([^[\]\n]{1,500})\]\(((?:https?:\/\/|mailto:)(?:[^\s()]|\([^\s()]{0,200}\)){1,2000})\)|https?:\/\/[^\s<>"]+/gi;
+  /\[([^[\]\n]{1,500})\]\(((?:https?:\/\/|mailto:)(?:[^\s()]|\([^\s()]{0,200}\)){1,2000})\)|(?:https?:\/\/|\bwww\.(?=\w))[^\s<>"]+/gi;
 
 /** A bare address without the punctuation of the sentence around it. */
 function bareAddress(text: string): string {
@@ -17,9 +17,10 @@ function spansOf(text: string): TextSpan[] {
   const spans: TextSpan[] = [];
   let from = 0;
   for (const { 0: whole, 1: label, 2: target, index } of text.matchAll(LINK)) {
-    const href = target ?? bareAddress(whole);
-    spans.push({ text: text.slice(from, index) }, { text: label ?? href, href });
-    from = index + (target ? whole : href).length;
+    const address = target ?? bareAddress(whole);
+    const href = address.replace(/^www\./i, 'https://$&');
+    spans.push({ text: text.slice(from, index) }, { text: label ?? address, href });
+    from = index + (target ? whole : address).length;
   }
   return [...spans, { text: text.slice(from) }].filter((span) => span.text);
 }
@@ -38,7 +39,8 @@ export function parseRichText(text: string): TextBlock[] {
     const last = blocks.at(-1);
     const content = line.slice(marker.length).trim();
     if (last?.kind === kind && !(afterBlank && kind === 'paragraph')) last.lines.push(content);
-    else blocks.push({ kind, ...(number && { start: Number(number) }), lines: [content] });
+    else blocks.push({ kind, ...(number && { markers: [] }), lines: [content] });
+    if (number) blocks.at(-1)?.markers?.push(number);
     afterBlank = false;
   }
   return blocks.map(({ lines, ...block }) => ({
@@ -52,7 +54,11 @@ const EXCERPT_LENGTH = 240;
 /** The start of a text as one line for a list: links by their labels, and a dot between unfinished lines. */
 export function excerptOf(text: string): string {
   return parseRichText(text)
-    .flatMap(({ items }) => items.map((spans) => spans.map((span) => span.text).join('')))
+    .flatMap(({ items, markers }) =>
+      items.map((spans, index) =>
+        `${markers?.[index] ?? ''} ${spans.map((span) => span.text).join('')}`.trim(),
+      ),
+    )
     .join('\n')
     .slice(0, EXCERPT_LENGTH)
     .replace(/([.,:;!?])\n/g, '$1 ')

@@ -1,16 +1,30 @@
 import * as z from 'zod';
-import { TEXT_LIMITS } from './limits';
+import { countCharacters, isBlank, withFewLines } from './characters';
+import { SHORT_TEXT, TEXT_LIMITS, UNITS_PER_CHARACTER } from './limits';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;
 
-/** Trimmed text that may be empty. */
+const fits = (value: string, max: number): boolean =>
+  value.length <= max || (value.length <= max * UNITS_PER_CHARACTER && countCharacters(value) <= max);
+
+function tidied(value: string, max: number): string {
+  if (isBlank(value)) return '';
+  return max <= SHORT_TEXT.characters ? withFewLines(value, SHORT_TEXT.lines) : value;
+}
+
+/** Trimmed text that may be empty. Text that shows nothing counts as empty. */
 export const text = (max: number): z.ZodString =>
   z
     .string()
     .trim()
-    .max(max, { error: `Use at most ${max} characters.`, abort: true })
-    .refine((value) => STORABLE.test(value), 'This holds a character that cannot be stored.');
+    .refine((value) => fits(value, max), { error: `Use at most ${max} characters.`, abort: true })
+    .refine((value) => STORABLE.test(value), {
+      error: 'This holds a character that cannot be stored.',
+      abort: true,
+    })
+    .overwrite((value) => tidied(value, max))
+    .meta({ maxLength: max });
 
 export const requiredText = (max: number): z.ZodString => text(max).min(1, 'Fill this in.');
 
@@ -26,6 +40,7 @@ export const id = z.string().regex(/^[\w-]{1,64}$/, 'This is not an id.');
 export const secret = z.string().regex(/^[\w-]{1,128}$/, 'This link is not complete.');
 
 export const email = text(TEXT_LIMITS.email)
+  .max(TEXT_LIMITS.email)
   .toLowerCase()
   .regex(
     /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~.-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,

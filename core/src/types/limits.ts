@@ -4,7 +4,13 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 const MEGABYTE = 1024 * 1024;
 
-/** Longest text of each field, in UTF-16 units as a form's `maxlength` counts them. */
+/** A text may take this many UTF-16 units for each character that it may have. A flag takes four. */
+export const UNITS_PER_CHARACTER = 4;
+
+/** A field of up to this many characters is shown whole in lists, so it keeps only this many lines. */
+export const SHORT_TEXT = { characters: 500, lines: 12 } as const;
+
+/** Longest text of each field, in characters as `countCharacters` counts them. */
 export const TEXT_LIMITS = {
   email: 254,
   name: 120,

@@ -26,5 +26,32 @@ export const foldText = (text: string): string =>
     .replace(ACCENTS, '')
     .replace(UNDECOMPOSED, (letter) => PLAIN[letter] ?? letter);
 
-/** The folded words of a search; a match holds them all. */
-export const searchWords = (query: string): string[] => foldText(query).split(/\s+/).filter(Boolean);
+/** Punctuation that people leave out when they search, as in O'Brien, RISC-V and Node.js. */
+const PUNCTUATION = /[\p{Pd}'‘.,;:!?()/"“”„«»]+/gu;
+const PHRASE = /["“”„«»]([^"“”„«»]+)["“”„«»]/g;
+
+/** The words of a folded text that have punctuation inside, each written without it. */
+export function joinedWords(folded: string): string[] {
+  const pieces = folded.split(/\s+/).map((word) => word.split(PUNCTUATION).filter(Boolean));
+  return pieces.filter(({ length }) => length > 1).map((parts) => parts.join(''));
+}
+
+/** A text prepared for `searchWords` to be found in. */
+export function searchableText(text: string): string {
+  const folded = foldText(text);
+  return [folded, ...joinedWords(folded)].join(' ');
+}
+
+function piecesOf(word: string): string[] {
+  const pieces = word.split(PUNCTUATION).filter(Boolean);
+  const isAddress = word.includes('@');
+  return isAddress || pieces.length === 0 ? [word] : pieces;
+}
+
+/** The folded words and quoted phrases of a search; a match holds them all. */
+export function searchWords(query: string): string[] {
+  const folded = foldText(query);
+  const phrases = [...folded.matchAll(PHRASE)].map(([, phrase = '']) => phrase.trim().replace(/\s+/g, ' '));
+  const words = folded.replace(PHRASE, ' ').split(/\s+/).flatMap(piecesOf);
+  return [...phrases, ...words].filter(Boolean);
+}

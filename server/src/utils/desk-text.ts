@@ -1,4 +1,4 @@
-import { foldText } from '@core/utils/fold-text';
+import { searchableText } from '@core/utils/fold-text';
 
 /** Fits PostgreSQL's limit on an index entry, in any script. */
 const SEARCH_TEXT_LENGTH = 500;
@@ -15,7 +15,7 @@ export function searchTextOf(
   organisations: (string | null)[],
 ): string {
   const parts = new Set([names.find(Boolean) ?? email, ...names, ...organisations]);
-  return foldText([...parts].filter(Boolean).join(' '))
+  return searchableText([...parts].filter(Boolean).join(' '))
     .slice(0, SEARCH_TEXT_LENGTH)
     .toWellFormed();
 }

@@ -1,15 +1,16 @@
 import { invalid } from '@core/types/errors';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
-import { searchWords } from '@core/utils/fold-text';
+import { foldText, joinedWords, searchWords } from '@core/utils/fold-text';
 import type { PeopleTables } from '../types/tables/people';
 
 const SORTED_LETTERS = 40;
 
 /** Hyphens and commas part words, so that "luc" starts a word of "Jean-Luc" and "Holt, Maren" finds her. */
-const wordsOf = (text: string): string[] => searchWords(text.replace(/[\p{Pd},]/gu, ' '));
+const parted = (text: string): string => text.replace(/[\p{Pd},]/gu, ' ');
+const wordsOf = (text: string): string[] => foldText(parted(text)).split(/\s+/).filter(Boolean);
 
 export const queryWords = (query: string): string[] =>
-  [...new Set(wordsOf(query))].slice(0, PEOPLE_LIMITS.searchWords);
+  [...new Set(searchWords(parted(query)))].slice(0, PEOPLE_LIMITS.searchWords);
 
 export function directoryText(user: {
   id: string;
@@ -18,11 +19,13 @@ export function directoryText(user: {
   organisation: string | null;
 }): Pick<PeopleTables['directory'], 'sortKey' | 'nameText' | 'allText'> {
   const name = wordsOf(user.displayName).join(' ');
+  const joinedNames = joinedWords(foldText(user.displayName));
+  const affiliation = `${user.title ?? ''} ${user.organisation ?? ''}`;
   return {
     // The id makes the key unique; the separator sorts before any letter or space.
     sortKey: `${[...name].slice(0, SORTED_LETTERS).join('')}\u0001${user.id}`,
-    nameText: ` ${name}`,
-    allText: [name, ...wordsOf(`${user.title ?? ''} ${user.organisation ?? ''}`)].join(' '),
+    nameText: ['', name, ...joinedNames].join(' '),
+    allText: [name, ...wordsOf(affiliation), ...joinedNames, ...joinedWords(foldText(affiliation))].join(' '),
   };
 }
 

@@ -28,9 +28,12 @@ import { parseRichText } from '../../utils/rich-text';
           </ul>
         }
         @case ('numbers') {
-          <ol [start]="block.start">
+          <ol>
             @for (item of block.items; track $index) {
-              <li dir="auto"><ng-container *ngTemplateOutlet="line; context: { $implicit: item }" /></li>
+              <li dir="auto">
+                <span class="marker">{{ block.markers?.[$index] }}&nbsp;</span>
+                <span><ng-container *ngTemplateOutlet="line; context: { $implicit: item }" /></span>
+              </li>
             }
           </ol>
         }
@@ -47,12 +50,19 @@ import { parseRichText } from '../../utils/rich-text';
       gap: 0.75em;
       overflow-wrap: anywhere;
     }
-    ul,
-    ol {
-      padding-inline-start: 1.6em;
-    }
     ul {
+      padding-inline-start: 1.6em;
       list-style: square;
+    }
+    ol {
+      padding: 0;
+    }
+    ol > li {
+      display: flex;
+    }
+    .marker {
+      flex: none;
+      min-width: 1.6em;
     }
   `,
 })

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { foldText, searchWords } from '@core/utils/fold-text';
+import { searchableText, searchWords } from '@core/utils/fold-text';
 import type { Session } from '../../types/agenda';
 import { Agenda } from './agenda.service';
 
@@ -12,7 +12,7 @@ export class SessionSearch {
   readonly texts = computed(() =>
     this.agenda.sessions().map((session) => {
       const speakers = this.agenda.speakerNames(session);
-      return foldText(
+      return searchableText(
         [session.title, session.track, this.agenda.room(session.roomId)?.name, speakers].join(' '),
       );
     }),

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Speaker } from '@core/types/api/agenda';
 import { compareText } from '@core/utils/compare-text';
-import { foldText, searchWords } from '@core/utils/fold-text';
+import { searchableText, searchWords } from '@core/utils/fold-text';
 import { Agenda } from './agenda.service';
 
 @Injectable({ providedIn: 'root' })
@@ -9,7 +9,7 @@ export class SpeakerSearch {
   private readonly speakers = inject(Agenda).speakerSource.rows;
   private readonly index = computed(() =>
     this.speakers()
-      .map((speaker) => ({ speaker, text: foldText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
+      .map((speaker) => ({ speaker, text: searchableText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
       .sort((a, b) => compareText(a.text, b.text)),
   );
 
