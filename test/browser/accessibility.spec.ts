@@ -26,9 +26,26 @@ async function overflowsInLargeText(page: Page) {
         ),
     MAY_BE_WIDER,
   );
+  overflows.push(...(await page.evaluate(brokenTimes)));
   await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 } });
   await browser.detach();
   return overflows;
+}
+
+/** Runs in the page: the times, such as 18:30, that are split over two lines. */
+function brokenTimes() {
+  const broken: string[] = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    for (const { 0: time, index } of texts.currentNode.textContent!.matchAll(/\d\d?:\d\d/g)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + time.length);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1) broken.push(`${time} is split in ${texts.currentNode.parentElement!.outerHTML}`);
+    }
+  }
+  return broken;
 }
 
 const isAt = (route: string, path: string) =>

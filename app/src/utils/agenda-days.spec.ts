@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import type { Session } from '../types/agenda';
-import { agendaDays, agendaItems, indexOfNow, openingDay } from './agenda-days';
+import { agendaDays, agendaItems, currentDay, indexOfNow, openingDay } from './agenda-days';
 import { changesSince } from './session-changes';
 import { fieldsOf, requestOf } from './session-form';
 
@@ -48,6 +48,27 @@ it('now is the latest group on air, but not an all-day exhibition', () => {
     'keynote',
     'last',
     'last',
+  ]);
+});
+
+it('a party is in view until it ends, on a middle night and on the last', () => {
+  const sessions = [
+    session('first party', '04T22:00', '05T02:00'),
+    session('morning', '05T09:00', '05T10:00'),
+    session('last party', '05T22:00', '06T02:00'),
+  ];
+  const days = agendaDays(sessions, ['2027-05-04', '2027-05-05'], ZONE);
+  const shown = (time: string) => {
+    const today = `2027-05-${time.slice(0, 2)}`;
+    const items = agendaItems(days.get(openingDay(days, currentDay(days, today, at(time))))!);
+    return items[indexOfNow(items, at(time)) + 1]!.key;
+  };
+  expect(['05T00:20', '05T01:50', '05T02:10', '06T00:20', '06T01:50'].map(shown)).toEqual([
+    'first party',
+    'first party',
+    'morning',
+    'last party',
+    'last party',
   ]);
 });
 

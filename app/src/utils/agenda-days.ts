@@ -5,6 +5,8 @@ import type { AgendaItem, Session } from '../types/agenda';
 
 /** An exhibition that has been open since morning is not what "now" means. */
 const RECENT = 3 * HOUR;
+/** A session that starts within this time matters more than one that has long been running. */
+const SOON = HOUR;
 
 export interface AgendaDay {
   /** Those that start on this day. */
@@ -12,6 +14,9 @@ export interface AgendaDay {
   /** Those that began earlier and run into it. */
   continuing: Session[];
 }
+
+const anyLive = (sessions: readonly Session[], now: number): boolean =>
+  sessions.some((session) => sessionStatusAt(session, now) === 'live');
 
 /** The forum's dates and every other date on which a session starts, in order. `sessions` is sorted by start. */
 export function agendaDays(
@@ -31,6 +36,13 @@ export function agendaDays(
     for (const date of dates) if (date > first && date <= last) days.get(date)?.continuing.push(session);
   }
   return days;
+}
+
+/** Today, or after the last midnight the day of a session that is still running. */
+export function currentDay(days: ReadonlyMap<string, AgendaDay>, today: string, now: number): string {
+  if (days.has(today)) return today;
+  const running = [...days].findLast(([, day]) => anyLive([...day.continuing, ...day.sessions], now));
+  return running?.[0] ?? today;
 }
 
 /** Today, or else the next day with sessions, or else the first. */
@@ -54,20 +66,15 @@ export function agendaItems({ sessions, continuing }: AgendaDay): AgendaItem[] {
   return items;
 }
 
-/** The latest group that is on air, or else the next, or else the last. */
+/** The latest group that is live, or else the next, or else the last. */
 export function indexOfNow(items: readonly AgendaItem[], now: number): number {
-  const onAir = items.findLastIndex(
-    (item) =>
-      item.header &&
-      now - (item.start ?? 0) < RECENT &&
-      item.sessions.some((session) => sessionStatusAt(session, now) === 'live'),
+  const groups = items.flatMap((item, index) =>
+    item.header ? { ...item, start: item.start ?? 0, index } : [],
   );
-  if (onAir >= 0) return onAir;
-  const next = items.findIndex((item) => item.header && (item.start ?? 0) > now);
-  return next >= 0
-    ? next
-    : Math.max(
-        0,
-        items.findLastIndex((item) => item.header),
-      );
+  const live = groups.findLast(({ sessions }) => anyLive(sessions, now));
+  const next = groups.find(({ start }) => start > now);
+  if (!live || !next) return (live ?? next ?? groups.at(-1))?.index ?? 0;
+  const adjacent = groups.indexOf(next) === groups.indexOf(live) + 1;
+  const nextMattersMore = !adjacent && now - live.start >= RECENT && next.start - now <= SOON;
+  return nextMattersMore ? next.index : live.index;
 }

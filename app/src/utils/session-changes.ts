@@ -3,6 +3,15 @@ import { momentLabel, wallTime } from '@core/utils/forum-time';
 import type { Session } from '../types/agenda';
 import { TYPE_LABELS } from './session-labels';
 
+const unseenEdits = (session: Session, seenVersion: string): SessionEdit[] =>
+  (session.edits ?? []).filter(({ at }) => at > seenVersion);
+
+/** Whether a session now starts on another day than in the version that the user saw. */
+export function movedToAnotherDay(session: Session, seenVersion: string, zone: string): boolean {
+  const seenStart = unseenEdits(session, seenVersion).find(({ was }) => was.start)?.was.start;
+  return !!seenStart && wallTime(Date.parse(seenStart), zone).date !== wallTime(session.start, zone).date;
+}
+
 /** How a session differs from the version that the user saw, as sentences. */
 export function changesSince(
   session: Session,
@@ -10,14 +19,14 @@ export function changesSince(
   roomName: string | null,
   zone: string,
 ): string[] {
-  const unseen = (session.edits ?? []).filter(({ at }) => at > seenVersion);
+  const unseen = unseenEdits(session, seenVersion);
   if (unseen.length === 0) return [];
   const was = unseen.reduceRight<SessionEdit['was']>((values, edit) => ({ ...values, ...edit.was }), {});
   const [start, end] = [
     was.start ? Date.parse(was.start) : session.start,
     was.end ? Date.parse(was.end) : session.end,
   ];
-  const sameDay = wallTime(start, zone).date === wallTime(session.start, zone).date;
+  const sameDay = !movedToAnotherDay(session, seenVersion, zone);
   const span = (from: number, to: number): string =>
     `${sameDay ? wallTime(from, zone).time : momentLabel(from, zone)}–${wallTime(to, zone).time}`;
   const differs = <Value>(before: Value | undefined, now: Value): before is Value =>

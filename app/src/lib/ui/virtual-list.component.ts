@@ -30,6 +30,8 @@ interface Anchor {
   within: number;
 }
 
+export type ListPlace = Partial<Anchor> & { index: number };
+
 const GUESSED_HEADER = 33;
 /** Drawn beyond each edge once the user scrolls. Until then one item is, so that a new list shows sooner. */
 const OVERSCAN = 500;
@@ -76,7 +78,7 @@ export class VirtualListComponent<Item extends ListItem> {
   /** The height of a row that has not been measured. */
   readonly guess = input(88);
   /** A new value moves the view to its index. Otherwise the top item keeps its place when `items` changes. */
-  readonly jump = input<{ index: number }>({ index: 0 });
+  readonly jump = input<ListPlace>({ index: 0 });
 
   protected readonly template = contentChild.required(TemplateRef);
   private readonly cells = viewChildren<ElementRef<HTMLElement>>('cell');
@@ -86,8 +88,8 @@ export class VirtualListComponent<Item extends ListItem> {
   private readonly heights = signal(new Map<string, number>(), { equal: () => false });
   private readonly viewHeight = signal(innerHeight * 0.75);
   private readonly anchor = linkedSignal<Anchor & { scrolled?: true }>(() => {
-    const { index } = this.jump();
-    return { key: untracked(this.items)[index]?.key, index, within: 0 };
+    const { index, key = untracked(this.items)[index]?.key, within = 0 } = this.jump();
+    return { key, index, within };
   });
   /** The anchor that `scrollTop` agrees with, and where its item began then. */
   private settled?: { anchor: Anchor; offset: number; scrollTop: number };
@@ -127,6 +129,11 @@ export class VirtualListComponent<Item extends ListItem> {
     inject(DestroyRef).onDestroy(() => this.observer.disconnect());
     afterRenderEffect(() => this.observeCells());
     afterRenderEffect(() => this.settle());
+  }
+
+  /** Where the view stands. Given to `jump`, it returns there. */
+  place(): ListPlace {
+    return this.anchor();
   }
 
   private offsetOf(index: number): number {

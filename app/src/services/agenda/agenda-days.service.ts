@@ -2,7 +2,7 @@ import { computed, inject, Injectable } from '@angular/core';
 import { dateLabel, datesBetween, wallTime } from '@core/utils/forum-time';
 import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
-import { agendaDays, openingDay } from '../../utils/agenda-days';
+import { agendaDays, currentDay, openingDay } from '../../utils/agenda-days';
 import { Agenda } from './agenda.service';
 
 /** The programme by day, in the forum's zone. */
@@ -18,7 +18,9 @@ export class AgendaDays {
   readonly byDate = computed(() =>
     agendaDays(this.agenda.sessions(), datesBetween(this.first(), this.last()), this.forum.zone()),
   );
-  readonly opening = computed(() => openingDay(this.byDate(), this.today()));
+  /** The day under which the present moment is listed. */
+  readonly current = computed(() => currentDay(this.byDate(), this.today(), this.time()));
+  readonly opening = computed(() => openingDay(this.byDate(), this.current()));
   /** For `app-segments`. */
   readonly options = computed(() =>
     [...this.byDate().keys()].map((date) => ({ value: date, label: dateLabel(date) })),

@@ -1,6 +1,6 @@
 <app-page heading="Agenda" [scroll]="false">
   <div actions class="actions">
-    @if (days.byDate().has(days.today())) {
+    @if (days.byDate().has(days.current())) {
       <button type="button" class="btn quiet now label" aria-label="Jump to now" (click)="jumpToNow()">
         Now
       </button>
@@ -76,6 +76,7 @@
     }
     @defer (when settled()) {
       <app-lost-bookmarks />
+      <app-moved-bookmarks />
     } @error {}
   </div>
 
@@ -114,11 +115,19 @@
             <a class="btn quiet" appLink="new-session">Add a session</a>
           }
         </app-empty>
+      } @else if (allDays() && filteredOut() === 0) {
+        <app-empty
+          heading="No session matches"
+          text="Try fewer words, or a speaker’s name."
+          [icon]="icons.searchOutline"
+        />
       } @else if (narrowed()) {
         <app-empty
           heading="No session matches"
           [icon]="icons.searchOutline"
-          [text]="allDays() ? 'Try fewer words, or a speaker’s name.' : 'Try another day, or fewer filters.'"
+          [text]="
+            allDays() ? 'Your filters hide what the search found.' : 'Try another day, or fewer filters.'
+          "
         >
           <button type="button" class="btn" (click)="clearFilters()">Clear filters</button>
         </app-empty>

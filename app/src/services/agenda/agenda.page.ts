@@ -26,7 +26,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
-import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
+import { type ListPlace, VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { Session } from '../../types/agenda';
 import { agendaItems, indexOfNow } from '../../utils/agenda-days';
 import { TYPE_LABELS } from '../../utils/session-labels';
@@ -36,6 +36,7 @@ import { AgendaDays } from './agenda-days.service';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { LostBookmarksComponent } from './lost-bookmarks.component';
+import { MovedBookmarksComponent } from './moved-bookmarks.component';
 import { SessionRowComponent } from './session-row.component';
 import { SessionSearch } from './session-search.service';
 import { TimeStripComponent } from './time-strip.component';
@@ -49,6 +50,7 @@ import { TimeStripComponent } from './time-strip.component';
     LinkDirective,
     LoadStateComponent,
     LostBookmarksComponent,
+    MovedBookmarksComponent,
     MyDayComponent,
     NotificationNudgeComponent,
     PageComponent,
@@ -75,6 +77,7 @@ export class AgendaPage {
   private readonly router = inject(Router);
   private readonly injector = inject(Injector);
   private readonly searchBox = viewChild(SearchComponent);
+  private readonly list = viewChild(VirtualListComponent);
   private readonly myDay = viewChild<{ planned(): boolean }>('myDay');
 
   protected readonly icons = { calendarClearOutline, close, searchOutline, star, starOutline };
@@ -94,6 +97,10 @@ export class AgendaPage {
   protected readonly query = signal('');
   protected readonly allDays = computed(() => this.query().trim() !== '');
   protected readonly narrowed = computed(() => this.track() !== '' || this.type() !== '' || this.allDays());
+  /** Sessions that match the words, and that a filter hides. */
+  protected readonly filteredOut = computed(() =>
+    this.allDays() ? this.search.find(this.query()).length : 0,
+  );
   protected readonly myDayShown = computed(
     () => this.onlyMine() && !this.narrowed() && this.agenda.ready() && !!this.myDay()?.planned(),
   );
@@ -118,13 +125,20 @@ export class AgendaPage {
   );
 
   private readonly jumps = signal(0);
+  /** Where the list stood when search was opened. Another day or filter forgets it. */
+  private readonly beforeSearch = linkedSignal<unknown, ListPlace | undefined>({
+    source: () => [this.jumps(), this.day(), this.track(), this.type(), this.onlyMine()],
+    computation: () => undefined,
+  });
   private readonly isEmpty = computed(() => this.items().length === 0);
   /** Today opens at now, and any other list at its top. A refresh or a star leaves the view where it is. */
-  protected readonly jump = computed(() => {
+  protected readonly jump = computed((): ListPlace => {
     for (const choice of [this.jumps, this.isEmpty, this.track, this.type, this.onlyMine, this.query])
       choice();
-    const atNow = this.day() === untracked(this.days.today) && !this.allDays();
-    return { index: atNow ? indexOfNow(untracked(this.items), this.clock.now()) : 0 };
+    if (this.allDays()) return { index: 0 };
+    const atNow = this.day() === untracked(this.days.current);
+    const index = atNow ? indexOfNow(untracked(this.items), this.clock.now()) : 0;
+    return { ...(untracked(this.beforeSearch) ?? { index }) };
   });
 
   constructor() {
@@ -133,7 +147,7 @@ export class AgendaPage {
 
   protected jumpToNow(): void {
     this.closeSearch();
-    this.chosenDay.set(this.days.today());
+    this.chosenDay.set(this.days.current());
     this.jumps.update((count) => count + 1);
   }
 
@@ -143,6 +157,7 @@ export class AgendaPage {
   }
 
   protected openSearch(): void {
+    this.beforeSearch.set(this.list()?.place());
     this.searching.set(true);
     afterNextRender(
       () => {
@@ -159,6 +174,8 @@ export class AgendaPage {
   }
 
   protected clearFilters(): void {
-    for (const filter of [this.track, this.type, this.query]) filter.set('');
+    this.track.set('');
+    this.type.set('');
+    if (this.onlyMine() && this.allDays()) this.toggleMine();
   }
 }

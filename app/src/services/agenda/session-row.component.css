@@ -7,7 +7,8 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  width: 5ch;
+  min-width: 5ch;
+  white-space: nowrap;
   font-size: 0.875rem;
   line-height: 1.3rem;
 }

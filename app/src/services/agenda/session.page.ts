@@ -26,6 +26,7 @@ import {
 import { Clock } from '../../lib/clock';
 import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
+import { inFront } from '../../lib/resumed';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -72,6 +73,7 @@ export class SessionPage {
   protected readonly descriptions = this.agenda.descriptions();
   private readonly time = inject(Clock).time;
   private readonly visible = signal(true);
+  private readonly inFront = inFront();
   /** Kept from before this screen marked the session as seen, so that what changed stays readable. */
   private readonly seenBefore = signal<string | undefined>(undefined);
 
@@ -92,7 +94,7 @@ export class SessionPage {
   constructor() {
     effect(() => {
       const session = this.session();
-      if (!session || !this.visible() || !this.bookmarks.isChanged(session)) return;
+      if (!session || !this.visible() || !this.inFront() || !this.bookmarks.isChanged(session)) return;
       untracked(() => {
         this.seenBefore.update((seen) => seen ?? this.bookmarks.seenVersion(session.id));
         this.bookmarks.markSeen(session);

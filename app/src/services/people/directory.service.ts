@@ -1,10 +1,15 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
 import type { DirectoryFilter, PersonCard } from '@core/types/api/people';
+import { MINUTE } from '@core/types/limits';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import { Api } from '../../lib/api';
 import { pagedList, settled } from '../../lib/paged-list';
 import { Blocks } from './blocks.service';
 import { Connections } from './connections.service';
+
+const FEW_PEOPLE = 3 * PEOPLE_LIMITS.page;
+/** A list of more takes many requests, so it is not fetched again after each look at a profile. */
+const LONG_LIST_PAUSE = MINUTE;
 
 /** One search of the directory, and the pages of it that have been scrolled to. */
 @Injectable()
@@ -12,6 +17,7 @@ export class Directory {
   private readonly api = inject(Api);
   private readonly blocked = inject(Blocks).ids;
   private readonly connections = inject(Connections);
+  private refreshedAt = performance.now();
 
   readonly text = signal('');
   readonly filter = signal<DirectoryFilter>('all');
@@ -38,9 +44,11 @@ export class Directory {
     return people && { people, q: untracked(this.q), filter: untracked(this.filter) };
   });
 
-  /** A list that was paged through stays as it is, so that Back keeps its place. */
   refresh(): void {
-    const shown = this.list.items();
-    if (shown && shown.length <= PEOPLE_LIMITS.page) void this.list.source.reload();
+    const shown = this.list.items()?.length;
+    const age = performance.now() - this.refreshedAt;
+    if (shown === undefined || (shown > FEW_PEOPLE && age < LONG_LIST_PAUSE)) return;
+    this.refreshedAt = performance.now();
+    void this.list.source.reload();
   }
 }

@@ -1,9 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
 import { CONTENT_LIMITS } from '@core/types/content-limits';
 import { Api } from '../../lib/api';
+import { changesOf } from '../../lib/changes-of';
 import { Connectivity } from '../../lib/connectivity';
-import { Dialogs } from '../../lib/ui/dialogs';
+import { pagedList } from '../../lib/paged-list';
 import { PostRowComponent } from './post-row.component';
 import { Updates } from './updates.service';
 
@@ -20,7 +21,7 @@ const PAGE = CONTENT_LIMITS.savedAnnouncements;
     }
     @if (mayHaveMore()) {
       <div class="pad">
-        <button type="button" class="btn block" [disabled]="!online()" (click)="loadPage()">
+        <button type="button" class="btn block" [disabled]="!online()" (click)="list.loadMore()">
           Show older updates
         </button>
       </div>
@@ -31,23 +32,23 @@ export class OlderPostsComponent {
   readonly path = input('post');
 
   private readonly api = inject(Api);
-  private readonly dialogs = inject(Dialogs);
   private readonly feed = inject(Updates).feed;
-  /** Any change to the feed shifts the pages, so they start again. */
-  private readonly pages = linkedSignal<Announcement[], Announcement[][]>({
-    source: this.feed,
-    computation: () => [],
-  });
 
   protected readonly online = inject(Connectivity).online;
-  protected readonly older = computed(() => this.pages().flat());
-  protected readonly mayHaveMore = computed(() => (this.pages().at(-1) ?? this.feed()).length === PAGE);
+  /** Its first page is empty and stands for the saved ones, so that nothing is fetched unasked. */
+  protected readonly list = pagedList<Announcement, number>(async (offset) => {
+    if (offset === undefined) return { items: [], next: PAGE };
+    const items = await this.api.call('GET /announcements', { query: { offset } });
+    return { items, next: items.length === PAGE ? offset + PAGE : null };
+  });
+  protected readonly older = computed(() => {
+    const saved = new Set(this.feed().map(({ id }) => id));
+    return this.list.items()?.filter(({ id }) => !saved.has(id));
+  });
+  protected readonly mayHaveMore = computed(() => this.feed().length === PAGE && this.list.hasMore());
 
-  protected async loadPage(): Promise<void> {
-    const pages = this.pages();
-    await this.api.call('GET /announcements', { query: { offset: (pages.length + 1) * PAGE } }).then(
-      (page) => this.pages.update((current) => (current === pages ? [...pages, page] : current)),
-      (error: unknown) => this.dialogs.failure(error),
-    );
+  constructor() {
+    // A change to the saved ones shifts the pages behind them.
+    changesOf(this.feed).subscribe(() => void this.list.source.reload());
   }
 }

@@ -3,6 +3,7 @@ import { megaphoneOutline } from 'ionicons/icons';
 import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
 import { Navigation } from '../../lib/navigation';
+import { inFront } from '../../lib/resumed';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -50,6 +51,7 @@ import { Updates } from './updates.service';
 export class UpdatesPage {
   private readonly navigation = inject(Navigation);
   private readonly inView = computed(() => this.navigation.tab() === 'updates');
+  private readonly inFront = inFront();
   /** What had been read when this visit began, so that "New" marks last for the visit. */
   private readonly readBefore = signal<string | undefined>(undefined);
 
@@ -63,7 +65,7 @@ export class UpdatesPage {
       if (!this.inView()) return this.readBefore.set(undefined);
       const readUntil = this.updates.readUntil();
       this.readBefore.update((before) => before ?? readUntil);
-      this.updates.markAllRead();
+      if (this.inFront()) this.updates.markAllRead();
     });
   }
 

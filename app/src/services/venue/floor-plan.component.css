@@ -20,6 +20,7 @@ img {
 .pin {
   --plate: var(--console);
   position: absolute;
+  left: calc(var(--x) * 100%);
   display: grid;
   place-items: center;
   width: var(--target);
@@ -46,7 +47,12 @@ img {
   color: #fff;
   font-size: 13px;
   font-weight: 600;
-  translate: -50%;
+  line-height: 18px;
+  translate: calc(var(--x) * -100%);
+}
+.pin .below {
+  top: 34px;
+  bottom: auto;
 }
 .pin.live::before {
   background: var(--tally);

@@ -1,18 +1,25 @@
 import {
+  afterNextRender,
+  afterRenderEffect,
   ChangeDetectionStrategy,
   Component,
   computed,
+  DestroyRef,
   effect,
   type ElementRef,
+  inject,
   input,
   output,
+  signal,
   viewChild,
+  viewChildren,
 } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { ZoomViewComponent } from '../../lib/ui/zoom-view.component';
 import { ARROWS } from '../../utils/arrow-keys';
+import { placeLabels } from '../../utils/pin-labels';
 
 /** A place on a plan, as fractions of its width and height. */
 export interface Spot {
@@ -20,8 +27,6 @@ export interface Spot {
   y: number;
 }
 
-/** With more pins than this, only the chosen one shows its name. */
-const NAMED_PINS = 12;
 const KEY_STEP = { plain: 0.01, shifted: 0.1 };
 
 /** A floor's plan, zoomable, with a pin for each of its rooms. */
@@ -30,17 +35,18 @@ const KEY_STEP = { plain: 0.01, shifted: 0.1 };
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [ImageDirective, ZoomViewComponent],
   template: `
-    <app-zoom-view [label]="'Plan of ' + floor().name" (tapped)="tap($event)">
+    <app-zoom-view [label]="'Plan of ' + floor().name" [subject]="chosenPin()" (tapped)="tap($event)">
       <div #plan class="plan" [class.placing]="placing()" [style.--ratio]="floor().aspectRatio ?? 1">
         @if (floor().imageUrl; as imageUrl) {
           <img draggable="false" [alt]="floor().name" [appSrc]="imageUrl" />
         }
         @for (room of pins(); track room.id) {
           <button
+            #pin
             type="button"
             class="pin"
             [class.live]="liveRoomIds().has(room.id)"
-            [style.left.%]="room.x * 100"
+            [style.--x]="room.x"
             [style.top.%]="room.y * 100"
             [attr.data-landing]="placing() && room.id === chosenId() ? '' : null"
             [attr.aria-label]="room.name"
@@ -48,8 +54,8 @@ const KEY_STEP = { plain: 0.01, shifted: 0.1 };
             (click)="chosen.emit(room.id)"
             (keydown)="nudge(room, $event)"
           >
-            @if (named() || room.id === chosenId()) {
-              <span class="truncate">{{ room.name }}</span>
+            @if (labels().get(room.id); as side) {
+              <span class="truncate" [class]="side">{{ room.name }}</span>
             }
           </button>
         }
@@ -72,6 +78,8 @@ export class FloorPlanComponent {
   readonly view = viewChild(ZoomViewComponent);
 
   private readonly plan = viewChild.required<ElementRef<HTMLElement>>('plan');
+  private readonly pinButtons = viewChildren<ElementRef<HTMLElement>>('pin');
+  private readonly size = signal({ width: 0, height: 0 });
   private readonly floorId = computed(() => this.floor().id);
 
   protected readonly pins = computed(() =>
@@ -79,13 +87,26 @@ export class FloorPlanComponent {
       (room): room is Room & Spot => room.floorId === this.floorId() && room.x !== null && room.y !== null,
     ),
   );
-  protected readonly named = computed(() => this.pins().length <= NAMED_PINS);
+  protected readonly chosenPin = computed(
+    () => this.pinButtons()[this.pins().findIndex(({ id }) => id === this.chosenId())]?.nativeElement,
+  );
+  protected readonly labels = computed(() => {
+    const scale = this.view()?.scale() ?? 1;
+    const isChosen = ({ id }: Room): number => Number(id === this.chosenId());
+    const chosenFirst = [...this.pins()].sort((a, b) => isChosen(b) - isChosen(a));
+    return placeLabels(chosenFirst, { width: this.size().width * scale, height: this.size().height * scale });
+  });
 
   constructor() {
     effect(() => {
       this.floorId();
       this.view()?.reset();
     });
+    afterRenderEffect(() => this.view()?.reveal());
+
+    const resized = new ResizeObserver(([entry]) => entry && this.size.set(entry.contentRect));
+    afterNextRender(() => resized.observe(this.plan().nativeElement));
+    inject(DestroyRef).onDestroy(() => resized.disconnect());
   }
 
   protected tap({ clientX, clientY, target }: MouseEvent): void {

@@ -1,6 +1,7 @@
 import { MINUTE } from '@core/types/limits';
 import { repeat, type Feature } from '../../lib/context';
 import { dropSpentCounters } from '../../lib/db/rate-counters';
+import { embedImage } from '../images/embedded-image.service';
 import { changeProfile, getMe, replacePhoto } from './profile.service';
 import { signOut } from './sessions.service';
 import { requestSignInMail, sendSignInMail, signInMailJob, verifySignIn } from './sign-in.service';
@@ -30,6 +31,7 @@ export const account: Feature = {
   },
   async exportPerson(ctx, userId) {
     // The alias is a credential, and the file may be passed on.
-    return { profile: { ...(await getMe(ctx.db, userId)), pushAlias: undefined } };
+    const { pushAlias, ...profile } = await getMe(ctx.db, userId);
+    return { profile: { ...profile, photo: await embedImage(ctx.db, profile.photoUrl) } };
   },
 };

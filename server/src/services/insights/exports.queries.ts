@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../types/database';
+import { REVIEWER_DOMAIN } from '../../utils/desk-text';
 
 interface OfSession {
   session: string;
@@ -27,21 +28,26 @@ export interface QuestionLine extends OfSession {
 
 const OF_SESSION = ['sessions.title as session', 'sessions.start'] as const;
 
-/** What people wrote in their profile wins over what the list said. */
+/** Once a profile is set up it wins over the list, also where its owner left a field empty. */
+const ownOrListed = (column: 'title' | 'organisation'): RawBuilder<string | null> =>
+  sql`case when users."profileComplete" = 1 then ${sql.ref(`users.${column}`)}
+    else ${sql.ref(`participants.${column}`)} end`;
+
 export function selectParticipantLines(db: Db): Promise<ParticipantLine[]> {
   return db
     .selectFrom('participants')
     .leftJoin('users', 'users.email', 'participants.email')
     .leftJoin('suspensions', 'suspensions.email', 'participants.email')
-    .select(({ fn }) => [
+    .select([
       'participants.email',
       'role',
       sql<string | null>`coalesce(nullif(users."displayName", ''), participants.name)`.as('name'),
-      fn.coalesce('users.title', 'participants.title').as('title'),
-      fn.coalesce('users.organisation', 'participants.organisation').as('organisation'),
+      ownOrListed('title').as('title'),
+      ownOrListed('organisation').as('organisation'),
       'users.createdAt as signedInAt',
       'suspensions.createdAt as suspendedAt',
     ])
+    .where('participants.email', 'not like', `%${REVIEWER_DOMAIN}`)
     .orderBy('participants.email')
     .execute();
 }

@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { compareText } from '@core/utils/compare-text';
 import type { Db, Tables } from '../../types/database';
+import { REVIEWER_DOMAIN } from '../../utils/desk-text';
 import { QUARTER } from '../../utils/sign-in-series';
 
 interface SessionCount {
@@ -9,6 +10,7 @@ interface SessionCount {
 }
 
 const count = sql<number>`count(*)`.as('count');
+const NO_REVIEWER = sql<SqlBool>`email not like ${`%${REVIEWER_DOMAIN}`}`;
 const RANKED = 8;
 const PROBLEMS = 10;
 
@@ -27,9 +29,9 @@ export async function selectTotals(
   db: Db,
 ): Promise<Record<'registered' | 'signedIn' | 'withProfile' | 'polls' | 'messages' | 'connections', number>> {
   return {
-    registered: await countRows(db, 'participants'),
-    signedIn: await countRows(db, 'users'),
-    withProfile: await countRows(db, 'users', sql`"profileComplete" = 1`),
+    registered: await countRows(db, 'participants', NO_REVIEWER),
+    signedIn: await countRows(db, 'users', NO_REVIEWER),
+    withProfile: await countRows(db, 'users', sql`"profileComplete" = 1 and ${NO_REVIEWER}`),
     polls: await countRows(db, 'polls', sql`state <> 'draft'`),
     messages: await countRows(db, 'chatMessages', sql`state <> 'deleted'`),
     connections: await countRows(db, 'connections', sql`state = 'accepted'`),
@@ -40,6 +42,7 @@ export function selectSignInQuarters(db: Db): Promise<{ quarter: number; count: 
   return db
     .selectFrom('users')
     .select([sql<number>`"createdAt" / ${sql.lit(QUARTER)}`.as('quarter'), count])
+    .where(NO_REVIEWER)
     .groupBy('quarter')
     .execute();
 }
