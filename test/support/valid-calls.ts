@@ -34,7 +34,9 @@ const pollDraft = { question: 'Which?', options: [{ text: 'A' }, { text: 'B' }] 
 
 const person: Make = (scene) => scene.person();
 const session: Make = (scene) => scene.session();
-const room: Make = (scene) => scene.add('POST /rooms', { name: 'Hall' });
+let rooms = 0;
+const newRoom = () => ({ name: `Hall ${++rooms}` });
+const room: Make = (scene) => scene.add('POST /rooms', newRoom());
 const speaker: Make = (scene) => scene.add('POST /speakers', { name: 'Ada' });
 const floor: Make = (scene) => scene.add('POST /floors', { name: 'Ground' });
 const page: Make = (scene) => scene.add('POST /essentials', { title: 'Wi-Fi', body: 'Open' });
@@ -192,8 +194,11 @@ const organiser: Calls = {
   'POST /sessions': sending({ body: { title: 'Talk', type: 'talk', ...times } }),
   'PATCH /sessions/:id': on(session, { body: { title: 'Renamed' } }),
   'DELETE /sessions/:id': on(session),
-  'POST /rooms': sending({ body: { name: 'Hall' } }),
-  'PATCH /rooms/:id': on(room, { body: { name: 'Renamed' } }),
+  'POST /rooms': () => ({ body: newRoom() }),
+  'PATCH /rooms/:id': async (scene, caller) => ({
+    params: { id: (await room(scene, caller)).id },
+    body: newRoom(),
+  }),
   'DELETE /rooms/:id': on(room),
   'POST /speakers': sending({ body: { name: 'Ada' } }),
   'GET /speakers/:id/record': on(speaker),

@@ -6,6 +6,8 @@ export interface ErrorBody {
   retryAfter?: number;
   /** A message for each invalid field, by its path. */
   fields?: Record<string, string>;
+  /** With `edit_conflict`: what is stored in each field that someone else changed. */
+  current?: Record<string, unknown>;
 }
 
 /** Thrown by guards, services and file readers. The server answers with its status and body. */
@@ -14,7 +16,7 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly details: Pick<ErrorBody, 'retryAfter' | 'fields'> = {},
+    readonly details: Omit<ErrorBody, 'error' | 'message'> = {},
   ) {
     super(message);
   }

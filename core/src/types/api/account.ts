@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, imageUrl, instant, requiredText, role, secret } from '../fields';
 import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits';
@@ -81,7 +82,7 @@ export const accountApi = {
   'PATCH /me': {
     summary: 'Change my profile; a save with displayName completes set-up',
     access: 'user',
-    body: profilePatch,
+    body: profilePatch.extend(editBase),
     response: me,
   },
   'PUT /me/photo': {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { AGENDA_LIMITS, SESSION_TYPES } from '../agenda-limits';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
@@ -116,7 +117,7 @@ const roomPatch = z
   .partial();
 export const roomInput = roomPatch.required({ name: true });
 
-const speakerPatch = z
+export const speakerPatch = z
   .object({
     name: requiredText(TEXT_LIMITS.name),
     title: clearableText(TEXT_LIMITS.jobTitle),
@@ -145,7 +146,7 @@ export const agendaApi = {
   'PATCH /sessions/:id': {
     summary: 'Change, cancel or restore a session',
     access: 'organiser',
-    body: sessionPatch,
+    body: sessionPatch.extend(editBase),
     response: session,
   },
   'DELETE /sessions/:id': { summary: 'Delete a session, and tell its bookmarkers', access: 'organiser' },
@@ -161,7 +162,7 @@ export const agendaApi = {
   'PATCH /rooms/:id': {
     summary: 'Rename a room, or place it on a floor',
     access: 'organiser',
-    body: roomPatch,
+    body: roomPatch.extend(editBase),
     response: room,
   },
   'DELETE /rooms/:id': { summary: 'Delete a room that no session uses', access: 'organiser' },
@@ -192,7 +193,7 @@ export const agendaApi = {
   'PATCH /speakers/:id': {
     summary: "Change a speaker, or link them to a participant's address",
     access: 'organiser',
-    body: speakerPatch,
+    body: speakerPatch.extend(editBase),
     response: speakerRecord,
   },
   'DELETE /speakers/:id': {

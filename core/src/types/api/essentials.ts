@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { ordering, position, requiredText, text } from '../fields';
 import { TEXT_LIMITS } from '../limits';
@@ -36,7 +37,7 @@ export const essentialsApi = {
   'PATCH /essentials/:id': {
     summary: 'Change a page',
     access: 'organiser',
-    body: essentialInput.partial(),
+    body: essentialInput.partial().extend(editBase),
     response: essentialPage,
   },
   'DELETE /essentials/:id': { summary: 'Delete a page', access: 'organiser' },

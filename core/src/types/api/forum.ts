@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, date, email, imageUrl, requiredText, secret } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
@@ -85,7 +86,12 @@ export const forumApi = {
     status: 201,
   },
   'GET /forum': { summary: 'The forum', access: 'user', response: forum },
-  'PATCH /forum': { summary: 'Change the forum', access: 'organiser', body: forumPatch, response: forum },
+  'PATCH /forum': {
+    summary: 'Change the forum',
+    access: 'organiser',
+    body: forumPatch.extend(editBase),
+    response: forum,
+  },
   'PUT /forum/logo': {
     summary: 'Replace the logo',
     access: 'organiser',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, instant, role, ROLES, text } from '../fields';
 import { TEXT_LIMITS } from '../limits';
@@ -61,7 +62,7 @@ export const helpDeskApi = {
   'PATCH /desk/people/:id': {
     summary: "Change a person's address, role or door duty",
     access: 'organiser',
-    body: deskPatch,
+    body: deskPatch.extend(editBase),
     response: deskPerson,
   },
   'POST /desk/people/:id/sign-in': {

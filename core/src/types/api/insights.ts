@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
 import { TEXT_LIMITS } from '../limits';
@@ -65,7 +66,7 @@ export const insightsApi = {
   'PUT /sessions/:id/rating': {
     summary: 'Rate a session that has ended, or change my rating',
     access: 'user',
-    body: ratingInput,
+    body: ratingInput.extend(editBase),
     response: rating,
   },
   'DELETE /sessions/:id/rating': { summary: 'Withdraw my rating', access: 'user' },

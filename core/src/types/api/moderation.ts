@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { ClientEvents, Endpoints } from '../endpoint';
 import { email, id, instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
@@ -94,7 +95,7 @@ export const moderationApi = {
   'PUT /moderation/words': {
     summary: 'Replace the words that hold a message for review',
     access: 'organiser',
-    body: heldWords,
+    body: heldWords.extend(editBase),
     response: heldWords,
   },
   'GET /moderators': {

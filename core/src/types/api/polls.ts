@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
@@ -71,7 +72,7 @@ export const pollsApi = {
   'PATCH /polls/:id': {
     summary: 'Change a draft; 409 `poll_frozen` once it has been opened',
     access: 'moderator',
-    body: pollDraft.partial(),
+    body: pollDraft.partial().extend(editBase),
     response: poll,
   },
   'DELETE /polls/:id': { summary: 'Delete a poll and its votes', access: 'moderator' },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { CONTENT_LIMITS } from '../content-limits';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
@@ -59,7 +60,7 @@ export const updatesApi = {
   'PATCH /announcements/:id': {
     summary: 'Change an announcement; it is pushed once at most',
     access: 'organiser',
-    body: announcementPatch,
+    body: announcementPatch.extend(editBase),
     response: announcement,
   },
   'DELETE /announcements/:id': { summary: 'Delete an announcement', access: 'organiser' },

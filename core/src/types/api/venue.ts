@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { imageUrl, ordering, position, requiredText } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
@@ -30,7 +31,7 @@ export const venueApi = {
   'PATCH /floors/:id': {
     summary: 'Change a floor',
     access: 'organiser',
-    body: floorInput.partial(),
+    body: floorInput.partial().extend(editBase),
     response: floor,
   },
   'PUT /floors/:id/image': {

@@ -10,6 +10,7 @@ const refusal = z.object({
   error: z.string(),
   message: z.string(),
   retryAfter: z.number().optional(),
+  current: z.record(z.string(), z.unknown()).optional(),
   fields: z.record(z.string(), z.string()).optional(),
 });
 const bytes = z.string().meta({ format: 'binary' });

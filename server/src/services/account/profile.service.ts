@@ -1,8 +1,11 @@
 import type { Me, ProfilePatch } from '@core/types/api/account';
+import type { Edit } from '@core/types/edit-base';
 import { tooSoon } from '@core/types/errors';
 import { HOUR } from '@core/types/limits';
 import { notSignedIn } from '../../guards/access';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
+import { lockRow } from '../../lib/db/lock-row';
 import { count, type Rate } from '../../lib/db/rate-counters';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
@@ -28,9 +31,11 @@ async function publishProfile(ctx: Context, tx: Tx, { id, email }: Actor): Promi
 export function changeProfile(
   ctx: Context,
   actor: Actor,
-  { conductAccepted, ...patch }: ProfilePatch,
+  { base, conductAccepted, ...patch }: Edit<ProfilePatch>,
 ): Promise<Me> {
   return ctx.write(async (tx) => {
+    await lockRow(tx, 'users', actor.id);
+    requireUnchanged(await getMe(tx, actor.id), patch, base);
     await updateUser(tx, actor.id, {
       ...patch,
       directoryVisible: toBit(patch.directoryVisible),

@@ -1,4 +1,7 @@
+import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
+import { requireOwnRoomName } from '../../guards/room-name';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
 import type { NamedChanges, StoredRoom } from '../../types/agenda';
@@ -31,11 +34,19 @@ export async function changeRooms(
   await recordChanges(ctx, tx, 'rooms', idsOf(rooms));
 }
 
-function saveRoom(ctx: Context, id: string, changes: NamedChanges<StoredRoom>): Promise<StoredRoom> {
-  return ctx.write(async (tx) => {
-    await changeRooms(ctx, tx, changes);
-    return (await selectRooms(tx, [id]))[0] as StoredRoom;
-  });
+/** A change by hand. A name is checked only when it is new, so rooms that share one can still be placed. */
+async function saveRoom(
+  ctx: Context,
+  tx: Tx,
+  id: string,
+  changes: NamedChanges<StoredRoom>,
+): Promise<StoredRoom> {
+  await lockAgenda(tx);
+  const before = await selectRooms(tx, null);
+  await changeRooms(ctx, tx, changes);
+  const room = (await selectRooms(tx, [id]))[0] as StoredRoom;
+  requireOwnRoomName(room, before);
+  return room;
 }
 
 export function createRoom(
@@ -43,11 +54,22 @@ export function createRoom(
   id: string,
   room: Partial<StoredRoom> & { name: string },
 ): Promise<StoredRoom> {
-  return saveRoom(ctx, id, { create: [{ ...room, id }] });
+  return ctx.write((tx) => saveRoom(ctx, tx, id, { create: [{ ...room, id }] }));
 }
 
-export const editRoom = (ctx: Context, id: string, patch: Partial<StoredRoom>): Promise<StoredRoom> =>
-  saveRoom(ctx, id, { patch: [{ ...patch, id }] });
+export function editRoom(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<Partial<StoredRoom>>,
+): Promise<StoredRoom> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const [room] = await selectRooms(tx, [id]);
+    if (!room) throw notFound('room');
+    requireUnchanged(room, patch, base);
+    return saveRoom(ctx, tx, id, { patch: [{ ...patch, id }] });
+  });
+}
 
 export function deleteRoom(ctx: Context, id: string): Promise<void> {
   return ctx.write(async (tx) => {

@@ -1,6 +1,8 @@
 import type { Session, SessionPatch } from '@core/types/api/agenda';
+import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
 import { sessionStatusAt } from '@core/utils/session-status';
+import { requireUnchanged } from '../../guards/unchanged';
 import { perContext, type Context } from '../../lib/context';
 import { JsonAnswer } from '../../lib/http/answers';
 import { SharedReads } from '../../lib/shared-reads';
@@ -10,7 +12,7 @@ import type { Db } from '../../types/database';
 import { toSessionRow } from '../../utils/session-versions';
 import { recordAction } from '../audit/audit.service';
 import { revisionOf } from '../sync/changes.service';
-import { seesAgenda } from './agenda-access.service';
+import { lockAgenda, seesAgenda } from './agenda-access.service';
 import { countBookmarkers } from './bookmarks.queries';
 import { changeSessions } from './session-changes.service';
 import { selectListedSessions, selectSessions } from './sessions.queries';
@@ -81,8 +83,14 @@ export function createSession(
   });
 }
 
-export function editSession(ctx: Context, id: string, patch: SessionPatch): Promise<Session> {
+export function editSession(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<SessionPatch>,
+): Promise<Session> {
   return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    requireUnchanged(await describe(ctx, tx, id), patch, base);
     await changeSessions(ctx, tx, { patch: [{ ...toValues(patch), id }] });
     return describe(ctx, tx, id);
   });

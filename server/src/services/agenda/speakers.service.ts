@@ -1,5 +1,7 @@
 import type { Speaker, SpeakerRecord } from '@core/types/api/agenda';
+import type { Edit } from '@core/types/edit-base';
 import { invalid, notFound } from '@core/types/errors';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
 import type { Actor } from '../../types/actor';
@@ -104,8 +106,14 @@ export function createSpeaker(
   });
 }
 
-export function editSpeaker(ctx: Context, id: string, patch: Partial<StoredSpeaker>): Promise<SpeakerRecord> {
+export function editSpeaker(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<Partial<StoredSpeaker>>,
+): Promise<SpeakerRecord> {
   return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    requireUnchanged(await getSpeakerRecord(tx, id), patch, base);
     await changeSpeakers(ctx, tx, { patch: [{ ...patch, id }] });
     return getSpeakerRecord(tx, id);
   });

@@ -1,4 +1,6 @@
+import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
+import { requireUnchanged } from '../../guards/unchanged';
 import { topic } from '../../lib/bus';
 import { perContext, type Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
@@ -29,10 +31,15 @@ const matchers = perContext((ctx) => {
 export const heldWordMatcher = (ctx: Context): Promise<(text: string) => boolean> =>
   matchers(ctx).get('list');
 
-export async function setHeldWords(ctx: Context, actor: Actor, entries: string[]): Promise<string[]> {
-  const words = [...new Set(entries)];
+export async function setHeldWords(
+  ctx: Context,
+  actor: Actor,
+  edit: Edit<{ words: string[] }>,
+): Promise<string[]> {
+  const words = [...new Set(edit.words)];
   await ctx.write(async (tx) => {
     await takeLock(tx, 'held-words');
+    requireUnchanged({ words: await selectHeldWords(tx) }, { words }, edit.base);
     await replaceHeldWords(tx, words);
     await recordAction(ctx, tx, actor, 'words.changed', 'Changed the words that hold a message for review.');
     await ctx.bus.publish(tx, wordsChanged, null);

@@ -29,7 +29,7 @@ export const chat: Feature = {
     'DELETE /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, false),
     'GET /moderation/words': async (ctx) => ({ words: await listHeldWords(ctx.db) }),
     'PUT /moderation/words': async (ctx, { actor, body }) => ({
-      words: await setHeldWords(ctx, actor, body.words),
+      words: await setHeldWords(ctx, actor, body),
     }),
   },
   socketEvents: { 'chat:send': (ctx, socket, message) => sendMessage(ctx, socket.data.actor, message) },

@@ -1,6 +1,8 @@
 import type { EssentialInput, EssentialPage } from '@core/types/api/essentials';
 import { CONTENT_LIMITS } from '@core/types/content-limits';
+import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { arrange, nextPlace } from '../../lib/db/arranged';
 import { newId } from '../../lib/ids';
@@ -17,8 +19,15 @@ export function addPage(ctx: Context, input: EssentialInput, id = newId()): Prom
   });
 }
 
-export function changePage(ctx: Context, id: string, patch: Partial<EssentialInput>): Promise<EssentialPage> {
+export function changePage(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<Partial<EssentialInput>>,
+): Promise<EssentialPage> {
   return ctx.write(async (tx) => {
+    // An empty update takes the row's lock.
+    const before = await updatePage(tx, id, {});
+    if (before) requireUnchanged(before, patch, base);
     const page = await updatePage(tx, id, patch);
     if (!page) throw notFound('page');
     await recordChanges(ctx, tx, 'essentials', [id]);

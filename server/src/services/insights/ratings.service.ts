@@ -1,17 +1,20 @@
 import { isRatable } from '@core/guards/ratable';
 import type { Rating, RatingInput } from '@core/types/api/insights';
+import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
+import { lockRow } from '../../lib/db/lock-row';
 import type { Actor } from '../../types/actor';
 import { seesAgenda } from '../agenda/agenda-access.service';
 import { readListedSessions } from '../agenda/sessions.service';
-import { upsertRatings } from './ratings.queries';
+import { selectRatings, upsertRatings } from './ratings.queries';
 
 export async function rateSession(
   ctx: Context,
   actor: Actor,
   sessionId: string,
-  { stars, comment = null }: RatingInput,
+  { base, stars, comment = null }: Edit<RatingInput>,
 ): Promise<Rating> {
   const [session] = (await seesAgenda(ctx, actor)) ? await readListedSessions(ctx.db, [sessionId]) : [];
   if (!session) throw notFound('session');
@@ -21,6 +24,12 @@ export async function rateSession(
       'A session can be rated once it has ended. Breaks and cancelled sessions cannot.',
     );
   }
-  await ctx.write((tx) => upsertRatings(tx, [{ sessionId, userId: actor.id, stars, comment }]));
+  await ctx.write(async (tx) => {
+    // There may be no rating to lock yet.
+    await lockRow(tx, 'users', actor.id);
+    const before = (await selectRatings(tx, 'userId', actor.id)).find((each) => each.sessionId === sessionId);
+    requireUnchanged(before ?? { stars: null, comment: null }, { stars, comment }, base);
+    await upsertRatings(tx, [{ sessionId, userId: actor.id, stars, comment }]);
+  });
   return { sessionId, stars, comment };
 }

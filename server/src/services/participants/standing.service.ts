@@ -1,7 +1,9 @@
 import type { DeskPatch, DeskPerson } from '@core/types/api/help-desk';
+import type { Edit } from '@core/types/edit-base';
 import { conflict } from '@core/types/errors';
 import type { Role } from '@core/types/fields';
 import { requireOrdinaryAddress } from '../../guards/desk-reach';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
@@ -98,9 +100,15 @@ async function changeDoorDuty(
   await tellOwner(ctx, tx, email, 'door duty', news);
 }
 
-export function editPerson(ctx: Context, actor: Actor, id: string, patch: DeskPatch): Promise<DeskPerson> {
+export function editPerson(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  { base, ...patch }: Edit<DeskPatch>,
+): Promise<DeskPerson> {
   return changePerson(ctx, id, async (tx, person) => {
     requireOrdinaryAddress(person.email);
+    requireUnchanged(person, patch, base);
     const { email = person.email, role = person.role, doorVolunteer = person.doorVolunteer } = patch;
     if (email !== person.email) await changeEmail(ctx, tx, actor, person, email);
     if (role !== person.role) await changeRole(ctx, tx, actor, { ...person, email }, role);

@@ -1,7 +1,9 @@
 import type { Poll, PollDraft } from '@core/types/api/polls';
+import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/live-limits';
 import { closed } from '../../guards/live-session';
+import { requireUnchanged } from '../../guards/unchanged';
 import { isRace } from '../../lib/as-refusal';
 import type { Context } from '../../lib/context';
 import { newId } from '../../lib/ids';
@@ -56,10 +58,11 @@ export async function editPoll(
   ctx: Context,
   actor: Actor,
   id: string,
-  patch: Partial<PollDraft>,
+  { base, ...patch }: Edit<Partial<PollDraft>>,
 ): Promise<Poll> {
-  await changePoll(ctx, actor, id, (tx, { state }) => {
+  await changePoll(ctx, actor, id, (tx, { state, question, options }) => {
     if (state !== 'draft') throw conflict('poll_frozen', 'A poll cannot be changed once it has been opened.');
+    requireUnchanged({ question, options: JSON.parse(options) as unknown }, patch, base);
     return lockPoll(tx, id, {
       question: patch.question,
       options: patch.options && storedOptions(patch.options),

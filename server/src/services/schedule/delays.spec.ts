@@ -3,6 +3,8 @@ import { addSession, editSession, star } from '../../../../test/support/agenda';
 import { addTalk, agree, listMeetingPoints, MEETING_FORUM } from '../../../../test/support/meetings';
 import { ownForum, useForum } from '../../../../test/support/use-forum';
 
+let halls = 0;
+
 describe('Running late', () => {
   const forum = useForum({ push: true, now: '2027-05-04T08:10:00Z' });
   const delay = (body: object, dryRun = false) =>
@@ -18,7 +20,7 @@ describe('Running late', () => {
   });
 
   async function roomWithDay(fields = {}) {
-    const { id: roomId } = await forum.organiser.call('POST /rooms', { body: { name: 'Hall' } });
+    const { id: roomId } = await forum.organiser.call('POST /rooms', { body: { name: `Hall ${++halls}` } });
     const add = (title: string, more: object) => addSession(forum, title, { roomId, ...more });
     await add('Earlier', at('07:00', '07:45'));
     const late = await add('Late', at('08:00', '08:45'));

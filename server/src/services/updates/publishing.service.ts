@@ -1,7 +1,9 @@
 import type { Announcement, AnnouncementInput, AnnouncementPatch } from '@core/types/api/updates';
 import { CONTENT_LIMITS } from '@core/types/content-limits';
+import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { appLinks } from '@core/utils/app-links';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
 import { hashSecret, newId } from '../../lib/ids';
@@ -118,10 +120,12 @@ export async function createAnnouncement(
 export function changeAnnouncement(
   ctx: Context,
   id: string,
-  { pinned, pushed, publishedAt, ...texts }: AnnouncementPatch,
+  { base, ...patch }: Edit<AnnouncementPatch>,
 ): Promise<Announcement> {
+  const { pinned, pushed, publishedAt, ...texts } = patch;
   return inTurn(ctx, async (tx) => {
     const row = await existing(tx, id);
+    requireUnchanged(toAnnouncement(row), patch, base);
     if (!row.scheduled && (publishedAt ?? 0) > ctx.clock.now()) {
       throw conflict('already_published', 'This announcement is out already, so it cannot be scheduled.');
     }

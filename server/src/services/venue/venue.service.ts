@@ -1,6 +1,8 @@
 import type { Floor, FloorInput } from '@core/types/api/venue';
 import { CONTENT_LIMITS } from '@core/types/content-limits';
+import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
+import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { arrange, nextPlace } from '../../lib/db/arranged';
 import { newId } from '../../lib/ids';
@@ -35,8 +37,17 @@ export function addFloor(ctx: Context, { name, order }: FloorInput, id = newId()
   });
 }
 
-export function changeFloor(ctx: Context, id: string, patch: Partial<FloorInput>): Promise<Floor> {
-  return ctx.write(async (tx) => published(ctx, tx, await updateFloor(tx, id, patch)));
+export function changeFloor(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<Partial<FloorInput>>,
+): Promise<Floor> {
+  return ctx.write(async (tx) => {
+    // An empty update takes the row's lock.
+    const before = await updateFloor(tx, id, {});
+    if (before) requireUnchanged(before, patch, base);
+    return published(ctx, tx, await updateFloor(tx, id, patch));
+  });
 }
 
 export async function replacePlan(
