@@ -3,14 +3,12 @@ import type { Refusal } from '@core/types/errors';
 import { toWebp } from './lib/image-codec';
 import type { ImageOrder, ImageOutcome } from './types/image';
 
-const MOST_BYTES = 512 * 1024 * 1024;
-
 // An ordinary exit would wait for the decoder's threads.
 const die = (): void => void process.kill(process.pid, 'SIGKILL');
 
-setInterval(() => process.memoryUsage.rss() > MOST_BYTES && die(), 20);
 process.once('disconnect', die);
-process.once('message', ({ bytes, shape }: ImageOrder) => {
+process.once('message', ({ bytes, shape, megabytes }: ImageOrder) => {
+  setInterval(() => process.memoryUsage.rss() > megabytes * 1024 * 1024 && die(), 20);
   const answer = (outcome: ImageOutcome): unknown => process.send?.(outcome);
   toWebp(bytes, shape).then(
     (image) => answer({ image }),

@@ -40,8 +40,6 @@ export const SIZE_LIMITS = {
   participantJsonBytes: 64 * 1024,
   optionsBytes: 128 * 1024,
   jsonNesting: 32,
-  /** All the files that one node is receiving or working on. */
-  heldUploadBytes: 200 * MEGABYTE,
   socketMessageBytes: 16 * 1024,
   importBytes: 50 * MEGABYTE,
   imageBytes: 20 * MEGABYTE,

@@ -14,9 +14,16 @@ const PLAIN_RASTER = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const LIGHT_PIXELS = 13_000_000;
 const PATIENCE = { raster: 30 * SECOND, other: 10 * SECOND };
 
-// Decoding shares Node's four threads with compression and file reads.
-const lightTurn = pLimit(2);
-const heavyTurn = pLimit(1);
+/**
+ * Organisers' images never queue behind profile photos. A participant has one photo here at a time, so with
+ * two places nobody waits for one other person. Light work shares Node's four threads with compression.
+ */
+const QUEUES = {
+  organiser: { light: pLimit(1), heavy: pLimit(1), megabytes: 512 },
+  participant: { light: pLimit(2), heavy: pLimit(2), megabytes: 256 },
+};
+
+export type ImageSender = keyof typeof QUEUES;
 
 /** A drawing of a few kilobytes can take hours or gigabytes, and only a process can be stopped part-way. */
 function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage> {
@@ -40,10 +47,17 @@ function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage>
 }
 
 /** Re-encodes an upload as WebP: upright, within its size, with no metadata, and never as SVG. */
-export async function encodeImage(source: ImageSource, shape: ImageShape): Promise<EncodedImage> {
+export async function encodeImage(
+  source: ImageSource,
+  shape: ImageShape,
+  sender: ImageSender = 'organiser',
+): Promise<EncodedImage> {
   const { countPixels, toWebp } = await import('./image-codec');
   if (typeof source === 'string') return toWebp(Buffer.from(source), shape);
   const plain = PLAIN_RASTER.test(source.toString('latin1', 0, 12));
-  if (plain && (await countPixels(source)) <= LIGHT_PIXELS) return lightTurn(() => toWebp(source, shape));
-  return heavyTurn(() => encodeApart({ bytes: source, shape }, plain ? PATIENCE.raster : PATIENCE.other));
+  const { light, heavy, megabytes } = QUEUES[sender];
+  if (plain && (await countPixels(source)) <= LIGHT_PIXELS) return light(() => toWebp(source, shape));
+  return heavy(() =>
+    encodeApart({ bytes: source, shape, megabytes }, plain ? PATIENCE.raster : PATIENCE.other),
+  );
 }

@@ -17,6 +17,8 @@ export interface ImageShape {
 export interface ImageOrder {
   bytes: Buffer;
   shape: ImageShape;
+  /** The most memory that the worker may take. */
+  megabytes: number;
 }
 
 export type ImageOutcome = { image: EncodedImage } | { status: number; refusal: ErrorBody };

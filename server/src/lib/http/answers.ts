@@ -7,46 +7,58 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 const WORTH_COMPRESSING = 1400;
 const LARGE = 1024 * 1024;
 
+/** What is sent after the headers. */
+export type Body = string | Buffer | Readable | undefined;
+
+/** Bytes are shared by all the connections that send them, where each would copy a string. */
+function serialise(value: unknown): string | Buffer {
+  if (Buffer.isBuffer(value)) return value;
+  const text = JSON.stringify(value);
+  return text.length < WORTH_COMPRESSING ? text : Buffer.from(text);
+}
+
 /**
  * JSON that is serialised, tagged and compressed once. A handler that keeps one answers a crowd cheaply;
  * it is then sent as it is, without the response schema dropping what that does not name.
  */
 export class JsonAnswer {
-  readonly text: string;
+  readonly json: string | Buffer;
   private tag: string | undefined;
   private readonly encoded: Partial<Record<string, Promise<Buffer>>> = {};
 
   constructor(
+    /** A Buffer is taken as JSON that is already serialised. */
     value: unknown,
     /** Worth a slower, tighter compression. */
     private readonly shared = true,
   ) {
-    this.text = JSON.stringify(value);
+    this.json = serialise(value);
   }
 
-  async send(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+  /** Sets the reply's headers, and gives the body to send. */
+  async bodyFor(request: FastifyRequest, reply: FastifyReply): Promise<Body> {
     if (request.method === 'GET') {
-      this.tag ??= `W/"${hash('sha1', this.text, 'base64url')}"`;
+      this.tag ??= `W/"${hash('sha1', this.json, 'base64url')}"`;
       reply.header('etag', this.tag);
-      if (request.headers['if-none-match'] === this.tag) return reply.code(304).send();
+      if (request.headers['if-none-match'] === this.tag) return void reply.code(304);
     }
     reply.type('application/json; charset=utf-8');
-    const accepted = this.text.length < WORTH_COMPRESSING ? '' : String(request.headers['accept-encoding']);
+    const accepted = this.json.length < WORTH_COMPRESSING ? '' : String(request.headers['accept-encoding']);
     const encoding = ['br', 'gzip'].find((name) => accepted.includes(name));
-    if (!encoding) return reply.send(this.text);
-    return reply
-      .header('content-encoding', encoding)
-      .send(await (this.encoded[encoding] ??= this.encode(encoding)));
+    if (!encoding) return this.json;
+    const encoded = await (this.encoded[encoding] ??= this.encode(encoding));
+    reply.header('content-encoding', encoding);
+    return encoded;
   }
 
   private encode(encoding: string): Promise<Buffer> {
-    if (encoding === 'gzip') return promisify(gzip)(this.text);
-    const quality = this.shared && this.text.length < LARGE ? 9 : 4;
+    if (encoding === 'gzip') return promisify(gzip)(this.json);
+    const quality = this.shared && this.json.length < LARGE ? 9 : 4;
     const params = {
       [constants.BROTLI_PARAM_QUALITY]: quality,
-      [constants.BROTLI_PARAM_SIZE_HINT]: this.text.length,
+      [constants.BROTLI_PARAM_SIZE_HINT]: this.json.length,
     };
-    return promisify(brotliCompress)(this.text, { params });
+    return promisify(brotliCompress)(this.json, { params });
   }
 }
 
@@ -59,13 +71,15 @@ export interface FileAnswer {
   immutable?: boolean;
 }
 
-export function sendFile(
+/** Sets the reply's headers, and gives the body to send. */
+export function fileBody(
   reply: FastifyReply,
   type: string,
   { content, fileName, immutable }: FileAnswer,
-): FastifyReply {
+): Body {
   if (immutable) reply.header('cache-control', 'private, max-age=31536000, immutable');
   if (fileName)
     reply.header('content-disposition', `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`);
-  return reply.type(type.startsWith('text/') ? `${type}; charset=utf-8` : type).send(content);
+  reply.type(type.startsWith('text/') ? `${type}; charset=utf-8` : type);
+  return content;
 }

@@ -5,6 +5,7 @@ import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits';
 import { asRefusal } from '../as-refusal';
 import type { Context } from '../context';
 import { NATIVE_ORIGINS } from '../realtime';
+import { answerPipelinedInTurn } from './pipelining';
 import { securityHeaders } from './security-headers';
 import { logRequests } from './watch-requests';
 
@@ -30,6 +31,7 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     frameworkErrors: refuse,
   });
   http.setErrorHandler(refuse);
+  answerPipelinedInTurn(http);
   logRequests(http, log);
 
   // Many clients name JSON on a request with no body.

@@ -1,14 +1,19 @@
+import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { contract } from '@core/types/contract';
 import type { Endpoint, Method } from '@core/types/endpoint';
 import { notFound } from '@core/types/errors';
 import { SIZE_LIMITS } from '@core/types/limits';
 import type { Actor } from '../../types/actor';
+import type { MemoryKind } from '../../types/shares';
 import { parseInput } from '../../utils/parse-input';
 import type { Context } from '../context';
-import { JsonAnswer, sendFile, type FileAnswer } from './answers';
-import { readUpload } from './read-upload';
-import { UploadRoom, type Hold } from './upload-room';
+import type { Claim } from '../memory-shares';
+import { fileBody, JsonAnswer, type Body, type FileAnswer } from './answers';
+import { withUpload, type ReceivedUpload } from './read-upload';
+
+/** A smaller body or answer fits in the system's own buffers. */
+const WORTH_COUNTING = 8 * 1024;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -21,6 +26,10 @@ export interface Gate {
   admit(method: Method, endpoint: Endpoint, token: string | undefined): Promise<Actor | null>;
   /** Checks the access of someone who was admitted, and gives them as they are now. */
   readmit(endpoint: Endpoint, actor: Actor): Promise<Actor>;
+  /** Runs a call within the caller's share of time. */
+  inTurn<T>(endpoint: Endpoint, actor: Actor, work: () => Promise<T>): Promise<T>;
+  /** Counts a transfer towards the caller's share of memory. */
+  claimMemory(actor: Actor, kind: MemoryKind, evict: () => void): Claim;
 }
 
 /** A class, since a getter in an object literal is built anew for each request. */
@@ -45,11 +54,15 @@ export const statusOf = ({ status, response, file }: Endpoint): number =>
 const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
   /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
-async function readCall(endpoint: Endpoint, request: FastifyRequest, gate: Gate, hold?: Hold): Promise<Call> {
+async function readCall(
+  endpoint: Endpoint,
+  request: FastifyRequest,
+  gate: Gate,
+  upload?: ReceivedUpload,
+): Promise<Call> {
   const params = request.params as Record<string, string>;
   if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
   const query = endpoint.query && parseInput(endpoint.query, { ...(request.query as object) });
-  const upload = endpoint.upload && hold && (await readUpload(request, endpoint.upload.maxBytes, hold));
   const body = endpoint.body && parseInput(endpoint.body, (upload ? upload.options : request.body) ?? {});
   // A body may take minutes to arrive, and the token may have ended meanwhile.
   const actor =
@@ -57,36 +70,73 @@ async function readCall(endpoint: Endpoint, request: FastifyRequest, gate: Gate,
   return Object.assign(new Call(request), { actor, params, query, body, file: upload?.file });
 }
 
-function answer(endpoint: Endpoint, result: unknown, request: FastifyRequest, reply: FastifyReply): unknown {
+async function bodyOf(
+  endpoint: Endpoint,
+  result: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<Body> {
   reply.code(statusOf(endpoint));
-  if (endpoint.file) return sendFile(reply, endpoint.file, result as FileAnswer);
-  if (!endpoint.response) return reply.send();
+  if (endpoint.file) return fileBody(reply, endpoint.file, result as FileAnswer);
+  if (!endpoint.response) return undefined;
   // Parsing drops any field that the contract does not name, so a wide query leaks nothing.
   const json = result instanceof JsonAnswer ? result : new JsonAnswer(endpoint.response.parse(result), false);
-  return json.send(request, reply);
+  return json.bodyFor(request, reply);
+}
+
+/** Counts bytes towards the caller's memory until the answer is sent. Eviction hangs up. */
+function holdUntilSent(
+  gate: Gate,
+  { actor, raw: { socket } }: FastifyRequest,
+  reply: FastifyReply,
+  bytes: number,
+): void {
+  if (!actor || bytes < WORTH_COUNTING || socket.destroyed) return;
+  const claim = gate.claimMemory(actor, 'transfers', () => socket.destroy());
+  reply.raw.once('close', claim.release);
+  claim.grow(bytes);
+}
+
+function declaredBytes({ headers }: FastifyRequest, bodyLimit: number): number {
+  if (headers['transfer-encoding']) return bodyLimit;
+  return Math.min(Number(headers['content-length'] ?? 0), bodyLimit);
 }
 
 /** Serves each feature's routes under `/api`, with the access and schemas that the contract declares. */
 export function mountEndpoints(ctx: Context, http: FastifyInstance, gate: Gate): void {
-  const uploads = new UploadRoom();
   http.decorateRequest('actor', null);
   for (const [key, handler] of ctx.features.flatMap(({ routes = {} }) => Object.entries<unknown>(routes))) {
     const endpoint = endpoints[key] as Endpoint;
     const [method, path] = splitKey(key);
+    const bodyLimit =
+      endpoint.access === 'organiser' ? SIZE_LIMITS.jsonBytes : SIZE_LIMITS.participantJsonBytes;
     http.route({
       method,
       url: `/api${path}`,
-      bodyLimit: endpoint.access === 'organiser' ? SIZE_LIMITS.jsonBytes : SIZE_LIMITS.participantJsonBytes,
+      bodyLimit,
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now());
         request.actor = await gate.admit(method, endpoint, tokenOf(request));
+        if (!endpoint.upload) holdUntilSent(gate, request, reply, declaredBytes(request, bodyLimit));
       },
       async handler(request, reply) {
-        const run = async (hold?: Hold): Promise<unknown> =>
-          (handler as Handler)(ctx, await readCall(endpoint, request, gate, hold));
-        const { upload } = endpoint;
-        const result = await (upload ? uploads.lend(request.actor?.id ?? '', upload.maxBytes, run) : run());
-        return answer(endpoint, result, request, reply);
+        const { actor } = request;
+        const serve = async (upload?: ReceivedUpload): Promise<Body> => {
+          const result = await (handler as Handler)(ctx, await readCall(endpoint, request, gate, upload));
+          return bodyOf(endpoint, result, request, reply);
+        };
+        const inTurn = (upload?: ReceivedUpload): Promise<Body> =>
+          actor ? gate.inTurn(endpoint, actor, () => serve(upload)) : serve(upload);
+        const body = await (endpoint.upload && actor
+          ? withUpload(
+              request,
+              endpoint.upload.maxBytes,
+              (evict) => gate.claimMemory(actor, 'uploads', evict),
+              inTurn,
+            )
+          : inTurn());
+        if (body && !(body instanceof Readable)) holdUntilSent(gate, request, reply, body.length);
+        return reply.send(body);
       },
     });
   }

@@ -1,35 +1,43 @@
+import { addAbortSignal, type Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
-import { invalid, Refusal, tooLarge } from '@core/types/errors';
-import { SIZE_LIMITS } from '@core/types/limits';
+import { invalid, Refusal, tooLarge, tooSoon } from '@core/types/errors';
+import { SECOND, SIZE_LIMITS } from '@core/types/limits';
 import type { Upload } from '../feature-shape';
-import type { Hold } from './upload-room';
+import type { Claim } from '../memory-shares';
 
 const NO_FILE = 'Send one file as multipart/form-data, in the field "file".';
+const FIELDS = 5;
 
-async function readFile(stream: AsyncIterable<Buffer>, hold: Hold): Promise<Buffer> {
+/** The multipart field `file`, and the JSON in the field `options`. */
+export interface ReceivedUpload {
+  file: Upload;
+  options: unknown;
+}
+
+async function readFile(stream: Readable, claim: Claim, evicted: AbortSignal): Promise<Buffer> {
   const pieces: Buffer[] = [];
-  for await (const piece of stream) {
-    hold(piece.length);
+  for await (const piece of addAbortSignal(evicted, stream) as AsyncIterable<Buffer>) {
+    claim.grow(piece.length);
     pieces.push(piece);
   }
   return Buffer.concat(pieces);
 }
 
-/** Reads the multipart field `file`, and the JSON in the field `options`. */
-export async function readUpload(
+async function readParts(
   request: FastifyRequest,
   maxBytes: number,
-  hold: Hold,
-): Promise<{ file: Upload; options: unknown }> {
+  claim: Claim,
+  evicted: AbortSignal,
+): Promise<ReceivedUpload> {
   const overLimit = tooLarge(`This file is larger than ${maxBytes / 1024 / 1024} MB.`);
   if (Number(request.headers['content-length']) > maxBytes + SIZE_LIMITS.jsonBytes) throw overLimit;
   let file: Upload | undefined;
   let options: unknown = {};
   try {
-    const limits = { fileSize: maxBytes, files: 1, fields: 5, fieldSize: SIZE_LIMITS.optionsBytes };
+    const limits = { fileSize: maxBytes, files: 1, fields: FIELDS, fieldSize: SIZE_LIMITS.optionsBytes };
     for await (const part of request.parts({ limits })) {
       if (part.type === 'file') {
-        const bytes = await readFile(part.file, hold);
+        const bytes = await readFile(part.file, claim, evicted);
         if (part.file.truncated) throw overLimit;
         if (part.fieldname === 'file')
           file = { name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(0, 200), bytes };
@@ -44,4 +52,30 @@ export async function readUpload(
   }
   if (!file) throw invalid(NO_FILE);
   return { file, options };
+}
+
+/**
+ * Reads an upload, and holds its memory until `work` ends. Bytes count as they arrive, so a slow phone
+ * keeps nobody out. An upload that is evicted before it is whole is refused.
+ */
+export async function withUpload<T>(
+  request: FastifyRequest,
+  maxBytes: number,
+  claimMemory: (evict: () => void) => Claim,
+  work: (upload: ReceivedUpload) => Promise<T>,
+): Promise<T> {
+  const eviction = new AbortController();
+  const evicted = new Promise<never>((_resolve, reject) => {
+    eviction.signal.onabort = () =>
+      reject(tooSoon('Many files are being sent just now. Try again in a moment.', 5 * SECOND));
+  });
+  const claim = claimMemory(() => eviction.abort());
+  try {
+    claim.grow(FIELDS * SIZE_LIMITS.optionsBytes);
+    const upload = await Promise.race([evicted, readParts(request, maxBytes, claim, eviction.signal)]);
+    claim.pin();
+    return await work(upload);
+  } finally {
+    claim.release();
+  }
 }

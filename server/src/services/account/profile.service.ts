@@ -53,7 +53,7 @@ export function changeProfile(
 export async function replacePhoto(ctx: Context, actor: Actor, bytes: Buffer | null): Promise<Me> {
   const wait = bytes && (await ctx.write((tx) => count(tx, `photos:${actor.id}`, PHOTOS, ctx.clock.now())));
   if (wait) throw tooSoon('That was many photos. Try again later.', wait);
-  const image = bytes && (await encodePortrait(bytes));
+  const image = bytes && (await encodePortrait(bytes, 'participant'));
   return ctx.write(async (tx) => {
     await deleteImage(tx, (await updateUser(tx, actor.id, {}))?.photoId ?? null);
     if (image) await updateUser(tx, actor.id, { photoId: await storeImage(tx, image) });

@@ -1,8 +1,10 @@
 import { needsToken, requireAccess } from '../../guards/access';
+import { workKindOf } from '../../guards/fair-share';
 import type { Context } from '../../lib/context';
 import type { Gate } from '../../lib/http/mount-endpoints';
 import { authenticate, reauthenticate } from '../account/authenticate.service';
 import { personLimits } from '../account/limits.service';
+import { claimMemory, inTurn } from '../account/shares.service';
 
 /** Lets requests in by their token, the contract's access and the caller's limits. */
 export const gateOf = (ctx: Context): Gate => ({
@@ -14,4 +16,6 @@ export const gateOf = (ctx: Context): Gate => ({
     return requireAccess(endpoint.access, actor);
   },
   readmit: async ({ access }, actor) => requireAccess(access, await reauthenticate(ctx, actor)),
+  inTurn: (endpoint, actor, work) => inTurn(ctx, actor, workKindOf(endpoint), work),
+  claimMemory: (actor, kind, evict) => claimMemory(ctx, actor, kind, evict),
 });

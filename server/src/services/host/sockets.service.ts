@@ -11,6 +11,7 @@ import { parseInput } from '../../utils/parse-input';
 import { actorCache, authenticate, hasExpired, reauthenticate } from '../account/authenticate.service';
 import { personLimits } from '../account/limits.service';
 import { usersChanged } from '../account/people-changes.service';
+import { inTurn } from '../account/shares.service';
 
 type Handler = (
   ctx: Context,
@@ -88,7 +89,7 @@ export function mountSockets(ctx: Context): void {
         // Refusing a stream of events one by one would still take the node's time.
         return void socket.conn.close();
       }
-      void dispatch(socket, name, args[0])
+      void inTurn(ctx, socket.data.actor, 'plain', () => dispatch(socket, name, args[0]))
         .catch((error: unknown) => asRefusal(error, ctx.log).body)
         .then(acknowledge);
     });

@@ -12,3 +12,7 @@ export async function deleteImageRow(tx: Tx, id: string): Promise<void> {
 export async function selectImageData(db: Db, id: string): Promise<Buffer | undefined> {
   return (await db.selectFrom('images').select('data').where('id', '=', id).executeTakeFirst())?.data;
 }
+
+export async function hasImage(db: Db, id: string): Promise<boolean> {
+  return (await db.selectFrom('images').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
+}

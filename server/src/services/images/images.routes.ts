@@ -4,7 +4,7 @@ import { readImage } from './images.service';
 export const images: Feature = {
   routes: {
     'GET /images/:id': async (ctx, { params }) => ({
-      content: await readImage(ctx.db, params.id),
+      content: await readImage(ctx, params.id),
       immutable: true,
     }),
   },

@@ -10,6 +10,7 @@ import { hashSecret, newSecret } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import { tokenExpiry } from '../../utils/token-expiry';
 import { personLimits } from '../account/limits.service';
+import { inTurn } from '../account/shares.service';
 import { seesAgenda } from '../agenda/agenda-access.service';
 import { getForum } from '../forum/forum.service';
 import { getPerson } from '../people/persons.service';
@@ -55,7 +56,7 @@ export async function followedCalendar(ctx: Context, secret: string): Promise<Fi
   const owner = await getPerson(ctx.db, feed.userId);
   if (ends <= ctx.clock.now() || owner.suspendedAt !== null) throw notFound('calendar');
   personLimits(ctx).requireRead(owner, { costly: true }, ctx.clock.now());
-  return myCalendar(ctx, owner);
+  return inTurn(ctx, owner, 'costly', () => myCalendar(ctx, owner));
 }
 
 export async function getFeed(ctx: Context, userId: string): Promise<CalendarFeed> {

@@ -31,7 +31,7 @@ async function icon(ctx: Context, name: keyof typeof ICONS): Promise<Buffer> {
   if (kept?.version === version) return kept.png;
 
   const logoId = brand.logoUrl?.split('/').at(-1);
-  const logo = logoId ? await readImage(ctx.db, logoId) : null;
+  const logo = logoId ? await readImage(ctx, logoId) : null;
   // The ground on which the header shows the logo, so the organisers have seen that it reads there.
   const png = drawIcon({ ...ICONS[name], logo, ground: CONSOLE_COLOUR, accent: brand.accentColor });
   drawn(ctx).set(name, { version, png });

@@ -21,27 +21,36 @@ interface Wanted {
   since: number | null;
 }
 
-const CACHED_CHARACTERS = 24 * 1024 * 1024;
+const CACHE = { max: 200, maxSize: 16 * 1024 * 1024, ignoreFetchAbort: true };
 
 const syncState = perContext((ctx) => ({
   epoch: '',
   sources: new Map(
     ctx.features.flatMap(({ collections = {} }) => Object.entries(collections) as [string, Source][]),
   ),
-  // A crowd asks the same question at the same moment, and shares one answer.
-  answers: new LRUCache<string, JsonAnswer, Wanted[]>({
-    max: 200,
-    maxSize: CACHED_CHARACTERS,
-    sizeCalculation: ({ text }) => text.length,
-    ignoreFetchAbort: true,
+  // Each collection is read and serialised once, whichever others it is asked for with.
+  pieces: new LRUCache<string, Buffer, Wanted>({
+    ...CACHE,
+    sizeCalculation: ({ length }) => length,
     fetchMethod: async (_key, _stale, { context }) =>
-      new JsonAnswer(
-        Object.fromEntries(
-          await Promise.all(context.map(async (one) => [one.name, await loadDelta(ctx, one)])),
-        ),
-      ),
+      Buffer.from(`${JSON.stringify(context.name)}:${JSON.stringify(await loadDelta(ctx, context))}`),
+  }),
+  // A crowd asks the same question at the same moment, and shares one compressed answer.
+  answers: new LRUCache<string, JsonAnswer, Wanted[]>({
+    ...CACHE,
+    sizeCalculation: ({ json }) => json.length,
+    fetchMethod: (_key, _stale, { context }) => assemble(ctx, context),
   }),
 }));
+
+async function assemble(ctx: Context, wanted: Wanted[]): Promise<JsonAnswer> {
+  const { pieces } = syncState(ctx);
+  const members = await Promise.all(
+    wanted.map((one) => pieces.forceFetch(JSON.stringify(one), { context: one })),
+  );
+  const separated = members.flatMap((member) => [Buffer.from(','), member]).slice(1);
+  return new JsonAnswer(Buffer.concat([Buffer.from('{'), ...separated, Buffer.from('}')]));
+}
 
 function sourceOf(ctx: Context, name: string): Source {
   const source = syncState(ctx).sources.get(name);

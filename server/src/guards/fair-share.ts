@@ -1,0 +1,32 @@
+import type { Endpoint } from '@core/types/endpoint';
+import { SIZE_LIMITS } from '@core/types/limits';
+import type { MemoryRules } from '../lib/memory-shares';
+import type { TurnRules } from '../lib/turns';
+import type { MemoryKind, WorkKind } from '../types/shares';
+
+const MEGABYTE = 1024 * 1024;
+
+/** One participant's share of a node's time. Organisers do not queue: they load whole programmes by script. */
+export const TIME_SHARES: Record<WorkKind, TurnRules> = {
+  plain: { atOnce: 6, longestRest: 250 },
+  costly: { atOnce: 1, longestRest: 250 },
+  upload: { atOnce: 1, longestRest: 250 },
+};
+
+/** Participants and organisers have separate memory, so that no crowd of photos keeps an import out. */
+export const MEMORY_SHARES: Record<'participants' | 'organisers', Record<MemoryKind, MemoryRules>> = {
+  participants: {
+    // No total: a hall's answers are mostly the same bytes, which are held once.
+    transfers: { each: 32 * MEGABYTE, total: Infinity },
+    uploads: { each: 1.5 * SIZE_LIMITS.imageBytes, total: 120 * MEGABYTE },
+  },
+  organisers: {
+    transfers: { each: 200 * MEGABYTE, total: Infinity },
+    uploads: { each: 2.1 * SIZE_LIMITS.importBytes, total: 200 * MEGABYTE },
+  },
+};
+
+export function workKindOf({ upload, costly }: Endpoint): WorkKind {
+  if (upload) return 'upload';
+  return costly ? 'costly' : 'plain';
+}
