@@ -7,8 +7,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env['CI']),
   workers: 1,
-  // A journey that passes only on a later try is listed as flaky.
-  retries: process.env['CI'] ? 2 : 0,
+  // A test that passes only on a second try has found a fault, in the app or in itself.
+  retries: 0,
   // Generous, so that a loaded machine is slow and not red.
   timeout: 120_000,
   expect: { timeout: 15_000 },

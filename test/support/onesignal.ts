@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { keptWhileOffline } from './offline-phone';
 import { startVendor, type VendorReply } from './vendor';
 
 const APP_ID = '5eb5a37e-b458-11e3-ac11-000c2940e62c';
@@ -18,6 +19,12 @@ function objection(body: any) {
   if (body.ttl < 0 || body.ttl > 2_419_200) return 'ttl is out of range';
   return null;
 }
+
+const show = ({ headings, contents, data }: any): { title: string; body: string; path: string } => ({
+  title: headings.en,
+  body: contents.en,
+  path: data.path,
+});
 
 /** A stand-in for OneSignal's REST API, after its documented rules and answers. */
 export async function startOneSignal() {
@@ -45,15 +52,17 @@ export async function startOneSignal() {
     return answered.get(key)!;
   });
 
+  const sentTo = (alias: string) => sent.filter((body) => body.include_aliases.external_id.includes(alias));
+
   return {
     ...vendor,
     env: { ONESIGNAL_APP_ID: APP_ID, ONESIGNAL_API_KEY: API_KEY, ONESIGNAL_API_URL: vendor.url },
     sent,
     erased,
     /** What the phones that logged in with this alias showed. */
-    shownTo: (alias: string): { title: string; body: string; path: string }[] =>
-      sent
-        .filter((body) => body.include_aliases.external_id.includes(alias))
-        .map(({ headings, contents, data }) => ({ title: headings.en, body: contents.en, path: data.path })),
+    shownTo: (alias: string) => sentTo(alias).map(show),
+    /** What an Android phone shows if it was offline while all of them were sent. */
+    shownAfterOffline: (alias: string) =>
+      keptWhileOffline(sentTo(alias), (body) => body.collapse_id).map(show),
   };
 }

@@ -7,6 +7,7 @@ import {
   verify,
   type ECDH,
 } from 'node:crypto';
+import { keptWhileOffline } from './offline-phone';
 import { startVendor } from './vendor';
 
 const hkdf = (secret: Buffer, salt: Buffer, info: Buffer | string, length: number) =>
@@ -43,18 +44,26 @@ function isSigned(authorization: string, publicKey: string, audience: string) {
   );
 }
 
+const show = ({ notification: { title, body, data } }: any) => ({
+  title,
+  body,
+  path: data.onActionClick.default.url,
+});
+
 /** A stand-in for a browser's push service, and for the browsers behind it. */
 export async function startPushService() {
   const browsers = new Map<string, { ecdh: ECDH; auth: Buffer; publicKey: string; payloads: any[] }>();
+  const topics = new Map<object, unknown>();
 
   const vendor = await startVendor(({ url, headers }, body) => {
     const browser = browsers.get(url!);
     if (!browser) return { status: 410 };
     if (!isSigned(headers.authorization ?? '', browser.publicKey, vendor.url)) return { status: 403 };
-    if (!/^\d+$/.test(String(headers['ttl'])) || !/^[\w-]{1,32}$/.test(String(headers['topic'])))
+    if (!/^\d+$/.test(String(headers['ttl'])) || !/^[\w-]{1,32}$/.test(String(headers['topic'] ?? 'none')))
       return { status: 400 };
     if (body.length > 4096) return { status: 413 };
     browser.payloads.push(decrypt(body, browser.ecdh, browser.auth));
+    topics.set(browser.payloads.at(-1), headers['topic']);
     return { status: 201 };
   });
 
@@ -80,12 +89,10 @@ export async function startPushService() {
         device: { channel: 'web', endpoint: vendor.url + path, keys },
         /** Decrypted. */
         payloads: browser.payloads,
-        shown: () =>
-          browser.payloads.map(({ notification: { title, body, data } }) => ({
-            title,
-            body,
-            path: data.onActionClick.default.url,
-          })),
+        shown: () => browser.payloads.map(show),
+        /** What Chrome on Android shows if it was offline while all of them were sent. */
+        shownAfterOffline: () =>
+          keptWhileOffline(browser.payloads, (payload) => topics.get(payload)).map(show),
         unsubscribe: () => void browsers.delete(path),
       };
     },

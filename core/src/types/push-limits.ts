@@ -4,8 +4,10 @@ export const PUSH_LIMITS = {
   /** OneSignal disables an app that averages more than ten for each person in this window. */
   perWindow: 8,
   window: 15 * MINUTE,
-  /** Other participants cause these, and must not use up the room for the organisers' news. */
-  personalPerWindow: 6,
+  /** Of those, how many other participants may cause. The rest is kept for the organisers' news. */
+  fromAllParticipants: 5,
+  /** Enough for a meeting's request, acceptance and cancellation. */
+  fromOneParticipant: 3,
   sessionChangesMergeFor: 2 * MINUTE,
   worthDeliveringFor: DAY,
   /** With these, a payload stays under the 3 kB that every push service takes. */
@@ -13,3 +15,6 @@ export const PUSH_LIMITS = {
   body: 400,
   endpoint: 2000,
 } as const;
+
+/** The Android app makes this notification channel, and the server names it in every push. */
+export const ANDROID_PUSH_CHANNEL = 'news';

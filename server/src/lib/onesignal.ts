@@ -1,5 +1,7 @@
+import { ANDROID_PUSH_CHANNEL } from '@core/types/push-limits';
 import type { PushMessage } from '../types/push';
 import type { Settings } from '../types/settings';
+import { collapseKeyOf } from '../utils/push-messages';
 import { callVendor, type VendorAnswer, type VendorRequest } from './vendor-request';
 
 /** The lower of the two limits that OneSignal documents. */
@@ -30,7 +32,8 @@ export class OneSignal {
       headings: { en: literal(message.title) },
       contents: { en: literal(message.body) },
       data: { path: message.path },
-      collapse_id: message.tag,
+      collapse_id: collapseKeyOf(message),
+      existing_android_channel_id: ANDROID_PUSH_CHANNEL,
       idempotency_key: idempotencyKey,
       priority: 10,
       ttl,

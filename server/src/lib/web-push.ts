@@ -2,6 +2,7 @@ import { ECDH } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { HOUR } from '@core/types/limits';
 import type { PushMessage, WebSubscription } from '../types/push';
+import { collapseKeyOf } from '../utils/push-messages';
 import { hashSecret } from './ids';
 import { callVendor } from './vendor-request';
 
@@ -56,13 +57,14 @@ export class WebPush {
       const headers = getVapidHeaders(origin, this.contact, publicKey, privateKey, ENCODING);
       this.signatures.set(origin, headers.Authorization);
     }
+    const collapseKey = collapseKeyOf(message);
     const { status } = await callVendor('The push service', to.endpoint, {
       method: 'POST',
       headers: {
         authorization: this.signatures.get(origin, { allowStale: true }) as string,
         'content-type': 'application/octet-stream',
         'content-encoding': ENCODING,
-        topic: hashSecret(message.tag).slice(0, LONGEST_TOPIC),
+        ...(collapseKey && { topic: hashSecret(collapseKey).slice(0, LONGEST_TOPIC) }),
         urgency: 'high',
         ttl: String(ttl),
       },

@@ -14,7 +14,11 @@ export type Notice =
   /** All the sessions of one action, so that each person gets one push. */
   | { kind: 'sessions'; sessions: SessionNotice[] }
   | { kind: 'everyone'; title: string; body: string; path: string }
-  | { kind: 'personal'; userIds: string[]; title: string; body: string; path: string };
+  /** Give `senderId`, a user's id, when a participant caused it: it then counts against their share of pushes. */
+  | { kind: 'personal'; userIds: string[]; senderId?: string; title: string; body: string; path: string };
+
+/** As stored. `sender` is the sender's registration, which outlives their account. */
+export type StoredNotice = Notice & { sender?: string };
 
 export interface Mail {
   to: string;

@@ -15,6 +15,9 @@ export interface PushMessage {
   expiresAt: number;
 }
 
+/** `participants` holds the personal notices that have a sender. */
+export type PileKind = Notice['kind'] | 'participants';
+
 /** Messages of one kind that wait for one person, and will go as one push. */
 export interface Pile {
   since: number;
@@ -22,13 +25,17 @@ export interface Pile {
   latest: PushMessage[];
   /** Of all, so that a session that changed twice counts once. */
   tags: string[];
+  /** The registrations of the participants who caused them. */
+  senders?: string[];
 }
 
 export interface PushQueue {
   /** When the pushes of the present window went, oldest first. */
   sentAt: number[];
+  /** Those of them that participants caused. */
+  fromParticipants?: { at: number; senders: string[] }[];
   sessionsSentAt?: number;
-  waiting: Partial<Record<Notice['kind'], Pile>>;
+  waiting: Partial<Record<PileKind, Pile>>;
 }
 
 /** Something about to start, of which these people are to be reminded once. */

@@ -2,17 +2,19 @@ import { PUSH_LIMITS } from '@core/types/push-limits';
 import { appLinks } from '@core/utils/app-links';
 import { momentLabel, wallTime } from '@core/utils/forum-time';
 import type { Notice, SessionNotice } from '../types/notices';
-import type { DueReminder, PushMessage } from '../types/push';
+import type { DueReminder, PileKind, PushMessage } from '../types/push';
 
 const NAMED_IN_SUMMARY = 60;
+const SESSION_TAG = 'session:';
 const SESSION_CHANGED = 'Session changed: ';
 
-type Kind = Notice['kind'] | 'reminders';
+type Kind = PileKind | 'reminders';
 
 const SUMMARIES: Record<Kind, { title: string; path?: string }> = {
   sessions: { title: 'of your sessions changed', path: appLinks.myAgenda() },
   everyone: { title: 'new announcements', path: appLinks.updates() },
   personal: { title: 'updates for you' },
+  participants: { title: 'updates for you' },
   reminders: { title: 'things on your agenda start soon', path: appLinks.myAgenda() },
 };
 
@@ -55,10 +57,17 @@ export function messagesOf(
       title: SESSION_CHANGED + session.title,
       body: describeChange(session, zone),
       path: session.change === 'deleted' ? appLinks.myAgenda() : appLinks.session(session.sessionId),
-      tag: `session:${session.sessionId}`,
+      tag: SESSION_TAG + session.sessionId,
     }),
   }));
 }
+
+/**
+ * The key under which a push service may replace an undelivered message with a newer one. Only a session's
+ * changes have one, because Firebase keeps just four such keys for a phone that is offline.
+ */
+export const collapseKeyOf = ({ tag }: PushMessage): string | undefined =>
+  tag.startsWith(SESSION_TAG) ? tag : undefined;
 
 export const reminderMessage = ({ key, title, place, start, path }: DueReminder, zone: string): PushMessage =>
   fitted({

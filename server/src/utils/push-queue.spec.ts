@@ -5,7 +5,11 @@ import { BROWSER_PUSH_HOSTS, isPushService } from './push-hosts';
 import { emptyQueue, enqueue, release } from './push-queue';
 
 const arrivals = fc.array(
-  fc.record({ kind: fc.constantFrom('sessions', 'everyone', 'personal' as const), gap: fc.nat(3 * MINUTE) }),
+  fc.record({
+    kind: fc.constantFrom('sessions', 'everyone', 'personal', 'participants' as const),
+    sender: fc.constantFrom('a', 'b', 'c'),
+    gap: fc.nat(3 * MINUTE),
+  }),
   { maxLength: 80, size: 'max' },
 );
 
@@ -21,15 +25,42 @@ test('whatever arrives, nobody gets more than eight pushes in 15 minutes, and ev
       while (state.dueAt !== null && state.dueAt <= time) step(state.queue, state.dueAt);
     };
     let now = 0;
-    arrivals.forEach(({ kind, gap }, serial) => {
+    arrivals.forEach(({ kind, sender, gap }, serial) => {
       runUntil((now += gap));
       const message = { title: 'News', body: '', path: '/', tag: `t${serial}`, serial, expiresAt: 0 };
-      step(enqueue(state.queue, kind, [message], now), now);
+      step(enqueue(state.queue, kind, [message], now, kind === 'participants' ? sender : undefined), now);
     });
     runUntil(now + 30 * MINUTE);
 
     expect(sent.reduce((sum, { count }) => sum + count, 0)).toBe(arrivals.length);
     expect(sent.filter(({ at }, index) => index >= 8 && at - sent[index - 8]!.at < 15 * MINUTE)).toEqual([]);
+  });
+  fc.assert(property, { seed: 5, numRuns: 200 });
+});
+
+test('whatever one participant sends, another’s news and four pushes of the organisers go at once', () => {
+  const message = (serial: number) => ({
+    title: 'News',
+    body: '',
+    path: '/',
+    tag: `t${serial}`,
+    serial,
+    expiresAt: 0,
+  });
+  const property = fc.property(fc.array(fc.nat(4 * MINUTE), { maxLength: 40, size: 'max' }), (gaps) => {
+    let [queue, now, serial] = [emptyQueue(), 0, 0];
+    const send = (kind: 'participants' | 'everyone', sender?: string) => {
+      const state = release(enqueue(queue, kind, [message(++serial)], now, sender), now);
+      queue = state.queue;
+      return state.pushes.some((push) => push.serial === serial);
+    };
+    for (const gap of gaps) {
+      now += gap;
+      send('participants', 'pest');
+    }
+    expect([send('participants', 'friend'), ...[1, 2, 3, 4].map(() => send('everyone'))]).not.toContain(
+      false,
+    );
   });
   fc.assert(property, { seed: 5, numRuns: 200 });
 });

@@ -6,6 +6,9 @@ import type { Settings } from '../../types/settings';
 /** The camera scans badges and takes profile photos. */
 const PERMISSIONS = 'camera=(self), microphone=(), geolocation=(), payment=(), usb=()';
 
+/** Bugsnag posts to the second if the key starts with 00000. */
+const BUGSNAG_HOSTS = ['https://notify.bugsnag.com', 'https://notify.bugsnag.smartbear.com'];
+
 /** They never vary, so they are worked out once: Helmet would otherwise cost an eighth of a vote. */
 export function securityHeaders(settings: Settings): Record<'pages' | 'api', OutgoingHttpHeaders> {
   const setHeaders = helmet({
@@ -20,12 +23,7 @@ export function securityHeaders(settings: Settings): Record<'pages' | 'api', Out
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: [
-          "'self'",
-          'data:',
-          'blob:',
-          ...(settings.bugsnagApiKey ? ['https://notify.bugsnag.com'] : []),
-        ],
+        connectSrc: ["'self'", 'data:', 'blob:', ...(settings.bugsnagApiKey ? BUGSNAG_HOSTS : [])],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],
         formAction: ["'self'"],

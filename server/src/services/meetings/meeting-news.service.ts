@@ -50,7 +50,13 @@ export async function tellPartners(
   const userIds = [...new Set(meetings.flatMap((row) => partnerOf(row, actorId) ?? []))];
   if (userIds.length === 0) return;
   refreshMeetings(ctx, tx, userIds, news);
-  await queueNotice(ctx, tx, { kind: 'personal', userIds, ...PUSHES[news], path: appLinks.meetings() });
+  await queueNotice(ctx, tx, {
+    kind: 'personal',
+    userIds,
+    senderId: actorId,
+    ...PUSHES[news],
+    path: appLinks.meetings(),
+  });
 
   const now = ctx.clock.now();
   const { mailAfter } = MEETING_LIMITS;

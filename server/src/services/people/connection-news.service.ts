@@ -34,5 +34,11 @@ export async function tellOfConnection(
   refreshConnections(ctx, tx, [actorId]);
   tx.afterCommit(() => ctx.realtime.toUsers([otherId], 'connections:changed', { news }));
   const path = news === 'requested' ? appLinks.connectionRequests() : appLinks.person(actorId);
-  await queueNotice(ctx, tx, { kind: 'personal', userIds: [otherId], ...PUSHES[news], path });
+  await queueNotice(ctx, tx, {
+    kind: 'personal',
+    userIds: [otherId],
+    senderId: actorId,
+    ...PUSHES[news],
+    path,
+  });
 }

@@ -48,6 +48,7 @@ export function reportPerson(
     await queueNotice(ctx, tx, {
       kind: 'personal',
       userIds,
+      senderId: actor.id,
       title: 'A person was reported',
       body: 'Open Manage to review the report.',
       path: appLinks.personReports(),

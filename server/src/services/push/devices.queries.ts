@@ -67,3 +67,13 @@ export async function selectAliases(db: Db, userId?: string): Promise<string[]> 
   const all = db.selectFrom('users').select('pushAlias');
   return (await (userId ? all.where('id', '=', userId) : all).execute()).map((user) => user.pushAlias);
 }
+
+export async function selectRegistrationId(db: Db, userId: string): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('users')
+    .innerJoin('participants', 'participants.email', 'users.email')
+    .select('participants.registrationId')
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  return row?.registrationId;
+}

@@ -3,7 +3,7 @@ import type { Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
-import type { Notice } from '../../types/notices';
+import type { StoredNotice } from '../../types/notices';
 import type { PushMessage, PushQueue } from '../../types/push';
 import { messagesOf } from '../../utils/push-messages';
 import { emptyQueue, enqueue, release } from '../../utils/push-queue';
@@ -33,7 +33,13 @@ async function releaseQueues(
   await queueDeliveries(ctx, tx, deliveries, { native: true });
 }
 
-async function shareOut(ctx: Context, tx: Tx, notice: Notice, serial: number, zone: string): Promise<void> {
+async function shareOut(
+  ctx: Context,
+  tx: Tx,
+  notice: StoredNotice,
+  serial: number,
+  zone: string,
+): Promise<void> {
   const now = ctx.clock.now();
   const addressed = messagesOf(notice, { serial, now, zone });
   const messages = addressed.map(({ message }) => message);
@@ -46,16 +52,23 @@ async function shareOut(ctx: Context, tx: Tx, notice: Notice, serial: number, zo
   const people = await selectRecipients(tx, notice.kind === 'everyone' ? null : [...byUser.keys()]);
   const ids = people.map(({ id }) => id);
   const stored = await queues.selectQueues(tx, ids);
+  const kind = notice.sender ? 'participants' : notice.kind;
   const filled = (id: string): PushQueue =>
-    enqueue(stored.get(id) ?? emptyQueue(), notice.kind, byUser.get(id) ?? messages, now);
+    enqueue(stored.get(id) ?? emptyQueue(), kind, byUser.get(id) ?? messages, now, notice.sender);
   await releaseQueues(ctx, tx, new Map(ids.map((id) => [id, filled(id)])), people);
 }
 
-async function releaseHeld(ctx: Context, tx: Tx): Promise<void> {
-  const ids = await queues.selectDueUserIds(tx, ctx.clock.now());
+async function releaseHeld(ctx: Context, tx: Tx, dueBy = ctx.clock.now()): Promise<void> {
+  const ids = await queues.selectDueUserIds(tx, dueBy);
   await releaseQueues(ctx, tx, await queues.selectQueues(tx, ids), await selectRecipients(tx, ids));
   const dueAt = await queues.selectNextDueAt(tx);
   if (dueAt !== null) await ctx.outbox.add(tx, dispatchJob, null, { dueAt, key: 'held' });
+}
+
+/** Works out anew when each waiting push may go. */
+export async function rescheduleHeld(ctx: Context, tx: Tx): Promise<void> {
+  await takeLock(tx, 'push');
+  await releaseHeld(ctx, tx, Number.MAX_SAFE_INTEGER);
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Feature } from '../../lib/context';
 import { serveAppFiles } from './app-files.service';
+import { followClockCorrections } from './clock-correction.service';
 import { eraseAliases, startDeliveries, webPushKeys } from './delivery.service';
 import { forgetDevice, registerDevice } from './devices.service';
 import { dispatch, dispatchJob } from './dispatch.service';
@@ -16,6 +17,7 @@ export const push: Feature = {
     ctx.outbox.handle(dispatchJob, () => dispatch(ctx));
     await startDeliveries(ctx);
     startReminders(ctx);
+    followClockCorrections(ctx);
     serveAppFiles(ctx, http);
   },
   erasePerson: eraseAliases,

@@ -1,7 +1,7 @@
 import type { Context } from '../../lib/context';
 import type { Tx } from '../../types/database';
 import type { Notice } from '../../types/notices';
-import { selectRecipients } from './devices.queries';
+import { selectRecipients, selectRegistrationId } from './devices.queries';
 import { dispatchJob } from './dispatch.service';
 import { insertNotice } from './queues.queries';
 
@@ -9,9 +9,12 @@ let lastSerial = 0;
 
 /** Pushes once `tx` has committed. A vendor's trouble never reaches the caller. */
 export async function queueNotice(ctx: Context, tx: Tx, notice: Notice): Promise<void> {
+  const senderId = notice.kind === 'personal' ? notice.senderId : undefined;
+  // Someone who is being removed from the list has no registration any more.
+  const sender = senderId && ((await selectRegistrationId(tx, senderId)) ?? senderId);
   // Microseconds, so that notices of one millisecond keep their order.
   lastSerial = Math.max(lastSerial + 1, Date.now() * 1000);
-  await insertNotice(tx, lastSerial, notice);
+  await insertNotice(tx, lastSerial, { ...notice, sender });
   await ctx.outbox.add(tx, dispatchJob, null);
 }
 

@@ -16,8 +16,8 @@ async function wait(time: number) {
   forum.clock.advance(time);
   await forum.ctx.outbox.flush();
 }
-const tell = ({ id }: { id: string }, title: string, body = 'Open the app.') =>
-  notify({ kind: 'personal', userIds: [id], title, body, path: '/more/meetings' });
+const tell = ({ id }: { id: string }, title: string, body = 'Open the app.', senderId?: string) =>
+  notify({ kind: 'personal', userIds: [id], senderId, title, body, path: '/more/meetings' });
 const change = (people: { id: string }[], ...sessions: Partial<SessionNotice>[]) =>
   notify({
     kind: 'sessions',
@@ -66,17 +66,38 @@ describe('merging', () => {
 
   test('nobody gets more than eight in 15 minutes, and the rest follows as a summary', async () => {
     const ada = await forum.addPerson();
-    for (let n = 1; n <= 8; n++) await tell(ada, `Request ${n}`);
-    for (let n = 1; n <= 4; n++)
+    for (const [index, { id }] of (await forum.addPeople(7)).entries())
+      await tell(ada, `Request ${index + 1}`, 'Open the app.', id);
+    for (let n = 1; n <= 5; n++)
       await notify({ kind: 'everyone', title: `News ${n}`, body: '', path: '/updates' });
     await wait(14 * MINUTE);
-    expect(titles(await forum.pushesTo(ada)).slice(5)).toEqual(['Request 6', 'News 1', 'News 2']);
+    expect(titles(await forum.pushesTo(ada)).slice(4)).toEqual(['Request 5', 'News 1', 'News 2', 'News 3']);
     await wait(MINUTE);
     expect(
       titles(await forum.pushesTo(ada))
         .slice(8)
         .sort(),
     ).toEqual(['2 new announcements', '2 updates for you']);
+  });
+
+  test('a push that waits in the format of 1.0.0 is sent', async () => {
+    const ada = await forum.addPerson();
+    const now = forum.clock.now();
+    const message = {
+      title: 'Held',
+      body: 'Text',
+      path: '/',
+      tag: 'notice:1',
+      serial: 1,
+      expiresAt: now + 60 * MINUTE,
+    };
+    const waiting = { personal: { since: now, latest: [message], tags: [message.tag] } };
+    const queue = JSON.stringify({ sentAt: Array(6).fill(now), waiting });
+    await forum.ctx.write((tx) =>
+      tx.insertInto('pushQueues').values({ userId: ada.id, queue, dueAt: now }).execute(),
+    );
+    await tell(await forum.addPerson(), 'Other news');
+    expect(titles(await forum.pushesTo(ada))).toEqual(['Held']);
   });
 
   test('nothing goes to someone who switched pushes off, signed out or is suspended, even what was held', async () => {

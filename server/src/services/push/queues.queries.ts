@@ -1,6 +1,6 @@
 import { newId } from '../../lib/ids';
 import type { Db, Tx } from '../../types/database';
-import type { Notice } from '../../types/notices';
+import type { StoredNotice } from '../../types/notices';
 import type { PushMessage, PushQueue } from '../../types/push';
 import { chunks } from '../../utils/chunks';
 
@@ -10,20 +10,22 @@ export interface UserQueue {
   dueAt: number | null;
 }
 
-export async function insertNotice(tx: Tx, serial: number, notice: Notice): Promise<void> {
+export async function insertNotice(tx: Tx, serial: number, notice: StoredNotice): Promise<void> {
   await tx
     .insertInto('notices')
     .values({ id: newId(), serial, notice: JSON.stringify(notice) })
     .execute();
 }
 
-export async function takeOldestNotice(tx: Tx): Promise<{ serial: number; notice: Notice } | undefined> {
+export async function takeOldestNotice(
+  tx: Tx,
+): Promise<{ serial: number; notice: StoredNotice } | undefined> {
   const row = await tx
     .deleteFrom('notices')
     .where('id', 'in', tx.selectFrom('notices').select('id').orderBy('serial').limit(1))
     .returningAll()
     .executeTakeFirst();
-  return row && { serial: row.serial, notice: JSON.parse(row.notice) as Notice };
+  return row && { serial: row.serial, notice: JSON.parse(row.notice) as StoredNotice };
 }
 
 export async function deleteNotices(tx: Tx): Promise<void> {
@@ -76,8 +78,8 @@ export async function saveQueues(tx: Tx, queues: UserQueue[]): Promise<void> {
   }
 }
 
-export async function selectDueUserIds(db: Db, now: number): Promise<string[]> {
-  const rows = await db.selectFrom('pushQueues').select('userId').where('dueAt', '<=', now).execute();
+export async function selectDueUserIds(db: Db, by: number): Promise<string[]> {
+  const rows = await db.selectFrom('pushQueues').select('userId').where('dueAt', '<=', by).execute();
   return rows.map(({ userId }) => userId);
 }
 

@@ -55,3 +55,7 @@ export async function claimReminders(
 export async function deleteSentReminders(tx: Tx, startedBefore: number): Promise<void> {
   await tx.deleteFrom('sentReminders').where('start', '<', startedBefore).execute();
 }
+
+export async function deleteEarlyReminders(tx: Tx, startingAfter: number): Promise<void> {
+  await tx.deleteFrom('sentReminders').where('start', '>', startingAfter).execute();
+}
