@@ -1,5 +1,10 @@
+import { createHash } from 'node:crypto';
 import { sql, type Kysely } from 'kysely';
 import type { Dialect, Migration } from '../src/types/database';
+import { ownedBy, primary, required } from './columns';
+
+const addIndex = (db: Kysely<unknown>, table: string, column: string): Promise<void> =>
+  db.schema.createIndex(`${table}_by_${column}`).on(table).column(column).execute();
 
 /** The database makes the ids, so that no way of adding a participant can leave one out. */
 async function addRegistrationIds(db: Kysely<unknown>, dialect: Dialect): Promise<void> {
@@ -24,9 +29,64 @@ async function addRegistrationIds(db: Kysely<unknown>, dialect: Dialect): Promis
     .execute();
 }
 
+/** Counters were keyed on user ids, addresses and hashed addresses. */
+async function moveCountersToRegistrations(db: Kysely<unknown>): Promise<void> {
+  const people = await sql<{ email: string; userId: string | null; registrationId: string }>`
+    select participants.email, users.id as "userId", "registrationId"
+    from participants left join users on users.email = participants.email`.execute(db);
+  const registrationOf = new Map<string | null, string>();
+  for (const { email, userId, registrationId } of people.rows) {
+    for (const name of [email, userId, createHash('sha256').update(email).digest('base64url')]) {
+      registrationOf.set(name, registrationId);
+    }
+  }
+  const counters = await sql<{ key: string }>`select key from "rateCounters"`.execute(db);
+  for (const { key } of counters.rows) {
+    const [limit = '', ...parts] = key.split(':');
+    if (limit === 'reviewer-codes') continue;
+    // An address may hold a colon.
+    const holders = registrationOf.has(parts.join(':')) ? [parts.join(':')] : parts;
+    if (!holders.every((holder) => registrationOf.has(holder))) continue;
+    const moved = [limit, ...holders.map((holder) => registrationOf.get(holder))].join(':');
+    await sql`update "rateCounters" set key = ${moved} where key = ${key}`.execute(db);
+  }
+}
+
+/** A block belonged to the blocker's account. */
+async function moveBlocksToRegistrations(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('registrationBlocks')
+    .addColumn('blockerEmail', 'text', ownedBy('participants.email'))
+    .addColumn('blockedEmail', 'text', ownedBy('participants.email'))
+    .addColumn('createdAt', 'bigint', required)
+    .addPrimaryKeyConstraint('blocks_pair', ['blockerEmail', 'blockedEmail'])
+    .execute();
+  await sql`insert into "registrationBlocks"
+    select users.email, "blockedEmail", blocks."createdAt" from blocks join users on users.id = "blockerId"`.execute(
+    db,
+  );
+  await db.schema.dropTable('blocks').execute();
+  await db.schema.alterTable('registrationBlocks').renameTo('blocks').execute();
+  await addIndex(db, 'blocks', 'blockedEmail');
+}
+
+async function addDeletedAccounts(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('deletedAccounts')
+    .addColumn('id', 'text', primary)
+    .addColumn('email', 'text', ownedBy('participants.email'))
+    .addColumn('deletedAt', 'bigint', required)
+    .execute();
+  await addIndex(db, 'deletedAccounts', 'email');
+  await db.schema.alterTable('meetings').addColumn('formerPersonId', 'text').execute();
+}
+
 export const registrations: Migration = {
   name: '0022-registrations',
   async up(db, dialect) {
     await addRegistrationIds(db, dialect);
+    await moveCountersToRegistrations(db);
+    await moveBlocksToRegistrations(db);
+    await addDeletedAccounts(db);
   },
 };

@@ -58,6 +58,7 @@ export const SIGN_IN = {
   mailsPerWindow: 5,
   mailWindow: 15 * MINUTE,
   mailsPerDay: 20,
+  deviceCodesPerHour: 30,
   tokenOutlivesForumBy: 30 * DAY,
   /** How recent a sign-in must be for an action that cannot be undone. */
   freshFor: 10 * MINUTE,

@@ -13,6 +13,8 @@ export const MEETING_LIMITS = {
   requestsPerDay: 200,
   /** Requests a day from one person to another that are pushed or mailed. */
   alertsPerPair: 5,
+  /** How many of one sender's withdrawn requests stay in another person's list. */
+  withdrawnKept: 5,
   /** How long news may stay unseen before it is mailed. */
   mailAfter: 5 * MINUTE,
   /** How much of a session's description a calendar holds. */

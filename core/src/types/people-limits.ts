@@ -15,3 +15,6 @@ export const PEOPLE_LIMITS = {
   handledReports: 200,
   exportsPerHour: 10,
 } as const;
+
+/** The name of someone who has deleted their account. */
+export const DELETED_ACCOUNT = 'Deleted account';

@@ -28,6 +28,8 @@ export const meeting = z.object({
   updatedAt: instant,
   /** The other person. */
   person: personCard.nullable(),
+  /** Where they have deleted their account, the id by which they can be blocked and reported. */
+  formerPersonId: z.string().nullish(),
 });
 export type Meeting = z.infer<typeof meeting>;
 

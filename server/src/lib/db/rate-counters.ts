@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { MINUTE } from '@core/types/limits';
 import type { Db, Tx } from '../../types/database';
 
 /** At most `limit` in a window that opens with the first. Counters are shared by all nodes. */
@@ -7,15 +8,27 @@ export interface Rate {
   window: number;
 }
 
+/** How far the nodes' clocks may differ. A window that ends later than that allows was opened by a wrong clock. */
+const CLOCK_TOLERANCE = MINUTE;
+
+/** Whether the stored window has ended, or was opened before the clock was set back. */
+const isOver = (window: number, now: number): RawBuilder<boolean> =>
+  sql`("rateCounters"."resetAt" <= ${now} or "rateCounters"."resetAt" > ${now + window + CLOCK_TOLERANCE})`;
+
 /** How long until the counter has room, or 0 if it has now. Writes nothing. */
-export async function waitFor(db: Db, key: string, { limit }: Rate, now: number): Promise<number> {
-  const row = await db.selectFrom('rateCounters').selectAll().where('key', '=', key).executeTakeFirst();
-  return row && row.count >= limit ? Math.max(0, row.resetAt - now) : 0;
+export async function waitFor(db: Db, key: string, { limit, window }: Rate, now: number): Promise<number> {
+  const row = await db
+    .selectFrom('rateCounters')
+    .selectAll()
+    .where('key', '=', key)
+    .where(({ not }) => not(isOver(window, now)))
+    .executeTakeFirst();
+  return row && row.count >= limit ? row.resetAt - now : 0;
 }
 
 /** Counts one, and gives how long to wait if that was one too many, or else 0. */
 export async function count(tx: Tx, key: string, { limit, window }: Rate, now: number): Promise<number> {
-  const over = sql`"rateCounters"."resetAt" <= ${now}`;
+  const over = isOver(window, now);
   const row = await tx
     .insertInto('rateCounters')
     .values({ key, count: 1, resetAt: now + window })
@@ -40,19 +53,25 @@ export async function takeTurns(tx: Tx, keys: string[], window: number, now: num
       clash
         .column('key')
         .doUpdateSet({ resetAt: now + window })
-        .where('rateCounters.resetAt', '<=', now),
+        .where(isOver(window, now)),
     )
     .returning('key')
     .execute();
   return new Set(rows.map(({ key }) => key));
 }
 
-/** When each of these counters starts afresh. */
-export async function resetTimes(db: Db, keys: string[]): Promise<Map<string, number>> {
+/** When each of these counters that is running starts afresh. */
+export async function resetTimes(
+  db: Db,
+  keys: string[],
+  window: number,
+  now: number,
+): Promise<Map<string, number>> {
   const rows = await db
     .selectFrom('rateCounters')
     .select(['key', 'resetAt'])
     .where('key', 'in', keys)
+    .where(({ not }) => not(isOver(window, now)))
     .execute();
   return new Map(rows.map(({ key, resetAt }) => [key, resetAt]));
 }
@@ -79,8 +98,8 @@ export async function bookTurns(
     .onConflict((clash) => clash.column('key').doUpdateSet({ count: 0 }))
     .returning('resetAt')
     .executeTakeFirstOrThrow();
-  const first = Math.max(firstFree, now);
   const gap = Math.ceil(1000 / perSecond);
+  const first = firstFree > now + gap + CLOCK_TOLERANCE ? now : Math.max(firstFree, now);
   const turns = Array.from({ length: wanted }, (_, turn) => first + turn * gap).filter(
     (at) => at <= now + 1000,
   );

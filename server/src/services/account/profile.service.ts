@@ -1,21 +1,17 @@
 import type { Me, ProfilePatch } from '@core/types/api/account';
 import type { Edit } from '@core/types/edit-base';
-import { tooSoon } from '@core/types/errors';
-import { HOUR } from '@core/types/limits';
 import { notSignedIn } from '../../guards/access';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { lockRow } from '../../lib/db/lock-row';
-import { count, type Rate } from '../../lib/db/rate-counters';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { toBit } from '../../utils/bits';
 import { deleteImage, encodePortrait, storeImage } from '../images/images.service';
+import { spend } from './counters.service';
 import { announcePeople } from './people-changes.service';
 import { deleteLinks } from './tokens.queries';
 import { deleteUser, selectMe, updateUser } from './users.queries';
-
-const PHOTOS: Rate = { limit: 30, window: HOUR };
 
 export async function getMe(db: Db, userId: string): Promise<Me> {
   const me = await selectMe(db, userId);
@@ -51,8 +47,7 @@ export function changeProfile(
 
 /** With `null`, removes it. */
 export async function replacePhoto(ctx: Context, actor: Actor, bytes: Buffer | null): Promise<Me> {
-  const wait = bytes && (await ctx.write((tx) => count(tx, `photos:${actor.id}`, PHOTOS, ctx.clock.now())));
-  if (wait) throw tooSoon('That was many photos. Try again later.', wait);
+  if (bytes) await ctx.write((tx) => spend(ctx, tx, 'photos', actor));
   const image = bytes && (await encodePortrait(bytes, 'participant'));
   return ctx.write(async (tx) => {
     await deleteImage(tx, (await updateUser(tx, actor.id, {}))?.photoId ?? null);
@@ -66,7 +61,7 @@ export async function deleteAccount(ctx: Context, tx: Tx, userId: string): Promi
   const user = await updateUser(tx, userId, {});
   if (!user) return;
   for (const feature of ctx.features) await feature.erasePerson?.(ctx, tx, userId);
-  await deleteUser(tx, userId);
+  await deleteUser(tx, userId, user.email, ctx.clock.now());
   await deleteImage(tx, user.photoId);
   await deleteLinks(tx, user.email);
   await announcePeople(ctx, tx, { emails: [user.email], userIds: [userId] });

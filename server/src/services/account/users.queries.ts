@@ -1,7 +1,7 @@
 import type { Updateable } from 'kysely';
 import type { Me } from '@core/types/api/account';
 import { toIso } from '@core/utils/forum-time';
-import { newId, newSecret } from '../../lib/ids';
+import { hashSecret, newId, newSecret } from '../../lib/ids';
 import type { Db, Tables, Tx } from '../../types/database';
 import { chunks } from '../../utils/chunks';
 import { imageUrl } from '../images/images.service';
@@ -86,8 +86,12 @@ export function updateUser(
     .executeTakeFirst();
 }
 
-export async function deleteUser(tx: Tx, id: string): Promise<void> {
+export async function deleteUser(tx: Tx, id: string, email: string, deletedAt: number): Promise<void> {
   await tx.deleteFrom('users').where('id', '=', id).execute();
+  await tx
+    .insertInto('deletedAccounts')
+    .values({ id: hashSecret(id), email, deletedAt })
+    .execute();
 }
 
 export async function selectUserIds(db: Db, emails: string[]): Promise<string[]> {

@@ -130,7 +130,10 @@ describe('discussion', () => {
     const flood = (text: string) =>
       Promise.allSettled(
         people.map(({ id }) =>
-          sendMessage(forum.ctx, { id, role: 'participant' } as never, { sessionId, text }),
+          sendMessage(forum.ctx, { id, registrationId: id, role: 'participant' } as never, {
+            sessionId,
+            text,
+          }),
         ),
       );
 

@@ -1,6 +1,7 @@
 import type { NewMessage } from '@core/types/api/chat';
 import type { Refusal } from '@core/types/errors';
 import { CHAT_INTERVAL } from '@core/types/limits';
+import { limitKey, type Holder } from '../../guards/limits';
 import { notYourTurn, refusalToChat, roomIsFull } from '../../guards/may-chat';
 import { Batches } from '../../lib/batches';
 import { perContext, type Context } from '../../lib/context';
@@ -23,7 +24,7 @@ import { selectMuted } from './chat-rules.queries';
 import { heldWordMatcher } from './chat-rules.service';
 import { insertMessages, selectResent, type NewMessageRow } from './messages.queries';
 
-interface Draft {
+interface Draft extends Holder {
   userId: string;
   text: string;
   /** The sender's, or else made up, so that every draft has a name. */
@@ -34,7 +35,7 @@ interface Receipt {
   held?: true;
 }
 
-const turnKey = ({ userId }: Draft): string => `chat:${userId}`;
+const turnKey = (draft: Draft): string => limitKey('chat', draft);
 const nameOf = ({ userId, clientId }: { userId: string | null; clientId: string | null }): string =>
   `${userId} ${clientId}`;
 const receipt = (held: boolean): Receipt => (held ? { held } : {});
@@ -58,7 +59,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
     drafts.map(({ clientId }) => clientId),
   );
   const muted = await selectMuted(tx, session.id, userIds);
-  const turns = await resetTimes(tx, drafts.map(turnKey));
+  const turns = await resetTimes(tx, drafts.map(turnKey), CHAT_INTERVAL, ctx.clock.now());
   const listeners = ctx.realtime.io.sockets.adapter.rooms.get(listenersRoom(session.id))?.size ?? 0;
   const now = ctx.clock.now();
 
@@ -107,7 +108,8 @@ async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Pr
       outcomes.set(nameOf(draft), receipt(held));
       if (held) tellPerson(ctx, tx, draft.userId, sessionId);
       return {
-        ...{ ...draft, id: newId(), sessionId, seq, createdAt: ctx.clock.now() },
+        ...{ userId: draft.userId, text: draft.text, clientId: draft.clientId },
+        ...{ id: newId(), sessionId, seq, createdAt: ctx.clock.now() },
         ...{ state: held ? 'held' : 'visible', rev: held ? null : seq, needsReview: toBit(held) },
       };
     });
@@ -130,5 +132,10 @@ const postbags = perContext(
 export async function sendMessage(ctx: Context, actor: Actor, message: NewMessage): Promise<Receipt> {
   const { sessionId, text, clientId = newId() } = message;
   await requireAgenda(ctx, actor);
-  return postbags(ctx).add(sessionId, { userId: actor.id, text, clientId });
+  return postbags(ctx).add(sessionId, {
+    userId: actor.id,
+    registrationId: actor.registrationId,
+    text,
+    clientId,
+  });
 }

@@ -1,3 +1,4 @@
+import { MEETING_LIMITS } from '@core/types/meeting-limits';
 import type { Context } from '../../lib/context';
 import type { Db, Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
@@ -6,7 +7,13 @@ import { isOpen, otherSideOf, partnerOf, peopleIn, sideOf } from '../../utils/me
 import { idsOf } from '../../utils/patches';
 import { lockPeople } from '../people/persons.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
-import { deleteTracesOf, selectMeetingsOf, selectSuspendedIds, updateMeetings } from './meetings.queries';
+import {
+  deleteTracesOf,
+  deleteWithdrawn,
+  selectMeetingsOf,
+  selectSuspendedIds,
+  updateMeetings,
+} from './meetings.queries';
 
 /** The unanswered proposals to move one of this person's meetings. */
 export const proposalsFor = async (db: Db, userId: string, { id }: MeetingRow): Promise<MeetingRow[]> =>
@@ -38,6 +45,9 @@ export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: Meeti
     refreshMeetings(ctx, tx, withdrawn ? [...new Set(alike.flatMap(peopleIn))] : [userId]);
     const cancelled = alike.map((row) => ({ ...row, ...change }));
     if (!withdrawn) await tellPartners(ctx, tx, 'cancelled', userId, cancelled);
+  }
+  for (const partnerId of new Set(rows.flatMap((row) => partnerOf(row, userId) ?? []))) {
+    await deleteWithdrawn(tx, userId, partnerId, MEETING_LIMITS.withdrawnKept);
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Interval } from '@core/types/interval';
 import { inChunks } from '../../lib/db/bulk';
+import { hashSecret } from '../../lib/ids';
 import type { Appointment } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
@@ -119,9 +120,39 @@ export async function updateSeen(tx: Tx, userId: string, upTo: number): Promise<
   }
 }
 
+/** Deletes all but the newest `keep` of the requests to one person that a sender withdrew, from any of their accounts. */
+export async function deleteWithdrawn(
+  tx: Tx,
+  senderId: string,
+  inviteeId: string,
+  keep: number,
+): Promise<void> {
+  const earlierAccounts = tx
+    .selectFrom('deletedAccounts')
+    .innerJoin('users', 'users.email', 'deletedAccounts.email')
+    .select('deletedAccounts.id')
+    .where('users.id', '=', senderId);
+  const withdrawn = await tx
+    .selectFrom('meetings')
+    .select('id')
+    .where('inviteeId', '=', inviteeId)
+    .where((row) => row.or([row('requesterId', '=', senderId), row('formerPersonId', 'in', earlierAccounts)]))
+    .where('endedBy', '=', 'requester')
+    .where('acceptedAt', 'is', null)
+    .orderBy('updatedAt', 'desc')
+    .execute();
+  const ids = withdrawn.slice(keep).map(({ id }) => id);
+  await inChunks(ids, (chunk) => tx.deleteFrom('meetings').where('id', 'in', chunk).execute());
+}
+
 /** Removes a leaving person's notes, and the meetings that nobody would be left to see. */
 export async function deleteTracesOf(tx: Tx, userId: string): Promise<void> {
   await tx.updateTable('meetings').set({ note: null }).where('requesterId', '=', userId).execute();
+  await tx
+    .updateTable('meetings')
+    .set({ formerPersonId: hashSecret(userId) })
+    .where((row) => row.or([row('requesterId', '=', userId), row('inviteeId', '=', userId)]))
+    .execute();
   await tx.deleteFrom('meetings').where('requesterId', '=', userId).where('inviteeId', 'is', null).execute();
   await tx.deleteFrom('meetings').where('inviteeId', '=', userId).where('requesterId', 'is', null).execute();
 }

@@ -1,29 +1,21 @@
 import { requireMeetingHours } from '@core/guards/meeting-hours';
 import type { Forum } from '@core/types/api/forum';
 import type { Meeting, MeetingTerms } from '@core/types/api/meetings';
-import { tooSoon } from '@core/types/errors';
-import { DAY } from '@core/types/limits';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
 import { meetingSpan } from '@core/utils/free-slots';
 import { requireFree, requireMeetingPoint, requireRoomForMeetingRequest } from '../../guards/meeting-request';
 import type { Context } from '../../lib/context';
-import { count, type Rate } from '../../lib/db/rate-counters';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
+import { countUse, spend } from '../account/counters.service';
 import { getForum } from '../forum/forum.service';
-import { lockPeople } from '../people/persons.service';
+import { getPerson, lockPeople } from '../people/persons.service';
 import { proposalsFor, supersede } from './endings.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import { insertMeetings, selectPendingFrom } from './meetings.queries';
 import { lockOwn, presentOne } from './meetings.service';
 import { busyTimes, proposalTarget, requestTarget, type Target } from './slots.service';
-
-const REQUESTS: Rate = { limit: MEETING_LIMITS.requestsPerDay, window: DAY };
-
-/** Withdrawing a request and sending it again must not be a way to keep ringing someone's phone. */
-const ALERTS: Rate = { limit: MEETING_LIMITS.alertsPerPair, window: DAY };
 
 /** The request that an earlier try stored, whose answer the sender may never have got. */
 async function findSent(
@@ -52,10 +44,9 @@ async function send(
   requireMeetingPoint(forum.meetingPoints, terms.meetingPoint);
   requireFree(await busyTimes(tx, actor.id, target, now), span);
   requireRoomForMeetingRequest((await selectPendingFrom(tx, actor.id, now)).length);
-  const wait = await count(tx, `meeting-requests:${actor.id}`, REQUESTS, now);
-  if (wait) throw tooSoon('That was many meeting requests for one day. Try again tomorrow.', wait);
+  await spend(ctx, tx, 'meeting-requests', actor);
 
-  const quiet = (await count(tx, `meeting-alerts:${actor.id}:${target.inviteeId}`, ALERTS, now)) > 0;
+  const quiet = (await countUse(ctx, tx, 'meeting-alerts', actor, await getPerson(tx, target.inviteeId))) > 0;
   const row: MeetingRow = {
     id: newId(),
     requesterId: actor.id,
@@ -85,7 +76,7 @@ export async function requestMeeting(
   const forum = await getForum(ctx);
   return ctx.write(async (tx) => {
     await lockPeople(tx, [actor.id, inviteeId]);
-    const target = await requestTarget(tx, actor.id, inviteeId);
+    const target = await requestTarget(ctx, tx, actor.id, inviteeId);
     const row = (await findSent(ctx, tx, actor, terms)) ?? (await send(ctx, tx, forum, actor, target, terms));
     return presentOne(ctx, tx, actor, row);
   });
@@ -103,7 +94,7 @@ export async function proposeTime(
     const old = await lockOwn(tx, actor.id, id);
     const sent = await findSent(ctx, tx, actor, terms);
     if (sent) return presentOne(ctx, tx, actor, sent);
-    const target = await proposalTarget(tx, actor.id, old, ctx.clock.now());
+    const target = await proposalTarget(ctx, tx, actor.id, old, ctx.clock.now());
     await supersede(ctx, tx, old.state === 'pending' ? [old] : await proposalsFor(tx, actor.id, old));
     return presentOne(ctx, tx, actor, await send(ctx, tx, forum, actor, target, terms));
   });

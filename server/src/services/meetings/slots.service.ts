@@ -25,15 +25,26 @@ export async function busyTimes(db: Db, userId: string, target: Target, now: num
   return [...meetings.filter(({ id }) => id !== target.replacesId), ...(await selectTalks(db, both))];
 }
 
-export async function requestTarget(db: Db, userId: string, inviteeId: string): Promise<Target> {
-  requireTakesMeetings(await getReachable(db, userId, inviteeId));
+export async function requestTarget(
+  ctx: Context,
+  db: Db,
+  userId: string,
+  inviteeId: string,
+): Promise<Target> {
+  requireTakesMeetings(await getReachable(ctx, db, userId, inviteeId));
   return { inviteeId, replacesId: null };
 }
 
 /** Someone who turned requests off can still be offered another time for what they asked for or agreed to. */
-export async function proposalTarget(db: Db, userId: string, old: MeetingRow, now: number): Promise<Target> {
+export async function proposalTarget(
+  ctx: Context,
+  db: Db,
+  userId: string,
+  old: MeetingRow,
+  now: number,
+): Promise<Target> {
   requireOpen(old, now);
-  const partner = await getReachable(db, userId, partnerOf(old, userId) as string);
+  const partner = await getReachable(ctx, db, userId, partnerOf(old, userId) as string);
   const earlier = old.state === 'pending' && old.replacesId ? await selectMeeting(db, old.replacesId) : null;
   // However often proposals go back and forth, they move the one meeting that stands.
   const replaced = earlier?.state === 'accepted' ? earlier : old;
@@ -50,9 +61,9 @@ async function listSlots(ctx: Context, userId: string, target: Target): Promise<
 }
 
 export const slotsWith = async (ctx: Context, userId: string, inviteeId: string): Promise<FreeDay[]> =>
-  listSlots(ctx, userId, await requestTarget(ctx.db, userId, inviteeId));
+  listSlots(ctx, userId, await requestTarget(ctx, ctx.db, userId, inviteeId));
 
 export async function slotsInstead(ctx: Context, userId: string, id: string): Promise<FreeDay[]> {
   const old = await getOwn(ctx.db, userId, id);
-  return listSlots(ctx, userId, await proposalTarget(ctx.db, userId, old, ctx.clock.now()));
+  return listSlots(ctx, userId, await proposalTarget(ctx, ctx.db, userId, old, ctx.clock.now()));
 }

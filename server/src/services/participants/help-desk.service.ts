@@ -1,18 +1,17 @@
 import type { DeskFilter, DeskPerson, DeskSignIn, WalkIn } from '@core/types/api/help-desk';
-import { conflict, forbidden, notFound, tooSoon } from '@core/types/errors';
-import { HOUR } from '@core/types/limits';
+import { conflict, forbidden, notFound } from '@core/types/errors';
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { searchWords } from '@core/utils/fold-text';
 import { toIso } from '@core/utils/forum-time';
 import { isOrganiser } from '../../guards/access';
 import { requireMaySignIn, requireOrdinaryAddress } from '../../guards/desk-reach';
 import type { Context } from '../../lib/context';
-import { count, type Rate } from '../../lib/db/rate-counters';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { Registrant } from '../../types/participant-list';
 import { isReviewer, maskEmail } from '../../utils/desk-text';
+import { spend } from '../account/counters.service';
 import { issueSignInLink } from '../account/sign-in.service';
 import { recordAction } from '../audit/audit.service';
 import { changeList, changePerson, indexList, tellOwner } from './list-changes.service';
@@ -24,9 +23,6 @@ import {
   selectSuspended,
   updateRegistrant,
 } from './registrants.queries';
-
-/** One every three seconds, all hour. */
-const VOLUNTEER_ACTIONS: Rate = { limit: 1200, window: HOUR };
 
 function shownTo(actor: Actor, person: Registrant): DeskPerson {
   const { deskId, email, name, organisation, role, doorVolunteer, suspended, invitedAt, userId } = person;
@@ -70,10 +66,7 @@ export async function findPeople(
 }
 
 async function countVolunteerAction(ctx: Context, tx: Tx, actor: Actor): Promise<void> {
-  const wait = isOrganiser(actor)
-    ? 0
-    : await count(tx, `desk:${actor.id}`, VOLUNTEER_ACTIONS, ctx.clock.now());
-  if (wait) throw tooSoon('That was many people in one hour. Ask an organiser to take over.', wait);
+  if (!isOrganiser(actor)) await spend(ctx, tx, 'desk', actor);
 }
 
 export async function requireFreeAddress(tx: Tx, email: string): Promise<void> {

@@ -1,41 +1,71 @@
-import type { SelectQueryBuilder } from 'kysely';
 import type { BlocksBetween } from '../../guards/not-blocked';
-import type { Db, Tables, Tx } from '../../types/database';
+import { inChunks } from '../../lib/db/bulk';
+import type { Db, Tx } from '../../types/database';
 import type { PeopleTables } from '../../types/tables/people';
 
-/** A block names an address, so that it outlasts the account. This joins the account that has it now. */
-const blocksOfUsers = (db: Db): SelectQueryBuilder<Tables, 'blocks' | 'users', object> =>
-  db.selectFrom('blocks').innerJoin('users', 'users.email', 'blocks.blockedEmail');
+export interface BlockedRow {
+  email: string;
+  /** Their account's id, or else that of the last one that they deleted. */
+  id: string | null;
+  /** `null` while they have no account. */
+  displayName: string | null;
+  createdAt: number;
+}
 
-export async function selectBlocksBetween(db: Db, myId: string, theirId: string): Promise<BlocksBetween> {
-  const rows = await blocksOfUsers(db)
-    .select('blockerId')
-    .where('blockerId', 'in', [myId, theirId])
-    .where('users.id', 'in', [myId, theirId])
+export async function selectBlocksBetween(db: Db, mine: string, theirs: string): Promise<BlocksBetween> {
+  const rows = await db
+    .selectFrom('blocks')
+    .select('blockerEmail')
+    .where('blockerEmail', 'in', [mine, theirs])
+    .where('blockedEmail', 'in', [mine, theirs])
     .execute();
   return {
-    byMe: rows.some(({ blockerId }) => blockerId === myId),
-    byThem: rows.some(({ blockerId }) => blockerId === theirId),
+    byMe: rows.some(({ blockerEmail }) => blockerEmail === mine),
+    byThem: rows.some(({ blockerEmail }) => blockerEmail === theirs),
   };
 }
 
 /** Those of `ids` who have blocked this person. */
 export async function selectBlockers(db: Db, blockedId: string, ids: string[]): Promise<string[]> {
-  const rows = await blocksOfUsers(db)
-    .select('blockerId')
-    .where('blockerId', 'in', ids)
-    .where('users.id', '=', blockedId)
+  const rows = await db
+    .selectFrom('blocks')
+    .innerJoin('users as blocker', 'blocker.email', 'blockerEmail')
+    .innerJoin('users as blocked', 'blocked.email', 'blockedEmail')
+    .select('blocker.id')
+    .where('blocker.id', 'in', ids)
+    .where('blocked.id', '=', blockedId)
     .execute();
-  return rows.map(({ blockerId }) => blockerId);
+  return rows.map(({ id }) => id);
 }
 
-export const selectBlocked = (
-  db: Db,
-  blockerId: string,
-): Promise<{ id: string; displayName: string; createdAt: number }[]> =>
-  blocksOfUsers(db)
-    .select(['users.id', 'displayName', 'blocks.createdAt'])
-    .where('blockerId', '=', blockerId)
+/** The users who have blocked any of these. */
+export async function selectBlockersOfAny(db: Db, blockedIds: string[]): Promise<string[]> {
+  const rows = await inChunks(blockedIds, (chunk) =>
+    db
+      .selectFrom('users as blocked')
+      .innerJoin('blocks', 'blockedEmail', 'blocked.email')
+      .innerJoin('users as blocker', 'blocker.email', 'blockerEmail')
+      .select('blocker.id')
+      .where('blocked.id', 'in', chunk)
+      .execute(),
+  );
+  return [...new Set(rows.map(({ id }) => id))];
+}
+
+export const selectBlocked = (db: Db, blockerEmail: string): Promise<BlockedRow[]> =>
+  db
+    .selectFrom('blocks')
+    .leftJoin('users', 'users.email', 'blockedEmail')
+    .select(['blockedEmail as email', 'displayName', 'blocks.createdAt'])
+    .select(({ fn, selectFrom }) => {
+      const lastDeleted = selectFrom('deletedAccounts')
+        .select('deletedAccounts.id')
+        .whereRef('deletedAccounts.email', '=', 'blockedEmail')
+        .orderBy('deletedAt', 'desc')
+        .limit(1);
+      return fn.coalesce('users.id', lastDeleted).as('id');
+    })
+    .where('blockerEmail', '=', blockerEmail)
     .orderBy('blocks.createdAt', 'desc')
     .execute();
 
@@ -43,10 +73,10 @@ export async function insertBlock(tx: Tx, block: PeopleTables['blocks']): Promis
   await tx.insertInto('blocks').values(block).execute();
 }
 
-export async function deleteBlock(tx: Tx, blockerId: string, blockedId: string): Promise<void> {
+export async function deleteBlock(tx: Tx, blockerEmail: string, blockedEmail: string): Promise<void> {
   await tx
     .deleteFrom('blocks')
-    .where('blockerId', '=', blockerId)
-    .where('blockedEmail', 'in', tx.selectFrom('users').select('email').where('id', '=', blockedId))
+    .where('blockerEmail', '=', blockerEmail)
+    .where('blockedEmail', '=', blockedEmail)
     .execute();
 }

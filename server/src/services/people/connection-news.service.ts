@@ -1,12 +1,9 @@
-import { DAY } from '@core/types/limits';
 import { appLinks } from '@core/utils/app-links';
 import type { Context } from '../../lib/context';
-import { count, type Rate } from '../../lib/db/rate-counters';
 import type { Tx } from '../../types/database';
+import { countUse } from '../account/counters.service';
 import { queueNotice } from '../push/push.service';
-
-/** Withdrawing a request and sending it again must not be a way to ring someone's phone. */
-const ALERTS_PER_PAIR: Rate = { limit: 1, window: DAY };
+import { getPerson } from './persons.service';
 
 // Pushes pass through a vendor and show on locked screens, so they name nobody.
 const PUSHES = {
@@ -27,8 +24,8 @@ export async function tellOfConnection(
   actorId: string,
   otherId: string,
 ): Promise<void> {
-  const key = `connection-${news}:${actorId}:${otherId}`;
-  if (await count(tx, key, ALERTS_PER_PAIR, ctx.clock.now())) {
+  const pair = [await getPerson(tx, actorId), await getPerson(tx, otherId)];
+  if (await countUse(ctx, tx, `connection-${news}`, ...pair)) {
     return refreshConnections(ctx, tx, [actorId, otherId]);
   }
   refreshConnections(ctx, tx, [actorId]);

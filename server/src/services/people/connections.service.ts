@@ -1,7 +1,5 @@
 import type { Connection } from '@core/types/api/people';
-import { conflict, forbidden, notFound, tooSoon } from '@core/types/errors';
-import { DAY } from '@core/types/limits';
-import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { conflict, forbidden, notFound } from '@core/types/errors';
 import { toIso } from '@core/utils/forum-time';
 import {
   requireCooldownOver,
@@ -9,32 +7,22 @@ import {
   requireRoomForRequest,
 } from '../../guards/connection-request';
 import type { Context } from '../../lib/context';
-import { count, resetCounters, waitFor, type Rate } from '../../lib/db/rate-counters';
-import { hashSecret, newId } from '../../lib/ids';
+import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { ConnectionRow } from '../../types/tables/people';
+import { countUse, resetLimit, spend, waitLeft } from '../account/counters.service';
 import { seesAgenda } from '../agenda/agenda-access.service';
-import { requireReachable } from './blocks.service';
+import { getReachable } from './blocks.service';
 import { refreshConnections, tellOfConnection } from './connection-news.service';
 import * as queries from './connections.queries';
 import { selectPersons } from './persons.queries';
 import { getPerson, lockPeople, privateCard, toCard } from './persons.service';
 import { visibleAmong, type Viewer } from './visibility.service';
 
-const REQUESTS: Rate = { limit: PEOPLE_LIMITS.requestsPerDay, window: DAY };
-
 /** The wait is a counter apart from the request, so deleting the request does not lift it. */
-const COOLDOWN: Rate = { limit: 1, window: PEOPLE_LIMITS.waitAfterDecline };
-/** By the sender's address, so deleting their account does not lift it either. */
-const cooldownKey = (fromEmail: string, toId: string): string => `declined:${hashSecret(fromEmail)}:${toId}`;
-
-export const cooldownLeft = (db: Db, from: Actor, toId: string, now: number): Promise<number> =>
-  waitFor(db, cooldownKey(from.email, toId), COOLDOWN, now);
-
 async function startCooldown(ctx: Context, tx: Tx, { fromUserId, toUserId }: ConnectionRow): Promise<void> {
-  const { email } = await getPerson(tx, fromUserId);
-  await count(tx, cooldownKey(email, toUserId), COOLDOWN, ctx.clock.now());
+  await countUse(ctx, tx, 'declined', await getPerson(tx, fromUserId), await getPerson(tx, toUserId));
 }
 
 /** Rows as `viewer` sees them. Those with a suspended person wait unseen until the suspension is lifted. */
@@ -70,8 +58,7 @@ export const listConnections = async (ctx: Context, actor: Viewer): Promise<Conn
   present(ctx, ctx.db, actor, await queries.selectConnectionsOf(ctx.db, actor.id));
 
 async function accept(ctx: Context, tx: Tx, row: ConnectionRow): Promise<ConnectionRow> {
-  const { email } = await getPerson(tx, row.toUserId);
-  await resetCounters(tx, [cooldownKey(email, row.fromUserId)]);
+  await resetLimit(tx, 'declined', await getPerson(tx, row.toUserId), await getPerson(tx, row.fromUserId));
   await tellOfConnection(ctx, tx, 'accepted', row.toUserId, row.fromUserId);
   return queries.updateState(tx, row.id, 'accepted', ctx.clock.now());
 }
@@ -84,17 +71,17 @@ async function decline(ctx: Context, tx: Tx, row: ConnectionRow): Promise<Connec
 
 export function requestConnection(ctx: Context, actor: Actor, toUserId: string): Promise<Connection> {
   return ctx.write(async (tx) => {
-    await requireReachable(tx, actor.id, toUserId);
+    await lockPeople(tx, [actor.id, toUserId]);
+    const other = await getReachable(ctx, tx, actor.id, toUserId);
     const existing = await queries.selectBetween(tx, actor.id, toUserId);
     if (existing?.state === 'pending' && existing.toUserId === actor.id) {
       return presentOne(ctx, tx, actor, await accept(ctx, tx, existing));
     }
     const now = ctx.clock.now();
     requireNoOpenConnection(existing);
-    requireCooldownOver(await cooldownLeft(tx, actor, toUserId, now));
+    requireCooldownOver(await waitLeft(ctx, tx, 'declined', actor, other));
     requireRoomForRequest(await queries.countOpenRequests(tx, actor.id));
-    const wait = await count(tx, `connection-requests:${actor.id}`, REQUESTS, now);
-    if (wait) throw tooSoon('That was many requests for one day. Try again tomorrow.', wait);
+    await spend(ctx, tx, 'connection-requests', actor);
 
     if (existing) await queries.deleteBetween(tx, actor.id, toUserId);
     const row = await queries.insertConnection(tx, {

@@ -32,8 +32,14 @@ export function selectMatches(
     .selectFrom('blocks')
     .innerJoin('users', 'users.email', 'blockedEmail')
     .select('users.id')
-    .where('blockerId', '=', viewer.id)
-    .unionAll(db.selectFrom('blocks').select('blockerId as id').where('blockedEmail', '=', viewer.email));
+    .where('blockerEmail', '=', viewer.email)
+    .unionAll(
+      db
+        .selectFrom('blocks')
+        .innerJoin('users', 'users.email', 'blockerEmail')
+        .select('users.id')
+        .where('blockedEmail', '=', viewer.email),
+    );
 
   let query = db.selectFrom('directory').select(['userId', 'sortKey']);
   if (place.sortKey) query = query.where('sortKey', '>', place.sortKey);

@@ -1,12 +1,9 @@
-import { tooSoon } from '@core/types/errors';
-import { HOUR } from '@core/types/limits';
-import { PEOPLE_LIMITS } from '@core/types/people-limits';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
-import { count, type Rate } from '../../lib/db/rate-counters';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
+import { spend } from '../account/counters.service';
 import { deleteAccount } from '../account/profile.service';
 import { getForum } from '../forum/forum.service';
 import { requireMayLeave } from '../participants/list-changes.service';
@@ -15,14 +12,11 @@ import { refreshConnections } from './connection-news.service';
 import { otherOf, selectConnectionsOf } from './connections.queries';
 import { listConnections } from './connections.service';
 import { getPerson } from './persons.service';
-import { deleteHandledReports, selectReportsBy } from './reports.queries';
-
-const EXPORTS: Rate = { limit: PEOPLE_LIMITS.exportsPerHour, window: HOUR };
+import { clearHandledReports, selectReportsBy } from './reports.queries';
 
 export async function exportMyData(ctx: Context, actor: Actor): Promise<FileAnswer> {
   const now = ctx.clock.now();
-  const wait = await ctx.write((tx) => count(tx, `exports:${actor.id}`, EXPORTS, now));
-  if (wait) throw tooSoon('You have downloaded your data many times. Try again in an hour.', wait);
+  await ctx.write((tx) => spend(ctx, tx, 'exports', actor));
   const data = { forum: (await getForum(ctx)).name, exportedAt: toIso(now) };
   for (const feature of ctx.features) Object.assign(data, await feature.exportPerson?.(ctx, actor.id));
   return { content: Buffer.from(JSON.stringify(data, null, 2)), fileName: 'my-data.json' };
@@ -37,14 +31,15 @@ export function deleteMyAccount(ctx: Context, actor: Actor): Promise<void> {
 
 /** This feature's own sections. Reports about the person are left out, since they would name who reported. */
 export async function exportPeopleData(ctx: Context, userId: string): Promise<Record<string, unknown>> {
-  const connections = await listConnections(ctx, await getPerson(ctx.db, userId));
+  const me = await getPerson(ctx.db, userId);
+  const connections = await listConnections(ctx, me);
   return {
     connections: connections.map(({ person, fromUserId, state, createdAt, respondedAt }) => ({
       with: person.displayName,
       askedByMe: fromUserId === userId,
       ...{ state, createdAt, respondedAt },
     })),
-    blockedPeople: await listBlocked(ctx.db, userId),
+    blockedPeople: await listBlocked(ctx.db, me),
     reportsOfPeople: (await selectReportsBy(ctx.db, userId)).map(({ reason, note, createdAt }) => ({
       ...{ reason, note },
       createdAt: toIso(createdAt),
@@ -55,5 +50,5 @@ export async function exportPeopleData(ctx: Context, userId: string): Promise<Re
 export async function erasePeopleData(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const others = (await selectConnectionsOf(tx, userId)).map((row) => otherOf(row, userId));
   refreshConnections(ctx, tx, others);
-  await deleteHandledReports(tx, userId);
+  await clearHandledReports(tx, userId);
 }

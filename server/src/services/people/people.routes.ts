@@ -1,7 +1,7 @@
 import type { Feature } from '../../lib/context';
 import { selectScanned } from './badges.queries';
 import { getBadge, renewBadge, scanBadge } from './badges.service';
-import { block, listBlocked, unblock } from './blocks.service';
+import { block, listBlocked, refreshBlockers, unblock } from './blocks.service';
 import { selectAcquainted } from './connections.queries';
 import {
   answerConnection,
@@ -31,7 +31,7 @@ export const people: Feature = {
     'GET /me/badge': (ctx, { actor }) => getBadge(ctx, actor),
     'POST /me/badge/renew': (ctx, { actor }) => renewBadge(ctx, actor),
     'POST /badges/scan': (ctx, { actor, body }) => scanBadge(ctx, actor, body.code),
-    'GET /blocks': (ctx, { actor }) => listBlocked(ctx.db, actor.id),
+    'GET /blocks': (ctx, { actor }) => listBlocked(ctx.db, actor),
     'PUT /blocks/:userId': (ctx, { actor, params }) => block(ctx, actor, params.userId),
     'DELETE /blocks/:userId': (ctx, { actor, params }) => unblock(ctx, actor, params.userId),
     'POST /users/:id/report': (ctx, { actor, params, body }) => reportPerson(ctx, actor, params.id, body),
@@ -41,7 +41,10 @@ export const people: Feature = {
     'GET /me/export': (ctx, { actor }) => exportMyData(ctx, actor),
     'DELETE /me': (ctx, { actor }) => deleteMyAccount(ctx, actor),
   },
-  onPeopleChanged: (ctx, tx, { userIds }) => indexPeople(ctx, tx, userIds),
+  async onPeopleChanged(ctx, tx, { userIds }) {
+    await indexPeople(ctx, tx, userIds);
+    await refreshBlockers(ctx, tx, userIds);
+  },
   acquaintances: async (db, viewerId, userIds) => [
     ...(await selectAcquainted(db, viewerId, userIds)),
     ...(await selectScanned(db, viewerId, userIds)),

@@ -1,4 +1,5 @@
 import type { Role } from '@core/types/fields';
+import { hashSecret } from '../../lib/ids';
 import type { Db, Tx } from '../../types/database';
 import type { Bit } from '../../types/tables/columns';
 import { chunks } from '../../utils/chunks';
@@ -52,6 +53,33 @@ export async function selectPersons(db: Db, ids: string[]): Promise<PersonRow[]>
     rows.push(...found);
   }
   return rows;
+}
+
+/** A registration, with the id of its present account if it has one. */
+export interface AccountHolder {
+  email: string;
+  name: string | null;
+  userId: string | null;
+}
+
+/** The registration that has this account, or had it. A deleted one is found by its old id or by that id's hash. */
+export function selectHolderOf(db: Db, userId: string): Promise<AccountHolder | undefined> {
+  const emails = db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .unionAll(
+      db
+        .selectFrom('deletedAccounts')
+        .select('email')
+        .where('id', 'in', [userId, hashSecret(userId)]),
+    );
+  return db
+    .selectFrom('participants')
+    .leftJoin('users', 'users.email', 'participants.email')
+    .select(['participants.email', 'name', 'users.id as userId'])
+    .where('participants.email', 'in', emails)
+    .executeTakeFirst();
 }
 
 export async function lockUser(tx: Tx, id: string): Promise<void> {

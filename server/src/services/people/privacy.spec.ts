@@ -55,7 +55,11 @@ describe('what a stranger can learn', () => {
     expect(await stranger.refusal('GET /person-reports')).toEqual([403, 'forbidden']);
     // Asking is not enough to see an address, or a hidden profile.
     await stranger.call('POST /connections', to(open));
+    for (const person of [hidden, unfinished, reviewer])
+      expect(await stranger.refusal('POST /connections', to(person))).toEqual(NOT_FOUND);
+    await hidden.call('PATCH /me', { body: { directoryVisible: true, displayName: 'Briefly Listed' } });
     await stranger.call('POST /connections', to(hidden));
+    await hidden.call('PATCH /me', { body: { directoryVisible: false, displayName: 'Planted Hidden' } });
     expect(await stranger.call('GET /connections')).toHaveLength(2);
     await stranger.call('GET /users/:id', at(open));
     expect(await stranger.refusal('GET /users/:id', at(hidden))).toEqual(NOT_FOUND);
@@ -74,7 +78,7 @@ describe('a hidden person', () => {
   it('is seen by connections, by those they ask, and as a speaker, but is never in a search of all', async () => {
     const hidden = await forum.addPerson({ displayName: 'Shy Violet', directoryVisible: false });
     const [friend, asked, listener] = (await forum.addPeople(3)) as [Person, Person, Person];
-    await connect(friend, hidden);
+    await connect(hidden, friend);
     await hidden.call('POST /connections', to(asked));
     for (const viewer of [friend, asked]) {
       expect(await viewer.call('GET /users/:id', at(hidden))).toMatchObject({ displayName: 'Shy Violet' });

@@ -7,11 +7,11 @@ import type { Context } from '../../lib/context';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import { toVcard } from '../../utils/vcard';
+import { waitLeft } from '../account/counters.service';
 import { seesAgenda } from '../agenda/agenda-access.service';
 import { getForum } from '../forum/forum.service';
 import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
-import { cooldownLeft } from './connections.service';
 import { getPerson, toCard } from './persons.service';
 import { visibleAmong } from './visibility.service';
 
@@ -22,8 +22,8 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const now = ctx.clock.now();
   const [connection, blocks, wait] = await Promise.all([
     selectBetween(ctx.db, actor.id, id),
-    selectBlocksBetween(ctx.db, actor.id, id),
-    cooldownLeft(ctx.db, actor, id, now),
+    selectBlocksBetween(ctx.db, actor.email, person.email),
+    waitLeft(ctx, ctx.db, 'declined', actor, person),
   ]);
   const isMe = id === actor.id;
   const shared = connection?.state === 'accepted' && person.shareContact === 1;

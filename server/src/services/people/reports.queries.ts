@@ -1,5 +1,5 @@
 import type { ReportOutcome } from '@core/types/api/people-safety';
-import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { DELETED_ACCOUNT, PEOPLE_LIMITS } from '@core/types/people-limits';
 import type { Db, Tx } from '../../types/database';
 import type { PeopleTables } from '../../types/tables/people';
 
@@ -70,13 +70,16 @@ export async function closeReports(
   return [...new Set(closed.map(({ reportedEmail }) => reportedEmail))];
 }
 
-/** Open reports stay until an organiser has read them. */
-export async function deleteHandledReports(tx: Tx, userId: string): Promise<void> {
-  const email = tx.selectFrom('users').select('email').where('id', '=', userId);
-  await tx
-    .deleteFrom('personReports')
-    .where('outcome', 'is not', null)
-    .where((row) => row.or([row('reporterId', '=', userId), row('reportedEmail', 'in', email)]))
+/**
+ * Takes a leaving person's words and profile out of handled reports. The reports stay, so that a warning is
+ * still on record when its subject returns. Open reports stay whole until an organiser has read them.
+ */
+export async function clearHandledReports(tx: Tx, userId: string): Promise<void> {
+  const handled = tx.updateTable('personReports').where('outcome', 'is not', null);
+  await handled.set({ note: null }).where('reporterId', '=', userId).execute();
+  await handled
+    .set({ reportedName: DELETED_ACCOUNT, profileText: '' })
+    .where('reportedEmail', 'in', tx.selectFrom('users').select('email').where('id', '=', userId))
     .execute();
 }
 

@@ -1,26 +1,23 @@
 import type { PersonReport, ReportInput, ReportOutcome, ReportReceipt } from '@core/types/api/people-safety';
-import { tooSoon } from '@core/types/errors';
-import { DAY } from '@core/types/limits';
-import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { DELETED_ACCOUNT } from '@core/types/people-limits';
 import { appLinks } from '@core/utils/app-links';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
-import { count, type Rate } from '../../lib/db/rate-counters';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
+import { spend } from '../account/counters.service';
 import { recordAction } from '../audit/audit.service';
 import { indexList } from '../participants/list-changes.service';
 import { queueNotice } from '../push/push.service';
-import { lockOther } from './blocks.service';
-import { selectOrganiserIds } from './persons.queries';
+import { lockHolderOf } from './blocks.service';
+import { selectOrganiserIds, selectPersons } from './persons.queries';
 import { nameOf } from './persons.service';
 import { closeReports, hasReportWithoutIds, insertReport, selectReports } from './reports.queries';
 
-const REPORTS: Rate = { limit: PEOPLE_LIMITS.reportsPerDay, window: DAY };
-
 /**
- * Anyone can be reported, also one who is hidden or has blocked the reporter. A report about the only
- * organiser waits for a second one: the forum's contact address may well be the first one's mailbox.
+ * Anyone can be reported, also one who is hidden, has blocked the reporter or has deleted their account.
+ * A report about the only organiser waits for a second one: the forum's contact address may well be the
+ * first one's mailbox.
  */
 export function reportPerson(
   ctx: Context,
@@ -29,21 +26,20 @@ export function reportPerson(
   input: ReportInput,
 ): Promise<ReportReceipt> {
   return ctx.write(async (tx) => {
-    const person = await lockOther(tx, actor.id, userId);
-    const now = ctx.clock.now();
-    const wait = await count(tx, `person-reports:${actor.id}`, REPORTS, now);
-    if (wait) throw tooSoon('That was many reports for one day. Please speak to an organiser.', wait);
+    const holder = await lockHolderOf(tx, actor, userId);
+    const [person] = await selectPersons(tx, holder.userId ? [holder.userId] : []);
+    await spend(ctx, tx, 'person-reports', actor);
     await insertReport(tx, {
       id: newId(),
       reporterId: actor.id,
-      reportedEmail: person.email,
-      reportedName: nameOf(person),
-      profileText: [person.title, person.organisation, person.bio].filter(Boolean).join('\n'),
+      reportedEmail: holder.email,
+      reportedName: person ? nameOf(person) : (holder.name ?? DELETED_ACCOUNT),
+      profileText: [person?.title, person?.organisation, person?.bio].filter(Boolean).join('\n'),
       reason: input.reason,
       note: input.note ?? null,
-      createdAt: now,
+      createdAt: ctx.clock.now(),
     });
-    const userIds = (await selectOrganiserIds(tx)).filter((id) => id !== userId);
+    const userIds = (await selectOrganiserIds(tx)).filter((id) => id !== holder.userId);
     tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'person-reports:changed'));
     await queueNotice(ctx, tx, {
       kind: 'personal',

@@ -54,6 +54,13 @@ export interface FoundationTables {
     conductAcceptedAt: number | null;
     createdAt: number;
   };
+  /** Whose each deleted account was, so that its owner can still be blocked and reported. */
+  deletedAccounts: {
+    /** The hash of the account's id, which is itself kept nowhere. */
+    id: string;
+    email: string;
+    deletedAt: number;
+  };
   tokens: { hash: string; userId: string; issuedAt: number; expiresAt: number | null };
   signInLinks: { hash: string; email: string; codeHash: string; triesLeft: number; expiresAt: number };
   rateCounters: { key: string; count: number; resetAt: number };

@@ -9,6 +9,8 @@ export interface MeetingsTables {
     /** Cleared when the account goes, so that the other person still sees the cancellation. */
     requesterId: string | null;
     inviteeId: string | null;
+    /** Names the deleted account, so that the other person can still block and report its owner. */
+    formerPersonId?: string | null;
     start: number;
     end: number;
     state: Meeting['state'];

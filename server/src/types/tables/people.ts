@@ -26,8 +26,8 @@ export interface PeopleTables {
   };
   badges: { userId: string; code: string };
   badgeScans: { viewerId: string; ownerId: string };
-  /** Blocks and reports name an address, so that deleting an account and returning sheds neither. */
-  blocks: { blockerId: string; blockedEmail: string; createdAt: number };
+  /** Blocks and reports refer to registrations, so they outlast both people's accounts and follow a new address. */
+  blocks: { blockerEmail: string; blockedEmail: string; createdAt: number };
   personReports: {
     id: string;
     reporterId: string | null;

@@ -1,0 +1,28 @@
+// Per-person limits that all nodes share. Each is counted by registration, so a new account or address resets none.
+import {
+  limitKey,
+  LIMITS,
+  requireWithinLimit,
+  type Holder,
+  type LimitName,
+  type RefusingLimit,
+} from '../../guards/limits';
+import type { Context } from '../../lib/context';
+import { count, resetCounters, waitFor } from '../../lib/db/rate-counters';
+import type { Db, Tx } from '../../types/database';
+
+/** Counts one, and gives how long to wait if that was one too many, or else 0. */
+export const countUse = (ctx: Context, tx: Tx, name: LimitName, ...holders: Holder[]): Promise<number> =>
+  count(tx, limitKey(name, ...holders), LIMITS[name], ctx.clock.now());
+
+/** Counts one, and refuses if that was one too many. */
+export async function spend(ctx: Context, tx: Tx, name: RefusingLimit, holder: Holder): Promise<void> {
+  requireWithinLimit(name, await countUse(ctx, tx, name, holder));
+}
+
+/** How long until the limit has room, or 0 if it has now. */
+export const waitLeft = (ctx: Context, db: Db, name: LimitName, ...holders: Holder[]): Promise<number> =>
+  waitFor(db, limitKey(name, ...holders), LIMITS[name], ctx.clock.now());
+
+export const resetLimit = (tx: Tx, name: LimitName, ...holders: Holder[]): Promise<void> =>
+  resetCounters(tx, [limitKey(name, ...holders)]);
