@@ -16,6 +16,7 @@ import { essentials } from './0014-essentials';
 import { push } from './0015-push';
 import { insights } from './0016-insights';
 import { registrations } from './0022-registrations';
+import { jobDelays } from './0023-job-delays';
 import { searchWords } from './0025-search-words';
 
 /** In the order in which they run. A released migration never changes. */
@@ -37,5 +38,6 @@ export const migrations: Migration[] = [
   push,
   insights,
   registrations,
+  jobDelays,
   searchWords,
 ];

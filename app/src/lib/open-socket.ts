@@ -1,6 +1,7 @@
 import { SECOND } from '@core/types/limits';
 import { io, type Socket } from 'socket.io-client';
 import { spread } from './backoff';
+import { randomId } from './random-id';
 import { serverAddress } from './server-address';
 
 const RETRY_AFTER_REFUSAL = 5 * SECOND;
@@ -9,6 +10,8 @@ const RETRY_AFTER_REFUSAL = 5 * SECOND;
 export function openSocket(auth: Record<string, string>, onUnauthorized: () => void, namespace = ''): Socket {
   const socket = io((serverAddress || location.origin) + namespace, {
     auth,
+    // A proxy keeps the requests of a polling connection on one node by this: the native apps send no cookie.
+    query: { affinity: randomId() },
     forceNew: true,
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
@@ -19,6 +22,8 @@ export function openSocket(auth: Record<string, string>, onUnauthorized: () => v
     randomizationFactor: 0.9,
   });
 
+  // The next try may then reach another node, if this one is down.
+  socket.io.on('reconnect_attempt', () => (socket.io.opts.query = { affinity: randomId() }));
   // Socket.IO does not retry by itself after a refusal, or when the server hung up.
   socket.on('connect_error', (error: Error & { data?: { error?: string } }) => {
     if (socket.active) return;

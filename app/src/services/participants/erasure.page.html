@@ -19,6 +19,7 @@
       <li>
         Backups and exports that you made. Download what you need first, and delete them when you are done.
       </li>
+      <li>If a backup is running now, the database’s files hold the erased data until it ends.</li>
     </ul>
     <h2 class="strip">Erase</h2>
     <div class="stack pad">

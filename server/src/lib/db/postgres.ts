@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Db, Tables, Tx } from '../../types/database';
+import type { Tables, Tx } from '../../types/database';
+import { scrubPostgres } from './postgres-scrub';
+import { LONG_WRITE_NAME, StallWatch } from './postgres-stalls';
 import { asTransaction, runAfterCommit, type Store } from './store';
 
 const DEADLOCK = '40P01';
@@ -14,7 +16,7 @@ const CONNECTION: pg.PoolConfig = {
   connectionTimeoutMillis: 15_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
-  // A node that freezes or loses its network must not keep the others waiting on its locks.
+  // For a frozen transaction that `StallWatch` does not end: a long write, or one that blocks no write.
   idle_in_transaction_session_timeout: 30_000,
 };
 
@@ -38,17 +40,10 @@ function reclaimerOf(pool: pg.Pool): () => void {
   };
 }
 
-async function scrub(db: Db): Promise<void> {
-  await sql`delete from socket_io_attachments`.execute(db);
-  const { rows } = await sql<{
-    name: string;
-  }>`select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
-  await sql`vacuum full ${sql.join(rows.map(({ name }) => sql.id(name)))}`.execute(db);
-}
-
 export function openPostgres(connectionString: string, report: (error: unknown) => void): Store {
+  const stalls = new StallWatch(report);
   const newPool = (max: number): pg.Pool =>
-    new pg.Pool({ connectionString, max, ...CONNECTION })
+    new pg.Pool({ connectionString, max, application_name: stalls.nodeName, ...CONNECTION })
       .on('error', report)
       // A connection that breaks while it is in use fails its query too, which reports it.
       .on('connect', (client) => client.on('error', () => undefined));
@@ -81,9 +76,13 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     dialect: 'postgres',
     db: reader,
     scans: reader,
-    write: (work) => write(work),
-    longWrite: (work) => write(work),
-    scrub: () => scrub(reader),
+    write: (work) => stalls.during(pools.read, write(work)),
+    longWrite: (work) =>
+      stalls.during(pools.read, write(async (tx) => {
+        await sql`set local application_name = ${sql.lit(LONG_WRITE_NAME)}`.execute(tx);
+        return work(tx);
+      })),
+    scrub: () => scrubPostgres(reader),
     pool: pools.signals,
     async close() {
       const sweep = setInterval(reclaim, LAST_SIGNALS_MILLISECONDS);

@@ -155,6 +155,20 @@ async function writeOnThread<T>(file: string, writer: GroupWriter, work: (db: Db
   return writer.inTurn(() => work(db).finally(() => db.destroy()));
 }
 
+/** Copies the log into the database and empties it. Gives `false` if a reader still needs either as it was. */
+async function emptyLog(db: Db, patience: number): Promise<boolean> {
+  await sql`pragma busy_timeout = ${sql.lit(patience)}`.execute(db);
+  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+  return rows[0]?.busy === 0;
+}
+
+async function scrub(db: Db): Promise<boolean> {
+  // Every write waits for this, so a rewrite begins only when it is likely to finish.
+  if (!(await emptyLog(db, 200))) return false;
+  await sql`vacuum`.execute(db);
+  return emptyLog(db, 2000);
+}
+
 export function openSqlite(dataDir: string, report: (error: unknown) => void): Store {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, SQLITE_FILE);
@@ -179,11 +193,7 @@ export function openSqlite(dataDir: string, report: (error: unknown) => void): S
         runAfterCommit(actions, report);
         return result;
       }),
-    scrub: () =>
-      writeOnThread(file, writer, async (db) => {
-        await sql`vacuum`.execute(db);
-        await sql`pragma wal_checkpoint(truncate)`.execute(db);
-      }),
+    scrub: () => writeOnThread(file, writer, scrub),
     pool: null,
     async close() {
       await scans.destroy();

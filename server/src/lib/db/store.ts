@@ -10,8 +10,11 @@ export interface Store {
   write: Write;
   /** For a write that takes seconds. On SQLite other writes wait for it, but reads and the event loop do not. */
   longWrite: Write;
-  /** Rewrites the database's files, in which deleted rows otherwise stay readable. Writes wait meanwhile. */
-  scrub(): Promise<void>;
+  /**
+   * Rewrites the database's files, in which deleted rows otherwise stay readable. Writes wait meanwhile.
+   * Gives `false` if a reader, such as a backup, still holds the old rows; try again later.
+   */
+  scrub(): Promise<boolean>;
   /** PostgreSQL's connections for listening and notifying. */
   pool: pg.Pool | null;
   close(): Promise<void>;

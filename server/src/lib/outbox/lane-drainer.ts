@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { SECOND } from '@core/types/limits';
 import type { Db, Tables, Tx } from '../../types/database';
+import { latestEnd } from '../../utils/clock-slack';
 import type { Clock } from '../clock';
 import { bookTurns } from '../db/rate-counters';
 import type { Store } from '../db/store';
@@ -63,7 +64,7 @@ export class LaneDrainer {
       .where('lane', '=', this.lane.name)
       .where('failedAt', 'is', null)
       .where('dueAt', '<=', this.clock.now())
-      .where('leasedUntil', '<', Date.now())
+      .where((row) => row.not(row.between('leasedUntil', Date.now(), latestEnd(LEASE, Date.now()))))
       .orderBy('priority')
       .orderBy('dueAt')
       .limit(limit);

@@ -5,15 +5,19 @@ import { chunks } from '../../utils/chunks';
 import type { Clock } from '../clock';
 import type { Store } from '../db/store';
 import { newId } from '../ids';
+import { pullBackJobs } from './clock-repair';
 import { PermanentFailure, RetryLater, type JobKind, type JobRunner, type Lane } from './job';
 import { LaneDrainer, LEASE, type JobRow } from './lane-drainer';
 
 const CHECK_EVERY = SECOND / 2;
+const CLOCK_CHECK_EVERY = 2 * SECOND;
 const CONCURRENCY: Record<Lane, number> = { mail: 20, push: 32, general: 4 };
 
 export interface JobOptions {
   /** Not before this time. */
   dueAt?: number;
+  /** `dueAt` is a time that someone chose, not the end of a delay, so it stays when the clock is set back. */
+  fixedTime?: boolean;
   /** Replaces a waiting job of the same kind and key, and lets it be cancelled. */
   key?: string;
 }
@@ -58,6 +62,7 @@ export class Outbox {
       key,
       dueAt,
       firstDueAt: dueAt,
+      delayedFrom: options.fixedTime ? null : this.clock.now(),
     };
     for (const chunk of chunks(payloads)) {
       const rows = chunk.map((payload) => ({ ...shared, id: newId(), payload: JSON.stringify(payload) }));
@@ -79,11 +84,13 @@ export class Outbox {
     this.timers = [
       setInterval(() => this.lanes.forEach((lane) => lane.wake()), CHECK_EVERY),
       setInterval(() => void this.renewLeases().catch(report), LEASE / 4),
+      setInterval(() => void pullBackJobs(this.store, this.clock.now()).catch(report), CLOCK_CHECK_EVERY),
     ];
   }
 
   /** Runs what is due now, and what that adds, and waits for it. */
   async flush(): Promise<void> {
+    await pullBackJobs(this.store, this.clock.now());
     const lanes = [...this.lanes.values()];
     lanes.forEach((lane) => lane.wake());
     for (const lane of [...lanes, ...lanes]) await lane.idle();
@@ -129,7 +136,7 @@ export class Outbox {
     await this.store.write((tx) =>
       tx
         .updateTable('jobs')
-        .set({ dueAt, leasedUntil: 0, lastError, failedAt: final ? now : null })
+        .set({ dueAt, delayedFrom: now, leasedUntil: 0, lastError, failedAt: final ? now : null })
         .where('id', '=', job.id)
         .execute(),
     );

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits';
 import { ownForum, useForum } from '../../../../test/support/use-forum';
 import { keepMeta, readMeta } from '../../lib/db/meta';
-import { queueMail } from '../mail/mail.service';
+import { plainMail, queueMail } from '../mail/mail.service';
 
 const forum = useForum();
 const mail = (to) => ({ to, subject: 'Hello\r\nBcc: spy@example.org', text: 'Text' });
@@ -70,4 +70,24 @@ test('the OpenAPI document describes the contract', async () => {
   ).toBe(120);
   expect(paths['/api/me/photo'].put.requestBody.content).toHaveProperty('multipart/form-data');
   expect(paths['/api/auth/link'].post.security).toEqual([]);
+});
+
+test('after a fast clock is corrected, jobs wait their own delay, and one set for a time keeps it', async () => {
+  const { ctx, clock, mail: inbox, organiser } = await ownForum();
+  clock.advance(HOUR);
+  await ctx.write((tx) => ctx.outbox.add(tx, plainMail, mail('held@example.org'), { dueAt: clock.now() + 2 * MINUTE }));
+  const publishedAt = new Date(clock.now() + 2 * MINUTE).toISOString();
+  await organiser.call('POST /announcements', { body: { title: 'Lunch', body: 'Served', publishedAt } });
+  // As if a node with the fast clock had died while it ran the job.
+  await ctx.write((tx) => tx.updateTable('jobs').set({ leasedUntil: clock.now() }).where('lane', '=', 'mail').execute());
+  const receivedAfter = async (milliseconds) => {
+    clock.advance(milliseconds);
+    await ctx.outbox.flush();
+    return inbox.received.map(({ to }) => to);
+  };
+
+  expect(await receivedAfter(-HOUR)).toEqual([]);
+  expect(await receivedAfter(MINUTE)).toEqual([]);
+  expect(await receivedAfter(MINUTE)).toEqual(['held@example.org']);
+  expect(await ctx.db.selectFrom('jobs').select('dueAt').execute()).toEqual([{ dueAt: Date.parse(publishedAt) }]);
 });

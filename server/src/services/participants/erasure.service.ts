@@ -1,9 +1,10 @@
 import type { ErasureRequest, ErasureStatus } from '@core/types/api/erasure';
-import { SIGN_IN } from '@core/types/limits';
+import { DAY, MINUTE, SECOND, SIGN_IN } from '@core/types/limits';
 import { countOf } from '@core/utils/count-of';
 import { toIso } from '@core/utils/forum-time';
 import { isForumOver, requireErasureAllowed } from '../../guards/erasure-allowed';
 import type { Context } from '../../lib/context';
+import { jobKind, RetryLater } from '../../lib/outbox/job';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { announcePeople } from '../account/people-changes.service';
@@ -21,6 +22,18 @@ import {
 } from './erasure.queries';
 import { lockList } from './list-changes.service';
 import { insertRegistrant } from './registrants.queries';
+
+/** Rewrites the database's files if the erasure itself could not, because of a backup or a crash. */
+export const scrubJob = jobKind<null>('scrub', { giveUpAfter: 30 * DAY });
+const SCRUB_KEY = 'erasure';
+const SCRUB_AGAIN_AFTER = 5 * SECOND;
+
+export async function finishErasure(ctx: Context): Promise<void> {
+  if (!(await ctx.store.scrub())) throw new RetryLater('A backup is still reading the erased data.', SCRUB_AGAIN_AFTER);
+}
+
+const scrubLater = (ctx: Context, tx: Tx, delay: number): Promise<void> =>
+  ctx.outbox.add(tx, scrubJob, null, { key: SCRUB_KEY, dueAt: ctx.clock.now() + delay });
 
 export async function getErasureStatus(ctx: Context, actor: Actor): Promise<ErasureStatus> {
   return {
@@ -61,7 +74,8 @@ export async function erasePersonalData(
       'forum.erased',
       `Erased the personal data of ${countOf(everyone.emails.length, 'person', 'people')}.`,
     );
+    await scrubLater(ctx, tx, MINUTE);
   });
-  // The erasure stands by now, also if a running backup keeps the files from being rewritten.
-  await ctx.store.scrub().catch(ctx.report);
+  const scrubbed = await ctx.store.scrub().catch(ctx.report);
+  await ctx.write((tx) => (scrubbed ? ctx.outbox.cancel(tx, scrubJob, SCRUB_KEY) : scrubLater(ctx, tx, SCRUB_AGAIN_AFTER)));
 }

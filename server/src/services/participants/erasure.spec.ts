@@ -1,10 +1,41 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { DAY, HOUR } from '@core/types/limits';
-import { onPostgres, useForum } from '../../../../test/support/use-forum';
+import { DAY, HOUR, MINUTE } from '@core/types/limits';
+import type { TestForum } from '../../../../test/support/forum';
+import { onPostgres, ownForum, useForum } from '../../../../test/support/use-forum';
+import { openStore } from '../../lib/db/open-store';
+import { inSnapshot } from '../../lib/db/whole-tables';
+
+/** The database's files in which the word "planted" can be read. */
+async function filesWithTraces({ ctx, env }: TestForum): Promise<string[]> {
+  if (onPostgres) {
+    await sql`checkpoint`.execute(ctx.db);
+    const { rows } = await sql<{ name: string }>`
+      select relname as name from pg_class
+      where relnamespace in ('public'::regnamespace, 'pg_toast'::regnamespace)
+        and position('planted'::bytea in pg_read_binary_file(pg_relation_filepath(oid), 0, 100000000, true)) > 0
+    `.execute(ctx.db);
+    return rows.map(({ name }) => name);
+  }
+  // Closing a file in this process would drop the locks that SQLite holds on it.
+  const read = (name: string) =>
+    execFileSync(process.execPath, ['-e', 'fs.createReadStream(process.argv[1]).pipe(process.stdout)', join(env['DATA_DIR']!, name)], { maxBuffer: Infinity });
+  return readdirSync(env['DATA_DIR']!).filter((name) => name.includes('sqlite') && read(name).includes('planted'));
+}
+
+/** On PostgreSQL, another test's transaction can put the rewrite off to its next try. */
+const expectScrubbed = (forum: TestForum) =>
+  expect
+    .poll(async () => {
+      forum.clock.advance(MINUTE);
+      await forum.ctx.outbox.flush();
+      return filesWithTraces(forum);
+    })
+    .toEqual([]);
 
 describe('erasing all personal data', () => {
   const forum = useForum({ sample: true });
@@ -72,11 +103,8 @@ describe('erasing all personal data', () => {
         .map((trace) => `${table}: ${trace}`),
     );
     expect(left).toEqual([]);
-    if (!onPostgres) {
-      const folder = forum.env['DATA_DIR']!;
-      const files = readdirSync(folder).filter((name) => name.includes('sqlite'));
-      expect(files.filter((name) => readFileSync(join(folder, name)).includes('planted'))).toEqual([]);
-    }
+    if (onPostgres) await expectScrubbed(forum);
+    else expect(await filesWithTraces(forum)).toEqual([]);
     expect(await person.refusal('GET /me')).toEqual([401, 'unauthorized']);
     await expect.poll(() => socket.connected).toBe(false);
 
@@ -86,4 +114,23 @@ describe('erasing all personal data', () => {
     ]);
     expect((await returning.call('GET /log')).items).toMatchObject([{ action: 'forum.erased' }]);
   });
+});
+
+it('erases while a backup reads, goes on serving, and rewrites the files when the backup ends', async () => {
+  const forum = await ownForum();
+  await forum.addPerson({ email: 'planted@example.org' });
+  const { name: forumName } = await forum.organiser.call('GET /forum');
+  forum.clock.advance(10 * DAY);
+  const organiser = await forum.signIn(forum.organiser.email);
+
+  const backup = await openStore(forum.ctx.settings, forum.ctx.report);
+  await inSnapshot(backup.db, backup.dialect, async (snapshot) => {
+    await snapshot.selectFrom('users').selectAll().execute();
+    await organiser.call('POST /erasure', { body: { forumName } });
+    const returning = await forum.signIn(organiser.email);
+    expect(await returning.call('GET /participants')).toEqual([{ email: organiser.email, role: 'organiser' }]);
+    expect(await filesWithTraces(forum)).not.toEqual([]);
+  }).finally(() => backup.close());
+
+  await expectScrubbed(forum);
 });

@@ -1,7 +1,7 @@
 import { MINUTE } from '@core/types/limits';
 import { repeat, type Feature } from '../../lib/context';
 import { selectLogPage } from './action-log.queries';
-import { erasePersonalData, getErasureStatus } from './erasure.service';
+import { erasePersonalData, finishErasure, getErasureStatus, scrubJob } from './erasure.service';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
 import { indexList } from './list-changes.service';
@@ -38,6 +38,7 @@ export const participants: Feature = {
     'POST /erasure': (ctx, { actor, body }) => erasePersonalData(ctx, actor, body),
   },
   start(ctx) {
+    ctx.outbox.handle(scrubJob, () => finishErasure(ctx));
     ctx.outbox.handle(invitationJob, (invitation) => sendInvitation(ctx, invitation));
     // Otherwise the desk's first search would wait for everyone who has signed in since the import.
     repeat(ctx, MINUTE, () => indexList(ctx));

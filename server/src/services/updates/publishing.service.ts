@@ -88,7 +88,7 @@ async function save(
 
   const announcement = toAnnouncement(row);
   if (goesOut) tx.afterCommit(() => ctx.realtime.toEveryone('announcement:new', { ...announcement, rev }));
-  if (row.scheduled) await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt });
+  if (row.scheduled) await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt, fixedTime: true });
   else if (row.pushed && !wasPushed)
     await queueNotice(ctx, tx, { kind: 'everyone', title, body, path: appLinks.announcement(id) });
   return announcement;

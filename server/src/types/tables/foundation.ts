@@ -73,6 +73,8 @@ export interface FoundationTables {
     payload: string;
     dueAt: number;
     firstDueAt: number;
+    /** When the delay until `dueAt` began; `null` for a job that is due at a fixed time. */
+    delayedFrom: number | null;
     leasedUntil: Generated<number>;
     attempts: Generated<number>;
     lastError: string | null;

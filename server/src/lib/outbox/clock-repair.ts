@@ -1,0 +1,16 @@
+import { latestEnd } from '../../utils/clock-slack';
+import type { Store } from '../db/store';
+
+/** After the clock was set back, moves the jobs that it timed while it ran fast. Each waits its own delay again. */
+export async function pullBackJobs(store: Store, now: number): Promise<void> {
+  const latest = latestEnd(0, now);
+  const ahead = store.db.selectFrom('jobs').select('id').where('delayedFrom', '>', latest).limit(1);
+  if (!(await ahead.executeTakeFirst())) return;
+  await store.write((tx) =>
+    tx
+      .updateTable('jobs')
+      .set((row) => ({ dueAt: row(row('dueAt', '-', row.ref('delayedFrom').$notNull()), '+', now), delayedFrom: now }))
+      .where('delayedFrom', '>', latest)
+      .execute(),
+  );
+}
