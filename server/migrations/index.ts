@@ -15,6 +15,7 @@ import { venue } from './0013-venue';
 import { essentials } from './0014-essentials';
 import { push } from './0015-push';
 import { insights } from './0016-insights';
+import { previews } from './0021-previews';
 import { registrations } from './0022-registrations';
 import { jobDelays } from './0023-job-delays';
 import { searchWords } from './0025-search-words';
@@ -37,6 +38,7 @@ export const migrations: Migration[] = [
   essentials,
   push,
   insights,
+  previews,
   registrations,
   jobDelays,
   searchWords,

@@ -206,6 +206,7 @@ const organiser: Calls = {
   'DELETE /speakers/:id': on(speaker),
   'PUT /speakers/:id/photo': on(speaker, file),
   'DELETE /speakers/:id/photo': on(speaker),
+  'POST /forum/preview': () => ({ body: { timezone: 'Europe/Lisbon' } }),
   'POST /delays': async (scene) => ({ body: await delayOf(scene) }),
   'POST /delays/:id/undo': on(async (scene) => scene.add('POST /delays', await delayOf(scene))),
   'POST /import/agenda': sending({

@@ -1,6 +1,8 @@
-import { signal } from '@angular/core';
+import { computed, signal } from '@angular/core';
 import { SIZE_LIMITS } from '@core/types/limits';
+import type { HandEdit, ImportApproval } from '@core/types/preview';
 import { ApiError, messageOf } from './api-error';
+import { PreviewedAction } from './previewed-action';
 
 /** The percent of the progress bar that the upload fills. The server's own steps follow it. */
 export const UPLOAD_SHARE = 25;
@@ -10,76 +12,111 @@ export interface Progress {
   percent: number;
 }
 
-interface Upload {
+export interface Upload {
   file: File;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   onProgress: (sent: number) => void;
 }
 
+interface ImportReport {
+  fingerprint: string;
+  handEdits: HandEdit[];
+}
+
+const EXCERPT = 80;
+
+const excerpt = (text: string): string => (text.length > EXCERPT ? `${text.slice(0, EXCERPT)}…` : text);
+
+const unusable = (message: string): ApiError => new ApiError(422, { error: 'bad_file', message });
+
 /** One file on its way from being chosen, through a preview, to being imported. */
-export abstract class PreviewedImport<Report> {
-  private request?: AbortController;
+export abstract class PreviewedImport<Report extends ImportReport> extends PreviewedAction<Report> {
   /** What the progress bar calls the file. */
   protected abstract readonly noun: string;
+  protected readonly step = signal<Progress | undefined>(undefined);
 
   readonly file = signal<File | undefined>(undefined);
-  readonly report = signal<Report | undefined>(undefined);
-  readonly progress = signal<Progress | undefined>(undefined);
-  readonly failure = signal<Pick<ApiError, 'message' | 'temporary'> | undefined>(undefined);
+  /** The ids of the hand edits that the organiser ticked. */
+  readonly ticked = signal<ReadonlySet<string>>(new Set());
+  /** Those of them that the present preview still lists. */
+  readonly replacing = computed(() =>
+    (this.report()?.handEdits ?? []).map(({ id }) => id).filter((id) => this.ticked().has(id)),
+  );
+  readonly progress = computed(() =>
+    ['loading', 'saving'].includes(this.stage()) ? this.step() : undefined,
+  );
+  readonly failure = computed(() => {
+    const error = this.error();
+    return error
+      ? { message: messageOf(error), temporary: error instanceof ApiError && error.temporary }
+      : undefined;
+  });
 
-  abstract preview(): Promise<void>;
+  /** Without an approval, it only previews. */
+  protected abstract post(upload: Upload, approval?: ImportApproval): Promise<Report>;
+  /** What importing would change, but for the hand edits. */
+  protected abstract effectsOf(report: Report): string[];
+  protected abstract changesNothing(report: Report): boolean;
 
   async choose(file: File): Promise<void> {
     this.clear();
     this.file.set(file);
-    if (file.size > SIZE_LIMITS.importBytes) {
-      const message = `This file is larger than ${SIZE_LIMITS.importBytes / 2 ** 20} MB.`;
-      return this.failure.set({ message, temporary: false });
-    }
+    if (file.size > SIZE_LIMITS.importBytes)
+      return this.error.set(unusable(`This file is larger than ${SIZE_LIMITS.importBytes / 2 ** 20} MB.`));
     // A copy, so that what is imported is what was previewed, also if the file is saved again in between.
     const bytes = await file.arrayBuffer().catch(() => undefined);
-    if (!bytes) return this.failure.set({ message: 'This file could not be opened.', temporary: false });
+    if (this.file() !== file) return;
+    if (!bytes) return this.error.set(unusable('This file could not be opened.'));
     this.file.set(new File([bytes], file.name));
     await this.preview();
   }
 
-  clear(): void {
-    this.request?.abort();
-    for (const state of [this.file, this.report, this.progress, this.failure]) state.set(undefined);
+  override clear(): void {
+    super.clear();
+    this.file.set(undefined);
+    this.ticked.set(new Set());
   }
 
-  /** Replaces any request under way, and resolves to whether the server took the file. */
-  protected async upload(dryRun: boolean, call: (upload: Upload) => Promise<Report>): Promise<boolean> {
-    const file = this.file();
-    if (!file) return false;
-    this.request?.abort();
-    const { signal: replaced } = (this.request = new AbortController());
+  protected fetchPreview(replaced: AbortSignal): Promise<Report> {
+    return this.post(this.upload(replaced));
+  }
+
+  protected send({ fingerprint }: Report): Promise<Report> {
+    return this.post(this.upload(), { fingerprint, replaceEdits: this.replacing() });
+  }
+
+  protected linesOf(report: Report): string[] {
+    const edits = report.handEdits.map(
+      ({ name, field, byHand, inFile }) =>
+        `${name}: ${field} was set by hand to “${excerpt(byHand)}”, and the file has “${excerpt(inFile)}”`,
+    );
+    return [...edits, ...this.effectsOf(report)];
+  }
+
+  /** With no answer the file may have been imported all the same, which a new preview shows. */
+  protected override async failed(error: unknown, previewed: Report): Promise<void> {
+    if (!(error instanceof ApiError && error.temporary)) return super.failed(error, previewed);
+    const agreed = new Set(this.replacing());
+    await this.comeBack(previewed);
+    const report = this.report();
+    if (!report || !this.changes()) return this.error.set(error);
+    if (!this.changesNothing(report) || this.replacing().length > 0) return;
+    const handEdits = previewed.handEdits.map((edit) => ({ ...edit, replaced: agreed.has(edit.id) }));
+    this.report.set({ ...previewed, handEdits });
+    this.changes.set(undefined);
+    this.stage.set('done');
+  }
+
+  private upload(replaced?: AbortSignal): Upload {
+    const show = (sent: number): void =>
+      this.step.set({
+        label: `${sent < 1 ? 'Sending' : 'Reading'} the ${this.noun}`,
+        percent: sent * UPLOAD_SHARE,
+      });
+    show(0);
     const onProgress = (sent: number): void => {
-      if (replaced.aborted || (this.progress()?.percent ?? Infinity) > UPLOAD_SHARE) return;
-      this.showUpload(sent);
+      if (!replaced?.aborted && (this.step()?.percent ?? 0) <= UPLOAD_SHARE) show(sent);
     };
-    this.failure.set(undefined);
-    this.showUpload(0);
-    try {
-      this.report.set(await call({ file, signal: replaced, onProgress }));
-      return true;
-    } catch (error) {
-      if (replaced.aborted) return false;
-      // An older preview would not show what the present choices import.
-      if (dryRun) this.report.set(undefined);
-      await this.refused(error);
-      return false;
-    } finally {
-      if (!replaced.aborted) this.progress.set(undefined);
-    }
-  }
-
-  protected async refused(error: unknown): Promise<void> {
-    this.failure.set({ message: messageOf(error), temporary: error instanceof ApiError && error.temporary });
-  }
-
-  private showUpload(sent: number): void {
-    const label = `${sent < 1 ? 'Sending' : 'Reading'} the ${this.noun}`;
-    this.progress.set({ label, percent: sent * UPLOAD_SHARE });
+    return { file: this.file() as File, signal: replaced, onProgress };
   }
 }

@@ -75,6 +75,20 @@ export function dayGrid(
   };
 }
 
+/** Where a day opens, so that a session is in view: on one that is on now, or else on the next, or on the last. */
+export function openingPlace(
+  columns: readonly GridColumn[],
+  now = -1,
+): { column: number; minute: number } | undefined {
+  const places = columns.flatMap(({ blocks }, column) =>
+    blocks.map(({ top, length }) => ({ column, minute: Math.max(top, now), end: top + length, top })),
+  );
+  const [next] = places.filter(({ end }) => end > now).sort((a, b) => a.minute - b.minute);
+  if (next) return { column: next.column, minute: next.minute };
+  const [last] = places.sort((a, b) => b.end - a.end);
+  return last && { column: last.column, minute: last.top };
+}
+
 /** Where an arrow key leads: to the room's next block, or to the one nearest in time in the next room. */
 export function blockBeside(
   columns: readonly GridColumn[],

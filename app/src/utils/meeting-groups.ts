@@ -29,6 +29,7 @@ export function statusOf(meeting: Meeting, now: number): { label: string; tone: 
     if (start <= now) return { label: 'Expired', tone: '' };
     return { label: mine ? 'Awaiting answer' : 'Asks to meet', tone: 'cue' };
   }
+  if (endedBy === 'forum') return { label: 'Forum times changed', tone: 'danger' };
   if (endedBy === (mine ? 'requester' : 'invitee')) return { label: `You ${state}`, tone: '' };
   return { label: state === 'declined' ? 'Declined' : 'Cancelled', tone: 'danger' };
 }

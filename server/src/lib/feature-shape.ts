@@ -1,10 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { SignedIn } from '@core/types/api/account';
+import type { Forum } from '@core/types/api/forum';
 import type { CollectionName, Collections } from '@core/types/collections';
 import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { OutputOf, ParamsOf } from '@core/types/endpoint';
 import type { Interval } from '@core/types/interval';
+import type { ForumDates } from '@core/utils/free-slots';
 import type { Actor } from '../types/actor';
 import type { Appointment } from '../types/agenda';
 import type { Db, Tx } from '../types/database';
@@ -80,6 +82,14 @@ export interface FeatureOf<Ctx> {
   onBlocked?(ctx: Ctx, tx: Tx, blockerId: string, blockedId: string): Promise<void>;
   /** These people's appointments that overlap a span of time. */
   appointments?(db: Db, userIds: string[], within: Interval): Promise<Appointment[]>;
+  /** The meetings and requests that the forum could not hold with these dates and this zone. */
+  strandedBy?(
+    db: Db,
+    dates: ForumDates,
+    now: number,
+  ): Promise<{ id: string; start: number; accepted: boolean }[]>;
+  /** Runs in the transaction that changes the forum's dates or zone. */
+  onDatesChanged?(ctx: Ctx, tx: Tx, before: Forum, dates: ForumDates): Promise<void>;
   /** This feature's sections of "Download my data". */
   exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
   /** Runs before the user's row, and all that cascades from it, is deleted. */

@@ -1,4 +1,5 @@
 import type { AgendaFormat, ChangeKind, ImportProblem } from '@core/types/api/agenda-import';
+import type { HandEdit } from '@core/types/preview';
 import type { SessionValues } from './agenda';
 
 /**
@@ -10,6 +11,8 @@ export interface ImportedSession extends Omit<SessionValues, 'description'> {
   room: string | null;
   /** Digests of the file's key and name for each. */
   speakers: { key: string; name: string }[];
+  /** The fields in which a hand edit was kept over the file's change. The next import offers that change again. */
+  held?: string[];
 }
 
 export interface SourcedSession extends SessionValues {
@@ -39,7 +42,7 @@ export interface SpeakerOrigin {
   speakerId: string;
   /** The file's address only suggests a link; an organiser confirms it. */
   email: string | null;
-  imported: Omit<SpeakerValues, 'bio'> & { bioDigest: string };
+  imported: Omit<SpeakerValues, 'bio'> & { bioDigest: string; held?: string[] };
 }
 
 export interface StoredSource {
@@ -92,6 +95,7 @@ export interface ImportPlan {
   /** Of the source's sessions that are not cancelled, how many there are and how many this plan cancels. */
   cancels: { count: number; of: number };
   changes: PlannedChange[];
+  handEdits: HandEdit[];
   problems: ImportProblem[];
   notes: string[];
   assumedTimezone: string | null;

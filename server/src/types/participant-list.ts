@@ -38,6 +38,11 @@ export interface ParticipantList {
 /** What an import compares and writes. */
 export type ListEntry = Omit<ListedPerson, 'row' | 'role'> & { role: Role };
 
+export type ListField = Exclude<keyof ListEntry, 'email'>;
+
+/** An entry with the fields that the help desk set. */
+export type StoredEntry = ListEntry & { byHand: ListField[] };
+
 /** Someone on the list, with their account if they have one. */
 export interface Registrant extends Pick<DeskColumns, 'deskId' | 'deskSignInBy'> {
   email: string;

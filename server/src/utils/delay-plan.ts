@@ -1,12 +1,20 @@
 import type { DelayInput } from '@core/types/api/schedule';
 import { MINUTE } from '@core/types/limits';
 import { countOf } from '@core/utils/count-of';
-import { wallTime } from '@core/utils/forum-time';
+import { addDays, wallTime } from '@core/utils/forum-time';
 import type { ListedSession, Move } from '../types/agenda';
 
 type Lateness = Pick<DelayInput, 'mode' | 'minutes'>;
 
-/** The rest of a room's day is what starts there after the late session, until the end of the day on which that ends. */
+/** What starts before this hour belongs to the evening before. */
+const DAY_BEGINS = '05:00';
+
+function programmeDay(at: number, zone: string): string {
+  const { date, time } = wallTime(at, zone);
+  return time < DAY_BEGINS ? addDays(date, -1) : date;
+}
+
+/** The rest of a room's day is what starts there after the late session, on the day on which that starts. */
 export function planDelay(
   late: ListedSession,
   inRoom: ListedSession[],
@@ -19,9 +27,9 @@ export function planDelay(
     from: { start, end },
     to: { start: start + startBy, end: end + by },
   });
-  const lastDay = wallTime(late.end, zone).date;
+  const day = programmeDay(late.start, zone);
   const follows = ({ cancelled, start }: ListedSession): boolean =>
-    !cancelled && start > late.start && wallTime(start, zone).date <= lastDay;
+    !cancelled && start > late.start && programmeDay(start, zone) === day;
   const rest = mode === 'extend' ? [] : inRoom.filter(follows).sort((a, b) => a.start - b.start);
   return [move(late, mode === 'shift' ? by : 0), ...rest.map((session) => move(session, by))];
 }

@@ -1,40 +1,66 @@
-import type { ListedPerson, ListEntry } from '../types/participant-list';
+import type { ListedPerson, ListField, StoredEntry } from '../types/participant-list';
+import type { HandEdits } from './previews';
 
 export interface PlannedEntry {
-  entry: ListEntry;
+  entry: StoredEntry;
   outcome: 'added' | 'changed' | 'unchanged';
   /** The file makes an organiser of someone who is none. */
   asksOrganiser: boolean;
   note?: string;
 }
 
-const COMPARED = ['role', 'name', 'title', 'organisation'] as const;
+const LABELS: Record<ListField, string> = {
+  role: 'Role',
+  name: 'Name',
+  title: 'Job title',
+  organisation: 'Organisation',
+};
+const FIELDS = Object.keys(LABELS) as ListField[];
 
-/** A blank cell changes nothing, an organiser is never demoted, and a new one needs a confirmation. */
+/** An organiser is never demoted, a new one needs a confirmation, and the desk's word on that role is final. */
+function roleToTake(
+  { role }: ListedPerson,
+  stored: StoredEntry,
+  confirmed: boolean,
+): Pick<PlannedEntry, 'asksOrganiser' | 'note'> & Pick<ListedPerson, 'role'> {
+  const concernsOrganiser = role && role !== stored.role && [role, stored.role].includes('organiser');
+  if (!concernsOrganiser) return { role, asksOrganiser: false };
+  if (stored.role === 'organiser' || stored.byHand.includes('role')) {
+    const kept = stored.role === 'organiser' ? 'an organiser' : `a ${stored.role}`;
+    return { role: null, asksOrganiser: false, note: `Stays ${kept}. Change this role at the help desk.` };
+  }
+  if (confirmed) return { role, asksOrganiser: true };
+  return { role: null, asksOrganiser: true, note: `A ${stored.role} until you confirm the organiser role.` };
+}
+
+/** A blank cell changes nothing, and what the help desk set stays unless `handEdits` says otherwise. */
 export function planListEntry(
   person: ListedPerson,
-  stored: ListEntry | undefined,
+  stored: StoredEntry | undefined,
   organisersConfirmed: boolean,
+  handEdits: HandEdits,
 ): PlannedEntry {
-  const isOrganiser = stored?.role === 'organiser';
-  const asksOrganiser = person.role === 'organiser' && !isOrganiser;
-  const unconfirmed = asksOrganiser && !organisersConfirmed;
-  const entry: ListEntry = {
-    email: person.email,
-    role: (isOrganiser || unconfirmed ? null : person.role) ?? stored?.role ?? 'participant',
-    name: person.name ?? stored?.name ?? null,
-    title: person.title ?? stored?.title ?? null,
-    organisation: person.organisation ?? stored?.organisation ?? null,
+  const { email } = person;
+  const before = stored ?? {
+    email,
+    role: 'participant',
+    name: null,
+    title: null,
+    organisation: null,
+    byHand: [],
   };
-  const outcome = !stored
-    ? 'added'
-    : COMPARED.some((key) => entry[key] !== stored[key])
-      ? 'changed'
-      : 'unchanged';
-  const planned = { entry, outcome, asksOrganiser } as const;
-  if (unconfirmed) return { ...planned, note: `A ${entry.role} until you confirm the organiser role.` };
-  if (isOrganiser && person.role && person.role !== 'organiser') {
-    return { ...planned, note: 'Stays an organiser. Change this role at the help desk.' };
+  const { role, ...remarks } = roleToTake(person, before, organisersConfirmed);
+  const entry: StoredEntry = { ...before };
+  for (const field of FIELDS) {
+    const inFile = field === 'role' ? role : person[field];
+    if (inFile === null || inFile === before[field]) continue;
+    const edit = { name: personLabel(before), field: LABELS[field], byHand: before[field] ?? 'none', inFile };
+    if (before.byHand.includes(field) && !handEdits.replaces(email, edit)) continue;
+    Object.assign(entry, { [field]: inFile, byHand: entry.byHand.filter((other) => other !== field) });
   }
-  return planned;
+  const changed = FIELDS.some((field) => entry[field] !== before[field]);
+  return { entry, outcome: stored ? (changed ? 'changed' : 'unchanged') : 'added', ...remarks };
 }
+
+export const personLabel = ({ name, email }: Pick<ListedPerson, 'name' | 'email'>): string =>
+  name ? `${name} (${email})` : email;

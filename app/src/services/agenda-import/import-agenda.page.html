@@ -1,5 +1,7 @@
 <app-page appKeepFocus heading="Import agenda">
   @let report = flow.report();
+  @let saving = flow.stage() === 'saving';
+  @let done = flow.stage() === 'done';
   @let progress = flow.progress();
   @if (flow.file(); as file) {
     <div class="row wraps">
@@ -10,14 +12,14 @@
           <span class="row-meta">{{ formatNames[report.format] }}</span>
         }
       </span>
-      <button type="button" class="btn quiet small" [disabled]="flow.applying()" (click)="flow.clear()">
+      <button type="button" class="btn quiet small" [disabled]="saving" (click)="flow.clear()">
         Another file
       </button>
     </div>
 
-    @if (flow.dateQuestion() && !report?.applied) {
+    @if (flow.dateQuestion() && !done) {
       <div class="pad">
-        <fieldset class="notice cue" [attr.data-landing]="report ? null : ''" [disabled]="flow.applying()">
+        <fieldset class="notice cue" [attr.data-landing]="report ? null : ''" [disabled]="saving">
           <legend>Which comes first in this file’s dates?</legend>
           <p>{{ flow.dateQuestion() }}</p>
           @for (order of dateOrders; track order.value) {
@@ -32,13 +34,13 @@
 
     @if (report) {
       <app-import-report [report]="report">
-        @if (!report.applied && sources.value()?.length) {
+        @if (!done && sources.value()?.length) {
           <div class="field">
             <label for="import-source">This file is</label>
             <select
               #choice
               id="import-source"
-              [disabled]="flow.applying()"
+              [disabled]="saving"
               (change)="flow.answer({ source: choice.value })"
             >
               @for (source of sources.value(); track source.id) {
@@ -71,7 +73,7 @@
     <div footer class="stack tight">
       @if (progress) {
         <app-progress [step]="progress.label" [percent]="progress.percent" />
-      } @else if (report?.applied) {
+      } @else if (done) {
         <div class="pair">
           <a class="btn" appLink="/manage/link-speakers">Link speakers</a>
           <a class="btn primary" appLink="/agenda">See the agenda</a>

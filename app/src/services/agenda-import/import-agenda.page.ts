@@ -81,7 +81,7 @@ export class ImportAgendaPage {
   protected readonly action = computed(() => {
     const report = this.flow.report();
     if (!report) return '';
-    const changes = report.changed + report.removed + report.changedSpeakers;
+    const changes = report.changed + report.removed + report.changedSpeakers + this.flow.replacing().length;
     if (changes > 0) return `Apply ${countOf(changes + report.added, 'change')}`;
     return report.added > 0 ? `Import ${countOf(report.added, 'session')}` : '';
   });
@@ -96,7 +96,7 @@ export class ImportAgendaPage {
       danger: true,
     };
     if (needsConfirmation && !(await this.dialogs.confirm(question))) return;
-    await this.flow.apply(needsConfirmation);
+    await this.flow.apply();
     await this.sources.reload();
   }
 }

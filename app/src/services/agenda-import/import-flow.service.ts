@@ -1,9 +1,11 @@
-import { inject, Injectable, signal } from '@angular/core';
+import { effect, inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AgendaImportReport, DateOrder, ImportStage } from '@core/types/api/agenda-import';
+import type { ImportApproval } from '@core/types/preview';
+import { countOf } from '@core/utils/count-of';
 import { Api } from '../../lib/api';
 import { hasCode } from '../../lib/api-error';
-import { PreviewedImport, type Progress } from '../../lib/previewed-import';
+import { PreviewedImport, type Progress, type Upload } from '../../lib/previewed-import';
 import { Socket } from '../../lib/socket';
 import { Sync } from '../../lib/sync';
 
@@ -26,7 +28,6 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
   protected readonly noun = 'file';
 
   readonly answers = signal<Answers>({});
-  readonly applying = signal(false);
   /** Stays once it was asked, so that a wrong answer can be changed after seeing the preview. */
   readonly dateQuestion = signal('');
 
@@ -35,7 +36,13 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
     inject(Socket)
       .on('agenda-import:progress')
       .pipe(takeUntilDestroyed())
-      .subscribe(({ stage }) => this.progress.update((current) => current && STAGES[stage]));
+      .subscribe(({ stage }) => this.step.set(STAGES[stage]));
+    effect(() => {
+      const error = this.error();
+      if (!hasCode(error, 'ambiguous_dates')) return;
+      this.dateQuestion.set(error.fields['dateOrder'] ?? error.message);
+      this.error.set(undefined);
+    });
   }
 
   answer(answers: Answers): Promise<void> {
@@ -43,15 +50,10 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
     return this.preview();
   }
 
-  preview(): Promise<void> {
-    return this.send({ dryRun: 'true' });
-  }
-
-  async apply(confirmed: boolean): Promise<void> {
-    this.applying.set(true);
-    await this.send({ confirm: String(confirmed) });
-    this.applying.set(false);
+  override async apply(): Promise<boolean> {
+    const applied = await super.apply();
     await this.sync.refresh(['sessions', 'rooms', 'speakers']);
+    return applied;
   }
 
   override clear(): void {
@@ -60,17 +62,20 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
     this.dateQuestion.set('');
   }
 
-  protected override async refused(error: unknown): Promise<void> {
-    // The programme changed since the preview, and the new one asks for the confirmation.
-    if (hasCode(error, 'confirmation_needed')) return this.preview();
-    if (!hasCode(error, 'ambiguous_dates')) return super.refused(error);
-    this.dateQuestion.set(error.fields['dateOrder'] ?? error.message);
+  protected post(upload: Upload, approval?: ImportApproval): Promise<AgendaImportReport> {
+    // The page asks for the confirmation, and the fingerprint keeps it to what was previewed.
+    const query = { ...this.answers(), ...(approval ? { confirm: 'true' } : { dryRun: 'true' }) };
+    return this.api.call('POST /import/agenda', { ...upload, query, body: approval });
   }
 
-  private async send(mode: { dryRun?: string; confirm?: string }): Promise<void> {
-    const query = { ...this.answers(), ...mode };
-    await this.upload('dryRun' in mode, (upload) =>
-      this.api.call('POST /import/agenda', { ...upload, query }),
+  protected effectsOf({ groups, changedSpeakers }: AgendaImportReport): string[] {
+    const lines = groups.flatMap(({ kind, items }) =>
+      items.map(({ title, details }) => `${title} (${kind}): ${details.join('; ')}`),
     );
+    return [...lines, countOf(changedSpeakers, 'updated speaker profile')];
+  }
+
+  protected changesNothing({ added, changed, removed, changedSpeakers }: AgendaImportReport): boolean {
+    return added + changed + removed + changedSpeakers === 0;
   }
 }

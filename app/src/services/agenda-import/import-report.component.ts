@@ -3,6 +3,9 @@ import type { AgendaImportReport, ChangeKind } from '@core/types/api/agenda-impo
 import { countOf } from '@core/utils/count-of';
 import { CurrentForum } from '../../lib/current-forum';
 import { FiguresComponent } from '../../lib/ui/figures.component';
+import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
+import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
+import { ImportFlow } from './import-flow.service';
 import { ChangeListComponent, type ListedChange } from './change-list.component';
 
 const GROUPS: Record<ChangeKind, { heading: string; tone: string }> = {
@@ -12,10 +15,10 @@ const GROUPS: Record<ChangeKind, { heading: string; tone: string }> = {
   restored: { heading: 'Back on the programme', tone: 'go' },
   edited: { heading: 'Other details changed', tone: 'cue' },
   added: { heading: 'Added', tone: 'go' },
-  kept: { heading: 'Your edits that stay', tone: '' },
+  kept: { heading: 'Other edits that stay', tone: '' },
 };
 
-function bookmarkSentence({ touched, applied }: AgendaImportReport): string {
+function bookmarkSentence({ touched }: AgendaImportReport, applied: boolean): string {
   const whose = `${countOf(touched.bookmarks, 'bookmark')} of ${countOf(touched.people, 'person', 'people')}`;
   const who =
     touched.peopleNotified === touched.people
@@ -40,18 +43,21 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
 @Component({
   selector: 'app-import-report',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ChangeListComponent, FiguresComponent],
+  imports: [ChangeListComponent, FiguresComponent, HandEditsComponent, PreviewChangesComponent],
   template: `
     @let result = report();
     <section class="stack pad">
+      @if (flow.changes(); as changes) {
+        <app-preview-changes [changes]="changes" />
+      }
       <div role="status" data-landing>
-        <h2 class="title">{{ result.applied ? 'Imported' : 'Preview' }}</h2>
+        <h2 class="title">{{ done() ? 'Imported' : 'Preview' }}</h2>
         <p class="muted">
-          {{ result.applied ? 'The agenda is up to date with this file.' : 'Nothing has changed yet.' }}
+          {{ done() ? 'The agenda is up to date with this file.' : 'Nothing has changed yet.' }}
         </p>
       </div>
       <app-figures [figures]="figures()" />
-      @if (result.needsConfirmation && !result.applied) {
+      @if (result.needsConfirmation && !done()) {
         <p class="notice danger">
           This file would cancel most of “{{ result.source?.name }}”. If it holds only a part of the
           programme, import it as a separate one.
@@ -69,6 +75,9 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
       }
       <ng-content />
     </section>
+    @if (result.handEdits.length) {
+      <app-hand-edits [edits]="result.handEdits" [stage]="flow.stage()" [(ticked)]="flow.ticked" />
+    }
     @for (list of lists(); track list.heading) {
       <app-change-list
         [heading]="list.heading"
@@ -93,8 +102,10 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
 export class ImportReportComponent {
   readonly report = input.required<AgendaImportReport>();
 
+  protected readonly flow = inject(ImportFlow);
+  protected readonly done = computed(() => this.flow.stage() === 'done');
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
-  protected readonly bookmarks = computed(() => bookmarkSentence(this.report()));
+  protected readonly bookmarks = computed(() => bookmarkSentence(this.report(), this.done()));
 
   protected readonly figures = computed(() => {
     const { added, changed, removed, unchanged, skipped } = this.report();

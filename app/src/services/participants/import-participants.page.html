@@ -68,7 +68,10 @@
         <li>It needs a column <span class="mono">email</span>.</li>
         <li>A column <span class="mono">role</span> may say participant, speaker, partner or organiser.</li>
         <li>Names, organisations and job titles fill in people’s profiles.</li>
-        <li>Import again whenever the list grows. Nobody is removed, and blank cells change nothing.</li>
+        <li>
+          Import again whenever the list grows. Nobody is removed, blank cells change nothing, and corrections
+          at the help desk stay.
+        </li>
       </ul>
     </div>
   }

@@ -50,8 +50,10 @@ export class ImportParticipantsPage {
 
   protected readonly action = computed(() => {
     const { added = 0, changed = 0, imported = 0 } = this.flow.report() ?? {};
-    const changesSomething = added + changed > 0 || this.flow.confirmOrganisers();
-    return changesSomething ? `Import ${countOf(imported, 'person', 'people')}` : '';
+    const replacing = this.flow.replacing().length;
+    if (added + changed > 0 || this.flow.confirmOrganisers())
+      return `Import ${countOf(imported, 'person', 'people')}`;
+    return replacing ? `Apply ${countOf(replacing, 'change')}` : '';
   });
 
   hasUnsavedChanges(): boolean {
@@ -63,7 +65,6 @@ export class ImportParticipantsPage {
   }
 
   protected async apply(): Promise<void> {
-    await this.flow.apply();
-    if (this.flow.stage() === 'done') this.pasted.set('');
+    if (await this.flow.apply()) this.pasted.set('');
   }
 }

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
 import { FiguresComponent } from '../../lib/ui/figures.component';
+import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
+import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
 import { CancelledPeopleComponent } from './cancelled-people.component';
 import { ColumnChoiceComponent } from './column-choice.component';
 import { ParticipantImport } from './participant-import.service';
@@ -10,10 +12,20 @@ import { RowRemarksComponent } from './row-remarks.component';
 @Component({
   selector: 'app-list-report',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CancelledPeopleComponent, ColumnChoiceComponent, FiguresComponent, RowRemarksComponent],
+  imports: [
+    CancelledPeopleComponent,
+    ColumnChoiceComponent,
+    FiguresComponent,
+    HandEditsComponent,
+    PreviewChangesComponent,
+    RowRemarksComponent,
+  ],
   template: `
     @let result = report();
     <section class="stack pad">
+      @if (flow.changes(); as changes) {
+        <app-preview-changes [changes]="changes" />
+      }
       <div role="status" data-landing>
         <h2 class="title">{{ done() ? summary() : 'Preview' }}</h2>
         <p class="muted">
@@ -42,6 +54,9 @@ import { RowRemarksComponent } from './row-remarks.component';
       }
     </section>
 
+    @if (result.handEdits.length) {
+      <app-hand-edits [edits]="result.handEdits" [stage]="flow.stage()" [(ticked)]="flow.ticked" />
+    }
     @if (!done()) {
       <app-column-choice
         [report]="result"

@@ -1,11 +1,13 @@
-import { inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { ParticipantImportOptions, ParticipantImportReport } from '@core/types/api/participant-import';
 import { MINUTE } from '@core/types/limits';
 import type { ParticipantField } from '@core/types/participant-columns';
 import { DESK_LIMITS } from '@core/types/participant-limits';
+import type { ImportApproval } from '@core/types/preview';
+import { countOf } from '@core/utils/count-of';
 import { Api } from '../../lib/api';
-import { PreviewedImport, UPLOAD_SHARE } from '../../lib/previewed-import';
+import { PreviewedImport, type Upload, UPLOAD_SHARE } from '../../lib/previewed-import';
 import { Socket } from '../../lib/socket';
 
 const REMOVED_PER_REQUEST = DESK_LIMITS.removedAtOnce / 10;
@@ -17,8 +19,14 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
   protected readonly noun = 'list';
   private columns: ParticipantImportOptions['columns'] = {};
 
-  readonly stage = signal<'preview' | 'saving' | 'done'>('preview');
-  readonly confirmOrganisers = signal(false);
+  private readonly organisers = computed(() =>
+    this.report()
+      ?.organisersRequested.map(({ email }) => email)
+      .join(),
+  );
+
+  /** Holds only for the people whom the preview named when it was ticked. */
+  readonly confirmOrganisers = linkedSignal({ source: this.organisers, computation: () => false });
 
   constructor() {
     super();
@@ -29,24 +37,13 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
         const verb = this.stage() === 'saving' ? 'Saved' : 'Checked';
         const label = `${verb} ${done.toLocaleString('en')} of ${total.toLocaleString('en')}`;
         const percent = UPLOAD_SHARE + ((100 - UPLOAD_SHARE) * done) / total;
-        this.progress.update((running) => running && { label, percent });
+        this.step.set({ label, percent });
       });
   }
 
   chooseColumn(field: ParticipantField, column: number | null): Promise<void> {
     this.columns = { ...this.columns, [field]: column };
-    // Other columns name other people, whom nobody has confirmed.
-    this.confirmOrganisers.set(false);
     return this.preview();
-  }
-
-  async preview(): Promise<void> {
-    await this.send(true);
-  }
-
-  async apply(): Promise<void> {
-    this.stage.set('saving');
-    this.stage.set((await this.send(false)) ? 'done' : 'preview');
   }
 
   /** Each request's people leave the report as it succeeds, so a failure can be retried for the rest. */
@@ -63,15 +60,30 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
   override clear(): void {
     super.clear();
     this.columns = {};
-    this.stage.set('preview');
-    this.confirmOrganisers.set(false);
   }
 
-  private send(dryRun: boolean): Promise<boolean> {
-    const body = { columns: this.columns, confirmOrganisers: !dryRun && this.confirmOrganisers() };
-    const query = { dryRun: String(dryRun) };
-    return this.upload(dryRun, (upload) =>
-      this.api.call('POST /import/participants', { ...upload, query, body }),
-    );
+  protected post(upload: Upload, approval?: ImportApproval): Promise<ParticipantImportReport> {
+    const body = {
+      ...approval,
+      columns: this.columns,
+      confirmOrganisers: !!approval && this.confirmOrganisers(),
+    };
+    return this.api.call('POST /import/participants', {
+      ...upload,
+      query: { dryRun: String(!approval) },
+      body,
+    });
+  }
+
+  protected effectsOf({ added, changed, problems, notes }: ParticipantImportReport): string[] {
+    return [
+      countOf(added, 'new person', 'new people'),
+      countOf(changed, 'changed person', 'changed people'),
+      ...[...problems, ...notes].map(({ value, reason }) => `${value}: ${reason}`),
+    ];
+  }
+
+  protected changesNothing({ added, changed }: ParticipantImportReport): boolean {
+    return added + changed === 0 && !this.confirmOrganisers();
   }
 }

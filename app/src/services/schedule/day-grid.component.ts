@@ -18,7 +18,7 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import type { DayGrid, GridBlock, GridColumn } from '../../types/grid';
 import { ARROWS } from '../../utils/arrow-keys';
-import { blockBeside, ROOM_WIDTH } from '../../utils/grid-layout';
+import { blockBeside, openingPlace, ROOM_WIDTH } from '../../utils/grid-layout';
 import { indexAt, offsetsOf } from '../../utils/list-window';
 import { Agenda } from '../agenda/agenda.service';
 
@@ -76,6 +76,7 @@ export class DayGridComponent {
     this.host.addEventListener('scroll', () => this.follow(), { passive: true });
     effect(() => {
       this.day();
+      this.grid();
       afterNextRender(() => this.follow(), { injector: this.injector });
     });
   }
@@ -111,10 +112,14 @@ export class DayGridComponent {
     if (this.openedDay !== this.day()) this.openDay();
   }
 
-  /** A day opens at now, or else where the first room in view begins: the hours above may be empty. */
   private openDay(): void {
+    const place = openingPlace(this.grid().columns, this.nowMinute());
+    if (!place) return;
     this.openedDay = this.day();
-    const minute = this.nowMinute() ?? this.grid().columns[this.firstInView()]?.blocks[0]?.top ?? 0;
-    this.host.scrollTop = minute * this.minuteHeight() * rem() - this.host.clientHeight / 3;
+    const { clientWidth, clientHeight } = this.host;
+    const [left = 0, right = 0] = [this.offsets()[place.column], this.offsets()[place.column + 1]];
+    this.host.scrollLeft = (right + HOURS_WIDTH) * rem() <= clientWidth ? 0 : left * rem();
+    this.host.scrollTop = place.minute * this.minuteHeight() * rem() - clientHeight / 3;
+    this.viewLeft.set(this.host.scrollLeft / rem());
   }
 }

@@ -1,4 +1,4 @@
-<div class="stack tight pad">
+<fieldset class="stack tight pad" [disabled]="delay.stage() === 'saving'">
   <div class="cluster minutes">
     @for (usual of usualMinutes; track usual) {
       <button
@@ -35,18 +35,20 @@
       >
     }
   </fieldset>
-</div>
+</fieldset>
 
-@if (preview.error() || preview.state() !== 'ready') {
-  @if (preview.state() === 'ready') {
-    <p class="notice danger" role="alert">
-      The preview could not be loaded.
-      <button type="button" class="btn small" (click)="preview.reload()">Retry</button>
-    </p>
-  } @else {
-    <app-load-state offlineText="Running late needs a connection." [source]="preview" />
+@if (delay.report(); as outcome) {
+  @if (outcome.recent.length > 0) {
+    <div class="notice danger" role="alert">
+      <strong>Already delayed</strong>
+      @for (earlier of outcome.recent; track earlier.id) {
+        <p>At {{ earlier.at | forumTime }}: {{ earlier.summary }}</p>
+      }
+    </div>
   }
-} @else if (preview.value(); as outcome) {
+  @if (delay.changes(); as changes) {
+    <app-preview-changes [changes]="changes" />
+  }
   <h3 class="strip">
     Preview <span>{{ countOf(outcome.moves.length, 'session') }}</span>
   </h3>
@@ -60,7 +62,12 @@
           }}</s
         >
       </span>
-      <span class="row-main">{{ move.title }}</span>
+      <span class="row-main">
+        <span>{{ move.title }}</span>
+        @let firstDay = move.to.start | forumTime: 'date';
+        @let lastDay = move.to.end | forumTime: 'date';
+        <span class="row-meta">{{ firstDay === lastDay ? firstDay : firstDay + ' to ' + lastDay }}</span>
+      </span>
     </div>
   }
   @if (newClashes().length > 0) {
@@ -73,7 +80,9 @@
   }
   <footer class="stack tight pad">
     <p class="meta" role="status">
-      @if (outcome.bookmarkers > 0) {
+      @if (outcome.heldBack) {
+        The agenda is held back, so nobody is told.
+      } @else if (outcome.bookmarkers > 0) {
         {{ countOf(outcome.bookmarkers, 'person', 'people') }} with a bookmark will be told.
       } @else {
         Nobody has bookmarked what moves.
@@ -82,17 +91,31 @@
         {{ countOf(outcome.speakersWithMeetings, 'speaker') }} whose meeting now clashes will be told.
       }
     </p>
-    @if (error(); as message) {
-      <p class="notice danger" role="alert">{{ message }}</p>
+    @if (delay.error(); as error) {
+      <p class="notice danger" role="alert">{{ messageOf(error) }}</p>
+    }
+    @let repeats = outcome.recent.length > 0;
+    @if (repeats) {
+      <label class="check">
+        <input #again type="checkbox" [checked]="addsToRecent()" (change)="addsToRecent.set(again.checked)" />
+        Add to the delay already made
+      </label>
     }
     <button
       type="button"
       class="btn primary block"
-      [disabled]="busy() || preview.busy()"
-      [attr.aria-busy]="busy()"
-      (click)="apply(outcome)"
+      [disabled]="delay.stage() !== 'preview' || (repeats && !addsToRecent())"
+      [attr.aria-busy]="delay.stage() === 'saving'"
+      (click)="apply()"
     >
-      Delay by {{ minutes() }} min
+      Delay by {{ repeats ? 'another ' : '' }}{{ minutes() }} min
     </button>
   </footer>
+} @else if (delay.error(); as error) {
+  <p class="notice danger" role="alert">
+    {{ online() ? messageOf(error) : 'Running late needs a connection.' }}
+    <button type="button" class="btn small" (click)="delay.preview()">Retry</button>
+  </p>
+} @else if (delay.stage() === 'loading') {
+  <p class="meta pad" role="status">Working out the new times…</p>
 }

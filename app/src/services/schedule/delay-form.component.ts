@@ -2,6 +2,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  effect,
   inject,
   input,
   linkedSignal,
@@ -9,18 +10,18 @@ import {
   untracked,
 } from '@angular/core';
 import { AGENDA_LIMITS } from '@core/types/agenda-limits';
-import type { DelayMode, DelayOutcome } from '@core/types/api/schedule';
+import type { DelayMode } from '@core/types/api/schedule';
 import { countOf } from '@core/utils/count-of';
-import { Api } from '../../lib/api';
 import { messageOf } from '../../lib/api-error';
 import { Clock } from '../../lib/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { loader } from '../../lib/resource';
+import { Connectivity } from '../../lib/connectivity';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
-import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Agenda } from '../agenda/agenda.service';
 import { ClashLabels } from '../agenda/clash-labels.service';
+import { DelayPreview } from './delay-preview.service';
 
 const MODES: { mode: DelayMode; label: string }[] = [
   { mode: 'overrun', label: 'Ends later; the room’s day follows' },
@@ -28,11 +29,12 @@ const MODES: { mode: DelayMode; label: string }[] = [
   { mode: 'extend', label: 'Ends later; nothing else moves' },
 ];
 
-/** How late one session is, with a preview of all that follows from it. Closes with the delay's id. */
+/** How late one session is, with a preview of all that follows from it. Closes with its outcome. */
 @Component({
   selector: 'app-delay-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ForumTimePipe, LoadStateComponent],
+  imports: [FieldComponent, ForumTimePipe, PreviewChangesComponent],
+  providers: [DelayPreview],
   templateUrl: './delay-form.component.html',
   styles: `
     :host {
@@ -77,7 +79,6 @@ export class DelayFormComponent {
   readonly sessionId = input.required<string>();
 
   private readonly agenda = inject(Agenda);
-  private readonly api = inject(Api);
   private readonly clashLabels = inject(ClashLabels);
   private readonly clock = inject(Clock);
   private readonly sheets = inject(Sheets);
@@ -91,34 +92,27 @@ export class DelayFormComponent {
     computation: (id): DelayMode =>
       untracked(() => this.agenda.session(id)?.start ?? 0) > this.clock.now() ? 'shift' : 'overrun',
   });
-  protected readonly busy = signal(false);
-  protected readonly error = signal<string | undefined>(undefined);
+  protected readonly delay = inject(DelayPreview);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly messageOf = messageOf;
+  private readonly recentIds = computed(() =>
+    this.delay
+      .report()
+      ?.recent.map(({ id }) => id)
+      .join(),
+  );
+  /** Asked anew whenever another delay comes to light. */
+  protected readonly addsToRecent = linkedSignal({ source: this.recentIds, computation: () => false });
   protected readonly minutesError = computed(() => {
     const minutes = this.minutes();
     return Number.isInteger(minutes) && minutes >= 1 && minutes <= AGENDA_LIMITS.lateMinutes
       ? undefined
       : `1 to ${AGENDA_LIMITS.lateMinutes}`;
   });
-  private readonly request = computed(() => ({
-    sessionId: this.sessionId(),
-    mode: this.mode(),
-    minutes: this.minutes(),
-  }));
-
-  protected readonly preview = loader(
-    async () => {
-      // Anyone's change to the programme makes the preview stale.
-      this.agenda.sessions();
-      return this.minutesError()
-        ? null
-        : this.api.call('POST /delays', { query: { dryRun: 'true' }, body: this.request() });
-    },
-    { keepPrevious: true },
-  );
   protected readonly newClashes = computed(() => {
     const moved = new Map(
-      this.preview
-        .value()
+      this.delay
+        .report()
         ?.moves.map(({ sessionId, to }) => [
           sessionId,
           { start: Date.parse(to.start), end: Date.parse(to.end) },
@@ -139,16 +133,15 @@ export class DelayFormComponent {
     return [...new Set(clashes)].filter((clash) => !known.has(clash));
   });
 
-  protected async apply({ version }: DelayOutcome): Promise<void> {
-    this.busy.set(true);
-    this.error.set(undefined);
-    try {
-      const { id } = await this.api.call('POST /delays', { query: {}, body: { ...this.request(), version } });
-      await this.sheets.close(id);
-    } catch (error) {
-      this.error.set(messageOf(error));
-      await this.preview.reload();
-    }
-    this.busy.set(false);
+  constructor() {
+    effect(() => {
+      const terms = { sessionId: this.sessionId(), mode: this.mode(), minutes: this.minutes() };
+      const valid = !this.minutesError();
+      untracked(() => (valid ? void this.delay.show(terms) : this.delay.clear()));
+    });
+  }
+
+  protected async apply(): Promise<void> {
+    if (await this.delay.apply()) await this.sheets.close(this.delay.report());
   }
 }

@@ -23,10 +23,16 @@ export class Delays {
 
   async undo(id: string): Promise<void> {
     this.undoing.set(true);
-    await this.dialogs.attempt(
-      this.api.call('POST /delays/:id/undo', { params: { id } }).then(() => this.reload()),
-      'The sessions are back at their earlier times.',
-    );
+    const work = this.api.call('POST /delays/:id/undo', { params: { id } }).then(() => this.reload());
+    if (await this.dialogs.attempt(work)) {
+      const titles = this.latest.value()?.find((delay) => delay.id === id)?.leftAlone ?? [];
+      const kept = new Intl.ListFormat('en-GB').format(titles.map((title) => `“${title}”`));
+      this.dialogs.toast(
+        kept
+          ? `Undone, but for ${kept}, retimed by hand since.`
+          : 'The sessions are back at their earlier times.',
+      );
+    }
     this.undoing.set(false);
   }
 }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import type { DelayOutcome } from '@core/types/api/schedule';
 import { timerOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -76,9 +77,12 @@ export class RunningLatePage {
   );
 
   protected async choose({ id }: Session): Promise<void> {
-    const delayId = await this.sheets.open<string>('How late is it?', DelayFormComponent, { sessionId: id });
+    const outcome = await this.sheets.open<DelayOutcome>('How late is it?', DelayFormComponent, {
+      sessionId: id,
+    });
+    const delayId = outcome?.id;
     if (!delayId) return;
-    this.dialogs.toast('The new times are out.', {
+    this.dialogs.toast(outcome.heldBack ? 'The new times are saved.' : 'The new times are out.', {
       action: { label: 'Undo', run: () => this.delays.undo(delayId) },
     });
     await this.delays.reload();

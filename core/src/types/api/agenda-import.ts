@@ -3,6 +3,7 @@ import { AGENDA_IMPORT_LIMITS } from '../agenda-import-limits';
 import type { Endpoints } from '../endpoint';
 import { email, flag, id, instant } from '../fields';
 import { SIZE_LIMITS } from '../limits';
+import { handEdit, importApproval, previewFields } from '../preview';
 
 export const agendaFormat = z.enum([
   'frab-xml',
@@ -50,7 +51,7 @@ const importChange = z.object({
 });
 export type ImportChange = z.infer<typeof importChange>;
 
-/** A session that is both moved and retitled is in both groups. `kept` holds hand edits that stay. */
+/** A session that is both moved and retitled is in both groups. `kept` holds hand edits of fields that the file did not change. */
 const changeGroup = z.object({ kind: z.enum(CHANGE_KINDS), count: z.number(), items: z.array(importChange) });
 
 const importSource = z.object({
@@ -63,6 +64,7 @@ export type ImportSource = z.infer<typeof importSource>;
 
 /** `added`, `changed`, `unchanged` and `skipped` add up to the entries of the file. */
 export const agendaImportReport = z.object({
+  ...previewFields,
   applied: z.boolean(),
   added: z.number(),
   changed: z.number(),
@@ -78,6 +80,8 @@ export const agendaImportReport = z.object({
   source: importSource.nullable(),
   needsConfirmation: z.boolean(),
   groups: z.array(changeGroup),
+  /** Every edit of a session or speaker for which the file has a newer value. */
+  handEdits: z.array(handEdit),
   newRooms: z.number(),
   newSpeakers: z.number(),
   changedSpeakers: z.number(),
@@ -117,6 +121,7 @@ export const agendaImportApi = {
     access: 'organiser',
     query: agendaImportQuery,
     upload: { maxBytes: SIZE_LIMITS.importBytes },
+    body: importApproval,
     response: agendaImportReport,
   },
   'GET /import/agenda/sources': {

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
-import { clearableText, date, email, imageUrl, requiredText, secret } from '../fields';
+import { clearableText, date, email, imageUrl, instant, requiredText, secret } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { asPreviewed, previewFields } from '../preview';
 import { signedIn } from './account';
 
 function isTimeZone(name: string): boolean {
@@ -49,6 +50,13 @@ export const forumPatch = forumBasics
   .partial();
 export type ForumPatch = z.infer<typeof forumPatch>;
 
+/** What other dates or another zone would call off. Organisers learn when a meeting is, and not whose. */
+export const datesPreview = z.object({
+  ...previewFields,
+  meetings: z.array(z.object({ start: instant, accepted: z.boolean() })),
+});
+export type DatesPreview = z.infer<typeof datesPreview>;
+
 /** What the app needs before anyone signs in. */
 export const appConfig = z.object({
   /** `null` until the forum is set up. */
@@ -89,8 +97,14 @@ export const forumApi = {
   'PATCH /forum': {
     summary: 'Change the forum',
     access: 'organiser',
-    body: forumPatch.extend(editBase),
+    body: forumPatch.extend({ ...editBase, ...asPreviewed }),
     response: forum,
+  },
+  'POST /forum/preview': {
+    summary: 'The meetings and requests that other dates or another zone would call off',
+    access: 'organiser',
+    body: forumBasics.omit({ name: true }).partial(),
+    response: datesPreview,
   },
   'PUT /forum/logo': {
     summary: 'Replace the logo',

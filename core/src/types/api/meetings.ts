@@ -19,8 +19,8 @@ export const meeting = z.object({
   state: z.enum(['pending', 'accepted', 'declined', 'cancelled']),
   /** Still pending at its start. */
   expired: z.boolean(),
-  /** Who declined or cancelled it; `proposal` where another time took its place. */
-  endedBy: z.enum(['requester', 'invitee', 'proposal']).nullable(),
+  /** Who declined or cancelled it; `proposal` where another time took its place, and `forum` where the forum's dates or zone ruled it out. */
+  endedBy: z.enum(['requester', 'invitee', 'proposal', 'forum']).nullable(),
   /** The request or meeting for which this proposes another time. */
   replacesId: z.string().nullable(),
   /** The other person changed it, and the caller has not looked since. */

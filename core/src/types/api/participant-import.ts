@@ -3,6 +3,7 @@ import type { Endpoints } from '../endpoint';
 import { flag, role } from '../fields';
 import { SIZE_LIMITS } from '../limits';
 import { PARTICIPANT_FIELDS } from '../participant-columns';
+import { handEdit, importApproval, previewFields } from '../preview';
 import { TABLE_LIMITS } from '../table';
 
 const field = z.enum(PARTICIPANT_FIELDS);
@@ -13,7 +14,7 @@ export type RowRemark = z.infer<typeof rowRemark>;
 
 const namedAddress = z.object({ email: z.string(), name: z.string().nullable() });
 
-export const participantImportOptions = z.object({
+export const participantImportOptions = importApproval.extend({
   /** Replaces the columns that were recognised. */
   columns: z.partialRecord(field, column).optional(),
   /** Makes organisers of the people in the preview's `organisersRequested`. */
@@ -22,6 +23,7 @@ export const participantImportOptions = z.object({
 export type ParticipantImportOptions = z.infer<typeof participantImportOptions>;
 
 export const participantImportReport = z.object({
+  ...previewFields,
   /** People in the file who are on the list afterwards: `added` + `changed` + `unchanged`. */
   imported: z.number(),
   skipped: z.number(),
@@ -31,6 +33,8 @@ export const participantImportReport = z.object({
   unchanged: z.number(),
   /** Rows that are imported, but not quite as written. */
   notes: z.array(rowRemark),
+  /** Every correction at the help desk with which the file disagrees. */
+  handEdits: z.array(handEdit),
   /** The registration service whose export this is. */
   source: z.string().nullable(),
   headers: z.array(z.object({ name: z.string(), example: z.string() })),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { AGENDA_LIMITS } from '../agenda-limits';
 import type { Endpoints } from '../endpoint';
 import { flag, id, instant, instantInput } from '../fields';
+import { asPreviewed, previewFields } from '../preview';
 
 /**
  * - `extend`: the session ends later, and nothing else moves.
@@ -17,27 +18,40 @@ export const delayInput = z.object({
   sessionId: id,
   mode: delayMode,
   minutes: z.int(MINUTES).min(1, MINUTES).max(AGENDA_LIMITS.lateMinutes, MINUTES),
-  /** The session's `updatedAt` in the preview. With it, a second tap or a second organiser cannot double the delay. */
+  ...asPreviewed,
+  /** The session's `updatedAt` in the preview. `fingerprint` also covers the sessions that follow. */
   version: instantInput.optional(),
 });
 export type DelayInput = z.output<typeof delayInput>;
 
 const span = z.object({ start: instant, end: instant });
 
+export const delay = z.object({
+  id: z.string(),
+  at: instant,
+  summary: z.string(),
+  undone: z.boolean(),
+  /** The titles of the sessions that Undo did not move, since they had been retimed by hand. */
+  leftAlone: z.array(z.string()),
+});
+export type Delay = z.infer<typeof delay>;
+
 export const delayOutcome = z.object({
+  ...previewFields,
   /** `null` in a preview. */
   id: z.string().nullable(),
   version: instant,
   moves: z.array(z.object({ sessionId: z.string(), title: z.string(), from: span, to: span })),
-  /** People who bookmarked any of these sessions. */
+  /** Delays of the last few minutes that moved any of these sessions. This one would add to them. */
+  recent: z.array(delay),
+  /** The agenda is not published, so nobody is told. */
+  heldBack: z.boolean(),
+  /** People who are told because they bookmarked any of these sessions. */
   bookmarkers: z.number(),
   /** Speakers with a meeting that now clashes. Organisers learn nothing more of it. */
   speakersWithMeetings: z.number(),
 });
 export type DelayOutcome = z.infer<typeof delayOutcome>;
-
-export const delay = z.object({ id: z.string(), at: instant, summary: z.string(), undone: z.boolean() });
-export type Delay = z.infer<typeof delay>;
 
 export const scheduleApi = {
   'POST /delays': {
@@ -53,7 +67,7 @@ export const scheduleApi = {
     response: z.array(delay),
   },
   'POST /delays/:id/undo': {
-    summary: 'Put the sessions of a delay back, unless one has been retimed since',
+    summary: 'Put the sessions of a delay back, but for those retimed by hand since',
     access: 'organiser',
   },
 } satisfies Endpoints;

@@ -8,7 +8,8 @@ import { linkSpeakers, suggestLinks } from './speaker-links.service';
 
 export const agendaImport: Feature = {
   routes: {
-    'POST /import/agenda': (ctx, { actor, file, query }) => importAgenda(ctx, actor, file, query),
+    'POST /import/agenda': (ctx, { actor, file, query, body }) =>
+      importAgenda(ctx, actor, file, { ...query, ...body }),
     'GET /import/agenda/sources': listSources,
     'GET /import/agenda/template': async (ctx) => ({
       content: agendaTemplate((await getForum(ctx)).startDate),

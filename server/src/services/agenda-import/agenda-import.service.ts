@@ -6,7 +6,9 @@ import type {
   ImportStage,
 } from '@core/types/api/agenda-import';
 import { conflict } from '@core/types/errors';
+import type { ImportApproval } from '@core/types/preview';
 import { countOf } from '@core/utils/count-of';
+import { requireAsPreviewed } from '../../guards/as-previewed';
 import { type Context, perContext } from '../../lib/context';
 import type { Upload } from '../../lib/feature-shape';
 import { runInWorker } from '../../lib/worker-task';
@@ -40,7 +42,7 @@ async function planAndApply(
   ctx: Context,
   actor: Actor,
   file: Upload,
-  query: AgendaImportQuery,
+  query: AgendaImportQuery & ImportApproval,
 ): Promise<AgendaImportReport> {
   const announce = (stage: ImportStage): void =>
     ctx.realtime.toUsers([actor.id], 'agenda-import:progress', { stage });
@@ -54,10 +56,11 @@ async function planAndApply(
       bytes: file.bytes,
       fileName: file.name,
       source: query.source,
+      replaceEdits: query.replaceEdits,
       forum: { timezone, startDate, endDate, dateOrder: query.dateOrder },
       stored: await readStoredProgramme(ctx.db),
     };
-    const plan = await runInWorker<typeof planAgendaImport>('planAgendaImport', input, () =>
+    const { plan, fingerprint } = await runInWorker<typeof planAgendaImport>('planAgendaImport', input, () =>
       announce('comparing'),
     );
     const report = importReport(
@@ -67,11 +70,12 @@ async function planAndApply(
     );
     // While the agenda is held back, nobody is told of its changes.
     if (!agendaPublished) report.touched.peopleNotified = 0;
-    if (query.dryRun) return { ...report, applied: false };
+    if (query.dryRun) return { ...report, fingerprint, applied: false };
 
+    requireAsPreviewed(query.fingerprint, fingerprint);
     requireConfirmation(plan, query.confirm);
     announce('saving');
-    if (await applyPlan(ctx, actor, plan, version)) return { ...report, applied: true };
+    if (await applyPlan(ctx, actor, plan, version)) return { ...report, fingerprint, applied: true };
   }
   throw conflict(
     'agenda_busy',
@@ -84,7 +88,7 @@ export function importAgenda(
   ctx: Context,
   actor: Actor,
   file: Upload,
-  query: AgendaImportQuery,
+  query: AgendaImportQuery & ImportApproval,
 ): Promise<AgendaImportReport> {
   return inTurn(ctx)(() => planAndApply(ctx, actor, file, query));
 }

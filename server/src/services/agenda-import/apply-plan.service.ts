@@ -2,6 +2,7 @@ import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { ImportPlan } from '../../types/import-plan';
 import { sessionValues } from '../../utils/agenda-comparison/merge-session';
+import { handEditsSentence } from '../../utils/previews';
 import { lockAgenda } from '../agenda/agenda-access.service';
 import { changeRooms } from '../agenda/rooms.service';
 import { changeSessions } from '../agenda/session-changes.service';
@@ -10,9 +11,9 @@ import { recordAction } from '../audit/audit.service';
 import { saveImportRecord } from './agenda-import.queries';
 import { selectProgrammeVersion } from './stored-programme.queries';
 
-function logLine({ source, counts }: ImportPlan): string {
+function logLine({ source, counts, handEdits }: ImportPlan): string {
   const figures = Object.entries(counts).map(([what, count]) => `${count} ${what}`);
-  return `Imported the agenda file “${source.fileName}”: ${figures.join(', ')}.`;
+  return `Imported the agenda file “${source.fileName}”: ${figures.join(', ')}.${handEditsSentence(handEdits)}`;
 }
 
 /** Writes a plan in one transaction. Writes nothing, and answers false, if the agenda is no longer at `version`. */

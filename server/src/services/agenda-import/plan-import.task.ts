@@ -1,6 +1,7 @@
 import { newId } from '../../lib/ids';
 import type { ImportPlan, StoredProgramme } from '../../types/import-plan';
 import type { ReadSettings } from '../../types/programme-file';
+import { planFingerprint } from '../../utils/agenda-comparison/import-report';
 import { planImport } from '../../utils/agenda-comparison/plan-import';
 import { readProgramme } from '../../utils/agenda-formats/read-programme';
 
@@ -8,16 +9,22 @@ interface PlanInput {
   bytes: Uint8Array;
   fileName: string;
   source: string | undefined;
+  replaceEdits: string[] | undefined;
   forum: ReadSettings;
   stored: StoredProgramme;
 }
 
 /** Runs in a worker. Its one report of progress says that the file has been read. */
 export async function planAgendaImport(
-  { bytes, stored, ...options }: PlanInput,
+  { bytes, stored, replaceEdits, ...options }: PlanInput,
   progress: (fraction: number) => void,
-): Promise<ImportPlan> {
+): Promise<{ plan: ImportPlan; fingerprint: string }> {
   const programme = await readProgramme(bytes, options.forum);
   progress(0.5);
-  return planImport(programme, stored, { ...options, newId });
+  // The fingerprint is that of the preview, in which every hand edit is kept.
+  const previewed = planImport(programme, stored, { ...options, newId });
+  const plan = replaceEdits?.length
+    ? planImport(programme, stored, { ...options, replaceEdits, newId })
+    : previewed;
+  return { plan, fingerprint: planFingerprint(previewed) };
 }

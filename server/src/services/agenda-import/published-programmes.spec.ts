@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import type { TestForum } from '../../../../test/support/forum';
 import { onPostgres, ownForum } from '../../../../test/support/use-forum';
+import { changeSpeakers } from '../agenda/speakers.service';
 
 // Other people's programmes, which are not part of the project. The folder has their right values in expected.json.
 const FOLDER = '../shared/agendas';
@@ -38,6 +39,30 @@ describe.skipIf(!present || onPostgres)('published programmes', () => {
       changedSpeakers: 0,
       groups: [],
     });
+  });
+
+  test('FOSDEM’s January file keeps, and names, the speakers’ edits made since December', async () => {
+    const forum = await ownForum();
+    const { organiser } = forum;
+    await load(forum, 'fosdem26-dec.xml');
+    const speakers = () =>
+      forum.ctx.db.selectFrom('speakers').select(['id', 'name', 'bio']).orderBy('id').execute();
+    const edited = (await speakers()).map(({ id }, index) => ({
+      id,
+      name: `Edited ${index}`,
+      bio: 'By hand',
+    }));
+    await forum.ctx.write((tx) => changeSpeakers(forum.ctx, tx, { patch: edited }));
+    const file = { name: 'upload', content: readFileSync(`${FOLDER}/fosdem26-jan.xml`) };
+    const { fingerprint, handEdits, changedSpeakers } = await organiser.call('POST /import/agenda', {
+      file,
+      query: { dryRun: true },
+    });
+    expect([new Set(handEdits.map(({ name }: { name: string }) => name)).size, changedSpeakers]).toEqual([
+      81, 0,
+    ]);
+    await organiser.call('POST /import/agenda', { file, body: { fingerprint } });
+    expect((await speakers()).filter(({ bio }) => bio === 'By hand')).toEqual(edited);
   });
 
   test('five weeks of changes to FOSDEM 2026', async () => {

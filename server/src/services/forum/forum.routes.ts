@@ -1,5 +1,6 @@
 import type { Feature } from '../../lib/context';
 import { version } from '../../lib/package-files';
+import { previewDates } from './dates-change.service';
 import { selectForum } from './forum.queries';
 import { addSampleLogo } from './forum.sample';
 import { changeForum, findForum, getForum, replaceLogo } from './forum.service';
@@ -17,7 +18,9 @@ export const forum: Feature = {
     }),
     'POST /setup': (ctx, { body: { token, ...setup } }) => claimForum(ctx, token, setup),
     'GET /forum': (ctx) => getForum(ctx),
-    'PATCH /forum': (ctx, { actor, body }) => changeForum(ctx, actor, body),
+    'PATCH /forum': (ctx, { actor, body: { fingerprint, ...patch } }) =>
+      changeForum(ctx, actor, patch, fingerprint),
+    'POST /forum/preview': async (ctx, { body }) => previewDates(ctx, ctx.db, await getForum(ctx), body),
     'PUT /forum/logo': (ctx, { file }) => replaceLogo(ctx, file.bytes),
     'DELETE /forum/logo': (ctx) => replaceLogo(ctx, null),
   },

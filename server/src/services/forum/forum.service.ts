@@ -12,6 +12,7 @@ import { toBit } from '../../utils/bits';
 import { recordAction } from '../audit/audit.service';
 import { deleteImage, storeImage } from '../images/images.service';
 import { recordChanges } from '../sync/changes.service';
+import { followDates } from './dates-change.service';
 import { selectForum, updateForumRow } from './forum.queries';
 
 export const forumChanged = topic('forum-changed');
@@ -64,6 +65,7 @@ export function changeForum(
   ctx: Context,
   actor: Actor,
   { base, ...patch }: Edit<ForumPatch>,
+  previewed?: string,
 ): Promise<Forum> {
   return ctx.write(async (tx) => {
     // An empty update takes the row's lock.
@@ -74,6 +76,7 @@ export function changeForum(
       (key) => JSON.stringify(patch[key]) !== JSON.stringify(before[key]),
     );
     if (changed.length === 0) return before;
+    await followDates(ctx, tx, before, patch, previewed);
     await updateForumRow(tx, {
       ...patch,
       meetingPoints: patch.meetingPoints && JSON.stringify([...new Set(patch.meetingPoints)]),

@@ -9,6 +9,7 @@ import { addSampleMeetings } from './meetings.sample';
 import { dueMeetings, exportMeetings, listMeetings, markSeen } from './meetings.service';
 import { proposeTime, requestMeeting } from './requests.service';
 import { slotsInstead, slotsWith } from './slots.service';
+import { cancelStranded, strandedMeetings } from './stranded-meetings.service';
 
 export const meetings: Feature = {
   routes: {
@@ -31,6 +32,8 @@ export const meetings: Feature = {
   onPeopleChanged: (ctx, tx, { userIds }) => endMeetingsOfSuspended(ctx, tx, userIds),
   onAccessRevoked: deleteFeed,
   onBlocked: endMeetingsBetween,
+  strandedBy: strandedMeetings,
+  onDatesChanged: cancelStranded,
   dueReminders: dueMeetings,
   acquaintances: selectPartners,
   appointments: selectAppointments,

@@ -14,6 +14,7 @@ import { isReviewer, maskEmail } from '../../utils/desk-text';
 import { spend } from '../account/counters.service';
 import { issueSignInLink } from '../account/sign-in.service';
 import { recordAction } from '../audit/audit.service';
+import { forgetFormerAddresses, markSetByHand } from './corrections.queries';
 import { changeList, changePerson, indexList, tellOwner } from './list-changes.service';
 import {
   insertRegistrant,
@@ -89,6 +90,9 @@ export function addWalkIn(
       throw forbidden('This address is suspended. Ask an organiser.');
     }
     await insertRegistrant(tx, { ...person, role, deskId: newId(), importedAt: ctx.clock.now() });
+    await forgetFormerAddresses(tx, [person.email]);
+    const typed = (['name', 'organisation'] as const).filter((field) => person[field]);
+    await markSetByHand(tx, person.email, role === 'participant' ? typed : [...typed, 'role']);
     await recordAction(ctx, tx, actor, 'person.added', `Added ${person.email} as ${role}.`);
     return describePerson(tx, actor, person.email);
   });

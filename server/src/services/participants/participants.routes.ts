@@ -1,6 +1,7 @@
 import { MINUTE } from '@core/types/limits';
 import { repeat, type Feature } from '../../lib/context';
 import { selectLogPage } from './action-log.queries';
+import { deleteFormerAddresses } from './corrections.queries';
 import { erasePersonalData, finishErasure, getErasureStatus, scrubJob } from './erasure.service';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
@@ -44,6 +45,7 @@ export const participants: Feature = {
     repeat(ctx, MINUTE, () => indexList(ctx));
   },
   onPeopleChanged: (_ctx, tx, { emails }) => markUnindexed(tx, emails),
+  eraseEveryone: (_ctx, tx) => deleteFormerAddresses(tx),
   signInByCode: signInReviewer,
   sample: addSampleRegistrants,
 };

@@ -18,7 +18,7 @@ const EXPECTED = [
 
 export function addSampleRegistrants(ctx: Context, { now, organiser, people }: SampleForum): Promise<void> {
   const entries = EXPECTED.map(([name, organisation], index) => ({
-    ...{ name, organisation, title: null, role: 'participant' as const },
+    ...{ name, organisation, title: null, byHand: [], role: 'participant' as const },
     email: `guest${index + 1}@example.org`,
   }));
   const total = people.length + entries.length;

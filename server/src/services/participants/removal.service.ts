@@ -6,6 +6,7 @@ import { chunks } from '../../utils/chunks';
 import { peopleChanged } from '../account/people-changes.service';
 import { deleteAccount } from '../account/profile.service';
 import { recordAction } from '../audit/audit.service';
+import { rememberFormerAddress } from './corrections.queries';
 import { changeList, changePerson, requireMayLeave, tellOwner } from './list-changes.service';
 import { deleteRegistrants, selectEmailsByIds, selectRegistrants } from './registrants.queries';
 
@@ -42,6 +43,7 @@ export const removePerson = (ctx: Context, actor: Actor, id: string): Promise<vo
   changePerson(ctx, id, async (tx, person) => {
     await requireMayLeave(tx, person.email);
     await removeRegistrants(ctx, tx, actor, [person]);
+    await rememberFormerAddress(tx, person.email, null);
   });
 
 /** Organisers are passed over: they are removed one at a time, on purpose. */

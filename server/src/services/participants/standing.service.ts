@@ -11,6 +11,7 @@ import type { Registrant } from '../../types/participant-list';
 import { toBit } from '../../utils/bits';
 import { peopleChanged } from '../account/people-changes.service';
 import { recordAction } from '../audit/audit.service';
+import { markSetByHand, rememberFormerAddress } from './corrections.queries';
 import { describePerson, requireFreeAddress } from './help-desk.service';
 import { changePerson, cutOff, endDeskSignIns, requireMayLeave, tellOwner } from './list-changes.service';
 import { deleteSuspension, insertSuspension, selectSuspended, updateRegistrant } from './registrants.queries';
@@ -27,6 +28,7 @@ async function changeEmail(
     throw conflict('suspended_address', 'That address is suspended.');
   await cutOff(ctx, tx, person.email);
   await updateRegistrant(tx, person.email, { email, invitedAt: null });
+  await rememberFormerAddress(tx, person.email, email);
   if (person.suspended) await insertSuspension(tx, email, ctx.clock.now());
   await recordAction(
     ctx,
@@ -62,6 +64,7 @@ async function changeRole(
   await requireMayLeave(tx, email);
   if (role === 'organiser') await endDeskSignIns(ctx, tx, [email], 'organiser');
   await updateRegistrant(tx, email, { role });
+  await markSetByHand(tx, email, ['role']);
   await recordAction(
     ctx,
     tx,

@@ -2,20 +2,28 @@ import type { DelayInput, DelayOutcome } from '@core/types/api/schedule';
 import { conflict, notFound } from '@core/types/errors';
 import { toIso } from '@core/utils/forum-time';
 import type { Interval } from '@core/types/interval';
+import { MINUTE } from '@core/types/limits';
+import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/context';
 import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Move } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { describeDelay, planDelay } from '../../utils/delay-plan';
+import { fingerprintOf } from '../../utils/previews';
 import { lockAgenda } from '../agenda/agenda-access.service';
 import { readBookmarkers } from '../agenda/bookmarks.service';
 import { changeSessions } from '../agenda/session-changes.service';
 import { readListedSessions, readSessionIdsInRoom } from '../agenda/sessions.service';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
-import { insertDelay, markUndone, selectDelay } from './delays.queries';
+import { insertDelay, markUndone, selectDelay, selectStandingDelays, toDelay } from './delays.queries';
 import { speakersWithNewClashes, tellSpeakers } from './meeting-clashes.service';
+
+/** A second delay this soon after the first is more likely a repeat of it than news. */
+const RECENT = 10 * MINUTE;
+
+const sameTime = (a: Interval, b: Interval): boolean => a.start === b.start && a.end === b.end;
 
 const toSpan = ({ start, end }: Interval): { start: string; end: string } => ({
   start: toIso(start),
@@ -34,14 +42,23 @@ async function workOut(
     throw conflict('changed', 'This session has just been changed. Check the new preview.');
   }
   const inRoom = late.roomId ? await readListedSessions(db, await readSessionIdsInRoom(db, late.roomId)) : [];
-  const moves = planDelay(late, inRoom, input, (await getForum(ctx)).timezone);
+  const { timezone, agendaPublished } = await getForum(ctx);
+  const moves = planDelay(late, inRoom, input, timezone);
+  const moved = new Set(moves.map(({ sessionId }) => sessionId));
+  const recent = (await selectStandingDelays(db, ctx.clock.now() - RECENT)).filter((delay) =>
+    delay.moves.some(({ sessionId }) => moved.has(sessionId)),
+  );
   const titles = new Map(inRoom.map(({ id, title }) => [id, title]));
+  const told = agendaPublished ? moves : [];
   const bookmarkers = await readBookmarkers(
     db,
-    moves.map(({ sessionId }) => sessionId),
+    told.map(({ sessionId }) => sessionId),
   );
   const outcome = {
     id: null,
+    fingerprint: fingerprintOf([moves, agendaPublished]),
+    recent: recent.map(toDelay),
+    heldBack: !agendaPublished,
     version: toIso(late.updatedAt),
     moves: moves.map(({ sessionId, from, to }) => ({
       sessionId,
@@ -50,7 +67,7 @@ async function workOut(
       to: toSpan(to),
     })),
     bookmarkers: new Set([...bookmarkers.values()].flat()).size,
-    speakersWithMeetings: (await speakersWithNewClashes(ctx, db, moves)).length,
+    speakersWithMeetings: (await speakersWithNewClashes(ctx, db, told)).length,
   };
   return { moves, title: late.title, outcome };
 }
@@ -68,6 +85,7 @@ export function applyDelay(ctx: Context, actor: Actor, input: DelayInput): Promi
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     const { moves, title, outcome } = await workOut(ctx, tx, input);
+    requireAsPreviewed(input.fingerprint, outcome.fingerprint);
     const delay = {
       id: newId(),
       at: ctx.clock.now(),
@@ -81,7 +99,7 @@ export function applyDelay(ctx: Context, actor: Actor, input: DelayInput): Promi
   });
 }
 
-/** All or nothing: putting back only some would leave a timetable that nobody chose. */
+/** A session that was retimed by hand since keeps that time. Delays that build on this one are undone first. */
 export function undoDelay(ctx: Context, actor: Actor, id: string): Promise<void> {
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
@@ -89,19 +107,23 @@ export function undoDelay(ctx: Context, actor: Actor, id: string): Promise<void>
     if (!delay) throw notFound('delay');
     if (delay.undone) return;
     const moveOf = new Map(delay.moves.map((move) => [move.sessionId, move]));
-    const back = (await readListedSessions(tx, [...moveOf.keys()])).map(
-      ({ id: sessionId, title, start, end }) => {
-        const { from, to } = moveOf.get(sessionId) as Move;
-        if (start !== to.start || end !== to.end)
-          throw conflict(
-            'changed',
-            `“${title}” has been retimed since. Undo that first, or edit the sessions.`,
-          );
-        return { sessionId, from: to, to: from };
-      },
-    );
+    const others = (await selectStandingDelays(tx, delay.at)).filter((other) => other.id !== id);
+    const back: Move[] = [];
+    const leftAlone: string[] = [];
+    for (const session of await readListedSessions(tx, [...moveOf.keys()])) {
+      const { sessionId, from, to } = moveOf.get(session.id) as Move;
+      if (sameTime(session, to)) {
+        back.push({ sessionId, from: to, to: from });
+        continue;
+      }
+      const later = others.find(({ moves }) =>
+        moves.some((move) => move.sessionId === sessionId && sameTime(move.from, to)),
+      );
+      if (later) throw conflict('changed', `Undo the later delay first: ${later.summary}`);
+      if (!sameTime(session, from)) leftAlone.push(session.title);
+    }
     await carryOut(ctx, tx, back);
-    await markUndone(tx, id);
+    await markUndone(tx, id, leftAlone);
     await recordAction(ctx, tx, actor, 'schedule.undone', `Undid: ${delay.summary}`);
   });
 }

@@ -19,6 +19,7 @@ describe('Running late', () => {
     end: `2027-05-${day}T${end}:00Z`,
   });
 
+  let halls = 0;
   async function roomWithDay(fields = {}) {
     const { id: roomId } = await forum.organiser.call('POST /rooms', { body: { name: `Hall ${++halls}` } });
     const add = (title: string, more: object) => addSession(forum, title, { roomId, ...more });
@@ -59,6 +60,56 @@ describe('Running late', () => {
     const [{ id }] = await forum.organiser.call('GET /delays');
     for (let again = 0; again < 2; again++) expect((await undo(id)).status).toBe(204);
     expect(await times(roomId)).toEqual(before);
+  });
+
+  it('applies a preview once, and not at all if a session that follows has changed', async () => {
+    const { roomId, late, next } = await roomWithDay();
+    const request = { sessionId: late.id, mode: 'shift', minutes: 15 };
+    const previewed = async () => ({
+      ...request,
+      fingerprint: (await delay(request, true)).body.fingerprint,
+    });
+    const stale = await previewed();
+    await editSession(forum, next, at('09:05', '09:45'));
+    expect((await delay(stale)).body.error).toBe('preview_changed');
+
+    const fresh = await previewed();
+    const taps = await Promise.all([delay(fresh), delay(fresh)]);
+    expect(taps.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect((await times(roomId)).slice(1, 3)).toEqual(['08:15-09:00', '09:20-10:00']);
+    expect((await delay({ ...request, sessionId: next.id }, true)).body.recent).toMatchObject([
+      { summary: '“Late” starts 15 min later, with 1 session after it.' },
+    ]);
+  });
+
+  it('moves the night after a session that ends at midnight, and not the next day', async () => {
+    const { roomId } = await roomWithDay();
+    const party = await addSession(forum, 'Party', { roomId, ...at('20:00', '22:00') });
+    await addSession(forum, 'Afterwards', { roomId, ...at('22:30', '23:30') });
+    const { body } = await delay({ sessionId: party.id, mode: 'overrun' });
+    expect(body.moves.map(({ title }: any) => title)).toEqual(['Party', 'Afterwards']);
+  });
+
+  it('undoes all but a session that was retimed by hand since, and names it', async () => {
+    const { roomId, late, next } = await roomWithDay();
+    const { id } = (await delay({ sessionId: late.id, mode: 'shift' })).body;
+    await editSession(forum, next, at('09:30', '09:50'));
+    expect((await undo(id)).status).toBe(204);
+    expect((await times(roomId)).slice(1, 3)).toEqual(['08:00-08:45', '09:30-09:50']);
+    expect(await forum.organiser.call('GET /delays')).toContainEqual(
+      expect.objectContaining({ id, undone: true, leftAlone: ['Next'] }),
+    );
+  });
+
+  it('says that nobody is told while the agenda is held back', async () => {
+    const { late } = await roomWithDay();
+    await star(await forum.addPerson(), late);
+    const publish = (agendaPublished: boolean) =>
+      forum.organiser.call('PATCH /forum', { body: { agendaPublished } });
+    await publish(false);
+    const { body } = await delay({ sessionId: late.id, mode: 'shift' }, true);
+    await publish(true);
+    expect(body).toMatchObject({ heldBack: true, bookmarkers: 0 });
   });
 
   it('extends alone or shifts whole, and undoes only in reverse order', async () => {

@@ -8,6 +8,8 @@ export interface ScheduleTables {
     summary: string;
     /** A JSON array of `Move`. */
     moves: string;
+    /** A JSON array of titles. */
+    leftAlone: Generated<string>;
     undone: Generated<Bit>;
   };
 }

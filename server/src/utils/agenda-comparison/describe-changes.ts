@@ -1,4 +1,5 @@
 import type { ChangeKind } from '@core/types/api/agenda-import';
+import type { HandEdit } from '@core/types/preview';
 import { dateLabel, momentLabel, wallTime } from '@core/utils/forum-time';
 import type { SessionValues } from '../../types/agenda';
 import type { PlannedChange, SourcedSession } from '../../types/import-plan';
@@ -37,7 +38,7 @@ export class ChangeDescriber {
     return { kind: 'cancelled', sessionId: id, title, start, details: ['Removed from the file’s programme'] };
   }
 
-  merged(session: SourcedSession, { patch, changed, kept, overwritten }: Merge): PlannedChange[] {
+  merged(session: SourcedSession, { patch, changed, kept }: Merge): PlannedChange[] {
     const after = { ...session, ...patch };
     const change = (kind: ChangeKind, details: string[]): PlannedChange => ({
       kind,
@@ -49,10 +50,9 @@ export class ChangeDescriber {
     const details = new Map<ChangeKind, string[]>();
     for (const field of changed) {
       const kind = this.kindOf(field, after);
-      const warning = overwritten.includes(field) ? ' (replaces a hand edit)' : '';
       details.set(kind, [
         ...(details.get(kind) ?? []),
-        `${LABELS[field]}: ${this.changeOf(field, session, after)}${warning}`,
+        `${LABELS[field]}: ${this.changeOf(field, session, after)}`,
       ]);
     }
     if (kept.length)
@@ -61,6 +61,16 @@ export class ChangeDescriber {
         kept.map((field) => `${LABELS[field]}: ${this.valueOf(field, session)}`),
       );
     return [...details].map(([kind, lines]) => change(kind, lines));
+  }
+
+  handEdit(
+    field: MergedField,
+    session: SessionValues,
+    inFile: SessionValues,
+  ): Omit<HandEdit, 'id' | 'replaced'> {
+    const shown = (values: SessionValues): string =>
+      field === 'description' ? values.description || 'none' : this.valueOf(field, values);
+    return { name: session.title, field: LABELS[field], byHand: shown(session), inFile: shown(inFile) };
   }
 
   private changeOf(field: MergedField, before: SessionValues, after: SessionValues): string {

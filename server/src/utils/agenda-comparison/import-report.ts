@@ -8,6 +8,7 @@ import {
 import { toIso } from '@core/utils/forum-time';
 import type { ImportPlan } from '../../types/import-plan';
 import { groupBy } from '../group-by';
+import { fingerprintOf } from '../previews';
 
 const PUSHED: ChangeKind[] = ['moved', 'cancelled', 'restored'];
 const MOST_NOTES = 20;
@@ -18,12 +19,22 @@ export const cancelsMost = ({ cancels }: ImportPlan): boolean => cancels.count *
 export const touchedSessions = ({ writes }: ImportPlan): string[] =>
   writes.sessionUpdates.filter(({ patch }) => Object.keys(patch).length > 0).map(({ id }) => id);
 
+/** Without the ids of what is new, which differ in every plan. */
+export const planFingerprint = ({ changes, handEdits, counts, writes }: ImportPlan): string =>
+  fingerprintOf([
+    changes.map(({ sessionId, ...change }) => [change.kind === 'added' ? null : sessionId, change]),
+    handEdits,
+    counts,
+    writes.speakerUpdates,
+    [...writes.newRooms, ...writes.newSpeakers].map(({ name }) => name),
+  ]);
+
 /** A plan as the organiser sees it, given the bookmarks on the sessions that it touches. */
 export function importReport(
   plan: ImportPlan,
   bookmarks: { sessionId: string; userId: string }[],
   sources: ImportSource[],
-): Omit<AgendaImportReport, 'applied'> {
+): Omit<AgendaImportReport, 'applied' | 'fingerprint'> {
   const { counts, changes, problems, notes, assumedTimezone, source, writes } = plan;
   const onSession = groupBy(bookmarks, ({ sessionId }) => sessionId);
   const pushed = new Set(
@@ -57,6 +68,7 @@ export function importReport(
     source: sources.find(({ id }) => id === source.id) ?? null,
     needsConfirmation: cancelsMost(plan),
     groups: groups.filter(({ count }) => count > 0),
+    handEdits: plan.handEdits,
     newRooms: writes.newRooms.length,
     newSpeakers: writes.newSpeakers.length,
     changedSpeakers: writes.speakerUpdates.length,

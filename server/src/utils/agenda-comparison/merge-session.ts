@@ -29,9 +29,8 @@ export interface Merge {
   patch: Partial<SessionValues>;
   imported: ImportedSession;
   changed: MergedField[];
-  /** Hand edits that stay, and those that give way because the file changed the same field. */
+  /** Hand edits of fields that the file did not change. */
   kept: MergedField[];
-  overwritten: MergedField[];
 }
 
 const samePeople = (a: ImportedSession['speakers'], b: ImportedSession['speakers']): boolean =>
@@ -46,14 +45,15 @@ export function importedValues(
 ): ImportedSession {
   const { title, type, track, room, start, end, cancelled } = entry;
   const people = entry.speakers.map(personDigests);
+  const settled = (field: MergedField): boolean => !base?.held?.includes(field);
   return {
     ...{ title, type, track, room, start, end, cancelled },
     descriptionDigest: digestOf(entry.description),
     liveEnabled: type !== 'break',
-    roomId: base && nameKey(base.room) === nameKey(room) ? base.roomId : rooms.idFor(room),
+    roomId: base && settled('room') && nameKey(base.room) === nameKey(room) ? base.roomId : rooms.idFor(room),
     speakers: people,
     speakerIds:
-      base && samePeople(base.speakers, people)
+      base && settled('speakers') && samePeople(base.speakers, people)
         ? base.speakerIds
         : entry.speakers.map((person) => speakers.idFor(person)),
   };
@@ -64,26 +64,45 @@ export function sessionValues(imported: ImportedSession, description: string): S
   return { title, description, type, track, roomId, start, end, speakerIds, liveEnabled, cancelled };
 }
 
-/** Three-way, field by field: the file's value is taken only where the file changed it since the last import. */
-export function mergeSession(session: SourcedSession, entry: FileEntry, directory: Directory): Merge {
+/** The file's room or speakers are not made while a hand edit keeps them out, so the record has no ids for them. */
+function hold(imported: ImportedSession, field: MergedField): void {
+  imported.held = [...(imported.held ?? []), field];
+  if (field === 'room') imported.roomId = null;
+  if (field === 'speakers') imported.speakerIds = [];
+}
+
+/**
+ * Three-way, field by field: the file's value is taken only where the file changed it since the last import.
+ * Where a hand changed the same field, `mayReplace` decides.
+ */
+export function mergeSession(
+  session: SourcedSession,
+  entry: FileEntry,
+  directory: Directory,
+  mayReplace: (field: MergedField, inFile: SessionValues) => boolean,
+): Merge {
   const imported = importedValues(entry, directory, session.imported);
   const values = sessionValues(imported, entry.description);
   const base = sessionValues(session.imported, session.imported.descriptionDigest);
   const theirs = { ...values, description: imported.descriptionDigest };
   const ours = { ...session, description: digestOf(session.description) };
 
-  const merge: Merge = { patch: {}, imported, changed: [], kept: [], overwritten: [] };
+  const merge: Merge = { patch: {}, imported, changed: [], kept: [] };
   for (const field of Object.keys(FIELDS) as MergedField[]) {
     const names: readonly (keyof SessionValues)[] = FIELDS[field];
     const same = (a: SessionValues, b: SessionValues): boolean =>
       names.every((name) => JSON.stringify(a[name]) === JSON.stringify(b[name]));
     if (same(ours, theirs)) continue;
-    if (same(base, theirs)) {
+    const wasHeld = session.imported.held?.includes(field);
+    if (!wasHeld && same(base, theirs)) {
       merge.kept.push(field);
       continue;
     }
+    if ((wasHeld || !same(ours, base)) && !mayReplace(field, values)) {
+      hold(imported, field);
+      continue;
+    }
     merge.changed.push(field);
-    if (!same(ours, base)) merge.overwritten.push(field);
     for (const name of names) Object.assign(merge.patch, { [name]: values[name] });
   }
   return merge;

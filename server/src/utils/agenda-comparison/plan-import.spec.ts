@@ -25,8 +25,9 @@ function agenda() {
     {
       source,
       fileName = `${ids}.csv`,
+      replaceEdits,
       ...file
-    }: Partial<Programme> & { source?: string; fileName?: string } = {},
+    }: Partial<Programme> & { source?: string; fileName?: string; replaceEdits?: string[] } = {},
   ) {
     const programme = {
       format: 'spreadsheet' as const,
@@ -42,6 +43,7 @@ function agenda() {
       forum: MAY_FORUM,
       fileName,
       source,
+      replaceEdits,
       newId: () => `id${++ids}`,
     });
     const { writes } = plan;
@@ -78,7 +80,7 @@ function agenda() {
 }
 const same = { code: 'river' };
 
-test('a hand edit stays unless the file changed that same field', () => {
+test('a hand edit stays also where the file changed that same field, until the organiser agrees', () => {
   const { stored, load } = agenda();
   load([entry('1', 'Dikes', 9, { description: 'Old', speakers: [person('Li')] })], same);
   Object.assign(stored.sessions[0]!, {
@@ -89,18 +91,101 @@ test('a hand edit stays unless the file changed that same field', () => {
   });
   stored.speakers = [];
 
-  const plan = load([entry('1', 'Dikes', 14, { description: 'New', speakers: [person('Li')] })], same);
+  const file = [entry('1', 'Dikes', 14, { description: 'New', speakers: [person('Li')] })];
+  const first = load(file, same);
+  expect(first.writes.sessionUpdates[0]?.patch).toEqual({ description: 'New' });
+  expect(first.handEdits).toMatchObject([
+    {
+      name: 'Dikes!',
+      field: 'Time',
+      byHand: 'Tue 4 May, 11:00–12:30',
+      inFile: 'Tue 4 May, 16:00–17:00',
+      replaced: false,
+    },
+  ]);
+
+  const plan = load(file, { ...same, replaceEdits: [first.handEdits[0]!.id] });
   expect(plan.writes.sessionUpdates[0]?.patch).toEqual({
     start: hour(14),
     end: hour(15),
-    description: 'New',
   });
   expect(plan.writes.newSpeakers).toEqual([]);
   expect(plan.changes.map(({ kind, details }) => [kind, ...details])).toEqual([
-    ['moved', 'Time: 11:00–12:30 → 16:00–17:00 (replaces a hand edit)'],
-    ['edited', 'Description: rewritten'],
+    ['moved', 'Time: 11:00–12:30 → 16:00–17:00'],
     ['kept', 'Title: Dikes!', 'Speakers: none', 'Live features: off'],
   ]);
+});
+
+test('a kept edit of the room or speakers makes no room or speaker until the file’s are taken', () => {
+  const { stored, load } = agenda();
+  load([entry('1', 'A', 9, { speakers: [person('Li')] })], same);
+  Object.assign(stored.sessions[0]!, { roomId: null, speakerIds: [] });
+  const file = [entry('1', 'A', 9, { room: 'B', speakers: [person('Al')] })];
+  expect(load(file, same).writes).toMatchObject({ newRooms: [], newSpeakers: [], origins: [] });
+  const { writes, handEdits } = load(file, same);
+  expect(Object.values(writes).flat()).toEqual([]);
+  load(file, { ...same, replaceEdits: handEdits.map(({ id }) => id) });
+  expect(stored.sessions[0]).toMatchObject({
+    roomId: stored.rooms[1]!.id,
+    speakerIds: [stored.speakers[1]!.id],
+  });
+});
+
+test('a bio that another source gave, or that one export left out, is no hand edit', () => {
+  const { stored, load } = agenda();
+  const withBio = (bio: string) => [entry('1', 'A', 9, { speakers: [{ ...person('Li'), bio }] })];
+  for (const [code, bio] of [
+    ['a', 'One'],
+    ['a', ''],
+    ['a', 'Two'],
+    ['b', 'Two'],
+    ['b', 'Three'],
+    ['a', 'Four'],
+  ])
+    expect(load(withBio(bio!), { code }).handEdits).toEqual([]);
+  expect(stored.speakers).toMatchObject([{ bio: 'Four' }]);
+});
+
+test('through any series of edits and files, a hand edit is replaced only by agreement, and no change of the file is lost', () => {
+  const value = fc.constantFrom('A', 'B', 'C');
+  const step = fc.record({ by: fc.constantFrom('hand', 'file', 'agreed file'), value });
+  fc.assert(
+    fc.property(
+      fc.constantFrom('title', 'description', 'name', 'bio'),
+      fc.array(step, { maxLength: 10 }),
+      (field, steps) => {
+        const { stored, load } = agenda();
+        const ofSpeaker = field === 'name' || field === 'bio';
+        const fileWith = (text: string) => [
+          entry('1', 'A', 9, {
+            speakers: [{ ...person('Li'), ...(ofSpeaker && { [field]: text }) }],
+            ...(!ofSpeaker && { [field]: text }),
+          }),
+        ];
+        load(fileWith('A'), same);
+        const target: any = ofSpeaker ? stored.speakers[0] : stored.sessions[0];
+        let [lastFile, offered] = ['A', false];
+        for (const { by, value } of steps) {
+          if (by === 'hand') {
+            target[field] = value;
+            continue;
+          }
+          const ours = target[field];
+          const disputed: boolean = ours !== value && (offered || (value !== lastFile && ours !== lastFile));
+          const { handEdits } = load(fileWith(value), same);
+          expect(handEdits.map(({ byHand, inFile }) => [byHand, inFile])).toEqual(
+            disputed ? [[ours, value]] : [],
+          );
+          expect(target[field]).toBe(disputed || value === lastFile ? ours : value);
+          [lastFile, offered] = [value, disputed && by === 'file'];
+          if (!disputed || offered) continue;
+          load(fileWith(value), { ...same, replaceEdits: [handEdits[0]!.id] });
+          expect(target[field]).toBe(value);
+        }
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
 });
 
 test('a removed session returns, but what was cancelled or restored by hand stays so', () => {

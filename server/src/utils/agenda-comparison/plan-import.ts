@@ -4,6 +4,7 @@ import { countOf } from '@core/utils/count-of';
 import { wallTime } from '@core/utils/forum-time';
 import type { ImportPlan, StoredProgramme, SourcedSession, StoredSource } from '../../types/import-plan';
 import type { Programme, ReadSettings, SkippedEntry } from '../../types/programme-file';
+import { HandEdits } from '../previews';
 import { nameKey } from './comparable';
 import { ChangeDescriber } from './describe-changes';
 import { identifySource } from './identify-source';
@@ -17,6 +18,8 @@ export interface PlanOptions {
   fileName: string;
   /** The id of a source, or `new`; by default it is told from the file. */
   source?: string;
+  /** The hand edits that the file may replace. */
+  replaceEdits?: string[];
   newId: () => string;
 }
 
@@ -59,6 +62,23 @@ function notesOn(
   ].filter(Boolean);
 }
 
+/** Leaves out the new rooms and speakers that only a kept hand edit would have given way to. */
+function withoutUnused(writes: ImportPlan['writes']): ImportPlan['writes'] {
+  const used = new Set(
+    [...writes.newSessions, ...writes.sessionUpdates].flatMap(({ imported }) => [
+      imported.roomId,
+      ...imported.speakerIds,
+    ]),
+  );
+  const unused = new Set(writes.newSpeakers.map(({ id }) => id).filter((id) => !used.has(id)));
+  return {
+    ...writes,
+    newRooms: writes.newRooms.filter(({ id }) => used.has(id)),
+    newSpeakers: writes.newSpeakers.filter(({ id }) => !unused.has(id)),
+    origins: writes.origins.filter(({ speakerId }) => !unused.has(speakerId)),
+  };
+}
+
 /** Everything that importing this programme would write, and the same in words. Nothing is changed here. */
 export function planImport(programme: Programme, stored: StoredProgramme, options: PlanOptions): ImportPlan {
   const { forum, fileName, newId } = options;
@@ -67,9 +87,10 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
   const own = stored.sessions.filter((session) => session.source === source);
 
   const people = [...new Set(entries.flatMap(({ speakers }) => speakers))];
+  const handEdits = new HandEdits(options.replaceEdits);
   const directory = {
     rooms: new RoomPlan(stored.rooms, own, newId),
-    speakers: new SpeakerPlan(source, people, stored, newId),
+    speakers: new SpeakerPlan(source, people, stored, newId, handEdits),
   };
   const describe = new ChangeDescriber(directory, forum.timezone);
   const writes: ImportPlan['writes'] = {
@@ -99,7 +120,9 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
       counts.added++;
       return;
     }
-    const merge = mergeSession(session, entry, directory);
+    const merge = mergeSession(session, entry, directory, (field, inFile) =>
+      handEdits.replaces(session.id, describe.handEdit(field, session, inFile)),
+    );
     const { patch, imported } = merge;
     if (sourceKey !== session.sourceKey || !isDeepStrictEqual(imported, session.imported))
       writes.sessionUpdates.push({ id: session.id, patch, sourceKey, imported });
@@ -127,13 +150,14 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
 
   return {
     source: { id: source, format, code, name, fileName },
-    writes,
+    writes: withoutUnused(writes),
     counts,
     cancels: {
       count: writes.sessionUpdates.filter(({ patch }) => patch.cancelled).length,
       of: own.filter(({ cancelled }) => !cancelled).length,
     },
     changes,
+    handEdits: handEdits.found,
     problems: skipped.map(({ where, title, reason }) => ({ where, title, reason })),
     notes: [...notesOn(programme, forum, missing.length - counts.removed), ...programme.notes],
     assumedTimezone: programme.assumedTimezone,

@@ -1,40 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import type {
-  ImportWrites,
-  SpeakerOrigin,
-  SpeakerValues,
-  StoredProgramme,
-  KnownSpeaker,
-} from '../../types/import-plan';
+import type { ImportWrites, SpeakerOrigin, StoredProgramme, KnownSpeaker } from '../../types/import-plan';
 import type { FileSpeaker } from '../../types/programme-file';
 import { groupBy } from '../group-by';
-import { digestOf, nameKey } from './comparable';
-
-const recordOf = ({ name, title, organisation, bio }: SpeakerValues): SpeakerOrigin['imported'] => ({
-  name,
-  title,
-  organisation,
-  bioDigest: digestOf(bio),
-});
-
-/**
- * What the file changed since `base`. Someone met for the first time only has their blanks filled in, and a blank
- * in the file erases nothing, since some exports of the same conference leave bios out.
- */
-function patchOf(
-  current: KnownSpeaker,
-  person: FileSpeaker,
-  base?: SpeakerOrigin['imported'],
-): Partial<SpeakerValues> {
-  const patch: Partial<SpeakerValues> = {};
-  for (const field of ['name', 'title', 'organisation', 'bio'] as const) {
-    const value = person[field];
-    if (!value || value === current[field]) continue;
-    const changedInFile = field === 'bio' ? digestOf(value) !== base?.bioDigest : value !== base?.[field];
-    if (base ? changedInFile : !current[field]) patch[field] = value;
-  }
-  return patch;
-}
+import type { HandEdits } from '../previews';
+import { nameKey } from './comparable';
+import { mergeSpeaker, speakerRecord } from './merge-speaker';
 
 /** Finds the speaker for each person in a file, and plans new speakers and changed details. */
 export class SpeakerPlan {
@@ -51,6 +21,7 @@ export class SpeakerPlan {
     people: FileSpeaker[],
     stored: StoredProgramme,
     private readonly newId: () => string,
+    handEdits: HandEdits,
   ) {
     this.names = new Map(stored.speakers.map(({ id, name }) => [id, name]));
     const byId = new Map(stored.speakers.map((speaker) => [speaker.id, speaker]));
@@ -63,13 +34,20 @@ export class SpeakerPlan {
     const emailOf = (speaker: KnownSpeaker): string | null =>
       speaker.email ?? fileEmails.get(speaker.id) ?? null;
 
+    const originsOf = groupBy(stored.origins, ({ speakerId }) => speakerId);
     const unclaimed = new Set(stored.speakers);
     const claim = (person: FileSpeaker, speaker: KnownSpeaker | undefined): boolean => {
       if (!speaker || !unclaimed.delete(speaker)) return false;
       const origin = own.get(person.key);
-      const patch = patchOf(speaker, person, origin?.imported);
+      const records = (originsOf.get(speaker.id) ?? []).map(({ imported }) => imported);
+      const { patch, imported } = mergeSpeaker(
+        speaker,
+        person,
+        { base: origin?.imported, records },
+        handEdits,
+      );
       if (Object.keys(patch).length) this.writes.speakerUpdates.push({ id: speaker.id, patch });
-      this.remember(person, speaker.id, origin);
+      this.remember(person, speaker.id, imported, origin);
       return true;
     };
 
@@ -95,7 +73,7 @@ export class SpeakerPlan {
     const { name, title, organisation, bio } = person;
     this.writes.newSpeakers.push({ id, name, title, organisation, bio });
     this.names.set(id, name);
-    this.remember(person, id);
+    this.remember(person, id, speakerRecord(person));
     return id;
   }
 
@@ -103,10 +81,15 @@ export class SpeakerPlan {
     return this.names.get(id) ?? '';
   }
 
-  private remember(person: FileSpeaker, speakerId: string, before?: SpeakerOrigin): void {
+  private remember(
+    person: FileSpeaker,
+    speakerId: string,
+    imported: SpeakerOrigin['imported'],
+    before?: SpeakerOrigin,
+  ): void {
     this.ids.set(person.key, speakerId);
     const email = person.email ?? before?.email ?? null;
-    const origin = { source: this.source, key: person.key, speakerId, email, imported: recordOf(person) };
+    const origin = { source: this.source, key: person.key, speakerId, email, imported };
     if (!isDeepStrictEqual(origin, before)) this.writes.origins.push(origin);
   }
 }

@@ -1,0 +1,70 @@
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  input,
+} from '@angular/core';
+import type { PreviewChanges } from '../../utils/preview-changes';
+
+const LINES_SHOWN = 6;
+
+/** Says why a preview came back. It scrolls into view, since the button that was tapped may be far from it. */
+@Component({
+  selector: 'app-preview-changes',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'notice cue stack tight', role: 'alert' },
+  template: `
+    <strong>Not applied: something changed since your preview.</strong>
+    @for (part of parts(); track part.heading) {
+      <div>
+        <span class="label">{{ part.heading }}</span>
+        <ul>
+          @for (line of part.lines; track $index) {
+            <li>{{ line }}</li>
+          }
+          @if (part.more > 0) {
+            <li>And {{ part.more }} more.</li>
+          }
+        </ul>
+      </div>
+    }
+    <span>The preview below is up to date.</span>
+  `,
+  styles: `
+    :host {
+      overflow-wrap: anywhere;
+      scroll-margin: var(--s4);
+    }
+    ul {
+      margin: 0;
+      padding-left: 1.25em;
+    }
+  `,
+})
+export class PreviewChangesComponent {
+  readonly changes = input.required<PreviewChanges>();
+
+  protected readonly parts = computed(() =>
+    [
+      { heading: 'Now', all: this.changes().added },
+      { heading: 'No longer', all: this.changes().gone },
+    ]
+      .filter(({ all }) => all.length > 0)
+      .map(({ heading, all }) => ({
+        heading,
+        lines: all.slice(0, LINES_SHOWN),
+        more: all.length - LINES_SHOWN,
+      })),
+  );
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterRenderEffect(() => {
+      this.changes();
+      host.scrollIntoView({ block: 'start' });
+    });
+  }
+}

@@ -1,0 +1,73 @@
+import { isOnForumDay, meetingHoursFault } from '@core/guards/meeting-hours';
+import type { Forum } from '@core/types/api/forum';
+import { appLinks } from '@core/utils/app-links';
+import { momentLabel } from '@core/utils/forum-time';
+import type { ForumDates } from '@core/utils/free-slots';
+import type { Context } from '../../lib/context';
+import type { Db, Tx } from '../../types/database';
+import type { MeetingRow } from '../../types/tables/meetings';
+import { chunks } from '../../utils/chunks';
+import { groupBy } from '../../utils/group-by';
+import { peopleIn } from '../../utils/meeting-sides';
+import { idsOf } from '../../utils/patches';
+import { queueMail } from '../mail/mail.service';
+import { readPersons } from '../people/persons.service';
+import { queueNotice } from '../push/push.service';
+import { refreshMeetings } from './meeting-news.service';
+import { updateMeetings } from './meetings.queries';
+import { selectUpcoming } from './stranded-meetings.queries';
+
+const TITLE = 'Meeting cancelled';
+const REASON = 'The forum’s dates or time zone changed.';
+
+/** An agreed meeting stands while its day is one of the forum's. A request stands while it can be accepted. */
+async function strandedRows(db: Db, dates: ForumDates, now: number): Promise<MeetingRow[]> {
+  return (await selectUpcoming(db, now)).filter((row) =>
+    row.state === 'accepted' ? !isOnForumDay(dates, row.start) : meetingHoursFault(dates, row, now),
+  );
+}
+
+export const strandedMeetings = async (
+  db: Db,
+  dates: ForumDates,
+  now: number,
+): Promise<{ id: string; start: number; accepted: boolean }[]> =>
+  (await strandedRows(db, dates, now)).map(({ id, start, state }) => ({
+    id,
+    start,
+    accepted: state === 'accepted',
+  }));
+
+/** Neither person chose this, so both get a push and a mail. The mail gives the times as they knew them. */
+export async function cancelStranded(ctx: Context, tx: Tx, before: Forum, dates: ForumDates): Promise<void> {
+  const now = ctx.clock.now();
+  const rows = await strandedRows(tx, dates, now);
+  if (rows.length === 0) return;
+  await updateMeetings(tx, idsOf(rows), {
+    state: 'cancelled',
+    endedBy: 'forum',
+    unseenBy: null,
+    mailDue: 0,
+    updatedAt: now,
+  });
+
+  const lostBy = groupBy(
+    rows.flatMap((row) => peopleIn(row).map((userId) => ({ userId, start: row.start }))),
+    ({ userId }) => userId,
+  );
+  const userIds = [...lostBy.keys()];
+  const path = appLinks.meetings();
+  refreshMeetings(ctx, tx, userIds, 'cancelled');
+  await queueNotice(ctx, tx, { kind: 'personal', userIds, title: TITLE, body: REASON, path });
+  for (const chunk of chunks(userIds)) {
+    for (const { id, email } of await readPersons(tx, chunk)) {
+      const times = (lostBy.get(id) ?? []).map(({ start }) => `- ${momentLabel(start, before.timezone)}`);
+      const text = [
+        `${REASON} These meetings and requests no longer fit, and are cancelled:`,
+        times.join('\n'),
+        `Times are in ${before.timezone}. See who they were with in My meetings:\n${ctx.settings.publicUrl}${path}\n`,
+      ].join('\n\n');
+      await queueMail(ctx, tx, { to: email, subject: `${TITLE} at ${before.name}`, text });
+    }
+  }
+}
