@@ -97,6 +97,7 @@ test('one queue holds every session, marks those that nobody watches, and is wor
   await page.keyboard.press('j');
   await page.keyboard.press('a');
   await expect(questions.filter({ hasText: 'Two' })).toBeFocused();
+  await expect(button(questions, 'Hide')).toBeEnabled();
   await page.keyboard.press('h');
   await button(page, 'Undo').click();
   await expect(questions).toHaveText([/Panel\s*Two/]);
@@ -105,6 +106,7 @@ test('one queue holds every session, marks those that nobody watches, and is wor
   await expect(shown(page, 'Author muted')).toBeVisible();
   await button(page, 'Unmute author').click();
   await expect(button(page, 'Mute author')).toBeVisible();
+  await expect(button(page, 'Show')).toBeEnabled();
   await page.keyboard.press('2');
   await page.keyboard.press('r');
   const seen = async (key: 'GET /questions' | 'GET /messages', sessionId: string) =>

@@ -4,19 +4,16 @@ export interface Place<Item> {
   gone: boolean;
 }
 
-/** The items in the places that they had; new ones go last. */
+/** The items in the places that they have among those shown; new ones go last. */
 export function inSamePlaces<Item extends { id: string }>(
-  places: readonly Place<Item>[],
+  shown: readonly Item[],
   items: readonly Item[],
 ): Place<Item>[] {
   const unplaced = new Map(items.map((item) => [item.id, item]));
-  const kept = places.map(({ item }) => {
+  const kept = shown.map((item) => {
     const present = unplaced.get(item.id);
     unplaced.delete(item.id);
     return { item: present ?? item, gone: !present };
   });
-  return [...kept, ...inOwnPlaces([...unplaced.values()])];
+  return [...kept, ...[...unplaced.values()].map((item) => ({ item, gone: false }))];
 }
-
-export const inOwnPlaces = <Item>(items: readonly Item[]): Place<Item>[] =>
-  items.map((item) => ({ item, gone: false }));

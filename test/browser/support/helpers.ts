@@ -28,7 +28,7 @@ export async function expectAccessible(page: Page) {
 
 /** By all of WCAG 2.2 AA, or by one rule. */
 export async function axeFindings(page: Page, rule?: string) {
-  await expect(page.locator('.ion-page-invisible')).toHaveCount(0);
+  await expect(page.locator('.ion-page-invisible, .tap-shield')).toHaveCount(0);
   // Sending axe's source takes longer than most checks, so a page gets it once.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const axe = new AxeBuilder({ page, axeSource }).options({ resultTypes: ['violations'] }).setLegacyMode();

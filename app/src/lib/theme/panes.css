@@ -58,3 +58,32 @@
     flex-wrap: wrap;
   }
 }
+/* The states of an `appRow`: it has just moved or changed, or it only keeps the place of a row that left. */
+[data-settling],
+[data-settling] * {
+  pointer-events: none !important;
+}
+[data-gone] {
+  position: relative;
+}
+[data-gone] > * {
+  visibility: hidden;
+}
+[data-gone]::after {
+  content: attr(data-gone);
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: var(--sunken);
+  color: var(--muted);
+  font-size: var(--text-meta);
+}
+.tap-shield {
+  position: fixed;
+  top: -24px;
+  left: -24px;
+  z-index: 100000;
+  width: 48px;
+  height: 48px;
+}

@@ -13,6 +13,7 @@ import { Announcer } from './announcer';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
+import { RowDirective } from './row.directive';
 
 export interface ArrangedItem {
   id: string;
@@ -25,11 +26,11 @@ export interface ArrangedItem {
 @Component({
   selector: 'app-arrange-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, LinkDirective],
+  imports: [IconComponent, LinkDirective, RowDirective],
   template: `
     <ol class="rows">
       @for (item of shown(); track item.id) {
-        <li class="row">
+        <li appRow class="row">
           <a class="row-main row-link" [appLink]="item.path">
             <span class="row-title">{{ item.title }}</span>
             <span class="row-meta truncate">{{ item.note }}</span>

@@ -2,6 +2,7 @@ import { inject, Injectable, Injector } from '@angular/core';
 import { SECOND } from '@core/types/limits';
 import { messageOf } from '../api-error';
 import { Announcer } from './announcer';
+import { TapShield } from './tap-shield';
 
 interface ToastOptions {
   action?: { label: string; run: () => unknown };
@@ -21,10 +22,13 @@ interface Question {
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
   private readonly injector = inject(Injector);
+  private readonly shield = inject(TapShield);
+  private readonly asking = new Set<string>();
   private shown?: { dismiss(): Promise<boolean> };
 
   /** Replaces the toast that is showing. */
   toast(message: string, options: ToastOptions = {}): void {
+    if (options.action) this.shield.raise();
     // The toast's own code may be out of reach; the message is then at least spoken.
     this.present(message, options).catch(() => this.injector.get(Announcer).say(message));
   }
@@ -51,7 +55,25 @@ export class Dialogs {
     return (await this.confirm({ danger: true, ...question })) && this.attempt(work(), done);
   }
 
-  async confirm({ heading, text, confirm, cancel = 'Cancel', danger }: Question): Promise<boolean> {
+  /** A question that is being asked already is not asked twice: the second call resolves to false. */
+  async confirm(question: Question): Promise<boolean> {
+    if (this.asking.has(question.heading)) return false;
+    this.asking.add(question.heading);
+    this.shield.raise();
+    return this.ask(question).finally(() => this.asking.delete(question.heading));
+  }
+
+  confirmDiscard(): Promise<boolean> {
+    return this.confirm({
+      heading: 'Discard your changes?',
+      text: 'What you entered has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      danger: true,
+    });
+  }
+
+  private async ask({ heading, text, confirm, cancel = 'Cancel', danger }: Question): Promise<boolean> {
     const { AlertController } = await import('./overlays');
     const role = danger ? 'destructive' : 'confirm';
     const alert = await this.injector.get(AlertController).create({
@@ -63,19 +85,10 @@ export class Dialogs {
         { text: confirm, role },
       ],
     });
+    void alert.onWillDismiss().then(() => this.shield.raise());
     const answer = alert.onDidDismiss();
     await alert.present();
     return (await answer).role === role;
-  }
-
-  confirmDiscard(): Promise<boolean> {
-    return this.confirm({
-      heading: 'Discard your changes?',
-      text: 'What you entered has not been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
-      danger: true,
-    });
   }
 
   private async present(message: string, { action, tone = 'plain' }: ToastOptions): Promise<void> {

@@ -22,9 +22,6 @@ const touches = (host: HTMLElement): Observable<boolean> =>
     ),
   );
 
-/** True while a finger is on the component. */
-export const fingerDown = (): Signal<boolean> => toSignal(touches(hostElement()), { initialValue: false });
-
 /** True while a finger is on the component, and for a moment after a finger, the mouse or a key was. */
 export function handsOn(): Signal<boolean> {
   const host = hostElement();

@@ -7,7 +7,9 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { tally } from '../../utils/tally';
 import { Agenda } from './agenda.service';
 import { RoomFormComponent } from './room-form.component';
@@ -15,7 +17,15 @@ import { RoomFormComponent } from './room-form.component';
 @Component({
   selector: 'app-rooms-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, LoadStateComponent, NewButtonComponent, PageComponent],
+  imports: [
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    NewButtonComponent,
+    PageComponent,
+    RowDirective,
+    SteadyPipe,
+  ],
   template: `
     <app-page wide heading="Rooms">
       <button actions type="button" appNew="room" (click)="edit()"></button>
@@ -29,10 +39,10 @@ import { RoomFormComponent } from './room-form.component';
             </tr>
           </thead>
           <tbody>
-            @for (room of agenda.rooms(); track room.id) {
+            @for (room of agenda.rooms() | steady; track room.id) {
               @let sessions = uses().get(room.id) ?? 0;
               @let map = room.floorId ? 'On the map' : 'Not on the map';
-              <tr>
+              <tr [appRow]="room">
                 <td>
                   <button type="button" class="row-link" (click)="edit(room)">{{ room.name }}</button>
                   <div class="meta if-narrow">{{ countOf(sessions, 'session') }} · {{ map }}</div>

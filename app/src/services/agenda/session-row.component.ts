@@ -6,6 +6,7 @@ import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
+import { RowDirective } from '../../lib/ui/row.directive';
 import type { Session } from '../../types/agenda';
 import { midnightsIn, TYPE_LABELS } from '../../utils/session-labels';
 import { Agenda } from './agenda.service';
@@ -16,7 +17,7 @@ import { Starring } from './starring.service';
 @Component({
   selector: 'app-session-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, LinkDirective],
+  imports: [IconComponent, LinkDirective, RowDirective],
   styleUrl: './session-row.component.css',
   host: { class: 'row tracked', '[attr.data-status]': 'status()', '[style.--track]': 'text().colour' },
   template: `
@@ -49,6 +50,7 @@ import { Starring } from './starring.service';
       </div>
     </div>
     <button
+      appRow
       type="button"
       class="icon-btn"
       [attr.aria-label]="'Bookmark ' + session().title"

@@ -5,6 +5,7 @@ import { randomId } from '../../lib/random-id';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { Agenda } from './agenda.service';
 import { SpeakerSearch } from './speaker-search.service';
@@ -15,12 +16,12 @@ const SUGGESTED = 5;
 @Component({
   selector: 'app-speaker-picker',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, IconComponent, SearchComponent],
+  imports: [AvatarComponent, IconComponent, RowDirective, SearchComponent],
   template: `
     <fieldset class="field">
       <legend>Speakers</legend>
       @for (speaker of agenda.speakersOf({ speakerIds: ids() }); track speaker.id) {
-        <div class="row">
+        <div appRow class="row">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
           <span class="row-main row-title">{{ speaker.name }}</span>
           <button
@@ -35,7 +36,7 @@ const SUGGESTED = 5;
       }
       <app-search #box label="Add a speaker" [(value)]="query" (keydown.enter)="$event.preventDefault()" />
       @for (speaker of suggestions(); track speaker.id) {
-        <button type="button" class="row" (click)="choose(speaker.id); box.focus()">
+        <button appRow type="button" class="row" (click)="choose(speaker.id); box.focus()">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
           <span class="row-main">
             <span class="row-title">{{ speaker.name }}</span>

@@ -34,10 +34,9 @@
         <button
           type="button"
           class="icon-btn"
-          title="Mute"
+          [title]="muted ? 'Unmute' : 'Mute'"
           aria-keyshortcuts="M"
-          [attr.aria-label]="'Mute ' + message.authorName"
-          [attr.aria-pressed]="muted"
+          [attr.aria-label]="(muted ? 'Unmute ' : 'Mute ') + message.authorName"
           [disabled]="off"
           (click)="desk().decideMessage(message, muted ? 'unmute' : 'mute')"
         >
@@ -49,8 +48,8 @@
 } @else {
   <div class="pane-scroll" tabindex="0">
     @if (view() === 'muted') {
-      @for (mute of mutes(); track mute.userId) {
-        <div class="row" data-row tabindex="-1">
+      @for (mute of mutes() | steady; track mute.id) {
+        <div class="row" data-row tabindex="-1" [appRow]="mute">
           <app-avatar [name]="mute.displayName" [size]="32" />
           <span class="row-main row-title">{{ mute.displayName }}</span>
           <button
@@ -68,8 +67,9 @@
         <p class="pad muted">Nobody is muted in this session.</p>
       }
     } @else {
-      @for (message of view() === 'review' ? desk().toReview() : hidden(); track message.id) {
+      @for (message of (view() === 'review' ? desk().toReview() : hidden()) | steady; track message.id) {
         <app-message-case
+          [appRow]="message"
           [message]="message"
           [muted]="mutedIds().has(message.userId ?? '')"
           [disabled]="off"
@@ -87,7 +87,7 @@
     }
   </div>
 }
-<div class="cluster pause">
+<div appRow class="cluster pause">
   <span class="grow" role="status">
     @if (room.chatPaused()) {
       <span class="badge cue">Paused</span>

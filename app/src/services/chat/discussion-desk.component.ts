@@ -13,6 +13,8 @@ import { Api } from '../../lib/api';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { Decisions } from '../live/decisions.service';
 import type { Desk } from '../live/moderation-desk';
 import { MessageCaseComponent } from './message-case.component';
@@ -25,7 +27,15 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
 @Component({
   selector: 'app-discussion-desk',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, IconComponent, MessageCaseComponent, MessageComponent, StreamComponent],
+  imports: [
+    AvatarComponent,
+    IconComponent,
+    MessageCaseComponent,
+    MessageComponent,
+    RowDirective,
+    SteadyPipe,
+    StreamComponent,
+  ],
   host: { class: 'pane' },
   templateUrl: './discussion-desk.component.html',
   styles: `
@@ -50,7 +60,9 @@ export class DiscussionDeskComponent {
     untracked(this.desk().toReview).length > 0 ? 'review' : 'all',
   );
   protected readonly hidden = computed(() => this.desk().review.value()?.hidden ?? []);
-  protected readonly mutes = computed(() => this.desk().review.value()?.mutes ?? []);
+  protected readonly mutes = computed(() =>
+    (this.desk().review.value()?.mutes ?? []).map((mute) => ({ ...mute, id: mute.userId })),
+  );
   protected readonly mutedIds = computed(() => new Set(this.mutes().map(({ userId }) => userId)));
   protected readonly views = computed<{ value: View; label: string; count?: number }[]>(() => [
     { value: 'review', label: 'To review', count: this.desk().toReview().length },

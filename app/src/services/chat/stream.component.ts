@@ -18,8 +18,10 @@ import { countOf } from '@core/utils/count-of';
 import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
-import { fingerDown } from '../../lib/ui/hands-on';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { Rows } from '../../lib/ui/rows';
+import { steadyList } from '../../lib/ui/steady-list';
 import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { LiveRoom } from '../live/live-room';
 import { Chat } from './chat.service';
@@ -28,11 +30,11 @@ import { Chat } from './chat.service';
 const AT_END = 4;
 const NEAR_START = 800;
 
-/** A discussion of any length, drawn from its `ng-template`. It follows the end only for a reader who is there. */
+/** A discussion of any length, drawn from its `ng-template`. It follows the end only for a reader who is there and is not pointing at it. */
 @Component({
   selector: 'app-stream',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, IconComponent, NgTemplateOutlet, VirtualListComponent],
+  imports: [EmptyComponent, IconComponent, NgTemplateOutlet, RowDirective, VirtualListComponent],
   host: { class: 'pane' },
   template: `
     @if (items().length > 0) {
@@ -47,7 +49,9 @@ const NEAR_START = 800;
         [jump]="jump()"
       >
         <ng-template let-item>
-          <ng-container *ngTemplateOutlet="template(); context: { $implicit: item.message }" />
+          <div [appRow]="item.message">
+            <ng-container *ngTemplateOutlet="template(); context: { $implicit: item.message }" />
+          </div>
         </ng-template>
       </app-virtual-list>
     } @else if (!room().hasEarlier()) {
@@ -87,7 +91,13 @@ export class StreamComponent {
 
   private readonly chat = inject(Chat);
   private readonly dialogs = inject(Dialogs);
-  private readonly touched = fingerDown();
+  private readonly hand = inject(Rows).hand;
+  private readonly list = steadyList(() => this.messages());
+  /** A finger or pointer is on a message, so new ones do not scroll the list. */
+  private readonly touched = computed(() => {
+    const id = this.hand()?.id;
+    return !!id && this.list.rows().some((message) => message.id === id);
+  });
   private readonly resizes = signal(0);
   private lastTop = 0;
 
@@ -97,7 +107,12 @@ export class StreamComponent {
   protected readonly loading = signal(false);
   /** The last message when the reader left the end; undefined while they are there. */
   protected readonly readUpTo = signal<number | undefined>(undefined);
-  protected readonly items = computed(() => this.messages().map((message) => ({ key: message.id, message })));
+  protected readonly items = computed(() =>
+    this.list
+      .rows()
+      .map((message) => ({ key: message.id, message }))
+      .sort((one, other) => one.message.seq - other.message.seq),
+  );
   protected readonly unread = computed(() => {
     const [messages, seen] = [this.messages(), this.readUpTo() ?? Infinity];
     const count = messages.length - 1 - messages.findLastIndex(({ seq }) => seq <= seen);

@@ -11,7 +11,9 @@ import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { Agenda } from '../agenda/agenda.service';
 import { ModeratorFormSheet } from './moderator-form.sheet';
 
@@ -26,6 +28,8 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
     LoadStateComponent,
     NewButtonComponent,
     PageComponent,
+    RowDirective,
+    SteadyPipe,
   ],
   template: `
     <app-page appKeepFocus heading="Moderators">
@@ -40,10 +44,10 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
             Assigned <span>{{ list.length }}</span>
           </h2>
         }
-        @for (moderator of list; track moderator.id) {
+        @for (moderator of list | steady; track moderator.id) {
           @let name = moderator.name || moderator.email;
           @let duty = dutyOf(moderator);
-          <div class="row">
+          <div [appRow]="moderator" class="row">
             <app-avatar [name]="name" />
             <span class="row-main">
               <span class="row-title">{{ name }}</span>

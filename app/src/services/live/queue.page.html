@@ -17,8 +17,9 @@
             <h2 class="strip">
               Questions <span>{{ totals().questions }}</span>
             </h2>
-            @for (question of waiting.questions; track question.id) {
+            @for (question of waiting.questions | steady; track question.id) {
               <app-question-case
+                [appRow]="question"
                 [question]="question"
                 [disabled]="off"
                 (decided)="queue.decideQuestion(question, $event)"
@@ -33,8 +34,9 @@
             <h2 class="strip">
               Reported and held messages <span>{{ totals().messages }}</span>
             </h2>
-            @for (message of waiting.messages; track message.id) {
+            @for (message of waiting.messages | steady; track message.id) {
               <app-message-case
+                [appRow]="message"
                 [message]="message"
                 [muted]="message.authorMuted"
                 [disabled]="off"

@@ -7,6 +7,8 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { MessageCaseComponent } from '../chat/message-case.component';
 import { QuestionCaseComponent } from '../questions/question-case.component';
 import { InterruptionComponent } from './interruption.component';
@@ -36,7 +38,9 @@ const LEGEND = [
     MessageCaseComponent,
     PageComponent,
     QuestionCaseComponent,
+    RowDirective,
     ShortcutsComponent,
+    SteadyPipe,
   ],
   templateUrl: './queue.page.html',
   styles: `

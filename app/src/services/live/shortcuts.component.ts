@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, ElementRef, inject, input, signal } from '@angular/core';
 import { SECOND } from '@core/types/limits';
 import { preferences } from '../../lib/preferences';
+import { Rows } from '../../lib/ui/rows';
 
 const OFF = 'shortcuts-off';
 const LEAVES_WITHIN = 5 * SECOND;
@@ -8,7 +9,9 @@ const ROW = '[data-row]';
 const PANE = '[data-pane]';
 
 const shown = (root: Element, selector: string): HTMLElement[] =>
-  [...root.querySelectorAll<HTMLElement>(selector)].filter((element) => element.offsetParent !== null);
+  [...root.querySelectorAll<HTMLElement>(selector)].filter(
+    (element) => element.offsetParent !== null && !element.closest('[inert]'),
+  );
 
 /**
  * Keys for the screen that it is in, and their legend. J and K move through the `data-row`s of a
@@ -60,6 +63,7 @@ export class ShortcutsComponent {
   readonly legend = input.required<readonly (readonly [string, string])[]>();
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly rows = inject(Rows);
   private watching?: MutationObserver;
 
   /** Speech input can set off single keys, so they can be turned off. */
@@ -122,7 +126,10 @@ export class ShortcutsComponent {
       const lost = document.activeElement === document.body;
       if (row.isConnected) return lost ? row.focus() : undefined;
       observer.disconnect();
-      if (lost) this.focus(pane, index);
+      if (!lost) return;
+      this.focus(pane, index);
+      // The second half of a double press must not decide a row that nobody has read.
+      if (document.activeElement) this.rows.settle(document.activeElement);
     });
     this.watching = observer;
     observer.observe(pane, { childList: true, subtree: true });

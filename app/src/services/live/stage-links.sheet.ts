@@ -7,11 +7,13 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 
 @Component({
   selector: 'app-stage-links',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ForumTimePipe, LoadStateComponent],
+  imports: [FieldComponent, ForumTimePipe, LoadStateComponent, RowDirective, SteadyPipe],
   hostDirectives: [KeepFocusDirective],
   template: `
     <div class="stack pad">
@@ -43,8 +45,8 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
       @if (list.length > 0) {
         <h3 class="strip">Links that work</h3>
       }
-      @for (link of list; track link.id) {
-        <div class="row wraps">
+      @for (link of list | steady; track link.id) {
+        <div [appRow]="link" class="row wraps">
           <span class="row-main">Made {{ link.createdAt | forumTime: 'moment' }}</span>
           <button type="button" class="btn small danger" (click)="revoke(link.id)">Revoke</button>
         </div>

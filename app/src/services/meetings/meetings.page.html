@@ -7,19 +7,24 @@
       <p class="notice">Answering, moving and cancelling meetings need a connection.</p>
     }
     @for (section of sections(); track section.heading) {
-      <section [attr.aria-label]="section.heading">
-        <h2 class="strip">
-          {{ section.heading }} <span>{{ section.all.length }}</span>
-        </h2>
-        @for (meeting of section.shown; track meeting.id) {
-          <app-meeting-card [meeting]="meeting" [fresh]="fresh().has(meeting.id)" />
-        } @empty {
-          <p class="row muted">{{ section.none }}</p>
-        }
-        @if (section.all.length > section.shown.length) {
-          <button type="button" class="btn quiet block" (click)="showMore(section.heading)">Show more</button>
-        }
-      </section>
+      @let shown = section.shown | steady;
+      @if (shown.length > 0 || section.none) {
+        <section [attr.aria-label]="section.heading">
+          <h2 class="strip">
+            {{ section.heading }} <span>{{ section.all.length }}</span>
+          </h2>
+          @for (meeting of shown; track meeting.id) {
+            <app-meeting-card [appRow]="meeting" [meeting]="meeting" [fresh]="fresh().has(meeting.id)" />
+          } @empty {
+            <p class="row muted">{{ section.none }}</p>
+          }
+          @if (section.all.length > section.shown.length) {
+            <button type="button" class="btn quiet block" (click)="showMore(section.heading)">
+              Show more
+            </button>
+          }
+        </section>
+      }
     }
   } @else if (meetings.source.value()) {
     <app-empty

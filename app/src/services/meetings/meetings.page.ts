@@ -17,6 +17,8 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import type { Meeting } from '../../types/meeting';
 import { MeetingCardComponent } from './meeting-card.component';
 import { Meetings } from './meetings.service';
@@ -33,6 +35,8 @@ const PAGE = 15;
     LoadStateComponent,
     MeetingCardComponent,
     PageComponent,
+    RowDirective,
+    SteadyPipe,
   ],
   host: { '(document:visibilitychange)': 'followVisibility()' },
   templateUrl: './meetings.page.html',
@@ -61,12 +65,10 @@ export class MeetingsPage {
       { heading: 'Upcoming', all: upcoming, none: 'Accepted meetings appear here and in My agenda.' },
       { heading: 'Sent', all: sent },
       { heading: 'Past', all: past.filter((meeting) => !justOff(meeting)) },
-    ]
-      .filter(({ all, none }) => all.length > 0 || none)
-      .map((section) => ({
-        ...section,
-        shown: section.all.slice(0, PAGE * (this.pages()[section.heading] ?? 1)),
-      }));
+    ].map((section) => ({
+      ...section,
+      shown: section.all.slice(0, PAGE * (this.pages()[section.heading] ?? 1)),
+    }));
   });
 
   private readonly unseen = computed(() => this.meetings.all().filter(({ unseen }) => unseen));

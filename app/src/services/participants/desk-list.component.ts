@@ -3,6 +3,8 @@ import type { DeskPerson } from '@core/types/api/help-desk';
 import { qrCodeOutline } from 'ionicons/icons';
 import { Credentials } from '../../lib/credentials';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { nameOf, signInObstacle } from '../../utils/desk-person';
 import { StandingComponent } from './standing.component';
 
@@ -10,11 +12,11 @@ import { StandingComponent } from './standing.component';
 @Component({
   selector: 'app-desk-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, StandingComponent],
+  imports: [IconComponent, RowDirective, StandingComponent, SteadyPipe],
   template: `
     <ul class="rows if-narrow">
-      @for (person of people(); track person.id) {
-        <li class="row">
+      @for (person of people() | steady; track person.id) {
+        <li [appRow]="person" class="row">
           <span class="row-main">
             <button type="button" class="row-link row-title" (click)="opened.emit(person)">
               {{ nameOf(person) }}
@@ -52,8 +54,8 @@ import { StandingComponent } from './standing.component';
           </tr>
         </thead>
         <tbody>
-          @for (person of people(); track person.id) {
-            <tr>
+          @for (person of people() | steady; track person.id) {
+            <tr [appRow]="person">
               <td>
                 <button type="button" class="row-link" (click)="opened.emit(person)">
                   {{ nameOf(person) }}

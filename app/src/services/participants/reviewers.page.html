@@ -41,8 +41,8 @@
       }
     </div>
     <h2 class="strip">Issued</h2>
-    @for (pass of list; track pass.id) {
-      <div class="row wraps">
+    @for (pass of list | steady; track pass.id) {
+      <div [appRow]="pass" class="row wraps">
         <span class="row-main">
           <span class="row-title">{{ pass.label }}</span>
           <span class="row-meta">{{ pass.email }}</span>

@@ -14,6 +14,8 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -24,6 +26,8 @@ import { PageComponent } from '../../lib/ui/page.component';
     LoadStateComponent,
     PageComponent,
     ReactiveFormsModule,
+    RowDirective,
+    SteadyPipe,
     SubmitComponent,
   ],
   templateUrl: './reviewers.page.html',

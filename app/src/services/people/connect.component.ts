@@ -5,6 +5,7 @@ import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { AnswerButtonsComponent } from './answer-buttons.component';
 import { Connections } from './connections.service';
 
@@ -13,6 +14,7 @@ import { Connections } from './connections.service';
   selector: 'app-connect',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [AnswerButtonsComponent, ForumTimePipe, IconComponent],
+  hostDirectives: [RowDirective],
   host: { class: 'stack tight' },
   template: `
     @let link = connection();

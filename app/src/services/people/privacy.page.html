@@ -23,9 +23,9 @@
 
   <h2 class="strip">Blocked people</h2>
   @if (blocked.value(); as people) {
-    @for (person of people; track person.id) {
+    @for (person of people | steady; track person.id) {
       @let name = person.displayName || 'New participant';
-      <div class="row">
+      <div [appRow]="person" class="row">
         <app-avatar [name]="name" [size]="36" />
         <span class="row-main row-title">{{ name }}</span>
         <button

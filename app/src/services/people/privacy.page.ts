@@ -7,6 +7,8 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { REACH_CHOICES } from '../../utils/reach-choices';
 import { Account } from '../account/account.service';
 import { Blocks } from './blocks.service';
@@ -16,7 +18,15 @@ import { Safety } from './safety.service';
 @Component({
   selector: 'app-privacy-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, IconComponent, LinkDirective, LoadStateComponent, PageComponent],
+  imports: [
+    AvatarComponent,
+    IconComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    RowDirective,
+    SteadyPipe,
+  ],
   templateUrl: './privacy.page.html',
   styles: `
     .strip {

@@ -6,7 +6,9 @@ import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { SegmentsComponent, type Segment } from '../../lib/ui/segments.component';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { REPORT_OUTCOMES, REPORT_REASONS } from '../../utils/report-labels';
 import { ReportCaseComponent } from './report-case.component';
 import { Reports } from './reports.service';
@@ -24,7 +26,9 @@ type Shown = 'open' | 'handled';
     LoadStateComponent,
     PageComponent,
     ReportCaseComponent,
+    RowDirective,
     SegmentsComponent,
+    SteadyPipe,
   ],
   template: `
     <app-page appKeepFocus heading="Reported people" wide>
@@ -32,8 +36,8 @@ type Shown = 'open' | 'handled';
       @if (!reports.list.value()) {
         <app-load-state [source]="reports.list" />
       } @else if (shown() === 'open') {
-        @for (open of reports.open(); track open.reported.email) {
-          <app-report-case data-landing [of]="open" />
+        @for (open of reports.open() | steady; track open.id) {
+          <app-report-case [appRow]="open" data-landing [of]="open" />
         } @empty {
           <app-empty
             data-landing

@@ -8,6 +8,7 @@ import { Staleness } from '../../lib/staleness';
 
 /** The open reports about one person, who is dealt with once. */
 export interface Case {
+  id: string;
   reported: PersonReport['reported'];
   reports: PersonReport[];
 }
@@ -30,7 +31,7 @@ export class Reports {
       if (report.outcome) continue;
       const reports = cases.get(report.reported.email)?.reports ?? [];
       reports.push(report);
-      cases.set(report.reported.email, { reported: report.reported, reports });
+      cases.set(report.reported.email, { id: report.reported.deskId, reported: report.reported, reports });
     }
     return [...cases.values()].sort((one, other) => other.reports.length - one.reports.length);
   });

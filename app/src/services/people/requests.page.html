@@ -3,14 +3,16 @@
     @if (!online()) {
       <p class="notice">Answering and withdrawing need a connection.</p>
     }
-    @if (incoming().length > 0) {
+    @let waiting = incoming() | steady;
+    @let sent = connections.outgoing() | steady;
+    @if (waiting.length > 0) {
       <section>
         <h2 class="strip">
           Waiting for you <span>{{ connections.incoming().length }}</span>
         </h2>
         <ul class="rows">
-          @for (request of incoming(); track request.id) {
-            <li>
+          @for (request of waiting; track request.id) {
+            <li [appRow]="request">
               <app-person-row [person]="request.person" />
               <app-answer-buttons [request]="request" />
             </li>
@@ -26,14 +28,14 @@
       </app-empty>
     }
 
-    @if (connections.outgoing().length > 0) {
+    @if (sent.length > 0) {
       <section>
         <h2 class="strip">
           Sent <span>{{ connections.outgoing().length }}</span>
         </h2>
         <ul class="rows">
-          @for (request of connections.outgoing(); track request.id) {
-            <li class="sent">
+          @for (request of sent; track request.id) {
+            <li class="sent" [appRow]="request">
               <app-person-row [person]="request.person" />
               <button
                 type="button"

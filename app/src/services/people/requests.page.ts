@@ -5,6 +5,8 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { AnswerButtonsComponent } from './answer-buttons.component';
 import { Connections } from './connections.service';
 import { PersonRowComponent } from './person-row.component';
@@ -23,6 +25,8 @@ const SHOWN = 100;
     LoadStateComponent,
     PageComponent,
     PersonRowComponent,
+    RowDirective,
+    SteadyPipe,
   ],
   templateUrl: './requests.page.html',
   styles: `

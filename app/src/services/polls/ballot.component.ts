@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/percentages';
 import { randomId } from '../../lib/random-id';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { votesIn } from '../../utils/poll-labels';
 import type { LiveRoom } from '../live/live-room';
 import { PollBarComponent } from './poll-bar.component';
@@ -11,7 +12,7 @@ import { Voting } from './voting.service';
 @Component({
   selector: 'app-ballot',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PollBarComponent],
+  imports: [PollBarComponent, RowDirective],
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">
@@ -25,7 +26,7 @@ import { Voting } from './voting.service';
     <h2 class="title said" dir="auto">{{ poll().question }}</h2>
     <div class="stack tight" role="radiogroup" [attr.aria-label]="poll().question">
       @for (option of poll().options; track option.id) {
-        <label class="option" [class.chosen]="option.id === choice()">
+        <label appRow class="option" [class.chosen]="option.id === choice()">
           <input
             type="radio"
             [name]="group"

@@ -4,7 +4,9 @@ import { add, trashOutline } from 'ionicons/icons';
 import { Api } from '../../lib/api';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { lastOpenedFirst, votesIn } from '../../utils/poll-labels';
 import type { Desk } from '../live/moderation-desk';
 import { PollFormSheet } from './poll-form.sheet';
@@ -14,7 +16,7 @@ import { PollResultsComponent } from './poll-results.component';
 @Component({
   selector: 'app-poll-desk',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, PollResultsComponent],
+  imports: [IconComponent, PollResultsComponent, RowDirective, SteadyPipe],
   host: { class: 'pane' },
   template: `
     @let off = desk().interrupted() || busy();
@@ -30,8 +32,8 @@ import { PollResultsComponent } from './poll-results.component';
       </button>
     </div>
     <div class="pane-scroll" tabindex="0">
-      @for (poll of polls(); track poll.id) {
-        <article class="case" data-row tabindex="-1" [class.on-air]="poll.state === 'open'">
+      @for (poll of polls() | steady; track poll.id) {
+        <article class="case" data-row tabindex="-1" [appRow]="poll" [class.on-air]="poll.state === 'open'">
           <p class="cluster">
             @switch (poll.state) {
               @case ('open') {

@@ -18,13 +18,14 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 
 /** The poll builder. It closes with the saved draft. */
 @Component({
   selector: 'app-poll-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IconComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [FieldComponent, IconComponent, ReactiveFormsModule, RowDirective, SubmitComponent],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field label="Question" [max]="limits.pollQuestion">
@@ -37,6 +38,7 @@ import { Sheets } from '../../lib/ui/sheets';
           </app-field>
           @if (options.length > limits.fewestOptions) {
             <button
+              appRow
               type="button"
               class="icon-btn"
               [attr.aria-label]="'Remove option ' + ($index + 1)"

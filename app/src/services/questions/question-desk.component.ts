@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
 import type { QuestionState } from '@core/types/api/questions';
-import { handsOn } from '../../lib/ui/hands-on';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import { inListOrder } from '../../utils/question-list';
 import type { Desk } from '../live/moderation-desk';
 import { QuestionCaseComponent } from './question-case.component';
-import { steadyList } from './steady-list';
 
 const PAGE = 50;
 const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
@@ -26,7 +26,7 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
 @Component({
   selector: 'app-question-desk',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [QuestionCaseComponent],
+  imports: [QuestionCaseComponent, RowDirective, SteadyPipe],
   host: { class: 'pane' },
   template: `
     <div class="chips filters" role="group" aria-label="Questions to show">
@@ -40,8 +40,9 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
       }
     </div>
     <div class="pane-scroll" tabindex="0">
-      @for (question of shown().slice(0, limit()); track question.id) {
+      @for (question of (shown() | steady).slice(0, limit()); track question.id) {
         <app-question-case
+          [appRow]="question"
           [question]="question"
           [onStage]="question.state === 'approved' && question.id === desk().room.stageQuestionId()"
           [disabled]="desk().interrupted()"
@@ -69,13 +70,9 @@ export class QuestionDeskComponent {
   protected readonly view = signal(VIEWS[0] as (typeof VIEWS)[number]);
 
   private readonly all = computed(() => this.desk().questions.value() ?? []);
-  private readonly ranked = computed(() =>
+  protected readonly shown = computed(() =>
     inListOrder(this.all().filter(({ state }) => state === this.view().state)),
   );
-  /** Upvotes do not reorder the list under a hand, but a decided question makes way for the next. */
-  private readonly list = steadyList(this.ranked, () => false, handsOn());
-
-  protected readonly shown = computed(() => this.list.places().map(({ item }) => item));
   protected readonly counts = computed(() => {
     const counts = { pending: 0, approved: 0, answered: 0, hidden: 0 };
     for (const { state } of this.all()) counts[state]++;

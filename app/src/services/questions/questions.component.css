@@ -19,9 +19,6 @@ app-composer {
   padding-block: var(--s3);
   --track: var(--tally);
 }
-.gone > * {
-  visibility: hidden;
-}
 .row > button {
   flex: none;
   min-width: 52px;

@@ -17,13 +17,12 @@
       </label>
     </app-composer>
   }
-  @if (list.places().length > 0) {
+  @if (list.rows().length > 0) {
     <h2 class="strip">Most upvoted first</h2>
     <ul class="rows">
-      @for (place of list.places().slice(0, limit()); track place.item.id) {
-        @let question = place.item;
+      @for (question of list.rows().slice(0, limit()); track question.id) {
         @let onStage = question.id === room().stageQuestionId();
-        <li class="row" [class.tracked]="onStage" [class.gone]="place.gone">
+        <li class="row" [class.tracked]="onStage" [appRow]="question">
           <app-question-text [question]="question" [onStage]="onStage" [mine]="ownIds().has(question.id)" />
           @if (question.state === 'pending') {
             <button
@@ -50,7 +49,7 @@
         </li>
       }
     </ul>
-    @if (list.places().length > limit()) {
+    @if (list.rows().length > limit()) {
       <div class="pad">
         <button type="button" class="btn block" (click)="limit.set(limit() + page)">
           Show more questions

@@ -16,15 +16,15 @@ import { caretUp, helpCircleOutline, swapVertical, trashOutline } from 'ionicons
 import { DeviceCache } from '../../lib/device-cache';
 import { Announcer } from '../../lib/ui/announcer';
 import { EmptyComponent } from '../../lib/ui/empty.component';
-import { handsOn } from '../../lib/ui/hands-on';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { steadyList } from '../../lib/ui/steady-list';
 import { withOwnQuestions } from '../../utils/question-list';
 import { ComposerComponent, type Send } from '../live/composer.component';
 import type { LiveRoom } from '../live/live-room';
 import { Blocks } from '../people/blocks.service';
 import { Asking } from './asking.service';
 import { QuestionTextComponent } from './question-text.component';
-import { steadyList } from './steady-list';
 import { Upvoting } from './upvoting.service';
 
 const PAGE = 60;
@@ -34,7 +34,7 @@ const ANONYMOUS = 'ask-anonymously';
 @Component({
   selector: 'app-questions',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ComposerComponent, EmptyComponent, IconComponent, QuestionTextComponent],
+  imports: [ComposerComponent, EmptyComponent, IconComponent, QuestionTextComponent, RowDirective],
   host: { class: 'pane' },
   templateUrl: './questions.component.html',
   styleUrl: './questions.component.css',
@@ -61,7 +61,7 @@ export class QuestionsComponent implements OnInit {
   protected readonly limit = signal(PAGE);
   protected readonly anonymous = signal(false);
   protected readonly scrolled = signal(false);
-  protected readonly list = steadyList(this.ranked, handsOn(), this.scrolled);
+  protected readonly list = steadyList(this.ranked, this.scrolled);
   protected readonly ownIds = computed(() => new Set(this.own().map(({ id }) => id)));
 
   constructor() {

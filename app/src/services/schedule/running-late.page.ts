@@ -8,6 +8,8 @@ import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
 import type { Session } from '../../types/agenda';
 import { SessionPickerComponent } from '../agenda/session-picker.component';
 import { DelayFormComponent } from './delay-form.component';
@@ -18,15 +20,23 @@ const DELAYS_SHOWN = 3;
 @Component({
   selector: 'app-running-late',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, ForumTimePipe, KeepFocusDirective, PageComponent, SessionPickerComponent],
+  imports: [
+    EmptyComponent,
+    ForumTimePipe,
+    KeepFocusDirective,
+    PageComponent,
+    RowDirective,
+    SessionPickerComponent,
+    SteadyPipe,
+  ],
   providers: [Delays],
   template: `
     <app-page appKeepFocus heading="Running late" [eyebrow]="zoneLabel()">
       @if (undoable().length > 0) {
         <section>
           <h2 class="strip" data-landing>Latest delays</h2>
-          @for (delay of undoable(); track delay.id) {
-            <div class="row wraps">
+          @for (delay of undoable() | steady; track delay.id) {
+            <div [appRow]="delay" class="row wraps">
               <span class="row-main">
                 <span>{{ delay.summary }}</span>
                 <span class="row-meta">{{ delay.at | forumTime: 'moment' }}</span>

@@ -50,6 +50,7 @@
               </label>
               @if (room.floorId === floor.id) {
                 <button
+                  appRow
                   type="button"
                   class="icon-btn"
                   [attr.aria-label]="'Remove the pin of ' + room.name"
@@ -58,7 +59,7 @@
                   <app-icon [icon]="icons.close" />
                 </button>
               } @else if (room.id === chosenId()) {
-                <button type="button" class="btn small" (click)="place(room, { x: 0.5, y: 0.5 })">
+                <button appRow type="button" class="btn small" (click)="place(room, { x: 0.5, y: 0.5 })">
                   Pin in the middle
                 </button>
               }

@@ -21,6 +21,7 @@ import { imageChooser } from '../../lib/ui/image-chooser';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import { ZoomButtonsComponent } from '../../lib/ui/zoom-buttons.component';
 import { Agenda } from '../agenda/agenda.service';
@@ -40,6 +41,7 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
     KeepFocusDirective,
     LoadStateComponent,
     PageComponent,
+    RowDirective,
     ZoomButtonsComponent,
   ],
   templateUrl: './floor.page.html',
