@@ -15,6 +15,7 @@ import { venue } from './0013-venue';
 import { essentials } from './0014-essentials';
 import { push } from './0015-push';
 import { insights } from './0016-insights';
+import { sends } from './0018-sends';
 import { previews } from './0021-previews';
 import { registrations } from './0022-registrations';
 import { jobDelays } from './0023-job-delays';
@@ -38,6 +39,7 @@ export const migrations: Migration[] = [
   essentials,
   push,
   insights,
+  sends,
   previews,
   registrations,
   jobDelays,

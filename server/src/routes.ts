@@ -19,6 +19,7 @@ import { polls } from './services/polls/polls.routes';
 import { push } from './services/push/push.routes';
 import { questions } from './services/questions/questions.routes';
 import { schedule } from './services/schedule/schedule.routes';
+import { sends } from './services/sends/sends.routes';
 import { sync } from './services/sync/sync.routes';
 import { updates } from './services/updates/updates.routes';
 import { venue } from './services/venue/venue.routes';
@@ -33,6 +34,7 @@ export const product: Product = {
     images,
     mail,
     sync,
+    sends,
     agenda,
     agendaImport,
     schedule,

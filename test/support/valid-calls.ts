@@ -238,6 +238,7 @@ const organiser: Calls = {
   'DELETE /moderators/:id': on(async (scene) =>
     scene.add('POST /moderators', { email: (await scene.person()).email, track: 'Rivers' }),
   ),
+  'POST /sends/settle': sending({ body: { clientId: 'never-sent' } }),
   'GET /live/:sessionId/stage-links': inSession('params'),
   'POST /live/:sessionId/stage-links': inSession('params'),
   'DELETE /stage-links/:id': on(async (scene) =>

@@ -14,6 +14,7 @@ import { pollsApi } from './api/polls';
 import { pushApi } from './api/push';
 import { questionsApi } from './api/questions';
 import { scheduleApi } from './api/schedule';
+import { sendsApi } from './api/sends';
 import { syncApi } from './api/sync';
 import { updatesApi } from './api/updates';
 import { venueApi } from './api/venue';
@@ -36,6 +37,7 @@ export const contract = {
   ...pushApi,
   ...questionsApi,
   ...scheduleApi,
+  ...sendsApi,
   ...syncApi,
   ...updatesApi,
   ...venueApi,

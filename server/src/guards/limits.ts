@@ -26,6 +26,8 @@ const REFUSING = {
     window: DAY,
     refusal: 'That was many meeting requests for one day. Try again tomorrow.',
   },
+  /** Each send that is found not to have arrived stores a row. */
+  'closed-sends': { limit: 500, window: DAY, refusal: 'That was many failed sends. Try again later.' },
   'person-reports': {
     limit: PEOPLE_LIMITS.reportsPerDay,
     window: DAY,

@@ -33,6 +33,15 @@ export function requireFree(busy: Interval[], span: Interval): void {
   }
 }
 
+/** `standing` holds what the proposal answers, and the meeting that it would move. */
+export function requireOtherTerms(standing: MeetingRow[], span: Interval, meetingPoint: string): void {
+  const isSame = (row: MeetingRow): boolean =>
+    row.start === span.start && row.end === span.end && row.meetingPoint === meetingPoint;
+  if (standing.some(isSame)) {
+    throw conflict('same_terms', 'That changes nothing. Choose another time, length or meeting point.');
+  }
+}
+
 export function requireOpen(meeting: MeetingRow, now: number): void {
   if (isOpen(meeting, now)) return;
   if (meeting.state === 'pending') throw conflict('expired', 'This request expired at its start.');

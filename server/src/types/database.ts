@@ -14,6 +14,7 @@ import type { UpdatesTables } from './tables/updates';
 import type { VenueTables } from './tables/venue';
 import type { EssentialsTables } from './tables/essentials';
 import type { PushTables } from './tables/push';
+import type { SendsTables } from './tables/sends';
 import type { InsightsTables } from './tables/insights';
 
 /** Every table. Times are epoch milliseconds. */
@@ -34,6 +35,7 @@ export interface Tables
     VenueTables,
     EssentialsTables,
     PushTables,
+    SendsTables,
     InsightsTables {}
 
 /** For reading: committed data, or a transaction's own view. */

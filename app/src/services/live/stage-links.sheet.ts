@@ -74,6 +74,7 @@ export class StageLinksSheet {
     this.busy.set(true);
     const request = this.api.call('POST /live/:sessionId/stage-links', {
       params: { sessionId: this.sessionId() },
+      body: {},
     });
     if (await this.dialogs.attempt(request)) this.made.set(await request);
     this.busy.set(false);

@@ -3,6 +3,7 @@ import type { ClientEvents, Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
 import { LIVE_LIMITS } from '../live-limits';
+import { resendable } from '../resendable';
 
 export const chatMessage = z.object({
   id: z.string(),
@@ -48,7 +49,7 @@ export const newMessage = z.object({
   sessionId: id,
   text: requiredText(TEXT_LIMITS.chatMessage),
   /** Random, and the same on a retry, so that the message is stored once. */
-  clientId: id.optional(),
+  ...resendable,
 });
 export type NewMessage = z.infer<typeof newMessage>;
 

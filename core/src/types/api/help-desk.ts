@@ -4,6 +4,7 @@ import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, instant, role, ROLES, text } from '../fields';
 import { TEXT_LIMITS } from '../limits';
 import { DESK_LIMITS } from '../participant-limits';
+import { resendable } from '../resendable';
 
 export const deskPerson = z.object({
   id: z.string(),
@@ -55,7 +56,7 @@ export const helpDeskApi = {
   'POST /desk/people': {
     summary: 'Add a walk-in; door volunteers add participants only',
     access: 'desk',
-    body: walkIn,
+    body: walkIn.extend(resendable),
     response: deskPerson,
     status: 201,
   },

@@ -3,6 +3,7 @@ import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant, instantInput, text } from '../fields';
 import { TEXT_LIMITS } from '../limits';
 import { MEETING_LENGTHS } from '../meeting-limits';
+import { resendable } from '../resendable';
 import { personCard } from './people';
 
 const length = z.literal(MEETING_LENGTHS, 'A meeting lasts 15 or 30 minutes.');
@@ -38,8 +39,7 @@ export const meetingTerms = z.object({
   durationMin: length,
   meetingPoint: text(TEXT_LIMITS.meetingPoint).min(1, 'Say where to meet.'),
   note: clearableText(TEXT_LIMITS.meetingNote).optional(),
-  /** A request sent again with the same `clientId` and start is stored once. */
-  clientId: id.optional(),
+  ...resendable,
 });
 export type MeetingTerms = z.output<typeof meetingTerms>;
 
@@ -122,7 +122,7 @@ export const meetingsApi = {
   },
 } satisfies Endpoints;
 
-export type MeetingNews = 'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled';
+export type MeetingNews = 'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled' | 'withdrawn';
 
 export interface MeetingsEvents {
   /** `news` is set for the person who did not act, where it is worth telling them. */

@@ -4,6 +4,7 @@ import type { ClientEvents, Endpoints } from '../endpoint';
 import { email, id, instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
 import { LIVE_LIMITS } from '../live-limits';
+import { resendable } from '../resendable';
 import { moderatedMessage, mute } from './chat';
 import { poll } from './polls';
 import { question } from './questions';
@@ -106,7 +107,7 @@ export const moderationApi = {
   'POST /moderators': {
     summary: 'Let a registered address moderate a session, a room or a track',
     access: 'organiser',
-    body: newModerator,
+    body: newModerator.safeExtend(resendable),
     response: moderator,
     status: 201,
   },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { clearableText, instant, role } from '../fields';
 import { TEXT_LIMITS } from '../limits';
+import { resendable } from '../resendable';
 import { actionLogApi } from './action-log';
 import { erasureApi } from './erasure';
 import { helpDeskApi } from './help-desk';
@@ -43,7 +44,7 @@ export const participantsApi = {
   'POST /invitations': {
     summary: 'Mail an invitation, which holds no token, to people who have not signed in',
     access: 'organiser',
-    body: invitationRequest,
+    body: invitationRequest.extend(resendable),
     response: z.object({ invited: z.number() }),
     status: 202,
   },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
 import { PEOPLE_LIMITS } from '../people-limits';
+import { resendable } from '../resendable';
 
 export const blockedPerson = z.object({ id: z.string(), displayName: z.string(), createdAt: instant });
 export type BlockedPerson = z.infer<typeof blockedPerson>;
@@ -57,7 +58,7 @@ export const peopleSafetyApi = {
   'POST /users/:id/report': {
     summary: 'Report a person to the organisers',
     access: 'user',
-    body: reportInput,
+    body: reportInput.extend(resendable),
     response: reportReceipt,
   },
   'GET /person-reports': {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
+import { resendable } from '../resendable';
 
 export const questionState = z.enum(['pending', 'approved', 'hidden', 'answered']);
 export type QuestionState = z.infer<typeof questionState>;
@@ -27,8 +28,7 @@ export const newQuestion = z.object({
   sessionId: id,
   text: requiredText(TEXT_LIMITS.question),
   anonymous: z.boolean().default(false),
-  /** Random, and the same on a retry, so that the question is stored once. */
-  clientId: id.optional(),
+  ...resendable,
 });
 export type NewQuestion = z.infer<typeof newQuestion>;
 

@@ -3,6 +3,7 @@ import type { Endpoints } from '../endpoint';
 import { instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits';
 import { DESK_LIMITS } from '../participant-limits';
+import { resendable } from '../resendable';
 
 export const reviewerPass = z.object({
   id: z.string(),
@@ -33,7 +34,7 @@ export const reviewersApi = {
   'POST /reviewers': {
     summary: 'Issue an address and code that sign in as a participant until they expire',
     access: 'organiser',
-    body: passRequest,
+    body: passRequest.extend(resendable),
     response: issuedPass,
     status: 201,
   },

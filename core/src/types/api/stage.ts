@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { instant } from '../fields';
+import { resendable } from '../resendable';
 import type { Poll } from './polls';
 import type { Question } from './questions';
 
@@ -16,6 +17,7 @@ export const stageApi = {
   'POST /live/:sessionId/stage-links': {
     summary: 'Make a link for a projector; only this answer holds its address',
     access: 'organiser',
+    body: z.object(resendable),
     response: stageLink.extend({ url: z.string(), token: z.string() }),
     status: 201,
   },

@@ -4,6 +4,7 @@ import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { resendable } from '../resendable';
 
 export const announcement = z.object({
   id: z.string(),
@@ -30,10 +31,7 @@ const announcementFields = z.object({
 export const announcementPatch = announcementFields.partial();
 export type AnnouncementPatch = z.infer<typeof announcementPatch>;
 
-export const announcementInput = announcementPatch.required({ title: true }).extend({
-  /** Sent again with the same `clientId`, it replaces the first, and is pushed once. */
-  clientId: id.optional(),
-});
+export const announcementInput = announcementPatch.required({ title: true }).extend(resendable);
 export type AnnouncementInput = z.infer<typeof announcementInput>;
 
 const upload = { maxBytes: SIZE_LIMITS.imageBytes };

@@ -1,5 +1,5 @@
 import type { Feature } from '../../lib/context';
-import { createOnce } from '../../lib/db/create-once';
+import { sendOnce } from '../../lib/sends/send-once';
 import { toSessionRow } from '../../utils/session-versions';
 import { heldBack } from './agenda-access.service';
 import { addSampleAgenda } from './agenda.sample';
@@ -36,25 +36,21 @@ export const agenda: Feature = {
   routes: {
     'GET /sessions': (ctx, { actor }) => listSessions(ctx, actor),
     'GET /sessions/:id': (ctx, { actor, params }) => getSession(ctx, actor, params.id),
-    'POST /sessions': (ctx, { actor, body: { clientId, ...body } }) =>
-      createOnce(ctx.db, {
-        table: 'sessions',
-        userId: actor.id,
-        clientId,
-        create: (id) => createSession(ctx, id, body),
-        edit: (id) => editSession(ctx, id, body),
+    'POST /sessions': (ctx, call) =>
+      sendOnce(ctx, 'session', call, {
+        create: (claim, body) => createSession(ctx, claim, body),
+        repeat: (id) => editSession(ctx, id, {}),
+        change: (id, body) => editSession(ctx, id, body),
       }),
     'PATCH /sessions/:id': (ctx, { params, body }) => editSession(ctx, params.id, body),
     'DELETE /sessions/:id': (ctx, { actor, params }) => deleteSession(ctx, actor, params.id),
 
     'GET /rooms': (ctx) => selectRooms(ctx.db, null),
-    'POST /rooms': (ctx, { actor, body: { clientId, ...body } }) =>
-      createOnce(ctx.db, {
-        table: 'rooms',
-        userId: actor.id,
-        clientId,
-        create: (id) => createRoom(ctx, id, body),
-        edit: (id) => editRoom(ctx, id, body),
+    'POST /rooms': (ctx, call) =>
+      sendOnce(ctx, 'room', call, {
+        create: (claim, body) => createRoom(ctx, claim, body),
+        repeat: (id) => editRoom(ctx, id, {}),
+        change: (id, body) => editRoom(ctx, id, body),
       }),
     'PATCH /rooms/:id': (ctx, { params, body }) => editRoom(ctx, params.id, body),
     'DELETE /rooms/:id': (ctx, { params }) => deleteRoom(ctx, params.id),
@@ -62,13 +58,11 @@ export const agenda: Feature = {
     'GET /speakers': (ctx, { actor }) => listSpeakers(ctx, actor),
     'GET /speakers/:id': (ctx, { actor, params }) => getSpeaker(ctx, actor, params.id),
     'GET /speakers/:id/record': (ctx, { params }) => getSpeakerRecord(ctx.db, params.id),
-    'POST /speakers': (ctx, { actor, body: { clientId, ...body } }) =>
-      createOnce(ctx.db, {
-        table: 'speakers',
-        userId: actor.id,
-        clientId,
-        create: (id) => createSpeaker(ctx, id, body),
-        edit: (id) => editSpeaker(ctx, id, body),
+    'POST /speakers': (ctx, call) =>
+      sendOnce(ctx, 'speaker', call, {
+        create: (claim, body) => createSpeaker(ctx, claim, body),
+        repeat: (id) => editSpeaker(ctx, id, {}),
+        change: (id, body) => editSpeaker(ctx, id, body),
       }),
     'PATCH /speakers/:id': (ctx, { params, body }) => editSpeaker(ctx, params.id, body),
     'DELETE /speakers/:id': (ctx, { params }) => deleteSpeaker(ctx, params.id),

@@ -4,6 +4,7 @@ import { requireOwnRoomName } from '../../guards/room-name';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
+import type { Claim } from '../../lib/sends/send-once';
 import type { NamedChanges, StoredRoom } from '../../types/agenda';
 import type { Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/patches';
@@ -51,10 +52,13 @@ async function saveRoom(
 
 export function createRoom(
   ctx: Context,
-  id: string,
+  claim: Claim,
   room: Partial<StoredRoom> & { name: string },
 ): Promise<StoredRoom> {
-  return ctx.write((tx) => saveRoom(ctx, tx, id, { create: [{ ...room, id }] }));
+  return ctx.write(async (tx) => {
+    const id = await claim(tx);
+    return saveRoom(ctx, tx, id, { create: [{ ...room, id }] });
+  });
 }
 
 export function editRoom(

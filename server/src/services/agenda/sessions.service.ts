@@ -5,6 +5,7 @@ import { sessionStatusAt } from '@core/utils/session-status';
 import { requireUnchanged } from '../../guards/unchanged';
 import { perContext, type Context } from '../../lib/context';
 import { JsonAnswer } from '../../lib/http/answers';
+import type { Claim } from '../../lib/sends/send-once';
 import { SharedReads } from '../../lib/shared-reads';
 import type { Actor } from '../../types/actor';
 import type { NewSession, SessionValues } from '../../types/agenda';
@@ -74,10 +75,11 @@ export async function getSession(ctx: Context, actor: Actor, id: string): Promis
 
 export function createSession(
   ctx: Context,
-  id: string,
+  claim: Claim,
   input: SessionPatch & Omit<NewSession, 'id'>,
 ): Promise<Session> {
   return ctx.write(async (tx) => {
+    const id = await claim(tx);
     await changeSessions(ctx, tx, { create: [{ ...toValues(input), id } as NewSession] });
     return describe(ctx, tx, id);
   });

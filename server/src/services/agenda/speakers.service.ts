@@ -4,6 +4,7 @@ import { invalid, notFound } from '@core/types/errors';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { upsertRows } from '../../lib/db/bulk';
+import type { Claim } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { NamedChanges, StoredSpeaker } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
@@ -97,10 +98,11 @@ export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecor
 
 export function createSpeaker(
   ctx: Context,
-  id: string,
+  claim: Claim,
   speaker: Partial<StoredSpeaker> & { name: string },
 ): Promise<SpeakerRecord> {
   return ctx.write(async (tx) => {
+    const id = await claim(tx);
     await changeSpeakers(ctx, tx, { create: [{ ...speaker, id }] });
     return getSpeakerRecord(tx, id);
   });

@@ -77,11 +77,11 @@ export function selectResent(
   sessionId: string,
   userIds: string[],
   clientIds: string[],
-): Promise<Pick<MessageRow, 'userId' | 'clientId' | 'state'>[]> {
+): Promise<Pick<MessageRow, 'userId' | 'clientId' | 'state' | 'text'>[]> {
   return (
     db
       .selectFrom('chatMessages')
-      .select(['userId', 'clientId', 'state'])
+      .select(['userId', 'clientId', 'state', 'text'])
       .where('userId', 'in', userIds)
       .where('sessionId', '=', sessionId)
       // An expression, or the index would be probed for every pair of person and id.

@@ -7,9 +7,11 @@ import { Batches } from '../../lib/batches';
 import { perContext, type Context } from '../../lib/context';
 import { resetTimes, takeTurns } from '../../lib/db/rate-counters';
 import { newId } from '../../lib/ids';
+import { alreadySent, claimReceipts, receiptKey, sendClosed } from '../../lib/sends/receipts';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
+import type { SendReceipt } from '../../types/tables/sends';
 import { toBit } from '../../utils/bits';
 import { CHAT_BURST, chatBurst, messageCost } from '../../utils/room-pace';
 import {
@@ -43,9 +45,21 @@ const receipt = (held: boolean): Receipt => (held ? { held } : {});
 interface Admission {
   /** By `nameOf`. A draft that is sent again gets the outcome of the first. */
   outcomes: Map<string, Receipt | Refusal>;
+  /** By `nameOf`, the text that is stored. */
+  texts: Map<string, string>;
   admitted: Draft[];
   chatRev: number;
   chatFreeAt: number;
+}
+
+/** Writes a batch's receipts at once, and gives the drafts whose senders have not given them up. */
+async function claimDrafts(tx: Tx, sessionId: string, drafts: Draft[], createdAt: number): Promise<Draft[]> {
+  const receipts = drafts.map(({ userId, clientId }) => ({
+    ...receiptKey(userId, clientId, `message ${sessionId}`),
+    ...{ content: '', madeId: '', createdAt },
+  }));
+  const claimed = await claimReceipts(tx, receipts);
+  return drafts.filter((_draft, index) => claimed.has(receipts[index] as SendReceipt));
 }
 
 /** A refusal costs neither the sender's turn nor the room's capacity. */
@@ -66,6 +80,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
   const outcomes: Admission['outcomes'] = new Map(
     resent.map((row) => [nameOf(row), receipt(row.state === 'held')]),
   );
+  const texts = new Map(resent.map((row) => [nameOf(row), row.text]));
   const admitted: Draft[] = [];
   // The upper bound holds if the clock was set back.
   let chatFreeAt = Math.min(Math.max(room.chatFreeAt, now), now + 2 * CHAT_BURST.longest);
@@ -91,9 +106,16 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
   const won = await takeTurns(tx, admitted.map(turnKey), CHAT_INTERVAL, now);
   for (const draft of admitted)
     if (!won.has(turnKey(draft))) outcomes.set(nameOf(draft), notYourTurn(CHAT_INTERVAL));
+  const inTurn = admitted.filter((draft) => won.has(turnKey(draft)));
+  const claimed = await claimDrafts(tx, session.id, inTurn, now);
+  for (const draft of inTurn) {
+    if (claimed.includes(draft)) texts.set(nameOf(draft), draft.text);
+    else outcomes.set(nameOf(draft), sendClosed());
+  }
   return {
     outcomes,
-    admitted: admitted.filter((draft) => won.has(turnKey(draft))),
+    texts,
+    admitted: claimed,
     chatRev: room.chatRev,
     chatFreeAt,
   };
@@ -102,7 +124,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
 async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Promise<(Receipt | Refusal)[]> {
   const [session, isHeld] = await Promise.all([getSession(ctx, sessionId), heldWordMatcher(ctx)]);
   return ctx.write(async (tx) => {
-    const { outcomes, admitted, chatRev, chatFreeAt } = await admit(ctx, tx, session, drafts);
+    const { outcomes, texts, admitted, chatRev, chatFreeAt } = await admit(ctx, tx, session, drafts);
     const rows = admitted.map((draft, index): NewMessageRow => {
       const [seq, held] = [chatRev + index + 1, isHeld(draft.text)];
       outcomes.set(nameOf(draft), receipt(held));
@@ -121,7 +143,13 @@ async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Pr
         ...(rows.some((row) => row.needsReview) && { desk: [] }),
       });
     }
-    return drafts.map((draft) => outcomes.get(nameOf(draft)) as Receipt | Refusal);
+    return drafts.map((draft) => {
+      const stored = texts.get(nameOf(draft)) ?? draft.text;
+      if (stored === draft.text) return outcomes.get(nameOf(draft)) as Receipt | Refusal;
+      return alreadySent(
+        stored ? `“${stored}” was already sent.` : 'This message was sent and then deleted.',
+      );
+    });
   });
 }
 

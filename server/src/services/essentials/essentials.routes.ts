@@ -1,5 +1,5 @@
 import type { Feature } from '../../lib/context';
-import { createOnce } from '../../lib/db/create-once';
+import { sendOnce } from '../../lib/sends/send-once';
 import { selectPages } from './essentials.queries';
 import { addSamplePages } from './essentials.sample';
 import { addPage, arrangePages, changePage, removePage } from './essentials.service';
@@ -7,13 +7,11 @@ import { addPage, arrangePages, changePage, removePage } from './essentials.serv
 export const essentials: Feature = {
   routes: {
     'GET /essentials': (ctx) => selectPages(ctx.db, null),
-    'POST /essentials': (ctx, { actor, body: { clientId, ...body } }) =>
-      createOnce(ctx.db, {
-        table: 'essentials',
-        userId: actor.id,
-        clientId,
-        create: (id) => addPage(ctx, body, id),
-        edit: (id) => changePage(ctx, id, body),
+    'POST /essentials': (ctx, call) =>
+      sendOnce(ctx, 'page', call, {
+        create: (claim, body) => addPage(ctx, body, claim),
+        repeat: (id) => changePage(ctx, id, {}),
+        change: (id, body) => changePage(ctx, id, body),
       }),
     'PUT /essentials/order': (ctx, { body }) => arrangePages(ctx, body.ids),
     'PATCH /essentials/:id': (ctx, { params, body }) => changePage(ctx, params.id, body),

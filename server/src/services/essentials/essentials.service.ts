@@ -5,14 +5,18 @@ import { notFound } from '@core/types/errors';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { arrange, nextPlace } from '../../lib/db/arranged';
-import { newId } from '../../lib/ids';
+import { type Claim, unclaimed } from '../../lib/sends/send-once';
 import { recordChanges } from '../sync/changes.service';
 import { deletePage, insertPage, updatePage } from './essentials.queries';
 
-export function addPage(ctx: Context, input: EssentialInput, id = newId()): Promise<EssentialPage> {
+export function addPage(
+  ctx: Context,
+  input: EssentialInput,
+  claim: Claim = unclaimed,
+): Promise<EssentialPage> {
   return ctx.write(async (tx) => {
     const last = await nextPlace(tx, 'essentials', CONTENT_LIMITS.essentialPages);
-    const page = { ...input, id, order: input.order ?? last };
+    const page = { ...input, id: await claim(tx), order: input.order ?? last };
     await insertPage(tx, page);
     await recordChanges(ctx, tx, 'essentials', [page.id]);
     return page;

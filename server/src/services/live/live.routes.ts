@@ -22,8 +22,8 @@ export const live: Feature = {
     'POST /moderators': (ctx, { actor, body }) => assignModerator(ctx, actor, body),
     'DELETE /moderators/:id': (ctx, { actor, params }) => removeModerator(ctx, actor, params.id),
     'GET /live/:sessionId/stage-links': (ctx, { params }) => listStageLinks(ctx, params.sessionId),
-    'POST /live/:sessionId/stage-links': (ctx, { actor, params }) =>
-      createStageLink(ctx, actor, params.sessionId),
+    'POST /live/:sessionId/stage-links': (ctx, { actor, params, body }) =>
+      createStageLink(ctx, actor, params.sessionId, body),
     'DELETE /stage-links/:id': (ctx, { actor, params }) => revokeStageLink(ctx, actor, params.id),
   },
   socketEvents: {

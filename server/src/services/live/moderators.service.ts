@@ -3,7 +3,7 @@ import { invalid, notFound } from '@core/types/errors';
 import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
-import { newId } from '../../lib/ids';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { seesAgenda } from '../agenda/agenda-access.service';
@@ -41,18 +41,45 @@ async function announce(ctx: Context, tx: Tx, userId: string | null): Promise<vo
 }
 
 /** Assigning the same again gives the assignment that there is. */
-export function assignModerator(ctx: Context, actor: Actor, input: NewModerator): Promise<Moderator> {
+export function assignModerator(
+  ctx: Context,
+  actor: Actor,
+  body: NewModerator & { clientId?: string },
+): Promise<Moderator> {
+  return sendOnce(
+    ctx,
+    'moderator',
+    { actor, body },
+    {
+      create: (claim, input) => assign(ctx, actor, claim, input),
+      repeat: (id) => getAssignment(ctx.db, id),
+      async describe(id) {
+        const assignment = await getAssignment(ctx.db, id);
+        return `${assignment.email} was already made a moderator of ${await describeScope(ctx.db, assignment)}.`;
+      },
+    },
+  );
+}
+
+async function getAssignment(db: Db, id: string): Promise<Moderator & { userId: string | null }> {
+  const [assignment] = await selectAssignments(db, { id });
+  if (!assignment) throw notFound('assignment');
+  return assignment;
+}
+
+function assign(ctx: Context, actor: Actor, claim: Claim, input: NewModerator): Promise<Moderator> {
   const { email, sessionId = null, roomId = null, track = null } = input;
-  const row = { id: newId(), email, sessionId, roomId, track };
+  const duty = { email, sessionId, roomId, track };
   return ctx.write(async (tx) => {
     await takeLock(tx, 'moderators');
     if (!(await isRegistered(tx, email)))
       throw invalid('This address is not on the participant list.', 'email');
-    const scope = await describeScope(tx, row);
+    const scope = await describeScope(tx, duty);
     const same = (await selectAssignments(tx, { email })).find(
       (other) => other.sessionId === sessionId && other.roomId === roomId && other.track === track,
     );
     if (same) return same;
+    const row = { ...duty, id: await claim(tx) };
     await insertAssignment(tx, row);
     await endDeskSignIns(ctx, tx, [email], 'helper');
     await recordAction(ctx, tx, actor, 'moderator.assigned', `Made ${email} a moderator of ${scope}.`);
@@ -64,8 +91,7 @@ export function assignModerator(ctx: Context, actor: Actor, input: NewModerator)
 
 export function removeModerator(ctx: Context, actor: Actor, id: string): Promise<void> {
   return ctx.write(async (tx) => {
-    const [assignment] = await selectAssignments(tx, { id });
-    if (!assignment) throw notFound('assignment');
+    const assignment = await getAssignment(tx, id);
     await deleteAssignment(tx, id);
     const detail = `Removed ${assignment.email} as a moderator of ${await describeScope(tx, assignment)}.`;
     await recordAction(ctx, tx, actor, 'moderator.removed', detail);

@@ -11,3 +11,6 @@ export async function insertStageLink(tx: Tx, row: StageLinkRow): Promise<void> 
 
 export const deleteStageLink = (tx: Tx, id: string): Promise<StageLinkRow | undefined> =>
   tx.deleteFrom('stageLinks').where('id', '=', id).returningAll().executeTakeFirst();
+
+export const updateStageLinkHash = (tx: Tx, id: string, hash: string): Promise<StageLinkRow | undefined> =>
+  tx.updateTable('stageLinks').set({ hash }).where('id', '=', id).returningAll().executeTakeFirst();

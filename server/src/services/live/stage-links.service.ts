@@ -4,11 +4,19 @@ import { LIVE_LIMITS } from '@core/types/live-limits';
 import { appLinks } from '@core/utils/app-links';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
-import { hashSecret, newId, newSecret } from '../../lib/ids';
+import { hashSecret, newSecret } from '../../lib/ids';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
 import { recordAction } from '../audit/audit.service';
 import { getSession, signalRoom } from './live-sessions.service';
-import { deleteStageLink, insertStageLink, selectStageLinks } from './stage-links.queries';
+import {
+  deleteStageLink,
+  insertStageLink,
+  updateStageLinkHash,
+  type StageLinkRow,
+  selectStageLinks,
+} from './stage-links.queries';
 
 export async function listStageLinks(ctx: Context, sessionId: string): Promise<StageLink[]> {
   await getSession(ctx, sessionId);
@@ -20,16 +28,37 @@ export async function createStageLink(
   ctx: Context,
   actor: Actor,
   sessionId: string,
+  body: { clientId?: string },
 ): Promise<StageLink & { url: string; token: string }> {
   const { title } = await getSession(ctx, sessionId);
-  const [id, token, createdAt] = [newId(), newSecret(), ctx.clock.now()];
-  await ctx.write(async (tx) => {
+  const token = newSecret();
+  const insert = async (tx: Tx, claim: Claim): Promise<StageLinkRow> => {
     if ((await selectStageLinks(tx, 'sessionId', sessionId)).length >= LIVE_LIMITS.stageLinksPerSession) {
       throw conflict('too_many', 'This session has too many stage links. Revoke one first.');
     }
-    await insertStageLink(tx, { id, sessionId, hash: hashSecret(token), createdAt });
+    const row = { id: await claim(tx), sessionId, hash: hashSecret(token), createdAt: ctx.clock.now() };
+    await insertStageLink(tx, row);
     await recordAction(ctx, tx, actor, 'stage.linked', `Made a stage link for "${title}".`);
-  });
+    return row;
+  };
+  // Only the hash of the first token is stored, so a repeat gets a new token in its place.
+  const renew = (linkId: string): Promise<StageLinkRow> =>
+    ctx.write(async (tx) => {
+      const row = await updateStageLinkHash(tx, linkId, hashSecret(token));
+      if (!row) throw notFound('stage link');
+      await signalRoom(ctx, tx, sessionId, { stage: [] });
+      return row;
+    });
+  const { id, createdAt } = await sendOnce(
+    ctx,
+    `stage link ${sessionId}`,
+    { actor, body },
+    {
+      create: (claim) => ctx.write((tx) => insert(tx, claim)),
+      repeat: renew,
+      change: renew,
+    },
+  );
   return {
     id,
     sessionId,

@@ -8,7 +8,7 @@ import type { Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { isOpen } from '../../utils/meeting-sides';
 import { getForum } from '../forum/forum.service';
-import { cancelAs, proposalsFor, supersede } from './endings.service';
+import { cancelAs, proposalsFor, supersede, withdrawProposal } from './endings.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import { selectMeeting, updateMeetings } from './meetings.queries';
 import { getOwn, lockOwn, presentOne } from './meetings.service';
@@ -69,7 +69,10 @@ export function cancelMeeting(ctx: Context, actor: Actor, id: string): Promise<M
     if (row.state !== 'cancelled') {
       requireOpen(row, ctx.clock.now());
       await supersede(ctx, tx, await proposalsFor(tx, actor.id, row));
-      await cancelAs(ctx, tx, actor.id, [row]);
+      const withdraws = row.state === 'pending' && row.requesterId === actor.id;
+      const displaced = withdraws && row.displacedId ? await selectMeeting(tx, row.displacedId) : undefined;
+      if (displaced) await withdrawProposal(ctx, tx, actor.id, row, displaced);
+      else await cancelAs(ctx, tx, actor.id, [row]);
     }
     return presentOne(ctx, tx, actor, await getOwn(tx, actor.id, id));
   });

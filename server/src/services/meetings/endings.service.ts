@@ -29,11 +29,13 @@ export const supersede = (ctx: Context, tx: Tx, rows: MeetingRow[]): Promise<voi
     updatedAt: ctx.clock.now(),
   });
 
-/** Cancels open meetings in this person's name. Withdrawing a request disturbs nobody. */
+/** Cancels open meetings in this person's name. Withdrawing a request disturbs nobody, unless it took the place of theirs. */
 export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: MeetingRow[]): Promise<void> {
-  for (const alike of groupBy(rows, (row) => `${row.state} ${sideOf(row, userId)}`).values()) {
+  const isQuiet = (row: MeetingRow): boolean =>
+    row.state === 'pending' && row.requesterId === userId && !row.displacedId;
+  for (const alike of groupBy(rows, (row) => `${isQuiet(row)} ${sideOf(row, userId)}`).values()) {
     const first = alike[0] as MeetingRow;
-    const withdrawn = first.state === 'pending' && first.requesterId === userId;
+    const withdrawn = isQuiet(first);
     const change: Partial<MeetingRow> = {
       state: 'cancelled',
       endedBy: sideOf(first, userId),
@@ -49,6 +51,23 @@ export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: Meeti
   for (const partnerId of new Set(rows.flatMap((row) => partnerOf(row, userId) ?? []))) {
     await deleteWithdrawn(tx, userId, partnerId, MEETING_LIMITS.withdrawnKept);
   }
+}
+
+/** The other person's request, which this proposal had ended, stands again. */
+export async function withdrawProposal(
+  ctx: Context,
+  tx: Tx,
+  userId: string,
+  proposal: MeetingRow,
+  displaced: MeetingRow,
+): Promise<void> {
+  const updatedAt = ctx.clock.now();
+  await supersede(ctx, tx, [proposal]);
+  await updateMeetings(tx, [proposal.id], { endedBy: 'requester' });
+  const restored = { state: 'pending', endedBy: null, unseenBy: 'requester', updatedAt } as const;
+  await updateMeetings(tx, [displaced.id], restored);
+  refreshMeetings(ctx, tx, [userId]);
+  await tellPartners(ctx, tx, 'withdrawn', userId, [{ ...displaced, ...restored }]);
 }
 
 const openMeetingsOf = async (ctx: Context, db: Db, userId: string): Promise<MeetingRow[]> =>

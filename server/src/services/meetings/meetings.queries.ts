@@ -150,6 +150,12 @@ export async function deleteTracesOf(tx: Tx, userId: string): Promise<void> {
   await tx.updateTable('meetings').set({ note: null }).where('requesterId', '=', userId).execute();
   await tx
     .updateTable('meetings')
+    .set({ note: null })
+    .where('inviteeId', '=', userId)
+    .where('noteBy', '=', 'invitee')
+    .execute();
+  await tx
+    .updateTable('meetings')
     .set({ formerPersonId: hashSecret(userId) })
     .where((row) => row.or([row('requesterId', '=', userId), row('inviteeId', '=', userId)]))
     .execute();

@@ -10,8 +10,8 @@ import type { DueReminder } from '../../types/push';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
 import { seesAgenda } from '../agenda/agenda-access.service';
-import { getPerson, lockPeople, privateCard, readPersons, toCard } from '../people/persons.service';
-import { visibleAmong, type Viewer } from '../people/visibility.service';
+import { getPerson, lockPeople, nameOf, privateCard, readPersons, toCard } from '../people/persons.service';
+import { isListed, visibleAmong, type Viewer } from '../people/visibility.service';
 import { refreshMeetings } from './meeting-news.service';
 import { selectMeeting, selectMeetingsOf, selectStarting, updateSeen } from './meetings.queries';
 
@@ -26,6 +26,15 @@ async function present(ctx: Context, db: Db, viewer: Viewer, rows: MeetingRow[])
   const cards = new Map(
     people.filter(({ id }) => visible.has(id)).map((one) => [one.id, toCard(one, seesSpeakers)]),
   );
+  // A suspension or a block takes away the profile, but not the name that the viewer has already seen.
+  const met = new Set(
+    rows.flatMap((row) => (row.inviteeId === viewer.id || row.acceptedAt ? partnerOf(row, viewer.id) : [])),
+  );
+  for (const one of people) {
+    const wasSeen = met.has(one.id) || isListed(one) || (seesSpeakers && one.speakerId !== null);
+    if (wasSeen && !cards.has(one.id))
+      cards.set(one.id, { ...privateCard(one.id), displayName: nameOf(one) });
+  }
   const now = ctx.clock.now();
   return rows.map((row) => {
     const partnerId = partnerOf(row, viewer.id);

@@ -163,7 +163,7 @@ describe('meetings', () => {
     expect(JSON.stringify(await ben.call('GET /meetings'))).not.toContain(ana.email);
   });
 
-  it('show a hidden person only to those whom they asked or agreed to meet, until a block', async () => {
+  it('show a hidden person only to those whom they asked or agreed to meet, and by name alone after a block', async () => {
     const [ana, ben] = await trio();
     const hidden = await forum.addPerson({ displayName: 'Hal Hidden' });
     const request = await invite(ana, hidden, '10:00');
@@ -177,7 +177,7 @@ describe('meetings', () => {
 
     await hidden.call('PUT /blocks/:userId', { params: { userId: ana.id } });
     expect(await ana.call('GET /meetings')).toMatchObject([
-      { state: 'cancelled', person: { displayName: 'Private profile' } },
+      { state: 'cancelled', person: { displayName: 'Hal Hidden', organisation: null, photoUrl: null } },
     ]);
     expect(await states(ben)).toEqual(['pending']);
     expect(await refused(ana, hidden, '12:00')).toEqual([404, 'not_found']);

@@ -1,32 +1,43 @@
 import { requireMeetingHours } from '@core/guards/meeting-hours';
 import type { Forum } from '@core/types/api/forum';
 import type { Meeting, MeetingTerms } from '@core/types/api/meetings';
+import { MINUTE } from '@core/types/limits';
+import { momentLabel } from '@core/utils/forum-time';
 import { meetingSpan } from '@core/utils/free-slots';
-import { requireFree, requireMeetingPoint, requireRoomForMeetingRequest } from '../../guards/meeting-request';
+import {
+  requireFree,
+  requireMeetingPoint,
+  requireOtherTerms,
+  requireRoomForMeetingRequest,
+} from '../../guards/meeting-request';
 import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { alreadySent } from '../../lib/sends/receipts';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
+import { peopleIn } from '../../utils/meeting-sides';
 import { countUse, spend } from '../account/counters.service';
 import { getForum } from '../forum/forum.service';
 import { getPerson, lockPeople } from '../people/persons.service';
 import { proposalsFor, supersede } from './endings.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
-import { insertMeetings, selectPendingFrom } from './meetings.queries';
-import { lockOwn, presentOne } from './meetings.service';
+import { insertMeetings, selectMeeting, selectPendingFrom, updateMeetings } from './meetings.queries';
+import { getOwn, lockOwn, presentOne } from './meetings.service';
 import { busyTimes, proposalTarget, requestTarget, type Target } from './slots.service';
 
-/** The request that an earlier try stored, whose answer the sender may never have got. */
-async function findSent(
-  ctx: Context,
+async function requirePossible(
   tx: Tx,
+  forum: Forum,
   actor: Actor,
+  target: Target,
   terms: MeetingTerms,
-): Promise<MeetingRow | undefined> {
-  if (!terms.clientId) return undefined;
-  const pending = await selectPendingFrom(tx, actor.id, ctx.clock.now());
-  return pending.find(({ clientId, start }) => clientId === terms.clientId && start === terms.start);
+  now: number,
+): Promise<void> {
+  const span = meetingSpan(terms.start, terms.durationMin);
+  requireMeetingHours(forum, span, now);
+  requireMeetingPoint(forum.meetingPoints, terms.meetingPoint);
+  requireFree(await busyTimes(tx, actor.id, target, now), span);
 }
 
 /** Both people are locked already. */
@@ -35,27 +46,23 @@ async function send(
   tx: Tx,
   forum: Forum,
   actor: Actor,
-  target: Target,
+  target: Target & Pick<MeetingRow, 'id' | 'note' | 'noteBy' | 'displacedId'>,
   terms: MeetingTerms,
 ): Promise<MeetingRow> {
   const now = ctx.clock.now();
   const span = meetingSpan(terms.start, terms.durationMin);
-  requireMeetingHours(forum, span, now);
-  requireMeetingPoint(forum.meetingPoints, terms.meetingPoint);
-  requireFree(await busyTimes(tx, actor.id, target, now), span);
+  await requirePossible(tx, forum, actor, target, terms, now);
   requireRoomForMeetingRequest((await selectPendingFrom(tx, actor.id, now)).length);
   await spend(ctx, tx, 'meeting-requests', actor);
 
   const quiet = (await countUse(ctx, tx, 'meeting-alerts', actor, await getPerson(tx, target.inviteeId))) > 0;
   const row: MeetingRow = {
-    id: newId(),
     requesterId: actor.id,
     ...target,
     ...span,
     state: 'pending',
     meetingPoint: terms.meetingPoint,
-    note: terms.note ?? null,
-    clientId: terms.clientId ?? null,
+    clientId: null,
     endedBy: null,
     unseenBy: 'invitee',
     mailDue: quiet ? 0 : 1,
@@ -68,34 +75,89 @@ async function send(
   return row;
 }
 
-export async function requestMeeting(
-  ctx: Context,
-  actor: Actor,
-  { inviteeId, ...terms }: MeetingTerms & { inviteeId: string },
-): Promise<Meeting> {
-  const forum = await getForum(ctx);
-  return ctx.write(async (tx) => {
-    await lockPeople(tx, [actor.id, inviteeId]);
-    const target = await requestTarget(ctx, tx, actor.id, inviteeId);
-    const row = (await findSent(ctx, tx, actor, terms)) ?? (await send(ctx, tx, forum, actor, target, terms));
-    return presentOne(ctx, tx, actor, row);
-  });
+/** A proposal keeps the note unless it gives another. Whose words they are matters when an account is deleted. */
+function noteOf(actor: Actor, terms: MeetingTerms, old?: MeetingRow): Pick<MeetingRow, 'note' | 'noteBy'> {
+  const note = terms.note === undefined ? (old?.note ?? null) : terms.note;
+  if (!old?.note || !note?.includes(old.note)) return { note, noteBy: null };
+  const authorId = old.noteBy === 'invitee' ? old.inviteeId : old.requesterId;
+  return { note, noteBy: authorId === actor.id ? null : 'invitee' };
 }
 
-/** A request gives way to the proposal at once; an accepted meeting stands until the proposal is accepted. */
-export async function proposeTime(
+/** A resend changes a request only until the other person has seen it, so that nobody accepts unread terms. */
+async function amend(
   ctx: Context,
+  forum: Forum,
   actor: Actor,
   id: string,
   terms: MeetingTerms,
 ): Promise<Meeting> {
-  const forum = await getForum(ctx);
   return ctx.write(async (tx) => {
+    const row = await lockOwn(tx, actor.id, id);
+    const change = {
+      ...meetingSpan(terms.start, terms.durationMin),
+      ...noteOf(actor, terms, row.replacesId ? row : undefined),
+      meetingPoint: terms.meetingPoint,
+    };
+    const fields = ['start', 'end', 'meetingPoint', 'note'] as const;
+    if (fields.every((field) => row[field] === change[field])) return presentOne(ctx, tx, actor, row);
+    const now = ctx.clock.now();
+    if (row.state !== 'pending' || row.unseenBy !== 'invitee' || row.start <= now) {
+      const when = `${momentLabel(row.start, forum.timezone)}, ${(row.end - row.start) / MINUTE} minutes`;
+      const note = row.note ? `the note “${row.note}”` : 'no note';
+      throw alreadySent(
+        `This was already sent for ${when}, at ${row.meetingPoint}, with ${note}. See My meetings.`,
+      );
+    }
+    const target = { inviteeId: row.inviteeId as string, replacesId: row.replacesId };
+    const replaced = row.replacesId ? await selectMeeting(tx, row.replacesId) : undefined;
+    requireOtherTerms(replaced ? [replaced] : [], change, terms.meetingPoint);
+    await requirePossible(tx, forum, actor, target, terms, now);
+    await updateMeetings(tx, [id], { ...change, updatedAt: now });
+    refreshMeetings(ctx, tx, peopleIn(row));
+    return presentOne(ctx, tx, actor, { ...row, ...change, updatedAt: now });
+  });
+}
+
+async function sendTerms(
+  ctx: Context,
+  actor: Actor,
+  scope: string,
+  body: MeetingTerms,
+  store: (tx: Tx, forum: Forum, claim: Claim) => Promise<MeetingRow>,
+): Promise<Meeting> {
+  const forum = await getForum(ctx);
+  const call = { actor, body };
+  return sendOnce(ctx, scope, call, {
+    create: (claim) => ctx.write(async (tx) => presentOne(ctx, tx, actor, await store(tx, forum, claim))),
+    repeat: async (id) => presentOne(ctx, ctx.db, actor, await getOwn(ctx.db, actor.id, id)),
+    change: (id, terms) => amend(ctx, forum, actor, id, terms),
+  });
+}
+
+export function requestMeeting(
+  ctx: Context,
+  actor: Actor,
+  { inviteeId, ...terms }: MeetingTerms & { inviteeId: string },
+): Promise<Meeting> {
+  return sendTerms(ctx, actor, `meeting ${inviteeId}`, terms, async (tx, forum, claim) => {
+    await lockPeople(tx, [actor.id, inviteeId]);
+    const target = await requestTarget(ctx, tx, actor.id, inviteeId);
+    return send(ctx, tx, forum, actor, { ...target, ...noteOf(actor, terms), id: await claim(tx) }, terms);
+  });
+}
+
+/** A request gives way to the proposal at once; an accepted meeting stands until the proposal is accepted. */
+export function proposeTime(ctx: Context, actor: Actor, id: string, terms: MeetingTerms): Promise<Meeting> {
+  return sendTerms(ctx, actor, `proposal ${id}`, terms, async (tx, forum, claim) => {
     const old = await lockOwn(tx, actor.id, id);
-    const sent = await findSent(ctx, tx, actor, terms);
-    if (sent) return presentOne(ctx, tx, actor, sent);
     const target = await proposalTarget(ctx, tx, actor.id, old, ctx.clock.now());
-    await supersede(ctx, tx, old.state === 'pending' ? [old] : await proposalsFor(tx, actor.id, old));
-    return presentOne(ctx, tx, actor, await send(ctx, tx, forum, actor, target, terms));
+    const moved = await getOwn(tx, actor.id, target.replacesId as string);
+    requireOtherTerms([old, moved], meetingSpan(terms.start, terms.durationMin), terms.meetingPoint);
+    const ended = old.state === 'pending' ? [old] : await proposalsFor(tx, actor.id, old);
+    await supersede(ctx, tx, ended);
+    const theirs = ended.find(({ requesterId }) => requesterId !== actor.id);
+    const displacedId = theirs?.id ?? ended[0]?.displacedId ?? null;
+    const draft = { ...target, ...noteOf(actor, terms, old), displacedId, id: await claim(tx) };
+    return send(ctx, tx, forum, actor, draft, terms);
   });
 }

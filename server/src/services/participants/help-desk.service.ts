@@ -6,7 +6,7 @@ import { toIso } from '@core/utils/forum-time';
 import { isOrganiser } from '../../guards/access';
 import { requireMaySignIn, requireOrdinaryAddress } from '../../guards/desk-reach';
 import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { Registrant } from '../../types/participant-list';
@@ -76,9 +76,29 @@ export async function requireFreeAddress(tx: Tx, email: string): Promise<void> {
   if (taken) throw conflict('already_registered', 'Someone on the list has this address already.');
 }
 
-export function addWalkIn(
+export const addWalkIn = (
   ctx: Context,
   actor: Actor,
+  body: WalkIn & { clientId?: string },
+): Promise<DeskPerson> =>
+  sendOnce(
+    ctx,
+    'walk-in',
+    { actor, body },
+    {
+      create: (claim, person) => registerWalkIn(ctx, actor, claim, person),
+      repeat: (id) => getPerson(ctx, actor, id),
+      async describe(id) {
+        const { name, email } = await getPerson(ctx, actor, id);
+        return `${name ? `${name} (${email})` : email} was already added. Correct the details on their page.`;
+      },
+    },
+  );
+
+function registerWalkIn(
+  ctx: Context,
+  actor: Actor,
+  claim: Claim,
   { role = 'participant', ...person }: WalkIn,
 ): Promise<DeskPerson> {
   if (role !== 'participant' && !isOrganiser(actor))
@@ -89,10 +109,6 @@ export function addWalkIn(
     if (!isOrganiser(actor) && (await selectSuspended(tx, [person.email])).size > 0) {
       throw forbidden('This address is suspended. Ask an organiser.');
     }
-    await insertRegistrant(tx, { ...person, role, deskId: newId(), importedAt: ctx.clock.now() });
-    await forgetFormerAddresses(tx, [person.email]);
-    const typed = (['name', 'organisation'] as const).filter((field) => person[field]);
-    await markSetByHand(tx, person.email, role === 'participant' ? typed : [...typed, 'role']);
     await recordAction(ctx, tx, actor, 'person.added', `Added ${person.email} as ${role}.`);
     return describePerson(tx, actor, person.email);
   });

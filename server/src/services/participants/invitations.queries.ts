@@ -1,6 +1,5 @@
 import type { InvitationStatus } from '@core/types/api/participants';
 import { toIso } from '@core/utils/forum-time';
-import { newId } from '../../lib/ids';
 import type { Db, Tx } from '../../types/database';
 import { REVIEWER_DOMAIN } from '../../utils/desk-text';
 
@@ -65,10 +64,17 @@ export async function claimInvitees(
   return emails;
 }
 
-export async function insertNote(tx: Tx, text: string): Promise<string> {
-  const id = newId();
+export async function countInvitedAt(db: Db, invitedAt: number): Promise<number> {
+  const { invited } = await db
+    .selectFrom('participants')
+    .select(({ fn }) => fn.countAll<number>().as('invited'))
+    .where('invitedAt', '=', invitedAt)
+    .executeTakeFirstOrThrow();
+  return invited;
+}
+
+export async function insertNote(tx: Tx, id: string, text: string): Promise<void> {
   await tx.insertInto('invitationNotes').values({ id, text }).execute();
-  return id;
 }
 
 export async function selectNote(db: Db, id: string): Promise<string | null> {

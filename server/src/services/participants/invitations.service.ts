@@ -5,10 +5,17 @@ import { countOf } from '@core/utils/count-of';
 import { invitationText } from '@core/utils/invitation-text';
 import type { Context } from '../../lib/context';
 import { jobKind } from '../../lib/outbox/job';
+import { sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
-import { claimInvitees, insertNote, selectInvitationStatus, selectNote } from './invitations.queries';
+import {
+  claimInvitees,
+  countInvitedAt,
+  insertNote,
+  selectInvitationStatus,
+  selectNote,
+} from './invitations.queries';
 import { changeList } from './list-changes.service';
 import { selectRegistrants } from './registrants.queries';
 
@@ -27,14 +34,45 @@ export const invitationJob = jobKind<Invitation>('invitation', {
 export const getInvitationStatus = (ctx: Context): Promise<InvitationStatus> =>
   selectInvitationStatus(ctx.store.scans, ctx.clock.now() - DESK_LIMITS.invitationGap, invitationJob.name);
 
-export async function invitePeople(
+export function invitePeople(
   ctx: Context,
   actor: Actor,
-  { remind, note }: InvitationRequest,
+  body: InvitationRequest & { clientId?: string },
 ): Promise<{ invited: number }> {
-  const now = ctx.clock.now();
+  const { remind = false, note } = body;
+  return sendOnce(
+    ctx,
+    'invitations',
+    { actor, body },
+    {
+      async create(claim, _request, sentAt) {
+        const id = await ctx.write(async (tx) => {
+          const claimed = await claim(tx);
+          if (note) await insertNote(tx, claimed, note);
+          return claimed;
+        });
+        return queueInvitations(ctx, actor, { remind, noteId: note ? id : null, now: sentAt });
+      },
+      // A long list is queued in several transactions, so the first try may have stopped part-way.
+      async repeat(id, sentAt) {
+        await queueInvitations(ctx, actor, { remind, noteId: note ? id : null, now: sentAt });
+        return { invited: await countInvitedAt(ctx.db, sentAt) };
+      },
+      async describe(id, sentAt) {
+        const people = countOf(await countInvitedAt(ctx.db, sentAt), 'person', 'people');
+        const sent = await selectNote(ctx.db, id);
+        return `Invitations already went to ${people}, with ${sent ? `the note “${sent}”` : 'no note'}.`;
+      },
+    },
+  );
+}
+
+async function queueInvitations(
+  ctx: Context,
+  actor: Actor,
+  { remind, noteId, now }: { remind: boolean; noteId: string | null; now: number },
+): Promise<{ invited: number }> {
   const remindBefore = remind ? now - DESK_LIMITS.invitationGap : 0;
-  const noteId = note ? await ctx.write((tx) => insertNote(tx, note)) : null;
   const queuePage = (after: string): Promise<string[]> =>
     changeList(ctx, async (tx) => {
       const emails = await claimInvitees(tx, after, remindBefore, now);

@@ -9,3 +9,7 @@ export const selectPasses = (db: Db): Promise<StoredPass[]> =>
 export async function insertPass(tx: Tx, pass: StoredPass): Promise<void> {
   await tx.insertInto('reviewerPasses').values(pass).execute();
 }
+
+export async function updateCodeHash(tx: Tx, id: string, codeHash: string): Promise<void> {
+  await tx.updateTable('reviewerPasses').set({ codeHash }).where('id', '=', id).execute();
+}

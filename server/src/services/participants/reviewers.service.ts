@@ -7,15 +7,17 @@ import { DESK_LIMITS } from '@core/types/participant-limits';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
 import { count, type Rate, waitFor } from '../../lib/db/rate-counters';
-import { hashSecret, newCode, newId } from '../../lib/ids';
+import { hashSecret, newCode } from '../../lib/ids';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
+import type { Db } from '../../types/database';
 import { isReviewer, REVIEWER_DOMAIN } from '../../utils/desk-text';
 import { startSession } from '../account/sessions.service';
 import { recordAction } from '../audit/audit.service';
 import { changeList } from './list-changes.service';
 import { insertRegistrant, selectRegistrants } from './registrants.queries';
 import { removeRegistrants } from './removal.service';
-import { insertPass, selectPasses, type StoredPass } from './reviewers.queries';
+import { insertPass, selectPasses, type StoredPass, updateCodeHash } from './reviewers.queries';
 
 const WRONG_CODES: Rate = { limit: 10, window: HOUR };
 
@@ -30,7 +32,40 @@ export const listPasses = async (ctx: Context): Promise<ReviewerPass[]> =>
   (await selectPasses(ctx.db)).map(shown);
 
 /** A reviewer cannot read our mail, so they get an unguessable address with a code that works many times. */
-export function issuePass(ctx: Context, actor: Actor, { label, days }: PassRequest): Promise<IssuedPass> {
+export const issuePass = (
+  ctx: Context,
+  actor: Actor,
+  body: PassRequest & { clientId?: string },
+): Promise<IssuedPass> =>
+  sendOnce(
+    ctx,
+    'reviewer',
+    { actor, body },
+    {
+      create: (claim, request) => createPass(ctx, actor, claim, request),
+      // Only the hash of the first code is stored, so a repeat gets a new code in its place.
+      repeat: (id) =>
+        changeList(ctx, async (tx) => {
+          const [pass, code] = [await getPass(tx, id), newCode()];
+          await updateCodeHash(tx, id, hashSecret(id + code));
+          return { ...shown(pass), code };
+        }),
+      describe: async (id) => `The sign-in “${(await getPass(ctx.db, id)).label}” was already issued.`,
+    },
+  );
+
+async function getPass(db: Db, id: string): Promise<StoredPass> {
+  const pass = (await selectPasses(db)).find((stored) => stored.id === id);
+  if (!pass) throw notFound('sign-in');
+  return pass;
+}
+
+function createPass(
+  ctx: Context,
+  actor: Actor,
+  claim: Claim,
+  { label, days }: PassRequest,
+): Promise<IssuedPass> {
   return changeList(ctx, async (tx) => {
     if ((await selectPasses(tx)).length >= DESK_LIMITS.reviewerPasses) {
       throw conflict(
@@ -38,7 +73,7 @@ export function issuePass(ctx: Context, actor: Actor, { label, days }: PassReque
         `There are ${DESK_LIMITS.reviewerPasses} reviewer sign-ins already. Revoke one first.`,
       );
     }
-    const [id, code, now] = [newId(), newCode(), ctx.clock.now()];
+    const [id, code, now] = [await claim(tx), newCode(), ctx.clock.now()];
     const email = randomBytes(6).toString('hex') + REVIEWER_DOMAIN;
     const pass = { id, email, label, codeHash: hashSecret(id + code), expiresAt: now + days * DAY };
     await insertRegistrant(tx, { email, role: 'participant', name: label, importedAt: now });
@@ -56,8 +91,7 @@ export function issuePass(ctx: Context, actor: Actor, { label, days }: PassReque
 
 export const revokePass = (ctx: Context, actor: Actor, id: string): Promise<void> =>
   changeList(ctx, async (tx) => {
-    const pass = (await selectPasses(tx)).find((stored) => stored.id === id);
-    if (!pass) throw notFound('sign-in');
+    const pass = await getPass(tx, id);
     await removeRegistrants(ctx, tx, actor, await selectRegistrants(tx, [pass.email]));
   });
 

@@ -16,6 +16,10 @@ export async function insertReport(tx: Tx, report: Omit<Report, 'outcome' | 'han
   await tx.insertInto('personReports').values(report).execute();
 }
 
+export async function selectReportNote(db: Db, id: string): Promise<string | null | undefined> {
+  return (await db.selectFrom('personReports').select('note').where('id', '=', id).executeTakeFirst())?.note;
+}
+
 /** The open reports, oldest first, then the latest handled ones. None is about `readerEmail`. */
 export async function selectReports(db: Db, readerEmail: string): Promise<ReportRow[]> {
   const reports = db

@@ -3,7 +3,7 @@ import { DELETED_ACCOUNT } from '@core/types/people-limits';
 import { appLinks } from '@core/utils/app-links';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import { spend } from '../account/counters.service';
 import { recordAction } from '../audit/audit.service';
@@ -12,7 +12,13 @@ import { queueNotice } from '../push/push.service';
 import { lockHolderOf } from './blocks.service';
 import { selectOrganiserIds, selectPersons } from './persons.queries';
 import { nameOf } from './persons.service';
-import { closeReports, hasReportWithoutIds, insertReport, selectReports } from './reports.queries';
+import {
+  closeReports,
+  hasReportWithoutIds,
+  insertReport,
+  selectReportNote,
+  selectReports,
+} from './reports.queries';
 
 /**
  * Anyone can be reported, also one who is hidden, has blocked the reporter or has deleted their account.
@@ -23,14 +29,36 @@ export function reportPerson(
   ctx: Context,
   actor: Actor,
   userId: string,
+  body: ReportInput & { clientId?: string },
+): Promise<ReportReceipt> {
+  return sendOnce(
+    ctx,
+    `report ${userId}`,
+    { actor, body },
+    {
+      create: (claim, input) => fileReport(ctx, actor, userId, input, claim),
+      repeat: async () => ({ delivered: (await selectOrganiserIds(ctx.db)).some((id) => id !== userId) }),
+      async describe(id) {
+        const note = await selectReportNote(ctx.db, id);
+        return `Your report was already sent, with ${note ? `the note “${note}”` : 'no note'}.`;
+      },
+    },
+  );
+}
+
+function fileReport(
+  ctx: Context,
+  actor: Actor,
+  userId: string,
   input: ReportInput,
+  claim: Claim,
 ): Promise<ReportReceipt> {
   return ctx.write(async (tx) => {
     const holder = await lockHolderOf(tx, actor, userId);
     const [person] = await selectPersons(tx, holder.userId ? [holder.userId] : []);
     await spend(ctx, tx, 'person-reports', actor);
     await insertReport(tx, {
-      id: newId(),
+      id: await claim(tx),
       reporterId: actor.id,
       reportedEmail: holder.email,
       reportedName: person ? nameOf(person) : (holder.name ?? DELETED_ACCOUNT),

@@ -1,5 +1,5 @@
 import type { Feature } from '../../lib/context';
-import { createOnce } from '../../lib/db/create-once';
+import { sendOnce } from '../../lib/sends/send-once';
 import { listPolls, showPoll } from './poll-reads.service';
 import { addSamplePolls } from './polls.sample';
 import { closePoll, createPoll, deletePoll, editPoll, openPoll } from './polls.service';
@@ -10,13 +10,11 @@ export const polls: Feature = {
     'GET /polls': (ctx, { actor, query }) => listPolls(ctx, actor, query.sessionId),
     'GET /polls/:id': (ctx, { actor, params }) => showPoll(ctx, actor, params.id),
     'PUT /polls/:id/vote': (ctx, { actor, params, body }) => vote(ctx, actor, params.id, body.optionId),
-    'POST /polls': (ctx, { actor, body: { clientId, sessionId, ...body } }) =>
-      createOnce(ctx.db, {
-        table: 'polls',
-        userId: actor.id,
-        clientId,
-        create: (id) => createPoll(ctx, actor, id, sessionId, body),
-        edit: (id) => editPoll(ctx, actor, id, body),
+    'POST /polls': (ctx, call) =>
+      sendOnce(ctx, `poll ${call.body.sessionId}`, call, {
+        create: (claim, { sessionId, ...draft }) => createPoll(ctx, call.actor, claim, sessionId, draft),
+        repeat: (id) => showPoll(ctx, call.actor, id),
+        change: (id, { question, options }) => editPoll(ctx, call.actor, id, { question, options }),
       }),
     'PATCH /polls/:id': (ctx, { actor, params, body }) => editPoll(ctx, actor, params.id, body),
     'DELETE /polls/:id': (ctx, { actor, params }) => deletePoll(ctx, actor, params.id),

@@ -7,6 +7,7 @@ import { requireUnchanged } from '../../guards/unchanged';
 import { isRace } from '../../lib/as-refusal';
 import type { Context } from '../../lib/context';
 import { newId } from '../../lib/ids';
+import type { Claim } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
@@ -20,7 +21,7 @@ const storedOptions = (options: PollDraft['options']): string =>
 export async function createPoll(
   ctx: Context,
   actor: Actor,
-  id: string,
+  claim: Claim,
   sessionId: string,
   draft: PollDraft,
 ): Promise<Poll> {
@@ -28,14 +29,16 @@ export async function createPoll(
   if ((await allPolls(ctx, sessionId)).length >= LIVE_LIMITS.pollsPerSession) {
     throw conflict('too_many', `A session can have ${LIVE_LIMITS.pollsPerSession} polls. Delete one first.`);
   }
-  await ctx.write(async (tx) => {
+  const made = await ctx.write(async (tx) => {
+    const id = await claim(tx);
     await insertPoll(tx, {
       ...{ id, sessionId, question: draft.question, options: storedOptions(draft.options) },
       ...{ state: 'draft', createdAt: ctx.clock.now(), openedAt: null },
     });
     await signalRoom(ctx, tx, sessionId, { desk: [id] });
+    return id;
   });
-  return getPoll(ctx, id);
+  return getPoll(ctx, made);
 }
 
 /** Runs a moderator's change with the poll locked, so that it falls wholly before or after each group of votes. */

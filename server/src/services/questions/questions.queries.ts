@@ -93,6 +93,14 @@ export async function updateState(tx: Tx, id: string, state: QuestionState): Pro
   await tx.updateTable('questions').set({ state }).where('id', '=', id).execute();
 }
 
+export async function updateAnonymous(
+  tx: Tx,
+  id: string,
+  anonymous: QuestionRow['anonymous'],
+): Promise<void> {
+  await tx.updateTable('questions').set({ anonymous }).where('id', '=', id).execute();
+}
+
 export async function deleteQuestionRow(tx: Tx, id: string): Promise<void> {
   await tx.deleteFrom('questions').where('id', '=', id).execute();
 }

@@ -1,9 +1,9 @@
 import type { Feature } from '../../lib/context';
+import { askQuestion } from './asking.service';
 import { listQuestions } from './question-reads.service';
 import { addSampleQuestions } from './questions.sample';
 import {
   announceLostQuestions,
-  askQuestion,
   deleteAllQuestions,
   deleteQuestion,
   exportQuestions,

@@ -1,82 +1,26 @@
-import type { MyQuestion, NewQuestion, Question, QuestionState } from '@core/types/api/questions';
-import { conflict, forbidden, notFound, Refusal } from '@core/types/errors';
-import { LIVE_LIMITS } from '@core/types/live-limits';
+import type { Question, QuestionState } from '@core/types/api/questions';
+import { conflict, forbidden, notFound } from '@core/types/errors';
 import { isPublicQuestion } from '@core/utils/question-order';
-import { requireLiveWindow } from '../../guards/live-session';
 import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import { toBit } from '../../utils/bits';
 import { groupBy } from '../../utils/group-by';
 import { questionFor } from '../../utils/question-audiences';
-import {
-  lockRoom,
-  moderatedSession,
-  signalRoom,
-  tellPerson,
-  visibleSession,
-} from '../live/live-sessions.service';
-import { lockPeople } from '../people/persons.service';
-import { asSeenBy } from './question-reads.service';
+import { lockRoom, moderatedSession, signalRoom, tellPerson } from '../live/live-sessions.service';
 import {
   deleteQuestionRow,
-  insertQuestions,
   selectAskedBy,
-  selectOwnRows,
   selectQuestions,
   selectUpvotedBy,
   updateState,
-  type QuestionRow,
 } from './questions.queries';
 
 export { deleteAllQuestions } from './questions.queries';
 
-async function getQuestion(db: Db, id: string): Promise<Question> {
+export async function getQuestion(db: Db, id: string): Promise<Question> {
   const [question] = await selectQuestions(db, [id]);
   if (!question) throw notFound('question');
   return question;
-}
-
-function requireRoomForQuestion(asked: QuestionRow[]): void {
-  const { pendingQuestions, questionsPerPerson } = LIVE_LIMITS;
-  const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);
-  if (asked.length >= questionsPerPerson) {
-    throw tooMany(`You can ask ${questionsPerPerson} questions in one session.`);
-  }
-  if (asked.filter(({ state }) => state === 'pending').length >= pendingQuestions) {
-    throw tooMany(`You have ${pendingQuestions} questions awaiting review. Wait for those, or delete one.`);
-  }
-}
-
-export async function askQuestion(ctx: Context, actor: Actor, input: NewQuestion): Promise<MyQuestion> {
-  const { sessionId, text, anonymous, clientId = null } = input;
-  const session = await visibleSession(ctx, actor, sessionId);
-  const id = await ctx.write(async (tx) => {
-    await lockPeople(tx, [actor.id]);
-    const asked = await selectOwnRows(tx, sessionId, actor.id);
-    const resent = clientId && asked.find((row) => row.clientId === clientId);
-    if (resent) return resent.id;
-    const [id, createdAt] = [newId(), ctx.clock.now()];
-    requireLiveWindow(session, createdAt);
-    requireRoomForQuestion(asked);
-    await insertQuestions(tx, [
-      {
-        id,
-        sessionId,
-        userId: actor.id,
-        clientId,
-        text,
-        anonymous: toBit(anonymous),
-        state: 'pending',
-        createdAt,
-      },
-    ]);
-    await signalRoom(ctx, tx, sessionId, { privateQuestions: [id] });
-    tellPerson(ctx, tx, actor.id, sessionId);
-    return id;
-  });
-  return asSeenBy(actor, await getQuestion(ctx.db, id), false);
 }
 
 /** Every change of state locks the room first, which keeps the stage free of all but approved questions. */

@@ -6,9 +6,10 @@ import { appLinks } from '@core/utils/app-links';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { takeLock } from '../../lib/db/meta';
-import { hashSecret, newId } from '../../lib/ids';
 import { encodeImage } from '../../lib/images';
 import { jobKind } from '../../lib/outbox/job';
+import { alreadySent } from '../../lib/sends/receipts';
+import { type Claim, unclaimed } from '../../lib/sends/send-once';
 import type { Tx } from '../../types/database';
 import type { EncodedImage } from '../../types/image';
 import { toBit } from '../../utils/bits';
@@ -88,24 +89,35 @@ async function save(
 
   const announcement = toAnnouncement(row);
   if (goesOut) tx.afterCommit(() => ctx.realtime.toEveryone('announcement:new', { ...announcement, rev }));
-  if (row.scheduled) await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt, fixedTime: true });
+  if (row.scheduled)
+    await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt, fixedTime: true });
   else if (row.pushed && !wasPushed)
     await queueNotice(ctx, tx, { kind: 'everyone', title, body, path: appLinks.announcement(id) });
   return announcement;
 }
 
+/** A resend cannot take back a publication or a push. */
+function requireAmendable(before: AnnouncementRow, input: AnnouncementInput, now: number): void {
+  if (before.scheduled) return;
+  if (before.pushed && !input.pushed)
+    throw alreadySent(`“${before.title}” was already published and pushed.`);
+  if ((input.publishedAt ?? 0) > now) throw alreadySent(`“${before.title}” was already published.`);
+}
+
+/** Makes an announcement, or with the id of one that was sent before, replaces that. */
 export async function createAnnouncement(
   ctx: Context,
   input: AnnouncementInput,
   bytes: Buffer | null = null,
+  target: Claim | string = unclaimed,
 ): Promise<Announcement> {
   const image = await encode(bytes);
-  const id = input.clientId ? hashSecret(input.clientId) : newId();
   return inTurn(ctx, async (tx) => {
-    const before = (await selectAnnouncement(tx, id)) ?? null;
+    const before = typeof target === 'string' ? await existing(tx, target) : null;
+    if (before) requireAmendable(before, input, ctx.clock.now());
     await deleteImage(tx, before?.imageId ?? null);
     return save(ctx, tx, before, {
-      id,
+      id: typeof target === 'string' ? target : await target(tx),
       title: input.title,
       body: input.body ?? '',
       imageId: image && (await storeImage(tx, image)),

@@ -1,4 +1,7 @@
-import type { Feature } from '../../lib/context';
+import type { Announcement } from '@core/types/api/updates';
+import type { Context, Feature } from '../../lib/context';
+import type { Call } from '../../lib/feature-shape';
+import { sendOnce } from '../../lib/sends/send-once';
 import { getAnnouncement, listFeed, listSaved, listScheduled } from './feed.service';
 import {
   changeAnnouncement,
@@ -10,13 +13,23 @@ import {
 } from './publishing.service';
 import { addSampleNews } from './updates.sample';
 
+const announce = (
+  ctx: Context,
+  call: Call<'POST /announcements'> | Call<'POST /announcements/with-image'>,
+): Promise<Announcement> =>
+  sendOnce(ctx, 'announcement', call, {
+    create: (claim, input) => createAnnouncement(ctx, input, call.file?.bytes, claim),
+    repeat: (id) => getAnnouncement(ctx, call.actor, id),
+    change: (id, input) => createAnnouncement(ctx, input, call.file?.bytes, id),
+  });
+
 export const updates: Feature = {
   routes: {
     'GET /announcements': (ctx, { query }) => listFeed(ctx, query.limit, query.offset),
     'GET /announcements/scheduled': (ctx) => listScheduled(ctx),
     'GET /announcements/:id': (ctx, { actor, params }) => getAnnouncement(ctx, actor, params.id),
-    'POST /announcements': (ctx, { body }) => createAnnouncement(ctx, body),
-    'POST /announcements/with-image': (ctx, { body, file }) => createAnnouncement(ctx, body, file.bytes),
+    'POST /announcements': announce,
+    'POST /announcements/with-image': announce,
     'PATCH /announcements/:id': (ctx, { params, body }) => changeAnnouncement(ctx, params.id, body),
     'DELETE /announcements/:id': (ctx, { params }) => removeAnnouncement(ctx, params.id),
     'PUT /announcements/:id/image': (ctx, { params, file }) => replaceImage(ctx, params.id, file.bytes),

@@ -1,18 +1,16 @@
 import type { Feature } from '../../lib/context';
-import { createOnce } from '../../lib/db/create-once';
+import { sendOnce } from '../../lib/sends/send-once';
 import { addSampleFloors } from './venue.sample';
 import { addFloor, arrangeFloors, changeFloor, listFloors, removeFloor, replacePlan } from './venue.service';
 
 export const venue: Feature = {
   routes: {
     'GET /floors': (ctx) => listFloors(ctx, null),
-    'POST /floors': (ctx, { actor, body: { clientId, ...body } }) =>
-      createOnce(ctx.db, {
-        table: 'floors',
-        userId: actor.id,
-        clientId,
-        create: (id) => addFloor(ctx, body, id),
-        edit: (id) => changeFloor(ctx, id, body),
+    'POST /floors': (ctx, call) =>
+      sendOnce(ctx, 'floor', call, {
+        create: (claim, body) => addFloor(ctx, body, claim),
+        repeat: (id) => changeFloor(ctx, id, {}),
+        change: (id, body) => changeFloor(ctx, id, body),
       }),
     'PUT /floors/order': (ctx, { body }) => arrangeFloors(ctx, body.ids),
     'PATCH /floors/:id': (ctx, { params, body }) => changeFloor(ctx, params.id, body),

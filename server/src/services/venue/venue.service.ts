@@ -5,8 +5,8 @@ import { notFound } from '@core/types/errors';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/context';
 import { arrange, nextPlace } from '../../lib/db/arranged';
-import { newId } from '../../lib/ids';
 import { encodeImage, type ImageSource } from '../../lib/images';
+import { type Claim, unclaimed } from '../../lib/sends/send-once';
 import type { Tx } from '../../types/database';
 import { lockAgenda } from '../agenda/agenda-access.service';
 import { changeRooms, readRooms } from '../agenda/rooms.service';
@@ -28,10 +28,14 @@ async function published(ctx: Context, tx: Tx, row: FloorRow | undefined): Promi
   return toFloor(row);
 }
 
-export function addFloor(ctx: Context, { name, order }: FloorInput, id = newId()): Promise<Floor> {
+export function addFloor(
+  ctx: Context,
+  { name, order }: FloorInput,
+  claim: Claim = unclaimed,
+): Promise<Floor> {
   return ctx.write(async (tx) => {
     const last = await nextPlace(tx, 'floors', CONTENT_LIMITS.floors);
-    const row = { id, name, order: order ?? last, imageId: null, aspectRatio: null };
+    const row = { id: await claim(tx), name, order: order ?? last, imageId: null, aspectRatio: null };
     await insertFloor(tx, row);
     return published(ctx, tx, row);
   });

@@ -16,8 +16,12 @@ export interface MeetingsTables {
     state: Meeting['state'];
     meetingPoint: string;
     note: string | null;
+    /** `invitee` where a proposal carries their note over. Otherwise the note is the requester's. */
+    noteBy?: 'invitee' | null;
     clientId: string | null;
     replacesId: string | null;
+    /** The invitee's own request that this proposal ended. It stands again if the proposal is withdrawn. */
+    displacedId?: string | null;
     endedBy: Meeting['endedBy'];
     unseenBy: MeetingSide | null;
     /** The unseen change is worth a mail, and none has been sent. */

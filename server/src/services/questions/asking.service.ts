@@ -1,0 +1,93 @@
+import type { MyQuestion, NewQuestion } from '@core/types/api/questions';
+import { Refusal } from '@core/types/errors';
+import { LIVE_LIMITS } from '@core/types/live-limits';
+import { requireLiveWindow } from '../../guards/live-session';
+import type { Context } from '../../lib/context';
+import { alreadySent } from '../../lib/sends/receipts';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import type { LiveSession } from '../../types/live';
+import { toBit } from '../../utils/bits';
+import { lockRoom, signalRoom, tellPerson, visibleSession } from '../live/live-sessions.service';
+import { lockPeople } from '../people/persons.service';
+import { asSeenBy } from './question-reads.service';
+import {
+  deleteQuestionRow,
+  insertQuestions,
+  selectOwnRows,
+  updateAnonymous,
+  type QuestionRow,
+} from './questions.queries';
+import { getQuestion } from './questions.service';
+
+interface Asked {
+  session: LiveSession;
+  userId: string;
+  text: string;
+  anonymous: boolean;
+}
+
+function requireRoomForQuestion(asked: QuestionRow[]): void {
+  const { pendingQuestions, questionsPerPerson } = LIVE_LIMITS;
+  const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);
+  if (asked.length >= questionsPerPerson) {
+    throw tooMany(`You can ask ${questionsPerPerson} questions in one session.`);
+  }
+  if (asked.filter(({ state }) => state === 'pending').length >= pendingQuestions) {
+    throw tooMany(`You have ${pendingQuestions} questions awaiting review. Wait for those, or delete one.`);
+  }
+}
+
+async function announce(ctx: Context, tx: Tx, { session, userId }: Asked, id: string): Promise<string> {
+  await signalRoom(ctx, tx, session.id, { privateQuestions: [id] });
+  tellPerson(ctx, tx, userId, session.id);
+  return id;
+}
+
+async function store(ctx: Context, tx: Tx, asked: Asked, claim: Claim): Promise<string> {
+  const { session, userId, text, anonymous } = asked;
+  const createdAt = ctx.clock.now();
+  await lockPeople(tx, [userId]);
+  requireLiveWindow(session, createdAt);
+  requireRoomForQuestion(await selectOwnRows(tx, session.id, userId));
+  const id = await claim(tx);
+  await insertQuestions(tx, [
+    {
+      ...{ id, sessionId: session.id, userId, clientId: null, text, createdAt },
+      ...{ anonymous: toBit(anonymous), state: 'pending' },
+    },
+  ]);
+  return announce(ctx, tx, asked, id);
+}
+
+/** Other text gets another id, so that a moderator who read the old text cannot approve the new one unread. */
+async function amend(ctx: Context, tx: Tx, asked: Asked, id: string, claim: Claim): Promise<string> {
+  await lockPeople(tx, [asked.userId]);
+  await lockRoom(tx, asked.session.id);
+  const first = await getQuestion(tx, id);
+  if (first.text === asked.text && first.anonymous === asked.anonymous) return id;
+  if (first.state !== 'pending') {
+    const how = first.anonymous ? 'anonymously' : 'with your name';
+    throw alreadySent(`“${first.text}” was already sent ${how}. It has been reviewed and cannot be changed.`);
+  }
+  if (first.text === asked.text) {
+    await updateAnonymous(tx, id, toBit(asked.anonymous));
+    return announce(ctx, tx, asked, id);
+  }
+  await deleteQuestionRow(tx, id);
+  await announce(ctx, tx, asked, id);
+  return store(ctx, tx, asked, claim);
+}
+
+export async function askQuestion(ctx: Context, actor: Actor, body: NewQuestion): Promise<MyQuestion> {
+  const session = await visibleSession(ctx, actor, body.sessionId);
+  const asked = { session, userId: actor.id, text: body.text, anonymous: body.anonymous };
+  const call = { actor, body };
+  const storedId = await sendOnce(ctx, `question ${session.id}`, call, {
+    create: (claim) => ctx.write((tx) => store(ctx, tx, asked, claim)),
+    repeat: async (id) => id,
+    change: (id, _content, claim) => ctx.write((tx) => amend(ctx, tx, asked, id, claim)),
+  });
+  return asSeenBy(actor, await getQuestion(ctx.db, storedId), false);
+}
