@@ -11,7 +11,9 @@ it('names all requests of a polling connection alike, and the next connection an
   const http = createServer().listen(0, '127.0.0.1');
   const io = new Server(http, { transports: ['polling'] });
   const names: (string | null)[] = [];
-  http.prependListener('request', ({ url }) => names.push(new URLSearchParams(url!.split('?')[1]).get('affinity')));
+  http.prependListener('request', ({ url }) =>
+    names.push(new URLSearchParams(url!.split('?')[1]).get('affinity')),
+  );
   await once(http, 'listening');
   vi.stubGlobal('location', { origin: `http://127.0.0.1:${(http.address() as AddressInfo).port}` });
   const socket = openSocket({}, () => undefined);

@@ -8,7 +8,9 @@ const LOOK_EVERY_MILLISECONDS = 100;
 
 /** A rewrite keeps the deleted rows that an older transaction, such as a backup's, can still see. */
 async function olderTransactionsEnd(db: Db): Promise<boolean> {
-  const { rows } = await sql<{ next: string }>`select pg_snapshot_xmax(pg_current_snapshot())::text as next`.execute(db);
+  const { rows } = await sql<{
+    next: string;
+  }>`select pg_snapshot_xmax(pg_current_snapshot())::text as next`.execute(db);
   const next = sql`${rows[0]?.next}::xid8`;
   const older = sql`
     select 1 where pg_snapshot_xmin(pg_current_snapshot()) < ${next} or exists (
@@ -27,7 +29,9 @@ async function olderTransactionsEnd(db: Db): Promise<boolean> {
 export async function scrubPostgres(db: Db): Promise<boolean> {
   await sql`delete from socket_io_attachments`.execute(db);
   if (!(await olderTransactionsEnd(db))) return false;
-  const { rows } = await sql<{ name: string }>`select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
+  const { rows } = await sql<{
+    name: string;
+  }>`select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
   return db.connection().execute(async (connection) => {
     await sql`set lock_timeout = '2s'`.execute(connection);
     try {

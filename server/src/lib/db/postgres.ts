@@ -78,10 +78,13 @@ export function openPostgres(connectionString: string, report: (error: unknown) 
     scans: reader,
     write: (work) => stalls.during(pools.read, write(work)),
     longWrite: (work) =>
-      stalls.during(pools.read, write(async (tx) => {
-        await sql`set local application_name = ${sql.lit(LONG_WRITE_NAME)}`.execute(tx);
-        return work(tx);
-      })),
+      stalls.during(
+        pools.read,
+        write(async (tx) => {
+          await sql`set local application_name = ${sql.lit(LONG_WRITE_NAME)}`.execute(tx);
+          return work(tx);
+        }),
+      ),
     scrub: () => scrubPostgres(reader),
     pool: pools.signals,
     async close() {

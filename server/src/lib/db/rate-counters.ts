@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
-import { MINUTE } from '@core/types/limits';
 import type { Db, Tx } from '../../types/database';
+import { latestEnd } from '../../utils/clock-slack';
 
 /** At most `limit` in a window that opens with the first. Counters are shared by all nodes. */
 export interface Rate {
@@ -8,12 +8,9 @@ export interface Rate {
   window: number;
 }
 
-/** How far the nodes' clocks may differ. A window that ends later than that allows was opened by a wrong clock. */
-const CLOCK_TOLERANCE = MINUTE;
-
 /** Whether the stored window has ended, or was opened before the clock was set back. */
 const isOver = (window: number, now: number): RawBuilder<boolean> =>
-  sql`("rateCounters"."resetAt" <= ${now} or "rateCounters"."resetAt" > ${now + window + CLOCK_TOLERANCE})`;
+  sql`("rateCounters"."resetAt" <= ${now} or "rateCounters"."resetAt" > ${latestEnd(window, now)})`;
 
 /** How long until the counter has room, or 0 if it has now. Writes nothing. */
 export async function waitFor(db: Db, key: string, { limit, window }: Rate, now: number): Promise<number> {
@@ -99,7 +96,7 @@ export async function bookTurns(
     .returning('resetAt')
     .executeTakeFirstOrThrow();
   const gap = Math.ceil(1000 / perSecond);
-  const first = firstFree > now + gap + CLOCK_TOLERANCE ? now : Math.max(firstFree, now);
+  const first = firstFree > latestEnd(gap, now) ? now : Math.max(firstFree, now);
   const turns = Array.from({ length: wanted }, (_, turn) => first + turn * gap).filter(
     (at) => at <= now + 1000,
   );

@@ -9,7 +9,10 @@ export async function pullBackJobs(store: Store, now: number): Promise<void> {
   await store.write((tx) =>
     tx
       .updateTable('jobs')
-      .set((row) => ({ dueAt: row(row('dueAt', '-', row.ref('delayedFrom').$notNull()), '+', now), delayedFrom: now }))
+      .set((row) => ({
+        dueAt: row(row('dueAt', '-', row.ref('delayedFrom').$notNull()), '+', now),
+        delayedFrom: now,
+      }))
       .where('delayedFrom', '>', latest)
       .execute(),
   );

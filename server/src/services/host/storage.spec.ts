@@ -75,11 +75,15 @@ test('the OpenAPI document describes the contract', async () => {
 test('after a fast clock is corrected, jobs wait their own delay, and one set for a time keeps it', async () => {
   const { ctx, clock, mail: inbox, organiser } = await ownForum();
   clock.advance(HOUR);
-  await ctx.write((tx) => ctx.outbox.add(tx, plainMail, mail('held@example.org'), { dueAt: clock.now() + 2 * MINUTE }));
+  await ctx.write((tx) =>
+    ctx.outbox.add(tx, plainMail, mail('held@example.org'), { dueAt: clock.now() + 2 * MINUTE }),
+  );
   const publishedAt = new Date(clock.now() + 2 * MINUTE).toISOString();
   await organiser.call('POST /announcements', { body: { title: 'Lunch', body: 'Served', publishedAt } });
   // As if a node with the fast clock had died while it ran the job.
-  await ctx.write((tx) => tx.updateTable('jobs').set({ leasedUntil: clock.now() }).where('lane', '=', 'mail').execute());
+  await ctx.write((tx) =>
+    tx.updateTable('jobs').set({ leasedUntil: clock.now() }).where('lane', '=', 'mail').execute(),
+  );
   const receivedAfter = async (milliseconds) => {
     clock.advance(milliseconds);
     await ctx.outbox.flush();
@@ -89,5 +93,7 @@ test('after a fast clock is corrected, jobs wait their own delay, and one set fo
   expect(await receivedAfter(-HOUR)).toEqual([]);
   expect(await receivedAfter(MINUTE)).toEqual([]);
   expect(await receivedAfter(MINUTE)).toEqual(['held@example.org']);
-  expect(await ctx.db.selectFrom('jobs').select('dueAt').execute()).toEqual([{ dueAt: Date.parse(publishedAt) }]);
+  expect(await ctx.db.selectFrom('jobs').select('dueAt').execute()).toEqual([
+    { dueAt: Date.parse(publishedAt) },
+  ]);
 });

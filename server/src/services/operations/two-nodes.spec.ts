@@ -59,28 +59,31 @@ test.runIf(onPostgres)(
   },
 );
 
-test.runIf(onPostgres)('a node that is paused inside a vote loses its lock to the node that waits for it', async () => {
-  const forum = await ownForum();
-  const { ctx, organiser } = forum;
-  const node = await forum.spawn();
-  onTestFinished(() => void node.child.kill('SIGCONT'));
-  const [ada, grace] = await forum.addPeople(2);
-  const poll = await addOpenPoll(organiser, (await addLiveSession(forum)).id);
-  const waiting = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+test.runIf(onPostgres)(
+  'a node that is paused inside a vote loses its lock to the node that waits for it',
+  async () => {
+    const forum = await ownForum();
+    const { ctx, organiser } = forum;
+    const node = await forum.spawn();
+    onTestFinished(() => void node.child.kill('SIGCONT'));
+    const [ada, grace] = await forum.addPeople(2);
+    const poll = await addOpenPoll(organiser, (await addLiveSession(forum)).id);
+    const waiting = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
-  // The other node is paused while it waits for the poll's lock, which it gets as soon as this commits.
-  const { unanswered } = await ctx.store.longWrite(async (tx) => {
-    await tx.selectFrom('polls').select('id').where('id', '=', poll.id).forUpdate().execute();
-    const unanswered = voteFor(forum.client(ada!.token, node.url), poll, 0);
-    await expect.poll(async () => (await waiting.execute(ctx.db)).rows.length).toBe(1);
-    node.child.kill('SIGSTOP');
-    return { unanswered };
-  });
+    // The other node is paused while it waits for the poll's lock, which it gets as soon as this commits.
+    const { unanswered } = await ctx.store.longWrite(async (tx) => {
+      await tx.selectFrom('polls').select('id').where('id', '=', poll.id).forUpdate().execute();
+      const unanswered = voteFor(forum.client(ada!.token, node.url), poll, 0);
+      await expect.poll(async () => (await waiting.execute(ctx.db)).rows.length).toBe(1);
+      node.child.kill('SIGSTOP');
+      return { unanswered };
+    });
 
-  // Half of the 30 s after which PostgreSQL itself would end the transaction.
-  const { body } = await within(15_000, voteFor(grace!, poll, 1));
-  expect(poll.options.map(({ id }) => body.counts[id] ?? 0)).toEqual([0, 1, 0]);
-  node.child.kill('SIGCONT');
-  expect((await unanswered).status).toBe(503);
-  expect((await voteFor(forum.client(ada!.token, node.url), poll, 0)).status).toBe(200);
-});
+    // Half of the 30 s after which PostgreSQL itself would end the transaction.
+    const { body } = await within(15_000, voteFor(grace!, poll, 1));
+    expect(poll.options.map(({ id }) => body.counts[id] ?? 0)).toEqual([0, 1, 0]);
+    node.child.kill('SIGCONT');
+    expect((await unanswered).status).toBe(503);
+    expect((await voteFor(forum.client(ada!.token, node.url), poll, 0)).status).toBe(200);
+  },
+);

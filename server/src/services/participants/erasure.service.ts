@@ -29,7 +29,8 @@ const SCRUB_KEY = 'erasure';
 const SCRUB_AGAIN_AFTER = 5 * SECOND;
 
 export async function finishErasure(ctx: Context): Promise<void> {
-  if (!(await ctx.store.scrub())) throw new RetryLater('A backup is still reading the erased data.', SCRUB_AGAIN_AFTER);
+  if (!(await ctx.store.scrub()))
+    throw new RetryLater('A backup is still reading the erased data.', SCRUB_AGAIN_AFTER);
 }
 
 const scrubLater = (ctx: Context, tx: Tx, delay: number): Promise<void> =>
@@ -77,5 +78,7 @@ export async function erasePersonalData(
     await scrubLater(ctx, tx, MINUTE);
   });
   const scrubbed = await ctx.store.scrub().catch(ctx.report);
-  await ctx.write((tx) => (scrubbed ? ctx.outbox.cancel(tx, scrubJob, SCRUB_KEY) : scrubLater(ctx, tx, SCRUB_AGAIN_AFTER)));
+  await ctx.write((tx) =>
+    scrubbed ? ctx.outbox.cancel(tx, scrubJob, SCRUB_KEY) : scrubLater(ctx, tx, SCRUB_AGAIN_AFTER),
+  );
 }

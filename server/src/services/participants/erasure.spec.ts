@@ -23,8 +23,14 @@ async function filesWithTraces({ ctx, env }: TestForum): Promise<string[]> {
   }
   // Closing a file in this process would drop the locks that SQLite holds on it.
   const read = (name: string) =>
-    execFileSync(process.execPath, ['-e', 'fs.createReadStream(process.argv[1]).pipe(process.stdout)', join(env['DATA_DIR']!, name)], { maxBuffer: Infinity });
-  return readdirSync(env['DATA_DIR']!).filter((name) => name.includes('sqlite') && read(name).includes('planted'));
+    execFileSync(
+      process.execPath,
+      ['-e', 'fs.createReadStream(process.argv[1]).pipe(process.stdout)', join(env['DATA_DIR']!, name)],
+      { maxBuffer: Infinity },
+    );
+  return readdirSync(env['DATA_DIR']!).filter(
+    (name) => name.includes('sqlite') && read(name).includes('planted'),
+  );
 }
 
 /** On PostgreSQL, another test's transaction can put the rewrite off to its next try. */
@@ -128,7 +134,9 @@ it('erases while a backup reads, goes on serving, and rewrites the files when th
     await snapshot.selectFrom('users').selectAll().execute();
     await organiser.call('POST /erasure', { body: { forumName } });
     const returning = await forum.signIn(organiser.email);
-    expect(await returning.call('GET /participants')).toEqual([{ email: organiser.email, role: 'organiser' }]);
+    expect(await returning.call('GET /participants')).toEqual([
+      { email: organiser.email, role: 'organiser' },
+    ]);
     expect(await filesWithTraces(forum)).not.toEqual([]);
   }).finally(() => backup.close());
 
