@@ -100,7 +100,8 @@ export abstract class PreviewedImport<Report extends ImportReport> extends Previ
     await this.comeBack(previewed);
     const report = this.report();
     if (!report || !this.changes()) return this.error.set(error);
-    if (!this.changesNothing(report) || this.replacing().length > 0) return;
+    if (!this.changesNothing(report) || this.replacing().length > 0)
+      return this.changes.update((changes) => changes && { ...changes, unanswered: true });
     const handEdits = previewed.handEdits.map((edit) => ({ ...edit, replaced: agreed.has(edit.id) }));
     this.report.set({ ...previewed, handEdits });
     this.changes.set(undefined);

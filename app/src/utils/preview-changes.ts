@@ -2,6 +2,8 @@
 export interface PreviewChanges {
   added: string[];
   gone: string[];
+  /** The action got no answer, so the difference may be its own work. */
+  unanswered?: boolean;
 }
 
 /** Equal lines are counted, since two meetings at one time read alike. */

@@ -46,7 +46,9 @@ import type { HandEdit } from '@core/types/preview';
                   (change)="toggle(edit.id)"
                 />
                 <span
-                  >Use the file’s<span class="sr-only">: {{ edit.name }}, {{ edit.field }}</span></span
+                  >Use the file’s version<span class="sr-only"
+                    >: {{ edit.name }}, {{ edit.field }}</span
+                  ></span
                 >
               </label>
             }

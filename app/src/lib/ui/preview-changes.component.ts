@@ -17,7 +17,11 @@ const LINES_SHOWN = 6;
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'notice cue stack tight', role: 'alert' },
   template: `
-    <strong>Not applied: something changed since your preview.</strong>
+    <strong>{{
+      changes().unanswered
+        ? 'No answer came, so some of this may be done already.'
+        : 'Not applied: something changed since your preview.'
+    }}</strong>
     @for (part of parts(); track part.heading) {
       <div>
         <span class="label">{{ part.heading }}</span>

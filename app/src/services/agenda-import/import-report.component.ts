@@ -53,7 +53,7 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
       <div role="status" data-landing>
         <h2 class="title">{{ done() ? 'Imported' : 'Preview' }}</h2>
         <p class="muted">
-          {{ done() ? 'The agenda is up to date with this file.' : 'Nothing has changed yet.' }}
+          {{ done() ? outcome() : 'Nothing has changed yet.' }}
         </p>
       </div>
       <app-figures [figures]="figures()" />
@@ -104,6 +104,10 @@ export class ImportReportComponent {
 
   protected readonly flow = inject(ImportFlow);
   protected readonly done = computed(() => this.flow.stage() === 'done');
+  protected readonly outcome = computed(() => {
+    const kept = this.report().handEdits.filter(({ replaced }) => !replaced).length;
+    return `The agenda is up to date with this file${kept ? `, but for ${countOf(kept, 'hand edit')}` : ''}.`;
+  });
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly bookmarks = computed(() => bookmarkSentence(this.report(), this.done()));
 

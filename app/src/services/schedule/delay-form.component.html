@@ -38,6 +38,9 @@
 </fieldset>
 
 @if (delay.report(); as outcome) {
+  @if (delay.changes(); as changes) {
+    <app-preview-changes [changes]="changes" />
+  }
   @if (outcome.recent.length > 0) {
     <div class="notice danger" role="alert">
       <strong>Already delayed</strong>
@@ -45,9 +48,6 @@
         <p>At {{ earlier.at | forumTime }}: {{ earlier.summary }}</p>
       }
     </div>
-  }
-  @if (delay.changes(); as changes) {
-    <app-preview-changes [changes]="changes" />
   }
   <h3 class="strip">
     Preview <span>{{ countOf(outcome.moves.length, 'session') }}</span>
