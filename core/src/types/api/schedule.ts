@@ -3,6 +3,7 @@ import { AGENDA_LIMITS } from '../agenda-limits';
 import type { Endpoints } from '../endpoint';
 import { flag, id, instant, instantInput } from '../fields';
 import { asPreviewed, previewFields } from '../preview';
+import { resendable } from '../resendable';
 
 /**
  * - `extend`: the session ends later, and nothing else moves.
@@ -19,6 +20,7 @@ export const delayInput = z.object({
   mode: delayMode,
   minutes: z.int(MINUTES).min(1, MINUTES).max(AGENDA_LIMITS.lateMinutes, MINUTES),
   ...asPreviewed,
+  ...resendable,
   /** The session's `updatedAt` in the preview. `fingerprint` also covers the sessions that follow. */
   version: instantInput.optional(),
 });

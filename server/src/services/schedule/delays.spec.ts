@@ -82,6 +82,18 @@ describe('Running late', () => {
     ]);
   });
 
+  it('applies a resent delay once, and refuses it with other minutes', async () => {
+    const { roomId, late } = await roomWithDay();
+    const request = { sessionId: late.id, mode: 'shift', minutes: 15, clientId: 'a-delay-sent-twice' };
+    const [first, second] = await Promise.all([delay(request), delay(request)]);
+    expect(second.body).toMatchObject({ id: first.body.id, moves: first.body.moves, recent: [] });
+    expect((await delay({ ...request, minutes: 30 })).body).toEqual({
+      error: 'already_sent',
+      message: 'This delay was already made: “Late” starts 15 min later, with 1 session after it.',
+    });
+    expect((await times(roomId)).slice(1, 3)).toEqual(['08:15-09:00', '09:15-10:00']);
+  });
+
   it('moves the night after a session that ends at midnight, and not the next day', async () => {
     const { roomId } = await roomWithDay();
     const party = await addSession(forum, 'Party', { roomId, ...at('20:00', '22:00') });
