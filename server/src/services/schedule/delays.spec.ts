@@ -3,7 +3,6 @@ import { addSession, editSession, star } from '../../../../test/support/agenda';
 import { addTalk, agree, listMeetingPoints, MEETING_FORUM } from '../../../../test/support/meetings';
 import { ownForum, useForum } from '../../../../test/support/use-forum';
 
-let halls = 0;
 
 describe('Running late', () => {
   const forum = useForum({ push: true, now: '2027-05-04T08:10:00Z' });
