@@ -109,6 +109,10 @@ function registerWalkIn(
     if (!isOrganiser(actor) && (await selectSuspended(tx, [person.email])).size > 0) {
       throw forbidden('This address is suspended. Ask an organiser.');
     }
+    await insertRegistrant(tx, { ...person, role, deskId: await claim(tx), importedAt: ctx.clock.now() });
+    await forgetFormerAddresses(tx, [person.email]);
+    const typed = (['name', 'organisation'] as const).filter((field) => person[field]);
+    await markSetByHand(tx, person.email, role === 'participant' ? typed : [...typed, 'role']);
     await recordAction(ctx, tx, actor, 'person.added', `Added ${person.email} as ${role}.`);
     return describePerson(tx, actor, person.email);
   });
