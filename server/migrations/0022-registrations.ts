@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { sql, type Kysely } from 'kysely';
 import type { Dialect, Migration } from '../src/types/database';
-import { ownedBy, primary, required } from './columns';
+import { defaulting, ownedBy, primary, required } from './columns';
 
 const addIndex = (db: Kysely<unknown>, table: string, column: string): Promise<void> =>
   db.schema.createIndex(`${table}_by_${column}`).on(table).column(column).execute();
@@ -81,6 +81,41 @@ async function addDeletedAccounts(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('meetings').addColumn('formerPersonId', 'text').execute();
 }
 
+async function addLinkColumns(db: Kysely<unknown>): Promise<void> {
+  const links = db.schema.alterTable('signInLinks');
+  await links.addColumn('mailed', 'integer', defaulting(1)).execute();
+  await links.addColumn('newest', 'integer', defaulting(0)).execute();
+  await links.addColumn('spent', 'integer', defaulting(0)).execute();
+  await links
+    .addColumn('issuerTokenHash', 'text', (column) => column.references('tokens.hash').onDelete('cascade'))
+    .execute();
+  await addIndex(db, 'signInLinks', 'issuerTokenHash');
+}
+
+/** The outbox alone knew which invitations had not been delivered. */
+async function addInvitationStates(db: Kysely<unknown>): Promise<void> {
+  for (const column of ['invitation', 'invitationFailure']) {
+    await db.schema.alterTable('participants').addColumn(column, 'text').execute();
+  }
+  await sql`update participants set invitation = 'sent' where "invitedAt" is not null`.execute(db);
+  const jobs = await sql<{
+    payload: string;
+    failedAt: number | null;
+    lastError: string | null;
+    firstDueAt: number;
+  }>`
+    select payload, "failedAt", "lastError", "firstDueAt" from jobs where kind = 'invitation' order by "firstDueAt"`.execute(
+    db,
+  );
+  for (const { payload, failedAt, lastError, firstDueAt } of jobs.rows) {
+    const { email } = JSON.parse(payload) as { email: string };
+    // A reminder, which comes at least a day later, has taken the place of an earlier invitation.
+    await sql`update participants
+      set invitation = ${failedAt === null ? 'sending' : 'failed'}, "invitationFailure" = ${lastError}
+      where email = ${email} and "invitedAt" <= ${firstDueAt}`.execute(db);
+  }
+}
+
 export const registrations: Migration = {
   name: '0022-registrations',
   async up(db, dialect) {
@@ -88,5 +123,7 @@ export const registrations: Migration = {
     await moveCountersToRegistrations(db);
     await moveBlocksToRegistrations(db);
     await addDeletedAccounts(db);
+    await addLinkColumns(db);
+    await addInvitationStates(db);
   },
 };

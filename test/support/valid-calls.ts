@@ -61,6 +61,7 @@ const meetingWithOwner: Make = async (scene) =>
 
 const anyone: Calls = {
   ...plain('GET /config', 'GET /health', 'GET /ready', 'GET /openapi.json'),
+  'POST /auth/link/status': async (scene) => ({ body: { email: (await scene.person()).email } }),
   'POST /auth/link': async (scene) => ({ body: { email: (await scene.person()).email } }),
 };
 
@@ -84,6 +85,8 @@ const holderOfLink: Calls = {
 };
 
 const signedIn: Calls = {
+  ...plain('POST /auth/codes'),
+  'GET /auth/codes/:id': on(({ owner }) => owner.call('POST /auth/codes')),
   ...plain('GET /me', 'DELETE /me', 'DELETE /me/photo', 'GET /me/export', 'POST /auth/sign-out'),
   ...plain('GET /forum', 'GET /sessions', 'GET /rooms', 'GET /speakers', 'GET /floors', 'GET /essentials'),
   ...plain('GET /bookmarks', 'GET /lost-bookmarks', 'DELETE /lost-bookmarks', 'GET /announcements'),

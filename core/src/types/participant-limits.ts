@@ -11,6 +11,7 @@ export const DESK_LIMITS = {
   logPage: 50,
   /** Nobody is invited again sooner than this. */
   invitationGap: 20 * HOUR,
+  undeliveredShown: 500,
   reviewerPasses: 10,
   reviewerDays: 60,
   reviewerDefaultDays: 14,

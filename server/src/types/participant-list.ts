@@ -44,7 +44,7 @@ export type ListField = Exclude<keyof ListEntry, 'email'>;
 export type StoredEntry = ListEntry & { byHand: ListField[] };
 
 /** Someone on the list, with their account if they have one. */
-export interface Registrant extends Pick<DeskColumns, 'deskId' | 'deskSignInBy'> {
+export interface Registrant extends Pick<DeskColumns, 'deskId' | 'deskSignInBy' | 'invitation'> {
   email: string;
   role: Role;
   name: string | null;

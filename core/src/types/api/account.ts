@@ -3,6 +3,7 @@ import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, imageUrl, instant, requiredText, role, secret } from '../fields';
 import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { signInApi } from './sign-in';
 
 /** The caller's own profile. Nobody else sees its `email` or `pushAlias`. */
 export const me = z.object({
@@ -45,10 +46,7 @@ export const signInCode = z
   .string()
   .max(40)
   .overwrite((value) => value.replace(/[\s-]/g, ''))
-  .regex(
-    new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`),
-    `Enter the ${SIGN_IN.codeDigits} digits from the e-mail.`,
-  );
+  .regex(new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`), `Enter the ${SIGN_IN.codeDigits} digits of the code.`);
 
 export const signInProof = z.union(
   [z.object({ token: secret }), z.object({ email, code: signInCode })],
@@ -73,6 +71,7 @@ export const accountApi = {
     body: signInProof,
     response: signedIn,
   },
+  ...signInApi,
   'POST /auth/sign-out': {
     summary: 'Revoke this token, or all of mine',
     access: 'user',

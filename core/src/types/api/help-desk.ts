@@ -5,6 +5,7 @@ import { clearableText, email, id, instant, role, ROLES, text } from '../fields'
 import { TEXT_LIMITS } from '../limits';
 import { DESK_LIMITS } from '../participant-limits';
 import { resendable } from '../resendable';
+import { shownSignIn } from './sign-in';
 
 export const deskPerson = z.object({
   id: z.string(),
@@ -17,7 +18,10 @@ export const deskPerson = z.object({
   signedIn: z.boolean(),
   suspended: z.boolean(),
   storeReviewer: z.boolean(),
+  /** `null` unless an invitation was sent or is on its way. */
   invitedAt: instant.nullable(),
+  /** What became of their last invitation. */
+  invitation: z.enum(['sending', 'sent', 'failed']).nullable(),
 });
 export type DeskPerson = z.infer<typeof deskPerson>;
 
@@ -36,9 +40,6 @@ export const deskPatch = z.object({ email, role, doorVolunteer: z.boolean() }).p
 export type DeskPatch = z.infer<typeof deskPatch>;
 
 export const suspension = z.object({ reason: clearableText(DESK_LIMITS.reason).optional() });
-
-export const deskSignIn = z.object({ link: z.string(), code: z.string(), expiresAt: instant });
-export type DeskSignIn = z.infer<typeof deskSignIn>;
 
 /** `:id` is a desk person's id, or the user id of their account. */
 export const helpDeskApi = {
@@ -69,7 +70,7 @@ export const helpDeskApi = {
   'POST /desk/people/:id/sign-in': {
     summary: 'A one-time link and code to show to this person, who is told by mail',
     access: 'desk',
-    response: deskSignIn,
+    response: shownSignIn,
   },
   'PUT /desk/people/:id/suspension': {
     summary: 'Sign a person out and keep them out',

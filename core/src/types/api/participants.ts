@@ -18,7 +18,14 @@ export const invitationStatus = z.object({
   remindable: z.number(),
   /** Invitations that the mail server has not taken yet. */
   sending: z.number(),
+  /** Why the mail server has not taken some of those, where it has said. */
+  delayReason: z.string().nullable(),
+  /** Not signed in, and their last invitation could not be delivered. */
   failed: z.number(),
+  /** The first of those. `id` is what `/desk/people/:id` takes. */
+  undelivered: z.array(
+    z.object({ id: z.string(), email: z.string(), name: z.string().nullable(), reason: z.string() }),
+  ),
   lastInvitedAt: instant.nullable(),
 });
 export type InvitationStatus = z.infer<typeof invitationStatus>;

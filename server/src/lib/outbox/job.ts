@@ -43,3 +43,6 @@ export class RetryLater extends Error {
 
 /** Thrown by a runner when another try cannot help. */
 export class PermanentFailure extends Error {}
+
+/** An error's message, as it is stored. */
+export const failureReason = ({ message }: Error): string => message.replaceAll('\0', '').slice(0, 300);

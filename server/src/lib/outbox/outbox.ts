@@ -6,7 +6,7 @@ import type { Clock } from '../clock';
 import type { Store } from '../db/store';
 import { newId } from '../ids';
 import { pullBackJobs } from './clock-repair';
-import { PermanentFailure, RetryLater, type JobKind, type JobRunner, type Lane } from './job';
+import { failureReason, PermanentFailure, RetryLater, type JobKind, type JobRunner, type Lane } from './job';
 import { LaneDrainer, LEASE, type JobRow } from './lane-drainer';
 
 const CHECK_EVERY = SECOND / 2;
@@ -131,7 +131,7 @@ export class Outbox {
     const final = !kind || error instanceof PermanentFailure || now - job.firstDueAt > kind.giveUpAfter;
     const backOff = Math.min(SECOND * 2 ** (job.attempts - 1), kind?.longestPause ?? 0);
     const dueAt = now + Math.ceil(error instanceof RetryLater ? error.pause : backOff);
-    const lastError = error.message.replaceAll('\0', '').slice(0, 300);
+    const lastError = failureReason(error);
     this.log.warn({ kind: job.kind, attempt: job.attempts, final, reason: lastError }, 'a job failed');
     await this.store.write((tx) =>
       tx

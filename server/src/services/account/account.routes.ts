@@ -1,11 +1,13 @@
-import { MINUTE } from '@core/types/limits';
+import { DAY, MINUTE } from '@core/types/limits';
 import { repeat, type Feature } from '../../lib/context';
 import { dropSpentCounters } from '../../lib/db/rate-counters';
 import { embedImage } from '../images/embedded-image.service';
+import { deleteLinksExpiredBy } from './links.queries';
 import { changeProfile, getMe, replacePhoto } from './profile.service';
 import { signOut } from './sessions.service';
-import { requestSignInMail, sendSignInMail, signInMailJob, verifySignIn } from './sign-in.service';
-import { deleteExpiredLinks } from './tokens.queries';
+import { getShownSignInState, issueDeviceCode } from './sign-in-links.service';
+import { getSignInMailState, requestSignInMail, sendSignInMail, signInMailJob } from './sign-in-mail.service';
+import { verifySignIn } from './sign-in.service';
 
 export const account: Feature = {
   routes: {
@@ -13,6 +15,9 @@ export const account: Feature = {
       await requestSignInMail(ctx, body.email, ip);
       return { mailGoesToTerminal: !ctx.settings.smtpUrl };
     },
+    'POST /auth/link/status': async (ctx, { body }) => ({ state: await getSignInMailState(ctx, body.email) }),
+    'POST /auth/codes': (ctx, { actor }) => issueDeviceCode(ctx, actor),
+    'GET /auth/codes/:id': async (ctx, { params }) => ({ state: await getShownSignInState(ctx, params.id) }),
     'POST /auth/verify': (ctx, { body }) => verifySignIn(ctx, body),
     'POST /auth/sign-out': (ctx, { actor, body }) => signOut(ctx, actor, body.everywhere ?? false),
     'GET /me': (ctx, { actor }) => getMe(ctx.db, actor.id),
@@ -24,7 +29,8 @@ export const account: Feature = {
     ctx.outbox.handle(signInMailJob, (email) => sendSignInMail(ctx, email));
     repeat(ctx, 10 * MINUTE, () =>
       ctx.write(async (tx) => {
-        await deleteExpiredLinks(tx, ctx.clock.now());
+        // The newest mailed link may stay good for as long as the daily limit lasts.
+        await deleteLinksExpiredBy(tx, ctx.clock.now() - DAY);
         await dropSpentCounters(tx, ctx.clock.now());
       }),
     );

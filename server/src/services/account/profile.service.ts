@@ -10,7 +10,7 @@ import { toBit } from '../../utils/bits';
 import { deleteImage, encodePortrait, storeImage } from '../images/images.service';
 import { spend } from './counters.service';
 import { announcePeople } from './people-changes.service';
-import { deleteLinks } from './tokens.queries';
+import { deleteLinks } from './links.queries';
 import { deleteUser, selectMe, updateUser } from './users.queries';
 
 export async function getMe(db: Db, userId: string): Promise<Me> {

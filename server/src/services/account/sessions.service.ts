@@ -5,7 +5,8 @@ import { hashSecret, newSecret } from '../../lib/ids';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { announcePeople, usersChanged } from './people-changes.service';
-import { deleteLinks, deleteTokens, insertToken } from './tokens.queries';
+import { deleteLinks } from './links.queries';
+import { deleteTokens, insertToken } from './tokens.queries';
 import { ensureUser, selectMe, selectRegistration, selectUserIds, updateUser } from './users.queries';
 
 /** Signs a registered address in, and makes its account the first time. The caller has checked the proof. */
@@ -14,11 +15,12 @@ export async function startSession(
   tx: Tx,
   email: string,
   expiresAt: number | null = null,
+  issuedAt: number = ctx.clock.now(),
 ): Promise<SignedIn> {
   const now = ctx.clock.now();
   const { id, created } = await ensureUser(tx, requireRegistered(await selectRegistration(tx, email)), now);
   const accessToken = newSecret();
-  await insertToken(tx, { hash: hashSecret(accessToken), userId: id, issuedAt: now, expiresAt });
+  await insertToken(tx, { hash: hashSecret(accessToken), userId: id, issuedAt, expiresAt });
   if (created) await announcePeople(ctx, tx, { emails: [email], userIds: [id] });
   return { accessToken, user: (await selectMe(tx, id)) as Me, firstSignIn: created };
 }

@@ -7,6 +7,7 @@ import { chunks } from '../../utils/chunks';
 import { imageUrl } from '../images/images.service';
 
 export interface Registration {
+  registrationId: string;
   email: string;
   name: string | null;
   title: string | null;
@@ -18,7 +19,14 @@ export function selectRegistration(db: Db, email: string): Promise<Registration 
   return db
     .selectFrom('participants')
     .leftJoin('suspensions', 'suspensions.email', 'participants.email')
-    .select(['participants.email', 'name', 'title', 'organisation', 'suspensions.createdAt as suspendedAt'])
+    .select([
+      'participants.email',
+      'registrationId',
+      'name',
+      'title',
+      'organisation',
+      'suspensions.createdAt as suspendedAt',
+    ])
     .where('participants.email', '=', email)
     .executeTakeFirst();
 }

@@ -7,7 +7,7 @@ import { keepHeapSmall } from '../../lib/heap';
 import { version } from '../../lib/package-files';
 import type { Settings } from '../../types/settings';
 import { parseInput } from '../../utils/parse-input';
-import { issueSignInLink } from '../account/sign-in.service';
+import { issueSignInLink } from '../account/sign-in-links.service';
 import { findForum } from '../forum/forum.service';
 import { createForum, issueSetupLink } from '../forum/setup.service';
 import { hasDatabase, noForumIn } from '../operations/stored-data.service';

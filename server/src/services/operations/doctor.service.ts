@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Refusal } from '@core/types/errors';
 import { SECOND } from '@core/types/limits';
 import type { Product } from '../../lib/context';
-import { Mailer } from '../../lib/mailer';
+import { Mailer, RefusedSender } from '../../lib/mailer';
 import { version, webAppFolder } from '../../lib/package-files';
 import type { Finding } from '../../types/finding';
 import { fail, ok, warn } from '../../utils/findings';
@@ -13,7 +13,7 @@ import { judgeOpenFiles } from '../../utils/open-files';
 import { readSettings } from '../../utils/read-settings';
 import { checkPush } from '../push/push-check.service';
 import { checkData } from './doctor-data.service';
-import { countParticipants } from './operations.queries';
+import { countParticipants, selectAddressOutside } from './operations.queries';
 import { hasDatabase, withStore } from './stored-data.service';
 
 const PATIENCE = 5 * SECOND;
@@ -45,14 +45,24 @@ async function checkAddress({ publicUrl, trustProxy }: Settings): Promise<Findin
 async function checkMail(settings: Settings): Promise<Finding[]> {
   if (!settings.smtpUrl) return [warn('SMTP_URL is not set, so mail is printed to the terminal.')];
   const { host } = new URL(settings.smtpUrl);
-  const mailer = new Mailer(settings, () => undefined);
+  const sender = /[^<\s]+@[^>\s]+/.exec(settings.mailFrom)?.[0] ?? settings.mailFrom;
+  // Only a recipient at another domain shows whether the server relays.
+  const outsider = hasDatabase(settings)
+    ? await withStore(settings, ({ db }) => selectAddressOutside(db, sender.replace(/.*@/, ''))).catch(
+        () => undefined,
+      )
+    : undefined;
   try {
-    await mailer.verify();
-    return [ok(`${host} accepts the connection. Mail comes from ${settings.mailFrom}.`)];
+    await new Mailer(settings, () => undefined).verify(outsider ?? sender);
+    return [ok(`${host} accepts mail from ${settings.mailFrom}.`)];
   } catch (error) {
-    return [fail(`${host} cannot be used (${causeOf(error)}). Check the address and login in SMTP_URL.`)];
-  } finally {
-    await mailer.close();
+    return [
+      fail(
+        error instanceof RefusedSender
+          ? `${host} refuses mail from ${settings.mailFrom} (${error.message}). Check MAIL_FROM and the login in SMTP_URL.`
+          : `${host} cannot be used (${causeOf(error)}). Check the address and login in SMTP_URL.`,
+      ),
+    ];
   }
 }
 

@@ -72,3 +72,17 @@ test('the open-file limit is held against the participant list', () => {
     text: expect.stringContaining('to 20500'),
   });
 });
+
+test('doctor fails where the mail server refuses the sender or will not relay, and delivers nothing', async () => {
+  const forum = await ownForum({ env: { MAIL_FROM: 'Forum <forum@sender.example>' } });
+  const mailLine = async () =>
+    /.* mail {8}.*/.exec((await examine({ ...forum.env, PUBLIC_URL: forum.url })).text)![0];
+  expect(await mailLine()).toMatch(/^ok/);
+  forum.mail.refuse = () => 550;
+  expect(await mailLine()).toMatch(/^ok/);
+  forum.mail.policy = 'sender';
+  expect(await mailLine()).toMatch(/^fail .*553 5\.7\.1.*Sender address rejected.*MAIL_FROM/);
+  forum.mail.policy = 'relay';
+  expect(await mailLine()).toMatch(/^fail .*554 5\.7\.1.*Relay access denied/);
+  expect(forum.mail.received).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { NODE_NAME } from '../../lib/bus';
 import type { Db } from '../../types/database';
+import { REVIEWER_DOMAIN } from '../../utils/desk-text';
 
 export interface LaneBacklog {
   lane: string;
@@ -32,6 +33,18 @@ export async function selectLatestFailure(db: Db, lane: string): Promise<string 
 export async function countParticipants(db: Db): Promise<number> {
   const query = db.selectFrom('participants').select(sql<number>`count(*)`.as('count'));
   return (await query.executeTakeFirstOrThrow()).count;
+}
+
+/** A participant's address at another domain than this one. */
+export async function selectAddressOutside(db: Db, domain: string): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('participants')
+    .select('email')
+    .where('email', 'not like', `%@${domain.toLowerCase()}`)
+    .where('email', 'not like', `%${REVIEWER_DOMAIN}`)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.email;
 }
 
 export async function selectForumName(db: Db): Promise<string | undefined> {

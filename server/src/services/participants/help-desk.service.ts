@@ -1,4 +1,5 @@
-import type { DeskFilter, DeskPerson, DeskSignIn, WalkIn } from '@core/types/api/help-desk';
+import type { DeskFilter, DeskPerson, WalkIn } from '@core/types/api/help-desk';
+import type { ShownSignIn } from '@core/types/api/sign-in';
 import { conflict, forbidden, notFound } from '@core/types/errors';
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { searchWords } from '@core/utils/fold-text';
@@ -12,7 +13,7 @@ import type { Db, Tx } from '../../types/database';
 import type { Registrant } from '../../types/participant-list';
 import { isReviewer, maskEmail } from '../../utils/desk-text';
 import { spend } from '../account/counters.service';
-import { issueSignInLink } from '../account/sign-in.service';
+import { issueSignInLink } from '../account/sign-in-links.service';
 import { recordAction } from '../audit/audit.service';
 import { forgetFormerAddresses, markSetByHand } from './corrections.queries';
 import { changeList, changePerson, indexList, tellOwner } from './list-changes.service';
@@ -33,7 +34,8 @@ function shownTo(actor: Actor, person: Registrant): DeskPerson {
     email: isOrganiser(actor) ? email : maskEmail(email),
     signedIn: userId !== null,
     storeReviewer: isReviewer(email),
-    invitedAt: invitedAt === null ? null : toIso(invitedAt),
+    invitedAt: invitedAt === null || person.invitation === 'failed' ? null : toIso(invitedAt),
+    invitation: invitedAt === null ? null : person.invitation,
   };
 }
 
@@ -118,18 +120,18 @@ function registerWalkIn(
   });
 }
 
-export function signInAtDesk(ctx: Context, actor: Actor, id: string): Promise<DeskSignIn> {
+export function signInAtDesk(ctx: Context, actor: Actor, id: string): Promise<ShownSignIn> {
   return changePerson(ctx, id, async (tx, person) => {
     requireMaySignIn(actor, person, await holdsDuty(ctx, tx, person));
     await countVolunteerAction(ctx, tx, actor);
-    const { link, code, expiresAt } = await issueSignInLink(ctx, tx, person.email);
+    const shown = await issueSignInLink(ctx, tx, person.email);
     const deskSignInBy = isOrganiser(actor) ? (person.deskSignInBy ?? 'organiser') : 'volunteer';
     await updateRegistrant(tx, person.email, { deskSignInBy });
     await recordAction(ctx, tx, actor, 'person.signed-in', `Showed a one-time sign-in for ${person.email}.`);
     const news =
       'The help desk showed a one-time sign-in for your account. If you were not there, sign in and choose "Sign out everywhere".';
     await tellOwner(ctx, tx, person.email, 'signed in at the help desk', news);
-    return { link, code, expiresAt: toIso(expiresAt) };
+    return shown;
   });
 }
 

@@ -9,7 +9,7 @@ export async function selectInvitationStatus(
   db: Db,
   remindBefore: number,
   jobKind: string,
-): Promise<InvitationStatus> {
+): Promise<Omit<InvitationStatus, 'undelivered'>> {
   const { lastInvitedAt, ...people } = await db
     .selectFrom('participants')
     .leftJoin('users', 'users.email', 'participants.email')
@@ -23,6 +23,7 @@ export async function selectInvitationStatus(
         fn.count<number>('users.id').as('signedIn'),
         absent.filterWhere('invitedAt', 'is', null).as('uninvited'),
         absent.filterWhere('invitedAt', '<=', remindBefore).as('remindable'),
+        absent.filterWhere('invitedAt', 'is not', null).filterWhere('invitation', '=', 'failed').as('failed'),
         fn.max('invitedAt').as('lastInvitedAt'),
       ];
     })
@@ -30,13 +31,28 @@ export async function selectInvitationStatus(
   const mail = await db
     .selectFrom('jobs')
     .where('kind', '=', jobKind)
+    .where('failedAt', 'is', null)
     .select(({ fn }) => [
-      fn.countAll<number>().filterWhere('failedAt', 'is', null).as('sending'),
-      fn.count<number>('failedAt').as('failed'),
+      fn.countAll<number>().as('sending'),
+      fn.max<string | null>('lastError').as('delayReason'),
     ])
     .executeTakeFirstOrThrow();
   return { ...people, ...mail, lastInvitedAt: lastInvitedAt === null ? null : toIso(lastInvitedAt) };
 }
+
+export const selectUndelivered = (db: Db, limit: number): Promise<InvitationStatus['undelivered']> =>
+  db
+    .selectFrom('participants')
+    .select(['deskId as id', 'email', 'name', 'invitationFailure as reason'])
+    .where('invitation', '=', 'failed')
+    .where('invitedAt', 'is not', null)
+    .where('deskId', 'is not', null)
+    .where('email', 'not in', db.selectFrom('users').select('email'))
+    .where('email', 'not in', db.selectFrom('suspensions').select('email'))
+    .orderBy('email')
+    .limit(limit)
+    .$narrowType<{ id: string; reason: string }>()
+    .execute();
 
 /** Marks the next page of people without an account as invited, and gives their addresses in order. */
 export async function claimInvitees(
@@ -60,7 +76,11 @@ export async function claimInvitees(
     .execute();
   const emails = rows.map(({ email }) => email);
   if (emails.length > 0)
-    await tx.updateTable('participants').set({ invitedAt: now }).where('email', 'in', emails).execute();
+    await tx
+      .updateTable('participants')
+      .set({ invitedAt: now, invitation: 'sending' })
+      .where('email', 'in', emails)
+      .execute();
   return emails;
 }
 

@@ -4,7 +4,7 @@ import { DESK_LIMITS } from '@core/types/participant-limits';
 import { countOf } from '@core/utils/count-of';
 import { invitationText } from '@core/utils/invitation-text';
 import type { Context } from '../../lib/context';
-import { jobKind } from '../../lib/outbox/job';
+import { failureReason, jobKind, PermanentFailure } from '../../lib/outbox/job';
 import { sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import { recordAction } from '../audit/audit.service';
@@ -15,9 +15,10 @@ import {
   insertNote,
   selectInvitationStatus,
   selectNote,
+  selectUndelivered,
 } from './invitations.queries';
-import { changeList } from './list-changes.service';
-import { selectRegistrants } from './registrants.queries';
+import { changeList, indexList } from './list-changes.service';
+import { selectRegistrants, updateRegistrant } from './registrants.queries';
 
 interface Invitation {
   email: string;
@@ -31,8 +32,14 @@ export const invitationJob = jobKind<Invitation>('invitation', {
   giveUpAfter: 3 * DAY,
 });
 
-export const getInvitationStatus = (ctx: Context): Promise<InvitationStatus> =>
-  selectInvitationStatus(ctx.store.scans, ctx.clock.now() - DESK_LIMITS.invitationGap, invitationJob.name);
+export async function getInvitationStatus(ctx: Context): Promise<InvitationStatus> {
+  const remindBefore = ctx.clock.now() - DESK_LIMITS.invitationGap;
+  const status = await selectInvitationStatus(ctx.store.scans, remindBefore, invitationJob.name);
+  if (status.failed === 0) return { ...status, undelivered: [] };
+  // This gives each of them a desk id.
+  await indexList(ctx);
+  return { ...status, undelivered: await selectUndelivered(ctx.store.scans, DESK_LIMITS.undeliveredShown) };
+}
 
 export function invitePeople(
   ctx: Context,
@@ -104,8 +111,16 @@ export async function sendInvitation(ctx: Context, { email, noteId }: Invitation
   const [person] = await selectRegistrants(ctx.db, [email]);
   if (!person || person.userId || person.suspended) return;
   const note = noteId && (await selectNote(ctx.db, noteId));
-  await ctx.mailer.send({
-    to: email,
-    ...invitationText(await getForum(ctx), ctx.settings.publicUrl, email, note),
-  });
+  const text = invitationText(await getForum(ctx), ctx.settings.publicUrl, email, note);
+  try {
+    await ctx.mailer.send({ to: email, ...text });
+  } catch (error) {
+    const overdue = ctx.clock.now() - (person.invitedAt ?? 0) >= invitationJob.giveUpAfter;
+    if (error instanceof PermanentFailure || overdue) {
+      const invitationFailure = failureReason(error as Error);
+      await ctx.write((tx) => updateRegistrant(tx, email, { invitation: 'failed', invitationFailure }));
+    }
+    throw error;
+  }
+  await ctx.write((tx) => updateRegistrant(tx, email, { invitation: 'sent', invitationFailure: null }));
 }

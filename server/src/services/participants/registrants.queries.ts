@@ -29,6 +29,7 @@ export async function selectRegistrants(db: Db, emails: string[]): Promise<Regis
         'role',
         'doorVolunteer',
         'invitedAt',
+        'invitation',
         'deskId',
         'deskSignInBy',
         'name',

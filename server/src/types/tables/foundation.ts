@@ -62,7 +62,19 @@ export interface FoundationTables {
     deletedAt: number;
   };
   tokens: { hash: string; userId: string; issuedAt: number; expiresAt: number | null };
-  signInLinks: { hash: string; email: string; codeHash: string; triesLeft: number; expiresAt: number };
+  signInLinks: {
+    hash: string;
+    email: string;
+    codeHash: string;
+    triesLeft: number;
+    expiresAt: number;
+    mailed: Bit;
+    /** It was delivered, and no mail has been asked for since. */
+    newest: Generated<Bit>;
+    spent: Generated<Bit>;
+    /** Set where a signed-in device showed it. */
+    issuerTokenHash: string | null;
+  };
   rateCounters: { key: string; count: number; resetAt: number };
   jobs: {
     id: string;

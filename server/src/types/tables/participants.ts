@@ -10,6 +10,9 @@ export interface DeskColumns {
   deskSignInBy: 'organiser' | 'volunteer' | null;
   /** A JSON array of the `ListField`s that the desk set, which an import keeps. */
   byHand: Generated<string>;
+  /** What became of the invitation of `invitedAt`, and the mail server's reason where it failed. */
+  invitation: 'sending' | 'sent' | 'failed' | null;
+  invitationFailure: string | null;
 }
 
 export interface ParticipantsTables {

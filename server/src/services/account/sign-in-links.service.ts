@@ -1,0 +1,68 @@
+import type { ShownSignIn, ShownSignInState } from '@core/types/api/sign-in';
+import { SIGN_IN } from '@core/types/limits';
+import { appLinks } from '@core/utils/app-links';
+import { toIso } from '@core/utils/forum-time';
+import { notSignedIn } from '../../guards/access';
+import { requireRegistered } from '../../guards/registered';
+import type { Context } from '../../lib/context';
+import { hashSecret, newCode, newSecret } from '../../lib/ids';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import { toBit } from '../../utils/bits';
+import { spend } from './counters.service';
+import { deleteLinksIssuedBy, insertLink, selectIssuer, selectLink } from './links.queries';
+import { selectRegistration, updateUser } from './users.queries';
+
+interface LinkOptions {
+  validFor?: number;
+  /** Anyone can have a code mailed, so a limit on wrong guesses can close those. It closes no others. */
+  mailed?: boolean;
+  /** The sign-in of the device that shows it. */
+  issuerTokenHash?: string;
+}
+
+export const hashCode = (linkHash: string, code: string): string => hashSecret(linkHash + code);
+
+/** A one-time link and code for a registered address. */
+export async function issueSignInLink(
+  ctx: Context,
+  tx: Tx,
+  email: string,
+  { validFor = SIGN_IN.validFor, mailed = false, issuerTokenHash }: LinkOptions = {},
+): Promise<ShownSignIn> {
+  requireRegistered(await selectRegistration(tx, email));
+  const [token, code] = [newSecret(), newCode()];
+  const hash = hashSecret(token);
+  const expiresAt = ctx.clock.now() + validFor;
+  await insertLink(tx, {
+    hash,
+    email,
+    codeHash: hashCode(hash, code),
+    triesLeft: SIGN_IN.triesPerCode,
+    expiresAt,
+    mailed: toBit(mailed),
+    issuerTokenHash,
+  });
+  const link = ctx.settings.publicUrl + appLinks.signIn(token);
+  return { id: hash, link, code, expiresAt: toIso(expiresAt) };
+}
+
+/** A sign-in for the caller's other device. It replaces the last that this device showed, and ends with its token. */
+export function issueDeviceCode(ctx: Context, actor: Actor): Promise<ShownSignIn> {
+  return ctx.write(async (tx) => {
+    // The lock keeps "Sign out everywhere" from missing this link.
+    await updateUser(tx, actor.id, {});
+    if (!(await selectIssuer(tx, actor.tokenHash))) throw notSignedIn();
+    await spend(ctx, tx, 'device-codes', actor);
+    await deleteLinksIssuedBy(tx, actor.tokenHash);
+    return issueSignInLink(ctx, tx, actor.email, { issuerTokenHash: actor.tokenHash });
+  });
+}
+
+/** Only whoever was shown a sign-in knows its id. */
+export async function getShownSignInState(ctx: Context, id: string): Promise<ShownSignInState> {
+  const link = await selectLink(ctx.db, id);
+  if (link?.spent) return 'used';
+  if (!link || link.expiresAt <= ctx.clock.now()) return 'ended';
+  return link.triesLeft > 0 ? 'waiting' : 'out_of_tries';
+}
