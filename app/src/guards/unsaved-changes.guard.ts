@@ -4,4 +4,4 @@ import { Dialogs } from '../lib/ui/dialogs';
 import type { HoldsUnsavedChanges } from '../types/unsaved';
 
 export const unsavedChanges: CanDeactivateFn<HoldsUnsavedChanges | null> = (page) =>
-  !page?.hasUnsavedChanges() || inject(Dialogs).confirmDiscard();
+  !page?.hasUnsavedChanges() || inject(Dialogs).mayLeave(page);

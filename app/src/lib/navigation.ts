@@ -46,4 +46,13 @@ export class Navigation {
     const popped = await this.nav.pop();
     if (!popped) await this.nav.navigateBack(fallback ? this.resolve(fallback) : `/${this.tab()}`);
   }
+
+  /** Goes back past every screen of something that was just deleted. */
+  async backPast(id: string, fallback?: string): Promise<void> {
+    let left: string;
+    do {
+      left = this.router.url;
+      await this.back(fallback);
+    } while (this.router.url !== left && this.router.url.includes(id));
+  }
 }

@@ -26,22 +26,12 @@ export const fieldsOf = (session: Session, zone: string): SessionFields => ({
   description: session.description,
 });
 
-/**
- * With `loaded`, only what was edited: another organiser's change to another field survives, and so does
- * a time in the hour that a clock change repeats.
- */
-export function requestOf(
+export const requestOf = (
   fields: SessionFields,
   zone: string,
-  loaded?: SessionFields,
-): Record<string, unknown> {
-  const request = {
-    ...fields,
-    roomId: fields.roomId || null,
-    start: isoFromField(fields.start, zone),
-    end: isoFromField(fields.end, zone),
-  };
-  const edited = (name: keyof SessionFields): boolean =>
-    !loaded || String(fields[name]) !== String(loaded[name]);
-  return Object.fromEntries(Object.entries(request).filter(([name]) => edited(name as keyof SessionFields)));
-}
+): Omit<SessionFields, 'roomId'> & { roomId: string | null } => ({
+  ...fields,
+  roomId: fields.roomId || null,
+  start: isoFromField(fields.start, zone),
+  end: isoFromField(fields.end, zone),
+});

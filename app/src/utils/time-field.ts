@@ -1,4 +1,4 @@
-import { toIso, wallTime } from '@core/utils/forum-time';
+import { momentLabel, toIso, wallTime } from '@core/utils/forum-time';
 import { zonedInstant } from '@core/utils/zoned-instant';
 
 /** The value of a `datetime-local` input, which shows the forum's zone whatever the device's is. */
@@ -17,4 +17,10 @@ export function fromField(value: string, zone: string): number {
 export function isoFromField(value: string, zone: string): string {
   const at = fromField(value, zone);
   return Number.isNaN(at) ? '' : toIso(at);
+}
+
+/** The field's time in words. */
+export function fieldLabel(value: string, zone: string): string {
+  const at = fromField(value, zone);
+  return Number.isNaN(at) ? '' : momentLabel(at, zone);
 }

@@ -13,6 +13,7 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NgControl } from '@angular/forms';
+import { countCharacters } from '@core/types/characters';
 import { fieldErrorsOf } from './schema-validator';
 
 let fields = 0;
@@ -51,7 +52,7 @@ export class FieldComponent implements AfterContentInit {
   protected readonly id = `field-${++fields}`;
   protected readonly length = computed(() => {
     this.changes();
-    return String(this.control()?.value ?? this.element()?.value ?? '').length;
+    return countCharacters(String(this.control()?.value ?? this.element()?.value ?? ''));
   });
   protected readonly message = computed(() => {
     this.changes();

@@ -3,6 +3,7 @@ import type { AbstractControl } from '@angular/forms';
 import * as z from 'zod';
 import { ApiError, messageOf } from '../api-error';
 import { randomId } from '../random-id';
+import type { EditState } from './editing';
 import { fieldErrorsOf, schemaValidator } from './schema-validator';
 
 // Zod would otherwise try `new Function`, which the content security policy reports.
@@ -15,12 +16,16 @@ interface SubmissionOptions<Schema extends z.ZodType> {
   body?: () => unknown;
   /** `clientId` stays the same until a send succeeds, so that a create that is tried again makes one thing. */
   send: (body: z.input<Schema>, clientId: string) => Promise<unknown>;
+  /** The id of the form's draft, which outlives a reload. */
+  clientId?: () => string | undefined;
 }
 
 export interface Submission {
   busy: Signal<boolean>;
   /** A failure that no field shows. */
   error: Signal<string | undefined>;
+  /** Only for a form that edits or creates. */
+  state?: EditState;
   run(): Promise<void>;
 }
 
@@ -37,8 +42,10 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
   const pointAtProblem = (message: string | undefined): void => {
     const point = (): void => {
       const field = host.querySelector<HTMLElement>('[aria-invalid=true]');
-      if (field) field.focus();
-      else error.set(message);
+      if (!field) return error.set(message);
+      field.focus();
+      // The focus brings only the input into view, and its error stands beneath it.
+      field.closest('app-field')?.querySelector('.field-notes')?.scrollIntoView({ block: 'nearest' });
     };
     afterNextRender({ read: point }, { injector });
   };
@@ -55,7 +62,7 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
     // Pristine before sending, so that `send` may leave the page without a question.
     form.markAsPristine();
     try {
-      await send(body() as z.input<Schema>, clientId);
+      await send(body() as z.input<Schema>, options.clientId?.() ?? clientId);
       clientId = randomId();
       form.removeValidators(validator);
       form.updateValueAndValidity();

@@ -299,6 +299,21 @@ select.chip {
   border-top: 1px solid var(--rule);
   background: var(--ground);
 }
+/* Covers the strip above the home bar, where rows would scroll by beneath the button. */
+.sheet-body .docked {
+  box-shadow: 0 var(--ion-safe-area-bottom, 0) var(--ground);
+}
+/* Two versions of a field need more room than a bar has. */
+.docked.undocked {
+  position: static;
+}
+/* A field that is scrolled to stops clear of the bar, with its error. */
+form:has(.docked) :is(input, select, textarea) {
+  scroll-margin-bottom: 2.5rem;
+}
+:is(.page-body, .sheet-body):has(.docked) {
+  scroll-padding-bottom: calc(3rem + 2 * var(--s4));
+}
 .pad .docked {
   margin: 0 calc(-1 * var(--s4)) calc(-1 * var(--s4));
   padding-inline: var(--s4);

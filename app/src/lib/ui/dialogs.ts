@@ -1,5 +1,6 @@
 import { inject, Injectable, Injector } from '@angular/core';
 import { SECOND } from '@core/types/limits';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { messageOf } from '../api-error';
 import { Announcer } from './announcer';
 import { TapShield } from './tap-shield';
@@ -63,14 +64,18 @@ export class Dialogs {
     return this.ask(question).finally(() => this.asking.delete(question.heading));
   }
 
-  confirmDiscard(): Promise<boolean> {
-    return this.confirm({
+  /** Resolves to true when nothing is unsaved, or the user has agreed to throw it away. */
+  async mayLeave(holder: Partial<HoldsUnsavedChanges> | null): Promise<boolean> {
+    if (!holder?.hasUnsavedChanges?.()) return true;
+    const discard = await this.confirm({
       heading: 'Discard your changes?',
       text: 'What you entered has not been saved.',
       confirm: 'Discard',
       cancel: 'Keep editing',
       danger: true,
     });
+    if (discard) holder.discardChanges?.();
+    return discard;
   }
 
   private async ask({ heading, text, confirm, cancel = 'Cancel', danger }: Question): Promise<boolean> {

@@ -17,12 +17,15 @@ interface ImageChooserOptions {
   remove?: () => Promise<unknown>;
   /** What to say when the system refuses access. */
   denied?: string;
+  /** What a screen reader says afterwards. */
+  announcement?: string;
 }
 
 const DENIED = "The app may not use your photos. You can allow it in the phone's settings.";
 
-/** The state of one image that is saved as soon as it is chosen. */
-export function imageChooser({ upload, remove, denied = DENIED }: ImageChooserOptions): ImageChooser {
+/** The state of one image that is handed on as soon as it is chosen. */
+export function imageChooser(options: ImageChooserOptions): ImageChooser {
+  const { upload, remove, denied = DENIED, announcement = 'Saved.' } = options;
   const announcer = inject(Announcer);
   const busy = signal(false);
   const error = signal<string | undefined>(undefined);
@@ -31,7 +34,7 @@ export function imageChooser({ upload, remove, denied = DENIED }: ImageChooserOp
     busy.set(true);
     error.set(undefined);
     await request().then(
-      () => announcer.say('Saved.'),
+      () => announcer.say(announcement),
       (failure: unknown) => error.set(messageOf(failure)),
     );
     busy.set(false);

@@ -61,7 +61,7 @@ export class SheetComponent implements OnInit {
   ngOnInit(): void {
     this.overlay.canDismiss = async (_result: unknown, role?: string): Promise<boolean> => {
       const content = this.outlet().componentInstance as Partial<HoldsUnsavedChanges> | null;
-      return role === 'done' || !content?.hasUnsavedChanges?.() || this.dialogs.confirmDiscard();
+      return role === 'done' || this.dialogs.mayLeave(content);
     };
   }
 }

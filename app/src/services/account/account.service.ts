@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Me, ProfilePatch, SignedIn } from '@core/types/api/account';
+import type { Edit } from '@core/types/edit-base';
 import { Api } from '../../lib/api';
 import { Credentials } from '../../lib/credentials';
 import { DeviceCache } from '../../lib/device-cache';
@@ -53,8 +54,10 @@ export class Account {
     else await this.navigation.restart(path, { replaceUrl: true });
   }
 
-  async update(patch: ProfilePatch): Promise<void> {
-    await this.accept(await this.api.call('PATCH /me', { body: patch }));
+  async update(body: Edit<ProfilePatch>): Promise<Me> {
+    const user = await this.api.call('PATCH /me', { body });
+    await this.accept(user);
+    return user;
   }
 
   /** Takes a profile that the server answered with. */

@@ -1,11 +1,9 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
+import type { StagedImage } from '../../lib/forms/staged-image';
 import { pickImage, takePhoto } from '../../lib/gallery';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { IconComponent } from '../../lib/ui/icon.component';
-import { imageChooser } from '../../lib/ui/image-chooser';
-import { Account } from './account.service';
 
 @Component({
   selector: 'app-photo',
@@ -13,8 +11,9 @@ import { Account } from './account.service';
   imports: [AvatarComponent, IconComponent],
   host: { class: 'stack tight' },
   template: `
+    @let photo = image();
     <div class="photo">
-      <app-avatar [name]="name()" [photoUrl]="account.me().photoUrl" [size]="96" />
+      <app-avatar [name]="name()" [photoUrl]="photo.url()" [size]="96" />
       <div class="stack tight grow">
         <button
           type="button"
@@ -28,7 +27,7 @@ import { Account } from './account.service';
           <button type="button" class="btn small grow" (click)="photo.use(takePhoto())">
             <app-icon [icon]="icons.cameraOutline" />Take a photo
           </button>
-          @if (account.me().photoUrl) {
+          @if (photo.url()) {
             <button type="button" class="icon-btn" aria-label="Remove photo" (click)="photo.remove()">
               <app-icon [icon]="icons.trashOutline" />
             </button>
@@ -54,16 +53,9 @@ import { Account } from './account.service';
 })
 export class PhotoComponent {
   readonly name = input.required<string>();
+  readonly image = input.required<StagedImage>();
 
-  private readonly api = inject(Api);
-  protected readonly account = inject(Account);
   protected readonly icons = { cameraOutline, imageOutline, trashOutline };
   protected readonly pickImage = pickImage;
   protected readonly takePhoto = takePhoto;
-  protected readonly photo = imageChooser({
-    upload: async (file) => this.account.accept(await this.api.call('PUT /me/photo', { file })),
-    remove: async () => this.account.accept(await this.api.call('DELETE /me/photo')),
-    denied:
-      "The app may not use your photos or camera, so your avatar stays as it is. You can allow it in the phone's settings.",
-  });
 }

@@ -1,5 +1,5 @@
 <form class="stack" [formGroup]="form" (ngSubmit)="save.run()">
-  <app-photo [name]="name()" />
+  <app-photo [name]="name()" [image]="photo" />
   <app-field label="Display name"><input autocomplete="name" formControlName="displayName" /></app-field>
   <app-field label="Job title"><input autocomplete="organization-title" formControlName="title" /></app-field>
   <app-field label="Organisation"

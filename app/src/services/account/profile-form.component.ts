@@ -1,12 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { profilePatch } from '@core/types/api/account';
+import { type ProfilePatch, profilePatch } from '@core/types/api/account';
 import { TEXT_LIMITS } from '@core/types/limits';
+import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
+import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { fieldsOf } from '../../utils/profile-form';
 import { REACH_CHOICES } from '../../utils/reach-choices';
 import { Account } from './account.service';
 import { PhotoComponent } from './photo.component';
@@ -39,38 +42,46 @@ export class ProfileFormComponent {
 
   private readonly account = inject(Account);
   private readonly forum = inject(CurrentForum).forum;
-  private readonly initial = this.account.me();
+  private readonly api = inject(Api);
 
-  readonly form = inject(NonNullableFormBuilder).group({
-    displayName: this.initial.displayName,
-    title: this.initial.title ?? '',
-    organisation: this.initial.organisation ?? '',
-    bio: this.initial.bio ?? '',
-    directoryVisible: this.initial.directoryVisible,
-    meetingsEnabled: this.initial.meetingsEnabled,
-    shareContact: this.initial.shareContact,
-    conductAccepted: false,
-  });
+  protected readonly form = inject(NonNullableFormBuilder).group(fieldsOf(this.account.me()));
 
   protected readonly choices = REACH_CHOICES;
   protected readonly bioLimit = TEXT_LIMITS.bio;
   protected readonly name = toSignal(this.form.controls.displayName.valueChanges, {
-    initialValue: this.initial.displayName,
+    initialValue: this.form.controls.displayName.value,
   });
   protected readonly conductToAccept = computed(
-    () => !this.initial.conductAccepted && this.forum()?.codeOfConduct,
+    () => !this.account.me().conductAccepted && this.forum()?.codeOfConduct,
   );
 
-  protected readonly save = submission({
+  protected readonly photo = stagedImage({
+    stored: () => this.account.me().photoUrl,
+    upload: async (file) => this.account.accept(await this.api.call('PUT /me/photo', { file })),
+    remove: async () => this.account.accept(await this.api.call('DELETE /me/photo')),
+    denied:
+      "The app may not use your photos or camera, so your avatar stays as it is. You can allow it in the phone's settings.",
+  });
+
+  readonly save = new Editing({
+    name: 'profile',
+    label: () => 'Changes to your profile',
     form: this.form,
+    image: this.photo,
     schema: profilePatch,
-    body: () => {
-      const { conductAccepted, ...profile } = this.form.getRawValue();
-      return this.conductToAccept() ? { ...profile, conductAccepted } : profile;
+    body: ({ conductAccepted, ...profile }) =>
+      (this.conductToAccept() ? { ...profile, conductAccepted } : profile) as ProfilePatch,
+    existing: {
+      record: this.account.me,
+      fields: fieldsOf,
+      labels: { displayName: 'Display name', title: 'Job title', organisation: 'Organisation', bio: 'Bio' },
+      // Saving the name is what completes set-up.
+      always: () => [
+        ...(this.first() ? (['displayName'] as const) : []),
+        ...(this.conductToAccept() ? (['conductAccepted'] as const) : []),
+      ],
+      update: (body) => this.account.update(body),
     },
-    send: async (patch) => {
-      await this.account.update(patch);
-      this.saved.emit();
-    },
+    done: () => this.saved.emit(),
   });
 }

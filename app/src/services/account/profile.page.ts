@@ -21,7 +21,11 @@ export class ProfilePage implements HoldsUnsavedChanges {
   private readonly profile = viewChild.required(ProfileFormComponent);
 
   hasUnsavedChanges(): boolean {
-    return this.profile().form.dirty;
+    return this.profile().save.unsaved();
+  }
+
+  discardChanges(): void {
+    this.profile().save.discard();
   }
 
   protected async leave(): Promise<void> {

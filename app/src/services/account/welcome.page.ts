@@ -1,5 +1,16 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  untracked,
+} from '@angular/core';
+import { Api } from '../../lib/api';
 import { Navigation } from '../../lib/navigation';
+import { loader } from '../../lib/resource';
+import { resumed } from '../../lib/resumed';
 import { Sync } from '../../lib/sync';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { ownPath } from '../../utils/own-path';
@@ -24,7 +35,7 @@ import { SignOut } from './sign-out.service';
       </div>
       <!-- The forum says whether there is a code of conduct to accept. -->
       @if (forum.state() === 'ready') {
-        <app-profile-form [first]="true" (saved)="enter()" />
+        <app-profile-form [first]="true" />
       } @else {
         <app-load-state [source]="forum" />
       }
@@ -38,11 +49,21 @@ export class WelcomePage {
   readonly next = input<string>();
 
   private readonly navigation = inject(Navigation);
-  protected readonly me = inject(Account).me;
+  private readonly account = inject(Account);
+  protected readonly me = this.account.me;
   protected readonly signOut = inject(SignOut);
   protected readonly forum = inject(Sync).collection('forum');
 
-  protected async enter(): Promise<void> {
-    await this.navigation.restart(ownPath(this.next()), { replaceUrl: true });
+  constructor() {
+    // Set-up may have been finished on another device.
+    const api = inject(Api);
+    loader(async () => this.account.accept(await untracked(() => api.call('GET /me'))), {
+      reloadOn: [resumed],
+    });
+    const complete = computed(() => this.me().profileComplete);
+    effect(() => {
+      if (complete())
+        untracked(() => void this.navigation.restart(ownPath(this.next()), { replaceUrl: true }));
+    });
   }
 }

@@ -1,10 +1,10 @@
-import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Room, roomInput } from '@core/types/api/agenda';
 import { countOf } from '@core/utils/count-of';
 import { Api } from '../../lib/api';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
@@ -19,7 +19,7 @@ import { Agenda } from './agenda.service';
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field label="Name"><input autocomplete="off" formControlName="name" /></app-field>
       <app-submit [of]="save">{{ room() ? 'Save room' : 'Add room' }}</app-submit>
-      @if (room(); as room) {
+      @if (!save.gone() && room(); as room) {
         <button type="button" class="btn danger" [disabled]="sessions() > 0" (click)="remove(room)">
           Delete room
         </button>
@@ -32,7 +32,7 @@ import { Agenda } from './agenda.service';
     </form>
   `,
 })
-export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
+export class RoomFormComponent implements HoldsUnsavedChanges {
   readonly room = input<Room>();
   readonly sessions = input(0);
 
@@ -43,24 +43,32 @@ export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
 
   protected readonly countOf = countOf;
   protected readonly form = inject(NonNullableFormBuilder).group({ name: '' });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'room',
+    id: () => this.room()?.id,
+    label: () => `The room ${this.form.controls.name.value}`,
     form: this.form,
-    schema: roomInput,
-    send: async (body, clientId) => {
-      const id = this.room()?.id;
-      if (id) await this.api.call('PATCH /rooms/:id', { params: { id }, body });
-      else await this.api.call('POST /rooms', { body: { ...body, clientId } });
+    schema: roomInput.partial(),
+    body: (values) => values,
+    existing: {
+      record: () => this.agenda.room(this.room()?.id ?? null),
+      fields: ({ name }) => ({ name }),
+      labels: { name: 'Name' },
+      update: (body, id) => this.api.call('PATCH /rooms/:id', { params: { id }, body }),
+    },
+    create: (body, clientId) => this.api.call('POST /rooms', { body: { ...body, clientId } }),
+    done: () => {
       this.dialogs.toast('Room saved.');
-      await this.leave();
+      return this.leave();
     },
   });
 
-  ngOnInit(): void {
-    this.form.reset({ name: this.room()?.name ?? '' });
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 
   protected async remove({ id, name }: Room): Promise<void> {
@@ -69,11 +77,10 @@ export class RoomFormComponent implements OnInit, HoldsUnsavedChanges {
       () => this.api.call('DELETE /rooms/:id', { params: { id } }),
       'Room deleted.',
     );
-    if (deleted) await this.leave();
+    if (deleted) await this.save.close(() => this.leave());
   }
 
   private async leave(): Promise<void> {
-    this.form.markAsPristine();
     await this.agenda.reload();
     await this.sheets.close();
   }

@@ -19,8 +19,8 @@ import { SessionFormComponent } from './session-form.component';
         @if (cancelled()) {
           <p class="notice danger">This session is cancelled.</p>
         }
-        <app-session-form class="stack pad" [session]="session.value() ?? undefined" (saved)="leave()" />
-        @if (id(); as id) {
+        <app-session-form class="stack pad" [session]="session.value() ?? undefined" />
+        @if (!editor()?.save?.gone() && id(); as id) {
           <div class="pad pair">
             <button type="button" class="btn" (click)="setCancelled(id, !cancelled())">
               {{ cancelled() ? 'Restore session' : 'Cancel session' }}
@@ -41,7 +41,7 @@ export class SessionEditPage implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
-  private readonly editor = viewChild(SessionFormComponent);
+  protected readonly editor = viewChild(SessionFormComponent);
 
   protected readonly cancelled = computed(() => this.agenda.session(this.id() ?? '')?.cancelled ?? false);
   protected readonly session = loader(async () => {
@@ -50,12 +50,11 @@ export class SessionEditPage implements HoldsUnsavedChanges {
   });
 
   hasUnsavedChanges(): boolean {
-    return this.editor()?.form.dirty ?? false;
+    return this.editor()?.save.unsaved() ?? false;
   }
 
-  protected async leave(): Promise<void> {
-    this.dialogs.toast('Session saved.');
-    await this.navigation.back('/manage/sessions');
+  discardChanges(): void {
+    this.editor()?.save.discard();
   }
 
   protected async setCancelled(id: string, cancelled: boolean): Promise<void> {
@@ -89,8 +88,8 @@ export class SessionEditPage implements HoldsUnsavedChanges {
       'Session deleted.',
     );
     if (!deleted) return;
-    this.editor()?.form.markAsPristine();
-    await this.agenda.reload();
-    await this.navigation.back('/manage/sessions');
+    await this.editor()?.save.close(() =>
+      Promise.all([this.agenda.reload(), this.navigation.backPast(id, '/manage/sessions')]),
+    );
   }
 }

@@ -5,7 +5,7 @@
       ><input type="datetime-local" formControlName="start" (input)="moveEnd()"
     /></app-field>
     <app-field label="Ends"
-      ><input type="datetime-local" formControlName="end" (input)="noteLength()"
+      ><input type="datetime-local" formControlName="end" (input)="endTyped = true"
     /></app-field>
   </div>
   <div class="pair">

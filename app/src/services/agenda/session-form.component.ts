@@ -1,25 +1,18 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  inject,
-  input,
-  type OnInit,
-  output,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
 import { HOUR } from '@core/types/limits';
 import { map } from 'rxjs';
-import type * as z from 'zod';
 import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { fieldsOf, requestOf, type SessionFields } from '../../utils/session-form';
-import { fromField, toField } from '../../utils/time-field';
+import { Navigation } from '../../lib/navigation';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { fieldsOf, requestOf } from '../../utils/session-form';
+import { fieldLabel, fromField, toField } from '../../utils/time-field';
 import { TYPE_LABELS } from '../../utils/session-labels';
 import { AgendaDays } from './agenda-days.service';
 import { Agenda } from './agenda.service';
@@ -43,22 +36,23 @@ const CLASHES_NAMED = 4;
     }
   `,
 })
-export class SessionFormComponent implements OnInit {
+export class SessionFormComponent {
   /** None for a new session. */
   readonly session = input<Session>();
-  readonly saved = output();
 
   protected readonly agenda = inject(Agenda);
   protected readonly forum = inject(CurrentForum);
   private readonly api = inject(Api);
   private readonly clashLabels = inject(ClashLabels);
-  /** The fields stay in the zone that they were filled in. */
-  private readonly zone = this.forum.zone();
+  private readonly dialogs = inject(Dialogs);
+  private readonly navigation = inject(Navigation);
+  private readonly zone = this.forum.zone;
   private readonly day = inject(AgendaDays).opening();
-  private loaded?: SessionFields;
-  private length = HOUR;
+  /** The end that `moveEnd` last set. */
+  private movedEnd?: string;
+  protected endTyped = false;
 
-  readonly form = inject(NonNullableFormBuilder).group({
+  protected readonly form = inject(NonNullableFormBuilder).group({
     title: '',
     type: 'talk' as SessionType,
     track: '',
@@ -79,56 +73,68 @@ export class SessionFormComponent implements OnInit {
     const { start, end, roomId, speakerIds } = this.fields();
     const placement = {
       id: this.session()?.id ?? '',
-      start: fromField(start, this.zone),
-      end: fromField(end, this.zone),
+      start: fromField(start, this.zone()),
+      end: fromField(end, this.zone()),
       roomId,
       speakerIds,
     };
     return this.clashLabels.against(placement).slice(0, CLASHES_NAMED);
   });
 
-  protected readonly save = submission({
+  readonly save = new Editing({
+    name: 'session',
+    id: () => this.session()?.id,
+    label: () => `The session ${this.form.controls.title.value}`,
     form: this.form,
     schema: sessionPatch,
-    body: () => requestOf(this.form.getRawValue(), this.zone, this.loaded),
-    send: async (body, clientId) => {
-      const id = this.session()?.id;
-      if (id) await this.api.call('PATCH /sessions/:id', { params: { id }, body });
-      else
-        await this.api.call('POST /sessions', {
-          body: { ...(body as Required<z.input<typeof sessionPatch>>), clientId },
-        });
+    body: (values) => requestOf(values, this.zone()),
+    existing: {
+      record: this.session,
+      fetch: () => this.api.call('GET /sessions/:id', { params: { id: this.session()?.id ?? '' } }),
+      fields: (session) => fieldsOf(session, this.zone()),
+      labels: {
+        title: 'Title',
+        type: 'Type',
+        track: 'Track',
+        roomId: 'Room',
+        start: 'Starts',
+        end: 'Ends',
+        speakerIds: 'Speakers',
+        description: 'Description',
+      },
+      words: {
+        type: (type) => TYPE_LABELS[type],
+        roomId: (id) => this.agenda.room(id)?.name ?? 'No room',
+        start: (value) => fieldLabel(value, this.zone()),
+        end: (value) => fieldLabel(value, this.zone()),
+        speakerIds: (ids) => ids.flatMap((id) => this.agenda.speaker(id)?.name ?? []).join(', '),
+      },
+      update: (body, id) => this.api.call('PATCH /sessions/:id', { params: { id }, body }),
+    },
+    create: (body, clientId) => this.api.call('POST /sessions', { body: { ...body, clientId } }),
+    done: async () => {
       await this.agenda.reload();
-      this.saved.emit();
+      this.dialogs.toast('Session saved.');
+      await this.navigation.back('/manage/sessions');
     },
   });
 
-  ngOnInit(): void {
-    const session = this.session();
-    if (!session) return;
-    this.form.reset((this.loaded = fieldsOf(session, this.zone)));
-    this.noteLength();
-  }
-
-  /** A session that is moved keeps its length. */
+  /** A session that is moved keeps its length, but an end that was typed stays. */
   protected moveEnd(): void {
-    const start = fromField(this.form.controls.start.value, this.zone);
-    if (start > 0) this.form.controls.end.setValue(toField(start + this.length, this.zone));
-  }
-
-  protected noteLength(): void {
-    const { start, end } = this.form.getRawValue();
-    const length = fromField(end, this.zone) - fromField(start, this.zone);
-    if (length > 0) this.length = length;
+    const { start, end } = this.form.controls;
+    if (this.endTyped || (this.save.touched('end') && end.value !== this.movedEnd)) return;
+    const stored = this.save.record();
+    const length = stored ? Date.parse(stored.end) - Date.parse(stored.start) : HOUR;
+    const at = fromField(start.value, this.zone());
+    if (at > 0) end.setValue((this.movedEnd = toField(at + length, this.zone())));
   }
 
   protected followType(): void {
     const { type, liveEnabled } = this.form.controls;
-    if (!this.loaded && liveEnabled.pristine) liveEnabled.setValue(type.value !== 'break');
+    if (!this.session() && liveEnabled.pristine) liveEnabled.setValue(type.value !== 'break');
   }
 
   protected setSpeakers(ids: string[]): void {
     this.form.controls.speakerIds.setValue(ids);
-    this.form.markAsDirty();
   }
 }

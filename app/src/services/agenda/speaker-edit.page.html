@@ -1,13 +1,13 @@
 <app-page back="/manage/speakers" [heading]="id() ? 'Edit speaker' : 'New speaker'">
   @if (record.state() === 'ready') {
     <form class="stack pad" novalidate [formGroup]="form" (ngSubmit)="save.run()">
-      @if (record.value(); as speaker) {
+      @if (save.record(); as speaker) {
         <div class="cluster">
-          <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="72" />
+          <app-avatar [name]="speaker.name" [photoUrl]="photo.url()" [size]="72" />
           <button type="button" class="btn" [attr.aria-busy]="photo.busy()" (click)="photo.use(pickImage())">
             Choose a photo
           </button>
-          @if (speaker.photoUrl) {
+          @if (photo.url()) {
             <button type="button" class="btn quiet danger" (click)="photo.remove()">Remove photo</button>
           }
         </div>

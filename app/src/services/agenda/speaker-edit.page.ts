@@ -1,16 +1,16 @@
-import { ChangeDetectionStrategy, Component, effect, inject, input, untracked } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { speakerInput, type SpeakerRecord } from '@core/types/api/agenda';
+import { speakerPatch } from '@core/types/api/agenda';
 import { Api } from '../../lib/api';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
+import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
 import { loader } from '../../lib/resource';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
-import { imageChooser } from '../../lib/ui/image-chooser';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
@@ -49,42 +49,54 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
     bio: '',
   });
 
-  protected readonly save = submission({
+  protected readonly photo = stagedImage({
+    stored: (): string | null | undefined => this.save.record()?.photoUrl,
+    upload: async (file) =>
+      this.record.set(await this.api.call('PUT /speakers/:id/photo', { ...this.target(), file })),
+    remove: async () => this.record.set(await this.api.call('DELETE /speakers/:id/photo', this.target())),
+  });
+
+  protected readonly save = new Editing({
+    name: 'speaker',
+    id: this.id,
+    label: () => `The speaker ${this.form.controls.name.value}`,
     form: this.form,
-    schema: speakerInput,
-    body: () => ({ ...this.form.getRawValue(), email: this.form.controls.email.value.trim() || null }),
-    send: async (body, clientId) => {
-      if (this.id()) await this.api.call('PATCH /speakers/:id', { ...this.target(), body });
-      else await this.api.call('POST /speakers', { body: { ...body, clientId } });
+    image: this.photo,
+    schema: speakerPatch,
+    body: (values) => ({ ...values, email: values.email.trim() || null }),
+    existing: {
+      record: () => this.record.value() ?? undefined,
+      fetch: () => this.api.call('GET /speakers/:id/record', this.target()),
+      fields: ({ name, title, organisation, email, bio }) => ({
+        name,
+        title: title ?? '',
+        organisation: organisation ?? '',
+        email: email ?? '',
+        bio,
+      }),
+      labels: {
+        name: 'Name',
+        title: 'Job title',
+        organisation: 'Organisation',
+        email: 'Participant’s e-mail',
+        bio: 'Bio',
+      },
+      update: (body) => this.api.call('PATCH /speakers/:id', { ...this.target(), body }),
+    },
+    create: (body, clientId) => this.api.call('POST /speakers', { body: { ...body, clientId } }),
+    done: async () => {
       this.dialogs.toast('Speaker saved.');
-      await this.leave();
+      await this.agenda.reload();
+      await this.navigation.back('/manage/speakers');
     },
   });
 
-  protected readonly photo = imageChooser({
-    upload: (file) => this.show(this.api.call('PUT /speakers/:id/photo', { ...this.target(), file })),
-    remove: () => this.show(this.api.call('DELETE /speakers/:id/photo', this.target())),
-  });
-
-  constructor() {
-    effect(() => {
-      const record = this.record.value();
-      if (!record || this.form.dirty) return;
-      const { name, title, organisation, email, bio } = record;
-      untracked(() =>
-        this.form.reset({
-          name,
-          title: title ?? '',
-          organisation: organisation ?? '',
-          email: email ?? '',
-          bio,
-        }),
-      );
-    });
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 
   protected async remove(): Promise<void> {
@@ -94,21 +106,14 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
       () => this.api.call('DELETE /speakers/:id', this.target()),
       'Speaker deleted.',
     );
-    if (deleted) await this.leave();
-  }
-
-  private async leave(): Promise<void> {
-    this.form.markAsPristine();
-    await this.agenda.reload();
-    await this.navigation.back('/manage/speakers');
+    if (!deleted) return;
+    await this.save.close(async () => {
+      await this.agenda.reload();
+      await this.navigation.backPast(this.target().params.id, '/manage/speakers');
+    });
   }
 
   private target(): { params: { id: string } } {
     return { params: { id: this.id() ?? '' } };
-  }
-
-  private async show(request: Promise<SpeakerRecord>): Promise<void> {
-    this.record.set(await request);
-    await this.agenda.reload();
   }
 }

@@ -1,14 +1,15 @@
-import { ChangeDetectionStrategy, Component, effect, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { heldWords } from '@core/types/api/moderation';
 import { Api } from '../../lib/api';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { loader } from '../../lib/resource';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 
 @Component({
   selector: 'app-word-list',
@@ -42,30 +43,33 @@ import { PageComponent } from '../../lib/ui/page.component';
     </app-page>
   `,
 })
-export class WordListPage {
+export class WordListPage implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
 
   protected readonly list = loader(() => this.api.call('GET /moderation/words'));
   protected readonly form = inject(NonNullableFormBuilder).group({ words: '' });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'word-list',
+    label: () => 'Changes to the word list',
     form: this.form,
-    schema: heldWords,
-    body: () => ({ words: this.form.controls.words.value.split('\n').filter((line) => line.trim()) }),
-    send: async (body) => {
-      this.list.set(await this.api.call('PUT /moderation/words', { body }));
-      this.dialogs.toast('Word list saved.');
+    schema: heldWords.partial(),
+    body: ({ words }) => ({ words: words.split('\n').filter((line) => line.trim()) }),
+    existing: {
+      record: this.list.value,
+      fetch: () => this.api.call('GET /moderation/words'),
+      fields: ({ words }) => ({ words: words.join('\n') }),
+      labels: { words: 'Words and phrases' },
+      update: ({ words = [], base }) => this.api.call('PUT /moderation/words', { body: { words, base } }),
     },
+    done: () => this.dialogs.toast('Word list saved.'),
   });
 
-  constructor() {
-    effect(() => {
-      const words = this.list.value()?.words;
-      if (words && this.form.pristine) this.form.setValue({ words: words.join('\n') });
-    });
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 }

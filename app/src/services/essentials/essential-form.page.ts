@@ -1,11 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { essentialInput } from '@core/types/api/essentials';
 import { TEXT_LIMITS } from '@core/types/limits';
 import { informationCircleOutline } from 'ionicons/icons';
 import { Api } from '../../lib/api';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Navigation } from '../../lib/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -28,7 +28,7 @@ import { Essentials } from './essentials.service';
   ],
   template: `
     <app-page [heading]="id() === 'new' ? 'New page' : 'Edit page'" back="essentials">
-      @if (id() === 'new' || page() || form.dirty) {
+      @if (id() === 'new' || save.record()) {
         <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
           <app-field label="Title" [max]="limits.pageTitle"><input formControlName="title" /></app-field>
           <app-field
@@ -66,27 +66,32 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
   protected readonly limits = TEXT_LIMITS;
   protected readonly page = computed(() => this.source.byId().get(this.id()));
   protected readonly form = inject(NonNullableFormBuilder).group({ title: '', body: '' });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'essential',
+    id: () => (this.id() === 'new' ? undefined : this.id()),
+    label: () => `The page ${this.form.controls.title.value}`,
     form: this.form,
-    schema: essentialInput,
-    send: async (body, clientId) => {
-      const id = this.id();
-      if (id === 'new') await this.api.call('POST /essentials', { body: { ...body, clientId } });
-      else await this.api.call('PATCH /essentials/:id', { params: { id }, body });
+    schema: essentialInput.partial(),
+    body: (values) => values,
+    existing: {
+      record: this.page,
+      fields: ({ title, body }) => ({ title, body }),
+      labels: { title: 'Title', body: 'Text' },
+      update: (body, id) => this.api.call('PATCH /essentials/:id', { params: { id }, body }),
+    },
+    create: (body, clientId) => this.api.call('POST /essentials', { body: { ...body, clientId } }),
+    done: () => {
       this.dialogs.toast('Page saved.');
-      await this.leave();
+      return Promise.all([this.source.reload(), this.navigation.back('essentials')]);
     },
   });
 
-  constructor() {
-    effect(() => {
-      const page = this.page();
-      if (page && this.form.pristine) this.form.patchValue(page);
-    });
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 
   protected async remove(): Promise<void> {
@@ -95,11 +100,9 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
       () => this.api.call('DELETE /essentials/:id', { params: { id: this.id() } }),
       'Page deleted.',
     );
-    if (deleted) await this.leave();
-  }
-
-  private async leave(): Promise<void> {
-    this.form.markAsPristine();
-    await Promise.all([this.source.reload(), this.navigation.back('essentials')]);
+    if (!deleted) return;
+    await this.save.close(() =>
+      Promise.all([this.source.reload(), this.navigation.backPast(this.id(), 'essentials')]),
+    );
   }
 }

@@ -1,8 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { FieldComponent } from '../../lib/forms/field.component';
 
 export type ForumBasics = Record<'name' | 'timezone' | 'startDate' | 'endDate', FormControl<string>>;
+
+const ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].sort();
 
 /** The fields that set-up and Forum settings share. */
 @Component({
@@ -33,7 +35,8 @@ export class ForumBasicsComponent {
   readonly controls = input.required<ForumBasics>();
 
   // Browsers list one name for each zone, which may not be the one that the forum was given.
-  protected readonly zones = computed(() =>
-    [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC', this.controls().timezone.value])].sort(),
-  );
+  protected zones(): string[] {
+    const chosen = this.controls().timezone.value;
+    return ZONES.includes(chosen) ? ZONES : [...ZONES, chosen].sort();
+  }
 }

@@ -16,7 +16,7 @@
     <h2 class="strip">Logo and colour</h2>
     <div class="stack pad">
       <div class="console page-bar preview" role="img" aria-label="Preview of the header" [style]="preview()">
-        @if (forum().logoUrl; as logoUrl) {
+        @if (logo.url(); as logoUrl) {
           <img class="page-logo" alt="" [appSrc]="logoUrl" />
         }
         <div class="page-titles">
@@ -32,15 +32,15 @@
             [attr.aria-busy]="logo.busy()"
             (click)="logo.use(pickImage())"
           >
-            {{ forum().logoUrl ? 'Replace the logo' : 'Choose a logo' }}
+            {{ logo.url() ? 'Replace the logo' : 'Choose a logo' }}
           </button>
-          @if (forum().logoUrl) {
+          @if (logo.url()) {
             <button type="button" class="btn small quiet danger" (click)="logo.remove()">
               Remove the logo
             </button>
           }
         </div>
-        <p class="meta">Saved at once. A square mark that shows on a dark ground works best.</p>
+        <p class="meta">A square mark that shows on a dark ground works best.</p>
         @if (logo.error(); as message) {
           <p class="notice danger" role="alert">{{ message }}</p>
         }

@@ -1,16 +1,16 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type OnChanges } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Forum, forumPatch } from '@core/types/api/forum';
 import { TEXT_LIMITS } from '@core/types/limits';
 import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
+import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/gallery';
 import { Dialogs } from '../../lib/ui/dialogs';
-import { imageChooser } from '../../lib/ui/image-chooser';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { accentTokens } from '../../utils/accent';
 import { ForumBasicsComponent } from './forum-basics.component';
@@ -30,14 +30,14 @@ const SWATCHES = [
   templateUrl: './settings-form.component.html',
   styleUrl: './settings-form.component.css',
 })
-export class SettingsFormComponent implements OnChanges {
+export class SettingsFormComponent {
   readonly forum = input.required<Forum>();
 
   private readonly api = inject(Api);
   private readonly current = inject(CurrentForum);
   private readonly dialogs = inject(Dialogs);
 
-  readonly form = inject(NonNullableFormBuilder).group({
+  protected readonly form = inject(NonNullableFormBuilder).group({
     name: '',
     timezone: '',
     startDate: '',
@@ -56,16 +56,19 @@ export class SettingsFormComponent implements OnChanges {
     accentTokens(this.draft()?.accentColor ?? this.forum().accentColor),
   );
 
-  protected readonly logo = imageChooser({
+  protected readonly logo = stagedImage({
+    stored: () => this.forum().logoUrl,
     upload: (file) => this.api.call('PUT /forum/logo', { file }).then(() => this.current.reload()),
     remove: () => this.api.call('DELETE /forum/logo').then(() => this.current.reload()),
   });
 
-  protected readonly save = submission({
+  readonly save = new Editing({
+    name: 'settings',
+    label: () => 'Changes to the forum’s settings',
     form: this.form,
+    image: this.logo,
     schema: forumPatch,
-    body: () => {
-      const { meetingPoints, contactEmail, ...rest } = this.form.getRawValue();
+    body: ({ meetingPoints, contactEmail, ...rest }) => {
       const lines = meetingPoints.split('\n').map((line) => line.trim());
       return {
         ...rest,
@@ -73,27 +76,34 @@ export class SettingsFormComponent implements OnChanges {
         contactEmail: contactEmail.trim() || null,
       };
     },
-    send: async (body) => {
-      await this.api.call('PATCH /forum', { body });
+    existing: {
+      record: this.forum,
+      fields: ({ name, timezone, startDate, endDate, accentColor, ...forum }) => ({
+        ...{ name, timezone, startDate, endDate, accentColor },
+        meetingPoints: forum.meetingPoints.join('\n'),
+        contactEmail: forum.contactEmail ?? '',
+        codeOfConduct: forum.codeOfConduct ?? '',
+      }),
+      labels: {
+        name: 'Forum name',
+        timezone: 'Time zone',
+        startDate: 'First day',
+        endDate: 'Last day',
+        meetingPoints: 'Meeting points',
+        accentColor: 'Accent colour',
+        contactEmail: 'Contact address',
+        codeOfConduct: 'Code of conduct',
+      },
+      words: { accentColor: (value) => SWATCHES.find(({ colour }) => colour === value)?.name ?? value },
+      update: (body) => this.api.call('PATCH /forum', { body }),
+    },
+    done: async () => {
       await this.current.reload();
       this.dialogs.toast('Settings saved.');
     },
   });
 
-  /** Follows another organiser's changes until this one starts typing. */
-  ngOnChanges(): void {
-    if (this.form.dirty) return;
-    const { meetingPoints, contactEmail, codeOfConduct, ...rest } = this.forum();
-    this.form.patchValue({
-      ...rest,
-      meetingPoints: meetingPoints.join('\n'),
-      contactEmail: contactEmail ?? '',
-      codeOfConduct: codeOfConduct ?? '',
-    });
-  }
-
   protected setAccent(colour: string): void {
     this.form.controls.accentColor.setValue(colour);
-    this.form.markAsDirty();
   }
 }

@@ -26,6 +26,10 @@ export class SettingsPage implements HoldsUnsavedChanges {
   protected readonly source = inject(Sync).collection('forum');
 
   hasUnsavedChanges(): boolean {
-    return this.settings()?.form.dirty ?? false;
+    return this.settings()?.save.unsaved() ?? false;
+  }
+
+  discardChanges(): void {
+    this.settings()?.save.discard();
   }
 }

@@ -1,18 +1,20 @@
-import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { star, starOutline } from 'ionicons/icons';
-import { ratingInput, STARS } from '@core/types/api/insights';
+import { type Rating, ratingInput, STARS } from '@core/types/api/insights';
 import { TEXT_LIMITS } from '@core/types/limits';
 import { countOf } from '@core/utils/count-of';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Ratings } from './ratings.service';
+
+const UNRATED = { stars: null, comment: null };
 
 @Component({
   selector: 'app-rating-form',
@@ -65,7 +67,7 @@ import { Ratings } from './ratings.service';
     }
   `,
 })
-export class RatingFormComponent implements OnInit, HoldsUnsavedChanges {
+export class RatingFormComponent implements HoldsUnsavedChanges {
   readonly sessionId = input.required<string>();
 
   private readonly dialogs = inject(Dialogs);
@@ -78,27 +80,36 @@ export class RatingFormComponent implements OnInit, HoldsUnsavedChanges {
   protected readonly countOf = countOf;
   protected readonly form = inject(NonNullableFormBuilder).group({ stars: 0, comment: '' });
   protected readonly chosen = toSignal(this.form.controls.stars.valueChanges, { initialValue: 0 });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'rating',
+    id: this.sessionId,
+    label: () => 'A rating of a session',
     form: this.form,
     schema: ratingInput,
-    send: async (body) => {
-      await this.ratings.rate(this.sessionId(), body);
-      await this.sheets.close();
+    body: (values) => values,
+    existing: {
+      record: (): Rating | typeof UNRATED => this.ratings.of(this.sessionId()) ?? UNRATED,
+      fields: ({ stars, comment }) => ({ stars: stars ?? 0, comment: comment ?? '' }),
+      labels: { stars: 'Stars', comment: 'Comment' },
+      words: { stars: (stars) => countOf(stars, 'star') },
+      // A rating is replaced as a whole.
+      always: () => ['stars', 'comment'],
+      update: ({ stars = 0, ...rest }, id) => this.ratings.rate(id, { stars, ...rest }),
     },
+    done: () => this.sheets.close(),
   });
 
-  ngOnInit(): void {
-    const rating = this.ratings.of(this.sessionId());
-    this.form.setValue({ stars: rating?.stars ?? 0, comment: rating?.comment ?? '' });
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 
   protected withdraw(): void {
     this.ratings.withdraw(this.sessionId()).then(
-      () => this.sheets.close(),
+      () => this.save.close(() => this.sheets.close()),
       (error: unknown) => this.dialogs.failure(error),
     );
   }

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import type { Rating } from '@core/types/api/insights';
+import type { Rating, RatingInput } from '@core/types/api/insights';
+import type { Edit } from '@core/types/edit-base';
 import { Api } from '../../lib/api';
 import { savedResource } from '../../lib/resource';
 
@@ -12,8 +13,10 @@ export class Ratings {
     return this.mine.value()?.find((rating) => rating.sessionId === sessionId);
   }
 
-  async rate(id: string, body: { stars: number; comment?: string | null }): Promise<void> {
-    this.keep(id, [await this.api.call('PUT /sessions/:id/rating', { params: { id }, body })]);
+  async rate(id: string, body: Edit<RatingInput>): Promise<Rating> {
+    const rating = await this.api.call('PUT /sessions/:id/rating', { params: { id }, body });
+    this.keep(id, [rating]);
+    return rating;
   }
 
   async withdraw(id: string): Promise<void> {

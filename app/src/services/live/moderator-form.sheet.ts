@@ -1,17 +1,18 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { newModerator } from '@core/types/api/moderation';
 import { momentLabel } from '@core/utils/forum-time';
 import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { settled } from '../../lib/paged-list';
 import { loader } from '../../lib/resource';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
 import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Agenda } from '../agenda/agenda.service';
 
 const SCOPES = [
@@ -59,29 +60,32 @@ type Scope = (typeof SCOPES)[number]['value'];
     </form>
   `,
 })
-export class ModeratorFormSheet {
+export class ModeratorFormSheet implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly agenda = inject(Agenda);
   private readonly sheets = inject(Sheets);
   private readonly zone = inject(CurrentForum).zone;
 
   protected readonly scopes = SCOPES;
-  protected readonly scope = signal<Scope>('sessionId');
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    email: '',
+    scope: 'sessionId' as Scope,
+    target: '',
+  });
+  protected readonly scope = toSignal(this.form.controls.scope.valueChanges, {
+    initialValue: this.form.controls.scope.value,
+  });
   protected readonly scopeLabel = computed(
     () => SCOPES.find(({ value }) => value === this.scope())?.label ?? '',
   );
-  protected readonly form = inject(NonNullableFormBuilder).group({ email: '', target: '' });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'moderator',
+    label: () => 'A new moderator',
     form: this.form,
     schema: newModerator,
-    body: () => ({
-      email: this.form.controls.email.value,
-      [this.scope()]: this.form.controls.target.value || null,
-    }),
-    send: async (body) => {
-      await this.api.call('POST /moderators', { body });
-      await this.sheets.close(true);
-    },
+    body: ({ email, scope, target }) => ({ email, [scope]: target || null }),
+    create: (body) => this.api.call('POST /moderators', { body }),
+    done: () => this.sheets.close(true),
   });
 
   private readonly typed = toSignal(this.form.controls.email.valueChanges, { initialValue: '' });
@@ -112,11 +116,14 @@ export class ModeratorFormSheet {
   });
 
   hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+    return this.save.unsaved();
+  }
+
+  discardChanges(): void {
+    this.save.discard();
   }
 
   protected choose(scope: Scope): void {
-    this.scope.set(scope);
-    this.form.controls.target.setValue('');
+    this.form.patchValue({ scope, target: '' });
   }
 }

@@ -33,7 +33,7 @@
       <app-field class="tick" label="Door volunteer" hint="Can find people, add walk-ins and sign them in.">
         <input type="checkbox" formControlName="doorVolunteer" />
       </app-field>
-      @if (form.dirty || save.busy()) {
+      @if (save.unsaved() || save.busy() || save.gone()) {
         <app-submit [of]="save">Save changes</app-submit>
       }
     </form>
@@ -48,7 +48,9 @@
           <input autocomplete="off" formControlName="reason" />
         </app-field>
         <app-submit danger [of]="suspend">Suspend now</app-submit>
-        <button type="button" class="btn quiet" (click)="suspending.set(false)">Do not suspend</button>
+        <button type="button" class="btn quiet" (click)="suspend.discard(); suspending.set(false)">
+          Do not suspend
+        </button>
       </form>
     } @else {
       <div class="pair pad">

@@ -1,26 +1,19 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  inject,
-  input,
-  linkedSignal,
-  type OnInit,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { type DeskPatch, deskPatch, type DeskPerson, suspension } from '@core/types/api/help-desk';
+import { deskPatch, type DeskPerson, suspension } from '@core/types/api/help-desk';
+import type { Role } from '@core/types/fields';
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { qrCodeOutline } from 'ionicons/icons';
 import { Api } from '../../lib/api';
 import { Credentials } from '../../lib/credentials';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { nameOf, ROLE_CHOICES, signInObstacle } from '../../utils/desk-person';
 import { StandingComponent } from './standing.component';
 
@@ -46,7 +39,7 @@ import { StandingComponent } from './standing.component';
     }
   `,
 })
-export class DeskPersonSheet implements OnInit {
+export class DeskPersonSheet implements HoldsUnsavedChanges {
   readonly person = input.required<DeskPerson>();
   /** Hears of each saved change; `null` means removed. */
   readonly changed = input.required<(person: DeskPerson | null) => void>();
@@ -58,41 +51,71 @@ export class DeskPersonSheet implements OnInit {
   private readonly params = computed(() => ({ id: this.person().id }));
 
   protected readonly isOrganiser = inject(Credentials).isOrganiser;
-  protected readonly current = linkedSignal(() => this.person());
+  private readonly saved = linkedSignal(() => this.person());
+  protected readonly current = computed((): DeskPerson => this.save.record() ?? this.person());
   protected readonly obstacle = computed(() => signInObstacle(this.current(), this.isOrganiser()));
-  protected readonly suspending = signal(false);
   protected readonly roles = ROLE_CHOICES;
   protected readonly qr = qrCodeOutline;
   protected readonly reasonLength = DESK_LIMITS.reason;
 
-  protected readonly form = this.forms.group({ email: '', role: '', doorVolunteer: false });
-  protected readonly save = submission({
+  protected readonly form = this.forms.group({
+    email: '',
+    role: 'participant' as Role,
+    doorVolunteer: false,
+  });
+  protected readonly save = new Editing({
+    name: 'desk-person',
+    id: () => this.person().id,
+    label: () => `The registration of ${nameOf(this.person())}`,
     form: this.form,
     schema: deskPatch,
-    send: (patch) => this.edit(patch),
-  });
-
-  protected readonly reasonForm = this.forms.group({ reason: '' });
-  protected readonly suspend = submission({
-    form: this.reasonForm,
-    schema: suspension,
-    send: async (body) => {
-      this.show(await this.api.call('PUT /desk/people/:id/suspension', { params: this.params(), body }));
-      this.suspending.set(false);
+    body: (values) => values,
+    existing: {
+      record: this.saved,
+      fetch: () => this.api.call('GET /desk/people/:id', { params: this.params() }),
+      fields: ({ email, role, doorVolunteer }) => ({ email, role, doorVolunteer }),
+      labels: { email: 'E-mail address', role: 'Role' },
+      words: { role: (role) => ROLE_CHOICES.find(({ value }) => value === role)?.label ?? role },
+      update: (body) => this.api.call('PATCH /desk/people/:id', { params: this.params(), body }),
+    },
+    confirm: async ({ role }) => role !== 'organiser' || this.confirmOrganiser(),
+    done: (person) => {
+      this.show(person);
+      this.dialogs.toast('Changes saved.');
     },
   });
 
-  ngOnInit(): void {
-    this.form.reset(this.person());
-  }
+  protected readonly reasonForm = this.forms.group({ reason: '' });
+  protected readonly suspend = new Editing({
+    name: 'suspension',
+    scope: () => this.person().id,
+    label: () => `The suspension of ${nameOf(this.person())}`,
+    form: this.reasonForm,
+    schema: suspension,
+    body: (values) => values,
+    create: (body) => this.api.call('PUT /desk/people/:id/suspension', { params: this.params(), body }),
+    done: (person) => {
+      this.show(person);
+      this.suspending.set(false);
+    },
+  });
+  /** It opens by itself on a reason that was typed before a reload. */
+  protected readonly suspending = linkedSignal<boolean, boolean>({
+    source: this.suspend.restored,
+    computation: (restored, previous) => restored || (previous?.value ?? false),
+  });
 
   hasUnsavedChanges(): boolean {
-    return this.form.dirty || (this.suspending() && this.reasonForm.dirty);
+    return this.save.unsaved() || this.suspend.unsaved();
+  }
+
+  discardChanges(): void {
+    this.save.discard();
+    this.suspend.discard();
   }
 
   protected async signIn(): Promise<void> {
-    if (!this.hasUnsavedChanges() || (await this.dialogs.confirmDiscard()))
-      await this.sheets.close(this.current());
+    if (await this.dialogs.mayLeave(this)) await this.sheets.close(this.current());
   }
 
   protected async lift(): Promise<void> {
@@ -114,28 +137,20 @@ export class DeskPersonSheet implements OnInit {
     );
     if (!removed) return;
     this.changed()(null);
+    this.discardChanges();
     await this.sheets.close();
   }
 
-  private async edit(values: DeskPatch): Promise<void> {
-    const before = this.current();
-    // Only what was edited, so that another organiser's change to the rest stays.
-    const body: DeskPatch = Object.fromEntries(
-      Object.entries(values).filter(([key, value]) => before[key as keyof DeskPatch] !== value),
-    );
-    const question = {
-      heading: `Make ${nameOf(before)} an organiser?`,
+  private confirmOrganiser(): Promise<boolean> {
+    return this.dialogs.confirm({
+      heading: `Make ${nameOf(this.current())} an organiser?`,
       text: 'Organisers see everyone’s address and can change or erase everything.',
       confirm: 'Make organiser',
-    };
-    if (body.role === 'organiser' && !(await this.dialogs.confirm(question))) return this.form.markAsDirty();
-    this.show(await this.api.call('PATCH /desk/people/:id', { params: this.params(), body }));
-    this.form.reset(this.current());
-    this.dialogs.toast('Changes saved.');
+    });
   }
 
   private show(person: DeskPerson): void {
-    this.current.set(person);
+    this.saved.set(person);
     this.changed()(person);
   }
 }

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { type InvitationRequest, invitationRequest } from '@core/types/api/participants';
+import { invitationRequest } from '@core/types/api/participants';
 import { MINUTE, SECOND, TEXT_LIMITS } from '@core/types/limits';
 import { countOf } from '@core/utils/count-of';
 import { invitationText } from '@core/utils/invitation-text';
 import { filter, interval } from 'rxjs';
 import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { loader } from '../../lib/resource';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -18,6 +18,7 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 
 const people = (count: number): string => countOf(count, 'person', 'people');
 
@@ -40,7 +41,7 @@ const people = (count: number): string => countOf(count, 'person', 'people');
     }
   `,
 })
-export class InvitationsPage {
+export class InvitationsPage implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly current = inject(CurrentForum);
@@ -52,10 +53,18 @@ export class InvitationsPage {
     reloadOn: [this.whileSending],
   });
   protected readonly form = inject(NonNullableFormBuilder).group({ note: '', remind: false });
-  protected readonly send = submission({
+  protected readonly send = new Editing({
+    name: 'invitation',
+    label: () => 'Your words for the invitation',
     form: this.form,
     schema: invitationRequest,
-    send: (body) => this.invite(body),
+    body: (values) => values,
+    confirm: () => this.confirmMail(),
+    create: (body) => this.api.call('POST /invitations', { body, timeoutMs: 2 * MINUTE }),
+    done: ({ invited }) => {
+      this.dialogs.toast(`Invited ${people(invited)}.`);
+      return this.status.reload();
+    },
   });
   private readonly draft = toSignal(this.form.valueChanges, { initialValue: this.form.value });
 
@@ -87,19 +96,18 @@ export class InvitationsPage {
   }
 
   hasUnsavedChanges(): boolean {
-    return this.form.dirty && this.form.value.note !== '';
+    return this.send.touched('note');
   }
 
-  private async invite(body: InvitationRequest): Promise<void> {
-    const question = {
+  discardChanges(): void {
+    this.send.discard();
+  }
+
+  private confirmMail(): Promise<boolean> {
+    return this.dialogs.confirm({
       heading: `Mail ${people(this.recipients())}?`,
       text: 'Sent mail cannot be taken back.',
       confirm: 'Send',
-    };
-    if (!(await this.dialogs.confirm(question))) return this.form.markAsDirty();
-    const { invited } = await this.api.call('POST /invitations', { body, timeoutMs: 2 * MINUTE });
-    this.form.reset();
-    this.dialogs.toast(`Invited ${people(invited)}.`);
-    await this.status.reload();
+    });
   }
 }

@@ -4,8 +4,8 @@ import { type IssuedPass, passRequest, type ReviewerPass } from '@core/types/api
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { Api } from '../../lib/api';
 import { Clock } from '../../lib/clock';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { loader } from '../../lib/resource';
 import { Copier } from '../../lib/ui/copier';
@@ -58,12 +58,16 @@ export class ReviewersPage {
     label: 'Store review',
     days: Number(DESK_LIMITS.reviewerDefaultDays),
   });
-  protected readonly issue = submission({
+  protected readonly issue = new Editing({
+    name: 'reviewer',
+    label: () => 'A sign-in for a store reviewer',
     form: this.form,
     schema: passRequest,
-    send: async (body) => {
-      this.issued.set(await this.api.call('POST /reviewers', { body }));
-      await this.passes.reload();
+    body: (values) => values,
+    create: (body) => this.api.call('POST /reviewers', { body }),
+    done: (pass) => {
+      this.issued.set(pass);
+      return this.passes.reload();
     },
   });
 

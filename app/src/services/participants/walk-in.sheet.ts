@@ -1,12 +1,14 @@
 import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { walkIn } from '@core/types/api/help-desk';
+import type { Role } from '@core/types/fields';
 import { Api } from '../../lib/api';
 import { Credentials } from '../../lib/credentials';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { ROLE_CHOICES } from '../../utils/desk-person';
 
 @Component({
@@ -38,7 +40,7 @@ import { ROLE_CHOICES } from '../../utils/desk-person';
     </form>
   `,
 })
-export class WalkInSheet implements OnInit {
+export class WalkInSheet implements OnInit, HoldsUnsavedChanges {
   /** A search that found nobody. */
   readonly typed = input('');
 
@@ -51,12 +53,16 @@ export class WalkInSheet implements OnInit {
     email: '',
     name: '',
     organisation: '',
-    role: 'participant',
+    role: 'participant' as Role,
   });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'walk-in',
+    label: () => 'A walk-in',
     form: this.form,
     schema: walkIn,
-    send: async (body) => this.sheets.close(await this.api.call('POST /desk/people', { body })),
+    body: (values) => values,
+    create: (body) => this.api.call('POST /desk/people', { body }),
+    done: (person) => this.sheets.close(person),
   });
 
   ngOnInit(): void {
@@ -64,6 +70,10 @@ export class WalkInSheet implements OnInit {
   }
 
   hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+    return this.save.unsaved();
+  }
+
+  discardChanges(): void {
+    this.save.discard();
   }
 }

@@ -11,12 +11,14 @@ import {
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { reportInput } from '@core/types/api/people-safety';
 import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import type * as z from 'zod';
 import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { REPORT_REASONS } from '../../utils/report-labels';
 import type { NamedPerson } from './blocks.service';
 
@@ -64,7 +66,7 @@ import type { NamedPerson } from './blocks.service';
     }
   `,
 })
-export class ReportSheetComponent {
+export class ReportSheetComponent implements HoldsUnsavedChanges {
   readonly person = input.required<NamedPerson>();
 
   private readonly api = inject(Api);
@@ -76,17 +78,15 @@ export class ReportSheetComponent {
   protected readonly reasons = Object.entries(REPORT_REASONS);
   protected readonly noteLimit = PEOPLE_LIMITS.reportNote;
   protected readonly form = inject(NonNullableFormBuilder).group({ reason: '', note: '' });
-  protected readonly send = submission({
+  protected readonly send = new Editing({
+    name: 'report',
+    scope: () => this.person().id,
+    label: () => `A report about ${this.person().displayName}`,
     form: this.form,
     schema: reportInput,
-    send: async (body) => {
-      const { delivered } = await this.api.call('POST /users/:id/report', {
-        params: { id: this.person().id },
-        body,
-      });
-      if (delivered) await this.sheets.close(true);
-      else this.undelivered.set(true);
-    },
+    body: (values) => values as z.input<typeof reportInput>,
+    create: (body) => this.api.call('POST /users/:id/report', { params: { id: this.person().id }, body }),
+    done: ({ delivered }) => (delivered ? this.sheets.close(true) : this.undelivered.set(true)),
   });
 
   constructor() {
@@ -94,6 +94,10 @@ export class ReportSheetComponent {
   }
 
   hasUnsavedChanges(): boolean {
-    return !this.undelivered() && this.form.controls.note.value.trim() !== '';
+    return this.send.unsaved();
+  }
+
+  discardChanges(): void {
+    this.send.discard();
   }
 }

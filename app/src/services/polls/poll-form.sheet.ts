@@ -6,7 +6,6 @@ import {
   inject,
   Injector,
   input,
-  type OnInit,
 } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Poll, pollDraft } from '@core/types/api/polls';
@@ -14,12 +13,13 @@ import { TEXT_LIMITS } from '@core/types/limits';
 import { LIVE_LIMITS } from '@core/types/live-limits';
 import { add, close } from 'ionicons/icons';
 import { Api } from '../../lib/api';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 
 /** The poll builder. It closes with the saved draft. */
 @Component({
@@ -69,7 +69,7 @@ import { Sheets } from '../../lib/ui/sheets';
     }
   `,
 })
-export class PollFormSheet implements OnInit {
+export class PollFormSheet implements HoldsUnsavedChanges {
   readonly sessionId = input.required<string>();
   /** The draft to change. */
   readonly poll = input<Poll>();
@@ -82,33 +82,38 @@ export class PollFormSheet implements OnInit {
 
   protected readonly icons = { add, close };
   protected readonly limits = { ...TEXT_LIMITS, ...LIVE_LIMITS };
-  protected readonly options = this.builder.array<string>([]);
+  protected readonly options = this.builder.array(['', '']);
   protected readonly form = this.builder.group({ question: '', options: this.options });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'poll',
+    id: () => this.poll()?.id,
+    scope: this.sessionId,
+    label: () => `The poll ${this.form.controls.question.value}`,
     form: this.form,
-    schema: pollDraft,
-    body: () => ({
-      question: this.form.controls.question.value,
-      options: this.options.getRawValue().map((text) => ({ text })),
-    }),
-    send: async (body, clientId) => {
-      const id = this.poll()?.id;
-      const saved = await (id
-        ? this.api.call('PATCH /polls/:id', { params: { id }, body })
-        : this.api.call('POST /polls', { body: { ...body, clientId, sessionId: this.sessionId() } }));
-      await this.sheets.close(saved);
+    fit: ({ options }) => {
+      while (this.options.length > options.length) this.options.removeAt(-1);
+      while (this.options.length < options.length) this.options.push(this.builder.control(''));
     },
+    schema: pollDraft.partial(),
+    body: ({ question, options }) => ({ question, options: options.map((text) => ({ text })) }),
+    existing: {
+      record: this.poll,
+      fetch: (): Promise<Poll> => this.api.call('GET /polls/:id', { params: { id: this.poll()?.id ?? '' } }),
+      fields: ({ question, options }) => ({ question, options: options.map(({ text }) => text) }),
+      labels: { question: 'Question', options: 'Options' },
+      update: (body, id) => this.api.call('PATCH /polls/:id', { params: { id }, body }),
+    },
+    create: (body, clientId) =>
+      this.api.call('POST /polls', { body: { ...body, clientId, sessionId: this.sessionId() } }),
+    done: (poll) => this.sheets.close(poll),
   });
 
-  ngOnInit(): void {
-    const poll = this.poll();
-    this.form.controls.question.setValue(poll?.question ?? '');
-    for (const text of poll?.options.map((option) => option.text) ?? ['', ''])
-      this.options.push(this.builder.control(text));
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 
   protected addOption(): void {
@@ -120,6 +125,5 @@ export class PollFormSheet implements OnInit {
 
   protected remove(index: number): void {
     this.options.removeAt(index);
-    this.form.markAsDirty();
   }
 }

@@ -6,9 +6,9 @@
     </app-field>
     <div class="cluster">
       <button type="button" class="btn small" (click)="picture.use(pickImage())">
-        {{ imageUrl() ? 'Replace the image' : 'Add an image' }}
+        {{ picture.url() ? 'Replace the image' : 'Add an image' }}
       </button>
-      @if (imageUrl()) {
+      @if (picture.url()) {
         <button type="button" class="btn small quiet danger" (click)="picture.remove()">
           Remove the image
         </button>
@@ -49,7 +49,12 @@
   }
 
   <div class="stack pad">
-    @if (draft().later) {
+    @if (wentOut() && !save.busy()) {
+      <p class="notice cue" role="status">
+        It went out while you were editing. Saving changes the published announcement.
+      </p>
+    }
+    @if (draft().later && !isOut()) {
       <app-field label="Publish at" [hint]="forum.zoneLabel()"
         ><input type="datetime-local" formControlName="publishedAt"
       /></app-field>
@@ -63,7 +68,7 @@
             ? 'Publish and push'
             : 'Publish'
     }}</app-submit>
-    @if (post(); as post) {
+    @if (!save.gone() && post(); as post) {
       <button type="button" class="btn danger" (click)="remove(post)">Delete announcement</button>
     }
   </div>

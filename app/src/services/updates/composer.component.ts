@@ -5,28 +5,24 @@ import {
   effect,
   inject,
   input,
-  linkedSignal,
-  signal,
-  type OnInit,
+  untracked,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import type * as z from 'zod';
-import { announcementInput, type Announcement } from '@core/types/api/updates';
+import { announcementPatch, type Announcement } from '@core/types/api/updates';
 import { HOUR, TEXT_LIMITS } from '@core/types/limits';
 import { toIso } from '@core/utils/forum-time';
 import { Api } from '../../lib/api';
 import { Clock } from '../../lib/clock';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
+import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
-import { randomId } from '../../lib/random-id';
 import { Dialogs } from '../../lib/ui/dialogs';
-import { imageChooser } from '../../lib/ui/image-chooser';
-import { isoFromField, toField } from '../../utils/time-field';
+import { fieldLabel, isoFromField, toField } from '../../utils/time-field';
 import { PostComponent } from './post.component';
 import { Updates } from './updates.service';
 
@@ -45,7 +41,7 @@ import { Updates } from './updates.service';
     }
   `,
 })
-export class ComposerComponent implements OnInit {
+export class ComposerComponent {
   readonly post = input.required<Announcement | null>();
 
   private readonly api = inject(Api);
@@ -53,73 +49,85 @@ export class ComposerComponent implements OnInit {
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
   private readonly updates = inject(Updates);
-  private readonly clientId = randomId();
-  /** A new image, `null` to remove the stored one, or `undefined` to keep it. */
-  private readonly image = signal<Blob | null | undefined>(undefined);
+  /** Where "Publish later" starts. */
+  private readonly inAnHour = this.clock.now() + HOUR;
+  protected readonly forum = inject(CurrentForum);
 
-  readonly form = inject(NonNullableFormBuilder).group({
+  protected readonly form = inject(NonNullableFormBuilder).group({
     title: '',
     body: '',
     pinned: false,
     pushed: false,
     later: false,
-    publishedAt: '',
+    publishedAt: toField(this.inAnHour, this.forum.zone()),
   });
 
-  protected readonly forum = inject(CurrentForum);
   protected readonly limits = TEXT_LIMITS;
   protected readonly pickImage = pickImage;
-  protected readonly isOut = computed(() => this.post()?.scheduled === false);
-  protected readonly imageUrl = linkedSignal(() => this.post()?.imageUrl ?? null);
+  protected readonly isOut = computed((): boolean => this.save.record()?.scheduled === false);
+  protected readonly wentOut = computed(() => this.isOut() && this.post()?.scheduled);
   protected readonly draft = toSignal(this.form.valueChanges, { initialValue: this.form.value });
   protected readonly preview = computed(() => {
     const { title, body = '', pinned = false } = this.draft();
     const publishedAt =
-      (this.isOut() ? this.post()?.publishedAt : this.publishTime()) || toIso(this.clock.time());
-    return { title: title || 'Your title', body, pinned, publishedAt, imageUrl: this.imageUrl() };
+      (this.isOut() ? this.save.record()?.publishedAt : this.publishTime(this.form.getRawValue())) ||
+      toIso(this.clock.time());
+    return { title: title || 'Your title', body, pinned, publishedAt, imageUrl: this.picture.url() };
   });
 
-  protected readonly picture = imageChooser({
-    upload: async (file) => this.setImage(file),
-    remove: async () => this.setImage(null),
+  protected readonly picture = stagedImage({
+    stored: (): string | null | undefined => this.save.record()?.imageUrl,
+    upload: (file) => this.api.call('PUT /announcements/:id/image', { ...this.target(), file }),
+    remove: () => this.api.call('DELETE /announcements/:id/image', this.target()),
   });
 
-  protected readonly save = submission({
+  readonly save = new Editing({
+    name: 'announcement',
+    id: () => this.post()?.id,
+    label: () => `The announcement ${this.form.controls.title.value}`,
     form: this.form,
+    image: this.picture,
     // The server would publish a past time at once, which is not what a mistyped date means.
-    schema: announcementInput.refine(({ publishedAt }) => !publishedAt || publishedAt > this.clock.now(), {
+    schema: announcementPatch.refine(({ publishedAt }) => !publishedAt || publishedAt > this.clock.now(), {
       path: ['publishedAt'],
       error: 'Choose a time that is still to come.',
     }),
-    body: () => {
-      const { title, body, pinned, pushed } = this.form.getRawValue();
-      return { title, body, pinned, pushed, publishedAt: this.publishTime(), clientId: this.clientId };
+    body: ({ title, body, pinned, pushed, ...time }) => ({
+      title,
+      body,
+      pinned,
+      pushed,
+      publishedAt: this.publishTime(time),
+    }),
+    existing: {
+      record: () => this.post() ?? undefined,
+      fetch: () => this.api.call('GET /announcements/:id', this.target()),
+      fields: ({ title, body, pinned, pushed, scheduled, publishedAt }) => ({
+        ...{ title, body, pinned, pushed, later: scheduled },
+        publishedAt: toField(Date.parse(publishedAt), this.forum.zone()),
+      }),
+      labels: { title: 'Title', body: 'Text', publishedAt: 'Publish at' },
+      words: { publishedAt: (value) => fieldLabel(value, this.forum.zone()) },
+      update: (body) => this.api.call('PATCH /announcements/:id', { ...this.target(), body }),
     },
-    send: async (body) => {
-      await this.store(body);
-      await this.leave(this.isOut() ? 'saved' : body.publishedAt ? 'scheduled' : 'published');
+    create: (fields, clientId) => {
+      const [body, file] = [{ ...fields, clientId }, this.picture.file()];
+      return file
+        ? this.api.call('POST /announcements/with-image', { body, file })
+        : this.api.call('POST /announcements', { body });
+    },
+    done: ({ scheduled }) => {
+      const wasOut = this.post()?.scheduled === false;
+      this.dialogs.toast(`Announcement ${scheduled ? 'scheduled' : wasOut ? 'saved' : 'published'}.`);
+      return Promise.all([this.updates.source.reload(), this.navigation.back('announcements')]);
     },
   });
 
   constructor() {
-    effect((onCleanup) => {
-      const image = this.image();
-      if (image === undefined) return;
-      const address = image && URL.createObjectURL(image);
-      this.imageUrl.set(address);
-      if (address) onCleanup(() => URL.revokeObjectURL(address));
+    effect(() => {
+      const pushSent = this.isOut() && this.save.record()?.pushed;
+      untracked(() => (pushSent ? this.form.controls.pushed.disable() : this.form.controls.pushed.enable()));
     });
-  }
-
-  ngOnInit(): void {
-    const post = this.post();
-    const at = post?.scheduled ? Date.parse(post.publishedAt) : this.clock.now() + HOUR;
-    this.form.patchValue({
-      ...post,
-      publishedAt: toField(at, this.forum.zone()),
-      later: post?.scheduled ?? false,
-    });
-    if (this.isOut() && post?.pushed) this.form.controls.pushed.disable();
   }
 
   protected async remove({ id }: Announcement): Promise<void> {
@@ -127,37 +135,20 @@ export class ComposerComponent implements OnInit {
     const deleted = await this.dialogs.attemptIfSure(
       { heading: 'Delete this announcement?', text, confirm: 'Delete' },
       () => this.api.call('DELETE /announcements/:id', { params: { id } }),
+      'Announcement deleted.',
     );
-    if (deleted) await this.leave('deleted');
+    if (!deleted) return;
+    await this.save.close(() =>
+      Promise.all([this.updates.source.reload(), this.navigation.backPast(id, 'announcements')]),
+    );
   }
 
-  /** `null` for now, and empty while the field holds no time. */
-  private publishTime(): string | null {
-    const { later, publishedAt } = this.form.getRawValue();
-    return later ? isoFromField(publishedAt, this.forum.zone()) : null;
+  /** `null` for now, and empty while the field holds no time. One that is out has no time to set. */
+  private publishTime({ later, publishedAt }: { later: boolean; publishedAt: string }): string | null {
+    return later && !this.isOut() ? isoFromField(publishedAt, this.forum.zone()) : null;
   }
 
-  private setImage(image: Blob | null): void {
-    this.image.set(image);
-    this.form.markAsDirty();
-  }
-
-  private async store(body: z.input<typeof announcementInput>): Promise<unknown> {
-    const file = this.image();
-    const id = this.post()?.id;
-    if (!id)
-      return file
-        ? this.api.call('POST /announcements/with-image', { body, file })
-        : this.api.call('POST /announcements', { body });
-    // The image first, since the change after it may publish.
-    if (file) await this.api.call('PUT /announcements/:id/image', { params: { id }, file });
-    if (file === null) await this.api.call('DELETE /announcements/:id/image', { params: { id } });
-    return this.api.call('PATCH /announcements/:id', { params: { id }, body });
-  }
-
-  private async leave(outcome: string): Promise<void> {
-    this.form.markAsPristine();
-    this.dialogs.toast(`Announcement ${outcome}.`);
-    await Promise.all([this.updates.source.reload(), this.navigation.back('announcements')]);
+  private target(): { params: { id: string } } {
+    return { params: { id: this.post()?.id ?? '' } };
   }
 }

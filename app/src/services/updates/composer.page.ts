@@ -32,6 +32,10 @@ export class ComposerPage implements HoldsUnsavedChanges {
   );
 
   hasUnsavedChanges(): boolean {
-    return this.composer()?.form.dirty ?? false;
+    return this.composer()?.save.unsaved() ?? false;
+  }
+
+  discardChanges(): void {
+    this.composer()?.save.discard();
   }
 }

@@ -1,9 +1,9 @@
-import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { floorInput, type Floor } from '@core/types/api/venue';
 import { Api } from '../../lib/api';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
@@ -23,7 +23,7 @@ import { Venue } from './venue.service';
     </form>
   `,
 })
-export class FloorNameComponent implements OnInit, HoldsUnsavedChanges {
+export class FloorNameComponent implements HoldsUnsavedChanges {
   readonly floor = input<Floor>();
 
   private readonly api = inject(Api);
@@ -31,24 +31,31 @@ export class FloorNameComponent implements OnInit, HoldsUnsavedChanges {
   private readonly venue = inject(Venue);
 
   protected readonly form = inject(NonNullableFormBuilder).group({ name: '' });
-  protected readonly save = submission({
+  protected readonly save = new Editing({
+    name: 'floor',
+    id: () => this.floor()?.id,
+    label: () => `The floor ${this.form.controls.name.value}`,
     form: this.form,
-    schema: floorInput,
-    send: async (body, clientId) => {
-      const id = this.floor()?.id;
-      const floor = await (id
-        ? this.api.call('PATCH /floors/:id', { params: { id }, body })
-        : this.api.call('POST /floors', { body: { ...body, clientId } }));
+    schema: floorInput.partial(),
+    body: (values) => values,
+    existing: {
+      record: () => this.venue.source.byId().get(this.floor()?.id ?? ''),
+      fields: ({ name }) => ({ name }),
+      labels: { name: 'Name' },
+      update: (body, id) => this.api.call('PATCH /floors/:id', { params: { id }, body }),
+    },
+    create: (body, clientId) => this.api.call('POST /floors', { body: { ...body, clientId } }),
+    done: async (floor) => {
       await this.venue.source.reload();
       await this.sheets.close(floor);
     },
   });
 
-  ngOnInit(): void {
-    this.form.setValue({ name: this.floor()?.name ?? '' });
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved();
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.form.dirty;
+  discardChanges(): void {
+    this.save.discard();
   }
 }

@@ -1,0 +1,111 @@
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  type ElementRef,
+  input,
+  output,
+  viewChildren,
+} from '@angular/core';
+import type { EditState } from './editing';
+
+/** Above a form's button: a restored draft, a deleted subject, or two versions of a field to choose from. */
+@Component({
+  selector: 'app-edit-notices',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (of().gone()) {
+      <p class="notice cue" role="alert">
+        This was deleted while you had it open.
+        {{ of().recreates ? 'You can add it again with what is in the form.' : 'It can no longer be saved.' }}
+      </p>
+    }
+    @for (conflict of of().conflicts(); track conflict.field) {
+      <section
+        #choice
+        class="notice cue stack tight"
+        tabindex="-1"
+        [attr.aria-label]="'Two versions of ' + conflict.label"
+      >
+        <h3>{{ conflict.label }}</h3>
+        <p>This was changed elsewhere while you were editing. Choose a version, then save.</p>
+        <div class="versions">
+          @for (version of versions; track version.key) {
+            <div class="stack tight">
+              <p class="label">{{ version.heading }}</p>
+              <p class="version" dir="auto" tabindex="0" [class.muted]="!conflict[version.key]">
+                {{ conflict[version.key] || 'Left empty' }}
+              </p>
+              <button type="button" class="btn small" (click)="choose(conflict.field, version.key)">
+                {{ version.action }}
+              </button>
+            </div>
+          }
+        </div>
+      </section>
+    } @empty {
+      @if (of().restored() && !of().gone()) {
+        <p class="restored meta">
+          <span class="grow" role="status">Your unsaved changes were restored.</span>
+          <button type="button" class="btn small quiet" (click)="startAgain()">Start again</button>
+        </p>
+      }
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+    .versions {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+      gap: var(--s3);
+    }
+    .version {
+      flex: 1 1 auto;
+      max-height: 10rem;
+      padding: var(--s2) var(--s3);
+      overflow-y: auto;
+      border: 1px solid var(--rule);
+      background: var(--ground);
+      overflow-wrap: anywhere;
+      white-space: pre-wrap;
+    }
+    section {
+      outline: none;
+    }
+    .restored {
+      display: flex;
+      align-items: center;
+      margin-bottom: calc(-1 * var(--s2));
+    }
+  `,
+})
+export class EditNoticesComponent {
+  readonly of = input.required<EditState>();
+  /** The button that had the focus has gone, and nothing is left to decide. */
+  readonly settled = output();
+
+  private readonly choices = viewChildren<ElementRef<HTMLElement>>('choice');
+  private readonly first = computed(() => this.choices()[0]?.nativeElement);
+
+  protected readonly versions = [
+    { key: 'theirs', heading: 'Saved now', action: 'Use the saved one' },
+    { key: 'mine', heading: 'Yours', action: 'Keep mine' },
+  ] as const;
+
+  constructor() {
+    afterRenderEffect(() => this.first()?.focus());
+  }
+
+  protected choose(field: string, version: 'mine' | 'theirs'): void {
+    this.of().choose(field, version);
+    if (this.of().conflicts().length === 0) this.settled.emit();
+  }
+
+  protected startAgain(): void {
+    this.of().discard();
+    this.settled.emit();
+  }
+}

@@ -1,0 +1,192 @@
+import { computed, type Signal, signal } from '@angular/core';
+import { afterSave, contested, differences, pending } from '../../utils/field-changes';
+import { ApiError } from '../api-error';
+import type { EditingOptions, Existing } from './editing-options';
+import { FollowedRecord } from './followed-record';
+import { FormDraft } from './form-draft';
+import { type Submission, submission } from './submission';
+
+type Fields = Record<string, unknown>;
+
+/** A field that both the user and someone else changed, with both versions in words. */
+export interface Conflict {
+  field: string;
+  label: string;
+  mine: string;
+  theirs: string;
+}
+
+/** What a form's button has to say beside a failure. */
+export interface EditState {
+  /** Empty until the user tries to save. */
+  conflicts: Signal<Conflict[]>;
+  restored: Signal<boolean>;
+  gone: Signal<boolean>;
+  /** Once it is gone, a save adds it again. */
+  recreates: boolean;
+  choose(field: string, version: 'mine' | 'theirs'): void;
+  discard(): void;
+}
+
+/** How often a save is tried when it meets only changes that the user has no part in. */
+const TRIES = 3;
+
+const inWords = (value: unknown): string => (Array.isArray(value) ? value.join('\n') : String(value));
+
+/**
+ * A form that edits or creates something. It sends only what was touched, follows the server in the
+ * other fields, asks which version to keep where two people changed one, and keeps typed text in a draft.
+ */
+export class Editing<Values extends Fields, Stored, Body extends Fields> implements Submission, EditState {
+  private readonly followed: FollowedRecord<Stored>;
+  private readonly draft: FormDraft<Values>;
+  private readonly submission: Submission;
+  private readonly asking = signal(false);
+  /** What a form for a new one starts with, read once its component has set it up. */
+  private blank?: Values;
+
+  private readonly isNew = computed(() => {
+    const { create, existing, id } = this.options;
+    return !existing || (create !== undefined && !id?.());
+  });
+  private readonly stored = computed((): Values | undefined => {
+    if (this.isNew()) return (this.blank ??= this.values());
+    const record = this.record();
+    return record && this.options.existing?.fields(record);
+  });
+  private readonly changes = computed(() => pending(this.draft.changes(), this.stored() ?? {}));
+  private readonly contested = computed(() =>
+    this.isNew() || this.gone() ? [] : contested(this.changes(), this.stored() ?? {}),
+  );
+
+  readonly state: EditState = this;
+  readonly record = computed(() => this.followed.value());
+  readonly busy = computed(() => this.submission.busy());
+  readonly error = computed(() => this.submission.error());
+  readonly restored = computed(() => this.draft.restored());
+  readonly gone = computed(() => this.followed.gone() && !this.closing());
+  readonly recreates: boolean;
+  readonly unsaved = computed(
+    () => Object.keys(this.changes()).length > 0 || (this.options.image?.changed() ?? false),
+  );
+  readonly conflicts = computed(() =>
+    this.asking() ? this.contested().map((each) => this.describe(each)) : [],
+  );
+  private readonly closing = signal(false);
+
+  constructor(private readonly options: EditingOptions<Values, Stored, Body>) {
+    const { name, id, scope, label, form, fit, schema, existing, create } = options;
+    const key = (): string => ['form', name, id?.() ?? scope?.() ?? ''].join(':');
+    this.recreates = create !== undefined;
+    this.followed = new FollowedRecord(() => existing?.record(), existing?.fetch);
+    this.draft = new FormDraft({ form, key, label, fit, stored: this.stored });
+    this.submission = submission({
+      form,
+      schema,
+      body: () => this.request(),
+      clientId: () => this.draft.clientId(),
+      send: (_body, clientId) => this.save(clientId),
+    });
+  }
+
+  async run(): Promise<void> {
+    this.asking.set(this.contested().length > 0);
+    if (!this.asking()) await this.submission.run();
+  }
+
+  touched(field: keyof Values & string): boolean {
+    return field in this.changes();
+  }
+
+  choose(field: string, version: 'mine' | 'theirs'): void {
+    const { [field]: change, ...others } = this.changes();
+    const kept = { [field]: { base: this.stored()?.[field], mine: change?.mine } };
+    this.draft.keep(version === 'mine' ? { ...others, ...kept } : others);
+    this.asking.set(this.contested().length > 0);
+  }
+
+  discard(): void {
+    this.draft.keep({});
+    this.options.image?.reset();
+  }
+
+  /** Drops the draft and runs `leave`, after the user has deleted what the form edits. */
+  async close(leave: () => unknown): Promise<void> {
+    this.closing.set(true);
+    this.discard();
+    await this.draft.holdDuring(leave);
+    this.closing.set(false);
+  }
+
+  private values(): Values {
+    return this.options.form.getRawValue() as Values;
+  }
+
+  private creates(): boolean {
+    return this.isNew() || (this.gone() && this.recreates);
+  }
+
+  private request(): Partial<Body> {
+    const { body, existing } = this.options;
+    const [whole, stored] = [body(this.values()), this.stored()];
+    if (this.creates() || !stored) return whole;
+    const always = Object.fromEntries(existing?.always?.().map((part) => [part, whole[part]]) ?? []);
+    return { ...always, ...differences(body(stored), whole) } as Partial<Body>;
+  }
+
+  private async save(clientId: string): Promise<void> {
+    const { confirm, create, existing, done } = this.options;
+    if (confirm && !(await confirm(this.request()))) return;
+    if (create && this.creates()) {
+      const made = await create(this.request() as Body, clientId);
+      await this.close(() => done(made));
+    } else if (existing) {
+      const saved = await this.update(existing);
+      if (saved) await done(saved);
+    }
+  }
+
+  /** Resolves to undefined when the user has something to decide first. */
+  private async update(existing: Existing<Values, Stored, Body>): Promise<Stored | undefined> {
+    for (let tries = 1; ; tries++) {
+      try {
+        // The image first, since the change after it may publish.
+        await this.options.image?.commit();
+        this.draft.show();
+        this.asking.set(this.contested().length > 0);
+        return this.asking() ? undefined : await this.sendChanges(existing);
+      } catch (failure) {
+        const current = failure instanceof ApiError ? failure.body.current : undefined;
+        if (current && tries < TRIES) this.followed.set({ ...this.record(), ...current } as Stored);
+        else {
+          // A refusal may mean that the record has changed in another way, or is gone.
+          if (failure instanceof ApiError && !failure.temporary) await this.followed.refetch();
+          if (this.gone()) return undefined;
+          throw failure;
+        }
+      }
+    }
+  }
+
+  private async sendChanges({ update, fields }: Existing<Values, Stored, Body>): Promise<Stored> {
+    const [sent, patch, record] = [this.values(), this.request(), this.record() as Stored];
+    const parts = Object.keys(patch);
+    const base = Object.fromEntries(parts.map((part) => [part, (record as Fields)[part]]));
+    const saved = parts.length > 0 ? await update({ ...patch, base }, this.options.id?.() ?? '') : record;
+    this.followed.set(saved);
+    this.draft.keep(afterSave(this.draft.changes(), sent, fields(saved)));
+    return saved;
+  }
+
+  private describe(field: string): Conflict {
+    const { labels, words } = this.options.existing as Existing<Fields, unknown, Fields>;
+    const say = words?.[field] ?? inWords;
+    const [mine, theirs] = [this.changes()[field]?.mine, this.stored()?.[field]];
+    return {
+      field,
+      label: (labels as Record<string, string>)[field] ?? field,
+      mine: say(mine),
+      theirs: say(theirs),
+    };
+  }
+}

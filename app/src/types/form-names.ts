@@ -1,0 +1,23 @@
+/** Every form that edits or creates something. Each has a row in the browser tests' table of forms. */
+export const FORM_NAMES = [
+  'announcement',
+  'desk-person',
+  'essential',
+  'floor',
+  'invitation',
+  'moderator',
+  'poll',
+  'profile',
+  'rating',
+  'report',
+  'reviewer',
+  'room',
+  'session',
+  'settings',
+  'speaker',
+  'suspension',
+  'walk-in',
+  'word-list',
+] as const;
+
+export type FormName = (typeof FORM_NAMES)[number];
