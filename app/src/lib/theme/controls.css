@@ -299,9 +299,12 @@ select.chip {
   border-top: 1px solid var(--rule);
   background: var(--ground);
 }
-/* Covers the strip above the home bar, where rows would scroll by beneath the button. */
+/* In a sheet it reaches under the home bar, or rows would scroll by beneath it. */
+.sheet-body:has(.docked) {
+  padding-bottom: 0;
+}
 .sheet-body .docked {
-  box-shadow: 0 var(--ion-safe-area-bottom, 0) var(--ground);
+  padding-bottom: calc(var(--s2) + var(--ion-safe-area-bottom, 0px));
 }
 /* Two versions of a field need more room than a bar has. */
 .docked.undocked {
@@ -312,7 +315,7 @@ form:has(.docked) :is(input, select, textarea) {
   scroll-margin-bottom: 2.5rem;
 }
 :is(.page-body, .sheet-body):has(.docked) {
-  scroll-padding-bottom: calc(3rem + 2 * var(--s4));
+  scroll-padding-bottom: calc(3rem + 2 * var(--s4) + var(--ion-safe-area-bottom, 0px));
 }
 .pad .docked {
   margin: 0 calc(-1 * var(--s4)) calc(-1 * var(--s4));
