@@ -84,7 +84,7 @@ export class ModeratorFormSheet implements HoldsUnsavedChanges {
     form: this.form,
     schema: newModerator,
     body: ({ email, scope, target }) => ({ email, [scope]: target || null }),
-    create: (body) => this.api.call('POST /moderators', { body }),
+    create: (body, clientId) => this.api.call('POST /moderators', { body: { ...body, clientId } }),
     done: () => this.sheets.close(true),
   });
 

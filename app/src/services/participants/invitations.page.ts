@@ -60,7 +60,8 @@ export class InvitationsPage implements HoldsUnsavedChanges {
     schema: invitationRequest,
     body: (values) => values,
     confirm: () => this.confirmMail(),
-    create: (body) => this.api.call('POST /invitations', { body, timeoutMs: 2 * MINUTE }),
+    create: (body, clientId) =>
+      this.api.call('POST /invitations', { body: { ...body, clientId }, timeoutMs: 2 * MINUTE }),
     done: ({ invited }) => {
       this.dialogs.toast(`Invited ${people(invited)}.`);
       return this.status.reload();

@@ -64,7 +64,7 @@ export class ReviewersPage {
     form: this.form,
     schema: passRequest,
     body: (values) => values,
-    create: (body) => this.api.call('POST /reviewers', { body }),
+    create: (body, clientId) => this.api.call('POST /reviewers', { body: { ...body, clientId } }),
     done: (pass) => {
       this.issued.set(pass);
       return this.passes.reload();

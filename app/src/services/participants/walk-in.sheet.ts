@@ -61,7 +61,7 @@ export class WalkInSheet implements OnInit, HoldsUnsavedChanges {
     form: this.form,
     schema: walkIn,
     body: (values) => values,
-    create: (body) => this.api.call('POST /desk/people', { body }),
+    create: (body, clientId) => this.api.call('POST /desk/people', { body: { ...body, clientId } }),
     done: (person) => this.sheets.close(person),
   });
 

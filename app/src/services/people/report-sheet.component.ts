@@ -85,7 +85,11 @@ export class ReportSheetComponent implements HoldsUnsavedChanges {
     form: this.form,
     schema: reportInput,
     body: (values) => values as z.input<typeof reportInput>,
-    create: (body) => this.api.call('POST /users/:id/report', { params: { id: this.person().id }, body }),
+    create: (body, clientId) =>
+      this.api.call('POST /users/:id/report', {
+        params: { id: this.person().id },
+        body: { ...body, clientId },
+      }),
     done: ({ delivered }) => (delivered ? this.sheets.close(true) : this.undelivered.set(true)),
   });
 
