@@ -28,14 +28,11 @@ export async function selectFormerAddresses(
   db: Db,
   addresses: string[],
 ): Promise<Map<string, string | null>> {
-  const rows = await db.selectFrom('formerAddresses').selectAll().execute();
-  const byDigest = new Map(rows.map(({ digest, email }) => [digest, email]));
-  const found = new Map<string, string | null>();
-  for (const address of rows.length > 0 ? addresses : []) {
-    const email = byDigest.get(hashSecret(address));
-    if (email !== undefined) found.set(address, email);
-  }
-  return found;
+  const byDigest = new Map(addresses.map((address) => [hashSecret(address), address]));
+  const rows = await inChunks([...byDigest.keys()], (chunk) =>
+    db.selectFrom('formerAddresses').selectAll().where('digest', 'in', chunk).execute(),
+  );
+  return new Map(rows.map(({ digest, email }) => [byDigest.get(digest) as string, email]));
 }
 
 /** Keeps an import from changing these fields unasked. */

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { ORGANISER, type TestForum } from '../../../../test/support/forum';
 import { ownForum } from '../../../../test/support/use-forum';
 import { recoverCorrections } from '../../../migrations/0021-previews';
@@ -68,6 +68,22 @@ test('corrections at the help desk survive a re-import, until the organiser agre
     changed: 1,
     handEdits: [],
   });
+});
+
+test('a correction made while a list is being saved stays', async () => {
+  const forum = await ownForum();
+  await send(forum, 'email,name\nada@exmaple.org,Ada');
+  const [{ id }] = await people(forum);
+  const write = forum.ctx.write;
+  vi.spyOn(forum.ctx, 'write').mockImplementationOnce(async (work) => {
+    await forum.organiser.call('PATCH /desk/people/:id', {
+      params: { id },
+      body: { email: 'ada@example.org' },
+    });
+    return write(work);
+  });
+  await send(forum, 'email,name\nada@exmaple.org,Ada');
+  expect(await lines(forum)).toEqual(['ada@example.org participant Ada']);
 });
 
 test('a list does not give back the organiser role that the help desk took away', async () => {

@@ -1,53 +1,29 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import type {
-  ParticipantImportOptions,
-  ParticipantImportReport,
-  RowRemark,
-} from '@core/types/api/participant-import';
-import type { HandEdit } from '@core/types/preview';
+import type { ParticipantImportOptions, ParticipantImportReport } from '@core/types/api/participant-import';
 import { countOf } from '@core/utils/count-of';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/context';
 import { runInWorker } from '../../lib/worker-task';
 import type { Actor } from '../../types/actor';
-import type { Db } from '../../types/database';
 import type { ListedPerson } from '../../types/participant-list';
-import { chunks } from '../../utils/chunks';
-import { followAddresses } from '../../utils/follow-addresses';
-import { planListEntry, type PlannedEntry } from '../../utils/plan-list-entry';
-import { fingerprintOf, HandEdits, handEditsSentence } from '../../utils/previews';
+import { handEditsSentence } from '../../utils/previews';
 import type { readParticipantUpload } from '../../utils/read-participant-list';
 import { peopleChanged } from '../account/people-changes.service';
 import { recordAction } from '../audit/audit.service';
 import { forgetFormerAddresses, selectFormerAddresses } from './corrections.queries';
 import { changeList, endDeskSignIns, indexList } from './list-changes.service';
-import { selectEntries, upsertEntries } from './participant-import.queries';
-import { selectRegistrants, selectSuspended } from './registrants.queries';
+import {
+  type Choices,
+  type FormerAddresses,
+  goThrough,
+  type ListPlan,
+  type PlannedRow,
+  planRows,
+  readFormerAddresses,
+} from './list-plan.service';
+import { upsertEntries } from './participant-import.queries';
+import { selectRegistrants } from './registrants.queries';
 
 const SAMPLE_SIZE = 5;
-
-type PlannedRow = PlannedEntry & { row: number };
-
-/** What the organiser agreed to. */
-interface Choices {
-  confirmed: boolean;
-  handEdits: HandEdits;
-}
-
-async function planRows(
-  db: Db,
-  people: ListedPerson[],
-  { confirmed, handEdits }: Choices,
-): Promise<PlannedRow[]> {
-  const emails = people.map(({ email }) => email);
-  const stored = await selectEntries(db, emails);
-  const suspended = await selectSuspended(db, emails);
-  return people.map((person) => ({
-    row: person.row,
-    ...planListEntry(person, stored.get(person.email), confirmed, handEdits),
-    ...(suspended.has(person.email) && { note: 'Stays suspended.' }),
-  }));
-}
 
 const emailsOf = (rows: PlannedRow[]): string[] => rows.map(({ entry }) => entry.email);
 
@@ -55,11 +31,21 @@ function saveRows(
   ctx: Context,
   actor: Actor,
   people: ListedPerson[],
+  former: FormerAddresses,
   choices: Choices,
 ): Promise<PlannedRow[]> {
   return changeList(ctx, async (tx) => {
-    const rows = await planRows(tx, people, choices);
-    await forgetFormerAddresses(tx, emailsOf(rows.filter(({ outcome }) => outcome === 'added')));
+    // An address that the desk has corrected or removed since this import began is passed over.
+    const corrected = await selectFormerAddresses(
+      tx,
+      people.map(({ email }) => email),
+    );
+    const standing = people.filter(({ email }) => !corrected.has(email) || former.has(email));
+    const rows = await planRows(tx, standing, choices);
+    await forgetFormerAddresses(
+      tx,
+      emailsOf(rows).filter((email) => corrected.has(email)),
+    );
     const written = rows.filter(({ outcome }) => outcome !== 'unchanged');
     await upsertEntries(
       tx,
@@ -93,31 +79,6 @@ async function registeredAmong(
   );
 }
 
-interface ListPlan {
-  rows: PlannedRow[];
-  skipped: RowRemark[];
-  handEdits: HandEdit[];
-}
-
-/** Gives `step` a thousand people at a time, with votes in between. */
-async function goThrough(
-  listed: ListedPerson[],
-  former: Map<string, string | null>,
-  { confirmOrganisers: confirmed = false, replaceEdits }: ParticipantImportOptions,
-  step: (people: ListedPerson[], choices: Choices) => Promise<PlannedRow[]>,
-  onProgress?: (progress: { done: number; total: number }) => void,
-): Promise<ListPlan> {
-  const handEdits = new HandEdits(replaceEdits);
-  const { people, skipped } = followAddresses(listed, former, handEdits);
-  const rows: PlannedRow[] = [];
-  for (const chunk of chunks(people)) {
-    await nextTurn();
-    rows.push(...(await step(chunk, { confirmed, handEdits })));
-    onProgress?.({ done: rows.length, total: people.length });
-  }
-  return { rows, skipped, handEdits: handEdits.found };
-}
-
 /**
  * The whole file is read before anything is written. It is then saved a thousand people at a time, with
  * votes in between; an import that is cut short is finished by sending the file again.
@@ -132,29 +93,25 @@ export async function importParticipants(
     bytes,
     columns,
   });
-  const former = await selectFormerAddresses(ctx.db, [
-    ...people.map(({ email }) => email),
-    ...list.cancelled,
-  ]);
+  const former = await readFormerAddresses(ctx.db, [...people.map(({ email }) => email), ...list.cancelled]);
   const announce = (progress: { done: number; total: number }): void =>
     ctx.realtime.toUsers([actor.id], 'participants:progress', progress);
   const plan = (chosen: ParticipantImportOptions, onProgress?: typeof announce): Promise<ListPlan> =>
     goThrough(people, former, chosen, (chunk, choices) => planRows(ctx.db, chunk, choices), onProgress);
 
-  // The fingerprint is that of the preview, in which nothing is agreed to yet.
-  const previewed = await plan({}, dryRun ? announce : undefined);
-  const fingerprint = fingerprintOf(previewed);
-  let result = previewed;
-  if (!dryRun) {
-    requireAsPreviewed(options.fingerprint, fingerprint);
-    result = await goThrough(
-      people,
-      former,
-      options,
-      (chunk, choices) => saveRows(ctx, actor, chunk, choices),
-      announce,
-    );
-  } else if (options.confirmOrganisers || options.replaceEdits?.length) result = await plan(options);
+  // A preview's fingerprint is that of the plan in which nothing is agreed to yet.
+  if (!dryRun && options.fingerprint) requireAsPreviewed(options.fingerprint, (await plan({})).fingerprint);
+  const result = dryRun
+    ? await plan(options, announce)
+    : await goThrough(
+        people,
+        former,
+        options,
+        (chunk, choices) => saveRows(ctx, actor, chunk, former, choices),
+        announce,
+      );
+  const agreesAlready = dryRun && (options.confirmOrganisers || options.replaceEdits?.length);
+  const { fingerprint } = agreesAlready ? await plan({}) : result;
 
   const { rows, handEdits } = result;
   const problems = [...list.problems, ...result.skipped].sort((a, b) => a.row - b.row);
