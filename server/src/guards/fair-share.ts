@@ -8,7 +8,7 @@ const MEGABYTE = 1024 * 1024;
 
 /** One participant's share of a node's time. Organisers do not queue: they load whole programmes by script. */
 export const TIME_SHARES: Record<WorkKind, TurnRules> = {
-  plain: { atOnce: 6, longestRest: 250 },
+  plain: { atOnce: 4, longestRest: 250 },
   costly: { atOnce: 1, longestRest: 250 },
   upload: { atOnce: 1, longestRest: 250 },
 };

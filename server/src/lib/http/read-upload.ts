@@ -1,4 +1,5 @@
 import { addAbortSignal, type Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge, tooSoon } from '@core/types/errors';
 import { SECOND, SIZE_LIMITS } from '@core/types/limits';
@@ -19,6 +20,8 @@ async function readFile(stream: Readable, claim: Claim, evicted: AbortSignal): P
   for await (const piece of addAbortSignal(evicted, stream) as AsyncIterable<Buffer>) {
     claim.grow(piece.length);
     pieces.push(piece);
+    // Otherwise a fast sender has megabytes parsed in one turn of the event loop.
+    await nextTurn();
   }
   return Buffer.concat(pieces);
 }
