@@ -5,6 +5,7 @@ import type { Input } from './client';
 import type { Person } from './forum';
 import { frabSchedule } from './frab-schedule';
 import { newAddress, PICTURE, type Scene, SCENE_FORUM, SCENE_TIME } from './scene';
+import { signInCookies } from './sign-in-cookies';
 import { signInParts } from './smtp';
 
 export type CallName = keyof Contract | keyof ClientEventContract;
@@ -71,6 +72,7 @@ const holderOfLink: Calls = {
     const { link, code } = await scene.host.call('POST /desk/people/:id/sign-in', { params });
     return { body: { token: signInParts(`${link} ${code}`).token } };
   },
+  'POST /auth/restore': async (scene) => ({ headers: { cookie: await signInCookies(await scene.person()) } }),
   async 'POST /setup'({ forum }) {
     const token = (await issueSetupLink(forum.ctx)).split('=')[1];
     return { body: { ...SCENE_FORUM, organiserEmail: newAddress(), token } };
@@ -92,7 +94,7 @@ const signedIn: Calls = {
   ...plain('GET /bookmarks', 'GET /lost-bookmarks', 'DELETE /lost-bookmarks', 'GET /announcements'),
   ...plain('GET /users', 'GET /connections', 'GET /blocks', 'GET /me/badge', 'POST /me/badge/renew'),
   ...plain('GET /push/key', 'DELETE /push/device', 'GET /moderation/mine', 'leave', 'queue:unwatch'),
-  ...plain('GET /meetings', 'GET /me/calendar', 'GET /ratings/mine'),
+  ...plain('PUT /auth/cookie', 'GET /meetings', 'GET /me/calendar', 'GET /ratings/mine'),
   ...plain('GET /me/calendar-feed', 'POST /me/calendar-feed', 'DELETE /me/calendar-feed'),
   'PUT /sessions/:id/rating': on(ended, { body: { stars: 4 } }),
   'DELETE /sessions/:id/rating': on(ended),

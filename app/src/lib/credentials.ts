@@ -39,6 +39,11 @@ export class Credentials {
     if (await preferences.set(KEY, { token, user })) this.stored = true;
   }
 
+  /** Calls `changed` whenever another browser tab saves or forgets a sign-in. */
+  watch(changed: () => void): void {
+    preferences.watch((key) => key === KEY && changed());
+  }
+
   /** Another browser tab has signed in since this one started. */
   async superseded(): Promise<boolean> {
     const saved = await preferences.get<Saved>(KEY);

@@ -6,7 +6,7 @@ import { FEATURES } from './features';
 import { LazyCode } from './lazy-code';
 
 /** A vendor that hangs must not keep anyone signed in. */
-const SIGN_OUT_PATIENCE = 4 * SECOND;
+const SIGN_OUT_PATIENCE = 2 * SECOND;
 
 /** Runs the features' start-up and sign-out work. One feature's failure stops no other. */
 @Injectable({ providedIn: 'root' })
@@ -24,9 +24,10 @@ export class Lifecycles {
     }
   }
 
-  async signOut(step: 'beforeSignOut' | 'afterSignOut'): Promise<void> {
+  async afterSignOut(): Promise<void> {
     const all = this.features.flatMap(({ boot, lifecycle }) => [boot ?? [], lifecycle ?? []].flat());
-    await Promise.race([Promise.all(all.map((load) => this.run(load, step))), delay(SIGN_OUT_PATIENCE)]);
+    const done = Promise.all(all.map((load) => this.run(load, 'afterSignOut')));
+    await Promise.race([done, delay(SIGN_OUT_PATIENCE)]);
   }
 
   private async run(load: () => Promise<Type<Lifecycle> | undefined>, step: keyof Lifecycle): Promise<void> {

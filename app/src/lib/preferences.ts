@@ -26,7 +26,7 @@ export const preferences = {
       () => false,
     ),
 
-  remove: (key: string): Promise<void> => Preferences.remove({ key }),
+  remove: (key: string): Promise<void> => Preferences.remove({ key }).catch(() => undefined),
 
   keys: (): Promise<string[]> =>
     Preferences.keys().then(
@@ -42,7 +42,6 @@ export const preferences = {
   },
 
   async removeWhere(matches: (key: string) => boolean): Promise<void> {
-    const { keys } = await Preferences.keys();
-    await Promise.all(keys.filter(matches).map((key) => Preferences.remove({ key })));
+    await Promise.all((await preferences.keys()).filter(matches).map(preferences.remove));
   },
 };

@@ -9,8 +9,6 @@ export interface Session extends Omit<SessionRow, 'start' | 'end'> {
 /** What the user last did to one bookmark, until the server confirms it. */
 export type BookmarkIntent = { kind: 'add' | 'see'; seenVersion: string } | { kind: 'remove' };
 
-export type BookmarkQueue = Readonly<Record<string, BookmarkIntent>>;
-
 /** A line of the agenda: a session, or the header of those that start together. */
 export type AgendaItem =
   | { key: string; header?: false; session: Session }

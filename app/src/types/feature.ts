@@ -27,8 +27,6 @@ export interface MenuEntry<Group extends string = string> {
 export interface Lifecycle {
   /** Runs once, in an injection context, after the first screen. */
   start?(): void | Promise<void>;
-  /** The token still works. Not called when the server has already ended it. */
-  beforeSignOut?(): void | Promise<void>;
   /** The token is gone, and the app is about to reload. May run although `start` never did. */
   afterSignOut?(): void | Promise<void>;
 }
@@ -45,6 +43,8 @@ export interface Feature {
   top?: Routes;
   more?: MenuEntry<(typeof MORE_GROUPS)[number]>[];
   manage?: MenuEntry<(typeof MANAGE_GROUPS)[number]>[];
+  /** The service that registers each kind of queued write. It is loaded when such a write is found stored. */
+  writes?: Record<string, () => Promise<Type<unknown>>>;
   /** Started for someone signed in, with a complete profile. */
   lifecycle?: LazyLifecycle;
   /** Started for anyone, also on the sign-in screen. */

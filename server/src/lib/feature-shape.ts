@@ -13,6 +13,7 @@ import type { Db, Tx } from '../types/database';
 import type { DueReminder } from '../types/push';
 import type { SampleForum } from '../types/sample';
 import type { FileAnswer, JsonAnswer } from './http/answers';
+import type { CookieJar } from './http/cookie-jar';
 import type { UserSocket } from './realtime';
 
 export interface Upload {
@@ -29,6 +30,9 @@ export interface Call<Key extends keyof Contract> {
   file: Contract[Key] extends { upload: object } ? Upload : undefined;
   /** The client's address. A whole venue may share one. */
   ip: string;
+  /** The access token as it was sent. */
+  token: Contract[Key]['access'] extends 'public' | 'link' ? unknown : string;
+  cookies: CookieJar;
 }
 
 type Answer<E> = E extends { response: z.ZodType }

@@ -199,6 +199,7 @@ ion-alert.question .alert-message {
   max-height: none;
   color: var(--muted);
   font-size: 1rem;
+  white-space: pre-line;
 }
 ion-alert.question .alert-button-group {
   position: sticky;

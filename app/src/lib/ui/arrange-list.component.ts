@@ -1,16 +1,15 @@
 import {
   afterNextRender,
-  ApplicationRef,
   ChangeDetectionStrategy,
   Component,
+  computed,
   inject,
   Injector,
   input,
 } from '@angular/core';
 import { arrowDown, arrowUp } from 'ionicons/icons';
-import { optimistic } from '../optimistic';
+import type { Arrangement } from '../writes/arrangement';
 import { Announcer } from './announcer';
-import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
 import { RowDirective } from './row.directive';
@@ -73,28 +72,26 @@ export interface ArrangedItem {
 })
 export class ArrangeListComponent {
   readonly items = input.required<ArrangedItem[]>();
-  /** Stores the ids' new order, and resolves once the source of `items` has it. */
-  readonly save = input.required<(ids: string[]) => Promise<unknown>>();
+  readonly order = input.required<Arrangement>();
 
-  private readonly app = inject(ApplicationRef);
   private readonly announcer = inject(Announcer);
-  private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
-  private readonly order = optimistic(this.items, (error) => this.dialogs.failure(error));
 
   protected readonly icons = { arrowDown, arrowUp };
-  protected readonly shown = this.order.value;
+  protected readonly shown = computed(() => {
+    const ids = this.order().unsent();
+    if (!ids) return this.items();
+    // A row that was added meanwhile goes last, as it will on the server.
+    const place = ({ id }: ArrangedItem): number => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+    return [...this.items()].sort((a, b) => place(a) - place(b));
+  });
 
   protected move(movedId: string, by: number, button: HTMLElement): void {
     const items = [...this.shown()];
     const from = items.findIndex(({ id }) => id === movedId);
     if (from < 0 || !items[from + by]) return;
     items.splice(from + by, 0, ...items.splice(from, 1));
-    this.order.change(items, async () => {
-      await this.save()(items.map(({ id }) => id));
-      // `items` is an input, so it has the saved order only after the next render.
-      await this.app.whenStable();
-    });
+    this.order().set(items.map(({ id }) => id));
     this.announcer.say(`Now ${from + by + 1} of ${items.length}.`);
     // A row that is moved in the document loses the focus.
     afterNextRender(() => button.focus(), { injector: this.injector });

@@ -8,6 +8,7 @@ import { Navigation } from '../../lib/navigation';
 import { Retry } from '../../lib/retry';
 import { Socket } from '../../lib/socket';
 import { Staleness } from '../../lib/staleness';
+import { WriteQueue } from '../../lib/writes/write-queue';
 import type { Lifecycle } from '../../types/feature';
 import { Account } from './account.service';
 
@@ -18,6 +19,8 @@ export class AccountLifecycle implements Lifecycle {
   private readonly api = inject(Api);
 
   start(): void {
+    // Being made is enough for it to send what an earlier launch left.
+    inject(WriteQueue);
     const retry = new Retry();
     merge(inject(Socket).on('me:changed'), inject(Staleness).suspected, retry.due)
       .pipe(

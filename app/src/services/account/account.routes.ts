@@ -29,5 +29,7 @@ export const accountFeature: Feature = {
       path: 'profile',
     },
   ],
+  writes: { 'profile-switch': () => import('./profile-switches.service').then((m) => m.ProfileSwitches) },
+  boot: () => import('./token.lifecycle').then((m) => m.TokenLifecycle),
   lifecycle: () => import('./account.lifecycle').then((m) => m.AccountLifecycle),
 };

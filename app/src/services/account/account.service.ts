@@ -1,14 +1,27 @@
-import { computed, inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable, Injector } from '@angular/core';
 import type { Me, ProfilePatch, SignedIn } from '@core/types/api/account';
 import type { Edit } from '@core/types/edit-base';
+import { SECOND } from '@core/types/limits';
 import { Api } from '../../lib/api';
 import { Credentials } from '../../lib/credentials';
+import { delay } from '../../lib/delay';
 import { DeviceCache } from '../../lib/device-cache';
 import { Lifecycles } from '../../lib/lifecycles';
 import { Navigation } from '../../lib/navigation';
 import { preferences } from '../../lib/preferences';
+import { signInCookie } from '../../lib/sign-in-cookie';
+import { coverApp } from '../../lib/ui/cover-app';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import { KeptSignIn } from './kept-sign-in.service';
+import { Revocations } from './revocations.service';
 
 const EXPIRED = 'sign-in-expired';
+/** How long leaving waits for the server. */
+const PATIENCE = 1.5 * SECOND;
+
+/** For work that is tried again later. */
+const briefly = (work: Promise<unknown>): Promise<unknown> =>
+  Promise.race([work.catch(() => undefined), delay(PATIENCE)]);
 
 /**
  * The signed-in user. Leaving always reloads the app, so no service ever holds two users' data
@@ -19,8 +32,11 @@ export class Account {
   private readonly api = inject(Api);
   private readonly cache = inject(DeviceCache);
   private readonly credentials = inject(Credentials);
+  private readonly injector = inject(Injector);
+  private readonly kept = inject(KeptSignIn);
   private readonly lifecycles = inject(Lifecycles);
   private readonly navigation = inject(Navigation);
+  private readonly revocations = inject(Revocations);
   private leaving = false;
 
   /** For screens behind sign-in. */
@@ -32,6 +48,16 @@ export class Account {
 
   watchToken(): void {
     this.credentials.refused.subscribe(() => void this.expire());
+    this.credentials.watch(
+      () => void this.credentials.forgotten().then((gone) => (gone ? this.follow() : undefined)),
+    );
+  }
+
+  /** Finds who is signed in on this device. */
+  async restore(): Promise<void> {
+    await this.credentials.restore();
+    // `TokenLifecycle` tries again.
+    await this.kept.restore().catch(() => undefined);
   }
 
   /** The server, not the user, ended the last sign-in on this device. */
@@ -42,16 +68,17 @@ export class Account {
   /** Takes a new token and opens `path`. Whoever was signed in here is signed out. */
   async begin({ accessToken, user }: SignedIn, path: string): Promise<void> {
     const previous = this.credentials.user();
-    if (previous) {
-      this.leaving = true;
-      if (previous.id !== user.id) await this.lifecycles.signOut('beforeSignOut');
-      await this.revoke().catch(() => undefined);
-      if (previous.id !== user.id) await this.clear({ keepQueue: false });
-    }
+    if (previous && previous.id !== user.id) {
+      await briefly(this.injector.get(WriteQueue).retry());
+      await this.endToken(() => this.clear({ keepQueue: false }));
+    } else if (previous) await this.endToken();
+    signInCookie.remove();
     await Promise.all([this.cache.dropOtherUsers(user.id), preferences.remove(EXPIRED)]);
     await this.credentials.save(accessToken, user);
-    if (previous) location.replace(path);
-    else await this.navigation.restart(path, { replaceUrl: true });
+    if (previous) return location.replace(path);
+    // `TokenLifecycle` tries again.
+    this.kept.keep().catch(() => undefined);
+    await this.navigation.restart(path, { replaceUrl: true });
   }
 
   async update(body: Edit<ProfilePatch>): Promise<Me> {
@@ -60,38 +87,63 @@ export class Account {
     return user;
   }
 
-  /** Takes a profile that the server answered with. */
-  async accept(user: Me): Promise<void> {
+  /** Takes a profile, or the part of one, that the server has confirmed. */
+  async accept(confirmed: Partial<Me>): Promise<void> {
     const superseded = await this.credentials.superseded();
     const forgotten = await this.credentials.forgotten();
     const token = this.credentials.token();
     if (!token || this.leaving) return;
     if (superseded) location.reload();
-    else if (forgotten) await this.expire();
-    else await this.credentials.save(token, user);
+    else if (forgotten) await this.follow();
+    else await this.credentials.save(token, { ...this.me(), ...confirmed });
   }
 
-  /** Rejects, and leaves the user signed in, if the token could not be revoked. */
-  signOut({ everywhere = false } = {}): Promise<void> {
-    return this.leaveAfter(() => this.revoke(everywhere));
+  /** Clears this device at once. The token is revoked when the server is in reach. */
+  async signOut(): Promise<void> {
+    coverApp('Signing out…');
+    await this.endToken(() => this.clear({ keepQueue: false }));
+    this.openSignIn();
+  }
+
+  /** Rejects, and leaves the user signed in, if the server could not do it. */
+  signOutEverywhere(): Promise<void> {
+    return this.leaveAfter(() => this.api.call('POST /auth/sign-out', { body: { everywhere: true } }));
   }
 
   /** Runs a request that ends the token, such as deleting the account, and then clears this device. */
   async leaveAfter(request: () => Promise<unknown>): Promise<void> {
     this.leaving = true;
     try {
-      await this.lifecycles.signOut('beforeSignOut');
       await request();
     } catch (error) {
       this.leaving = false;
       throw error;
     }
     await this.clear({ keepQueue: false });
+    this.openSignIn();
+  }
+
+  /** Notes the token for revoking before `clear` forgets it, so that it is not lost if the app is closed. */
+  private async endToken(clear?: () => Promise<void>): Promise<void> {
+    this.leaving = true;
+    signInCookie.remove();
+    const token = this.credentials.token();
+    if (token) await this.revocations.add(token);
+    await Promise.all([clear?.(), briefly(this.revocations.send())]);
+  }
+
+  private openSignIn(): void {
+    coverApp('You are signed out.');
     location.replace('/sign-in');
   }
 
-  private revoke(everywhere = false): Promise<void> {
-    return this.api.call('POST /auth/sign-out', { body: { everywhere } });
+  /** Another tab has signed out, and clears the device. This one drops what it may have saved since. */
+  private async follow(): Promise<void> {
+    if (this.leaving) return;
+    this.leaving = true;
+    coverApp('You are signed out.');
+    await this.cache.close({ keepQueue: true });
+    location.reload();
   }
 
   private async expire(): Promise<void> {
@@ -105,8 +157,8 @@ export class Account {
   }
 
   private async clear(options: { keepQueue: boolean }): Promise<void> {
+    signInCookie.remove();
     await this.credentials.forget();
-    await this.lifecycles.signOut('afterSignOut');
-    await this.cache.close(options);
+    await Promise.all([this.cache.close(options), this.lifecycles.afterSignOut()]);
   }
 }

@@ -1,5 +1,8 @@
 import { inject, Injectable } from '@angular/core';
+import { Drafts } from '../../lib/drafts';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import { unsentList } from '../../utils/unsent-list';
 import { Account } from './account.service';
 
 /** The questions around signing out. */
@@ -7,34 +10,43 @@ import { Account } from './account.service';
 export class SignOut {
   private readonly account = inject(Account);
   private readonly dialogs = inject(Dialogs);
+  private readonly drafts = inject(Drafts);
+  private readonly queue = inject(WriteQueue);
 
   async here(): Promise<void> {
+    const unsent = await this.unsentWarning();
     const sure = await this.dialogs.confirm({
       heading: 'Sign out?',
-      text: 'The saved programme and your reminders are removed from this device. Your bookmarks and meetings stay in your account.',
+      text:
+        unsent ??
+        'The saved programme and your reminders are removed from this device. Your bookmarks and meetings stay in your account.',
       confirm: 'Sign out',
+      danger: unsent !== undefined,
     });
-    if (sure) await this.account.signOut().catch(() => this.withoutServer());
+    if (sure) await this.account.signOut();
   }
 
   async everywhere(): Promise<void> {
+    const unsent = await this.unsentWarning();
+    const effect =
+      'Every phone and browser where you are signed in, this one too, will need a new link or code.';
     const sure = await this.dialogs.confirm({
       heading: 'Sign out everywhere?',
-      text: 'Every phone and browser where you are signed in, this one too, will need a new link or code.',
+      text: unsent ? `${effect}\n\n${unsent}` : effect,
       confirm: 'Sign out everywhere',
       danger: true,
     });
-    if (sure)
-      await this.account.signOut({ everywhere: true }).catch((error: unknown) => this.dialogs.failure(error));
+    if (!sure) return;
+    this.dialogs.toast('Signing out everywhere…');
+    await this.dialogs.attempt(this.account.signOutEverywhere());
   }
 
-  private async withoutServer(): Promise<void> {
-    const anyway = await this.dialogs.confirm({
-      heading: 'The server cannot be reached',
-      text: 'You can still clear this device, but bookmarks made offline will be lost. To end this sign-in on the server too, use "Sign out everywhere" later.',
-      confirm: 'Clear this device',
-      danger: true,
-    });
-    if (anyway) await this.account.leaveAfter(() => Promise.resolve());
+  private async unsentWarning(): Promise<string | undefined> {
+    await Promise.all([this.queue.ready, this.drafts.ready]);
+    // They have another chance while the question is open.
+    void this.queue.retry();
+    const labels = [...this.drafts.labels(), ...this.queue.labels()];
+    if (labels.length === 0) return undefined;
+    return `Not sent yet:\n${unsentList(labels)}\n\nWhatever is still unsent when you sign out is lost.`;
   }
 }

@@ -47,10 +47,6 @@ export class AgendaLifecycle implements Lifecycle {
     return inject(Notifications).onTap((path) => void navigation.open(path));
   }
 
-  beforeSignOut(): Promise<void> {
-    return inject(Bookmarks).flush();
-  }
-
   afterSignOut(): Promise<void> {
     return inject(Reminders).stop();
   }

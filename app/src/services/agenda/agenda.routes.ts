@@ -73,5 +73,6 @@ export const agendaFeature: Feature = {
       path: 'rooms',
     },
   ],
+  writes: { star: () => import('./bookmarks.service').then((m) => m.Bookmarks) },
   lifecycle: () => import('./agenda.lifecycle').then((m) => m.AgendaLifecycle),
 };

@@ -1,45 +1,48 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import type { Bookmark } from '@core/types/api/agenda';
-import { SECOND } from '@core/types/limits';
 import { overlaps } from '@core/utils/intervals';
 import { Api } from '../../lib/api';
-import { ApiError } from '../../lib/api-error';
-import { spread } from '../../lib/backoff';
 import { changesOf } from '../../lib/changes-of';
 import { CurrentForum } from '../../lib/current-forum';
 import { DeviceCache } from '../../lib/device-cache';
 import { savedResource } from '../../lib/resource';
 import { Socket } from '../../lib/socket';
-import { Staleness } from '../../lib/staleness';
-import { Dialogs } from '../../lib/ui/dialogs';
-import type { BookmarkIntent, BookmarkQueue, Session } from '../../types/agenda';
-import { seenVersions, withIntent } from '../../utils/bookmark-queue';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import type { BookmarkIntent, Session } from '../../types/agenda';
+import { seenIntent, seenVersions } from '../../utils/bookmark-intents';
 import { Agenda } from './agenda.service';
 
-const QUEUE = 'bookmarks';
-const RETRY_AFTER = 10 * SECOND;
+/** Where version 1.0.0 stored its unsent stars, by session id. */
+const OLD_QUEUE = 'bookmarks';
 
-/** The user's bookmarks. A tap shows at once and waits in a saved queue until the server confirms it. */
+function labelOf({ kind }: BookmarkIntent, session: Session | undefined): string | undefined {
+  const name = session ? `“${session.title}”` : 'a session';
+  return { add: `Your star on ${name}`, remove: `The removal of your star on ${name}`, see: undefined }[kind];
+}
+
+/** The user's bookmarks. A tap shows at once and waits in the write queue until the server confirms it. */
 @Injectable({ providedIn: 'root' })
 export class Bookmarks {
   private readonly api = inject(Api);
   private readonly cache = inject(DeviceCache);
   private readonly agenda = inject(Agenda);
-  private readonly dialogs = inject(Dialogs);
+  private readonly queue = inject(WriteQueue);
   private readonly forum = inject(CurrentForum).forum;
+  private readonly publishing = changesOf(() => this.forum()?.agendaPublished);
 
   /** For `<app-load-state [source]>`. */
   readonly source = savedResource('bookmarks', () => this.api.call('GET /bookmarks'), {
-    reloadOn: [changesOf(() => this.forum()?.agendaPublished)],
+    reloadOn: [this.publishing],
   });
-  private readonly queue = signal<BookmarkQueue>({});
-  private readonly seen = computed(() => seenVersions(this.source.value() ?? [], this.queue()));
-  private readonly restored = this.cache
-    .get<BookmarkQueue>(QUEUE, 'queue')
-    .then((saved) => this.queue.update((queue) => ({ ...saved, ...queue })));
-  private saving: Promise<void> = this.restored;
-  private sending: Promise<void> = Promise.resolve();
-  private retry?: ReturnType<typeof setTimeout>;
+  private readonly stars = this.queue.register<BookmarkIntent>('star', {
+    send: async (sessionId, intent) => {
+      this.confirm(sessionId, await this.send(sessionId, intent));
+      if (!this.source.value()) await this.source.reload();
+    },
+    refresh: () => this.source.reload(),
+    refusals: { not_found: 'A session that you starred is no longer on the agenda.' },
+  });
+  private readonly seen = computed(() => seenVersions(this.source.value() ?? [], this.stars.unsent()));
 
   /** In the agenda's order, cancelled ones included. */
   readonly sessions = computed(() => {
@@ -48,8 +51,9 @@ export class Bookmarks {
   });
 
   constructor() {
-    void this.flush();
-    inject(Staleness).suspected.subscribe(() => void this.flush());
+    void this.adoptOldQueue();
+    // Stars wait while the agenda is held back.
+    this.publishing.subscribe(() => void this.queue.retry());
     inject(Socket)
       .on('bookmark:changed')
       .subscribe(({ sessionId, bookmark }) => this.confirm(sessionId, bookmark));
@@ -78,56 +82,29 @@ export class Bookmarks {
   }
 
   add({ id, updatedAt }: Session): void {
-    this.intend(id, { kind: 'add', seenVersion: updatedAt });
+    void this.intend(id, { kind: 'add', seenVersion: updatedAt });
   }
 
   remove(sessionId: string): void {
-    this.intend(sessionId, { kind: 'remove' });
+    void this.intend(sessionId, { kind: 'remove' });
   }
 
   markSeen(session: Session): void {
-    if (this.isChanged(session)) this.intend(session.id, { kind: 'see', seenVersion: session.updatedAt });
+    if (this.isChanged(session))
+      void this.intend(session.id, seenIntent(this.stars.unsent().get(session.id), session.updatedAt));
   }
 
-  /** Sends the queue, one request at a time so that none overtakes another. Never rejects. */
-  flush(): Promise<void> {
-    return (this.sending = this.sending.then(() => this.restored).then(() => this.drain()));
+  private intend(sessionId: string, intent: BookmarkIntent): Promise<void> {
+    return this.stars.add(sessionId, intent, labelOf(intent, this.agenda.session(sessionId)));
   }
 
-  private intend(sessionId: string, intent: BookmarkIntent): void {
-    this.queue.update((queue) => withIntent(queue, sessionId, intent));
-    void this.saveIntent(sessionId);
-    void this.flush();
-  }
-
-  /** Writes one session's entry and leaves the rest as saved, since another tab may have queued its own. */
-  private saveIntent(sessionId: string): Promise<void> {
-    return (this.saving = this.saving.then(async () => {
-      const saved = await this.cache.get<BookmarkQueue>(QUEUE, 'queue');
-      await this.cache.set(QUEUE, { ...saved, [sessionId]: this.queue()[sessionId] }, 'queue');
-    }));
-  }
-
-  private async drain(): Promise<void> {
-    clearTimeout(this.retry);
-    for (const sessionId of Object.keys(this.queue())) {
-      const intent = this.queue()[sessionId] as BookmarkIntent;
-      try {
-        this.confirm(sessionId, await this.send(sessionId, intent));
-        if (!this.source.value()) await this.source.reload();
-      } catch (error) {
-        if (!(error instanceof ApiError) || error.temporary) {
-          this.retry = setTimeout(() => void this.flush(), spread(RETRY_AFTER));
-          return;
-        }
-        if (intent.kind === 'add')
-          this.dialogs.toast('A session that you starred is no longer on the agenda.');
-      }
-      this.queue.update((queue) =>
-        Object.fromEntries(Object.entries(queue).filter(([, other]) => other !== intent)),
-      );
-      await this.saveIntent(sessionId);
-    }
+  private async adoptOldQueue(): Promise<void> {
+    const old = await this.cache.get<Record<string, BookmarkIntent>>(OLD_QUEUE, 'queue');
+    if (!old) return;
+    await this.queue.ready;
+    const unreplaced = Object.entries(old).filter(([sessionId]) => !this.stars.unsent().has(sessionId));
+    await Promise.all(unreplaced.map(([sessionId, intent]) => this.intend(sessionId, intent)));
+    await this.cache.remove(OLD_QUEUE, 'queue');
   }
 
   private async send(sessionId: string, intent: BookmarkIntent): Promise<Bookmark | null> {

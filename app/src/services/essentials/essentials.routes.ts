@@ -27,5 +27,6 @@ export const essentialsFeature: Feature = {
   },
   more: [{ ...entry, group: 'At the forum', order: 10, hint: 'Wi-Fi, travel and other practical matters' }],
   manage: [{ ...entry, group: 'Content', order: 20, hint: 'Pages such as Wi-Fi, transport and dress code' }],
+  writes: { 'essentials-order': () => import('./page-order.service').then((m) => m.PageOrder) },
   lifecycle: () => import('./essentials.service').then((m) => m.Essentials),
 };

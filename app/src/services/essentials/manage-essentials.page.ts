@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { informationCircleOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -8,6 +7,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Essentials } from './essentials.service';
+import { PageOrder } from './page-order.service';
 
 @Component({
   selector: 'app-manage-essentials',
@@ -26,7 +26,7 @@ import { Essentials } from './essentials.service';
       @if (essentials.source.state() !== 'ready') {
         <app-load-state [source]="essentials.source" />
       } @else if (items().length) {
-        <app-arrange-list [items]="items()" [save]="arrange" />
+        <app-arrange-list [items]="items()" [order]="order" />
       } @else {
         <app-empty
           heading="No pages yet"
@@ -40,8 +40,8 @@ import { Essentials } from './essentials.service';
   `,
 })
 export class ManageEssentialsPage {
-  private readonly api = inject(Api);
   protected readonly essentials = inject(Essentials);
+  protected readonly order = inject(PageOrder).order;
   protected readonly icon = informationCircleOutline;
 
   protected readonly items = computed(() =>
@@ -49,7 +49,4 @@ export class ManageEssentialsPage {
       .pages()
       .map(({ id, title, body }) => ({ id, title, note: body.slice(0, 160), path: `essentials/${id}` })),
   );
-
-  protected readonly arrange = (ids: string[]): Promise<unknown> =>
-    this.api.call('PUT /essentials/order', { body: { ids } }).then(() => this.essentials.source.reload());
 }

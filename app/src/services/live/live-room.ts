@@ -10,6 +10,17 @@ import { type Change, Feed } from '../../lib/feed';
 import { Socket } from '../../lib/socket';
 import { Agenda } from '../agenda/agenda.service';
 
+export const withVote =
+  (pollId: string, optionId: string): Change<MyLive> =>
+  (mine) => ({ ...mine, votes: { ...mine.votes, [pollId]: optionId } });
+
+export const withUpvote =
+  (questionId: string, upvoted: boolean): Change<MyLive> =>
+  (mine) => {
+    const others = mine.upvotedIds.filter((id) => id !== questionId);
+    return { ...mine, upvotedIds: upvoted ? [...others, questionId] : others };
+  };
+
 /** One session's polls, questions and discussion, and the user's part in them. Get it from `LiveRooms`. */
 export class LiveRoom {
   private readonly api = inject(Api);
@@ -73,9 +84,19 @@ export class LiveRoom {
         const mine = await api.call('GET /live/:sessionId/me', { params });
         return () => mine;
       },
-      changes: socket.on('muted').pipe(
-        filter((event) => here(event)),
-        map(({ muted }): Change<MyLive> => (mine) => ({ ...mine, muted })),
+      changes: merge(
+        socket.on('muted').pipe(
+          filter((event) => here(event)),
+          map(({ muted }): Change<MyLive> => (mine) => ({ ...mine, muted })),
+        ),
+        socket.on('poll:voted').pipe(
+          filter((event) => here(event)),
+          map(({ pollId, optionId }) => withVote(pollId, optionId)),
+        ),
+        socket.on('question:upvoted').pipe(
+          filter((event) => here(event)),
+          map(({ questionId, upvoted }) => withUpvote(questionId, upvoted)),
+        ),
       ),
       stale: merge(
         socket.on('live:me').pipe(filter(here)),

@@ -57,4 +57,8 @@ export const liveFeature: Feature = {
       path: 'word-list',
     },
   ],
+  writes: {
+    vote: () => import('../polls/voting.service').then((m) => m.Voting),
+    upvote: () => import('../questions/upvoting.service').then((m) => m.Upvoting),
+  },
 };

@@ -6,7 +6,7 @@ import { saveFile } from '../../lib/save-file';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
-import { Bookmarks } from '../agenda/bookmarks.service';
+import { WriteQueue } from '../../lib/writes/write-queue';
 
 /** Saves My day as a file, and makes or ends the address at which a calendar follows it. */
 @Component({
@@ -28,7 +28,7 @@ import { Bookmarks } from '../agenda/bookmarks.service';
 export class CalendarSheetComponent {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
-  private readonly bookmarks = inject(Bookmarks);
+  private readonly queue = inject(WriteQueue);
   private readonly busy = signal(false);
 
   protected readonly copier = inject(Copier);
@@ -41,7 +41,7 @@ export class CalendarSheetComponent {
 
   protected save(): Promise<void> {
     return this.attempt(async () => {
-      await this.bookmarks.flush();
+      await this.queue.retry();
       await saveFile(await this.api.download('GET /me/calendar'));
     });
   }

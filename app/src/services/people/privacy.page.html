@@ -1,5 +1,9 @@
 <app-page heading="Privacy">
-  @if (!online()) {
+  @if (switches.delayed()) {
+    <p class="notice cue" role="status">
+      Your last change is not saved yet. The app keeps trying to send it.
+    </p>
+  } @else if (!online()) {
     <p class="notice">Changes here need a connection.</p>
   }
   <h2 class="strip">Who can reach you</h2>
@@ -14,9 +18,9 @@
         type="checkbox"
         role="switch"
         class="switch"
-        [checked]="me()[choice.key]"
+        [checked]="switches.isOn(choice.key)"
         [disabled]="!online()"
-        (change)="choose(choice.key, control)"
+        (change)="switches.set(choice.key, control.checked, choice.label)"
       />
     </label>
   }

@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { chevronForward, downloadOutline, trashOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/connectivity';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
-import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -10,7 +9,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { REACH_CHOICES } from '../../utils/reach-choices';
-import { Account } from '../account/account.service';
+import { ProfileSwitches } from '../account/profile-switches.service';
 import { Blocks } from './blocks.service';
 import { MyData } from './my-data.service';
 import { Safety } from './safety.service';
@@ -38,26 +37,11 @@ import { Safety } from './safety.service';
   `,
 })
 export class PrivacyPage {
-  private readonly account = inject(Account);
-  private readonly dialogs = inject(Dialogs);
-
-  protected readonly me = this.account.me;
+  protected readonly switches = inject(ProfileSwitches);
   protected readonly blocked = inject(Blocks).list;
   protected readonly myData = inject(MyData);
   protected readonly safety = inject(Safety);
   protected readonly online = inject(Connectivity).online;
   protected readonly choices = REACH_CHOICES;
   protected readonly icons = { chevronForward, downloadOutline, trashOutline };
-
-  protected async choose(
-    key: (typeof REACH_CHOICES)[number]['key'],
-    control: HTMLInputElement,
-  ): Promise<void> {
-    try {
-      await this.account.update({ [key]: control.checked });
-    } catch (error) {
-      control.checked = this.me()[key];
-      this.dialogs.failure(error);
-    }
-  }
 }

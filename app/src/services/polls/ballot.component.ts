@@ -32,17 +32,19 @@ import { Voting } from './voting.service';
             [name]="group"
             [checked]="option.id === choice()"
             [disabled]="!room().accepting()"
-            (change)="voting.vote(room(), poll().id, option.id)"
+            (change)="voting.vote(poll(), option)"
           />
           <app-poll-bar [text]="option.text" [share]="counted() ? shares()[option.id] : undefined" />
         </label>
       }
     </div>
     <p class="meta" role="status">
-      @if (room().closed()) {
-        {{ counted() ? 'Your vote is counted.' : '' }}
-      } @else if (choice() !== counted()) {
+      @if (voting.delayed(poll().id)) {
+        Your vote is not counted yet. The app keeps trying to send it.
+      } @else if (unsent()) {
         Sending your vote…
+      } @else if (room().closed()) {
+        {{ counted() ? 'Your vote is counted.' : '' }}
       } @else if (counted()) {
         Your vote is counted. You can change it while the poll is open.
       } @else {
@@ -85,7 +87,8 @@ export class BallotComponent {
   protected readonly voting = inject(Voting);
   /** The same poll may be open in two tabs of the app. */
   protected readonly group = randomId();
-  protected readonly choice = computed(() => this.voting.choice(this.room(), this.poll().id));
+  protected readonly unsent = computed(() => this.voting.unsent(this.poll().id));
+  protected readonly choice = computed(() => this.unsent() ?? this.counted());
   protected readonly counted = computed(() => this.voting.counted(this.room(), this.poll().id));
   protected readonly shares = computed(() => percentages(this.poll().counts));
   protected readonly votes = computed(() => votesIn(this.poll()));

@@ -1,19 +1,32 @@
 import { inject, Injectable } from '@angular/core';
-import type { PollCounts } from '@core/types/api/polls';
+import type { Poll, PollCounts } from '@core/types/api/polls';
 import { Api } from '../../lib/api';
-import { Intents } from '../../lib/intents';
-import { Dialogs } from '../../lib/ui/dialogs';
-import type { LiveRoom } from '../live/live-room';
+import { hasCode } from '../../lib/api-error';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import { type LiveRoom, withVote } from '../live/live-room';
+import { LiveRooms } from '../live/live-rooms.service';
+
+interface Vote {
+  sessionId: string;
+  optionId: string;
+}
 
 @Injectable({ providedIn: 'root' })
 export class Voting {
   private readonly api = inject(Api);
-  private readonly dialogs = inject(Dialogs);
-  private readonly intents = new Intents<string>();
+  private readonly rooms = inject(LiveRooms);
+  private readonly votes = inject(WriteQueue).register<Vote>('vote', {
+    send: (pollId, vote) => this.send(pollId, vote),
+    refresh: ({ sessionId }) => this.rooms.get(sessionId).mine.refresh(),
+  });
 
-  /** The option that the user chose, even if it is still on its way. */
-  choice(room: LiveRoom, pollId: string): string | undefined {
-    return this.intents.get(pollId) ?? this.counted(room, pollId);
+  /** The option that the user chose, until the server has confirmed or refused it. */
+  unsent(pollId: string): string | undefined {
+    return this.votes.unsent().get(pollId)?.optionId;
+  }
+
+  delayed(pollId: string): boolean {
+    return this.votes.delayed(pollId);
   }
 
   /** The option that the server has. */
@@ -21,25 +34,32 @@ export class Voting {
     return room.mine.value()?.votes[pollId];
   }
 
-  vote(room: LiveRoom, pollId: string, optionId: string): void {
-    this.intents
-      .want(pollId, optionId, (wanted) => this.send(room, pollId, wanted))
-      .catch((error: unknown) => {
-        this.dialogs.failure(error);
-        // The vote may have been stored although its answer was lost.
-        room.mine.refresh();
-      });
+  vote({ id, sessionId }: Poll, option: Poll['options'][number]): void {
+    void this.votes.add(id, { sessionId, optionId: option.id }, `Your vote for “${option.text}”`);
   }
 
-  private async send(room: LiveRoom, pollId: string, optionId: string): Promise<void> {
+  private async send(pollId: string, { sessionId, optionId }: Vote): Promise<void> {
+    const room = this.rooms.get(sessionId);
     const shown = (): PollCounts | undefined => room.polls().find(({ id }) => id === pollId)?.counts;
-    const before = shown();
-    const { counts } = await this.api.call('PUT /polls/:id/vote', {
-      params: { id: pollId },
-      body: { optionId },
-    });
-    room.mine.confirm((mine) => ({ ...mine, votes: { ...mine.votes, [pollId]: optionId } }));
+    const [countsBefore, voteBefore] = [shown(), this.counted(room, pollId)];
+    const counts = await this.cast(pollId, optionId);
+    // Another device voted meanwhile, and only the server knows which came last.
+    const contested = ![voteBefore, optionId].includes(this.counted(room, pollId));
+    room.mine.confirm(withVote(pollId, optionId));
+    if (contested) room.mine.refresh();
     // Counts that came by an event in the meantime may be newer than these.
-    if (shown() === before) room.apply(['poll:update', { pollId, counts }]);
+    if (shown() === countsBefore) room.apply(['poll:update', { pollId, counts }]);
+  }
+
+  private async cast(id: string, optionId: string): Promise<PollCounts> {
+    try {
+      return (await this.api.call('PUT /polls/:id/vote', { params: { id }, body: { optionId } })).counts;
+    } catch (error) {
+      if (!hasCode(error, 'closed')) throw error;
+      // An earlier try may have been counted although its answer was lost.
+      const { myOptionId, counts } = await this.api.call('GET /polls/:id', { params: { id } });
+      if (myOptionId !== optionId) throw error;
+      return counts;
+    }
   }
 }

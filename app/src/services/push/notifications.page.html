@@ -81,11 +81,13 @@
       class="switch"
       [checked]="pushEnabled()"
       [disabled]="!online()"
-      (change)="switchPush(toggle)"
+      (change)="switches.set('pushEnabled', toggle.checked, 'Push notifications')"
     />
   </label>
   <p class="meta pad">
-    @if (!online()) {
+    @if (switches.delayed()) {
+      Your last change is not saved yet. The app keeps trying to send it.
+    } @else if (!online()) {
       You can change this when you are back online.
     } @else if (push.on()) {
       Pushes reach this device. News that comes in a burst is merged into one.

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/connectivity';
 import { Installation } from '../../lib/installation';
@@ -6,7 +6,7 @@ import { openNotificationSettings } from '../../lib/native/system-settings';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { PageComponent } from '../../lib/ui/page.component';
-import { Account } from '../account/account.service';
+import { ProfileSwitches } from '../account/profile-switches.service';
 import { Reminders } from '../agenda/reminders.service';
 import { InstallStepsComponent } from './install-steps.component';
 import { Push } from './push.service';
@@ -44,17 +44,16 @@ import { Push } from './push.service';
   `,
 })
 export class NotificationsPage {
-  private readonly account = inject(Account);
   private readonly dialogs = inject(Dialogs);
   protected readonly reminders = inject(Reminders);
+  protected readonly switches = inject(ProfileSwitches);
   protected readonly push = inject(Push);
   protected readonly installation = inject(Installation);
   protected readonly online = inject(Connectivity).online;
   protected readonly icons = { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline };
 
   protected readonly allowed = computed(() => this.reminders.permission() === 'granted');
-  protected readonly pushEnabled = computed(() => this.account.me().pushEnabled);
-  protected readonly saving = signal(false);
+  protected readonly pushEnabled = computed(() => this.switches.isOn('pushEnabled'));
 
   ionViewWillEnter(): void {
     void this.reminders.refresh();
@@ -64,15 +63,5 @@ export class NotificationsPage {
     openNotificationSettings().catch(() =>
       this.dialogs.toast("Open your phone's settings, and allow notifications for this app."),
     );
-  }
-
-  protected async switchPush(toggle: HTMLInputElement): Promise<void> {
-    if (this.saving()) return;
-    this.saving.set(true);
-    await this.account
-      .update({ pushEnabled: toggle.checked })
-      .catch((error: unknown) => this.dialogs.failure(error));
-    this.saving.set(false);
-    toggle.checked = this.pushEnabled();
   }
 }

@@ -1,45 +1,56 @@
 import { inject, Injectable } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
 import { Api } from '../../lib/api';
-import { Intents } from '../../lib/intents';
-import { Dialogs } from '../../lib/ui/dialogs';
-import type { LiveRoom } from '../live/live-room';
+import { hasCode } from '../../lib/api-error';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import { type LiveRoom, withUpvote } from '../live/live-room';
+import { LiveRooms } from '../live/live-rooms.service';
+
+interface Upvote {
+  sessionId: string;
+  upvoted: boolean;
+}
 
 @Injectable({ providedIn: 'root' })
 export class Upvoting {
   private readonly api = inject(Api);
-  private readonly dialogs = inject(Dialogs);
-  private readonly upvotes = new Intents<boolean>();
+  private readonly rooms = inject(LiveRooms);
+  private readonly upvotes = inject(WriteQueue).register<Upvote>('upvote', {
+    send: (questionId, upvote) => this.send(questionId, upvote),
+    refresh: ({ sessionId }) => {
+      const room = this.rooms.get(sessionId);
+      room.content.refresh();
+      room.mine.refresh();
+    },
+  });
 
   upvoted(room: LiveRoom, id: string): boolean {
-    return this.upvotes.get(id) ?? room.mine.value()?.upvotedIds.includes(id) ?? false;
+    return this.upvotes.unsent().get(id)?.upvoted ?? room.mine.value()?.upvotedIds.includes(id) ?? false;
   }
 
   toggleUpvote(room: LiveRoom, { id, upvoteCount }: Question): void {
-    const wanted = !this.upvoted(room, id);
-    showCount(room, id, Math.max(0, upvoteCount + (wanted ? 1 : -1)));
-    this.upvotes
-      .want(id, wanted, (upvoted) => this.sendUpvote(room, id, upvoted))
-      .catch((error: unknown) => {
-        this.dialogs.failure(error);
-        room.content.refresh();
-        room.mine.refresh();
-      });
+    const upvoted = !this.upvoted(room, id);
+    showCount(room, id, Math.max(0, upvoteCount + (upvoted ? 1 : -1)));
+    const label = upvoted ? 'Your upvote of a question' : 'The removal of your upvote';
+    void this.upvotes.add(id, { sessionId: room.sessionId, upvoted }, label);
   }
 
-  private async sendUpvote(room: LiveRoom, id: string, upvoted: boolean): Promise<void> {
+  private async send(id: string, { sessionId, upvoted }: Upvote): Promise<void> {
+    const room = this.rooms.get(sessionId);
     const shown = (): Question | undefined => room.questions().find((one) => one.id === id);
     const before = shown();
-    const { upvoteCount } = await this.api.call(
-      upvoted ? 'PUT /questions/:id/upvote' : 'DELETE /questions/:id/upvote',
-      { params: { id } },
-    );
-    room.mine.confirm((mine) => {
-      const others = mine.upvotedIds.filter((other) => other !== id);
-      return { ...mine, upvotedIds: upvoted ? [...others, id] : others };
-    });
-    // A count that came by an event or a tap in the meantime may be newer than this one.
-    if (shown() === before) showCount(room, id, upvoteCount);
+    try {
+      const key = upvoted ? 'PUT /questions/:id/upvote' : 'DELETE /questions/:id/upvote';
+      const { upvoteCount } = await this.api.call(key, { params: { id } });
+      // A count that came by an event or a tap in the meantime may be newer than this one.
+      if (shown() === before) showCount(room, id, upvoteCount);
+    } catch (error) {
+      if (!hasCode(error, 'closed')) throw error;
+      // An earlier try may have been counted although its answer was lost.
+      const { upvotedIds } = await this.api.call('GET /live/:sessionId/me', { params: { sessionId } });
+      if (upvotedIds.includes(id) !== upvoted) throw error;
+    }
+    room.mine.confirm(withUpvote(id, upvoted));
   }
 }
 

@@ -4,7 +4,6 @@ import { NavigationEnd, Router } from '@angular/router';
 import { filter, firstValueFrom } from 'rxjs';
 import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
-import { Credentials } from '../../lib/credentials';
 import { CurrentForum } from '../../lib/current-forum';
 import { FirstScreen } from '../../lib/first-screen';
 import { LazyCode } from '../../lib/lazy-code';
@@ -20,7 +19,7 @@ const SETTLE_MS = 400;
 export class Startup {
   private readonly injector = inject(Injector);
 
-  /** Reads what the first screen needs from the device. Nothing here waits for the network. */
+  /** Reads what the first screen needs from the device. Only a sign-in whose storage was erased waits for the network. */
   async restore(): Promise<void> {
     const { injector } = this;
     injector.get(Account).watchToken();
@@ -28,7 +27,7 @@ export class Startup {
     setTimeout(() => void injector.get(Connectivity).watchNetwork());
     void this.afterFirstScreen();
     await Promise.all([
-      injector.get(Credentials).restore(),
+      injector.get(Account).restore(),
       injector.get(Clock).restore(),
       injector.get(CurrentForum).restore(),
     ]);

@@ -13,7 +13,6 @@ import type { Floor } from '@core/types/api/venue';
 import { Api } from '../../lib/api';
 import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
-import { optimistic } from '../../lib/optimistic';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -24,8 +23,8 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import { ZoomButtonsComponent } from '../../lib/ui/zoom-buttons.component';
-import { Agenda } from '../agenda/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
+import { FloorPlanEdits } from './floor-plan-edits.service';
 import { FloorPlanComponent, type Spot } from './floor-plan.component';
 import { Venue } from './venue.service';
 
@@ -50,20 +49,18 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
 export class FloorPage {
   readonly id = input.required<string>();
 
-  private readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
   private readonly sheets = inject(Sheets);
-  /** Shows a pin where it was put, before the server has confirmed it. */
-  private readonly pinned = optimistic(this.agenda.rooms, (error) => this.dialogs.failure(error));
+  private readonly edits = inject(FloorPlanEdits);
 
   protected readonly shownPlan = viewChild(FloorPlanComponent);
   protected readonly venue = inject(Venue);
   protected readonly icons = { close, mapOutline };
   protected readonly pickImage = pickImage;
   protected readonly floor = computed(() => this.venue.source.byId().get(this.id()));
-  protected readonly rooms = this.pinned.value;
+  protected readonly rooms = this.edits.rooms;
   protected readonly chosenId = signal<string | undefined>(undefined);
   protected readonly chosen = computed(() => this.rooms().find(({ id }) => id === this.chosenId()));
 
@@ -80,16 +77,11 @@ export class FloorPage {
   }
 
   /** With `null`, takes the pin away. */
-  protected place({ id }: Room, spot: Spot | null): void {
-    const body = spot
+  protected place(room: Room, spot: Spot | null): void {
+    const pin = spot
       ? { x: within(spot.x), y: within(spot.y), floorId: this.id() }
       : { floorId: null, x: null, y: null };
-    const rooms = this.rooms().map((room) => (room.id === id ? { ...room, ...body } : room));
-    const save = async (): Promise<void> => {
-      await this.api.call('PATCH /rooms/:id', { params: { id }, body });
-      await this.agenda.roomSource.reload();
-    };
-    this.pinned.change(rooms, save, id);
+    this.edits.pin(room, pin);
   }
 
   protected nudge(room: Room, { x, y }: Spot): void {

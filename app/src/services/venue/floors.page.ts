@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { mapOutline } from 'ionicons/icons';
 import type { Floor } from '@core/types/api/venue';
 import { countOf } from '@core/utils/count-of';
-import { Api } from '../../lib/api';
 import { Navigation } from '../../lib/navigation';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -12,6 +11,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Agenda } from '../agenda/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
+import { FloorPlanEdits } from './floor-plan-edits.service';
 import { Venue } from './venue.service';
 
 @Component({
@@ -24,7 +24,7 @@ import { Venue } from './venue.service';
       @if (venue.source.state() !== 'ready') {
         <app-load-state [source]="venue.source" />
       } @else if (items().length) {
-        <app-arrange-list [items]="items()" [save]="arrange" />
+        <app-arrange-list [items]="items()" [order]="order" />
       } @else {
         <app-empty
           heading="No floors yet"
@@ -39,11 +39,11 @@ import { Venue } from './venue.service';
 })
 export class FloorsPage {
   private readonly agenda = inject(Agenda);
-  private readonly api = inject(Api);
   private readonly navigation = inject(Navigation);
   private readonly sheets = inject(Sheets);
 
   protected readonly venue = inject(Venue);
+  protected readonly order = inject(FloorPlanEdits).order;
   protected readonly icon = mapOutline;
   protected readonly items = computed(() =>
     this.venue.floors().map(({ id, name, imageUrl }) => {
@@ -56,9 +56,6 @@ export class FloorsPage {
       };
     }),
   );
-
-  protected readonly arrange = (ids: string[]): Promise<unknown> =>
-    this.api.call('PUT /floors/order', { body: { ids } }).then(() => this.venue.source.reload());
 
   protected async add(): Promise<void> {
     const floor = await this.sheets.open<Floor>('New floor', FloorNameComponent);

@@ -29,5 +29,9 @@ export const venueFeature: Feature = {
       path: 'floors',
     },
   ],
+  writes: {
+    pin: () => import('./floor-plan-edits.service').then((m) => m.FloorPlanEdits),
+    'floor-order': () => import('./floor-plan-edits.service').then((m) => m.FloorPlanEdits),
+  },
   lifecycle: () => import('./venue.service').then((m) => m.Venue),
 };

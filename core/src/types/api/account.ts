@@ -72,6 +72,15 @@ export const accountApi = {
     response: signedIn,
   },
   ...signInApi,
+  'PUT /auth/cookie': {
+    summary: 'Set the two cookies with which a browser can restore this sign-in',
+    access: 'user',
+  },
+  'POST /auth/restore': {
+    summary: 'Get back the token that those cookies hold; 400 `no_sign_in` if it has ended',
+    access: 'link',
+    response: signedIn,
+  },
   'POST /auth/sign-out': {
     summary: 'Revoke this token, or all of mine',
     access: 'user',

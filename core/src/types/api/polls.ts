@@ -86,6 +86,8 @@ export const pollsApi = {
 
 export interface PollsEvents {
   'poll:update': (event: { pollId: string; counts: PollCounts }) => void;
+  /** To the voter's devices, joined or not. */
+  'poll:voted': (event: { sessionId: string; pollId: string; optionId: string }) => void;
   /** Polls that were opened, closed or deleted. Never a draft. */
   'poll:state': (event: { sessionId: string; polls: Poll[]; removedIds: string[] }) => void;
 }

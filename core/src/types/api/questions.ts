@@ -70,4 +70,6 @@ export interface QuestionUpdate {
 
 export interface QuestionsEvents {
   'question:update': (event: QuestionUpdate) => void;
+  /** To the devices of the person who gave or took back the upvote, joined or not. */
+  'question:upvoted': (event: { sessionId: string; questionId: string; upvoted: boolean }) => void;
 }

@@ -10,6 +10,7 @@ import { parseInput } from '../../utils/parse-input';
 import type { Context } from '../context';
 import type { Claim } from '../memory-shares';
 import { fileBody, JsonAnswer, type Body, type FileAnswer } from './answers';
+import { cookieJar, type CookieJar } from './cookie-jar';
 import { withUpload, type ReceivedUpload } from './read-upload';
 
 /** A smaller body or answer fits in the system's own buffers. */
@@ -34,11 +35,19 @@ export interface Gate {
 
 /** A class, since a getter in an object literal is built anew for each request. */
 class Call {
-  constructor(private readonly request: FastifyRequest) {}
+  constructor(private readonly reply: FastifyReply) {}
 
   /** A system call, and few handlers ask. */
   get ip(): string {
-    return this.request.ip;
+    return this.reply.request.ip;
+  }
+
+  get token(): string | undefined {
+    return tokenOf(this.reply.request);
+  }
+
+  get cookies(): CookieJar {
+    return cookieJar(this.reply);
   }
 }
 
@@ -56,10 +65,11 @@ const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
 
 async function readCall(
   endpoint: Endpoint,
-  request: FastifyRequest,
+  reply: FastifyReply,
   gate: Gate,
   upload?: ReceivedUpload,
 ): Promise<Call> {
+  const { request } = reply;
   const params = request.params as Record<string, string>;
   if (Object.values(params).some((value) => value.includes('\0'))) throw notFound('address');
   const query = endpoint.query && parseInput(endpoint.query, { ...(request.query as object) });
@@ -67,7 +77,7 @@ async function readCall(
   // A body may take minutes to arrive, and the token may have ended meanwhile.
   const actor =
     request.actor && request.method !== 'GET' ? await gate.readmit(endpoint, request.actor) : request.actor;
-  return Object.assign(new Call(request), { actor, params, query, body, file: upload?.file });
+  return Object.assign(new Call(reply), { actor, params, query, body, file: upload?.file });
 }
 
 async function bodyOf(
@@ -122,7 +132,7 @@ export function mountEndpoints(ctx: Context, http: FastifyInstance, gate: Gate):
       async handler(request, reply) {
         const { actor } = request;
         const serve = async (upload?: ReceivedUpload): Promise<Body> => {
-          const result = await (handler as Handler)(ctx, await readCall(endpoint, request, gate, upload));
+          const result = await (handler as Handler)(ctx, await readCall(endpoint, reply, gate, upload));
           return bodyOf(endpoint, result, request, reply);
         };
         const inTurn = (upload?: ReceivedUpload): Promise<Body> =>

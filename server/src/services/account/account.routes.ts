@@ -8,6 +8,7 @@ import { signOut } from './sessions.service';
 import { getShownSignInState, issueDeviceCode } from './sign-in-links.service';
 import { getSignInMailState, requestSignInMail, sendSignInMail, signInMailJob } from './sign-in-mail.service';
 import { verifySignIn } from './sign-in.service';
+import { dropCookiesOf, keepSignIn, restoreSignIn } from './sign-in-cookies.service';
 
 export const account: Feature = {
   routes: {
@@ -19,7 +20,12 @@ export const account: Feature = {
     'POST /auth/codes': (ctx, { actor }) => issueDeviceCode(ctx, actor),
     'GET /auth/codes/:id': async (ctx, { params }) => ({ state: await getShownSignInState(ctx, params.id) }),
     'POST /auth/verify': (ctx, { body }) => verifySignIn(ctx, body),
-    'POST /auth/sign-out': (ctx, { actor, body }) => signOut(ctx, actor, body.everywhere ?? false),
+    'PUT /auth/cookie': (ctx, { cookies, token }) => keepSignIn(ctx, cookies, token),
+    'POST /auth/restore': (ctx, { cookies }) => restoreSignIn(ctx, cookies),
+    async 'POST /auth/sign-out'(ctx, { actor, body, cookies, token }) {
+      await signOut(ctx, actor, body.everywhere ?? false);
+      dropCookiesOf(ctx, cookies, token);
+    },
     'GET /me': (ctx, { actor }) => getMe(ctx.db, actor.id),
     'PATCH /me': (ctx, { actor, body }) => changeProfile(ctx, actor, body),
     'PUT /me/photo': (ctx, { actor, file }) => replacePhoto(ctx, actor, file.bytes),

@@ -1,5 +1,5 @@
 import type { Bookmark, LostBookmark } from '@core/types/api/agenda';
-import { notFound } from '@core/types/errors';
+import { notFound, Refusal } from '@core/types/errors';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
@@ -25,6 +25,10 @@ export async function listLostBookmarks(ctx: Context, actor: Actor): Promise<Los
   return (await seesAgenda(ctx, actor)) ? selectLostBookmarks(ctx.db, actor.id) : [];
 }
 
+/** With `retryAfter`, so that a phone keeps its star until the agenda is back. */
+const heldBack = (): Refusal =>
+  new Refusal(404, 'not_found', 'The agenda is not published at the moment.', { retryAfter: 60 });
+
 const tellDevices = (
   ctx: Context,
   tx: Tx,
@@ -41,7 +45,7 @@ export async function saveBookmark(
   sessionId: string,
   { seenVersion, add }: { seenVersion?: number; add: boolean },
 ): Promise<Bookmark> {
-  if (!(await seesAgenda(ctx, actor))) throw notFound('session');
+  if (!(await seesAgenda(ctx, actor))) throw heldBack();
   return ctx.write(async (tx) => {
     const version = await selectVersion(tx, sessionId);
     if (version === undefined) throw notFound('session');

@@ -7,6 +7,7 @@ import { perContext, type Context } from '../../lib/context';
 import { JsonAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
+import { groupBy } from '../../utils/group-by';
 import { getSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
 import { getPoll } from './poll-reads.service';
 import { lockPoll, optionsOf, selectVotesOf, upsertVotes } from './polls.queries';
@@ -14,6 +15,14 @@ import { lockPoll, optionsOf, selectVotesOf, upsertVotes } from './polls.queries
 interface Ballot {
   userId: string;
   optionId: string;
+}
+
+/** A voter may have the poll open on another device. */
+function tellVoters(ctx: Context, sessionId: string, pollId: string, ballots: Iterable<Ballot>): void {
+  for (const [optionId, alike] of groupBy(ballots, (ballot) => ballot.optionId)) {
+    const voters = alike.map(({ userId }) => userId);
+    ctx.realtime.toUsers(voters, 'poll:voted', { sessionId, pollId, optionId });
+  }
 }
 
 async function storeBallots(
@@ -34,6 +43,7 @@ async function storeBallots(
   if (latest.size > 0) {
     await upsertVotes(tx, [...latest.values()]);
     await signalRoom(ctx, tx, poll.sessionId, { counts: [pollId] });
+    tx.afterCommit(() => tellVoters(ctx, poll.sessionId, pollId, latest.values()));
   }
   return ballots.map(({ optionId }) =>
     optionIds.has(optionId) ? null : invalid('This is not one of the options.', 'optionId'),

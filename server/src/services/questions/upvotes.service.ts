@@ -37,6 +37,20 @@ async function judge(
   return { open, refusals };
 }
 
+/** A person may have the question open on another device. */
+function tellUpvoters(
+  ctx: Context,
+  sessionOf: Map<string, string>,
+  upvotes: Upvote[],
+  upvoted: boolean,
+): void {
+  for (const [questionId, alike] of groupBy(upvotes, (upvote) => upvote.questionId)) {
+    const sessionId = sessionOf.get(questionId) as string;
+    const userIds = alike.map(({ userId }) => userId);
+    ctx.realtime.toUsers(userIds, 'question:upvoted', { sessionId, questionId, upvoted });
+  }
+}
+
 async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question | Refusal)[]> {
   const { open, refusals } = await judge(ctx, [...new Set(toggles.map(({ upvote }) => upvote.questionId))]);
   const latest = new Map(toggles.map((toggle) => [toggle.upvote.userId + toggle.upvote.questionId, toggle]));
@@ -54,6 +68,7 @@ async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question 
       await signalRoom(ctx, tx, sessionId, { upvotes: ids });
     }
   });
+  for (const on of [true, false]) tellUpvoters(ctx, open, those(on), on);
   const counted = (await selectQuestions(ctx.db, [...open.keys()])).filter(isPublicQuestion);
   const byId = new Map(counted.map((question) => [question.id, question]));
   return toggles.map(

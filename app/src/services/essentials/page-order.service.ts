@@ -1,0 +1,15 @@
+import { inject, Injectable } from '@angular/core';
+import { Api } from '../../lib/api';
+import { arrangement } from '../../lib/writes/arrangement';
+import { Essentials } from './essentials.service';
+
+@Injectable({ providedIn: 'root' })
+export class PageOrder {
+  private readonly api = inject(Api);
+
+  readonly order = arrangement('essentials-order', {
+    label: 'The order of the essentials',
+    source: inject(Essentials).source,
+    save: (ids) => this.api.call('PUT /essentials/order', { body: { ids } }),
+  });
+}

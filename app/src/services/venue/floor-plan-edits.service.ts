@@ -1,0 +1,38 @@
+import { computed, inject, Injectable } from '@angular/core';
+import type { Room } from '@core/types/api/agenda';
+import { Api } from '../../lib/api';
+import { arrangement } from '../../lib/writes/arrangement';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import { Agenda } from '../agenda/agenda.service';
+import { Venue } from './venue.service';
+
+type Pin = Pick<Room, 'floorId' | 'x' | 'y'>;
+
+/** An organiser's changes to the floor plans, which show at once. */
+@Injectable({ providedIn: 'root' })
+export class FloorPlanEdits {
+  private readonly agenda = inject(Agenda);
+  private readonly api = inject(Api);
+  private readonly pins = inject(WriteQueue).register<Pin>('pin', {
+    send: async (id, body) => {
+      await this.api.call('PATCH /rooms/:id', { params: { id }, body });
+      await this.agenda.roomSource.reload();
+    },
+    refresh: () => this.agenda.roomSource.reload(),
+  });
+
+  readonly order = arrangement('floor-order', {
+    label: 'The order of the floors',
+    source: inject(Venue).source,
+    save: (ids) => this.api.call('PUT /floors/order', { body: { ids } }),
+  });
+  /** With each pin where it was last put. */
+  readonly rooms = computed(() => {
+    const pins = this.pins.unsent();
+    return this.agenda.rooms().map((room) => (pins.has(room.id) ? { ...room, ...pins.get(room.id) } : room));
+  });
+
+  pin({ id, name }: Room, pin: Pin): void {
+    void this.pins.add(id, pin, `The pin of ${name}`);
+  }
+}

@@ -1,0 +1,52 @@
+import type { SignedIn } from '@core/types/api/account';
+import { Refusal } from '@core/types/errors';
+import { DAY, SECOND } from '@core/types/limits';
+import { SIGN_IN_COOKIES } from '@core/types/sign-in-cookies';
+import type { Context } from '../../lib/context';
+import type { CookieJar } from '../../lib/http/cookie-jar';
+import { seal, unseal } from '../../lib/seal';
+import { authenticate } from './authenticate.service';
+import { getMe } from './profile.service';
+
+/** The most that browsers allow. The token's own end is checked when it is restored. */
+const MAX_AGE = (400 * DAY) / SECOND;
+
+function setCookies(
+  ctx: Context,
+  jar: CookieJar,
+  values: { sealed: string; key: string },
+  maxAge: number,
+): void {
+  const shared = { maxAge, secure: ctx.settings.publicUrl.startsWith('https:') };
+  const { sealed, key } = SIGN_IN_COOKIES;
+  jar.set({
+    ...shared,
+    name: sealed,
+    value: values.sealed,
+    path: '/api/auth',
+    httpOnly: true,
+    sameSite: 'strict',
+  });
+  // Lax, so that a page that was opened from a mail can read it.
+  jar.set({ ...shared, name: key, value: values.key, path: '/', sameSite: 'lax' });
+}
+
+const tokenIn = (jar: CookieJar): string | undefined =>
+  unseal(jar.get(SIGN_IN_COOKIES.sealed) ?? '', jar.get(SIGN_IN_COOKIES.key) ?? '');
+
+export const keepSignIn = (ctx: Context, jar: CookieJar, token: string): void =>
+  setCookies(ctx, jar, seal(token), MAX_AGE);
+
+/** Gives back the same token, so whatever ends a token ends its cookies too, and restoring extends nothing. */
+export async function restoreSignIn(ctx: Context, jar: CookieJar): Promise<SignedIn> {
+  const accessToken = tokenIn(jar);
+  const actor = await authenticate(ctx, accessToken);
+  if (!accessToken || !actor) throw new Refusal(400, 'no_sign_in', 'This browser has no sign-in to restore.');
+  return { accessToken, user: await getMe(ctx.db, actor.id), firstSignIn: false };
+}
+
+/** Leaves alone the cookies of a later sign-in, since a token may be revoked long after its owner left. */
+export function dropCookiesOf(ctx: Context, jar: CookieJar, token: string): void {
+  if (jar.get(SIGN_IN_COOKIES.sealed) && (tokenIn(jar) ?? token) === token)
+    setCookies(ctx, jar, { sealed: '', key: '' }, 0);
+}
