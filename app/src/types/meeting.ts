@@ -9,6 +9,8 @@ export interface Meeting extends Omit<MeetingAnswer, 'start'> {
   mine: boolean;
   /** The other person's. */
   name: string;
+  /** This is a proposal, and the request or meeting that it would move still stands. */
+  leavesStanding: boolean;
 }
 
 export type MeetingGroup = 'incoming' | 'upcoming' | 'sent' | 'past';

@@ -2,12 +2,18 @@ import type { Meeting as MeetingAnswer } from '@core/types/api/meetings';
 import { MINUTE } from '@core/types/limits';
 import type { Meeting, MeetingGroup } from '../types/meeting';
 
-export function readMeeting(answer: MeetingAnswer, userId: string | undefined): Meeting {
+export function readMeeting(
+  answer: MeetingAnswer,
+  userId: string | undefined,
+  all: MeetingAnswer[] = [],
+): Meeting {
+  const replaced = answer.replacesId ? all.find(({ id }) => id === answer.replacesId) : undefined;
   const start = Date.parse(answer.start);
   return {
     ...answer,
     start,
     end: start + answer.durationMin * MINUTE,
+    leavesStanding: replaced?.state === 'accepted' || replaced?.state === 'pending',
     mine: answer.requesterId === userId,
     name: answer.person?.displayName ?? 'Deleted account',
   };
@@ -30,6 +36,8 @@ export function statusOf(meeting: Meeting, now: number): { label: string; tone: 
     return { label: mine ? 'Awaiting answer' : 'Asks to meet', tone: 'cue' };
   }
   if (endedBy === 'forum') return { label: 'Forum times changed', tone: 'danger' };
+  if (meeting.leavesStanding)
+    return { label: state === 'declined' ? 'Move declined' : 'Move withdrawn', tone: '' };
   if (endedBy === (mine ? 'requester' : 'invitee')) return { label: `You ${state}`, tone: '' };
   return { label: state === 'declined' ? 'Declined' : 'Cancelled', tone: 'danger' };
 }

@@ -1,7 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, model, signal } from '@angular/core';
 import { add, close } from 'ionicons/icons';
 import { Api } from '../../lib/api';
-import { randomId } from '../../lib/random-id';
+import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
+import { Sender } from '../../lib/sends/sender';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -16,7 +17,7 @@ const SUGGESTED = 5;
 @Component({
   selector: 'app-speaker-picker',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, IconComponent, RowDirective, SearchComponent],
+  imports: [AvatarComponent, IconComponent, RowDirective, SearchComponent, SendNoticeComponent],
   template: `
     <fieldset class="field">
       <legend>Speakers</legend>
@@ -50,6 +51,7 @@ const SUGGESTED = 5;
           <span class="row-main">Add “{{ name }}” as a new speaker</span>
         </button>
       }
+      <app-send-notice [of]="sender.notice()" />
     </fieldset>
   `,
   styles: `
@@ -68,11 +70,17 @@ export class SpeakerPickerComponent {
 
   protected readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
-  /** Kept until it is answered, so that a second try adds no second speaker. */
-  private attempt?: { name: string; clientId: string };
+  private adding = '';
   private readonly dialogs = inject(Dialogs);
   private readonly search = inject(SpeakerSearch);
 
+  /** Each name is a send of its own, so that adding another speaker never renames the last one. */
+  protected readonly sender = new Sender({
+    key: () => `speaker-named:${this.adding}`,
+    content: () => this.adding,
+    summary: () => this.adding,
+    onArrived: () => void this.agenda.reload(),
+  });
   protected readonly icons = { add, close };
   protected readonly query = signal('');
   protected readonly busy = signal(false);
@@ -96,15 +104,14 @@ export class SpeakerPickerComponent {
 
   protected async create(name: string): Promise<void> {
     this.busy.set(true);
-    if (this.attempt?.name !== name) this.attempt = { name, clientId: randomId() };
-    try {
-      const { id } = await this.api.call('POST /speakers', { body: this.attempt });
-      this.attempt = undefined;
-      await this.agenda.reload();
-      this.choose(id);
-    } catch (error) {
-      this.dialogs.failure(error);
-    }
+    this.adding = name;
+    await this.dialogs.attempt(
+      this.sender.run(async (clientId) => {
+        const { id } = await this.api.call('POST /speakers', { body: { name, clientId } });
+        await this.agenda.reload();
+        this.choose(id);
+      }),
+    );
     this.busy.set(false);
   }
 }

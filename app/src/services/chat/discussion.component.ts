@@ -66,6 +66,7 @@ const SPEAK_EVERY = 10 * SECOND;
         action="Send"
         [max]="max"
         [draft]="'message-draft:' + room().sessionId"
+        draftLabel="A message"
         [send]="send"
         [disabled]="!room().accepting() || !!silenced()"
       />
@@ -138,7 +139,7 @@ export class DiscussionComponent {
       });
   }
 
-  protected readonly send: Send = async (text, clientId) => {
+  protected readonly send: Send = async ({ text }, clientId) => {
     await this.chat.send(this.room(), text, clientId);
     this.stream().follow();
   };

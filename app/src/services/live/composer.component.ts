@@ -2,6 +2,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  effect,
   type ElementRef,
   inject,
   input,
@@ -9,18 +10,19 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { countCharacters, isBlank } from '@core/types/characters';
 import { SECOND } from '@core/types/limits';
 import { countOf } from '@core/utils/count-of';
 import { hasCode, messageOf } from '../../lib/api-error';
 import { Clock } from '../../lib/clock';
-import { DeviceCache } from '../../lib/device-cache';
-import { randomId } from '../../lib/random-id';
+import { Sender } from '../../lib/sends/sender';
+import { LiveDraft, type LiveText } from './live-draft';
 
-export type Send = (text: string, clientId: string) => Promise<void>;
+export type Send = (content: LiveText, clientId: string) => Promise<void>;
 
 let composers = 0;
 
-/** The box for a question or a message. Its text stays on the device until the server has it, also through a 401. */
+/** The box for a question or a message. Its draft stays on the device until the server has it, also through a 401. */
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -34,6 +36,8 @@ let composers = 0;
           </p>
         } @else if (error(); as message) {
           <p class="notice danger">{{ message }}</p>
+        } @else if (sender.notice(); as notice) {
+          <p class="notice" [class]="notice.tone">{{ notice.text }}</p>
         }
       </div>
       <div class="line">
@@ -60,9 +64,22 @@ let composers = 0;
         </button>
       </div>
       <div class="line notes">
-        <ng-content />
-        @if (text().length > max() / 2) {
-          <span class="mono meta" [class.error]="excess() > 0">{{ text().trim().length }}/{{ max() }}</span>
+        @if (question()) {
+          <label class="check">
+            <input
+              #flag
+              type="checkbox"
+              [checked]="stored.value().anonymous"
+              (change)="stored.setAnonymous(flag.checked)"
+            />
+            <span class="row-main">
+              <span>Ask anonymously</span>
+              <span class="meta">Only organisers can see who asked.</span>
+            </span>
+          </label>
+        }
+        @if (length() > max() / 2) {
+          <span class="mono meta" [class.error]="excess() > 0">{{ length() }}/{{ max() }}</span>
         }
       </div>
     </form>
@@ -86,6 +103,12 @@ let composers = 0;
     .notes .error {
       color: var(--danger);
     }
+    .check {
+      margin-top: var(--s2);
+    }
+    .check .row-main {
+      gap: 0;
+    }
     .btn {
       flex: none;
     }
@@ -97,6 +120,7 @@ let composers = 0;
     .notice {
       margin-bottom: var(--s2);
       padding-block: var(--s2);
+      overflow-wrap: anywhere;
     }
   `,
 })
@@ -104,72 +128,86 @@ export class ComposerComponent implements OnInit {
   readonly label = input.required<string>();
   readonly action = input.required<string>();
   readonly max = input.required<number>();
-  /** The name under which the device keeps the text. */
+  /** The name under which the device keeps the draft. */
   readonly draft = input.required<string>();
+  /** Names the draft when the user signs out. */
+  readonly draftLabel = input.required<string>();
+  /** A question may be anonymous, and can be corrected while it awaits review. */
+  readonly question = input(false);
   readonly send = input.required<Send>();
   /** Stops sending, never typing. */
   readonly disabled = input(false);
 
-  private readonly cache = inject(DeviceCache);
   private readonly clock = inject(Clock);
   private readonly box = viewChild.required<ElementRef<HTMLTextAreaElement>>('box');
   private readonly waitUntil = signal(0);
-  /** A retry of the same text has the same id, so the server stores it once. */
-  private attempt?: { text: string; clientId: string };
+  private readonly content = computed<LiveText>(() => ({
+    text: this.text().trim(),
+    anonymous: this.question() && this.stored.value().anonymous,
+  }));
 
+  protected readonly stored = new LiveDraft(this.draft, this.draftLabel);
+  protected readonly sender = new Sender({
+    key: () => this.draft(),
+    content: () => this.content(),
+    summary: () => this.content().text,
+    onArrived: () => void this.stored.setText(''),
+    final: () => !this.question(),
+  });
   protected readonly noteId = `composer-${++composers}`;
-  protected readonly text = signal('');
+  protected readonly text = computed(() => this.stored.value().text);
   protected readonly sending = signal<string | undefined>(undefined);
   protected readonly error = signal<string | undefined>(undefined);
-  protected readonly excess = computed(() => this.text().trim().length - this.max());
+  protected readonly length = computed(() => countCharacters(this.content().text));
+  protected readonly excess = computed(() => this.length() - this.max());
   protected readonly secondsToWait = computed(() => {
     this.clock.second();
     return Math.max(0, Math.ceil((this.waitUntil() - this.clock.now()) / SECOND));
   });
 
+  constructor() {
+    // Written only when it differs, which leaves the caret and a composing keyboard alone.
+    effect(() => {
+      const box = this.box().nativeElement;
+      if (box.value !== this.text()) box.value = this.text();
+    });
+  }
+
   ngOnInit(): void {
-    void this.cache
-      .get<string>(this.draft(), 'queue')
-      .then((saved) => saved && !this.text() && this.show(saved));
+    void this.stored.restore().then(() => this.sender.check());
   }
 
   protected edit(text: string): void {
-    this.text.set(text);
     this.error.set(undefined);
-    void (text ? this.cache.set(this.draft(), text, 'queue') : this.cache.remove(this.draft(), 'queue'));
+    this.sender.edited();
+    void this.stored.setText(text);
+    if (!text) void this.sender.abandon();
   }
 
   protected async submit(event: Event): Promise<void> {
     if (event instanceof KeyboardEvent && event.isComposing) return;
     event.preventDefault();
-    const typed = this.text();
-    const text = typed.trim();
-    if (!text) return this.box().nativeElement.focus();
-    if (this.disabled() || this.sending() === text) return;
+    const [typed, content] = [this.text(), this.content()];
+    if (isBlank(content.text)) return this.box().nativeElement.focus();
+    if (this.disabled() || this.sending() === content.text) return;
     if (this.excess() > 0) return this.error.set(`This is ${countOf(this.excess(), 'character')} too long.`);
 
-    if (this.attempt?.text !== text) this.attempt = { text, clientId: randomId() };
     this.error.set(undefined);
-    this.sending.set(text);
+    this.sending.set(content.text);
+    const send = this.send();
     try {
-      await this.send()(text, this.attempt.clientId);
-      this.attempt = undefined;
-      // What was typed in the meantime stays.
-      if (this.text().startsWith(typed)) this.show(this.text().slice(typed.length).trimStart());
+      await this.sender.run(async (clientId) => {
+        await send(content, clientId);
+        // What was typed in the meantime stays.
+        if (this.text().startsWith(typed))
+          await this.stored.setText(this.text().slice(typed.length).trimStart());
+      });
     } catch (error) {
       if (hasCode(error, 'rate_limited') && error.retryAfter)
         this.waitUntil.set(this.clock.now() + error.retryAfter * SECOND);
-      else this.error.set(sendFailure(error));
+      else this.error.set(messageOf(error));
     } finally {
       this.sending.set(undefined);
     }
   }
-
-  private show(text: string): void {
-    this.box().nativeElement.value = text;
-    this.edit(text);
-  }
 }
-
-const sendFailure = (error: unknown): string =>
-  hasCode(error, 'timeout') || hasCode(error, 'server') ? "Couldn't send — try again." : messageOf(error);

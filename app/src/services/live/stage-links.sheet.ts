@@ -2,6 +2,8 @@ import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angu
 import { Api } from '../../lib/api';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { loader } from '../../lib/resource';
+import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
+import { Sender } from '../../lib/sends/sender';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -13,7 +15,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 @Component({
   selector: 'app-stage-links',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ForumTimePipe, LoadStateComponent, RowDirective, SteadyPipe],
+  imports: [SendNoticeComponent, FieldComponent, ForumTimePipe, LoadStateComponent, RowDirective, SteadyPipe],
   hostDirectives: [KeepFocusDirective],
   template: `
     <div class="stack pad">
@@ -30,6 +32,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
           <a class="btn" target="_blank" rel="noopener" [href]="link.url">Open</a>
         </div>
       } @else {
+        <app-send-notice [of]="sender.notice()" />
         <button
           type="button"
           class="btn primary block"
@@ -62,6 +65,11 @@ export class StageLinksSheet {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
 
+  protected readonly sender = new Sender({
+    key: () => `stage-link:${this.sessionId()}`,
+    content: () => null,
+    onArrived: () => void this.links.reload(),
+  });
   protected readonly copier = inject(Copier);
   protected readonly busy = signal(false);
   protected readonly made = signal<{ id: string; url: string } | undefined>(undefined);
@@ -72,11 +80,14 @@ export class StageLinksSheet {
   protected async create(): Promise<void> {
     if (this.busy()) return;
     this.busy.set(true);
-    const request = this.api.call('POST /live/:sessionId/stage-links', {
-      params: { sessionId: this.sessionId() },
-      body: {},
-    });
-    if (await this.dialogs.attempt(request)) this.made.set(await request);
+    const params = { sessionId: this.sessionId() };
+    await this.dialogs.attempt(
+      this.sender.run(async (clientId) =>
+        this.made.set(
+          await this.api.call('POST /live/:sessionId/stage-links', { params, body: { clientId } }),
+        ),
+      ),
+    );
     this.busy.set(false);
     await this.links.reload();
   }

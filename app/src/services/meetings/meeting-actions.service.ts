@@ -46,11 +46,15 @@ export class MeetingActions {
   }
 
   decline(meeting: Meeting): Promise<void> {
-    return this.change(meeting, 'decline', 'Request declined');
+    return this.change(
+      meeting,
+      'decline',
+      meeting.leavesStanding ? 'Move declined. The meeting stands.' : 'Request declined',
+    );
   }
 
   withdraw(meeting: Meeting): Promise<void> {
-    return this.change(meeting, 'cancel', 'Request withdrawn');
+    return this.change(meeting, 'cancel', meeting.replacesId ? 'Proposal withdrawn' : 'Request withdrawn');
   }
 
   async cancel(meeting: Meeting): Promise<void> {

@@ -18,6 +18,9 @@
 @if (one.note) {
   <p class="note prose" dir="auto">{{ one.note }}</p>
 }
+@if (group() === 'past' && moves(); as moved) {
+  <p class="meta">Your meeting of {{ moved.start | forumTime: 'moment' }} stands.</p>
+}
 @if (group() !== 'past') {
   @if (moves(); as moved) {
     <p class="meta">

@@ -18,6 +18,7 @@ const NEWS: Record<MeetingNews, string> = {
   proposed: 'Another time was proposed for a meeting',
   accepted: 'Your meeting request was accepted',
   declined: 'Your meeting request was declined',
+  unmoved: 'Your proposed time was declined. The meeting stands.',
   withdrawn: 'A proposed time was withdrawn',
   cancelled: 'A meeting was cancelled',
 };

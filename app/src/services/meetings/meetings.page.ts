@@ -60,7 +60,8 @@ export class MeetingsPage {
     const { incoming, upcoming, sent, past } = this.meetings.groups();
     const justOff = ({ id, end }: Meeting): boolean => this.fresh().has(id) && end > this.time();
     return [
-      { heading: 'Called off', all: past.filter(justOff) },
+      { heading: 'Called off', all: past.filter((meeting) => justOff(meeting) && !meeting.leavesStanding) },
+      { heading: 'Not moved', all: past.filter((meeting) => justOff(meeting) && meeting.leavesStanding) },
       { heading: 'Incoming', all: incoming, none: 'Nobody is waiting for your answer.' },
       { heading: 'Upcoming', all: upcoming, none: 'Accepted meetings appear here and in My agenda.' },
       { heading: 'Sent', all: sent },

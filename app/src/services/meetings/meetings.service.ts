@@ -24,7 +24,7 @@ export class Meetings {
   readonly all = computed(() =>
     (this.source.value() ?? [])
       .filter(({ endedBy }) => endedBy !== 'proposal')
-      .map((answer) => readMeeting(answer, this.user()?.id))
+      .map((answer) => readMeeting(answer, this.user()?.id, this.source.value()))
       .sort((a, b) => a.start - b.start),
   );
   readonly accepted = computed(() => this.all().filter(({ state }) => state === 'accepted'));

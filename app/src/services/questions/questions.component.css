@@ -1,12 +1,6 @@
 app-composer {
   padding-top: var(--s4);
 }
-.check {
-  margin-top: var(--s2);
-}
-.check .row-main {
-  gap: 0;
-}
 .strip {
   border-top: 1px solid var(--rule);
 }

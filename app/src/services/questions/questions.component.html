@@ -5,17 +5,11 @@
       action="Ask"
       [max]="max"
       [draft]="'question-draft:' + room().sessionId"
+      draftLabel="A question"
+      [question]="true"
       [send]="ask"
       [disabled]="!room().accepting()"
-    >
-      <label class="check">
-        <input #box type="checkbox" [checked]="anonymous()" (change)="setAnonymous(box.checked)" />
-        <span class="row-main">
-          <span>Ask anonymously</span>
-          <span class="meta">Only organisers can see who asked.</span>
-        </span>
-      </label>
-    </app-composer>
+    />
   }
   @if (list.rows().length > 0) {
     <h2 class="strip">Most upvoted first</h2>

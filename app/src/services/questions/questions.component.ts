@@ -6,14 +6,12 @@ import {
   type ElementRef,
   inject,
   input,
-  type OnInit,
   signal,
   viewChild,
 } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
 import { TEXT_LIMITS } from '@core/types/limits';
 import { caretUp, helpCircleOutline, swapVertical, trashOutline } from 'ionicons/icons';
-import { DeviceCache } from '../../lib/device-cache';
 import { Announcer } from '../../lib/ui/announcer';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -28,7 +26,6 @@ import { QuestionTextComponent } from './question-text.component';
 import { Upvoting } from './upvoting.service';
 
 const PAGE = 60;
-const ANONYMOUS = 'ask-anonymously';
 
 /** The Questions segment. */
 @Component({
@@ -39,10 +36,9 @@ const ANONYMOUS = 'ask-anonymously';
   templateUrl: './questions.component.html',
   styleUrl: './questions.component.css',
 })
-export class QuestionsComponent implements OnInit {
+export class QuestionsComponent {
   readonly room = input.required<LiveRoom>();
 
-  private readonly cache = inject(DeviceCache);
   private readonly announcer = inject(Announcer);
   private readonly blocked = inject(Blocks).ids;
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
@@ -59,7 +55,6 @@ export class QuestionsComponent implements OnInit {
   protected readonly max = TEXT_LIMITS.question;
   protected readonly page = PAGE;
   protected readonly limit = signal(PAGE);
-  protected readonly anonymous = signal(false);
   protected readonly scrolled = signal(false);
   protected readonly list = steadyList(this.ranked, this.scrolled);
   protected readonly ownIds = computed(() => new Set(this.own().map(({ id }) => id)));
@@ -74,21 +69,11 @@ export class QuestionsComponent implements OnInit {
     });
   }
 
-  ngOnInit(): void {
-    // Kept with the text, or a restored draft could go out under a name that was meant to be hidden.
-    void this.cache.get<boolean>(ANONYMOUS, 'queue').then((saved) => saved && this.anonymous.set(true));
-  }
-
-  protected readonly ask: Send = async (text, clientId) => {
-    await this.asking.ask(this.room(), { text, clientId, anonymous: this.anonymous() });
+  protected readonly ask: Send = async (content, clientId) => {
+    await this.asking.ask(this.room(), { ...content, clientId });
     this.showLatest();
     this.announcer.say('Your question is awaiting review.');
   };
-
-  protected setAnonymous(anonymous: boolean): void {
-    this.anonymous.set(anonymous);
-    void this.cache.set(ANONYMOUS, anonymous, 'queue');
-  }
 
   protected async withdraw(question: Question): Promise<void> {
     await this.asking.withdraw(this.room(), question);

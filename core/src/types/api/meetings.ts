@@ -122,7 +122,8 @@ export const meetingsApi = {
   },
 } satisfies Endpoints;
 
-export type MeetingNews = 'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled' | 'withdrawn';
+export type MeetingNews =
+  'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled' | 'withdrawn' | 'unmoved';
 
 export interface MeetingsEvents {
   /** `news` is set for the person who did not act, where it is worth telling them. */

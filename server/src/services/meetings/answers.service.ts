@@ -36,7 +36,9 @@ function answer(
     await updateMeetings(tx, [id], change);
     const answered = { ...request, ...change };
     refreshMeetings(ctx, tx, [actor.id]);
-    await tellPartners(ctx, tx, state, actor.id, [answered]);
+    const replaced = request.replacesId ? await selectMeeting(tx, request.replacesId) : undefined;
+    const news = state === 'declined' && replaced?.state === 'accepted' ? 'unmoved' : state;
+    await tellPartners(ctx, tx, news, actor.id, [answered]);
     return presentOne(ctx, tx, actor, answered);
   });
 }

@@ -19,6 +19,7 @@ const PUSHES: Record<MeetingNews, { title: string; body: string }> = {
   proposed: { title: 'Another time was proposed', body: 'See whether it suits you.' },
   accepted: { title: 'Meeting accepted', body: 'It is now in your day.' },
   declined: { title: 'Meeting request declined', body: 'Open My meetings to see which.' },
+  unmoved: { title: 'Proposed time declined', body: 'The meeting stands as it was.' },
   withdrawn: { title: 'A proposed time was withdrawn', body: 'Open My meetings to see what stands.' },
   cancelled: { title: 'Meeting cancelled', body: 'Open My meetings to see which.' },
 };
