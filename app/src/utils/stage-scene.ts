@@ -1,3 +1,4 @@
+import type { LivePhase } from '@core/guards/live-window';
 import type { Poll } from '@core/types/api/polls';
 import type { StageQuestion, StageState } from '@core/types/api/stage';
 
@@ -22,4 +23,21 @@ export function stageScene({ poll, chosen, top }: StageState, resultIsFresh: boo
     chosen: chosen !== null,
     runnersUp: shownPoll || chosen ? [] : top.slice(1, 1 + RUNNERS_UP),
   };
+}
+
+export interface StageInvitation {
+  /** Fills the screen while there is no poll or question. */
+  idle: string;
+  /** Stands under the QR code. Without it there is no code. */
+  scan?: string;
+}
+
+/** The stage asks the hall for nothing that the session would refuse. */
+export function stageInvitation(phase: LivePhase): StageInvitation {
+  if (phase === 'live' || phase === 'grace')
+    return { idle: 'Scan the code to vote, ask a question and join the discussion.', scan: 'Scan to vote and ask' };
+  if (phase === 'early')
+    return { idle: 'Polls, questions and the discussion open when the session starts.', scan: 'Scan to be ready' };
+  if (phase === 'over') return { idle: 'This session has ended.', scan: 'Scan to look back' };
+  return { idle: 'This session has no polls, questions or discussion.' };
 }

@@ -14,17 +14,17 @@ export type Transition = (message: Standing) => Partial<Standing>;
 
 /**
  * Someone has reported it, and `reporters` accounts now have. Deleted accounts do not add up, since they
- * may all be one person's. What a moderator has ruled on stays as they left it.
+ * may all be one person's. A message that a moderator kept goes back to review, but stays visible.
  */
 export const reportedBy =
   (reporters: number): Transition =>
   ({ state, restored, reportCount: before }) => {
     const reportCount = Math.max(before, reporters);
-    if (state !== 'visible' || restored) return { reportCount };
+    if (state !== 'visible') return { reportCount };
     return {
       reportCount,
       needsReview: 1,
-      state: reportCount >= LIVE_LIMITS.reportsToHide ? 'hidden' : state,
+      state: !restored && reportCount >= LIVE_LIMITS.reportsToHide ? 'hidden' : state,
     };
   };
 

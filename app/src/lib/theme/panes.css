@@ -30,6 +30,9 @@
   translate: -50%;
 }
 .said {
+  /* Stacked accents cannot be drawn over the rows around them. */
+  overflow: clip;
+  overflow-clip-margin: 0.25em;
   white-space: pre-line;
   overflow-wrap: anywhere;
 }

@@ -1,13 +1,14 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { ChatMessage } from '@core/types/api/chat';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { FewLinesPipe } from '../../lib/ui/few-lines.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 
 /** A message. Content marked `badges` follows its time; the rest stands at its right. */
 @Component({
   selector: 'app-message',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, ForumTimePipe],
+  imports: [AvatarComponent, FewLinesPipe, ForumTimePipe],
   host: { role: 'article' },
   template: `
     <app-avatar [name]="message().authorName" [size]="32" />
@@ -17,7 +18,7 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
         <span class="mono muted">{{ message().createdAt | forumTime }}</span>
         <ng-content select="[badges]" />
       </p>
-      <p class="said" dir="auto">{{ message().text }}</p>
+      <p class="said" dir="auto">{{ message().text | fewLines }}</p>
     </div>
     <ng-content />
   `,

@@ -31,6 +31,10 @@ import type { LiveRoom } from './live-room';
         @case ('cancelled') {
           <span class="badge danger">Cancelled</span>
         }
+        @case ('off') {
+          <span class="badge">Closed</span>
+          <span>Live features are off</span>
+        }
         @default {
           <span class="badge">Closed</span>
           <span>Ended {{ session.end | forumTime: 'moment' }} {{ offsetLabel(session.end, zone()) }}</span>

@@ -69,6 +69,10 @@ section .tag {
   align-items: center;
   gap: 0.8em;
 }
+/* A question's own line breaks would shrink it past reading. */
+.said {
+  white-space: normal;
+}
 h2 {
   font-size: 1.35em;
   font-weight: 800;

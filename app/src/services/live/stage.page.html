@@ -53,15 +53,17 @@
     }
     @if (!picture.poll && !picture.question) {
       <section class="question alone">
-        <h2>Scan the code to vote, ask a question and join the discussion.</h2>
+        <h2>{{ invitation().idle }}</h2>
       </section>
     }
   </main>
+  @if (invitation().scan; as scan) {
   <aside>
     <app-qr label="QR code that opens this session" [value]="now?.session?.joinUrl ?? ''" />
-    <p class="join">Scan to vote and ask</p>
+    <p class="join">{{ scan }}</p>
     <p class="hint">or open Live in the app</p>
   </aside>
+}
 } @else {
   <main class="card" role="status">
     <i></i>

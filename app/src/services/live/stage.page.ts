@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
-import { inLiveWindow } from '@core/guards/live-window';
+import { type LivePhase, livePhaseAt } from '@core/guards/live-window';
 import type { StageState } from '@core/types/api/stage';
 import { SECOND } from '@core/types/limits';
 import { STAGE_NAMESPACE } from '@core/types/live-limits';
@@ -15,7 +15,7 @@ import { ImageDirective } from '../../lib/ui/image.directive';
 import { QrComponent } from '../../lib/ui/qr.component';
 import { accentTokens } from '../../utils/accent';
 import { votesIn } from '../../utils/poll-labels';
-import { stageScene } from '../../utils/stage-scene';
+import { stageInvitation, stageScene } from '../../utils/stage-scene';
 import { PollResultsComponent } from '../polls/poll-results.component';
 
 /** How long the result of a poll that was just closed keeps the screen from the top questions. */
@@ -45,12 +45,14 @@ export class StagePage {
     const colour = this.state()?.forum.accentColor;
     return colour ? accentTokens(colour) : {};
   });
-  private readonly inWindow = computed(() => {
+  private readonly phase = computed((): LivePhase => {
     const session = this.state()?.session;
-    if (!session) return false;
+    if (!session) return 'off';
     const [start, end] = [Date.parse(session.start), Date.parse(session.end)];
-    return inLiveWindow({ ...session, start, end, liveEnabled: true }, this.time());
+    return livePhaseAt({ ...session, start, end }, this.time());
   });
+  private readonly inWindow = computed(() => this.phase() === 'live' || this.phase() === 'grace');
+  protected readonly invitation = computed(() => stageInvitation(this.phase()));
   /** A poll that was left open takes no votes outside the live window, so it shows as a result. */
   private readonly poll = computed(() => {
     const poll = this.state()?.poll ?? null;

@@ -20,6 +20,7 @@ import { PollResultsComponent } from './poll-results.component';
   host: { class: 'pane' },
   template: `
     @let off = desk().interrupted() || busy();
+    @let closed = desk().room.closed();
     <div class="chips filters">
       <button
         type="button"
@@ -33,11 +34,11 @@ import { PollResultsComponent } from './poll-results.component';
     </div>
     <div class="pane-scroll" tabindex="0">
       @for (poll of polls() | steady; track poll.id) {
-        <article class="case" data-row tabindex="-1" [appRow]="poll" [class.on-air]="poll.state === 'open'">
+        <article class="case" data-row tabindex="-1" [appRow]="poll" [class.on-air]="poll.state === 'open' && !closed">
           <p class="cluster">
             @switch (poll.state) {
               @case ('open') {
-                <span class="badge live">Open</span>
+                <span class="badge" [class.live]="!closed">{{ closed ? 'Closed' : 'Open' }}</span>
               }
               @case ('draft') {
                 <span class="badge cue">Draft</span>
@@ -50,6 +51,9 @@ import { PollResultsComponent } from './poll-results.component';
               <span class="label">{{ votesIn(poll) }}</span>
             }
           </p>
+          @if (poll.state === 'open' && closed) {
+<p class="meta">{{ closed }} The poll was left open, and takes votes if the session goes live.</p>
+}
           <h3 class="said" dir="auto">{{ poll.question }}</h3>
           <app-poll-results [class]="poll.state" [poll]="poll" />
           <div class="cluster">
@@ -63,7 +67,7 @@ import { PollResultsComponent } from './poll-results.component';
               >
                 Close poll
               </button>
-            } @else if (!desk().room.closed()) {
+            } @else if (!closed) {
               <button
                 type="button"
                 class="btn small"

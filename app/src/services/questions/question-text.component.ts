@@ -1,15 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
+import { FewLinesPipe } from '../../lib/ui/few-lines.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 
 /** A question with its author, time and standing. Its content joins the line under the text. */
 @Component({
   selector: 'app-question-text',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe],
+  imports: [FewLinesPipe, ForumTimePipe],
   host: { class: 'row-main' },
   template: `
-    <p class="said" dir="auto">{{ question().text }}</p>
+    <p class="said" dir="auto">{{ question().text | fewLines }}</p>
     <p class="row-meta">
       @switch (question().state) {
         @case ('pending') {

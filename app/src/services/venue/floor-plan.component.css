@@ -11,6 +11,10 @@
 .placing {
   cursor: crosshair;
 }
+/* A tap beside another room's pin places the chosen room. Rooms are then chosen from the list. */
+.placing .pin[aria-pressed='false'] {
+  pointer-events: none;
+}
 img {
   position: absolute;
   width: 100%;

@@ -1,4 +1,5 @@
 import type { Mute } from '@core/types/api/chat';
+import type { Role } from '@core/types/fields';
 import { toIso } from '@core/utils/forum-time';
 import type { Db, Tables, Tx } from '../../types/database';
 import { authorName } from '../../utils/author-name';
@@ -48,8 +49,8 @@ export async function selectMutes(
   }));
 }
 
-export async function selectEmail(db: Db, userId: string): Promise<string | undefined> {
-  return (await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst())?.email;
+export function selectPerson(db: Db, userId: string): Promise<{ email: string; role: Role } | undefined> {
+  return db.selectFrom('users').innerJoin('participants', 'participants.email', 'users.email').select(['users.email', 'participants.role']).where('users.id', '=', userId).executeTakeFirst();
 }
 
 export async function insertMute(tx: Tx, mute: Tables['mutes']): Promise<void> {

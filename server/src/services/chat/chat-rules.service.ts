@@ -1,5 +1,6 @@
 import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
+import { requireMayMute } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
 import { topic } from '../../lib/bus';
 import { perContext, type Context } from '../../lib/context';
@@ -8,14 +9,14 @@ import { SharedReads } from '../../lib/shared-reads';
 import type { Actor } from '../../types/actor';
 import { wordMatcher } from '../../utils/held-words';
 import { recordAction } from '../audit/audit.service';
-import { lockRoom, moderatedSession, signalRoom } from '../live/live-sessions.service';
+import { lockRoom, moderatedSession, moderatorsOf, signalRoom } from '../live/live-sessions.service';
 import {
   deleteMute,
   insertMute,
   replaceHeldWords,
-  selectEmail,
   selectHeldWords,
   selectMuted,
+  selectPerson,
 } from './chat-rules.queries';
 
 export { selectHeldWords as listHeldWords } from './chat-rules.queries';
@@ -54,10 +55,13 @@ export async function setMute(
   muted: boolean,
 ): Promise<void> {
   const { title } = await moderatedSession(ctx, actor, sessionId);
+  const moderators = await moderatorsOf(ctx, sessionId);
   await ctx.write(async (tx) => {
     await lockRoom(tx, sessionId);
-    const email = await selectEmail(tx, userId);
-    if (!email) throw notFound('person');
+    const person = await selectPerson(tx, userId);
+    if (!person) throw notFound('person');
+    requireMayMute(actor, person, moderators);
+    const { email } = person;
     if ((await selectMuted(tx, sessionId, [userId])).has(userId) === muted) return;
     if (muted)
       await insertMute(tx, { sessionId, email, byOrganiserId: actor.id, createdAt: ctx.clock.now() });

@@ -62,6 +62,7 @@ async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
     session: {
       ...{ title: session.title, start: toIso(session.start), end: toIso(session.end) },
       cancelled: session.cancelled,
+      liveEnabled: session.liveEnabled,
       joinUrl: ctx.settings.publicUrl + appLinks.liveSession(sessionId),
     },
     poll: polls.find(({ state }) => state === 'open') ?? lastOpened(polls) ?? null,
