@@ -171,6 +171,9 @@ const moderator: Calls = {
   'DELETE /live/:sessionId/mutes/:userId': muteOf,
   'POST /messages/:id/hide': on(message),
   'POST /messages/:id/restore': on(message),
+  'POST /messages/:id/undo': on(message, {
+    body: { before: { state: 'visible', needsReview: true, kept: false } },
+  }),
   'PATCH /questions/:id': on((scene) => scene.question(), { body: { state: 'approved' } }),
   'POST /polls': inSession('body', { body: pollDraft }),
   'PATCH /polls/:id': on(draft, { body: pollDraft }),

@@ -35,9 +35,15 @@ export interface StageInvitation {
 /** The stage asks the hall for nothing that the session would refuse. */
 export function stageInvitation(phase: LivePhase): StageInvitation {
   if (phase === 'live' || phase === 'grace')
-    return { idle: 'Scan the code to vote, ask a question and join the discussion.', scan: 'Scan to vote and ask' };
+    return {
+      idle: 'Scan the code to vote, ask a question and join the discussion.',
+      scan: 'Scan to vote and ask',
+    };
   if (phase === 'early')
-    return { idle: 'Polls, questions and the discussion open when the session starts.', scan: 'Scan to be ready' };
+    return {
+      idle: 'Polls, questions and the discussion open when the session starts.',
+      scan: 'Scan to be ready',
+    };
   if (phase === 'over') return { idle: 'This session has ended.', scan: 'Scan to look back' };
   return { idle: 'This session has no polls, questions or discussion.' };
 }

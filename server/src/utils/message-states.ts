@@ -1,6 +1,7 @@
-import type { MessageState } from '@core/types/api/chat';
+import type { MessageStanding, MessageState } from '@core/types/api/chat';
 import { LIVE_LIMITS } from '@core/types/live-limits';
 import type { Bit } from '../types/tables/columns';
+import { toBit } from './bits';
 
 export interface Standing {
   state: MessageState;
@@ -38,3 +39,15 @@ const reviewed =
 
 export const hiddenByModerator = reviewed({ state: 'hidden' });
 export const restoredByModerator = reviewed({ state: 'visible', restored: 1 });
+
+/** Undoes a review. A report that came in meanwhile stays open, and only its author deletes a message. */
+export const returnedTo =
+  (before: MessageStanding): Transition =>
+  ({ state, needsReview }) =>
+    state === 'deleted' || before.state === 'deleted'
+      ? {}
+      : {
+          state: before.state,
+          restored: toBit(before.kept),
+          needsReview: needsReview || toBit(before.needsReview || before.state === 'held'),
+        };

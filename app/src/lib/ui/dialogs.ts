@@ -51,6 +51,18 @@ export class Dialogs {
     return true;
   }
 
+  /** Like `attempt`, with an Undo button beside `done`. `undo` gets what the work resolved to. */
+  async attemptWithUndo<Result>(
+    work: Promise<Result>,
+    done: string,
+    undo: (result: Result) => Promise<unknown>,
+  ): Promise<boolean> {
+    if (!(await this.attempt(work))) return false;
+    const result = await work;
+    this.toast(done, { action: { label: 'Undo', run: () => this.attempt(undo(result)) } });
+    return true;
+  }
+
   /** Asks, then attempts. The question counts as dangerous unless it says otherwise. */
   async attemptIfSure(question: Question, work: () => Promise<unknown>, done?: string): Promise<boolean> {
     return (await this.confirm({ danger: true, ...question })) && this.attempt(work(), done);

@@ -68,6 +68,7 @@ export class Chat {
       room.mine.confirm((mine) => ({
         ...mine,
         heldMessages: mine.heldMessages.filter((one) => one.id !== id),
+        hiddenMessages: mine.hiddenMessages.filter((one) => one.id !== id),
       }));
     });
   }

@@ -14,6 +14,7 @@ import type { LiveRoom } from '../live/live-room';
 import { Blocks } from '../people/blocks.service';
 import { Safety } from '../people/safety.service';
 import { Chat } from './chat.service';
+import { tellOfHiddenMessages } from './hidden-notice';
 import { type MessageOption, MessageOptionsSheet } from './message-options.sheet';
 import { MessageComponent } from './message.component';
 import { StreamComponent } from './stream.component';
@@ -36,8 +37,8 @@ const SPEAK_EVERY = 10 * SECOND;
       <ng-template let-message>
         @let own = message.userId === user()?.id;
         <app-message [class.own]="own" [message]="message">
-          @if (heldIds().has(message.id)) {
-            <span badges class="badge cue">Awaiting review</span>
+          @if (unshownLabels().get(message.id); as label) {
+            <span badges class="badge cue">{{ label }}</span>
           }
           <button
             type="button"
@@ -95,23 +96,30 @@ export class DiscussionComponent {
   private readonly blocked = inject(Blocks).ids;
   private readonly stream = viewChild.required(StreamComponent);
   private readonly mine = computed(() => this.room().mine.value());
-  private readonly held = computed(() => {
+  /** The user's own messages that nobody else sees. */
+  private readonly unshown = computed(() => {
     const shown = this.room().messages();
-    return (this.mine()?.heldMessages ?? []).filter(({ id }) => !shown.some((one) => one.id === id));
+    const { heldMessages = [], hiddenMessages = [] } = this.mine() ?? {};
+    return [
+      ...heldMessages.map((one) => ({ ...one, label: 'Awaiting review' })),
+      ...hiddenMessages.map((one) => ({ ...one, label: 'Hidden from others' })),
+    ].filter(({ id }) => !shown.some((one) => one.id === id));
   });
 
   protected readonly chat = inject(Chat);
   protected readonly user = inject(Credentials).user;
   protected readonly icons = { flag, flagOutline, trashOutline };
   protected readonly max = TEXT_LIMITS.chatMessage;
-  protected readonly heldIds = computed(() => new Set(this.held().map(({ id }) => id)));
+  protected readonly unshownLabels = computed(
+    () => new Map(this.unshown().map(({ id, label }) => [id, label])),
+  );
   protected readonly reportedIds = computed(() => new Set(this.mine()?.reportedIds));
   protected readonly messages = computed(() => {
     const blocked = this.blocked();
     const shown = this.room()
       .messages()
       .filter(({ userId }) => !blocked.has(userId));
-    return this.held().length > 0 ? [...shown, ...this.held()].sort((a, b) => a.seq - b.seq) : shown;
+    return this.unshown().length > 0 ? [...shown, ...this.unshown()].sort((a, b) => a.seq - b.seq) : shown;
   });
   protected readonly silenced = computed(() => {
     if (this.room().closed()) return undefined;
@@ -120,6 +128,7 @@ export class DiscussionComponent {
   });
 
   constructor() {
+    tellOfHiddenMessages(this.mine);
     const announcer = inject(Announcer);
     let known: number | undefined;
     toObservable(this.messages)

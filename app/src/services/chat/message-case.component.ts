@@ -25,6 +25,9 @@ import { MessageComponent } from './message.component';
       @if (message().reportCount > 0) {
         <span class="badge danger">{{ reports() }}</span>
       }
+      @if (message().kept && state === 'visible') {
+        <span class="badge">Kept before</span>
+      }
       @if (muted()) {
         <span class="badge">Author muted</span>
       }

@@ -62,17 +62,18 @@ export class Desk {
 
   async decideQuestion(question: Question, decision: QuestionDecision): Promise<void> {
     const state = decision === 'stage' || decision === 'unstage' ? 'approved' : decision;
+    const onStage = question.id === this.room.stageQuestionId();
     this.questions.update((all) => all.map((one) => (one.id === question.id ? { ...one, state } : one)));
-    if (!(await this.decisions.question(question, decision))) this.questions.refresh();
+    if (!(await this.decisions.question(question, decision, onStage))) this.questions.refresh();
   }
 
   async decideMessage(message: JudgedMessage, decision: MessageDecision): Promise<void> {
-    if (decision === 'hide' || decision === 'restore')
+    await this.decisions.message(message, decision, () =>
       this.review.update((desk) => ({
         ...desk,
         toReview: desk.toReview.filter(({ id }) => id !== message.id),
-      }));
-    await this.decisions.message(message, decision);
+      })),
+    );
     this.review.refresh();
   }
 }

@@ -34,8 +34,7 @@ export class Queue {
   }
 
   async decideMessage(message: ModeratedMessage, decision: MessageDecision): Promise<void> {
-    if (decision === 'hide' || decision === 'restore') this.drop(message.id);
-    await this.decisions.message(message, decision);
+    await this.decisions.message(message, decision, () => this.drop(message.id));
     this.feed.refresh();
   }
 

@@ -58,12 +58,12 @@
     }
   </main>
   @if (invitation().scan; as scan) {
-  <aside>
-    <app-qr label="QR code that opens this session" [value]="now?.session?.joinUrl ?? ''" />
-    <p class="join">{{ scan }}</p>
-    <p class="hint">or open Live in the app</p>
-  </aside>
-}
+    <aside>
+      <app-qr label="QR code that opens this session" [value]="now?.session?.joinUrl ?? ''" />
+      <p class="join">{{ scan }}</p>
+      <p class="hint">or open Live in the app</p>
+    </aside>
+  }
 } @else {
   <main class="card" role="status">
     <i></i>

@@ -53,9 +53,10 @@ export class StagePage {
   });
   private readonly inWindow = computed(() => this.phase() === 'live' || this.phase() === 'grace');
   protected readonly invitation = computed(() => stageInvitation(this.phase()));
-  /** A poll that was left open takes no votes outside the live window, so it shows as a result. */
+  /** A poll that was left open takes no votes outside the live window, so it waits or shows as a result. */
   private readonly poll = computed(() => {
     const poll = this.state()?.poll ?? null;
+    if (poll?.state === 'open' && this.phase() === 'early') return null;
     return poll && !this.inWindow() ? { ...poll, state: 'closed' as const } : poll;
   });
   protected readonly scene = computed(() => {

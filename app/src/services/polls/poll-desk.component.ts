@@ -34,11 +34,19 @@ import { PollResultsComponent } from './poll-results.component';
     </div>
     <div class="pane-scroll" tabindex="0">
       @for (poll of polls() | steady; track poll.id) {
-        <article class="case" data-row tabindex="-1" [appRow]="poll" [class.on-air]="poll.state === 'open' && !closed">
+        <article
+          class="case"
+          data-row
+          tabindex="-1"
+          [appRow]="poll"
+          [class.on-air]="poll.state === 'open' && !closed"
+        >
           <p class="cluster">
             @switch (poll.state) {
               @case ('open') {
-                <span class="badge" [class.live]="!closed">{{ closed ? 'Closed' : 'Open' }}</span>
+                <span class="badge" [class.live]="!closed">{{
+                  !closed ? 'Open' : desk().room.phase() === 'early' ? 'Waiting' : 'Closed'
+                }}</span>
               }
               @case ('draft') {
                 <span class="badge cue">Draft</span>
@@ -52,8 +60,8 @@ import { PollResultsComponent } from './poll-results.component';
             }
           </p>
           @if (poll.state === 'open' && closed) {
-<p class="meta">{{ closed }} The poll was left open, and takes votes if the session goes live.</p>
-}
+            <p class="meta">{{ closed }} The poll was left open, and takes votes if the session goes live.</p>
+          }
           <h3 class="said" dir="auto">{{ poll.question }}</h3>
           <app-poll-results [class]="poll.state" [poll]="poll" />
           <div class="cluster">
@@ -152,7 +160,7 @@ export class PollDeskComponent {
     this.desk().review.refresh();
   }
 
-  protected async open({ id }: Poll): Promise<void> {
+  protected async open({ id, state }: Poll): Promise<void> {
     const other = this.polls().find(({ state }) => state === 'open');
     if (other) {
       const sure = await this.dialogs.confirm({
@@ -162,11 +170,20 @@ export class PollDeskComponent {
       });
       if (!sure || !(await this.close(other))) return;
     }
-    await this.change(this.api.call('POST /polls/:id/open', { params: { id } }));
+    const opening = this.api.call('POST /polls/:id/open', { params: { id }, body: { seenState: state } });
+    await this.change(opening, 'Poll opened.', async () => {
+      const toDraft = state === 'draft';
+      const undone = await this.api.call('POST /polls/:id/close', { params: { id }, body: { toDraft } });
+      if (toDraft && undone.state !== 'draft') this.dialogs.toast('People had voted, so the poll is closed.');
+    });
   }
 
   protected close({ id }: Poll): Promise<boolean> {
-    return this.change(this.api.call('POST /polls/:id/close', { params: { id } }));
+    return this.change(
+      this.api.call('POST /polls/:id/close', { params: { id }, body: {} }),
+      'Poll closed.',
+      () => this.api.call('POST /polls/:id/open', { params: { id }, body: {} }),
+    );
   }
 
   protected async delete(poll: Poll): Promise<void> {
@@ -174,15 +191,19 @@ export class PollDeskComponent {
       poll.state === 'draft' ? poll.question : `“${poll.question}” goes with its ${votesIn(poll)}.`;
     const deleted = await this.dialogs.attemptIfSure(
       { heading: 'Delete this poll?', text, confirm: 'Delete' },
-      () => this.api.call('DELETE /polls/:id', { params: { id: poll.id } }),
+      () => this.api.call('DELETE /polls/:id', { params: { id: poll.id }, query: { seenState: poll.state } }),
       'Poll deleted.',
     );
     if (deleted) this.desk().review.refresh();
   }
 
-  private async change(request: Promise<unknown>): Promise<boolean> {
+  private async change(
+    request: Promise<unknown>,
+    done: string,
+    undo: () => Promise<unknown>,
+  ): Promise<boolean> {
     this.busy.set(true);
-    const taken = await this.dialogs.attempt(request);
+    const taken = await this.dialogs.attemptWithUndo(request, done, undo);
     this.busy.set(false);
     this.desk().review.refresh();
     return taken;

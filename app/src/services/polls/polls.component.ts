@@ -56,9 +56,9 @@ export class PollsComponent {
   protected readonly voting = inject(Voting);
   protected readonly icon = statsChartOutline;
   protected readonly votesIn = votesIn;
-  /** A poll that was left open counts as closed while its session takes no votes. */
+  /** A poll that was left open counts as closed once its session takes no votes. */
   protected readonly open = computed(() =>
-    this.room().closed() ? undefined : this.room().openPoll(),
+    this.room().closed() && this.room().phase() !== 'early' ? undefined : this.room().openPoll(),
   );
   protected readonly earlier = computed(() =>
     this.room()

@@ -35,8 +35,21 @@ export const moderatedMessage = chatMessage.extend({
   hidden: z.boolean(),
   reportCount: z.number(),
   needsReview: z.boolean(),
+  /** A moderator has kept or restored it, so reports no longer hide it. */
+  kept: z.boolean(),
 });
 export type ModeratedMessage = z.infer<typeof moderatedMessage>;
+
+const standing = moderatedMessage.pick({ state: true, needsReview: true, kept: true });
+export type MessageStanding = z.infer<typeof standing>;
+
+/** `before` is what `POST /messages/:id/undo` takes. */
+export const reviewedMessage = moderatedMessage.extend({ before: standing });
+export type ReviewedMessage = z.infer<typeof reviewedMessage>;
+
+/** What the moderator's screen showed. If the message has changed since, the answer is 409 `already_decided`. */
+const seenMessage = z.object({ seenState: messageState, seenNeedsReview: z.boolean() }).partial();
+export type SeenMessage = z.infer<typeof seenMessage>;
 
 export const mute = z.object({ userId: z.string(), displayName: z.string(), createdAt: instant });
 export type Mute = z.infer<typeof mute>;
@@ -72,15 +85,23 @@ export const chatApi = {
   'POST /messages/:id/hide': {
     summary: 'Hide a message, which settles its review',
     access: 'moderator',
-    response: moderatedMessage,
+    body: seenMessage,
+    response: reviewedMessage,
   },
   'POST /messages/:id/restore': {
     summary: 'Show a hidden or held message, or keep a reported one; reports never hide it again',
     access: 'moderator',
-    response: moderatedMessage,
+    body: seenMessage,
+    response: reviewedMessage,
+  },
+  'POST /messages/:id/undo': {
+    summary: 'Undo a hide or restore, with the `before` of its answer',
+    access: 'moderator',
+    body: seenMessage.extend({ before: standing }),
+    response: reviewedMessage,
   },
   'PUT /live/:sessionId/mutes/:userId': {
-    summary: "Mute a person in this session's discussion",
+    summary: "Mute a person in this session's discussion; only organisers mute organisers and moderators",
     access: 'moderator',
   },
   'DELETE /live/:sessionId/mutes/:userId': { summary: 'Lift a mute', access: 'moderator' },

@@ -16,7 +16,7 @@ import { id } from '../fields';
 import { chatMessage, messagePage, position } from './chat';
 import { moderationApi, moderationClientEvents, type ModerationEvents } from './moderation';
 import { poll } from './polls';
-import { question } from './questions';
+import { question, questionState } from './questions';
 import { stageApi } from './stage';
 
 export const roomSettings = z.object({
@@ -56,12 +56,26 @@ export const myLive = z.object({
   upvotedIds: z.array(z.string()),
   /** Mine that the word list holds for review. */
   heldMessages: z.array(chatMessage),
+  /** Mine that a moderator or reports have hidden. */
+  hiddenMessages: z.array(chatMessage),
   reportedIds: z.array(z.string()),
 });
 export type MyLive = z.infer<typeof myLive>;
 
-export const roomPatch = z.object({ chatPaused: z.boolean(), stageQuestionId: id.nullable() }).partial();
+export const roomPatch = z
+  .object({
+    chatPaused: z.boolean(),
+    stageQuestionId: id.nullable(),
+    /** What the moderator saw on stage, and as the state of the question that goes there; 409 `already_decided` if either has changed. */
+    seenStageQuestionId: id.nullable(),
+    seenState: questionState,
+  })
+  .partial();
 export type RoomPatch = z.infer<typeof roomPatch>;
+
+/** `replacedQuestionId` was on stage before. */
+export const changedRoom = roomSettings.extend({ replacedQuestionId: z.string().nullable() });
+export type ChangedRoom = z.infer<typeof changedRoom>;
 
 export const liveApi = {
   'GET /live/:sessionId': {
@@ -80,7 +94,7 @@ export const liveApi = {
     summary: 'Pause or resume the discussion, or put a question on stage, which approves it',
     access: 'moderator',
     body: roomPatch,
-    response: roomSettings,
+    response: changedRoom,
   },
   ...moderationApi,
   ...stageApi,

@@ -48,6 +48,9 @@ export const pollDraft = z.object({
 });
 export type PollDraft = z.infer<typeof pollDraft>;
 
+/** What the moderator's screen showed; 409 `already_decided` if the state has changed since. */
+const seenPoll = z.object({ seenState: pollState.optional() });
+
 export const pollsApi = {
   'GET /polls': {
     summary: "A session's polls, oldest first; drafts go to its moderators only",
@@ -75,13 +78,19 @@ export const pollsApi = {
     body: pollDraft.partial().extend(editBase),
     response: poll,
   },
-  'DELETE /polls/:id': { summary: 'Delete a poll and its votes', access: 'moderator' },
+  'DELETE /polls/:id': { summary: 'Delete a poll and its votes', access: 'moderator', query: seenPoll },
   'POST /polls/:id/open': {
     summary: 'Open or reopen a poll; 409 `another_poll_open` if the session has an open one',
     access: 'moderator',
+    body: seenPoll,
     response: poll,
   },
-  'POST /polls/:id/close': { summary: 'Close a poll', access: 'moderator', response: poll },
+  'POST /polls/:id/close': {
+    summary: 'Close a poll; with `toDraft`, one that has no votes becomes a draft again',
+    access: 'moderator',
+    body: z.object({ toDraft: z.boolean().optional() }),
+    response: poll,
+  },
 } satisfies Endpoints;
 
 export interface PollsEvents {

@@ -32,6 +32,13 @@ export const newQuestion = z.object({
 });
 export type NewQuestion = z.infer<typeof newQuestion>;
 
+export const questionReview = z.object({
+  state: questionState,
+  /** What the moderator's screen showed; 409 `already_decided` if the state has changed since. */
+  seenState: questionState.optional(),
+});
+export type QuestionReview = z.infer<typeof questionReview>;
+
 export const questionsApi = {
   'GET /questions': {
     summary: 'Approved and answered questions and my own, or all for a moderator; most upvoted first',
@@ -50,7 +57,7 @@ export const questionsApi = {
   'PATCH /questions/:id': {
     summary: 'Approve, hide or mark answered; any state but approved takes it off the stage',
     access: 'moderator',
-    body: z.object({ state: questionState }),
+    body: questionReview,
     response: question,
   },
   'DELETE /questions/:id': { summary: 'Delete my question while it is pending', access: 'owner' },

@@ -30,7 +30,14 @@ export type StageQuestion = Pick<Question, 'id' | 'text' | 'authorName' | 'upvot
 export interface StageState {
   forum: { name: string; logoUrl: string | null; accentColor: string; timezone: string };
   /** `null`, with no poll or question, while the agenda is held back. */
-  session: { title: string; start: string; end: string; cancelled: boolean; liveEnabled: boolean; joinUrl: string } | null;
+  session: {
+    title: string;
+    start: string;
+    end: string;
+    cancelled: boolean;
+    liveEnabled: boolean;
+    joinUrl: string;
+  } | null;
   /** The open poll, or else the one that was opened last. */
   poll: Poll | null;
   /** The question that a moderator put on stage. */

@@ -12,18 +12,18 @@ import { groupBy } from '../../utils/group-by';
 import { selectByMuted, selectMuted, selectMutes } from './chat-rules.queries';
 import {
   selectChanged,
-  selectHeld,
   selectHidden,
   selectReports,
   selectSentBy,
   selectToReview,
+  selectUnshown,
   selectVisible,
   type MessageRow,
 } from './messages.queries';
 
 export { countToReview } from './messages.queries';
 
-type OwnChat = Pick<MyLive, 'muted' | 'heldMessages' | 'reportedIds'>;
+type OwnChat = Pick<MyLive, 'muted' | 'heldMessages' | 'hiddenMessages' | 'reportedIds'>;
 
 function toMessage({
   id,
@@ -50,6 +50,7 @@ export function toModerated(row: MessageRow): ModeratedMessage {
     hidden: state !== 'visible',
     reportCount,
     needsReview: needsReview === 1,
+    kept: row.restored === 1,
   };
 }
 
@@ -108,16 +109,17 @@ export async function chatEvents(
 const ownReads = perContext(
   ({ db }) =>
     new Batches(async (sessionId, userIds: string[]): Promise<OwnChat[]> => {
-      const [muted, held, reports] = await Promise.all([
+      const [muted, unshown, reports] = await Promise.all([
         selectMuted(db, sessionId, userIds),
-        selectHeld(db, sessionId, userIds),
+        selectUnshown(db, sessionId, userIds),
         selectReports(db, userIds, sessionId),
       ]);
-      const heldBy = groupBy(held, ({ userId }) => userId);
+      const unshownBy = groupBy(unshown, ({ userId, state }) => `${state} ${userId}`);
       const reportsBy = groupBy(reports, ({ userId }) => userId);
       return userIds.map((id) => ({
         muted: muted.has(id),
-        heldMessages: (heldBy.get(id) ?? []).map(toMessage),
+        heldMessages: (unshownBy.get(`held ${id}`) ?? []).map(toMessage),
+        hiddenMessages: (unshownBy.get(`hidden ${id}`) ?? []).map(toMessage),
         reportedIds: (reportsBy.get(id) ?? []).map(({ messageId }) => messageId),
       }));
     }),

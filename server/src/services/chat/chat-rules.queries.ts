@@ -50,7 +50,12 @@ export async function selectMutes(
 }
 
 export function selectPerson(db: Db, userId: string): Promise<{ email: string; role: Role } | undefined> {
-  return db.selectFrom('users').innerJoin('participants', 'participants.email', 'users.email').select(['users.email', 'participants.role']).where('users.id', '=', userId).executeTakeFirst();
+  return db
+    .selectFrom('users')
+    .innerJoin('participants', 'participants.email', 'users.email')
+    .select(['users.email', 'participants.role'])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
 }
 
 export async function insertMute(tx: Tx, mute: Tables['mutes']): Promise<void> {

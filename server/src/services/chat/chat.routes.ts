@@ -1,5 +1,5 @@
 import type { Feature } from '../../lib/context';
-import { hiddenByModerator, restoredByModerator } from '../../utils/message-states';
+import { hiddenByModerator, restoredByModerator, returnedTo } from '../../utils/message-states';
 import { visibleSession } from '../live/live-sessions.service';
 import { exportChat, messagePage } from './chat-reads.service';
 import { listHeldWords, setHeldWords, setMute } from './chat-rules.service';
@@ -21,10 +21,12 @@ export const chat: Feature = {
     },
     'DELETE /messages/:id': (ctx, { actor, params }) => deleteMessage(ctx, actor, params.id),
     'POST /messages/:id/report': (ctx, { actor, params }) => reportMessage(ctx, actor, params.id),
-    'POST /messages/:id/hide': (ctx, { actor, params }) =>
-      reviewMessage(ctx, actor, params.id, hiddenByModerator),
-    'POST /messages/:id/restore': (ctx, { actor, params }) =>
-      reviewMessage(ctx, actor, params.id, restoredByModerator),
+    'POST /messages/:id/hide': (ctx, { actor, params, body }) =>
+      reviewMessage(ctx, actor, params.id, hiddenByModerator, body),
+    'POST /messages/:id/restore': (ctx, { actor, params, body }) =>
+      reviewMessage(ctx, actor, params.id, restoredByModerator, body),
+    'POST /messages/:id/undo': (ctx, { actor, params, body }) =>
+      reviewMessage(ctx, actor, params.id, returnedTo(body.before), body),
     'PUT /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, true),
     'DELETE /live/:sessionId/mutes/:userId': (ctx, { actor, params }) => setMute(ctx, actor, params, false),
     'GET /moderation/words': async (ctx) => ({ words: await listHeldWords(ctx.db) }),

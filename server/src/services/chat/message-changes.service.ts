@@ -1,5 +1,6 @@
-import type { ModeratedMessage } from '@core/types/api/chat';
+import type { ReviewedMessage, SeenMessage } from '@core/types/api/chat';
 import { forbidden, invalid, notFound } from '@core/types/errors';
+import { requireAsSeen, requireMayReview } from '../../guards/moderation';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
@@ -47,7 +48,8 @@ async function move(
     const rev = flips ? ++chatRev : before.rev;
     // A held message joins the discussion at its end, where people are reading.
     await updateMessage(tx, id, { ...columns, rev, seq: before.rev === null && rev ? rev : before.seq });
-    if (before.state === 'held') tellPerson(ctx, tx, before.userId, sessionId);
+    if ([before.state, columns.state].some((state) => state === 'held' || state === 'hidden'))
+      tellPerson(ctx, tx, before.userId, sessionId);
   }
   const seen = chatRev > room.chatRev;
   if (seen) await lockRoom(tx, sessionId, { chatRev });
@@ -77,12 +79,24 @@ export async function reviewMessage(
   actor: Actor,
   id: string,
   verdict: Transition,
-): Promise<ModeratedMessage> {
+  { seenState, seenNeedsReview }: SeenMessage,
+): Promise<ReviewedMessage> {
   const { sessionId } = await getMessage(ctx.db, id);
   await moderatedSession(ctx, actor, sessionId);
   return ctx.write(async (tx) => {
+    await lockRoom(tx, sessionId);
+    const row = await getMessage(tx, id);
+    const [before, after] = [toModerated(row), toModerated({ ...row, ...verdict(row) })];
+    requireMayReview(actor, before);
+    requireAsSeen('message', {
+      seen: seenState,
+      current: before.state,
+      wanted: before.state === 'deleted' ? undefined : after.state,
+    });
+    if (before.state !== after.state)
+      requireAsSeen('message', { seen: seenNeedsReview, current: before.needsReview });
     await move(ctx, tx, sessionId, [id], verdict);
-    return toModerated(await getMessage(tx, id));
+    return { ...toModerated(await getMessage(tx, id)), before };
   });
 }
 

@@ -52,9 +52,11 @@ export const selectHidden = (db: Db, limit: number, sessionId: string): Promise<
     .limit(limit)
     .execute();
 
-export const selectHeld = (db: Db, sessionId: string, userIds: string[]): Promise<MessageRow[]> =>
+/** These people's messages that are held or hidden. */
+export const selectUnshown = (db: Db, sessionId: string, userIds: string[]): Promise<MessageRow[]> =>
   messages(db)
-    .where((row) => row.and({ sessionId, state: 'held', needsReview: 1 }))
+    .where('sessionId', '=', sessionId)
+    .where('state', 'in', ['held', 'hidden'])
     .where('userId', 'in', userIds)
     .orderBy('seq')
     .execute();

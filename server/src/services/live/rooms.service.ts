@@ -1,7 +1,8 @@
-import type { RoomPatch, RoomSettings } from '@core/types/api/live';
+import type { ChangedRoom, RoomPatch } from '@core/types/api/live';
 import { conflict } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/live-limits';
 import { signalsLost } from '../../lib/bus';
+import { requireAsSeen } from '../../guards/moderation';
 import { perContext, type Context } from '../../lib/context';
 import type { UserSocket } from '../../lib/realtime';
 import type { Actor } from '../../types/actor';
@@ -77,13 +78,16 @@ export async function changeRoom(
   actor: Actor,
   sessionId: string,
   patch: RoomPatch,
-): Promise<RoomSettings> {
+): Promise<ChangedRoom> {
   await moderatedSession(ctx, actor, sessionId);
-  const { stageQuestionId, chatPaused } = patch;
+  const { stageQuestionId, chatPaused, seenState, seenStageQuestionId: seen } = patch;
   return ctx.write(async (tx) => {
-    if (stageQuestionId) await moveQuestion(ctx, tx, sessionId, stageQuestionId, 'approved');
+    const { stageQuestionId: current } = await lockRoom(tx, sessionId);
+    requireAsSeen('stage', { seen, current, wanted: stageQuestionId });
+    if (stageQuestionId)
+      await moveQuestion(ctx, tx, sessionId, stageQuestionId, { state: 'approved', seenState });
     await lockRoom(tx, sessionId, { stageQuestionId, chatPaused: toBit(chatPaused) });
     await signalRoom(ctx, tx, sessionId, { settings: [] });
-    return (await readRoom(tx, sessionId)).settings;
+    return { ...(await readRoom(tx, sessionId)).settings, replacedQuestionId: current };
   });
 }

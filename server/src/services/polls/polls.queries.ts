@@ -83,6 +83,15 @@ export function selectVotes(db: Db, sessionId: string, userIds: string[]): Promi
     .execute();
 }
 
+export async function hasVotes(db: Db, pollId: string): Promise<boolean> {
+  return !!(await db
+    .selectFrom('votes')
+    .select('pollId')
+    .where('pollId', '=', pollId)
+    .limit(1)
+    .executeTakeFirst());
+}
+
 export function selectVotesOf(db: Db, userId: string): Promise<(PollRow & VoteRow)[]> {
   return db
     .selectFrom('votes')

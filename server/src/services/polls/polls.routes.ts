@@ -17,9 +17,10 @@ export const polls: Feature = {
         change: (id, { question, options }) => editPoll(ctx, call.actor, id, { question, options }),
       }),
     'PATCH /polls/:id': (ctx, { actor, params, body }) => editPoll(ctx, actor, params.id, body),
-    'DELETE /polls/:id': (ctx, { actor, params }) => deletePoll(ctx, actor, params.id),
-    'POST /polls/:id/open': (ctx, { actor, params }) => openPoll(ctx, actor, params.id),
-    'POST /polls/:id/close': (ctx, { actor, params }) => closePoll(ctx, actor, params.id),
+    'DELETE /polls/:id': (ctx, { actor, params, query }) =>
+      deletePoll(ctx, actor, params.id, query.seenState),
+    'POST /polls/:id/open': (ctx, { actor, params, body }) => openPoll(ctx, actor, params.id, body.seenState),
+    'POST /polls/:id/close': (ctx, { actor, params, body }) => closePoll(ctx, actor, params.id, body.toDraft),
   },
   exportPerson: async (ctx, userId) => ({ votes: await exportVotes(ctx.db, userId) }),
   erasePerson: announceLostVotes,

@@ -1,8 +1,9 @@
-import type { Poll, PollDraft } from '@core/types/api/polls';
+import type { Poll, PollDraft, PollState } from '@core/types/api/polls';
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/live-limits';
 import { closed } from '../../guards/live-session';
+import { requireAsSeen } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
 import { isRace } from '../../lib/as-refusal';
 import type { Context } from '../../lib/context';
@@ -13,7 +14,7 @@ import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import { moderatedSession, signalRoom } from '../live/live-sessions.service';
 import { allPolls, getPoll } from './poll-reads.service';
-import { deletePollRow, insertPoll, lockPoll, type PollRow } from './polls.queries';
+import { deletePollRow, hasVotes, insertPoll, lockPoll, type PollRow } from './polls.queries';
 
 const storedOptions = (options: PollDraft['options']): string =>
   JSON.stringify(options.map(({ text }) => ({ id: newId(), text })));
@@ -53,7 +54,8 @@ async function changePoll(
     const before = await lockPoll(tx, id);
     if (!before) throw notFound('poll');
     const { state } = (await change(tx, before, session)) ?? before;
-    await signalRoom(ctx, tx, session.id, { desk: [id], ...(state !== 'draft' && { polls: [id] }) });
+    const isPublic = state !== 'draft' || before.state !== 'draft';
+    await signalRoom(ctx, tx, session.id, { desk: [id], ...(isPublic && { polls: [id] }) });
   });
 }
 
@@ -74,10 +76,11 @@ export async function editPoll(
   return getPoll(ctx, id);
 }
 
-export async function openPoll(ctx: Context, actor: Actor, id: string): Promise<Poll> {
+export async function openPoll(ctx: Context, actor: Actor, id: string, seen?: PollState): Promise<Poll> {
   await changePoll(ctx, actor, id, async (tx, poll, session) => {
     if (session.cancelled) throw closed('This session was cancelled.');
     if (poll.state === 'open') return poll;
+    requireAsSeen('poll', { seen, current: poll.state });
     // A unique index allows a session one open poll.
     return lockPoll(tx, id, { state: 'open', openedAt: ctx.clock.now() }).catch((error: unknown) => {
       throw isRace(error) ? conflict('another_poll_open', 'Another poll is open. Close it first.') : error;
@@ -86,16 +89,18 @@ export async function openPoll(ctx: Context, actor: Actor, id: string): Promise<
   return getPoll(ctx, id);
 }
 
-export async function closePoll(ctx: Context, actor: Actor, id: string): Promise<Poll> {
-  await changePoll(ctx, actor, id, (tx, { state }) => {
+export async function closePoll(ctx: Context, actor: Actor, id: string, toDraft = false): Promise<Poll> {
+  await changePoll(ctx, actor, id, async (tx, { state }) => {
     if (state === 'draft') throw conflict('not_open', 'This poll has not been opened yet.');
+    if (toDraft && !(await hasVotes(tx, id))) return lockPoll(tx, id, { state: 'draft', openedAt: null });
     return lockPoll(tx, id, { state: 'closed' });
   });
   return getPoll(ctx, id);
 }
 
-export function deletePoll(ctx: Context, actor: Actor, id: string): Promise<void> {
+export function deletePoll(ctx: Context, actor: Actor, id: string, seen?: PollState): Promise<void> {
   return changePoll(ctx, actor, id, async (tx, poll) => {
+    requireAsSeen('poll', { seen, current: poll.state });
     await deletePollRow(tx, id);
     return poll;
   });

@@ -15,8 +15,7 @@ export const questions: Feature = {
   routes: {
     'GET /questions': (ctx, { actor, query }) => listQuestions(ctx, actor, query.sessionId),
     'POST /questions': (ctx, { actor, body }) => askQuestion(ctx, actor, body),
-    'PATCH /questions/:id': (ctx, { actor, params, body }) =>
-      reviewQuestion(ctx, actor, params.id, body.state),
+    'PATCH /questions/:id': (ctx, { actor, params, body }) => reviewQuestion(ctx, actor, params.id, body),
     'DELETE /questions/:id': (ctx, { actor, params }) => deleteQuestion(ctx, actor, params.id),
     'PUT /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, true),
     'DELETE /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, false),

@@ -1,6 +1,7 @@
-import type { Question, QuestionState } from '@core/types/api/questions';
+import type { Question, QuestionReview } from '@core/types/api/questions';
 import { conflict, forbidden, notFound } from '@core/types/errors';
 import { isPublicQuestion } from '@core/utils/question-order';
+import { requireAsSeen } from '../../guards/moderation';
 import type { Context } from '../../lib/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
@@ -29,12 +30,13 @@ export async function moveQuestion(
   tx: Tx,
   sessionId: string,
   id: string,
-  state: QuestionState,
+  { state, seenState }: QuestionReview,
 ): Promise<Question> {
   const { stageQuestionId } = await lockRoom(tx, sessionId);
   const before = await getQuestion(tx, id);
   if (before.sessionId !== sessionId) throw notFound('question');
   if (before.state === state) return before;
+  requireAsSeen('question', { seen: seenState, current: before.state });
   const after = { ...before, state };
   await updateState(tx, id, state);
   const leavesStage = stageQuestionId === id;
@@ -51,11 +53,11 @@ export async function reviewQuestion(
   ctx: Context,
   actor: Actor,
   id: string,
-  state: QuestionState,
+  review: QuestionReview,
 ): Promise<Question> {
   const { sessionId } = await getQuestion(ctx.db, id);
   await moderatedSession(ctx, actor, sessionId);
-  return questionFor(await ctx.write((tx) => moveQuestion(ctx, tx, sessionId, id, state)), actor);
+  return questionFor(await ctx.write((tx) => moveQuestion(ctx, tx, sessionId, id, review)), actor);
 }
 
 export async function deleteQuestion(ctx: Context, actor: Actor, id: string): Promise<void> {
