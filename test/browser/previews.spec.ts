@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addSession } from '../support/agenda';
+import { invite, listMeetingPoints } from '../support/meetings';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 // 12:10 in Brussels.
@@ -106,6 +107,37 @@ test('a second organiser’s delay is not added to the first unasked, also after
   await page.getByLabel('Add to the delay already made').check();
   await button(page, 'Delay by another 10 min').click();
   await expect.poll(end).toBe('10:55');
+});
+
+test('the questions before shortening the forum and before mailing come back with what changed', async ({
+  forum,
+  open,
+}) => {
+  const [ann, bob] = await forum.addPeople(2);
+  await listMeetingPoints(forum);
+  await invite(ann!, bob!, '10:00', { start: '2027-05-06T08:00:00Z' });
+  const page = await open(forum.organiser, '/manage/settings');
+  const question = (heading: string) => page.getByRole('alertdialog', { name: heading });
+  await page.getByLabel('Last day').fill('2027-05-05');
+  await button(page, /^Save/).click();
+  await expect(question('Cancel 1 meeting?')).toContainText('Thu 6 May, 10:00 (request)');
+  await invite(bob!, await forum.addPerson(), '10:00', { start: '2027-05-06T09:00:00Z' });
+  await button(page, 'Save and cancel them').click();
+  await expect(question('Cancel 2 meetings?')).toContainText('Now: Thu 6 May, 11:00 (request).');
+  await question('Cancel 2 meetings?').getByRole('button', { name: 'Save and cancel them' }).click();
+  await expect(page.getByText('Settings saved.')).toBeVisible();
+  expect(await bob!.call('GET /meetings')).toMatchObject([{ endedBy: 'forum' }, { endedBy: 'forum' }]);
+
+  await forum.register('first@example.org');
+  await page.goto('/manage/invitations');
+  await page.locator('app-submit button').click();
+  await expect(question('Mail 1 person?')).toBeVisible();
+  await forum.register('second@example.org');
+  await question('Mail 1 person?').getByRole('button', { name: 'Send' }).click();
+  await expect(question('Mail 2 people?')).toContainText('Now: 2 invitations. No longer: 1 invitation.');
+  await button(page, 'Cancel').click();
+  await expect(page.getByText('Nothing was done')).toBeVisible();
+  expect(await forum.organiser.call('GET /invitations')).toMatchObject({ uninvited: 2 });
 });
 
 test('on a phone the grid opens on what is on now, in whichever room', async ({ forum, open }) => {

@@ -10,7 +10,7 @@ interface ToastOptions {
   tone?: 'plain' | 'error';
 }
 
-interface Question {
+export interface Question {
   heading: string;
   text?: string;
   /** The verb on the button that goes ahead. */

@@ -13,6 +13,7 @@ import { pickImage } from '../../lib/gallery';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { accentTokens } from '../../utils/accent';
+import { DatesChange } from './dates-change.service';
 import { ForumBasicsComponent } from './forum-basics.component';
 
 const SWATCHES = [
@@ -27,6 +28,7 @@ const SWATCHES = [
   selector: 'app-settings-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [FieldComponent, ForumBasicsComponent, ImageDirective, ReactiveFormsModule, SubmitComponent],
+  providers: [DatesChange],
   templateUrl: './settings-form.component.html',
   styleUrl: './settings-form.component.css',
 })
@@ -35,6 +37,7 @@ export class SettingsFormComponent {
 
   private readonly api = inject(Api);
   private readonly current = inject(CurrentForum);
+  private readonly dates = inject(DatesChange);
   private readonly dialogs = inject(Dialogs);
 
   protected readonly form = inject(NonNullableFormBuilder).group({
@@ -76,6 +79,7 @@ export class SettingsFormComponent {
         contactEmail: contactEmail.trim() || null,
       };
     },
+    confirm: (body) => this.dates.confirm(body),
     existing: {
       record: this.forum,
       fields: ({ name, timezone, startDate, endDate, accentColor, ...forum }) => ({
@@ -95,7 +99,10 @@ export class SettingsFormComponent {
         codeOfConduct: 'Code of conduct',
       },
       words: { accentColor: (value) => SWATCHES.find(({ colour }) => colour === value)?.name ?? value },
-      update: (body) => this.api.call('PATCH /forum', { body }),
+      update: (body) =>
+        this.dates.carryOut((fingerprint) =>
+          this.api.call('PATCH /forum', { body: { ...body, fingerprint } }),
+        ),
     },
     done: async () => {
       await this.current.reload();

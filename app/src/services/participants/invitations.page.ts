@@ -19,6 +19,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { InvitationRun } from './invitation-run.service';
 
 const people = (count: number): string => countOf(count, 'person', 'people');
 
@@ -34,6 +35,7 @@ const people = (count: number): string => countOf(count, 'person', 'people');
     ReactiveFormsModule,
     SubmitComponent,
   ],
+  providers: [InvitationRun],
   templateUrl: './invitations.page.html',
   styles: `
     .prose {
@@ -43,6 +45,7 @@ const people = (count: number): string => countOf(count, 'person', 'people');
 })
 export class InvitationsPage implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
+  private readonly run = inject(InvitationRun);
   private readonly dialogs = inject(Dialogs);
   private readonly current = inject(CurrentForum);
   private readonly whileSending = interval(2 * SECOND).pipe(
@@ -59,9 +62,14 @@ export class InvitationsPage implements HoldsUnsavedChanges {
     form: this.form,
     schema: invitationRequest,
     body: (values) => values,
-    confirm: () => this.confirmMail(),
+    confirm: ({ remind }) => this.run.confirm(remind),
     create: (body, clientId) =>
-      this.api.call('POST /invitations', { body: { ...body, clientId }, timeoutMs: 2 * MINUTE }),
+      this.run.carryOut((fingerprint) =>
+        this.api.call('POST /invitations', {
+          body: { ...body, clientId, fingerprint },
+          timeoutMs: 2 * MINUTE,
+        }),
+      ),
     done: ({ invited }) => {
       this.dialogs.toast(`Invited ${people(invited)}.`);
       return this.status.reload();
@@ -102,13 +110,5 @@ export class InvitationsPage implements HoldsUnsavedChanges {
 
   discardChanges(): void {
     this.send.discard();
-  }
-
-  private confirmMail(): Promise<boolean> {
-    return this.dialogs.confirm({
-      heading: `Mail ${people(this.recipients())}?`,
-      text: 'Sent mail cannot be taken back.',
-      confirm: 'Send',
-    });
   }
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { clearableText, instant, role } from '../fields';
 import { TEXT_LIMITS } from '../limits';
+import { asPreviewed, previewFields } from '../preview';
 import { resendable } from '../resendable';
 import { actionLogApi } from './action-log';
 import { erasureApi } from './erasure';
@@ -10,6 +11,7 @@ import { participantImportApi } from './participant-import';
 import { reviewersApi } from './reviewers';
 
 export const invitationStatus = z.object({
+  ...previewFields,
   registered: z.number(),
   signedIn: z.number(),
   /** Not signed in, and never invited. */
@@ -51,7 +53,7 @@ export const participantsApi = {
   'POST /invitations': {
     summary: 'Mail an invitation, which holds no token, to people who have not signed in',
     access: 'organiser',
-    body: invitationRequest.extend(resendable),
+    body: invitationRequest.extend({ ...resendable, ...asPreviewed }),
     response: z.object({ invited: z.number() }),
     status: 202,
   },

@@ -9,7 +9,7 @@ export async function selectInvitationStatus(
   db: Db,
   remindBefore: number,
   jobKind: string,
-): Promise<Omit<InvitationStatus, 'undelivered'>> {
+): Promise<Omit<InvitationStatus, 'undelivered' | 'fingerprint'>> {
   const { lastInvitedAt, ...people } = await db
     .selectFrom('participants')
     .leftJoin('users', 'users.email', 'participants.email')

@@ -3,10 +3,12 @@ import { DAY } from '@core/types/limits';
 import { DESK_LIMITS } from '@core/types/participant-limits';
 import { countOf } from '@core/utils/count-of';
 import { invitationText } from '@core/utils/invitation-text';
+import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/context';
 import { failureReason, jobKind, PermanentFailure } from '../../lib/outbox/job';
 import { sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
+import { fingerprintOf } from '../../utils/previews';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
 import {
@@ -34,7 +36,8 @@ export const invitationJob = jobKind<Invitation>('invitation', {
 
 export async function getInvitationStatus(ctx: Context): Promise<InvitationStatus> {
   const remindBefore = ctx.clock.now() - DESK_LIMITS.invitationGap;
-  const status = await selectInvitationStatus(ctx.store.scans, remindBefore, invitationJob.name);
+  const counts = await selectInvitationStatus(ctx.store.scans, remindBefore, invitationJob.name);
+  const status = { ...counts, fingerprint: fingerprintOf([counts.uninvited, counts.remindable]) };
   if (status.failed === 0) return { ...status, undelivered: [] };
   // This gives each of them a desk id.
   await indexList(ctx);
@@ -44,7 +47,7 @@ export async function getInvitationStatus(ctx: Context): Promise<InvitationStatu
 export function invitePeople(
   ctx: Context,
   actor: Actor,
-  body: InvitationRequest & { clientId?: string },
+  { fingerprint, ...body }: InvitationRequest & { clientId?: string; fingerprint?: string },
 ): Promise<{ invited: number }> {
   const { remind = false, note } = body;
   return sendOnce(
@@ -53,6 +56,7 @@ export function invitePeople(
     { actor, body },
     {
       async create(claim, _request, sentAt) {
+        if (fingerprint) requireAsPreviewed(fingerprint, (await getInvitationStatus(ctx)).fingerprint);
         const id = await ctx.write(async (tx) => {
           const claimed = await claim(tx);
           if (note) await insertNote(tx, claimed, note);
