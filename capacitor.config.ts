@@ -10,6 +10,7 @@ const config: CapacitorConfig = {
   backgroundColor: '#14181f',
   // Plugin calls carry the token, which must stay out of the device's log.
   loggingBehavior: 'none',
+  android: { minWebViewVersion: 111 },
   // OneSignal must own the notification delegate, or its pushes do not show while the app is open.
   ios: { handleApplicationNotifications: false },
   plugins: {

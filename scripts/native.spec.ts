@@ -1,6 +1,8 @@
+import { getSupportedBrowsers } from '@angular/build/private';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { NATIVE_LINK_PATHS } from '@core/utils/app-links';
+import capacitor from '../capacitor.config';
 import { copyNativeProjects, readPlist, readText, readXml } from '../test/support/native-projects';
 import { temporaryFolder } from '../test/support/temporary';
 import { drawNativeIcons } from './support/native-icons';
@@ -65,6 +67,22 @@ test('iOS has its usage strings, push entitlement and privacy manifest, and the 
     .match(/\b[0-9A-F]{24}\b/g)!
     .filter((id) => !new RegExp(`\t${id}( /\\*.*\\*/)? = \\{`).test(project));
   expect(unknownIds).toEqual([]);
+});
+
+test('the projects and the update message ask for the versions that the bundle is built for', () => {
+  const browsers = getSupportedBrowsers('app', console);
+  const oldest = (name: string) =>
+    Math.min(
+      ...browsers
+        .filter((browser) => browser.startsWith(`${name} `))
+        .map((browser) => parseFloat(browser.slice(name.length))),
+    );
+  const targets = readText('.', PROJECT).match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = )[\d.]+/g);
+  expect(targets!.map(Number)).toEqual(Array(4).fill(oldest('ios_saf')));
+  expect(capacitor.android?.minWebViewVersion).toBe(oldest('chrome'));
+  expect(readText('.', 'app/src/index.html')).toMatch(
+    new RegExp(`needs iOS ${oldest('ios_saf')} .*version ${oldest('chrome')} of Chrome`),
+  );
 });
 
 test('native.json sets the link host, id, name, version and icons of both projects', async () => {

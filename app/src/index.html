@@ -16,9 +16,47 @@
     <link rel="icon" href="favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/apple.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <style>
+      /* Older browsers cannot run the app's script. The function below came with Chrome 111, and the unit with Safari 16.4. */
+      app-root {
+        display: none;
+      }
+      #too-old {
+        position: fixed;
+        top: 0;
+        right: 0;
+        bottom: 0;
+        left: 0;
+        overflow: auto;
+        padding: 80px 24px;
+        background: #14181f;
+        color: #fff;
+        font: 17px/1.5 sans-serif;
+      }
+      #too-old h1 {
+        margin: 0 0 16px;
+        font-size: 24px;
+      }
+      @supports (color: color-mix(in srgb, red, red)) and ((width: 1lh) or (-moz-appearance: none)) {
+        app-root {
+          display: inline;
+        }
+        #too-old {
+          display: none;
+        }
+      }
+    </style>
   </head>
   <body>
     <app-root></app-root>
+    <div id="too-old">
+      <h1>This device needs an update</h1>
+      <p>
+        The app needs iOS 16.4 on an iPhone or iPad, and version 111 of Chrome and Android System WebView on
+        Android. On a computer it needs Chrome or Edge 111, Firefox 113 or Safari 16.4. Update, or open the
+        forum's address on another device.
+      </p>
+    </div>
     <noscript>This app needs JavaScript.</noscript>
   </body>
 </html>

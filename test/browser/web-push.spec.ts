@@ -10,7 +10,6 @@ test.use({
   forumOptions: {
     push: true,
     now: '2031-05-06T07:00:00Z',
-    env: { BUGSNAG_API_KEY: 'c9d60ae4c7e70c4b6c4ebd3e8056d2b8' },
   },
 });
 
@@ -97,6 +96,9 @@ test('a browser gets its reminder from the server, by one path, and the service 
 
   await page.getByRole('switch', { name: 'Push notifications' }).uncheck();
   await expect(page.getByText('No pushes reach this device')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Reminders come only while the app is open' }),
+  ).toBeVisible();
   expect(await hasPush(forum.ctx, ada.id)).toBe(false);
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -133,26 +135,39 @@ test('after the first star, Safari on an iPhone is shown how to install, and a d
   await expect(nudge).toBeHidden();
 });
 
-test('a crash report holds the error and the user id, and nothing else of the user', async ({
-  forum,
-  browser,
-}) => {
-  const ada = await forum.addPerson({ displayName: 'Ada Lovelace' });
-  const { page, problems } = await newDevice(browser, ada);
-  const reports: any[] = [];
-  await page.route(/bugsnag\.com/, (route) => {
-    reports.push(route.request().postDataJSON());
-    return route.abort();
-  });
-  await page.goto('/more/notifications?from=private#token=secret-123');
-  await expect(page.getByRole('heading', { name: 'Notification settings' })).toBeVisible();
-  await page.evaluate(`setTimeout(() => { throw new Error('Broke at /sign-in#token=secret-123'); })`);
+for (const [key, host] of [
+  ['c9d60ae4c7e70c4b6c4ebd3e8056d2b8', 'notify.bugsnag.com'],
+  ['00000ae4c7e70c4b6c4ebd3e8056d2b8', 'notify.bugsnag.smartbear.com'],
+] as const) {
+  test.describe(host, () => {
+    test.use({ forumOptions: { env: { BUGSNAG_API_KEY: key } } });
 
-  await expect.poll(() => reports).toHaveLength(1);
-  const [event] = reports[0].events;
-  expect(event.exceptions[0].errorMessage).toBe('Broke at /sign-in#token=…');
-  expect(event).toMatchObject({ user: { id: ada.id }, breadcrumbs: [], app: { releaseStage: 'production' } });
-  expect(JSON.stringify(reports)).not.toMatch(/secret-123|Lovelace|example\.org|private|Mozilla|en-US/);
-  expect(problems.filter((problem) => !problem.includes('Broke at'))).toEqual([]);
-  await page.context().close();
-});
+    test('a crash report holds the error and the user id, and nothing else of the user', async ({
+      forum,
+      browser,
+    }) => {
+      const ada = await forum.addPerson({ displayName: 'Ada Lovelace' });
+      const { page, problems } = await newDevice(browser, ada);
+      const reports: any[] = [];
+      await page.route(`https://${host}/**`, (route) => {
+        reports.push(route.request().postDataJSON());
+        return route.abort();
+      });
+      await page.goto('/more/notifications?from=private#token=secret-123');
+      await expect(page.getByRole('heading', { name: 'Notification settings' })).toBeVisible();
+      await page.evaluate(`setTimeout(() => { throw new Error('Broke at /sign-in#token=secret-123'); })`);
+
+      await expect.poll(() => reports).toHaveLength(1);
+      const [event] = reports[0].events;
+      expect(event.exceptions[0].errorMessage).toBe('Broke at /sign-in#token=…');
+      expect(event).toMatchObject({
+        user: { id: ada.id },
+        breadcrumbs: [],
+        app: { releaseStage: 'production' },
+      });
+      expect(JSON.stringify(reports)).not.toMatch(/secret-123|Lovelace|example\.org|private|Mozilla|en-US/);
+      expect(problems.filter((problem) => !problem.includes('Broke at'))).toEqual([]);
+      await page.context().close();
+    });
+  });
+}

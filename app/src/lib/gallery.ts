@@ -1,7 +1,7 @@
-import { Camera, CameraDirection, type MediaResult } from '@capacitor/camera';
+import { Camera, CameraDirection, type MediaResult, MediaType } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
 
-export type Picked = Blob | 'cancelled' | 'denied';
+export type Picked = Blob | 'cancelled' | 'denied' | 'not-an-image';
 
 // The plugin's codes for refused access to the camera and to the gallery.
 const DENIED = ['OS-PLUG-CAMR-0003', 'OS-PLUG-CAMR-0005'];
@@ -12,25 +12,24 @@ export const pickImage = (): Promise<Picked> =>
   read(Camera.chooseFromGallery({ limit: 1 }).then(({ results }) => results[0]));
 
 export async function takePhoto(): Promise<Picked> {
-  if (!Capacitor.isNativePlatform()) {
-    const { defineCustomElements } = await import('@ionic/pwa-elements/loader');
-    await defineCustomElements(window);
-  }
+  if (!Capacitor.isNativePlatform()) await (await import('./web-camera')).prepareWebCamera();
   return read(Camera.takePhoto({ cameraDirection: CameraDirection.Front, correctOrientation: true }));
 }
 
 async function read(choice: Promise<MediaResult | undefined>): Promise<Picked> {
-  let path: string | undefined;
+  let result: MediaResult | undefined;
   try {
-    path = (await choice)?.webPath;
+    result = await choice;
   } catch (error) {
     if (DENIED.includes((error as { code?: string }).code ?? '')) return 'denied';
     if (/cancel/i.test(String(error)) || (error as { code?: string }).code === 'OS-PLUG-CAMR-0020')
       return 'cancelled';
     throw error;
   }
-  if (!path) return 'cancelled';
-  const image = await (await fetch(path)).blob();
+  // In a browser, the plugin leaves out a file that is neither a picture nor a video.
+  if (!result && Capacitor.isNativePlatform()) return 'cancelled';
+  if (!result?.webPath || result.type === MediaType.Video) return 'not-an-image';
+  const image = await (await fetch(result.webPath)).blob();
   return Capacitor.isNativePlatform() && image.type !== 'image/png' ? toJpeg(image) : image;
 }
 

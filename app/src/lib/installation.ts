@@ -1,5 +1,5 @@
 import { computed, Injectable, signal } from '@angular/core';
-import { Capacitor } from '@capacitor/core';
+import { isMobileSafari } from './platform';
 
 interface InstallOffer extends Event {
   prompt(): Promise<unknown>;
@@ -11,10 +11,7 @@ export class Installation {
   private readonly offer = signal<InstallOffer | undefined>(undefined);
 
   /** Safari on an iPhone or iPad: it offers no button, and has notifications only once the app is installed. */
-  readonly byHand =
-    !Capacitor.isNativePlatform() &&
-    (navigator as { standalone?: boolean }).standalone === false &&
-    navigator.maxTouchPoints > 0;
+  readonly byHand = isMobileSafari() && (navigator as { standalone?: boolean }).standalone === false;
   readonly offered = computed(() => this.offer() !== undefined);
 
   constructor() {

@@ -2,8 +2,12 @@ import { Injectable, signal } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import type { LocalNotificationsPlugin } from '@capacitor/local-notifications';
 import type { Alarm, NotificationPermission } from '../types/reminder';
+import { isAndroid, isMobileSafari } from './platform';
 
-const CHANNEL = 'reminders';
+/** Android freezes a channel's settings once it is made, so other settings need a new id. */
+const CHANNEL = 'reminders-2';
+/** Made by 1.0.0, without vibration. */
+const RETIRED_CHANNEL = 'reminders';
 const HIGH_IMPORTANCE = 4;
 
 type Extra = Partial<Pick<Alarm, 'source' | 'path'>> | null | undefined;
@@ -11,6 +15,11 @@ type Extra = Partial<Pick<Alarm, 'source' | 'path'>> | null | undefined;
 /** The plugin is a proxy that answers `then`, so it must never be a promise's value. */
 const withPlugin = <Result>(use: (plugin: LocalNotificationsPlugin) => Promise<Result>): Promise<Result> =>
   import('@capacitor/local-notifications').then(({ LocalNotifications }) => use(LocalNotifications));
+
+/** Android 7 has no channels, and needs none. */
+function unlessNoChannels(error: { code?: string }): void {
+  if (error.code !== 'UNAVAILABLE') throw error as Error;
+}
 
 /** The plugin takes phones' browsers for unsupported, though they show pushes once they are allowed to. */
 async function inBrowser(read: () => string | Promise<string>): Promise<{ display: string }> {
@@ -26,6 +35,8 @@ export class Notifications {
   private readonly allowed = signal<NotificationPermission | undefined>(undefined);
   private readonly punctual = signal(true);
 
+  /** False in a phone's browser, which shows only pushes. */
+  readonly canSchedule = this.native || !(isAndroid() || isMobileSafari());
   /** `undefined` until the first `check()`. */
   readonly permission = this.allowed.asReadonly();
   /** False on an Android phone that may deliver alarms up to an hour late. */
@@ -67,21 +78,31 @@ export class Notifications {
     return notifications.map(({ id, extra }) => ({ id, source: (extra as Extra)?.source }));
   }
 
+  /** On Android, makes a channel whose notifications sound, vibrate and show a banner. */
+  async createChannel(id: string, name: string): Promise<void> {
+    if (!this.android) return;
+    const channel = { id, name, importance: HIGH_IMPORTANCE, vibration: true } as const;
+    await withPlugin((plugin) => plugin.createChannel(channel)).catch(unlessNoChannels);
+  }
+
   /** Only with permission and for future times: the plugin would ask by itself, and fires past ones at once. */
   async schedule(alarms: Alarm[]): Promise<void> {
-    if (alarms.length === 0) return;
-    if (this.android)
-      await withPlugin((plugin) =>
-        plugin.createChannel({ id: CHANNEL, name: 'Reminders', importance: HIGH_IMPORTANCE }),
-      );
+    if (alarms.length === 0 || !this.canSchedule) return;
+    await this.createChannel(CHANNEL, 'Reminders');
     const notifications = alarms.map(({ id, at, title, body, source, path }) => ({
       ...{ id, title, body },
       schedule: { at: new Date(at), allowWhileIdle: true },
       extra: { source, path },
+      // Without a sound, iOS is silent. A name that is no file gives the system's own.
+      sound: 'default',
+      // Gives Android 7 its banner.
+      foreground: true,
       // Asking for an exact alarm that is not allowed opens the system's settings.
       ...(this.android && { channelId: CHANNEL, isExactNotification: this.punctual() }),
     }));
     await withPlugin((plugin) => plugin.schedule({ notifications }));
+    if (this.android)
+      await withPlugin((plugin) => plugin.deleteChannel({ id: RETIRED_CHANNEL })).catch(unlessNoChannels);
   }
 
   async cancel(ids: number[]): Promise<void> {

@@ -1,15 +1,8 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
+import { type CameraTrouble, troubleOf } from './camera-trouble';
 import { delay } from './delay';
 
 const BETWEEN_FRAMES = 150;
-
-export type CameraTrouble = 'denied' | 'missing' | 'failed';
-
-function troubleOf(error: unknown): CameraTrouble {
-  const name = error instanceof DOMException ? error.name : '';
-  if (name === 'NotAllowedError') return 'denied';
-  return name === 'NotFoundError' ? 'missing' : 'failed';
-}
 
 /**
  * Shows the back camera in `video` and reads QR codes from it, until `signal` aborts or the camera fails.

@@ -73,7 +73,7 @@ export interface FeatureOf<Ctx> {
   /** Runs in the transaction that changed them. */
   onPeopleChanged?(ctx: Ctx, tx: Tx, people: ChangedPeople): Promise<void>;
   /** Runs when all of a person's tokens are ended, for any other secret that lets someone in as them. */
-  onAccessRevoked?(tx: Tx, userId: string): Promise<void>;
+  onAccessRevoked?(tx: Tx, userId: string, ctx: Ctx): Promise<void>;
   /** Whether this person may do more here than a participant, such as moderate. Door volunteers cannot sign them in. */
   givesPowerTo?(db: Db, person: { email: string; userId: string | null }): Promise<boolean>;
   /** Signs in an address whose code this feature issued, and leaves any other alone. */

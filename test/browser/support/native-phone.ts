@@ -12,6 +12,7 @@ const METHODS: Record<string, string[]> = {
     'checkExactNotificationSetting',
     'changeExactNotificationSetting',
     'createChannel',
+    'deleteChannel',
     'getPending',
     'schedule',
     'cancel',
@@ -23,6 +24,9 @@ const METHODS: Record<string, string[]> = {
   StatusBar: ['setStyle'],
 };
 const IOS_KEEPS = 64;
+/** Android 8, the first with notification channels. */
+const FIRST_API_WITH_CHANNELS = 26;
+const HIGH_IMPORTANCE = 4;
 
 /** Runs in the page: what Capacitor's native side puts there before the app loads. */
 function installBridge({ platform, methods }: { platform: string; methods: Record<string, string[]> }) {
@@ -91,12 +95,15 @@ export class NativePhone {
   photo?: string;
   settingsOpened = 0;
   oneSignal = { appId: '', alias: null as string | null };
-  private readonly channels = new Set<string>();
+  androidApi = 36;
+  /** Android's notification channels. One that exists keeps its settings. */
+  readonly channels = new Map<string, { importance?: number; vibration?: boolean }>();
+  private launchUrl?: string;
   private page!: Page;
 
   constructor(
     readonly platform: 'android' | 'ios',
-    state: Partial<Pick<NativePhone, 'permission' | 'answer' | 'exactAlarms'>> = {},
+    state: Partial<Pick<NativePhone, 'permission' | 'answer' | 'exactAlarms' | 'androidApi'>> = {},
   ) {
     Object.assign(this, state);
   }
@@ -123,6 +130,34 @@ export class NativePhone {
       .sort((a, b) => a.at - b.at);
   }
 
+  /** How each alarm gets attention when it fires. */
+  reminderAlerts() {
+    return [...this.alarms.values()].map(({ sound, foreground, channelId }) => {
+      if (this.platform === 'ios') return { sound: Boolean(sound), vibration: Boolean(sound), banner: true };
+      if (!this.hasChannels()) return { sound: true, vibration: true, banner: foreground === true };
+      return this.alertOf(this.channels.get(channelId));
+    });
+  }
+
+  /** The same for a push on Android. OneSignal falls back on a channel of ordinary importance. */
+  pushAlert(sent: { existing_android_channel_id: string }) {
+    return this.alertOf(
+      this.channels.get(sent.existing_android_channel_id) ?? { importance: 3, vibration: true },
+    );
+  }
+
+  /** Starts the app by a link. */
+  async launch(url: string) {
+    this.launchUrl = url;
+    await this.recreate();
+  }
+
+  /** Android makes the activity again, as after it freed memory, and `BridgeActivity` replays the launch link. */
+  async recreate() {
+    await this.page.goto('/');
+    if (this.launchUrl) await this.openLink(this.launchUrl);
+  }
+
   /** Holds the event until the app listens, as the plugins do. */
   async emit(name: string, data: unknown) {
     const listens = (name: string) =>
@@ -143,6 +178,26 @@ export class NativePhone {
   pressBack = () => this.page.evaluate(() => void document.dispatchEvent(new Event('backbutton')));
   resume = () => this.page.evaluate(() => void document.dispatchEvent(new Event('visibilitychange')));
 
+  tapReminder = (id: number) =>
+    this.emit('LocalNotifications.localNotificationActionPerformed', {
+      actionId: 'tap',
+      notification: this.alarms.get(id),
+    });
+
+  private hasChannels() {
+    return this.platform === 'android' && this.androidApi >= FIRST_API_WITH_CHANNELS;
+  }
+
+  private alertOf(channel?: { importance?: number; vibration?: boolean }) {
+    const { importance = channel ? 3 : 0, vibration = false } = channel ?? {};
+    return { sound: importance >= 3, vibration, banner: importance >= HIGH_IMPORTANCE };
+  }
+
+  private changeChannels(change: () => unknown) {
+    if (this.hasChannels()) return void change();
+    return { code: this.platform === 'ios' ? 'UNIMPLEMENTED' : 'UNAVAILABLE', message: 'not available' };
+  }
+
   private ask() {
     if (this.permission === 'prompt') this.permission = this.answer;
     return this.permission;
@@ -153,7 +208,8 @@ export class NativePhone {
     for (const notification of notifications) {
       const android = this.platform === 'android';
       if (android && !this.exactAlarms && notification.isExactNotification !== false) this.settingsOpened++;
-      if (android && notification.channelId && !this.channels.has(notification.channelId)) continue;
+      if (this.hasChannels() && notification.channelId && !this.channels.has(notification.channelId))
+        continue;
       if (Date.parse(notification.schedule.at) <= Date.now()) this.firedAtOnce.push(notification);
       else if (android || this.alarms.size < IOS_KEEPS) this.alarms.set(notification.id, notification);
     }
@@ -173,7 +229,9 @@ export class NativePhone {
       'LocalNotifications.requestPermissions': () => ({ display: this.ask() }),
       'LocalNotifications.checkExactNotificationSetting': exact,
       'LocalNotifications.changeExactNotificationSetting': () => ((this.exactAlarms = true), exact()),
-      'LocalNotifications.createChannel': () => void this.channels.add(options.id),
+      'LocalNotifications.createChannel': () =>
+        this.changeChannels(() => this.channels.has(options.id) || this.channels.set(options.id, options)),
+      'LocalNotifications.deleteChannel': () => this.changeChannels(() => this.channels.delete(options.id)),
       'LocalNotifications.getPending': () => ({ notifications: [...this.alarms.values()] }),
       'LocalNotifications.schedule': () => this.schedule(options.notifications),
       'LocalNotifications.cancel': () =>

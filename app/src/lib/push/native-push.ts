@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { PushDevice } from '@core/types/api/push';
+import { ANDROID_PUSH_CHANNEL } from '@core/types/push-limits';
 import type { OneSignalPlugin } from 'onesignal-cordova-plugin';
 import { Subject } from 'rxjs';
 import type { PushChannel } from '../../types/push-channel';
@@ -7,6 +8,7 @@ import { ownPath } from '../../utils/own-path';
 import { Credentials } from '../credentials';
 import { CurrentForum } from '../current-forum';
 import { Navigation } from '../navigation';
+import { Notifications } from '../notifications';
 
 /** OneSignal. Its plugin throws in a browser, so only the native apps load it. */
 @Injectable({ providedIn: 'root' })
@@ -14,6 +16,7 @@ export class NativePush implements PushChannel {
   private readonly config = inject(CurrentForum).config.value;
   private readonly user = inject(Credentials).user;
   private readonly navigation = inject(Navigation);
+  private readonly notifications = inject(Notifications);
   private started?: Promise<OneSignalPlugin>;
   private alias?: string;
 
@@ -28,6 +31,7 @@ export class NativePush implements PushChannel {
     if (alias !== this.alias) oneSignal.login((this.alias = alias));
     if (!allowed) return null;
 
+    await this.notifications.createChannel(ANDROID_PUSH_CHANNEL, 'Changes and news');
     // Asks nothing, as it is allowed already; but OneSignal would not notice until the next launch.
     await oneSignal.Notifications.requestPermission(false);
     const subscription = oneSignal.User.pushSubscription;

@@ -110,6 +110,16 @@ app-page.wide {
   }
 }
 
+/* The web camera fills the window, and knows nothing of system bars. */
+pwa-camera-modal-instance {
+  box-sizing: border-box;
+  border: solid #000;
+  border-width: var(--ion-safe-area-top, 0) var(--ion-safe-area-right, 0) var(--ion-safe-area-bottom, 0)
+    var(--ion-safe-area-left, 0);
+  text-align: center;
+  text-wrap: balance;
+}
+
 /* Ionic sets its own inset to 0 inside a sheet, which must still stay under the status bar. */
 ion-app {
   --status-bar: var(--ion-safe-area-top, 0px);

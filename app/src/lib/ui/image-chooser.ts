@@ -22,6 +22,7 @@ interface ImageChooserOptions {
 }
 
 const DENIED = "The app may not use your photos. You can allow it in the phone's settings.";
+const NOT_AN_IMAGE = 'This file is not a picture. Save it as a JPEG, PNG or SVG, and choose that.';
 
 /** The state of one image that is handed on as soon as it is chosen. */
 export function imageChooser(options: ImageChooserOptions): ImageChooser {
@@ -44,6 +45,7 @@ export function imageChooser(options: ImageChooserOptions): ImageChooser {
     const file = await picked.catch(() => undefined);
     if (file === 'cancelled') return;
     if (file === 'denied') error.set(denied);
+    else if (file === 'not-an-image') error.set(NOT_AN_IMAGE);
     else if (!file) error.set('This picture could not be read. Choose another.');
     else if (file.size > SIZE_LIMITS.imageBytes) {
       error.set(`Choose a picture under ${SIZE_LIMITS.imageBytes / 1024 ** 2} MB.`);

@@ -4,6 +4,8 @@
   display: flex;
   flex-direction: column;
   overflow-y: auto;
+  /* The status bar's light text keeps a dark ground, and the form scrolls beneath it. */
+  border-top: var(--ion-safe-area-top, 0px) solid var(--console);
   background: var(--ground);
 }
 header {
@@ -14,8 +16,8 @@ header {
   justify-content: flex-end;
   gap: var(--s2);
   min-height: 27dvh;
-  padding: calc(var(--s5) + var(--ion-safe-area-top, 0px)) max(var(--s5), var(--ion-safe-area-right, 0px))
-    var(--s6) max(var(--s5), var(--ion-safe-area-left, 0px));
+  padding: var(--s5) max(var(--s5), var(--ion-safe-area-right, 0px)) var(--s6)
+    max(var(--s5), var(--ion-safe-area-left, 0px));
 }
 header::after {
   content: '';
@@ -38,7 +40,8 @@ header p {
   text-wrap: balance;
 }
 main {
-  padding: var(--s5) var(--s5) calc(var(--s6) + var(--ion-safe-area-bottom, 0px));
+  padding: var(--s5) max(var(--s5), var(--ion-safe-area-right, 0px))
+    calc(var(--s6) + var(--ion-safe-area-bottom, 0px)) max(var(--s5), var(--ion-safe-area-left, 0px));
 }
 main > div {
   width: 100%;

@@ -10,9 +10,19 @@
   @if (url()) {
     <p class="notice mono address">{{ url() }}</p>
     <div class="cluster">
-      <a class="btn primary" [href]="webcal()">Open in calendar</a>
-      <button type="button" class="btn" (click)="copier.copy(url())">Copy address</button>
+      @if (!android) {
+        <a class="btn primary" [href]="webcal()">Open in calendar</a>
+      }
+      <button type="button" class="btn" [class.primary]="android" (click)="copier.copy(url())">
+        Copy address
+      </button>
     </div>
+    @if (android) {
+      <p class="muted">
+        Paste it into your calendar. For Google Calendar, use its website on a computer: Other calendars, then
+        From URL.
+      </p>
+    }
     <p class="meta">
       Anyone with this address can read your day, so keep it to yourself. It is shown only now.
     </p>

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Api } from '../../lib/api';
 import { Connectivity } from '../../lib/connectivity';
+import { isAndroid } from '../../lib/platform';
 import { loader } from '../../lib/resource';
 import { saveFile } from '../../lib/save-file';
 import { Copier } from '../../lib/ui/copier';
@@ -37,6 +38,8 @@ export class CalendarSheetComponent {
   protected readonly feed = loader(() => this.api.call('GET /me/calendar-feed'));
   /** Known only just after it was made: the server keeps a hash. */
   protected readonly url = signal('');
+  /** Android has no app that opens `webcal:` addresses. */
+  protected readonly android = isAndroid();
   protected readonly webcal = computed(() => this.url().replace(/^https?:/, 'webcal:'));
 
   protected save(): Promise<void> {

@@ -13,9 +13,9 @@ import { cameraOutline } from 'ionicons/icons';
 import { Api } from '../../lib/api';
 import { messageOf } from '../../lib/api-error';
 import { Navigation } from '../../lib/navigation';
-import type { CameraTrouble } from '../../lib/qr-camera';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { badgeCodeIn } from '../../utils/badge-code';
+import type { CameraTrouble } from '../../lib/camera-trouble';
 import { delay } from '../../lib/delay';
 
 const AFTER_REFUSAL = 2 * SECOND;

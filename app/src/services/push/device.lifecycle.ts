@@ -12,6 +12,7 @@ import { LazyCode } from '../../lib/lazy-code';
 import { Navigation } from '../../lib/navigation';
 import { serverAddress } from '../../lib/server-address';
 import type { Lifecycle } from '../../types/feature';
+import { UsedLinks } from './used-links.service';
 
 /** Screens with nothing behind them. */
 const FIRST_SCREENS = ['/agenda', '/sign-in', '/welcome'];
@@ -21,6 +22,7 @@ const FIRST_SCREENS = ['/agenda', '/sign-in', '/welcome'];
 export class DeviceLifecycle implements Lifecycle {
   private readonly injector = inject(Injector);
   private readonly navigation = inject(Navigation);
+  private readonly usedLinks = inject(UsedLinks);
   private readonly user = inject(Credentials).user;
   private readonly config = inject(CurrentForum).config.value;
 
@@ -49,15 +51,15 @@ export class DeviceLifecycle implements Lifecycle {
   private async joinSystem(): Promise<void> {
     const native = await import('../../lib/native/native-app');
     native.onBack(() => this.goBack(native.leaveApp));
-    await Promise.all([native.onLink((url) => this.openLink(url)), native.styleStatusBar()]);
+    await Promise.all([native.onLink((url) => void this.openLink(url)), native.styleStatusBar()]);
   }
 
   /** Any app on the phone can hand over any address, so only the forum's own screens open. */
-  private openLink({ origin, pathname, search, hash }: URL): void {
+  private async openLink(link: URL): Promise<void> {
+    const { origin, pathname, search, hash } = link;
     const ours = origin === (serverAddress || location.origin);
-    if (ours && NATIVE_LINK_PATHS.some((path) => pathname.startsWith(path))) {
-      void this.navigation.open(pathname + search + hash);
-    }
+    if (!ours || !NATIVE_LINK_PATHS.some((path) => pathname.startsWith(path))) return;
+    if (await this.usedLinks.admit(link)) await this.navigation.open(pathname + search + hash);
   }
 
   private goBack(leave: () => Promise<void>): Promise<unknown> {

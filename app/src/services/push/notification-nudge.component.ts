@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { close } from 'ionicons/icons';
 import { Clock } from '../../lib/clock';
+import { DeviceCache } from '../../lib/device-cache';
 import { Installation } from '../../lib/installation';
 import { Navigation } from '../../lib/navigation';
-import { preferences } from '../../lib/preferences';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Bookmarks } from '../agenda/bookmarks.service';
 import { Reminders } from '../agenda/reminders.service';
@@ -17,7 +17,7 @@ interface Nudge {
   run(): unknown;
 }
 
-/** Once there is a session to be reminded of, offers the one step that is missing. A dismissed step stays away. */
+/** Once there is a session to be reminded of, offers the one step that is missing. A step stays away from whoever dismissed it. */
 @Component({
   selector: 'app-notification-nudge',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -62,6 +62,7 @@ export class NotificationNudgeComponent {
   private readonly installation = inject(Installation);
   private readonly navigation = inject(Navigation);
   private readonly clock = inject(Clock);
+  private readonly cache = inject(DeviceCache);
   private readonly dismissed = signal<string[] | undefined>(undefined);
   protected readonly closeIcon = close;
 
@@ -73,12 +74,12 @@ export class NotificationNudgeComponent {
   });
 
   constructor() {
-    void preferences.get<string[]>(DISMISSED).then((ids) => this.dismissed.set(ids ?? []));
+    void this.cache.get<string[]>(DISMISSED).then((ids) => this.dismissed.set(ids ?? []));
   }
 
   protected dismiss(id: string): void {
     this.dismissed.update((ids = []) => [...ids, id]);
-    void preferences.set(DISMISSED, this.dismissed());
+    void this.cache.set(DISMISSED, this.dismissed());
   }
 
   private missingStep(): Nudge | undefined {

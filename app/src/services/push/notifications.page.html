@@ -1,14 +1,33 @@
 <app-page heading="Notification settings">
   <section class="status stack pad" aria-live="polite">
-    @if (allowed()) {
+    @if (allowed() && (push.native || push.on())) {
       <h2 class="title state on"><app-icon [icon]="icons.notificationsOutline" />Reminders are on</h2>
       <p class="muted">You are reminded 10 minutes before each starred session and accepted meeting.</p>
-      @if (!push.native && !push.on() && !push.connecting()) {
-        <p class="notice cue">
-          Without push notifications, a computer's browser reminds you only while the app is open, and a
-          phone's browser not at all.
-        </p>
+    } @else if (allowed()) {
+      @if (canSchedule) {
+        <h2 class="title state">
+          <app-icon [icon]="icons.notificationsOutline" />Reminders come only while the app is open
+        </h2>
+      } @else {
+        <h2 class="title state"><app-icon [icon]="icons.notificationsOffOutline" />Reminders are off</h2>
       }
+      <p class="muted">
+        {{
+          canSchedule
+            ? 'With the app closed, they come as pushes.'
+            : 'A phone’s browser gets them only as pushes.'
+        }}
+        @if (!pushEnabled()) {
+          Turn on Push notifications below to get them.
+        } @else if (!online()) {
+          Those are turned on once you are back online.
+        } @else if (push.connecting()) {
+          Turning those on…
+        } @else {
+          This browser could not turn on pushes. Try outside a private window, or in Chrome, Safari, Firefox
+          or Edge.
+        }
+      </p>
     } @else if (reminders.permission(); as permission) {
       <h2 class="title state"><app-icon [icon]="icons.notificationsOffOutline" />Reminders are off</h2>
       @if (installation.byHand) {

@@ -3,6 +3,7 @@ import { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOu
 import { Connectivity } from '../../lib/connectivity';
 import { Installation } from '../../lib/installation';
 import { openNotificationSettings } from '../../lib/native/system-settings';
+import { Notifications } from '../../lib/notifications';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -54,6 +55,7 @@ export class NotificationsPage {
 
   protected readonly allowed = computed(() => this.reminders.permission() === 'granted');
   protected readonly pushEnabled = computed(() => this.switches.isOn('pushEnabled'));
+  protected readonly canSchedule = inject(Notifications).canSchedule;
 
   ionViewWillEnter(): void {
     void this.reminders.refresh();

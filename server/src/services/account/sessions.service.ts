@@ -30,9 +30,9 @@ export async function revokeAccess(ctx: Context, tx: Tx, email: string): Promise
   await deleteLinks(tx, email);
   for (const userId of await selectUserIds(tx, [email])) {
     await deleteTokens(tx, userId);
+    for (const feature of ctx.features) await feature.onAccessRevoked?.(tx, userId, ctx);
     // Phones that were signed in keep the old alias.
     await updateUser(tx, userId, { pushAlias: newSecret() });
-    for (const feature of ctx.features) await feature.onAccessRevoked?.(tx, userId);
     await ctx.bus.publish(tx, usersChanged, [userId]);
   }
 }

@@ -128,6 +128,15 @@ describe('from an action to both kinds of device', () => {
     }
   });
 
+  test('signing out everywhere erases the old alias at OneSignal', async () => {
+    const ada = await forum.addPerson();
+    const { pushAlias } = await ada.call('GET /me');
+    await ada.call('POST /auth/sign-out', { body: { everywhere: true } });
+    await forum.ctx.outbox.flush();
+    expect(forum.oneSignal.erased).toEqual([pushAlias]);
+    expect((await (await forum.signIn(ada.email)).call('GET /me')).pushAlias).not.toBe(pushAlias);
+  });
+
   test('one participant, even with a new account each time, holds up neither another nor an organiser', async () => {
     await listMeetingPoints(forum);
     const ada = await addReachable(forum);

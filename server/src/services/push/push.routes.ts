@@ -20,6 +20,7 @@ export const push: Feature = {
     followClockCorrections(ctx);
     serveAppFiles(ctx, http);
   },
+  onAccessRevoked: (tx, userId, ctx) => eraseAliases(ctx, tx, userId),
   erasePerson: eraseAliases,
   async eraseEveryone(ctx, tx) {
     await deleteNotices(tx);
