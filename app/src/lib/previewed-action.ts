@@ -16,8 +16,8 @@ export abstract class PreviewedAction<Report extends { fingerprint: string }> {
   readonly stage = signal<'loading' | 'preview' | 'saving' | 'done'>('preview');
 
   protected abstract fetchPreview(replaced: AbortSignal): Promise<Report>;
-  /** Sends the action with the preview's fingerprint, and resolves to what was done. */
-  protected abstract send(previewed: Report): Promise<Report>;
+  /** Sends the action with the preview's fingerprint, and resolves to what was done, if that is known. */
+  protected abstract send(previewed: Report): Promise<Report | undefined>;
   /** All that a preview promises, as sentences for people. */
   protected abstract linesOf(report: Report): string[];
 
@@ -45,8 +45,9 @@ export abstract class PreviewedAction<Report extends { fingerprint: string }> {
     if (!previewed || this.stage() !== 'preview') return false;
     this.start('saving');
     try {
-      this.report.set(await this.send(previewed));
-      this.stage.set('done');
+      const done = await this.send(previewed);
+      if (done) this.report.set(done);
+      this.stage.set(done ? 'done' : 'preview');
     } catch (error) {
       await this.failed(error, previewed);
     }

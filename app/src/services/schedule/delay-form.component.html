@@ -94,6 +94,7 @@
     @if (delay.error(); as error) {
       <p class="notice danger" role="alert">{{ messageOf(error) }}</p>
     }
+    <app-send-notice [of]="delay.sender.notice()" />
     @let repeats = outcome.recent.length > 0;
     @if (repeats) {
       <label class="check">
@@ -112,6 +113,7 @@
     </button>
   </footer>
 } @else if (delay.error(); as error) {
+  <app-send-notice [of]="delay.sender.notice()" />
   <p class="notice danger" role="alert">
     {{ online() ? messageOf(error) : 'Running late needs a connection.' }}
     <button type="button" class="btn small" (click)="delay.preview()">Retry</button>

@@ -16,6 +16,7 @@ import { messageOf } from '../../lib/api-error';
 import { Clock } from '../../lib/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { Connectivity } from '../../lib/connectivity';
+import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
 import { Sheets } from '../../lib/ui/sheets';
@@ -33,7 +34,7 @@ const MODES: { mode: DelayMode; label: string }[] = [
 @Component({
   selector: 'app-delay-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ForumTimePipe, PreviewChangesComponent],
+  imports: [FieldComponent, ForumTimePipe, PreviewChangesComponent, SendNoticeComponent],
   providers: [DelayPreview],
   templateUrl: './delay-form.component.html',
   styles: `

@@ -4,6 +4,7 @@ import { momentLabel, wallTime } from '@core/utils/forum-time';
 import { Api } from '../../lib/api';
 import { CurrentForum } from '../../lib/current-forum';
 import { PreviewedAction } from '../../lib/previewed-action';
+import { Sender } from '../../lib/sends/sender';
 
 type Terms = Pick<DelayInput, 'sessionId' | 'mode' | 'minutes'>;
 
@@ -14,17 +15,32 @@ export class DelayPreview extends PreviewedAction<DelayOutcome> {
   private readonly zone = inject(CurrentForum).zone;
   private terms!: Terms;
 
-  show(terms: Terms): Promise<void> {
+  readonly sender = new Sender({
+    key: () => `delay:${this.terms.sessionId}`,
+    content: () => this.terms,
+    summary: () => `${this.terms.minutes} min late`,
+    // The new preview names the delay, and asks before adding to it.
+    onArrived: () => void this.preview(),
+    final: () => true,
+  });
+
+  async show(terms: Terms): Promise<void> {
     this.terms = terms;
-    return this.preview();
+    this.sender.edited();
+    await Promise.all([this.preview(), this.sender.check()]);
   }
 
   protected fetchPreview(signal: AbortSignal): Promise<DelayOutcome> {
     return this.api.call('POST /delays', { query: { dryRun: 'true' }, body: this.terms, signal });
   }
 
-  protected send({ fingerprint }: DelayOutcome): Promise<DelayOutcome> {
-    return this.api.call('POST /delays', { query: {}, body: { ...this.terms, fingerprint } });
+  protected async send({ fingerprint }: DelayOutcome): Promise<DelayOutcome | undefined> {
+    const body = { ...this.terms, fingerprint };
+    let outcome: DelayOutcome | undefined;
+    await this.sender.run(async (clientId) => {
+      outcome = await this.api.call('POST /delays', { query: {}, body: { ...body, clientId } });
+    });
+    return outcome;
   }
 
   protected linesOf({ moves, heldBack }: DelayOutcome): string[] {
