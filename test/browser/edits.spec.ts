@@ -63,6 +63,7 @@ test('typed text is the same in two tabs, and outlives a 401 for its writer alon
     await page.getByLabel('E-mail').fill(email);
     await page.keyboard.press('Enter');
     await page.getByLabel('Code').fill(signInParts((await forum.mail.next(email)).text).code);
+    await page.keyboard.press('Enter');
   };
   const expire = async () => {
     const { token } = await page.evaluate(() => JSON.parse(localStorage['CapacitorStorage.credentials']));
@@ -112,14 +113,12 @@ test('a session’s form keeps a typed end, follows others, offers both versions
   await button(page, 'Save session').click();
   await expect(page.getByRole('region', { name: 'Two versions of Title' })).toBeFocused();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/crew/shots/edits/1.png' }); await page.emulateMedia({ colorScheme: 'dark' }); await page.screenshot({ path: '/tmp/crew/shots/edits/1d.png' }); await page.emulateMedia({ colorScheme: 'light' }); //SHOT
   await button(page, 'Use the saved one').click();
   await expect(field(page, 'Title')).toHaveValue('Their title');
 
   await organiser.call('DELETE /sessions/:id', { params });
   await button(page, 'Save session').click();
   await expect(page.getByText('This was deleted while you had it open.')).toBeVisible();
-  await page.screenshot({ path: '/tmp/crew/shots/edits/2.png' }); await page.emulateMedia({ colorScheme: 'dark' }); await page.screenshot({ path: '/tmp/crew/shots/edits/2d.png' }); await page.emulateMedia({ colorScheme: 'light' }); //SHOT
   await button(page, 'Add it again').click();
   await expect
     .poll(() => organiser.call('GET /sessions'))
@@ -171,18 +170,17 @@ test('a docked button covers no error, and nothing shows beneath it', async ({ f
 
   await page.goto(`/manage/moderate/${sessionId}`);
   await page.addStyleTag({ content: ':root { --ion-safe-area-bottom: 34px !important }' });
+  await page.getByRole('tab', { name: 'Polls' }).click();
   await button(page, 'New poll').click();
   for (let count = 0; count < 4; count++) await button(page, 'Add an option').click();
   for (const option of [1, 2, 3, 4, 6]) await field(page, `Option ${option}`).fill(`Choice ${option}`);
   await field(page, 'Question').fill('Which?');
   await button(page, 'Add poll').click();
   await expectErrorClear();
-  await page.screenshot({ path: '/tmp/crew/shots/edits/3.png' }); await page.emulateMedia({ colorScheme: 'dark' }); await page.screenshot({ path: '/tmp/crew/shots/edits/3d.png' }); await page.emulateMedia({ colorScheme: 'light' }); //SHOT
   const beneath = await bar.evaluate((docked) => {
     const sheet = docked.closest('.sheet-body')!;
     sheet.scrollTop = 0;
     return sheet.getBoundingClientRect().bottom - docked.getBoundingClientRect().bottom;
   });
   expect(beneath).toBeLessThan(1);
-  await page.screenshot({ path: '/tmp/crew/shots/edits/4.png' }); await page.emulateMedia({ colorScheme: 'dark' }); await page.screenshot({ path: '/tmp/crew/shots/edits/4d.png' }); await page.emulateMedia({ colorScheme: 'light' }); //SHOT
 });

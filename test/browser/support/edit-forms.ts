@@ -5,7 +5,7 @@ import type { FormName } from '../../../app/src/types/form-names';
 import type { Person, TestForum } from '../../support/forum';
 import { addLiveSession, draftPoll } from '../../support/live';
 
-/** Where a form is: an address, then any buttons to tap there. */
+/** Where a form is: an address, then any tabs or buttons to tap there. */
 export interface Place {
   at: [path: string, ...taps: (string | RegExp)[]];
   /** Who fills it in, if not the organiser. */
@@ -185,7 +185,7 @@ export const FORMS: FormRow[] = [
     async prepare(forum) {
       const session = await addLiveSession(forum);
       const { id } = await draftPoll(forum.organiser, session.id);
-      return { id, at: [`/manage/moderate/${session.id}`, 'Edit'] };
+      return { id, at: [`/manage/moderate/${session.id}`, 'Polls', 'Edit'] };
     },
     label: 'Question',
     edits: {
@@ -239,7 +239,9 @@ export const FORMS: FormRow[] = [
   {
     name: 'poll',
     variant: 'new',
-    prepare: async (forum) => ({ at: [`/manage/moderate/${(await addLiveSession(forum)).id}`, 'New poll'] }),
+    prepare: async (forum) => ({
+      at: [`/manage/moderate/${(await addLiveSession(forum)).id}`, 'Polls', 'New poll'],
+    }),
     label: 'Option 2',
   },
   { name: 'moderator', prepare: at('/manage/moderators', 'New moderator'), label: 'Person' },
@@ -272,7 +274,7 @@ export const field = (page: Page, label: string) =>
 /** Loads the app afresh, and opens the form. */
 export async function openForm(page: Page, { at: [path, ...taps] }: Place) {
   await page.goto(path);
-  for (const name of taps) await button(page, name).click();
+  for (const name of taps) await page.getByRole('tab', { name, exact: true }).or(button(page, name)).click();
 }
 
 /** The drafts that the device has stored. */

@@ -8,12 +8,14 @@ import {
   output,
   viewChildren,
 } from '@angular/core';
+import { RowDirective } from '../ui/row.directive';
 import type { EditState } from './editing';
 
 /** Above a form's button: a restored draft, a deleted subject, or two versions of a field to choose from. */
 @Component({
   selector: 'app-edit-notices',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [RowDirective],
   template: `
     @if (of().gone()) {
       <p class="notice cue" role="alert">
@@ -24,6 +26,7 @@ import type { EditState } from './editing';
     @for (conflict of of().conflicts(); track conflict.field) {
       <section
         #choice
+        appRow
         class="notice cue stack tight"
         tabindex="-1"
         [attr.aria-label]="'Two versions of ' + conflict.label"

@@ -9,6 +9,7 @@ import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { draftLabel } from '../../utils/draft-label';
 import { Agenda } from './agenda.service';
 
 @Component({
@@ -46,7 +47,7 @@ export class RoomFormComponent implements HoldsUnsavedChanges {
   protected readonly save = new Editing({
     name: 'room',
     id: () => this.room()?.id,
-    label: () => `The room ${this.form.controls.name.value}`,
+    label: () => draftLabel('room', this.form.controls.name.value),
     form: this.form,
     schema: roomInput.partial(),
     body: (values) => values,

@@ -11,6 +11,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Navigation } from '../../lib/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { draftLabel } from '../../utils/draft-label';
 import { fieldsOf, requestOf } from '../../utils/session-form';
 import { fieldLabel, fromField, toField } from '../../utils/time-field';
 import { TYPE_LABELS } from '../../utils/session-labels';
@@ -84,7 +85,7 @@ export class SessionFormComponent {
   readonly save = new Editing({
     name: 'session',
     id: () => this.session()?.id,
-    label: () => `The session ${this.form.controls.title.value}`,
+    label: () => draftLabel('session', this.form.controls.title.value),
     form: this.form,
     schema: sessionPatch,
     body: (values) => requestOf(values, this.zone()),

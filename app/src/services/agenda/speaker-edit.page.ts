@@ -14,6 +14,7 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { draftLabel } from '../../utils/draft-label';
 import { Agenda } from './agenda.service';
 
 @Component({
@@ -59,7 +60,7 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
   protected readonly save = new Editing({
     name: 'speaker',
     id: this.id,
-    label: () => `The speaker ${this.form.controls.name.value}`,
+    label: () => draftLabel('speaker', this.form.controls.name.value),
     form: this.form,
     image: this.photo,
     schema: speakerPatch,

@@ -13,6 +13,7 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { draftLabel } from '../../utils/draft-label';
 import { Essentials } from './essentials.service';
 
 @Component({
@@ -69,7 +70,7 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
   protected readonly save = new Editing({
     name: 'essential',
     id: () => (this.id() === 'new' ? undefined : this.id()),
-    label: () => `The page ${this.form.controls.title.value}`,
+    label: () => draftLabel('page', this.form.controls.title.value),
     form: this.form,
     schema: essentialInput.partial(),
     body: (values) => values,

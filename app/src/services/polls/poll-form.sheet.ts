@@ -20,6 +20,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { draftLabel } from '../../utils/draft-label';
 
 /** The poll builder. It closes with the saved draft. */
 @Component({
@@ -88,7 +89,7 @@ export class PollFormSheet implements HoldsUnsavedChanges {
     name: 'poll',
     id: () => this.poll()?.id,
     scope: this.sessionId,
-    label: () => `The poll ${this.form.controls.question.value}`,
+    label: () => draftLabel('poll', this.form.controls.question.value),
     form: this.form,
     fit: ({ options }) => {
       while (this.options.length > options.length) this.options.removeAt(-1);

@@ -22,6 +22,7 @@ import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/gallery';
 import { Navigation } from '../../lib/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { draftLabel } from '../../utils/draft-label';
 import { fieldLabel, isoFromField, toField } from '../../utils/time-field';
 import { PostComponent } from './post.component';
 import { Updates } from './updates.service';
@@ -64,7 +65,10 @@ export class ComposerComponent {
 
   protected readonly limits = TEXT_LIMITS;
   protected readonly pickImage = pickImage;
-  protected readonly isOut = computed((): boolean => this.save.record()?.scheduled === false);
+  protected readonly isOut = computed(
+    (): boolean => this.save.record()?.scheduled === false && !this.save.gone(),
+  );
+  private readonly pushSent = computed((): boolean => this.isOut() && this.save.record()?.pushed === true);
   protected readonly wentOut = computed(() => this.isOut() && this.post()?.scheduled);
   protected readonly draft = toSignal(this.form.valueChanges, { initialValue: this.form.value });
   protected readonly preview = computed(() => {
@@ -84,7 +88,7 @@ export class ComposerComponent {
   readonly save = new Editing({
     name: 'announcement',
     id: () => this.post()?.id,
-    label: () => `The announcement ${this.form.controls.title.value}`,
+    label: () => draftLabel('announcement', this.form.controls.title.value),
     form: this.form,
     image: this.picture,
     // The server would publish a past time at once, which is not what a mistyped date means.
@@ -96,7 +100,7 @@ export class ComposerComponent {
       title,
       body,
       pinned,
-      pushed,
+      pushed: pushed || this.pushSent(),
       publishedAt: this.publishTime(time),
     }),
     existing: {
@@ -125,7 +129,7 @@ export class ComposerComponent {
 
   constructor() {
     effect(() => {
-      const pushSent = this.isOut() && this.save.record()?.pushed;
+      const pushSent = this.pushSent();
       untracked(() => (pushSent ? this.form.controls.pushed.disable() : this.form.controls.pushed.enable()));
     });
   }

@@ -7,6 +7,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { draftLabel } from '../../utils/draft-label';
 import { Venue } from './venue.service';
 
 /** The sheet that adds or renames a floor, and closes with it. */
@@ -34,7 +35,7 @@ export class FloorNameComponent implements HoldsUnsavedChanges {
   protected readonly save = new Editing({
     name: 'floor',
     id: () => this.floor()?.id,
-    label: () => `The floor ${this.form.controls.name.value}`,
+    label: () => draftLabel('floor', this.form.controls.name.value),
     form: this.form,
     schema: floorInput.partial(),
     body: (values) => values,
