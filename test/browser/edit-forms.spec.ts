@@ -106,13 +106,10 @@ test('every form for something new keeps its text through a reload, until it is 
       // A suspension's reason opens by itself.
       await openForm(page, name === 'suspension' ? { at: ['/manage/desk', 'Loud Guest'] } : place);
       await expect(field(page, label)).toHaveValue(MINE);
-      if (place.at.length > 1) {
-        await button(page, 'Close').click();
-        await button(page, 'Discard').click();
-      } else {
-        await button(page, 'Start again').click();
-        await expect(field(page, label)).not.toHaveValue(MINE);
-      }
+      const inSheet = place.at.length > 1;
+      await button(page, inSheet ? 'Close' : 'Start again').click();
+      await button(page, 'Discard').click();
+      if (!inSheet) await expect(field(page, label)).not.toHaveValue(MINE);
       await expect.poll(() => storedDrafts(page)).toEqual([]);
     });
   }

@@ -4,10 +4,12 @@ import {
   Component,
   computed,
   type ElementRef,
+  inject,
   input,
   output,
   viewChildren,
 } from '@angular/core';
+import { Dialogs } from '../ui/dialogs';
 import { RowDirective } from '../ui/row.directive';
 import type { EditState } from './editing';
 
@@ -90,6 +92,7 @@ export class EditNoticesComponent {
   /** The button that had the focus has gone, and nothing is left to decide. */
   readonly settled = output();
 
+  private readonly dialogs = inject(Dialogs);
   private readonly choices = viewChildren<ElementRef<HTMLElement>>('choice');
   private readonly first = computed(() => this.choices()[0]?.nativeElement);
 
@@ -107,7 +110,8 @@ export class EditNoticesComponent {
     if (this.of().conflicts().length === 0) this.settled.emit();
   }
 
-  protected startAgain(): void {
+  protected async startAgain(): Promise<void> {
+    if (!(await this.dialogs.mayLeave({ hasUnsavedChanges: () => true }))) return;
     this.of().discard();
     this.settled.emit();
   }
