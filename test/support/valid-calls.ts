@@ -128,6 +128,7 @@ const signedIn: Calls = {
     const { id, options } = await scene.openPoll();
     return { params: { id }, body: { optionId: options[0].id } };
   },
+  'POST /sends/settle': sending({ body: { clientId: 'never-sent' } }),
   'POST /questions': inSession('body', { body: { text: 'Why?' } }),
   'PUT /questions/:id/upvote': on(approved),
   'DELETE /questions/:id/upvote': on(approved),
@@ -246,7 +247,6 @@ const organiser: Calls = {
   'DELETE /moderators/:id': on(async (scene) =>
     scene.add('POST /moderators', { email: (await scene.person()).email, track: 'Rivers' }),
   ),
-  'POST /sends/settle': sending({ body: { clientId: 'never-sent' } }),
   'GET /live/:sessionId/stage-links': inSession('params'),
   'POST /live/:sessionId/stage-links': inSession('params'),
   'DELETE /stage-links/:id': on(async (scene) =>

@@ -6,8 +6,6 @@ import { DeviceCache } from './device-cache';
 export interface Draft<Value = unknown> {
   /** Names it to the user, as in "A question in Opening keynote". */
   label: string;
-  /** The id under which it will be sent, so that a second try makes nothing new. */
-  clientId: string;
   value: Value;
 }
 

@@ -5,6 +5,7 @@ export const FORM_NAMES = [
   'essential',
   'floor',
   'invitation',
+  'meeting',
   'moderator',
   'poll',
   'profile',

@@ -42,7 +42,10 @@ export interface EditingOptions<Values, Stored, Body> {
   /** The whole request for these values. An edit sends the parts that differ from the stored ones. */
   body: (values: NoInfer<Values>) => Body;
   existing?: Existing<NoInfer<Values>, Stored, NoInfer<Body>>;
+  /** Pass `clientId` on, so that a lost answer makes nothing twice. */
   create?: (body: NoInfer<Body>, clientId: string) => Promise<Stored>;
+  /** `create` takes no `clientId`, since doing it twice is the same as doing it once. */
+  repeatable?: true;
   image?: StagedImage;
   /** A last question before sending. */
   confirm?: (body: Partial<NoInfer<Body>>) => Promise<boolean>;

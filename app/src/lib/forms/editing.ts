@@ -1,9 +1,11 @@
 import { computed, type Signal, signal } from '@angular/core';
 import { afterSave, contested, differences, pending } from '../../utils/field-changes';
 import { ApiError } from '../api-error';
+import type { Sender } from '../sends/sender';
 import type { EditingOptions, Existing } from './editing-options';
 import { FollowedRecord } from './followed-record';
 import { FormDraft } from './form-draft';
+import { formSender } from './form-sender';
 import { type Submission, submission } from './submission';
 
 type Fields = Record<string, unknown>;
@@ -41,6 +43,7 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
   private readonly followed: FollowedRecord<Stored>;
   private readonly draft: FormDraft<Values>;
   private readonly submission: Submission;
+  private readonly sender: Sender;
   private readonly asking = signal(false);
   /** What a form for a new one starts with, read once its component has set it up. */
   private blank?: Values;
@@ -63,6 +66,7 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
   readonly record = computed(() => this.followed.value());
   readonly busy = computed(() => this.submission.busy());
   readonly error = computed(() => this.submission.error());
+  readonly notice = computed(() => this.sender.notice());
   readonly restored = computed(() => this.draft.restored());
   readonly gone = computed(() => this.followed.gone() && !this.closing());
   readonly recreates: boolean;
@@ -80,12 +84,17 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     this.recreates = create !== undefined;
     this.followed = new FollowedRecord(() => existing?.record(), existing?.fetch);
     this.draft = new FormDraft({ form, key, label, fit, stored: this.stored });
+    this.sender = formSender({
+      key,
+      creates: computed(() => create !== undefined && this.isNew()),
+      changes: this.draft.changes,
+      discard: () => this.discard(),
+    });
     this.submission = submission({
       form,
       schema,
       body: () => this.request(),
-      clientId: () => this.draft.clientId(),
-      send: (_body, clientId) => this.save(clientId),
+      send: () => this.save(),
     });
   }
 
@@ -134,12 +143,16 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     return { ...always, ...differences(body(stored), whole) } as Partial<Body>;
   }
 
-  private async save(clientId: string): Promise<void> {
+  private async save(): Promise<void> {
     const { confirm, create, existing, done } = this.options;
     if (confirm && !(await confirm(this.request()))) return;
     if (create && this.creates()) {
-      const made = await create(this.request() as Body, clientId);
-      await this.close(() => done(made));
+      const body = this.request() as Body;
+      const add = async (clientId: string): Promise<void> => {
+        const made = await create(body, clientId);
+        await this.close(() => done(made));
+      };
+      await (this.options.repeatable ? add('') : this.sender.run(add));
     } else if (existing) {
       const saved = await this.update(existing);
       if (saved) await done(saved);

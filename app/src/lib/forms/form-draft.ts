@@ -10,7 +10,6 @@ import {
   withInput,
 } from '../../utils/field-changes';
 import { Drafts } from '../drafts';
-import { randomId } from '../random-id';
 
 type Fields = Record<string, unknown>;
 
@@ -35,7 +34,6 @@ export class FormDraft<Values extends Fields> {
   private typed = false;
 
   readonly changes = computed(() => this.draft()?.value ?? {});
-  readonly clientId = computed(() => this.draft()?.clientId);
   /** The form shows text from before it was opened. */
   readonly restored = signal(false);
 
@@ -75,7 +73,6 @@ export class FormDraft<Values extends Fields> {
     else
       void this.drafts.set(key(), {
         label: label(),
-        clientId: this.clientId() ?? randomId(),
         value: changes,
       });
   }

@@ -2,7 +2,7 @@ import { afterNextRender, ElementRef, inject, Injector, type Signal, signal } fr
 import type { AbstractControl } from '@angular/forms';
 import * as z from 'zod';
 import { ApiError, messageOf } from '../api-error';
-import { randomId } from '../random-id';
+import type { SendNotice } from '../sends/send-notices';
 import type { EditState } from './editing';
 import { fieldErrorsOf, schemaValidator } from './schema-validator';
 
@@ -14,10 +14,7 @@ interface SubmissionOptions<Schema extends z.ZodType> {
   schema: Schema;
   /** The request's body, where it differs from the form's value. */
   body?: () => unknown;
-  /** `clientId` stays the same until a send succeeds, so that a create that is tried again makes one thing. */
-  send: (body: z.input<Schema>, clientId: string) => Promise<unknown>;
-  /** The id of the form's draft, which outlives a reload. */
-  clientId?: () => string | undefined;
+  send: (body: z.input<Schema>) => Promise<unknown>;
 }
 
 export interface Submission {
@@ -26,6 +23,8 @@ export interface Submission {
   error: Signal<string | undefined>;
   /** Only for a form that edits or creates. */
   state?: EditState;
+  /** What became of a create whose answer was lost. */
+  notice?: Signal<SendNotice | undefined>;
   run(): Promise<void>;
 }
 
@@ -35,7 +34,6 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
   const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   const injector = inject(Injector);
   const validator = schemaValidator(schema, body);
-  let clientId = randomId();
   const busy = signal(false);
   const error = signal<string | undefined>(undefined);
 
@@ -62,8 +60,7 @@ export function submission<Schema extends z.ZodType>(options: SubmissionOptions<
     // Pristine before sending, so that `send` may leave the page without a question.
     form.markAsPristine();
     try {
-      await send(body() as z.input<Schema>, options.clientId?.() ?? clientId);
-      clientId = randomId();
+      await send(body() as z.input<Schema>);
       form.removeValidators(validator);
       form.updateValueAndValidity();
     } catch (failure) {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { SendNoticeComponent } from '../sends/send-notice.component';
 import { EditNoticesComponent } from './edit-notices.component';
 import type { Submission } from './submission';
 
@@ -6,7 +7,7 @@ import type { Submission } from './submission';
 @Component({
   selector: 'app-submit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EditNoticesComponent],
+  imports: [EditNoticesComponent, SendNoticeComponent],
   host: { class: 'stack', '[class.undocked]': 'of().state?.conflicts()?.length' },
   template: `
     @if (of().state; as state) {
@@ -14,6 +15,8 @@ import type { Submission } from './submission';
     }
     @if (of().error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
+    } @else {
+      <app-send-notice [of]="of().notice?.()" />
     }
     <button
       #button

@@ -99,10 +99,10 @@ export class Sender {
 
   /** The draft was cleared or discarded. */
   abandon(): Promise<unknown> {
-    if (!this.inDoubt) this.tell(undefined);
     return this.inTurn(async () => {
       const attempt = await this.load();
       if (attempt) await this.store({ ...attempt, abandoned: true });
+      if (untracked(this.notice) === sendNotices.correctable) await this.finish(undefined);
     });
   }
 

@@ -14,7 +14,7 @@
         type="button"
         class="chip"
         [attr.aria-pressed]="minutes === length()"
-        (click)="length.set(minutes)"
+        (click)="form.controls.durationMin.setValue(minutes)"
       >
         {{ minutes }} min
       </button>
@@ -22,7 +22,7 @@
     <span class="meta grow">Free for you both<br />{{ forum.zoneLabel() }}</span>
   </div>
   @if (slots().length > 0) {
-    <app-slot-grid [slots]="slots()" [(value)]="start" />
+    <app-slot-grid [slots]="slots()" [value]="start()" (valueChange)="form.controls.start.setValue($event)" />
   } @else {
     <p class="notice">No {{ length() }} minutes are free for you both on this day.</p>
   }

@@ -4,9 +4,10 @@ import {
   computed,
   inject,
   input,
-  signal,
+  linkedSignal,
   type OnInit,
 } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { meetingTerms, type Meeting as MeetingAnswer } from '@core/types/api/meetings';
 import { MINUTE, TEXT_LIMITS } from '@core/types/limits';
@@ -19,10 +20,9 @@ import { hasCode } from '../../lib/api-error';
 import { Clock } from '../../lib/clock';
 import { Connectivity } from '../../lib/connectivity';
 import { CurrentForum } from '../../lib/current-forum';
+import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
-import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { randomId } from '../../lib/random-id';
 import { loader } from '../../lib/resource';
 import { Socket } from '../../lib/socket';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -31,6 +31,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { Meeting } from '../../types/meeting';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Reminders } from '../agenda/reminders.service';
 import { DayPlan } from './day-plan.service';
 import { Meetings } from './meetings.service';
@@ -53,7 +54,7 @@ import { SlotGridComponent } from './slot-grid.component';
   templateUrl: './meeting-sheet.component.html',
   styleUrl: './meeting-sheet.component.css',
 })
-export class MeetingSheetComponent implements OnInit {
+export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   readonly inviteeId = input('');
   readonly replacing = input<Meeting>();
 
@@ -63,7 +64,6 @@ export class MeetingSheetComponent implements OnInit {
   private readonly sheets = inject(Sheets);
   private readonly reminders = inject(Reminders);
   private readonly time = inject(Clock).time;
-  private readonly clientId = randomId();
 
   protected readonly forum = inject(CurrentForum);
   protected readonly online = inject(Connectivity).online;
@@ -85,9 +85,18 @@ export class MeetingSheetComponent implements OnInit {
     (this.days.value() ?? []).map(({ date }) => ({ value: date, label: dateLabel(date) })),
   );
 
-  protected readonly chosenDate = signal('');
-  protected readonly length = signal<MeetingLength>(15);
-  protected readonly start = signal('');
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    start: '',
+    durationMin: 15 as MeetingLength,
+    meetingPoint: '',
+    note: '',
+  });
+  protected readonly length = toSignal(this.form.controls.durationMin.valueChanges, { initialValue: 15 });
+  protected readonly start = toSignal(this.form.controls.start.valueChanges, { initialValue: '' });
+  protected readonly chosenDate = linkedSignal(() => {
+    const start = this.start() ? Date.parse(this.start()) : this.replacing()?.start;
+    return start ? wallTime(start, this.forum.zone()).date : '';
+  });
   protected readonly day = computed(() => {
     const days = this.days.value() ?? [];
     return (
@@ -110,25 +119,21 @@ export class MeetingSheetComponent implements OnInit {
   protected readonly slot = computed(() => this.slots().find(({ start }) => start === this.start()));
   protected readonly hinted = computed(() => this.slots().some(({ hint }) => hint));
 
-  protected readonly form = inject(NonNullableFormBuilder).group({ meetingPoint: '', note: '' });
-  protected readonly send = submission({
+  protected readonly send = new Editing({
+    name: 'meeting',
+    // By person, since a proposal that arrived unseen takes the place of the request that it answered.
+    scope: () => {
+      const old = this.replacing();
+      return old ? `proposal:${old.person?.id}` : this.inviteeId();
+    },
+    label: () => (this.replacing() ? 'Another time for a meeting' : 'A meeting request'),
     form: this.form,
     schema: meetingTerms,
-    body: () => ({
-      ...this.form.getRawValue(),
-      start: this.start(),
-      durationMin: this.length(),
-      clientId: this.clientId,
-    }),
-    send: async (terms) => {
-      void this.reminders.ask();
-      try {
-        this.meetings.apply(await this.post(terms));
-      } catch (error) {
-        if (hasCode(error, 'slot_taken')) void this.days.reload();
-        throw error;
-      }
-      await this.sheets.close(true);
+    body: (values) => values,
+    create: (terms, clientId) => this.post({ ...terms, clientId }),
+    done: (meeting) => {
+      this.meetings.apply(meeting);
+      return this.sheets.close(true);
     },
   });
 
@@ -137,23 +142,31 @@ export class MeetingSheetComponent implements OnInit {
     const points = this.points();
     const kept = old && (points.length === 0 || points.includes(old.meetingPoint));
     this.form.reset({
+      start: '',
+      durationMin: old?.durationMin ?? 15,
       meetingPoint: kept ? old.meetingPoint : (points[0] ?? ''),
-      note: (old?.mine && old.note) || '',
+      note: old?.note ?? '',
     });
-    if (!old) return;
-    this.length.set(old.durationMin);
-    this.chosenDate.set(wallTime(old.start, this.forum.zone()).date);
   }
 
   hasUnsavedChanges(): boolean {
-    const { note } = this.form.controls;
-    return this.form.dirty && note.value.trim() !== '';
+    return this.send.touched('note');
   }
 
-  private post(terms: z.input<typeof meetingTerms>): Promise<MeetingAnswer> {
+  discardChanges(): void {
+    this.send.discard();
+  }
+
+  private async post(terms: z.input<typeof meetingTerms>): Promise<MeetingAnswer> {
+    void this.reminders.ask();
     const id = this.replacing()?.id;
-    return id
-      ? this.api.call('POST /meetings/:id/propose', { params: { id }, body: terms })
-      : this.api.call('POST /meetings', { body: { ...terms, inviteeId: this.inviteeId() } });
+    try {
+      return await (id
+        ? this.api.call('POST /meetings/:id/propose', { params: { id }, body: terms })
+        : this.api.call('POST /meetings', { body: { ...terms, inviteeId: this.inviteeId() } }));
+    } catch (error) {
+      if (hasCode(error, 'slot_taken')) void this.days.reload();
+      throw error;
+    }
   }
 }

@@ -93,6 +93,7 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
     form: this.reasonForm,
     schema: suspension,
     body: (values) => values,
+    repeatable: true,
     create: (body) => this.api.call('PUT /desk/people/:id/suspension', { params: this.params(), body }),
     done: (person) => {
       this.show(person);

@@ -1,0 +1,126 @@
+import type { Locator, Page } from '@playwright/test';
+import { on } from '../../support/meetings';
+import { PICTURE } from '../../support/scene';
+import { addressFor, minutesFor, type SendName, type SendScene } from '../../support/sends';
+
+/** How one send is made on screen. */
+export interface SendScreen {
+  /** An address, then any buttons or tabs to tap there. */
+  at(scene: SendScene): [path: string, ...taps: (string | RegExp)[]];
+  prepare?(scene: SendScene, texts: string[]): Promise<unknown>;
+  /** Fills in whatever else the send needs. It is not done again after a reload. */
+  rest?(page: Page, scene: SendScene): Promise<unknown>;
+  /** Where the screen asks before it sends a second time. */
+  again?(page: Page): Promise<unknown>;
+  /** The field that takes the text. None where the send has no content. */
+  label?: string;
+  typed?(text: string): string;
+  /** The button that sends, after any that only asks. */
+  buttons: (string | RegExp)[];
+}
+
+export const control = (page: Page, name: string | RegExp): Locator =>
+  page
+    .getByRole('button', { name, exact: true })
+    .or(page.getByRole('tab', { name }))
+    .filter({ visible: true })
+    .last();
+
+export const box = (page: Page, label: string): Locator =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+const manage = (path: string, label: string, button: string, ...taps: string[]): SendScreen => ({
+  at: () => [`/manage/${path}`, ...taps],
+  label,
+  buttons: [button],
+});
+
+const chooseTime = (page: Page) => page.getByRole('radio', { name: '11:00' }).check();
+const announcement = manage('announcements/new', 'Title', 'Publish now');
+
+/** The type demands a row for each row of `SENDS`, which a test compares with the contract. */
+export const SEND_SCREENS: Record<SendName, SendScreen> = {
+  'chat:send': {
+    at: ({ sessionId }) => [`/live/room/${sessionId}`, 'Discussion'],
+    label: 'Write a message',
+    buttons: ['Send'],
+  },
+  'POST /questions': {
+    at: ({ sessionId }) => [`/live/room/${sessionId}`, 'Questions'],
+    label: 'Ask a question',
+    buttons: ['Ask'],
+  },
+  'POST /meetings': {
+    at: ({ other }) => [`/people/person/${other.id}`, 'Request meeting'],
+    rest: chooseTime,
+    label: 'Note',
+    buttons: ['Send request'],
+  },
+  'POST /meetings/:id/propose': {
+    prepare: ({ sender, requestId }) => sender.call('POST /meetings/:id/accept', on({ id: requestId })),
+    at: () => ['/more/meetings', 'Propose another time'],
+    rest: chooseTime,
+    label: 'Note',
+    buttons: ['Send proposal'],
+  },
+  'POST /announcements': announcement,
+  'POST /announcements/with-image': {
+    ...announcement,
+    async rest(page) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control(page, /image/i).click()]);
+      await chooser.setFiles({ name: 'picture.png', mimeType: 'image/png', buffer: Buffer.from(PICTURE.content) });
+      await control(page, /^Remove/).waitFor();
+    },
+  },
+  'POST /users/:id/report': {
+    at: ({ other }) => [`/people/person/${other.id}`, 'Report to the organisers'],
+    rest: (page) => page.getByRole('radio').first().check(),
+    label: 'What happened? (optional)',
+    buttons: ['Send report'],
+  },
+  'POST /desk/people': {
+    ...manage('desk', 'E-mail address', 'Add and show sign-in', 'Add a walk-in'),
+    typed: addressFor,
+  },
+  'POST /invitations': {
+    prepare: ({ forum, other }) => forum.register(`guest.of.${other.email}`),
+    at: () => ['/manage/invitations'],
+    label: 'Your own words (optional)',
+    buttons: [/^Invite/, 'Send'],
+  },
+  'POST /reviewers': manage('reviewers', 'Name', 'Issue a sign-in'),
+  'POST /moderators': {
+    ...manage('moderators', 'Person', 'Add moderator', 'New moderator'),
+    prepare: ({ forum }, texts) => Promise.all(texts.map((text) => forum.register(addressFor(text)))),
+    rest: (page, { sessionId }) => page.locator('app-sheet select').selectOption(sessionId),
+    typed: addressFor,
+  },
+  'POST /live/:sessionId/stage-links': {
+    at: ({ sessionId }) => [`/manage/moderate/${sessionId}`, /^Stage link/],
+    buttons: ['Create a stage link'],
+  },
+  'POST /delays': {
+    at: ({ sessionId }) => [`/manage/edit-session/${sessionId}`, 'Running late'],
+    label: 'Minutes late',
+    typed: (text) => String(minutesFor(text)),
+    again: (page) => page.getByRole('checkbox', { name: 'Add to the delay already made' }).check(),
+    buttons: [/^Delay by/],
+  },
+  'POST /sessions': manage('new-session', 'Title', 'Add session'),
+  'POST /rooms': manage('rooms', 'Name', 'Add room', 'New room'),
+  'POST /speakers': manage('new-speaker', 'Name', 'Add speaker'),
+  'POST /floors': manage('floors', 'Name', 'Add floor', 'New floor'),
+  'POST /essentials': {
+    ...manage('essentials/new', 'Title', 'Add page'),
+    rest: (page) => box(page, 'Text').fill('Ask at the desk'),
+  },
+  'POST /polls': {
+    at: ({ sessionId }) => [`/manage/moderate/${sessionId}`, 'New poll'],
+    async rest(page) {
+      await box(page, 'Option 1').fill('Yes');
+      await box(page, 'Option 2').fill('No');
+    },
+    label: 'Question',
+    buttons: ['Add poll'],
+  },
+};
