@@ -8,9 +8,11 @@ const MEGABYTE = 1024 * 1024;
 
 /** One participant's share of a node's time. Organisers do not queue: they load whole programmes by script. */
 export const TIME_SHARES: Record<WorkKind, TurnRules> = {
-  plain: { atOnce: 4, longestRest: 250 },
-  costly: { atOnce: 1, longestRest: 250 },
-  upload: { atOnce: 1, longestRest: 250 },
+  plain: { atOnce: 4, restFactor: 3 },
+  costly: { atOnce: 1, restFactor: 1 },
+  upload: { atOnce: 1, restFactor: 1 },
+  // A rest takes at least a millisecond, which bounds all of a person's uploads to about 60 MB a second.
+  uploadPiece: { atOnce: 1, restFactor: 1 },
 };
 
 /** Participants and organisers have separate memory, so that no crowd of photos keeps an import out. */

@@ -1,9 +1,12 @@
 export interface TurnRules {
   /** How many calls of one key run at once. */
   atOnce: number;
-  /** The longest pause, in milliseconds, after a call that filled the last place. */
-  longestRest: number;
+  /** How many times as long as its call took a place rests. */
+  restFactor: number;
 }
+
+/** A call that only waited, for a commit or a slow drawing, must not hold its place for as long again. */
+const LONGEST_REST_MILLISECONDS = 250;
 
 interface Line {
   running: number;
@@ -11,8 +14,8 @@ interface Line {
 }
 
 /**
- * Runs each key's calls in order, a few at a time. While a key uses all its places, each place rests for as
- * long as its call took. So a key that keeps asking waits for itself, and leaves time for all other keys.
+ * Runs each key's calls in order, a few at a time. While a key uses all its places, each place rests after
+ * its call. So a key that keeps asking waits for itself, and leaves time for all other keys.
  */
 export class Turns {
   private readonly lines = new Map<string, Line>();
@@ -29,7 +32,10 @@ export class Turns {
     try {
       return await work();
     } finally {
-      const rest = Math.min(performance.now() - startedAt, this.rules.longestRest);
+      const rest = Math.min(
+        (performance.now() - startedAt) * this.rules.restFactor,
+        LONGEST_REST_MILLISECONDS,
+      );
       if (line.running < this.rules.atOnce) this.passOn(key, line);
       else setTimeout(() => this.passOn(key, line), rest);
     }

@@ -29,6 +29,8 @@ export interface Gate {
   readmit(endpoint: Endpoint, actor: Actor): Promise<Actor>;
   /** Runs a call within the caller's share of time. */
   inTurn<T>(endpoint: Endpoint, actor: Actor, work: () => Promise<T>): Promise<T>;
+  /** Resolves when the next piece of the caller's upload may be read. */
+  nextPiece(actor: Actor): Promise<void>;
   /** Counts a transfer towards the caller's share of memory. */
   claimMemory(actor: Actor, kind: MemoryKind, evict: () => void): Claim;
 }
@@ -141,7 +143,10 @@ export function mountEndpoints(ctx: Context, http: FastifyInstance, gate: Gate):
           ? withUpload(
               request,
               endpoint.upload.maxBytes,
-              (evict) => gate.claimMemory(actor, 'uploads', evict),
+              {
+                claimMemory: (evict) => gate.claimMemory(actor, 'uploads', evict),
+                nextPiece: () => gate.nextPiece(actor),
+              },
               inTurn,
             )
           : inTurn());

@@ -1,5 +1,4 @@
 import { addAbortSignal, type Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge, tooSoon } from '@core/types/errors';
 import { SECOND, SIZE_LIMITS } from '@core/types/limits';
@@ -15,13 +14,20 @@ export interface ReceivedUpload {
   options: unknown;
 }
 
-async function readFile(stream: Readable, claim: Claim, evicted: AbortSignal): Promise<Buffer> {
+/** The sender's share of memory and time. */
+interface Share {
+  claimMemory(evict: () => void): Claim;
+  nextPiece(): Promise<void>;
+}
+
+/** Counts a piece that has arrived, and resolves when the next may be read. */
+type TakePiece = (bytes: number) => Promise<void>;
+
+async function readFile(stream: Readable, take: TakePiece, evicted: AbortSignal): Promise<Buffer> {
   const pieces: Buffer[] = [];
   for await (const piece of addAbortSignal(evicted, stream) as AsyncIterable<Buffer>) {
-    claim.grow(piece.length);
     pieces.push(piece);
-    // Otherwise a fast sender has megabytes parsed in one turn of the event loop.
-    await nextTurn();
+    await take(piece.length);
   }
   return Buffer.concat(pieces);
 }
@@ -29,7 +35,7 @@ async function readFile(stream: Readable, claim: Claim, evicted: AbortSignal): P
 async function readParts(
   request: FastifyRequest,
   maxBytes: number,
-  claim: Claim,
+  take: TakePiece,
   evicted: AbortSignal,
 ): Promise<ReceivedUpload> {
   const overLimit = tooLarge(`This file is larger than ${maxBytes / 1024 / 1024} MB.`);
@@ -40,7 +46,7 @@ async function readParts(
     const limits = { fileSize: maxBytes, files: 1, fields: FIELDS, fieldSize: SIZE_LIMITS.optionsBytes };
     for await (const part of request.parts({ limits })) {
       if (part.type === 'file') {
-        const bytes = await readFile(part.file, claim, evicted);
+        const bytes = await readFile(part.file, take, evicted);
         if (part.file.truncated) throw overLimit;
         if (part.fieldname === 'file')
           file = { name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(0, 200), bytes };
@@ -64,7 +70,7 @@ async function readParts(
 export async function withUpload<T>(
   request: FastifyRequest,
   maxBytes: number,
-  claimMemory: (evict: () => void) => Claim,
+  share: Share,
   work: (upload: ReceivedUpload) => Promise<T>,
 ): Promise<T> {
   const eviction = new AbortController();
@@ -72,10 +78,14 @@ export async function withUpload<T>(
     eviction.signal.onabort = () =>
       reject(tooSoon('Many files are being sent just now. Try again in a moment.', 5 * SECOND));
   });
-  const claim = claimMemory(() => eviction.abort());
+  const claim = share.claimMemory(() => eviction.abort());
+  const take: TakePiece = (bytes) => {
+    claim.grow(bytes);
+    return share.nextPiece();
+  };
   try {
     claim.grow(FIELDS * SIZE_LIMITS.optionsBytes);
-    const upload = await Promise.race([evicted, readParts(request, maxBytes, claim, eviction.signal)]);
+    const upload = await Promise.race([evicted, readParts(request, maxBytes, take, eviction.signal)]);
     claim.pin();
     return await work(upload);
   } finally {

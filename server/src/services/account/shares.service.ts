@@ -18,6 +18,7 @@ const shares = perContext(() => ({
     plain: new Turns(TIME_SHARES.plain),
     costly: new Turns(TIME_SHARES.costly),
     upload: new Turns(TIME_SHARES.upload),
+    uploadPiece: new Turns(TIME_SHARES.uploadPiece),
   },
   participants: memoryOf('participants'),
   organisers: memoryOf('organisers'),

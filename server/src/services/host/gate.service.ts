@@ -17,5 +17,6 @@ export const gateOf = (ctx: Context): Gate => ({
   },
   readmit: async ({ access }, actor) => requireAccess(access, await reauthenticate(ctx, actor)),
   inTurn: (endpoint, actor, work) => inTurn(ctx, actor, workKindOf(endpoint), work),
+  nextPiece: (actor) => inTurn(ctx, actor, 'uploadPiece', async () => undefined),
   claimMemory: (actor, kind, evict) => claimMemory(ctx, actor, kind, evict),
 });
