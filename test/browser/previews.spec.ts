@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addSession } from '../support/agenda';
+import { addSession, editSession } from '../support/agenda';
 import { invite, listMeetingPoints } from '../support/meetings';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -107,6 +107,34 @@ test('a second organiser’s delay is not added to the first unasked, also after
   await page.getByLabel('Add to the delay already made').check();
   await button(page, 'Delay by another 10 min').click();
   await expect.poll(end).toBe('10:55');
+});
+
+test('a delay whose answer is cut happens once, and Undo names what was retimed by hand since', async ({
+  forum,
+  open,
+}) => {
+  const { id: roomId } = await forum.organiser.call('POST /rooms', { body: { name: 'Main Hall' } });
+  await addSession(forum, 'Keynote', { from: -20, roomId });
+  const next = await addSession(forum, 'Next', { from: 30, roomId });
+  const ends = async () =>
+    (await forum.organiser.call('GET /sessions')).map(({ end }: any) => end.slice(11, 16));
+  const page = await open(forum.organiser, '/manage/running-late');
+  await button(page, /^Keynote/).click();
+  let cut = false;
+  await page.route('**/api/delays', async (route) => {
+    if (route.request().method() !== 'POST' || cut) return route.fallback();
+    cut = true;
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Delay by 10 min').click();
+  await expect(page.getByText('The new times are out.')).toBeVisible();
+  expect([cut, await ends()]).toEqual([true, ['10:45', '11:35']]);
+
+  await editSession(forum, next, { end: '2027-05-04T11:50:00Z' });
+  await button(page, /^Undo: “Keynote”/).click();
+  await expect(page.getByText('Undone, but for “Next”, retimed by hand since.')).toBeVisible();
+  expect(await ends()).toEqual(['10:35', '11:50']);
 });
 
 test('the questions before shortening the forum and before mailing come back with what changed', async ({
