@@ -70,6 +70,24 @@ async function moveBlocksToRegistrations(db: Kysely<unknown>): Promise<void> {
   await addIndex(db, 'blocks', 'blockedEmail');
 }
 
+/** A report of a message belonged to the reporter's account. */
+async function moveMessageReportsToRegistrations(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('registrationReports')
+    .addColumn('messageId', 'text', ownedBy('chatMessages.id'))
+    .addColumn('reporterEmail', 'text', ownedBy('participants.email'))
+    .addColumn('createdAt', 'bigint', required)
+    .addPrimaryKeyConstraint('messageReports_once', ['reporterEmail', 'messageId'])
+    .execute();
+  await sql`insert into "registrationReports"
+    select "messageId", users.email, reports."createdAt" from "messageReports" reports join users on users.id = "userId"`.execute(
+    db,
+  );
+  await db.schema.dropTable('messageReports').execute();
+  await db.schema.alterTable('registrationReports').renameTo('messageReports').execute();
+  await addIndex(db, 'messageReports', 'messageId');
+}
+
 async function addDeletedAccounts(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('deletedAccounts')
@@ -122,7 +140,9 @@ export const registrations: Migration = {
     await addRegistrationIds(db, dialect);
     await moveCountersToRegistrations(db);
     await moveBlocksToRegistrations(db);
+    await moveMessageReportsToRegistrations(db);
     await addDeletedAccounts(db);
+    await db.schema.alterTable('personReports').addColumn('quote', 'text').execute();
     await addLinkColumns(db);
     await addInvitationStates(db);
   },

@@ -32,6 +32,7 @@ it('the table holds every resendable call, and every create is resendable or har
   );
   expect(others.map(([name]) => name).sort()).toEqual([
     // Each of these replaces or finds the one before.
+    'POST /auth/codes',
     'POST /auth/link',
     'POST /connections',
     'POST /me/calendar-feed',

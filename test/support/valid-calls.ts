@@ -130,6 +130,7 @@ const signedIn: Calls = {
   },
   'POST /sends/settle': sending({ body: { clientId: 'never-sent' } }),
   'POST /questions': inSession('body', { body: { text: 'Why?' } }),
+  'POST /questions/:id/report': on(approved),
   'PUT /questions/:id/upvote': on(approved),
   'DELETE /questions/:id/upvote': on(approved),
   'POST /messages/:id/report': on(message),

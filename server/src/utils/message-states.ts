@@ -14,8 +14,8 @@ export interface Standing {
 export type Transition = (message: Standing) => Partial<Standing>;
 
 /**
- * Someone has reported it, and `reporters` accounts now have. Deleted accounts do not add up, since they
- * may all be one person's. A message that a moderator kept goes back to review, but stays visible.
+ * Someone has reported it, and `reporters` people now have.
+ * A message that a moderator kept goes back to review, but stays visible.
  */
 export const reportedBy =
   (reporters: number): Transition =>

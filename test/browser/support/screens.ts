@@ -41,7 +41,14 @@ export async function sampleScreens(forum: TestForum) {
     [`/updates/post/${post}`],
     ['/more'],
     ...under('more', ['meetings', 'map', 'essentials', `essentials/${essential}`, 'profile', 'badge']),
-    ...under('more', ['notifications', 'privacy', 'conduct', 'delete-account', 'no-such-screen']),
+    ...under('more', [
+      'notifications',
+      'privacy',
+      'other-device',
+      'conduct',
+      'delete-account',
+      'no-such-screen',
+    ]),
     [person, 'Request meeting'],
   ];
   const manager: Screen[] = [

@@ -1,4 +1,4 @@
-import { personOutline } from 'ionicons/icons';
+import { laptopOutline, personOutline } from 'ionicons/icons';
 import { signedIn } from '../../guards/signed-in.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
@@ -18,6 +18,10 @@ export const accountFeature: Feature = {
       canDeactivate: [unsavedChanges],
       loadComponent: () => import('./profile.page').then((m) => m.ProfilePage),
     },
+    {
+      path: 'other-device',
+      loadComponent: () => import('./other-device.page').then((m) => m.OtherDevicePage),
+    },
   ],
   more: [
     {
@@ -27,6 +31,14 @@ export const accountFeature: Feature = {
       hint: 'Your name, photo and who can find you',
       icon: personOutline,
       path: 'profile',
+    },
+    {
+      group: 'Settings',
+      order: 40,
+      label: 'Other device',
+      hint: 'Sign in a laptop or second phone with a code',
+      icon: laptopOutline,
+      path: 'other-device',
     },
   ],
   writes: { 'profile-switch': () => import('./profile-switches.service').then((m) => m.ProfileSwitches) },

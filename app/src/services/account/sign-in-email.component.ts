@@ -40,6 +40,11 @@ import { SignIn } from './sign-in.service';
         </div>
       }
       <app-submit [of]="send">Send sign-in link</app-submit>
+      <button type="button" class="btn block" (click)="useCode.run()">I have a code</button>
+      <p class="meta">
+        The help desk can give you a code, and so can a device on which you are signed in, under More › Other
+        device.
+      </p>
     </form>
   `,
 })
@@ -58,6 +63,11 @@ export class SignInEmailComponent {
         if (!hasCode(error, 'not_registered')) throw error;
         this.unregistered.set(true);
       }),
+  });
+  protected readonly useCode = submission({
+    form: this.form,
+    schema: accountApi['POST /auth/link'].body,
+    send: ({ email }) => this.signIn.useCode(email, this.next()),
   });
 
   constructor() {

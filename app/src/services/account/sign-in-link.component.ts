@@ -20,8 +20,7 @@ import { SignIn } from './sign-in.service';
     <div class="stack tight">
       <h1 class="title">Finish signing in</h1>
       <p class="muted">
-        This link works once, on this device. To sign in to an installed app, enter the mail's code there
-        instead.
+        This link works once, on this device. To sign in to an installed app, enter the code there instead.
       </p>
     </div>
     @if (current) {

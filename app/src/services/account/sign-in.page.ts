@@ -70,7 +70,10 @@ export class SignInPage implements OnInit {
     });
   }
 
+  /** Mails a new link where the address is known. Otherwise the form asks for it. */
   protected async askAgain(): Promise<void> {
+    const attempt = this.credentials.user() ? undefined : this.signIn.attempt();
+    if (attempt) await this.signIn.sendMail(attempt.email, attempt.next).catch(() => this.signIn.abandon());
     await this.navigation.restart(this.credentials.user() ? '/agenda' : '/sign-in');
   }
 

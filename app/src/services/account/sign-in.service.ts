@@ -2,6 +2,7 @@ import { inject, Injectable, signal } from '@angular/core';
 import type { SignInProof } from '@core/types/api/account';
 import { SIGN_IN } from '@core/types/limits';
 import { Api } from '../../lib/api';
+import { hasCode, messageOf } from '../../lib/api-error';
 import { Clock } from '../../lib/clock';
 import { preferences } from '../../lib/preferences';
 import { ownPath } from '../../utils/own-path';
@@ -11,6 +12,10 @@ export interface Attempt {
   email: string;
   sentAt: number;
   next?: string;
+  /** They came with a code from the help desk or another device, and asked for no mail. */
+  hasCode?: boolean;
+  /** Why no mail was sent this time. */
+  refusal?: string;
 }
 
 const KEY = 'sign-in-attempt';
@@ -34,10 +39,21 @@ export class SignIn {
     else await this.abandon();
   }
 
-  async sendMail(email: string, next: string | undefined): Promise<void> {
-    await this.api.call('POST /auth/link', { body: { email } });
-    this.current.set({ email: email.trim(), sentAt: this.clock.now(), next });
-    await preferences.set(KEY, this.current());
+  /** Gives whether a mail is on its way. Past the limit an earlier one still works, so the attempt goes on. */
+  async sendMail(email: string, next: string | undefined): Promise<boolean> {
+    const refusal = await this.api.call('POST /auth/link', { body: { email } }).then(
+      () => undefined,
+      (error: unknown) => {
+        if (!hasCode(error, 'rate_limited')) throw error;
+        return messageOf(error);
+      },
+    );
+    await this.begin(email, { next, refusal });
+    return refusal === undefined;
+  }
+
+  useCode(email: string, next: string | undefined): Promise<void> {
+    return this.begin(email, { next, hasCode: true });
   }
 
   async abandon(): Promise<void> {
@@ -49,5 +65,10 @@ export class SignIn {
     const signedIn = await this.api.call('POST /auth/verify', { body: proof });
     await preferences.remove(KEY);
     await this.account.begin(signedIn, ownPath(next ?? this.current()?.next));
+  }
+
+  private async begin(email: string, details: Omit<Attempt, 'email' | 'sentAt'>): Promise<void> {
+    this.current.set({ ...details, email: email.trim(), sentAt: this.clock.now() });
+    await preferences.set(KEY, this.current());
   }
 }

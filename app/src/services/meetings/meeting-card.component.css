@@ -4,6 +4,14 @@
   display: block;
   border-bottom: 1px solid var(--rule);
 }
+.head {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  padding-inline-end: var(--s1);
+}
+app-report-or-block {
+  margin: var(--s2) 0 0 calc(-1 * var(--s2));
+}
 app-meeting-row {
   border-bottom: 0;
 }

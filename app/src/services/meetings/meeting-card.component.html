@@ -1,19 +1,24 @@
 @let one = meeting();
-<app-meeting-row
-  [meeting]="one"
-  [heading]="one.name"
-  [place]="(one.start | forumTime: 'date') + ' · ' + one.meetingPoint"
-  [link]="one.person ? 'person/' + one.person.id : undefined"
->
-  @if (group() !== 'incoming') {
-    <span class="badge" [class]="status().tone">{{ status().label }}</span>
-  } @else if (one.replacesId) {
-    <span class="badge cue">Another time</span>
+<div class="head">
+  <app-meeting-row
+    [meeting]="one"
+    [heading]="one.name"
+    [place]="(one.start | forumTime: 'date') + ' · ' + one.meetingPoint"
+    [link]="one.person ? 'person/' + one.person.id : undefined"
+  >
+    @if (group() !== 'incoming') {
+      <span class="badge" [class]="status().tone">{{ status().label }}</span>
+    } @else if (one.replacesId) {
+      <span class="badge cue">Another time</span>
+    }
+    @if (fresh() && group() !== 'past') {
+      <span class="badge cue">New</span>
+    }
+  </app-meeting-row>
+  @if (one.person?.id ?? one.formerPersonId; as personId) {
+    <app-report-or-block [userId]="personId" [name]="one.name" [text]="one.mine ? null : one.note" />
   }
-  @if (fresh() && group() !== 'past') {
-    <span class="badge cue">New</span>
-  }
-</app-meeting-row>
+</div>
 
 @if (one.note) {
   <p class="note prose" dir="auto">{{ one.note }}</p>

@@ -4,6 +4,7 @@ import { Connectivity } from '../../lib/connectivity';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import type { Meeting } from '../../types/meeting';
 import { groupOf, statusOf } from '../../utils/meeting-groups';
+import { ReportOrBlockComponent } from '../people/report-or-block.component';
 import { DayPlan } from './day-plan.service';
 import { MeetingActions } from './meeting-actions.service';
 import { MeetingRowComponent } from './meeting-row.component';
@@ -13,7 +14,7 @@ import { Meetings } from './meetings.service';
 @Component({
   selector: 'app-meeting-card',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, MeetingRowComponent],
+  imports: [ForumTimePipe, MeetingRowComponent, ReportOrBlockComponent],
   host: { role: 'article', '[attr.aria-label]': '"Meeting with " + meeting().name' },
   templateUrl: './meeting-card.component.html',
   styleUrl: './meeting-card.component.css',

@@ -9,8 +9,11 @@
       } @else if (now.lastInvitedAt) {
         <p class="meta">Last sent {{ now.lastInvitedAt | forumTime: 'zoned' }}.</p>
       }
-      @if (now.failed) {
-        <p class="notice danger">The invitation to {{ people(now.failed) }} could not be delivered.</p>
+      @if (now.delayReason) {
+        <p class="notice danger reason">
+          The mail server is not taking some invitations, which are tried again for three days. It says:
+          {{ now.delayReason }}
+        </p>
       }
       @if (now.registered === now.signedIn) {
         <p class="notice go">
@@ -18,6 +21,9 @@
         </p>
       }
     </div>
+    @if (now.failed) {
+      <app-undelivered [count]="now.failed" [people]="now.undelivered" />
+    }
     <h2 class="strip">Write to those who have not signed in</h2>
     <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
       <app-field label="Your own words (optional)" [max]="noteLength">

@@ -20,6 +20,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { InvitationRun } from './invitation-run.service';
+import { UndeliveredComponent } from './undelivered.component';
 
 const people = (count: number): string => countOf(count, 'person', 'people');
 
@@ -34,11 +35,13 @@ const people = (count: number): string => countOf(count, 'person', 'people');
     PageComponent,
     ReactiveFormsModule,
     SubmitComponent,
+    UndeliveredComponent,
   ],
   providers: [InvitationRun],
   templateUrl: './invitations.page.html',
   styles: `
-    .prose {
+    .prose,
+    .reason {
       overflow-wrap: anywhere;
     }
   `,

@@ -11,8 +11,12 @@ import type { DeskPerson } from '@core/types/api/help-desk';
       <span class="badge danger">Suspended</span>
     } @else if (who.signedIn) {
       <span class="badge go">Signed in</span>
+    } @else if (who.invitation === 'failed') {
+      <span class="badge danger">Mail bounced</span>
+    } @else if (who.invitation === 'sending') {
+      <span class="badge cue">Being invited</span>
     } @else {
-      <span class="badge cue">{{ who.invitedAt ? 'Invited' : 'Not signed in' }}</span>
+      <span class="badge cue">{{ who.invitation ? 'Invited' : 'Not signed in' }}</span>
     }
     @if (who.role !== 'participant') {
       <span class="badge accent">{{ who.role }}</span>

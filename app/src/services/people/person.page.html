@@ -7,6 +7,19 @@
     >
       <a class="btn" appLink="badge?show=scan">Scan a badge</a>
     </app-empty>
+    <h2 class="strip">Options</h2>
+    @if (blocked()) {
+      <button type="button" class="row" [disabled]="!online()" (click)="safety.unblock(unseen())">
+        <app-icon class="row-icon muted" [icon]="icons.banOutline" />Unblock
+      </button>
+    } @else {
+      <button type="button" class="row" [disabled]="!online()" (click)="safety.block(unseen())">
+        <app-icon class="row-icon muted" [icon]="icons.banOutline" />Block
+      </button>
+    }
+    <button type="button" class="row" [disabled]="!online()" (click)="safety.report(unseen())">
+      <app-icon class="row-icon muted" [icon]="icons.flagOutline" />Report to the organisers
+    </button>
   } @else if (person(); as person) {
     <app-identity class="banner" [person]="person"><app-role-badges [person]="person" /></app-identity>
 

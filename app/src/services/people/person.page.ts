@@ -28,7 +28,7 @@ import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Blocks } from './blocks.service';
 import { ConnectComponent } from './connect.component';
 import { Connections } from './connections.service';
-import { Safety } from './safety.service';
+import { Safety, UNNAMED } from './safety.service';
 
 const SAVED_CARD_ONLY = {
   bio: null,
@@ -108,6 +108,11 @@ export class PersonPage {
     { keepPrevious: true, reloadOn: [inject(Socket).on('me:changed')] },
   );
   protected readonly unavailable = computed(() => hasCode(this.profile.error(), 'not_found'));
+  /** Someone whose profile is not available can still be blocked and reported. */
+  protected readonly unseen = computed(() => {
+    const known = this.blocks.list.value()?.find(({ id }) => id === this.id()) ?? this.connection()?.person;
+    return { id: this.id(), displayName: known?.displayName ?? UNNAMED };
+  });
 
   /** Offline, a connection's saved card stands in for the profile. */
   protected readonly person = computed<PersonProfile | undefined>(() => {

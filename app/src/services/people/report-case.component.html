@@ -24,6 +24,9 @@
   @for (report of of().reports; track report.id) {
     <div class="notice cue">
       <p class="row-title">{{ reasons[report.reason] }}</p>
+      @if (report.quote) {
+        <p class="prose" dir="auto"><b>Quoted in the report:</b> {{ report.quote }}</p>
+      }
       @if (report.note) {
         <p class="prose" dir="auto">{{ report.note }}</p>
       }

@@ -39,6 +39,9 @@ import type { NamedPerson } from './blocks.service';
       </div>
     } @else {
       <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
+        @if (quote()) {
+          <p class="notice prose" dir="auto"><b>Sent with your report:</b> {{ quote() }}</p>
+        }
         <fieldset class="field">
           <legend>What is wrong?</legend>
           <div>
@@ -68,6 +71,8 @@ import type { NamedPerson } from './blocks.service';
 })
 export class ReportSheetComponent implements HoldsUnsavedChanges {
   readonly person = input.required<NamedPerson>();
+  /** What they sent, which the organisers may have no other way to read. */
+  readonly quote = input<string>();
 
   private readonly api = inject(Api);
   private readonly done = viewChild<ElementRef<HTMLElement>>('done');
@@ -88,7 +93,7 @@ export class ReportSheetComponent implements HoldsUnsavedChanges {
     create: (body, clientId) =>
       this.api.call('POST /users/:id/report', {
         params: { id: this.person().id },
-        body: { ...body, clientId },
+        body: { ...body, quote: this.quote(), clientId },
       }),
     done: ({ delivered }) => (delivered ? this.sheets.close(true) : this.undelivered.set(true)),
   });

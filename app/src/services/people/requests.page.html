@@ -13,7 +13,10 @@
         <ul class="rows">
           @for (request of waiting; track request.id) {
             <li [appRow]="request">
-              <app-person-row [person]="request.person" />
+              <div class="sender">
+                <app-person-row [person]="request.person" />
+                <app-report-or-block [userId]="request.person.id" [name]="request.person.displayName" />
+              </div>
               <app-answer-buttons [request]="request" />
             </li>
           }

@@ -10,6 +10,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 import { AnswerButtonsComponent } from './answer-buttons.component';
 import { Connections } from './connections.service';
 import { PersonRowComponent } from './person-row.component';
+import { ReportOrBlockComponent } from './report-or-block.component';
 
 const RECENT = 5;
 /** A popular speaker's further requests move up as these are answered. */
@@ -25,6 +26,7 @@ const SHOWN = 100;
     LoadStateComponent,
     PageComponent,
     PersonRowComponent,
+    ReportOrBlockComponent,
     RowDirective,
     SteadyPipe,
   ],
@@ -37,6 +39,12 @@ const SHOWN = 100;
     app-answer-buttons {
       max-width: 26rem;
       padding: 0 var(--s4) var(--s3) 76px;
+    }
+    .sender {
+      display: grid;
+      grid-template-columns: minmax(0, 1fr) auto;
+      align-items: center;
+      padding-inline-end: var(--s1);
     }
     .sent {
       display: flex;

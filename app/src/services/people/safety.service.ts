@@ -2,6 +2,10 @@ import { inject, Injectable } from '@angular/core';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import { Blocks, type NamedPerson } from './blocks.service';
+import type { SenderOption } from './sender-options.sheet';
+
+/** Stands for the name of someone whose profile is not available. */
+export const UNNAMED = 'This person';
 
 /** Blocking and reporting from any screen. Each asks, sends and tells the result by itself. */
 @Injectable({ providedIn: 'root' })
@@ -10,9 +14,20 @@ export class Safety {
   private readonly dialogs = inject(Dialogs);
   private readonly sheets = inject(Sheets);
 
+  /** Offers both. `text` is what the person sent, which the report then quotes. */
+  async reportOrBlock(person: NamedPerson, text?: string): Promise<void> {
+    const { SenderOptionsSheet } = await import('./sender-options.sheet');
+    const option = await this.sheets.open<SenderOption>('Report or block', SenderOptionsSheet, {
+      person,
+      text,
+    });
+    if (option === 'report') await this.report(person, text);
+    if (option === 'block') await this.block(person);
+  }
+
   async block(person: NamedPerson): Promise<void> {
     const sure = await this.dialogs.confirm({
-      heading: `Block ${person.displayName}?`,
+      heading: person.displayName === UNNAMED ? 'Block this person?' : `Block ${person.displayName}?`,
       text: 'Neither of you can send the other a request, your connection and meetings end, and their messages are hidden from you. They are not told of the block.',
       confirm: 'Block',
       danger: true,
@@ -24,10 +39,11 @@ export class Safety {
     return this.tell(this.blocks.remove(id), `${displayName} is no longer blocked`);
   }
 
-  async report(person: NamedPerson): Promise<void> {
+  async report(person: NamedPerson, quote?: string): Promise<void> {
     const { ReportSheetComponent } = await import('./report-sheet.component');
     const sent = await this.sheets.open<boolean>('Report this person', ReportSheetComponent, {
       person,
+      quote,
     });
     if (!sent) return;
     this.dialogs.toast('Reported to the organisers', {

@@ -18,6 +18,9 @@
         @let onStage = question.id === room().stageQuestionId();
         <li class="row" [class.tracked]="onStage" [appRow]="question">
           <app-question-text [question]="question" [onStage]="onStage" [mine]="ownIds().has(question.id)" />
+          @if (!ownIds().has(question.id)) {
+            <app-report-question [question]="question" />
+          }
           @if (question.state === 'pending') {
             <button
               type="button"

@@ -23,6 +23,7 @@ import type { LiveRoom } from '../live/live-room';
 import { Blocks } from '../people/blocks.service';
 import { Asking } from './asking.service';
 import { QuestionTextComponent } from './question-text.component';
+import { ReportQuestionComponent } from './report-question.component';
 import { Upvoting } from './upvoting.service';
 
 const PAGE = 60;
@@ -31,7 +32,14 @@ const PAGE = 60;
 @Component({
   selector: 'app-questions',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ComposerComponent, EmptyComponent, IconComponent, QuestionTextComponent, RowDirective],
+  imports: [
+    ComposerComponent,
+    EmptyComponent,
+    IconComponent,
+    QuestionTextComponent,
+    ReportQuestionComponent,
+    RowDirective,
+  ],
   host: { class: 'pane' },
   templateUrl: './questions.component.html',
   styleUrl: './questions.component.css',

@@ -16,6 +16,8 @@ export type ReportReason = z.infer<typeof reportReason>;
 export const reportInput = z.object({
   reason: reportReason,
   note: clearableText(PEOPLE_LIMITS.reportNote).optional(),
+  /** What the person sent, such as the note of a meeting request. */
+  quote: clearableText(PEOPLE_LIMITS.reportNote).optional(),
 });
 export type ReportInput = z.infer<typeof reportInput>;
 
@@ -32,6 +34,7 @@ export const personReport = z.object({
   id: z.string(),
   reason: reportReason,
   note: z.string().nullable(),
+  quote: z.string().nullable(),
   createdAt: instant,
   /** Null once the reporter has deleted their account. */
   reporter: z.object({ id: z.string(), displayName: z.string() }).nullable(),

@@ -61,6 +61,10 @@ export const questionsApi = {
     response: question,
   },
   'DELETE /questions/:id': { summary: 'Delete my question while it is pending', access: 'owner' },
+  'POST /questions/:id/report': {
+    summary: 'Report a published question to the organisers, once; it works for an anonymous one too',
+    access: 'user',
+  },
   'PUT /questions/:id/upvote': { summary: 'Upvote, once', access: 'user', response: myQuestion },
   'DELETE /questions/:id/upvote': { summary: 'Take my upvote back', access: 'user', response: myQuestion },
 } satisfies Endpoints;

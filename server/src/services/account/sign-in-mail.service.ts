@@ -70,7 +70,10 @@ export async function requestSignInMail(ctx: Context, email: string, ip: string)
     for (const limit of MAIL_LIMITS) wait = Math.max(wait, await countUse(ctx, tx, limit, registration));
     const [last, now] = [await selectKeyedJob(tx, signInMailJob, email), ctx.clock.now()];
     if (wait && !(await anotherMailHelps(tx, email, last, now))) {
-      throw tooSoon('Several mails were sent already. The newest one still works.', wait);
+      const news = last?.failedAt
+        ? 'The last mail could not be delivered. Ask at the help desk.'
+        : 'Several mails were asked for already. The newest one still works.';
+      throw tooSoon(news, wait);
     }
     await markNewest(tx, email, null);
     // Asking again keeps the place in a throttled queue.

@@ -51,7 +51,11 @@ export async function addSampleChat(ctx: Context, sample: SampleForum): Promise<
       await insertMessages(tx, rows);
       await lockRoom(tx, sessionId, { chatRev: rows.length });
       for (const { id } of rows.filter(({ reportCount }) => reportCount)) {
-        await insertReport(tx, { messageId: id, userId: audience[0] as string, createdAt: sample.now });
+        await insertReport(tx, {
+          messageId: id,
+          reporterEmail: sampleAudience(sample)[0]?.email as string,
+          createdAt: sample.now,
+        });
       }
     }
   });

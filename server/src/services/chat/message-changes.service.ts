@@ -63,7 +63,11 @@ export async function reportMessage(ctx: Context, actor: Actor, id: string): Pro
   if (rev === null) throw notFound('message');
   await ctx.write(async (tx) => {
     await lockRoom(tx, sessionId);
-    const first = await insertReport(tx, { messageId: id, userId: actor.id, createdAt: ctx.clock.now() });
+    const first = await insertReport(tx, {
+      messageId: id,
+      reporterEmail: actor.email,
+      createdAt: ctx.clock.now(),
+    });
     if (first) await move(ctx, tx, sessionId, [id], reportedBy(await countReporters(tx, id)));
   });
 }

@@ -115,7 +115,7 @@ export async function insertReport(tx: Tx, report: Tables['messageReports']): Pr
     .insertInto('messageReports')
     .values(report)
     .onConflict((clash) => clash.doNothing())
-    .returning('userId')
+    .returning('messageId')
     .executeTakeFirst();
   return row !== undefined;
 }
@@ -133,12 +133,13 @@ export function selectReports(
   db: Db,
   userIds: string[],
   sessionId?: string,
-): Promise<Tables['messageReports'][]> {
+): Promise<{ messageId: string; userId: string; createdAt: number }[]> {
   return db
     .selectFrom('messageReports')
     .innerJoin('chatMessages', 'chatMessages.id', 'messageReports.messageId')
-    .selectAll('messageReports')
-    .where('messageReports.userId', 'in', userIds)
+    .innerJoin('users', 'users.email', 'reporterEmail')
+    .select(['messageId', 'users.id as userId', 'messageReports.createdAt'])
+    .where('users.id', 'in', userIds)
     .$if(sessionId !== undefined, (query) => query.where('sessionId', '=', sessionId as string))
     .execute();
 }

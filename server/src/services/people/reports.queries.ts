@@ -41,6 +41,9 @@ export async function selectReports(db: Db, readerEmail: string): Promise<Report
   return [...open, ...handled];
 }
 
+export const hasReport = async (db: Db, id: string): Promise<boolean> =>
+  (await db.selectFrom('personReports').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
+
 export async function hasReportWithoutIds(db: Db): Promise<boolean> {
   const found = await db
     .selectFrom('personReports')
@@ -82,7 +85,7 @@ export async function clearHandledReports(tx: Tx, userId: string): Promise<void>
   const handled = tx.updateTable('personReports').where('outcome', 'is not', null);
   await handled.set({ note: null }).where('reporterId', '=', userId).execute();
   await handled
-    .set({ reportedName: DELETED_ACCOUNT, profileText: '' })
+    .set({ reportedName: DELETED_ACCOUNT, profileText: '', quote: null })
     .where('reportedEmail', 'in', tx.selectFrom('users').select('email').where('id', '=', userId))
     .execute();
 }

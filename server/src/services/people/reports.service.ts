@@ -3,17 +3,20 @@ import { DELETED_ACCOUNT } from '@core/types/people-limits';
 import { appLinks } from '@core/utils/app-links';
 import { toIso } from '@core/utils/forum-time';
 import type { Context } from '../../lib/context';
+import { hashSecret } from '../../lib/ids';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
 import { spend } from '../account/counters.service';
 import { recordAction } from '../audit/audit.service';
 import { indexList } from '../participants/list-changes.service';
 import { queueNotice } from '../push/push.service';
 import { lockHolderOf } from './blocks.service';
 import { selectOrganiserIds, selectPersons } from './persons.queries';
-import { nameOf } from './persons.service';
+import { lockPeople, nameOf } from './persons.service';
 import {
   closeReports,
+  hasReport,
   hasReportWithoutIds,
   insertReport,
   selectReportNote,
@@ -36,7 +39,7 @@ export function reportPerson(
     `report ${userId}`,
     { actor, body },
     {
-      create: (claim, input) => fileReport(ctx, actor, userId, input, claim),
+      create: (claim, input) => ctx.write((tx) => fileReport(ctx, tx, actor, userId, input, claim)),
       repeat: async () => ({ delivered: (await selectOrganiserIds(ctx.db)).some((id) => id !== userId) }),
       async describe(id) {
         const note = await selectReportNote(ctx.db, id);
@@ -46,39 +49,53 @@ export function reportPerson(
   );
 }
 
-function fileReport(
+/** Reports the author of a text whose name the reporter may not know. A second report of it changes nothing. */
+export function reportAuthor(
   ctx: Context,
+  actor: Actor,
+  work: { id: string; authorId: string; text: string },
+): Promise<void> {
+  const id = hashSecret(`${actor.registrationId} ${work.id}`);
+  return ctx.write(async (tx) => {
+    await lockPeople(tx, [actor.id, work.authorId]);
+    if (await hasReport(tx, id)) return;
+    await fileReport(ctx, tx, actor, work.authorId, { reason: 'other', quote: work.text }, async () => id);
+  });
+}
+
+async function fileReport(
+  ctx: Context,
+  tx: Tx,
   actor: Actor,
   userId: string,
   input: ReportInput,
   claim: Claim,
 ): Promise<ReportReceipt> {
-  return ctx.write(async (tx) => {
-    const holder = await lockHolderOf(tx, actor, userId);
-    const [person] = await selectPersons(tx, holder.userId ? [holder.userId] : []);
-    await spend(ctx, tx, 'person-reports', actor);
-    await insertReport(tx, {
-      id: await claim(tx),
-      reporterId: actor.id,
-      reportedEmail: holder.email,
-      reportedName: person ? nameOf(person) : (holder.name ?? DELETED_ACCOUNT),
-      profileText: [person?.title, person?.organisation, person?.bio].filter(Boolean).join('\n'),
-      reason: input.reason,
-      note: input.note ?? null,
-      createdAt: ctx.clock.now(),
-    });
-    const userIds = (await selectOrganiserIds(tx)).filter((id) => id !== holder.userId);
-    tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'person-reports:changed'));
-    await queueNotice(ctx, tx, {
-      kind: 'personal',
-      userIds,
-      senderId: actor.id,
-      title: 'A person was reported',
-      body: 'Open Manage to review the report.',
-      path: appLinks.personReports(),
-    });
-    return { delivered: userIds.length > 0 };
+  const holder = await lockHolderOf(tx, actor, userId);
+  const [person] = await selectPersons(tx, holder.userId ? [holder.userId] : []);
+  await spend(ctx, tx, 'person-reports', actor);
+  await insertReport(tx, {
+    id: await claim(tx),
+    reporterId: actor.id,
+    reportedEmail: holder.email,
+    reportedName: person ? nameOf(person) : (holder.name ?? DELETED_ACCOUNT),
+    profileText: [person?.title, person?.organisation, person?.bio].filter(Boolean).join('\n'),
+    reason: input.reason,
+    note: input.note ?? null,
+    quote: input.quote ?? null,
+    createdAt: ctx.clock.now(),
   });
+  const userIds = (await selectOrganiserIds(tx)).filter((id) => id !== holder.userId);
+  tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'person-reports:changed'));
+  await queueNotice(ctx, tx, {
+    kind: 'personal',
+    userIds,
+    senderId: actor.id,
+    title: 'A person was reported',
+    body: 'Open Manage to review the report.',
+    path: appLinks.personReports(),
+  });
+  return { delivered: userIds.length > 0 };
 }
 
 /** An organiser never reads a report about themselves, which would name the reporter. */
@@ -89,6 +106,7 @@ export async function listReports(ctx: Context, actor: Actor): Promise<PersonRep
     id: row.id,
     reason: row.reason,
     note: row.note,
+    quote: row.quote ?? null,
     createdAt: toIso(row.createdAt),
     reporter: row.reporterId ? { id: row.reporterId, displayName: row.reporterName ?? '' } : null,
     reported: {

@@ -1,6 +1,7 @@
 import type { Feature } from '../../lib/context';
 import { askQuestion } from './asking.service';
 import { listQuestions } from './question-reads.service';
+import { reportQuestion } from './question-reports.service';
 import { addSampleQuestions } from './questions.sample';
 import {
   announceLostQuestions,
@@ -17,6 +18,7 @@ export const questions: Feature = {
     'POST /questions': (ctx, { actor, body }) => askQuestion(ctx, actor, body),
     'PATCH /questions/:id': (ctx, { actor, params, body }) => reviewQuestion(ctx, actor, params.id, body),
     'DELETE /questions/:id': (ctx, { actor, params }) => deleteQuestion(ctx, actor, params.id),
+    'POST /questions/:id/report': (ctx, { actor, params }) => reportQuestion(ctx, actor, params.id),
     'PUT /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, true),
     'DELETE /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, false),
   },

@@ -19,7 +19,7 @@ export interface ChatTables {
     restored: Generated<Bit>;
     createdAt: number;
   };
-  messageReports: { messageId: string; userId: string; createdAt: number };
+  messageReports: { messageId: string; reporterEmail: string; createdAt: number };
   /** By address, so that deleting the account and signing in again does not lift one. */
   mutes: { sessionId: string; email: string; byOrganiserId: string | null; createdAt: number };
   heldWords: { word: string; position: number };

@@ -36,6 +36,7 @@ export interface PeopleTables {
     profileText: string;
     reason: ReportReason;
     note: string | null;
+    quote?: string | null;
     createdAt: number;
     outcome: ReportOutcome | null;
     handledAt: number | null;

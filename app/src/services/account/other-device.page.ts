@@ -1,0 +1,102 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import type { ShownSignIn } from '@core/types/api/sign-in';
+import { MINUTE, SIGN_IN } from '@core/types/limits';
+import { Api } from '../../lib/api';
+import { messageOf } from '../../lib/api-error';
+import { Connectivity } from '../../lib/connectivity';
+import { CurrentForum } from '../../lib/current-forum';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Account } from './account.service';
+import { ShownSignInComponent } from './shown-sign-in.component';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [PageComponent, ShownSignInComponent],
+  template: `
+    <app-page heading="Other device">
+      <div class="stack pad">
+        @if (shown(); as shown) {
+          <app-shown-sign-in
+            scanHint="Scan this with your other device’s camera."
+            [typeHint]="'Or enter ' + email() + ' in the app there, choose “I have a code” and type:'"
+            [shown]="shown"
+            (renew)="show()"
+          >
+            Never give it to anyone else.
+          </app-shown-sign-in>
+        } @else {
+          <h2 class="title">Sign in without a mail</h2>
+          <p>
+            This device can show a code that signs you in on your laptop, a second phone or the app that you
+            have just installed.
+          </p>
+          <ol class="stack tight">
+            <li>
+              On the other device, open the app or <strong>{{ site() }}</strong>.
+            </li>
+            <li>
+              Enter <strong>{{ email() }}</strong> and choose “I have a code”.
+            </li>
+            <li>Type the code that you get here.</li>
+          </ol>
+          <p class="notice cue">
+            Whoever has the code can sign in as you. It works once, for {{ minutes }} minutes. Nobody from the
+            forum will ask for it.
+          </p>
+          <button
+            type="button"
+            class="btn primary block"
+            [attr.aria-busy]="busy()"
+            [disabled]="!online()"
+            (click)="show()"
+          >
+            Show a code
+          </button>
+        }
+        @if (error(); as message) {
+          <p class="notice danger" role="alert">{{ message }}</p>
+        }
+        @if (!online()) {
+          <p class="meta">A code needs a connection.</p>
+        }
+      </div>
+    </app-page>
+  `,
+  styles: `
+    ol {
+      margin: 0;
+      padding-inline-start: 1.5em;
+      list-style: decimal;
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class OtherDevicePage {
+  private readonly api = inject(Api);
+  private readonly account = inject(Account);
+  private readonly config = inject(CurrentForum).config.value;
+
+  protected readonly online = inject(Connectivity).online;
+  protected readonly minutes = SIGN_IN.validFor / MINUTE;
+  protected readonly email = computed(() => this.account.me().email);
+  protected readonly site = computed(() => this.config()?.publicUrl.replace(/^https?:\/\//, ''));
+  protected readonly shown = signal<ShownSignIn | undefined>(undefined);
+  protected readonly busy = signal(false);
+  protected readonly error = signal<string | undefined>(undefined);
+
+  /** Ionic keeps the page alive under other tabs, and a code must not wait there for the next person who looks. */
+  ionViewDidLeave(): void {
+    this.shown.set(undefined);
+  }
+
+  protected async show(): Promise<void> {
+    if (this.busy()) return;
+    this.busy.set(true);
+    this.error.set(undefined);
+    await this.api.call('POST /auth/codes').then(
+      (shown) => this.shown.set(shown),
+      (error: unknown) => this.error.set(messageOf(error)),
+    );
+    this.busy.set(false);
+  }
+}

@@ -1,0 +1,56 @@
+import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
+import type { InvitationStatus } from '@core/types/api/participants';
+import { LinkDirective } from '../../lib/ui/link.directive';
+
+const FIRST_SHOWN = 5;
+
+/** The people whose invitation bounced. Each opens at the help desk, where the address can be corrected. */
+@Component({
+  selector: 'app-undelivered',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LinkDirective],
+  template: `
+    <h2 class="strip">
+      Not delivered <span>{{ count() }}</span>
+    </h2>
+    <p class="row meta">Open a person to correct their address. They can then be invited again.</p>
+    <ul class="rows">
+      @for (person of people().slice(0, limit()); track person.id) {
+        <li>
+          <a class="row" [appLink]="'desk?person=' + person.id">
+            <span class="row-main">
+              <span class="row-title" dir="auto">{{ person.name ?? person.email }}</span>
+              @if (person.name) {
+                <span class="row-meta">{{ person.email }}</span>
+              }
+              <span class="row-meta error">{{ person.reason }}</span>
+            </span>
+          </a>
+        </li>
+      }
+    </ul>
+    @if (people().length > limit()) {
+      <div class="pad">
+        <button type="button" class="btn block" (click)="limit.set(people().length)">Show more</button>
+      </div>
+    } @else if (count() > people().length) {
+      <p class="row meta">
+        These are the first {{ people().length }}. The help desk marks all of them “Mail bounced”.
+      </p>
+    }
+  `,
+  styles: `
+    .strip {
+      position: static;
+    }
+    .row-main {
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class UndeliveredComponent {
+  readonly count = input.required<number>();
+  readonly people = input.required<InvitationStatus['undelivered']>();
+
+  protected readonly limit = signal(FIRST_SHOWN);
+}

@@ -1,0 +1,52 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { banOutline, flagOutline } from 'ionicons/icons';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { Blocks, type NamedPerson } from './blocks.service';
+
+export type SenderOption = 'report' | 'block';
+
+/** What can be done about the sender of a request or a question. */
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IconComponent],
+  template: `
+    @let name = person().displayName;
+    @let blocked = blocks.ids().has(person().id);
+    @if (text()) {
+      <p class="prose pad" dir="auto">{{ text() }}</p>
+    }
+    <button type="button" class="row" (click)="choose('report')">
+      <app-icon class="row-icon" [icon]="icons.flagOutline" />
+      <span class="row-main">
+        <span class="row-title">Report {{ name }}</span>
+        <span class="row-meta">The organisers review it. The person is not told who reported them.</span>
+      </span>
+    </button>
+    <button type="button" class="row" [disabled]="blocked" (click)="choose('block')">
+      <app-icon class="row-icon" [icon]="icons.banOutline" />
+      <span class="row-main">
+        <span class="row-title">{{ blocked ? 'You blocked' : 'Block' }} {{ name }}</span>
+        <span class="row-meta">They cannot send you requests, even from a new account.</span>
+      </span>
+    </button>
+  `,
+  styles: `
+    .prose {
+      background: var(--sunken);
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class SenderOptionsSheet {
+  readonly person = input.required<NamedPerson>();
+  readonly text = input<string>();
+
+  private readonly sheets = inject(Sheets);
+  protected readonly blocks = inject(Blocks);
+  protected readonly icons = { banOutline, flagOutline };
+
+  protected choose(option: SenderOption): void {
+    void this.sheets.close(option);
+  }
+}

@@ -1,0 +1,45 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import type { Question } from '@core/types/api/questions';
+import { Api } from '../../lib/api';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { FlagButtonComponent } from '../people/flag-button.component';
+import { ReportOrBlockComponent } from '../people/report-or-block.component';
+
+/** An anonymous question can be reported but not blocked, since the list of blocked people would name its author. */
+@Component({
+  selector: 'app-report-question',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [FlagButtonComponent, ReportOrBlockComponent],
+  template: `
+    @let asked = question();
+    @if (asked.userId && asked.authorName) {
+      <app-report-or-block [userId]="asked.userId" [name]="asked.authorName" [text]="asked.text" />
+    } @else {
+      <app-flag-button [label]="'Report this anonymous question: ' + asked.text" (pressed)="report()" />
+    }
+  `,
+  styles: `
+    :host {
+      margin-inline: calc(-1 * var(--s3)) calc(-1 * var(--s2));
+    }
+  `,
+})
+export class ReportQuestionComponent {
+  readonly question = input.required<Question>();
+
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+
+  protected async report(): Promise<void> {
+    const params = { id: this.question().id };
+    await this.dialogs.attemptIfSure(
+      {
+        heading: 'Report this question?',
+        text: 'The organisers see the question, who asked it, and your name. Its author is not told who reported it.',
+        confirm: 'Report',
+      },
+      () => this.api.call('POST /questions/:id/report', { params }),
+      'Reported to the organisers',
+    );
+  }
+}
