@@ -78,9 +78,12 @@ test('a vote shows as counted only while the server has it', async ({ forum, ope
     await page.reload();
     await expect(option(page, 'A')).toBeChecked();
     await expect(shown(page, 'Your vote is not counted yet.')).toBeVisible();
+    await page.goto('about:blank');
     await page.unrouteAll();
+    await page.goto('/agenda');
+    await expect.poll(counted).toBe(poll.options[0].id);
+    await page.goto(`/live/room/${id}`);
     await expect(shown(page, 'Your vote is counted.')).toBeVisible();
-    expect(await counted()).toBe(poll.options[0].id);
   });
 
   await test.step('a change on another device shows here', async () => {
@@ -88,19 +91,29 @@ test('a vote shows as counted only while the server has it', async ({ forum, ope
     await expect(option(page, 'B')).toBeChecked();
   });
 
-  await test.step('a vote whose answer was lost before the poll closed is not called lost', async () => {
-    await page.route(
-      '**/vote',
-      async (route) => {
-        await route.fetch();
-        await forum.organiser.call('POST /polls/:id/close', { params });
-        await route.abort();
-      },
-      { times: 1 },
-    );
+  await test.step('a vote whose answer was lost is confirmed by the socket', async () => {
+    await page.route('**/vote', async (route) => {
+      await route.fetch();
+      // The bars follow the voter's own event.
+      await expect(shown(page, /^\d+%$/)).toHaveText(['100%', '0%', '0%']);
+      await route.abort();
+    });
+    await option(page, 'A').click();
+    await expect(shown(page, /^\d+%$/)).toHaveText(['100%', '0%', '0%']);
+    await expect(shown(page, 'Your vote is counted.')).toBeVisible();
+    await page.unrouteAll();
+  });
+
+  await test.step('a vote that arrived unconfirmed before the poll closed is not called lost', async () => {
+    await page.route('**/vote', (route) => route.fulfill({ status: 504 }));
     await option(page, 'C').click();
+    await expect(shown(page, 'Your vote is not counted yet.')).toBeVisible();
+    await person.call('PUT /polls/:id/vote', { params, body: { optionId: poll.options[2].id } });
+    await forum.organiser.call('POST /polls/:id/close', { params });
+    await page.unrouteAll();
     await expect(result).toContainText('C');
     await expect.poll(() => unsentWrites(page)).toEqual([]);
+    expect(await page.locator('ion-toast').count()).toBe(0);
   });
 
   await test.step('a vote that comes too late is called so, and the earlier one shows', async () => {

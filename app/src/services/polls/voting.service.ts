@@ -42,13 +42,17 @@ export class Voting {
     const room = this.rooms.get(sessionId);
     const shown = (): PollCounts | undefined => room.polls().find(({ id }) => id === pollId)?.counts;
     const [countsBefore, voteBefore] = [shown(), this.counted(room, pollId)];
-    const counts = await this.cast(pollId, optionId);
+    const counts = await this.cast(pollId, optionId).catch((error: unknown) => {
+      // The answer was lost, but the socket has confirmed the vote. A repeat could undo one made elsewhere since.
+      if (voteBefore !== optionId && this.counted(room, pollId) === optionId) return undefined;
+      throw error;
+    });
     // Another device voted meanwhile, and only the server knows which came last.
     const contested = ![voteBefore, optionId].includes(this.counted(room, pollId));
     room.mine.confirm(withVote(pollId, optionId));
     if (contested) room.mine.refresh();
     // Counts that came by an event in the meantime may be newer than these.
-    if (shown() === countsBefore) room.apply(['poll:update', { pollId, counts }]);
+    if (counts && shown() === countsBefore) room.apply(['poll:update', { pollId, counts }]);
   }
 
   private async cast(id: string, optionId: string): Promise<PollCounts> {
