@@ -35,6 +35,7 @@ test('signing out on a hanging network names what is unsent, clears the phone, a
   await openTab(page, 'More');
   await button(page, 'Sign out').dblclick();
   await expect(question(page)).toContainText('Your star on “Tides”');
+  await expect(question(page)).toContainText('• A question');
   await expect(question(page)).not.toContainText('stay in your account');
   await expect(page.locator('ion-alert')).toHaveCount(1);
   await button(question(page), 'Sign out').click();

@@ -1,9 +1,5 @@
 <app-page heading="Privacy">
-  @if (switches.delayed()) {
-    <p class="notice cue" role="status">
-      Your last change is not saved yet. The app keeps trying to send it.
-    </p>
-  } @else if (!online()) {
+  @if (!online()) {
     <p class="notice">Changes here need a connection.</p>
   }
   <h2 class="strip">Who can reach you</h2>
@@ -23,6 +19,11 @@
         (change)="switches.set(choice.key, control.checked, choice.label)"
       />
     </label>
+  }
+  @if (switches.delayed()) {
+    <p class="notice cue" role="status">
+      Your last change is not saved yet. The app keeps trying to send it.
+    </p>
   }
 
   <h2 class="strip">Blocked people</h2>
