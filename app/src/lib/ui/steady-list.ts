@@ -26,6 +26,12 @@ function placeholderFor<Item extends Identified>(item: Item): Item {
   return copy;
 }
 
+const withPlaceholders = <Item extends Identified>(shown: readonly Item[], items: readonly Item[]): Item[] =>
+  inSamePlaces(shown, items).map(({ item, gone }) => (gone ? placeholderFor(item) : item));
+
+const isUnder = (hand: Hand | undefined, list: readonly Identified[]): boolean =>
+  !!hand && list.some(({ id }) => id === hand.id);
+
 /** A row that leaves after the user pressed one of its controls makes way, and so ends the hold. */
 function nextRows<Item extends Identified>(
   shown: readonly Item[],
@@ -33,12 +39,9 @@ function nextRows<Item extends Identified>(
   hand: Hand | undefined,
   keepOrder = false,
 ): readonly Item[] {
-  const has = (list: readonly Item[]): boolean => list.some(({ id }) => id === hand?.id);
-  const held = !!hand && has(shown) && (!hand.acted || has(items));
+  const held = isUnder(hand, shown) && (!hand?.acted || isUnder(hand, items));
   if (!held && !keepOrder) return items;
-  return inSamePlaces(shown, items)
-    .filter(({ gone }) => held || !gone)
-    .map(({ item, gone }) => (gone ? placeholderFor(item) : item));
+  return withPlaceholders(shown, items).filter((item) => held || !isPlaceholder(item));
 }
 
 /**
@@ -70,16 +73,27 @@ export function steadyList<Item extends Identified>(
   };
 }
 
-/** `steadyList` for a template: `@for (item of items | steady; track item.id)`. */
+/**
+ * `steadyList` for a template: `@for (item of items | steady; track item.id)`. Of lists that stand above
+ * each other, give each the rows of the `page`: it then neither grows nor shrinks while another is held.
+ */
 @Pipe({ name: 'steady', pure: false })
 export class SteadyPipe implements PipeTransform {
   private readonly hand = inject(Rows).hand;
   private last?: { items: unknown; hand: Hand | undefined; shown: readonly Identified[] };
 
-  transform<Item extends Identified>(items: readonly Item[]): readonly Item[] {
+  transform<Item extends Identified>(
+    items: readonly Item[],
+    page: readonly Identified[] = [],
+  ): readonly Item[] {
     const hand = this.hand();
-    if (this.last?.items !== items || this.last.hand !== hand)
-      this.last = { items, hand, shown: nextRows(this.last?.shown ?? [], items, hand) };
-    return this.last.shown as readonly Item[];
+    const before = (this.last?.shown ?? []) as readonly Item[];
+    if (this.last?.items === items && this.last.hand === hand) return before;
+    const anotherIsHeld = !hand?.acted && isUnder(hand, page) && !isUnder(hand, before);
+    const shown = anotherIsHeld
+      ? withPlaceholders(before, items).slice(0, before.length)
+      : nextRows(before, items, hand);
+    this.last = { items, hand, shown };
+    return shown;
   }
 }

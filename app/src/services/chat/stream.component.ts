@@ -12,6 +12,7 @@ import {
   linkedSignal,
   signal,
   TemplateRef,
+  untracked,
 } from '@angular/core';
 import type { ChatMessage } from '@core/types/api/chat';
 import { countOf } from '@core/utils/count-of';
@@ -72,7 +73,7 @@ const NEAR_START = 800;
         Earlier messages
       </button>
     }
-    @if (readUpTo() !== undefined) {
+    @if (readUpTo() !== undefined || items().length < list.rows().length) {
       <button type="button" class="btn small floating" (click)="follow()">
         <app-icon [icon]="icons.arrowDown" />{{ unread() }}
       </button>
@@ -92,12 +93,16 @@ export class StreamComponent {
   private readonly chat = inject(Chat);
   private readonly dialogs = inject(Dialogs);
   private readonly hand = inject(Rows).hand;
-  private readonly list = steadyList(() => this.messages());
-  /** A finger or pointer is on a message, so new ones do not scroll the list. */
+  protected readonly list = steadyList(() => this.messages());
+  /** A finger or pointer is on a message. */
   private readonly touched = computed(() => {
     const id = this.hand()?.id;
     return !!id && this.list.rows().some((message) => message.id === id);
   });
+  /** The last message when that began. Later ones wait, or the list would scroll to them. */
+  private readonly heldAt = computed(() =>
+    this.touched() && this.readUpTo() === undefined ? untracked(this.list.rows).at(-1)?.seq : undefined,
+  );
   private readonly resizes = signal(0);
   private lastTop = 0;
 
@@ -110,11 +115,12 @@ export class StreamComponent {
   protected readonly items = computed(() =>
     this.list
       .rows()
+      .filter(({ seq }) => seq <= (this.heldAt() ?? Infinity))
       .map((message) => ({ key: message.id, message }))
       .sort((one, other) => one.message.seq - other.message.seq),
   );
   protected readonly unread = computed(() => {
-    const [messages, seen] = [this.messages(), this.readUpTo() ?? Infinity];
+    const [messages, seen] = [this.messages(), this.readUpTo() ?? this.heldAt() ?? Infinity];
     const count = messages.length - 1 - messages.findLastIndex(({ seq }) => seq <= seen);
     return count > 0 ? countOf(count, 'new message') : 'Latest';
   });

@@ -7,7 +7,7 @@
       <p class="notice">Answering, moving and cancelling meetings need a connection.</p>
     }
     @for (section of sections(); track section.heading) {
-      @let shown = section.shown | steady;
+      @let shown = section.shown | steady: meetings.all();
       @if (shown.length > 0 || section.none) {
         <section [attr.aria-label]="section.heading">
           <h2 class="strip">

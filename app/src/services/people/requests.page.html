@@ -3,7 +3,7 @@
     @if (!online()) {
       <p class="notice">Answering and withdrawing need a connection.</p>
     }
-    @let waiting = incoming() | steady;
+    @let waiting = incoming() | steady: connections.outgoing();
     @let sent = connections.outgoing() | steady;
     @if (waiting.length > 0) {
       <section>

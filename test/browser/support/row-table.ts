@@ -1,0 +1,310 @@
+import type { Page } from '@playwright/test';
+import type { Person } from '../../support/forum';
+import { addOpenPoll, ask, draftPoll, review, say } from '../../support/live';
+import { PICTURE, type Scene } from '../../support/scene';
+import type { Screen } from './screens';
+
+export interface RowCase {
+  /** The templates that it covers, as `listsWithActions` names them. */
+  lists: string[];
+  /** Makes one row that shows `name`. */
+  add: (scene: Scene, name: string) => Promise<any>;
+  /** The organiser opens it, unless `byOwner`. */
+  screen: (scene: Scene, rows: any[]) => Screen;
+  byOwner?: true;
+  /** Brings the rows into view. */
+  reveal?: (page: Page) => Promise<unknown>;
+  control: RegExp;
+  role?: 'radio';
+  /** One tap sends one such request, opens one dialog or sheet, or takes one row out of a form, or picks one of its suggestions. */
+  does: RegExp | 'opens' | 'removes' | 'picks';
+  /** Takes the row away from elsewhere. Only a list that follows the server has this. */
+  decide?: (scene: Scene, row: any) => Promise<unknown>;
+  /** The list is not held under the pointer; its rows only ignore taps when they move. */
+  moves?: true;
+}
+
+const named = (scene: Scene, displayName: string) => scene.person({ displayName });
+const on = ({ id }: { id: string }) => ({ params: { id } });
+const desk =
+  (...taps: string[]) =>
+  (scene: Scene): Screen => [`/manage/moderate/${scene.sessionId}`, ...taps];
+const room =
+  (part: string) =>
+  (scene: Scene): Screen => [`/live/room/${scene.sessionId}`, part];
+const at =
+  (...screen: Screen) =>
+  () =>
+    screen;
+
+const question = async (scene: Scene, name: string) => ask(await scene.person(), scene.sessionId, name);
+const approved = async (scene: Scene, name: string) =>
+  review(scene.host, await question(scene, name), 'approved');
+const hideQuestion = (scene: Scene, row: any) => review(scene.moderator, row, 'hidden');
+const message = async (scene: Scene, name: string) => scene.message(await named(scene, name));
+const hideMessage = (scene: Scene, row: any) => scene.moderator.call('POST /messages/:id/hide', on(row));
+const muteOf = ({ sessionId }: Scene, { id }: Person) => ({ params: { sessionId, userId: id } });
+
+async function held(scene: Scene, name: string) {
+  const { host, sessionId } = scene;
+  await host.call('PUT /moderation/words', { body: { words: ['row'] } });
+  await say(await (await scene.person()).connect(), sessionId, name);
+  const { toReview } = await host.call('GET /live/:sessionId/desk', { params: { sessionId } });
+  return toReview.find(({ text }: any) => text === name);
+}
+
+/** Something that a new person sends to the owner. */
+const fromSomeone =
+  (send: (scene: Scene, from: Person) => Promise<any>) => async (scene: Scene, name: string) => {
+    const from = await named(scene, name);
+    return { ...(await send(scene, from)), from };
+  };
+
+async function speakersOfSession(scene: Scene, name: string) {
+  const speaker = await scene.add('POST /speakers', { name });
+  const speakerIds = (await scene.host.call('GET /speakers')).map(({ id }: any) => id);
+  await scene.host.call('PATCH /sessions/:id', { params: { id: scene.sessionId }, body: { speakerIds } });
+  return speaker;
+}
+
+async function pinned(scene: Scene, name: string) {
+  const floor =
+    (await scene.host.call('GET /floors'))[0] ?? (await scene.add('POST /floors', { name: 'Ground' }));
+  await scene.host.call('PUT /floors/:id/image', { ...on(floor), file: PICTURE });
+  return scene.add('POST /rooms', { name, floorId: floor.id, x: Number(name.at(-1)) / 5 + 0.1, y: 0.5 });
+}
+
+const moderation: Record<string, RowCase> = {
+  'Approve on the moderation screen': {
+    lists: ['question-desk.component question', 'question-case.component button'],
+    ...{ add: question, screen: desk('Questions'), decide: hideQuestion },
+    ...{ control: /^Approve$/, does: /PATCH .*questions/ },
+  },
+  'Put on stage in the queue': {
+    lists: ['queue.page question'],
+    ...{ add: question, screen: at('/manage/moderation'), decide: hideQuestion },
+    ...{ control: /^Put on stage$/, does: /PATCH .*live/ },
+  },
+  'Show in the queue': {
+    lists: ['queue.page message'],
+    ...{ add: held, screen: at('/manage/moderation'), decide: hideMessage },
+    ...{ control: /^Show$/, does: /restore$/ },
+  },
+  'Show on the moderation screen': {
+    lists: ['discussion-desk.component message 2'],
+    ...{ add: held, screen: desk('Discussion', 'To review'), decide: hideMessage },
+    ...{ control: /^Show$/, does: /restore$/ },
+  },
+  'Hide in the running discussion': {
+    lists: ['discussion-desk.component message'],
+    ...{ add: message, screen: desk('Discussion'), decide: hideMessage },
+    ...{ control: /^Hide message/, does: /hide$/ },
+  },
+  Unmute: {
+    lists: ['discussion-desk.component mute'],
+    async add(scene, name) {
+      const person = await named(scene, name);
+      await scene.host.call('PUT /live/:sessionId/mutes/:userId', muteOf(scene, person));
+      return person;
+    },
+    decide: (scene, row) => scene.moderator.call('DELETE /live/:sessionId/mutes/:userId', muteOf(scene, row)),
+    ...{ screen: desk('Discussion', 'Muted'), control: /^Unmute/, does: /mutes/ },
+  },
+  'Open poll': {
+    lists: ['poll-desk.component poll'],
+    add: (scene, name) => draftPoll(scene.host, scene.sessionId, name),
+    decide: (scene, row) => scene.moderator.call('DELETE /polls/:id', on(row)),
+    ...{ screen: desk('Poll'), control: /^Open poll$/, does: /polls.*(open|close)$/ },
+  },
+  'Remove an option of a poll': {
+    lists: ['poll-form.sheet option'],
+    add: (scene, name) => draftPoll(scene.host, scene.sessionId, name, ['A', 'B', 'C', 'D', 'E']),
+    ...{ screen: desk('Poll', 'Edit'), control: /^Remove option/, does: 'removes' },
+  },
+  'Revoke a stage link': {
+    lists: ['stage-links.sheet link'],
+    add: ({ host, sessionId }) => host.call('POST /live/:sessionId/stage-links', { params: { sessionId } }),
+    ...{ screen: desk('Stage screen'), control: /^Revoke$/, does: 'opens' },
+  },
+};
+
+const takingPart: Record<string, RowCase> = {
+  Vote: {
+    lists: ['ballot.component option'],
+    add: (scene) => scene.openPoll(),
+    decide: (scene) => scene.closeAllPolls().then(() => addOpenPoll(scene.host, scene.sessionId)),
+    ...{ screen: room('Poll'), role: 'radio', control: /^A/, does: /vote$/, moves: true },
+  },
+  Upvote: {
+    lists: ['questions.component question'],
+    ...{ add: approved, screen: room('Questions'), decide: hideQuestion },
+    ...{ control: /^Upvote/, does: /PUT .*upvote$/ },
+  },
+  'Report a message': {
+    lists: ['discussion.component message'],
+    ...{ add: message, screen: room('Discussion'), decide: hideMessage },
+    ...{ control: /^Report message/, does: 'opens' },
+  },
+  'Accept a connection': {
+    lists: ['requests.page request'],
+    add: fromSomeone((scene, from) => scene.connectionRequestTo(scene.owner, from)),
+    decide: (_scene, row) => row.from.call('DELETE /connections/:id', on(row)),
+    ...{ screen: at('/people/requests'), control: /^Accept$/, does: /connections/ },
+  },
+  'Withdraw a request': {
+    lists: ['requests.page request 2'],
+    add: fromSomeone((scene, to) => scene.connectionRequestTo(to, scene.owner)),
+    decide: (_scene, row) => row.from.call('POST /connections/:id/decline', on(row)),
+    ...{ screen: at('/people/requests'), control: /^Withdraw/, does: /connections/ },
+  },
+  'Connect on a profile': {
+    lists: [],
+    ...{ add: named, screen: (_scene, rows) => [`/people/person/${rows[0].id}`] },
+    ...{ control: /^Connect$/, does: /connections/ },
+  },
+  'Decline a meeting': {
+    lists: ['meetings.page meeting', 'meetings.page section'],
+    add: fromSomeone((scene, from) =>
+      from.call('POST /meetings', { body: { ...scene.freeSlot(), inviteeId: scene.owner.id } }),
+    ),
+    decide: (_scene, row) => row.from.call('POST /meetings/:id/cancel', on(row)),
+    ...{ screen: at('/more/meetings'), control: /^Decline$/, does: /(accept|decline|cancel)$/ },
+  },
+  Unblock: {
+    lists: ['privacy.page person'],
+    add: fromSomeone((scene, { id }) => scene.owner.call('PUT /blocks/:userId', { params: { userId: id } })),
+    ...{ screen: at('/more/privacy'), control: /^Unblock/, does: /blocks/ },
+  },
+  'The star of a session, which every list of sessions shares': {
+    lists: [
+      'my-day.component item',
+      'agenda.page item',
+      'live.page item',
+      'speaker.page session',
+      'room-sessions.component group',
+      'room-sessions.component session',
+    ],
+    async add(scene, title) {
+      const { id } = await scene.session({ title });
+      return scene.owner.call('PUT /bookmarks/:sessionId', { params: { sessionId: id } });
+    },
+    ...{ screen: at('/agenda', 'My agenda'), control: /^Bookmark/, does: /DELETE .*bookmarks/ },
+  },
+  'Sign out': {
+    lists: [],
+    add: async () => undefined,
+    screen: at('/more'),
+    control: /^Sign out$/,
+    does: 'opens',
+  },
+};
+
+const manage: Record<string, RowCase> = {
+  'Dismiss a report': {
+    lists: ['reports.page open'],
+    async add(scene, name) {
+      const person = await named(scene, name);
+      await (
+        await scene.person()
+      ).call('POST /users/:id/report', { ...on(person), body: { reason: 'spam' } });
+      return (await scene.host.call('GET /person-reports')).find(
+        (one: any) => one.reported.userId === person.id,
+      );
+    },
+    decide: ({ forum }, { id }) =>
+      forum.organiser.call('POST /person-reports/handle', { body: { ids: [id], outcome: 'warned' } }),
+    ...{ screen: at('/manage/reports'), control: /^Dismiss$/, does: /handle$/ },
+  },
+  'Remove a moderator': {
+    lists: ['moderators.page moderator'],
+    ...{ add: (scene) => scene.moderatorOf(scene.sessionId), screen: at('/manage/moderators') },
+    ...{ control: /^Remove /, does: 'opens' },
+  },
+  'Revoke a reviewer': {
+    lists: ['reviewers.page pass'],
+    add: (scene, label) => scene.add('POST /reviewers', { label, days: 7 }),
+    ...{ screen: at('/manage/reviewers'), control: /^Revoke /, does: 'opens' },
+  },
+  'Sign someone in at the help desk': {
+    lists: ['desk-list.component person', 'desk-list.component person 2'],
+    ...{ add: named, screen: at('/manage/desk'), control: /^Sign in Row/, does: 'opens' },
+  },
+  'Edit a room': {
+    lists: ['rooms-manage.page room'],
+    add: (scene, name) => scene.add('POST /rooms', { name }),
+    ...{ screen: at('/manage/rooms'), control: /^Row/, does: 'opens' },
+  },
+  'Undo a delay': {
+    lists: ['running-late.page delay'],
+    add: async (scene, title) =>
+      scene.add('POST /delays', {
+        sessionId: (await scene.session({ title })).id,
+        mode: 'extend',
+        minutes: 5,
+      }),
+    ...{ screen: at('/manage/running-late'), control: /^Undo: /, does: /undo$/ },
+  },
+  'Move a page down': {
+    lists: ['arrange-list.component item'],
+    add: (scene, title) => scene.add('POST /essentials', { title, body: 'Text' }),
+    ...{ screen: at('/manage/essentials'), control: /^Move .* down$/, does: /order$/ },
+  },
+  'Remove a pin': {
+    lists: ['floor.page room'],
+    ...{ add: pinned, screen: (_scene, rows) => [`/manage/floors/${rows[0].floorId}`] },
+    ...{ control: /^Remove the pin/, does: /PATCH .*rooms/ },
+  },
+  'Take a speaker off a session': {
+    lists: ['speaker-picker.component speaker'],
+    ...{ add: speakersOfSession, screen: (scene) => [`/manage/edit-session/${scene.sessionId}`] },
+    ...{ control: /^Remove Row/, does: 'removes' },
+  },
+  'Add a speaker to a session': {
+    lists: ['speaker-picker.component speaker 2'],
+    add: (scene, name) => scene.add('POST /speakers', { name }),
+    screen: (scene) => [`/manage/edit-session/${scene.sessionId}`],
+    reveal: (page) => page.getByLabel('Add a speaker').fill('Row'),
+    ...{ control: /^(?!Add ).*Row \d$/, does: 'picks' },
+  },
+};
+
+export const ROW_CASES = {
+  ...moderation,
+  ...Object.fromEntries(
+    Object.entries(takingPart).map(([name, one]): [string, RowCase] => [name, { ...one, byOwner: true }]),
+  ),
+  ...manage,
+};
+
+/** Lists in which a tap only ticks, selects or opens something, in plain view, and changes nothing stored. */
+export const CHOICE_LISTS = [
+  'cancelled-people.component person',
+  'column-choice.component field',
+  'delay-form.component choice',
+  'delay-form.component usual',
+  'discussion-desk.component option',
+  'edit-notices.component conflict',
+  'edit-notices.component version',
+  'floor-plan.component room',
+  'hand-edits.component edit',
+  'help-desk.page choice',
+  'import-agenda.page order',
+  'import-report.component list',
+  'link-speakers.page group',
+  'link-speakers.page match',
+  'link-speakers.page person',
+  'map.page room',
+  'meeting-sheet.component minutes',
+  'moderator-form.sheet person',
+  'people.page filter',
+  'question-desk.component option',
+  'segments.component option',
+  'session-picker.component session',
+  'settings-form.component swatch',
+  'side-menu.component entry',
+  'side-menu.component group',
+  'slot-grid.component slot',
+];
+
+/** Lists of the app's own switches and buttons, whose rows never come, go or move. */
+export const FIXED_LISTS = ['overview.page table', 'privacy.page choice'];
