@@ -177,6 +177,9 @@ test('with notifications and the gallery denied, the app says so and keeps its b
     phone.photo = `data:image/webp;base64,${photo.toString('base64')}`;
     await page.getByRole('button', { name: 'Choose a photo' }).click();
     await expect(page.locator('app-photo img')).toBeVisible();
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await expect(page).toHaveURL('/more/notifications');
+    expect((await ada.call('GET /me')).photoUrl).toBeTruthy();
 
     await phone.openLink(`${forum.url}/more/privacy`);
     await page.getByRole('button', { name: 'Download my data' }).click();
