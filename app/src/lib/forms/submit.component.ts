@@ -1,5 +1,6 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, input } from '@angular/core';
 import { SendNoticeComponent } from '../sends/send-notice.component';
+import { RowDirective } from '../ui/row.directive';
 import { EditNoticesComponent } from './edit-notices.component';
 import type { Submission } from './submission';
 
@@ -7,35 +8,42 @@ import type { Submission } from './submission';
 @Component({
   selector: 'app-submit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EditNoticesComponent, SendNoticeComponent],
+  imports: [EditNoticesComponent, RowDirective, SendNoticeComponent],
   host: { class: 'stack', '[class.undocked]': 'of().state?.conflicts()?.length' },
   template: `
     @if (of().state; as state) {
-      <app-edit-notices [of]="state" (settled)="button.focus()" />
+      <app-edit-notices [of]="state" (settled)="focusButton()" />
     }
     @if (of().error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
     } @else {
       <app-send-notice [of]="of().notice?.()" />
     }
-    <button
-      #button
-      type="submit"
-      class="btn primary block"
-      [disabled]="disabled() || (gone() && !of().state?.recreates)"
-      [attr.aria-busy]="of().busy()"
-    >
-      @if (gone() && of().state?.recreates) {
-        Add it again
-      } @else {
+    @if (gone() && of().state?.recreates) {
+      <!-- It takes the place of the button that was just tapped. -->
+      <div appRow>
+        <button type="submit" class="btn primary block" [attr.aria-busy]="of().busy()">Add it again</button>
+      </div>
+    } @else {
+      <button
+        type="submit"
+        class="btn primary block"
+        [disabled]="disabled() || gone()"
+        [attr.aria-busy]="of().busy()"
+      >
         <ng-content />
-      }
-    </button>
+      </button>
+    }
   `,
 })
 export class SubmitComponent {
   readonly of = input.required<Submission>();
   readonly disabled = input(false);
 
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   protected readonly gone = computed(() => this.of().state?.gone() ?? false);
+
+  protected focusButton(): void {
+    this.host.querySelector<HTMLElement>('[type=submit]')?.focus();
+  }
 }
