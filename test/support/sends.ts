@@ -33,7 +33,7 @@ export interface SendScene {
 export async function sendScene(forum: TestForum): Promise<SendScene> {
   const [sender, other] = [await forum.addPerson({ role: 'organiser' }), await forum.addPerson()];
   await listMeetingPoints(forum);
-  const { id: sessionId } = await addLiveSession(forum);
+  const { id: sessionId } = await addLiveSession(forum, { title: `Keynote ${sender.id}` });
   return { forum, sender, other, sessionId, requestId: (await invite(other, sender, '09:00')).id };
 }
 

@@ -244,6 +244,11 @@ export const FORMS: FormRow[] = [
     }),
     label: 'Option 2',
   },
+  {
+    name: 'meeting',
+    prepare: async (forum) => ({ at: [`/people/person/${(await forum.addPerson()).id}`, 'Request meeting'] }),
+    label: 'Note',
+  },
   { name: 'moderator', prepare: at('/manage/moderators', 'New moderator'), label: 'Person' },
   { name: 'walk-in', prepare: at('/manage/desk', 'Add a walk-in'), label: 'Name (optional)' },
   { name: 'invitation', prepare: at('/manage/invitations'), label: 'Your own words (optional)' },

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { on } from '../../support/meetings';
-import { PICTURE } from '../../support/scene';
+import { newAddress, PICTURE } from '../../support/scene';
 import { addressFor, minutesFor, type SendName, type SendScene } from '../../support/sends';
 
 /** How one send is made on screen. */
@@ -24,7 +24,7 @@ export const control = (page: Page, name: string | RegExp): Locator =>
     .getByRole('button', { name, exact: true })
     .or(page.getByRole('tab', { name }))
     .filter({ visible: true })
-    .last();
+    .first();
 
 export const box = (page: Page, label: string): Locator =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -36,7 +36,7 @@ const manage = (path: string, label: string, button: string, ...taps: string[]):
 });
 
 const chooseTime = (page: Page) => page.getByRole('radio', { name: '11:00' }).check();
-const announcement = manage('announcements/new', 'Title', 'Publish now');
+const announcement = manage('announcements/new', 'Title', 'Publish');
 
 /** The type demands a row for each row of `SENDS`, which a test compares with the contract. */
 export const SEND_SCREENS: Record<SendName, SendScreen> = {
@@ -67,8 +67,15 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
   'POST /announcements/with-image': {
     ...announcement,
     async rest(page) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control(page, /image/i).click()]);
-      await chooser.setFiles({ name: 'picture.png', mimeType: 'image/png', buffer: Buffer.from(PICTURE.content) });
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        control(page, 'Add an image').click(),
+      ]);
+      await chooser.setFiles({
+        name: 'picture.png',
+        mimeType: 'image/png',
+        buffer: Buffer.from(PICTURE.content),
+      });
       await control(page, /^Remove/).waitFor();
     },
   },
@@ -83,7 +90,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
     typed: addressFor,
   },
   'POST /invitations': {
-    prepare: ({ forum, other }) => forum.register(`guest.of.${other.email}`),
+    prepare: ({ forum }) => forum.register(newAddress()),
     at: () => ['/manage/invitations'],
     label: 'Your own words (optional)',
     buttons: [/^Invite/, 'Send'],
@@ -96,11 +103,11 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
     typed: addressFor,
   },
   'POST /live/:sessionId/stage-links': {
-    at: ({ sessionId }) => [`/manage/moderate/${sessionId}`, /^Stage link/],
+    at: ({ sessionId }) => [`/manage/moderate/${sessionId}`, 'Stage screen'],
     buttons: ['Create a stage link'],
   },
   'POST /delays': {
-    at: ({ sessionId }) => [`/manage/edit-session/${sessionId}`, 'Running late'],
+    at: ({ sender }) => ['/manage/running-late', new RegExp(`^Keynote ${sender.id}`)],
     label: 'Minutes late',
     typed: (text) => String(minutesFor(text)),
     again: (page) => page.getByRole('checkbox', { name: 'Add to the delay already made' }).check(),
@@ -115,7 +122,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
     rest: (page) => box(page, 'Text').fill('Ask at the desk'),
   },
   'POST /polls': {
-    at: ({ sessionId }) => [`/manage/moderate/${sessionId}`, 'New poll'],
+    at: ({ sessionId }) => [`/manage/moderate/${sessionId}`, 'Polls', 'New poll'],
     async rest(page) {
       await box(page, 'Option 1').fill('Yes');
       await box(page, 'Option 2').fill('No');

@@ -67,7 +67,7 @@ const SPEAK_EVERY = 10 * SECOND;
         action="Send"
         [max]="max"
         [draft]="'message-draft:' + room().sessionId"
-        draftLabel="A message"
+        [draftLabel]="'A message in ' + (room().session()?.title ?? 'a session')"
         [send]="send"
         [disabled]="!room().accepting() || !!silenced()"
       />

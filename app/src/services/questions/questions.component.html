@@ -5,7 +5,7 @@
       action="Ask"
       [max]="max"
       [draft]="'question-draft:' + room().sessionId"
-      draftLabel="A question"
+      [draftLabel]="'A question in ' + (room().session()?.title ?? 'a session')"
       [question]="true"
       [send]="ask"
       [disabled]="!room().accepting()"

@@ -65,6 +65,11 @@ export async function claimReceipts(tx: Tx, receipts: SendReceipt[]): Promise<Se
       'in',
       receipts.map(({ userId }) => userId),
     )
+    .where(
+      'key',
+      'in',
+      receipts.map(({ key }) => key),
+    )
     .where('scope', '=', CLOSED)
     .execute();
   const fresh = new Set(inserted.map(nameOf));

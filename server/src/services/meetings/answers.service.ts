@@ -73,7 +73,7 @@ export function cancelMeeting(ctx: Context, actor: Actor, id: string): Promise<M
       await supersede(ctx, tx, await proposalsFor(tx, actor.id, row));
       const withdraws = row.state === 'pending' && row.requesterId === actor.id;
       const displaced = withdraws && row.displacedId ? await selectMeeting(tx, row.displacedId) : undefined;
-      if (displaced) await withdrawProposal(ctx, tx, actor.id, row, displaced);
+      if (displaced) await withdrawProposal(ctx, tx, actor, row, displaced);
       else await cancelAs(ctx, tx, actor.id, [row]);
     }
     return presentOne(ctx, tx, actor, await getOwn(tx, actor.id, id));

@@ -1,11 +1,13 @@
 import { MEETING_LIMITS } from '@core/types/meeting-limits';
 import type { Context } from '../../lib/context';
+import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { groupBy } from '../../utils/group-by';
 import { isOpen, otherSideOf, partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
 import { idsOf } from '../../utils/patches';
-import { lockPeople } from '../people/persons.service';
+import { countUse } from '../account/counters.service';
+import { getPerson, lockPeople } from '../people/persons.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import {
   deleteTracesOf,
@@ -57,7 +59,7 @@ export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: Meeti
 export async function withdrawProposal(
   ctx: Context,
   tx: Tx,
-  userId: string,
+  actor: Actor,
   proposal: MeetingRow,
   displaced: MeetingRow,
 ): Promise<void> {
@@ -66,8 +68,11 @@ export async function withdrawProposal(
   await updateMeetings(tx, [proposal.id], { endedBy: 'requester' });
   const restored = { state: 'pending', endedBy: null, unseenBy: 'requester', updatedAt } as const;
   await updateMeetings(tx, [displaced.id], restored);
-  refreshMeetings(ctx, tx, [userId]);
-  await tellPartners(ctx, tx, 'withdrawn', userId, [{ ...displaced, ...restored }]);
+  // Proposing and withdrawing in turn must not be a way to keep ringing someone's phone.
+  const partner = await getPerson(tx, displaced.requesterId as string);
+  const quiet = (await countUse(ctx, tx, 'meeting-alerts', actor, partner)) > 0;
+  refreshMeetings(ctx, tx, quiet ? peopleIn(displaced) : [actor.id]);
+  if (!quiet) await tellPartners(ctx, tx, 'withdrawn', actor.id, [{ ...displaced, ...restored }]);
 }
 
 const openMeetingsOf = async (ctx: Context, db: Db, userId: string): Promise<MeetingRow[]> =>
