@@ -4,14 +4,8 @@ import { FORM_NAMES } from '../../app/src/types/form-names';
 import { button, field, FORMS, openForm, storedDrafts } from './support/edit-forms';
 import { expect, test } from './support/fixtures';
 
-/** Forms that edit nothing stored, and keep no text or keep it in a draft of their own. */
-const NOT_EDITS = [
-  'erasure.page',
-  'meeting-sheet.component',
-  'setup.page',
-  'sign-in-code.component',
-  'sign-in-email.component',
-];
+/** Forms that edit nothing stored, and have no text worth keeping. */
+const NOT_EDITS = ['erasure.page', 'setup.page', 'sign-in-code.component', 'sign-in-email.component'];
 
 // Each is an address, so that every field takes it.
 const [MINE, MINE_AGAIN, THEIRS] = ['mine@example.org', 'again@example.org', 'theirs@example.org'];
