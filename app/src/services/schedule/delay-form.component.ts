@@ -135,6 +135,12 @@ export class DelayFormComponent {
   });
 
   constructor() {
+    effect(async () => {
+      const terms = await this.delay.unanswered(this.sessionId());
+      if (!terms) return;
+      this.minutes.set(terms.minutes);
+      this.mode.set(terms.mode);
+    });
     effect(() => {
       const terms = { sessionId: this.sessionId(), mode: this.mode(), minutes: this.minutes() };
       const valid = !this.minutesError();
