@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { SQLITE_FILE } from '../server/src/lib/db/sqlite';
-import { version } from '../server/src/lib/package-files';
+import { version } from '../server/src/lib/files/package-files';
 import { product } from '../server/src/routes';
 import { backup } from '../server/src/services/operations/backup.service';
 import { startForum } from '../test/support/forum';

@@ -1,7 +1,7 @@
 import { getSupportedBrowsers } from '@angular/build/private';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { NATIVE_LINK_PATHS } from '@core/utils/app-links';
+import { NATIVE_LINK_PATHS } from '@core/utils/access/app-links';
 import capacitor from '../capacitor.config';
 import { copyNativeProjects, readPlist, readText, readXml } from '../test/support/native-projects';
 import { temporaryFolder } from '../test/support/temporary';

@@ -8,12 +8,12 @@ import { agendaImportFeature } from './services/agenda-import/agenda-import.rout
 import { essentialsFeature } from './services/essentials/essentials.routes';
 import { forumFeature } from './services/forum/forum.routes';
 import { insightsFeature } from './services/insights/insights.routes';
-import { liveFeature } from './services/live/live.routes';
+import { liveFeature } from './services/live-hub/live-hub.routes';
 import { meetingsFeature } from './services/meetings/meetings.routes';
-import { participantsFeature } from './services/participants/participants.routes';
-import { peopleFeature } from './services/people/people.routes';
+import { participantsFeature } from './services/registration/registration.routes';
+import { peopleFeature } from './services/directory/directory.routes';
 import { pushFeature } from './services/push/push.routes';
-import { scheduleFeature } from './services/schedule/schedule.routes';
+import { scheduleFeature } from './services/planner/planner.routes';
 import { updatesFeature } from './services/updates/updates.routes';
 import { venueFeature } from './services/venue/venue.routes';
 import { shellFeature } from './services/shell/shell.routes';

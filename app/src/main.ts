@@ -17,10 +17,10 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { from } from 'rxjs';
 import { features, routes } from './app.routes';
-import { CrashReports } from './lib/crash-reports';
-import { FEATURES } from './lib/features';
-import { FirstScreen } from './lib/first-screen';
-import { Installation } from './lib/installation';
+import { CrashReports } from './lib/startup/crash-reports';
+import { FEATURES } from './lib/startup/features';
+import { FirstScreen } from './lib/startup/first-screen';
+import { Installation } from './lib/device/installation';
 import { AppComponent } from './services/shell/app.component';
 import { Startup } from './services/shell/startup.service';
 

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import sharp from 'sharp';
-import { drawIcon } from '../../server/src/lib/app-icon';
+import { drawIcon } from '../../server/src/lib/images/app-icon';
 import type { NativeSettings } from './native-settings';
 
 const TALLY = '#d92b3a';

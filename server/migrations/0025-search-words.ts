@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Migration } from '../src/types/database';
-import { directoryText } from '../src/utils/directory-text';
+import { directoryText } from '../src/utils/directory/directory-text';
 
 type Listed = Parameters<typeof directoryText>[0] & { allText: string };
 

@@ -1,6 +1,6 @@
 // Encodes one image, in a process that ends itself before it takes too much memory.
 import type { Refusal } from '@core/types/errors';
-import { toWebp } from './lib/image-codec';
+import { toWebp } from './lib/images/image-codec';
 import type { ImageOrder, ImageOutcome } from './types/image';
 
 // An ordinary exit would wait for the decoder's threads.

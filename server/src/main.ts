@@ -1,11 +1,11 @@
 import { Command } from 'commander';
 import { Refusal } from '@core/types/errors';
-import type { Context } from './lib/context';
-import { version } from './lib/package-files';
+import type { Context } from './lib/runtime/context';
+import { version } from './lib/files/package-files';
 import { product } from './routes';
 import { demo } from './services/demo/demo.service';
-import { init, printSignIn, serve, withContext, type InitOptions } from './services/host/commands.service';
-import { readSettings } from './utils/read-settings';
+import { init, printSignIn, serve, withContext, type InitOptions } from './services/runtime/commands.service';
+import { readSettings } from './utils/operations/read-settings';
 
 const run = (command: (ctx: Context) => Promise<void>): Promise<void> =>
   withContext(product, readSettings(process.env), command);

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { clientEvents, contract } from '@core/types/contract';
 import type { Access } from '@core/types/endpoint';
-import { STAGE_NAMESPACE } from '@core/types/live-limits';
+import { STAGE_NAMESPACE } from '@core/types/limits/live';
 import { product } from '../../server/src/routes';
 import type { Client, Input } from '../support/client';
 import type { TestForum } from '../support/forum';

@@ -1,7 +1,7 @@
 // An edit that names the values it started from never replaces a change that its sender has not seen.
 import { beforeAll, describe, expect, it } from 'vitest';
 import { contract, type Contract } from '@core/types/contract';
-import { changeRooms } from '../../server/src/services/agenda/rooms.service';
+import { changeRooms } from '../../server/src/services/programme/rooms.service';
 import { Scene, SCENE_TIME } from '../support/scene';
 import { useForum } from '../support/use-forum';
 

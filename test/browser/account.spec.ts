@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { HOUR } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
-import { issueSetupLink } from '../../server/src/services/forum/setup.service';
+import { HOUR } from '@core/types/limits/common';
+import { toIso } from '@core/utils/time/forum-time';
+import { issueSetupLink } from '../../server/src/services/runtime/setup.service';
 import { addSession, star } from '../support/agenda';
 import { signInParts } from '../support/smtp';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';

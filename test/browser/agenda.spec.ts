@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { MINUTE } from '@core/types/limits';
-import { newId } from '../../server/src/lib/ids';
-import { changeSessions } from '../../server/src/services/agenda/session-changes.service';
+import { MINUTE } from '@core/types/limits/common';
+import { newId } from '../../server/src/lib/crypto/ids';
+import { changeSessions } from '../../server/src/services/programme/session-changes.service';
 import { addSession, editSession, star } from '../support/agenda';
 import { expect, expectAccessible, openTab, test, waitUntilSavedForOffline } from './support/fixtures';
 import { NativePhone } from './support/native-phone';

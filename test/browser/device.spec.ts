@@ -1,6 +1,6 @@
 // What the app asks of a phone and its browser, beyond the journeys of native.spec.ts and web-push.spec.ts.
 import type { Page } from '@playwright/test';
-import { HOUR } from '@core/types/limits';
+import { HOUR } from '@core/types/limits/common';
 import { addSession } from '../support/starred-sessions';
 import { expect, expectAccessible, openTab, SMALL_PHONE, test } from './support/fixtures';
 import { NativePhone } from './support/native-phone';

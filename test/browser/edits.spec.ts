@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { HOUR } from '@core/types/limits';
+import { HOUR } from '@core/types/limits/common';
 import { addLiveSession } from '../support/live';
 import { PICTURE } from '../support/scene';
 import { signInParts } from '../support/smtp';

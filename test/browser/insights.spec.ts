@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { HOUR } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
+import { HOUR } from '@core/types/limits/common';
+import { toIso } from '@core/utils/time/forum-time';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 
 test('a participant rates a session, and the organiser reads it in the overview and the export', async ({

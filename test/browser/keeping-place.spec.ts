@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Page } from '@playwright/test';
-import { DAY } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
+import { DAY } from '@core/types/limits/common';
+import { toIso } from '@core/utils/time/forum-time';
 import { addSession, editSession, star } from '../support/agenda';
 import { expect, openTab, test } from './support/fixtures';
 import { button } from './support/live-screens';

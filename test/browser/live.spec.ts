@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 import { editSession } from '../support/agenda';
 import { addHistory } from '../support/discussion';
 import { addLiveSession, addOpenPoll, ask, draftPoll, joined, review, say } from '../support/live';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 import {
   addSession,
   addTalk,

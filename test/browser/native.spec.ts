@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { HOUR, MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits/common';
 import { hasPush } from '../../server/src/services/push/push.service';
 import { addSession, moveSession } from '../support/starred-sessions';
 import { expect, expectAccessible, openTab, test } from './support/fixtures';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DAY } from '@core/types/limits';
+import { DAY } from '@core/types/limits/common';
 import { signInParts } from '../support/smtp';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import type { Page, Route } from '@playwright/test';
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 import { addSession, star } from '../support/agenda';
 import { expect, openTab, test } from './support/fixtures';
 import { unsentWrites } from './support/unsent-writes';

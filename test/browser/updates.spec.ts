@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { addDays, wallTime } from '@core/utils/forum-time';
+import { addDays, wallTime } from '@core/utils/time/forum-time';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
 
 test('an organiser publishes, schedules, edits and deletes news, and a reader follows it live', async ({

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { HOUR } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
+import { HOUR } from '@core/types/limits/common';
+import { toIso } from '@core/utils/time/forum-time';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 import { button, confirm } from './support/live-screens';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { HOUR, MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits/common';
 import { hasPush } from '../../server/src/services/push/push.service';
 import { sendDueReminders } from '../../server/src/services/push/reminders.service';
 import { addSession } from '../support/starred-sessions';

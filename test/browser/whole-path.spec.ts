@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { issueSetupLink } from '../../server/src/services/forum/setup.service';
+import { issueSetupLink } from '../../server/src/services/runtime/setup.service';
 import { frabSchedule } from '../support/frab-schedule';
 import { signInParts } from '../support/smtp';
 import { expect, LAPTOP, test, waitUntilSavedForOffline } from './support/fixtures';

@@ -9,7 +9,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { usageOf } from '../../bench/support/usage';
-import { within } from '../../server/src/lib/within';
+import { within } from '../../server/src/lib/concurrency/within';
 import type { Client } from '../support/client';
 import { frabSchedule } from '../support/frab-schedule';
 import { temporaryFolder } from '../support/temporary';

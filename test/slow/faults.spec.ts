@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { appLinks } from '@core/utils/app-links';
+import { appLinks } from '@core/utils/access/app-links';
 import { launchOptions } from '../browser/support/chromium';
 import { waitUntilSavedForOffline } from '../browser/support/helpers';
 import { newDevice } from '../browser/support/open-app';

@@ -3,7 +3,7 @@ import { connect } from 'node:net';
 import { expect, it } from 'vitest';
 import { clientEvents, contract } from '@core/types/contract';
 import type { ClientEvent, Endpoint } from '@core/types/endpoint';
-import { within } from '../../server/src/lib/within';
+import { within } from '../../server/src/lib/concurrency/within';
 import type { Input } from '../support/client';
 import type { Person } from '../support/forum';
 import { joined } from '../support/live';

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { contract } from '@core/types/contract';
 import { Refusal } from '@core/types/errors';
-import { within } from '../../server/src/lib/within';
-import { readParticipantUpload } from '../../server/src/utils/read-participant-list';
+import { within } from '../../server/src/lib/concurrency/within';
+import { readParticipantUpload } from '../../server/src/utils/registration/read-participant-list';
 import { readText } from '../support/programmes';
 import { Scene } from '../support/scene';
 import { VALID_CALLS } from '../support/valid-calls';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR } from '@core/types/limits';
+import { HOUR } from '@core/types/limits/common';
 import { addSession, moveSession } from '../support/starred-sessions';
 import { ownForum } from '../support/use-forum';
 

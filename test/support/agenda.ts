@@ -1,4 +1,4 @@
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 import type { Client } from './client';
 import type { TestForum } from './forum';
 

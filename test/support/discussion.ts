@@ -1,7 +1,7 @@
-import { newId } from '../../server/src/lib/ids';
+import { newId } from '../../server/src/lib/crypto/ids';
 import { insertMessages, type NewMessageRow } from '../../server/src/services/chat/messages.queries';
-import { lockRoom } from '../../server/src/services/live/live-sessions.service';
-import { chunks } from '../../server/src/utils/chunks';
+import { lockRoom } from '../../server/src/services/live-session/live-sessions.service';
+import { chunks } from '../../server/src/utils/collections/chunks';
 import type { Person, TestForum } from './forum';
 
 /** A discussion's history, `Message 1.` onwards in varied lengths. Add it before anyone joins the session. */

@@ -1,7 +1,7 @@
 import { tablesOf } from '../../server/src/lib/db/whole-tables';
 import { product } from '../../server/src/routes';
 import { withStore } from '../../server/src/services/operations/stored-data.service';
-import { readSettings } from '../../server/src/utils/read-settings';
+import { readSettings } from '../../server/src/utils/operations/read-settings';
 
 /** Every row of every table, in a form that compares equal across databases. */
 export function dumpTables(env: Record<string, string>) {

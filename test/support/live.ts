@@ -1,5 +1,11 @@
 import assert from 'node:assert/strict';
-import { ROOM_EVENTS, withEvent, withSnapshot, type LiveState, type RoomEvent } from '@core/utils/live-state';
+import {
+  ROOM_EVENTS,
+  withEvent,
+  withSnapshot,
+  type LiveState,
+  type RoomEvent,
+} from '@core/utils/live/live-state';
 import type { Client, TestSocket } from './client';
 import type { TestForum } from './forum';
 

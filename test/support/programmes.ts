@@ -1,5 +1,5 @@
 import type { ReadSettings } from '../../server/src/types/programme-file';
-import { readProgramme } from '../../server/src/utils/agenda-formats/read-programme';
+import { readProgramme } from '../../server/src/utils/agenda-import/formats/read-programme';
 
 export const MAY_FORUM = { timezone: 'Europe/Brussels', startDate: '2027-05-04', endDate: '2027-05-06' };
 

@@ -1,6 +1,6 @@
 import { clientEvents, contract } from '@core/types/contract';
 import type { Endpoint } from '@core/types/endpoint';
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 import type { Input } from './client';
 import type { Person, TestForum } from './forum';
 import { addLiveSession } from './live';

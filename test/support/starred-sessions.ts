@@ -1,5 +1,5 @@
-import { HOUR } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
+import { HOUR } from '@core/types/limits/common';
+import { toIso } from '@core/utils/time/forum-time';
 import type { Person, TestForum } from './forum';
 
 /** A one-hour session that `person` has bookmarked, if one is given. */

@@ -1,6 +1,6 @@
 import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { Access } from '@core/types/endpoint';
-import { issueSetupLink } from '../../server/src/services/forum/setup.service';
+import { issueSetupLink } from '../../server/src/services/runtime/setup.service';
 import type { Input } from './client';
 import type { Person } from './forum';
 import { frabSchedule } from './frab-schedule';

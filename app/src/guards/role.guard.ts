@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { type CanActivateFn, Router } from '@angular/router';
-import { Credentials } from '../lib/credentials';
+import { Credentials } from '../lib/net/credentials';
 
 export const organiser: CanActivateFn = () =>
   inject(Credentials).isOrganiser() || inject(Router).parseUrl('/agenda');

@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { type CanActivateFn, Router } from '@angular/router';
-import { Credentials } from '../lib/credentials';
+import { Credentials } from '../lib/net/credentials';
 
 /** The screen to open after sign-in and profile set-up, unless it is the one they lead to anyway. */
 const returnTo = (url: string): { next?: string } => (url === '/agenda' ? {} : { next: url });

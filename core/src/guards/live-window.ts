@@ -1,5 +1,5 @@
-import { LIVE_GRACE } from '../types/limits';
-import type { SessionTiming } from '../utils/session-status';
+import { LIVE_GRACE } from '../types/limits/common';
+import type { SessionTiming } from '../utils/live/session-status';
 
 export interface LiveTiming extends SessionTiming {
   liveEnabled: boolean;

@@ -1,7 +1,7 @@
 import { invalid } from '../types/errors';
-import { MEETING_HOURS, SLOT_STEP } from '../types/meeting-limits';
-import { wallTime } from '../utils/forum-time';
-import { meetingHours, type ForumDates } from '../utils/free-slots';
+import { MEETING_HOURS, SLOT_STEP } from '../types/limits/meeting';
+import { wallTime } from '../utils/time/forum-time';
+import { meetingHours, type ForumDates } from '../utils/time/free-slots';
 import type { Interval } from '../types/interval';
 
 export function isOnForumDay(forum: ForumDates, at: number): boolean {

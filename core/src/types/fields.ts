@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { countCharacters, isBlank, withFewLines } from './characters';
-import { SHORT_TEXT, TEXT_LIMITS, UNITS_PER_CHARACTER } from './limits';
+import { SHORT_TEXT, TEXT_LIMITS, UNITS_PER_CHARACTER } from './limits/common';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;

@@ -1,7 +1,7 @@
 import type { Access } from '@core/types/endpoint';
 import { forbidden, Refusal } from '@core/types/errors';
-import { SIGN_IN } from '@core/types/limits';
-import { worksDesk } from '@core/utils/roles';
+import { SIGN_IN } from '@core/types/limits/common';
+import { worksDesk } from '@core/utils/access/roles';
 import type { Actor } from '../types/actor';
 
 export const needsToken = (access: Access): boolean => access !== 'public' && access !== 'link';

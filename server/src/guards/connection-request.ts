@@ -1,6 +1,6 @@
 import { conflict, tooSoon } from '@core/types/errors';
-import { HOUR } from '@core/types/limits';
-import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { HOUR } from '@core/types/limits/common';
+import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import type { ConnectionRow } from '../types/tables/people';
 
 export function requireNoOpenConnection(existing: ConnectionRow | undefined): void {

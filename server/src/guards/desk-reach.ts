@@ -1,7 +1,7 @@
 import { conflict, forbidden } from '@core/types/errors';
 import type { Actor } from '../types/actor';
 import type { Registrant } from '../types/participant-list';
-import { isReviewer } from '../utils/desk-text';
+import { isReviewer } from '../utils/registration/desk-text';
 import { isOrganiser } from './access';
 
 export function requireOrdinaryAddress(email: string): void {

@@ -1,7 +1,7 @@
 import type { Forum } from '@core/types/api/forum';
 import { conflict, invalid } from '@core/types/errors';
-import { foldText } from '@core/utils/fold-text';
-import { wallTime } from '@core/utils/forum-time';
+import { foldText } from '@core/utils/text/fold-text';
+import { wallTime } from '@core/utils/time/forum-time';
 import type { Actor } from '../types/actor';
 import { requireFreshSignIn } from './access';
 

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@core/types/endpoint';
-import { SIZE_LIMITS } from '@core/types/limits';
-import type { MemoryRules } from '../lib/memory-shares';
-import type { TurnRules } from '../lib/turns';
+import { SIZE_LIMITS } from '@core/types/limits/common';
+import type { MemoryRules } from '../lib/concurrency/memory-shares';
+import type { TurnRules } from '../lib/concurrency/turns';
 import type { MemoryKind, WorkKind } from '../types/shares';
 
 const MEGABYTE = 1024 * 1024;

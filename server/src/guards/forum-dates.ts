@@ -1,5 +1,5 @@
 import { invalid } from '@core/types/errors';
-import { DAY, SIZE_LIMITS } from '@core/types/limits';
+import { DAY, SIZE_LIMITS } from '@core/types/limits/common';
 
 export function requireForumDates({ startDate, endDate }: { startDate: string; endDate: string }): void {
   const days = (Date.parse(endDate) - Date.parse(startDate)) / DAY + 1;

@@ -1,7 +1,7 @@
 import { tooSoon } from '@core/types/errors';
-import { DAY, HOUR, SIGN_IN } from '@core/types/limits';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
-import { PEOPLE_LIMITS } from '@core/types/people-limits';
+import { DAY, HOUR, SIGN_IN } from '@core/types/limits/common';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
+import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import type { Rate } from '../lib/db/rate-counters';
 import type { Actor } from '../types/actor';
 

@@ -1,5 +1,5 @@
 import { Refusal, tooSoon } from '@core/types/errors';
-import { MUTED_NOTICE } from '@core/types/live-limits';
+import { MUTED_NOTICE } from '@core/types/limits/live';
 import type { LiveSession } from '../types/live';
 import { closed, refusalOutsideWindow } from './live-session';
 

@@ -1,10 +1,10 @@
 import { conflict, invalid, Refusal } from '@core/types/errors';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Interval } from '@core/types/interval';
-import { overlaps } from '@core/utils/intervals';
+import { overlaps } from '@core/utils/time/intervals';
 import type { Bit } from '../types/tables/columns';
 import type { MeetingRow } from '../types/tables/meetings';
-import { isOpen } from '../utils/meeting-sides';
+import { isOpen } from '../utils/meetings/meeting-sides';
 
 export function requireTakesMeetings({ meetingsEnabled }: { meetingsEnabled: Bit }): void {
   if (!meetingsEnabled) throw new Refusal(403, 'meetings_off', 'This person is not taking meeting requests.');

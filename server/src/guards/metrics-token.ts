@@ -1,5 +1,5 @@
 import { Refusal } from '@core/types/errors';
-import { hashSecret } from '../lib/ids';
+import { hashSecret } from '../lib/crypto/ids';
 
 /** Hashes are compared, so the time taken says nothing of the token. */
 export function requireMetricsToken(authorization: string | undefined, token: string): void {

@@ -1,5 +1,5 @@
 import { Refusal } from '@core/types/errors';
-import { nameKey } from '../utils/agenda-comparison/comparable';
+import { nameKey } from '../utils/agenda-import/comparison/comparable';
 
 interface Named {
   id: string;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Contract } from '@core/types/contract';
-import { HOUR } from '@core/types/limits';
+import { HOUR } from '@core/types/limits/common';
 import type { FormName } from '../../../app/src/types/form-names';
 import type { Person, TestForum } from '../../support/forum';
 import { addLiveSession, draftPoll } from '../../support/live';

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, type Page, type Request } from '@playwright/test';
 import ts from 'typescript';
-import { sampleLiveSessions } from '../../../server/src/services/live/live.sample';
+import { sampleLiveSessions } from '../../../server/src/services/live-session/live-session.sample';
 import type { TestForum } from '../../support/forum';
 
 /** An address, then any buttons, links or tabs to tap there. */

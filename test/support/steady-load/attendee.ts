@@ -1,8 +1,14 @@
 import { strict as assert } from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { io, type Socket } from 'socket.io-client';
-import { CHAT_INTERVAL } from '@core/types/limits';
-import { ROOM_EVENTS, withEvent, withSnapshot, type LiveState, type RoomEvent } from '@core/utils/live-state';
+import { CHAT_INTERVAL } from '@core/types/limits/common';
+import {
+  ROOM_EVENTS,
+  withEvent,
+  withSnapshot,
+  type LiveState,
+  type RoomEvent,
+} from '@core/utils/live/live-state';
 import { Client } from '../client';
 import type { Hall } from './hall';
 import type { Ledger } from './ledger';

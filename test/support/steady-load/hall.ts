@@ -1,5 +1,5 @@
-import { HOUR } from '@core/types/limits';
-import { addDays } from '@core/utils/forum-time';
+import { HOUR } from '@core/types/limits/common';
+import { addDays } from '@core/utils/time/forum-time';
 import type { Client } from '../client';
 import type { ForumOptions, TestForum } from '../forum';
 

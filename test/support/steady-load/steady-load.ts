@@ -1,7 +1,7 @@
 import { strict as assert } from 'node:assert';
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { chunks } from '../../../server/src/utils/chunks';
+import { chunks } from '../../../server/src/utils/collections/chunks';
 import type { TestForum } from '../forum';
 import { Attendee } from './attendee';
 import type { Hall } from './hall';

@@ -1,6 +1,6 @@
 import { computed, type Signal, signal } from '@angular/core';
-import { afterSave, contested, differences, pending } from '../../utils/field-changes';
-import { ApiError } from '../api-error';
+import { afterSave, contested, differences, pending } from '../../utils/forms/field-changes';
+import { ApiError } from '../net/api-error';
 import type { Sender } from '../sends/sender';
 import type { EditingOptions, Existing } from './editing-options';
 import { FollowedRecord } from './followed-record';

@@ -1,9 +1,9 @@
 import { computed, ElementRef, inject, linkedSignal, type Signal, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { filter, interval, merge } from 'rxjs';
-import { hasCode } from '../api-error';
-import { resumed } from '../resumed';
+import { hasCode } from '../net/api-error';
+import { resumed } from '../device/resumed';
 
 const REFETCH_MS = 5 * SECOND;
 

@@ -8,8 +8,8 @@ import {
   pending,
   sameValue,
   withInput,
-} from '../../utils/field-changes';
-import { Drafts } from '../drafts';
+} from '../../utils/forms/field-changes';
+import { Drafts } from '../storage/drafts';
 
 type Fields = Record<string, unknown>;
 

@@ -1,6 +1,6 @@
 import { computed, effect, inject, type Signal, untracked } from '@angular/core';
-import type { FieldChanges } from '../../utils/field-changes';
-import { Drafts } from '../drafts';
+import type { FieldChanges } from '../../utils/forms/field-changes';
+import { Drafts } from '../storage/drafts';
 import { Sender } from '../sends/sender';
 
 interface FormSenderOptions {

@@ -1,7 +1,7 @@
 import { afterNextRender, ElementRef, inject, Injector, type Signal, signal } from '@angular/core';
 import type { AbstractControl } from '@angular/forms';
 import * as z from 'zod';
-import { ApiError, messageOf } from '../api-error';
+import { ApiError, messageOf } from '../net/api-error';
 import type { SendNotice } from '../sends/send-notices';
 import type { EditState } from './editing';
 import { fieldErrorsOf, schemaValidator } from './schema-validator';

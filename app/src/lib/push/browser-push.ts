@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { PushDevice } from '@core/types/api/push';
 import type { PushChannel } from '../../types/push-channel';
-import { Api } from '../api';
+import { Api } from '../net/api';
 
 const supported = (): boolean => 'serviceWorker' in navigator && 'PushManager' in window;
 

@@ -1,14 +1,14 @@
 import { inject, Injectable } from '@angular/core';
 import type { PushDevice } from '@core/types/api/push';
-import { ANDROID_PUSH_CHANNEL } from '@core/types/push-limits';
+import { ANDROID_PUSH_CHANNEL } from '@core/types/limits/push';
 import type { OneSignalPlugin } from 'onesignal-cordova-plugin';
 import { Subject } from 'rxjs';
 import type { PushChannel } from '../../types/push-channel';
-import { ownPath } from '../../utils/own-path';
-import { Credentials } from '../credentials';
-import { CurrentForum } from '../current-forum';
-import { Navigation } from '../navigation';
-import { Notifications } from '../notifications';
+import { ownPath } from '../../utils/navigation/own-path';
+import { Credentials } from '../net/credentials';
+import { CurrentForum } from '../data/current-forum';
+import { Navigation } from '../navigation/navigation';
+import { Notifications } from '../device/notifications';
 
 /** OneSignal. Its plugin throws in a browser, so only the native apps load it. */
 @Injectable({ providedIn: 'root' })

@@ -1,12 +1,12 @@
 import { inject, signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { filter, interval, merge } from 'rxjs';
-import { Api } from '../api';
-import { ApiError, hasCode } from '../api-error';
-import { Connectivity } from '../connectivity';
-import { DeviceCache } from '../device-cache';
-import { randomId } from '../random-id';
+import { Api } from '../net/api';
+import { ApiError, hasCode } from '../net/api-error';
+import { Connectivity } from '../net/connectivity';
+import { DeviceCache } from '../storage/device-cache';
+import { randomId } from '../device/random-id';
 import { type SendNotice, sendNotices } from './send-notices';
 
 const CHECK_EVERY = 5 * SECOND;

@@ -1,5 +1,5 @@
 import { Injectable, signal } from '@angular/core';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { asyncScheduler, Subject, throttleTime } from 'rxjs';
 
 const QUIET_FOR = 4 * SECOND;

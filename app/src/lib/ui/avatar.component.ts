@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import { personOutline } from 'ionicons/icons';
-import { hueOf } from '../../utils/hue';
-import { initials } from '../../utils/initials';
+import { hueOf } from '../../utils/theme/hue';
+import { initials } from '../../utils/text/initials';
 import { IconComponent } from './icon.component';
 import { ImageDirective } from './image.directive';
 

@@ -1,7 +1,7 @@
 import { inject, Injectable, Injector } from '@angular/core';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { messageOf } from '../api-error';
+import { messageOf } from '../net/api-error';
 import { Announcer } from './announcer';
 import { TapShield } from './tap-shield';
 

@@ -1,6 +1,6 @@
 import { Pipe, type PipeTransform } from '@angular/core';
 import { withFewLines } from '@core/types/characters';
-import { SHORT_TEXT } from '@core/types/limits';
+import { SHORT_TEXT } from '@core/types/limits/common';
 
 /** Keeps a short text that was stored with any number of line breaks to the height that a new one may have. */
 @Pipe({ name: 'fewLines' })

@@ -1,6 +1,6 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import { dateLabel, momentLabel, wallTime } from '@core/utils/forum-time';
-import { CurrentForum } from '../current-forum';
+import { dateLabel, momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { CurrentForum } from '../data/current-forum';
 
 /** A moment in the forum's zone: `09:30`, `Tue 4 May`, `Tue 4 May, 09:30`, or that with the zone's label. */
 // Impure, so that it follows a change of zone.

@@ -1,6 +1,6 @@
 import { ElementRef, inject, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { fromEvent, map, merge, type Observable, of, startWith, switchMap, take, timer } from 'rxjs';
 
 const RESTS_AFTER = 2.5 * SECOND;

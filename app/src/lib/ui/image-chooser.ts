@@ -1,7 +1,7 @@
 import { inject, type Signal, signal } from '@angular/core';
-import { SIZE_LIMITS } from '@core/types/limits';
-import { messageOf } from '../api-error';
-import type { Picked } from '../gallery';
+import { SIZE_LIMITS } from '@core/types/limits/common';
+import { messageOf } from '../net/api-error';
+import type { Picked } from '../device/gallery';
 import { Announcer } from './announcer';
 
 export interface ImageChooser {

@@ -1,6 +1,6 @@
 import { Directive, effect, ElementRef, inject, input, signal } from '@angular/core';
-import { Connectivity } from '../connectivity';
-import { ImageCache } from '../image-cache';
+import { Connectivity } from '../net/connectivity';
+import { ImageCache } from '../storage/image-cache';
 
 /**
  * Shows an uploaded image from the device if it is saved there, and otherwise from the server.

@@ -1,5 +1,5 @@
 import { computed, Directive, inject, input } from '@angular/core';
-import { Navigation } from '../navigation';
+import { Navigation } from '../navigation/navigation';
 
 /** A link to a screen; see `Navigation` for its paths. */
 @Directive({ selector: 'a[appLink]', host: { '[attr.href]': 'href()', '(click)': 'follow($event)' } })

@@ -1,7 +1,7 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
 import type { Loadable } from '../../types/loadable';
-import { ApiError, LOAD_FAILED } from '../api-error';
+import { ApiError, LOAD_FAILED } from '../net/api-error';
 import { EmptyComponent } from './empty.component';
 
 /**

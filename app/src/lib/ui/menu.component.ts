@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { chevronForward } from 'ionicons/icons';
 import type { Tab } from '../../types/feature';
-import type { MenuGroup } from '../../utils/menu-groups';
-import { Badges } from '../badges';
+import type { MenuGroup } from '../../utils/navigation/menu-groups';
+import { Badges } from '../navigation/badges';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
 

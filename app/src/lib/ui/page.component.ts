@@ -9,9 +9,9 @@ import {
 } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { arrowBack, chevronBack, cloudOfflineOutline } from 'ionicons/icons';
-import { Connectivity } from '../connectivity';
-import { CurrentForum } from '../current-forum';
-import { Navigation } from '../navigation';
+import { Connectivity } from '../net/connectivity';
+import { CurrentForum } from '../data/current-forum';
+import { Navigation } from '../navigation/navigation';
 import { IconComponent } from './icon.component';
 import { ImageDirective } from './image.directive';
 

@@ -7,7 +7,7 @@ import {
   inject,
   input,
 } from '@angular/core';
-import type { PreviewChanges } from '../../utils/preview-changes';
+import type { PreviewChanges } from '../../utils/forms/preview-changes';
 
 const LINES_SHOWN = 6;
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
-import type { ApiError } from '../api-error';
+import type { ApiError } from '../net/api-error';
 
 /** Why a file could not be read, and the way on: again if that may help, or else another file. */
 @Component({

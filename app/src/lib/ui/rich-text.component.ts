@@ -1,6 +1,6 @@
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { parseRichText } from '../../utils/rich-text';
+import { parseRichText } from '../../utils/text/rich-text';
 
 /** Stored text with its paragraphs, lists and links. It is only ever bound as text, so no markup runs. */
 @Component({

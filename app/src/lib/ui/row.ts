@@ -1,4 +1,4 @@
-import { type ControlLook, hasMoved, isNew } from '../../utils/control-change';
+import { type ControlLook, hasMoved, isNew } from '../../utils/lists/control-change';
 
 /** Longer than a double tap, and about as long as it takes to see that something moved. */
 const SETTLES_IN = 600;

@@ -1,5 +1,5 @@
 import { afterEveryRender, Injectable, signal } from '@angular/core';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { Row } from './row';
 
 /** How long a list stays held after the finger lifts, or the mouse stops somewhere that is no control. */

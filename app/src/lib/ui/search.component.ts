@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, type ElementRef, input, model, viewChild } from '@angular/core';
-import { TEXT_LIMITS } from '@core/types/limits';
+import { TEXT_LIMITS } from '@core/types/limits/common';
 import { close, searchOutline } from 'ionicons/icons';
 import { IconComponent } from './icon.component';
 

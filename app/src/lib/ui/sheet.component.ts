@@ -13,7 +13,7 @@ import { Router } from '@angular/router';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { close } from 'ionicons/icons';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { Navigation } from '../navigation';
+import { Navigation } from '../navigation/navigation';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
 

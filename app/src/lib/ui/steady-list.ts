@@ -1,5 +1,5 @@
 import { computed, inject, Pipe, type PipeTransform, signal, type Signal } from '@angular/core';
-import { inSamePlaces } from '../../utils/steady-order';
+import { inSamePlaces } from '../../utils/lists/steady-order';
 import { type Hand, Rows } from './rows';
 
 export interface Identified {

@@ -15,7 +15,7 @@ import {
   TemplateRef,
   viewChildren,
 } from '@angular/core';
-import { indexAt, offsetsOf } from '../../utils/list-window';
+import { indexAt, offsetsOf } from '../../utils/lists/list-window';
 
 export interface ListItem {
   key: string;

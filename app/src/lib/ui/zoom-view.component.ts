@@ -11,7 +11,7 @@ import {
   viewChild,
 } from '@angular/core';
 import Panzoom, { type PanzoomObject } from '@panzoom/panzoom';
-import { ARROWS } from '../../utils/arrow-keys';
+import { ARROWS } from '../../utils/navigation/arrow-keys';
 
 /** A pointer that moves further than this many pixels pans, and does not tap. */
 const TAP_SLOP = 8;

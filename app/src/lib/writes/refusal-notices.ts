@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { resumed } from '../resumed';
+import { resumed } from '../device/resumed';
 import { Dialogs } from '../ui/dialogs';
 
 const GATHER_MS = 300;

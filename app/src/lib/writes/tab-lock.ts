@@ -1,4 +1,4 @@
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 
 /** Longer than a request may take. A tab that holds a lock for longer has been suspended. */
 const PATIENCE = 20 * SECOND;

@@ -1,6 +1,6 @@
 import { computed, signal, untracked } from '@angular/core';
 import type { Intent, QueuedWrite } from '../../types/queued-write';
-import { randomId } from '../random-id';
+import { randomId } from '../device/random-id';
 
 /** Storage that all tabs share. Each write has a key of its own, so no tab overwrites another's. */
 export interface WriteStore {

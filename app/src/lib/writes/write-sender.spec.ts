@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import type { QueuedWrite } from '../../types/queued-write';
-import { ApiError, offlineError } from '../api-error';
+import { ApiError, offlineError } from '../net/api-error';
 import { WriteLog, type WriteStore } from './write-log';
 import { WriteSender } from './write-sender';
 

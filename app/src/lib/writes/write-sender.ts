@@ -1,6 +1,6 @@
 import { signal, untracked } from '@angular/core';
 import type { Intent, QueuedWrite } from '../../types/queued-write';
-import { ApiError } from '../api-error';
+import { ApiError } from '../net/api-error';
 import { subjectOf, type WriteLog } from './write-log';
 
 /** How many older writes are sent at once. A new one never waits for them. */

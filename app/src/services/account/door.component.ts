@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { CurrentForum } from '../../lib/current-forum';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { ImageDirective } from '../../lib/ui/image.directive';
-import { dateRange } from '../../utils/date-range';
+import { dateRange } from '../../utils/text/date-range';
 
 /** The frame of the screens before the tabs: the forum's title card, and a form. */
 @Component({

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
-import { SECOND } from '@core/types/limits';
-import { Api } from '../../lib/api';
-import { hasCode } from '../../lib/api-error';
-import { Credentials } from '../../lib/credentials';
-import { DeviceCache } from '../../lib/device-cache';
-import { signInCookie } from '../../lib/sign-in-cookie';
+import { SECOND } from '@core/types/limits/common';
+import { Api } from '../../lib/net/api';
+import { hasCode } from '../../lib/net/api-error';
+import { Credentials } from '../../lib/net/credentials';
+import { DeviceCache } from '../../lib/storage/device-cache';
+import { signInCookie } from '../../lib/net/sign-in-cookie';
 import { Revocations } from './revocations.service';
 
 const RESTORE_TIMEOUT = 5 * SECOND;

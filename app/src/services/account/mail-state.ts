@@ -1,8 +1,8 @@
 import { effect, inject, signal, type Signal } from '@angular/core';
 import type { SignInMailState } from '@core/types/api/sign-in';
-import { SECOND } from '@core/types/limits';
-import { Api } from '../../lib/api';
-import { Backoff } from '../../lib/backoff';
+import { SECOND } from '@core/types/limits/common';
+import { Api } from '../../lib/net/api';
+import { Backoff } from '../../lib/net/backoff';
 import type { Attempt } from './sign-in.service';
 
 const PAUSES = { first: SECOND, last: 15 * SECOND, growth: 1.5 };

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import type { ShownSignIn } from '@core/types/api/sign-in';
-import { MINUTE, SIGN_IN } from '@core/types/limits';
-import { Api } from '../../lib/api';
-import { messageOf } from '../../lib/api-error';
-import { Connectivity } from '../../lib/connectivity';
-import { CurrentForum } from '../../lib/current-forum';
+import { MINUTE, SIGN_IN } from '@core/types/limits/common';
+import { Api } from '../../lib/net/api';
+import { messageOf } from '../../lib/net/api-error';
+import { Connectivity } from '../../lib/net/connectivity';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from './account.service';
 import { ShownSignInComponent } from './shown-sign-in.component';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
 import type { StagedImage } from '../../lib/forms/staged-image';
-import { pickImage, takePhoto } from '../../lib/gallery';
+import { pickImage, takePhoto } from '../../lib/device/gallery';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 

@@ -2,15 +2,15 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, output } f
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type ProfilePatch, profilePatch } from '@core/types/api/account';
-import { TEXT_LIMITS } from '@core/types/limits';
-import { Api } from '../../lib/api';
-import { CurrentForum } from '../../lib/current-forum';
+import { TEXT_LIMITS } from '@core/types/limits/common';
+import { Api } from '../../lib/net/api';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { fieldsOf } from '../../utils/profile-form';
-import { REACH_CHOICES } from '../../utils/reach-choices';
+import { fieldsOf } from '../../utils/account/profile-form';
+import { REACH_CHOICES } from '../../utils/account/reach-choices';
 import { Account } from './account.service';
 import { PhotoComponent } from './photo.component';
 

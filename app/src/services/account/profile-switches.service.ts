@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import { Account } from './account.service';
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
-import { Navigation } from '../../lib/navigation';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';

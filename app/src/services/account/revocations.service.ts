@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
-import { Api } from '../../lib/api';
-import { hasCode } from '../../lib/api-error';
-import { preferences } from '../../lib/preferences';
-import { randomId } from '../../lib/random-id';
+import { Api } from '../../lib/net/api';
+import { hasCode } from '../../lib/net/api-error';
+import { preferences } from '../../lib/storage/preferences';
+import { randomId } from '../../lib/device/random-id';
 
 const PREFIX = 'to-revoke:';
 

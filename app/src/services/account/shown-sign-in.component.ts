@@ -9,11 +9,11 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { ShownSignIn, ShownSignInState } from '@core/types/api/sign-in';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { checkmarkCircle } from 'ionicons/icons';
 import { exhaustMap, filter, interval } from 'rxjs';
-import { Api } from '../../lib/api';
-import { Clock } from '../../lib/clock';
+import { Api } from '../../lib/net/api';
+import { Clock } from '../../lib/net/clock';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { QrComponent } from '../../lib/ui/qr.component';
 

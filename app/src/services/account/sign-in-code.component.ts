@@ -11,9 +11,9 @@ import {
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { signInCode } from '@core/types/api/account';
 import type { SignInMailState } from '@core/types/api/sign-in';
-import { MINUTE, SECOND, SIGN_IN } from '@core/types/limits';
+import { MINUTE, SECOND, SIGN_IN } from '@core/types/limits/common';
 import * as z from 'zod';
-import { Clock } from '../../lib/clock';
+import { Clock } from '../../lib/net/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';

@@ -7,8 +7,8 @@ import {
   output,
   signal,
 } from '@angular/core';
-import { messageOf } from '../../lib/api-error';
-import { Credentials } from '../../lib/credentials';
+import { messageOf } from '../../lib/net/api-error';
+import { Credentials } from '../../lib/net/credentials';
 import { SignIn } from './sign-in.service';
 
 /** Mail scanners open links, so opening this spends nothing: the button does. */

@@ -1,11 +1,11 @@
 import { inject, Injectable, signal } from '@angular/core';
 import type { SignInProof } from '@core/types/api/account';
-import { SIGN_IN } from '@core/types/limits';
-import { Api } from '../../lib/api';
-import { hasCode, messageOf } from '../../lib/api-error';
-import { Clock } from '../../lib/clock';
-import { preferences } from '../../lib/preferences';
-import { ownPath } from '../../utils/own-path';
+import { SIGN_IN } from '@core/types/limits/common';
+import { Api } from '../../lib/net/api';
+import { hasCode, messageOf } from '../../lib/net/api-error';
+import { Clock } from '../../lib/net/clock';
+import { preferences } from '../../lib/storage/preferences';
+import { ownPath } from '../../utils/navigation/own-path';
 import { Account } from './account.service';
 
 export interface Attempt {

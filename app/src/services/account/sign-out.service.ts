@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
-import { Drafts } from '../../lib/drafts';
+import { Drafts } from '../../lib/storage/drafts';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { WriteQueue } from '../../lib/writes/write-queue';
-import { unsentList } from '../../utils/unsent-list';
+import { unsentList } from '../../utils/account/unsent-list';
 import { Account } from './account.service';
 
 /** The questions around signing out. */

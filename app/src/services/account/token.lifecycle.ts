@@ -1,9 +1,9 @@
 import { inject, Injectable } from '@angular/core';
-import { MINUTE, SECOND } from '@core/types/limits';
+import { MINUTE, SECOND } from '@core/types/limits/common';
 import { merge } from 'rxjs';
-import { Backoff } from '../../lib/backoff';
-import { Connectivity } from '../../lib/connectivity';
-import { resumed } from '../../lib/resumed';
+import { Backoff } from '../../lib/net/backoff';
+import { Connectivity } from '../../lib/net/connectivity';
+import { resumed } from '../../lib/device/resumed';
 import type { Lifecycle } from '../../types/feature';
 import { KeptSignIn } from './kept-sign-in.service';
 import { Revocations } from './revocations.service';

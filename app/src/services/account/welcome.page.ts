@@ -7,13 +7,13 @@ import {
   input,
   untracked,
 } from '@angular/core';
-import { Api } from '../../lib/api';
-import { Navigation } from '../../lib/navigation';
-import { loader } from '../../lib/resource';
-import { resumed } from '../../lib/resumed';
-import { Sync } from '../../lib/sync';
+import { Api } from '../../lib/net/api';
+import { Navigation } from '../../lib/navigation/navigation';
+import { loader } from '../../lib/data/resource';
+import { resumed } from '../../lib/device/resumed';
+import { Sync } from '../../lib/data/sync';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
-import { ownPath } from '../../utils/own-path';
+import { ownPath } from '../../utils/navigation/own-path';
 import { Account } from './account.service';
 import { DoorComponent } from './door.component';
 import { ProfileFormComponent } from './profile-form.component';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angular/core';
 import type { ImportChange } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ShowMoreComponent } from '../../lib/ui/show-more.component';
 

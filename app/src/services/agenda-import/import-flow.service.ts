@@ -2,12 +2,12 @@ import { effect, inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AgendaImportReport, DateOrder, ImportStage } from '@core/types/api/agenda-import';
 import type { ImportApproval } from '@core/types/preview';
-import { countOf } from '@core/utils/count-of';
-import { Api } from '../../lib/api';
-import { hasCode } from '../../lib/api-error';
-import { PreviewedImport, type Progress, type Upload } from '../../lib/previewed-import';
-import { Socket } from '../../lib/socket';
-import { Sync } from '../../lib/sync';
+import { countOf } from '@core/utils/text/count-of';
+import { Api } from '../../lib/net/api';
+import { hasCode } from '../../lib/net/api-error';
+import { PreviewedImport, type Progress, type Upload } from '../../lib/previews/previewed-import';
+import { Socket } from '../../lib/net/socket';
+import { Sync } from '../../lib/data/sync';
 
 interface Answers {
   dateOrder?: DateOrder;

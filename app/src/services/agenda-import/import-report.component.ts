@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { AgendaImportReport, ChangeKind } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/count-of';
-import { CurrentForum } from '../../lib/current-forum';
+import { countOf } from '@core/utils/text/count-of';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { FiguresComponent } from '../../lib/ui/figures.component';
 import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import type { ImportSource } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { downloadOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
-import { Connectivity } from '../../lib/connectivity';
-import type { Resource } from '../../lib/resource';
-import { saveFile } from '../../lib/save-file';
+import { Api } from '../../lib/net/api';
+import { Connectivity } from '../../lib/net/connectivity';
+import type { Resource } from '../../lib/data/resource';
+import { saveFile } from '../../lib/device/save-file';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { FilePickerComponent } from '../../lib/ui/file-picker.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';

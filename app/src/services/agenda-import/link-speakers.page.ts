@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { AGENDA_IMPORT_LIMITS } from '@core/types/agenda-import-limits';
+import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import type { SpeakerMatch } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { linkOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
-import { Connectivity } from '../../lib/connectivity';
-import { loader } from '../../lib/resource';
-import { Sync } from '../../lib/sync';
+import { Api } from '../../lib/net/api';
+import { Connectivity } from '../../lib/net/connectivity';
+import { loader } from '../../lib/data/resource';
+import { Sync } from '../../lib/data/sync';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';

@@ -12,13 +12,13 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router } from '@angular/router';
-import { SESSION_TYPES } from '@core/types/agenda-limits';
-import { countOf } from '@core/utils/count-of';
+import { SESSION_TYPES } from '@core/types/limits/agenda';
+import { countOf } from '@core/utils/text/count-of';
 import { calendarClearOutline, close, searchOutline, star, starOutline } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
-import { Credentials } from '../../lib/credentials';
-import { CurrentForum } from '../../lib/current-forum';
-import { FirstScreen } from '../../lib/first-screen';
+import { Clock } from '../../lib/net/clock';
+import { Credentials } from '../../lib/net/credentials';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { FirstScreen } from '../../lib/startup/first-screen';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -28,18 +28,18 @@ import { SearchComponent } from '../../lib/ui/search.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
 import { type ListPlace, VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import type { Session } from '../../types/agenda';
-import { agendaItems, indexOfNow } from '../../utils/agenda-days';
-import { TYPE_LABELS } from '../../utils/session-labels';
+import { agendaItems, indexOfNow } from '../../utils/programme/agenda-days';
+import { TYPE_LABELS } from '../../utils/programme/session-labels';
 import { MyDayComponent } from '../meetings/my-day.component';
 import { NotificationNudgeComponent } from '../push/notification-nudge.component';
-import { AgendaDays } from './agenda-days.service';
-import { Agenda } from './agenda.service';
-import { Bookmarks } from './bookmarks.service';
+import { AgendaDays } from '../programme/agenda-days.service';
+import { Agenda } from '../programme/agenda.service';
+import { Bookmarks } from '../programme/bookmarks.service';
 import { LostBookmarksComponent } from './lost-bookmarks.component';
 import { MovedBookmarksComponent } from './moved-bookmarks.component';
-import { SessionRowComponent } from './session-row.component';
-import { SessionSearch } from './session-search.service';
-import { TimeStripComponent } from './time-strip.component';
+import { SessionRowComponent } from '../programme/session-row.component';
+import { SessionSearch } from '../programme/session-search.service';
+import { TimeStripComponent } from '../programme/time-strip.component';
 
 @Component({
   selector: 'app-agenda',

@@ -3,10 +3,10 @@ import type { Route } from '@angular/router';
 import { easelOutline, listOutline, micOutline } from 'ionicons/icons';
 import { organiser } from '../../guards/role.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
-import { Sync } from '../../lib/sync';
+import { Sync } from '../../lib/data/sync';
 import type { Feature } from '../../types/feature';
 import { AgendaPage } from './agenda.page';
-import { Bookmarks } from './bookmarks.service';
+import { Bookmarks } from '../programme/bookmarks.service';
 
 /** A saved programme is in the first frame, and an unsaved one downloads while that frame is built. */
 function startLoading(): Promise<void> {
@@ -73,6 +73,6 @@ export const agendaFeature: Feature = {
       path: 'rooms',
     },
   ],
-  writes: { star: () => import('./bookmarks.service').then((m) => m.Bookmarks) },
-  lifecycle: () => import('./agenda.lifecycle').then((m) => m.AgendaLifecycle),
+  writes: { star: () => import('../programme/bookmarks.service').then((m) => m.Bookmarks) },
+  lifecycle: () => import('../programme/agenda.lifecycle').then((m) => m.AgendaLifecycle),
 };

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { filter } from 'rxjs';
-import { Api } from '../../lib/api';
-import { savedResource } from '../../lib/resource';
-import { Socket } from '../../lib/socket';
+import { Api } from '../../lib/net/api';
+import { savedResource } from '../../lib/data/resource';
+import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { AgendaNoticeComponent } from './agenda-notice.component';
-import { Bookmarks } from './bookmarks.service';
+import { Bookmarks } from '../programme/bookmarks.service';
 
 /** Names the bookmarked sessions that were deleted, also to someone whom no push reached. */
 @Component({

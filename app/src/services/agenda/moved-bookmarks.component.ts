@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { Clock } from '../../lib/clock';
-import { CurrentForum } from '../../lib/current-forum';
+import { Clock } from '../../lib/net/clock';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
-import { movedToAnotherDay } from '../../utils/session-changes';
+import { movedToAnotherDay } from '../../utils/programme/session-changes';
 import { AgendaNoticeComponent } from './agenda-notice.component';
-import { Bookmarks } from './bookmarks.service';
+import { Bookmarks } from '../programme/bookmarks.service';
 
 /** Names the bookmarked sessions that moved to another day, whose "Changed" badge left the list with them. */
 @Component({

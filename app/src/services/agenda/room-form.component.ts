@@ -1,16 +1,16 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Room, roomInput } from '@core/types/api/agenda';
-import { countOf } from '@core/utils/count-of';
-import { Api } from '../../lib/api';
+import { countOf } from '@core/utils/text/count-of';
+import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { draftLabel } from '../../utils/draft-label';
-import { Agenda } from './agenda.service';
+import { draftLabel } from '../../utils/forms/draft-label';
+import { Agenda } from '../programme/agenda.service';
 
 @Component({
   selector: 'app-room-form',

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { easelOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -10,8 +10,8 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import { SteadyPipe } from '../../lib/ui/steady-list';
-import { tally } from '../../utils/tally';
-import { Agenda } from './agenda.service';
+import { tally } from '../../utils/lists/tally';
+import { Agenda } from '../programme/agenda.service';
 import { RoomFormComponent } from './room-form.component';
 
 @Component({

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
-import { Api } from '../../lib/api';
-import { Navigation } from '../../lib/navigation';
-import { loader } from '../../lib/resource';
+import { Api } from '../../lib/net/api';
+import { Navigation } from '../../lib/navigation/navigation';
+import { loader } from '../../lib/data/resource';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { Agenda } from './agenda.service';
+import { Agenda } from '../programme/agenda.service';
 import { SessionFormComponent } from './session-form.component';
 
 @Component({

@@ -2,23 +2,23 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
-import { HOUR } from '@core/types/limits';
+import { HOUR } from '@core/types/limits/common';
 import { map } from 'rxjs';
-import { Api } from '../../lib/api';
-import { CurrentForum } from '../../lib/current-forum';
+import { Api } from '../../lib/net/api';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { Navigation } from '../../lib/navigation';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
-import { draftLabel } from '../../utils/draft-label';
-import { fieldsOf, requestOf } from '../../utils/session-form';
-import { fieldLabel, fromField, toField } from '../../utils/time-field';
-import { TYPE_LABELS } from '../../utils/session-labels';
-import { AgendaDays } from './agenda-days.service';
-import { Agenda } from './agenda.service';
-import { ClashLabels } from './clash-labels.service';
-import { SpeakerPickerComponent } from './speaker-picker.component';
+import { draftLabel } from '../../utils/forms/draft-label';
+import { fieldsOf, requestOf } from '../../utils/programme/session-form';
+import { fieldLabel, fromField, toField } from '../../utils/forms/time-field';
+import { TYPE_LABELS } from '../../utils/programme/session-labels';
+import { AgendaDays } from '../programme/agenda-days.service';
+import { Agenda } from '../programme/agenda.service';
+import { ClashLabels } from '../programme/clash-labels.service';
+import { SpeakerPickerComponent } from '../programme/speaker-picker.component';
 
 const CLASHES_NAMED = 4;
 

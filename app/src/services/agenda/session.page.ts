@@ -11,8 +11,8 @@ import {
 import type { SessionStatus } from '@core/types/api/agenda';
 import { inLiveWindow } from '@core/guards/live-window';
 import { isRatable } from '@core/guards/ratable';
-import { dateLabel, momentLabel, wallTime } from '@core/utils/forum-time';
-import { sessionStatusAt } from '@core/utils/session-status';
+import { dateLabel, momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { sessionStatusAt } from '@core/utils/live/session-status';
 import {
   calendarClearOutline,
   chevronForward,
@@ -23,10 +23,10 @@ import {
   starOutline,
   timeOutline,
 } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
-import { Credentials } from '../../lib/credentials';
-import { CurrentForum } from '../../lib/current-forum';
-import { inFront } from '../../lib/resumed';
+import { Clock } from '../../lib/net/clock';
+import { Credentials } from '../../lib/net/credentials';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { inFront } from '../../lib/device/resumed';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -36,13 +36,13 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import type { Session } from '../../types/agenda';
-import { changesSince } from '../../utils/session-changes';
-import { affiliation, lengthLabel, midnightsIn, TYPE_LABELS } from '../../utils/session-labels';
+import { changesSince } from '../../utils/programme/session-changes';
+import { affiliation, lengthLabel, midnightsIn, TYPE_LABELS } from '../../utils/programme/session-labels';
 import { SessionRatingComponent } from '../insights/session-rating.component';
-import { LiveLinksComponent } from '../live/live-links.component';
-import { Agenda } from './agenda.service';
-import { Bookmarks } from './bookmarks.service';
-import { Starring } from './starring.service';
+import { LiveLinksComponent } from '../live-session/live-links.component';
+import { Agenda } from '../programme/agenda.service';
+import { Bookmarks } from '../programme/bookmarks.service';
+import { Starring } from '../programme/starring.service';
 
 @Component({
   selector: 'app-session',

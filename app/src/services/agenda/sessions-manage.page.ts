@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { calendarClearOutline } from 'ionicons/icons';
-import { CurrentForum } from '../../lib/current-forum';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
-import { TYPE_LABELS } from '../../utils/session-labels';
-import { Agenda } from './agenda.service';
+import { TYPE_LABELS } from '../../utils/programme/session-labels';
+import { Agenda } from '../programme/agenda.service';
 import { ProgrammeListComponent } from './programme-list.component';
-import { SessionSearch } from './session-search.service';
+import { SessionSearch } from '../programme/session-search.service';
 
 @Component({
   selector: 'app-sessions-manage',

@@ -1,21 +1,21 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { speakerPatch } from '@core/types/api/agenda';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { pickImage } from '../../lib/gallery';
-import { Navigation } from '../../lib/navigation';
-import { loader } from '../../lib/resource';
+import { pickImage } from '../../lib/device/gallery';
+import { Navigation } from '../../lib/navigation/navigation';
+import { loader } from '../../lib/data/resource';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { draftLabel } from '../../utils/draft-label';
-import { Agenda } from './agenda.service';
+import { draftLabel } from '../../utils/forms/draft-label';
+import { Agenda } from '../programme/agenda.service';
 
 @Component({
   selector: 'app-speaker-edit',

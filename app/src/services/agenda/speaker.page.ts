@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { createOutline, personOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
-import { Connectivity } from '../../lib/connectivity';
-import { Credentials } from '../../lib/credentials';
-import { CurrentForum } from '../../lib/current-forum';
-import { loader } from '../../lib/resource';
+import { Api } from '../../lib/net/api';
+import { Connectivity } from '../../lib/net/connectivity';
+import { Credentials } from '../../lib/net/credentials';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { loader } from '../../lib/data/resource';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { IdentityComponent } from '../../lib/ui/identity.component';
@@ -13,8 +13,8 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { RequestMeetingComponent } from '../meetings/request-meeting.component';
-import { Agenda } from './agenda.service';
-import { SessionRowComponent } from './session-row.component';
+import { Agenda } from '../programme/agenda.service';
+import { SessionRowComponent } from '../programme/session-row.component';
 
 @Component({
   selector: 'app-speaker',

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { micOutline } from 'ionicons/icons';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
-import { affiliation } from '../../utils/session-labels';
-import { tally } from '../../utils/tally';
-import { Agenda } from './agenda.service';
+import { affiliation } from '../../utils/programme/session-labels';
+import { tally } from '../../utils/lists/tally';
+import { Agenda } from '../programme/agenda.service';
 import { ProgrammeListComponent } from './programme-list.component';
-import { SpeakerSearch } from './speaker-search.service';
+import { SpeakerSearch } from '../programme/speaker-search.service';
 
 @Component({
   selector: 'app-speakers-manage',

@@ -1,12 +1,12 @@
 import { inject, Injectable } from '@angular/core';
 import type { ChatMessage } from '@core/types/api/chat';
-import { CHAT_INTERVAL, SECOND } from '@core/types/limits';
-import { withEarlierPage } from '@core/utils/live-state';
-import { Api } from '../../lib/api';
-import { ApiError, hasCode } from '../../lib/api-error';
-import { Socket } from '../../lib/socket';
+import { CHAT_INTERVAL, SECOND } from '@core/types/limits/common';
+import { withEarlierPage } from '@core/utils/live/live-state';
+import { Api } from '../../lib/net/api';
+import { ApiError, hasCode } from '../../lib/net/api-error';
+import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
-import type { LiveRoom } from '../live/live-room';
+import type { LiveRoom } from '../live-session/live-session';
 
 const EARLIER_PAGE = 200;
 

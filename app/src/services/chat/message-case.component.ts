@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
 import type { ModeratedMessage } from '@core/types/api/chat';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import type { MessageDecision } from '../../types/live';
 import { MessageComponent } from './message.component';
 

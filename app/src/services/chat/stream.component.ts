@@ -15,7 +15,7 @@ import {
   untracked,
 } from '@angular/core';
 import type { ChatMessage } from '@core/types/api/chat';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -24,7 +24,7 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { Rows } from '../../lib/ui/rows';
 import { steadyList } from '../../lib/ui/steady-list';
 import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
-import type { LiveRoom } from '../live/live-room';
+import type { LiveRoom } from '../live-session/live-session';
 import { Chat } from './chat.service';
 
 /** In pixels: how near the end counts as there, and how near the start fetches the page before. */

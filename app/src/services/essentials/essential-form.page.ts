@@ -1,19 +1,19 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { essentialInput } from '@core/types/api/essentials';
-import { TEXT_LIMITS } from '@core/types/limits';
+import { TEXT_LIMITS } from '@core/types/limits/common';
 import { informationCircleOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { Navigation } from '../../lib/navigation';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { draftLabel } from '../../utils/draft-label';
+import { draftLabel } from '../../utils/forms/draft-label';
 import { Essentials } from './essentials.service';
 
 @Component({

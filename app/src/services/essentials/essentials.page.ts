@@ -5,7 +5,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
-import { excerptOf } from '../../utils/rich-text';
+import { excerptOf } from '../../utils/text/rich-text';
 import { Essentials } from './essentials.service';
 
 @Component({

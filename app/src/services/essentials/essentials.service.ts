@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { Sync } from '../../lib/sync';
+import { Sync } from '../../lib/data/sync';
 import type { Lifecycle } from '../../types/feature';
-import { byOrder } from '../../utils/by-order';
+import { byOrder } from '../../utils/lists/by-order';
 
 @Injectable({ providedIn: 'root' })
 export class Essentials implements Lifecycle {

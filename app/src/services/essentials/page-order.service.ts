@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { arrangement } from '../../lib/writes/arrangement';
 import { Essentials } from './essentials.service';
 

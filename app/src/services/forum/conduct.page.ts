@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { shieldCheckmarkOutline } from 'ionicons/icons';
-import { CurrentForum } from '../../lib/current-forum';
-import { Sync } from '../../lib/sync';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Sync } from '../../lib/data/sync';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import type { DatesPreview, ForumPatch } from '@core/types/api/forum';
-import { countOf } from '@core/utils/count-of';
-import { momentLabel } from '@core/utils/forum-time';
-import { Api } from '../../lib/api';
-import { ConfirmedAction, inOneLine } from '../../lib/confirmed-action';
-import { CurrentForum } from '../../lib/current-forum';
+import { countOf } from '@core/utils/text/count-of';
+import { momentLabel } from '@core/utils/time/forum-time';
+import { Api } from '../../lib/net/api';
+import { ConfirmedAction, inOneLine } from '../../lib/previews/confirmed-action';
+import { CurrentForum } from '../../lib/data/current-forum';
 import type { Question } from '../../lib/ui/dialogs';
 
 type Dates = Pick<ForumPatch, 'timezone' | 'startDate' | 'endDate'>;

@@ -2,17 +2,17 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Forum, forumPatch } from '@core/types/api/forum';
-import { TEXT_LIMITS } from '@core/types/limits';
-import { Api } from '../../lib/api';
-import { CurrentForum } from '../../lib/current-forum';
+import { TEXT_LIMITS } from '@core/types/limits/common';
+import { Api } from '../../lib/net/api';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
-import { pickImage } from '../../lib/gallery';
+import { pickImage } from '../../lib/device/gallery';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ImageDirective } from '../../lib/ui/image.directive';
-import { accentTokens } from '../../utils/accent';
+import { accentTokens } from '../../utils/theme/accent';
 import { DatesChange } from './dates-change.service';
 import { ForumBasicsComponent } from './forum-basics.component';
 

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
-import { CurrentForum } from '../../lib/current-forum';
-import { Sync } from '../../lib/sync';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Sync } from '../../lib/data/sync';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';

@@ -2,13 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { downloadOutline } from 'ionicons/icons';
 import { filter, interval } from 'rxjs';
 import type { ExportName } from '@core/types/api/insights';
-import { MINUTE } from '@core/types/limits';
-import { countOf } from '@core/utils/count-of';
-import { Api } from '../../lib/api';
-import { CurrentForum } from '../../lib/current-forum';
-import { Navigation } from '../../lib/navigation';
-import { loader } from '../../lib/resource';
-import { saveFile } from '../../lib/save-file';
+import { MINUTE } from '@core/types/limits/common';
+import { countOf } from '@core/utils/text/count-of';
+import { Api } from '../../lib/net/api';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Navigation } from '../../lib/navigation/navigation';
+import { loader } from '../../lib/data/resource';
+import { saveFile } from '../../lib/device/save-file';
 import { BarChartComponent } from '../../lib/ui/bar-chart.component';
 import { ColumnChartComponent } from '../../lib/ui/column-chart.component';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -17,8 +17,8 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
-import { overviewCharts } from '../../utils/overview-charts';
-import { starBars } from '../../utils/star-bars';
+import { overviewCharts } from '../../utils/insights/overview-charts';
+import { starBars } from '../../utils/insights/star-bars';
 
 const EXPORT_LABELS: [ExportName, string][] = [
   ['participants', 'Participants'],

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { STARS } from '@core/types/api/insights';
-import { Api } from '../../lib/api';
-import { loader } from '../../lib/resource';
+import { Api } from '../../lib/net/api';
+import { loader } from '../../lib/data/resource';
 import { BarChartComponent } from '../../lib/ui/bar-chart.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
-import { starBars } from '../../utils/star-bars';
+import { starBars } from '../../utils/insights/star-bars';
 
 @Component({
   selector: 'app-rating-results',

@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import type { Rating, RatingInput } from '@core/types/api/insights';
 import type { Edit } from '@core/types/edit-base';
-import { Api } from '../../lib/api';
-import { savedResource } from '../../lib/resource';
+import { Api } from '../../lib/net/api';
+import { savedResource } from '../../lib/data/resource';
 
 @Injectable({ providedIn: 'root' })
 export class Ratings {

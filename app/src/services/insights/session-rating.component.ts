@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { chevronForward, statsChartOutline, thumbsUpOutline } from 'ionicons/icons';
-import { Credentials } from '../../lib/credentials';
+import { Credentials } from '../../lib/net/credentials';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { RatingFormComponent } from './rating-form.component';

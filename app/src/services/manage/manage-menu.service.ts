@@ -1,8 +1,8 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { Credentials } from '../../lib/credentials';
-import { FEATURES } from '../../lib/features';
+import { Credentials } from '../../lib/net/credentials';
+import { FEATURES } from '../../lib/startup/features';
 import { MANAGE_GROUPS } from '../../types/feature';
-import { menuGroups } from '../../utils/menu-groups';
+import { menuGroups } from '../../utils/navigation/menu-groups';
 
 @Injectable({ providedIn: 'root' })
 export class ManageMenu {

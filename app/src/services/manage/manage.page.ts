@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { Credentials } from '../../lib/credentials';
-import { Sync } from '../../lib/sync';
+import { Credentials } from '../../lib/net/credentials';
+import { Sync } from '../../lib/data/sync';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { MenuComponent } from '../../lib/ui/menu.component';
 import { PageComponent } from '../../lib/ui/page.component';

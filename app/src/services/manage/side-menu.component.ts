@@ -6,8 +6,8 @@ import {
   ElementRef,
   inject,
 } from '@angular/core';
-import { Badges } from '../../lib/badges';
-import { Navigation } from '../../lib/navigation';
+import { Badges } from '../../lib/navigation/badges';
+import { Navigation } from '../../lib/navigation/navigation';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { ManageMenu } from './manage-menu.service';
 

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { Api } from '../../lib/api';
-import { Connectivity } from '../../lib/connectivity';
-import { isAndroid } from '../../lib/platform';
-import { loader } from '../../lib/resource';
-import { saveFile } from '../../lib/save-file';
+import { Api } from '../../lib/net/api';
+import { Connectivity } from '../../lib/net/connectivity';
+import { isAndroid } from '../../lib/device/platform';
+import { loader } from '../../lib/data/resource';
+import { saveFile } from '../../lib/device/save-file';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';

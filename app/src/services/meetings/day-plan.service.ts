@@ -1,11 +1,11 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Interval } from '@core/types/interval';
-import { overlaps } from '@core/utils/intervals';
-import { Credentials } from '../../lib/credentials';
+import { overlaps } from '@core/utils/time/intervals';
+import { Credentials } from '../../lib/net/credentials';
 import type { PlanEntry } from '../../types/meeting';
-import { planOf, takesTime } from '../../utils/day-plan';
-import { Agenda } from '../agenda/agenda.service';
-import { Bookmarks } from '../agenda/bookmarks.service';
+import { planOf, takesTime } from '../../utils/meetings/day-plan';
+import { Agenda } from '../programme/agenda.service';
+import { Bookmarks } from '../programme/bookmarks.service';
 import { Meetings } from './meetings.service';
 
 /** The user's bookmarks, own talks and accepted meetings, on all days. */

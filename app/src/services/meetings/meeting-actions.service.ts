@@ -1,14 +1,14 @@
 import { inject, Injectable, signal } from '@angular/core';
 import type { PersonCard } from '@core/types/api/people';
-import { momentLabel } from '@core/utils/forum-time';
-import { Api } from '../../lib/api';
-import { hasCode, messageOf } from '../../lib/api-error';
-import { CurrentForum } from '../../lib/current-forum';
-import { LazyCode } from '../../lib/lazy-code';
+import { momentLabel } from '@core/utils/time/forum-time';
+import { Api } from '../../lib/net/api';
+import { hasCode, messageOf } from '../../lib/net/api-error';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { LazyCode } from '../../lib/startup/lazy-code';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import type { Meeting } from '../../types/meeting';
-import { Reminders } from '../agenda/reminders.service';
+import { Reminders } from '../reminders/reminders.service';
 import { Meetings } from './meetings.service';
 
 export type Invitee = Pick<PersonCard, 'id' | 'displayName'>;

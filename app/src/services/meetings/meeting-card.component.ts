@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { Clock } from '../../lib/clock';
-import { Connectivity } from '../../lib/connectivity';
+import { Clock } from '../../lib/net/clock';
+import { Connectivity } from '../../lib/net/connectivity';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import type { Meeting } from '../../types/meeting';
-import { groupOf, statusOf } from '../../utils/meeting-groups';
-import { ReportOrBlockComponent } from '../people/report-or-block.component';
+import { groupOf, statusOf } from '../../utils/meetings/meeting-groups';
+import { ReportOrBlockComponent } from '../directory/report-or-block.component';
 import { DayPlan } from './day-plan.service';
 import { MeetingActions } from './meeting-actions.service';
 import { MeetingRowComponent } from './meeting-row.component';

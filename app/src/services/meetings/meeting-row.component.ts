@@ -30,7 +30,7 @@ import type { Meeting } from '../../types/meeting';
     </div>
     <app-avatar [name]="one.name" [photoUrl]="one.person?.photoUrl ?? null" [size]="40" />
   `,
-  styleUrl: '../agenda/session-row.component.css',
+  styleUrl: '../programme/session-row.component.css',
   styles: `
     app-avatar {
       margin-right: var(--s3);

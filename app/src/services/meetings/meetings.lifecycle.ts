@@ -1,16 +1,16 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { MeetingNews } from '@core/types/api/meetings';
-import { appLinks } from '@core/utils/app-links';
-import { wallTime } from '@core/utils/forum-time';
-import { Badges } from '../../lib/badges';
-import { CurrentForum } from '../../lib/current-forum';
-import { Navigation } from '../../lib/navigation';
-import { Socket } from '../../lib/socket';
+import { appLinks } from '@core/utils/access/app-links';
+import { wallTime } from '@core/utils/time/forum-time';
+import { Badges } from '../../lib/navigation/badges';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Navigation } from '../../lib/navigation/navigation';
+import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
 import type { Lifecycle } from '../../types/feature';
 import type { Meeting } from '../../types/meeting';
 import type { Reminder } from '../../types/reminder';
-import { Reminders } from '../agenda/reminders.service';
+import { Reminders } from '../reminders/reminders.service';
 import { Meetings } from './meetings.service';
 
 const NEWS: Record<MeetingNews, string> = {

@@ -7,11 +7,11 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { appLinks } from '@core/utils/app-links';
+import { appLinks } from '@core/utils/access/app-links';
 import { cafeOutline, todayOutline } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
-import { Connectivity } from '../../lib/connectivity';
-import { CurrentForum } from '../../lib/current-forum';
+import { Clock } from '../../lib/net/clock';
+import { Connectivity } from '../../lib/net/connectivity';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';

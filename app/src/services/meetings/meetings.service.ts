@@ -1,12 +1,12 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Meeting as MeetingAnswer } from '@core/types/api/meetings';
-import { Api } from '../../lib/api';
-import { Clock } from '../../lib/clock';
-import { Credentials } from '../../lib/credentials';
-import { savedResource } from '../../lib/resource';
-import { Socket } from '../../lib/socket';
+import { Api } from '../../lib/net/api';
+import { Clock } from '../../lib/net/clock';
+import { Credentials } from '../../lib/net/credentials';
+import { savedResource } from '../../lib/data/resource';
+import { Socket } from '../../lib/net/socket';
 import type { Meeting, MeetingGroup } from '../../types/meeting';
-import { groupOf, readMeeting } from '../../utils/meeting-groups';
+import { groupOf, readMeeting } from '../../utils/meetings/meeting-groups';
 
 /** The user's meetings and requests, saved on the device. */
 @Injectable({ providedIn: 'root' })

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { cafeOutline } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
-import { Connectivity } from '../../lib/connectivity';
-import { CurrentForum } from '../../lib/current-forum';
+import { Clock } from '../../lib/net/clock';
+import { Connectivity } from '../../lib/net/connectivity';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
-import { statusOf } from '../../utils/meeting-groups';
+import { statusOf } from '../../utils/meetings/meeting-groups';
 import { MeetingActions, type Invitee } from './meeting-actions.service';
 import { Meetings } from './meetings.service';
 

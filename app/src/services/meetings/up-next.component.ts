@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { HOUR } from '@core/types/limits';
-import { momentLabel, wallTime } from '@core/utils/forum-time';
-import { Clock } from '../../lib/clock';
-import { CurrentForum } from '../../lib/current-forum';
+import { HOUR } from '@core/types/limits/common';
+import { momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { Clock } from '../../lib/net/clock';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import type { PlanEntry } from '../../types/meeting';
-import { nowAndNext } from '../../utils/day-plan';
-import { lengthLabel } from '../../utils/session-labels';
-import { Agenda } from '../agenda/agenda.service';
+import { nowAndNext } from '../../utils/meetings/day-plan';
+import { lengthLabel } from '../../utils/programme/session-labels';
+import { Agenda } from '../programme/agenda.service';
 import { DayPlan } from './day-plan.service';
 
 const COUNTDOWN = 6 * HOUR;

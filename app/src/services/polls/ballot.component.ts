@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
-import { percentages } from '@core/utils/percentages';
-import { randomId } from '../../lib/random-id';
+import { percentages } from '@core/utils/live/percentages';
+import { randomId } from '../../lib/device/random-id';
 import { RowDirective } from '../../lib/ui/row.directive';
-import { votesIn } from '../../utils/poll-labels';
-import type { LiveRoom } from '../live/live-room';
+import { votesIn } from '../../utils/live/poll-labels';
+import type { LiveRoom } from '../live-session/live-session';
 import { PollBarComponent } from './poll-bar.component';
 import { Voting } from './voting.service';
 

@@ -9,10 +9,10 @@ import {
 } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Poll, pollDraft } from '@core/types/api/polls';
-import { TEXT_LIMITS } from '@core/types/limits';
-import { LIVE_LIMITS } from '@core/types/live-limits';
+import { TEXT_LIMITS } from '@core/types/limits/common';
+import { LIVE_LIMITS } from '@core/types/limits/live';
 import { add, close } from 'ionicons/icons';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
@@ -20,7 +20,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { draftLabel } from '../../utils/draft-label';
+import { draftLabel } from '../../utils/forms/draft-label';
 
 /** The poll builder. It closes with the saved draft. */
 @Component({

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
-import { percentages } from '@core/utils/percentages';
+import { percentages } from '@core/utils/live/percentages';
 import { PollBarComponent } from './poll-bar.component';
 
 @Component({

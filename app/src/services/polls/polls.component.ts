@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { statsChartOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
-import { lastOpenedFirst, votesIn } from '../../utils/poll-labels';
-import type { LiveRoom } from '../live/live-room';
+import { lastOpenedFirst, votesIn } from '../../utils/live/poll-labels';
+import type { LiveRoom } from '../live-session/live-session';
 import { BallotComponent } from './ballot.component';
 import { PollResultsComponent } from './poll-results.component';
 import { Voting } from './voting.service';

@@ -1,16 +1,16 @@
 import { inject, Injectable, Injector } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
 import { Capacitor } from '@capacitor/core';
-import { NATIVE_LINK_PATHS } from '@core/utils/app-links';
+import { NATIVE_LINK_PATHS } from '@core/utils/access/app-links';
 import { filter, firstValueFrom } from 'rxjs';
-import { ApiError } from '../../lib/api-error';
-import { startBugsnag } from '../../lib/bugsnag';
-import { CrashReports } from '../../lib/crash-reports';
-import { Credentials } from '../../lib/credentials';
-import { CurrentForum } from '../../lib/current-forum';
-import { LazyCode } from '../../lib/lazy-code';
-import { Navigation } from '../../lib/navigation';
-import { serverAddress } from '../../lib/server-address';
+import { ApiError } from '../../lib/net/api-error';
+import { startBugsnag } from '../../lib/startup/bugsnag';
+import { CrashReports } from '../../lib/startup/crash-reports';
+import { Credentials } from '../../lib/net/credentials';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { LazyCode } from '../../lib/startup/lazy-code';
+import { Navigation } from '../../lib/navigation/navigation';
+import { serverAddress } from '../../lib/net/server-address';
 import type { Lifecycle } from '../../types/feature';
 import { UsedLinks } from './used-links.service';
 
@@ -49,7 +49,7 @@ export class DeviceLifecycle implements Lifecycle {
   }
 
   private async joinSystem(): Promise<void> {
-    const native = await import('../../lib/native/native-app');
+    const native = await import('../../lib/device/native-app');
     native.onBack(() => this.goBack(native.leaveApp));
     await Promise.all([native.onLink((url) => void this.openLink(url)), native.styleStatusBar()]);
   }

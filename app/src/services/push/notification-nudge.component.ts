@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { close } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
-import { DeviceCache } from '../../lib/device-cache';
-import { Installation } from '../../lib/installation';
-import { Navigation } from '../../lib/navigation';
+import { Clock } from '../../lib/net/clock';
+import { DeviceCache } from '../../lib/storage/device-cache';
+import { Installation } from '../../lib/device/installation';
+import { Navigation } from '../../lib/navigation/navigation';
 import { IconComponent } from '../../lib/ui/icon.component';
-import { Bookmarks } from '../agenda/bookmarks.service';
-import { Reminders } from '../agenda/reminders.service';
+import { Bookmarks } from '../programme/bookmarks.service';
+import { Reminders } from '../reminders/reminders.service';
 
 const DISMISSED = 'dismissed-nudges';
 

@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline } from 'ionicons/icons';
-import { Connectivity } from '../../lib/connectivity';
-import { Installation } from '../../lib/installation';
-import { openNotificationSettings } from '../../lib/native/system-settings';
-import { Notifications } from '../../lib/notifications';
+import { Connectivity } from '../../lib/net/connectivity';
+import { Installation } from '../../lib/device/installation';
+import { openNotificationSettings } from '../../lib/device/system-settings';
+import { Notifications } from '../../lib/device/notifications';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProfileSwitches } from '../account/profile-switches.service';
-import { Reminders } from '../agenda/reminders.service';
+import { Reminders } from '../reminders/reminders.service';
 import { InstallStepsComponent } from './install-steps.component';
 import { Push } from './push.service';
 

@@ -1,18 +1,18 @@
 import { computed, effect, ErrorHandler, inject, Injectable, signal, untracked } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { merge } from 'rxjs';
-import { Api } from '../../lib/api';
-import { ApiError } from '../../lib/api-error';
-import { Connectivity } from '../../lib/connectivity';
-import { Credentials } from '../../lib/credentials';
-import { CurrentForum } from '../../lib/current-forum';
-import { DeviceCache } from '../../lib/device-cache';
+import { Api } from '../../lib/net/api';
+import { ApiError } from '../../lib/net/api-error';
+import { Connectivity } from '../../lib/net/connectivity';
+import { Credentials } from '../../lib/net/credentials';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { DeviceCache } from '../../lib/storage/device-cache';
 import { BrowserPush } from '../../lib/push/browser-push';
 import { NativePush } from '../../lib/push/native-push';
-import { resumed } from '../../lib/resumed';
+import { resumed } from '../../lib/device/resumed';
 import type { Lifecycle } from '../../types/feature';
 import type { PushChannel } from '../../types/push-channel';
-import { Reminders } from '../agenda/reminders.service';
+import { Reminders } from '../reminders/reminders.service';
 
 const REGISTERED = 'push-registered';
 

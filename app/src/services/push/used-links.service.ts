@@ -1,6 +1,6 @@
 import { effect, inject, Injectable } from '@angular/core';
-import { Credentials } from '../../lib/credentials';
-import { preferences } from '../../lib/preferences';
+import { Credentials } from '../../lib/net/credentials';
+import { preferences } from '../../lib/storage/preferences';
 
 const KEY = 'used-sign-in-links';
 const REMEMBERED = 10;

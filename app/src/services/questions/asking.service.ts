@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import type { NewQuestion, Question } from '@core/types/api/questions';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { Dialogs } from '../../lib/ui/dialogs';
-import type { LiveRoom } from '../live/live-room';
+import type { LiveRoom } from '../live-session/live-session';
 
 /** What a participant does with questions. */
 @Injectable({ providedIn: 'root' })

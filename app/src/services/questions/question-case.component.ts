@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
 import type { Question, QuestionState } from '@core/types/api/questions';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import type { QuestionDecision } from '../../types/live';
 import { QuestionTextComponent } from './question-text.component';
 

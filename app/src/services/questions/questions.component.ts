@@ -10,17 +10,17 @@ import {
   viewChild,
 } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
-import { TEXT_LIMITS } from '@core/types/limits';
+import { TEXT_LIMITS } from '@core/types/limits/common';
 import { caretUp, helpCircleOutline, swapVertical, trashOutline } from 'ionicons/icons';
 import { Announcer } from '../../lib/ui/announcer';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { steadyList } from '../../lib/ui/steady-list';
-import { withOwnQuestions } from '../../utils/question-list';
-import { ComposerComponent, type Send } from '../live/composer.component';
-import type { LiveRoom } from '../live/live-room';
-import { Blocks } from '../people/blocks.service';
+import { withOwnQuestions } from '../../utils/live/question-list';
+import { ComposerComponent, type Send } from '../live-session/composer.component';
+import type { LiveRoom } from '../live-session/live-session';
+import { Blocks } from '../directory/blocks.service';
 import { Asking } from './asking.service';
 import { QuestionTextComponent } from './question-text.component';
 import { ReportQuestionComponent } from './report-question.component';

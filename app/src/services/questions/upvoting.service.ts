@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
-import { Api } from '../../lib/api';
-import { hasCode } from '../../lib/api-error';
+import { Api } from '../../lib/net/api';
+import { hasCode } from '../../lib/net/api-error';
 import { WriteQueue } from '../../lib/writes/write-queue';
-import { type LiveRoom, withUpvote } from '../live/live-room';
-import { LiveRooms } from '../live/live-rooms.service';
+import { type LiveRoom, withUpvote } from '../live-session/live-session';
+import { LiveRooms } from '../live-session/live-sessions.service';
 
 interface Upvote {
   sessionId: string;

@@ -1,8 +1,8 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { SwUpdate } from '@angular/service-worker';
-import { HOUR, MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits/common';
 import { fromEvent, interval, merge } from 'rxjs';
-import { resumed } from '../../lib/resumed';
+import { resumed } from '../../lib/device/resumed';
 import type { Lifecycle } from '../../types/feature';
 
 const LONG_ABSENCE = 5 * MINUTE;

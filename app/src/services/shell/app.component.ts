@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, effect, inject } from '@angular/core';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { CurrentForum } from '../../lib/current-forum';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { Announcer } from '../../lib/ui/announcer';
 import { ScreenFocus } from '../../lib/ui/screen-focus';
-import { accentTokens } from '../../utils/accent';
+import { accentTokens } from '../../utils/theme/accent';
 
 @Component({
   selector: 'app-root',

@@ -7,16 +7,16 @@ import {
   refreshOutline,
   shieldCheckmarkOutline,
 } from 'ionicons/icons';
-import { CurrentForum } from '../../lib/current-forum';
-import { FEATURES } from '../../lib/features';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { FEATURES } from '../../lib/startup/features';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { MenuComponent } from '../../lib/ui/menu.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { MORE_GROUPS } from '../../types/feature';
-import { dateRange } from '../../utils/date-range';
-import { menuGroups } from '../../utils/menu-groups';
+import { dateRange } from '../../utils/text/date-range';
+import { menuGroups } from '../../utils/navigation/menu-groups';
 import { Account } from '../account/account.service';
 import { SignOut } from '../account/sign-out.service';
 import { AppVersion } from './app-version.service';

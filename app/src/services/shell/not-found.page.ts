@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { helpOutline } from 'ionicons/icons';
-import { Navigation } from '../../lib/navigation';
+import { Navigation } from '../../lib/navigation/navigation';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { PageComponent } from '../../lib/ui/page.component';
 

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { FEATURES } from '../../lib/features';
+import { FEATURES } from '../../lib/startup/features';
 import type { Lifecycle } from '../../types/feature';
 
 /** Fetches what the next tap most likely needs, so that it answers at once. */

@@ -2,14 +2,14 @@ import { inject, Injectable, Injector } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { filter, firstValueFrom } from 'rxjs';
-import { Clock } from '../../lib/clock';
-import { Connectivity } from '../../lib/connectivity';
-import { CurrentForum } from '../../lib/current-forum';
-import { FirstScreen } from '../../lib/first-screen';
-import { LazyCode } from '../../lib/lazy-code';
-import { Lifecycles } from '../../lib/lifecycles';
-import { Sync } from '../../lib/sync';
-import { delay } from '../../lib/delay';
+import { Clock } from '../../lib/net/clock';
+import { Connectivity } from '../../lib/net/connectivity';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { FirstScreen } from '../../lib/startup/first-screen';
+import { LazyCode } from '../../lib/startup/lazy-code';
+import { Lifecycles } from '../../lib/startup/lifecycles';
+import { Sync } from '../../lib/data/sync';
+import { delay } from '../../lib/net/delay';
 import { Account } from '../account/account.service';
 
 /** Time for the first rows to be drawn before background work begins. */

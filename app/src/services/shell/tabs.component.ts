@@ -10,13 +10,13 @@ import {
   peopleOutline,
   radioOutline,
 } from 'ionicons/icons';
-import { Badges } from '../../lib/badges';
-import { Credentials } from '../../lib/credentials';
-import { FirstScreen } from '../../lib/first-screen';
-import { Lifecycles } from '../../lib/lifecycles';
-import { Navigation } from '../../lib/navigation';
-import { Socket } from '../../lib/socket';
-import { TabSwitch } from '../../lib/tab-switch';
+import { Badges } from '../../lib/navigation/badges';
+import { Credentials } from '../../lib/net/credentials';
+import { FirstScreen } from '../../lib/startup/first-screen';
+import { Lifecycles } from '../../lib/startup/lifecycles';
+import { Navigation } from '../../lib/navigation/navigation';
+import { Socket } from '../../lib/net/socket';
+import { TabSwitch } from '../../lib/navigation/tab-switch';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { SideMenuComponent } from '../manage/side-menu.component';
 

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input, viewChild } from '@angular/core';
-import { Api } from '../../lib/api';
-import { loader } from '../../lib/resource';
+import { Api } from '../../lib/net/api';
+import { loader } from '../../lib/data/resource';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';

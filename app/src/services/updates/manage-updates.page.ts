@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { megaphoneOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
-import { CurrentForum } from '../../lib/current-forum';
-import { loader } from '../../lib/resource';
-import { Socket } from '../../lib/socket';
+import { Api } from '../../lib/net/api';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { loader } from '../../lib/data/resource';
+import { Socket } from '../../lib/net/socket';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';

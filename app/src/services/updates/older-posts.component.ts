@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
-import { CONTENT_LIMITS } from '@core/types/content-limits';
-import { Api } from '../../lib/api';
-import { changesOf } from '../../lib/changes-of';
-import { Connectivity } from '../../lib/connectivity';
-import { pagedList } from '../../lib/paged-list';
+import { CONTENT_LIMITS } from '@core/types/limits/content';
+import { Api } from '../../lib/net/api';
+import { changesOf } from '../../lib/data/changes-of';
+import { Connectivity } from '../../lib/net/connectivity';
+import { pagedList } from '../../lib/data/paged-list';
 import { PostRowComponent } from './post-row.component';
 import { Updates } from './updates.service';
 

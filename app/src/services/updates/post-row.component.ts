@@ -3,7 +3,7 @@ import type { Announcement } from '@core/types/api/updates';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
-import { excerptOf } from '../../utils/rich-text';
+import { excerptOf } from '../../utils/text/rich-text';
 
 @Component({
   selector: 'app-post-row',

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { megaphoneOutline } from 'ionicons/icons';
-import { Api } from '../../lib/api';
-import { hasCode } from '../../lib/api-error';
-import { loader } from '../../lib/resource';
+import { Api } from '../../lib/net/api';
+import { hasCode } from '../../lib/net/api-error';
+import { loader } from '../../lib/data/resource';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';

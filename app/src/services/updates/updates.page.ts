@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
 import { megaphoneOutline } from 'ionicons/icons';
-import { Credentials } from '../../lib/credentials';
-import { CurrentForum } from '../../lib/current-forum';
-import { Navigation } from '../../lib/navigation';
-import { inFront } from '../../lib/resumed';
+import { Credentials } from '../../lib/net/credentials';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Navigation } from '../../lib/navigation/navigation';
+import { inFront } from '../../lib/device/resumed';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';

@@ -1,11 +1,11 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
-import { CONTENT_LIMITS } from '@core/types/content-limits';
-import { Badges } from '../../lib/badges';
-import { DeviceCache } from '../../lib/device-cache';
-import { ImageCache } from '../../lib/image-cache';
-import { Socket } from '../../lib/socket';
-import { Sync } from '../../lib/sync';
+import { CONTENT_LIMITS } from '@core/types/limits/content';
+import { Badges } from '../../lib/navigation/badges';
+import { DeviceCache } from '../../lib/storage/device-cache';
+import { ImageCache } from '../../lib/storage/image-cache';
+import { Socket } from '../../lib/net/socket';
+import { Sync } from '../../lib/data/sync';
 import { Announcer } from '../../lib/ui/announcer';
 import type { Lifecycle } from '../../types/feature';
 

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { floorInput, type Floor } from '@core/types/api/venue';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { draftLabel } from '../../utils/draft-label';
+import { draftLabel } from '../../utils/forms/draft-label';
 import { Venue } from './venue.service';
 
 /** The sheet that adds or renames a floor, and closes with it. */

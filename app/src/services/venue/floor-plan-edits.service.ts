@@ -1,9 +1,9 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
-import { Api } from '../../lib/api';
+import { Api } from '../../lib/net/api';
 import { arrangement } from '../../lib/writes/arrangement';
 import { WriteQueue } from '../../lib/writes/write-queue';
-import { Agenda } from '../agenda/agenda.service';
+import { Agenda } from '../programme/agenda.service';
 import { Venue } from './venue.service';
 
 type Pin = Pick<Room, 'floorId' | 'x' | 'y'>;

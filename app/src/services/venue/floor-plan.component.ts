@@ -18,8 +18,8 @@ import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { ZoomViewComponent } from '../../lib/ui/zoom-view.component';
-import { ARROWS } from '../../utils/arrow-keys';
-import { placeLabels } from '../../utils/pin-labels';
+import { ARROWS } from '../../utils/navigation/arrow-keys';
+import { placeLabels } from '../../utils/venue/pin-labels';
 
 /** A place on a plan, as fractions of its width and height. */
 export interface Spot {

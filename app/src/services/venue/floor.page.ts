@@ -10,9 +10,9 @@ import {
 import { close, mapOutline } from 'ionicons/icons';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
-import { Api } from '../../lib/api';
-import { pickImage } from '../../lib/gallery';
-import { Navigation } from '../../lib/navigation';
+import { Api } from '../../lib/net/api';
+import { pickImage } from '../../lib/device/gallery';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { mapOutline } from 'ionicons/icons';
 import type { Floor } from '@core/types/api/venue';
-import { countOf } from '@core/utils/count-of';
-import { Navigation } from '../../lib/navigation';
+import { countOf } from '@core/utils/text/count-of';
+import { Navigation } from '../../lib/navigation/navigation';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Sheets } from '../../lib/ui/sheets';
-import { Agenda } from '../agenda/agenda.service';
+import { Agenda } from '../programme/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
 import { FloorPlanEdits } from './floor-plan-edits.service';
 import { Venue } from './venue.service';

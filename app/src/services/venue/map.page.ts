@@ -10,8 +10,8 @@ import {
   viewChild,
 } from '@angular/core';
 import { close, mapOutline } from 'ionicons/icons';
-import { Clock } from '../../lib/clock';
-import { CurrentForum } from '../../lib/current-forum';
+import { Clock } from '../../lib/net/clock';
+import { CurrentForum } from '../../lib/data/current-forum';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -20,7 +20,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
 import { ZoomButtonsComponent } from '../../lib/ui/zoom-buttons.component';
 import type { Session } from '../../types/agenda';
-import { Agenda } from '../agenda/agenda.service';
+import { Agenda } from '../programme/agenda.service';
 import { FloorPlanComponent } from './floor-plan.component';
 import { RoomSessionsComponent } from './room-sessions.component';
 import { Venue } from './venue.service';

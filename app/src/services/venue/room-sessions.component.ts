@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { Clock } from '../../lib/clock';
+import { Clock } from '../../lib/net/clock';
 import type { Session } from '../../types/agenda';
-import { AgendaDays } from '../agenda/agenda-days.service';
-import { SessionRowComponent } from '../agenda/session-row.component';
+import { AgendaDays } from '../programme/agenda-days.service';
+import { SessionRowComponent } from '../programme/session-row.component';
 
 /** A room's sessions: now, next, the later ones, then those that are over. */
 @Component({

@@ -1,8 +1,8 @@
 import { computed, effect, inject, Injectable } from '@angular/core';
-import { ImageCache } from '../../lib/image-cache';
-import { Sync } from '../../lib/sync';
+import { ImageCache } from '../../lib/storage/image-cache';
+import { Sync } from '../../lib/data/sync';
 import type { Lifecycle } from '../../types/feature';
-import { byOrder } from '../../utils/by-order';
+import { byOrder } from '../../utils/lists/by-order';
 
 @Injectable({ providedIn: 'root' })
 export class Venue implements Lifecycle {

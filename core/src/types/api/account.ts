@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, imageUrl, instant, requiredText, role, secret } from '../fields';
-import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { signInApi } from './sign-in';
 
 /** The caller's own profile. Nobody else sees its `email` or `pushAlias`. */

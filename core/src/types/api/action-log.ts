@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { id, instant, text } from '../fields';
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits/common';
 
 export const logEntry = z.object({
   id: z.string(),

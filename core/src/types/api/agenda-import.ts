@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { AGENDA_IMPORT_LIMITS } from '../agenda-import-limits';
+import { AGENDA_IMPORT_LIMITS } from '../limits/agenda-import';
 import type { Endpoints } from '../endpoint';
 import { email, flag, id, instant } from '../fields';
-import { SIZE_LIMITS } from '../limits';
+import { SIZE_LIMITS } from '../limits/common';
 import { handEdit, importApproval, previewFields } from '../preview';
 
 export const agendaFormat = z.enum([

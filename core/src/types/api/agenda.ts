@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { AGENDA_LIMITS, SESSION_TYPES } from '../agenda-limits';
+import { AGENDA_LIMITS, SESSION_TYPES } from '../limits/agenda';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
-import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
 
 export { SESSION_TYPES };

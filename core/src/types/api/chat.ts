@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { ClientEvents, Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
-import { TEXT_LIMITS } from '../limits';
-import { LIVE_LIMITS } from '../live-limits';
+import { TEXT_LIMITS } from '../limits/common';
+import { LIVE_LIMITS } from '../limits/live';
 import { resendable } from '../resendable';
 
 export const chatMessage = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { instant, requiredText } from '../fields';
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits/common';
 
 export const erasureStatus = z.object({
   registered: z.number(),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { ordering, position, requiredText, text } from '../fields';
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
 
 export const essentialPage = z.object({

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, date, email, imageUrl, instant, requiredText, secret } from '../fields';
-import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { asPreviewed, previewFields } from '../preview';
 import { signedIn } from './account';
 

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, instant, role, ROLES, text } from '../fields';
-import { TEXT_LIMITS } from '../limits';
-import { DESK_LIMITS } from '../participant-limits';
+import { TEXT_LIMITS } from '../limits/common';
+import { DESK_LIMITS } from '../limits/participant';
 import { resendable } from '../resendable';
 import { shownSignIn } from './sign-in';
 

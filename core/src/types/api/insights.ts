@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits/common';
 
 export const STARS = [1, 2, 3, 4, 5] as const;
 const STARS_ERROR = 'Choose one to five stars.';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant, instantInput, text } from '../fields';
-import { TEXT_LIMITS } from '../limits';
-import { MEETING_LENGTHS } from '../meeting-limits';
+import { TEXT_LIMITS } from '../limits/common';
+import { MEETING_LENGTHS } from '../limits/meeting';
 import { resendable } from '../resendable';
 import { personCard } from './people';
 

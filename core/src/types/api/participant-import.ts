@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { flag, role } from '../fields';
-import { SIZE_LIMITS } from '../limits';
+import { SIZE_LIMITS } from '../limits/common';
 import { PARTICIPANT_FIELDS } from '../participant-columns';
 import { handEdit, importApproval, previewFields } from '../preview';
 import { TABLE_LIMITS } from '../table';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { clearableText, instant, role } from '../fields';
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits/common';
 import { asPreviewed, previewFields } from '../preview';
 import { resendable } from '../resendable';
 import { actionLogApi } from './action-log';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
-import { PEOPLE_LIMITS } from '../people-limits';
+import { PEOPLE_LIMITS } from '../limits/people';
 import { resendable } from '../resendable';
 
 export const blockedPerson = z.object({ id: z.string(), displayName: z.string(), createdAt: instant });

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { id, imageUrl, instant, role, text } from '../fields';
-import { TEXT_LIMITS } from '../limits';
-import { PEOPLE_LIMITS } from '../people-limits';
+import { TEXT_LIMITS } from '../limits/common';
+import { PEOPLE_LIMITS } from '../limits/people';
 import { peopleSafetyApi } from './people-safety';
 
 /** A person as any list shows them to others. */

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
-import { TEXT_LIMITS } from '../limits';
-import { LIVE_LIMITS } from '../live-limits';
+import { TEXT_LIMITS } from '../limits/common';
+import { LIVE_LIMITS } from '../limits/live';
 import { resendable } from '../resendable';
 
 export const pollState = z.enum(['draft', 'open', 'closed']);

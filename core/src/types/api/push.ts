@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { requiredText } from '../fields';
-import { PUSH_LIMITS } from '../push-limits';
+import { PUSH_LIMITS } from '../limits/push';
 
 const base64url = (length: number): z.ZodString =>
   z.string().regex(new RegExp(`^[\\w-]{${length}}={0,2}$`), 'This is not a key of a push subscription.');

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { id, instant, requiredText } from '../fields';
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
 
 export const questionState = z.enum(['pending', 'approved', 'hidden', 'answered']);

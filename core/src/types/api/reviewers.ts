@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { instant, requiredText } from '../fields';
-import { TEXT_LIMITS } from '../limits';
-import { DESK_LIMITS } from '../participant-limits';
+import { TEXT_LIMITS } from '../limits/common';
+import { DESK_LIMITS } from '../limits/participant';
 import { resendable } from '../resendable';
 
 export const reviewerPass = z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { AGENDA_LIMITS } from '../agenda-limits';
+import { AGENDA_LIMITS } from '../limits/agenda';
 import type { Endpoints } from '../endpoint';
 import { flag, id, instant, instantInput } from '../fields';
 import { asPreviewed, previewFields } from '../preview';

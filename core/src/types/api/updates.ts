@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { CONTENT_LIMITS } from '../content-limits';
+import { CONTENT_LIMITS } from '../limits/content';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
-import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
 
 export const announcement = z.object({

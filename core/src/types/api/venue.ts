@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { imageUrl, ordering, position, requiredText } from '../fields';
-import { SIZE_LIMITS, TEXT_LIMITS } from '../limits';
+import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
 
 export const floor = z.object({

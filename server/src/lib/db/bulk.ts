@@ -1,6 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Tables, Tx } from '../../types/database';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 
 /** Runs a query for each piece of a long list, and joins the answers. */
 export async function inChunks<Item, Row>(

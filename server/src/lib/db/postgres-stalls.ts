@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { newId } from '../ids';
+import { newId } from '../crypto/ids';
 
 /** Every node's connections carry this and an id of the node, as their `application_name`. */
 const NODE_PREFIX = 'conference node ';

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tx } from '../../types/database';
-import { latestEnd } from '../../utils/clock-slack';
+import { latestEnd } from '../../utils/db/clock-slack';
 
 /** At most `limit` in a window that opens with the first. Counters are shared by all nodes. */
 export interface Rate {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { type CompiledQuery, type DatabaseConnection, DummyDriver, type QueryResult } from 'kysely';
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 
 const ROWS_PER_TURN = 2000;
 const KEPT_IDLE = MINUTE;

@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import type { Row } from '../../types/backup';
 import type { Db, Dialect, Migration, Tables } from '../../types/database';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 import { runMissingMigrations } from './open-store';
 
 export interface Table {

@@ -1,10 +1,10 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits';
-import { asRefusal } from '../as-refusal';
-import type { Context } from '../context';
-import { NATIVE_ORIGINS } from '../realtime';
+import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits/common';
+import { asRefusal } from './as-refusal';
+import type { Context } from '../runtime/context';
+import { NATIVE_ORIGINS } from '../realtime/realtime';
 import { answerPipelinedInTurn } from './pipelining';
 import { securityHeaders } from './security-headers';
 import { logRequests } from './watch-requests';

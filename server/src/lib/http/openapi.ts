@@ -3,7 +3,7 @@ import Fastify, { type FastifySchema } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Endpoint } from '@core/types/endpoint';
-import { version } from '../package-files';
+import { version } from '../files/package-files';
 import { endpoints, splitKey, statusOf } from './mount-endpoints';
 
 const refusal = z.object({

@@ -1,9 +1,9 @@
 import { addAbortSignal, type Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge, tooSoon } from '@core/types/errors';
-import { SECOND, SIZE_LIMITS } from '@core/types/limits';
-import type { Upload } from '../feature-shape';
-import type { Claim } from '../memory-shares';
+import { SECOND, SIZE_LIMITS } from '@core/types/limits/common';
+import type { Upload } from '../runtime/feature-shape';
+import type { Claim } from '../concurrency/memory-shares';
 
 const NO_FILE = 'Send one file as multipart/form-data, in the field "file".';
 const FIELDS = 5;

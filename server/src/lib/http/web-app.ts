@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '@core/types/errors';
-import { webAppFolder } from '../package-files';
+import { webAppFolder } from '../files/package-files';
 
 const HASHED = /(-[A-Z0-9]{8}|chunk-[\w-]{8})\.\w+(\.br|\.gz)?$/;
 /** Outside `/api`, with no file ending. */

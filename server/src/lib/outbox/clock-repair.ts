@@ -1,4 +1,4 @@
-import { latestEnd } from '../../utils/clock-slack';
+import { latestEnd } from '../../utils/db/clock-slack';
 import type { Store } from '../db/store';
 
 /** After the clock was set back, moves the jobs that it timed while it ran fast. Each waits its own delay again. */

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@core/types/limits';
+import { DAY, MINUTE } from '@core/types/limits/common';
 
 /** Each lane is drained apart, so a slow mail server never holds up a push. */
 export type Lane = 'mail' | 'push' | 'general';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import type { Db, Tables, Tx } from '../../types/database';
-import { latestEnd } from '../../utils/clock-slack';
-import type { Clock } from '../clock';
+import { latestEnd } from '../../utils/db/clock-slack';
+import type { Clock } from '../runtime/clock';
 import { bookTurns } from '../db/rate-counters';
 import type { Store } from '../db/store';
 import type { Lane } from './job';

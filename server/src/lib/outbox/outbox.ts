@@ -1,10 +1,10 @@
 import type { Logger } from 'pino';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import type { Tx } from '../../types/database';
-import { chunks } from '../../utils/chunks';
-import type { Clock } from '../clock';
+import { chunks } from '../../utils/collections/chunks';
+import type { Clock } from '../runtime/clock';
 import type { Store } from '../db/store';
-import { newId } from '../ids';
+import { newId } from '../crypto/ids';
 import { pullBackJobs } from './clock-repair';
 import { failureReason, PermanentFailure, RetryLater, type JobKind, type JobRunner, type Lane } from './job';
 import { LaneDrainer, LEASE, type JobRow } from './lane-drainer';

@@ -1,7 +1,7 @@
 import { conflict, type Refusal } from '@core/types/errors';
 import type { Db, Dialect, Tx } from '../../types/database';
 import type { SendReceipt } from '../../types/tables/sends';
-import { hashSecret } from '../ids';
+import { hashSecret } from '../crypto/ids';
 
 /** The scope of the receipt that closes a `clientId` which never arrived. */
 export const CLOSED = '';

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@core/types/errors';
 import type { Tx } from '../../types/database';
-import type { Context } from '../context';
-import type { Upload } from '../feature-shape';
-import { newId } from '../ids';
+import type { Context } from '../runtime/context';
+import type { Upload } from '../runtime/feature-shape';
+import { newId } from '../crypto/ids';
 import {
   alreadySent,
   claimReceipts,

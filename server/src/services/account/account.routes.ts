@@ -1,10 +1,10 @@
-import { DAY, MINUTE } from '@core/types/limits';
-import { repeat, type Feature } from '../../lib/context';
+import { DAY, MINUTE } from '@core/types/limits/common';
+import { repeat, type Feature } from '../../lib/runtime/context';
 import { dropSpentCounters } from '../../lib/db/rate-counters';
 import { embedImage } from '../images/embedded-image.service';
 import { deleteLinksExpiredBy } from './links.queries';
 import { changeProfile, getMe, replacePhoto } from './profile.service';
-import { signOut } from './sessions.service';
+import { signOut } from './tokens.service';
 import { getShownSignInState, issueDeviceCode } from './sign-in-links.service';
 import { getSignInMailState, requestSignInMail, sendSignInMail, signInMailJob } from './sign-in-mail.service';
 import { verifySignIn } from './sign-in.service';

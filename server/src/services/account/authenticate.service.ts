@@ -1,9 +1,9 @@
-import { signalsLost } from '../../lib/bus';
-import { perContext, type Context } from '../../lib/context';
-import { hashSecret } from '../../lib/ids';
+import { signalsLost } from '../../lib/realtime/bus';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { hashSecret } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
-import { chunks } from '../../utils/chunks';
-import { tokenExpiry } from '../../utils/token-expiry';
+import { chunks } from '../../utils/collections/chunks';
+import { tokenExpiry } from '../../utils/account/token-expiry';
 import { findForum } from '../forum/forum.service';
 import { usersChanged } from './people-changes.service';
 import { selectActors } from './tokens.queries';

@@ -7,7 +7,7 @@ import {
   type LimitName,
   type RefusingLimit,
 } from '../../guards/limits';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { count, resetCounters, waitFor } from '../../lib/db/rate-counters';
 import type { Db, Tx } from '../../types/database';
 

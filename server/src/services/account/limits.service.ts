@@ -1,9 +1,9 @@
 import type { EventEmitter } from 'node:events';
 import { tooSoon } from '@core/types/errors';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { isOrganiser } from '../../guards/access';
-import { Allowance } from '../../lib/allowance';
-import { perContext } from '../../lib/context';
+import { Allowance } from '../../lib/concurrency/allowance';
+import { perContext } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 
 /** Far above what fingers manage. The reads let every socket's app catch up at the same moment. */

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { MINUTE, SECOND } from '@core/types/limits';
-import { STAGE_NAMESPACE } from '@core/types/live-limits';
+import { MINUTE, SECOND } from '@core/types/limits/common';
+import { STAGE_NAMESPACE } from '@core/types/limits/live';
 import type { Client, Outcome, TestSocket } from '../../../../test/support/client';
 import { addLiveSession } from '../../../../test/support/live';
 import { useForum } from '../../../../test/support/use-forum';

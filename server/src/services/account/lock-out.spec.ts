@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '@core/types/limits';
+import { DAY, HOUR, MINUTE } from '@core/types/limits/common';
 import { runCommand } from '../../../../test/support/command';
 import type { TestForum } from '../../../../test/support/forum';
 import { signInParts } from '../../../../test/support/smtp';

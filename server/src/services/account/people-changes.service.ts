@@ -1,8 +1,8 @@
-import { IDS_PER_SIGNAL, topic } from '../../lib/bus';
-import type { Context } from '../../lib/context';
-import type { ChangedPeople } from '../../lib/feature-shape';
+import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
+import type { Context } from '../../lib/runtime/context';
+import type { ChangedPeople } from '../../lib/runtime/feature-shape';
 import type { Tx } from '../../types/database';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 import { selectUserIds } from './users.queries';
 
 /** The ids of users whose profile, role, standing or tokens changed, or who are gone. */

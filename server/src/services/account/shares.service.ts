@@ -1,8 +1,8 @@
 import { isOrganiser } from '../../guards/access';
 import { MEMORY_SHARES, TIME_SHARES } from '../../guards/fair-share';
-import { perContext, type Context } from '../../lib/context';
-import { MemoryShares, type Claim } from '../../lib/memory-shares';
-import { Turns } from '../../lib/turns';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { MemoryShares, type Claim } from '../../lib/concurrency/memory-shares';
+import { Turns } from '../../lib/concurrency/turns';
 import type { Actor } from '../../types/actor';
 import type { MemoryKind, WorkKind } from '../../types/shares';
 

@@ -1,10 +1,10 @@
 import type { SignedIn } from '@core/types/api/account';
 import { Refusal } from '@core/types/errors';
-import { DAY, SECOND } from '@core/types/limits';
+import { DAY, SECOND } from '@core/types/limits/common';
 import { SIGN_IN_COOKIES } from '@core/types/sign-in-cookies';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { CookieJar } from '../../lib/http/cookie-jar';
-import { seal, unseal } from '../../lib/seal';
+import { seal, unseal } from '../../lib/crypto/seal';
 import { authenticate } from './authenticate.service';
 import { getMe } from './profile.service';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { DAY } from '@core/types/limits';
+import { DAY } from '@core/types/limits/common';
 import { signInCookies } from '../../../../test/support/sign-in-cookies';
 import type { Client } from '../../../../test/support/client';
 import { ownForum, useForum } from '../../../../test/support/use-forum';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY, MINUTE } from '@core/types/limits';
+import { DAY, MINUTE } from '@core/types/limits/common';
 import { signInParts } from '../../../../test/support/smtp';
 import { onPostgres, ownForum, useForum } from '../../../../test/support/use-forum';
 

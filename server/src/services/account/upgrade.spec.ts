@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { expect, test } from 'vitest';
 import { runMissingMigrations } from '../../lib/db/open-store';
-import { hashSecret } from '../../lib/ids';
+import { hashSecret } from '../../lib/crypto/ids';
 import { product } from '../../routes';
 import type { Tables } from '../../types/database';
 

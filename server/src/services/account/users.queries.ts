@@ -1,9 +1,9 @@
 import type { Updateable } from 'kysely';
 import type { Me } from '@core/types/api/account';
-import { toIso } from '@core/utils/forum-time';
-import { hashSecret, newId, newSecret } from '../../lib/ids';
+import { toIso } from '@core/utils/time/forum-time';
+import { hashSecret, newId, newSecret } from '../../lib/crypto/ids';
 import type { Db, Tables, Tx } from '../../types/database';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 import { imageUrl } from '../images/images.service';
 
 export interface Registration {

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ImportSource } from '@core/types/api/agenda-import';
-import { toIso } from '@core/utils/forum-time';
+import { toIso } from '@core/utils/time/forum-time';
 import type { Db, Tx } from '../../types/database';
 import type { ImportPlan } from '../../types/import-plan';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 
 /** Newest first. One whose sessions were all deleted is left out. */
 export async function selectSources(db: Db): Promise<ImportSource[]> {

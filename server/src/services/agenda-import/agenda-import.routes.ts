@@ -1,5 +1,5 @@
-import type { Feature } from '../../lib/context';
-import { agendaTemplate } from '../../utils/agenda-formats/template';
+import type { Feature } from '../../lib/runtime/context';
+import { agendaTemplate } from '../../utils/agenda-import/formats/template';
 import { getForum } from '../forum/forum.service';
 import { clearFileEmails } from './agenda-import.queries';
 import { addSampleSpeakerMatches } from './agenda-import.sample';

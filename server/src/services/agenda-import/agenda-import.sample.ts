@@ -1,8 +1,8 @@
-import { searchWords } from '@core/utils/fold-text';
-import type { Context } from '../../lib/context';
+import { searchWords } from '@core/utils/text/fold-text';
+import type { Context } from '../../lib/runtime/context';
 import type { SampleForum } from '../../types/sample';
 import { peopleChanged } from '../account/people-changes.service';
-import { GUESTS } from '../agenda/programme.sample';
+import { GUESTS } from '../programme/programme.sample';
 
 /** Two guest speakers have registered since, so that "Link speakers" has matches to confirm. */
 export function addSampleSpeakerMatches(ctx: Context, { now }: SampleForum): Promise<void> {

@@ -7,14 +7,18 @@ import type {
 } from '@core/types/api/agenda-import';
 import { conflict } from '@core/types/errors';
 import type { ImportApproval } from '@core/types/preview';
-import { countOf } from '@core/utils/count-of';
+import { countOf } from '@core/utils/text/count-of';
 import { requireAsPreviewed } from '../../guards/as-previewed';
-import { type Context, perContext } from '../../lib/context';
-import type { Upload } from '../../lib/feature-shape';
-import { runInWorker } from '../../lib/worker-task';
+import { type Context, perContext } from '../../lib/runtime/context';
+import type { Upload } from '../../lib/runtime/feature-shape';
+import { runInWorker } from '../../lib/concurrency/worker-task';
 import type { Actor } from '../../types/actor';
 import type { ImportPlan } from '../../types/import-plan';
-import { cancelsMost, importReport, touchedSessions } from '../../utils/agenda-comparison/import-report';
+import {
+  cancelsMost,
+  importReport,
+  touchedSessions,
+} from '../../utils/agenda-import/comparison/import-report';
 import { getForum } from '../forum/forum.service';
 import { selectBookmarksOn, selectSources } from './agenda-import.queries';
 import { applyPlan } from './apply-plan.service';

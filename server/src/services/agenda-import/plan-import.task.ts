@@ -1,9 +1,9 @@
-import { newId } from '../../lib/ids';
+import { newId } from '../../lib/crypto/ids';
 import type { ImportPlan, StoredProgramme } from '../../types/import-plan';
 import type { ReadSettings } from '../../types/programme-file';
-import { planFingerprint } from '../../utils/agenda-comparison/import-report';
-import { planImport } from '../../utils/agenda-comparison/plan-import';
-import { readProgramme } from '../../utils/agenda-formats/read-programme';
+import { planFingerprint } from '../../utils/agenda-import/comparison/import-report';
+import { planImport } from '../../utils/agenda-import/comparison/plan-import';
+import { readProgramme } from '../../utils/agenda-import/formats/read-programme';
 
 interface PlanInput {
   bytes: Uint8Array;

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import type { TestForum } from '../../../../test/support/forum';
 import { onPostgres, ownForum } from '../../../../test/support/use-forum';
-import { changeSpeakers } from '../agenda/speakers.service';
+import { changeSpeakers } from '../programme/speakers.service';
 
 // Other people's programmes, which are not part of the project. The folder has their right values in expected.json.
 const FOLDER = '../shared/agendas';

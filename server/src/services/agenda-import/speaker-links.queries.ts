@@ -1,5 +1,5 @@
 import type { Db } from '../../types/database';
-import type { LinkableParticipant, LinkableSpeaker } from '../../utils/suggest-speaker-links';
+import type { LinkableParticipant, LinkableSpeaker } from '../../utils/agenda-import/suggest-speaker-links';
 
 export const selectLinkableSpeakers = (db: Db): Promise<LinkableSpeaker[]> =>
   db

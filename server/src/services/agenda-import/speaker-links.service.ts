@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import type { SpeakerMatches } from '@core/types/api/agenda-import';
 import { conflict, invalid } from '@core/types/errors';
-import { countOf } from '@core/utils/count-of';
-import type { Context } from '../../lib/context';
+import { countOf } from '@core/utils/text/count-of';
+import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
-import { LinkSuggester } from '../../utils/suggest-speaker-links';
-import { lockAgenda } from '../agenda/agenda-access.service';
-import { changeSpeakers, readSpeakers } from '../agenda/speakers.service';
+import { LinkSuggester } from '../../utils/agenda-import/suggest-speaker-links';
+import { lockAgenda } from '../programme/agenda-access.service';
+import { changeSpeakers, readSpeakers } from '../programme/speakers.service';
 import { recordAction } from '../audit/audit.service';
 import { selectLinkableSpeakers, selectParticipantsAfter } from './speaker-links.queries';
 

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../../types/database';
 import type { SourcedSession, StoredProgramme } from '../../types/import-plan';
-import { readRooms } from '../agenda/rooms.service';
-import { readSessions } from '../agenda/sessions.service';
-import { readSpeakers } from '../agenda/speakers.service';
+import { readRooms } from '../programme/rooms.service';
+import { readSessions } from '../programme/sessions.service';
+import { readSpeakers } from '../programme/speakers.service';
 import {
   selectSessionOriginsAfter,
   selectSpeakerOrigins,

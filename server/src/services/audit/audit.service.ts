@@ -1,5 +1,5 @@
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { insertAction } from './audit.queries';

@@ -1,14 +1,14 @@
 import type { ChatMessage, ModeratedMessage } from '@core/types/api/chat';
 import type { ChatCatchUp, MyLive } from '@core/types/api/live';
 import type { ModerationDesk, ModerationQueue } from '@core/types/api/moderation';
-import { LIVE_LIMITS } from '@core/types/live-limits';
-import { toIso } from '@core/utils/forum-time';
-import { Batches } from '../../lib/batches';
-import type { Outgoing } from '../../lib/broadcast';
-import { perContext, type Context } from '../../lib/context';
+import { LIVE_LIMITS } from '@core/types/limits/live';
+import { toIso } from '@core/utils/time/forum-time';
+import { Batches } from '../../lib/concurrency/batches';
+import type { Outgoing } from '../../lib/realtime/broadcast';
+import { perContext, type Context } from '../../lib/runtime/context';
 import type { Db } from '../../types/database';
-import { authorName } from '../../utils/author-name';
-import { groupBy } from '../../utils/group-by';
+import { authorName } from '../../utils/live/author-name';
+import { groupBy } from '../../utils/collections/group-by';
 import { selectByMuted, selectMuted, selectMutes } from './chat-rules.queries';
 import {
   selectChanged,

@@ -1,8 +1,8 @@
 import type { Mute } from '@core/types/api/chat';
 import type { Role } from '@core/types/fields';
-import { toIso } from '@core/utils/forum-time';
+import { toIso } from '@core/utils/time/forum-time';
 import type { Db, Tables, Tx } from '../../types/database';
-import { authorName } from '../../utils/author-name';
+import { authorName } from '../../utils/live/author-name';
 
 export async function selectMuted(db: Db, sessionId: string, userIds: string[]): Promise<Set<string>> {
   const rows = await db

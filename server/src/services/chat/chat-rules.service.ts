@@ -2,14 +2,14 @@ import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
 import { requireMayMute } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
-import { topic } from '../../lib/bus';
-import { perContext, type Context } from '../../lib/context';
+import { topic } from '../../lib/realtime/bus';
+import { perContext, type Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
-import { SharedReads } from '../../lib/shared-reads';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
-import { wordMatcher } from '../../utils/held-words';
+import { wordMatcher } from '../../utils/live/held-words';
 import { recordAction } from '../audit/audit.service';
-import { lockRoom, moderatedSession, moderatorsOf, signalRoom } from '../live/live-sessions.service';
+import { lockRoom, moderatedSession, moderatorsOf, signalRoom } from '../live-session/live-sessions.service';
 import {
   deleteMute,
   insertMute,

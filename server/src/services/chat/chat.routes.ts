@@ -1,6 +1,6 @@
-import type { Feature } from '../../lib/context';
-import { hiddenByModerator, restoredByModerator, returnedTo } from '../../utils/message-states';
-import { visibleSession } from '../live/live-sessions.service';
+import type { Feature } from '../../lib/runtime/context';
+import { hiddenByModerator, restoredByModerator, returnedTo } from '../../utils/live/message-states';
+import { visibleSession } from '../live-session/live-sessions.service';
 import { exportChat, messagePage } from './chat-reads.service';
 import { listHeldWords, setHeldWords, setMute } from './chat-rules.service';
 import { addSampleChat } from './chat.sample';

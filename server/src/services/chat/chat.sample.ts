@@ -1,10 +1,10 @@
-import { SECOND } from '@core/types/limits';
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { SECOND } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
 import type { SampleForum } from '../../types/sample';
-import { toBit } from '../../utils/bits';
-import { lockRoom } from '../live/live-sessions.service';
-import { sampleAudience, sampleLiveSessions } from '../live/live.sample';
+import { toBit } from '../../utils/db/bits';
+import { lockRoom } from '../live-session/live-sessions.service';
+import { sampleAudience, sampleLiveSessions } from '../live-session/live-session.sample';
 import { replaceHeldWords } from './chat-rules.queries';
 import { insertMessages, insertReport, type NewMessageRow } from './messages.queries';
 

@@ -1,18 +1,18 @@
 import type { ReviewedMessage, SeenMessage } from '@core/types/api/chat';
 import { forbidden, invalid, notFound } from '@core/types/errors';
 import { requireAsSeen, requireMayReview } from '../../guards/moderation';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import { groupBy } from '../../utils/group-by';
-import { reportedBy, withdrawn, type Transition } from '../../utils/message-states';
+import { groupBy } from '../../utils/collections/group-by';
+import { reportedBy, withdrawn, type Transition } from '../../utils/live/message-states';
 import {
   lockRoom,
   moderatedSession,
   signalRoom,
   tellPerson,
   visibleSession,
-} from '../live/live-sessions.service';
+} from '../live-session/live-sessions.service';
 import { toModerated } from './chat-reads.service';
 import {
   countReporters,

@@ -1,19 +1,19 @@
 import type { NewMessage } from '@core/types/api/chat';
 import type { Refusal } from '@core/types/errors';
-import { CHAT_INTERVAL } from '@core/types/limits';
+import { CHAT_INTERVAL } from '@core/types/limits/common';
 import { limitKey, type Holder } from '../../guards/limits';
 import { notYourTurn, refusalToChat, roomIsFull } from '../../guards/may-chat';
-import { Batches } from '../../lib/batches';
-import { perContext, type Context } from '../../lib/context';
+import { Batches } from '../../lib/concurrency/batches';
+import { perContext, type Context } from '../../lib/runtime/context';
 import { resetTimes, takeTurns } from '../../lib/db/rate-counters';
-import { newId } from '../../lib/ids';
+import { newId } from '../../lib/crypto/ids';
 import { alreadySent, claimReceipts, receiptKey, sendClosed } from '../../lib/sends/receipts';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import type { SendReceipt } from '../../types/tables/sends';
-import { toBit } from '../../utils/bits';
-import { CHAT_BURST, chatBurst, messageCost } from '../../utils/room-pace';
+import { toBit } from '../../utils/db/bits';
+import { CHAT_BURST, chatBurst, messageCost } from '../../utils/live/channel-pace';
 import {
   getSession,
   listenersRoom,
@@ -21,7 +21,7 @@ import {
   requireAgenda,
   signalRoom,
   tellPerson,
-} from '../live/live-sessions.service';
+} from '../live-session/live-sessions.service';
 import { selectMuted } from './chat-rules.queries';
 import { heldWordMatcher } from './chat-rules.service';
 import { insertMessages, selectResent, type NewMessageRow } from './messages.queries';

@@ -1,4 +1,4 @@
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { addPage } from './essentials.service';
 
 const PAGES: Record<string, string> = {

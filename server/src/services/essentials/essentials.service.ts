@@ -1,9 +1,9 @@
 import type { EssentialInput, EssentialPage } from '@core/types/api/essentials';
-import { CONTENT_LIMITS } from '@core/types/content-limits';
+import { CONTENT_LIMITS } from '@core/types/limits/content';
 import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
 import { requireUnchanged } from '../../guards/unchanged';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { arrange, nextPlace } from '../../lib/db/arranged';
 import { type Claim, unclaimed } from '../../lib/sends/send-once';
 import { recordChanges } from '../sync/changes.service';

@@ -1,11 +1,11 @@
 import type { DatesPreview, Forum } from '@core/types/api/forum';
-import { toIso } from '@core/utils/forum-time';
-import type { ForumDates } from '@core/utils/free-slots';
+import { toIso } from '@core/utils/time/forum-time';
+import type { ForumDates } from '@core/utils/time/free-slots';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import { requireForumDates } from '../../guards/forum-dates';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
-import { fingerprintOf } from '../../utils/previews';
+import { fingerprintOf } from '../../utils/collections/previews';
 
 /** `undefined` where the patch changes neither dates nor zone. */
 function datesAfter(forum: Forum, patch: Partial<ForumDates>): ForumDates | undefined {

@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
 import type { Forum, ForumSetup } from '@core/types/api/forum';
-import { newId } from '../../lib/ids';
+import { newId } from '../../lib/crypto/ids';
 import type { Db, Tables, Tx } from '../../types/database';
 import { imageUrl } from '../images/images.service';
 

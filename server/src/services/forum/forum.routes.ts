@@ -1,10 +1,10 @@
-import type { Feature } from '../../lib/context';
-import { version } from '../../lib/package-files';
+import type { Feature } from '../../lib/runtime/context';
+import { version } from '../../lib/files/package-files';
 import { previewDates } from './dates-change.service';
 import { selectForum } from './forum.queries';
 import { addSampleLogo } from './forum.sample';
 import { changeForum, findForum, getForum, replaceLogo } from './forum.service';
-import { claimForum } from './setup.service';
+import { claimForum } from '../runtime/setup.service';
 
 export const forum: Feature = {
   routes: {

@@ -1,5 +1,5 @@
-import type { Context } from '../../lib/context';
-import { encodeImage } from '../../lib/images';
+import type { Context } from '../../lib/runtime/context';
+import { encodeImage } from '../../lib/images/images';
 import { replaceLogo } from './forum.service';
 
 const SAILS = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 256 256">

@@ -3,12 +3,12 @@ import type { Edit } from '@core/types/edit-base';
 import { conflict } from '@core/types/errors';
 import { requireForumDates } from '../../guards/forum-dates';
 import { requireUnchanged } from '../../guards/unchanged';
-import { signalsLost, topic } from '../../lib/bus';
-import { perContext, type Context } from '../../lib/context';
-import { encodeImage } from '../../lib/images';
+import { signalsLost, topic } from '../../lib/realtime/bus';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { encodeImage } from '../../lib/images/images';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
-import { toBit } from '../../utils/bits';
+import { toBit } from '../../utils/db/bits';
 import { recordAction } from '../audit/audit.service';
 import { deleteImage, storeImage } from '../images/images.service';
 import { recordChanges } from '../sync/changes.service';
@@ -90,7 +90,7 @@ export function changeForum(
 
 /** With `null`, removes it. */
 export async function replaceLogo(ctx: Context, bytes: Buffer | null): Promise<Forum> {
-  const { plateIfDark } = await import('../../lib/logo-plate');
+  const { plateIfDark } = await import('../../lib/images/logo-plate');
   const image = bytes && (await plateIfDark(await encodeImage(bytes, { maxEdge: 512 })));
   return ctx.write(async (tx) => {
     await deleteImage(tx, await updateForumRow(tx, {}));

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { notFound } from '@core/types/errors';
-import { perContext, type Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
-import { encodeImage, type ImageSender } from '../../lib/images';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
+import { encodeImage, type ImageSender } from '../../lib/images/images';
 import type { Tx } from '../../types/database';
 import type { EncodedImage } from '../../types/image';
 import { deleteImageRow, hasImage, insertImage, selectImageData } from './images.queries';

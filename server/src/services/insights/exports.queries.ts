@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../types/database';
-import { REVIEWER_DOMAIN } from '../../utils/desk-text';
+import { REVIEWER_DOMAIN } from '../../utils/registration/desk-text';
 
 interface OfSession {
   session: string;

@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { addSampleRatings } from './insights.sample';
 import { getOverview } from './overview.service';
 import { deleteRating, selectRatings } from './ratings.queries';

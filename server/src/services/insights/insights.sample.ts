@@ -1,7 +1,7 @@
 import { isRatable } from '@core/guards/ratable';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { SampleForum } from '../../types/sample';
-import { readListedSessions } from '../agenda/sessions.service';
+import { readListedSessions } from '../programme/sessions.service';
 import { upsertRatings } from './ratings.queries';
 
 const VERDICTS: [stars: number, comment: string | null][] = [

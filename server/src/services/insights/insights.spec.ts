@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR } from '@core/types/limits';
+import { HOUR } from '@core/types/limits/common';
 import { useForum } from '../../../../test/support/use-forum';
 import { queueMail } from '../mail/mail.service';
 

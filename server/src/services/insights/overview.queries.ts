@@ -1,8 +1,8 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { compareText } from '@core/utils/compare-text';
+import { compareText } from '@core/utils/text/compare-text';
 import type { Db, Tables } from '../../types/database';
-import { REVIEWER_DOMAIN } from '../../utils/desk-text';
-import { QUARTER } from '../../utils/sign-in-series';
+import { REVIEWER_DOMAIN } from '../../utils/registration/desk-text';
+import { QUARTER } from '../../utils/insights/sign-in-series';
 
 interface SessionCount {
   sessionId: string;

@@ -1,7 +1,7 @@
 import { STARS, type Overview } from '@core/types/api/insights';
-import { toIso } from '@core/utils/forum-time';
-import type { Context } from '../../lib/context';
-import { signInSeries } from '../../utils/sign-in-series';
+import { toIso } from '@core/utils/time/forum-time';
+import type { Context } from '../../lib/runtime/context';
+import { signInSeries } from '../../utils/insights/sign-in-series';
 import { getForum } from '../forum/forum.service';
 import * as queries from './overview.queries';
 

@@ -3,11 +3,11 @@ import type { Rating, RatingInput } from '@core/types/api/insights';
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { requireUnchanged } from '../../guards/unchanged';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { lockRow } from '../../lib/db/lock-row';
 import type { Actor } from '../../types/actor';
-import { seesAgenda } from '../agenda/agenda-access.service';
-import { readListedSessions } from '../agenda/sessions.service';
+import { seesAgenda } from '../programme/agenda-access.service';
+import { readListedSessions } from '../programme/sessions.service';
 import { selectRatings, upsertRatings } from './ratings.queries';
 
 export async function rateSession(

@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { plainMail } from './mail.service';
 
 export const mail: Feature = {

@@ -1,4 +1,4 @@
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
 import type { Mail } from '../../types/notices';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Db, Tx } from '../../types/database';
 import type { Bit } from '../../types/tables/columns';
 import type { MeetingsTables } from '../../types/tables/meetings';

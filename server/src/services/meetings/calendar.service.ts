@@ -1,19 +1,19 @@
 import type { CalendarFeed } from '@core/types/api/meetings';
 import { notFound } from '@core/types/errors';
-import { appLinks } from '@core/utils/app-links';
-import { toIso } from '@core/utils/forum-time';
-import { meetingSpan } from '@core/utils/free-slots';
-import { writeCalendar, type CalendarEntry } from '../../lib/calendar-file';
-import type { Context } from '../../lib/context';
+import { appLinks } from '@core/utils/access/app-links';
+import { toIso } from '@core/utils/time/forum-time';
+import { meetingSpan } from '@core/utils/time/free-slots';
+import { writeCalendar, type CalendarEntry } from '../../lib/files/calendar-file';
+import type { Context } from '../../lib/runtime/context';
 import type { FileAnswer } from '../../lib/http/answers';
-import { hashSecret, newSecret } from '../../lib/ids';
+import { hashSecret, newSecret } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
-import { tokenExpiry } from '../../utils/token-expiry';
+import { tokenExpiry } from '../../utils/account/token-expiry';
 import { personLimits } from '../account/limits.service';
 import { inTurn } from '../account/shares.service';
-import { seesAgenda } from '../agenda/agenda-access.service';
+import { seesAgenda } from '../programme/agenda-access.service';
 import { getForum } from '../forum/forum.service';
-import { getPerson } from '../people/persons.service';
+import { getPerson } from '../directory/persons.service';
 import { deleteFeed, selectFeed, selectOwnSessions, upsertFeed } from './calendar.queries';
 import { listMeetings } from './meetings.service';
 

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { beforeAll, expect, it } from 'vitest';
-import { DAY } from '@core/types/limits';
+import { DAY } from '@core/types/limits/common';
 import type { Person } from '../../../../test/support/forum';
 import {
   addSession,

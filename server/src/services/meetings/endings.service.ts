@@ -1,13 +1,13 @@
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
-import type { Context } from '../../lib/context';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
+import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
-import { groupBy } from '../../utils/group-by';
-import { isOpen, otherSideOf, partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
-import { idsOf } from '../../utils/patches';
+import { groupBy } from '../../utils/collections/group-by';
+import { isOpen, otherSideOf, partnerOf, peopleIn, sideOf } from '../../utils/meetings/meeting-sides';
+import { idsOf } from '../../utils/collections/patches';
 import { countUse } from '../account/counters.service';
-import { getPerson, lockPeople } from '../people/persons.service';
+import { getPerson, lockPeople } from '../directory/persons.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import {
   deleteTracesOf,

@@ -1,15 +1,15 @@
 import type { MeetingNews } from '@core/types/api/meetings';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
-import { appLinks } from '@core/utils/app-links';
-import type { Context } from '../../lib/context';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
+import { appLinks } from '@core/utils/access/app-links';
+import type { Context } from '../../lib/runtime/context';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
-import { meetingMail } from '../../utils/meeting-mail';
-import { partnerOf, sideOf } from '../../utils/meeting-sides';
+import { meetingMail } from '../../utils/meetings/meeting-mail';
+import { partnerOf, sideOf } from '../../utils/meetings/meeting-sides';
 import { getForum } from '../forum/forum.service';
 import { queueMail } from '../mail/mail.service';
-import { lockPeople, readPersons } from '../people/persons.service';
+import { lockPeople, readPersons } from '../directory/persons.service';
 import { hasPush, queueNotice } from '../push/push.service';
 import { selectMeetingsOf, updateMeetings } from './meetings.queries';
 

@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
-import { MINUTE } from '@core/types/limits';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
+import { MINUTE } from '@core/types/limits/common';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Person } from '../../../../test/support/forum';
 import { agree, at, invite, listMeetingPoints, MEETING_FORUM, on } from '../../../../test/support/meetings';
 import { useForum } from '../../../../test/support/use-forum';

@@ -1,6 +1,6 @@
 import type { Interval } from '@core/types/interval';
 import { inChunks } from '../../lib/db/bulk';
-import { hashSecret } from '../../lib/ids';
+import { hashSecret } from '../../lib/crypto/ids';
 import type { Appointment } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';

@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { acceptMeeting, cancelMeeting, declineMeeting } from './answers.service';
 import { deleteFeed } from './calendar.queries';
 import { endFeed, followedCalendar, getFeed, myCalendar, renewFeed } from './calendar.service';

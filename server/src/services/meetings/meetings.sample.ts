@@ -1,9 +1,9 @@
-import { HOUR, MINUTE } from '@core/types/limits';
-import { freeSlots, meetingSpan } from '@core/utils/free-slots';
-import { addDays } from '@core/utils/forum-time';
-import { zonedInstant } from '@core/utils/zoned-instant';
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { HOUR, MINUTE } from '@core/types/limits/common';
+import { freeSlots, meetingSpan } from '@core/utils/time/free-slots';
+import { addDays } from '@core/utils/time/forum-time';
+import { zonedInstant } from '@core/utils/time/zoned-instant';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
 import type { SampleForum, SamplePerson } from '../../types/sample';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { insertMeetings } from './meetings.queries';

@@ -1,17 +1,24 @@
 import type { Meeting } from '@core/types/api/meetings';
 import { notFound } from '@core/types/errors';
-import { MINUTE } from '@core/types/limits';
-import type { MeetingLength } from '@core/types/meeting-limits';
-import { appLinks } from '@core/utils/app-links';
-import { toIso } from '@core/utils/forum-time';
-import type { Context } from '../../lib/context';
+import { MINUTE } from '@core/types/limits/common';
+import type { MeetingLength } from '@core/types/limits/meeting';
+import { appLinks } from '@core/utils/access/app-links';
+import { toIso } from '@core/utils/time/forum-time';
+import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import type { DueReminder } from '../../types/push';
 import type { MeetingRow } from '../../types/tables/meetings';
-import { partnerOf, peopleIn, sideOf } from '../../utils/meeting-sides';
-import { seesAgenda } from '../agenda/agenda-access.service';
-import { getPerson, lockPeople, nameOf, privateCard, readPersons, toCard } from '../people/persons.service';
-import { isListed, visibleAmong, type Viewer } from '../people/visibility.service';
+import { partnerOf, peopleIn, sideOf } from '../../utils/meetings/meeting-sides';
+import { seesAgenda } from '../programme/agenda-access.service';
+import {
+  getPerson,
+  lockPeople,
+  nameOf,
+  privateCard,
+  readPersons,
+  toCard,
+} from '../directory/persons.service';
+import { isListed, visibleAmong, type Viewer } from '../directory/visibility.service';
 import { refreshMeetings } from './meeting-news.service';
 import { selectMeeting, selectMeetingsOf, selectStarting, updateSeen } from './meetings.queries';
 

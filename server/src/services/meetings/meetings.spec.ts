@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { MEETING_LIMITS } from '@core/types/meeting-limits';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Person } from '../../../../test/support/forum';
 import {
   addTalk,

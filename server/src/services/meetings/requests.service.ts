@@ -1,25 +1,25 @@
 import { requireMeetingHours } from '@core/guards/meeting-hours';
 import type { Forum } from '@core/types/api/forum';
 import type { Meeting, MeetingTerms } from '@core/types/api/meetings';
-import { MINUTE } from '@core/types/limits';
-import { momentLabel } from '@core/utils/forum-time';
-import { meetingSpan } from '@core/utils/free-slots';
+import { MINUTE } from '@core/types/limits/common';
+import { momentLabel } from '@core/utils/time/forum-time';
+import { meetingSpan } from '@core/utils/time/free-slots';
 import {
   requireFree,
   requireMeetingPoint,
   requireOtherTerms,
   requireRoomForMeetingRequest,
 } from '../../guards/meeting-request';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { alreadySent } from '../../lib/sends/receipts';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
-import { peopleIn } from '../../utils/meeting-sides';
+import { peopleIn } from '../../utils/meetings/meeting-sides';
 import { countUse, spend } from '../account/counters.service';
 import { getForum } from '../forum/forum.service';
-import { getPerson, lockPeople } from '../people/persons.service';
+import { getPerson, lockPeople } from '../directory/persons.service';
 import { proposalsFor, supersede } from './endings.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import { insertMeetings, selectMeeting, selectPendingFrom, updateMeetings } from './meetings.queries';

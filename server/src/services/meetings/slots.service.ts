@@ -1,14 +1,14 @@
 import type { FreeDay } from '@core/types/api/meetings';
-import { toIso } from '@core/utils/forum-time';
-import { freeSlots } from '@core/utils/free-slots';
+import { toIso } from '@core/utils/time/forum-time';
+import { freeSlots } from '@core/utils/time/free-slots';
 import type { Interval } from '@core/types/interval';
 import { requireOpen, requireTakesMeetings } from '../../guards/meeting-request';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Db } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
-import { partnerOf } from '../../utils/meeting-sides';
+import { partnerOf } from '../../utils/meetings/meeting-sides';
 import { getForum } from '../forum/forum.service';
-import { getReachable } from '../people/blocks.service';
+import { getReachable } from '../directory/blocks.service';
 import { selectAppointments, selectMeeting, selectTalks } from './meetings.queries';
 import { getOwn } from './meetings.service';
 

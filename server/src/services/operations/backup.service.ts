@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { conflict } from '@core/types/errors';
-import { isReplaceable, writeBackup } from '../../lib/backup-file';
-import type { Product } from '../../lib/context';
+import { isReplaceable, writeBackup } from '../../lib/files/backup-file';
+import type { Product } from '../../lib/runtime/context';
 import { appliedMigrations } from '../../lib/db/open-store';
 import { inSnapshot, readTable, tablesOf } from '../../lib/db/whole-tables';
-import { version } from '../../lib/package-files';
+import { version } from '../../lib/files/package-files';
 import type { RowBatch } from '../../types/backup';
 import type { Db, Dialect, Migration } from '../../types/database';
 import type { Settings } from '../../types/settings';

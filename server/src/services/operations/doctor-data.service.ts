@@ -1,11 +1,11 @@
 import { accessSync, constants, existsSync, statfsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { MINUTE } from '@core/types/limits';
+import { MINUTE } from '@core/types/limits/common';
 import { appliedMigrations } from '../../lib/db/open-store';
 import { CONNECTIONS_PER_NODE } from '../../lib/db/postgres';
 import type { Db, Migration } from '../../types/database';
 import type { Finding } from '../../types/finding';
-import { fail, ok, warn } from '../../utils/findings';
+import { fail, ok, warn } from '../../utils/operations/findings';
 import type { Settings } from '../../types/settings';
 import {
   checkSqliteFile,

@@ -7,7 +7,7 @@ import { freePort } from '../../../../test/support/free-port';
 import { temporaryFolder } from '../../../../test/support/temporary';
 import { ownForum } from '../../../../test/support/use-forum';
 import { product } from '../../routes';
-import { judgeOpenFiles } from '../../utils/open-files';
+import { judgeOpenFiles } from '../../utils/operations/open-files';
 import { doctor } from './doctor.service';
 
 async function examine(env: Record<string, string>) {

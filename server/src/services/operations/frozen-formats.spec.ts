@@ -6,7 +6,7 @@ import { FROZEN_FORMATS, readLastingFacts } from '../../../../test/support/froze
 import { emptyPlace } from '../../../../test/support/temporary';
 import { onPostgres, ownForum } from '../../../../test/support/use-forum';
 import { product } from '../../routes';
-import { readSettings } from '../../utils/read-settings';
+import { readSettings } from '../../utils/operations/read-settings';
 import { restore } from './restore.service';
 
 const releases = existsSync(FROZEN_FORMATS) ? readdirSync(FROZEN_FORMATS) : [];

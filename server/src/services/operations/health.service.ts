@@ -1,8 +1,8 @@
 import { Refusal } from '@core/types/errors';
-import { SECOND } from '@core/types/limits';
-import type { Context } from '../../lib/context';
-import { version } from '../../lib/package-files';
-import { within } from '../../lib/within';
+import { SECOND } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
+import { version } from '../../lib/files/package-files';
+import { within } from '../../lib/concurrency/within';
 import { ping } from './operations.queries';
 
 export const HEALTHY = { status: 'ok', version } as const;

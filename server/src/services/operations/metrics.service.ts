@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { SECOND } from '@core/types/limits';
+import { SECOND } from '@core/types/limits/common';
 import { requireMetricsToken } from '../../guards/metrics-token';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { routeOf } from '../../lib/http/watch-requests';
-import { within } from '../../lib/within';
+import { within } from '../../lib/concurrency/within';
 import { selectBacklog } from './operations.queries';
 
 const LANES = ['mail', 'push', 'general'];

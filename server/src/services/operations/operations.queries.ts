@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { NODE_NAME } from '../../lib/bus';
+import { NODE_NAME } from '../../lib/realtime/bus';
 import type { Db } from '../../types/database';
-import { REVIEWER_DOMAIN } from '../../utils/desk-text';
+import { REVIEWER_DOMAIN } from '../../utils/registration/desk-text';
 
 export interface LaneBacklog {
   lane: string;

@@ -1,5 +1,5 @@
 import { notFound } from '@core/types/errors';
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { HEALTHY, requireReady } from './health.service';
 
 export const operations: Feature = {

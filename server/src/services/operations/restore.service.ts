@@ -1,6 +1,6 @@
 import { conflict } from '@core/types/errors';
-import { checkBackup, readBatches } from '../../lib/backup-file';
-import type { Product } from '../../lib/context';
+import { checkBackup, readBatches } from '../../lib/files/backup-file';
+import type { Product } from '../../lib/runtime/context';
 import { lockFolder } from '../../lib/db/folder-lock';
 import {
   appliedMigrations,

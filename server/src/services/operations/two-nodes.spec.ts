@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { SIGN_IN } from '@core/types/limits';
+import { SIGN_IN } from '@core/types/limits/common';
 import { addLiveSession, addOpenPoll, voteFor } from '../../../../test/support/live';
 import { signInParts } from '../../../../test/support/smtp';
 import { onPostgres, ownForum } from '../../../../test/support/use-forum';
-import { within } from '../../lib/within';
+import { within } from '../../lib/concurrency/within';
 import { plainMail } from '../mail/mail.service';
 
 test.runIf(onPostgres)(

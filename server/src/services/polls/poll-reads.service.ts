@@ -1,13 +1,13 @@
 import type { MyPoll, Poll } from '@core/types/api/polls';
 import { notFound } from '@core/types/errors';
-import { Batches } from '../../lib/batches';
-import type { Outgoing } from '../../lib/broadcast';
-import { perContext, type Context } from '../../lib/context';
-import { SharedReads } from '../../lib/shared-reads';
+import { Batches } from '../../lib/concurrency/batches';
+import type { Outgoing } from '../../lib/realtime/broadcast';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
 import type { RoomChanges } from '../../types/live';
-import { groupBy } from '../../utils/group-by';
-import { isModerator, roomChanged, visibleSession } from '../live/live-sessions.service';
+import { groupBy } from '../../utils/collections/group-by';
+import { isModerator, roomChanged, visibleSession } from '../live-session/live-sessions.service';
 import { selectPolls, selectVotes } from './polls.queries';
 
 const reads = perContext((ctx) => {

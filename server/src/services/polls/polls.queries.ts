@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
 import type { Poll } from '@core/types/api/polls';
-import { toIso } from '@core/utils/forum-time';
+import { toIso } from '@core/utils/time/forum-time';
 import type { Db, Tables, Tx } from '../../types/database';
 
 export type PollRow = Tables['polls'];

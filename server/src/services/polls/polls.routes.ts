@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { sendOnce } from '../../lib/sends/send-once';
 import { listPolls, showPoll } from './poll-reads.service';
 import { addSamplePolls } from './polls.sample';

@@ -1,9 +1,9 @@
 import type { PollState } from '@core/types/api/polls';
-import { MINUTE } from '@core/types/limits';
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { MINUTE } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
 import type { SampleForum } from '../../types/sample';
-import { sampleAudience, sampleLiveSessions } from '../live/live.sample';
+import { sampleAudience, sampleLiveSessions } from '../live-session/live-session.sample';
 import { insertPoll, upsertVotes } from './polls.queries';
 
 type Entry = [

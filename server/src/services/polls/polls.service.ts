@@ -1,18 +1,18 @@
 import type { Poll, PollDraft, PollState } from '@core/types/api/polls';
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
-import { LIVE_LIMITS } from '@core/types/live-limits';
+import { LIVE_LIMITS } from '@core/types/limits/live';
 import { closed } from '../../guards/live-session';
 import { requireAsSeen } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
-import { isRace } from '../../lib/as-refusal';
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { isRace } from '../../lib/http/as-refusal';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
 import type { Claim } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
-import { moderatedSession, signalRoom } from '../live/live-sessions.service';
+import { moderatedSession, signalRoom } from '../live-session/live-sessions.service';
 import { allPolls, getPoll } from './poll-reads.service';
 import { deletePollRow, hasVotes, insertPoll, lockPoll, type PollRow } from './polls.queries';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { percentages } from '@core/utils/percentages';
+import { percentages } from '@core/utils/live/percentages';
 import { addLiveSession, addOpenPoll, draftPoll, joined, voteFor } from '../../../../test/support/live';
 import { useForum } from '../../../../test/support/use-forum';
 import { deleteAccount } from '../account/profile.service';

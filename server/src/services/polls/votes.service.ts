@@ -1,14 +1,14 @@
 import { myPoll, type Poll } from '@core/types/api/polls';
 import { invalid, notFound, type Refusal } from '@core/types/errors';
-import { toIso } from '@core/utils/forum-time';
+import { toIso } from '@core/utils/time/forum-time';
 import { closed, requireLiveWindow } from '../../guards/live-session';
-import { Batches } from '../../lib/batches';
-import { perContext, type Context } from '../../lib/context';
+import { Batches } from '../../lib/concurrency/batches';
+import { perContext, type Context } from '../../lib/runtime/context';
 import { JsonAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import { groupBy } from '../../utils/group-by';
-import { getSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
+import { groupBy } from '../../utils/collections/group-by';
+import { getSession, requireAgenda, signalRoom } from '../live-session/live-sessions.service';
 import { getPoll } from './poll-reads.service';
 import { lockPoll, optionsOf, selectVotesOf, upsertVotes } from './polls.queries';
 

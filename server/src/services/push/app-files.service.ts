@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { Forum } from '@core/types/api/forum';
 import { notFound } from '@core/types/errors';
-import { CONSOLE_COLOUR, drawIcon } from '../../lib/app-icon';
-import { perContext, type Context } from '../../lib/context';
-import { hashSecret } from '../../lib/ids';
-import { appleAssociation, assetLinks } from '../../utils/app-associations';
+import { CONSOLE_COLOUR, drawIcon } from '../../lib/images/app-icon';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { hashSecret } from '../../lib/crypto/ids';
+import { appleAssociation, assetLinks } from '../../utils/push/app-associations';
 import { findForum } from '../forum/forum.service';
 import { readImage } from '../images/images.service';
 

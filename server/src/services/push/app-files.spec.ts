@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { useForum } from '../../../../test/support/use-forum';
-import { readSettings } from '../../utils/read-settings';
+import { readSettings } from '../../utils/operations/read-settings';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
 const forum = useForum({

@@ -1,5 +1,5 @@
-import { REMINDER_LEAD, SECOND } from '@core/types/limits';
-import { repeat, type Context } from '../../lib/context';
+import { REMINDER_LEAD, SECOND } from '@core/types/limits/common';
+import { repeat, type Context } from '../../lib/runtime/context';
 import { rescheduleHeld } from './dispatch.service';
 import { deleteEarlyReminders } from './reminders.queries';
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, SECOND } from '@core/types/limits';
-import type { Context } from '../../lib/context';
+import { DAY, MINUTE, SECOND } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
 import { keepMeta, readMeta } from '../../lib/db/meta';
-import { ALIASES_PER_CALL, OneSignal, type OneSignalBatch } from '../../lib/onesignal';
+import { ALIASES_PER_CALL, OneSignal, type OneSignalBatch } from '../../lib/vendors/onesignal';
 import { jobKind } from '../../lib/outbox/job';
-import { generateKeys, WebPush, type VapidKeys } from '../../lib/web-push';
+import { generateKeys, WebPush, type VapidKeys } from '../../lib/vendors/web-push';
 import type { Tx } from '../../types/database';
 import type { PushMessage } from '../../types/push';
-import { chunks } from '../../utils/chunks';
-import { isPushService } from '../../utils/push-hosts';
+import { chunks } from '../../utils/collections/chunks';
+import { isPushService } from '../../utils/push/push-hosts';
 import { deleteEndpoint, selectAliases, selectSubscription, type Recipient } from './devices.queries';
 import { isSuperseded } from './queues.queries';
 

@@ -1,6 +1,6 @@
 import type { Db, Tables, Tx } from '../../types/database';
 import type { WebSubscription } from '../../types/push';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 
 export interface Recipient {
   id: string;

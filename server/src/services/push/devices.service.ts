@@ -1,11 +1,11 @@
 import type { PushDevice } from '@core/types/api/push';
 import { invalid } from '@core/types/errors';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
-import { isSubscriptionKey } from '../../lib/web-push';
+import { isSubscriptionKey } from '../../lib/vendors/web-push';
 import type { Actor } from '../../types/actor';
 import type { WebSubscription } from '../../types/push';
-import { isPushService } from '../../utils/push-hosts';
+import { isPushService } from '../../utils/push/push-hosts';
 import { deleteDevice, saveDevice } from './devices.queries';
 
 const NO_SUBSCRIPTION = { endpoint: null, p256dh: null, auth: null };

@@ -1,12 +1,12 @@
-import { SECOND } from '@core/types/limits';
-import type { Context } from '../../lib/context';
+import { SECOND } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
 import type { StoredNotice } from '../../types/notices';
 import type { PushMessage, PushQueue } from '../../types/push';
-import { messagesOf } from '../../utils/push-messages';
-import { emptyQueue, enqueue, release } from '../../utils/push-queue';
+import { messagesOf } from '../../utils/push/push-messages';
+import { emptyQueue, enqueue, release } from '../../utils/push/push-queue';
 import { getForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients, type Recipient } from './devices.queries';

@@ -1,6 +1,6 @@
 // Each test acts through the API, and reads what OneSignal and a browser's push service then hold.
 import { describe, expect, test } from 'vitest';
-import { HOUR, MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits/common';
 import type { Person, TestForum } from '../../../../test/support/forum';
 import { frabSchedule } from '../../../../test/support/frab-schedule';
 import * as meetings from '../../../../test/support/meetings';

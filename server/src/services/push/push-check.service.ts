@@ -1,7 +1,7 @@
-import { OneSignal } from '../../lib/onesignal';
+import { OneSignal } from '../../lib/vendors/onesignal';
 import { PermanentFailure } from '../../lib/outbox/job';
 import type { Finding } from '../../types/finding';
-import { fail, ok } from '../../utils/findings';
+import { fail, ok } from '../../utils/operations/findings';
 import type { Settings } from '../../types/settings';
 
 async function checkOneSignal({ oneSignal, pushTimeout }: Settings): Promise<Finding> {

@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { serveAppFiles } from './app-files.service';
 import { followClockCorrections } from './clock-correction.service';
 import { eraseAliases, startDeliveries, webPushKeys } from './delivery.service';

@@ -1,4 +1,4 @@
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Tx } from '../../types/database';
 import type { Notice } from '../../types/notices';
 import { selectRecipients, selectRegistrationId } from './devices.queries';

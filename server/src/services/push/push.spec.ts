@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE, SECOND } from '@core/types/limits';
+import { MINUTE, SECOND } from '@core/types/limits/common';
 import { useForum } from '../../../../test/support/use-forum';
 import type { Notice, SessionNotice } from '../../types/notices';
 import { deleteAccount } from '../account/profile.service';

@@ -1,8 +1,8 @@
-import { newId } from '../../lib/ids';
+import { newId } from '../../lib/crypto/ids';
 import type { Db, Tx } from '../../types/database';
 import type { StoredNotice } from '../../types/notices';
 import type { PushMessage, PushQueue } from '../../types/push';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 
 export interface UserQueue {
   userId: string;

@@ -1,8 +1,8 @@
-import { REMINDER_LEAD } from '@core/types/limits';
-import { appLinks } from '@core/utils/app-links';
+import { REMINDER_LEAD } from '@core/types/limits/common';
+import { appLinks } from '@core/utils/access/app-links';
 import type { Db, Tables, Tx } from '../../types/database';
 import type { DueReminder } from '../../types/push';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 
 /** Sessions that start in the span, with the bookmarkers who have a browser and still await the reminder. */
 export async function selectDueSessions(db: Db, from: number, to: number): Promise<DueReminder[]> {

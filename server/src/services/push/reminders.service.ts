@@ -1,8 +1,8 @@
-import { HOUR, REMINDER_LEAD, SECOND } from '@core/types/limits';
-import { repeat, type Context } from '../../lib/context';
+import { HOUR, REMINDER_LEAD, SECOND } from '@core/types/limits/common';
+import { repeat, type Context } from '../../lib/runtime/context';
 import type { DueReminder, PushMessage } from '../../types/push';
-import { reminderMessage, summarise } from '../../utils/push-messages';
-import { NAMED_MESSAGES } from '../../utils/push-queue';
+import { reminderMessage, summarise } from '../../utils/push/push-messages';
+import { NAMED_MESSAGES } from '../../utils/push/push-queue';
 import { findForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients } from './devices.queries';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR, MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits/common';
 import { addSession, moveSession } from '../../../../test/support/starred-sessions';
 import { useForum } from '../../../../test/support/use-forum';
 import { sendDueReminders } from './reminders.service';

@@ -1,16 +1,16 @@
 import type { MyQuestion, NewQuestion } from '@core/types/api/questions';
 import { Refusal } from '@core/types/errors';
-import { LIVE_LIMITS } from '@core/types/live-limits';
+import { LIVE_LIMITS } from '@core/types/limits/live';
 import { requireLiveWindow } from '../../guards/live-session';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { alreadySent } from '../../lib/sends/receipts';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
-import { toBit } from '../../utils/bits';
-import { lockRoom, signalRoom, tellPerson, visibleSession } from '../live/live-sessions.service';
-import { lockPeople } from '../people/persons.service';
+import { toBit } from '../../utils/db/bits';
+import { lockRoom, signalRoom, tellPerson, visibleSession } from '../live-session/live-sessions.service';
+import { lockPeople } from '../directory/persons.service';
 import { asSeenBy } from './question-reads.service';
 import {
   deleteQuestionRow,

@@ -1,14 +1,14 @@
 import type { MyQuestion, Question } from '@core/types/api/questions';
-import { byUpvotes, isPublicQuestion } from '@core/utils/question-order';
-import { Batches } from '../../lib/batches';
-import type { Outgoing } from '../../lib/broadcast';
-import { perContext, type Context } from '../../lib/context';
-import { SharedReads } from '../../lib/shared-reads';
+import { byUpvotes, isPublicQuestion } from '@core/utils/live/question-order';
+import { Batches } from '../../lib/concurrency/batches';
+import type { Outgoing } from '../../lib/realtime/broadcast';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
 import type { RoomChanges } from '../../types/live';
-import { groupBy } from '../../utils/group-by';
-import { questionFor, withoutAnonymousAuthor } from '../../utils/question-audiences';
-import { isModerator, roomChanged, visibleSession } from '../live/live-sessions.service';
+import { groupBy } from '../../utils/collections/group-by';
+import { questionFor, withoutAnonymousAuthor } from '../../utils/live/question-audiences';
+import { isModerator, roomChanged, visibleSession } from '../live-session/live-sessions.service';
 import { selectAskedIn, selectInSession, selectQuestions, selectUpvotes } from './questions.queries';
 
 export { countPending, selectOldestPending as oldestPending } from './questions.queries';

@@ -1,9 +1,9 @@
 import { notFound } from '@core/types/errors';
-import { isPublicQuestion } from '@core/utils/question-order';
-import type { Context } from '../../lib/context';
+import { isPublicQuestion } from '@core/utils/live/question-order';
+import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
-import { visibleSession } from '../live/live-sessions.service';
-import { reportAuthor } from '../people/reports.service';
+import { visibleSession } from '../live-session/live-sessions.service';
+import { reportAuthor } from '../directory/reports.service';
 import { getQuestion } from './questions.service';
 
 /** The organisers, who alone know an anonymous author, get a report about that person. The reporter learns nothing. */

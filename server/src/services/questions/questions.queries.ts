@@ -1,9 +1,9 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Question, QuestionState } from '@core/types/api/questions';
-import { toIso } from '@core/utils/forum-time';
+import { toIso } from '@core/utils/time/forum-time';
 import type { Db, Tables, Tx } from '../../types/database';
-import { authorName } from '../../utils/author-name';
-import { chunks } from '../../utils/chunks';
+import { authorName } from '../../utils/live/author-name';
+import { chunks } from '../../utils/collections/chunks';
 
 export type QuestionRow = Tables['questions'];
 export type Upvote = Tables['upvotes'];

@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { askQuestion } from './asking.service';
 import { listQuestions } from './question-reads.service';
 import { reportQuestion } from './question-reports.service';

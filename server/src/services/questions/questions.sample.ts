@@ -1,9 +1,9 @@
 import type { QuestionState } from '@core/types/api/questions';
-import { SECOND } from '@core/types/limits';
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
+import { SECOND } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
 import type { SampleForum, SamplePerson } from '../../types/sample';
-import { sampleAudience, sampleLiveSessions } from '../live/live.sample';
+import { sampleAudience, sampleLiveSessions } from '../live-session/live-session.sample';
 import { insertQuestions, insertUpvotes } from './questions.queries';
 
 type Entry = [

@@ -1,13 +1,13 @@
 import type { Question, QuestionReview } from '@core/types/api/questions';
 import { conflict, forbidden, notFound } from '@core/types/errors';
-import { isPublicQuestion } from '@core/utils/question-order';
+import { isPublicQuestion } from '@core/utils/live/question-order';
 import { requireAsSeen } from '../../guards/moderation';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import { groupBy } from '../../utils/group-by';
-import { questionFor } from '../../utils/question-audiences';
-import { lockRoom, moderatedSession, signalRoom, tellPerson } from '../live/live-sessions.service';
+import { groupBy } from '../../utils/collections/group-by';
+import { questionFor } from '../../utils/live/question-audiences';
+import { lockRoom, moderatedSession, signalRoom, tellPerson } from '../live-session/live-sessions.service';
 import {
   deleteQuestionRow,
   selectAskedBy,

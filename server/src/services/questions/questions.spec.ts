@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { LIVE_LIMITS } from '@core/types/live-limits';
+import { LIVE_LIMITS } from '@core/types/limits/live';
 import { addLiveSession, ask, follow, joined, review } from '../../../../test/support/live';
 import { useForum } from '../../../../test/support/use-forum';
 

@@ -1,12 +1,12 @@
 import type { MyQuestion, Question } from '@core/types/api/questions';
 import { notFound, type Refusal } from '@core/types/errors';
-import { isPublicQuestion } from '@core/utils/question-order';
+import { isPublicQuestion } from '@core/utils/live/question-order';
 import { refusalOutsideWindow } from '../../guards/live-session';
-import { Batches } from '../../lib/batches';
-import { perContext, type Context } from '../../lib/context';
+import { Batches } from '../../lib/concurrency/batches';
+import { perContext, type Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
-import { groupBy } from '../../utils/group-by';
-import { findSession, requireAgenda, signalRoom } from '../live/live-sessions.service';
+import { groupBy } from '../../utils/collections/group-by';
+import { findSession, requireAgenda, signalRoom } from '../live-session/live-sessions.service';
 import { asSeenBy } from './question-reads.service';
 import {
   deleteUpvotes,

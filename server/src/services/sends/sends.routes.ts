@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { settleSend } from './settle.service';
 
 export const sends: Feature = {

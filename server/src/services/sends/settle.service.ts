@@ -1,4 +1,4 @@
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import { awaitClaims, claimReceipts, CLOSED, receiptKey, selectReceipts } from '../../lib/sends/receipts';
 import type { Actor } from '../../types/actor';
 import { spend } from '../account/counters.service';

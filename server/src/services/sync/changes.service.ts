@@ -1,7 +1,7 @@
 import type { CollectionName } from '@core/types/collections';
-import { SECOND } from '@core/types/limits';
-import { topic } from '../../lib/bus';
-import type { Context } from '../../lib/context';
+import { SECOND } from '@core/types/limits/common';
+import { topic } from '../../lib/realtime/bus';
+import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import { insertChanges, selectHeads } from './sync.queries';
 

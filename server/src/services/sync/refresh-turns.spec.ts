@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { HOUR, MINUTE } from '@core/types/limits';
+import { HOUR, MINUTE } from '@core/types/limits/common';
 import { RefreshTurns } from './refresh-turns';
 
 const waits = (turns: RefreshTurns, length: number, at: (index: number) => number): number[] =>

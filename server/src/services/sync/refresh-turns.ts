@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@core/types/limits';
+import { MINUTE, SECOND } from '@core/types/limits/common';
 
 /** An app's refresh is nine requests. At this pace they take about a quarter of a node's time. */
 const TURN_MILLISECONDS = 12;

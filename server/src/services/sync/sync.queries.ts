@@ -1,5 +1,5 @@
 import type { Db, Tx } from '../../types/database';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 
 /** The head that counts for all collections. Its row lock makes revisions commit in order. */
 const ALL = '*';

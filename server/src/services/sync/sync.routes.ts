@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { announceChanges } from './changes.service';
 import { changesSince, loadEpoch } from './sync.service';
 import { giveRefreshTurns } from './turns.service';

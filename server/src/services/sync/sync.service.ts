@@ -1,13 +1,13 @@
 import { LRUCache } from 'lru-cache';
 import type { CollectionDelta } from '@core/types/api/sync';
 import { invalid } from '@core/types/errors';
-import { perContext, type Context } from '../../lib/context';
+import { perContext, type Context } from '../../lib/runtime/context';
 import { keepMeta } from '../../lib/db/meta';
-import type { CollectionSource } from '../../lib/feature-shape';
+import type { CollectionSource } from '../../lib/runtime/feature-shape';
 import { JsonAnswer } from '../../lib/http/answers';
-import { newId } from '../../lib/ids';
+import { newId } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
-import { chunks } from '../../utils/chunks';
+import { chunks } from '../../utils/collections/chunks';
 import { selectChangedIds, selectHeads } from './sync.queries';
 
 type Source = CollectionSource<Context, { id: string }>;

@@ -1,5 +1,5 @@
-import type { Clock } from '../../lib/clock';
-import type { Io } from '../../lib/realtime';
+import type { Clock } from '../../lib/runtime/clock';
+import type { Io } from '../../lib/realtime/realtime';
 import { RefreshTurns } from './refresh-turns';
 
 /** Tells each socket that connects in a crowd how long its app should wait before it refreshes. */

@@ -1,9 +1,9 @@
 import type { Announcement } from '@core/types/api/updates';
-import { CONTENT_LIMITS } from '@core/types/content-limits';
+import { CONTENT_LIMITS } from '@core/types/limits/content';
 import { notFound } from '@core/types/errors';
-import { toIso } from '@core/utils/forum-time';
+import { toIso } from '@core/utils/time/forum-time';
 import { isOrganiser } from '../../guards/access';
-import type { Context } from '../../lib/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import { imageUrl } from '../images/images.service';
 import { selectAnnouncement, selectFeed, selectScheduled, type AnnouncementRow } from './updates.queries';

@@ -1,5 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { CONTENT_LIMITS } from '@core/types/content-limits';
+import { CONTENT_LIMITS } from '@core/types/limits/content';
 import type { Db, Tables, Tx } from '../../types/database';
 
 export type AnnouncementRow = Tables['announcements'];

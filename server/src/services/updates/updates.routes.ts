@@ -1,6 +1,6 @@
 import type { Announcement } from '@core/types/api/updates';
-import type { Context, Feature } from '../../lib/context';
-import type { Call } from '../../lib/feature-shape';
+import type { Context, Feature } from '../../lib/runtime/context';
+import type { Call } from '../../lib/runtime/feature-shape';
 import { sendOnce } from '../../lib/sends/send-once';
 import { getAnnouncement, listFeed, listSaved, listScheduled } from './feed.service';
 import {

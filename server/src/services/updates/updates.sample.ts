@@ -1,9 +1,9 @@
-import { HOUR, MINUTE } from '@core/types/limits';
-import type { Context } from '../../lib/context';
-import { newId } from '../../lib/ids';
-import { encodeImage } from '../../lib/images';
+import { HOUR, MINUTE } from '@core/types/limits/common';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
+import { encodeImage } from '../../lib/images/images';
 import type { SampleForum } from '../../types/sample';
-import { toBit } from '../../utils/bits';
+import { toBit } from '../../utils/db/bits';
 import { storeImage } from '../images/images.service';
 import { createAnnouncement } from './publishing.service';
 import { upsertAnnouncement } from './updates.queries';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { HOUR } from '@core/types/limits';
-import { toIso } from '@core/utils/forum-time';
+import { HOUR } from '@core/types/limits/common';
+import { toIso } from '@core/utils/time/forum-time';
 import { ownForum } from '../../../../test/support/use-forum';
 
 const titles = (rows) => rows.map(({ title }) => title);

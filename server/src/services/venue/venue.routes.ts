@@ -1,4 +1,4 @@
-import type { Feature } from '../../lib/context';
+import type { Feature } from '../../lib/runtime/context';
 import { sendOnce } from '../../lib/sends/send-once';
 import { addSampleFloors } from './venue.sample';
 import { addFloor, arrangeFloors, changeFloor, listFloors, removeFloor, replacePlan } from './venue.service';

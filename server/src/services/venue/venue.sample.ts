@@ -1,5 +1,5 @@
-import type { Context } from '../../lib/context';
-import { changeRooms, readRooms } from '../agenda/rooms.service';
+import type { Context } from '../../lib/runtime/context';
+import { changeRooms, readRooms } from '../programme/rooms.service';
 import { addFloor, replacePlan } from './venue.service';
 
 const WIDTH = 1000;

@@ -1,0 +1,86 @@
+import { computed, type Signal, signal, untracked } from '@angular/core';
+import type { CollectionDelta } from '@core/types/api/sync';
+import type { Loadable, LoadState } from '../../types/loadable';
+import { type RowChange, withChanges } from '../../utils/lists/row-changes';
+import { loadState } from './load-state';
+
+export interface SavedCollection<Row> {
+  cursor: string;
+  rev: number;
+  rows: readonly Row[];
+}
+
+export interface CollectionHost<Row> {
+  online: Signal<boolean>;
+  refresh(): Promise<void>;
+  save(saved: SavedCollection<Row>): void;
+}
+
+/** One refresh of one collection, from its request to its answer. */
+export interface Refresh<Row> {
+  cursor: string;
+  /** No delta means that nothing changed. */
+  finish(delta: CollectionDelta<Row> | undefined): void;
+  fail(error: unknown): void;
+}
+
+/** A shared list: the rows that the last refresh confirmed, with later socket events laid over them. */
+export class Collection<Row extends { id: string }> implements Loadable {
+  private readonly confirmed = signal<SavedCollection<Row> | undefined>(undefined);
+  private readonly pushed = signal<RowChange<Row>[]>([]);
+  private readonly failure = signal<unknown>(undefined);
+
+  readonly byId: Signal<ReadonlyMap<string, Row>> = computed(() =>
+    withChanges(this.confirmed()?.rows ?? [], this.pushed()),
+  );
+  /** In no particular order. */
+  readonly rows: Signal<readonly Row[]> = computed(() => [...this.byId().values()]);
+  readonly error = this.failure.asReadonly();
+  readonly state: Signal<LoadState>;
+
+  constructor(private readonly host: CollectionHost<Row>) {
+    this.state = loadState(() => this.confirmed() !== undefined, this.error, host.online);
+  }
+
+  /** Resolves once the rows hold every write that the server acknowledged before this call. */
+  reload(): Promise<void> {
+    this.failure.set(undefined);
+    return this.host.refresh();
+  }
+
+  /** Takes the rows of a socket event. The cursor stays, since an earlier event may have been missed. */
+  apply(rev: number, rows: readonly Row[], removed: readonly string[] = []): void {
+    if (rev <= (untracked(this.confirmed)?.rev ?? -1)) return;
+    this.pushed.update((changes) => [...changes, { rev, rows, removed }]);
+    untracked(() => this.save());
+  }
+
+  restore(saved: SavedCollection<Row> | undefined): void {
+    this.confirmed.set(saved);
+  }
+
+  beginRefresh(): Refresh<Row> {
+    const before = this.confirmed();
+    const pushedBefore = new Set(this.pushed());
+    return {
+      cursor: before?.cursor ?? '',
+      fail: (error) => this.failure.set(error),
+      finish: (delta) => {
+        this.failure.set(undefined);
+        if (!delta) return this.confirmed.set(before ?? { cursor: '', rev: -1, rows: [] });
+
+        const rows = delta.full ? delta.rows : [...withChanges(before?.rows ?? [], [delta]).values()];
+        this.confirmed.set({ cursor: delta.cursor, rev: delta.rev, rows });
+        // Only an event that overtook the answer can be newer than it.
+        const newer = this.pushed().filter((change) => !pushedBefore.has(change) && change.rev > delta.rev);
+        this.pushed.set(newer);
+        this.save();
+      },
+    };
+  }
+
+  private save(): void {
+    const confirmed = this.confirmed();
+    if (confirmed) this.host.save({ ...confirmed, rows: this.rows() });
+  }
+}

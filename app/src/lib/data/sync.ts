@@ -1,0 +1,82 @@
+import { computed, inject, Injectable, signal, untracked } from '@angular/core';
+import type { CollectionName, Collections } from '@core/types/collections';
+import { delay } from '../net/delay';
+import { Api } from '../net/api';
+import { Collection, type SavedCollection } from './collection';
+import { Connectivity } from '../net/connectivity';
+import { DeviceCache } from '../storage/device-cache';
+import { FirstScreen } from '../startup/first-screen';
+import { type AnyRow, Lane } from './serial-task';
+import { Socket } from '../net/socket';
+import { Staleness } from '../net/staleness';
+
+/** Long text: kept in IndexedDB, and fetched apart from the lists, after the first screen. */
+interface CollectionOptions {
+  background?: boolean;
+}
+
+/** The shared collections: shown from the device at once, and refreshed by their changes only. */
+@Injectable({ providedIn: 'root' })
+export class Sync {
+  private readonly cache = inject(DeviceCache);
+  private readonly online = inject(Connectivity).online;
+  private readonly firstScreen = inject(FirstScreen);
+  private readonly lists = new Lane(inject(Api));
+  private readonly texts = new Lane(inject(Api));
+  private readonly collections = new Map<string, Collection<AnyRow>>();
+  private readonly restoring: Promise<void>[] = [];
+  private readonly foreground = signal<Collection<AnyRow>[]>([]);
+
+  /** A list that a screen asked for has nothing to show yet. */
+  readonly loading = computed(() => this.foreground().some((list) => list.state() === 'loading'));
+
+  constructor() {
+    inject(Staleness).suspected.subscribe(() => void this.refresh([...this.collections.keys()]));
+    inject(Socket)
+      .on('sync:changed')
+      .subscribe(({ collections, spreadMs }) => {
+        setTimeout(() => void this.refresh(collections), Math.random() * spreadMs);
+      });
+  }
+
+  /** The same object for every caller; the first call starts loading it. */
+  collection<Name extends CollectionName>(
+    name: Name,
+    options: CollectionOptions = {},
+  ): Collection<Collections[Name]> {
+    const collection = this.collections.get(name) ?? untracked(() => this.open(name, options));
+    return collection as unknown as Collection<Collections[Name]>;
+  }
+
+  /** Resolves once the open lists are read from the device and, if one was not there, asked for. */
+  async started(): Promise<void> {
+    await Promise.all(this.restoring);
+    // Longer than a lane waits for its request to fill.
+    if (this.loading()) await delay(2);
+  }
+
+  /** Refreshes those of the named collections that are in use, in one request. */
+  async refresh(names: readonly string[]): Promise<void> {
+    await Promise.all(names.flatMap((name) => this.collections.get(name)?.reload() ?? []));
+  }
+
+  private open(name: string, { background = false }: CollectionOptions): Collection<AnyRow> {
+    const shelf = background ? 'large' : 'list';
+    const collection: Collection<AnyRow> = new Collection<AnyRow>({
+      online: this.online,
+      save: (saved) => void this.cache.set(`sync:${name}`, saved, shelf),
+      refresh: () => restored.then(() => (background ? this.texts : this.lists).refresh(name, collection)),
+    });
+    const restored: Promise<void> = (background ? this.firstScreen.shown : Promise.resolve())
+      .then(() => this.cache.get<SavedCollection<AnyRow>>(`sync:${name}`, shelf))
+      .then((saved) => collection.restore(saved));
+
+    this.collections.set(name, collection);
+    if (!background) {
+      this.foreground.update((lists) => [...lists, collection]);
+      this.restoring.push(restored);
+    }
+    void collection.reload();
+    return collection;
+  }
+}

@@ -1,0 +1,107 @@
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { readerOutline } from 'ionicons/icons';
+import { Api } from '../../lib/net/api';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { pagedList, settled } from '../../lib/data/paged-list';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+import { SearchComponent } from '../../lib/ui/search.component';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, ForumTimePipe, LoadStateComponent, PageComponent, SearchComponent],
+  template: `
+    <app-page heading="Log" wide [eyebrow]="zoneLabel()">
+      <app-search toolbar class="above-list" label="Search by address or word" [(value)]="text" />
+      @if (log.items(); as entries) {
+        @if (entries.length) {
+          <ul class="rows if-narrow">
+            @for (entry of entries; track entry.id) {
+              <li class="row">
+                <span class="row-main">
+                  <span class="label">{{ entry.at | forumTime: 'moment' }}</span>
+                  <span>{{ entry.detail }}</span>
+                  <span class="row-meta">by {{ entry.actorEmail }}</span>
+                </span>
+              </li>
+            }
+          </ul>
+          <table class="table if-wide">
+            <thead>
+              <tr>
+                <th scope="col">When</th>
+                <th scope="col">What</th>
+                <th scope="col">Who</th>
+              </tr>
+            </thead>
+            <tbody>
+              @for (entry of entries; track entry.id) {
+                <tr>
+                  <td class="when">{{ entry.at | forumTime: 'moment' }}</td>
+                  <td>{{ entry.detail }}</td>
+                  <td class="muted who">{{ entry.actorEmail }}</td>
+                </tr>
+              }
+            </tbody>
+          </table>
+          <div class="stack pad">
+            @if (log.hasMore()) {
+              <button
+                type="button"
+                class="btn block"
+                [attr.aria-busy]="log.loadingMore()"
+                (click)="log.loadMore()"
+              >
+                Show older
+              </button>
+            }
+            <p class="meta">Entries cannot be edited.</p>
+          </div>
+        } @else if (query()) {
+          <app-empty
+            heading="No entry matches"
+            text="Try a shorter word, or part of an address."
+            [icon]="icon"
+          />
+        } @else {
+          <app-empty
+            heading="Nothing logged yet"
+            text="Imports, role changes, desk sign-ins and other sensitive actions appear here."
+            [icon]="icon"
+          />
+        }
+      } @else {
+        <app-load-state [source]="log.source" />
+      }
+    </app-page>
+  `,
+  styles: `
+    .rows {
+      border-top: 1px solid var(--rule);
+    }
+    .row-main,
+    td {
+      overflow-wrap: anywhere;
+    }
+    .who {
+      width: 28%;
+    }
+  `,
+})
+export class LogPage {
+  private readonly api = inject(Api);
+
+  protected readonly text = signal('');
+  protected readonly query = settled(this.text);
+  protected readonly log = pagedList((before?: string) =>
+    this.api.call('GET /log', { query: { q: this.query(), before } }),
+  );
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly icon = readerOutline;
+
+  ionViewWillEnter(): void {
+    if (this.log.items()) void this.log.source.reload();
+  }
+}

@@ -1,0 +1,82 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  untracked,
+} from '@angular/core';
+import type { Mute } from '@core/types/api/chat';
+import { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline } from 'ionicons/icons';
+import { Api } from '../../lib/net/api';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SteadyPipe } from '../../lib/ui/steady-list';
+import { Decisions } from '../live-session/decisions.service';
+import type { Desk } from '../live-session/session-moderation';
+import { MessageCaseComponent } from './message-case.component';
+import { MessageComponent } from './message.component';
+import { StreamComponent } from './stream.component';
+
+type View = 'review' | 'all' | 'hidden' | 'muted';
+
+/** A session's discussion for its moderators. People whom they have blocked are shown here. */
+@Component({
+  selector: 'app-discussion-desk',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    AvatarComponent,
+    IconComponent,
+    MessageCaseComponent,
+    MessageComponent,
+    RowDirective,
+    SteadyPipe,
+    StreamComponent,
+  ],
+  host: { class: 'pane' },
+  templateUrl: './discussion-moderation.component.html',
+  styles: `
+    .pause {
+      padding: var(--s2) var(--s4);
+      border-top: 1px solid var(--rule);
+    }
+    .icon-btn {
+      font-size: 15px;
+    }
+  `,
+})
+export class DiscussionDeskComponent {
+  readonly desk = input.required<Desk>();
+
+  private readonly api = inject(Api);
+  private readonly decisions = inject(Decisions);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly icons = { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline };
+  protected readonly view = linkedSignal<View>(() =>
+    untracked(this.desk().toReview).length > 0 ? 'review' : 'all',
+  );
+  protected readonly hidden = computed(() => this.desk().review.value()?.hidden ?? []);
+  protected readonly mutes = computed(() =>
+    (this.desk().review.value()?.mutes ?? []).map((mute) => ({ ...mute, id: mute.userId })),
+  );
+  protected readonly mutedIds = computed(() => new Set(this.mutes().map(({ userId }) => userId)));
+  protected readonly views = computed<{ value: View; label: string; count?: number }[]>(() => [
+    { value: 'review', label: 'To review', count: this.desk().toReview().length },
+    { value: 'all', label: 'All' },
+    { value: 'hidden', label: 'Hidden', count: this.hidden().length },
+    { value: 'muted', label: 'Muted', count: this.mutes().length },
+  ]);
+
+  protected async unmute(mute: Mute): Promise<void> {
+    await this.decisions.mute(this.desk().room.sessionId, mute, false);
+  }
+
+  protected async setPaused(chatPaused: boolean): Promise<void> {
+    const params = { sessionId: this.desk().room.sessionId };
+    await this.dialogs.attempt(this.api.call('PATCH /live/:sessionId', { params, body: { chatPaused } }));
+  }
+}

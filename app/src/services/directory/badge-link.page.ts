@@ -1,0 +1,37 @@
+import { ChangeDetectionStrategy, Component, effect, inject, input, untracked } from '@angular/core';
+import { Api } from '../../lib/net/api';
+import { Navigation } from '../../lib/navigation/navigation';
+import { loader } from '../../lib/data/resource';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { PageComponent } from '../../lib/ui/page.component';
+
+/** Where a badge leads when the phone's own camera scans it. */
+@Component({
+  selector: 'app-badge-link-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LinkDirective, LoadStateComponent, PageComponent],
+  template: `
+    <app-page heading="Badge">
+      <app-load-state [source]="scan"
+        ><a class="btn" appLink="/people">Search for the person</a></app-load-state
+      >
+    </app-page>
+  `,
+})
+export class BadgeLinkPage {
+  readonly code = input.required<string>();
+
+  private readonly api = inject(Api);
+  protected readonly scan = loader(() => this.api.call('POST /badges/scan', { body: { code: this.code() } }));
+
+  constructor() {
+    const navigation = inject(Navigation);
+    const opening = effect(() => {
+      const owner = this.scan.value();
+      if (!owner) return;
+      opening.destroy();
+      untracked(() => void navigation.replace(`person/${owner.userId}`));
+    });
+  }
+}

@@ -1,0 +1,94 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { PersonProfile } from '@core/types/api/people';
+import { checkmark, personAddOutline, timeOutline } from 'ionicons/icons';
+import { Clock } from '../../lib/net/clock';
+import { Connectivity } from '../../lib/net/connectivity';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { AnswerButtonsComponent } from './answer-buttons.component';
+import { Connections } from './connections.service';
+
+/** The four states of a connection: Connect, Pending, Accept or Decline, and Connected. */
+@Component({
+  selector: 'app-connect',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AnswerButtonsComponent, ForumTimePipe, IconComponent],
+  hostDirectives: [RowDirective],
+  host: { class: 'stack tight' },
+  template: `
+    @let link = connection();
+    @let busy = connections.isBusy(person().id);
+    @if (link?.state === 'accepted') {
+      <p class="state go"><app-icon [icon]="icons.checkmark" />Connected</p>
+    } @else if (link && link.state === 'pending') {
+      @if (link.fromUserId === person().id) {
+        <p class="notice cue">{{ person().displayName }} would like to connect.</p>
+        <app-answer-buttons [request]="link" />
+      } @else {
+        <div class="cluster">
+          <p class="state cue"><app-icon [icon]="icons.timeOutline" />Pending</p>
+          <button
+            type="button"
+            class="btn quiet"
+            [disabled]="busy || !online()"
+            (click)="connections.remove(link)"
+          >
+            Withdraw
+          </button>
+        </div>
+      }
+    } @else {
+      <button
+        type="button"
+        class="btn primary block"
+        [disabled]="!online() || !person().acceptsConnections || waitUntil() !== null"
+        [attr.aria-busy]="busy"
+        (click)="connections.request(person().id)"
+      >
+        <app-icon [icon]="icons.personAddOutline" />Connect
+      </button>
+      @if (waitUntil(); as time) {
+        <p class="meta">
+          Your last request was declined. You can ask again from {{ time | forumTime: 'zoned' }}.
+        </p>
+      } @else if (online() && !person().acceptsConnections) {
+        <p class="meta">This person is not taking requests.</p>
+      }
+    }
+  `,
+  styles: `
+    .state {
+      display: flex;
+      flex: 1 1 auto;
+      align-items: center;
+      justify-content: center;
+      gap: var(--s2);
+      min-height: 48px;
+      padding-inline: var(--s4);
+      border-radius: var(--radius);
+      background: color-mix(in srgb, currentColor 10%, var(--ground));
+      font-weight: 600;
+    }
+    .go {
+      color: var(--go);
+    }
+    .state.cue {
+      color: var(--cue);
+    }
+  `,
+})
+export class ConnectComponent {
+  readonly person = input.required<PersonProfile>();
+
+  private readonly clock = inject(Clock);
+
+  protected readonly connections = inject(Connections);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly icons = { checkmark, personAddOutline, timeOutline };
+  protected readonly connection = computed(() => this.connections.byPerson().get(this.person().id));
+  protected readonly waitUntil = computed(() => {
+    const until = this.person().connectAgainAt;
+    return until && Date.parse(until) > this.clock.time() ? until : null;
+  });
+}

@@ -1,0 +1,87 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import type { Connection } from '@core/types/api/people';
+import { Api } from '../../lib/net/api';
+import { savedResource } from '../../lib/data/resource';
+import { Socket } from '../../lib/net/socket';
+import { Announcer } from '../../lib/ui/announcer';
+import { Dialogs } from '../../lib/ui/dialogs';
+
+/** The user's connections and requests. Each action shows its own failure. */
+@Injectable({ providedIn: 'root' })
+export class Connections {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly announcer = inject(Announcer);
+  private readonly working = signal<readonly string[]>([]);
+
+  readonly list = savedResource('connections', () => this.api.call('GET /connections'), {
+    reloadOn: [inject(Socket).on('connections:changed')],
+  });
+  readonly byPerson = computed(() => new Map(this.list.value()?.map((one) => [one.person.id, one])));
+  readonly accepted = this.those(({ state }) => state === 'accepted');
+  readonly incoming = this.those((one) => one.state === 'pending' && one.fromUserId === one.person.id);
+  readonly outgoing = this.those((one) => one.state === 'pending' && one.toUserId === one.person.id);
+
+  isBusy(personId: string): boolean {
+    return this.working().includes(personId);
+  }
+
+  request(toUserId: string): Promise<void> {
+    return this.change(toUserId, 'Request sent', () =>
+      this.api.call('POST /connections', { body: { toUserId } }),
+    );
+  }
+
+  accept({ id, person }: Connection): Promise<void> {
+    return this.change(person.id, `Connected with ${person.displayName}`, () =>
+      this.api.call('POST /connections/:id/accept', { params: { id } }),
+    );
+  }
+
+  decline({ id, person }: Connection): Promise<void> {
+    return this.change(person.id, 'Request declined', () =>
+      this.api.call('POST /connections/:id/decline', { params: { id } }),
+    );
+  }
+
+  /** Withdraws a request, or removes a connection after a question. */
+  async remove({ id, person, state }: Connection): Promise<void> {
+    const question = {
+      heading: `Remove ${person.displayName}?`,
+      text: 'They are not notified. Neither of you will see the other’s shared contact details any more.',
+      confirm: 'Remove',
+      danger: true,
+    };
+    if (state === 'accepted' && !(await this.dialogs.confirm(question))) return;
+    await this.change(person.id, state === 'accepted' ? 'Connection removed' : 'Request withdrawn', () =>
+      this.api.call('DELETE /connections/:id', { params: { id } }),
+    );
+  }
+
+  private those(test: (connection: Connection) => boolean): () => Connection[] {
+    return computed(() => this.list.value()?.filter(test) ?? []);
+  }
+
+  private async change(
+    personId: string,
+    done: string,
+    send: () => Promise<Connection | void>,
+  ): Promise<void> {
+    if (this.isBusy(personId)) return;
+    this.working.update((ids) => [...ids, personId]);
+    try {
+      const result = await send();
+      this.list.update((all) => [
+        ...(result ? [result] : []),
+        ...all.filter(({ person }) => person.id !== personId),
+      ]);
+      this.announcer.say(done);
+    } catch (error) {
+      this.dialogs.failure(error);
+      // A refusal mostly means that the other person acted first.
+      void this.list.reload();
+    } finally {
+      this.working.update((ids) => ids.filter((id) => id !== personId));
+    }
+  }
+}

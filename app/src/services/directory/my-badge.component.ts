@@ -1,0 +1,91 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { Api } from '../../lib/net/api';
+import { Connectivity } from '../../lib/net/connectivity';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { savedResource } from '../../lib/data/resource';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IdentityComponent } from '../../lib/ui/identity.component';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { QrComponent } from '../../lib/ui/qr.component';
+import { Account } from '../account/account.service';
+import { RoleBadgesComponent } from './role-badges.component';
+
+@Component({
+  selector: 'app-my-badge',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [RoleBadgesComponent, IdentityComponent, LoadStateComponent, QrComponent],
+  template: `
+    @if (badge.value(); as badge) {
+      <div class="stack pad">
+        <div class="pass console">
+          <p class="label two-lines">{{ forum()?.name }}</p>
+          <div class="code"><app-qr label="My badge’s QR code" [value]="badge.link" /></div>
+          <app-identity [person]="card()"><app-role-badges [person]="card()" /></app-identity>
+        </div>
+        <p class="muted">
+          Let someone scan this to open your profile and connect.
+          @if (!me().directoryVisible) {
+            You are hidden from the directory, but whoever scans it can see your profile.
+          }
+        </p>
+        <button type="button" class="btn quiet small" [disabled]="!online()" (click)="renew()">
+          Replace this code
+        </button>
+      </div>
+    } @else {
+      <app-load-state
+        offlineText="Open your badge once with a connection. After that it works without one."
+        [source]="badge"
+      />
+    }
+  `,
+  styles: `
+    .stack {
+      gap: var(--s3);
+      max-width: 400px;
+      margin-inline: auto;
+    }
+    .pass {
+      overflow: hidden;
+      border: 1px solid var(--rule);
+      border-top: 6px solid var(--accent);
+      border-radius: var(--radius);
+    }
+    .label {
+      margin: var(--s3) var(--s4);
+    }
+    .code {
+      padding: var(--s2);
+      background: #fff;
+    }
+    app-qr {
+      width: min(264px, 100%);
+      margin-inline: auto;
+    }
+    .muted {
+      text-align: center;
+      text-wrap: balance;
+    }
+  `,
+})
+export class MyBadgeComponent {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly me = inject(Account).me;
+  protected readonly forum = inject(CurrentForum).forum;
+  protected readonly online = inject(Connectivity).online;
+  protected readonly card = computed(() => ({ ...this.me(), speaker: this.me().role === 'speaker' }));
+  protected readonly badge = savedResource('badge', () => this.api.call('GET /me/badge'));
+
+  protected async renew(): Promise<void> {
+    const question = {
+      heading: 'Replace your badge’s code?',
+      text: 'Copies of the old one stop working. If you are hidden, those who only scanned it lose sight of your profile. Your connections stay.',
+      confirm: 'Replace',
+      danger: false,
+    };
+    const replace = async (): Promise<void> => this.badge.set(await this.api.call('POST /me/badge/renew'));
+    await this.dialogs.attemptIfSure(question, replace, 'Your badge has a new code');
+  }
+}

@@ -1,0 +1,84 @@
+import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import type { ReportOutcome } from '@core/types/api/people-safety';
+import { Connectivity } from '../../lib/net/connectivity';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { REPORT_OUTCOMES, REPORT_REASONS } from '../../utils/directory/report-labels';
+import { Reports, type Case } from './reports.service';
+
+@Component({
+  selector: 'app-report-case',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AvatarComponent, ForumTimePipe, LinkDirective],
+  host: { role: 'group', '[attr.aria-label]': 'of().reported.displayName' },
+  templateUrl: './report-case.component.html',
+  styles: `
+    :host {
+      display: flex;
+      flex-wrap: wrap;
+      gap: var(--s3) var(--s6);
+      padding: var(--s4);
+      border-bottom: 1px solid var(--rule);
+    }
+    .who {
+      display: flex;
+      flex: 1 1 16rem;
+      gap: var(--s3);
+      min-width: 0;
+    }
+    .what {
+      flex: 2 1 26rem;
+      min-width: 0;
+    }
+    .choices {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(min(8rem, 100%), 1fr));
+      gap: var(--s2);
+      max-width: 36rem;
+    }
+  `,
+})
+export class ReportCaseComponent {
+  readonly of = input.required<Case>();
+
+  private readonly reports = inject(Reports);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly online = inject(Connectivity).online;
+  protected readonly busy = signal(false);
+  protected readonly reasons = REPORT_REASONS;
+
+  protected close(outcome: ReportOutcome): Promise<void> {
+    const done = `${this.of().reported.displayName}: ${REPORT_OUTCOMES[outcome].toLowerCase()}.`;
+    return this.act(this.reports.close(this.of(), outcome), done);
+  }
+
+  protected async suspend(): Promise<void> {
+    const sure = await this.dialogs.confirm({
+      heading: `Suspend ${this.of().reported.displayName}?`,
+      text: 'They are signed out at once, told by mail, and cannot sign in again until the help desk lifts it.',
+      confirm: 'Suspend',
+      danger: true,
+    });
+    if (sure) await this.close('suspended');
+  }
+
+  protected async remove(): Promise<void> {
+    const { displayName } = this.of().reported;
+    const sure = await this.dialogs.confirm({
+      heading: `Remove ${displayName}?`,
+      text: 'Their account, their content and these reports are deleted for good. A later import can register them again; a suspension prevents that from letting them in.',
+      confirm: 'Remove',
+      danger: true,
+    });
+    if (sure) await this.act(this.reports.remove(this.of()), `${displayName}: removed.`);
+  }
+
+  private async act(action: Promise<void>, done: string): Promise<void> {
+    this.busy.set(true);
+    await this.dialogs.attempt(action, done);
+    this.busy.set(false);
+  }
+}

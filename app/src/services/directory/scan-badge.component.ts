@@ -1,0 +1,126 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  type ElementRef,
+  inject,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { SECOND } from '@core/types/limits/common';
+import { cameraOutline } from 'ionicons/icons';
+import { Api } from '../../lib/net/api';
+import { messageOf } from '../../lib/net/api-error';
+import { Navigation } from '../../lib/navigation/navigation';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { badgeCodeIn } from '../../utils/directory/badge-code';
+import type { CameraTrouble } from '../../lib/device/camera-trouble';
+import { delay } from '../../lib/net/delay';
+
+const AFTER_REFUSAL = 2 * SECOND;
+
+const TROUBLES: Record<CameraTrouble, { heading: string; text: string }> = {
+  denied: {
+    heading: 'The camera is not allowed',
+    text: 'Allow it in your device’s settings, or point your phone’s own camera app at the badge.',
+  },
+  missing: { heading: 'No camera was found', text: 'Show your own badge, and let the other person scan it.' },
+  failed: {
+    heading: 'The camera did not start',
+    text: 'Another app may be using it. Close that, and try again.',
+  },
+};
+
+/** The camera runs for as long as this is on screen. */
+@Component({
+  selector: 'app-scan-badge',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent],
+  template: `
+    @if (trouble(); as trouble) {
+      <app-empty role="alert" [heading]="trouble.heading" [text]="trouble.text" [icon]="icon">
+        <button type="button" class="btn" (click)="watch()">Try again</button>
+      </app-empty>
+    }
+    <div class="stack pad" [hidden]="trouble()">
+      <div class="finder"><video #video playsinline [muted]="true" aria-label="Camera"></video></div>
+      <div role="status">
+        @if (refusal(); as text) {
+          <p class="notice cue">{{ text }}</p>
+        } @else {
+          <p class="muted">Point the camera at someone’s badge to open their profile.</p>
+        }
+      </div>
+    </div>
+  `,
+  styles: `
+    .stack {
+      max-width: 440px;
+      margin-inline: auto;
+    }
+    .muted {
+      text-align: center;
+    }
+    .finder {
+      position: relative;
+      aspect-ratio: 1;
+      overflow: hidden;
+      border-radius: var(--radius);
+      background: var(--console);
+    }
+    video {
+      position: absolute;
+      width: 100%;
+      height: 100%;
+      object-fit: cover;
+    }
+    /* Four corner marks. */
+    .finder::after {
+      content: '';
+      position: absolute;
+      inset: 14%;
+      border: 3px solid #fff;
+      mask: conic-gradient(at 32px 32px, transparent 75%, #000 0) 0 0 / calc(100% - 32px) calc(100% - 32px);
+    }
+  `,
+})
+export class ScanBadgeComponent {
+  private readonly api = inject(Api);
+  private readonly navigation = inject(Navigation);
+  private readonly video = viewChild.required<ElementRef<HTMLVideoElement>>('video');
+  private readonly gone = new AbortController();
+
+  protected readonly icon = cameraOutline;
+  protected readonly trouble = signal<(typeof TROUBLES)[CameraTrouble] | undefined>(undefined);
+  protected readonly refusal = signal('');
+
+  constructor() {
+    afterNextRender(() => void this.watch());
+    inject(DestroyRef).onDestroy(() => this.gone.abort());
+  }
+
+  protected async watch(): Promise<void> {
+    this.trouble.set(undefined);
+    const video = this.video().nativeElement;
+    const trouble = await import('../../lib/device/qr-camera').then(
+      ({ watchForCodes }) => watchForCodes(video, this.gone.signal, (text) => this.open(text)),
+      () => 'failed' as const,
+    );
+    this.trouble.set(trouble && TROUBLES[trouble]);
+  }
+
+  private async open(text: string): Promise<void> {
+    const code = badgeCodeIn(text);
+    if (!code) return this.refusal.set('This QR code is not a badge of this forum.');
+    try {
+      const { userId } = await this.api.call('POST /badges/scan', { body: { code } });
+      if (this.gone.signal.aborted) return;
+      this.gone.abort();
+      await this.navigation.open(`person/${userId}`);
+    } catch (error) {
+      this.refusal.set(messageOf(error));
+      await delay(AFTER_REFUSAL);
+    }
+  }
+}

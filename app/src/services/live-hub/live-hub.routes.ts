@@ -1,0 +1,67 @@
+import { chatbubblesOutline, shieldHalfOutline, statsChartOutline, textOutline } from 'ionicons/icons';
+import { unsavedChanges } from '../../guards/unsaved-changes.guard';
+import type { Feature } from '../../types/feature';
+
+export const liveFeature: Feature = {
+  tabs: {
+    live: [{ path: '', loadComponent: () => import('./live.page').then((m) => m.LivePage) }],
+    manage: [
+      { path: 'moderation', loadComponent: () => import('./queue.page').then((m) => m.QueuePage) },
+      { path: 'polls', loadComponent: () => import('./prepare.page').then((m) => m.PreparePage) },
+      {
+        path: 'moderators',
+        loadComponent: () => import('../live-session/moderators.page').then((m) => m.ModeratorsPage),
+      },
+      {
+        path: 'word-list',
+        canDeactivate: [unsavedChanges],
+        loadComponent: () => import('../chat/word-list.page').then((m) => m.WordListPage),
+      },
+    ],
+  },
+  details: [
+    { path: 'room/:id', loadComponent: () => import('./live-session.page').then((m) => m.RoomPage) },
+    // No guard: who moderates what changes during a session, so the server decides on every fetch.
+    { path: 'moderate/:id', loadComponent: () => import('./moderate.page').then((m) => m.ModeratePage) },
+  ],
+  top: [{ path: 'stage', loadComponent: () => import('./stage.page').then((m) => m.StagePage) }],
+  manage: [
+    {
+      group: 'On the day',
+      order: 20,
+      label: 'Moderation queue',
+      hint: 'Questions and messages from every session',
+      icon: chatbubblesOutline,
+      path: 'moderation',
+    },
+    {
+      group: 'On the day',
+      order: 25,
+      label: 'Polls and stage',
+      hint: 'Write polls, and link a projector',
+      icon: statsChartOutline,
+      path: 'polls',
+      covers: ['moderate'],
+    },
+    {
+      group: 'People',
+      order: 20,
+      label: 'Moderators',
+      hint: 'By session, room or track',
+      icon: shieldHalfOutline,
+      path: 'moderators',
+    },
+    {
+      group: 'People',
+      order: 22,
+      label: 'Word list',
+      hint: 'Hold messages for review',
+      icon: textOutline,
+      path: 'word-list',
+    },
+  ],
+  writes: {
+    vote: () => import('../polls/voting.service').then((m) => m.Voting),
+    upvote: () => import('../questions/upvoting.service').then((m) => m.Upvoting),
+  },
+};

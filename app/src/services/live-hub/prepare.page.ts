@@ -1,0 +1,39 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { statsChartOutline } from 'ionicons/icons';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Navigation } from '../../lib/navigation/navigation';
+import { EmptyComponent } from '../../lib/ui/empty.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { PageComponent } from '../../lib/ui/page.component';
+import type { Session } from '../../types/agenda';
+import { SessionPickerComponent } from '../programme/session-picker.component';
+
+/** The way to any session's moderation screen, to write its polls or make its stage link ahead of time. */
+@Component({
+  selector: 'app-prepare',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EmptyComponent, LinkDirective, PageComponent, SessionPickerComponent],
+  template: `
+    <app-page heading="Polls and stage" [eyebrow]="zoneLabel()">
+      <app-session-picker
+        heading="For which session?"
+        [offers]="offers"
+        (chosen)="navigation.open('moderate/' + $event.id)"
+      >
+        <app-empty
+          heading="No session to prepare"
+          text="Sessions with polls, questions and discussion are listed here."
+          [icon]="icon"
+        >
+          <a class="btn" appLink="sessions">See the sessions</a>
+        </app-empty>
+      </app-session-picker>
+    </app-page>
+  `,
+})
+export class PreparePage {
+  protected readonly navigation = inject(Navigation);
+  protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
+  protected readonly icon = statsChartOutline;
+  protected readonly offers = ({ liveEnabled }: Session): boolean => liveEnabled;
+}

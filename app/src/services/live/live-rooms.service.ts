@@ -1,9 +1,0 @@
-import { Injectable } from '@angular/core';
-import { perKey } from '../../lib/per-key';
-import { LiveRoom } from './live-room';
-
-/** One `LiveRoom` for each session, however many screens show it. Coming back fetches only what was missed. */
-@Injectable({ providedIn: 'root' })
-export class LiveRooms {
-  readonly get = perKey((sessionId) => new LiveRoom(sessionId));
-}

@@ -1,0 +1,55 @@
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { Api } from '../../lib/net/api';
+import { messageOf } from '../../lib/net/api-error';
+import { Connectivity } from '../../lib/net/connectivity';
+import { Navigation } from '../../lib/navigation/navigation';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { PageComponent } from '../../lib/ui/page.component';
+import { Account } from '../account/account.service';
+import { MyData } from './my-data.service';
+
+@Component({
+  selector: 'app-delete-account-page',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [PageComponent],
+  templateUrl: './delete-account.page.html',
+  styles: `
+    .strip {
+      position: static;
+    }
+    ul {
+      padding-left: calc(var(--s4) + 1em);
+      border-bottom: 1px solid var(--rule);
+    }
+  `,
+})
+export class DeleteAccountPage {
+  private readonly account = inject(Account);
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+
+  protected readonly email = this.account.me().email;
+  protected readonly myData = inject(MyData);
+  protected readonly navigation = inject(Navigation);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly deleting = signal(false);
+  protected readonly failure = signal('');
+
+  protected async delete(): Promise<void> {
+    const question = {
+      heading: 'Delete your account?',
+      text: 'This cannot be undone.',
+      confirm: 'Delete',
+      danger: true,
+    };
+    if (this.deleting() || !(await this.dialogs.confirm(question))) return;
+    this.deleting.set(true);
+    this.failure.set('');
+    try {
+      await this.account.leaveAfter(() => this.api.call('DELETE /me'));
+    } catch (error) {
+      this.failure.set(messageOf(error));
+      this.deleting.set(false);
+    }
+  }
+}

@@ -1,0 +1,128 @@
+import { computed, effect, inject, Injectable, untracked } from '@angular/core';
+import type { Room, SessionRow, Speaker } from '@core/types/api/agenda';
+import type { Collections } from '@core/types/collections';
+import { compareText } from '@core/utils/text/compare-text';
+import { foldText } from '@core/utils/text/fold-text';
+import type { Collection } from '../../lib/data/collection';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { Socket } from '../../lib/net/socket';
+import { Sync } from '../../lib/data/sync';
+import type { Session } from '../../types/agenda';
+import { trackColour } from '../../utils/programme/session-labels';
+
+const LISTS = ['sessions', 'rooms', 'speakers'];
+const TEXTS = ['sessionTexts', 'speakerTexts'];
+
+/** The programme as this device knows it. */
+@Injectable({ providedIn: 'root' })
+export class Agenda {
+  private readonly sync = inject(Sync);
+  /** An unchanged row stays the same object, so lists redraw only what changed. */
+  private readonly parsed = new WeakMap<SessionRow, Session>();
+
+  /** For `<app-load-state [source]>`. */
+  readonly source = this.sync.collection('sessions');
+  readonly roomSource = this.sync.collection('rooms');
+  readonly speakerSource = this.sync.collection('speakers');
+  readonly ready = computed(() => this.source.state() === 'ready');
+
+  /** By name. */
+  readonly rooms = computed<readonly Room[]>(() =>
+    [...this.roomSource.rows()].sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true })),
+  );
+  /** By start, with keynotes first and then by room. Cancelled ones are included. */
+  readonly sessions = computed<readonly Session[]>(() => {
+    const rooms = this.roomSource.byId();
+    const roomOf = ({ roomId }: Session): string => rooms.get(roomId ?? '')?.name ?? '';
+    return this.source
+      .rows()
+      .map((row) => this.parse(row))
+      .sort(
+        (a, b) =>
+          a.start - b.start ||
+          Number(b.type === 'keynote') - Number(a.type === 'keynote') ||
+          compareText(roomOf(a), roomOf(b)) ||
+          compareText(a.id, b.id),
+      );
+  });
+  /** In alphabetical order. */
+  readonly tracks = computed<readonly string[]>(
+    () =>
+      [...new Set(this.source.rows().map(({ track }) => track))]
+        .filter((track) => track !== null)
+        .sort((a, b) => compareText(foldText(a), foldText(b))),
+    { equal: (a, b) => a.join('\n') === b.join('\n') },
+  );
+
+  constructor() {
+    inject(Socket)
+      .on('session:changed')
+      .subscribe(({ rev, sessions, removed }) => this.source.apply(rev, sessions, removed));
+
+    const { forum } = inject(CurrentForum);
+    let wasPublished: boolean | undefined;
+    effect(() => {
+      const published = forum()?.agendaPublished;
+      if (wasPublished !== undefined && published !== wasPublished) untracked(() => void this.reload());
+      wasPublished = published;
+    });
+  }
+
+  session(id: string): Session | undefined {
+    const row = this.source.byId().get(id);
+    return row && this.parse(row);
+  }
+
+  room(id: string | null): Room | undefined {
+    return id ? this.roomSource.byId().get(id) : undefined;
+  }
+
+  speaker(id: string): Speaker | undefined {
+    return this.speakerSource.byId().get(id);
+  }
+
+  speakersOf({ speakerIds }: Pick<Session, 'speakerIds'>): Speaker[] {
+    return speakerIds.flatMap((id) => this.speaker(id) ?? []);
+  }
+
+  speakerNames(session: Pick<Session, 'speakerIds'>): string {
+    return this.speakersOf(session)
+      .map(({ name }) => name)
+      .join(', ');
+  }
+
+  colourOf({ track }: Pick<Session, 'track'>): string | null {
+    return trackColour(track, this.tracks());
+  }
+
+  /** The sessions that a participant presents. */
+  presentedBy(userId: string): Session[] {
+    return this.sessions().filter(({ speakerIds }) =>
+      speakerIds.some((id) => this.speaker(id)?.userId === userId),
+    );
+  }
+
+  /** Descriptions by session id. They load behind the first screen; a session with none has no row. */
+  descriptions(): Collection<Collections['sessionTexts']> {
+    return this.sync.collection('sessionTexts', { background: true });
+  }
+
+  /** Bios by speaker id, likewise. */
+  bios(): Collection<Collections['speakerTexts']> {
+    return this.sync.collection('speakerTexts', { background: true });
+  }
+
+  /** Await it after a write. */
+  reload(): Promise<void> {
+    return this.sync.refresh([...LISTS, ...TEXTS]);
+  }
+
+  private parse(row: SessionRow): Session {
+    let session = this.parsed.get(row);
+    if (!session) {
+      session = { ...row, start: Date.parse(row.start), end: Date.parse(row.end) };
+      this.parsed.set(row, session);
+    }
+    return session;
+  }
+}

@@ -1,0 +1,124 @@
+import { computed, inject, Injectable } from '@angular/core';
+import type { Bookmark } from '@core/types/api/agenda';
+import { overlaps } from '@core/utils/time/intervals';
+import { Api } from '../../lib/net/api';
+import { changesOf } from '../../lib/data/changes-of';
+import { CurrentForum } from '../../lib/data/current-forum';
+import { DeviceCache } from '../../lib/storage/device-cache';
+import { savedResource } from '../../lib/data/resource';
+import { Socket } from '../../lib/net/socket';
+import { WriteQueue } from '../../lib/writes/write-queue';
+import type { BookmarkIntent, Session } from '../../types/agenda';
+import { seenIntent, seenVersions } from '../../utils/programme/bookmark-intents';
+import { Agenda } from './agenda.service';
+
+/** Where version 1.0.0 stored its unsent stars, by session id. */
+const OLD_QUEUE = 'bookmarks';
+
+function labelOf({ kind }: BookmarkIntent, session: Session | undefined): string | undefined {
+  const name = session ? `“${session.title}”` : 'a session';
+  return { add: `Your star on ${name}`, remove: `The removal of your star on ${name}`, see: undefined }[kind];
+}
+
+/** The user's bookmarks. A tap shows at once and waits in the write queue until the server confirms it. */
+@Injectable({ providedIn: 'root' })
+export class Bookmarks {
+  private readonly api = inject(Api);
+  private readonly cache = inject(DeviceCache);
+  private readonly agenda = inject(Agenda);
+  private readonly queue = inject(WriteQueue);
+  private readonly forum = inject(CurrentForum).forum;
+  private readonly publishing = changesOf(() => this.forum()?.agendaPublished);
+
+  /** For `<app-load-state [source]>`. */
+  readonly source = savedResource('bookmarks', () => this.api.call('GET /bookmarks'), {
+    reloadOn: [this.publishing],
+  });
+  private readonly stars = this.queue.register<BookmarkIntent>('star', {
+    send: async (sessionId, intent) => {
+      this.confirm(sessionId, await this.send(sessionId, intent));
+      if (!this.source.value()) await this.source.reload();
+    },
+    refresh: () => this.source.reload(),
+    refusals: { not_found: 'A session that you starred is no longer on the agenda.' },
+  });
+  private readonly seen = computed(() => seenVersions(this.source.value() ?? [], this.stars.unsent()));
+
+  /** In the agenda's order, cancelled ones included. */
+  readonly sessions = computed(() => {
+    const seen = this.seen();
+    return seen.size > 0 ? this.agenda.sessions().filter(({ id }) => seen.has(id)) : [];
+  });
+
+  constructor() {
+    void this.adoptOldQueue();
+    // Stars wait while the agenda is held back.
+    this.publishing.subscribe(() => void this.queue.retry());
+    inject(Socket)
+      .on('bookmark:changed')
+      .subscribe(({ sessionId, bookmark }) => this.confirm(sessionId, bookmark));
+  }
+
+  has(sessionId: string): boolean {
+    return this.seen().has(sessionId);
+  }
+
+  /** The `updatedAt` that the user last saw of a bookmarked session. */
+  seenVersion(sessionId: string): string | undefined {
+    return this.seen().get(sessionId);
+  }
+
+  isChanged({ id, updatedAt }: Session): boolean {
+    return updatedAt > (this.seenVersion(id) ?? updatedAt);
+  }
+
+  /** The other bookmarked sessions at the same time. Breaks clash with nothing. */
+  clashesWith(session: Session): Session[] {
+    const counts = ({ cancelled, type }: Session): boolean => !cancelled && type !== 'break';
+    if (!counts(session)) return [];
+    return this.sessions().filter(
+      (other) => other.id !== session.id && counts(other) && overlaps(other, session),
+    );
+  }
+
+  add({ id, updatedAt }: Session): void {
+    void this.intend(id, { kind: 'add', seenVersion: updatedAt });
+  }
+
+  remove(sessionId: string): void {
+    void this.intend(sessionId, { kind: 'remove' });
+  }
+
+  markSeen(session: Session): void {
+    if (this.isChanged(session))
+      void this.intend(session.id, seenIntent(this.stars.unsent().get(session.id), session.updatedAt));
+  }
+
+  private intend(sessionId: string, intent: BookmarkIntent): Promise<void> {
+    return this.stars.add(sessionId, intent, labelOf(intent, this.agenda.session(sessionId)));
+  }
+
+  private async adoptOldQueue(): Promise<void> {
+    const old = await this.cache.get<Record<string, BookmarkIntent>>(OLD_QUEUE, 'queue');
+    if (!old) return;
+    await this.queue.ready;
+    const unreplaced = Object.entries(old).filter(([sessionId]) => !this.stars.unsent().has(sessionId));
+    await Promise.all(unreplaced.map(([sessionId, intent]) => this.intend(sessionId, intent)));
+    await this.cache.remove(OLD_QUEUE, 'queue');
+  }
+
+  private async send(sessionId: string, intent: BookmarkIntent): Promise<Bookmark | null> {
+    const params = { sessionId };
+    if (intent.kind === 'remove')
+      return this.api.call('DELETE /bookmarks/:sessionId', { params }).then(() => null);
+    const key = intent.kind === 'add' ? 'PUT /bookmarks/:sessionId' : 'PATCH /bookmarks/:sessionId';
+    return this.api.call(key, { params, body: { seenVersion: intent.seenVersion } });
+  }
+
+  private confirm(sessionId: string, bookmark: Bookmark | null): void {
+    this.source.update((all) => [
+      ...all.filter((other) => other.sessionId !== sessionId),
+      ...(bookmark ? [bookmark] : []),
+    ]);
+  }
+}

@@ -1,0 +1,117 @@
+import { ChangeDetectionStrategy, Component, computed, inject, model, signal } from '@angular/core';
+import { add, close } from 'ionicons/icons';
+import { Api } from '../../lib/net/api';
+import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
+import { Sender } from '../../lib/sends/sender';
+import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { RowDirective } from '../../lib/ui/row.directive';
+import { SearchComponent } from '../../lib/ui/search.component';
+import { Agenda } from './agenda.service';
+import { SpeakerSearch } from './speaker-search.service';
+
+const SUGGESTED = 5;
+
+/** A session's speakers, in order. A name that is not there yet becomes a new speaker. */
+@Component({
+  selector: 'app-speaker-picker',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [AvatarComponent, IconComponent, RowDirective, SearchComponent, SendNoticeComponent],
+  template: `
+    <fieldset class="field">
+      <legend>Speakers</legend>
+      @for (speaker of agenda.speakersOf({ speakerIds: ids() }); track speaker.id) {
+        <div appRow class="row">
+          <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
+          <span class="row-main row-title">{{ speaker.name }}</span>
+          <button
+            type="button"
+            class="icon-btn"
+            [attr.aria-label]="'Remove ' + speaker.name"
+            (click)="remove(speaker.id)"
+          >
+            <app-icon [icon]="icons.close" />
+          </button>
+        </div>
+      }
+      <app-search #box label="Add a speaker" [(value)]="query" (keydown.enter)="$event.preventDefault()" />
+      @for (speaker of suggestions(); track speaker.id) {
+        <button appRow type="button" class="row" (click)="choose(speaker.id); box.focus()">
+          <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
+          <span class="row-main">
+            <span class="row-title">{{ speaker.name }}</span>
+            <span class="row-meta">{{ speaker.organisation }}</span>
+          </span>
+        </button>
+      }
+      @if (query().trim(); as name) {
+        <button type="button" class="row" [disabled]="busy()" (click)="create(name); box.focus()">
+          <app-icon class="row-icon" [icon]="icons.add" />
+          <span class="row-main">Add “{{ name }}” as a new speaker</span>
+        </button>
+      }
+      <app-send-notice [of]="sender.notice()" />
+    </fieldset>
+  `,
+  styles: `
+    .row {
+      min-height: 48px;
+      padding: 2px var(--s2);
+    }
+    div.row {
+      padding-inline: 0;
+      border: 0;
+    }
+  `,
+})
+export class SpeakerPickerComponent {
+  readonly ids = model.required<string[]>();
+
+  protected readonly agenda = inject(Agenda);
+  private readonly api = inject(Api);
+  private adding = '';
+  private readonly dialogs = inject(Dialogs);
+  private readonly search = inject(SpeakerSearch);
+
+  /** Each name is a send of its own, so that adding another speaker never renames the last one. */
+  protected readonly sender = new Sender({
+    key: () => `speaker-named:${this.adding}`,
+    content: () => this.adding,
+    summary: () => this.adding,
+    onArrived: () => void this.agenda.reload(),
+  });
+  protected readonly icons = { add, close };
+  protected readonly query = signal('');
+  protected readonly busy = signal(false);
+  protected readonly suggestions = computed(() =>
+    this.query().trim()
+      ? this.search
+          .find(this.query())
+          .filter(({ id }) => !this.ids().includes(id))
+          .slice(0, SUGGESTED)
+      : [],
+  );
+
+  protected choose(id: string): void {
+    this.ids.update((ids) => [...ids, id]);
+    this.query.set('');
+  }
+
+  protected remove(id: string): void {
+    this.ids.update((ids) => ids.filter((other) => other !== id));
+  }
+
+  protected async create(name: string): Promise<void> {
+    this.busy.set(true);
+    this.adding = name;
+    await this.dialogs.attempt(
+      this.sender.run(async (clientId) => {
+        const { id } = await this.api.call('POST /speakers', { body: { name, clientId } });
+        await this.agenda.reload();
+        this.choose(id);
+      }),
+    );
+    this.busy.set(false);
+  }
+}

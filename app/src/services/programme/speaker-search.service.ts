@@ -1,0 +1,23 @@
+import { computed, inject, Injectable } from '@angular/core';
+import type { Speaker } from '@core/types/api/agenda';
+import { compareText } from '@core/utils/text/compare-text';
+import { searchableText, searchWords } from '@core/utils/text/fold-text';
+import { Agenda } from './agenda.service';
+
+@Injectable({ providedIn: 'root' })
+export class SpeakerSearch {
+  private readonly speakers = inject(Agenda).speakerSource.rows;
+  private readonly index = computed(() =>
+    this.speakers()
+      .map((speaker) => ({ speaker, text: searchableText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
+      .sort((a, b) => compareText(a.text, b.text)),
+  );
+
+  /** By name or organisation, in alphabetical order. */
+  find(query: string): Speaker[] {
+    const words = searchWords(query);
+    return this.index()
+      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .map(({ speaker }) => speaker);
+  }
+}

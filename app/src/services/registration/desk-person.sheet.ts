@@ -1,0 +1,157 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { deskPatch, type DeskPerson, suspension } from '@core/types/api/help-desk';
+import type { Role } from '@core/types/fields';
+import { DESK_LIMITS } from '@core/types/limits/participant';
+import { qrCodeOutline } from 'ionicons/icons';
+import { Api } from '../../lib/net/api';
+import { Credentials } from '../../lib/net/credentials';
+import { Editing } from '../../lib/forms/editing';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Dialogs } from '../../lib/ui/dialogs';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
+import { Sheets } from '../../lib/ui/sheets';
+import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { nameOf, ROLE_CHOICES, signInObstacle } from '../../utils/registration/desk-person';
+import { StandingComponent } from './standing.component';
+
+/** Closes with the person when their sign-in should be shown next. */
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    FieldComponent,
+    IconComponent,
+    KeepFocusDirective,
+    ReactiveFormsModule,
+    StandingComponent,
+    SubmitComponent,
+  ],
+  templateUrl: './desk-person.sheet.html',
+  styles: `
+    .muted {
+      overflow-wrap: anywhere;
+    }
+    .strip {
+      position: static;
+      border-top: 1px solid var(--rule);
+    }
+  `,
+})
+export class DeskPersonSheet implements HoldsUnsavedChanges {
+  readonly person = input.required<DeskPerson>();
+  /** Hears of each saved change; `null` means removed. */
+  readonly changed = input.required<(person: DeskPerson | null) => void>();
+
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly sheets = inject(Sheets);
+  private readonly params = computed(() => ({ id: this.person().id }));
+
+  protected readonly isOrganiser = inject(Credentials).isOrganiser;
+  private readonly saved = linkedSignal(() => this.person());
+  protected readonly current = computed((): DeskPerson => this.save.record() ?? this.person());
+  protected readonly obstacle = computed(() => signInObstacle(this.current(), this.isOrganiser()));
+  protected readonly roles = ROLE_CHOICES;
+  protected readonly qr = qrCodeOutline;
+  protected readonly reasonLength = DESK_LIMITS.reason;
+
+  protected readonly form = this.forms.group({
+    email: '',
+    role: 'participant' as Role,
+    doorVolunteer: false,
+  });
+  protected readonly save = new Editing({
+    name: 'desk-person',
+    id: () => this.person().id,
+    label: () => `The registration of ${nameOf(this.person())}`,
+    form: this.form,
+    schema: deskPatch,
+    body: (values) => values,
+    existing: {
+      record: this.saved,
+      fetch: () => this.api.call('GET /desk/people/:id', { params: this.params() }),
+      fields: ({ email, role, doorVolunteer }) => ({ email, role, doorVolunteer }),
+      labels: { email: 'E-mail address', role: 'Role' },
+      words: { role: (role) => ROLE_CHOICES.find(({ value }) => value === role)?.label ?? role },
+      update: (body) => this.api.call('PATCH /desk/people/:id', { params: this.params(), body }),
+    },
+    confirm: async ({ role }) => role !== 'organiser' || this.confirmOrganiser(),
+    done: (person) => {
+      this.show(person);
+      this.dialogs.toast('Changes saved.');
+    },
+  });
+
+  protected readonly reasonForm = this.forms.group({ reason: '' });
+  protected readonly suspend = new Editing({
+    name: 'suspension',
+    scope: () => this.person().id,
+    label: () => `The suspension of ${nameOf(this.person())}`,
+    form: this.reasonForm,
+    schema: suspension,
+    body: (values) => values,
+    repeatable: true,
+    create: (body) => this.api.call('PUT /desk/people/:id/suspension', { params: this.params(), body }),
+    done: (person) => {
+      this.show(person);
+      this.suspending.set(false);
+    },
+  });
+  /** It opens by itself on a reason that was typed before a reload. */
+  protected readonly suspending = linkedSignal<boolean, boolean>({
+    source: this.suspend.restored,
+    computation: (restored, previous) => restored || (previous?.value ?? false),
+  });
+
+  hasUnsavedChanges(): boolean {
+    return this.save.unsaved() || this.suspend.unsaved();
+  }
+
+  discardChanges(): void {
+    this.save.discard();
+    this.suspend.discard();
+  }
+
+  protected async signIn(): Promise<void> {
+    if (await this.dialogs.mayLeave(this)) await this.sheets.close(this.current());
+  }
+
+  protected async lift(): Promise<void> {
+    await this.api.call('DELETE /desk/people/:id/suspension', { params: this.params() }).then(
+      (person) => this.show(person),
+      (error: unknown) => this.dialogs.failure(error),
+    );
+  }
+
+  protected async remove(): Promise<void> {
+    const name = nameOf(this.current());
+    const text = this.current().signedIn
+      ? 'Their account is deleted, with their profile, bookmarks, messages and meetings. This cannot be undone.'
+      : 'They can no longer sign in, unless they are added or imported again.';
+    const removed = await this.dialogs.attemptIfSure(
+      { heading: `Remove ${name}?`, text, confirm: 'Remove' },
+      () => this.api.call('DELETE /desk/people/:id', { params: this.params() }),
+      `${name} was removed.`,
+    );
+    if (!removed) return;
+    this.changed()(null);
+    this.discardChanges();
+    await this.sheets.close();
+  }
+
+  private confirmOrganiser(): Promise<boolean> {
+    return this.dialogs.confirm({
+      heading: `Make ${nameOf(this.current())} an organiser?`,
+      text: 'Organisers see everyone’s address and can change or erase everything.',
+      confirm: 'Make organiser',
+    });
+  }
+
+  private show(person: DeskPerson): void {
+    this.saved.set(person);
+    this.changed()(person);
+  }
+}

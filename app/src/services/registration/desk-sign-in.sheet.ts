@@ -1,0 +1,45 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import type { DeskPerson } from '@core/types/api/help-desk';
+import { Api } from '../../lib/net/api';
+import { loader } from '../../lib/data/resource';
+import { LoadStateComponent } from '../../lib/ui/load-state.component';
+import { Sheets } from '../../lib/ui/sheets';
+import { ShownSignInComponent } from '../account/shown-sign-in.component';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LoadStateComponent, ShownSignInComponent],
+  template: `
+    @if (pass.value(); as shown) {
+      <div class="stack pad">
+        <app-shown-sign-in
+          scanHint="Let them scan this with their phone’s camera."
+          typeHint="Or they enter their address in the app, choose “I have a code” and type:"
+          [shown]="shown"
+          (used)="markSignedIn()"
+          (renew)="pass.reload()"
+        >
+          They are told by e-mail.
+        </app-shown-sign-in>
+        <button type="button" class="btn primary block" (click)="sheets.close(true)">Next person</button>
+      </div>
+    } @else {
+      <app-load-state offlineText="A sign-in needs a connection." [source]="pass" />
+    }
+  `,
+})
+export class DeskSignInSheet {
+  readonly person = input.required<DeskPerson>();
+  readonly changed = input.required<(person: DeskPerson) => void>();
+
+  private readonly api = inject(Api);
+
+  protected readonly sheets = inject(Sheets);
+  protected readonly pass = loader(() =>
+    this.api.call('POST /desk/people/:id/sign-in', { params: { id: this.person().id } }),
+  );
+
+  protected markSignedIn(): void {
+    this.changed()({ ...this.person(), signedIn: true });
+  }
+}

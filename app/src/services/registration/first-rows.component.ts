@@ -1,0 +1,52 @@
+import { ChangeDetectionStrategy, Component, computed, input, resource } from '@angular/core';
+import { FIRST_ROWS, firstRows } from '../../utils/registration/first-rows';
+
+/** The start of a CSV file, read on the device, to hold against the columns chosen or the reason for a refusal. */
+@Component({
+  selector: 'app-first-rows',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (rows().length > 0) {
+      <h3 class="strip">How the file starts</h3>
+      <div class="table-wrap" role="region" aria-label="How the file starts" tabindex="0">
+        <table class="table">
+          <tbody>
+            @for (row of rows(); track row.number) {
+              <tr>
+                <td class="number muted">{{ row.number }}</td>
+                @for (column of columns(); track column) {
+                  <td>
+                    <div class="truncate" dir="auto">{{ row.cells[column] }}</div>
+                  </td>
+                }
+              </tr>
+            }
+          </tbody>
+        </table>
+      </div>
+    }
+  `,
+  styles: `
+    .number {
+      width: 1%;
+    }
+    .truncate {
+      max-width: 16rem;
+    }
+  `,
+})
+export class FirstRowsComponent {
+  readonly file = input.required<File>();
+
+  private readonly start = resource({
+    params: this.file,
+    loader: ({ params: file }) => file.slice(0, FIRST_ROWS.bytes).arrayBuffer(),
+  });
+
+  protected readonly rows = computed(() =>
+    this.start.hasValue() ? firstRows(new Uint8Array(this.start.value())) : [],
+  );
+  protected readonly columns = computed(() => [
+    ...Array(Math.max(0, ...this.rows().map(({ cells }) => cells.length))).keys(),
+  ]);
+}

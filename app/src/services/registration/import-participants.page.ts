@@ -1,0 +1,70 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { countOf } from '@core/utils/text/count-of';
+import { documentTextOutline } from 'ionicons/icons';
+import { Connectivity } from '../../lib/net/connectivity';
+import { FieldComponent } from '../../lib/forms/field.component';
+import { FilePickerComponent } from '../../lib/ui/file-picker.component';
+import { IconComponent } from '../../lib/ui/icon.component';
+import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
+import { LinkDirective } from '../../lib/ui/link.directive';
+import { PageComponent } from '../../lib/ui/page.component';
+import { ProgressComponent } from '../../lib/ui/progress.component';
+import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
+import { FirstRowsComponent } from './first-rows.component';
+import { ListReportComponent } from './list-report.component';
+import { ParticipantImport } from './participant-import.service';
+
+@Component({
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [
+    FieldComponent,
+    FilePickerComponent,
+    FirstRowsComponent,
+    IconComponent,
+    KeepFocusDirective,
+    LinkDirective,
+    ListReportComponent,
+    PageComponent,
+    ProgressComponent,
+    RefusedFileComponent,
+  ],
+  providers: [ParticipantImport],
+  templateUrl: './import-participants.page.html',
+  styles: `
+    .row-title {
+      overflow-wrap: anywhere;
+    }
+    .row .btn {
+      flex: none;
+    }
+    ul {
+      padding-left: 1.25em;
+    }
+  `,
+})
+export class ImportParticipantsPage {
+  protected readonly flow = inject(ParticipantImport);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly pasted = signal('');
+  protected readonly fileIcon = documentTextOutline;
+
+  protected readonly action = computed(() => {
+    const { added = 0, changed = 0, imported = 0 } = this.flow.report() ?? {};
+    const replacing = this.flow.replacing().length;
+    if (added + changed > 0 || this.flow.confirmOrganisers())
+      return `Import ${countOf(imported, 'person', 'people')}`;
+    return replacing ? `Apply ${countOf(replacing, 'change')}` : '';
+  });
+
+  hasUnsavedChanges(): boolean {
+    return this.pasted().trim() !== '';
+  }
+
+  protected previewPasted(): Promise<void> {
+    return this.flow.choose(new File([this.pasted()], 'Pasted addresses'));
+  }
+
+  protected async apply(): Promise<void> {
+    if (await this.flow.apply()) this.pasted.set('');
+  }
+}

@@ -1,0 +1,89 @@
+import { computed, inject, Injectable, linkedSignal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import type { ParticipantImportOptions, ParticipantImportReport } from '@core/types/api/participant-import';
+import { MINUTE } from '@core/types/limits/common';
+import type { ParticipantField } from '@core/types/participant-columns';
+import { DESK_LIMITS } from '@core/types/limits/participant';
+import type { ImportApproval } from '@core/types/preview';
+import { countOf } from '@core/utils/text/count-of';
+import { Api } from '../../lib/net/api';
+import { PreviewedImport, type Upload, UPLOAD_SHARE } from '../../lib/previews/previewed-import';
+import { Socket } from '../../lib/net/socket';
+
+const REMOVED_PER_REQUEST = DESK_LIMITS.removedAtOnce / 10;
+
+/** The import of a participant list, with the columns that the organiser chose. */
+@Injectable()
+export class ParticipantImport extends PreviewedImport<ParticipantImportReport> {
+  private readonly api = inject(Api);
+  protected readonly noun = 'list';
+  private columns: ParticipantImportOptions['columns'] = {};
+
+  private readonly organisers = computed(() =>
+    this.report()
+      ?.organisersRequested.map(({ email }) => email)
+      .join(),
+  );
+
+  /** Holds only for the people whom the preview named when it was ticked. */
+  readonly confirmOrganisers = linkedSignal({ source: this.organisers, computation: () => false });
+
+  constructor() {
+    super();
+    inject(Socket)
+      .on('participants:progress')
+      .pipe(takeUntilDestroyed())
+      .subscribe(({ done, total }) => {
+        const verb = this.stage() === 'saving' ? 'Saved' : 'Checked';
+        const label = `${verb} ${done.toLocaleString('en')} of ${total.toLocaleString('en')}`;
+        const percent = UPLOAD_SHARE + ((100 - UPLOAD_SHARE) * done) / total;
+        this.step.set({ label, percent });
+      });
+  }
+
+  chooseColumn(field: ParticipantField, column: number | null): Promise<void> {
+    this.columns = { ...this.columns, [field]: column };
+    return this.preview();
+  }
+
+  /** Each request's people leave the report as it succeeds, so a failure can be retried for the rest. */
+  async removeCancelled(ids: string[]): Promise<void> {
+    for (let start = 0; start < ids.length; start += REMOVED_PER_REQUEST) {
+      const batch = new Set(ids.slice(start, start + REMOVED_PER_REQUEST));
+      await this.api.call('POST /desk/removals', { body: { ids: [...batch] }, timeoutMs: 2 * MINUTE });
+      this.report.update(
+        (report) => report && { ...report, cancelled: report.cancelled.filter(({ id }) => !batch.has(id)) },
+      );
+    }
+  }
+
+  override clear(): void {
+    super.clear();
+    this.columns = {};
+  }
+
+  protected post(upload: Upload, approval?: ImportApproval): Promise<ParticipantImportReport> {
+    const body = {
+      ...approval,
+      columns: this.columns,
+      confirmOrganisers: !!approval && this.confirmOrganisers(),
+    };
+    return this.api.call('POST /import/participants', {
+      ...upload,
+      query: { dryRun: String(!approval) },
+      body,
+    });
+  }
+
+  protected effectsOf({ added, changed, problems, notes }: ParticipantImportReport): string[] {
+    return [
+      countOf(added, 'new person', 'new people'),
+      countOf(changed, 'changed person', 'changed people'),
+      ...[...problems, ...notes].map(({ value, reason }) => `${value}: ${reason}`),
+    ];
+  }
+
+  protected changesNothing({ added, changed }: ParticipantImportReport): boolean {
+    return added + changed === 0 && !this.confirmOrganisers();
+  }
+}

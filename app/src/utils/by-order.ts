@@ -1,5 +1,0 @@
-import { compareText } from '@core/utils/compare-text';
-
-/** A list that organisers arranged, in the server's order. */
-export const byOrder = <Row extends { id: string; order: number }>(rows: readonly Row[]): Row[] =>
-  [...rows].sort((a, b) => a.order - b.order || compareText(a.id, b.id));

@@ -1,0 +1,19 @@
+import type { Question, QuestionState } from '@core/types/api/questions';
+import { byUpvotes, isPublicQuestion } from '@core/utils/live/question-order';
+
+const GROUPS: Record<QuestionState, number> = { pending: 0, approved: 1, answered: 2, hidden: 3 };
+
+/** Those awaiting review, oldest first; then the open ones, the answered and the hidden, each by upvotes. */
+export const inListOrder = (questions: readonly Question[]): Question[] =>
+  [...questions].sort(
+    (a, b) =>
+      GROUPS[a.state] - GROUPS[b.state] ||
+      (a.state === 'pending' ? Date.parse(a.createdAt) - Date.parse(b.createdAt) : 0) ||
+      byUpvotes(a, b),
+  );
+
+/** The room's questions, and those of the user's own that the room does not see. */
+export function withOwnQuestions(room: readonly Question[], own: readonly Question[]): Question[] {
+  const shown = new Set(room.map(({ id }) => id));
+  return inListOrder([...room, ...own.filter((one) => !isPublicQuestion(one) && !shown.has(one.id))]);
+}

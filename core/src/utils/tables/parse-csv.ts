@@ -1,0 +1,75 @@
+import Papa from 'papaparse';
+import { badFile, type Refusal, tooLarge } from '../../types/errors';
+import { TABLE_LIMITS, type TableRow } from '../../types/table';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE = { rows: 60, characters: 200_000 };
+const EXCEL_SEPARATOR_LINE = /^"?sep=([,;\t|])"?\n/i;
+
+export const tableTooLarge = (): Refusal =>
+  tooLarge(
+    `A sheet may have ${TABLE_LIMITS.rows.toLocaleString('en')} rows, ${TABLE_LIMITS.columns.toLocaleString('en')} ` +
+      `columns and ${TABLE_LIMITS.cells.toLocaleString('en')} cells. Delete what is not needed, or split the file.`,
+  );
+
+function requireAtMost(most: number, character: string, text: string): void {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) {
+    if (++count > most) throw tableTooLarge();
+  }
+}
+
+/** Call before splitting or replacing, which cost many times the one byte of each line break. */
+export function requireFewLines(text: string): void {
+  for (const lineBreak of '\r\n') requireAtMost(TABLE_LIMITS.lineBreaks, lineBreak, text);
+}
+
+/** How many sample rows agree on a width, with the width to break ties. */
+function separatorScore(sample: string, delimiter: string): number {
+  const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE.rows });
+  const rowsOfWidth = new Map<number, number>();
+  for (const { length } of data) if (length > 1) rowsOfWidth.set(length, (rowsOfWidth.get(length) ?? 0) + 1);
+  return Math.max(0, ...[...rowsOfWidth].map(([width, rows]) => rows * rows * Math.log2(width)));
+}
+
+// papaparse's own guess averages over the first rows, so a title above the header defeats it.
+function bestSeparator(text: string): string {
+  const sample = text.trimStart().slice(0, SAMPLE.characters);
+  const scored = SEPARATORS.map((separator) => ({ separator, score: separatorScore(sample, separator) }));
+  return scored.reduce((best, next) => (next.score > best.score ? next : best)).separator;
+}
+
+/** The rows of text separated by commas, semicolons, tabs or bars. What follows `mostRows` is not read. */
+export function parseCsv(source: string, mostRows = Infinity): TableRow[] {
+  requireFewLines(source);
+  const lines = source.replace(/\r\n?/g, '\n');
+  const declared = EXCEL_SEPARATOR_LINE.exec(lines);
+  const text = lines.slice(declared?.[0].length ?? 0);
+  const delimiter = declared?.[1] ?? bestSeparator(text);
+  // A row is built whole before its cells can be counted.
+  requireAtMost(TABLE_LIMITS.cells, delimiter, text);
+  const rows: TableRow[] = [];
+  let number = 0;
+  let cellCount = 0;
+
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text into lines before the limits below can stop it.
+    fastMode: false,
+    step: ({ data, errors }, parser) => {
+      number += 1;
+      cellCount += data.length;
+      // A stray quotation mark swallows the rows after it, which must not vanish unnoticed.
+      if (errors.length > 0)
+        throw badFile(`Row ${number} has a quotation mark that is not closed, or is out of place.`);
+      if (number > TABLE_LIMITS.sheetRows || cellCount > TABLE_LIMITS.cells) throw tableTooLarge();
+      const cells = data.map((cell) => cell.trim());
+      const width = cells.findLastIndex(Boolean) + 1;
+      if (width > 0) rows.push({ number, cells });
+      if (rows.length > TABLE_LIMITS.rows || width > TABLE_LIMITS.columns) throw tableTooLarge();
+      if (rows.length === mostRows) parser.abort();
+    },
+  });
+  return rows;
+}

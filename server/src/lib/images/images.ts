@@ -1,0 +1,63 @@
+import { fork } from 'node:child_process';
+import pLimit from 'p-limit';
+import { Refusal, tooLarge } from '@core/types/errors';
+import { SECOND } from '@core/types/limits/common';
+import type { EncodedImage, ImageOrder, ImageOutcome, ImageShape } from '../../types/image';
+import { imageWorkerFile } from '../files/package-files';
+
+/** An upload, or as a string an SVG that this program drew. */
+export type ImageSource = Buffer | string;
+
+/** JPEG, PNG and WebP, whose cost follows from the size in their header. */
+const PLAIN_RASTER = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+/** A phone camera's usual picture. */
+const LIGHT_PIXELS = 13_000_000;
+const PATIENCE = { raster: 30 * SECOND, other: 10 * SECOND };
+
+/**
+ * Organisers' images never queue behind profile photos. A participant has one photo here at a time, so with
+ * two places nobody waits for one other person. Light work shares Node's four threads with compression.
+ */
+const QUEUES = {
+  organiser: { light: pLimit(1), heavy: pLimit(1), megabytes: 512 },
+  participant: { light: pLimit(2), heavy: pLimit(2), megabytes: 256 },
+};
+
+export type ImageSender = keyof typeof QUEUES;
+
+/** A drawing of a few kilobytes can take hours or gigabytes, and only a process can be stopped part-way. */
+function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage> {
+  return new Promise((resolve, reject) => {
+    const child = fork(imageWorkerFile, {
+      ...{ serialization: 'advanced', execArgv: [], env: { PATH: process.env['PATH'] } },
+      ...{ stdio: ['ignore', 'ignore', 'ignore', 'ipc'], timeout: patience, killSignal: 'SIGKILL' },
+    });
+    child.on('error', reject);
+    child.once('close', () =>
+      reject(tooLarge('This image is too complex. Save it as a smaller JPEG or PNG.')),
+    );
+    child.once('message', (outcome: ImageOutcome) => {
+      child.kill('SIGKILL');
+      if ('image' in outcome) resolve(outcome.image);
+      else reject(new Refusal(outcome.status, outcome.refusal.error, outcome.refusal.message));
+    });
+    // A child that is gone before it has read the order is dealt with when it closes.
+    child.send(order, () => undefined);
+  });
+}
+
+/** Re-encodes an upload as WebP: upright, within its size, with no metadata, and never as SVG. */
+export async function encodeImage(
+  source: ImageSource,
+  shape: ImageShape,
+  sender: ImageSender = 'organiser',
+): Promise<EncodedImage> {
+  const { countPixels, toWebp } = await import('./image-codec');
+  if (typeof source === 'string') return toWebp(Buffer.from(source), shape);
+  const plain = PLAIN_RASTER.test(source.toString('latin1', 0, 12));
+  const { light, heavy, megabytes } = QUEUES[sender];
+  if (plain && (await countPixels(source)) <= LIGHT_PIXELS) return light(() => toWebp(source, shape));
+  return heavy(() =>
+    encodeApart({ bytes: source, shape, megabytes }, plain ? PATIENCE.raster : PATIENCE.other),
+  );
+}

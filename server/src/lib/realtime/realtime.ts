@@ -1,0 +1,84 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import type { ServerEvents } from '@core/types/events';
+import { SIZE_LIMITS } from '@core/types/limits/common';
+import type { Actor } from '../../types/actor';
+import { broadcast, type Outgoing } from './broadcast';
+import type { Store } from '../db/store';
+
+interface SocketData {
+  actor: Actor;
+}
+
+export type Io = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
+export type UserSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
+
+/** The origins of the iOS and Android apps. */
+export const NATIVE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+
+const TO_EVERYONE = 'to-everyone';
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+
+/** Socket.IO, joined across nodes on PostgreSQL. Emit only after a commit. */
+export class Realtime {
+  /** `io.local` keeps to this node. */
+  readonly io: Io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: SIZE_LIMITS.socketMessageBytes,
+    cors: { origin: NATIVE_ORIGINS },
+  });
+
+  private hasPeers = false;
+
+  /** To everyone who is signed in, on every node, by the fastest way. */
+  toEveryone(...event: Outgoing): void {
+    if (this.hasPeers) this.io.serverSideEmit(TO_EVERYONE, event);
+    this.toEveryoneHere(event);
+  }
+
+  toEveryoneHere(event: Outgoing): void {
+    broadcast([...this.io.sockets.sockets.values()], [event]);
+  }
+
+  toUsers<Event extends keyof ServerEvents>(
+    userIds: string[],
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void {
+    // An empty list of rooms would mean everyone.
+    if (userIds.length > 0) this.io.to(userIds.map(userRoom)).emit(event, ...(payload as never));
+  }
+
+  /** The sockets in a room on this node, for `broadcast`. */
+  localSocketsIn(room: string): UserSocket[] {
+    const { adapter, sockets } = this.io.sockets;
+    const found: UserSocket[] = [];
+    for (const id of adapter.rooms.get(room) ?? []) {
+      const socket = sockets.get(id);
+      if (socket) found.push(socket);
+    }
+    return found;
+  }
+
+  /** The sockets of one user on this node. */
+  localSocketsOf(userId: string): UserSocket[] {
+    return this.localSocketsIn(userRoom(userId));
+  }
+
+  async attach(server: HttpServer, { pool }: Store, report: (error: unknown) => void): Promise<void> {
+    if (pool) {
+      const { createAdapter } = await import('@socket.io/postgres-adapter');
+      this.io.adapter(createAdapter(pool, { errorHandler: report }));
+      this.io.on(TO_EVERYONE, (event: Outgoing) => this.toEveryoneHere(event));
+      this.hasPeers = true;
+    }
+    this.io.attach(server);
+  }
+
+  /** Closes the transports without a goodbye, so that clients reconnect by themselves. */
+  async close(): Promise<void> {
+    this.io.engine.close();
+    await Promise.all([...this.io._nsps.values()].map(async ({ adapter }) => adapter.close()));
+  }
+}

@@ -1,0 +1,49 @@
+import { appLinks } from '@core/utils/access/app-links';
+import { overlaps } from '@core/utils/time/intervals';
+import type { Context } from '../../lib/runtime/context';
+import type { Move } from '../../types/agenda';
+import type { Db, Tx } from '../../types/database';
+import { queueMail } from '../mail/mail.service';
+import { queueNotice } from '../push/push.service';
+import { selectPresentingUsers, type PresentingUser } from './delays.queries';
+
+const TITLE = 'Your session now clashes with a meeting';
+const BODY = 'A session that you speak in has a new time. Check your meetings.';
+
+/** The speakers with a meeting that a move runs into, each once. A clash that was there before is no news. */
+export async function speakersWithNewClashes(ctx: Context, db: Db, moves: Move[]): Promise<PresentingUser[]> {
+  const moveOf = new Map(moves.map((move) => [move.sessionId, move]));
+  const speakers = await selectPresentingUsers(db, [...moveOf.keys()]);
+  if (speakers.length === 0) return [];
+  const within = moves
+    .map(({ to }) => to)
+    .reduce((all, { start, end }) => ({ start: Math.min(all.start, start), end: Math.max(all.end, end) }));
+  const userIds = [...new Set(speakers.map(({ userId }) => userId))];
+
+  const clashing = new Map<string, PresentingUser>();
+  for (const feature of ctx.features) {
+    for (const meeting of (await feature.appointments?.(db, userIds, within)) ?? []) {
+      const speaker = speakers.find(({ userId, sessionId }) => {
+        const { from, to } = moveOf.get(sessionId) as Move;
+        return userId === meeting.userId && overlaps(meeting, to) && !overlaps(meeting, from);
+      });
+      if (speaker && meeting.end > ctx.clock.now()) clashing.set(speaker.userId, speaker);
+    }
+  }
+  return [...clashing.values()];
+}
+
+/** By mail too, since someone else will be kept waiting if the push is missed. */
+export async function tellSpeakers(ctx: Context, tx: Tx, speakers: PresentingUser[]): Promise<void> {
+  if (speakers.length === 0) return;
+  const path = appLinks.meetings();
+  await queueNotice(ctx, tx, {
+    kind: 'personal',
+    userIds: speakers.map(({ userId }) => userId),
+    title: TITLE,
+    body: BODY,
+    path,
+  });
+  const text = `${BODY}\n\n${ctx.settings.publicUrl}${path}\n`;
+  for (const { email } of speakers) await queueMail(ctx, tx, { to: email, subject: TITLE, text });
+}

@@ -1,0 +1,38 @@
+import type { Badge } from '@core/types/api/people';
+import { Refusal } from '@core/types/errors';
+import { appLinks } from '@core/utils/access/app-links';
+import type { Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
+import type { Actor } from '../../types/actor';
+import { deleteBadge, insertScan, keepCode, selectCode, selectOwner } from './badges.queries';
+import { lockPeople } from './persons.service';
+
+/** A badge holds a secret of its own, not the person's id, since showing it is what opens a hidden profile. */
+const toBadge = (ctx: Context, code: string): Badge => ({
+  link: ctx.settings.publicUrl + appLinks.badge(code),
+});
+
+export async function getBadge(ctx: Context, { id }: Actor): Promise<Badge> {
+  const code = (await selectCode(ctx.db, id)) ?? (await ctx.write((tx) => keepCode(tx, id, newId())));
+  return toBadge(ctx, code);
+}
+
+export function renewBadge(ctx: Context, { id }: Actor): Promise<Badge> {
+  return ctx.write(async (tx) => {
+    await lockPeople(tx, [id]);
+    await deleteBadge(tx, id);
+    return toBadge(ctx, await keepCode(tx, id, newId()));
+  });
+}
+
+export function scanBadge(ctx: Context, actor: Actor, code: string): Promise<{ userId: string }> {
+  return ctx.write(async (tx) => {
+    const seen = await selectOwner(tx, code);
+    if (seen) await lockPeople(tx, [seen]);
+    // Read again under the lock: the badge may have been renewed meanwhile.
+    const userId = seen && (await selectOwner(tx, code));
+    if (!userId) throw new Refusal(404, 'not_found', 'This badge was replaced, or belongs to another forum.');
+    await insertScan(tx, actor.id, userId);
+    return { userId };
+  });
+}

@@ -1,0 +1,85 @@
+import type { DirectoryFilter } from '@core/types/api/people';
+import { contains } from '../../lib/db/contains';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import type { PeopleTables } from '../../types/tables/people';
+import type { DirectoryPlace } from '../../utils/directory/directory-text';
+
+export interface DirectorySearch {
+  viewer: Actor;
+  /** False while the agenda is held back from the viewer: then only the role makes a speaker. */
+  seesSpeakers: boolean;
+  words: string[];
+  filter: DirectoryFilter;
+}
+
+/**
+ * Up to `limit` matches of one run, in order, after `place`. It joins nothing to the rows that it reads:
+ * just after an import PostgreSQL has no statistics, and would plan such a join to take seconds.
+ */
+export function selectMatches(
+  db: Db,
+  { viewer, seesSpeakers, words, filter }: DirectorySearch,
+  place: DirectoryPlace,
+  limit: number,
+): Promise<{ userId: string; sortKey: string }[]> {
+  const accepted = db.selectFrom('connections').where('state', '=', 'accepted');
+  const connected = accepted
+    .select('toUserId as id')
+    .where('fromUserId', '=', viewer.id)
+    .unionAll(accepted.select('fromUserId as id').where('toUserId', '=', viewer.id));
+  const blockedEitherWay = db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.email', 'blockedEmail')
+    .select('users.id')
+    .where('blockerEmail', '=', viewer.email)
+    .unionAll(
+      db
+        .selectFrom('blocks')
+        .innerJoin('users', 'users.email', 'blockerEmail')
+        .select('users.id')
+        .where('blockedEmail', '=', viewer.email),
+    );
+
+  let query = db.selectFrom('directory').select(['userId', 'sortKey']);
+  if (place.sortKey) query = query.where('sortKey', '>', place.sortKey);
+  query = filter === 'connections' ? query.where('userId', 'in', connected) : query.where('listed', '=', 1);
+  if (filter === 'speakers') query = query.where('speaker', '=', 1);
+  if (filter === 'speakers' && !seesSpeakers) {
+    query = query.where(
+      ({ selectFrom }) =>
+        selectFrom('users')
+          .innerJoin('participants', 'participants.email', 'users.email')
+          .select('role')
+          .whereRef('users.id', '=', 'directory.userId'),
+      '=',
+      'speaker',
+    );
+  }
+  if (filter === 'partners') query = query.where('partner', '=', 1);
+  return query
+    .where(({ and, not, ref }) => {
+      const byName = and(words.map((word) => contains(ref('nameText'), ` ${word}`)));
+      return place.run === 'name'
+        ? byName
+        : and([...words.map((word) => contains(ref('allText'), word)), not(byName)]);
+    })
+    .where('userId', 'not in', blockedEitherWay)
+    .orderBy('sortKey')
+    .limit(limit)
+    .execute();
+}
+
+/** PostgreSQL only: SQLite has one writer. */
+export async function lockProfiles(tx: Tx, ids: string[]): Promise<void> {
+  await tx.selectFrom('users').select('id').where('id', 'in', ids).forNoKeyUpdate().execute();
+}
+
+export async function replaceEntries(
+  tx: Tx,
+  ids: string[],
+  entries: PeopleTables['directory'][],
+): Promise<void> {
+  await tx.deleteFrom('directory').where('userId', 'in', ids).execute();
+  if (entries.length > 0) await tx.insertInto('directory').values(entries).execute();
+}

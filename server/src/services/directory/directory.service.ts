@@ -1,0 +1,63 @@
+import type { DirectoryPage, DirectoryQuery } from '@core/types/api/people';
+import { PEOPLE_LIMITS } from '@core/types/limits/people';
+import type { Context } from '../../lib/runtime/context';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import type { PeopleTables } from '../../types/tables/people';
+import { toBit } from '../../utils/db/bits';
+import { chunks } from '../../utils/collections/chunks';
+import {
+  decodePlace,
+  directoryText,
+  encodePlace,
+  queryWords,
+  type DirectoryPlace,
+} from '../../utils/directory/directory-text';
+import { seesAgenda } from '../programme/agenda-access.service';
+import { lockProfiles, replaceEntries, selectMatches } from './directory.queries';
+import { selectPersons, type PersonRow } from './persons.queries';
+import { loadCards, toCard } from './persons.service';
+import { isListed } from './visibility.service';
+
+/** The database does the searching, so it costs no start-up time or memory, and every node agrees. */
+export async function searchDirectory(
+  ctx: Context,
+  viewer: Actor,
+  { q = '', filter = 'all', after, limit = PEOPLE_LIMITS.page }: DirectoryQuery,
+): Promise<DirectoryPage> {
+  const seesSpeakers = await seesAgenda(ctx, viewer);
+  const search = { viewer, seesSpeakers, filter, words: queryWords(q) };
+  const start: DirectoryPlace = after ? decodePlace(after) : { run: 'name', sortKey: '' };
+  const runs = [start];
+  if (start.run === 'name' && search.words.length > 0) runs.push({ run: 'other', sortKey: '' });
+
+  // One more than a page shows whether another follows.
+  const matches: (DirectoryPlace & { userId: string })[] = [];
+  for (const place of runs) {
+    if (matches.length > limit) break;
+    const found = await selectMatches(ctx.db, search, place, limit + 1 - matches.length);
+    matches.push(...found.map((match) => ({ ...match, run: place.run })));
+  }
+  const ids = matches.slice(0, limit).map(({ userId }) => userId);
+  const cards = await loadCards(ctx.db, ids, seesSpeakers);
+  const last = matches.length > limit ? matches[limit - 1] : undefined;
+  return { items: ids.flatMap((id) => cards.get(id) ?? []), next: last ? encodePlace(last) : null };
+}
+
+const entryOf = (person: PersonRow): PeopleTables['directory'] => ({
+  ...directoryText(person),
+  userId: person.id,
+  listed: toBit(isListed(person)),
+  speaker: toBit(toCard(person, true).speaker),
+  partner: toBit(person.role === 'partner'),
+});
+
+/** Runs in the transaction that changed these people, so a search never finds someone who has just hidden. */
+export async function indexPeople(ctx: Context, tx: Tx, userIds: string[]): Promise<void> {
+  for (const ids of chunks(userIds)) {
+    // Without the lock, a change made meanwhile could be overwritten here by older facts.
+    if (ctx.store.dialect === 'postgres') await lockProfiles(tx, ids);
+    const people = (await selectPersons(tx, ids)).filter(({ suspendedAt }) => suspendedAt === null);
+    await replaceEntries(tx, ids, people.map(entryOf));
+  }
+}

@@ -1,0 +1,103 @@
+import type { Role } from '@core/types/fields';
+import { hashSecret } from '../../lib/crypto/ids';
+import type { Db, Tx } from '../../types/database';
+import type { Bit } from '../../types/tables/columns';
+import { chunks } from '../../utils/collections/chunks';
+
+export interface PersonRow {
+  id: string;
+  registrationId: string;
+  email: string;
+  displayName: string;
+  title: string | null;
+  organisation: string | null;
+  bio: string | null;
+  photoId: string | null;
+  role: Role;
+  directoryVisible: Bit;
+  profileComplete: Bit;
+  meetingsEnabled: Bit;
+  shareContact: Bit;
+  speakerId: string | null;
+  suspendedAt: number | null;
+}
+
+export async function selectPersons(db: Db, ids: string[]): Promise<PersonRow[]> {
+  const rows: PersonRow[] = [];
+  for (const chunk of chunks([...new Set(ids)])) {
+    const found = await db
+      .selectFrom('users')
+      .innerJoin('participants', 'participants.email', 'users.email')
+      .leftJoin('suspensions', 'suspensions.email', 'users.email')
+      .select([
+        'users.id',
+        'participants.registrationId',
+        'users.email',
+        'displayName',
+        'users.title',
+        'users.organisation',
+        'bio',
+        'photoId',
+      ])
+      .select(['role', 'directoryVisible', 'profileComplete', 'meetingsEnabled', 'shareContact'])
+      .select('suspensions.createdAt as suspendedAt')
+      .select(({ selectFrom }) =>
+        selectFrom('speakers')
+          .select('speakers.id')
+          .whereRef('speakers.email', '=', 'users.email')
+          .limit(1)
+          .as('speakerId'),
+      )
+      .where('users.id', 'in', chunk)
+      .execute();
+    rows.push(...found);
+  }
+  return rows;
+}
+
+/** A registration, with the id of its present account if it has one. */
+export interface AccountHolder {
+  email: string;
+  name: string | null;
+  userId: string | null;
+}
+
+/** The registration that has this account, or had it. A deleted one is found by its old id or by that id's hash. */
+export function selectHolderOf(db: Db, userId: string): Promise<AccountHolder | undefined> {
+  const emails = db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .unionAll(
+      db
+        .selectFrom('deletedAccounts')
+        .select('email')
+        .where('id', 'in', [userId, hashSecret(userId)]),
+    );
+  return db
+    .selectFrom('participants')
+    .leftJoin('users', 'users.email', 'participants.email')
+    .select(['participants.email', 'name', 'users.id as userId'])
+    .where('participants.email', 'in', emails)
+    .executeTakeFirst();
+}
+
+export async function lockUser(tx: Tx, id: string): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set((row) => ({ createdAt: row.ref('createdAt') }))
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Organisers who have an account and are not suspended. */
+export async function selectOrganiserIds(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom('participants')
+    .innerJoin('users', 'users.email', 'participants.email')
+    .select('users.id')
+    .where('role', '=', 'organiser')
+    .where('users.email', 'not in', db.selectFrom('suspensions').select('suspensions.email'))
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,52 @@
+import type { PersonProfile } from '@core/types/api/people';
+import { forbidden, notFound } from '@core/types/errors';
+import { foldText } from '@core/utils/text/fold-text';
+import { toIso } from '@core/utils/time/forum-time';
+import { isOrganiser } from '../../guards/access';
+import type { Context } from '../../lib/runtime/context';
+import type { FileAnswer } from '../../lib/http/answers';
+import type { Actor } from '../../types/actor';
+import { toVcard } from '../../utils/directory/vcard';
+import { waitLeft } from '../account/counters.service';
+import { seesAgenda } from '../programme/agenda-access.service';
+import { getForum } from '../forum/forum.service';
+import { selectBlocksBetween } from './blocks.queries';
+import { selectBetween } from './connections.queries';
+import { getPerson, toCard } from './persons.service';
+import { visibleAmong } from './visibility.service';
+
+/** A hidden person answers exactly as one who does not exist. */
+export async function getProfile(ctx: Context, actor: Actor, id: string): Promise<PersonProfile> {
+  const person = await getPerson(ctx.db, id);
+  if (!(await visibleAmong(ctx, ctx.db, actor, [person])).has(id)) throw notFound('person');
+  const now = ctx.clock.now();
+  const [connection, blocks, wait] = await Promise.all([
+    selectBetween(ctx.db, actor.id, id),
+    selectBlocksBetween(ctx.db, actor.email, person.email),
+    waitLeft(ctx, ctx.db, 'declined', actor, person),
+  ]);
+  const isMe = id === actor.id;
+  const shared = connection?.state === 'accepted' && person.shareContact === 1;
+  const reachable = !isMe && !blocks.byMe && !blocks.byThem && person.suspendedAt === null;
+  const seesSpeakers = await seesAgenda(ctx, actor);
+  return {
+    ...toCard(person, seesSpeakers),
+    bio: person.bio,
+    speakerId: seesSpeakers ? person.speakerId : null,
+    email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
+    blocked: blocks.byMe,
+    acceptsConnections: reachable,
+    acceptsMeetings: reachable && person.meetingsEnabled === 1,
+    connectAgainAt: wait > 0 ? toIso(now + wait) : null,
+  };
+}
+
+export async function getVcard(ctx: Context, actor: Actor, id: string): Promise<FileAnswer> {
+  const { email, ...profile } = await getProfile(ctx, actor, id);
+  if (!email) throw forbidden('This person has not shared their contact details with you.');
+  const name = foldText(profile.displayName).match(/[a-z\d]+/g) ?? ['contact'];
+  return {
+    content: toVcard({ ...profile, email, note: `Met at ${(await getForum(ctx)).name}` }),
+    fileName: `${name.join('-').slice(0, 60)}.vcf`,
+  };
+}

@@ -1,0 +1,95 @@
+import type { ReportOutcome } from '@core/types/api/people-safety';
+import { DELETED_ACCOUNT, PEOPLE_LIMITS } from '@core/types/limits/people';
+import type { Db, Tx } from '../../types/database';
+import type { PeopleTables } from '../../types/tables/people';
+
+type Report = PeopleTables['personReports'];
+
+export type ReportRow = Report & {
+  reporterName: string | null;
+  reportedId: string | null;
+  deskId: string | null;
+  suspendedAt: number | null;
+};
+
+export async function insertReport(tx: Tx, report: Omit<Report, 'outcome' | 'handledAt'>): Promise<void> {
+  await tx.insertInto('personReports').values(report).execute();
+}
+
+export async function selectReportNote(db: Db, id: string): Promise<string | null | undefined> {
+  return (await db.selectFrom('personReports').select('note').where('id', '=', id).executeTakeFirst())?.note;
+}
+
+/** The open reports, oldest first, then the latest handled ones. None is about `readerEmail`. */
+export async function selectReports(db: Db, readerEmail: string): Promise<ReportRow[]> {
+  const reports = db
+    .selectFrom('personReports')
+    .innerJoin('participants', 'participants.email', 'reportedEmail')
+    .leftJoin('users as reporter', 'reporter.id', 'reporterId')
+    .leftJoin('users as reported', 'reported.email', 'reportedEmail')
+    .leftJoin('suspensions', 'suspensions.email', 'reportedEmail')
+    .selectAll('personReports')
+    .select(['reporter.displayName as reporterName', 'reported.id as reportedId', 'deskId'])
+    .select('suspensions.createdAt as suspendedAt')
+    .where('reportedEmail', '!=', readerEmail);
+  const open = await reports.where('outcome', 'is', null).orderBy('personReports.createdAt').execute();
+  const handled = await reports
+    .where('outcome', 'is not', null)
+    .orderBy('handledAt', 'desc')
+    .limit(PEOPLE_LIMITS.handledReports)
+    .execute();
+  return [...open, ...handled];
+}
+
+export const hasReport = async (db: Db, id: string): Promise<boolean> =>
+  (await db.selectFrom('personReports').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
+
+export async function hasReportWithoutIds(db: Db): Promise<boolean> {
+  const found = await db
+    .selectFrom('personReports')
+    .innerJoin('participants', 'participants.email', 'reportedEmail')
+    .leftJoin('users', 'users.email', 'reportedEmail')
+    .select('personReports.id')
+    .where('users.id', 'is', null)
+    .where('deskId', 'is', null)
+    .executeTakeFirst();
+  return found !== undefined;
+}
+
+export const selectReportsBy = (db: Db, reporterId: string): Promise<Report[]> =>
+  db.selectFrom('personReports').selectAll().where('reporterId', '=', reporterId).execute();
+
+/** Gives the addresses that the closed reports were about. */
+export async function closeReports(
+  tx: Tx,
+  ids: string[],
+  readerEmail: string,
+  closing: { outcome: ReportOutcome; handledAt: number },
+): Promise<string[]> {
+  const closed = await tx
+    .updateTable('personReports')
+    .set(closing)
+    .where('id', 'in', ids)
+    .where('outcome', 'is', null)
+    .where('reportedEmail', '!=', readerEmail)
+    .returning('reportedEmail')
+    .execute();
+  return [...new Set(closed.map(({ reportedEmail }) => reportedEmail))];
+}
+
+/**
+ * Takes a leaving person's words and profile out of handled reports. The reports stay, so that a warning is
+ * still on record when its subject returns. Open reports stay whole until an organiser has read them.
+ */
+export async function clearHandledReports(tx: Tx, userId: string): Promise<void> {
+  const handled = tx.updateTable('personReports').where('outcome', 'is not', null);
+  await handled.set({ note: null }).where('reporterId', '=', userId).execute();
+  await handled
+    .set({ reportedName: DELETED_ACCOUNT, profileText: '', quote: null })
+    .where('reportedEmail', 'in', tx.selectFrom('users').select('email').where('id', '=', userId))
+    .execute();
+}
+
+export async function deleteAllReports(tx: Tx): Promise<void> {
+  await tx.deleteFrom('personReports').execute();
+}

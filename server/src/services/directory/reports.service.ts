@@ -1,0 +1,144 @@
+import type { PersonReport, ReportInput, ReportOutcome, ReportReceipt } from '@core/types/api/people-safety';
+import { DELETED_ACCOUNT } from '@core/types/limits/people';
+import { appLinks } from '@core/utils/access/app-links';
+import { toIso } from '@core/utils/time/forum-time';
+import type { Context } from '../../lib/runtime/context';
+import { hashSecret } from '../../lib/crypto/ids';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import { spend } from '../account/counters.service';
+import { recordAction } from '../audit/audit.service';
+import { indexList } from '../registration/list-changes.service';
+import { queueNotice } from '../push/push.service';
+import { lockHolderOf } from './blocks.service';
+import { selectOrganiserIds, selectPersons } from './persons.queries';
+import { lockPeople, nameOf } from './persons.service';
+import {
+  closeReports,
+  hasReport,
+  hasReportWithoutIds,
+  insertReport,
+  selectReportNote,
+  selectReports,
+} from './reports.queries';
+
+/**
+ * Anyone can be reported, also one who is hidden, has blocked the reporter or has deleted their account.
+ * A report about the only organiser waits for a second one: the forum's contact address may well be the
+ * first one's mailbox.
+ */
+export function reportPerson(
+  ctx: Context,
+  actor: Actor,
+  userId: string,
+  body: ReportInput & { clientId?: string },
+): Promise<ReportReceipt> {
+  return sendOnce(
+    ctx,
+    `report ${userId}`,
+    { actor, body },
+    {
+      create: (claim, input) => ctx.write((tx) => fileReport(ctx, tx, actor, userId, input, claim)),
+      repeat: async () => ({ delivered: (await selectOrganiserIds(ctx.db)).some((id) => id !== userId) }),
+      async describe(id) {
+        const note = await selectReportNote(ctx.db, id);
+        return `Your report was already sent, with ${note ? `the note “${note}”` : 'no note'}.`;
+      },
+    },
+  );
+}
+
+/** Reports the author of a text whose name the reporter may not know. A second report of it changes nothing. */
+export function reportAuthor(
+  ctx: Context,
+  actor: Actor,
+  work: { id: string; authorId: string; text: string },
+): Promise<void> {
+  const id = hashSecret(`${actor.registrationId} ${work.id}`);
+  return ctx.write(async (tx) => {
+    await lockPeople(tx, [actor.id, work.authorId]);
+    if (await hasReport(tx, id)) return;
+    await fileReport(ctx, tx, actor, work.authorId, { reason: 'other', quote: work.text }, async () => id);
+  });
+}
+
+async function fileReport(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  userId: string,
+  input: ReportInput,
+  claim: Claim,
+): Promise<ReportReceipt> {
+  const holder = await lockHolderOf(tx, actor, userId);
+  const [person] = await selectPersons(tx, holder.userId ? [holder.userId] : []);
+  await spend(ctx, tx, 'person-reports', actor);
+  await insertReport(tx, {
+    id: await claim(tx),
+    reporterId: actor.id,
+    reportedEmail: holder.email,
+    reportedName: person ? nameOf(person) : (holder.name ?? DELETED_ACCOUNT),
+    profileText: [person?.title, person?.organisation, person?.bio].filter(Boolean).join('\n'),
+    reason: input.reason,
+    note: input.note ?? null,
+    quote: input.quote ?? null,
+    createdAt: ctx.clock.now(),
+  });
+  const userIds = (await selectOrganiserIds(tx)).filter((id) => id !== holder.userId);
+  tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'person-reports:changed'));
+  await queueNotice(ctx, tx, {
+    kind: 'personal',
+    userIds,
+    senderId: actor.id,
+    title: 'A person was reported',
+    body: 'Open Manage to review the report.',
+    path: appLinks.personReports(),
+  });
+  return { delivered: userIds.length > 0 };
+}
+
+/** An organiser never reads a report about themselves, which would name the reporter. */
+export async function listReports(ctx: Context, actor: Actor): Promise<PersonReport[]> {
+  // This gives a desk id to someone who has deleted their account, so that they can still be suspended.
+  if (await hasReportWithoutIds(ctx.db)) await indexList(ctx);
+  return (await selectReports(ctx.db, actor.email)).map((row) => ({
+    id: row.id,
+    reason: row.reason,
+    note: row.note,
+    quote: row.quote ?? null,
+    createdAt: toIso(row.createdAt),
+    reporter: row.reporterId ? { id: row.reporterId, displayName: row.reporterName ?? '' } : null,
+    reported: {
+      userId: row.reportedId,
+      deskId: row.reportedId ?? row.deskId ?? '',
+      email: row.reportedEmail,
+      suspended: row.suspendedAt !== null,
+      displayName: row.reportedName,
+      profileText: row.profileText,
+    },
+    outcome: row.outcome,
+    handledAt: row.handledAt === null ? null : toIso(row.handledAt),
+  }));
+}
+
+export function handleReports(
+  ctx: Context,
+  actor: Actor,
+  ids: string[],
+  outcome: ReportOutcome,
+): Promise<void> {
+  return ctx.write(async (tx) => {
+    const emails = await closeReports(tx, ids, actor.email, { outcome, handledAt: ctx.clock.now() });
+    if (emails.length === 0) return;
+    await recordAction(
+      ctx,
+      tx,
+      actor,
+      'report.handled',
+      `Closed reports about ${emails.join(', ')}: ${outcome}.`,
+    );
+    const organisers = await selectOrganiserIds(tx);
+    tx.afterCommit(() => ctx.realtime.toUsers(organisers, 'person-reports:changed'));
+  });
+}

@@ -1,0 +1,142 @@
+import { isDeepStrictEqual } from 'node:util';
+import { SECOND } from '@core/types/limits/common';
+import { isOrganiser } from '../../guards/access';
+import { broadcast, type Outgoing } from '../../lib/realtime/broadcast';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { Pacer } from '../../lib/concurrency/pacer';
+import type { UserSocket } from '../../lib/realtime/realtime';
+import { within } from '../../lib/concurrency/within';
+import type { RoomChanges, RoomPart } from '../../types/live';
+import { BroadcastPace } from '../../utils/live/channel-pace';
+import { chatEvents } from '../chat/chat-reads.service';
+import { getForum } from '../forum/forum.service';
+import { pollEvents } from '../polls/poll-reads.service';
+import { flushVotes } from '../polls/votes.service';
+import { questionEvents, type Audience } from '../questions/question-reads.service';
+import { listenersRoom, moderatorsOf, readRoom } from '../live-session/live-sessions.service';
+import { dropSnapshots } from './snapshots.service';
+import { hasScreens, refreshScreens } from './stage-screens.service';
+
+const LONG_REST = 100;
+const FLUSH_PATIENCE = 50;
+
+const paceOf = perContext(() => new BroadcastPace());
+
+/**
+ * One session's listeners on this node. Changes gather as ids; each tick reads their present state and
+ * writes it to every socket once. Ticks never overlap, so no client is sent an older state after a newer.
+ */
+export class Room {
+  private pending = new Map<RoomPart, Set<string>>();
+  /** The discussion has been sent up to here. */
+  private chatRev: Promise<number> | undefined;
+  private rest = 0;
+  private readonly pacer = new Pacer(() => this.tick());
+
+  constructor(
+    private readonly ctx: Context,
+    private readonly sessionId: string,
+    private readonly onEmpty: () => void,
+  ) {}
+
+  /** Once this resolves, every later change reaches the room's sockets. */
+  ready(): Promise<number> {
+    this.chatRev ??= readRoom(this.ctx.db, this.sessionId).then(
+      ({ chatRev }) => chatRev,
+      (error: unknown) => {
+        this.chatRev = undefined;
+        throw error;
+      },
+    );
+    return this.chatRev;
+  }
+
+  note(changes: RoomChanges): void {
+    for (const [part, ids] of Object.entries(changes) as [RoomPart, string[]][]) {
+      const known = this.pending.get(part) ?? new Set();
+      for (const id of ids) known.add(id);
+      this.pending.set(part, known);
+    }
+    this.pacer.request();
+  }
+
+  private async tick(): Promise<number> {
+    const { ctx, sessionId } = this;
+    if (this.rest >= LONG_REST) await this.takeLastVotes();
+    const changes: RoomChanges = Object.fromEntries([...this.pending].map(([part, ids]) => [part, [...ids]]));
+    this.pending = new Map();
+    dropSnapshots(ctx, sessionId);
+    if (!ctx.realtime.io.sockets.adapter.rooms.has(listenersRoom(sessionId)) && !hasScreens(ctx, sessionId)) {
+      this.onEmpty();
+      return 0;
+    }
+    try {
+      this.rest = await this.send(changes);
+      await refreshScreens(ctx, sessionId);
+      return this.rest;
+    } catch (error) {
+      ctx.report(error);
+      this.note(changes);
+      return SECOND;
+    }
+  }
+
+  /** A vote that just misses a hall's tick waits a whole rest for the next. A slow commit holds no tick up. */
+  private async takeLastVotes(): Promise<void> {
+    const flushed = flushVotes(this.ctx, this.pending.get('counts') ?? []);
+    await within(FLUSH_PATIENCE, flushed).catch(() => undefined);
+  }
+
+  private async send(changes: RoomChanges): Promise<number> {
+    const { ctx, sessionId } = this;
+    const since = await this.ready();
+    const [polls, questions, chat, room, moderators, { agendaPublished }] = await Promise.all([
+      pollEvents(ctx, sessionId, changes),
+      questionEvents(ctx, sessionId, changes),
+      changes.chat ? chatEvents(ctx.db, sessionId, since) : { rev: since, events: [] },
+      changes.settings && readRoom(ctx.db, sessionId),
+      moderatorsOf(ctx, sessionId),
+      getForum(ctx),
+    ]);
+    this.chatRev = Promise.resolve(chat.rev);
+    // Whoever joins from now on misses these events, so their snapshot must be read after them.
+    dropSnapshots(ctx, sessionId);
+
+    const settings: Outgoing[] = room ? [['live:room', room.settings]] : [];
+    const eventsFor = (audience: Audience): Outgoing[] => [
+      ...polls,
+      ...questions[audience],
+      ...settings,
+      ...chat.events,
+    ];
+    if (eventsFor('organisers').length === 0) return 0;
+    const started = performance.now();
+    const present = ctx.realtime.localSocketsIn(listenersRoom(sessionId));
+    // Sorting a hall costs milliseconds, and most ticks say the same to everyone.
+    const alike = Object.values(questions).every((own) => isDeepStrictEqual(own, questions.participants));
+    const audiences =
+      alike && agendaPublished
+        ? { participants: present }
+        : this.audiences(present, moderators, agendaPublished);
+    for (const [audience, sockets] of Object.entries(audiences))
+      broadcast(sockets, eventsFor(audience as Audience));
+    const [listeners, events] = [audiences.participants.length, eventsFor('participants').length];
+    return paceOf(ctx).restAfter({ listeners, events, started, ended: performance.now() });
+  }
+
+  /** Worked out at every tick, so a right that ended is never used. */
+  private audiences(
+    present: UserSocket[],
+    moderators: ReadonlySet<string>,
+    agendaPublished: boolean,
+  ): Record<Audience, UserSocket[]> {
+    const audiences: Record<Audience, UserSocket[]> = { organisers: [], moderators: [], participants: [] };
+    for (const socket of present) {
+      const { actor } = socket.data;
+      if (isOrganiser(actor)) audiences.organisers.push(socket);
+      else if (agendaPublished)
+        audiences[moderators.has(actor.email) ? 'moderators' : 'participants'].push(socket);
+    }
+    return audiences;
+  }
+}

@@ -1,0 +1,134 @@
+import { SECOND } from '@core/types/limits/common';
+import { moderates } from '../../guards/live-session';
+import { IDS_PER_SIGNAL, signalsLost, topic } from '../../lib/realtime/bus';
+import { perContext, repeat, type Context } from '../../lib/runtime/context';
+import { newId } from '../../lib/crypto/ids';
+import { Pacer } from '../../lib/concurrency/pacer';
+import type { UserSocket } from '../../lib/realtime/realtime';
+import { chunks } from '../../utils/collections/chunks';
+import { sessionsChanged } from '../programme/session-changes.service';
+import {
+  moderatedSession,
+  moderatorsOf,
+  onModeratorsChanged,
+  roomChanged,
+} from '../live-session/live-sessions.service';
+
+const HEARTBEAT = 10 * SECOND;
+/** A node that is silent this long has died, and its watchers with it. */
+const SILENCE = 2.5 * HEARTBEAT;
+
+export const QUEUE_ROOM = 'queue';
+const DESK = 'desk:';
+
+const watching = topic<{ node: string; sessionIds: string[]; watched: boolean }>('watching');
+const rollCall = topic('watching-roll-call');
+
+/** Who has a moderation screen open. Nothing is stored: each node tells the others what it has. */
+class Watchers {
+  private readonly node = newId();
+  /** Sessions that this node has announced as watched. */
+  private readonly local = new Set<string>();
+  /** For each session, when each node that watches it last said so. */
+  private readonly heard = new Map<string, Map<string, number>>();
+  private readonly staleDesks = new Set<string>();
+
+  private readonly review = new Pacer(async () => {
+    await this.reviewLocal().catch(this.ctx.report);
+    return 100;
+  });
+  private readonly queue = new Pacer(() => {
+    this.ctx.realtime.io.local.to(QUEUE_ROOM).emit('queue:changed');
+    return 500;
+  });
+  private readonly desks = new Pacer(() => {
+    for (const sessionId of this.staleDesks)
+      this.ctx.realtime.io.local.to(DESK + sessionId).emit('desk:changed', { sessionId });
+    this.staleDesks.clear();
+    return 200;
+  });
+
+  constructor(private readonly ctx: Context) {}
+
+  start(): void {
+    const { ctx } = this;
+    ctx.bus.on(roomChanged, ({ sessionId, changes: { desk, questions, privateQuestions } }) => {
+      if (desk ?? questions ?? privateQuestions) this.queue.request();
+      if (!desk || !this.local.has(sessionId)) return;
+      this.staleDesks.add(sessionId);
+      this.desks.request();
+    });
+    ctx.bus.on(sessionsChanged, () => this.queue.request());
+    ctx.bus.on(watching, ({ node, sessionIds, watched }) =>
+      sessionIds.forEach((id) => this.hear(node, id, watched)),
+    );
+    ctx.bus.on(rollCall, () => this.announce([...this.local], true));
+    ctx.bus.on(signalsLost, () => ctx.bus.announce(rollCall, null));
+    onModeratorsChanged(ctx, () => this.review.request());
+    ctx.realtime.io.sockets.adapter.on(
+      'delete-room',
+      (room: string) => room.startsWith(DESK) && this.review.request(),
+    );
+    repeat(ctx, HEARTBEAT, async () => this.beat());
+    ctx.bus.announce(rollCall, null);
+  }
+
+  add(socket: UserSocket, sessionId: string): void {
+    void socket.join(DESK + sessionId);
+    this.local.add(sessionId);
+    this.announce([sessionId], true);
+  }
+
+  isWatched(sessionId: string): boolean {
+    return this.heard.has(sessionId);
+  }
+
+  private async reviewLocal(): Promise<void> {
+    for (const sessionId of [...this.local]) {
+      const room = DESK + sessionId;
+      const { realtime } = this.ctx;
+      const moderators =
+        realtime.localSocketsIn(room).length > 0 && (await moderatorsOf(this.ctx, sessionId));
+      for (const socket of realtime.localSocketsIn(room)) {
+        if (moderators && moderates(socket.data.actor, moderators)) continue;
+        socket.emit('desk:changed', { sessionId });
+        void socket.leave(room);
+      }
+      if (realtime.localSocketsIn(room).length > 0) continue;
+      this.local.delete(sessionId);
+      this.announce([sessionId], false);
+    }
+  }
+
+  private hear(node: string, sessionId: string, watched: boolean): void {
+    const before = this.isWatched(sessionId);
+    const nodes = this.heard.get(sessionId) ?? new Map<string, number>();
+    if (watched) nodes.set(node, performance.now());
+    else nodes.delete(node);
+    if (nodes.size > 0) this.heard.set(sessionId, nodes);
+    else this.heard.delete(sessionId);
+    if (before !== this.isWatched(sessionId)) this.queue.request();
+  }
+
+  private beat(): void {
+    this.announce([...this.local], true);
+    for (const [sessionId, nodes] of this.heard) {
+      for (const [node, at] of nodes) if (performance.now() - at > SILENCE) this.hear(node, sessionId, false);
+    }
+  }
+
+  private announce(ids: string[], watched: boolean): void {
+    for (const sessionIds of chunks(ids, IDS_PER_SIGNAL))
+      this.ctx.bus.announce(watching, { node: this.node, sessionIds, watched });
+  }
+}
+
+export const watchers = perContext((ctx) => new Watchers(ctx));
+
+export async function watchDesk(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
+  await moderatedSession(ctx, socket.data.actor, sessionId);
+  if (socket.connected) watchers(ctx).add(socket, sessionId);
+}
+
+export const unwatchDesk = (socket: UserSocket, sessionId: string): void =>
+  void socket.leave(DESK + sessionId);

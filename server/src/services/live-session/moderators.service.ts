@@ -1,0 +1,114 @@
+import type { Moderator, NewModerator } from '@core/types/api/moderation';
+import { invalid, notFound } from '@core/types/errors';
+import { isOrganiser } from '../../guards/access';
+import type { Context } from '../../lib/runtime/context';
+import { takeLock } from '../../lib/db/meta';
+import { type Claim, sendOnce } from '../../lib/sends/send-once';
+import type { Actor } from '../../types/actor';
+import type { Db, Tx } from '../../types/database';
+import { seesAgenda } from '../programme/agenda-access.service';
+import { recordAction } from '../audit/audit.service';
+import { endDeskSignIns } from '../registration/list-changes.service';
+import { moderatorsChanged } from './live-sessions.service';
+import { selectLiveSessions } from './live-sessions.queries';
+import {
+  deleteAssignment,
+  insertAssignment,
+  isModeratorOrSpeaker,
+  isRegistered,
+  selectAssignments,
+  selectModeratedSessionIds,
+  selectRoomName,
+} from './moderators.queries';
+
+export { selectAssignments as listModerators } from './moderators.queries';
+
+type Scope = Pick<Moderator, 'sessionId' | 'roomId' | 'track'>;
+
+async function describeScope(db: Db, { sessionId, roomId, track }: Scope): Promise<string> {
+  if (track) return `the track "${track}"`;
+  const name = roomId
+    ? await selectRoomName(db, roomId)
+    : (await selectLiveSessions(db, [sessionId as string]))[0]?.title;
+  const kind = roomId ? 'room' : 'session';
+  if (name === undefined) throw invalid(`This ${kind} does not exist.`, `${kind}Id`);
+  return `the ${kind} "${name}"`;
+}
+
+async function announce(ctx: Context, tx: Tx, userId: string | null): Promise<void> {
+  await ctx.bus.publish(tx, moderatorsChanged, null);
+  if (userId) tx.afterCommit(() => ctx.realtime.toUsers([userId], 'moderation:changed'));
+}
+
+/** Assigning the same again gives the assignment that there is. */
+export function assignModerator(
+  ctx: Context,
+  actor: Actor,
+  body: NewModerator & { clientId?: string },
+): Promise<Moderator> {
+  return sendOnce(
+    ctx,
+    'moderator',
+    { actor, body },
+    {
+      create: (claim, input) => assign(ctx, actor, claim, input),
+      repeat: (id) => getAssignment(ctx.db, id),
+      async describe(id) {
+        const assignment = await getAssignment(ctx.db, id);
+        return `${assignment.email} was already made a moderator of ${await describeScope(ctx.db, assignment)}.`;
+      },
+    },
+  );
+}
+
+async function getAssignment(db: Db, id: string): Promise<Moderator & { userId: string | null }> {
+  const [assignment] = await selectAssignments(db, { id });
+  if (!assignment) throw notFound('assignment');
+  return assignment;
+}
+
+function assign(ctx: Context, actor: Actor, claim: Claim, input: NewModerator): Promise<Moderator> {
+  const { email, sessionId = null, roomId = null, track = null } = input;
+  const duty = { email, sessionId, roomId, track };
+  return ctx.write(async (tx) => {
+    await takeLock(tx, 'moderators');
+    if (!(await isRegistered(tx, email)))
+      throw invalid('This address is not on the participant list.', 'email');
+    const scope = await describeScope(tx, duty);
+    const same = (await selectAssignments(tx, { email })).find(
+      (other) => other.sessionId === sessionId && other.roomId === roomId && other.track === track,
+    );
+    if (same) return same;
+    const row = { ...duty, id: await claim(tx) };
+    await insertAssignment(tx, row);
+    await endDeskSignIns(ctx, tx, [email], 'helper');
+    await recordAction(ctx, tx, actor, 'moderator.assigned', `Made ${email} a moderator of ${scope}.`);
+    const [{ name = '', userId = null } = {}] = await selectAssignments(tx, { id: row.id });
+    await announce(ctx, tx, userId);
+    return { ...row, name };
+  });
+}
+
+export function removeModerator(ctx: Context, actor: Actor, id: string): Promise<void> {
+  return ctx.write(async (tx) => {
+    const assignment = await getAssignment(tx, id);
+    await deleteAssignment(tx, id);
+    const detail = `Removed ${assignment.email} as a moderator of ${await describeScope(tx, assignment)}.`;
+    await recordAction(ctx, tx, actor, 'moderator.removed', detail);
+    await announce(ctx, tx, assignment.userId);
+  });
+}
+
+export async function myDuties(
+  ctx: Context,
+  actor: Actor,
+): Promise<{ all: boolean; sessionIds: string[]; onCall: boolean }> {
+  const all = isOrganiser(actor);
+  const onCall = !all && (await isModeratorOrSpeaker(ctx.db, actor.email));
+  const some = onCall && (await seesAgenda(ctx, actor));
+  return { all, onCall, sessionIds: some ? await selectModeratedSessionIds(ctx.db, actor.email) : [] };
+}
+
+/** An assignment counts even while its room or track has no session. */
+export const isAssigned = async (db: Db, email: string): Promise<boolean> =>
+  (await selectAssignments(db, { email })).length > 0;

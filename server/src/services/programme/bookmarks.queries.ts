@@ -1,0 +1,106 @@
+import type { Bookmark, LostBookmark } from '@core/types/api/agenda';
+import { toIso } from '@core/utils/time/forum-time';
+import { inChunks } from '../../lib/db/bulk';
+import type { Db, Tx } from '../../types/database';
+import type { AgendaTables } from '../../types/tables/agenda';
+
+type BookmarkRow = AgendaTables['bookmarks'];
+
+const toBookmark = ({ userId, sessionId, createdAt, seenVersion }: BookmarkRow): Bookmark => ({
+  userId,
+  sessionId,
+  createdAt: toIso(createdAt),
+  seenVersion: toIso(seenVersion),
+});
+
+export async function selectBookmarks(db: Db, userId: string, sessionId?: string): Promise<Bookmark[]> {
+  const mine = db.selectFrom('bookmarks').selectAll().where('userId', '=', userId).orderBy('sessionId');
+  return (await (sessionId ? mine.where('sessionId', '=', sessionId) : mine).execute()).map(toBookmark);
+}
+
+export async function selectVersion(db: Db, sessionId: string): Promise<number | undefined> {
+  return (await db.selectFrom('sessions').select('updatedAt').where('id', '=', sessionId).executeTakeFirst())
+    ?.updatedAt;
+}
+
+export async function insertBookmarks(tx: Tx, bookmarks: BookmarkRow[]): Promise<void> {
+  await inChunks(bookmarks, (chunk) =>
+    tx
+      .insertInto('bookmarks')
+      .values(chunk)
+      .onConflict((clash) => clash.doNothing())
+      .execute(),
+  );
+}
+
+export async function raiseSeenVersion(
+  tx: Tx,
+  userId: string,
+  sessionId: string,
+  seenVersion: number,
+): Promise<void> {
+  await tx
+    .updateTable('bookmarks')
+    .set({ seenVersion })
+    .where('userId', '=', userId)
+    .where('sessionId', '=', sessionId)
+    .where('seenVersion', '<', seenVersion)
+    .execute();
+}
+
+export async function deleteBookmark(tx: Tx, userId: string, sessionId: string): Promise<void> {
+  await tx.deleteFrom('bookmarks').where('userId', '=', userId).where('sessionId', '=', sessionId).execute();
+}
+
+/** The bookmarkers of each session that has any. */
+export async function selectBookmarkers(db: Db, sessionIds: string[]): Promise<Map<string, string[]>> {
+  const rows = await inChunks(sessionIds, (chunk) =>
+    db.selectFrom('bookmarks').select(['sessionId', 'userId']).where('sessionId', 'in', chunk).execute(),
+  );
+  const bookmarkers = new Map<string, string[]>();
+  for (const { sessionId, userId } of rows) {
+    if (!bookmarkers.has(sessionId)) bookmarkers.set(sessionId, []);
+    bookmarkers.get(sessionId)?.push(userId);
+  }
+  return bookmarkers;
+}
+
+export async function countBookmarkers(db: Db, sessionId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('bookmarks')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Call before the sessions are deleted. */
+export async function insertLostBookmarks(tx: Tx, sessionIds: string[]): Promise<void> {
+  await inChunks(sessionIds, (chunk) =>
+    tx
+      .insertInto('lostBookmarks')
+      .columns(['userId', 'sessionId', 'title', 'start'])
+      .expression(
+        tx
+          .selectFrom('bookmarks')
+          .innerJoin('sessions', 'sessions.id', 'bookmarks.sessionId')
+          .select(['userId', 'sessionId', 'title', 'start'])
+          .where('sessionId', 'in', chunk),
+      )
+      .execute(),
+  );
+}
+
+export async function selectLostBookmarks(db: Db, userId: string): Promise<LostBookmark[]> {
+  const rows = await db
+    .selectFrom('lostBookmarks')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('start')
+    .execute();
+  return rows.map(({ sessionId, title, start }) => ({ sessionId, title, start: toIso(start) }));
+}
+
+export async function deleteLostBookmarks(tx: Tx, userId: string): Promise<void> {
+  await tx.deleteFrom('lostBookmarks').where('userId', '=', userId).execute();
+}

@@ -1,0 +1,97 @@
+import type { Feature } from '../../lib/runtime/context';
+import { sendOnce } from '../../lib/sends/send-once';
+import { toSessionRow } from '../../utils/programme/session-versions';
+import { heldBack } from './agenda-access.service';
+import { addSampleAgenda } from './add-programme.sample';
+import { deleteLostBookmarks } from './bookmarks.queries';
+import {
+  exportBookmarks,
+  listBookmarks,
+  listLostBookmarks,
+  removeBookmark,
+  saveBookmark,
+} from './bookmarks.service';
+import { selectRooms } from './rooms.queries';
+import { createRoom, deleteRoom, editRoom } from './rooms.service';
+import { selectDescriptions, selectListedSessions } from './sessions.queries';
+import { createSession, deleteSession, editSession, getSession, listSessions } from './sessions.service';
+import {
+  selectBios,
+  selectLinkedSpeakerIds,
+  selectSpeakerIdsByEmail,
+  selectSpeakers,
+} from './speakers.queries';
+import {
+  createSpeaker,
+  deleteSpeaker,
+  editSpeaker,
+  getSpeaker,
+  getSpeakerRecord,
+  listSpeakers,
+  publishSpeakers,
+  replaceSpeakerPhoto,
+} from './speakers.service';
+
+export const agenda: Feature = {
+  routes: {
+    'GET /sessions': (ctx, { actor }) => listSessions(ctx, actor),
+    'GET /sessions/:id': (ctx, { actor, params }) => getSession(ctx, actor, params.id),
+    'POST /sessions': (ctx, call) =>
+      sendOnce(ctx, 'session', call, {
+        create: (claim, body) => createSession(ctx, claim, body),
+        repeat: (id) => editSession(ctx, id, {}),
+        change: (id, body) => editSession(ctx, id, body),
+      }),
+    'PATCH /sessions/:id': (ctx, { params, body }) => editSession(ctx, params.id, body),
+    'DELETE /sessions/:id': (ctx, { actor, params }) => deleteSession(ctx, actor, params.id),
+
+    'GET /rooms': (ctx) => selectRooms(ctx.db, null),
+    'POST /rooms': (ctx, call) =>
+      sendOnce(ctx, 'room', call, {
+        create: (claim, body) => createRoom(ctx, claim, body),
+        repeat: (id) => editRoom(ctx, id, {}),
+        change: (id, body) => editRoom(ctx, id, body),
+      }),
+    'PATCH /rooms/:id': (ctx, { params, body }) => editRoom(ctx, params.id, body),
+    'DELETE /rooms/:id': (ctx, { params }) => deleteRoom(ctx, params.id),
+
+    'GET /speakers': (ctx, { actor }) => listSpeakers(ctx, actor),
+    'GET /speakers/:id': (ctx, { actor, params }) => getSpeaker(ctx, actor, params.id),
+    'GET /speakers/:id/record': (ctx, { params }) => getSpeakerRecord(ctx.db, params.id),
+    'POST /speakers': (ctx, call) =>
+      sendOnce(ctx, 'speaker', call, {
+        create: (claim, body) => createSpeaker(ctx, claim, body),
+        repeat: (id) => editSpeaker(ctx, id, {}),
+        change: (id, body) => editSpeaker(ctx, id, body),
+      }),
+    'PATCH /speakers/:id': (ctx, { params, body }) => editSpeaker(ctx, params.id, body),
+    'DELETE /speakers/:id': (ctx, { params }) => deleteSpeaker(ctx, params.id),
+    'PUT /speakers/:id/photo': (ctx, { params, file }) => replaceSpeakerPhoto(ctx, params.id, file.bytes),
+    'DELETE /speakers/:id/photo': (ctx, { params }) => replaceSpeakerPhoto(ctx, params.id, null),
+
+    'GET /bookmarks': (ctx, { actor }) => listBookmarks(ctx, actor),
+    'PUT /bookmarks/:sessionId': (ctx, { actor, params, body }) =>
+      saveBookmark(ctx, actor, params.sessionId, { ...body, add: true }),
+    'PATCH /bookmarks/:sessionId': (ctx, { actor, params, body }) =>
+      saveBookmark(ctx, actor, params.sessionId, { ...body, add: false }),
+    'DELETE /bookmarks/:sessionId': (ctx, { actor, params }) => removeBookmark(ctx, actor, params.sessionId),
+    'GET /lost-bookmarks': (ctx, { actor }) => listLostBookmarks(ctx, actor),
+    'DELETE /lost-bookmarks': (ctx, { actor }) => ctx.write((tx) => deleteLostBookmarks(tx, actor.id)),
+  },
+  collections: {
+    sessions: heldBack(async (db, ids) => (await selectListedSessions(db, ids)).map(toSessionRow)),
+    sessionTexts: heldBack(selectDescriptions),
+    speakers: heldBack(selectSpeakers),
+    speakerTexts: heldBack(selectBios),
+    // Rooms belong to the venue too, so the map works while the agenda is held back.
+    rooms: { load: (ctx, ids) => selectRooms(ctx.db, ids) },
+  },
+  async onPeopleChanged(ctx, tx, { emails, userIds }) {
+    // Only an account shows on a speaker.
+    if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
+  },
+  givesPowerTo: async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0,
+  eraseEveryone: async (ctx, tx) => publishSpeakers(ctx, tx, await selectLinkedSpeakerIds(tx)),
+  exportPerson: async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) }),
+  sample: addSampleAgenda,
+};

@@ -1,0 +1,90 @@
+import type { Edit } from '@core/types/edit-base';
+import { conflict, notFound } from '@core/types/errors';
+import { requireOwnRoomName } from '../../guards/room-name';
+import { requireUnchanged } from '../../guards/unchanged';
+import type { Context } from '../../lib/runtime/context';
+import { upsertRows } from '../../lib/db/bulk';
+import type { Claim } from '../../lib/sends/send-once';
+import type { NamedChanges, StoredRoom } from '../../types/agenda';
+import type { Tx } from '../../types/database';
+import { applyPatches, idsOf, patched } from '../../utils/collections/patches';
+import { recordChanges } from '../sync/changes.service';
+import { lockAgenda } from './agenda-access.service';
+import { deleteRoomRow, selectFloorIds, selectRooms } from './rooms.queries';
+import { selectSessionIdsInRoom } from './sessions.queries';
+
+export { selectRooms as readRooms } from './rooms.queries';
+
+/** The one way in which rooms are added, renamed or placed on a floor. */
+export async function changeRooms(
+  ctx: Context,
+  tx: Tx,
+  { create = [], patch = [] }: NamedChanges<StoredRoom>,
+): Promise<void> {
+  await lockAgenda(tx);
+  const revised = applyPatches(await selectRooms(tx, idsOf(patch)), patch, () => notFound('room'));
+  const rooms = [
+    ...create.map((room) =>
+      patched<StoredRoom>({ id: room.id, name: room.name, floorId: null, x: null, y: null }, room),
+    ),
+    ...revised.map(({ after }) => after),
+  ];
+  const floorIds = await selectFloorIds(tx);
+  if (rooms.some(({ floorId }) => floorId && !floorIds.includes(floorId))) throw notFound('floor');
+  await upsertRows(tx, 'rooms', rooms);
+  await recordChanges(ctx, tx, 'rooms', idsOf(rooms));
+}
+
+/** A change by hand. A name is checked only when it is new, so rooms that share one can still be placed. */
+async function saveRoom(
+  ctx: Context,
+  tx: Tx,
+  id: string,
+  changes: NamedChanges<StoredRoom>,
+): Promise<StoredRoom> {
+  await lockAgenda(tx);
+  const before = await selectRooms(tx, null);
+  await changeRooms(ctx, tx, changes);
+  const room = (await selectRooms(tx, [id]))[0] as StoredRoom;
+  requireOwnRoomName(room, before);
+  return room;
+}
+
+export function createRoom(
+  ctx: Context,
+  claim: Claim,
+  room: Partial<StoredRoom> & { name: string },
+): Promise<StoredRoom> {
+  return ctx.write(async (tx) => {
+    const id = await claim(tx);
+    return saveRoom(ctx, tx, id, { create: [{ ...room, id }] });
+  });
+}
+
+export function editRoom(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<Partial<StoredRoom>>,
+): Promise<StoredRoom> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const [room] = await selectRooms(tx, [id]);
+    if (!room) throw notFound('room');
+    requireUnchanged(room, patch, base);
+    return saveRoom(ctx, tx, id, { patch: [{ ...patch, id }] });
+  });
+}
+
+export function deleteRoom(ctx: Context, id: string): Promise<void> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const { length } = await selectSessionIdsInRoom(tx, id);
+    if (length > 0) {
+      const sessions =
+        length === 1 ? 'a session. Move or delete it' : `${length} sessions. Move or delete them`;
+      throw conflict('room_in_use', `This room holds ${sessions} first.`);
+    }
+    if (!(await deleteRoomRow(tx, id))) throw notFound('room');
+    await recordChanges(ctx, tx, 'rooms', [id]);
+  });
+}

@@ -1,0 +1,155 @@
+import { AGENDA_LIMITS } from '@core/types/limits/agenda';
+import { invalid, notFound } from '@core/types/errors';
+import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
+import type { Context } from '../../lib/runtime/context';
+import type { SessionChanges, SessionRevision, StoredSession } from '../../types/agenda';
+import type { Tx } from '../../types/database';
+import type { SessionNotice } from '../../types/notices';
+import { chunks } from '../../utils/collections/chunks';
+import { applyPatches, differences, idsOf } from '../../utils/collections/patches';
+import { firstVersion, movesPeople, nextVersion, toSessionRow } from '../../utils/programme/session-versions';
+import { queueNotice } from '../push/push.service';
+import { recordChanges } from '../sync/changes.service';
+import { lockAgenda } from './agenda-access.service';
+import { insertLostBookmarks, selectBookmarkers } from './bookmarks.queries';
+import { selectRooms } from './rooms.queries';
+import {
+  deleteSessions,
+  replaceSessionSpeakers,
+  selectRestrictedAudience,
+  selectSessions,
+  upsertSessions,
+} from './sessions.queries';
+import { countSpeakers } from './speakers.queries';
+
+/** The ids of sessions that were added, changed or deleted. */
+export const sessionsChanged = topic<string[]>('sessions-changed');
+
+export interface ChangedSessions {
+  created: StoredSession[];
+  /** Without the patches that changed nothing. */
+  revised: SessionRevision[];
+  removed: StoredSession[];
+}
+
+type RoomNames = Map<string, string>;
+
+const withUniqueSpeakers = <Values extends { speakerIds?: string[] }>(values: Values): Values =>
+  values.speakerIds ? { ...values, speakerIds: [...new Set(values.speakerIds)] } : values;
+
+const writtenOf = ({ created, revised }: ChangedSessions): StoredSession[] => [
+  ...created,
+  ...revised.map(({ after }) => after),
+];
+
+/** The sessions in which one field is new. */
+const withNew = ({ created, revised }: ChangedSessions, field: keyof StoredSession): StoredSession[] => [
+  ...created,
+  ...revised
+    .filter(({ before, after }) => field in differences(before, { [field]: after[field] }))
+    .map(({ after }) => after),
+];
+
+async function workOut(
+  tx: Tx,
+  { create = [], patch = [], remove = [] }: SessionChanges,
+  rooms: RoomNames,
+  now: number,
+): Promise<ChangedSessions> {
+  const missing = (): Error => notFound('session');
+  const removed = await selectSessions(tx, remove);
+  if (removed.length < new Set(remove).size) throw missing();
+  const revisions = applyPatches(
+    await selectSessions(tx, idsOf(patch)),
+    patch.map(withUniqueSpeakers),
+    missing,
+  );
+  return {
+    created: create.map((session) => firstVersion(withUniqueSpeakers(session), now)),
+    revised: revisions.map((revision) => ({
+      before: revision.before,
+      after: nextVersion(revision, rooms, now),
+    })),
+    removed,
+  };
+}
+
+async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promise<void> {
+  for (const { start, end, roomId } of writtenOf(changed)) {
+    if (end <= start) throw invalid('The end must be after the start.', 'end');
+    if (roomId && !rooms.has(roomId)) throw invalid('This room does not exist.', 'roomId');
+  }
+  const speakerIds = [...new Set(withNew(changed, 'speakerIds').flatMap((session) => session.speakerIds))];
+  if ((await countSpeakers(tx, speakerIds)) < speakerIds.length)
+    throw invalid('One of these speakers does not exist.', 'speakerIds');
+}
+
+async function noticesFor(
+  tx: Tx,
+  { revised, removed }: ChangedSessions,
+  rooms: RoomNames,
+): Promise<SessionNotice[]> {
+  const moved = revised.filter(movesPeople).map(({ after }) => after);
+  const bookmarkers = await selectBookmarkers(tx, idsOf([...moved, ...removed]));
+  const notice = (
+    { id, title, start, roomId }: StoredSession,
+    change: SessionNotice['change'],
+  ): SessionNotice => ({
+    ...{ sessionId: id, title, change, start },
+    roomName: rooms.get(roomId ?? '') ?? null,
+    userIds: bookmarkers.get(id) ?? [],
+  });
+  return [
+    ...moved.map((session) => notice(session, session.cancelled ? 'cancelled' : 'changed')),
+    ...removed.map((session) => notice(session, 'deleted')),
+  ].filter(({ userIds }) => userIds.length > 0);
+}
+
+async function announce(
+  ctx: Context,
+  tx: Tx,
+  changed: ChangedSessions,
+  notices: SessionNotice[],
+): Promise<void> {
+  const written = writtenOf(changed);
+  const removed = idsOf(changed.removed);
+  const ids = [...idsOf(written), ...removed];
+  const fitsEvent = ids.length <= AGENDA_LIMITS.rowsPerEvent;
+  const rev = await recordChanges(ctx, tx, 'sessions', ids, { quiet: fitsEvent });
+  await recordChanges(ctx, tx, 'sessionTexts', [...idsOf(withNew(changed, 'description')), ...removed]);
+  for (const chunk of chunks(ids, IDS_PER_SIGNAL)) await ctx.bus.publish(tx, sessionsChanged, chunk);
+
+  const audience = await selectRestrictedAudience(tx);
+  if (!audience && notices.length > 0) await queueNotice(ctx, tx, { kind: 'sessions', sessions: notices });
+  if (!fitsEvent) return;
+  const event = { rev, sessions: written.map(toSessionRow), removed };
+  tx.afterCommit(() => {
+    if (audience) ctx.realtime.toUsers(audience, 'session:changed', event);
+    else ctx.realtime.io.emit('session:changed', event);
+  });
+}
+
+/**
+ * The one way in which sessions are written. One call is one action: each bookmarker gets one push for
+ * all of it. Cancel with the patch `{ id, cancelled: true }`.
+ */
+export async function changeSessions(
+  ctx: Context,
+  tx: Tx,
+  changes: SessionChanges,
+): Promise<ChangedSessions> {
+  await lockAgenda(tx);
+  const rooms = new Map((await selectRooms(tx, null)).map(({ id, name }) => [id, name]));
+  const changed = await workOut(tx, changes, rooms, ctx.clock.now());
+  const written = writtenOf(changed);
+  if (written.length + changed.removed.length === 0) return changed;
+  await check(tx, changed, rooms);
+  const notices = await noticesFor(tx, changed, rooms);
+
+  await upsertSessions(tx, written);
+  await replaceSessionSpeakers(tx, withNew(changed, 'speakerIds'));
+  await insertLostBookmarks(tx, idsOf(changed.removed));
+  await deleteSessions(tx, idsOf(changed.removed));
+  await announce(ctx, tx, changed, notices);
+  return changed;
+}

@@ -1,0 +1,117 @@
+import type { SessionEdit } from '@core/types/api/agenda';
+import { inChunks, upsertRows, withIds } from '../../lib/db/bulk';
+import type { ListedSession, StoredSession } from '../../types/agenda';
+import type { Db, Tx } from '../../types/database';
+import { toBit } from '../../utils/db/bits';
+import { idsOf } from '../../utils/collections/patches';
+
+async function selectSpeakerIds(db: Db, ids: string[] | null): Promise<Map<string, string[]>> {
+  const all = db.selectFrom('sessionSpeakers').select(['sessionId', 'speakerId']).orderBy('position');
+  const speakerIds = new Map<string, string[]>();
+  for (const { sessionId, speakerId } of await withIds(ids, all, (chunk) =>
+    all.where('sessionId', 'in', chunk),
+  )) {
+    speakerIds.set(sessionId, [...(speakerIds.get(sessionId) ?? []), speakerId]);
+  }
+  return speakerIds;
+}
+
+export async function selectListedSessions(db: Db, ids: string[] | null): Promise<ListedSession[]> {
+  const all = db
+    .selectFrom('sessions')
+    .select([
+      'id',
+      'title',
+      'type',
+      'track',
+      'roomId',
+      'start',
+      'end',
+      'liveEnabled',
+      'cancelled',
+      'updatedAt',
+      'edits',
+    ])
+    .orderBy('start')
+    .orderBy('id');
+  const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+  const speakerIds = await selectSpeakerIds(db, ids);
+  return rows.map((row) => ({
+    ...row,
+    liveEnabled: row.liveEnabled === 1,
+    cancelled: row.cancelled === 1,
+    speakerIds: speakerIds.get(row.id) ?? [],
+    edits: row.edits ? (JSON.parse(row.edits) as SessionEdit[]) : [],
+  }));
+}
+
+export function selectDescriptions(
+  db: Db,
+  ids: string[] | null,
+): Promise<{ id: string; description: string }[]> {
+  const all = db.selectFrom('sessions').select(['id', 'description']).where('description', '!=', '');
+  return withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+}
+
+export async function selectSessions(db: Db, ids: string[] | null): Promise<StoredSession[]> {
+  const descriptions = new Map(
+    (await selectDescriptions(db, ids)).map(({ id, description }) => [id, description]),
+  );
+  const sessions = await selectListedSessions(db, ids);
+  return sessions.map((session) => ({ ...session, description: descriptions.get(session.id) ?? '' }));
+}
+
+export async function selectSessionIdsOfSpeaker(db: Db, speakerId: string): Promise<string[]> {
+  return idsOf(
+    await db
+      .selectFrom('sessionSpeakers')
+      .select('sessionId as id')
+      .where('speakerId', '=', speakerId)
+      .execute(),
+  );
+}
+
+export async function selectSessionIdsInRoom(db: Db, roomId: string): Promise<string[]> {
+  return idsOf(await db.selectFrom('sessions').select('id').where('roomId', '=', roomId).execute());
+}
+
+export function upsertSessions(tx: Tx, sessions: StoredSession[]): Promise<void> {
+  return upsertRows(
+    tx,
+    'sessions',
+    sessions.map(({ id, title, description, type, track, roomId, start, end, updatedAt, ...session }) => ({
+      ...{ id, title, description, type, track, roomId, start, end, updatedAt },
+      liveEnabled: toBit(session.liveEnabled),
+      cancelled: toBit(session.cancelled),
+      edits: session.edits.length > 0 ? JSON.stringify(session.edits) : null,
+    })),
+  );
+}
+
+export async function replaceSessionSpeakers(tx: Tx, sessions: StoredSession[]): Promise<void> {
+  await inChunks(idsOf(sessions), (chunk) =>
+    tx.deleteFrom('sessionSpeakers').where('sessionId', 'in', chunk).execute(),
+  );
+  const links = sessions.flatMap(({ id, speakerIds }) =>
+    speakerIds.map((speakerId, position) => ({ sessionId: id, speakerId, position })),
+  );
+  await inChunks(links, (chunk) => tx.insertInto('sessionSpeakers').values(chunk).execute());
+}
+
+export async function deleteSessions(tx: Tx, ids: string[]): Promise<void> {
+  await inChunks(ids, (chunk) => tx.deleteFrom('sessions').where('id', 'in', chunk).execute());
+}
+
+/** `null` while everyone may see the agenda. Read in the write's own transaction, never from a cache. */
+export async function selectRestrictedAudience(db: Db): Promise<string[] | null> {
+  const forum = await db.selectFrom('forum').select('agendaPublished').executeTakeFirst();
+  if (forum?.agendaPublished) return null;
+  return idsOf(
+    await db
+      .selectFrom('participants')
+      .innerJoin('users', 'users.email', 'participants.email')
+      .select('users.id')
+      .where('role', '=', 'organiser')
+      .execute(),
+  );
+}

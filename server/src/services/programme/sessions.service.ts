@@ -1,0 +1,110 @@
+import type { Session, SessionPatch } from '@core/types/api/agenda';
+import type { Edit } from '@core/types/edit-base';
+import { notFound } from '@core/types/errors';
+import { sessionStatusAt } from '@core/utils/live/session-status';
+import { requireUnchanged } from '../../guards/unchanged';
+import { perContext, type Context } from '../../lib/runtime/context';
+import { JsonAnswer } from '../../lib/http/answers';
+import type { Claim } from '../../lib/sends/send-once';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
+import type { Actor } from '../../types/actor';
+import type { NewSession, SessionValues } from '../../types/agenda';
+import type { Db } from '../../types/database';
+import { toSessionRow } from '../../utils/programme/session-versions';
+import { recordAction } from '../audit/audit.service';
+import { revisionOf } from '../sync/changes.service';
+import { lockAgenda, seesAgenda } from './agenda-access.service';
+import { countBookmarkers } from './bookmarks.queries';
+import { changeSessions } from './session-changes.service';
+import { selectListedSessions, selectSessions } from './sessions.queries';
+
+/** For other features: sessions by id, or with `null` all, in order of start. They ignore the hold-back. */
+export {
+  selectListedSessions as readListedSessions,
+  selectSessionIdsInRoom as readSessionIdsInRoom,
+  selectSessions as readSessions,
+} from './sessions.queries';
+
+const toValues = ({ status, ...values }: SessionPatch): Partial<SessionValues> => ({
+  ...values,
+  cancelled: status ? status === 'cancelled' : values.cancelled,
+});
+
+async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
+  const [session] = await selectSessions(db, [id]);
+  if (!session) throw notFound('session');
+  return {
+    ...toSessionRow(session),
+    status: sessionStatusAt(session, ctx.clock.now()),
+    description: session.description,
+  };
+}
+
+/** The sessions of one revision, and their answer for as long as no session starts or ends. */
+const lists = perContext(
+  (ctx) =>
+    new SharedReads(
+      ctx,
+      async () => ({
+        sessions: await selectListedSessions(ctx.db, null),
+        statuses: '',
+        answer: new JsonAnswer([]),
+      }),
+      1,
+    ),
+);
+
+export async function listSessions(ctx: Context, actor: Actor): Promise<JsonAnswer> {
+  if (!(await seesAgenda(ctx, actor))) return new JsonAnswer([]);
+  const list = await lists(ctx).get(String(await revisionOf(ctx.db, 'sessions')));
+  const now = ctx.clock.now();
+  const statuses = list.sessions.map((session) => sessionStatusAt(session, now));
+  if (list.statuses !== statuses.join()) {
+    list.statuses = statuses.join();
+    list.answer = new JsonAnswer(
+      list.sessions.map((session, index) => ({ ...toSessionRow(session), status: statuses[index] })),
+    );
+  }
+  return list.answer;
+}
+
+export async function getSession(ctx: Context, actor: Actor, id: string): Promise<Session> {
+  if (!(await seesAgenda(ctx, actor))) throw notFound('session');
+  return describe(ctx, ctx.db, id);
+}
+
+export function createSession(
+  ctx: Context,
+  claim: Claim,
+  input: SessionPatch & Omit<NewSession, 'id'>,
+): Promise<Session> {
+  return ctx.write(async (tx) => {
+    const id = await claim(tx);
+    await changeSessions(ctx, tx, { create: [{ ...toValues(input), id } as NewSession] });
+    return describe(ctx, tx, id);
+  });
+}
+
+export function editSession(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<SessionPatch>,
+): Promise<Session> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    requireUnchanged(await describe(ctx, tx, id), patch, base);
+    await changeSessions(ctx, tx, { patch: [{ ...toValues(patch), id }] });
+    return describe(ctx, tx, id);
+  });
+}
+
+/** From this many bookmarks, a session and the votes and messages that go with it are slow to delete. */
+export const FULL_HALL = 2000;
+
+export async function deleteSession(ctx: Context, actor: Actor, id: string): Promise<void> {
+  const write = (await countBookmarkers(ctx.db, id)) >= FULL_HALL ? ctx.store.longWrite : ctx.write;
+  return write(async (tx) => {
+    const { removed } = await changeSessions(ctx, tx, { remove: [id] });
+    await recordAction(ctx, tx, actor, 'session.deleted', `Deleted the session "${removed[0]?.title}".`);
+  });
+}

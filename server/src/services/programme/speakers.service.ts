@@ -1,0 +1,156 @@
+import type { Speaker, SpeakerRecord } from '@core/types/api/agenda';
+import type { Edit } from '@core/types/edit-base';
+import { invalid, notFound } from '@core/types/errors';
+import { requireUnchanged } from '../../guards/unchanged';
+import type { Context } from '../../lib/runtime/context';
+import { upsertRows } from '../../lib/db/bulk';
+import type { Claim } from '../../lib/sends/send-once';
+import type { Actor } from '../../types/actor';
+import type { NamedChanges, StoredSpeaker } from '../../types/agenda';
+import type { Db, Tx } from '../../types/database';
+import { applyPatches, idsOf, patched } from '../../utils/collections/patches';
+import { peopleChanged } from '../account/people-changes.service';
+import { deleteImage, encodePortrait, imageUrl, storeImage } from '../images/images.service';
+import { endDeskSignIns } from '../registration/list-changes.service';
+import { recordChanges } from '../sync/changes.service';
+import { lockAgenda, seesAgenda } from './agenda-access.service';
+import { changeSessions } from './session-changes.service';
+import { selectListedSessions, selectSessionIdsOfSpeaker } from './sessions.queries';
+import {
+  deleteSpeakerRow,
+  selectBios,
+  selectRegistered,
+  selectSpeakers,
+  selectStoredSpeakers,
+} from './speakers.queries';
+
+export { selectStoredSpeakers as readSpeakers } from './speakers.queries';
+
+const BLANK = { title: null, organisation: null, bio: '', photoId: null, email: null };
+
+export async function publishSpeakers(ctx: Context, tx: Tx, ids: string[]): Promise<void> {
+  await recordChanges(ctx, tx, 'speakers', ids);
+  await recordChanges(ctx, tx, 'speakerTexts', ids);
+}
+
+/** The one way in which speakers are added, changed or linked. People whose link changes are announced as changed. */
+export async function changeSpeakers(
+  ctx: Context,
+  tx: Tx,
+  { create = [], patch = [] }: NamedChanges<StoredSpeaker>,
+): Promise<void> {
+  await lockAgenda(tx);
+  const created = create.map((speaker) =>
+    patched<StoredSpeaker>({ id: speaker.id, name: speaker.name, ...BLANK }, speaker),
+  );
+  const revised = applyPatches(await selectStoredSpeakers(tx, idsOf(patch)), patch, () =>
+    notFound('speaker'),
+  );
+  const relinked = revised.filter(({ before, after }) => before.email !== after.email);
+  const emails = [
+    ...new Set(
+      [...created, ...relinked.flatMap(({ before, after }) => [before, after])].flatMap(
+        ({ email }) => email ?? [],
+      ),
+    ),
+  ];
+  const registered = await selectRegistered(tx, emails);
+  const unknown = emails.find((email) => !registered.has(email));
+  if (unknown) throw invalid(`${unknown} is not on the participant list.`, 'email');
+
+  const speakers = [...created, ...revised.map(({ after }) => after)];
+  await upsertRows(tx, 'speakers', speakers);
+  await publishSpeakers(ctx, tx, idsOf(speakers));
+  // A linked speaker moderates their sessions.
+  const linked = [...created, ...relinked.map(({ after }) => after)].flatMap(({ email }) => email ?? []);
+  await endDeskSignIns(ctx, tx, linked, 'helper');
+  await peopleChanged(ctx, tx, emails);
+}
+
+export async function listSpeakers(
+  ctx: Context,
+  actor: Actor,
+  ids: string[] | null = null,
+): Promise<Speaker[]> {
+  return (await seesAgenda(ctx, actor)) ? selectSpeakers(ctx.db, ids) : [];
+}
+
+export async function getSpeaker(ctx: Context, actor: Actor, id: string): Promise<Speaker & { bio: string }> {
+  const [speaker] = await listSpeakers(ctx, actor, [id]);
+  if (!speaker) throw notFound('speaker');
+  return { ...speaker, bio: (await selectBios(ctx.db, [id]))[0]?.bio ?? '' };
+}
+
+async function storedSpeaker(db: Db, id: string): Promise<StoredSpeaker> {
+  const [speaker] = await selectStoredSpeakers(db, [id]);
+  if (!speaker) throw notFound('speaker');
+  return speaker;
+}
+
+export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecord> {
+  const { photoId, ...speaker } = await storedSpeaker(db, id);
+  return {
+    ...speaker,
+    photoUrl: imageUrl(photoId),
+    userId: (await selectSpeakers(db, [id]))[0]?.userId ?? null,
+  };
+}
+
+export function createSpeaker(
+  ctx: Context,
+  claim: Claim,
+  speaker: Partial<StoredSpeaker> & { name: string },
+): Promise<SpeakerRecord> {
+  return ctx.write(async (tx) => {
+    const id = await claim(tx);
+    await changeSpeakers(ctx, tx, { create: [{ ...speaker, id }] });
+    return getSpeakerRecord(tx, id);
+  });
+}
+
+export function editSpeaker(
+  ctx: Context,
+  id: string,
+  { base, ...patch }: Edit<Partial<StoredSpeaker>>,
+): Promise<SpeakerRecord> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    requireUnchanged(await getSpeakerRecord(tx, id), patch, base);
+    await changeSpeakers(ctx, tx, { patch: [{ ...patch, id }] });
+    return getSpeakerRecord(tx, id);
+  });
+}
+
+/** With `null`, removes it. */
+export async function replaceSpeakerPhoto(
+  ctx: Context,
+  id: string,
+  bytes: Buffer | null,
+): Promise<SpeakerRecord> {
+  const image = bytes && (await encodePortrait(bytes));
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const { photoId } = await storedSpeaker(tx, id);
+    await changeSpeakers(ctx, tx, { patch: [{ id, photoId: image && (await storeImage(tx, image)) }] });
+    await deleteImage(tx, photoId);
+    return getSpeakerRecord(tx, id);
+  });
+}
+
+export function deleteSpeaker(ctx: Context, id: string): Promise<void> {
+  return ctx.write(async (tx) => {
+    await lockAgenda(tx);
+    const { photoId, email } = await storedSpeaker(tx, id);
+    const sessions = await selectListedSessions(tx, await selectSessionIdsOfSpeaker(tx, id));
+    await changeSessions(ctx, tx, {
+      patch: sessions.map((session) => ({
+        id: session.id,
+        speakerIds: session.speakerIds.filter((other) => other !== id),
+      })),
+    });
+    await deleteSpeakerRow(tx, id);
+    await deleteImage(tx, photoId);
+    await publishSpeakers(ctx, tx, [id]);
+    await peopleChanged(ctx, tx, email ? [email] : []);
+  });
+}

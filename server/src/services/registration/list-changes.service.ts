@@ -1,0 +1,86 @@
+import { notFound } from '@core/types/errors';
+import { requireAnotherOrganiser } from '../../guards/desk-reach';
+import type { Context } from '../../lib/runtime/context';
+import { takeLock } from '../../lib/db/meta';
+import type { Tx } from '../../types/database';
+import type { Registrant } from '../../types/participant-list';
+import { revokeAccess } from '../account/tokens.service';
+import { getForum } from '../forum/forum.service';
+import { queueMail } from '../mail/mail.service';
+import {
+  selectActiveOrganisers,
+  selectEmailsByIds,
+  selectRegistrants,
+  updateRegistrant,
+} from './registrants.queries';
+import { hasUnindexed, indexSome } from './search-index.queries';
+
+/** Changes to the list run one after another on all nodes, so that checks such as "another organiser is left" hold. */
+export const lockList = (tx: Tx): Promise<void> => takeLock(tx, 'participant-list');
+
+export const changeList = <T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> =>
+  ctx.write(async (tx) => {
+    await lockList(tx);
+    return work(tx);
+  });
+
+export function changePerson<T>(
+  ctx: Context,
+  id: string,
+  work: (tx: Tx, person: Registrant) => Promise<T>,
+): Promise<T> {
+  return changeList(ctx, async (tx) => {
+    const [person] = await selectRegistrants(tx, await selectEmailsByIds(tx, [id]));
+    if (!person) throw notFound('person');
+    return work(tx, person);
+  });
+}
+
+/** Refuses to let the last organiser go, and holds the list still until `tx` ends. */
+export async function requireMayLeave(tx: Tx, email: string): Promise<void> {
+  await lockList(tx);
+  requireAnotherOrganiser(await selectActiveOrganisers(tx), email);
+}
+
+/** Gives an id and search text to everyone who was added or changed since the last call. */
+export async function indexList(ctx: Context): Promise<void> {
+  while (await hasUnindexed(ctx.db)) await changeList(ctx, indexSome);
+}
+
+/** Ends every token, socket, link and push of an address. */
+export async function cutOff(ctx: Context, tx: Tx, email: string): Promise<void> {
+  await updateRegistrant(tx, email, { deskSignInBy: null });
+  await revokeAccess(ctx, tx, email);
+}
+
+/**
+ * Call when people gain power. Whoever showed one of them a desk sign-in may have kept it, so those
+ * people sign in afresh. An organiser gains nothing from a helper's power.
+ */
+export async function endDeskSignIns(
+  ctx: Context,
+  tx: Tx,
+  emails: string[],
+  power: 'organiser' | 'helper',
+): Promise<void> {
+  for (const { email, deskSignInBy } of await selectRegistrants(tx, emails)) {
+    if (deskSignInBy === 'volunteer' || (deskSignInBy && power === 'organiser')) await cutOff(ctx, tx, email);
+  }
+}
+
+/** Tells the owner of an address what the desk did with it. */
+export async function tellOwner(
+  ctx: Context,
+  tx: Tx,
+  to: string,
+  subject: string,
+  news: string,
+): Promise<void> {
+  const { name, contactEmail } = await getForum(ctx);
+  const contact = contactEmail ? `write to ${contactEmail}` : 'speak to the organisers';
+  await queueMail(ctx, tx, {
+    to,
+    subject: `${name}: ${subject}`,
+    text: `${news}\n\nIf this is not what you expected, ${contact}.\n`,
+  });
+}

@@ -1,0 +1,172 @@
+import type { DeskPatch, DeskPerson } from '@core/types/api/help-desk';
+import type { Edit } from '@core/types/edit-base';
+import { conflict } from '@core/types/errors';
+import type { Role } from '@core/types/fields';
+import { requireOrdinaryAddress } from '../../guards/desk-reach';
+import { requireUnchanged } from '../../guards/unchanged';
+import type { Context } from '../../lib/runtime/context';
+import type { Actor } from '../../types/actor';
+import type { Tx } from '../../types/database';
+import type { Registrant } from '../../types/participant-list';
+import { toBit } from '../../utils/db/bits';
+import { peopleChanged } from '../account/people-changes.service';
+import { recordAction } from '../audit/audit.service';
+import { markSetByHand, rememberFormerAddress } from './corrections.queries';
+import { describePerson, requireFreeAddress } from './help-desk.service';
+import { changePerson, cutOff, endDeskSignIns, requireMayLeave, tellOwner } from './list-changes.service';
+import { deleteSuspension, insertSuspension, selectSuspended, updateRegistrant } from './registrants.queries';
+
+async function changeEmail(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  person: Registrant,
+  email: string,
+): Promise<void> {
+  await requireFreeAddress(tx, email);
+  if ((await selectSuspended(tx, [email])).size > 0)
+    throw conflict('suspended_address', 'That address is suspended.');
+  await cutOff(ctx, tx, person.email);
+  await updateRegistrant(tx, person.email, { email, invitedAt: null });
+  await rememberFormerAddress(tx, person.email, email);
+  if (person.suspended) await insertSuspension(tx, email, ctx.clock.now());
+  await recordAction(
+    ctx,
+    tx,
+    actor,
+    'person.email-changed',
+    `Changed the address ${person.email} to ${email}.`,
+  );
+  // The old address may be a stranger's, so it is not told the new one.
+  await tellOwner(
+    ctx,
+    tx,
+    person.email,
+    'address changed',
+    'The help desk moved this registration to another e-mail address. This one no longer signs in.',
+  );
+  await tellOwner(
+    ctx,
+    tx,
+    email,
+    'address changed',
+    `The help desk moved your registration to this address. Sign in with it at ${ctx.settings.publicUrl}`,
+  );
+}
+
+async function changeRole(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  { email, role: before }: Registrant,
+  role: Role,
+): Promise<void> {
+  await requireMayLeave(tx, email);
+  if (role === 'organiser') await endDeskSignIns(ctx, tx, [email], 'organiser');
+  await updateRegistrant(tx, email, { role });
+  await markSetByHand(tx, email, ['role']);
+  await recordAction(
+    ctx,
+    tx,
+    actor,
+    'person.role-changed',
+    `Changed the role of ${email} from ${before} to ${role}.`,
+  );
+  await tellOwner(
+    ctx,
+    tx,
+    email,
+    'role changed',
+    `The help desk changed your role from ${before} to ${role}.`,
+  );
+}
+
+async function changeDoorDuty(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  email: string,
+  onDuty: boolean,
+): Promise<void> {
+  if (onDuty) await endDeskSignIns(ctx, tx, [email], 'helper');
+  await updateRegistrant(tx, email, { doorVolunteer: toBit(onDuty) });
+  await recordAction(
+    ctx,
+    tx,
+    actor,
+    'person.door-duty',
+    onDuty ? `Made ${email} a door volunteer.` : `Ended the door duty of ${email}.`,
+  );
+  const news = onDuty
+    ? 'You are now a door volunteer. The Help desk in the app lets you find people, add walk-ins and sign them in.'
+    : 'You are no longer a door volunteer.';
+  await tellOwner(ctx, tx, email, 'door duty', news);
+}
+
+export function editPerson(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  { base, ...patch }: Edit<DeskPatch>,
+): Promise<DeskPerson> {
+  return changePerson(ctx, id, async (tx, person) => {
+    requireOrdinaryAddress(person.email);
+    requireUnchanged(person, patch, base);
+    const { email = person.email, role = person.role, doorVolunteer = person.doorVolunteer } = patch;
+    if (email !== person.email) await changeEmail(ctx, tx, actor, person, email);
+    if (role !== person.role) await changeRole(ctx, tx, actor, { ...person, email }, role);
+    if (doorVolunteer !== person.doorVolunteer) await changeDoorDuty(ctx, tx, actor, email, doorVolunteer);
+    await peopleChanged(ctx, tx, [email]);
+    return describePerson(tx, actor, email);
+  });
+}
+
+/** `reason` goes to the log, and not to the person. */
+export function suspendPerson(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  reason?: string | null,
+): Promise<DeskPerson> {
+  return changePerson(ctx, id, async (tx, { email, suspended }) => {
+    if (!suspended) {
+      await requireMayLeave(tx, email);
+      await insertSuspension(tx, email, ctx.clock.now());
+      await cutOff(ctx, tx, email);
+      await peopleChanged(ctx, tx, [email]);
+      await recordAction(
+        ctx,
+        tx,
+        actor,
+        'person.suspended',
+        `Suspended ${email}.${reason ? ` Reason: ${reason}` : ''}`,
+      );
+      await tellOwner(
+        ctx,
+        tx,
+        email,
+        'account suspended',
+        'The organisers suspended your account. It cannot sign in.',
+      );
+    }
+    return describePerson(tx, actor, email);
+  });
+}
+
+export function liftSuspension(ctx: Context, actor: Actor, id: string): Promise<DeskPerson> {
+  return changePerson(ctx, id, async (tx, { email, suspended }) => {
+    if (suspended) {
+      await deleteSuspension(tx, email);
+      await peopleChanged(ctx, tx, [email]);
+      await recordAction(ctx, tx, actor, 'person.reinstated', `Lifted the suspension of ${email}.`);
+      await tellOwner(
+        ctx,
+        tx,
+        email,
+        'suspension lifted',
+        `You can sign in again at ${ctx.settings.publicUrl}`,
+      );
+    }
+    return describePerson(tx, actor, email);
+  });
+}

@@ -1,0 +1,22 @@
+import { needsToken, requireAccess } from '../../guards/access';
+import { workKindOf } from '../../guards/fair-share';
+import type { Context } from '../../lib/runtime/context';
+import type { Gate } from '../../lib/http/mount-endpoints';
+import { authenticate, reauthenticate } from '../account/authenticate.service';
+import { personLimits } from '../account/limits.service';
+import { claimMemory, inTurn } from '../account/shares.service';
+
+/** Lets requests in by their token, the contract's access and the caller's limits. */
+export const gateOf = (ctx: Context): Gate => ({
+  async admit(method, endpoint, token) {
+    if (!needsToken(endpoint.access)) return null;
+    const actor = requireAccess('user', await authenticate(ctx, token));
+    if (method === 'GET') personLimits(ctx).requireRead(actor, endpoint, ctx.clock.now());
+    else personLimits(ctx).requireAction(actor, ctx.clock.now());
+    return requireAccess(endpoint.access, actor);
+  },
+  readmit: async ({ access }, actor) => requireAccess(access, await reauthenticate(ctx, actor)),
+  inTurn: (endpoint, actor, work) => inTurn(ctx, actor, workKindOf(endpoint), work),
+  nextPiece: (actor) => inTurn(ctx, actor, 'uploadPiece', async () => undefined),
+  claimMemory: (actor, kind, evict) => claimMemory(ctx, actor, kind, evict),
+});

@@ -1,0 +1,36 @@
+import type { SignedIn } from '@core/types/api/account';
+import type { ForumSetup } from '@core/types/api/forum';
+import { conflict, forbidden } from '@core/types/errors';
+import { appLinks } from '@core/utils/access/app-links';
+import { requireForumDates } from '../../guards/forum-dates';
+import type { Context } from '../../lib/runtime/context';
+import { keepMeta, readMeta } from '../../lib/db/meta';
+import { hashSecret, newSecret } from '../../lib/crypto/ids';
+import type { Tx } from '../../types/database';
+import { startSession } from '../account/tokens.service';
+import { insertFirstOrganiser, insertForum } from '../forum/forum.queries';
+
+const setupKey = (token: string): string => `setup:${hashSecret(token)}`;
+
+/** The link is only ever printed, so only the person who runs the server can claim the forum. */
+export async function issueSetupLink(ctx: Context): Promise<string> {
+  const token = newSecret();
+  await ctx.write((tx) => keepMeta(tx, setupKey(token), 'open'));
+  return ctx.settings.publicUrl + appLinks.setup(token);
+}
+
+export async function createForum(ctx: Context, tx: Tx, setup: ForumSetup): Promise<void> {
+  requireForumDates(setup);
+  if (!(await insertForum(tx, setup))) throw conflict('already_set_up', 'This forum is already set up.');
+  await insertFirstOrganiser(tx, setup.organiserEmail, ctx.clock.now());
+}
+
+export function claimForum(ctx: Context, token: string, setup: ForumSetup): Promise<SignedIn> {
+  return ctx.write(async (tx) => {
+    if (!(await readMeta(tx, setupKey(token)))) {
+      throw forbidden('This set-up link is not valid. Use the one that the server printed when it started.');
+    }
+    await createForum(ctx, tx, setup);
+    return startSession(ctx, tx, setup.organiserEmail);
+  });
+}

@@ -1,0 +1,98 @@
+import { clientEvents } from '@core/types/contract';
+import type { ClientEvent } from '@core/types/endpoint';
+import { invalid } from '@core/types/errors';
+import { MINUTE } from '@core/types/limits/common';
+import { requireAccess } from '../../guards/access';
+import { asRefusal, asSocketError } from '../../lib/http/as-refusal';
+import { signalsLost } from '../../lib/realtime/bus';
+import { repeat, type Context } from '../../lib/runtime/context';
+import { userRoom, type UserSocket } from '../../lib/realtime/realtime';
+import { parseInput } from '../../utils/text/parse-input';
+import { actorCache, authenticate, hasExpired, reauthenticate } from '../account/authenticate.service';
+import { personLimits } from '../account/limits.service';
+import { usersChanged } from '../account/people-changes.service';
+import { inTurn } from '../account/shares.service';
+
+type Handler = (
+  ctx: Context,
+  socket: UserSocket,
+  payload: unknown,
+) => object | undefined | Promise<object | undefined>;
+
+/** A socket whose token ended is dismissed. One whose role changed reconnects, and joins what it now may. */
+async function recheck(ctx: Context, socket: UserSocket, ifUnchanged?: () => void): Promise<void> {
+  const actor = await reauthenticate(ctx, socket.data.actor).catch(() => undefined);
+  if (actor === null) socket.disconnect(true);
+  else if (actor?.role === socket.data.actor.role) ifUnchanged?.();
+  else socket.conn.close();
+}
+
+function followAccounts(ctx: Context): void {
+  const { io } = ctx.realtime;
+  // The cache must hear of a change before the sockets ask it.
+  actorCache(ctx);
+  ctx.bus.on(usersChanged, (userIds) => {
+    for (const socket of userIds.flatMap((id) => ctx.realtime.localSocketsOf(id))) {
+      void recheck(ctx, socket, () => socket.emit('me:changed'));
+    }
+  });
+  // Events from other nodes were lost too, and reconnecting is how clients catch up.
+  ctx.bus.on(signalsLost, () => io.sockets.sockets.forEach((socket) => socket.conn.close()));
+  repeat(ctx, MINUTE, async () => {
+    for (const socket of io.sockets.sockets.values()) {
+      if (await hasExpired(ctx, socket.data.actor)) socket.disconnect(true);
+    }
+  });
+}
+
+/** Admits sockets by their token, and serves each feature's events with the contract's access and schemas. */
+export function mountSockets(ctx: Context): void {
+  const { io } = ctx.realtime;
+  const limits = personLimits(ctx);
+  const handlers = new Map(
+    ctx.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents) as [string, Handler][]),
+  );
+
+  async function dispatch(socket: UserSocket, name: string, payload: unknown): Promise<object> {
+    const handler = handlers.get(name);
+    const event = (clientEvents as Record<string, ClientEvent>)[name];
+    if (!handler || !event) throw invalid('There is no such event.');
+    requireAccess(event.access, await reauthenticate(ctx, socket.data.actor));
+    return { ok: true, ...(await handler(ctx, socket, parseInput(event.payload, payload ?? {}))) };
+  }
+
+  io.use((socket, next) => {
+    authenticate(ctx, socket.handshake.auth['token'])
+      .then((found) => {
+        const actor = requireAccess('user', found);
+        limits.requireAction(actor, ctx.clock.now());
+        limits.requireSocket(actor.registrationId, socket.conn);
+        socket.data = { actor };
+        next();
+      })
+      .catch((error: unknown) => next(asSocketError(error, ctx.log)));
+  });
+  io.on('connection', (socket) => {
+    // Nothing reads the opening request again, and a hall's worth of them is tens of megabytes.
+    Object.assign(socket.conn, { request: null });
+    socket.handshake.headers = {};
+    void socket.join(userRoom(socket.data.actor.id));
+    // A change since the handshake found no socket to tell.
+    void recheck(ctx, socket);
+    socket.onAny((name: string, ...args: unknown[]) => {
+      const acknowledge =
+        typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;
+      try {
+        limits.requireAction(socket.data.actor, ctx.clock.now());
+      } catch (error) {
+        acknowledge?.(asRefusal(error, ctx.log).body);
+        // Refusing a stream of events one by one would still take the node's time.
+        return void socket.conn.close();
+      }
+      void inTurn(ctx, socket.data.actor, 'plain', () => dispatch(socket, name, args[0]))
+        .catch((error: unknown) => asRefusal(error, ctx.log).body)
+        .then(acknowledge);
+    });
+  });
+  followAccounts(ctx);
+}

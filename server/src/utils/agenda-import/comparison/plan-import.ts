@@ -1,0 +1,165 @@
+import { isDeepStrictEqual } from 'node:util';
+import { notFound } from '@core/types/errors';
+import { countOf } from '@core/utils/text/count-of';
+import { wallTime } from '@core/utils/time/forum-time';
+import type { ImportPlan, StoredProgramme, SourcedSession, StoredSource } from '../../../types/import-plan';
+import type { Programme, ReadSettings, SkippedEntry } from '../../../types/programme-file';
+import { HandEdits } from '../../collections/previews';
+import { nameKey } from './comparable';
+import { ChangeDescriber } from './describe-changes';
+import { identifySource } from './identify-source';
+import { matchEntries } from './match-entries';
+import { importedValues, mergeSession, sessionValues } from './merge-session';
+import { RoomPlan } from './room-plan';
+import { SpeakerPlan } from './speaker-plan';
+
+export interface PlanOptions {
+  forum: ReadSettings;
+  fileName: string;
+  /** The id of a source, or `new`; by default it is told from the file. */
+  source?: string;
+  /** The hand edits that the file may replace. */
+  replaceEdits?: string[];
+  newId: () => string;
+}
+
+function earlierImport(
+  programme: Programme,
+  stored: StoredProgramme,
+  options: PlanOptions,
+): StoredSource | undefined {
+  if (options.source === undefined) return identifySource(programme, options.fileName, stored);
+  const chosen = stored.sources.find(({ id }) => id === options.source);
+  if (!chosen && options.source !== 'new') throw notFound('earlier import');
+  return chosen;
+}
+
+/** A typing error in one row must not cancel its session and tell everyone who bookmarked it. */
+function sparedBy(skipped: SkippedEntry[]): (session: SourcedSession) => boolean {
+  const faulty = skipped.filter((entry) => entry.faulty);
+  const signs = new Set(
+    faulty.map(({ key, title }) => (key === null ? `title ${nameKey(title)}` : `id ${key}`)),
+  );
+  return ({ sourceKey, imported }) =>
+    signs.has(`id ${sourceKey}`) || signs.has(`title ${nameKey(imported.title)}`);
+}
+
+function notesOn(
+  { entries }: Programme,
+  { timezone, startDate, endDate }: ReadSettings,
+  spared: number,
+): string[] {
+  const outside = entries
+    .map(({ start }) => wallTime(start, timezone).date)
+    .filter((date) => date < startDate || date > endDate);
+  return [
+    outside.length
+      ? `${countOf(outside.length, 'session starts', 'sessions start')} outside the forum’s dates.`
+      : '',
+    spared
+      ? `${countOf(spared, 'session is', 'sessions are')} left unchanged, since the file’s entry cannot be used.`
+      : '',
+  ].filter(Boolean);
+}
+
+/** Leaves out the new rooms and speakers that only a kept hand edit would have given way to. */
+function withoutUnused(writes: ImportPlan['writes']): ImportPlan['writes'] {
+  const used = new Set(
+    [...writes.newSessions, ...writes.sessionUpdates].flatMap(({ imported }) => [
+      imported.roomId,
+      ...imported.speakerIds,
+    ]),
+  );
+  const unused = new Set(writes.newSpeakers.map(({ id }) => id).filter((id) => !used.has(id)));
+  return {
+    ...writes,
+    newRooms: writes.newRooms.filter(({ id }) => used.has(id)),
+    newSpeakers: writes.newSpeakers.filter(({ id }) => !unused.has(id)),
+    origins: writes.origins.filter(({ speakerId }) => !unused.has(speakerId)),
+  };
+}
+
+/** Everything that importing this programme would write, and the same in words. Nothing is changed here. */
+export function planImport(programme: Programme, stored: StoredProgramme, options: PlanOptions): ImportPlan {
+  const { forum, fileName, newId } = options;
+  const { entries, skipped, format, code, name } = programme;
+  const source = earlierImport(programme, stored, options)?.id ?? newId();
+  const own = stored.sessions.filter((session) => session.source === source);
+
+  const people = [...new Set(entries.flatMap(({ speakers }) => speakers))];
+  const handEdits = new HandEdits(options.replaceEdits);
+  const directory = {
+    rooms: new RoomPlan(stored.rooms, own, newId),
+    speakers: new SpeakerPlan(source, people, stored, newId, handEdits),
+  };
+  const describe = new ChangeDescriber(directory, forum.timezone);
+  const writes: ImportPlan['writes'] = {
+    newRooms: directory.rooms.newRooms,
+    ...directory.speakers.writes,
+    newSessions: [],
+    sessionUpdates: [],
+  };
+  const counts = { added: 0, changed: 0, removed: 0, unchanged: 0, skipped: skipped.length };
+  const changes: ImportPlan['changes'] = [];
+
+  const matches = matchEntries(entries, own);
+  entries.forEach((entry, index) => {
+    const session = matches[index];
+    const sourceKey = entry.key;
+    if (!session) {
+      const imported = importedValues(entry, directory);
+      const added = {
+        ...sessionValues(imported, entry.description),
+        id: newId(),
+        source,
+        sourceKey,
+        imported,
+      };
+      writes.newSessions.push(added);
+      changes.push(describe.added(added));
+      counts.added++;
+      return;
+    }
+    const merge = mergeSession(session, entry, directory, (field, inFile) =>
+      handEdits.replaces(session.id, describe.handEdit(field, session, inFile)),
+    );
+    const { patch, imported } = merge;
+    if (sourceKey !== session.sourceKey || !isDeepStrictEqual(imported, session.imported))
+      writes.sessionUpdates.push({ id: session.id, patch, sourceKey, imported });
+    changes.push(...describe.merged(session, merge));
+    counts[merge.changed.length ? 'changed' : 'unchanged']++;
+  });
+
+  // One that was cancelled by hand is left alone, so that it stays cancelled if its entry returns.
+  const matched = new Set(matches);
+  const missing = own.filter(
+    (session) => !matched.has(session) && !session.cancelled && !session.imported.cancelled,
+  );
+  const isSpared = sparedBy(skipped);
+  for (const session of missing.filter((each) => !isSpared(each))) {
+    const imported = { ...session.imported, cancelled: true };
+    writes.sessionUpdates.push({
+      id: session.id,
+      patch: { cancelled: true },
+      sourceKey: session.sourceKey,
+      imported,
+    });
+    changes.push(describe.removed(session));
+    counts.removed++;
+  }
+
+  return {
+    source: { id: source, format, code, name, fileName },
+    writes: withoutUnused(writes),
+    counts,
+    cancels: {
+      count: writes.sessionUpdates.filter(({ patch }) => patch.cancelled).length,
+      of: own.filter(({ cancelled }) => !cancelled).length,
+    },
+    changes,
+    handEdits: handEdits.found,
+    problems: skipped.map(({ where, title, reason }) => ({ where, title, reason })),
+    notes: [...notesOn(programme, forum, missing.length - counts.removed), ...programme.notes],
+    assumedTimezone: programme.assumedTimezone,
+  };
+}

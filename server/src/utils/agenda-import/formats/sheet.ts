@@ -1,0 +1,141 @@
+import { decodeHTMLStrict } from 'entities';
+import { badFile } from '@core/types/errors';
+import type { TableRow } from '@core/types/table';
+import type { RawEntry, RawProgramme, ReadSettings } from '../../../types/programme-file';
+import { cellAt } from '../../tables/read-table';
+import { checkEntryCount } from './entry-count';
+import { entryStatus } from './entry-status';
+import { typeOfKind } from './session-type';
+import { readClocks } from './sheet-clocks';
+import { type AgendaTable, findAgendaTable, type SheetField } from './sheet-columns';
+import { dateOrderOf, DateReader } from './sheet-dates';
+import { sheetSpeakers } from './sheet-speakers';
+import { sheetTiming } from './sheet-timing';
+import { isRealDate, type TimeReader } from './time-reader';
+
+const YES = /^(y|yes|true|1|x|ja|oui|si|wahr|vrai)$/i;
+const NO = /^(n|no|false|0|nein|non|falsch|faux)$/i;
+
+interface Sheet {
+  table: AgendaTable;
+  /** Rows above the header, whose title may name the day. */
+  above: TableRow[];
+  where: (row: TableRow) => string;
+  isWorkbook: boolean;
+}
+
+function statusOf(cell: (field: SheetField) => string): Pick<RawEntry, 'cancelled' | 'withheld'> {
+  if (NO.test(cell('published'))) return { withheld: 'The file marks it as not published.' };
+  if (YES.test(cell('private'))) return { withheld: 'The file marks it as private.' };
+  return YES.test(cell('cancelled')) ? { cancelled: true } : entryStatus(cell('status'));
+}
+
+function loneCell({ cells }: TableRow): string {
+  const filled = cells.filter(Boolean);
+  return filled.length === 1 ? filled.join() : '';
+}
+
+function entriesOf(
+  { table, above, where, isWorkbook }: Sheet,
+  dates: DateReader,
+  times: TimeReader,
+): RawEntry[] {
+  const { columns, header } = table;
+  const durationUnit = /hour|\bh(rs?)?\b/i.test(cellAt(header, columns.duration)) ? 'hours' : 'minutes';
+  /** A row that holds only a date heads the rows under it, in sheets with no date column. */
+  function dayHeading(row: TableRow): string | undefined {
+    if (columns.date !== undefined) return undefined;
+    const { date, rest } = dates.read(loneCell(row));
+    return isRealDate(date) && readClocks(rest)?.length === 0 ? date : undefined;
+  }
+  let day = above.map(dayHeading).findLast(Boolean) ?? '';
+
+  return table.rows.flatMap((row): RawEntry[] => {
+    const heading = dayHeading(row);
+    day = heading ?? day;
+    if (heading) return [];
+
+    const cell = (field: SheetField): string => cellAt(row, columns[field]);
+    const label = (field: SheetField): string => decodeHTMLStrict(cell(field));
+    const timeCells = {
+      start: cell('start'),
+      endDate: cell('endDate'),
+      end: cell('end'),
+      duration: cell('duration'),
+    };
+    // Sched has no track column: organisers put their tracks under "type".
+    const typeIsTrack = columns.track === undefined && !typeOfKind(cell('type'));
+    return [
+      {
+        where: where(row),
+        // Some tools write the number 12 as 12.0.
+        id: cell('id').replace(/^(\d+)[.,]0$/, '$1'),
+        title: label('title'),
+        texts: [cell('subtitle'), cell('abstract'), cell('description')],
+        kind: typeOfKind(cell('type')) ? cell('type') : cell('subtype'),
+        track: label(typeIsTrack ? 'type' : 'track'),
+        room: label('room'),
+        speakers: sheetSpeakers(
+          table.speakerColumns.map((column) => cellAt(row, column)),
+          {
+            email: cell('email'),
+            organisation: label('organisation'),
+            title: label('jobTitle'),
+            bio: cell('bio'),
+          },
+        ),
+        timing: sheetTiming(
+          {
+            ...timeCells,
+            date: cell('date') || day,
+            durationUnit,
+            timezone: cell('timezone'),
+            hidesMidnight: isWorkbook,
+          },
+          dates,
+          times,
+        ),
+        ...statusOf(cell),
+      },
+    ];
+  });
+}
+
+const dateCells = ({ table: { rows, columns }, above, where }: Sheet): { where: string; text: string }[] =>
+  [...(columns.date === undefined ? above : []), ...rows].flatMap((row) =>
+    [
+      ...[columns.date, columns.start, columns.endDate, columns.end].map((column) => cellAt(row, column)),
+      loneCell(row),
+    ]
+      .filter(Boolean)
+      .map((text) => ({ where: where(row), text })),
+  );
+
+/** A session a row. Every sheet that has such a table is read, since organisers often keep one for each day. */
+export function readSheet(
+  workbook: TableRow[][],
+  settings: ReadSettings,
+  times: TimeReader,
+  { isWorkbook = false } = {},
+): RawProgramme {
+  const notes: string[] = [];
+  const sheets = workbook.flatMap((rows, index): Sheet[] => {
+    const table = findAgendaTable(rows);
+    if (!table && rows.length)
+      notes.push(`Sheet ${index + 1} has no title and start columns, and was not read.`);
+    const place = workbook.length > 1 ? `Sheet ${index + 1}, row` : 'Row';
+    const above = rows.slice(0, table ? rows.indexOf(table.header) : 0);
+    return table ? [{ table, above, isWorkbook, where: ({ number }) => `${place} ${number}` }] : [];
+  });
+  if (sheets.length === 0)
+    throw badFile(
+      'No programme was found. A spreadsheet needs a header row with Title, Start and End, as in the template. ' +
+        'Exports of frab, pretalx, Pentabarf, Sessionize and Sched, and iCalendar files, also work.',
+    );
+  checkEntryCount(sheets.reduce((sum, { table }) => sum + table.rows.length, 0));
+
+  const dates = new DateReader(settings.dateOrder ?? dateOrderOf(sheets.flatMap(dateCells)), settings);
+  const entries = sheets.flatMap((sheet) => entriesOf(sheet, dates, times));
+  if (dates.usedForumDates) notes.push('Some dates have no year, so they were placed by the forum’s dates.');
+  return { format: 'spreadsheet', entries, notes };
+}

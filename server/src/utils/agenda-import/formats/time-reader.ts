@@ -1,0 +1,58 @@
+import { IANAZone } from 'luxon';
+import { parseOffset, toIso } from '@core/utils/time/forum-time';
+import { zonedInstant } from '@core/utils/time/zoned-instant';
+import type { Timing } from '../../../types/programme-file';
+
+const STAMP =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d{1,9})?)? ?(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
+
+/** `Date.parse` alone would turn 30 February into a day in March. */
+export function isRealDate(date: string): boolean {
+  const midnight = Date.parse(`${date}T00:00Z`);
+  return !Number.isNaN(midnight) && toIso(midnight).startsWith(date);
+}
+
+/** Quotes a value from the file in a message, briefly. */
+export const quoted = (value: string): string => `“${value.length > 60 ? `${value.slice(0, 59)}…` : value}”`;
+
+export const unreadable = (part: string, value: string): Timing => ({
+  problem: value ? `Its ${part} ${quoted(value)} cannot be read.` : `It has no ${part}.`,
+});
+
+/** Turns the times of one file into moments, and remembers whether any of them had no zone. */
+export class TimeReader {
+  assumedForumZone = false;
+  // Zone look-ups are slow, and a programme repeats its few slots in every room.
+  private readonly moments = new Map<string, number>();
+  private readonly zones = new Map<string, boolean>();
+
+  constructor(private readonly forumZone: string) {}
+
+  /** The name, if it is an IANA zone. */
+  knownZone(name: string): string | undefined {
+    if (!this.zones.has(name))
+      this.zones.set(name, /^[A-Za-z][\w+/-]{1,63}$/.test(name) && IANAZone.isValidZone(name));
+    return this.zones.get(name) ? name : undefined;
+  }
+
+  /** An ISO 8601 date and time, or NaN. Its own offset wins over `zone`, and that over the forum's. */
+  stamp(text: string, zone?: string): number {
+    const [, date = '', hours = '', minutes = '', seconds = '00', offset] = STAMP.exec(text) ?? [];
+    if (!isRealDate(date)) return NaN;
+    const time = `${hours.padStart(2, '0')}:${minutes}:${seconds}`;
+    if (offset) return Date.parse(`${date}T${time}Z`) - parseOffset(offset);
+
+    this.assumedForumZone ||= !zone;
+    const key = `${date} ${time} ${zone}`;
+    const moment = this.moments.get(key) ?? zonedInstant({ date, time }, zone ?? this.forumZone);
+    this.moments.set(key, moment);
+    return moment;
+  }
+
+  between(startText: string, endText: string, zone?: string): Timing {
+    const start = this.stamp(startText, zone);
+    if (Number.isNaN(start)) return unreadable('start', startText);
+    const end = this.stamp(endText, zone);
+    return Number.isNaN(end) ? unreadable('end', endText) : { start, end };
+  }
+}

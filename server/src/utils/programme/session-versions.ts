@@ -1,0 +1,68 @@
+import { AGENDA_LIMITS } from '@core/types/limits/agenda';
+import type { SessionEdit, SessionRow } from '@core/types/api/agenda';
+import { toIso } from '@core/utils/time/forum-time';
+import type { ListedSession, NewSession, SessionRevision, StoredSession } from '../../types/agenda';
+import { differences, patched } from '../collections/patches';
+
+export function firstVersion(session: NewSession, now: number): StoredSession {
+  const { id, title, type, start, end } = session;
+  const optional = { description: '', track: null, roomId: null, speakerIds: [], cancelled: false };
+  return patched<StoredSession>(
+    { id, title, type, start, end, ...optional, liveEnabled: type !== 'break', updatedAt: now, edits: [] },
+    session,
+  );
+}
+
+function replacedValues(
+  { before, after }: SessionRevision,
+  roomNames: Map<string, string>,
+): SessionEdit['was'] {
+  const changed = differences(before, after);
+  return {
+    ...('title' in changed && { title: before.title }),
+    ...('type' in changed && { type: before.type }),
+    ...('track' in changed && { track: before.track }),
+    ...('roomId' in changed && { roomName: roomNames.get(before.roomId ?? '') ?? null }),
+    ...(('start' in changed || 'end' in changed) && { start: toIso(before.start), end: toIso(before.end) }),
+    ...('liveEnabled' in changed && { liveEnabled: before.liveEnabled }),
+    ...('cancelled' in changed && { cancelled: before.cancelled }),
+    ...('speakerIds' in changed && { speakers: true }),
+    ...('description' in changed && { description: true }),
+  };
+}
+
+function keepLatest(edits: SessionEdit[]): SessionEdit[] {
+  const [oldest, next, ...rest] = edits;
+  if (!oldest || !next || edits.length <= AGENDA_LIMITS.editsKept) return edits;
+  return [{ at: next.at, was: { ...next.was, ...oldest.was } }, ...rest];
+}
+
+/** The version always grows, also within one millisecond or when a clock steps back, so no edit passes as seen. */
+export function nextVersion(
+  revision: SessionRevision,
+  roomNames: Map<string, string>,
+  now: number,
+): StoredSession {
+  const updatedAt = Math.max(now, revision.before.updatedAt + 1);
+  const edit = { at: toIso(updatedAt), was: replacedValues(revision, roomNames) };
+  return { ...revision.after, updatedAt, edits: keepLatest([...revision.before.edits, edit]) };
+}
+
+/** Only time, room and status are worth a push. */
+export const movesPeople = ({ before, after }: SessionRevision): boolean =>
+  (['start', 'end', 'roomId', 'cancelled'] as const).some((field) => before[field] !== after[field]);
+
+export const toSessionRow = (session: ListedSession): SessionRow => ({
+  id: session.id,
+  title: session.title,
+  type: session.type,
+  track: session.track,
+  roomId: session.roomId,
+  start: toIso(session.start),
+  end: toIso(session.end),
+  speakerIds: session.speakerIds,
+  liveEnabled: session.liveEnabled,
+  cancelled: session.cancelled,
+  updatedAt: toIso(session.updatedAt),
+  ...(session.edits.length > 0 && { edits: session.edits }),
+});

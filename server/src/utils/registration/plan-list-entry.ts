@@ -1,0 +1,66 @@
+import type { ListedPerson, ListField, StoredEntry } from '../../types/participant-list';
+import type { HandEdits } from '../collections/previews';
+
+export interface PlannedEntry {
+  entry: StoredEntry;
+  outcome: 'added' | 'changed' | 'unchanged';
+  /** The file makes an organiser of someone who is none. */
+  asksOrganiser: boolean;
+  note?: string;
+}
+
+const LABELS: Record<ListField, string> = {
+  role: 'Role',
+  name: 'Name',
+  title: 'Job title',
+  organisation: 'Organisation',
+};
+const FIELDS = Object.keys(LABELS) as ListField[];
+
+/** An organiser is never demoted, a new one needs a confirmation, and the desk's word on that role is final. */
+function roleToTake(
+  { role }: ListedPerson,
+  stored: StoredEntry,
+  confirmed: boolean,
+): Pick<PlannedEntry, 'asksOrganiser' | 'note'> & Pick<ListedPerson, 'role'> {
+  const concernsOrganiser = role && role !== stored.role && [role, stored.role].includes('organiser');
+  if (!concernsOrganiser) return { role, asksOrganiser: false };
+  if (stored.role === 'organiser' || stored.byHand.includes('role')) {
+    const kept = stored.role === 'organiser' ? 'an organiser' : `a ${stored.role}`;
+    return { role: null, asksOrganiser: false, note: `Stays ${kept}. Change this role at the help desk.` };
+  }
+  if (confirmed) return { role, asksOrganiser: true };
+  return { role: null, asksOrganiser: true, note: `A ${stored.role} until you confirm the organiser role.` };
+}
+
+/** A blank cell changes nothing, and what the help desk set stays unless `handEdits` says otherwise. */
+export function planListEntry(
+  person: ListedPerson,
+  stored: StoredEntry | undefined,
+  organisersConfirmed: boolean,
+  handEdits: HandEdits,
+): PlannedEntry {
+  const { email } = person;
+  const before = stored ?? {
+    email,
+    role: 'participant',
+    name: null,
+    title: null,
+    organisation: null,
+    byHand: [],
+  };
+  const { role, ...remarks } = roleToTake(person, before, organisersConfirmed);
+  const entry: StoredEntry = { ...before };
+  for (const field of FIELDS) {
+    const inFile = field === 'role' ? role : person[field];
+    if (inFile === null || inFile === before[field]) continue;
+    const edit = { name: personLabel(before), field: LABELS[field], byHand: before[field] ?? 'none', inFile };
+    if (before.byHand.includes(field) && !handEdits.replaces(email, edit)) continue;
+    Object.assign(entry, { [field]: inFile, byHand: entry.byHand.filter((other) => other !== field) });
+  }
+  const changed = FIELDS.some((field) => entry[field] !== before[field]);
+  return { entry, outcome: stored ? (changed ? 'changed' : 'unchanged') : 'added', ...remarks };
+}
+
+export const personLabel = ({ name, email }: Pick<ListedPerson, 'name' | 'email'>): string =>
+  name ? `${name} (${email})` : email;
