@@ -31,7 +31,7 @@ export class Sync {
   readonly loading = computed(() => this.foreground().some((list) => list.state() === 'loading'));
 
   constructor() {
-    inject(Staleness).suspected.subscribe(() => void this.refresh([...this.collections.keys()]));
+    inject(Staleness).suspected.subscribe(() => void this.refreshAll());
     inject(Socket)
       .on('sync:changed')
       .subscribe(({ collections, spreadMs }) => {
@@ -58,6 +58,11 @@ export class Sync {
   /** Refreshes those of the named collections that are in use, in one request. */
   async refresh(names: readonly string[]): Promise<void> {
     await Promise.all(names.flatMap((name) => this.collections.get(name)?.reload() ?? []));
+  }
+
+  /** Refreshes every list that is in use. It never rejects: a list that failed shows its own error. */
+  refreshAll(): Promise<void> {
+    return this.refresh([...this.collections.keys()]);
   }
 
   private open(name: string, { background = false }: CollectionOptions): Collection<AnyRow> {
