@@ -5,6 +5,7 @@ import { afterTabSwitch } from './guards/tab-switch.guard';
 import { accountFeature } from './services/account/account.routes';
 import { agendaFeature } from './services/agenda/agenda.routes';
 import { agendaImportFeature } from './services/agenda-import/agenda-import.routes';
+import { auditFeature } from './services/audit/audit.routes';
 import { essentialsFeature } from './services/essentials/essentials.routes';
 import { forumFeature } from './services/forum/forum.routes';
 import { insightsFeature } from './services/insights/insights.routes';
@@ -12,6 +13,7 @@ import { liveFeature } from './services/live-hub/live-hub.routes';
 import { meetingsFeature } from './services/meetings/meetings.routes';
 import { participantsFeature } from './services/registration/registration.routes';
 import { peopleFeature } from './services/directory/directory.routes';
+import { privacyFeature } from './services/privacy/privacy.routes';
 import { pushFeature } from './services/push/push.routes';
 import { scheduleFeature } from './services/planner/planner.routes';
 import { updatesFeature } from './services/updates/updates.routes';
@@ -36,6 +38,8 @@ export const features: Feature[] = [
   essentialsFeature,
   pushFeature,
   insightsFeature,
+  auditFeature,
+  privacyFeature,
 ];
 
 const details = features.flatMap((feature) => feature.details ?? []);

@@ -1,11 +1,4 @@
-import {
-  cloudUploadOutline,
-  idCardOutline,
-  mailOutline,
-  readerOutline,
-  storefrontOutline,
-  trashOutline,
-} from 'ionicons/icons';
+import { cloudUploadOutline, idCardOutline, mailOutline, storefrontOutline } from 'ionicons/icons';
 import { desk } from '../../guards/role.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
@@ -28,9 +21,7 @@ export const participantsFeature: Feature = {
         canDeactivate: [unsavedChanges],
         loadComponent: () => import('./invitations.page').then((m) => m.InvitationsPage),
       },
-      { path: 'log', loadComponent: () => import('../audit/log.page').then((m) => m.LogPage) },
       { path: 'reviewers', loadComponent: () => import('./reviewers.page').then((m) => m.ReviewersPage) },
-      { path: 'erase', loadComponent: () => import('../privacy/erasure.page').then((m) => m.ErasurePage) },
     ],
   },
   manage: [
@@ -59,7 +50,6 @@ export const participantsFeature: Feature = {
       icon: mailOutline,
       path: 'invitations',
     },
-    { group: 'Forum', order: 70, label: 'Log', hint: 'Who did what', icon: readerOutline, path: 'log' },
     {
       group: 'Forum',
       order: 80,
@@ -67,14 +57,6 @@ export const participantsFeature: Feature = {
       hint: 'A sign-in for Apple’s and Google’s reviews',
       icon: storefrontOutline,
       path: 'reviewers',
-    },
-    {
-      group: 'Forum',
-      order: 90,
-      label: 'Erase personal data',
-      hint: 'After the forum',
-      icon: trashOutline,
-      path: 'erase',
     },
   ],
 };

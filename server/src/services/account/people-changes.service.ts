@@ -1,15 +1,15 @@
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
-import type { ChangedPeople } from '../../lib/runtime/feature-shape';
 import type { Tx } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 import { selectUserIds } from './users.queries';
+import { onPeopleChanged, type ChangedPeople } from './account.extension-points';
 
 /** The ids of users whose profile, role, standing or tokens changed, or who are gone. */
 export const usersChanged = topic<string[]>('users-changed');
 
 export async function announcePeople(ctx: Context, tx: Tx, people: ChangedPeople): Promise<void> {
-  for (const feature of ctx.features) await feature.onPeopleChanged?.(ctx, tx, people);
+  for (const handle of onPeopleChanged.handlers(ctx)) await handle(ctx, tx, people);
   for (const ids of chunks(people.userIds, IDS_PER_SIGNAL)) await ctx.bus.publish(tx, usersChanged, ids);
 }
 

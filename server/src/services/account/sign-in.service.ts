@@ -11,6 +11,7 @@ import { startSession } from './tokens.service';
 import { hashCode } from './sign-in-links.service';
 import { isAtMailLimit, resetMailLimits } from './sign-in-mail.service';
 import { selectRegistration } from './users.queries';
+import { signInByCode } from './account.extension-points';
 
 const invalidLink = (): Refusal =>
   new Refusal(400, 'invalid_link', 'This link was used already or has expired. Ask for a new one.');
@@ -53,8 +54,8 @@ async function signInBy(ctx: Context, tx: Tx, link: LinkRow): Promise<SignedIn |
 }
 
 export async function verifySignIn(ctx: Context, proof: SignInProof): Promise<SignedIn> {
-  for (const feature of ctx.features) {
-    const signedIn = 'code' in proof && (await feature.signInByCode?.(ctx, proof.email, proof.code));
+  for (const signIn of signInByCode.handlers(ctx)) {
+    const signedIn = 'code' in proof && (await signIn(ctx, proof.email, proof.code));
     if (signedIn) return signedIn;
   }
   // A refusal is returned and not thrown, so that the spent try is committed.

@@ -8,6 +8,7 @@ import { announcePeople, usersChanged } from './people-changes.service';
 import { deleteLinks } from './links.queries';
 import { deleteTokens, insertToken } from './tokens.queries';
 import { ensureUser, selectMe, selectRegistration, selectUserIds, updateUser } from './users.queries';
+import { onAccessRevoked } from './account.extension-points';
 
 /** Signs a registered address in, and makes its account the first time. The caller has checked the proof. */
 export async function startSession(
@@ -30,7 +31,7 @@ export async function revokeAccess(ctx: Context, tx: Tx, email: string): Promise
   await deleteLinks(tx, email);
   for (const userId of await selectUserIds(tx, [email])) {
     await deleteTokens(tx, userId);
-    for (const feature of ctx.features) await feature.onAccessRevoked?.(tx, userId, ctx);
+    for (const handle of onAccessRevoked.handlers(ctx)) await handle(ctx, tx, userId);
     // Phones that were signed in keep the old alias.
     await updateUser(tx, userId, { pushAlias: newSecret() });
     await ctx.bus.publish(tx, usersChanged, [userId]);

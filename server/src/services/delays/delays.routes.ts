@@ -2,7 +2,7 @@ import type { Feature } from '../../lib/runtime/context';
 import { selectLatestDelays } from './delays.queries';
 import { applyDelay, previewDelay, undoDelay } from './delays.service';
 
-export const schedule: Feature = {
+export const delays: Feature = {
   routes: {
     'POST /delays': (ctx, { actor, query, body }) =>
       query.dryRun ? previewDelay(ctx, body) : applyDelay(ctx, actor, body),

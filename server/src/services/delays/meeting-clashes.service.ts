@@ -5,6 +5,7 @@ import type { Move } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { queueMail } from '../mail/mail.service';
 import { queueNotice } from '../push/push.service';
+import { acceptedMeetingsWithin } from '../meetings/meetings.service';
 import { selectPresentingUsers, type PresentingUser } from './delays.queries';
 
 const TITLE = 'Your session now clashes with a meeting';
@@ -21,14 +22,12 @@ export async function speakersWithNewClashes(ctx: Context, db: Db, moves: Move[]
   const userIds = [...new Set(speakers.map(({ userId }) => userId))];
 
   const clashing = new Map<string, PresentingUser>();
-  for (const feature of ctx.features) {
-    for (const meeting of (await feature.appointments?.(db, userIds, within)) ?? []) {
-      const speaker = speakers.find(({ userId, sessionId }) => {
-        const { from, to } = moveOf.get(sessionId) as Move;
-        return userId === meeting.userId && overlaps(meeting, to) && !overlaps(meeting, from);
-      });
-      if (speaker && meeting.end > ctx.clock.now()) clashing.set(speaker.userId, speaker);
-    }
+  for (const meeting of await acceptedMeetingsWithin(db, userIds, within)) {
+    const speaker = speakers.find(({ userId, sessionId }) => {
+      const { from, to } = moveOf.get(sessionId) as Move;
+      return userId === meeting.userId && overlaps(meeting, to) && !overlaps(meeting, from);
+    });
+    if (speaker && meeting.end > ctx.clock.now()) clashing.set(speaker.userId, speaker);
   }
   return [...clashing.values()];
 }

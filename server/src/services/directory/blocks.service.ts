@@ -19,6 +19,7 @@ import { deleteBetween } from './connections.queries';
 import { selectHolderOf, selectPersons, type AccountHolder, type PersonRow } from './persons.queries';
 import { lockPeople } from './persons.service';
 import { visibleAmong } from './visibility.service';
+import { onBlocked } from './directory.extension-points';
 
 const notYourself = (): Error => invalid('Choose someone other than yourself.');
 
@@ -69,7 +70,7 @@ export function block(ctx: Context, actor: Actor, anyAccountId: string): Promise
     tx.afterCommit(() => ctx.realtime.toUsers([actor.id], 'blocks:changed'));
     if (!userId) return;
     if (await deleteBetween(tx, actor.id, userId)) refreshConnections(ctx, tx, [actor.id, userId]);
-    for (const feature of ctx.features) await feature.onBlocked?.(ctx, tx, actor.id, userId);
+    for (const handle of onBlocked.handlers(ctx)) await handle(ctx, tx, actor.id, userId);
   });
 }
 

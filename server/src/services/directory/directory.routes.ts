@@ -1,4 +1,5 @@
 import type { Feature } from '../../lib/runtime/context';
+import { onPeopleChanged } from '../account/account.extension-points';
 import { selectScanned } from './badges.queries';
 import { getBadge, renewBadge, scanBadge } from './badges.service';
 import { block, listBlocked, refreshBlockers, unblock } from './blocks.service';
@@ -10,13 +11,13 @@ import {
   requestConnection,
 } from './connections.service';
 import { indexPeople, searchDirectory } from './directory.service';
-import { deleteMyAccount, erasePeopleData, exportMyData, exportPeopleData } from '../privacy/my-data.service';
 import { addSampleConnections } from './directory.sample';
 import { getProfile, getVcard } from './profiles.service';
 import { deleteAllReports } from './reports.queries';
 import { handleReports, listReports, reportPerson } from './reports.service';
+import { acquaintances } from './directory.extension-points';
 
-export const people: Feature = {
+export const directory: Feature = {
   routes: {
     'GET /users': (ctx, { actor, query }) => searchDirectory(ctx, actor, query),
     'GET /users/:id': (ctx, { actor, params }) => getProfile(ctx, actor, params.id),
@@ -38,19 +39,17 @@ export const people: Feature = {
     'GET /person-reports': (ctx, { actor }) => listReports(ctx, actor),
     'POST /person-reports/handle': (ctx, { actor, body }) =>
       handleReports(ctx, actor, body.ids, body.outcome),
-    'GET /me/export': (ctx, { actor }) => exportMyData(ctx, actor),
-    'DELETE /me': (ctx, { actor }) => deleteMyAccount(ctx, actor),
   },
-  async onPeopleChanged(ctx, tx, { userIds }) {
-    await indexPeople(ctx, tx, userIds);
-    await refreshBlockers(ctx, tx, userIds);
-  },
-  acquaintances: async (db, viewerId, userIds) => [
-    ...(await selectAcquainted(db, viewerId, userIds)),
-    ...(await selectScanned(db, viewerId, userIds)),
+  extensions: [
+    onPeopleChanged.extend(async (ctx, tx, { userIds }) => {
+      await indexPeople(ctx, tx, userIds);
+      await refreshBlockers(ctx, tx, userIds);
+    }),
+    acquaintances.extend(async (db, viewerId, userIds) => [
+      ...(await selectAcquainted(db, viewerId, userIds)),
+      ...(await selectScanned(db, viewerId, userIds)),
+    ]),
   ],
-  exportPerson: exportPeopleData,
-  erasePerson: erasePeopleData,
   eraseEveryone: (_ctx, tx) => deleteAllReports(tx),
   sample: addSampleConnections,
 };

@@ -7,6 +7,7 @@ import { isReviewer } from '../../utils/registration/desk-text';
 import { seesAgenda } from '../programme/agenda-access.service';
 import { selectBlockers } from './blocks.queries';
 import type { PersonRow } from './persons.queries';
+import { acquaintances } from './directory.extension-points';
 
 export type Viewer = Pick<Actor, 'id' | 'role'>;
 
@@ -34,8 +35,8 @@ export async function visibleAmong(
     else hidden.push(person.id);
   }
   for (const ids of chunks(hidden)) {
-    for (const feature of ctx.features) {
-      for (const id of (await feature.acquaintances?.(db, viewer.id, ids)) ?? []) visible.add(id);
+    for (const find of acquaintances.handlers(ctx)) {
+      for (const id of await find(db, viewer.id, ids)) visible.add(id);
     }
     for (const id of await selectBlockers(db, viewer.id, ids)) visible.delete(id);
   }

@@ -6,6 +6,7 @@ import { requireForumDates } from '../../guards/forum-dates';
 import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import { fingerprintOf } from '../../utils/collections/previews';
+import { onDatesChanged, strandedByDates } from './forum.extension-points';
 
 /** `undefined` where the patch changes neither dates nor zone. */
 function datesAfter(forum: Forum, patch: Partial<ForumDates>): ForumDates | undefined {
@@ -24,8 +25,9 @@ export async function previewDates(
 ): Promise<DatesPreview> {
   const dates = datesAfter(forum, patch);
   const stranded = [];
-  for (const feature of ctx.features)
-    if (dates && feature.strandedBy) stranded.push(await feature.strandedBy(db, dates, ctx.clock.now()));
+  if (dates) {
+    for (const find of strandedByDates.handlers(ctx)) stranded.push(await find(db, dates, ctx.clock.now()));
+  }
   return {
     fingerprint: fingerprintOf(stranded.flat()),
     meetings: stranded.flat().map(({ start, accepted }) => ({ start: toIso(start), accepted })),
@@ -43,5 +45,5 @@ export async function followDates(
   const dates = datesAfter(forum, patch);
   if (!dates) return;
   requireAsPreviewed(previewed, (await previewDates(ctx, tx, forum, patch)).fingerprint);
-  for (const feature of ctx.features) await feature.onDatesChanged?.(ctx, tx, forum, dates);
+  for (const handle of onDatesChanged.handlers(ctx)) await handle(ctx, tx, forum, dates);
 }

@@ -4,7 +4,6 @@ import { previewDates } from './dates-change.service';
 import { selectForum } from './forum.queries';
 import { addSampleLogo } from './forum.sample';
 import { changeForum, findForum, getForum, replaceLogo } from './forum.service';
-import { claimForum } from '../runtime/setup.service';
 
 export const forum: Feature = {
   routes: {
@@ -16,7 +15,6 @@ export const forum: Feature = {
       bugsnagApiKey: ctx.settings.bugsnagApiKey,
       version,
     }),
-    'POST /setup': (ctx, { body: { token, ...setup } }) => claimForum(ctx, token, setup),
     'GET /forum': (ctx) => getForum(ctx),
     'PATCH /forum': (ctx, { actor, body: { fingerprint, ...patch } }) =>
       changeForum(ctx, actor, patch, fingerprint),

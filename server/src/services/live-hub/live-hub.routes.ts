@@ -1,20 +1,12 @@
 import { signalsLost } from '../../lib/realtime/bus';
 import type { Feature } from '../../lib/runtime/context';
-import { addSampleModerators } from '../live-session/live-session.sample';
 import { getDesk, getQueue } from './moderation.service';
-import {
-  assignModerator,
-  listModerators,
-  isAssigned,
-  myDuties,
-  removeModerator,
-} from '../live-session/moderators.service';
 import { changeRoom, followRooms, joinRoom, leaveRooms } from './channels.service';
 import { getMyLive, getSnapshot } from './snapshots.service';
 import { createStageLink, listStageLinks, revokeStageLink } from './stage-links.service';
 import { QUEUE_ROOM, unwatchDesk, watchDesk, watchers } from './watchers.service';
 
-export const live: Feature = {
+export const liveHub: Feature = {
   routes: {
     'GET /live/:sessionId': (ctx, { actor, params, query }) =>
       getSnapshot(ctx, actor, params.sessionId, query.since),
@@ -22,11 +14,7 @@ export const live: Feature = {
     'PATCH /live/:sessionId': (ctx, { actor, params, body }) =>
       changeRoom(ctx, actor, params.sessionId, body),
     'GET /live/:sessionId/desk': (ctx, { actor, params }) => getDesk(ctx, actor, params.sessionId),
-    'GET /moderation/mine': (ctx, { actor }) => myDuties(ctx, actor),
     'GET /moderation/queue': (ctx) => getQueue(ctx),
-    'GET /moderators': (ctx) => listModerators(ctx.db),
-    'POST /moderators': (ctx, { actor, body }) => assignModerator(ctx, actor, body),
-    'DELETE /moderators/:id': (ctx, { actor, params }) => removeModerator(ctx, actor, params.id),
     'GET /live/:sessionId/stage-links': (ctx, { params }) => listStageLinks(ctx, params.sessionId),
     'POST /live/:sessionId/stage-links': (ctx, { actor, params, body }) =>
       createStageLink(ctx, actor, params.sessionId, body),
@@ -44,8 +32,6 @@ export const live: Feature = {
     followRooms(ctx);
     watchers(ctx).start();
   },
-  givesPowerTo: (db, { email }) => isAssigned(db, email),
   // Every room loses everything at once, so every node and every device starts afresh.
   eraseEveryone: (ctx, tx) => ctx.bus.publish(tx, signalsLost, null),
-  sample: addSampleModerators,
 };

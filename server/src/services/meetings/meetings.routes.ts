@@ -1,10 +1,14 @@
 import type { Feature } from '../../lib/runtime/context';
+import { onAccessRevoked, onPeopleChanged } from '../account/account.extension-points';
+import { acquaintances, onBlocked } from '../directory/directory.extension-points';
+import { onDatesChanged, strandedByDates } from '../forum/forum.extension-points';
+import { dueReminders } from '../push/push.extension-points';
 import { acceptMeeting, cancelMeeting, declineMeeting } from './answers.service';
 import { deleteFeed } from './calendar.queries';
 import { endFeed, followedCalendar, getFeed, myCalendar, renewFeed } from './calendar.service';
 import { endMeetingsBetween, endMeetingsOfSuspended, eraseMeetingsOf } from './endings.service';
 import { mailUnseenNews, unseenNewsJob } from './meeting-news.service';
-import { deleteAllMeetings, selectAppointments, selectPartners } from './meetings.queries';
+import { deleteAllMeetings, selectPartners } from './meetings.queries';
 import { addSampleMeetings } from './meetings.sample';
 import { dueMeetings, exportMeetings, listMeetings, markSeen } from './meetings.service';
 import { proposeTime, requestMeeting } from './requests.service';
@@ -29,14 +33,15 @@ export const meetings: Feature = {
     'GET /calendars/:secret/my-day.ics': (ctx, { params }) => followedCalendar(ctx, params.secret),
   },
   start: (ctx) => ctx.outbox.handle(unseenNewsJob, (news) => mailUnseenNews(ctx, news)),
-  onPeopleChanged: (ctx, tx, { userIds }) => endMeetingsOfSuspended(ctx, tx, userIds),
-  onAccessRevoked: deleteFeed,
-  onBlocked: endMeetingsBetween,
-  strandedBy: strandedMeetings,
-  onDatesChanged: cancelStranded,
-  dueReminders: dueMeetings,
-  acquaintances: selectPartners,
-  appointments: selectAppointments,
+  extensions: [
+    onPeopleChanged.extend((ctx, tx, { userIds }) => endMeetingsOfSuspended(ctx, tx, userIds)),
+    onAccessRevoked.extend((_ctx, tx, userId) => deleteFeed(tx, userId)),
+    onBlocked.extend(endMeetingsBetween),
+    strandedByDates.extend(strandedMeetings),
+    onDatesChanged.extend(cancelStranded),
+    dueReminders.extend(dueMeetings),
+    acquaintances.extend(selectPartners),
+  ],
   exportPerson: exportMeetings,
   erasePerson: eraseMeetingsOf,
   eraseEveryone: (_ctx, tx) => deleteAllMeetings(tx),

@@ -104,3 +104,5 @@ export async function exportMeetings(ctx: Context, userId: string): Promise<Reco
     })),
   };
 }
+
+export { selectAppointments as acceptedMeetingsWithin } from './meetings.queries';

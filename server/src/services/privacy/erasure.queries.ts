@@ -1,4 +1,4 @@
-import type { ChangedPeople } from '../../lib/runtime/feature-shape';
+import type { ChangedPeople } from '../account/account.extension-points';
 import type { Db, Tx } from '../../types/database';
 import type { ImportedSession } from '../../types/import-plan';
 import { chunks } from '../../utils/collections/chunks';

@@ -1,6 +1,8 @@
 import type { Feature } from '../../lib/runtime/context';
 import { sendOnce } from '../../lib/sends/send-once';
 import { toSessionRow } from '../../utils/programme/session-versions';
+import { onPeopleChanged } from '../account/account.extension-points';
+import { hasDuty } from '../registration/registration.extension-points';
 import { heldBack } from './agenda-access.service';
 import { addSampleAgenda } from './add-programme.sample';
 import { deleteLostBookmarks } from './bookmarks.queries';
@@ -32,7 +34,7 @@ import {
   replaceSpeakerPhoto,
 } from './speakers.service';
 
-export const agenda: Feature = {
+export const programme: Feature = {
   routes: {
     'GET /sessions': (ctx, { actor }) => listSessions(ctx, actor),
     'GET /sessions/:id': (ctx, { actor, params }) => getSession(ctx, actor, params.id),
@@ -86,11 +88,13 @@ export const agenda: Feature = {
     // Rooms belong to the venue too, so the map works while the agenda is held back.
     rooms: { load: (ctx, ids) => selectRooms(ctx.db, ids) },
   },
-  async onPeopleChanged(ctx, tx, { emails, userIds }) {
-    // Only an account shows on a speaker.
-    if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
-  },
-  givesPowerTo: async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0,
+  extensions: [
+    onPeopleChanged.extend(async (ctx, tx, { emails, userIds }) => {
+      // Only an account shows on a speaker.
+      if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
+    }),
+    hasDuty.extend(async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0),
+  ],
   eraseEveryone: async (ctx, tx) => publishSpeakers(ctx, tx, await selectLinkedSpeakerIds(tx)),
   exportPerson: async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) }),
   sample: addSampleAgenda,

@@ -1,4 +1,5 @@
 import type { Feature } from '../../lib/runtime/context';
+import { onAccessRevoked } from '../account/account.extension-points';
 import { serveAppFiles } from './app-files.service';
 import { followClockCorrections } from './clock-correction.service';
 import { eraseAliases, startDeliveries, webPushKeys } from './delivery.service';
@@ -20,7 +21,7 @@ export const push: Feature = {
     followClockCorrections(ctx);
     serveAppFiles(ctx, http);
   },
-  onAccessRevoked: (tx, userId, ctx) => eraseAliases(ctx, tx, userId),
+  extensions: [onAccessRevoked.extend(eraseAliases)],
   erasePerson: eraseAliases,
   async eraseEveryone(ctx, tx) {
     await deleteNotices(tx);

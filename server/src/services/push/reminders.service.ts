@@ -7,6 +7,7 @@ import { findForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients } from './devices.queries';
 import { claimReminders, deleteSentReminders, selectDueSessions } from './reminders.queries';
+import { dueReminders } from './push.extension-points';
 
 const LOOK_EVERY = 10 * SECOND;
 
@@ -15,7 +16,7 @@ async function findDue(ctx: Context, withSessions: boolean): Promise<DueReminder
   const span = { from, to: from + REMINDER_LEAD };
   const lists = await Promise.all([
     withSessions ? selectDueSessions(ctx.db, span.from, span.to) : [],
-    ...ctx.features.map((feature) => feature.dueReminders?.(ctx, span) ?? []),
+    ...dueReminders.handlers(ctx).map((find) => find(ctx, span)),
   ]);
   return lists.flat();
 }

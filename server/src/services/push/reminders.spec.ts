@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@core/types/limits/common';
 import { addSession, moveSession } from '../../../../test/support/starred-sessions';
 import { useForum } from '../../../../test/support/use-forum';
 import { sendDueReminders } from './reminders.service';
+import { dueReminders } from './push.extension-points';
 
 const forum = useForum({ push: true, now: '2031-05-06T06:00:00Z' });
 const at = (time: string) => Date.parse(`2031-05-06T${time}:00+02:00`);
@@ -78,7 +79,11 @@ test("what is due together is one push, other features' reminders among it", asy
   forum.ctx.features = [
     ...forum.ctx.features,
     {
-      dueReminders: async (_, { from, to }) => (from < meeting.start && meeting.start <= to ? [meeting] : []),
+      extensions: [
+        dueReminders.extend(async (_, { from, to }) =>
+          from < meeting.start && meeting.start <= to ? [meeting] : [],
+        ),
+      ],
     },
   ];
   await lookAt('12:51');

@@ -25,6 +25,7 @@ import {
   selectSuspended,
   updateRegistrant,
 } from './registrants.queries';
+import { hasDuty } from './registration.extension-points';
 
 function shownTo(actor: Actor, person: Registrant): DeskPerson {
   const { deskId, email, name, organisation, role, doorVolunteer, suspended, invitedAt, userId } = person;
@@ -136,6 +137,6 @@ export function signInAtDesk(ctx: Context, actor: Actor, id: string): Promise<Sh
 }
 
 async function holdsDuty(ctx: Context, tx: Tx, person: Registrant): Promise<boolean> {
-  for (const feature of ctx.features) if (await feature.givesPowerTo?.(tx, person)) return true;
+  for (const check of hasDuty.handlers(ctx)) if (await check(tx, person)) return true;
   return false;
 }

@@ -1,8 +1,7 @@
 import { MINUTE } from '@core/types/limits/common';
 import { repeat, type Feature } from '../../lib/runtime/context';
-import { selectLogPage } from '../audit/action-log.queries';
+import { onPeopleChanged, signInByCode } from '../account/account.extension-points';
 import { deleteFormerAddresses } from './corrections.queries';
-import { erasePersonalData, finishErasure, getErasureStatus, scrubJob } from '../privacy/erasure.service';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
 import { indexList } from './list-changes.service';
@@ -14,7 +13,7 @@ import { issuePass, listPasses, revokePass, signInReviewer } from './reviewers.s
 import { markUnindexed } from './search-index.queries';
 import { editPerson, liftSuspension, suspendPerson } from './standing.service';
 
-export const participants: Feature = {
+export const registration: Feature = {
   routes: {
     'GET /participants': (ctx) => selectRoles(ctx.store.scans),
     'POST /import/participants': (ctx, { actor, file, query, body }) =>
@@ -31,21 +30,19 @@ export const participants: Feature = {
     'POST /desk/removals': (ctx, { actor, body }) => removePeople(ctx, actor, body.ids),
     'GET /invitations': (ctx) => getInvitationStatus(ctx),
     'POST /invitations': (ctx, { actor, body }) => invitePeople(ctx, actor, body),
-    'GET /log': (ctx, { query }) => selectLogPage(ctx.db, query),
     'GET /reviewers': (ctx) => listPasses(ctx),
     'POST /reviewers': (ctx, { actor, body }) => issuePass(ctx, actor, body),
     'DELETE /reviewers/:id': (ctx, { actor, params }) => revokePass(ctx, actor, params.id),
-    'GET /erasure': (ctx, { actor }) => getErasureStatus(ctx, actor),
-    'POST /erasure': (ctx, { actor, body }) => erasePersonalData(ctx, actor, body),
   },
   start(ctx) {
-    ctx.outbox.handle(scrubJob, () => finishErasure(ctx));
     ctx.outbox.handle(invitationJob, (invitation) => sendInvitation(ctx, invitation));
     // Otherwise the desk's first search would wait for everyone who has signed in since the import.
     repeat(ctx, MINUTE, () => indexList(ctx));
   },
-  onPeopleChanged: (_ctx, tx, { emails }) => markUnindexed(tx, emails),
+  extensions: [
+    onPeopleChanged.extend((_ctx, tx, { emails }) => markUnindexed(tx, emails)),
+    signInByCode.extend(signInReviewer),
+  ],
   eraseEveryone: (_ctx, tx) => deleteFormerAddresses(tx),
-  signInByCode: signInReviewer,
   sample: addSampleRegistrants,
 };

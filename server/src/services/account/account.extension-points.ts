@@ -1,0 +1,23 @@
+import type { SignedIn } from '@core/types/api/account';
+import type { Context } from '../../lib/runtime/context';
+import { ExtensionPoint } from '../../lib/runtime/extension-point';
+import type { Tx } from '../../types/database';
+
+/** People whose profile, role, address or standing changed. Not all of them have signed in. */
+export interface ChangedPeople {
+  emails: string[];
+  userIds: string[];
+}
+
+/** Runs in the transaction that changed these people. */
+export const onPeopleChanged = new ExtensionPoint<
+  (ctx: Context, tx: Tx, people: ChangedPeople) => Promise<void>
+>();
+
+/** Runs when all of a person's tokens are ended. End any other secret that gives access as that person. */
+export const onAccessRevoked = new ExtensionPoint<(ctx: Context, tx: Tx, userId: string) => Promise<void>>();
+
+/** Signs in an address whose code the extending feature issued. Gives `undefined` for any other address. */
+export const signInByCode = new ExtensionPoint<
+  (ctx: Context, email: string, code: string) => Promise<SignedIn | undefined>
+>();

@@ -1,0 +1,13 @@
+import type { Context } from '../../lib/runtime/context';
+import { ExtensionPoint } from '../../lib/runtime/extension-point';
+import type { Db, Tx } from '../../types/database';
+
+/** Gives those of `userIds` whom `viewerId` may see although they are hidden from the directory. */
+export const acquaintances = new ExtensionPoint<
+  (db: Db, viewerId: string, userIds: string[]) => Promise<string[]>
+>();
+
+/** Runs in the transaction of a new block, which holds both people's rows locked. */
+export const onBlocked = new ExtensionPoint<
+  (ctx: Context, tx: Tx, blockerId: string, blockedId: string) => Promise<void>
+>();
