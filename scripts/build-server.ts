@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 
 await rm('dist/server', { recursive: true, force: true });
 await build({
-  entryPoints: ['server/src/main.ts', 'server/src/worker.ts', 'server/src/image-worker.ts'],
+  entryPoints: ['main', 'worker', 'image-worker', 'sqlite-worker'].map((name) => `server/src/${name}.ts`),
   outdir: 'dist/server',
   tsconfig: 'server/tsconfig.json',
   bundle: true,

@@ -2,7 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 
 const ROOTS = ['app/src', 'core/src', 'server/src'];
 const FOLDERS = ['services', 'guards', 'lib', 'utils', 'types'];
-const ENTRY_FILE = /^(main\.ts|(image-)?worker\.ts|([a-z-]+\.)?routes\.ts|index\.html|[a-z-]+\.s?css)$/;
+const ENTRY_FILE =
+  /^(main\.ts|(image-|sqlite-)?worker\.ts|([a-z-]+\.)?routes\.ts|index\.html|[a-z-]+\.s?css)$/;
 
 function problemsIn(root: string): string[] {
   return readdirSync(root, { withFileTypes: true }).flatMap((entry) => {

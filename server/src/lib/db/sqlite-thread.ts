@@ -1,37 +1,17 @@
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { type CompiledQuery, type DatabaseConnection, DummyDriver, type QueryResult } from 'kysely';
 import { MINUTE } from '@core/types/limits/common';
+import type { ThreadAnswer, ThreadOptions, ThreadRequest } from '../../types/sqlite-thread';
+import { sqliteWorkerFile } from '../files/package-files';
 
-const ROWS_PER_TURN = 2000;
+const ROWS_PER_PAGE = 2000;
 const KEPT_IDLE = MINUTE;
 
-interface Failure {
-  message: string;
-  code?: string;
-}
-
-/** The thread's whole program. A message starts a query, and `null` asks for more of its rows. */
-const PROGRAM = `
-  const { parentPort, workerData } = require('node:worker_threads');
-  // The driver's own errors lose their message and code between threads.
-  process.on('uncaughtException', ({ message, code }) => parentPort.postMessage({ message, code }));
-  const connection = new (require(workerData.library))(workerData.file, { readonly: workerData.readonly });
-  let rows, changes;
-  parentPort.on('message', (query) => {
-    if (query) {
-      const statement = connection.prepare(query.sql);
-      rows = statement.reader ? statement.all(query.parameters) : [];
-      changes = statement.reader ? undefined : BigInt(statement.run(query.parameters).changes);
-    }
-    parentPort.postMessage({ rows: rows.splice(0, ${ROWS_PER_TURN}), numAffectedRows: changes });
-  });`;
-
 /**
- * Queries an SQLite file on a thread, one at a time, and takes the rows over a few at each turn of the
- * event loop. A reader's thread starts when it is needed, and ends when it is idle or a query fails.
- * A writer's may hold a transaction, so it is never replaced: after one failure, every query fails.
+ * Runs queries on an SQLite file in a worker thread, one at a time. Rows arrive in pages, so a large result
+ * does not block the event loop. A reader's thread starts on demand, and ends when idle or after a failure.
+ * A writer's thread may hold a transaction, so it is never replaced: after one failure, every query fails.
  */
 export class SqliteThread extends DummyDriver {
   private worker: Worker | undefined;
@@ -63,21 +43,24 @@ export class SqliteThread extends DummyDriver {
     clearTimeout(this.idleTimer);
     const worker = (this.worker ??= this.start());
     const rows: Row[] = [];
-    for (let message: object | null = { sql, parameters }; ; message = null) {
-      worker.postMessage(message);
-      const [piece] = (await once(worker, 'message')) as [QueryResult<Row> | Failure];
-      if ('message' in piece) throw Object.assign(new Error(piece.message), { code: piece.code });
-      rows.push(...piece.rows);
-      if (piece.rows.length === ROWS_PER_TURN) continue;
+    for (let request: ThreadRequest = { sql, parameters }; ; request = 'next-page') {
+      worker.postMessage(request);
+      const [page] = (await once(worker, 'message')) as [ThreadAnswer];
+      if ('message' in page) throw Object.assign(new Error(page.message), { code: page.code });
+      rows.push(...(page.rows as Row[]));
+      if (page.rows.length === ROWS_PER_PAGE) continue;
       if (this.role === 'reader') this.idleTimer = setTimeout(() => void this.stop(), KEPT_IDLE);
-      return { ...piece, rows };
+      return { ...page, rows };
     }
   }
 
   private start(): Worker {
-    const library = createRequire(import.meta.url).resolve('better-sqlite3');
-    const workerData = { library, file: this.file, readonly: this.role === 'reader' };
-    return new Worker(PROGRAM, { eval: true, execArgv: [], workerData });
+    const workerData: ThreadOptions = {
+      file: this.file,
+      readonly: this.role === 'reader',
+      rowsPerPage: ROWS_PER_PAGE,
+    };
+    return new Worker(sqliteWorkerFile, { execArgv: [], workerData });
   }
 
   private async stop(): Promise<void> {

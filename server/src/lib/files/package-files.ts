@@ -10,6 +10,7 @@ const root = findRoot(dirname(fileURLToPath(import.meta.url)));
 
 export const webAppFolder = join(root, 'dist', 'app');
 export const imageWorkerFile = join(root, 'dist', 'server', 'image-worker.js');
+export const sqliteWorkerFile = join(root, 'dist', 'server', 'sqlite-worker.js');
 export const workerFile = join(root, 'dist', 'server', 'worker.js');
 export const { version } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as {
   version: string;

@@ -1,13 +1,12 @@
-import type { Writable } from 'node:stream';
 import type { Socket } from 'socket.io';
 import type { ServerEvents } from '@core/types/events';
+import { tcpStreamOf } from './engine-internals';
 
 export type Outgoing = {
   [Name in keyof ServerEvents]: [Name, ...Parameters<ServerEvents[Name]>];
 }[keyof ServerEvents];
 
 const EVENT_PACKET = 2;
-const WEBSOCKET_OPEN = 1;
 const FINAL_TEXT_FRAME = 0x81;
 
 /** An Engine.IO message as the unmasked WebSocket frame of RFC 6455, section 5.2. */
@@ -22,21 +21,10 @@ function frame(packet: string): Buffer[] {
   return [header, data];
 }
 
-/** The parts of Engine.IO's WebSocket transport, and of `ws`, that their types keep private. */
-interface WebSocketTransport {
-  socket?: { readyState: number; _socket?: Writable };
-}
-
-/** The TCP stream of an open WebSocket for which Engine.IO holds nothing back, so that writing keeps the order. */
-function idleStream({ transport }: Socket['conn']): Writable | undefined {
-  const { socket } = transport as unknown as WebSocketTransport;
-  return transport.writable && socket?.readyState === WEBSOCKET_OPEN ? socket._socket : undefined;
-}
-
 /**
- * Sends events to sockets of one namespace on this node. A system call for each socket is most of what
- * a broadcast costs, so the events are framed once and each idle WebSocket gets them all in one write.
- * Any other socket gets them through Engine.IO's queue.
+ * Sends events to sockets of one namespace on this node. Most of a broadcast's cost is one system call for
+ * each socket and event, so the events are encoded once and each WebSocket gets them all in one write.
+ * docs/performance.md compares this with Socket.IO's `emit`.
  */
 export function broadcast(sockets: readonly Socket[], events: readonly Outgoing[]): void {
   const nsp = sockets[0]?.nsp;
@@ -46,7 +34,8 @@ export function broadcast(sockets: readonly Socket[], events: readonly Outgoing[
   );
   const frames = Buffer.concat(packets.flatMap(frame));
   for (const { conn } of sockets) {
-    const stream = idleStream(conn);
+    // While Engine.IO has packets queued, a direct write would overtake them.
+    const stream = conn.transport.writable && tcpStreamOf(conn);
     if (stream) stream.write(frames);
     else for (const packet of packets) conn.write(packet);
   }

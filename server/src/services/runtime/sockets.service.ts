@@ -1,12 +1,13 @@
 import { clientEvents } from '@core/types/contract';
 import type { ClientEvent } from '@core/types/endpoint';
 import { invalid } from '@core/types/errors';
-import { MINUTE } from '@core/types/limits/common';
+import { MINUTE, SECOND } from '@core/types/limits/common';
 import { requireAccess } from '../../guards/access';
 import { asRefusal, asSocketError } from '../../lib/http/as-refusal';
 import { signalsLost } from '../../lib/realtime/bus';
 import { repeat, type Context } from '../../lib/runtime/context';
 import { userRoom, type UserSocket } from '../../lib/realtime/realtime';
+import { closeSlowReaders } from '../../lib/realtime/slow-readers';
 import { parseInput } from '../../utils/text/parse-input';
 import { actorCache, authenticate, hasExpired, reauthenticate } from '../account/authenticate.service';
 import { personLimits } from '../account/limits.service';
@@ -95,4 +96,5 @@ export function mountSockets(ctx: Context): void {
     });
   });
   followAccounts(ctx);
+  repeat(ctx, 5 * SECOND, async () => closeSlowReaders(io.engine));
 }
