@@ -236,6 +236,7 @@ const organiser: Calls = {
     const [issued] = await scene.host.call('GET /reviewers');
     return issued ?? scene.add('POST /reviewers', { label: 'Store', days: 7 });
   }),
+  'POST /person-reports/reopen': async () => ({ body: { ids: ['none'], outcome: 'dismissed' } }),
   'POST /person-reports/handle': async (scene) => ({
     body: { ids: [(await scene.personReport()).id], outcome: 'warned' },
   }),

@@ -8,7 +8,7 @@ import { isOrganiser } from './access';
  * caller says. A decision that is in force already passes, so that it can be sent again.
  */
 export function requireAsSeen<Value>(
-  thing: 'question' | 'message' | 'poll' | 'stage',
+  thing: 'question' | 'message' | 'poll' | 'stage' | 'report',
   { seen, current, wanted }: { seen: Value | undefined; current: Value; wanted?: Value },
 ): void {
   if (seen === undefined || current === seen || current === wanted) return;

@@ -51,8 +51,10 @@ export class ReportCaseComponent {
   protected readonly reasons = REPORT_REASONS;
 
   protected close(outcome: ReportOutcome): Promise<void> {
-    const done = `${this.of().reported.displayName}: ${REPORT_OUTCOMES[outcome].toLowerCase()}.`;
-    return this.act(this.reports.close(this.of(), outcome), done);
+    const closed = this.of();
+    const done = `${closed.reported.displayName}: ${REPORT_OUTCOMES[outcome].toLowerCase()}.`;
+    const undo = (): Promise<void> => this.reports.reopen(closed, outcome);
+    return this.act(this.reports.close(closed, outcome), done, outcome === 'suspended' ? undefined : undo);
   }
 
   protected async suspend(): Promise<void> {
@@ -76,9 +78,9 @@ export class ReportCaseComponent {
     if (sure) await this.act(this.reports.remove(this.of()), `${displayName}: removed.`);
   }
 
-  private async act(action: Promise<void>, done: string): Promise<void> {
+  private async act(action: Promise<void>, done: string, undo?: () => Promise<void>): Promise<void> {
     this.busy.set(true);
-    await this.dialogs.attempt(action, done);
+    await (undo ? this.dialogs.attemptWithUndo(action, done, undo) : this.dialogs.attempt(action, done));
     this.busy.set(false);
   }
 }

@@ -43,7 +43,15 @@ export class Reports {
         body: { reason: 'Reported by participants.' },
       });
     }
-    await this.api.call('POST /person-reports/handle', {
+    // A suspension has been made, whoever closed the reports first.
+    const seenState = outcome === 'suspended' ? undefined : 'open';
+    await this.api
+      .call('POST /person-reports/handle', { body: { ids: reports.map(({ id }) => id), outcome, seenState } })
+      .finally(() => this.list.reload());
+  }
+
+  async reopen({ reports }: Case, outcome: ReportOutcome): Promise<void> {
+    await this.api.call('POST /person-reports/reopen', {
       body: { ids: reports.map(({ id }) => id), outcome },
     });
     await this.list.reload();

@@ -160,7 +160,7 @@ export class PollDeskComponent {
     this.desk().review.refresh();
   }
 
-  protected async open({ id, state }: Poll): Promise<void> {
+  protected async open({ id, state, question, options }: Poll): Promise<void> {
     const other = this.polls().find(({ state }) => state === 'open');
     if (other) {
       const sure = await this.dialogs.confirm({
@@ -170,7 +170,8 @@ export class PollDeskComponent {
       });
       if (!sure || !(await this.close(other))) return;
     }
-    const opening = this.api.call('POST /polls/:id/open', { params: { id }, body: { seenState: state } });
+    const body = { seenState: state, seenWording: [question, ...options.map(({ text }) => text)] };
+    const opening = this.api.call('POST /polls/:id/open', { params: { id }, body });
     await this.change(opening, 'Poll opened.', async () => {
       const toDraft = state === 'draft';
       const undone = await this.api.call('POST /polls/:id/close', { params: { id }, body: { toDraft } });

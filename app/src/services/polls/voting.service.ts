@@ -1,7 +1,8 @@
 import { inject, Injectable } from '@angular/core';
-import type { Poll, PollCounts } from '@core/types/api/polls';
+import type { MyPoll, Poll, PollCounts } from '@core/types/api/polls';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
+import { Clock } from '../../lib/net/clock';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import { type LiveRoom, withVote } from '../live-session/live-session';
 import { LiveRooms } from '../live-session/live-sessions.service';
@@ -9,11 +10,14 @@ import { LiveRooms } from '../live-session/live-sessions.service';
 interface Vote {
   sessionId: string;
   optionId: string;
+  /** By this device's clock. It keeps a vote that waited from replacing a later one made elsewhere. */
+  madeAt?: number;
 }
 
 @Injectable({ providedIn: 'root' })
 export class Voting {
   private readonly api = inject(Api);
+  private readonly clock = inject(Clock);
   private readonly rooms = inject(LiveRooms);
   private readonly votes = inject(WriteQueue).register<Vote>('vote', {
     send: (pollId, vote) => this.send(pollId, vote),
@@ -35,35 +39,40 @@ export class Voting {
   }
 
   vote({ id, sessionId }: Poll, option: Poll['options'][number]): void {
-    void this.votes.add(id, { sessionId, optionId: option.id }, `Your vote for “${option.text}”`);
+    void this.votes.add(
+      id,
+      { sessionId, optionId: option.id, madeAt: Date.now() },
+      `Your vote for “${option.text}”`,
+    );
   }
 
-  private async send(pollId: string, { sessionId, optionId }: Vote): Promise<void> {
+  private async send(pollId: string, { sessionId, optionId, madeAt }: Vote): Promise<void> {
     const room = this.rooms.get(sessionId);
     const shown = (): PollCounts | undefined => room.polls().find(({ id }) => id === pollId)?.counts;
     const [countsBefore, voteBefore] = [shown(), this.counted(room, pollId)];
-    const counts = await this.cast(pollId, optionId).catch((error: unknown) => {
+    const answer = await this.cast(pollId, optionId, madeAt).catch((error: unknown) => {
       // The answer was lost, but the socket has confirmed the vote. A repeat could undo one made elsewhere since.
       if (voteBefore !== optionId && this.counted(room, pollId) === optionId) return undefined;
       throw error;
     });
     // Another device voted meanwhile, and only the server knows which came last.
     const contested = ![voteBefore, optionId].includes(this.counted(room, pollId));
-    room.mine.confirm(withVote(pollId, optionId));
+    room.mine.confirm(withVote(pollId, answer?.myOptionId ?? optionId));
     if (contested) room.mine.refresh();
     // Counts that came by an event in the meantime may be newer than these.
-    if (counts && shown() === countsBefore) room.apply(['poll:update', { pollId, counts }]);
+    if (answer && shown() === countsBefore) room.apply(['poll:update', { pollId, counts: answer.counts }]);
   }
 
-  private async cast(id: string, optionId: string): Promise<PollCounts> {
+  private async cast(id: string, optionId: string, at: number | undefined): Promise<MyPoll> {
+    const madeAt = at === undefined ? undefined : new Date(at + this.clock.offset()).toISOString();
     try {
-      return (await this.api.call('PUT /polls/:id/vote', { params: { id }, body: { optionId } })).counts;
+      return await this.api.call('PUT /polls/:id/vote', { params: { id }, body: { optionId, madeAt } });
     } catch (error) {
       if (!hasCode(error, 'closed')) throw error;
       // An earlier try may have been counted although its answer was lost.
-      const { myOptionId, counts } = await this.api.call('GET /polls/:id', { params: { id } });
-      if (myOptionId !== optionId) throw error;
-      return counts;
+      const poll = await this.api.call('GET /polls/:id', { params: { id } });
+      if (poll.myOptionId !== optionId) throw error;
+      return poll;
     }
   }
 }

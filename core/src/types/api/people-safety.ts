@@ -54,6 +54,8 @@ export const personReport = z.object({
 });
 export type PersonReport = z.infer<typeof personReport>;
 
+const closedReports = z.object({ ids: z.array(id).min(1).max(1000), outcome: reportOutcome });
+
 export const peopleSafetyApi = {
   'GET /blocks': { summary: 'The people I have blocked', access: 'user', response: z.array(blockedPerson) },
   'PUT /blocks/:userId': { summary: 'Block a person, ending our connection and meetings', access: 'user' },
@@ -72,7 +74,12 @@ export const peopleSafetyApi = {
   'POST /person-reports/handle': {
     summary: 'Close reports, noting what was done',
     access: 'organiser',
-    body: z.object({ ids: z.array(id).min(1).max(1000), outcome: reportOutcome }),
+    body: closedReports.extend({ seenState: z.literal('open').optional() }),
+  },
+  'POST /person-reports/reopen': {
+    summary: 'Reopen those of these reports that were closed with this outcome; a suspension stays',
+    access: 'organiser',
+    body: closedReports,
   },
   'GET /me/export': { summary: 'All my data, as one file', access: 'user', file: 'application/json' },
   'DELETE /me': { summary: 'Delete my account and its content', access: 'user' },

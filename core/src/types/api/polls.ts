@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
-import { id, instant, requiredText } from '../fields';
+import { id, instant, instantInput, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
 import { LIVE_LIMITS } from '../limits/live';
 import { resendable } from '../resendable';
@@ -62,7 +62,13 @@ export const pollsApi = {
   'PUT /polls/:id/vote': {
     summary: 'Vote, or change my vote; 409 `closed` if the poll or the session is',
     access: 'user',
-    body: z.object({ optionId: id }),
+    body: z.object({
+      optionId: id,
+      madeAt: instantInput.optional().meta({
+        description:
+          'When the vote was chosen. If it arrives late, it does not replace a vote chosen since, which `myOptionId` then names.',
+      }),
+    }),
     response: myPoll,
   },
   'POST /polls': {
@@ -82,7 +88,10 @@ export const pollsApi = {
   'POST /polls/:id/open': {
     summary: 'Open or reopen a poll; 409 `another_poll_open` if the session has an open one',
     access: 'moderator',
-    body: seenPoll,
+    body: seenPoll.extend({
+      /** The question and then each option, as the screen showed them. */
+      seenWording: z.array(z.string()).optional(),
+    }),
     response: poll,
   },
   'POST /polls/:id/close': {

@@ -14,7 +14,7 @@ import { indexPeople, searchDirectory } from './directory.service';
 import { addSampleConnections } from './directory.sample';
 import { getProfile, getVcard } from './profiles.service';
 import { deleteAllReports } from './reports.queries';
-import { handleReports, listReports, reportPerson } from './reports.service';
+import { handleReports, listReports, reopenReports, reportPerson } from './reports.service';
 import { acquaintances } from './directory.extension-points';
 
 export const directory: Feature = {
@@ -37,8 +37,8 @@ export const directory: Feature = {
     'DELETE /blocks/:userId': (ctx, { actor, params }) => unblock(ctx, actor, params.userId),
     'POST /users/:id/report': (ctx, { actor, params, body }) => reportPerson(ctx, actor, params.id, body),
     'GET /person-reports': (ctx, { actor }) => listReports(ctx, actor),
-    'POST /person-reports/handle': (ctx, { actor, body }) =>
-      handleReports(ctx, actor, body.ids, body.outcome),
+    'POST /person-reports/handle': (ctx, { actor, body }) => handleReports(ctx, actor, body),
+    'POST /person-reports/reopen': (ctx, { actor, body }) => reopenReports(ctx, actor, body),
   },
   extensions: [
     onPeopleChanged.extend(async (ctx, tx, { userIds }) => {

@@ -59,23 +59,36 @@ export async function hasReportWithoutIds(db: Db): Promise<boolean> {
 export const selectReportsBy = (db: Db, reporterId: string): Promise<Report[]> =>
   db.selectFrom('personReports').selectAll().where('reporterId', '=', reporterId).execute();
 
-/** Gives the addresses that the closed reports were about. */
-export async function closeReports(
+/** Closes or reopens those reports whose outcome is `from`, and gives the addresses that they are about. */
+export async function changeOutcomes(
   tx: Tx,
   ids: string[],
   readerEmail: string,
-  closing: { outcome: ReportOutcome; handledAt: number },
+  from: ReportOutcome | null,
+  to: Pick<Report, 'outcome' | 'handledAt'>,
 ): Promise<string[]> {
-  const closed = await tx
+  const changed = await tx
     .updateTable('personReports')
-    .set(closing)
+    .set(to)
     .where('id', 'in', ids)
-    .where('outcome', 'is', null)
+    .where('outcome', from ? '=' : 'is', from)
     .where('reportedEmail', '!=', readerEmail)
     .returning('reportedEmail')
     .execute();
-  return [...new Set(closed.map(({ reportedEmail }) => reportedEmail))];
+  return [...new Set(changed.map(({ reportedEmail }) => reportedEmail))];
 }
+
+export const selectOutcomes = (
+  db: Db,
+  ids: string[],
+  readerEmail: string,
+): Promise<Pick<Report, 'outcome'>[]> =>
+  db
+    .selectFrom('personReports')
+    .select('outcome')
+    .where('id', 'in', ids)
+    .where('reportedEmail', '!=', readerEmail)
+    .execute();
 
 /**
  * Takes a leaving person's words and profile out of handled reports. The reports stay, so that a warning is

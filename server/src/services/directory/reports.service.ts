@@ -2,6 +2,7 @@ import type { PersonReport, ReportInput, ReportOutcome, ReportReceipt } from '@c
 import { DELETED_ACCOUNT } from '@core/types/limits/people';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
+import { requireAsSeen } from '../../guards/moderation';
 import type { Context } from '../../lib/runtime/context';
 import { hashSecret } from '../../lib/crypto/ids';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
@@ -15,10 +16,11 @@ import { lockHolderOf } from './blocks.service';
 import { selectOrganiserIds, selectPersons } from './persons.queries';
 import { lockPeople, nameOf } from './persons.service';
 import {
-  closeReports,
+  changeOutcomes,
   hasReport,
   hasReportWithoutIds,
   insertReport,
+  selectOutcomes,
   selectReportNote,
   selectReports,
 } from './reports.queries';
@@ -122,23 +124,36 @@ export async function listReports(ctx: Context, actor: Actor): Promise<PersonRep
   }));
 }
 
+interface Closing {
+  ids: string[];
+  outcome: ReportOutcome;
+  seenState?: 'open';
+}
+
 export function handleReports(
   ctx: Context,
   actor: Actor,
-  ids: string[],
-  outcome: ReportOutcome,
+  { ids, outcome, seenState }: Closing,
 ): Promise<void> {
   return ctx.write(async (tx) => {
-    const emails = await closeReports(tx, ids, actor.email, { outcome, handledAt: ctx.clock.now() });
-    if (emails.length === 0) return;
-    await recordAction(
-      ctx,
-      tx,
-      actor,
-      'report.handled',
-      `Closed reports about ${emails.join(', ')}: ${outcome}.`,
-    );
-    const organisers = await selectOrganiserIds(tx);
-    tx.afterCommit(() => ctx.realtime.toUsers(organisers, 'person-reports:changed'));
+    const emails = await changeOutcomes(tx, ids, actor.email, null, { outcome, handledAt: ctx.clock.now() });
+    for (const report of await selectOutcomes(tx, ids, actor.email))
+      requireAsSeen<string | null>('report', { seen: seenState, current: report.outcome, wanted: outcome });
+    if (emails.length > 0)
+      await announce(ctx, tx, actor, `Closed reports about ${emails.join(', ')}: ${outcome}.`);
   });
+}
+
+export function reopenReports(ctx: Context, actor: Actor, { ids, outcome }: Closing): Promise<void> {
+  return ctx.write(async (tx) => {
+    const emails = await changeOutcomes(tx, ids, actor.email, outcome, { outcome: null, handledAt: null });
+    if (emails.length > 0) await announce(ctx, tx, actor, `Reopened reports about ${emails.join(', ')}.`);
+  });
+}
+
+/** Writes the organisers' log, and refreshes their lists. */
+async function announce(ctx: Context, tx: Tx, actor: Actor, summary: string): Promise<void> {
+  await recordAction(ctx, tx, actor, 'report.handled', summary);
+  const organisers = await selectOrganiserIds(tx);
+  tx.afterCommit(() => ctx.realtime.toUsers(organisers, 'person-reports:changed'));
 }

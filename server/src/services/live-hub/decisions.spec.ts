@@ -155,3 +155,30 @@ it('returns an opened poll to a draft until someone votes, and spares one that i
   expect(await moderator.refusal('DELETE /polls/:id', { params, query: seen })).toEqual(STALE);
   expect(await moderator.refusal('POST /polls/:id/open', { params, body: seen })).toEqual(STALE);
 });
+
+it('opens a draft poll only with the wording that the moderator saw', async () => {
+  const { sessionId, moderator } = await scene();
+  const { id, question, options } = await draftPoll(moderator, sessionId);
+  const texts = options.map(({ text }: any) => text);
+  const opening = (seenWording: string[]) => ({ params: { id }, body: { seenWording } });
+  await moderator.call('PATCH /polls/:id', { params: { id }, body: { question: 'Reworded?' } });
+  expect(await moderator.refusal('POST /polls/:id/open', opening([question, ...texts]))).toEqual(STALE);
+  expect((await moderator.call('POST /polls/:id/open', opening(['Reworded?', ...texts]))).state).toBe('open');
+});
+
+it('reopens a closed report of a person, and refuses to close it another way from an outdated screen', async () => {
+  const [reporter, rude] = [await forum.addPerson(), await forum.addPerson()];
+  const { organiser } = forum;
+  await reporter.call('POST /users/:id/report', { params: { id: rude.id }, body: { reason: 'spam' } });
+  const report = async () =>
+    (await organiser.call('GET /person-reports')).find(({ reported }: any) => reported.userId === rude.id);
+  const ids = [(await report()).id];
+  const as = (outcome: string) => ({ body: { ids, outcome, seenState: 'open' } });
+  await organiser.call('POST /person-reports/handle', as('warned'));
+  await organiser.call('POST /person-reports/handle', as('warned'));
+  expect(await organiser.refusal('POST /person-reports/handle', as('dismissed'))).toEqual(STALE);
+  await organiser.call('POST /person-reports/reopen', { body: { ids, outcome: 'dismissed' } });
+  expect((await report()).outcome).toBe('warned');
+  await organiser.call('POST /person-reports/reopen', { body: { ids, outcome: 'warned' } });
+  expect(await report()).toMatchObject({ outcome: null, handledAt: null });
+});

@@ -83,6 +83,9 @@ export function selectVotes(db: Db, sessionId: string, userIds: string[]): Promi
     .execute();
 }
 
+export const selectPollVotes = (db: Db, pollId: string, userIds: string[]): Promise<VoteRow[]> =>
+  db.selectFrom('votes').selectAll().where('pollId', '=', pollId).where('userId', 'in', userIds).execute();
+
 export async function hasVotes(db: Db, pollId: string): Promise<boolean> {
   return !!(await db
     .selectFrom('votes')

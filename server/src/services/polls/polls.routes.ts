@@ -9,7 +9,7 @@ export const polls: Feature = {
   routes: {
     'GET /polls': (ctx, { actor, query }) => listPolls(ctx, actor, query.sessionId),
     'GET /polls/:id': (ctx, { actor, params }) => showPoll(ctx, actor, params.id),
-    'PUT /polls/:id/vote': (ctx, { actor, params, body }) => vote(ctx, actor, params.id, body.optionId),
+    'PUT /polls/:id/vote': (ctx, { actor, params, body }) => vote(ctx, actor, params.id, body),
     'POST /polls': (ctx, call) =>
       sendOnce(ctx, `poll ${call.body.sessionId}`, call, {
         create: (claim, { sessionId, ...draft }) => createPoll(ctx, call.actor, claim, sessionId, draft),
@@ -19,7 +19,7 @@ export const polls: Feature = {
     'PATCH /polls/:id': (ctx, { actor, params, body }) => editPoll(ctx, actor, params.id, body),
     'DELETE /polls/:id': (ctx, { actor, params, query }) =>
       deletePoll(ctx, actor, params.id, query.seenState),
-    'POST /polls/:id/open': (ctx, { actor, params, body }) => openPoll(ctx, actor, params.id, body.seenState),
+    'POST /polls/:id/open': (ctx, { actor, params, body }) => openPoll(ctx, actor, params.id, body),
     'POST /polls/:id/close': (ctx, { actor, params, body }) => closePoll(ctx, actor, params.id, body.toDraft),
   },
   exportPerson: async (ctx, userId) => ({ votes: await exportVotes(ctx.db, userId) }),

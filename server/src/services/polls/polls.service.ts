@@ -14,7 +14,7 @@ import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import { moderatedSession, signalRoom } from '../live-session/live-sessions.service';
 import { allPolls, getPoll } from './poll-reads.service';
-import { deletePollRow, hasVotes, insertPoll, lockPoll, type PollRow } from './polls.queries';
+import { deletePollRow, hasVotes, insertPoll, lockPoll, optionsOf, type PollRow } from './polls.queries';
 
 const storedOptions = (options: PollDraft['options']): string =>
   JSON.stringify(options.map(({ text }) => ({ id: newId(), text })));
@@ -76,11 +76,21 @@ export async function editPoll(
   return getPoll(ctx, id);
 }
 
-export async function openPoll(ctx: Context, actor: Actor, id: string, seen?: PollState): Promise<Poll> {
+export async function openPoll(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  { seenState, seenWording }: { seenState?: PollState; seenWording?: string[] },
+): Promise<Poll> {
   await changePoll(ctx, actor, id, async (tx, poll, session) => {
     if (session.cancelled) throw closed('This session was cancelled.');
     if (poll.state === 'open') return poll;
-    requireAsSeen('poll', { seen, current: poll.state });
+    requireAsSeen('poll', { seen: seenState, current: poll.state });
+    const wording = [poll.question, ...optionsOf(poll).map(({ text }) => text)];
+    requireAsSeen('poll', {
+      seen: seenWording && JSON.stringify(seenWording),
+      current: JSON.stringify(wording),
+    });
     // A unique index allows a session one open poll.
     return lockPoll(tx, id, { state: 'open', openedAt: ctx.clock.now() }).catch((error: unknown) => {
       throw isRace(error) ? conflict('another_poll_open', 'Another poll is open. Close it first.') : error;

@@ -1,5 +1,6 @@
 import { myPoll, type Poll } from '@core/types/api/polls';
 import { invalid, notFound, type Refusal } from '@core/types/errors';
+import { SECOND } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
 import { closed, requireLiveWindow } from '../../guards/live-session';
 import { Batches } from '../../lib/concurrency/batches';
@@ -10,11 +11,47 @@ import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/collections/group-by';
 import { getSession, requireAgenda, signalRoom } from '../live-session/live-sessions.service';
 import { getPoll } from './poll-reads.service';
-import { lockPoll, optionsOf, selectVotesOf, upsertVotes } from './polls.queries';
+import {
+  lockPoll,
+  optionsOf,
+  selectPollVotes,
+  selectVotesOf,
+  upsertVotes,
+  type VoteRow,
+} from './polls.queries';
 
 interface Ballot {
   userId: string;
   optionId: string;
+  /** When the voter chose it, by their device's idea of the server's time. */
+  madeAt?: number;
+}
+
+/** How far two devices may disagree about the time. Within it, the vote that arrives last counts. */
+const CLOCK_SLACK = 3 * SECOND;
+
+/** Each voter's last choice, among these ballots and the stored votes that a late ballot would replace. */
+async function lastChoices(
+  tx: Tx,
+  pollId: string,
+  ballots: Ballot[],
+  now: number,
+): Promise<Map<string, VoteRow>> {
+  const votes = ballots.map(({ userId, optionId, madeAt = now }) => ({
+    userId,
+    optionId,
+    pollId,
+    at: Math.min(madeAt, now),
+  }));
+  const late = votes.filter(({ at }) => at + CLOCK_SLACK < now).map(({ userId }) => userId);
+  const stored = late.length > 0 ? await selectPollVotes(tx, pollId, late) : [];
+  const choices = new Map<string, VoteRow>();
+  // A stored time in the future comes from a clock that has since been corrected.
+  for (const next of [...stored.filter(({ at }) => at <= now), ...votes]) {
+    const held = choices.get(next.userId);
+    if (!held || held.at <= next.at + CLOCK_SLACK) choices.set(next.userId, next);
+  }
+  return choices;
 }
 
 /** A voter may have the poll open on another device. */
@@ -25,12 +62,13 @@ function tellVoters(ctx: Context, sessionId: string, pollId: string, ballots: It
   }
 }
 
+/** Gives, for each ballot, the option that now counts for its voter. */
 async function storeBallots(
   ctx: Context,
   tx: Tx,
   pollId: string,
   ballots: Ballot[],
-): Promise<(Refusal | null)[]> {
+): Promise<(Refusal | string)[]> {
   const poll = await lockPoll(tx, pollId);
   if (!poll) throw notFound('poll');
   if (poll.state !== 'open') throw closed('This poll is not open.');
@@ -39,20 +77,24 @@ async function storeBallots(
 
   const optionIds = new Set(optionsOf(poll).map(({ id }) => id));
   const valid = ballots.filter(({ optionId }) => optionIds.has(optionId));
-  const latest = new Map(valid.map((ballot) => [ballot.userId, { ...ballot, pollId, at }]));
+  const latest = await lastChoices(tx, pollId, valid, at);
   if (latest.size > 0) {
     await upsertVotes(tx, [...latest.values()]);
     await signalRoom(ctx, tx, poll.sessionId, { counts: [pollId] });
     tx.afterCommit(() => tellVoters(ctx, poll.sessionId, pollId, latest.values()));
   }
-  return ballots.map(({ optionId }) =>
-    optionIds.has(optionId) ? null : invalid('This is not one of the options.', 'optionId'),
+  return ballots.map(({ userId, optionId }) =>
+    optionIds.has(optionId)
+      ? (latest.get(userId)?.optionId ?? optionId)
+      : invalid('This is not one of the options.', 'optionId'),
   );
 }
 
 const ballotBoxes = perContext(
   (ctx) =>
-    new Batches<Ballot, null>((pollId, ballots) => ctx.write((tx) => storeBallots(ctx, tx, pollId, ballots))),
+    new Batches<Ballot, string>((pollId, ballots) =>
+      ctx.write((tx) => storeBallots(ctx, tx, pollId, ballots)),
+    ),
 );
 
 /** Those of one group who chose alike share an answer, for as long as its recount is kept. */
@@ -70,10 +112,10 @@ export async function vote(
   ctx: Context,
   actor: Actor,
   pollId: string,
-  optionId: string,
+  choice: Omit<Ballot, 'userId'>,
 ): Promise<JsonAnswer> {
   await requireAgenda(ctx, actor);
-  await ballotBoxes(ctx).add(pollId, { userId: actor.id, optionId });
+  const optionId = await ballotBoxes(ctx).add(pollId, { ...choice, userId: actor.id });
   return answerFor(await getPoll(ctx, pollId), optionId);
 }
 
