@@ -3,7 +3,6 @@ import angular from 'angular-eslint';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-// No rule here needs type information: the compilers check types, and linting stays quick.
 export default defineConfig(
   globalIgnores([
     'dist',
@@ -30,6 +29,13 @@ export default defineConfig(
       '@typescript-eslint/no-import-type-side-effects': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
+  },
+  {
+    files: ['**/*.ts'],
+    languageOptions: {
+      parserOptions: { project: ['app/tsconfig.json', 'tsconfig.json', 'bench/empty-shell/tsconfig.json'] },
+    },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
     files: ['**/*.{js,cjs,mjs}'],

@@ -1,6 +1,8 @@
 import { io, type Socket } from 'socket.io-client';
 import type { Contract } from '@core/types/contract';
+import type { InputOf, OutputOf, ParamsOf } from '@core/types/endpoint';
 
+/** Any request, also one that the contract does not allow. */
 export interface Input {
   params?: Record<string, string>;
   query?: Record<string, string | number | boolean>;
@@ -9,6 +11,18 @@ export interface Input {
   file?: { name: string; content: string | Uint8Array };
   headers?: Record<string, string>;
 }
+
+/** A request that the contract allows. */
+export interface ValidInput<Key extends keyof Contract> extends Pick<Input, 'file' | 'headers'> {
+  params?: ParamsOf<Key>;
+  query?: InputOf<Contract[Key], 'query'>;
+  body?: InputOf<Contract[Key], 'body'>;
+}
+
+/** A file is a Buffer, or parsed if it is JSON. */
+export type Answer<Key extends keyof Contract> = Contract[Key] extends { file: string }
+  ? any
+  : OutputOf<Contract[Key], 'response'>;
 
 export interface Outcome {
   status: number;
@@ -67,8 +81,8 @@ export class Client {
   }
 
   /** The answer's body; throws on a refusal. */
-  async call(key: keyof Contract, input?: Input): Promise<any> {
-    const { status, body } = await this.try(key, input);
+  async call<Key extends keyof Contract>(key: Key, input?: ValidInput<Key>): Promise<Answer<Key>> {
+    const { status, body } = await this.try(key, input as Input);
     if (status >= 400) throw new Error(`${key} answered ${status}: ${JSON.stringify(body)}`);
     return body;
   }
