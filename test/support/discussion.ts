@@ -1,6 +1,6 @@
 import { newId } from '../../server/src/lib/crypto/ids';
 import { insertMessages, type NewMessageRow } from '../../server/src/services/chat/messages.queries';
-import { lockRoom } from '../../server/src/services/live-session/live-sessions.service';
+import { lockLiveSettings } from '../../server/src/services/live-session/live-sessions.service';
 import { chunks } from '../../server/src/utils/collections/chunks';
 import type { Person, TestForum } from './forum';
 
@@ -27,6 +27,6 @@ export function addHistory(forum: TestForum, sessionId: string, authors: Person[
   });
   return forum.ctx.write(async (tx) => {
     for (const chunk of chunks(rows)) await insertMessages(tx, chunk);
-    await lockRoom(tx, sessionId, { chatRev: count });
+    await lockLiveSettings(tx, sessionId, { chatRev: count });
   });
 }

@@ -9,7 +9,7 @@ import { openContext, type Context } from '../../server/src/lib/runtime/context'
 import { hashSecret, newId, newSecret } from '../../server/src/lib/crypto/ids';
 import { product } from '../../server/src/routes';
 import { peopleChanged } from '../../server/src/services/account/people-changes.service';
-import { startSession } from '../../server/src/services/account/tokens.service';
+import { issueToken } from '../../server/src/services/account/tokens.service';
 import { createSampleForum } from '../../server/src/services/demo/demo.service';
 import { createForum } from '../../server/src/services/runtime/setup.service';
 import { startServer } from '../../server/src/services/runtime/server.service';
@@ -104,7 +104,7 @@ export class TestForum {
 
   /** Signs a registered address in without the mail. */
   async signIn(email: string): Promise<Person> {
-    const { accessToken, user } = await this.ctx.write((tx) => startSession(this.ctx, tx, email));
+    const { accessToken, user } = await this.ctx.write((tx) => issueToken(this.ctx, tx, email));
     return Object.assign(this.client(accessToken), {
       id: user.id,
       email,
@@ -245,7 +245,7 @@ export class TestForum {
         organiserEmail: ORGANISER,
         ...details,
       });
-      await startSession(this.ctx, tx, ORGANISER);
+      await issueToken(this.ctx, tx, ORGANISER);
       await tx.updateTable('users').set({ displayName: 'Olive Organiser', profileComplete: 1 }).execute();
       await peopleChanged(this.ctx, tx, [ORGANISER]);
     });

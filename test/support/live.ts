@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {
-  ROOM_EVENTS,
+  CHANNEL_EVENTS,
   withEvent,
   withSnapshot,
   type LiveState,
-  type RoomEvent,
+  type ChannelEvent,
 } from '@core/utils/live/live-state';
 import type { Client, TestSocket } from './client';
 import type { TestForum } from './forum';
@@ -63,9 +63,9 @@ export async function follow(person: Client, sessionId: string, held: LiveState 
     held,
     await person.call('GET /live/:sessionId', { params: { sessionId }, query }),
   );
-  const isRoomEvent = ([name]: [string, unknown]) => (ROOM_EVENTS as readonly string[]).includes(name);
+  const isRoomEvent = ([name]: [string, unknown]) => (CHANNEL_EVENTS as readonly string[]).includes(name);
   return {
     socket,
-    state: () => (socket.received.filter(isRoomEvent) as RoomEvent[]).reduce(withEvent, snapshot),
+    state: () => (socket.received.filter(isRoomEvent) as ChannelEvent[]).reduce(withEvent, snapshot),
   };
 }

@@ -17,7 +17,7 @@ export function requireCooldownOver(waitMs: number): void {
   throw tooSoon(`Your last request was declined. You can ask again ${when}.`, waitMs, 'cooldown');
 }
 
-export function requireRoomForRequest(openRequests: number): void {
+export function requireUnderRequestLimit(openRequests: number): void {
   if (openRequests >= PEOPLE_LIMITS.openRequests) {
     throw conflict(
       'too_many_requests',

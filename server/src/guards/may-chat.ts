@@ -14,7 +14,7 @@ export interface ChatFacts {
 export const notYourTurn = (waitMs: number): Refusal =>
   tooSoon('You can send one message every 5 seconds. Wait a moment.', waitMs);
 
-export const roomIsFull = (waitMs: number): Refusal =>
+export const chatIsBusy = (waitMs: number): Refusal =>
   tooSoon('The discussion is very busy. Wait a moment, then send again.', waitMs);
 
 /** Why this person may not send a message now, or `null` if they may. */

@@ -17,7 +17,7 @@ export function requireMeetingPoint(listed: string[], meetingPoint: string): voi
   }
 }
 
-export function requireRoomForMeetingRequest(openRequests: number): void {
+export function requireUnderMeetingRequestLimit(openRequests: number): void {
   if (openRequests >= MEETING_LIMITS.openRequests) {
     throw conflict(
       'too_many_requests',

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { io, type Socket } from 'socket.io-client';
 import { CHAT_INTERVAL } from '@core/types/limits/common';
 import {
-  ROOM_EVENTS,
+  CHANNEL_EVENTS,
   withEvent,
   withSnapshot,
   type LiveState,
-  type RoomEvent,
+  type ChannelEvent,
 } from '@core/utils/live/live-state';
 import { Client } from '../client';
 import type { Hall } from './hall';
@@ -27,7 +27,7 @@ export class Attendee {
   view: LiveState | null = null;
   private readonly bookmarks = new Set<string>();
   private readonly socket: Socket;
-  private setAside: RoomEvent[] | null = null;
+  private setAside: ChannelEvent[] | null = null;
   private spokeAt = 0;
   private left = false;
 
@@ -52,8 +52,8 @@ export class Attendee {
       if (!this.socket.active)
         setTimeout(() => this.left || this.socket.connect(), pace.reconnectionDelayMax);
     });
-    for (const name of watches ? ROOM_EVENTS : []) {
-      this.socket.on(name, (payload) => this.hear([name, payload] as RoomEvent));
+    for (const name of watches ? CHANNEL_EVENTS : []) {
+      this.socket.on(name, (payload) => this.hear([name, payload] as ChannelEvent));
     }
   }
 
@@ -133,7 +133,7 @@ export class Attendee {
     return undefined;
   }
 
-  private hear(event: RoomEvent) {
+  private hear(event: ChannelEvent) {
     if (this.setAside) return void this.setAside.push(event);
     this.view &&= withEvent(this.view, event);
     this.view?.chat.messages.splice(0, this.view.chat.messages.length - KEPT_MESSAGES);
@@ -142,7 +142,7 @@ export class Attendee {
   /** The protocol at the top of the live contract. A newer connection takes over from this one. */
   private async catchUp() {
     const { keynoteId: sessionId } = this.hall;
-    const setAside: RoomEvent[] = (this.setAside = []);
+    const setAside: ChannelEvent[] = (this.setAside = []);
     const superseded = () => this.left || this.setAside !== setAside;
     await this.ledger.persist(async () => superseded() || this.emit('join', { sessionId }));
     if (superseded() || !this.watches) return;

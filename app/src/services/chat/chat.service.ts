@@ -6,7 +6,7 @@ import { Api } from '../../lib/net/api';
 import { ApiError, hasCode } from '../../lib/net/api-error';
 import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 
 const EARLIER_PAGE = 200;
 
@@ -19,7 +19,7 @@ export class Chat {
   /** By `performance.now()`. The limit is the person's, whatever the session. */
   private nextTurnAt = 0;
 
-  async send(room: LiveRoom, text: string, clientId: string): Promise<void> {
+  async send(room: LiveSession, text: string, clientId: string): Promise<void> {
     const wait = this.nextTurnAt - performance.now();
     if (wait > 0)
       throw new ApiError(429, {
@@ -38,7 +38,7 @@ export class Chat {
     }
   }
 
-  async loadEarlier(room: LiveRoom): Promise<void> {
+  async loadEarlier(room: LiveSession): Promise<void> {
     const oldest = room.messages()[0];
     // The page may have been read before one of its messages was hidden.
     const hiddenMeanwhile = new Set<string>();
@@ -60,7 +60,7 @@ export class Chat {
     }
   }
 
-  async delete(room: LiveRoom, { id, text }: ChatMessage): Promise<void> {
+  async delete(room: LiveSession, { id, text }: ChatMessage): Promise<void> {
     const question = { heading: 'Delete your message?', text, confirm: 'Delete' };
     await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /messages/:id', { params: { id } });
@@ -73,7 +73,7 @@ export class Chat {
     });
   }
 
-  async report(room: LiveRoom, { id }: ChatMessage): Promise<void> {
+  async report(room: LiveSession, { id }: ChatMessage): Promise<void> {
     const sent = this.api.call('POST /messages/:id/report', { params: { id } });
     if (await this.dialogs.attempt(sent, 'Reported to the moderators'))
       room.mine.confirm((mine) => ({ ...mine, reportedIds: [...mine.reportedIds, id] }));

@@ -16,7 +16,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { Decisions } from '../live-session/decisions.service';
-import type { Desk } from '../live-session/session-moderation';
+import type { SessionModeration } from '../live-session/session-moderation';
 import { MessageCaseComponent } from './message-case.component';
 import { MessageComponent } from './message.component';
 import { StreamComponent } from './stream.component';
@@ -48,8 +48,8 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
     }
   `,
 })
-export class DiscussionDeskComponent {
-  readonly desk = input.required<Desk>();
+export class DiscussionModerationComponent {
+  readonly desk = input.required<SessionModeration>();
 
   private readonly api = inject(Api);
   private readonly decisions = inject(Decisions);

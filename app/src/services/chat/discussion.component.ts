@@ -10,7 +10,7 @@ import { Announcer } from '../../lib/ui/announcer';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { ComposerComponent, type Send } from '../live-session/composer.component';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 import { Blocks } from '../directory/blocks.service';
 import { Safety } from '../directory/safety.service';
 import { Chat } from './chat.service';
@@ -87,7 +87,7 @@ const SPEAK_EVERY = 10 * SECOND;
   `,
 })
 export class DiscussionComponent {
-  readonly room = input.required<LiveRoom>();
+  readonly room = input.required<LiveSession>();
   /** In view, so that new messages are worth speaking. */
   readonly heard = input.required<boolean>();
 

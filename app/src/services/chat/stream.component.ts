@@ -24,7 +24,7 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { Rows } from '../../lib/ui/rows';
 import { steadyList } from '../../lib/ui/steady-list';
 import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 import { Chat } from './chat.service';
 
 /** In pixels: how near the end counts as there, and how near the start fetches the page before. */
@@ -86,7 +86,7 @@ const NEAR_START = 800;
   `,
 })
 export class StreamComponent {
-  readonly room = input.required<LiveRoom>();
+  readonly room = input.required<LiveSession>();
   readonly messages = input.required<readonly ChatMessage[]>();
   readonly emptyText = input<string>();
 

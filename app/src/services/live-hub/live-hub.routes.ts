@@ -20,7 +20,7 @@ export const liveFeature: Feature = {
     ],
   },
   details: [
-    { path: 'room/:id', loadComponent: () => import('./live-session.page').then((m) => m.RoomPage) },
+    { path: 'room/:id', loadComponent: () => import('./live-session.page').then((m) => m.LiveSessionPage) },
     // No guard: who moderates what changes during a session, so the server decides on every fetch.
     { path: 'moderate/:id', loadComponent: () => import('./moderate.page').then((m) => m.ModeratePage) },
   ],

@@ -21,8 +21,8 @@ import { DiscussionComponent } from '../chat/discussion.component';
 import { PollsComponent } from '../polls/polls.component';
 import { QuestionsComponent } from '../questions/questions.component';
 import { InterruptionComponent } from '../live-session/interruption.component';
-import { LiveRooms } from '../live-session/live-sessions.service';
-import { RoomStatusComponent } from '../live-session/live-status.component';
+import { LiveSessions } from '../live-session/live-sessions.service';
+import { LiveStatusComponent } from '../live-session/live-status.component';
 
 @Component({
   selector: 'app-room',
@@ -36,7 +36,7 @@ import { RoomStatusComponent } from '../live-session/live-status.component';
     PageComponent,
     PollsComponent,
     QuestionsComponent,
-    RoomStatusComponent,
+    LiveStatusComponent,
     SegmentsComponent,
   ],
   template: `
@@ -76,10 +76,10 @@ import { RoomStatusComponent } from '../live-session/live-status.component';
     </app-page>
   `,
 })
-export class RoomPage {
+export class LiveSessionPage {
   readonly id = input.required<string>();
 
-  private readonly rooms = inject(LiveRooms);
+  private readonly rooms = inject(LiveSessions);
   private readonly announcer = inject(Announcer);
 
   protected readonly deskIcon = optionsOutline;

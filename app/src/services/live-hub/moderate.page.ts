@@ -17,13 +17,13 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { type Segment, SegmentsComponent } from '../../lib/ui/segments.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { LivePart } from '../../types/live';
-import { DiscussionDeskComponent } from '../chat/discussion-moderation.component';
-import { PollDeskComponent } from '../polls/poll-moderation.component';
-import { QuestionDeskComponent } from '../questions/question-moderation.component';
+import { DiscussionModerationComponent } from '../chat/discussion-moderation.component';
+import { PollModerationComponent } from '../polls/poll-moderation.component';
+import { QuestionModerationComponent } from '../questions/question-moderation.component';
 import { InterruptionComponent } from '../live-session/interruption.component';
-import { Desks } from '../live-session/session-moderation';
+import { SessionModerations } from '../live-session/session-moderation';
 import { announceReviews } from './review-announcements';
-import { RoomStatusComponent } from '../live-session/live-status.component';
+import { LiveStatusComponent } from '../live-session/live-status.component';
 import { ShortcutsComponent } from './shortcuts.component';
 import { StageLinksSheet } from './stage-links.sheet';
 
@@ -45,14 +45,14 @@ const LEGEND = [
   selector: 'app-moderate',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    DiscussionDeskComponent,
+    DiscussionModerationComponent,
     IconComponent,
     InterruptionComponent,
     LoadStateComponent,
     PageComponent,
-    PollDeskComponent,
-    QuestionDeskComponent,
-    RoomStatusComponent,
+    PollModerationComponent,
+    QuestionModerationComponent,
+    LiveStatusComponent,
     SegmentsComponent,
     ShortcutsComponent,
   ],
@@ -62,7 +62,7 @@ const LEGEND = [
 export class ModeratePage {
   readonly id = input.required<string>();
 
-  private readonly desks = inject(Desks);
+  private readonly desks = inject(SessionModerations);
   private readonly sheets = inject(Sheets);
   private readonly visible = signal(true);
   private readonly feeds = computed(() => [

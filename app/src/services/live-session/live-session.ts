@@ -3,8 +3,8 @@ import { livePhaseAt, whyClosed } from '@core/guards/live-window';
 import type { MyLive } from '@core/types/api/live';
 import {
   type LiveState,
-  ROOM_EVENTS,
-  type RoomEvent,
+  CHANNEL_EVENTS,
+  type ChannelEvent,
   withEvent,
   withSnapshot,
 } from '@core/utils/live/live-state';
@@ -27,8 +27,8 @@ export const withUpvote =
     return { ...mine, upvotedIds: upvoted ? [...others, questionId] : others };
   };
 
-/** One session's polls, questions and discussion, and the user's part in them. Get it from `LiveRooms`. */
-export class LiveRoom {
+/** One session's polls, questions and discussion, and the user's part in them. Get it from `LiveSessions`. */
+export class LiveSession {
   private readonly api = inject(Api);
   private readonly socket = inject(Socket);
   private readonly agenda = inject(Agenda);
@@ -74,7 +74,7 @@ export class LiveRoom {
         return (state) => withSnapshot(state ?? null, snapshot);
       },
       changes: merge(
-        ...ROOM_EVENTS.map((name) => socket.on(name).pipe(map((event) => [name, event] as RoomEvent))),
+        ...CHANNEL_EVENTS.map((name) => socket.on(name).pipe(map((event) => [name, event] as ChannelEvent))),
       ).pipe(
         map(
           (event): Change<LiveState> =>
@@ -114,7 +114,7 @@ export class LiveRoom {
   }
 
   /** Shows what a write answered, ahead of the event that will say the same. */
-  apply(event: RoomEvent): void {
+  apply(event: ChannelEvent): void {
     this.content.update((state) => withEvent(state, event));
   }
 }

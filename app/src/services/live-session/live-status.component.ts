@@ -4,7 +4,7 @@ import { offsetLabel } from '@core/utils/time/forum-time';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { Agenda } from '../programme/agenda.service';
-import type { LiveRoom } from './live-session';
+import type { LiveSession } from './live-session';
 
 /** The console's line under a session's title: on air or not, until when, and where. */
 @Component({
@@ -61,8 +61,8 @@ import type { LiveRoom } from './live-session';
     }
   `,
 })
-export class RoomStatusComponent {
-  readonly room = input.required<LiveRoom>();
+export class LiveStatusComponent {
+  readonly room = input.required<LiveSession>();
 
   private readonly agenda = inject(Agenda);
 

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import type { ModerationDesk } from '@core/types/api/moderation';
+import type { ModerationView } from '@core/types/api/moderation';
 import type { Question } from '@core/types/api/questions';
 import { withQuestionUpdate } from '@core/utils/live/live-state';
 import { filter, map, merge } from 'rxjs';
@@ -10,16 +10,16 @@ import { Socket } from '../../lib/net/socket';
 import type { MessageDecision, QuestionDecision } from '../../types/live';
 import { Decisions, type JudgedMessage } from './decisions.service';
 import { Duties } from './duties.service';
-import type { LiveRoom } from './live-session';
-import { LiveRooms } from './live-sessions.service';
+import type { LiveSession } from './live-session';
+import { LiveSessions } from './live-sessions.service';
 
 /** What a session's moderators see beyond its room. Decisions show at once, and are fetched again if refused. */
-export class Desk {
+export class SessionModeration {
   private readonly api = inject(Api);
   private readonly socket = inject(Socket);
   private readonly decisions = inject(Decisions);
 
-  readonly review: Feed<ModerationDesk>;
+  readonly review: Feed<ModerationView>;
   /** In every state. */
   readonly questions: Feed<Question[]>;
 
@@ -29,13 +29,13 @@ export class Desk {
   );
   readonly toReview = computed(() => this.review.value()?.toReview ?? []);
 
-  constructor(readonly room: LiveRoom) {
+  constructor(readonly room: LiveSession) {
     const { api, socket } = this;
     const { sessionId } = room;
     const params = { sessionId };
     const rightsChanged = merge(socket.on('moderation:changed'), inject(Duties).changes);
 
-    this.review = new Feed<ModerationDesk>({
+    this.review = new Feed<ModerationView>({
       join: () => socket.emit('desk:watch', params),
       leave: () => socket.emit('desk:unwatch', params),
       fetch: () => api.call('GET /live/:sessionId/desk', { params }).then((desk) => () => desk),
@@ -79,6 +79,6 @@ export class Desk {
 }
 
 @Injectable({ providedIn: 'root' })
-export class Desks {
-  readonly get = perKey((sessionId) => new Desk(inject(LiveRooms).get(sessionId)));
+export class SessionModerations {
+  readonly get = perKey((sessionId) => new SessionModeration(inject(LiveSessions).get(sessionId)));
 }

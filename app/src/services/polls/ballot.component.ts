@@ -4,7 +4,7 @@ import { percentages } from '@core/utils/live/percentages';
 import { randomId } from '../../lib/device/random-id';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { votesIn } from '../../utils/live/poll-labels';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 import { PollBarComponent } from './poll-bar.component';
 import { Voting } from './voting.service';
 
@@ -81,7 +81,7 @@ import { Voting } from './voting.service';
   `,
 })
 export class BallotComponent {
-  readonly room = input.required<LiveRoom>();
+  readonly room = input.required<LiveSession>();
   readonly poll = input.required<Poll>();
 
   protected readonly voting = inject(Voting);

@@ -8,7 +8,7 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { lastOpenedFirst, votesIn } from '../../utils/live/poll-labels';
-import type { Desk } from '../live-session/session-moderation';
+import type { SessionModeration } from '../live-session/session-moderation';
 import { PollFormSheet } from './poll-form.sheet';
 import { PollResultsComponent } from './poll-results.component';
 
@@ -132,8 +132,8 @@ import { PollResultsComponent } from './poll-results.component';
     }
   `,
 })
-export class PollDeskComponent {
-  readonly desk = input.required<Desk>();
+export class PollModerationComponent {
+  readonly desk = input.required<SessionModeration>();
 
   private readonly api = inject(Api);
   private readonly sheets = inject(Sheets);

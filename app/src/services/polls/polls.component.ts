@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { statsChartOutline } from 'ionicons/icons';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { lastOpenedFirst, votesIn } from '../../utils/live/poll-labels';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 import { BallotComponent } from './ballot.component';
 import { PollResultsComponent } from './poll-results.component';
 import { Voting } from './voting.service';
@@ -51,7 +51,7 @@ import { Voting } from './voting.service';
   `,
 })
 export class PollsComponent {
-  readonly room = input.required<LiveRoom>();
+  readonly room = input.required<LiveSession>();
 
   protected readonly voting = inject(Voting);
   protected readonly icon = statsChartOutline;

@@ -4,8 +4,8 @@ import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
 import { WriteQueue } from '../../lib/writes/write-queue';
-import { type LiveRoom, withVote } from '../live-session/live-session';
-import { LiveRooms } from '../live-session/live-sessions.service';
+import { type LiveSession, withVote } from '../live-session/live-session';
+import { LiveSessions } from '../live-session/live-sessions.service';
 
 interface Vote {
   sessionId: string;
@@ -18,7 +18,7 @@ interface Vote {
 export class Voting {
   private readonly api = inject(Api);
   private readonly clock = inject(Clock);
-  private readonly rooms = inject(LiveRooms);
+  private readonly rooms = inject(LiveSessions);
   private readonly votes = inject(WriteQueue).register<Vote>('vote', {
     send: (pollId, vote) => this.send(pollId, vote),
     refresh: ({ sessionId }) => this.rooms.get(sessionId).mine.refresh(),
@@ -34,7 +34,7 @@ export class Voting {
   }
 
   /** The option that the server has. */
-  counted(room: LiveRoom, pollId: string): string | undefined {
+  counted(room: LiveSession, pollId: string): string | undefined {
     return room.mine.value()?.votes[pollId];
   }
 

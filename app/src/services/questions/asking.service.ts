@@ -2,7 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import type { NewQuestion, Question } from '@core/types/api/questions';
 import { Api } from '../../lib/net/api';
 import { Dialogs } from '../../lib/ui/dialogs';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 
 /** What a participant does with questions. */
 @Injectable({ providedIn: 'root' })
@@ -10,7 +10,7 @@ export class Asking {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
 
-  async ask(room: LiveRoom, body: Omit<NewQuestion, 'sessionId'>): Promise<void> {
+  async ask(room: LiveSession, body: Omit<NewQuestion, 'sessionId'>): Promise<void> {
     const asked = await this.api.call('POST /questions', { body: { ...body, sessionId: room.sessionId } });
     room.mine.confirm((mine) =>
       mine.questions.some(({ id }) => id === asked.id)
@@ -19,7 +19,7 @@ export class Asking {
     );
   }
 
-  async withdraw(room: LiveRoom, { id, text }: Question): Promise<void> {
+  async withdraw(room: LiveSession, { id, text }: Question): Promise<void> {
     const question = { heading: 'Delete your question?', text, confirm: 'Delete' };
     await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /questions/:id', { params: { id } });

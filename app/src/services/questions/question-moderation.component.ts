@@ -3,7 +3,7 @@ import type { QuestionState } from '@core/types/api/questions';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { inListOrder } from '../../utils/live/question-list';
-import type { Desk } from '../live-session/session-moderation';
+import type { SessionModeration } from '../live-session/session-moderation';
 import { QuestionCaseComponent } from './question-case.component';
 
 const PAGE = 50;
@@ -61,8 +61,8 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
     </div>
   `,
 })
-export class QuestionDeskComponent {
-  readonly desk = input.required<Desk>();
+export class QuestionModerationComponent {
+  readonly desk = input.required<SessionModeration>();
 
   protected readonly views = VIEWS;
   protected readonly page = PAGE;

@@ -19,7 +19,7 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { steadyList } from '../../lib/ui/steady-list';
 import { withOwnQuestions } from '../../utils/live/question-list';
 import { ComposerComponent, type Send } from '../live-session/composer.component';
-import type { LiveRoom } from '../live-session/live-session';
+import type { LiveSession } from '../live-session/live-session';
 import { Blocks } from '../directory/blocks.service';
 import { Asking } from './asking.service';
 import { QuestionTextComponent } from './question-text.component';
@@ -45,7 +45,7 @@ const PAGE = 60;
   styleUrl: './questions.component.css',
 })
 export class QuestionsComponent {
-  readonly room = input.required<LiveRoom>();
+  readonly room = input.required<LiveSession>();
 
   private readonly announcer = inject(Announcer);
   private readonly blocked = inject(Blocks).ids;

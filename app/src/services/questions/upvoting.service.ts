@@ -3,8 +3,8 @@ import type { Question } from '@core/types/api/questions';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { WriteQueue } from '../../lib/writes/write-queue';
-import { type LiveRoom, withUpvote } from '../live-session/live-session';
-import { LiveRooms } from '../live-session/live-sessions.service';
+import { type LiveSession, withUpvote } from '../live-session/live-session';
+import { LiveSessions } from '../live-session/live-sessions.service';
 
 interface Upvote {
   sessionId: string;
@@ -14,7 +14,7 @@ interface Upvote {
 @Injectable({ providedIn: 'root' })
 export class Upvoting {
   private readonly api = inject(Api);
-  private readonly rooms = inject(LiveRooms);
+  private readonly rooms = inject(LiveSessions);
   private readonly upvotes = inject(WriteQueue).register<Upvote>('upvote', {
     send: (questionId, upvote) => this.send(questionId, upvote),
     refresh: ({ sessionId }) => {
@@ -24,11 +24,11 @@ export class Upvoting {
     },
   });
 
-  upvoted(room: LiveRoom, id: string): boolean {
+  upvoted(room: LiveSession, id: string): boolean {
     return this.upvotes.unsent().get(id)?.upvoted ?? room.mine.value()?.upvotedIds.includes(id) ?? false;
   }
 
-  toggleUpvote(room: LiveRoom, { id, upvoteCount }: Question): void {
+  toggleUpvote(room: LiveSession, { id, upvoteCount }: Question): void {
     const upvoted = !this.upvoted(room, id);
     showCount(room, id, Math.max(0, upvoteCount + (upvoted ? 1 : -1)));
     const label = upvoted ? 'Your upvote of a question' : 'The removal of your upvote';
@@ -54,7 +54,7 @@ export class Upvoting {
   }
 }
 
-function showCount(room: LiveRoom, id: string, upvoteCount: number): void {
+function showCount(room: LiveSession, id: string, upvoteCount: number): void {
   const { sessionId } = room;
   room.apply([
     'question:update',

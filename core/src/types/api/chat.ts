@@ -110,7 +110,7 @@ export const chatApi = {
 export const chatClientEvents = {
   /**
    * Refused as `muted`, as `closed` (outside the live window, or paused), or as `rate_limited` with
-   * `retryAfter` (the five seconds, counted from the last acknowledgement, or a room at its capacity).
+   * `retryAfter` (the five seconds, counted from the last acknowledgement, or a channel at its capacity).
    * The message itself comes back in `chat:message`, before or after the acknowledgement, unless `held`.
    */
   'chat:send': {

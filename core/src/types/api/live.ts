@@ -1,7 +1,7 @@
 /*
  * Following a session, on opening it and again on every reconnection:
  *
- * 1. Emit `join`, and from then on set the room's events aside.
+ * 1. Emit `join`, and from then on set the channel's events aside.
  * 2. Once it is acknowledged, fetch `GET /live/:sessionId`, with `since` = the `chat.rev` held so far,
  *    and `GET /live/:sessionId/me`.
  * 3. Apply the snapshot, then the events set aside, in order, then each event as it comes.
@@ -19,13 +19,13 @@ import { poll } from './polls';
 import { question, questionState } from './questions';
 import { stageApi } from './stage';
 
-export const roomSettings = z.object({
+export const liveSettings = z.object({
   sessionId: z.string(),
   chatPaused: z.boolean(),
   /** The approved question that a moderator put on stage. */
   stageQuestionId: z.string().nullable(),
 });
-export type RoomSettings = z.infer<typeof roomSettings>;
+export type LiveSettings = z.infer<typeof liveSettings>;
 
 export const chatCatchUp = messagePage.extend({
   rev: z.number(),
@@ -35,8 +35,8 @@ export const chatCatchUp = messagePage.extend({
 });
 export type ChatCatchUp = z.infer<typeof chatCatchUp>;
 
-/** What is the same for everyone in the room. */
-export const liveSnapshot = roomSettings.extend({
+/** What is the same for everyone in the channel. */
+export const liveSnapshot = liveSettings.extend({
   /** Open and closed ones, oldest first. */
   polls: z.array(poll),
   /** Approved and answered ones. */
@@ -62,7 +62,7 @@ export const myLive = z.object({
 });
 export type MyLive = z.infer<typeof myLive>;
 
-export const roomPatch = z
+export const liveSettingsPatch = z
   .object({
     chatPaused: z.boolean(),
     stageQuestionId: id.nullable(),
@@ -71,11 +71,11 @@ export const roomPatch = z
     seenState: questionState,
   })
   .partial();
-export type RoomPatch = z.infer<typeof roomPatch>;
+export type LiveSettingsPatch = z.infer<typeof liveSettingsPatch>;
 
 /** `replacedQuestionId` was on stage before. */
-export const changedRoom = roomSettings.extend({ replacedQuestionId: z.string().nullable() });
-export type ChangedRoom = z.infer<typeof changedRoom>;
+export const changedLiveSettings = liveSettings.extend({ replacedQuestionId: z.string().nullable() });
+export type ChangedLiveSettings = z.infer<typeof changedLiveSettings>;
 
 export const liveApi = {
   'GET /live/:sessionId': {
@@ -93,8 +93,8 @@ export const liveApi = {
   'PATCH /live/:sessionId': {
     summary: 'Pause or resume the discussion, or put a question on stage, which approves it',
     access: 'moderator',
-    body: roomPatch,
-    response: changedRoom,
+    body: liveSettingsPatch,
+    response: changedLiveSettings,
   },
   ...moderationApi,
   ...stageApi,
@@ -109,7 +109,7 @@ export const liveClientEvents = {
 } satisfies ClientEvents;
 
 export interface LiveEvents extends ModerationEvents {
-  'live:room': (event: RoomSettings) => void;
+  'live:room': (event: LiveSettings) => void;
   /** To one person, joined or not: their question or held message changed, so fetch `…/me` again. */
   'live:me': (event: { sessionId: string }) => void;
 }

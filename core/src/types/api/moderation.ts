@@ -34,8 +34,8 @@ export const newModerator = z
   );
 export type NewModerator = z.infer<typeof newModerator>;
 
-/** What a session's moderators see beyond the room. Questions come from `GET /questions` and `question:update`. */
-export const moderationDesk = z.object({
+/** What a session's moderators see beyond what participants see. Questions come from `GET /questions` and `question:update`. */
+export const moderationView = z.object({
   /** Drafts too. Counts follow by `poll:update`. */
   polls: z.array(poll),
   /** Held and reported messages, oldest first. */
@@ -44,7 +44,7 @@ export const moderationDesk = z.object({
   hidden: z.array(moderatedMessage),
   mutes: z.array(mute),
 });
-export type ModerationDesk = z.infer<typeof moderationDesk>;
+export type ModerationView = z.infer<typeof moderationView>;
 
 export const moderationQueue = z.object({
   /** Sessions in their live window, and any other with something waiting; by start. */
@@ -85,7 +85,7 @@ export const moderationApi = {
   'GET /live/:sessionId/desk': {
     summary: "A session's drafts, messages to review, hidden messages and mutes",
     access: 'moderator',
-    response: moderationDesk,
+    response: moderationView,
   },
   'GET /moderation/queue': {
     summary: 'What awaits review in all sessions, and who is watching',
@@ -117,7 +117,8 @@ export const moderationApi = {
 /** Emit the `watch` events again on every reconnection, and then fetch. */
 export const moderationClientEvents = {
   'desk:watch': {
-    summary: "Count as watching a session, and get its `desk:changed`; `join` brings the room's events",
+    summary:
+      "Count as watching a session, and get its `desk:changed`; `join` brings the session's live events",
     access: 'moderator',
     payload: z.object({ sessionId: id }),
   },
@@ -131,7 +132,7 @@ export const moderationClientEvents = {
 } satisfies ClientEvents;
 
 export interface ModerationEvents {
-  /** Fetch the desk again. It answers 403 if the caller no longer moderates the session. */
+  /** Fetch the moderation view again. It answers 403 if the caller no longer moderates the session. */
   'desk:changed': (event: { sessionId: string }) => void;
   /** Fetch the queue again. At most two a second; sessions also enter and leave it by the clock. */
   'queue:changed': () => void;

@@ -16,7 +16,7 @@ export const LIVE_LIMITS = {
   heldWordLength: 60,
   stageLinksPerSession: 20,
   stageQuestions: 5,
-  roomsPerSocket: 50,
+  channelsPerSocket: 50,
 } as const;
 
 /** Projectors connect to this Socket.IO namespace with `auth: {token}`, the token of a stage link. */

@@ -9,7 +9,7 @@ export interface LiveState extends Omit<LiveSnapshot, 'chat'> {
   chat: MessagePage & { rev: number };
 }
 
-export const ROOM_EVENTS = [
+export const CHANNEL_EVENTS = [
   'poll:state',
   'poll:update',
   'question:update',
@@ -18,8 +18,10 @@ export const ROOM_EVENTS = [
   'live:room',
 ] as const;
 
-type RoomEventName = (typeof ROOM_EVENTS)[number];
-export type RoomEvent = { [Name in RoomEventName]: [Name, ...Parameters<ServerEvents[Name]>] }[RoomEventName];
+type ChannelEventName = (typeof CHANNEL_EVENTS)[number];
+export type ChannelEvent = {
+  [Name in ChannelEventName]: [Name, ...Parameters<ServerEvents[Name]>];
+}[ChannelEventName];
 
 function merged<Row extends { id: string }>(held: Row[], changed: Row[], removedIds: string[]): Row[] {
   const rows = new Map(held.map((row) => [row.id, row]));
@@ -44,11 +46,11 @@ export function withQuestionUpdate(held: Question[], update: QuestionUpdate): Qu
   });
 }
 
-export function withSnapshot(held: LiveState | null, { chat, ...room }: LiveSnapshot): LiveState {
+export function withSnapshot(held: LiveState | null, { chat, ...rest }: LiveSnapshot): LiveState {
   const { rev, messages, hasEarlier, hiddenIds } = chat;
   return held && !chat.reset
-    ? { ...room, chat: { ...held.chat, rev, messages: withMessages(held.chat, messages, hiddenIds) } }
-    : { ...room, chat: { rev, messages, hasEarlier } };
+    ? { ...rest, chat: { ...held.chat, rev, messages: withMessages(held.chat, messages, hiddenIds) } }
+    : { ...rest, chat: { rev, messages, hasEarlier } };
 }
 
 export function withEarlierPage(state: LiveState, { messages, hasEarlier }: MessagePage): LiveState {
@@ -57,7 +59,7 @@ export function withEarlierPage(state: LiveState, { messages, hasEarlier }: Mess
 }
 
 /** Another session's event changes nothing. Parts that the event does not touch keep their identity. */
-export function withEvent(state: LiveState, [name, event]: RoomEvent): LiveState {
+export function withEvent(state: LiveState, [name, event]: ChannelEvent): LiveState {
   if ('sessionId' in event && event.sessionId !== state.sessionId) return state;
   const { polls, chat } = state;
   switch (name) {

@@ -1,6 +1,6 @@
 import { MINUTE } from '@core/types/limits/common';
 
-/** A token bucket for each key, in this node's memory. A key whose bucket is full takes no room. */
+/** A token bucket for each key, in this node's memory. A key whose bucket is full takes no memory. */
 export class Allowance {
   /** When each bucket will be full again. */
   private readonly fullAt = new Map<string, number>();

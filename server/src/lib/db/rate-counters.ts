@@ -12,7 +12,7 @@ export interface Rate {
 const isOver = (window: number, now: number): RawBuilder<boolean> =>
   sql`("rateCounters"."resetAt" <= ${now} or "rateCounters"."resetAt" > ${latestEnd(window, now)})`;
 
-/** How long until the counter has room, or 0 if it has now. Writes nothing. */
+/** How long until the counter allows another use, or 0 if it does now. Writes nothing. */
 export async function waitFor(db: Db, key: string, { limit, window }: Rate, now: number): Promise<number> {
   const row = await db
     .selectFrom('rateCounters')

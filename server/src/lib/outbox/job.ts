@@ -1,13 +1,13 @@
 import { DAY, MINUTE } from '@core/types/limits/common';
 
-/** Each lane is drained apart, so a slow mail server never holds up a push. */
-export type Lane = 'mail' | 'push' | 'general';
+/** Each queue is drained apart, so a slow mail server never holds up a push. */
+export type Queue = 'mail' | 'push' | 'general';
 
 /** A kind of job, and the type of its JSON payload. */
 export interface JobKind<Payload> {
   name: string;
-  lane: Lane;
-  /** Lower goes first within the lane. */
+  queue: Queue;
+  /** Lower goes first within the queue. */
   priority: number;
   /** The longest pause between tries. */
   longestPause: number;
@@ -21,7 +21,7 @@ export const jobKind = <Payload>(
   options: Partial<Omit<JobKind<Payload>, 'name' | 'payload'>> = {},
 ): JobKind<Payload> => ({
   name,
-  lane: 'general',
+  queue: 'general',
   priority: 5,
   longestPause: 5 * MINUTE,
   giveUpAfter: DAY,

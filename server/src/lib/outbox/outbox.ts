@@ -6,12 +6,12 @@ import type { Clock } from '../runtime/clock';
 import type { Store } from '../db/store';
 import { newId } from '../crypto/ids';
 import { pullBackJobs } from './clock-repair';
-import { failureReason, PermanentFailure, RetryLater, type JobKind, type JobRunner, type Lane } from './job';
-import { LaneDrainer, LEASE, type JobRow } from './lane-drainer';
+import { failureReason, PermanentFailure, RetryLater, type JobKind, type JobRunner, type Queue } from './job';
+import { QueueDrainer, LEASE, type JobRow } from './queue-drainer';
 
 const CHECK_EVERY = SECOND / 2;
 const CLOCK_CHECK_EVERY = 2 * SECOND;
-const CONCURRENCY: Record<Lane, number> = { mail: 20, push: 32, general: 4 };
+const CONCURRENCY: Record<Queue, number> = { mail: 20, push: 32, general: 4 };
 
 export interface JobOptions {
   /** Not before this time. */
@@ -25,7 +25,7 @@ export interface JobOptions {
 /** Work that must follow a write. It is stored in that write's transaction, and tried until it is done. */
 export class Outbox {
   private readonly runners = new Map<string, { kind: JobKind<unknown>; run: JobRunner<never> }>();
-  private readonly lanes = new Map<Lane, LaneDrainer>();
+  private readonly queues = new Map<Queue, QueueDrainer>();
   private timers: NodeJS.Timeout[] = [];
 
   constructor(
@@ -57,7 +57,7 @@ export class Outbox {
     const { dueAt = this.clock.now(), key = null } = options;
     const shared = {
       kind: kind.name,
-      lane: kind.lane,
+      lane: kind.queue,
       priority: kind.priority,
       key,
       dueAt,
@@ -68,21 +68,26 @@ export class Outbox {
       const rows = chunk.map((payload) => ({ ...shared, id: newId(), payload: JSON.stringify(payload) }));
       await tx.insertInto('jobs').values(rows).execute();
     }
-    tx.afterCommit(() => this.lanes.get(kind.lane)?.wake());
+    tx.afterCommit(() => this.queues.get(kind.queue)?.wake());
   }
 
   async cancel(tx: Tx, kind: JobKind<unknown>, key: string): Promise<void> {
     await tx.deleteFrom('jobs').where('kind', '=', kind.name).where('key', '=', key).execute();
   }
 
-  start(rates: Partial<Record<Lane, number | null>>): void {
+  start(rates: Partial<Record<Queue, number | null>>): void {
     const report = (err: unknown): void => this.log.warn({ err }, 'the outbox could not reach the database');
-    for (const [name, concurrency] of Object.entries(CONCURRENCY) as [Lane, number][]) {
-      const lane = { name, concurrency, perSecond: rates[name] ?? null, run: (job: JobRow) => this.run(job) };
-      this.lanes.set(name, new LaneDrainer(this.store, this.clock, lane, report));
+    for (const [name, concurrency] of Object.entries(CONCURRENCY) as [Queue, number][]) {
+      const queue = {
+        name,
+        concurrency,
+        perSecond: rates[name] ?? null,
+        run: (job: JobRow) => this.run(job),
+      };
+      this.queues.set(name, new QueueDrainer(this.store, this.clock, queue, report));
     }
     this.timers = [
-      setInterval(() => this.lanes.forEach((lane) => lane.wake()), CHECK_EVERY),
+      setInterval(() => this.queues.forEach((queue) => queue.wake()), CHECK_EVERY),
       setInterval(() => void this.renewLeases().catch(report), LEASE / 4),
       setInterval(() => void pullBackJobs(this.store, this.clock.now()).catch(report), CLOCK_CHECK_EVERY),
     ];
@@ -91,19 +96,19 @@ export class Outbox {
   /** Runs what is due now, and what that adds, and waits for it. */
   async flush(): Promise<void> {
     await pullBackJobs(this.store, this.clock.now());
-    const lanes = [...this.lanes.values()];
-    lanes.forEach((lane) => lane.wake());
-    for (const lane of [...lanes, ...lanes]) await lane.idle();
+    const queues = [...this.queues.values()];
+    queues.forEach((queue) => queue.wake());
+    for (const queue of [...queues, ...queues]) await queue.idle();
   }
 
   /** Lets the running jobs finish. */
   async stop(): Promise<void> {
-    await Promise.all([...this.lanes.values()].map((lane) => lane.stop()));
+    await Promise.all([...this.queues.values()].map((queue) => queue.stop()));
     this.timers.forEach(clearInterval);
   }
 
   private async renewLeases(): Promise<void> {
-    const ids = [...this.lanes.values()].flatMap((lane) => [...lane.running.keys()]);
+    const ids = [...this.queues.values()].flatMap((queue) => [...queue.running.keys()]);
     if (ids.length === 0) return;
     await this.store.write((tx) =>
       tx

@@ -18,7 +18,7 @@ export const NATIVE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 
 const TO_EVERYONE = 'to-everyone';
 
-export const userRoom = (userId: string): string => `user:${userId}`;
+export const userChannel = (userId: string): string => `user:${userId}`;
 
 /** Socket.IO, joined across nodes on PostgreSQL. Emit only after a commit. */
 export class Realtime {
@@ -46,15 +46,15 @@ export class Realtime {
     event: Event,
     ...payload: Parameters<ServerEvents[Event]>
   ): void {
-    // An empty list of rooms would mean everyone.
-    if (userIds.length > 0) this.io.to(userIds.map(userRoom)).emit(event, ...(payload as never));
+    // An empty list of channels would mean everyone.
+    if (userIds.length > 0) this.io.to(userIds.map(userChannel)).emit(event, ...(payload as never));
   }
 
-  /** The sockets in a room on this node, for `broadcast`. */
-  localSocketsIn(room: string): UserSocket[] {
+  /** The sockets in a channel on this node, for `broadcast`. */
+  localSocketsIn(channel: string): UserSocket[] {
     const { adapter, sockets } = this.io.sockets;
     const found: UserSocket[] = [];
-    for (const id of adapter.rooms.get(room) ?? []) {
+    for (const id of adapter.rooms.get(channel) ?? []) {
       const socket = sockets.get(id);
       if (socket) found.push(socket);
     }
@@ -63,7 +63,7 @@ export class Realtime {
 
   /** The sockets of one user on this node. */
   localSocketsOf(userId: string): UserSocket[] {
-    return this.localSocketsIn(userRoom(userId));
+    return this.localSocketsIn(userChannel(userId));
   }
 
   async attach(server: HttpServer, { pool }: Store, report: (error: unknown) => void): Promise<void> {

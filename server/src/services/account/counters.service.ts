@@ -20,7 +20,7 @@ export async function spend(ctx: Context, tx: Tx, name: RefusingLimit, holder: H
   requireWithinLimit(name, await countUse(ctx, tx, name, holder));
 }
 
-/** How long until the limit has room, or 0 if it has now. */
+/** How long until the limit allows another use, or 0 if it does now. */
 export const waitLeft = (ctx: Context, db: Db, name: LimitName, ...holders: Holder[]): Promise<number> =>
   waitFor(db, limitKey(name, ...holders), LIMITS[name], ctx.clock.now());
 

@@ -18,7 +18,7 @@ import { selectRegistration } from './users.queries';
 
 /** The link is made when the mail is sent, so the outbox holds no secret and a queue uses none of its minutes. */
 export const signInMailJob = jobKind<string>('sign-in-mail', {
-  lane: 'mail',
+  queue: 'mail',
   priority: 0,
   longestPause: 15 * SECOND,
   giveUpAfter: HOUR,

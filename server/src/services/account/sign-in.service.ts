@@ -7,7 +7,7 @@ import { hashSecret } from '../../lib/crypto/ids';
 import type { Db, Tx } from '../../types/database';
 import { countUse, waitLeft } from './counters.service';
 import { lockLinks, selectIssuer, selectLink, spendLink, takeTries, type LinkRow } from './links.queries';
-import { startSession } from './tokens.service';
+import { issueToken } from './tokens.service';
 import { hashCode } from './sign-in-links.service';
 import { isAtMailLimit, resetMailLimits } from './sign-in-mail.service';
 import { selectRegistration } from './users.queries';
@@ -47,10 +47,10 @@ async function findByCode(ctx: Context, tx: Tx, email: string, code: string): Pr
 async function signInBy(ctx: Context, tx: Tx, link: LinkRow): Promise<SignedIn | Refusal> {
   if (!(await spendLink(tx, link.hash))) return invalidLink();
   await resetMailLimits(tx, requireRegistered(await selectRegistration(tx, link.email)));
-  if (!link.issuerTokenHash) return startSession(ctx, tx, link.email);
+  if (!link.issuerTokenHash) return issueToken(ctx, tx, link.email);
   // A device passes on its own sign-in, which this makes neither more recent nor longer.
   const issuer = await selectIssuer(tx, link.issuerTokenHash);
-  return issuer ? startSession(ctx, tx, link.email, issuer.expiresAt, issuer.issuedAt) : invalidLink();
+  return issuer ? issueToken(ctx, tx, link.email, issuer.expiresAt, issuer.issuedAt) : invalidLink();
 }
 
 export async function verifySignIn(ctx: Context, proof: SignInProof): Promise<SignedIn> {

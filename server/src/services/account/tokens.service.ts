@@ -11,7 +11,7 @@ import { ensureUser, selectMe, selectRegistration, selectUserIds, updateUser } f
 import { onAccessRevoked } from './account.extension-points';
 
 /** Signs a registered address in, and makes its account the first time. The caller has checked the proof. */
-export async function startSession(
+export async function issueToken(
   ctx: Context,
   tx: Tx,
   email: string,

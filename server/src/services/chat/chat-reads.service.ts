@@ -1,6 +1,6 @@
 import type { ChatMessage, ModeratedMessage } from '@core/types/api/chat';
 import type { ChatCatchUp, MyLive } from '@core/types/api/live';
-import type { ModerationDesk, ModerationQueue } from '@core/types/api/moderation';
+import type { ModerationView, ModerationQueue } from '@core/types/api/moderation';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { toIso } from '@core/utils/time/forum-time';
 import { Batches } from '../../lib/concurrency/batches';
@@ -63,7 +63,7 @@ export async function messagePage(
   return (await selectVisible(db, sessionId, limit, before)).reverse().map(toMessage);
 }
 
-/** Revisions are given under the room's lock, so none that is committed later can be smaller. */
+/** Revisions are given under the lock on the live settings, so none that is committed later can be smaller. */
 async function changesSince(
   db: Db,
   sessionId: string,
@@ -77,7 +77,7 @@ async function changesSince(
   };
 }
 
-/** `rev` is the room's revision, read before this call. */
+/** `rev` is the discussion's revision, read before this call. */
 export async function catchUp(db: Db, sessionId: string, rev: number, since?: number): Promise<ChatCatchUp> {
   const { missedMessages, messagesPerPage } = LIVE_LIMITS;
   if (since !== undefined && since <= rev && rev - since <= missedMessages) {
@@ -141,7 +141,7 @@ export async function queuedMessages(db: Db): Promise<ModerationQueue['messages'
   return messages.map((message) => ({ ...message, authorMuted: byMuted.has(message.id) }));
 }
 
-export async function chatDesk(db: Db, sessionId: string): Promise<Omit<ModerationDesk, 'polls'>> {
+export async function chatModeration(db: Db, sessionId: string): Promise<Omit<ModerationView, 'polls'>> {
   return {
     toReview: await messagesToReview(db, sessionId),
     hidden: (await selectHidden(db, LIVE_LIMITS.queueItems, sessionId)).map(toModerated),

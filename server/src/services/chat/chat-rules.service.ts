@@ -9,7 +9,12 @@ import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
 import { wordMatcher } from '../../utils/live/held-words';
 import { recordAction } from '../audit/audit.service';
-import { lockRoom, moderatedSession, moderatorsOf, signalRoom } from '../live-session/live-sessions.service';
+import {
+  lockLiveSettings,
+  moderatedSession,
+  moderatorsOf,
+  signalLive,
+} from '../live-session/live-sessions.service';
 import {
   deleteMute,
   insertMute,
@@ -57,7 +62,7 @@ export async function setMute(
   const { title } = await moderatedSession(ctx, actor, sessionId);
   const moderators = await moderatorsOf(ctx, sessionId);
   await ctx.write(async (tx) => {
-    await lockRoom(tx, sessionId);
+    await lockLiveSettings(tx, sessionId);
     const person = await selectPerson(tx, userId);
     if (!person) throw notFound('person');
     requireMayMute(actor, person, moderators);
@@ -68,7 +73,7 @@ export async function setMute(
     else await deleteMute(tx, sessionId, email);
     const [action, verb] = muted ? ['chat.muted', 'Muted'] : ['chat.unmuted', 'Unmuted'];
     await recordAction(ctx, tx, actor, action, `${verb} ${email} in "${title}".`);
-    await signalRoom(ctx, tx, sessionId, { desk: [] });
+    await signalLive(ctx, tx, sessionId, { moderation: [] });
     tx.afterCommit(() => ctx.realtime.toUsers([userId], 'muted', { sessionId, muted }));
   });
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../lib/runtime/context';
 import { newId } from '../../lib/crypto/ids';
 import type { SampleForum } from '../../types/sample';
 import { toBit } from '../../utils/db/bits';
-import { lockRoom } from '../live-session/live-sessions.service';
+import { lockLiveSettings } from '../live-session/live-sessions.service';
 import { sampleAudience, sampleLiveSessions } from '../live-session/live-session.sample';
 import { replaceHeldWords } from './chat-rules.queries';
 import { insertMessages, insertReport, type NewMessageRow } from './messages.queries';
@@ -49,7 +49,7 @@ export async function addSampleChat(ctx: Context, sample: SampleForum): Promise<
         createdAt: sample.now - (texts.length - index) * 45 * SECOND,
       }));
       await insertMessages(tx, rows);
-      await lockRoom(tx, sessionId, { chatRev: rows.length });
+      await lockLiveSettings(tx, sessionId, { chatRev: rows.length });
       for (const { id } of rows.filter(({ reportCount }) => reportCount)) {
         await insertReport(tx, {
           messageId: id,

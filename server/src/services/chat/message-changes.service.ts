@@ -7,9 +7,9 @@ import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/collections/group-by';
 import { reportedBy, withdrawn, type Transition } from '../../utils/live/message-states';
 import {
-  lockRoom,
+  lockLiveSettings,
   moderatedSession,
-  signalRoom,
+  signalLive,
   tellPerson,
   visibleSession,
 } from '../live-session/live-sessions.service';
@@ -31,7 +31,7 @@ async function getMessage(db: Db, id: string): Promise<MessageRow> {
   return message;
 }
 
-/** Moves messages of one session. One that appears or leaves takes the room's next revision. */
+/** Moves messages of one session. One that appears or leaves takes the discussion's next revision. */
 async function move(
   ctx: Context,
   tx: Tx,
@@ -39,8 +39,8 @@ async function move(
   ids: string[],
   transition: Transition,
 ): Promise<void> {
-  const room = await lockRoom(tx, sessionId);
-  let { chatRev } = room;
+  const settings = await lockLiveSettings(tx, sessionId);
+  let { chatRev } = settings;
   for (const id of ids) {
     const before = await getMessage(tx, id);
     const columns = transition(before);
@@ -51,9 +51,9 @@ async function move(
     if ([before.state, columns.state].some((state) => state === 'held' || state === 'hidden'))
       tellPerson(ctx, tx, before.userId, sessionId);
   }
-  const seen = chatRev > room.chatRev;
-  if (seen) await lockRoom(tx, sessionId, { chatRev });
-  await signalRoom(ctx, tx, sessionId, { desk: [], ...(seen && { chat: [] }) });
+  const seen = chatRev > settings.chatRev;
+  if (seen) await lockLiveSettings(tx, sessionId, { chatRev });
+  await signalLive(ctx, tx, sessionId, { moderation: [], ...(seen && { chat: [] }) });
 }
 
 export async function reportMessage(ctx: Context, actor: Actor, id: string): Promise<void> {
@@ -62,7 +62,7 @@ export async function reportMessage(ctx: Context, actor: Actor, id: string): Pro
   if (userId === actor.id) throw invalid('This is your own message. You can delete it.');
   if (rev === null) throw notFound('message');
   await ctx.write(async (tx) => {
-    await lockRoom(tx, sessionId);
+    await lockLiveSettings(tx, sessionId);
     const first = await insertReport(tx, {
       messageId: id,
       reporterEmail: actor.email,
@@ -88,7 +88,7 @@ export async function reviewMessage(
   const { sessionId } = await getMessage(ctx.db, id);
   await moderatedSession(ctx, actor, sessionId);
   return ctx.write(async (tx) => {
-    await lockRoom(tx, sessionId);
+    await lockLiveSettings(tx, sessionId);
     const row = await getMessage(tx, id);
     const [before, after] = [toModerated(row), toModerated({ ...row, ...verdict(row) })];
     requireMayReview(actor, before);

@@ -2,7 +2,7 @@ import type { NewMessage } from '@core/types/api/chat';
 import type { Refusal } from '@core/types/errors';
 import { CHAT_INTERVAL } from '@core/types/limits/common';
 import { limitKey, type Holder } from '../../guards/limits';
-import { notYourTurn, refusalToChat, roomIsFull } from '../../guards/may-chat';
+import { notYourTurn, refusalToChat, chatIsBusy } from '../../guards/may-chat';
 import { Batches } from '../../lib/concurrency/batches';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { resetTimes, takeTurns } from '../../lib/db/rate-counters';
@@ -16,10 +16,10 @@ import { toBit } from '../../utils/db/bits';
 import { CHAT_BURST, chatBurst, messageCost } from '../../utils/live/channel-pace';
 import {
   getSession,
-  listenersRoom,
-  lockRoom,
+  sessionChannel,
+  lockLiveSettings,
   requireAgenda,
-  signalRoom,
+  signalLive,
   tellPerson,
 } from '../live-session/live-sessions.service';
 import { selectMuted } from './chat-rules.queries';
@@ -62,9 +62,9 @@ async function claimDrafts(tx: Tx, sessionId: string, drafts: Draft[], createdAt
   return drafts.filter((_draft, index) => claimed.has(receipts[index] as SendReceipt));
 }
 
-/** A refusal costs neither the sender's turn nor the room's capacity. */
+/** A refusal costs neither the sender's turn nor the channel's capacity. */
 async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]): Promise<Admission> {
-  const room = await lockRoom(tx, session.id);
+  const settings = await lockLiveSettings(tx, session.id);
   const userIds = drafts.map(({ userId }) => userId);
   const resent = await selectResent(
     tx,
@@ -74,7 +74,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
   );
   const muted = await selectMuted(tx, session.id, userIds);
   const turns = await resetTimes(tx, drafts.map(turnKey), CHAT_INTERVAL, ctx.clock.now());
-  const listeners = ctx.realtime.io.sockets.adapter.rooms.get(listenersRoom(session.id))?.size ?? 0;
+  const listeners = ctx.realtime.io.sockets.adapter.rooms.get(sessionChannel(session.id))?.size ?? 0;
   const now = ctx.clock.now();
 
   const outcomes: Admission['outcomes'] = new Map(
@@ -83,18 +83,18 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
   const texts = new Map(resent.map((row) => [nameOf(row), row.text]));
   const admitted: Draft[] = [];
   // The upper bound holds if the clock was set back.
-  let chatFreeAt = Math.min(Math.max(room.chatFreeAt, now), now + 2 * CHAT_BURST.longest);
+  let chatFreeAt = Math.min(Math.max(settings.chatFreeAt, now), now + 2 * CHAT_BURST.longest);
   for (const draft of drafts) {
     if (outcomes.has(nameOf(draft))) continue;
     const facts = {
-      paused: room.chatPaused === 1,
+      paused: settings.chatPaused === 1,
       muted: muted.has(draft.userId),
       nextTurnAt: turns.get(turnKey(draft)) ?? 0,
     };
     const refusal =
       refusalToChat({ session, ...facts }, now) ??
       // A random wait, so that those turned away do not all come back together.
-      (chatFreeAt - now >= chatBurst(listeners) ? roomIsFull(CHAT_INTERVAL * (0.4 + Math.random())) : null);
+      (chatFreeAt - now >= chatBurst(listeners) ? chatIsBusy(CHAT_INTERVAL * (0.4 + Math.random())) : null);
     outcomes.set(nameOf(draft), refusal ?? {});
     if (refusal) continue;
     admitted.push(draft);
@@ -116,7 +116,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
     outcomes,
     texts,
     admitted: claimed,
-    chatRev: room.chatRev,
+    chatRev: settings.chatRev,
     chatFreeAt,
   };
 }
@@ -137,10 +137,10 @@ async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Pr
     });
     if (rows.length > 0) {
       await insertMessages(tx, rows);
-      await lockRoom(tx, sessionId, { chatRev: chatRev + rows.length, chatFreeAt });
-      await signalRoom(ctx, tx, sessionId, {
+      await lockLiveSettings(tx, sessionId, { chatRev: chatRev + rows.length, chatFreeAt });
+      await signalLive(ctx, tx, sessionId, {
         chat: [],
-        ...(rows.some((row) => row.needsReview) && { desk: [] }),
+        ...(rows.some((row) => row.needsReview) && { moderation: [] }),
       });
     }
     return drafts.map((draft) => {

@@ -4,7 +4,7 @@ import { toIso } from '@core/utils/time/forum-time';
 import {
   requireCooldownOver,
   requireNoOpenConnection,
-  requireRoomForRequest,
+  requireUnderRequestLimit,
 } from '../../guards/connection-request';
 import type { Context } from '../../lib/runtime/context';
 import { newId } from '../../lib/crypto/ids';
@@ -80,7 +80,7 @@ export function requestConnection(ctx: Context, actor: Actor, toUserId: string):
     const now = ctx.clock.now();
     requireNoOpenConnection(existing);
     requireCooldownOver(await waitLeft(ctx, tx, 'declined', actor, other));
-    requireRoomForRequest(await queries.countOpenRequests(tx, actor.id));
+    requireUnderRequestLimit(await queries.countOpenRequests(tx, actor.id));
     await spend(ctx, tx, 'connection-requests', actor);
 
     if (existing) await queries.deleteBetween(tx, actor.id, toUserId);

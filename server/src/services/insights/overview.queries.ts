@@ -105,17 +105,17 @@ export async function rank<Row extends SessionCount>(
 
 export async function countDeliveries(
   db: Db,
-  lane: string,
+  queue: string,
   now: number,
 ): Promise<Record<'waiting' | 'retrying' | 'failed', number>> {
   return {
-    waiting: await countRows(db, 'jobs', sql`lane = ${lane} and "lastError" is null and "dueAt" <= ${now}`),
+    waiting: await countRows(db, 'jobs', sql`lane = ${queue} and "lastError" is null and "dueAt" <= ${now}`),
     retrying: await countRows(
       db,
       'jobs',
-      sql`lane = ${lane} and "lastError" is not null and "failedAt" is null`,
+      sql`lane = ${queue} and "lastError" is not null and "failedAt" is null`,
     ),
-    failed: await countRows(db, 'jobs', sql`lane = ${lane} and "failedAt" is not null`),
+    failed: await countRows(db, 'jobs', sql`lane = ${queue} and "failedAt" is not null`),
   };
 }
 

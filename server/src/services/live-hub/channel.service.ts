@@ -6,14 +6,14 @@ import { perContext, type Context } from '../../lib/runtime/context';
 import { Pacer } from '../../lib/concurrency/pacer';
 import type { UserSocket } from '../../lib/realtime/realtime';
 import { within } from '../../lib/concurrency/within';
-import type { RoomChanges, RoomPart } from '../../types/live';
+import type { LiveChanges, LivePart } from '../../types/live';
 import { BroadcastPace } from '../../utils/live/channel-pace';
 import { chatEvents } from '../chat/chat-reads.service';
 import { getForum } from '../forum/forum.service';
 import { pollEvents } from '../polls/poll-reads.service';
 import { flushVotes } from '../polls/votes.service';
 import { questionEvents, type Audience } from '../questions/question-reads.service';
-import { listenersRoom, moderatorsOf, readRoom } from '../live-session/live-sessions.service';
+import { sessionChannel, moderatorsOf, readLiveSettings } from '../live-session/live-sessions.service';
 import { dropSnapshots } from './snapshots.service';
 import { hasScreens, refreshScreens } from './stage-screens.service';
 
@@ -26,8 +26,8 @@ const paceOf = perContext(() => new BroadcastPace());
  * One session's listeners on this node. Changes gather as ids; each tick reads their present state and
  * writes it to every socket once. Ticks never overlap, so no client is sent an older state after a newer.
  */
-export class Room {
-  private pending = new Map<RoomPart, Set<string>>();
+export class Channel {
+  private pending = new Map<LivePart, Set<string>>();
   /** The discussion has been sent up to here. */
   private chatRev: Promise<number> | undefined;
   private rest = 0;
@@ -39,9 +39,9 @@ export class Room {
     private readonly onEmpty: () => void,
   ) {}
 
-  /** Once this resolves, every later change reaches the room's sockets. */
+  /** Once this resolves, every later change reaches the channel's sockets. */
   ready(): Promise<number> {
-    this.chatRev ??= readRoom(this.ctx.db, this.sessionId).then(
+    this.chatRev ??= readLiveSettings(this.ctx.db, this.sessionId).then(
       ({ chatRev }) => chatRev,
       (error: unknown) => {
         this.chatRev = undefined;
@@ -51,8 +51,8 @@ export class Room {
     return this.chatRev;
   }
 
-  note(changes: RoomChanges): void {
-    for (const [part, ids] of Object.entries(changes) as [RoomPart, string[]][]) {
+  note(changes: LiveChanges): void {
+    for (const [part, ids] of Object.entries(changes) as [LivePart, string[]][]) {
       const known = this.pending.get(part) ?? new Set();
       for (const id of ids) known.add(id);
       this.pending.set(part, known);
@@ -63,10 +63,13 @@ export class Room {
   private async tick(): Promise<number> {
     const { ctx, sessionId } = this;
     if (this.rest >= LONG_REST) await this.takeLastVotes();
-    const changes: RoomChanges = Object.fromEntries([...this.pending].map(([part, ids]) => [part, [...ids]]));
+    const changes: LiveChanges = Object.fromEntries([...this.pending].map(([part, ids]) => [part, [...ids]]));
     this.pending = new Map();
     dropSnapshots(ctx, sessionId);
-    if (!ctx.realtime.io.sockets.adapter.rooms.has(listenersRoom(sessionId)) && !hasScreens(ctx, sessionId)) {
+    if (
+      !ctx.realtime.io.sockets.adapter.rooms.has(sessionChannel(sessionId)) &&
+      !hasScreens(ctx, sessionId)
+    ) {
       this.onEmpty();
       return 0;
     }
@@ -87,14 +90,14 @@ export class Room {
     await within(FLUSH_PATIENCE, flushed).catch(() => undefined);
   }
 
-  private async send(changes: RoomChanges): Promise<number> {
+  private async send(changes: LiveChanges): Promise<number> {
     const { ctx, sessionId } = this;
     const since = await this.ready();
-    const [polls, questions, chat, room, moderators, { agendaPublished }] = await Promise.all([
+    const [polls, questions, chat, stored, moderators, { agendaPublished }] = await Promise.all([
       pollEvents(ctx, sessionId, changes),
       questionEvents(ctx, sessionId, changes),
       changes.chat ? chatEvents(ctx.db, sessionId, since) : { rev: since, events: [] },
-      changes.settings && readRoom(ctx.db, sessionId),
+      changes.settings && readLiveSettings(ctx.db, sessionId),
       moderatorsOf(ctx, sessionId),
       getForum(ctx),
     ]);
@@ -102,7 +105,7 @@ export class Room {
     // Whoever joins from now on misses these events, so their snapshot must be read after them.
     dropSnapshots(ctx, sessionId);
 
-    const settings: Outgoing[] = room ? [['live:room', room.settings]] : [];
+    const settings: Outgoing[] = stored ? [['live:room', stored.settings]] : [];
     const eventsFor = (audience: Audience): Outgoing[] => [
       ...polls,
       ...questions[audience],
@@ -111,7 +114,7 @@ export class Room {
     ];
     if (eventsFor('organisers').length === 0) return 0;
     const started = performance.now();
-    const present = ctx.realtime.localSocketsIn(listenersRoom(sessionId));
+    const present = ctx.realtime.localSocketsIn(sessionChannel(sessionId));
     // Sorting a hall costs milliseconds, and most ticks say the same to everyone.
     const alike = Object.values(questions).every((own) => isDeepStrictEqual(own, questions.participants));
     const audiences =

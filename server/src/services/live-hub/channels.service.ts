@@ -1,4 +1,4 @@
-import type { ChangedRoom, RoomPatch } from '@core/types/api/live';
+import type { ChangedLiveSettings, LiveSettingsPatch } from '@core/types/api/live';
 import { conflict } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { signalsLost } from '../../lib/realtime/bus';
@@ -11,83 +11,83 @@ import { sessionsChanged } from '../programme/session-changes.service';
 import { forumChanged } from '../forum/forum.service';
 import { moveQuestion } from '../questions/questions.service';
 import {
-  listenersRoom,
-  lockRoom,
+  sessionChannel,
+  lockLiveSettings,
   moderatedSession,
-  readRoom,
-  roomChanged,
-  signalRoom,
+  readLiveSettings,
+  liveChanged,
+  signalLive,
   visibleSession,
 } from '../live-session/live-sessions.service';
-import { Room } from './channel.service';
+import { Channel } from './channel.service';
 import { dropSnapshots } from './snapshots.service';
 import { admitScreens } from './stage-screens.service';
 
-const roomsOf = perContext(() => new Map<string, Room>());
+const channelsOf = perContext(() => new Map<string, Channel>());
 
-function openRoom(ctx: Context, sessionId: string): Room {
-  const rooms = roomsOf(ctx);
-  const room: Room =
-    rooms.get(sessionId) ??
-    new Room(ctx, sessionId, () => rooms.get(sessionId) === room && rooms.delete(sessionId));
-  rooms.set(sessionId, room);
-  return room;
+function openChannel(ctx: Context, sessionId: string): Channel {
+  const channels = channelsOf(ctx);
+  const channel: Channel =
+    channels.get(sessionId) ??
+    new Channel(ctx, sessionId, () => channels.get(sessionId) === channel && channels.delete(sessionId));
+  channels.set(sessionId, channel);
+  return channel;
 }
 
-export function followRooms(ctx: Context): void {
-  const rooms = roomsOf(ctx);
-  ctx.bus.on(roomChanged, ({ sessionId, changes }) => {
-    const room = rooms.get(sessionId);
-    room?.note(changes);
+export function followChannels(ctx: Context): void {
+  const channels = channelsOf(ctx);
+  ctx.bus.on(liveChanged, ({ sessionId, changes }) => {
+    const channel = channels.get(sessionId);
+    channel?.note(changes);
     // A snapshot's counts may wait for the tick. Anything else, such as a message just hidden, may not.
-    if (!room || !(changes.counts || changes.upvotes)) dropSnapshots(ctx, sessionId);
+    if (!channel || !(changes.counts || changes.upvotes)) dropSnapshots(ctx, sessionId);
   });
-  ctx.bus.on(sessionsChanged, (ids) => ids.forEach((id) => rooms.get(id)?.note({ stage: [] })));
-  ctx.bus.on(forumChanged, () => rooms.forEach((room) => room.note({ stage: [] })));
+  ctx.bus.on(sessionsChanged, (ids) => ids.forEach((id) => channels.get(id)?.note({ stage: [] })));
+  ctx.bus.on(forumChanged, () => channels.forEach((channel) => channel.note({ stage: [] })));
   // Every socket is being closed, and starts afresh when it is back.
-  ctx.bus.on(signalsLost, () => rooms.clear());
-  admitScreens(ctx, (sessionId) => openRoom(ctx, sessionId).note({ stage: [] }));
+  ctx.bus.on(signalsLost, () => channels.clear());
+  admitScreens(ctx, (sessionId) => openChannel(ctx, sessionId).note({ stage: [] }));
 }
 
 const followed = (socket: UserSocket): string[] =>
-  [...socket.rooms].filter((name) => name.startsWith(listenersRoom('')));
+  [...socket.rooms].filter((name) => name.startsWith(sessionChannel('')));
 
 /** Takes effect before it first waits, so a `leave` that follows is never overtaken. */
-export async function joinRoom(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
-  const name = listenersRoom(sessionId);
+export async function joinChannel(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
+  const name = sessionChannel(sessionId);
   if (!socket.connected) return;
-  if (!socket.rooms.has(name) && followed(socket).length >= LIVE_LIMITS.roomsPerSocket) {
+  if (!socket.rooms.has(name) && followed(socket).length >= LIVE_LIMITS.channelsPerSocket) {
     throw conflict('too_many', 'You follow too many sessions at once. Leave one first.');
   }
   void socket.join(name);
   try {
     await visibleSession(ctx, socket.data.actor, sessionId);
-    await openRoom(ctx, sessionId).ready();
+    await openChannel(ctx, sessionId).ready();
   } catch (error) {
     void socket.leave(name);
     throw error;
   }
 }
 
-export function leaveRooms(socket: UserSocket, sessionId?: string): void {
-  for (const name of sessionId ? [listenersRoom(sessionId)] : followed(socket)) void socket.leave(name);
+export function leaveChannels(socket: UserSocket, sessionId?: string): void {
+  for (const name of sessionId ? [sessionChannel(sessionId)] : followed(socket)) void socket.leave(name);
 }
 
-export async function changeRoom(
+export async function changeLiveSettings(
   ctx: Context,
   actor: Actor,
   sessionId: string,
-  patch: RoomPatch,
-): Promise<ChangedRoom> {
+  patch: LiveSettingsPatch,
+): Promise<ChangedLiveSettings> {
   await moderatedSession(ctx, actor, sessionId);
   const { stageQuestionId, chatPaused, seenState, seenStageQuestionId: seen } = patch;
   return ctx.write(async (tx) => {
-    const { stageQuestionId: current } = await lockRoom(tx, sessionId);
+    const { stageQuestionId: current } = await lockLiveSettings(tx, sessionId);
     requireAsSeen('stage', { seen, current, wanted: stageQuestionId });
     if (stageQuestionId)
       await moveQuestion(ctx, tx, sessionId, stageQuestionId, { state: 'approved', seenState });
-    await lockRoom(tx, sessionId, { stageQuestionId, chatPaused: toBit(chatPaused) });
-    await signalRoom(ctx, tx, sessionId, { settings: [] });
-    return { ...(await readRoom(tx, sessionId)).settings, replacedQuestionId: current };
+    await lockLiveSettings(tx, sessionId, { stageQuestionId, chatPaused: toBit(chatPaused) });
+    await signalLive(ctx, tx, sessionId, { settings: [] });
+    return { ...(await readLiveSettings(tx, sessionId)).settings, replacedQuestionId: current };
   });
 }

@@ -1,10 +1,10 @@
 import { signalsLost } from '../../lib/realtime/bus';
 import type { Feature } from '../../lib/runtime/context';
-import { getDesk, getQueue } from './moderation.service';
-import { changeRoom, followRooms, joinRoom, leaveRooms } from './channels.service';
+import { getModerationView, getQueue } from './moderation.service';
+import { changeLiveSettings, followChannels, joinChannel, leaveChannels } from './channels.service';
 import { getMyLive, getSnapshot } from './snapshots.service';
 import { createStageLink, listStageLinks, revokeStageLink } from './stage-links.service';
-import { QUEUE_ROOM, unwatchDesk, watchDesk, watchers } from './watchers.service';
+import { QUEUE_CHANNEL, unwatchModeration, watchModeration, watchers } from './watchers.service';
 
 export const liveHub: Feature = {
   routes: {
@@ -12,8 +12,8 @@ export const liveHub: Feature = {
       getSnapshot(ctx, actor, params.sessionId, query.since),
     'GET /live/:sessionId/me': (ctx, { actor, params }) => getMyLive(ctx, actor, params.sessionId),
     'PATCH /live/:sessionId': (ctx, { actor, params, body }) =>
-      changeRoom(ctx, actor, params.sessionId, body),
-    'GET /live/:sessionId/desk': (ctx, { actor, params }) => getDesk(ctx, actor, params.sessionId),
+      changeLiveSettings(ctx, actor, params.sessionId, body),
+    'GET /live/:sessionId/desk': (ctx, { actor, params }) => getModerationView(ctx, actor, params.sessionId),
     'GET /moderation/queue': (ctx) => getQueue(ctx),
     'GET /live/:sessionId/stage-links': (ctx, { params }) => listStageLinks(ctx, params.sessionId),
     'POST /live/:sessionId/stage-links': (ctx, { actor, params, body }) =>
@@ -21,17 +21,17 @@ export const liveHub: Feature = {
     'DELETE /stage-links/:id': (ctx, { actor, params }) => revokeStageLink(ctx, actor, params.id),
   },
   socketEvents: {
-    join: (ctx, socket, { sessionId }) => joinRoom(ctx, socket, sessionId),
-    leave: (_ctx, socket, { sessionId }) => leaveRooms(socket, sessionId),
-    'desk:watch': (ctx, socket, { sessionId }) => watchDesk(ctx, socket, sessionId),
-    'desk:unwatch': (_ctx, socket, { sessionId }) => unwatchDesk(socket, sessionId),
-    'queue:watch': (_ctx, socket) => void socket.join(QUEUE_ROOM),
-    'queue:unwatch': (_ctx, socket) => void socket.leave(QUEUE_ROOM),
+    join: (ctx, socket, { sessionId }) => joinChannel(ctx, socket, sessionId),
+    leave: (_ctx, socket, { sessionId }) => leaveChannels(socket, sessionId),
+    'desk:watch': (ctx, socket, { sessionId }) => watchModeration(ctx, socket, sessionId),
+    'desk:unwatch': (_ctx, socket, { sessionId }) => unwatchModeration(socket, sessionId),
+    'queue:watch': (_ctx, socket) => void socket.join(QUEUE_CHANNEL),
+    'queue:unwatch': (_ctx, socket) => void socket.leave(QUEUE_CHANNEL),
   },
   start(ctx) {
-    followRooms(ctx);
+    followChannels(ctx);
     watchers(ctx).start();
   },
-  // Every room loses everything at once, so every node and every device starts afresh.
+  // Every channel loses everything at once, so every node and every device starts afresh.
   eraseEveryone: (ctx, tx) => ctx.bus.publish(tx, signalsLost, null),
 };

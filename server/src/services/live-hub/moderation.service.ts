@@ -1,19 +1,23 @@
 import { inLiveWindow } from '@core/guards/live-window';
-import type { ModerationDesk, ModerationQueue } from '@core/types/api/moderation';
+import type { ModerationView, ModerationQueue } from '@core/types/api/moderation';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { toIso } from '@core/utils/time/forum-time';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
-import { chatDesk, countToReview, queuedMessages } from '../chat/chat-reads.service';
+import { chatModeration, countToReview, queuedMessages } from '../chat/chat-reads.service';
 import { allPolls } from '../polls/poll-reads.service';
 import { countPending, oldestPending } from '../questions/question-reads.service';
 import { moderatedSession } from '../live-session/live-sessions.service';
 import { selectLiveSessions, selectRecentSessionIds } from '../live-session/live-sessions.queries';
 import { watchers } from './watchers.service';
 
-export async function getDesk(ctx: Context, actor: Actor, sessionId: string): Promise<ModerationDesk> {
+export async function getModerationView(
+  ctx: Context,
+  actor: Actor,
+  sessionId: string,
+): Promise<ModerationView> {
   await moderatedSession(ctx, actor, sessionId);
-  return { polls: await allPolls(ctx, sessionId), ...(await chatDesk(ctx.db, sessionId)) };
+  return { polls: await allPolls(ctx, sessionId), ...(await chatModeration(ctx.db, sessionId)) };
 }
 
 /** For organisers only: its questions name their anonymous authors. */

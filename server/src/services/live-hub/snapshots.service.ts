@@ -6,13 +6,13 @@ import type { Actor } from '../../types/actor';
 import { catchUp, chatOf } from '../chat/chat-reads.service';
 import { publicPolls, votesOf } from '../polls/poll-reads.service';
 import { publicQuestions, questionsOf } from '../questions/question-reads.service';
-import { isModerator, readRoom, visibleSession } from '../live-session/live-sessions.service';
+import { isModerator, readLiveSettings, visibleSession } from '../live-session/live-sessions.service';
 
 /** A long catch-up is most of a megabyte, and callers choose the cursor. */
 const KEPT_SNAPSHOTS = 64;
 
 async function readSnapshot(ctx: Context, sessionId: string, since?: number): Promise<LiveSnapshot> {
-  const { settings, chatRev } = await readRoom(ctx.db, sessionId);
+  const { settings, chatRev } = await readLiveSettings(ctx.db, sessionId);
   const [polls, questions, chat] = await Promise.all([
     publicPolls(ctx, sessionId),
     publicQuestions(ctx, sessionId),

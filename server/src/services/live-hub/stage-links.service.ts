@@ -9,7 +9,7 @@ import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { recordAction } from '../audit/audit.service';
-import { getSession, signalRoom } from '../live-session/live-sessions.service';
+import { getSession, signalLive } from '../live-session/live-sessions.service';
 import {
   deleteStageLink,
   insertStageLink,
@@ -46,7 +46,7 @@ export async function createStageLink(
     ctx.write(async (tx) => {
       const row = await updateStageLinkHash(tx, linkId, hashSecret(token));
       if (!row) throw notFound('stage link');
-      await signalRoom(ctx, tx, sessionId, { stage: [] });
+      await signalLive(ctx, tx, sessionId, { stage: [] });
       return row;
     });
   const { id, createdAt } = await sendOnce(
@@ -74,6 +74,6 @@ export function revokeStageLink(ctx: Context, actor: Actor, id: string): Promise
     if (!link) throw notFound('stage link');
     const { title } = await getSession(ctx, link.sessionId);
     await recordAction(ctx, tx, actor, 'stage.revoked', `Revoked a stage link for "${title}".`);
-    await signalRoom(ctx, tx, link.sessionId, { stage: [] });
+    await signalLive(ctx, tx, link.sessionId, { stage: [] });
   });
 }

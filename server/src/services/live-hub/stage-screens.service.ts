@@ -14,7 +14,7 @@ import { personLimits } from '../account/limits.service';
 import { getForum } from '../forum/forum.service';
 import { publicPolls } from '../polls/poll-reads.service';
 import { publicQuestions } from '../questions/question-reads.service';
-import { findSession, readRoom } from '../live-session/live-sessions.service';
+import { findSession, readLiveSettings } from '../live-session/live-sessions.service';
 import { selectStageLinks, type StageLinkRow } from './stage-links.queries';
 
 interface Screen {
@@ -49,7 +49,7 @@ async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
     await Promise.all([
       getForum(ctx),
       findSession(ctx, sessionId),
-      readRoom(ctx.db, sessionId),
+      readLiveSettings(ctx.db, sessionId),
       publicPolls(ctx, sessionId),
       publicQuestions(ctx, sessionId),
     ]);

@@ -11,15 +11,15 @@ import {
   moderatedSession,
   moderatorsOf,
   onModeratorsChanged,
-  roomChanged,
+  liveChanged,
 } from '../live-session/live-sessions.service';
 
 const HEARTBEAT = 10 * SECOND;
 /** A node that is silent this long has died, and its watchers with it. */
 const SILENCE = 2.5 * HEARTBEAT;
 
-export const QUEUE_ROOM = 'queue';
-const DESK = 'desk:';
+export const QUEUE_CHANNEL = 'queue';
+const MODERATION_CHANNEL = 'moderation:';
 
 const watching = topic<{ node: string; sessionIds: string[]; watched: boolean }>('watching');
 const rollCall = topic('watching-roll-call');
@@ -31,20 +31,20 @@ class Watchers {
   private readonly local = new Set<string>();
   /** For each session, when each node that watches it last said so. */
   private readonly heard = new Map<string, Map<string, number>>();
-  private readonly staleDesks = new Set<string>();
+  private readonly staleViews = new Set<string>();
 
   private readonly review = new Pacer(async () => {
     await this.reviewLocal().catch(this.ctx.report);
     return 100;
   });
   private readonly queue = new Pacer(() => {
-    this.ctx.realtime.io.local.to(QUEUE_ROOM).emit('queue:changed');
+    this.ctx.realtime.io.local.to(QUEUE_CHANNEL).emit('queue:changed');
     return 500;
   });
-  private readonly desks = new Pacer(() => {
-    for (const sessionId of this.staleDesks)
-      this.ctx.realtime.io.local.to(DESK + sessionId).emit('desk:changed', { sessionId });
-    this.staleDesks.clear();
+  private readonly views = new Pacer(() => {
+    for (const sessionId of this.staleViews)
+      this.ctx.realtime.io.local.to(MODERATION_CHANNEL + sessionId).emit('desk:changed', { sessionId });
+    this.staleViews.clear();
     return 200;
   });
 
@@ -52,11 +52,11 @@ class Watchers {
 
   start(): void {
     const { ctx } = this;
-    ctx.bus.on(roomChanged, ({ sessionId, changes: { desk, questions, privateQuestions } }) => {
-      if (desk ?? questions ?? privateQuestions) this.queue.request();
-      if (!desk || !this.local.has(sessionId)) return;
-      this.staleDesks.add(sessionId);
-      this.desks.request();
+    ctx.bus.on(liveChanged, ({ sessionId, changes: { moderation, questions, privateQuestions } }) => {
+      if (moderation ?? questions ?? privateQuestions) this.queue.request();
+      if (!moderation || !this.local.has(sessionId)) return;
+      this.staleViews.add(sessionId);
+      this.views.request();
     });
     ctx.bus.on(sessionsChanged, () => this.queue.request());
     ctx.bus.on(watching, ({ node, sessionIds, watched }) =>
@@ -67,14 +67,14 @@ class Watchers {
     onModeratorsChanged(ctx, () => this.review.request());
     ctx.realtime.io.sockets.adapter.on(
       'delete-room',
-      (room: string) => room.startsWith(DESK) && this.review.request(),
+      (channel: string) => channel.startsWith(MODERATION_CHANNEL) && this.review.request(),
     );
     repeat(ctx, HEARTBEAT, async () => this.beat());
     ctx.bus.announce(rollCall, null);
   }
 
   add(socket: UserSocket, sessionId: string): void {
-    void socket.join(DESK + sessionId);
+    void socket.join(MODERATION_CHANNEL + sessionId);
     this.local.add(sessionId);
     this.announce([sessionId], true);
   }
@@ -85,16 +85,16 @@ class Watchers {
 
   private async reviewLocal(): Promise<void> {
     for (const sessionId of [...this.local]) {
-      const room = DESK + sessionId;
+      const channel = MODERATION_CHANNEL + sessionId;
       const { realtime } = this.ctx;
       const moderators =
-        realtime.localSocketsIn(room).length > 0 && (await moderatorsOf(this.ctx, sessionId));
-      for (const socket of realtime.localSocketsIn(room)) {
+        realtime.localSocketsIn(channel).length > 0 && (await moderatorsOf(this.ctx, sessionId));
+      for (const socket of realtime.localSocketsIn(channel)) {
         if (moderators && moderates(socket.data.actor, moderators)) continue;
         socket.emit('desk:changed', { sessionId });
-        void socket.leave(room);
+        void socket.leave(channel);
       }
-      if (realtime.localSocketsIn(room).length > 0) continue;
+      if (realtime.localSocketsIn(channel).length > 0) continue;
       this.local.delete(sessionId);
       this.announce([sessionId], false);
     }
@@ -125,10 +125,10 @@ class Watchers {
 
 export const watchers = perContext((ctx) => new Watchers(ctx));
 
-export async function watchDesk(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
+export async function watchModeration(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
   await moderatedSession(ctx, socket.data.actor, sessionId);
   if (socket.connected) watchers(ctx).add(socket, sessionId);
 }
 
-export const unwatchDesk = (socket: UserSocket, sessionId: string): void =>
-  void socket.leave(DESK + sessionId);
+export const unwatchModeration = (socket: UserSocket, sessionId: string): void =>
+  void socket.leave(MODERATION_CHANNEL + sessionId);

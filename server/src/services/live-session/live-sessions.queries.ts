@@ -4,7 +4,7 @@ import type { Db, Tables, Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import { chunks } from '../../utils/collections/chunks';
 
-export type RoomRow = Selectable<Tables['liveRooms']>;
+export type LiveSettingsRow = Selectable<Tables['liveRooms']>;
 
 export async function selectLiveSessions(db: Db, ids: string[]): Promise<LiveSession[]> {
   const rows = await Promise.all(
@@ -30,10 +30,14 @@ export async function selectRecentSessionIds(db: Db, now: number): Promise<strin
   return rows.map(({ id }) => id);
 }
 
-export const selectRoom = (db: Db, sessionId: string): Promise<RoomRow | undefined> =>
+export const selectLiveSettings = (db: Db, sessionId: string): Promise<LiveSettingsRow | undefined> =>
   db.selectFrom('liveRooms').selectAll().where('sessionId', '=', sessionId).executeTakeFirst();
 
-export function upsertRoom(tx: Tx, sessionId: string, columns: Updateable<RoomRow> = {}): Promise<RoomRow> {
+export function upsertLiveSettings(
+  tx: Tx,
+  sessionId: string,
+  columns: Updateable<LiveSettingsRow> = {},
+): Promise<LiveSettingsRow> {
   return tx
     .insertInto('liveRooms')
     .values({ ...columns, sessionId })

@@ -1,4 +1,4 @@
-import type { RoomSettings } from '@core/types/api/live';
+import type { LiveSettings } from '@core/types/api/live';
 import { notFound } from '@core/types/errors';
 import { moderates, requireModerator } from '../../guards/live-session';
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
@@ -6,35 +6,35 @@ import { perContext, type Context } from '../../lib/runtime/context';
 import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import type { LiveSession, RoomChanges, RoomPart } from '../../types/live';
+import type { LiveSession, LiveChanges, LivePart } from '../../types/live';
 import { chunks } from '../../utils/collections/chunks';
 import { usersChanged } from '../account/people-changes.service';
 import { seesAgenda } from '../programme/agenda-access.service';
 import { sessionsChanged } from '../programme/session-changes.service';
-import { selectLiveSessions, selectRoom } from './live-sessions.queries';
+import { selectLiveSessions, selectLiveSettings } from './live-sessions.queries';
 import { selectModeratorEmails } from './moderators.queries';
 
-/** Locks a session's room until the transaction ends, changes any columns given, and gives the row. */
-export { upsertRoom as lockRoom } from './live-sessions.queries';
+/** Locks a session's live settings until the transaction ends, changes any columns given, and gives the row. */
+export { upsertLiveSettings as lockLiveSettings } from './live-sessions.queries';
 
 /** Holds ids only. Each node reads the rows itself, so all send their clients what the database holds. */
-export const roomChanged = topic<{ sessionId: string; changes: RoomChanges }>('room-changed');
+export const liveChanged = topic<{ sessionId: string; changes: LiveChanges }>('live-changed');
 export const moderatorsChanged = topic('moderators-changed');
 
-export const listenersRoom = (sessionId: string): string => `live:${sessionId}`;
+export const sessionChannel = (sessionId: string): string => `live:${sessionId}`;
 
-export async function signalRoom(
+export async function signalLive(
   ctx: Context,
   tx: Tx,
   sessionId: string,
-  changes: RoomChanges,
+  changes: LiveChanges,
 ): Promise<void> {
   if (Object.values(changes).flat().length <= IDS_PER_SIGNAL) {
-    return ctx.bus.publish(tx, roomChanged, { sessionId, changes });
+    return ctx.bus.publish(tx, liveChanged, { sessionId, changes });
   }
-  for (const [part, ids] of Object.entries(changes) as [RoomPart, string[]][]) {
+  for (const [part, ids] of Object.entries(changes) as [LivePart, string[]][]) {
     for (const chunk of ids.length > 0 ? chunks(ids, IDS_PER_SIGNAL) : [[]]) {
-      await ctx.bus.publish(tx, roomChanged, { sessionId, changes: { [part]: chunk } });
+      await ctx.bus.publish(tx, liveChanged, { sessionId, changes: { [part]: chunk } });
     }
   }
 }
@@ -90,10 +90,14 @@ export async function moderatedSession(ctx: Context, actor: Actor, id: string): 
   return session;
 }
 
-export async function readRoom(
+export async function readLiveSettings(
   db: Db,
   sessionId: string,
-): Promise<{ settings: RoomSettings; chatRev: number }> {
-  const { chatPaused = 0, stageQuestionId = null, chatRev = 0 } = (await selectRoom(db, sessionId)) ?? {};
+): Promise<{ settings: LiveSettings; chatRev: number }> {
+  const {
+    chatPaused = 0,
+    stageQuestionId = null,
+    chatRev = 0,
+  } = (await selectLiveSettings(db, sessionId)) ?? {};
   return { settings: { sessionId, chatPaused: chatPaused === 1, stageQuestionId }, chatRev };
 }

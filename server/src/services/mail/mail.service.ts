@@ -3,7 +3,7 @@ import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
 import type { Mail } from '../../types/notices';
 
-export const plainMail = jobKind<Mail>('mail', { lane: 'mail', priority: 3 });
+export const plainMail = jobKind<Mail>('mail', { queue: 'mail', priority: 3 });
 
 /** Sends once `tx` has committed, behind any sign-in mail. It is stored as it is, so it holds no secret. */
 export const queueMail = (ctx: Context, tx: Tx, mail: Mail): Promise<void> =>

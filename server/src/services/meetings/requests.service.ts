@@ -8,7 +8,7 @@ import {
   requireFree,
   requireMeetingPoint,
   requireOtherTerms,
-  requireRoomForMeetingRequest,
+  requireUnderMeetingRequestLimit,
 } from '../../guards/meeting-request';
 import type { Context } from '../../lib/runtime/context';
 import { alreadySent } from '../../lib/sends/receipts';
@@ -52,7 +52,7 @@ async function send(
   const now = ctx.clock.now();
   const span = meetingSpan(terms.start, terms.durationMin);
   await requirePossible(tx, forum, actor, target, terms, now);
-  requireRoomForMeetingRequest((await selectPendingFrom(tx, actor.id, now)).length);
+  requireUnderMeetingRequestLimit((await selectPendingFrom(tx, actor.id, now)).length);
   await spend(ctx, tx, 'meeting-requests', actor);
 
   const quiet = (await countUse(ctx, tx, 'meeting-alerts', actor, await getPerson(tx, target.inviteeId))) > 0;

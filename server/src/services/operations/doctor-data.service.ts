@@ -60,12 +60,12 @@ async function* checkPostgres(db: Db): AsyncGenerator<Finding> {
 }
 
 async function* checkOutbox(db: Db): AsyncGenerator<Finding> {
-  for (const { lane, due, failed, oldest } of await selectBacklog(db, Date.now())) {
+  for (const { queue, due, failed, oldest } of await selectBacklog(db, Date.now())) {
     const waited = Date.now() - (oldest ?? Date.now());
     if (failed === 0 && waited < LONG_WAIT) continue;
-    const reason = (await selectLatestFailure(db, lane)) ?? 'none. Is the server running?';
+    const reason = (await selectLatestFailure(db, queue)) ?? 'none. Is the server running?';
     const wait = due > 0 ? `, and ${due} wait, the oldest for ${Math.round(waited / MINUTE)} minutes` : '';
-    yield warn(`Of the ${lane} jobs, ${failed} were given up${wait}. The latest failure: ${reason}`);
+    yield warn(`Of the ${queue} jobs, ${failed} were given up${wait}. The latest failure: ${reason}`);
   }
 }
 

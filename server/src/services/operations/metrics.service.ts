@@ -7,7 +7,7 @@ import { routeOf } from '../../lib/http/watch-requests';
 import { within } from '../../lib/concurrency/within';
 import { selectBacklog } from './operations.queries';
 
-const LANES = ['mail', 'push', 'general'];
+const QUEUES = ['mail', 'push', 'general'];
 
 function timeRequests(http: FastifyInstance, registry: Registry): void {
   const duration = new Histogram({
@@ -39,11 +39,11 @@ function watchState(ctx: Context, registry: Registry): () => Promise<void> {
     const backlog = await within(2 * SECOND, selectBacklog(ctx.db, now)).catch(() => null);
     sockets.set(ctx.realtime.io.engine.clientsCount);
     databaseUp.set(backlog ? 1 : 0);
-    for (const lane of backlog ? LANES : []) {
-      const row = backlog?.find((one) => one.lane === lane);
-      due.set({ lane }, row?.due ?? 0);
-      failed.set({ lane }, row?.failed ?? 0);
-      age.set({ lane }, (now - (row?.oldest ?? now)) / SECOND);
+    for (const queue of backlog ? QUEUES : []) {
+      const row = backlog?.find((one) => one.queue === queue);
+      due.set({ lane: queue }, row?.due ?? 0);
+      failed.set({ lane: queue }, row?.failed ?? 0);
+      age.set({ lane: queue }, (now - (row?.oldest ?? now)) / SECOND);
     }
   };
 }

@@ -3,20 +3,20 @@ import { NODE_NAME } from '../../lib/realtime/bus';
 import type { Db } from '../../types/database';
 import { REVIEWER_DOMAIN } from '../../utils/registration/desk-text';
 
-export interface LaneBacklog {
-  lane: string;
+export interface QueueBacklog {
+  queue: string;
   due: number;
   failed: number;
   /** When the longest-waiting job was first due. */
   oldest: number | null;
 }
 
-export function selectBacklog(db: Db, now: number): Promise<LaneBacklog[]> {
+export function selectBacklog(db: Db, now: number): Promise<QueueBacklog[]> {
   const due = sql`"failedAt" is null and "firstDueAt" <= ${now}`;
   return db
     .selectFrom('jobs')
     .select([
-      'lane',
+      'lane as queue',
       sql<number>`count(case when ${due} then 1 end)`.as('due'),
       sql<number>`count("failedAt")`.as('failed'),
       sql<number | null>`min(case when ${due} then "firstDueAt" end)`.as('oldest'),
@@ -25,8 +25,8 @@ export function selectBacklog(db: Db, now: number): Promise<LaneBacklog[]> {
     .execute();
 }
 
-export async function selectLatestFailure(db: Db, lane: string): Promise<string | null | undefined> {
-  const failures = db.selectFrom('jobs').where('lane', '=', lane).where('lastError', 'is not', null);
+export async function selectLatestFailure(db: Db, queue: string): Promise<string | null | undefined> {
+  const failures = db.selectFrom('jobs').where('lane', '=', queue).where('lastError', 'is not', null);
   return (await failures.select('lastError').orderBy('dueAt', 'desc').limit(1).executeTakeFirst())?.lastError;
 }
 

@@ -5,17 +5,17 @@ import type { Outgoing } from '../../lib/realtime/broadcast';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
-import type { RoomChanges } from '../../types/live';
+import type { LiveChanges } from '../../types/live';
 import { groupBy } from '../../utils/collections/group-by';
-import { isModerator, roomChanged, visibleSession } from '../live-session/live-sessions.service';
+import { isModerator, liveChanged, visibleSession } from '../live-session/live-sessions.service';
 import { selectPolls, selectVotes } from './polls.queries';
 
 const reads = perContext((ctx) => {
   const byId = new SharedReads(ctx, async (id) => (await selectPolls(ctx.db, 'id', id))[0]);
   const bySession = new SharedReads(ctx, (id) => selectPolls(ctx.db, 'sessionId', id));
-  ctx.bus.on(roomChanged, ({ sessionId, changes: { counts = [], polls = [], desk } }) => {
-    for (const id of [...counts, ...polls, ...(desk ?? [])]) byId.drop(id);
-    if (polls.length > 0 || desk?.length) bySession.drop(sessionId);
+  ctx.bus.on(liveChanged, ({ sessionId, changes: { counts = [], polls = [], moderation } }) => {
+    for (const id of [...counts, ...polls, ...(moderation ?? [])]) byId.drop(id);
+    if (polls.length > 0 || moderation?.length) bySession.drop(sessionId);
   });
   const votes = new Batches(async (sessionId, userIds: string[]) => {
     const byUser = groupBy(await selectVotes(ctx.db, sessionId, userIds), ({ userId }) => userId);
@@ -28,7 +28,7 @@ const reads = perContext((ctx) => {
 
 const isPublic = (poll: Poll | undefined): poll is Poll => poll !== undefined && poll.state !== 'draft';
 
-/** One recount after each group of votes serves their answers, the room's tick and every reader. */
+/** One recount after each group of votes serves their answers, the channel's tick and every reader. */
 export async function getPoll(ctx: Context, id: string): Promise<Poll> {
   const poll = await reads(ctx).byId.get(id);
   if (!poll) throw notFound('poll');
@@ -70,7 +70,7 @@ export async function showPoll(ctx: Context, actor: Actor, id: string): Promise<
   return mine;
 }
 
-export async function pollEvents(ctx: Context, sessionId: string, changes: RoomChanges): Promise<Outgoing[]> {
+export async function pollEvents(ctx: Context, sessionId: string, changes: LiveChanges): Promise<Outgoing[]> {
   const { polls: restated = [], counts = [] } = changes;
   const ids = [...new Set([...restated, ...counts])];
   const found = (await Promise.all(ids.map((id) => reads(ctx).byId.get(id)))).filter(isPublic);

@@ -12,7 +12,7 @@ import type { Claim } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
-import { moderatedSession, signalRoom } from '../live-session/live-sessions.service';
+import { moderatedSession, signalLive } from '../live-session/live-sessions.service';
 import { allPolls, getPoll } from './poll-reads.service';
 import { deletePollRow, hasVotes, insertPoll, lockPoll, optionsOf, type PollRow } from './polls.queries';
 
@@ -36,7 +36,7 @@ export async function createPoll(
       ...{ id, sessionId, question: draft.question, options: storedOptions(draft.options) },
       ...{ state: 'draft', createdAt: ctx.clock.now(), openedAt: null },
     });
-    await signalRoom(ctx, tx, sessionId, { desk: [id] });
+    await signalLive(ctx, tx, sessionId, { moderation: [id] });
     return id;
   });
   return getPoll(ctx, made);
@@ -55,7 +55,7 @@ async function changePoll(
     if (!before) throw notFound('poll');
     const { state } = (await change(tx, before, session)) ?? before;
     const isPublic = state !== 'draft' || before.state !== 'draft';
-    await signalRoom(ctx, tx, session.id, { desk: [id], ...(isPublic && { polls: [id] }) });
+    await signalLive(ctx, tx, session.id, { moderation: [id], ...(isPublic && { polls: [id] }) });
   });
 }
 

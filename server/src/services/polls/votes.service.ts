@@ -9,7 +9,7 @@ import { JsonAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/collections/group-by';
-import { getSession, requireAgenda, signalRoom } from '../live-session/live-sessions.service';
+import { getSession, requireAgenda, signalLive } from '../live-session/live-sessions.service';
 import { getPoll } from './poll-reads.service';
 import {
   lockPoll,
@@ -80,7 +80,7 @@ async function storeBallots(
   const latest = await lastChoices(tx, pollId, valid, at);
   if (latest.size > 0) {
     await upsertVotes(tx, [...latest.values()]);
-    await signalRoom(ctx, tx, poll.sessionId, { counts: [pollId] });
+    await signalLive(ctx, tx, poll.sessionId, { counts: [pollId] });
     tx.afterCommit(() => tellVoters(ctx, poll.sessionId, pollId, latest.values()));
   }
   return ballots.map(({ userId, optionId }) =>
@@ -132,9 +132,9 @@ export async function exportVotes(db: Db, userId: string): Promise<object[]> {
   }));
 }
 
-/** The votes go with the account; the rooms must hear of it. */
+/** The votes go with the account; the channels must hear of it. */
 export async function announceLostVotes(ctx: Context, tx: Tx, userId: string): Promise<void> {
   for (const { sessionId, pollId } of await selectVotesOf(tx, userId)) {
-    await signalRoom(ctx, tx, sessionId, { polls: [pollId] });
+    await signalLive(ctx, tx, sessionId, { polls: [pollId] });
   }
 }

@@ -29,12 +29,12 @@ const KEYS = 'web-push-keys';
 const NO_CONTACT = 'mailto:no-reply@example.org';
 
 const oneSignalJob = jobKind<OneSignalBatch>('onesignal', {
-  lane: 'push',
+  queue: 'push',
   priority: 1,
   longestPause: MINUTE,
 });
-const webPushJob = jobKind<BrowserPush>('web-push', { lane: 'push', priority: 2, longestPause: MINUTE });
-// Not in the push lane, which erasure after the forum empties.
+const webPushJob = jobKind<BrowserPush>('web-push', { queue: 'push', priority: 2, longestPause: MINUTE });
+// Not in the push queue, which erasure after the forum empties.
 const eraseJob = jobKind<string>('onesignal-erase', { priority: 9, giveUpAfter: 30 * DAY });
 
 /** Made once and kept in the database, so that every node and every restored backup has the same. */

@@ -12,7 +12,7 @@ import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients, type Recipient } from './devices.queries';
 import * as queues from './queues.queries';
 
-/** Outside the push lane, so that a slow vendor does not hold up the merging. */
+/** Outside the push queue, so that a slow vendor does not hold up the merging. */
 export const dispatchJob = jobKind<null>('push-dispatch', { priority: 1, longestPause: 10 * SECOND });
 
 /** Sends what these queues allow now, and stores the rest. What is due to someone not among `people` is dropped. */

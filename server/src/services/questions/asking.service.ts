@@ -9,7 +9,12 @@ import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { LiveSession } from '../../types/live';
 import { toBit } from '../../utils/db/bits';
-import { lockRoom, signalRoom, tellPerson, visibleSession } from '../live-session/live-sessions.service';
+import {
+  lockLiveSettings,
+  signalLive,
+  tellPerson,
+  visibleSession,
+} from '../live-session/live-sessions.service';
 import { lockPeople } from '../directory/persons.service';
 import { asSeenBy } from './question-reads.service';
 import {
@@ -28,7 +33,7 @@ interface Asked {
   anonymous: boolean;
 }
 
-function requireRoomForQuestion(asked: QuestionRow[]): void {
+function requireUnderQuestionLimit(asked: QuestionRow[]): void {
   const { pendingQuestions, questionsPerPerson } = LIVE_LIMITS;
   const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);
   if (asked.length >= questionsPerPerson) {
@@ -40,7 +45,7 @@ function requireRoomForQuestion(asked: QuestionRow[]): void {
 }
 
 async function announce(ctx: Context, tx: Tx, { session, userId }: Asked, id: string): Promise<string> {
-  await signalRoom(ctx, tx, session.id, { privateQuestions: [id] });
+  await signalLive(ctx, tx, session.id, { privateQuestions: [id] });
   tellPerson(ctx, tx, userId, session.id);
   return id;
 }
@@ -50,7 +55,7 @@ async function store(ctx: Context, tx: Tx, asked: Asked, claim: Claim): Promise<
   const createdAt = ctx.clock.now();
   await lockPeople(tx, [userId]);
   requireLiveWindow(session, createdAt);
-  requireRoomForQuestion(await selectOwnRows(tx, session.id, userId));
+  requireUnderQuestionLimit(await selectOwnRows(tx, session.id, userId));
   const id = await claim(tx);
   await insertQuestions(tx, [
     {
@@ -64,7 +69,7 @@ async function store(ctx: Context, tx: Tx, asked: Asked, claim: Claim): Promise<
 /** Other text gets another id, so that a moderator who read the old text cannot approve the new one unread. */
 async function amend(ctx: Context, tx: Tx, asked: Asked, id: string, claim: Claim): Promise<string> {
   await lockPeople(tx, [asked.userId]);
-  await lockRoom(tx, asked.session.id);
+  await lockLiveSettings(tx, asked.session.id);
   const first = await getQuestion(tx, id);
   if (first.text === asked.text && first.anonymous === asked.anonymous) return id;
   if (first.state !== 'pending') {

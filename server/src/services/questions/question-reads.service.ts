@@ -5,10 +5,10 @@ import type { Outgoing } from '../../lib/realtime/broadcast';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { SharedReads } from '../../lib/concurrency/shared-reads';
 import type { Actor } from '../../types/actor';
-import type { RoomChanges } from '../../types/live';
+import type { LiveChanges } from '../../types/live';
 import { groupBy } from '../../utils/collections/group-by';
 import { questionFor, withoutAnonymousAuthor } from '../../utils/live/question-audiences';
-import { isModerator, roomChanged, visibleSession } from '../live-session/live-sessions.service';
+import { isModerator, liveChanged, visibleSession } from '../live-session/live-sessions.service';
 import { selectAskedIn, selectInSession, selectQuestions, selectUpvotes } from './questions.queries';
 
 export { countPending, selectOldestPending as oldestPending } from './questions.queries';
@@ -23,7 +23,7 @@ const reads = perContext((ctx) => {
     const questions = await selectInSession(ctx.db, sessionId, ['approved', 'answered']);
     return questions.map(withoutAnonymousAuthor).sort(byUpvotes);
   });
-  ctx.bus.on(roomChanged, ({ sessionId, changes }) => {
+  ctx.bus.on(liveChanged, ({ sessionId, changes }) => {
     if (changes.questions || changes.upvotes) shown.drop(sessionId);
   });
   const own = new Batches(async (sessionId, userIds: string[]): Promise<OwnQuestions[]> => {
@@ -41,7 +41,7 @@ const reads = perContext((ctx) => {
   return { shown, own };
 });
 
-/** What the whole room may see, most upvoted first. */
+/** What every participant may see, most upvoted first. */
 export const publicQuestions = (ctx: Context, sessionId: string): Promise<Question[]> =>
   reads(ctx).shown.get(sessionId);
 
@@ -75,7 +75,7 @@ export type Audience = 'participants' | 'moderators' | 'organisers';
 export async function questionEvents(
   ctx: Context,
   sessionId: string,
-  { questions: open = [], privateQuestions = [], upvotes: counted = [] }: RoomChanges,
+  { questions: open = [], privateQuestions = [], upvotes: counted = [] }: LiveChanges,
 ): Promise<Record<Audience, Outgoing[]>> {
   const all = [...new Set([...open, ...privateQuestions])];
   const rows = await selectQuestions(ctx.db, [...new Set([...all, ...counted])]);

@@ -7,7 +7,12 @@ import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/collections/group-by';
 import { questionFor } from '../../utils/live/question-audiences';
-import { lockRoom, moderatedSession, signalRoom, tellPerson } from '../live-session/live-sessions.service';
+import {
+  lockLiveSettings,
+  moderatedSession,
+  signalLive,
+  tellPerson,
+} from '../live-session/live-sessions.service';
 import {
   deleteQuestionRow,
   selectAskedBy,
@@ -24,7 +29,7 @@ export async function getQuestion(db: Db, id: string): Promise<Question> {
   return question;
 }
 
-/** Every change of state locks the room first, which keeps the stage free of all but approved questions. */
+/** Every change of state locks the live settings first, which keeps the stage free of all but approved questions. */
 export async function moveQuestion(
   ctx: Context,
   tx: Tx,
@@ -32,7 +37,7 @@ export async function moveQuestion(
   id: string,
   { state, seenState }: QuestionReview,
 ): Promise<Question> {
-  const { stageQuestionId } = await lockRoom(tx, sessionId);
+  const { stageQuestionId } = await lockLiveSettings(tx, sessionId);
   const before = await getQuestion(tx, id);
   if (before.sessionId !== sessionId) throw notFound('question');
   if (before.state === state) return before;
@@ -40,8 +45,8 @@ export async function moveQuestion(
   const after = { ...before, state };
   await updateState(tx, id, state);
   const leavesStage = stageQuestionId === id;
-  if (leavesStage) await lockRoom(tx, sessionId, { stageQuestionId: null });
-  await signalRoom(ctx, tx, sessionId, {
+  if (leavesStage) await lockLiveSettings(tx, sessionId, { stageQuestionId: null });
+  await signalLive(ctx, tx, sessionId, {
     [isPublicQuestion(before) || isPublicQuestion(after) ? 'questions' : 'privateQuestions']: [id],
     ...(leavesStage && { settings: [] }),
   });
@@ -64,12 +69,12 @@ export async function deleteQuestion(ctx: Context, actor: Actor, id: string): Pr
   const { sessionId, userId } = await getQuestion(ctx.db, id);
   if (userId !== actor.id) throw forbidden('Only its author can delete a question.');
   await ctx.write(async (tx) => {
-    await lockRoom(tx, sessionId);
+    await lockLiveSettings(tx, sessionId);
     if ((await getQuestion(tx, id)).state !== 'pending') {
       throw conflict('not_pending', 'This question has been reviewed, so it can no longer be deleted.');
     }
     await deleteQuestionRow(tx, id);
-    await signalRoom(ctx, tx, sessionId, { privateQuestions: [id] });
+    await signalLive(ctx, tx, sessionId, { privateQuestions: [id] });
     tellPerson(ctx, tx, userId, sessionId);
   });
 }
@@ -81,15 +86,15 @@ export async function exportQuestions(db: Db, userId: string): Promise<Record<st
   };
 }
 
-/** Questions and upvotes go with the account; the rooms and their stages must hear of it. */
+/** Questions and upvotes go with the account; the channels and stage screens must hear of it. */
 export async function announceLostQuestions(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const touched = [...(await selectAskedBy(tx, userId)), ...(await selectUpvotedBy(tx, userId))];
   for (const [sessionId, questions] of groupBy(touched, (question) => question.sessionId)) {
-    const { stageQuestionId } = await lockRoom(tx, sessionId);
+    const { stageQuestionId } = await lockLiveSettings(tx, sessionId);
     if (questions.some((question) => question.id === stageQuestionId && question.userId === userId)) {
-      await lockRoom(tx, sessionId, { stageQuestionId: null });
+      await lockLiveSettings(tx, sessionId, { stageQuestionId: null });
     }
-    await signalRoom(ctx, tx, sessionId, {
+    await signalLive(ctx, tx, sessionId, {
       questions: questions.filter(isPublicQuestion).map(({ id }) => id),
       privateQuestions: questions.map(({ id }) => id),
       settings: [],

@@ -6,7 +6,7 @@ import { Batches } from '../../lib/concurrency/batches';
 import { perContext, type Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import { groupBy } from '../../utils/collections/group-by';
-import { findSession, requireAgenda, signalRoom } from '../live-session/live-sessions.service';
+import { findSession, requireAgenda, signalLive } from '../live-session/live-sessions.service';
 import { asSeenBy } from './question-reads.service';
 import {
   deleteUpvotes,
@@ -65,7 +65,7 @@ async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question 
     await insertUpvotes(tx, those(true));
     await deleteUpvotes(tx, those(false));
     for (const [sessionId, ids] of groupBy([...open.keys()], (id) => open.get(id) as string)) {
-      await signalRoom(ctx, tx, sessionId, { upvotes: ids });
+      await signalLive(ctx, tx, sessionId, { upvotes: ids });
     }
   });
   for (const on of [true, false]) tellUpvoters(ctx, open, those(on), on);

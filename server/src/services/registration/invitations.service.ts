@@ -29,7 +29,7 @@ interface Invitation {
 
 /** Behind all other mail, and patient enough to outlast a provider's daily quota. */
 export const invitationJob = jobKind<Invitation>('invitation', {
-  lane: 'mail',
+  queue: 'mail',
   priority: 9,
   giveUpAfter: 3 * DAY,
 });

@@ -12,7 +12,7 @@ import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
 import { isReviewer, REVIEWER_DOMAIN } from '../../utils/registration/desk-text';
-import { startSession } from '../account/tokens.service';
+import { issueToken } from '../account/tokens.service';
 import { recordAction } from '../audit/audit.service';
 import { changeList } from './list-changes.service';
 import { insertRegistrant, selectRegistrants } from './registrants.queries';
@@ -109,7 +109,7 @@ export async function signInReviewer(
     const wait = await waitFor(tx, counter, WRONG_CODES, now);
     if (wait) return tooSoon('Too many wrong codes. Try again later.', wait);
     const pass = (await selectPasses(tx)).find((stored) => stored.email === email && stored.expiresAt > now);
-    if (pass?.codeHash === hashSecret(pass?.id + code)) return startSession(ctx, tx, email, pass.expiresAt);
+    if (pass?.codeHash === hashSecret(pass?.id + code)) return issueToken(ctx, tx, email, pass.expiresAt);
     await count(tx, counter, WRONG_CODES, now);
     return new Refusal(
       400,

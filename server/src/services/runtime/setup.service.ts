@@ -7,7 +7,7 @@ import type { Context } from '../../lib/runtime/context';
 import { keepMeta, readMeta } from '../../lib/db/meta';
 import { hashSecret, newSecret } from '../../lib/crypto/ids';
 import type { Tx } from '../../types/database';
-import { startSession } from '../account/tokens.service';
+import { issueToken } from '../account/tokens.service';
 import { insertFirstOrganiser, insertForum } from '../forum/forum.queries';
 
 const setupKey = (token: string): string => `setup:${hashSecret(token)}`;
@@ -31,6 +31,6 @@ export function claimForum(ctx: Context, token: string, setup: ForumSetup): Prom
       throw forbidden('This set-up link is not valid. Use the one that the server printed when it started.');
     }
     await createForum(ctx, tx, setup);
-    return startSession(ctx, tx, setup.organiserEmail);
+    return issueToken(ctx, tx, setup.organiserEmail);
   });
 }

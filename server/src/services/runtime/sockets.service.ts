@@ -6,7 +6,7 @@ import { requireAccess } from '../../guards/access';
 import { asRefusal, asSocketError } from '../../lib/http/as-refusal';
 import { signalsLost } from '../../lib/realtime/bus';
 import { repeat, type Context } from '../../lib/runtime/context';
-import { userRoom, type UserSocket } from '../../lib/realtime/realtime';
+import { userChannel, type UserSocket } from '../../lib/realtime/realtime';
 import { closeSlowReaders } from '../../lib/realtime/slow-readers';
 import { parseInput } from '../../utils/text/parse-input';
 import { actorCache, authenticate, hasExpired, reauthenticate } from '../account/authenticate.service';
@@ -77,7 +77,7 @@ export function mountSockets(ctx: Context): void {
     // Nothing reads the opening request again, and a hall's worth of them is tens of megabytes.
     Object.assign(socket.conn, { request: null });
     socket.handshake.headers = {};
-    void socket.join(userRoom(socket.data.actor.id));
+    void socket.join(userChannel(socket.data.actor.id));
     // A change since the handshake found no socket to tell.
     void recheck(ctx, socket);
     socket.onAny((name: string, ...args: unknown[]) => {

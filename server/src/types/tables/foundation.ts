@@ -80,6 +80,7 @@ export interface FoundationTables {
     id: string;
     kind: string;
     key: string | null;
+    /** The job's queue. */
     lane: string;
     priority: number;
     payload: string;

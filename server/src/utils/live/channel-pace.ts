@@ -1,6 +1,6 @@
 import { SECOND } from '@core/types/limits/common';
 
-const SMALL_ROOM = 200;
+const SMALL_CHANNEL = 200;
 const REST_PER_LISTENER = 0.015;
 const REST_PER_MILLISECOND_SPENT = 2;
 const LONGEST_REST = 2 * SECOND;
@@ -14,16 +14,16 @@ export interface Broadcast {
 
 /**
  * Keeps one node's broadcasts from starving the votes that they report, on a slow machine or with many
- * busy rooms: each earns a rest of twice its length, and the rests of all rooms add up. Small rooms keep
+ * busy channels: each earns a rest of twice its length, and the rests of all channels add up. Small channels keep
  * an account of their own, so that they never wait for a hall.
  */
 export class BroadcastPace {
   private readonly restedAt = { small: 0, large: 0 };
 
-  /** Milliseconds until this room's next broadcast. A large room also rests by its size and its events. */
+  /** Milliseconds until this channel's next broadcast. A large channel also rests by its size and its events. */
   restAfter({ listeners, events, started, ended }: Broadcast): number {
     if (events === 0) return 0;
-    const size = listeners <= SMALL_ROOM ? 'small' : 'large';
+    const size = listeners <= SMALL_CHANNEL ? 'small' : 'large';
     const owed = Math.max(0, this.restedAt[size] - started) + REST_PER_MILLISECOND_SPENT * (ended - started);
     this.restedAt[size] = ended + Math.min(LONGEST_REST, owed);
     const bySize = size === 'small' ? 0 : (listeners * REST_PER_LISTENER * (1 + events)) / 2;
@@ -32,22 +32,22 @@ export class BroadcastPace {
 }
 
 const NODE_BYTES_PER_SECOND = 80_000_000;
-const ROOM_BYTES_PER_SECOND = { least: 8000, most: 80_000 };
+const CHANNEL_BYTES_PER_SECOND = { least: 8000, most: 80_000 };
 const MESSAGE_OVERHEAD_BYTES = 200;
 export const CHAT_BURST = { shortest: SECOND, longest: 3 * SECOND };
 
 /**
- * How much of its capacity a quiet room takes at once. One tick sends all of it, and the room's votes
+ * How much of its capacity a quiet channel takes at once. One tick sends all of it, and the channel's votes
  * wait behind that, so it is at most what the node sends in a second.
  */
 export function chatBurst(listeners: number): number {
-  const affordable = (SECOND * NODE_BYTES_PER_SECOND) / (listeners * ROOM_BYTES_PER_SECOND.most);
+  const affordable = (SECOND * NODE_BYTES_PER_SECOND) / (listeners * CHANNEL_BYTES_PER_SECOND.most);
   return Math.min(CHAT_BURST.longest, Math.max(CHAT_BURST.shortest, affordable));
 }
 
-/** How long a message keeps a room busy: a hall of 10,000 takes about 30 short ones a second, or 11 long ones. */
+/** How long a message keeps a channel busy: a hall of 10,000 takes about 30 short ones a second, or 11 long ones. */
 export function messageCost(textBytes: number, listeners: number): number {
-  const { least, most } = ROOM_BYTES_PER_SECOND;
+  const { least, most } = CHANNEL_BYTES_PER_SECOND;
   const rate = Math.min(most, Math.max(least, NODE_BYTES_PER_SECOND / listeners));
   return Math.ceil(((MESSAGE_OVERHEAD_BYTES + textBytes) * SECOND) / rate);
 }

@@ -6,23 +6,23 @@ import { latestEnd } from '../../utils/db/clock-slack';
 import type { Clock } from '../runtime/clock';
 import { bookTurns } from '../db/rate-counters';
 import type { Store } from '../db/store';
-import type { Lane } from './job';
+import type { Queue } from './job';
 
 export type JobRow = Selectable<Tables['jobs']>;
 
 /** The jobs of a node that dies are taken up again after this long. A living node renews its leases. */
 export const LEASE = 10 * SECOND;
 
-export interface LaneOptions {
-  name: Lane;
+export interface QueueOptions {
+  name: Queue;
   concurrency: number;
   /** Over all nodes; `null` for no limit. */
   perSecond: number | null;
   run(job: JobRow): Promise<void>;
 }
 
-/** Leases the due jobs of one lane, most urgent first, and runs a few at a time. */
-export class LaneDrainer {
+/** Leases the due jobs of one queue, most urgent first, and runs a few at a time. */
+export class QueueDrainer {
   readonly running = new Map<string, Promise<void>>();
   private claiming: Promise<void> | null = null;
   private wokenMeanwhile = false;
@@ -31,7 +31,7 @@ export class LaneDrainer {
   constructor(
     private readonly store: Store,
     private readonly clock: Clock,
-    private readonly lane: LaneOptions,
+    private readonly queue: QueueOptions,
     private readonly report: (error: unknown) => void,
   ) {}
 
@@ -61,7 +61,7 @@ export class LaneDrainer {
     return db
       .selectFrom('jobs')
       .select('id')
-      .where('lane', '=', this.lane.name)
+      .where('lane', '=', this.queue.name)
       .where('failedAt', 'is', null)
       .where('dueAt', '<=', this.clock.now())
       .where((row) => row.not(row.between('leasedUntil', Date.now(), latestEnd(LEASE, Date.now()))))
@@ -71,8 +71,8 @@ export class LaneDrainer {
   }
 
   private async claim(): Promise<void> {
-    const room = this.lane.concurrency - this.running.size;
-    const wanted = room > 0 ? (await this.due(this.store.db, room).execute()).length : 0;
+    const free = this.queue.concurrency - this.running.size;
+    const wanted = free > 0 ? (await this.due(this.store.db, free).execute()).length : 0;
     if (wanted === 0) return;
     const { jobs, turns } = await this.store.write((tx) => this.lease(tx, wanted));
     jobs.sort((a, b) => a.priority - b.priority || a.dueAt - b.dueAt);
@@ -82,7 +82,7 @@ export class LaneDrainer {
   }
 
   private async lease(tx: Tx, wanted: number): Promise<{ jobs: JobRow[]; turns: number[] | null }> {
-    const { name, perSecond } = this.lane;
+    const { name, perSecond } = this.queue;
     const turns = perSecond ? await bookTurns(tx, `lane:${name}`, perSecond, wanted, Date.now()) : null;
     const due = this.due(tx, turns?.length ?? wanted);
     const picked = await (this.store.dialect === 'postgres' ? due.forUpdate().skipLocked() : due).execute();
@@ -102,7 +102,7 @@ export class LaneDrainer {
 
   private async runAt(job: JobRow, turn: number): Promise<void> {
     if (turn > Date.now()) await sleep(turn - Date.now());
-    await this.lane.run(job).catch(this.report);
+    await this.queue.run(job).catch(this.report);
     this.running.delete(job.id);
     this.wake();
   }
