@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Server, type Socket } from 'socket.io';
@@ -31,14 +30,16 @@ async function startServer() {
   return { server, connect };
 }
 
-it('runs on the pinned versions of the packages whose private fields it reads', () => {
+it('has one pinned copy of each package whose private fields it reads', () => {
   const read = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
   const { dependencies } = read('package.json');
-  let importer = import.meta.url;
+  const { packages } = read('package-lock.json');
   for (const name of ['socket.io', 'engine.io', 'ws']) {
-    importer = createRequire(importer).resolve(name);
-    const folder = importer.slice(0, importer.lastIndexOf(name, importer.lastIndexOf('.')) + name.length);
-    expect(read(`${folder}/package.json`).version, name).toBe(dependencies[name]);
+    const copies = Object.keys(packages).filter((path) => path.endsWith(`node_modules/${name}`));
+    expect(
+      copies.map((path) => packages[path].version),
+      name,
+    ).toEqual([dependencies[name]]);
   }
 });
 
