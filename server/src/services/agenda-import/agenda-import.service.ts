@@ -20,6 +20,7 @@ import {
   touchedSessions,
 } from '../../utils/agenda-import/comparison/import-report';
 import { getForum } from '../forum/forum.service';
+import { notifiable } from '../programme/audience.service';
 import { selectBookmarksOn, selectSources } from './agenda-import.queries';
 import { applyPlan } from './apply-plan.service';
 import type { planAgendaImport } from './plan-import.task';
@@ -53,7 +54,7 @@ async function planAndApply(
 
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
     announce('reading');
-    const { timezone, startDate, endDate, agendaPublished } = await getForum(ctx);
+    const { timezone, startDate, endDate } = await getForum(ctx);
     // Read before the rows, so that a write among the reads shows as another version.
     const version = await selectProgrammeVersion(ctx.db);
     const input = {
@@ -67,13 +68,8 @@ async function planAndApply(
     const { plan, fingerprint } = await runInWorker<typeof planAgendaImport>('planAgendaImport', input, () =>
       announce('comparing'),
     );
-    const report = importReport(
-      plan,
-      await selectBookmarksOn(ctx.db, touchedSessions(plan)),
-      await listSources(ctx),
-    );
-    // While the agenda is held back, nobody is told of its changes.
-    if (!agendaPublished) report.touched.peopleNotified = 0;
+    const bookmarks = await selectBookmarksOn(ctx.db, touchedSessions(plan));
+    const report = importReport(plan, bookmarks, await notifiable(ctx.db, bookmarks), await listSources(ctx));
     if (query.dryRun) return { ...report, fingerprint, applied: false };
 
     requireAsPreviewed(query.fingerprint, fingerprint);

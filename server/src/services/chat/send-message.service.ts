@@ -18,10 +18,10 @@ import {
   getSession,
   sessionChannel,
   lockLiveSettings,
-  requireAgenda,
   signalLive,
   tellPerson,
 } from '../live-session/live-sessions.service';
+import { requireSeen } from '../programme/visibility.service';
 import { selectMuted } from './chat-rules.queries';
 import { heldWordMatcher } from './chat-rules.service';
 import { insertMessages, selectResent, type NewMessageRow } from './messages.queries';
@@ -159,7 +159,7 @@ const postbags = perContext(
 
 export async function sendMessage(ctx: Context, actor: Actor, message: NewMessage): Promise<Receipt> {
   const { sessionId, text, clientId = newId() } = message;
-  await requireAgenda(ctx, actor);
+  await requireSeen(ctx, actor, sessionId);
   return postbags(ctx).add(sessionId, {
     userId: actor.id,
     registrationId: actor.registrationId,

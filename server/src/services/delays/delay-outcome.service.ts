@@ -6,9 +6,9 @@ import type { Context } from '../../lib/runtime/context';
 import type { Move } from '../../types/agenda';
 import type { Db } from '../../types/database';
 import { fingerprintOf } from '../../utils/collections/previews';
-import { readBookmarkers } from '../programme/bookmarks.service';
+import { bookmarkersToNotify } from '../programme/bookmarks.service';
 import { readListedSessions } from '../programme/sessions.service';
-import { getForum } from '../forum/forum.service';
+import { isHeldBack } from '../programme/visibility.service';
 import { selectStandingDelays, toDelay } from './delays.queries';
 import { speakersWithNewClashes } from './meeting-clashes.service';
 
@@ -27,24 +27,24 @@ export async function outcomeOf(
   id: string | null,
   moves: Move[],
 ): Promise<DelayOutcome> {
-  const { agendaPublished } = await getForum(ctx);
   const ids = moves.map(({ sessionId }) => sessionId);
   const sessions = new Map((await readListedSessions(db, ids)).map((session) => [session.id, session]));
   const recent = (await selectStandingDelays(db, ctx.clock.now() - RECENT)).filter(
     (delay) => delay.id !== id && delay.moves.some(({ sessionId }) => sessions.has(sessionId)),
   );
-  const bookmarkers = await readBookmarkers(db, agendaPublished ? ids : []);
+  const bookmarkers = await bookmarkersToNotify(db, ids);
+  const heldBack = await isHeldBack(ctx, ids[0] ?? '');
   return {
     id,
-    fingerprint: fingerprintOf([moves, agendaPublished]),
+    fingerprint: fingerprintOf([moves, heldBack]),
     version: toIso(sessions.get(ids[0] ?? '')?.updatedAt ?? 0),
     moves: moves.flatMap(({ sessionId, from, to }) => {
       const session = sessions.get(sessionId);
       return session ? { sessionId, title: session.title, from: toSpan(from), to: toSpan(to) } : [];
     }),
     recent: recent.map(toDelay),
-    heldBack: !agendaPublished,
+    heldBack,
     bookmarkers: new Set([...bookmarkers.values()].flat()).size,
-    speakersWithMeetings: agendaPublished ? (await speakersWithNewClashes(ctx, db, moves)).length : 0,
+    speakersWithMeetings: (await speakersWithNewClashes(ctx, db, moves)).length,
   };
 }

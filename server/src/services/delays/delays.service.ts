@@ -49,8 +49,7 @@ async function getDelay(db: Db, id: string): Promise<StoredDelay> {
 
 async function carryOut(ctx: Context, tx: Tx, moves: Move[]): Promise<void> {
   await changeSessions(ctx, tx, { patch: moves.map(({ sessionId, to }) => ({ id: sessionId, ...to })) });
-  if ((await getForum(ctx)).agendaPublished)
-    await tellSpeakers(ctx, tx, await speakersWithNewClashes(ctx, tx, moves));
+  await tellSpeakers(ctx, tx, await speakersWithNewClashes(ctx, tx, moves));
 }
 
 export const previewDelay = async (ctx: Context, input: DelayInput): Promise<DelayOutcome> =>

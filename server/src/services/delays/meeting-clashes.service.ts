@@ -4,6 +4,7 @@ import type { Context } from '../../lib/runtime/context';
 import type { Move } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { queueMail } from '../mail/mail.service';
+import { notifiable } from '../programme/audience.service';
 import { queueNotice } from '../push/push.service';
 import { acceptedMeetingsWithin } from '../meetings/meetings.service';
 import { selectPresentingUsers, type PresentingUser } from './delays.queries';
@@ -14,7 +15,7 @@ const BODY = 'A session that you speak in has a new time. Check your meetings.';
 /** The speakers with a meeting that a move runs into, each once. A clash that was there before is no news. */
 export async function speakersWithNewClashes(ctx: Context, db: Db, moves: Move[]): Promise<PresentingUser[]> {
   const moveOf = new Map(moves.map((move) => [move.sessionId, move]));
-  const speakers = await selectPresentingUsers(db, [...moveOf.keys()]);
+  const speakers = await notifiable(db, await selectPresentingUsers(db, [...moveOf.keys()]));
   if (speakers.length === 0) return [];
   const within = moves
     .map(({ to }) => to)

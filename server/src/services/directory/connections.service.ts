@@ -12,12 +12,12 @@ import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { ConnectionRow } from '../../types/tables/people';
 import { countUse, resetLimit, spend, waitLeft } from '../account/counters.service';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { viewOf } from '../programme/visibility.service';
 import { getReachable } from './blocks.service';
 import { refreshConnections, tellOfConnection } from './connection-news.service';
 import * as queries from './connections.queries';
 import { selectPersons } from './persons.queries';
-import { getPerson, lockPeople, privateCard, toCard } from './persons.service';
+import { asSeenIn, getPerson, lockPeople, privateCard, toCard } from './persons.service';
 import { visibleAmong, type Viewer } from './visibility.service';
 
 /** The wait is a counter apart from the request, so deleting the request does not lift it. */
@@ -32,14 +32,11 @@ async function present(ctx: Context, db: Db, viewer: Viewer, rows: ConnectionRow
     rows.map((row) => queries.otherOf(row, viewer.id)),
   );
   const visible = await visibleAmong(ctx, db, viewer, people);
-  const seesSpeakers = await seesAgenda(ctx, viewer);
+  const seen = await asSeenIn(db, await viewOf(ctx, viewer), people);
   const cards = new Map(
-    people
+    seen
       .filter(({ suspendedAt }) => suspendedAt === null)
-      .map((person) => [
-        person.id,
-        visible.has(person.id) ? toCard(person, seesSpeakers) : privateCard(person.id),
-      ]),
+      .map((person) => [person.id, visible.has(person.id) ? toCard(person) : privateCard(person.id)]),
   );
   return rows.flatMap((row) => {
     const person = cards.get(queries.otherOf(row, viewer.id));

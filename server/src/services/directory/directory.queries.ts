@@ -4,11 +4,12 @@ import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import type { PeopleTables } from '../../types/tables/people';
 import type { DirectoryPlace } from '../../utils/directory/directory-text';
+import type { View } from '../../types/visibility';
+import { visibleSpeakers } from '../programme/visibility.service';
 
 export interface DirectorySearch {
   viewer: Actor;
-  /** False while the agenda is held back from the viewer: then only the role makes a speaker. */
-  seesSpeakers: boolean;
+  view: View;
   words: string[];
   filter: DirectoryFilter;
 }
@@ -19,7 +20,7 @@ export interface DirectorySearch {
  */
 export function selectMatches(
   db: Db,
-  { viewer, seesSpeakers, words, filter }: DirectorySearch,
+  { viewer, view, words, filter }: DirectorySearch,
   place: DirectoryPlace,
   limit: number,
 ): Promise<{ userId: string; sortKey: string }[]> {
@@ -44,17 +45,18 @@ export function selectMatches(
   let query = db.selectFrom('directory').select(['userId', 'sortKey']);
   if (place.sortKey) query = query.where('sortKey', '>', place.sortKey);
   query = filter === 'connections' ? query.where('userId', 'in', connected) : query.where('listed', '=', 1);
-  if (filter === 'speakers') query = query.where('speaker', '=', 1);
-  if (filter === 'speakers' && !seesSpeakers) {
-    query = query.where(
-      ({ selectFrom }) =>
-        selectFrom('users')
-          .innerJoin('participants', 'participants.email', 'users.email')
-          .select('role')
-          .whereRef('users.id', '=', 'directory.userId'),
-      '=',
-      'speaker',
-    );
+  if (filter === 'speakers') {
+    const linked = visibleSpeakers(db, view).select('speakers.email');
+    query = query.where('speaker', '=', 1).where((row) => {
+      const person = row
+        .selectFrom('users')
+        .innerJoin('participants', 'participants.email', 'users.email')
+        .whereRef('users.id', '=', 'directory.userId');
+      return row.or([
+        row(person.select('role'), '=', 'speaker'),
+        row(person.select('users.email'), 'in', linked),
+      ]);
+    });
   }
   if (filter === 'partners') query = query.where('partner', '=', 1);
   return query

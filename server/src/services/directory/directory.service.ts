@@ -13,10 +13,10 @@ import {
   queryWords,
   type DirectoryPlace,
 } from '../../utils/directory/directory-text';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { viewOf } from '../programme/visibility.service';
 import { lockProfiles, replaceEntries, selectMatches } from './directory.queries';
 import { selectPersons, type PersonRow } from './persons.queries';
-import { loadCards, toCard } from './persons.service';
+import { isSpeaker, loadCards } from './persons.service';
 import { isListed } from './visibility.service';
 
 /** The database does the searching, so it costs no start-up time or memory, and every node agrees. */
@@ -25,8 +25,8 @@ export async function searchDirectory(
   viewer: Actor,
   { q = '', filter = 'all', after, limit = PEOPLE_LIMITS.page }: DirectoryQuery,
 ): Promise<DirectoryPage> {
-  const seesSpeakers = await seesAgenda(ctx, viewer);
-  const search = { viewer, seesSpeakers, filter, words: queryWords(q) };
+  const view = await viewOf(ctx, viewer);
+  const search = { viewer, view, filter, words: queryWords(q) };
   const start: DirectoryPlace = after ? decodePlace(after) : { run: 'name', sortKey: '' };
   const runs = [start];
   if (start.run === 'name' && search.words.length > 0) runs.push({ run: 'other', sortKey: '' });
@@ -39,7 +39,7 @@ export async function searchDirectory(
     matches.push(...found.map((match) => ({ ...match, run: place.run })));
   }
   const ids = matches.slice(0, limit).map(({ userId }) => userId);
-  const cards = await loadCards(ctx.db, ids, seesSpeakers);
+  const cards = await loadCards(ctx.db, ids, view);
   const last = matches.length > limit ? matches[limit - 1] : undefined;
   return { items: ids.flatMap((id) => cards.get(id) ?? []), next: last ? encodePlace(last) : null };
 }
@@ -48,7 +48,7 @@ const entryOf = (person: PersonRow): PeopleTables['directory'] => ({
   ...directoryText(person),
   userId: person.id,
   listed: toBit(isListed(person)),
-  speaker: toBit(toCard(person, true).speaker),
+  speaker: toBit(isSpeaker(person)),
   partner: toBit(person.role === 'partner'),
 });
 

@@ -3,6 +3,9 @@ import { hashSecret } from '../../lib/crypto/ids';
 import type { Db, Tx } from '../../types/database';
 import type { Bit } from '../../types/tables/columns';
 import { chunks } from '../../utils/collections/chunks';
+import { inChunks } from '../../lib/db/bulk';
+import type { View } from '../../types/visibility';
+import { visibleSpeakers } from '../programme/visibility.service';
 
 export interface PersonRow {
   id: string;
@@ -18,8 +21,21 @@ export interface PersonRow {
   profileComplete: Bit;
   meetingsEnabled: Bit;
   shareContact: Bit;
+  /** Any speaker that they are linked to. An answer takes the row through `asSeenIn` first. */
   speakerId: string | null;
   suspendedAt: number | null;
+}
+
+/** The speaker in a view that each of these addresses is linked to. */
+export async function selectSpeakerLinks(
+  db: Db,
+  emails: string[],
+  view: View,
+): Promise<Map<string | null, string>> {
+  const rows = await inChunks(emails, (chunk) =>
+    visibleSpeakers(db, view).select(['email', 'id']).where('email', 'in', chunk).orderBy('id').execute(),
+  );
+  return new Map(rows.map(({ email, id }) => [email, id]));
 }
 
 export async function selectPersons(db: Db, ids: string[]): Promise<PersonRow[]> {

@@ -1,23 +1,37 @@
 import type { PersonCard } from '@core/types/api/people';
 import { notFound } from '@core/types/errors';
 import type { Db, Tx } from '../../types/database';
+import type { View } from '../../types/visibility';
 import { imageUrl } from '../images/images.service';
-import { lockUser, selectPersons, type PersonRow } from './persons.queries';
+import { lockUser, selectPersons, selectSpeakerLinks, type PersonRow } from './persons.queries';
 
 export type { PersonRow };
 export { selectPersons as readPersons };
 
 export const nameOf = (person: PersonRow): string => person.displayName || 'New participant';
 
-/** A link to a speaker is part of the agenda, so it gives no badge to a viewer who cannot see that. */
-export const toCard = (person: PersonRow, seesSpeakers: boolean): PersonCard => ({
+declare const seen: unique symbol;
+/** A row whose `speakerId` is one that the viewer may see. */
+export type SeenPerson = PersonRow & { [seen]: true };
+
+/** A link to a speaker is part of the programme, so it is dropped where the view does not hold that speaker. */
+export async function asSeenIn(db: Db, view: View, people: PersonRow[]): Promise<SeenPerson[]> {
+  const linked = people.filter(({ speakerId }) => speakerId !== null).map(({ email }) => email);
+  const links = await selectSpeakerLinks(db, linked, view);
+  return people.map((person) => ({ ...person, speakerId: links.get(person.email) ?? null }) as SeenPerson);
+}
+
+export const isSpeaker = ({ role, speakerId }: PersonRow): boolean =>
+  role === 'speaker' || speakerId !== null;
+
+export const toCard = (person: SeenPerson): PersonCard => ({
   id: person.id,
   displayName: nameOf(person),
   title: person.title,
   organisation: person.organisation,
   photoUrl: imageUrl(person.photoId),
   role: person.role,
-  speaker: person.role === 'speaker' || (seesSpeakers && person.speakerId !== null),
+  speaker: isSpeaker(person),
 });
 
 /** Stands for someone whom the caller asked by id, but may not see. */
@@ -32,12 +46,9 @@ export const privateCard = (id: string): PersonCard => ({
 });
 
 /** Cards by id, whatever their visibility: the caller has a reason to show each. */
-export async function loadCards(
-  db: Db,
-  ids: string[],
-  seesSpeakers: boolean,
-): Promise<Map<string, PersonCard>> {
-  return new Map((await selectPersons(db, ids)).map((person) => [person.id, toCard(person, seesSpeakers)]));
+export async function loadCards(db: Db, ids: string[], view: View): Promise<Map<string, PersonCard>> {
+  const people = await asSeenIn(db, view, await selectPersons(db, ids));
+  return new Map(people.map((person) => [person.id, toCard(person)]));
 }
 
 export async function getPerson(db: Db, id: string): Promise<PersonRow> {

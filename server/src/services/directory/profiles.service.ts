@@ -8,11 +8,11 @@ import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import { toVcard } from '../../utils/directory/vcard';
 import { waitLeft } from '../account/counters.service';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { viewOf } from '../programme/visibility.service';
 import { getForum } from '../forum/forum.service';
 import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
-import { getPerson, toCard } from './persons.service';
+import { asSeenIn, getPerson, toCard, type SeenPerson } from './persons.service';
 import { visibleAmong } from './visibility.service';
 
 /** A hidden person answers exactly as one who does not exist. */
@@ -28,11 +28,11 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const isMe = id === actor.id;
   const shared = connection?.state === 'accepted' && person.shareContact === 1;
   const reachable = !isMe && !blocks.byMe && !blocks.byThem && person.suspendedAt === null;
-  const seesSpeakers = await seesAgenda(ctx, actor);
+  const [seen] = (await asSeenIn(ctx.db, await viewOf(ctx, actor), [person])) as [SeenPerson];
   return {
-    ...toCard(person, seesSpeakers),
+    ...toCard(seen),
     bio: person.bio,
-    speakerId: seesSpeakers ? person.speakerId : null,
+    speakerId: seen.speakerId,
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,
     acceptsConnections: reachable,

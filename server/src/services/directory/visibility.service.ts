@@ -4,9 +4,10 @@ import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 import { isReviewer } from '../../utils/registration/desk-text';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { viewOf } from '../programme/visibility.service';
 import { selectBlockers } from './blocks.queries';
 import type { PersonRow } from './persons.queries';
+import { asSeenIn } from './persons.service';
 import { acquaintances } from './directory.extension-points';
 
 export type Viewer = Pick<Actor, 'id' | 'role'>;
@@ -28,11 +29,15 @@ export async function visibleAmong(
   if (isOrganiser(viewer)) return new Set(people.map(({ id }) => id));
   const visible = new Set([viewer.id]);
   const hidden: string[] = [];
-  const seesSpeakers = await seesAgenda(ctx, viewer);
+  const unlisted: PersonRow[] = [];
   for (const person of people) {
     if (person.id === viewer.id || person.suspendedAt !== null) continue;
-    if (isListed(person) || (seesSpeakers && person.speakerId !== null)) visible.add(person.id);
-    else hidden.push(person.id);
+    if (isListed(person)) visible.add(person.id);
+    else unlisted.push(person);
+  }
+  for (const { id, speakerId } of await asSeenIn(db, await viewOf(ctx, viewer), unlisted)) {
+    if (speakerId) visible.add(id);
+    else hidden.push(id);
   }
   for (const ids of chunks(hidden)) {
     for (const find of acquaintances.handlers(ctx)) {

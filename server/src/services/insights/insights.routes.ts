@@ -2,11 +2,11 @@ import type { Feature } from '../../lib/runtime/context';
 import { addSampleRatings } from './insights.sample';
 import { getOverview } from './overview.service';
 import { deleteRating, selectRatings } from './ratings.queries';
-import { rateSession } from './ratings.service';
+import { listMyRatings, rateSession } from './ratings.service';
 
 export const insights: Feature = {
   routes: {
-    'GET /ratings/mine': (ctx, { actor }) => selectRatings(ctx.db, 'userId', actor.id),
+    'GET /ratings/mine': (ctx, { actor }) => listMyRatings(ctx, actor),
     'PUT /sessions/:id/rating': (ctx, { actor, params, body }) => rateSession(ctx, actor, params.id, body),
     'DELETE /sessions/:id/rating': (ctx, { actor, params }) =>
       ctx.write((tx) => deleteRating(tx, params.id, actor.id)),

@@ -6,9 +6,14 @@ import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { lockRow } from '../../lib/db/lock-row';
 import type { Actor } from '../../types/actor';
-import { seesAgenda } from '../programme/agenda-access.service';
-import { readListedSessions } from '../programme/sessions.service';
+import { canSee, viewOf } from '../programme/visibility.service';
+import { readVisibleSessions } from '../programme/sessions.service';
 import { selectRatings, upsertRatings } from './ratings.queries';
+
+export async function listMyRatings(ctx: Context, actor: Actor): Promise<Rating[]> {
+  const view = await viewOf(ctx, actor);
+  return (await selectRatings(ctx.db, 'userId', actor.id)).filter(({ sessionId }) => canSee(view, sessionId));
+}
 
 export async function rateSession(
   ctx: Context,
@@ -16,7 +21,7 @@ export async function rateSession(
   sessionId: string,
   { base, stars, comment = null }: Edit<RatingInput>,
 ): Promise<Rating> {
-  const [session] = (await seesAgenda(ctx, actor)) ? await readListedSessions(ctx.db, [sessionId]) : [];
+  const [session] = await readVisibleSessions(ctx.db, [sessionId], await viewOf(ctx, actor));
   if (!session) throw notFound('session');
   if (!isRatable(session, ctx.clock.now())) {
     throw conflict(

@@ -9,7 +9,7 @@ import { within } from '../../lib/concurrency/within';
 import type { LiveChanges, LivePart } from '../../types/live';
 import { BroadcastPace } from '../../utils/live/channel-pace';
 import { chatEvents } from '../chat/chat-reads.service';
-import { getForum } from '../forum/forum.service';
+import { audienceOf } from '../programme/audience.service';
 import { pollEvents } from '../polls/poll-reads.service';
 import { flushVotes } from '../polls/votes.service';
 import { questionEvents, type Audience } from '../questions/question-reads.service';
@@ -93,13 +93,13 @@ export class Channel {
   private async send(changes: LiveChanges): Promise<number> {
     const { ctx, sessionId } = this;
     const since = await this.ready();
-    const [polls, questions, chat, stored, moderators, { agendaPublished }] = await Promise.all([
+    const [polls, questions, chat, stored, moderators, allowed] = await Promise.all([
       pollEvents(ctx, sessionId, changes),
       questionEvents(ctx, sessionId, changes),
       changes.chat ? chatEvents(ctx.db, sessionId, since) : { rev: since, events: [] },
       changes.settings && readLiveSettings(ctx.db, sessionId),
       moderatorsOf(ctx, sessionId),
-      getForum(ctx),
+      audienceOf(ctx, sessionId),
     ]);
     this.chatRev = Promise.resolve(chat.rev);
     // Whoever joins from now on misses these events, so their snapshot must be read after them.
@@ -114,13 +114,10 @@ export class Channel {
     ];
     if (eventsFor('organisers').length === 0) return 0;
     const started = performance.now();
-    const present = ctx.realtime.localSocketsIn(sessionChannel(sessionId));
+    const present = allowed(ctx.realtime.localSocketsIn(sessionChannel(sessionId)));
     // Sorting a hall costs milliseconds, and most ticks say the same to everyone.
     const alike = Object.values(questions).every((own) => isDeepStrictEqual(own, questions.participants));
-    const audiences =
-      alike && agendaPublished
-        ? { participants: present }
-        : this.audiences(present, moderators, agendaPublished);
+    const audiences = alike ? { participants: present } : this.audiences(present, moderators);
     for (const [audience, sockets] of Object.entries(audiences))
       broadcast(sockets, eventsFor(audience as Audience));
     const [listeners, events] = [audiences.participants.length, eventsFor('participants').length];
@@ -128,17 +125,12 @@ export class Channel {
   }
 
   /** Worked out at every tick, so a right that ended is never used. */
-  private audiences(
-    present: UserSocket[],
-    moderators: ReadonlySet<string>,
-    agendaPublished: boolean,
-  ): Record<Audience, UserSocket[]> {
+  private audiences(present: UserSocket[], moderators: ReadonlySet<string>): Record<Audience, UserSocket[]> {
     const audiences: Record<Audience, UserSocket[]> = { organisers: [], moderators: [], participants: [] };
     for (const socket of present) {
       const { actor } = socket.data;
       if (isOrganiser(actor)) audiences.organisers.push(socket);
-      else if (agendaPublished)
-        audiences[moderators.has(actor.email) ? 'moderators' : 'participants'].push(socket);
+      else audiences[moderators.has(actor.email) ? 'moderators' : 'participants'].push(socket);
     }
     return audiences;
   }

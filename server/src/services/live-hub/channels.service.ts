@@ -8,6 +8,7 @@ import type { UserSocket } from '../../lib/realtime/realtime';
 import type { Actor } from '../../types/actor';
 import { toBit } from '../../utils/db/bits';
 import { sessionsChanged } from '../programme/session-changes.service';
+import { onVisibilityChanged } from '../programme/visibility.service';
 import { forumChanged } from '../forum/forum.service';
 import { moveQuestion } from '../questions/questions.service';
 import {
@@ -43,7 +44,9 @@ export function followChannels(ctx: Context): void {
     if (!channel || !(changes.counts || changes.upvotes)) dropSnapshots(ctx, sessionId);
   });
   ctx.bus.on(sessionsChanged, (ids) => ids.forEach((id) => channels.get(id)?.note({ stage: [] })));
-  ctx.bus.on(forumChanged, () => channels.forEach((channel) => channel.note({ stage: [] })));
+  const refreshStages = (): void => channels.forEach((channel) => channel.note({ stage: [] }));
+  ctx.bus.on(forumChanged, refreshStages);
+  onVisibilityChanged(ctx, refreshStages);
   // Every socket is being closed, and starts afresh when it is back.
   ctx.bus.on(signalsLost, () => channels.clear());
   admitScreens(ctx, (sessionId) => openChannel(ctx, sessionId).note({ stage: [] }));

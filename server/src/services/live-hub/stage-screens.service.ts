@@ -12,6 +12,7 @@ import { perContext, type Context } from '../../lib/runtime/context';
 import { hashSecret } from '../../lib/crypto/ids';
 import { personLimits } from '../account/limits.service';
 import { getForum } from '../forum/forum.service';
+import { canSee, commonView } from '../programme/visibility.service';
 import { publicPolls } from '../polls/poll-reads.service';
 import { publicQuestions } from '../questions/question-reads.service';
 import { findSession, readLiveSettings } from '../live-session/live-sessions.service';
@@ -45,16 +46,18 @@ const lastOpened = (polls: Poll[]): Poll | undefined =>
   [...polls].sort((a, b) => Date.parse(b.openedAt ?? '') - Date.parse(a.openedAt ?? ''))[0];
 
 async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
-  const [{ name, logoUrl, accentColor, timezone, agendaPublished }, session, { settings }, polls, questions] =
+  const [{ name, logoUrl, accentColor, timezone }, view, session, { settings }, polls, questions] =
     await Promise.all([
       getForum(ctx),
+      commonView(ctx),
       findSession(ctx, sessionId),
       readLiveSettings(ctx.db, sessionId),
       publicPolls(ctx, sessionId),
       publicQuestions(ctx, sessionId),
     ]);
   const forum = { name, logoUrl, accentColor, timezone };
-  if (!session || !agendaPublished) return { forum, session: null, poll: null, chosen: null, top: [] };
+  if (!session || !canSee(view, sessionId))
+    return { forum, session: null, poll: null, chosen: null, top: [] };
   const approved = questions.filter(({ state }) => state === 'approved');
   const chosen = approved.find(({ id }) => id === settings.stageQuestionId);
   return {

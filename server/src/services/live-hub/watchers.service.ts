@@ -6,6 +6,7 @@ import { newId } from '../../lib/crypto/ids';
 import { Pacer } from '../../lib/concurrency/pacer';
 import type { UserSocket } from '../../lib/realtime/realtime';
 import { chunks } from '../../utils/collections/chunks';
+import { audienceOf } from '../programme/audience.service';
 import { sessionsChanged } from '../programme/session-changes.service';
 import {
   moderatedSession,
@@ -41,10 +42,8 @@ class Watchers {
     this.ctx.realtime.io.local.to(QUEUE_CHANNEL).emit('queue:changed');
     return 500;
   });
-  private readonly views = new Pacer(() => {
-    for (const sessionId of this.staleViews)
-      this.ctx.realtime.io.local.to(MODERATION_CHANNEL + sessionId).emit('desk:changed', { sessionId });
-    this.staleViews.clear();
+  private readonly views = new Pacer(async () => {
+    await this.tellStaleViews().catch(this.ctx.report);
     return 200;
   });
 
@@ -81,6 +80,16 @@ class Watchers {
 
   isWatched(sessionId: string): boolean {
     return this.heard.has(sessionId);
+  }
+
+  private async tellStaleViews(): Promise<void> {
+    const sessionIds = [...this.staleViews];
+    this.staleViews.clear();
+    for (const sessionId of sessionIds) {
+      const allowed = await audienceOf(this.ctx, sessionId);
+      for (const socket of allowed(this.ctx.realtime.localSocketsIn(MODERATION_CHANNEL + sessionId)))
+        socket.emit('desk:changed', { sessionId });
+    }
   }
 
   private async reviewLocal(): Promise<void> {

@@ -9,7 +9,7 @@ import type { Db, Tx } from '../../types/database';
 import type { LiveSession, LiveChanges, LivePart } from '../../types/live';
 import { chunks } from '../../utils/collections/chunks';
 import { usersChanged } from '../account/people-changes.service';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { requireSeen } from '../programme/visibility.service';
 import { sessionsChanged } from '../programme/session-changes.service';
 import { selectLiveSessions, selectLiveSettings } from './live-sessions.queries';
 import { selectModeratorEmails } from './moderators.queries';
@@ -68,13 +68,9 @@ export async function getSession(ctx: Context, id: string): Promise<LiveSession>
   return session;
 }
 
-export async function requireAgenda(ctx: Context, actor: Actor): Promise<void> {
-  if (!(await seesAgenda(ctx, actor))) throw notFound('session');
-}
-
 /** The session, if it exists for this caller. Cached, so a crowd costs no query. */
 export async function visibleSession(ctx: Context, actor: Actor, id: string): Promise<LiveSession> {
-  await requireAgenda(ctx, actor);
+  await requireSeen(ctx, actor, id);
   return getSession(ctx, id);
 }
 

@@ -6,7 +6,7 @@ import { takeLock } from '../../lib/db/meta';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { canSee, viewOf } from '../programme/visibility.service';
 import { recordAction } from '../audit/audit.service';
 import { endDeskSignIns } from '../registration/list-changes.service';
 import { moderatorsChanged } from './live-sessions.service';
@@ -105,8 +105,9 @@ export async function myDuties(
 ): Promise<{ all: boolean; sessionIds: string[]; onCall: boolean }> {
   const all = isOrganiser(actor);
   const onCall = !all && (await isModeratorOrSpeaker(ctx.db, actor.email));
-  const some = onCall && (await seesAgenda(ctx, actor));
-  return { all, onCall, sessionIds: some ? await selectModeratedSessionIds(ctx.db, actor.email) : [] };
+  const view = await viewOf(ctx, actor);
+  const moderated = onCall ? await selectModeratedSessionIds(ctx.db, actor.email) : [];
+  return { all, onCall, sessionIds: moderated.filter((id) => canSee(view, id)) };
 }
 
 /** An assignment counts even while its room or track has no session. */

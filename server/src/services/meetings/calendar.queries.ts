@@ -3,6 +3,8 @@ import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Db, Tx } from '../../types/database';
 import type { Bit } from '../../types/tables/columns';
 import type { MeetingsTables } from '../../types/tables/meetings';
+import type { View } from '../../types/visibility';
+import { visibleSessions } from '../programme/visibility.service';
 
 type FeedRow = MeetingsTables['calendarFeeds'];
 
@@ -18,7 +20,11 @@ interface OwnSession {
 }
 
 /** The sessions that a person bookmarked or presents. */
-export function selectOwnSessions(db: Db, person: { id: string; email: string }): Promise<OwnSession[]> {
+export function selectOwnSessions(
+  db: Db,
+  person: { id: string; email: string },
+  view: View,
+): Promise<OwnSession[]> {
   const bookmarked = db.selectFrom('bookmarks').select('sessionId').where('userId', '=', person.id);
   const presented = db
     .selectFrom('speakers')
@@ -26,8 +32,7 @@ export function selectOwnSessions(db: Db, person: { id: string; email: string })
     .select('sessionId')
     .where('speakers.email', '=', person.email);
   const longest = sql.lit(MEETING_LIMITS.calendarDescription);
-  return db
-    .selectFrom('sessions')
+  return visibleSessions(db, view)
     .leftJoin('rooms', 'rooms.id', 'sessions.roomId')
     .select(['sessions.id', 'title', 'rooms.name as place', 'start', 'end', 'updatedAt', 'cancelled'])
     .select(sql<string>`substr(description, 1, ${longest})`.as('description'))

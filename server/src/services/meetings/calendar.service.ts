@@ -11,7 +11,7 @@ import type { Actor } from '../../types/actor';
 import { tokenExpiry } from '../../utils/account/token-expiry';
 import { personLimits } from '../account/limits.service';
 import { inTurn } from '../account/shares.service';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { viewOf } from '../programme/visibility.service';
 import { getForum } from '../forum/forum.service';
 import { getPerson } from '../directory/persons.service';
 import { deleteFeed, selectFeed, selectOwnSessions, upsertFeed } from './calendar.queries';
@@ -20,8 +20,8 @@ import { listMeetings } from './meetings.service';
 type Owner = Pick<Actor, 'id' | 'email' | 'role'>;
 
 async function sessionEntries(ctx: Context, owner: Owner): Promise<CalendarEntry[]> {
-  if (!(await seesAgenda(ctx, owner))) return [];
-  return (await selectOwnSessions(ctx.db, owner)).map(({ id, cancelled, ...session }) => ({
+  const view = await viewOf(ctx, owner);
+  return (await selectOwnSessions(ctx.db, owner, view)).map(({ id, cancelled, ...session }) => ({
     ...session,
     uid: `session-${id}`,
     url: ctx.settings.publicUrl + appLinks.session(id),

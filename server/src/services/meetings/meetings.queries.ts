@@ -62,7 +62,7 @@ export async function selectAppointments(
   return found.flat();
 }
 
-/** The sessions that these people present, other than cancelled ones. */
+/** The sessions that these people present, other than cancelled ones. Hidden ones count too: only times are read. */
 export const selectTalks = (db: Db, userIds: string[]): Promise<Interval[]> =>
   db
     .selectFrom('users')

@@ -9,8 +9,9 @@ import type { Db, Tx } from '../../types/database';
 import type { DueReminder } from '../../types/push';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { partnerOf, peopleIn, sideOf } from '../../utils/meetings/meeting-sides';
-import { seesAgenda } from '../programme/agenda-access.service';
+import { viewOf } from '../programme/visibility.service';
 import {
+  asSeenIn,
   getPerson,
   lockPeople,
   nameOf,
@@ -29,16 +30,14 @@ async function present(ctx: Context, db: Db, viewer: Viewer, rows: MeetingRow[])
     rows.flatMap((row) => partnerOf(row, viewer.id) ?? []),
   );
   const visible = await visibleAmong(ctx, db, viewer, people);
-  const seesSpeakers = await seesAgenda(ctx, viewer);
-  const cards = new Map(
-    people.filter(({ id }) => visible.has(id)).map((one) => [one.id, toCard(one, seesSpeakers)]),
-  );
+  const seen = await asSeenIn(db, await viewOf(ctx, viewer), people);
+  const cards = new Map(seen.filter(({ id }) => visible.has(id)).map((one) => [one.id, toCard(one)]));
   // A suspension or a block takes away the profile, but not the name that the viewer has already seen.
   const met = new Set(
     rows.flatMap((row) => (row.inviteeId === viewer.id || row.acceptedAt ? partnerOf(row, viewer.id) : [])),
   );
-  for (const one of people) {
-    const wasSeen = met.has(one.id) || isListed(one) || (seesSpeakers && one.speakerId !== null);
+  for (const one of seen) {
+    const wasSeen = met.has(one.id) || isListed(one) || one.speakerId !== null;
     if (wasSeen && !cards.has(one.id))
       cards.set(one.id, { ...privateCard(one.id), displayName: nameOf(one) });
   }

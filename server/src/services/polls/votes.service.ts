@@ -4,12 +4,14 @@ import { SECOND } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
 import { closed, requireLiveWindow } from '../../guards/live-session';
 import { Batches } from '../../lib/concurrency/batches';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { JsonAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { groupBy } from '../../utils/collections/group-by';
-import { getSession, requireAgenda, signalLive } from '../live-session/live-sessions.service';
+import { getSession, signalLive } from '../live-session/live-sessions.service';
+import { requireSeen } from '../programme/visibility.service';
 import { getPoll } from './poll-reads.service';
 import {
   lockPoll,
@@ -107,6 +109,11 @@ function answerFor(poll: Poll, myOptionId: string): JsonAnswer {
   return answer;
 }
 
+/** A poll never moves to another session, so this outlasts the recounts. */
+const sessionIds = perContext(
+  (ctx) => new SharedReads(ctx, async (id) => (await getPoll(ctx, id)).sessionId),
+);
+
 /** Answers once the vote is committed, with counts that include it. */
 export async function vote(
   ctx: Context,
@@ -114,7 +121,7 @@ export async function vote(
   pollId: string,
   choice: Omit<Ballot, 'userId'>,
 ): Promise<JsonAnswer> {
-  await requireAgenda(ctx, actor);
+  await requireSeen(ctx, actor, await sessionIds(ctx).get(pollId), 'poll');
   const optionId = await ballotBoxes(ctx).add(pollId, { ...choice, userId: actor.id });
   return answerFor(await getPoll(ctx, pollId), optionId);
 }

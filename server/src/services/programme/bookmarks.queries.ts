@@ -3,6 +3,8 @@ import { toIso } from '@core/utils/time/forum-time';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { AgendaTables } from '../../types/tables/agenda';
+import type { View } from '../../types/visibility';
+import { visibleSessions } from './visibility.queries';
 
 type BookmarkRow = AgendaTables['bookmarks'];
 
@@ -16,6 +18,16 @@ const toBookmark = ({ userId, sessionId, createdAt, seenVersion }: BookmarkRow):
 export async function selectBookmarks(db: Db, userId: string, sessionId?: string): Promise<Bookmark[]> {
   const mine = db.selectFrom('bookmarks').selectAll().where('userId', '=', userId).orderBy('sessionId');
   return (await (sessionId ? mine.where('sessionId', '=', sessionId) : mine).execute()).map(toBookmark);
+}
+
+export async function selectVisibleBookmarks(db: Db, userId: string, view: View): Promise<Bookmark[]> {
+  const rows = await visibleSessions(db, view)
+    .innerJoin('bookmarks', 'bookmarks.sessionId', 'sessions.id')
+    .selectAll('bookmarks')
+    .where('userId', '=', userId)
+    .orderBy('sessionId')
+    .execute();
+  return rows.map(toBookmark);
 }
 
 export async function selectVersion(db: Db, sessionId: string): Promise<number | undefined> {
@@ -52,17 +64,13 @@ export async function deleteBookmark(tx: Tx, userId: string, sessionId: string):
   await tx.deleteFrom('bookmarks').where('userId', '=', userId).where('sessionId', '=', sessionId).execute();
 }
 
-/** The bookmarkers of each session that has any. */
-export async function selectBookmarkers(db: Db, sessionIds: string[]): Promise<Map<string, string[]>> {
-  const rows = await inChunks(sessionIds, (chunk) =>
+export function selectBookmarkers(
+  db: Db,
+  sessionIds: string[],
+): Promise<{ sessionId: string; userId: string }[]> {
+  return inChunks(sessionIds, (chunk) =>
     db.selectFrom('bookmarks').select(['sessionId', 'userId']).where('sessionId', 'in', chunk).execute(),
   );
-  const bookmarkers = new Map<string, string[]>();
-  for (const { sessionId, userId } of rows) {
-    if (!bookmarkers.has(sessionId)) bookmarkers.set(sessionId, []);
-    bookmarkers.get(sessionId)?.push(userId);
-  }
-  return bookmarkers;
 }
 
 export async function countBookmarkers(db: Db, sessionId: string): Promise<number> {

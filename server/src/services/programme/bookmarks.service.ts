@@ -1,33 +1,40 @@
 import type { Bookmark, LostBookmark } from '@core/types/api/agenda';
-import { notFound, Refusal } from '@core/types/errors';
+import { notFound } from '@core/types/errors';
 import { toIso } from '@core/utils/time/forum-time';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
-import type { Tx } from '../../types/database';
-import { seesAgenda } from './agenda-access.service';
+import type { Db, Tx } from '../../types/database';
+import { notifiable } from './audience.service';
 import {
   deleteBookmark,
   insertBookmarks,
   raiseSeenVersion,
+  selectBookmarkers,
   selectBookmarks,
   selectLostBookmarks,
   selectVersion,
+  selectVisibleBookmarks,
 } from './bookmarks.queries';
-import { selectListedSessions, selectRestrictedAudience } from './sessions.queries';
+import { selectListedSessions } from './sessions.queries';
+import { canSee, requireSeenOrWait, viewOf, viewOfUser } from './visibility.service';
 
-export { selectBookmarkers as readBookmarkers } from './bookmarks.queries';
+/** The bookmarkers who are told of a change, for each session that has any. */
+export async function bookmarkersToNotify(db: Db, sessionIds: string[]): Promise<Map<string, string[]>> {
+  const bookmarkers = new Map<string, string[]>();
+  for (const { sessionId, userId } of await notifiable(db, await selectBookmarkers(db, sessionIds))) {
+    if (!bookmarkers.get(sessionId)?.push(userId)) bookmarkers.set(sessionId, [userId]);
+  }
+  return bookmarkers;
+}
 
 export async function listBookmarks(ctx: Context, actor: Actor): Promise<Bookmark[]> {
-  return (await seesAgenda(ctx, actor)) ? selectBookmarks(ctx.db, actor.id) : [];
+  return selectVisibleBookmarks(ctx.db, actor.id, await viewOf(ctx, actor));
 }
 
 export async function listLostBookmarks(ctx: Context, actor: Actor): Promise<LostBookmark[]> {
-  return (await seesAgenda(ctx, actor)) ? selectLostBookmarks(ctx.db, actor.id) : [];
+  const view = await viewOf(ctx, actor);
+  return (await selectLostBookmarks(ctx.db, actor.id)).filter(({ sessionId }) => canSee(view, sessionId));
 }
-
-/** With `retryAfter`, so that a phone keeps its star until the agenda is back. */
-const heldBack = (): Refusal =>
-  new Refusal(404, 'not_found', 'The agenda is not published at the moment.', { retryAfter: 60 });
 
 const tellDevices = (
   ctx: Context,
@@ -45,7 +52,7 @@ export async function saveBookmark(
   sessionId: string,
   { seenVersion, add }: { seenVersion?: number; add: boolean },
 ): Promise<Bookmark> {
-  if (!(await seesAgenda(ctx, actor))) throw heldBack();
+  await requireSeenOrWait(ctx, actor, sessionId);
   return ctx.write(async (tx) => {
     const version = await selectVersion(tx, sessionId);
     if (version === undefined) throw notFound('session');
@@ -71,11 +78,10 @@ export function removeBookmark(ctx: Context, actor: Actor, sessionId: string): P
 
 export async function exportBookmarks(ctx: Context, userId: string): Promise<object[]> {
   const bookmarks = await selectBookmarks(ctx.db, userId);
-  const audience = await selectRestrictedAudience(ctx.db);
-  if (audience && !audience.includes(userId)) return bookmarks;
   const listed = await selectListedSessions(
     ctx.db,
     bookmarks.map(({ sessionId }) => sessionId),
+    await viewOfUser(ctx, userId),
   );
   const sessions = new Map(listed.map(({ id, title, start }) => [id, { title, start: toIso(start) }]));
   return bookmarks.map((bookmark) => ({ ...bookmark, ...sessions.get(bookmark.sessionId) }));

@@ -3,7 +3,9 @@ import { sendOnce } from '../../lib/sends/send-once';
 import { toSessionRow } from '../../utils/programme/session-versions';
 import { onPeopleChanged } from '../account/account.extension-points';
 import { hasDuty } from '../registration/registration.extension-points';
-import { heldBack } from './agenda-access.service';
+import { dueReminders } from '../push/push.extension-points';
+import { byView } from './visibility.service';
+import { dueSessions } from './reminders.service';
 import { addSampleAgenda } from './add-programme.sample';
 import { deleteLostBookmarks } from './bookmarks.queries';
 import {
@@ -81,10 +83,10 @@ export const programme: Feature = {
     'DELETE /lost-bookmarks': (ctx, { actor }) => ctx.write((tx) => deleteLostBookmarks(tx, actor.id)),
   },
   collections: {
-    sessions: heldBack(async (db, ids) => (await selectListedSessions(db, ids)).map(toSessionRow)),
-    sessionTexts: heldBack(selectDescriptions),
-    speakers: heldBack(selectSpeakers),
-    speakerTexts: heldBack(selectBios),
+    sessions: byView(async (db, ids, view) => (await selectListedSessions(db, ids, view)).map(toSessionRow)),
+    sessionTexts: byView(selectDescriptions),
+    speakers: byView(selectSpeakers),
+    speakerTexts: byView(selectBios),
     // Rooms belong to the venue too, so the map works while the agenda is held back.
     rooms: { load: (ctx, ids) => selectRooms(ctx.db, ids) },
   },
@@ -94,6 +96,7 @@ export const programme: Feature = {
       if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
     }),
     hasDuty.extend(async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0),
+    dueReminders.extend(dueSessions),
   ],
   eraseEveryone: async (ctx, tx) => publishSpeakers(ctx, tx, await selectLinkedSpeakerIds(tx)),
   exportPerson: async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) }),

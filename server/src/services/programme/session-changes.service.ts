@@ -11,15 +11,11 @@ import { firstVersion, movesPeople, nextVersion, toSessionRow } from '../../util
 import { queueNotice } from '../push/push.service';
 import { recordChanges } from '../sync/changes.service';
 import { lockAgenda } from './agenda-access.service';
-import { insertLostBookmarks, selectBookmarkers } from './bookmarks.queries';
+import { emitSessions } from './audience.service';
+import { insertLostBookmarks } from './bookmarks.queries';
+import { bookmarkersToNotify } from './bookmarks.service';
 import { selectRooms } from './rooms.queries';
-import {
-  deleteSessions,
-  replaceSessionSpeakers,
-  selectRestrictedAudience,
-  selectSessions,
-  upsertSessions,
-} from './sessions.queries';
+import { deleteSessions, replaceSessionSpeakers, selectSessions, upsertSessions } from './sessions.queries';
 import { countSpeakers } from './speakers.queries';
 
 /** The ids of sessions that were added, changed or deleted. */
@@ -90,7 +86,7 @@ async function noticesFor(
   rooms: RoomNames,
 ): Promise<SessionNotice[]> {
   const moved = revised.filter(movesPeople).map(({ after }) => after);
-  const bookmarkers = await selectBookmarkers(tx, idsOf([...moved, ...removed]));
+  const bookmarkers = await bookmarkersToNotify(tx, idsOf([...moved, ...removed]));
   const notice = (
     { id, title, start, roomId }: StoredSession,
     change: SessionNotice['change'],
@@ -119,14 +115,8 @@ async function announce(
   await recordChanges(ctx, tx, 'sessionTexts', [...idsOf(withNew(changed, 'description')), ...removed]);
   for (const chunk of chunks(ids, IDS_PER_SIGNAL)) await ctx.bus.publish(tx, sessionsChanged, chunk);
 
-  const audience = await selectRestrictedAudience(tx);
-  if (!audience && notices.length > 0) await queueNotice(ctx, tx, { kind: 'sessions', sessions: notices });
-  if (!fitsEvent) return;
-  const event = { rev, sessions: written.map(toSessionRow), removed };
-  tx.afterCommit(() => {
-    if (audience) ctx.realtime.toUsers(audience, 'session:changed', event);
-    else ctx.realtime.io.emit('session:changed', event);
-  });
+  if (notices.length > 0) await queueNotice(ctx, tx, { kind: 'sessions', sessions: notices });
+  if (fitsEvent) await emitSessions(ctx, tx, { rev, sessions: written.map(toSessionRow), removed });
 }
 
 /**

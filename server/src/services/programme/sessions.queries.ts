@@ -4,6 +4,8 @@ import type { ListedSession, StoredSession } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { toBit } from '../../utils/db/bits';
 import { idsOf } from '../../utils/collections/patches';
+import type { View } from '../../types/visibility';
+import { visibleSessions, WHOLE_PROGRAMME } from './visibility.queries';
 
 async function selectSpeakerIds(db: Db, ids: string[] | null): Promise<Map<string, string[]>> {
   const all = db.selectFrom('sessionSpeakers').select(['sessionId', 'speakerId']).orderBy('position');
@@ -16,9 +18,12 @@ async function selectSpeakerIds(db: Db, ids: string[] | null): Promise<Map<strin
   return speakerIds;
 }
 
-export async function selectListedSessions(db: Db, ids: string[] | null): Promise<ListedSession[]> {
-  const all = db
-    .selectFrom('sessions')
+export async function selectListedSessions(
+  db: Db,
+  ids: string[] | null,
+  view: View,
+): Promise<ListedSession[]> {
+  const all = visibleSessions(db, view)
     .select([
       'id',
       'title',
@@ -35,6 +40,7 @@ export async function selectListedSessions(db: Db, ids: string[] | null): Promis
     .orderBy('start')
     .orderBy('id');
   const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+  if (rows.length === 0) return [];
   const speakerIds = await selectSpeakerIds(db, ids);
   return rows.map((row) => ({
     ...row,
@@ -48,16 +54,22 @@ export async function selectListedSessions(db: Db, ids: string[] | null): Promis
 export function selectDescriptions(
   db: Db,
   ids: string[] | null,
+  view: View,
 ): Promise<{ id: string; description: string }[]> {
-  const all = db.selectFrom('sessions').select(['id', 'description']).where('description', '!=', '');
+  const all = visibleSessions(db, view).select(['id', 'description']).where('description', '!=', '');
   return withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
 }
 
+/** Whoever may see them. */
+export const selectAnySessions = (db: Db, ids: string[] | null): Promise<ListedSession[]> =>
+  selectListedSessions(db, ids, WHOLE_PROGRAMME);
+
+/** With their descriptions, whoever may see them. */
 export async function selectSessions(db: Db, ids: string[] | null): Promise<StoredSession[]> {
   const descriptions = new Map(
-    (await selectDescriptions(db, ids)).map(({ id, description }) => [id, description]),
+    (await selectDescriptions(db, ids, WHOLE_PROGRAMME)).map(({ id, description }) => [id, description]),
   );
-  const sessions = await selectListedSessions(db, ids);
+  const sessions = await selectAnySessions(db, ids);
   return sessions.map((session) => ({ ...session, description: descriptions.get(session.id) ?? '' }));
 }
 
@@ -100,18 +112,4 @@ export async function replaceSessionSpeakers(tx: Tx, sessions: StoredSession[]):
 
 export async function deleteSessions(tx: Tx, ids: string[]): Promise<void> {
   await inChunks(ids, (chunk) => tx.deleteFrom('sessions').where('id', 'in', chunk).execute());
-}
-
-/** `null` while everyone may see the agenda. Read in the write's own transaction, never from a cache. */
-export async function selectRestrictedAudience(db: Db): Promise<string[] | null> {
-  const forum = await db.selectFrom('forum').select('agendaPublished').executeTakeFirst();
-  if (forum?.agendaPublished) return null;
-  return idsOf(
-    await db
-      .selectFrom('participants')
-      .innerJoin('users', 'users.email', 'participants.email')
-      .select('users.id')
-      .where('role', '=', 'organiser')
-      .execute(),
-  );
 }

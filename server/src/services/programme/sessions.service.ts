@@ -13,14 +13,16 @@ import type { Db } from '../../types/database';
 import { toSessionRow } from '../../utils/programme/session-versions';
 import { recordAction } from '../audit/audit.service';
 import { revisionOf } from '../sync/changes.service';
-import { lockAgenda, seesAgenda } from './agenda-access.service';
+import { lockAgenda } from './agenda-access.service';
 import { countBookmarkers } from './bookmarks.queries';
 import { changeSessions } from './session-changes.service';
 import { selectListedSessions, selectSessions } from './sessions.queries';
+import { keyOfView, requireSeen, viewOf, viewOfKey } from './visibility.service';
 
-/** For other features: sessions by id, or with `null` all, in order of start. They ignore the hold-back. */
+/** Sessions by id, or with `null` all, in order of start. All but `readVisibleSessions` are for organisers' tools. */
 export {
-  selectListedSessions as readListedSessions,
+  selectAnySessions as readListedSessions,
+  selectListedSessions as readVisibleSessions,
   selectSessionIdsInRoom as readSessionIdsInRoom,
   selectSessions as readSessions,
 } from './sessions.queries';
@@ -40,23 +42,25 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
   };
 }
 
-/** The sessions of one revision, and their answer for as long as no session starts or ends. */
+const KEPT_LISTS = 4;
+
+/** The sessions of one view and revision, and their answer for as long as no session starts or ends. */
 const lists = perContext(
   (ctx) =>
     new SharedReads(
       ctx,
-      async () => ({
-        sessions: await selectListedSessions(ctx.db, null),
+      async (key) => ({
+        sessions: await selectListedSessions(ctx.db, null, viewOfKey(key.slice(key.indexOf(' ') + 1))),
         statuses: '',
         answer: new JsonAnswer([]),
       }),
-      1,
+      KEPT_LISTS,
     ),
 );
 
 export async function listSessions(ctx: Context, actor: Actor): Promise<JsonAnswer> {
-  if (!(await seesAgenda(ctx, actor))) return new JsonAnswer([]);
-  const list = await lists(ctx).get(String(await revisionOf(ctx.db, 'sessions')));
+  const view = keyOfView(await viewOf(ctx, actor));
+  const list = await lists(ctx).get(`${await revisionOf(ctx.db, 'sessions')} ${view}`);
   const now = ctx.clock.now();
   const statuses = list.sessions.map((session) => sessionStatusAt(session, now));
   if (list.statuses !== statuses.join()) {
@@ -69,7 +73,7 @@ export async function listSessions(ctx: Context, actor: Actor): Promise<JsonAnsw
 }
 
 export async function getSession(ctx: Context, actor: Actor, id: string): Promise<Session> {
-  if (!(await seesAgenda(ctx, actor))) throw notFound('session');
+  await requireSeen(ctx, actor, id);
   return describe(ctx, ctx.db, id);
 }
 

@@ -4,19 +4,20 @@ import type { StoredSpeaker } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { idsOf } from '../../utils/collections/patches';
 import { imageUrl } from '../images/images.service';
+import type { View } from '../../types/visibility';
+import { visibleSpeakers } from './visibility.queries';
 
 /** Each speaker beside the linked person's account, unless that is suspended. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined tables.
-const withAccounts = (db: Db) =>
-  db
-    .selectFrom('speakers')
+const withAccounts = (db: Db, view: View) =>
+  visibleSpeakers(db, view)
     .leftJoin('suspensions', 'suspensions.email', 'speakers.email')
     .leftJoin('users', (join) =>
       join.onRef('users.email', '=', 'speakers.email').on('suspensions.email', 'is', null),
     );
 
-export async function selectSpeakers(db: Db, ids: string[] | null): Promise<Speaker[]> {
-  const all = withAccounts(db)
+export async function selectSpeakers(db: Db, ids: string[] | null, view: View): Promise<Speaker[]> {
+  const all = withAccounts(db, view)
     .select(({ fn }) => [
       'speakers.id',
       'speakers.name',
@@ -31,8 +32,12 @@ export async function selectSpeakers(db: Db, ids: string[] | null): Promise<Spea
   return rows.map(({ photoId, ...speaker }) => ({ ...speaker, photoUrl: imageUrl(photoId) }));
 }
 
-export async function selectBios(db: Db, ids: string[] | null): Promise<{ id: string; bio: string }[]> {
-  const all = withAccounts(db).select(['speakers.id', 'speakers.bio', 'users.bio as ownBio']);
+export async function selectBios(
+  db: Db,
+  ids: string[] | null,
+  view: View,
+): Promise<{ id: string; bio: string }[]> {
+  const all = withAccounts(db, view).select(['speakers.id', 'speakers.bio', 'users.bio as ownBio']);
   const rows = await withIds(ids, all, (chunk) => all.where('speakers.id', 'in', chunk));
   return rows.map(({ id, bio, ownBio }) => ({ id, bio: ownBio || bio })).filter(({ bio }) => bio);
 }

@@ -13,9 +13,9 @@ import { peopleChanged } from '../account/people-changes.service';
 import { deleteImage, encodePortrait, imageUrl, storeImage } from '../images/images.service';
 import { endDeskSignIns } from '../registration/list-changes.service';
 import { recordChanges } from '../sync/changes.service';
-import { lockAgenda, seesAgenda } from './agenda-access.service';
+import { lockAgenda } from './agenda-access.service';
 import { changeSessions } from './session-changes.service';
-import { selectListedSessions, selectSessionIdsOfSpeaker } from './sessions.queries';
+import { selectAnySessions, selectSessionIdsOfSpeaker } from './sessions.queries';
 import {
   deleteSpeakerRow,
   selectBios,
@@ -23,6 +23,8 @@ import {
   selectSpeakers,
   selectStoredSpeakers,
 } from './speakers.queries';
+import { WHOLE_PROGRAMME } from './visibility.queries';
+import { viewOf } from './visibility.service';
 
 export { selectStoredSpeakers as readSpeakers } from './speakers.queries';
 
@@ -67,18 +69,14 @@ export async function changeSpeakers(
   await peopleChanged(ctx, tx, emails);
 }
 
-export async function listSpeakers(
-  ctx: Context,
-  actor: Actor,
-  ids: string[] | null = null,
-): Promise<Speaker[]> {
-  return (await seesAgenda(ctx, actor)) ? selectSpeakers(ctx.db, ids) : [];
-}
+export const listSpeakers = async (ctx: Context, actor: Actor): Promise<Speaker[]> =>
+  selectSpeakers(ctx.db, null, await viewOf(ctx, actor));
 
 export async function getSpeaker(ctx: Context, actor: Actor, id: string): Promise<Speaker & { bio: string }> {
-  const [speaker] = await listSpeakers(ctx, actor, [id]);
+  const view = await viewOf(ctx, actor);
+  const [speaker] = await selectSpeakers(ctx.db, [id], view);
   if (!speaker) throw notFound('speaker');
-  return { ...speaker, bio: (await selectBios(ctx.db, [id]))[0]?.bio ?? '' };
+  return { ...speaker, bio: (await selectBios(ctx.db, [id], view))[0]?.bio ?? '' };
 }
 
 async function storedSpeaker(db: Db, id: string): Promise<StoredSpeaker> {
@@ -92,7 +90,7 @@ export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecor
   return {
     ...speaker,
     photoUrl: imageUrl(photoId),
-    userId: (await selectSpeakers(db, [id]))[0]?.userId ?? null,
+    userId: (await selectSpeakers(db, [id], WHOLE_PROGRAMME))[0]?.userId ?? null,
   };
 }
 
@@ -141,7 +139,7 @@ export function deleteSpeaker(ctx: Context, id: string): Promise<void> {
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     const { photoId, email } = await storedSpeaker(tx, id);
-    const sessions = await selectListedSessions(tx, await selectSessionIdsOfSpeaker(tx, id));
+    const sessions = await selectAnySessions(tx, await selectSessionIdsOfSpeaker(tx, id));
     await changeSessions(ctx, tx, {
       patch: sessions.map((session) => ({
         id: session.id,

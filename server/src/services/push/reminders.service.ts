@@ -6,18 +6,15 @@ import { NAMED_MESSAGES } from '../../utils/push/push-queue';
 import { findForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients } from './devices.queries';
-import { claimReminders, deleteSentReminders, selectDueSessions } from './reminders.queries';
+import { claimReminders, deleteSentReminders } from './reminders.queries';
 import { dueReminders } from './push.extension-points';
 
 const LOOK_EVERY = 10 * SECOND;
 
-async function findDue(ctx: Context, withSessions: boolean): Promise<DueReminder[]> {
+async function findDue(ctx: Context): Promise<DueReminder[]> {
   const from = ctx.clock.now();
   const span = { from, to: from + REMINDER_LEAD };
-  const lists = await Promise.all([
-    withSessions ? selectDueSessions(ctx.db, span.from, span.to) : [],
-    ...dueReminders.handlers(ctx).map((find) => find(ctx, span)),
-  ]);
+  const lists = await Promise.all(dueReminders.handlers(ctx).map((find) => find(ctx, span)));
   return lists.flat();
 }
 
@@ -27,7 +24,7 @@ async function findDue(ctx: Context, withSessions: boolean): Promise<DueReminder
  */
 export async function sendDueReminders(ctx: Context): Promise<void> {
   const forum = await findForum(ctx);
-  const due = forum ? await findDue(ctx, forum.agendaPublished) : [];
+  const due = forum ? await findDue(ctx) : [];
   const concerned = await selectRecipients(ctx.db, [...new Set(due.flatMap(({ userIds }) => userIds))]);
   const people = new Map(concerned.filter(({ browsers }) => browsers.length > 0).map((to) => [to.id, to]));
   if (!forum || people.size === 0) return;

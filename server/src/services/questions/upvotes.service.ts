@@ -3,10 +3,12 @@ import { notFound, type Refusal } from '@core/types/errors';
 import { isPublicQuestion } from '@core/utils/live/question-order';
 import { refusalOutsideWindow } from '../../guards/live-session';
 import { Batches } from '../../lib/concurrency/batches';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
 import { perContext, type Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import { groupBy } from '../../utils/collections/group-by';
-import { findSession, requireAgenda, signalLive } from '../live-session/live-sessions.service';
+import { findSession, signalLive } from '../live-session/live-sessions.service';
+import { requireSeen } from '../programme/visibility.service';
 import { asSeenBy } from './question-reads.service';
 import {
   deleteUpvotes,
@@ -80,6 +82,16 @@ const tallies = perContext(
   (ctx) => new Batches<Toggle, Question>((_, toggles) => storeToggles(ctx, toggles)),
 );
 
+/** A question never moves to another session. */
+const sessionIds = perContext(
+  (ctx) =>
+    new SharedReads(ctx, async (id) => {
+      const [question] = await selectStandings(ctx.db, [id]);
+      if (!question) throw notFound('question');
+      return question.sessionId;
+    }),
+);
+
 /** Upvotes of all questions share their commits. Repeating one changes nothing. */
 export async function setUpvote(
   ctx: Context,
@@ -87,6 +99,6 @@ export async function setUpvote(
   questionId: string,
   on: boolean,
 ): Promise<MyQuestion> {
-  await requireAgenda(ctx, actor);
+  await requireSeen(ctx, actor, await sessionIds(ctx).get(questionId), 'question');
   return asSeenBy(actor, await tallies(ctx).add('all', { upvote: { questionId, userId: actor.id }, on }), on);
 }

@@ -29,10 +29,11 @@ export const planFingerprint = ({ changes, handEdits, counts, writes }: ImportPl
     [...writes.newRooms, ...writes.newSpeakers].map(({ name }) => name),
   ]);
 
-/** A plan as the organiser sees it, given the bookmarks on the sessions that it touches. */
+/** A plan as the organiser sees it, given the bookmarks on the sessions that it touches and those whose owners can be notified. */
 export function importReport(
   plan: ImportPlan,
   bookmarks: { sessionId: string; userId: string }[],
+  notifiable: typeof bookmarks,
   sources: ImportSource[],
 ): Omit<AgendaImportReport, 'applied' | 'fingerprint'> {
   const { counts, changes, problems, notes, assumedTimezone, source, writes } = plan;
@@ -75,7 +76,7 @@ export function importReport(
     touched: {
       bookmarks: bookmarks.length,
       people: owners(bookmarks),
-      peopleNotified: owners(bookmarks.filter(({ sessionId }) => pushed.has(sessionId))),
+      peopleNotified: owners(notifiable.filter(({ sessionId }) => pushed.has(sessionId))),
     },
   };
 }

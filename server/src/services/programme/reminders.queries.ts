@@ -1,0 +1,42 @@
+import { REMINDER_LEAD } from '@core/types/limits/common';
+import type { Db } from '../../types/database';
+
+interface DueBookmark {
+  sessionId: string;
+  userId: string;
+  title: string;
+  start: number;
+  place: string | null;
+}
+
+/** Bookmarks on sessions that start in the span, of those who have a browser and still await the reminder. */
+export function selectDueBookmarks(db: Db, from: number, to: number): Promise<DueBookmark[]> {
+  return (
+    db
+      .selectFrom('sessions')
+      .innerJoin('bookmarks', 'bookmarks.sessionId', 'sessions.id')
+      .innerJoin('pushDevices', 'pushDevices.userId', 'bookmarks.userId')
+      .leftJoin('rooms', 'rooms.id', 'sessions.roomId')
+      .leftJoin('sentReminders as sent', (join) =>
+        join
+          .onRef('sent.userId', '=', 'bookmarks.userId')
+          .onRef('sent.key', '=', 'sessions.id')
+          .onRef('sent.start', '=', 'sessions.start'),
+      )
+      .select([
+        'sessions.id as sessionId',
+        'title',
+        'sessions.start',
+        'rooms.name as place',
+        'bookmarks.userId',
+      ])
+      .where('sessions.start', '>', from)
+      .where('sessions.start', '<=', to)
+      .where('cancelled', '=', 0)
+      .where('endpoint', 'is not', null)
+      .where('sent.userId', 'is', null)
+      // Someone who stars a session in its last minutes knows that it is about to start.
+      .where((row) => row('bookmarks.createdAt', '<=', row('sessions.start', '-', REMINDER_LEAD)))
+      .execute()
+  );
+}
