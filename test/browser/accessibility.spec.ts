@@ -5,7 +5,7 @@ import { declaredRoutes, sampleScreens, screenOpener } from './support/screens';
 
 /** Parts that scroll sideways, or are cut off, by design. */
 const MAY_BE_WIDER =
-  '.chips, .segments, .table-wrap, .sr-only, app-stage, app-zoom-view *, app-day-grid, app-day-grid *, input, select';
+  '.chips, ion-segment, .table-wrap, .sr-only, app-stage, app-zoom-view *, app-day-grid, app-day-grid *, input, select';
 
 /** What is wider than its frame when the browser's text size is doubled. */
 async function overflowsInLargeText(page: Page) {

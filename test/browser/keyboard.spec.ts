@@ -130,7 +130,7 @@ test("a form stays usable above a phone's keyboard, Back keeps the scroll positi
   await page.emulateMedia({ reducedMotion: 'reduce' });
 
   await page.getByRole('tab', { name: 'More' }).click();
-  const scrolled = () => page.locator('app-more main').evaluate(({ scrollTop }) => scrollTop);
+  const scrolled = () => page.locator('app-more .page-body').evaluate(({ scrollTop }) => scrollTop);
   await page.locator('app-more main').evaluate((body) => body.scrollTo(0, 200));
   await page.getByRole('link', { name: /^Profile/ }).click();
 

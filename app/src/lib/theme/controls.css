@@ -62,11 +62,11 @@
   opacity: 0.45;
   cursor: default;
 }
-:is(.btn, .icon-btn, .chip, a.row, button.row, label.row, .segments button):active:not(:disabled) {
+:is(.btn, .icon-btn, .chip, a.row, button.row, label.row):active:not(:disabled) {
   box-shadow: inset 0 0 0 100vmax var(--pressed);
 }
 @media (hover: hover) {
-  :is(.btn, .icon-btn, .chip, a.row, button.row, .segments button):hover:not(:disabled, :active) {
+  :is(.btn, .icon-btn, .chip, a.row, button.row):hover:not(:disabled, :active) {
     box-shadow: inset 0 0 0 100vmax rgb(128 140 160 / 0.09);
   }
 }
@@ -247,29 +247,6 @@ select.chip {
   color: var(--ground);
 }
 
-.segments {
-  display: flex;
-  overflow-x: auto;
-  box-shadow: inset 0 -1px var(--rule);
-  scrollbar-width: none;
-}
-.segments button {
-  display: flex;
-  flex: 1 0 auto;
-  align-items: center;
-  justify-content: center;
-  gap: 6px;
-  min-height: var(--target);
-  padding: 3px var(--s3) 0;
-  border-bottom: 3px solid transparent;
-  color: var(--muted);
-  font-size: 0.9375rem;
-  font-weight: 600;
-}
-.segments button[aria-selected='true'] {
-  border-color: var(--accent);
-  color: var(--ink);
-}
 
 /* A field around a checkbox. */
 .field.tick {

@@ -15,35 +15,81 @@ app-page.wide {
   max-width: var(--column);
   margin-inline: auto;
 }
-.page-header {
+/* These rules also hold before Ionic's code has loaded, so that nothing moves when it arrives. */
+app-page .page-header {
+  display: block;
+  inline-size: auto;
   margin-inline: calc(-1 * var(--safe-left)) calc(-1 * var(--safe-right));
-  padding: var(--ion-safe-area-top, 0) var(--safe-right) 0 var(--safe-left);
+  padding-block-start: var(--ion-safe-area-top, 0);
+  padding-inline: var(--safe-left) var(--safe-right);
 }
-.page-bar {
+:is(.page-header, .sheet-header) :is(.page-bar, .sheet-bar) {
+  --background: none;
+  --color: var(--ink);
+  --min-height: 56px;
+  --padding-top: var(--s1);
+  --padding-bottom: var(--s1);
+  --padding-start: var(--s4);
+  --padding-end: var(--s2);
+  padding: 0;
+}
+.page-header ion-toolbar.page-bar:not(:defined) {
   display: flex;
   align-items: center;
-  gap: var(--s1);
-  min-height: 56px;
-  padding: var(--s1) var(--s2) var(--s1) var(--s4);
+  min-block-size: var(--min-height);
+  padding-block: var(--s1);
+  padding-inline: var(--s4) var(--s2);
 }
-.page-bar > [actions] {
+/* The title starts at the edge and may take two lines, on iOS too. */
+ion-title {
+  position: static;
+  flex: 1;
+  min-inline-size: 0;
+  padding: 0;
+  font: inherit;
+  letter-spacing: normal;
+  text-align: start;
+}
+ion-title > :not(.truncate) {
+  white-space: normal;
+}
+ion-buttons {
+  display: flex;
   flex: none;
+  align-items: center;
+  gap: var(--s1);
+  margin-inline-start: var(--s1);
 }
-.page-back {
-  margin-left: calc(-1 * var(--s3));
+ion-back-button {
+  --color: var(--ink);
+  --border-radius: var(--radius);
+  --icon-font-size: calc(0.75rem + 12px);
+  --icon-margin-start: 0;
+  --icon-margin-end: 0;
+  --min-width: var(--target);
+  --min-height: var(--target);
+  --padding-start: 0;
+  --padding-end: 0;
+  display: block;
+  flex: none;
+  inline-size: var(--target);
+  block-size: var(--target);
+  min-inline-size: 0;
+  min-block-size: 0;
+  margin-inline: calc(-1 * var(--s3)) var(--s1);
+}
+:is(ion-back-button, ion-segment-button)::part(native):focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
 }
 .page-logo {
   width: auto;
   max-width: min(96px, 22cqw);
   height: auto;
   max-height: 36px;
-  margin-right: var(--s2);
+  margin-inline-end: var(--s3);
   border-radius: var(--radius);
   object-fit: contain;
-}
-.page-titles {
-  flex: 1;
-  min-width: 0;
 }
 .page-titles h1 {
   font-size: var(--text-title);
@@ -54,10 +100,22 @@ app-page.wide {
 .page-titles .label {
   color: var(--accent);
 }
-.page-body {
+ion-content {
+  --background: none;
   position: relative;
+  display: block;
   flex: 1;
-  min-height: 0;
+  min-block-size: 0;
+}
+ion-content.fixed {
+  min-block-size: min(14rem, 60%);
+}
+app-page ion-refresher {
+  z-index: 4;
+}
+.page-body {
+  position: absolute;
+  inset: 0;
   overflow: hidden auto;
   overscroll-behavior-y: contain;
   scroll-padding-block: 48px 80px;
@@ -65,20 +123,85 @@ app-page.wide {
 .page-body > .column {
   min-height: 100%;
 }
-.page-body.fixed {
+.fixed > .page-body {
   overscroll-behavior-y: auto;
-  min-height: min(14rem, 60%);
   overflow: hidden;
 }
-.page-body.fixed > .column {
+.fixed > .page-body > .column {
   position: relative;
   display: flex;
   flex-direction: column;
   height: 100%;
 }
-.page-footer:not(:empty) {
+.page-footer:not(:has([footer])) {
+  display: none;
+}
+.page-footer {
+  display: block;
   padding: var(--s2) var(--s4);
   border-top: 1px solid var(--rule);
+}
+app-segments {
+  display: block;
+  min-inline-size: 0;
+}
+ion-segment {
+  display: flex;
+  overflow-x: auto;
+  box-shadow: inset 0 -1px var(--rule);
+  scrollbar-width: none;
+}
+ion-segment-button {
+  --color: var(--muted);
+  --color-hover: var(--ink);
+  --color-checked: var(--ink);
+  --indicator-color: var(--accent);
+  --indicator-height: 3px;
+  --padding-start: var(--s3);
+  --padding-end: var(--s3);
+  flex: 1 0 auto;
+  min-inline-size: var(--target);
+  max-inline-size: none;
+  min-block-size: var(--target);
+  font: 600 0.9375rem / 1.4 var(--sans);
+  letter-spacing: normal;
+  text-transform: none;
+}
+/* A tap lands on the element that has the role, as it does for a screen reader's touch. */
+ion-segment-button::part(native) {
+  pointer-events: auto;
+}
+ion-segment-button > span {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  pointer-events: none;
+}
+ion-segment-button:not(:defined) {
+  display: grid;
+  place-items: center;
+  padding-inline: var(--padding-start);
+  color: var(--muted);
+}
+ion-segment-button.selected:not(:defined) {
+  box-shadow: inset 0 -3px var(--accent);
+  color: var(--ink);
+}
+.skeleton {
+  min-block-size: 72px;
+}
+ion-skeleton-text {
+  --background-rgb: 128, 140, 160;
+  --border-radius: 0;
+  display: block;
+  block-size: 14px;
+  margin: 0;
+  background-color: var(--pressed);
+}
+ion-skeleton-text.picture {
+  flex: none;
+  inline-size: 44px;
+  block-size: 44px;
 }
 .offline-banner {
   display: flex;
@@ -137,17 +260,26 @@ ion-modal.sheet > .ion-page {
   max-height: calc(100dvh - var(--status-bar) - 32px);
   contain: content;
 }
-.sheet-bar {
-  display: flex;
-  align-items: center;
-  padding: 6px var(--s2) 6px var(--s4);
-  border-bottom: 1px solid var(--rule);
+.sheet-header {
+  border-block-end: 1px solid var(--rule);
 }
 .sheet-bar h2 {
-  flex: 1;
-  min-width: 0;
   margin-block: 6px;
   font-size: calc(1rem + 2px);
+}
+/* A sheet is as high as its content, up to the window's height. */
+app-sheet ion-content {
+  display: flex;
+  flex: 0 1 auto;
+  flex-direction: column;
+  block-size: auto;
+  contain: none;
+}
+app-sheet ion-content::part(scroll) {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  padding: 0;
 }
 .sheet-body {
   min-height: 0;
@@ -264,15 +396,16 @@ ion-alert.question .alert-button-role-destructive {
       -1px 0 var(--rule),
       1px 0 var(--rule);
   }
-  app-page.in-side-menu .page-back {
+  app-page.in-side-menu ion-back-button {
     display: none;
   }
-  app-page.wide .page-header .segments button {
+  app-page.wide .page-header ion-segment-button {
+    --padding-start: var(--s5);
+    --padding-end: var(--s5);
     flex-grow: 0;
-    padding-inline: var(--s5);
   }
-  .page-bar {
-    min-height: 64px;
+  .page-header .page-bar {
+    --min-height: 64px;
   }
   ion-modal.sheet {
     --border-radius: 10px;

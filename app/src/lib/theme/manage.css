@@ -60,7 +60,7 @@
   .table.linked thead {
     display: none;
   }
-  .page-bar > .btn.small[actions] {
+  .page-bar .btn.small[actions] {
     padding-inline: 0;
   }
   .row.wraps {

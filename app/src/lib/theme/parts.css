@@ -206,15 +206,3 @@
   text-align: end;
 }
 
-.skeleton {
-  min-height: 72px;
-  animation: pulse 1.6s ease-in-out infinite;
-}
-.skeleton > * {
-  height: 14px;
-  background: var(--pressed);
-}
-.skeleton i {
-  width: 44px;
-  height: 44px;
-}

@@ -7,7 +7,10 @@ import {
   Injector,
   input,
 } from '@angular/core';
-import { arrowDown, arrowUp } from 'ionicons/icons';
+import { IonReorder } from '@ionic/angular/ion-reorder';
+import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
+import type { ReorderEndEventDetail } from '@ionic/core';
+import { arrowDown, arrowUp, reorderTwoOutline } from 'ionicons/icons';
 import type { Arrangement } from '../writes/arrangement';
 import { Announcer } from './announcer';
 import { IconComponent } from './icon.component';
@@ -21,15 +24,16 @@ export interface ArrangedItem {
   path: string;
 }
 
-/** Rows that open a screen, with buttons that move them up and down. */
+/** Rows that open a screen, and are moved by dragging a handle or with two buttons. */
 @Component({
   selector: 'app-arrange-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, LinkDirective, RowDirective],
+  imports: [IconComponent, IonReorder, IonReorderGroup, LinkDirective, RowDirective],
   template: `
-    <ol class="rows">
+    <ion-reorder-group role="list" [disabled]="false" (ionReorderEnd)="drop($event.detail)">
       @for (item of shown(); track item.id) {
-        <li appRow class="row">
+        <div appRow class="row" role="listitem">
+<ion-reorder aria-hidden="true"><app-icon [icon]="icons.reorderTwoOutline" /></ion-reorder>
           <a class="row-main row-link" [appLink]="item.path">
             <span class="row-title">{{ item.title }}</span>
             <span class="row-meta truncate">{{ item.note }}</span>
@@ -54,14 +58,26 @@ export interface ArrangedItem {
           >
             <app-icon [icon]="icons.arrowDown" />
           </button>
-        </li>
+        </div>
       }
-    </ol>
+    </ion-reorder-group>
   `,
   styles: `
     .row {
       gap: 0;
-      padding-right: var(--s2);
+      padding-inline: 0 var(--s2);
+      background: var(--ground);
+    }
+    /* Above the link, which covers the whole row. */
+    ion-reorder {
+      position: relative;
+      z-index: 1;
+      display: grid;
+      flex: none;
+      place-items: center;
+      inline-size: var(--target);
+      block-size: var(--target);
+      color: var(--muted);
     }
     /* Not disabled, which would drop the focus when a row reaches an end. */
     [aria-disabled='true'] {
@@ -77,7 +93,7 @@ export class ArrangeListComponent {
   private readonly announcer = inject(Announcer);
   private readonly injector = inject(Injector);
 
-  protected readonly icons = { arrowDown, arrowUp };
+  protected readonly icons = { arrowDown, arrowUp, reorderTwoOutline };
   protected readonly shown = computed(() => {
     const ids = this.order().unsent();
     if (!ids) return this.items();
@@ -86,14 +102,24 @@ export class ArrangeListComponent {
     return [...this.items()].sort((a, b) => place(a) - place(b));
   });
 
+  protected drop(drag: ReorderEndEventDetail): void {
+    // False leaves the rows where they are, for Angular to move.
+    drag.complete(false);
+    this.place(drag.from, drag.to);
+  }
+
   protected move(movedId: string, by: number, button: HTMLElement): void {
-    const items = [...this.shown()];
-    const from = items.findIndex(({ id }) => id === movedId);
-    if (from < 0 || !items[from + by]) return;
-    items.splice(from + by, 0, ...items.splice(from, 1));
-    this.order().set(items.map(({ id }) => id));
-    this.announcer.say(`Now ${from + by + 1} of ${items.length}.`);
+    const from = this.shown().findIndex(({ id }) => id === movedId);
+    this.place(from, from + by);
     // A row that is moved in the document loses the focus.
     afterNextRender(() => button.focus(), { injector: this.injector });
+  }
+
+  private place(from: number, to: number): void {
+    const ids = this.shown().map(({ id }) => id);
+    if (from === to || !ids[from] || !ids[to]) return;
+    ids.splice(to, 0, ...ids.splice(from, 1));
+    this.order().set(ids);
+    this.announcer.say(`Now ${to + 1} of ${ids.length}.`);
   }
 }

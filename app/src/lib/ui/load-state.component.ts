@@ -1,4 +1,4 @@
-import { booleanAttribute, ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { booleanAttribute, ChangeDetectionStrategy, Component, computed, CUSTOM_ELEMENTS_SCHEMA, input } from '@angular/core';
 import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
 import type { Loadable } from '../../types/loadable';
 import { ApiError, LOAD_FAILED } from '../net/api-error';
@@ -12,6 +12,7 @@ import { EmptyComponent } from './empty.component';
   selector: 'app-load-state',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [EmptyComponent],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     @switch (source().state()) {
       @case ('loading') {
@@ -19,12 +20,12 @@ import { EmptyComponent } from './empty.component';
           @if (prose()) {
             <div class="stack pad skeleton">
               @for (width of widths; track $index) {
-                <b [style.width.%]="width + 30"></b>
+                <ion-skeleton-text animated [style.width.%]="width + 30" />
               }
             </div>
           } @else {
             @for (width of widths; track $index) {
-              <div class="row skeleton"><i></i><b [style.width.%]="width"></b></div>
+              <div class="row skeleton"><ion-skeleton-text animated class="picture" /><ion-skeleton-text animated [style.width.%]="width" /></div>
             }
           }
         </div>

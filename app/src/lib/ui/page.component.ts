@@ -2,60 +2,68 @@ import {
   booleanAttribute,
   ChangeDetectionStrategy,
   Component,
-  type ElementRef,
+  computed,
+  CUSTOM_ELEMENTS_SCHEMA,
   inject,
   input,
-  viewChild,
+  signal,
 } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { arrowBack, chevronBack, cloudOfflineOutline } from 'ionicons/icons';
+import type { RefresherCustomEvent } from '@ionic/core';
+import { cloudOfflineOutline } from 'ionicons/icons';
+import type { Loadable } from '../../types/loadable';
+import { Sync } from '../data/sync';
 import { Connectivity } from '../net/connectivity';
 import { CurrentForum } from '../data/current-forum';
 import { Navigation } from '../navigation/navigation';
 import { IconComponent } from './icon.component';
 import { ImageDirective } from './image.directive';
+import { IonicFrame } from './ionic-frame';
+
+/** With a mouse, a drag selects text and must not refresh. */
+const HAS_TOUCH = matchMedia('(any-pointer: coarse)').matches;
 
 /** The frame of a screen: the console with its title and Back, the offline banner, and a body that scrolls. */
 @Component({
   selector: 'app-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [IconComponent, ImageDirective],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   host: { class: 'ion-page', '[class.wide]': 'wide()', '[class.in-side-menu]': 'inSideMenu && !back()' },
   template: `
-    <header class="page-header console">
-      <div class="page-bar column">
+    <ion-header class="page-header console ion-no-border" role="banner">
+      <ion-toolbar class="page-bar column">
         @if (hasBack) {
-          <button
-            type="button"
-            class="icon-btn page-back"
-            aria-label="Back"
-            (click)="navigation.back(back())"
-          >
-            <app-icon [icon]="backIcon" />
-          </button>
+          <ion-back-button slot="start" text="" aria-label="Back" (click)="navigation.back(back())" />
         } @else if (brand()?.logoUrl; as logo) {
-          <img class="page-logo if-roomy" alt="" [appSrc]="logo" />
+          <img slot="start" class="page-logo if-roomy" alt="" [appSrc]="logo" />
         }
-        <div class="page-titles">
+        <ion-title class="page-titles">
           @if (eyebrow() ?? (hasBack ? '' : brand()?.name); as text) {
             <p class="label" [class]="eyebrow() ? '' : 'truncate if-roomy'">{{ text }}</p>
           }
           <h1 class="two-lines" [class.long]="heading().length > 24">{{ heading() }}</h1>
-        </div>
-        <ng-content select="[actions]" />
-      </div>
+        </ion-title>
+        <ion-buttons slot="end"><ng-content select="[actions]" /></ion-buttons>
+      </ion-toolbar>
       <div class="column"><ng-content select="[console]" /></div>
-    </header>
+    </ion-header>
     <div role="status">
       @if (!online()) {
         <p class="offline-banner"><app-icon [icon]="offlineIcon" />Offline — showing saved info</p>
       }
     </div>
     <div class="page-toolbar column"><ng-content select="[toolbar]" /></div>
-    <main #scroller class="page-body" [class.fixed]="!scroll()" [attr.tabindex]="scroll() ? 0 : null">
-      <div class="column"><ng-content /></div>
-    </main>
-    <div class="page-footer column"><ng-content select="[footer]" /></div>
+    <ion-content role="main" scroll-y="false" [class.fixed]="!scroll()">
+      @for (scroller of pulled(); track scroller) {
+        <ion-refresher slot="fixed" (ionRefresh)="refresh($event)"><ion-refresher-content /></ion-refresher>
+      }
+      <!-- Ionic's own scrolling element cannot take the focus, which a keyboard needs to scroll a text. -->
+      <div class="page-body" [class.ion-content-scroll-host]="scroll()" [attr.tabindex]="scroll() ? 0 : null">
+        <div class="column"><ng-content /></div>
+      </div>
+    </ion-content>
+    <ion-footer class="page-footer column ion-no-border"><ng-content select="[footer]" /></ion-footer>
   `,
 })
 export class PageComponent {
@@ -68,15 +76,36 @@ export class PageComponent {
   readonly wide = input(false, { transform: booleanAttribute });
   /** False makes the body a flex column of fixed height, for a child that scrolls by itself. */
   readonly scroll = input(true);
-  readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  /** Adds pull to refresh, which reloads these sources and every saved list. */
+  readonly refreshes = input<readonly Pick<Loadable, 'reload'>[]>();
+  /** The child that scrolls when the body does not; see `ScrollHostDirective`. */
+  readonly scrollingList = signal<HTMLElement | undefined>(undefined);
+
+  private readonly ionic = inject(IonicFrame);
+  private readonly sync = inject(Sync);
 
   protected readonly navigation = inject(Navigation);
   protected readonly online = inject(Connectivity).online;
   protected readonly brand = inject(CurrentForum).brand;
-  protected readonly backIcon = document.documentElement.classList.contains('ios') ? chevronBack : arrowBack;
   protected readonly offlineIcon = cloudOfflineOutline;
 
   private readonly segments = inject(ActivatedRoute).snapshot.pathFromRoot.flatMap((route) => route.url);
   protected readonly hasBack = this.segments.length > 1;
   protected readonly inSideMenu = this.segments.length === 2 && this.segments[0]?.path === 'manage';
+
+  /** What can be pulled, if anything. Ionic looks for it only once, so each new list gets a new refresher. */
+  protected readonly pulled = computed(() => {
+    const scroller = this.scroll() ? 'body' : this.scrollingList();
+    return HAS_TOUCH && this.ionic.ready() && this.refreshes() && scroller ? [scroller] : [];
+  });
+
+  constructor() {
+    if (this.hasBack) this.ionic.load();
+  }
+
+  protected async refresh(event: Event): Promise<void> {
+    const sources = this.refreshes() ?? [];
+    await Promise.allSettled([this.sync.refreshAll(), ...sources.map((source) => source.reload())]);
+    (event as RefresherCustomEvent).detail.complete();
+  }
 }

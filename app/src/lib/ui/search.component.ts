@@ -1,57 +1,62 @@
-import { ChangeDetectionStrategy, Component, type ElementRef, input, model, viewChild } from '@angular/core';
+import { afterNextRender, afterRenderEffect, booleanAttribute, ChangeDetectionStrategy, Component, input, model, viewChild } from '@angular/core';
 import { TEXT_LIMITS } from '@core/types/limits/common';
+import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import { close, searchOutline } from 'ionicons/icons';
-import { IconComponent } from './icon.component';
 
+/** Ionic's search bar, with a name for screen readers. */
 @Component({
   selector: 'app-search',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [IonSearchbar],
   template: `
-    <app-icon class="glass" [icon]="searchIcon" />
-    <input
-      #box
-      type="search"
-      autocomplete="off"
-      autocapitalize="off"
+    <ion-searchbar
+      mode="md"
       enterkeyhint="search"
       [attr.aria-label]="label()"
-      [attr.maxlength]="maxLength"
+      [searchIcon]="icons.searchOutline"
+      [clearIcon]="icons.close"
+      [maxlength]="maxLength"
       [placeholder]="label()"
       [disabled]="disabled()"
       [value]="value()"
-      (input)="value.set(box.value)"
+      (ionInput)="value.set($event.detail.value ?? '')"
     />
-    @if (value()) {
-      <button type="button" class="icon-btn" aria-label="Clear search" (click)="value.set(''); focus()">
-        <app-icon [icon]="clearIcon" />
-      </button>
-    }
   `,
   styles: `
     :host {
-      display: grid;
-      grid-template-columns: minmax(0, 1fr);
-      align-items: center;
-      min-width: 0;
+      display: block;
+      min-inline-size: 0;
     }
-    :host > * {
-      grid-area: 1 / 1;
+    ion-searchbar {
+      --background: var(--sunken);
+      --border-radius: var(--radius);
+      --box-shadow: inset 0 0 0 1px var(--edge);
+      --color: var(--ink);
+      --icon-color: var(--muted);
+      --clear-button-color: var(--ink);
+      --placeholder-color: var(--muted);
+      --placeholder-opacity: 1;
+      padding: 0;
+      background: none;
     }
-    input {
-      padding-inline: calc(1.25em + 20px) 44px;
-    }
-    input::-webkit-search-cancel-button {
-      display: none;
-    }
-    .glass {
-      position: relative;
-      margin-left: var(--s3);
-      color: var(--muted);
-      pointer-events: none;
-    }
-    button {
-      justify-self: end;
+    /* Ionic has no variables for the target sizes, the icons' places or a focus ring. */
+    :host ::ng-deep ion-searchbar {
+      input {
+        min-block-size: var(--target);
+        padding-inline: calc(1.3125rem + 20px) var(--target);
+        text-overflow: ellipsis;
+      }
+      input:focus-visible {
+        outline: 2px solid var(--accent);
+      }
+      input + ion-icon {
+        inset-block-start: calc(50% - 0.65625rem);
+        inset-inline-start: var(--s3);
+      }
+      button[type] {
+        inset-inline-end: 0;
+        inline-size: var(--target);
+      }
     }
   `,
 })
@@ -59,13 +64,28 @@ export class SearchComponent {
   readonly label = input.required<string>();
   readonly value = model('');
   readonly disabled = input(false);
+  /** Takes the focus when it appears. */
+  readonly focused = input(false, { transform: booleanAttribute });
 
-  private readonly box = viewChild.required<ElementRef<HTMLInputElement>>('box');
+  private readonly bar = viewChild.required(IonSearchbar);
   protected readonly maxLength = TEXT_LIMITS.search;
-  protected readonly searchIcon = searchOutline;
-  protected readonly clearIcon = close;
+  protected readonly icons = { close, searchOutline };
+
+  constructor() {
+    afterRenderEffect(() => void this.name(this.label()));
+    afterNextRender(() => {
+      if (this.focused()) this.focus();
+    });
+  }
 
   focus(): void {
-    this.box().nativeElement.focus();
+    void this.bar().getInputElement().then((field) => field.focus());
+  }
+
+  /** Ionic calls every field "search text" and its button "reset", and has no setting for either. */
+  private async name(label: string): Promise<void> {
+    const field = await this.bar().getInputElement();
+    field.setAttribute('aria-label', label);
+    field.parentElement?.querySelector('button')?.setAttribute('aria-label', 'Clear search');
   }
 }

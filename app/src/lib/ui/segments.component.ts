@@ -1,12 +1,6 @@
-import {
-  afterRenderEffect,
-  ChangeDetectionStrategy,
-  Component,
-  ElementRef,
-  inject,
-  input,
-  model,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, CUSTOM_ELEMENTS_SCHEMA, inject, input, model } from '@angular/core';
+import type { SegmentCustomEvent } from '@ionic/core';
+import { IonicFrame } from './ionic-frame';
 
 export interface Segment<Value> {
   value: Value;
@@ -14,28 +8,41 @@ export interface Segment<Value> {
   count?: number;
 }
 
-/** One choice of a few, as tabs. */
+/** One choice of a few, as tabs. Until Ionic's code has loaded, the tags carry their own roles and take taps. */
 @Component({
   selector: 'app-segments',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'segments', role: 'tablist', '[attr.aria-label]': 'label()' },
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
-    @for (option of options(); track option.value) {
-      <button
-        type="button"
-        role="tab"
-        [attr.aria-selected]="option.value === value()"
-        [tabIndex]="option.value === value() ? 0 : -1"
-        (click)="value.set(option.value)"
-        (keydown.arrowLeft)="step($event, $index - 1)"
-        (keydown.arrowRight)="step($event, $index + 1)"
-      >
-        {{ option.label }}
-        @if (option.count) {
-          <span class="count">{{ option.count }}</span>
-        }
-      </button>
-    }
+    <ion-segment
+      mode="md"
+      role="tablist"
+      scrollable
+      select-on-focus
+      [attr.aria-label]="label()"
+      [attr.value]="chosen()"
+      (ionChange)="follow($event)"
+    >
+      @for (option of options(); track option.value) {
+        @let selected = $index === chosen();
+        <ion-segment-button
+          mode="md"
+          [class.selected]="selected"
+          [attr.value]="$index"
+          [attr.role]="ready() ? null : 'tab'"
+          [attr.aria-selected]="ready() ? null : selected"
+          [attr.tabindex]="selected ? null : -1"
+          (click)="value.set(option.value)"
+        >
+          <span>
+            {{ option.label }}
+            @if (option.count) {
+              <span class="count">{{ option.count }}</span>
+            }
+          </span>
+        </ion-segment-button>
+      }
+    </ion-segment>
   `,
 })
 export class SegmentsComponent<Value> {
@@ -43,22 +50,12 @@ export class SegmentsComponent<Value> {
   readonly options = input.required<readonly Segment<Value>[]>();
   readonly value = model.required<Value>();
 
-  constructor() {
-    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    afterRenderEffect({
-      read: () => {
-        const tab = host.children[this.options().findIndex(({ value }) => value === this.value())];
-        if (!tab || host.scrollWidth <= host.clientWidth) return;
-        const [box, frame] = [tab.getBoundingClientRect(), host.getBoundingClientRect()];
-        host.scrollLeft += box.left - frame.left - (frame.width - box.width) / 2;
-      },
-    });
-  }
+  protected readonly ready = inject(IonicFrame).ready;
+  /** Ionic's values are strings, so it is given each option's position. */
+  protected readonly chosen = computed(() => this.options().findIndex(({ value }) => value === this.value()));
 
-  protected step(event: Event, index: number): void {
-    const tabs = [...((event.target as HTMLElement).parentElement?.querySelectorAll('button') ?? [])];
-    const tab = tabs.at(index % tabs.length);
-    tab?.focus();
-    tab?.click();
+  protected follow(event: Event): void {
+    const option = this.options()[Number((event as SegmentCustomEvent).detail.value)];
+    if (option) this.value.set(option.value);
   }
 }

@@ -2,6 +2,7 @@ import { NgComponentOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
+  CUSTOM_ELEMENTS_SCHEMA,
   effect,
   inject,
   input,
@@ -10,28 +11,37 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { close } from 'ionicons/icons';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Navigation } from '../navigation/navigation';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
+import { IonicFrame } from './ionic-frame';
 
 /** The frame that `Sheets` puts around a sheet's content. */
 @Component({
   selector: 'app-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, NgComponentOutlet],
+  imports: [IconComponent, IonButton, NgComponentOutlet],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
-    <div class="sheet-bar">
-      <h2 class="two-lines">{{ heading() }}</h2>
-      <button type="button" class="icon-btn" aria-label="Close" (click)="overlay.dismiss()">
-        <app-icon [icon]="closeIcon" />
-      </button>
-    </div>
-    <div class="sheet-body" tabindex="0">
-      <ng-container *ngComponentOutlet="content(); inputs: inputs()" />
-    </div>
+    <ion-header class="sheet-header ion-no-border" role="none">
+      <ion-toolbar class="sheet-bar">
+        <ion-title><h2 class="two-lines">{{ heading() }}</h2></ion-title>
+        <ion-buttons slot="end">
+          <ion-button fill="clear" class="icon-btn" aria-label="Close" (click)="overlay.dismiss()">
+            <app-icon [icon]="closeIcon" />
+          </ion-button>
+        </ion-buttons>
+      </ion-toolbar>
+    </ion-header>
+    <ion-content scroll-y="false">
+      <div class="sheet-body ion-content-scroll-host" tabindex="0">
+        <ng-container *ngComponentOutlet="content(); inputs: inputs()" />
+      </div>
+    </ion-content>
   `,
 })
 export class SheetComponent implements OnInit {
@@ -47,6 +57,7 @@ export class SheetComponent implements OnInit {
   protected readonly closeIcon = close;
 
   constructor() {
+    inject(IonicFrame).load();
     // A sheet belongs to its screen, so the browser's Back or a link inside it closes it.
     const { url } = inject(Navigation);
     const router = inject(Router);

@@ -1,4 +1,5 @@
 import {
+  booleanAttribute,
   ChangeDetectionStrategy,
   Component,
   input,
@@ -6,6 +7,8 @@ import {
   model,
   type WritableSignal,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { EndlessComponent } from './endless.component';
 
 const FIRST_ROWS = 60;
 
@@ -13,23 +16,32 @@ const FIRST_ROWS = 60;
 export const rowLimit = (query: () => string): WritableSignal<number> =>
   linkedSignal({ source: query, computation: () => FIRST_ROWS });
 
-/** The button under a list that is drawn only as far as `limit`. */
+/** The end of a list that is drawn only as far as `limit`. */
 @Component({
   selector: 'app-show-more',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [EndlessComponent, IonButton],
   template: `
     @if (total() > limit()) {
+      @if (endless()) {
+        <app-endless [length]="limit()" (nearEnd)="limit.set(limit() + step)" />
+      } @else {
       <div class="pad">
-        <button type="button" class="btn block" (click)="showMore()">
+        <ion-button class="btn block" (click)="showMore()">
           Show more ({{ (total() - limit()).toLocaleString('en') }} left)
-        </button>
+        </ion-button>
       </div>
+      }
     }
   `,
 })
 export class ShowMoreComponent {
   readonly total = input.required<number>();
   readonly limit = model.required<number>();
+  /** Scrolling draws more, in place of a button. For a list with nothing under it. */
+  readonly endless = input(false, { transform: booleanAttribute });
+
+  protected readonly step = FIRST_ROWS;
 
   protected showMore(): void {
     this.limit.update((limit) => Math.max(FIRST_ROWS, limit * 3));

@@ -16,6 +16,7 @@ import {
   viewChildren,
 } from '@angular/core';
 import { indexAt, offsetsOf } from '../../utils/lists/list-window';
+import { ScrollHostDirective } from './scroll-host.directive';
 
 export interface ListItem {
   key: string;
@@ -44,6 +45,7 @@ const OVERSCAN = 500;
   selector: 'app-virtual-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [NgTemplateOutlet],
+  hostDirectives: [ScrollHostDirective],
   template: `
     @let view = window();
     <div [style.height.px]="view.total">

@@ -1,4 +1,4 @@
-<app-page heading="Agenda" [scroll]="false">
+<app-page heading="Agenda" [refreshes]="[]" [scroll]="false">
   <div actions class="actions">
     @if (days.byDate().has(days.current())) {
       <button type="button" class="btn quiet now label" aria-label="Jump to now" (click)="jumpToNow()">
@@ -15,9 +15,12 @@
     </button>
   </div>
   <div console>
-    @if (searching()) {
-      <app-search label="Title, speaker, room or track" [(value)]="query" (keydown.escape)="closeSearch()" />
-    } @else {
+    @defer (when searching() || ionicReady()) {
+      @if (searching()) {
+      <app-search focused label="Title, speaker, room or track" [(value)]="query" (keydown.escape)="closeSearch()" />
+      }
+    }
+    @if (!searching()) {
       <app-segments
         label="Day"
         [options]="days.options()"

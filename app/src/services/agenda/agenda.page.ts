@@ -21,6 +21,7 @@ import { CurrentForum } from '../../lib/data/current-forum';
 import { FirstScreen } from '../../lib/startup/first-screen';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { IonicFrame } from '../../lib/ui/ionic-frame';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -76,7 +77,6 @@ export class AgendaPage {
   private readonly clock = inject(Clock);
   private readonly router = inject(Router);
   private readonly injector = inject(Injector);
-  private readonly searchBox = viewChild(SearchComponent);
   private readonly list = viewChild(VirtualListComponent);
   private readonly myDay = viewChild<{ planned(): boolean }>('myDay');
 
@@ -93,6 +93,7 @@ export class AgendaPage {
   });
   protected readonly track = signal('');
   protected readonly type = signal('');
+  protected readonly ionicReady = inject(IonicFrame).ready;
   protected readonly searching = signal(false);
   protected readonly query = signal('');
   protected readonly allDays = computed(() => this.query().trim() !== '');
@@ -160,10 +161,7 @@ export class AgendaPage {
     this.beforeSearch.set(this.list()?.place());
     this.searching.set(true);
     afterNextRender(
-      () => {
-        this.searchBox()?.focus();
-        setTimeout(this.search.texts);
-      },
+      () => setTimeout(this.search.texts),
       { injector: this.injector },
     );
   }

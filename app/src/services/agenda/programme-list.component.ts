@@ -30,7 +30,7 @@ import type { Loadable } from '../../types/loadable';
       <p class="sr-only" role="status">{{ query() && countOf(found().length, noun()) + ' found' }}</p>
       @if (found().length > 0) {
         <ng-content />
-        <app-show-more [total]="found().length" [(limit)]="limit" />
+        <app-show-more endless [total]="found().length" [(limit)]="limit" />
       } @else if (source().state() !== 'ready') {
         <app-load-state [source]="source()" />
       } @else if (query()) {

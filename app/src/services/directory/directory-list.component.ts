@@ -14,6 +14,7 @@ import {
 } from '@angular/core';
 import type { PersonCard } from '@core/types/api/people';
 import { rem } from '../../lib/ui/rem';
+import { ScrollHostDirective } from '../../lib/ui/scroll-host.directive';
 import { Account } from '../account/account.service';
 import { Connections } from './connections.service';
 import { PERSON_ROW_REM, PersonRowComponent } from './person-row.component';
@@ -27,9 +28,10 @@ const rowPixels = (): number => PERSON_ROW_REM * rem();
 @Component({
   selector: 'app-directory-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport, PersonRowComponent],
+  imports: [CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport, PersonRowComponent, ScrollHostDirective],
   template: `
     <cdk-virtual-scroll-viewport
+      appScrollHost
       role="list"
       aria-label="People"
       [itemSize]="rowHeight()"

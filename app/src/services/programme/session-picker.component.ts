@@ -65,7 +65,7 @@ import { SessionSearch } from './session-search.service';
         <ng-content />
       }
     }
-    <app-show-more [total]="found().length" [(limit)]="limit" />
+    <app-show-more endless [total]="found().length" [(limit)]="limit" />
   `,
   styles: `
     .pad {
