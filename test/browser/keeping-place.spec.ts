@@ -78,7 +78,8 @@ test('long lists follow the server without losing their place', async ({ forum, 
   }).toPass();
 
   await openTab(phone, 'Updates');
-  await button(phone, 'Show older updates').click();
+  await expect(phone.locator('app-post-row')).toHaveCount(50);
+  await button(phone, 'Show older updates').scrollIntoViewIfNeeded();
   await expect(phone.locator('app-post-row')).toHaveCount(55);
   await organiser.call('POST /announcements', { body: { title: 'Newest', body: '' } });
   await expect(phone.locator('app-post-row')).toHaveCount(56);

@@ -247,7 +247,6 @@ select.chip {
   color: var(--ground);
 }
 
-
 /* A field around a checkbox. */
 .field.tick {
   display: grid;

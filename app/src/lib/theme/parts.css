@@ -205,4 +205,3 @@
   font-weight: 600;
   text-align: end;
 }
-

@@ -33,7 +33,7 @@ export interface ArrangedItem {
     <ion-reorder-group role="list" [disabled]="false" (ionReorderEnd)="drop($event.detail)">
       @for (item of shown(); track item.id) {
         <div appRow class="row" role="listitem">
-<ion-reorder aria-hidden="true"><app-icon [icon]="icons.reorderTwoOutline" /></ion-reorder>
+          <ion-reorder aria-hidden="true"><app-icon [icon]="icons.reorderTwoOutline" /></ion-reorder>
           <a class="row-main row-link" [appLink]="item.path">
             <span class="row-title">{{ item.title }}</span>
             <span class="row-meta truncate">{{ item.note }}</span>

@@ -1,4 +1,11 @@
-import { booleanAttribute, ChangeDetectionStrategy, Component, computed, CUSTOM_ELEMENTS_SCHEMA, input } from '@angular/core';
+import {
+  booleanAttribute,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  CUSTOM_ELEMENTS_SCHEMA,
+  input,
+} from '@angular/core';
 import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
 import type { Loadable } from '../../types/loadable';
 import { ApiError, LOAD_FAILED } from '../net/api-error';
@@ -25,7 +32,12 @@ import { EmptyComponent } from './empty.component';
             </div>
           } @else {
             @for (width of widths; track $index) {
-              <div class="row skeleton"><ion-skeleton-text animated class="picture" /><ion-skeleton-text animated [style.width.%]="width" /></div>
+              <div class="row skeleton">
+                <ion-skeleton-text animated class="picture" /><ion-skeleton-text
+                  animated
+                  [style.width.%]="width"
+                />
+              </div>
             }
           }
         </div>

@@ -8,6 +8,8 @@ export class ScrollHostDirective {
     const element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     const list = inject(PageComponent, { optional: true })?.scrollingList;
     list?.set(element);
-    inject(DestroyRef).onDestroy(() => list?.update((current) => (current === element ? undefined : current)));
+    inject(DestroyRef).onDestroy(() =>
+      list?.update((current) => (current === element ? undefined : current)),
+    );
   }
 }

@@ -1,4 +1,13 @@
-import { afterNextRender, afterRenderEffect, booleanAttribute, ChangeDetectionStrategy, Component, input, model, viewChild } from '@angular/core';
+import {
+  afterNextRender,
+  afterRenderEffect,
+  booleanAttribute,
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  model,
+  viewChild,
+} from '@angular/core';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import { close, searchOutline } from 'ionicons/icons';
@@ -15,7 +24,7 @@ import { close, searchOutline } from 'ionicons/icons';
       [attr.aria-label]="label()"
       [searchIcon]="icons.searchOutline"
       [clearIcon]="icons.close"
-      [maxlength]="maxLength"
+      [attr.maxlength]="maxLength"
       [placeholder]="label()"
       [disabled]="disabled()"
       [value]="value()"
@@ -79,7 +88,9 @@ export class SearchComponent {
   }
 
   focus(): void {
-    void this.bar().getInputElement().then((field) => field.focus());
+    void this.bar()
+      .getInputElement()
+      .then((field) => field.focus());
   }
 
   /** Ionic calls every field "search text" and its button "reset", and has no setting for either. */

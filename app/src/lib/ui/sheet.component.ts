@@ -29,7 +29,9 @@ import { IonicFrame } from './ionic-frame';
   template: `
     <ion-header class="sheet-header ion-no-border" role="none">
       <ion-toolbar class="sheet-bar">
-        <ion-title><h2 class="two-lines">{{ heading() }}</h2></ion-title>
+        <ion-title
+          ><h2 class="two-lines">{{ heading() }}</h2></ion-title
+        >
         <ion-buttons slot="end">
           <ion-button fill="clear" class="icon-btn" aria-label="Close" (click)="overlay.dismiss()">
             <app-icon [icon]="closeIcon" />

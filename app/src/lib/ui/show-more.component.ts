@@ -26,11 +26,11 @@ export const rowLimit = (query: () => string): WritableSignal<number> =>
       @if (endless()) {
         <app-endless [length]="limit()" (nearEnd)="limit.set(limit() + step)" />
       } @else {
-      <div class="pad">
-        <ion-button class="btn block" (click)="showMore()">
-          Show more ({{ (total() - limit()).toLocaleString('en') }} left)
-        </ion-button>
-      </div>
+        <div class="pad">
+          <ion-button class="btn block" (click)="showMore()">
+            Show more ({{ (total() - limit()).toLocaleString('en') }} left)
+          </ion-button>
+        </div>
       }
     }
   `,

@@ -17,7 +17,12 @@
   <div console>
     @defer (when searching() || ionicReady()) {
       @if (searching()) {
-      <app-search focused label="Title, speaker, room or track" [(value)]="query" (keydown.escape)="closeSearch()" />
+        <app-search
+          focused
+          label="Title, speaker, room or track"
+          [(value)]="query"
+          (keydown.escape)="closeSearch()"
+        />
       }
     }
     @if (!searching()) {

@@ -160,10 +160,7 @@ export class AgendaPage {
   protected openSearch(): void {
     this.beforeSearch.set(this.list()?.place());
     this.searching.set(true);
-    afterNextRender(
-      () => setTimeout(this.search.texts),
-      { injector: this.injector },
-    );
+    afterNextRender(() => setTimeout(this.search.texts), { injector: this.injector });
   }
 
   protected closeSearch(): void {

@@ -24,7 +24,7 @@ import type { Loadable } from '../../types/loadable';
     ShowMoreComponent,
   ],
   template: `
-    <app-page wide [heading]="heading()" [eyebrow]="eyebrow()">
+    <app-page wide [heading]="heading()" [eyebrow]="eyebrow()" [refreshes]="[source()]">
       <a actions [appNew]="noun()" [appLink]="'new-' + noun()"></a>
       <app-search toolbar class="above-list" [label]="'Find a ' + noun()" [(value)]="query" />
       <p class="sr-only" role="status">{{ query() && countOf(found().length, noun()) + ' found' }}</p>

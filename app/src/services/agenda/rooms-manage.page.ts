@@ -27,7 +27,7 @@ import { RoomFormComponent } from './room-form.component';
     SteadyPipe,
   ],
   template: `
-    <app-page wide heading="Rooms">
+    <app-page wide heading="Rooms" [refreshes]="[]">
       <button actions type="button" appNew="room" (click)="edit()"></button>
       @if (agenda.rooms().length > 0) {
         <table class="table linked">

@@ -1,4 +1,4 @@
-<app-page heading="Session">
+<app-page heading="Session" [refreshes]="[]">
   @if (isOrganiser() && session()) {
     <a actions class="icon-btn" aria-label="Edit session" [appLink]="'edit-session/' + id()"
       ><app-icon [icon]="icons.createOutline"

@@ -31,7 +31,7 @@ import { SessionRowComponent } from '../programme/session-row.component';
     SessionRowComponent,
   ],
   template: `
-    <app-page heading="Speaker">
+    <app-page heading="Speaker" [refreshes]="[]">
       @if (credentials.isOrganiser() && speaker()) {
         <a actions class="icon-btn" aria-label="Edit speaker" [appLink]="'edit-speaker/' + id()"
           ><app-icon [icon]="icons.createOutline"

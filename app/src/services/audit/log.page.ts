@@ -5,15 +5,23 @@ import { CurrentForum } from '../../lib/data/current-forum';
 import { pagedList, settled } from '../../lib/data/paged-list';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { EndlessComponent } from '../../lib/ui/endless.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, ForumTimePipe, LoadStateComponent, PageComponent, SearchComponent],
+  imports: [
+    EndlessComponent,
+    EmptyComponent,
+    ForumTimePipe,
+    LoadStateComponent,
+    PageComponent,
+    SearchComponent,
+  ],
   template: `
-    <app-page heading="Log" wide [eyebrow]="zoneLabel()">
+    <app-page heading="Log" wide [eyebrow]="zoneLabel()" [refreshes]="[log.source]">
       <app-search toolbar class="above-list" label="Search by address or word" [(value)]="text" />
       @if (log.items(); as entries) {
         @if (entries.length) {
@@ -48,6 +56,7 @@ import { SearchComponent } from '../../lib/ui/search.component';
           </table>
           <div class="stack pad">
             @if (log.hasMore()) {
+              <app-endless [length]="log.items()?.length ?? 0" (nearEnd)="log.loadMore()" />
               <button
                 type="button"
                 class="btn block"

@@ -28,7 +28,13 @@ const rowPixels = (): number => PERSON_ROW_REM * rem();
 @Component({
   selector: 'app-directory-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport, PersonRowComponent, ScrollHostDirective],
+  imports: [
+    CdkFixedSizeVirtualScroll,
+    CdkVirtualForOf,
+    CdkVirtualScrollViewport,
+    PersonRowComponent,
+    ScrollHostDirective,
+  ],
   template: `
     <cdk-virtual-scroll-viewport
       appScrollHost

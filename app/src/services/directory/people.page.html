@@ -1,4 +1,4 @@
-<app-page heading="People" [scroll]="false">
+<app-page heading="People" [scroll]="false" [refreshes]="[directory.list.source]">
   <a actions class="icon-btn" appLink="requests" aria-label="Requests">
     <app-icon [icon]="icons.personAddOutline" />
   </a>

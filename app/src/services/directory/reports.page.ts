@@ -31,7 +31,7 @@ type Shown = 'open' | 'handled';
     SteadyPipe,
   ],
   template: `
-    <app-page appKeepFocus heading="Reported people" wide>
+    <app-page appKeepFocus heading="Reported people" wide [refreshes]="[reports.list]">
       <app-segments toolbar label="Reports" [options]="options()" [(value)]="shown" />
       @if (!reports.list.value()) {
         <app-load-state [source]="reports.list" />

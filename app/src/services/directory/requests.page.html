@@ -1,4 +1,4 @@
-<app-page heading="Requests">
+<app-page heading="Requests" [refreshes]="[]">
   @if (connections.list.value()) {
     @if (!online()) {
       <p class="notice">Answering and withdrawing need a connection.</p>

@@ -13,7 +13,7 @@ import { Essentials } from './essentials.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [EmptyComponent, IconComponent, LinkDirective, LoadStateComponent, PageComponent],
   template: `
-    <app-page heading="Essentials">
+    <app-page heading="Essentials" [refreshes]="[]">
       @if (essentials.source.state() === 'ready') {
         @for (page of essentials.pages(); track page.id) {
           <a class="row" [appLink]="'essentials/' + page.id">

@@ -21,7 +21,7 @@ import { PageOrder } from './page-order.service';
     PageComponent,
   ],
   template: `
-    <app-page heading="Essentials">
+    <app-page heading="Essentials" [refreshes]="[]">
       <a actions appNew="page" appLink="essentials/new"></a>
       @if (essentials.source.state() !== 'ready') {
         <app-load-state [source]="essentials.source" />

@@ -1,4 +1,4 @@
-<app-page wide heading="Overview" [eyebrow]="zoneLabel()">
+<app-page wide heading="Overview" [eyebrow]="zoneLabel()" [refreshes]="[overview]">
   @if (view(); as view) {
     <div class="panels">
       <section>

@@ -1,4 +1,4 @@
-<app-page heading="Live" [scroll]="!agenda.ready()">
+<app-page heading="Live" [scroll]="!agenda.ready()" [refreshes]="[]">
   @if (!agenda.ready()) {
     <app-load-state offlineText="Live features need a connection." [source]="agenda.source" />
   } @else {

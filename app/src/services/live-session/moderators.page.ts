@@ -32,7 +32,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
     SteadyPipe,
   ],
   template: `
-    <app-page appKeepFocus heading="Moderators">
+    <app-page appKeepFocus heading="Moderators" [refreshes]="[moderators]">
       <button actions type="button" appNew="moderator" data-landing (click)="assign()"></button>
       <p class="pad">
         A moderator runs a session's polls, questions and discussion from the Live tab, and has no other

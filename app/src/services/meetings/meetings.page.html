@@ -1,4 +1,4 @@
-<app-page heading="My meetings" [eyebrow]="zoneLabel()">
+<app-page heading="My meetings" [eyebrow]="zoneLabel()" [refreshes]="[]">
   <a actions class="btn small" aria-label="My day" [appLink]="myDay"
     ><app-icon [icon]="dayIcon" /><span class="if-roomy">My day</span></a
   >

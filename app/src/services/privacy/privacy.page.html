@@ -1,4 +1,4 @@
-<app-page heading="Privacy">
+<app-page heading="Privacy" [refreshes]="[blocked]">
   @if (!online()) {
     <p class="notice">Changes here need a connection.</p>
   }

@@ -1,4 +1,4 @@
-<app-page heading="Help desk" wide>
+<app-page heading="Help desk" wide [refreshes]="[people.source]">
   <button actions type="button" class="btn primary small" aria-label="Add a walk-in" (click)="addWalkIn()">
     <app-icon [icon]="icons.add" /><span class="if-roomy">Walk-in</span>
   </button>
@@ -31,6 +31,7 @@
     @if (items.length) {
       <app-desk-list [people]="items" (opened)="open($event)" (signIn)="signIn($event)" />
       @if (people.hasMore()) {
+        <app-endless [length]="items.length" (nearEnd)="people.loadMore()" />
         <div class="pad">
           <button
             type="button"

@@ -18,6 +18,7 @@ import { pagedList, settled } from '../../lib/data/paged-list';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { EndlessComponent } from '../../lib/ui/endless.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
@@ -42,6 +43,7 @@ const FILTERS: { value: DeskFilter | undefined; label: string }[] = [
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    EndlessComponent,
     DeskListComponent,
     EmptyComponent,
     IconComponent,

@@ -1,4 +1,4 @@
-<app-page heading="Invitations">
+<app-page heading="Invitations" [refreshes]="[status]">
   @if (status.value(); as now) {
     <div class="stack pad">
       <app-figures [figures]="figures()" />

@@ -1,4 +1,4 @@
-<app-page appKeepFocus heading="Store reviewers">
+<app-page appKeepFocus heading="Store reviewers" [refreshes]="[passes]">
   @if (passes.value(); as list) {
     <div class="stack pad">
       <p>

@@ -26,7 +26,7 @@ import { Updates } from './updates.service';
     PostRowComponent,
   ],
   template: `
-    <app-page heading="Announcements" [eyebrow]="zoneLabel()">
+    <app-page heading="Announcements" [eyebrow]="zoneLabel()" [refreshes]="[scheduled]">
       <a actions appNew="announcement" appLink="announcements/new"></a>
       @if (scheduled.value(); as waiting) {
         @if (waiting.length) {

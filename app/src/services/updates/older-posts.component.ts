@@ -5,6 +5,7 @@ import { Api } from '../../lib/net/api';
 import { changesOf } from '../../lib/data/changes-of';
 import { Connectivity } from '../../lib/net/connectivity';
 import { pagedList } from '../../lib/data/paged-list';
+import { EndlessComponent } from '../../lib/ui/endless.component';
 import { PostRowComponent } from './post-row.component';
 import { Updates } from './updates.service';
 
@@ -14,12 +15,15 @@ const PAGE = CONTENT_LIMITS.savedAnnouncements;
 @Component({
   selector: 'app-older-posts',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PostRowComponent],
+  imports: [EndlessComponent, PostRowComponent],
   template: `
     @for (post of older(); track post.id) {
       <app-post-row [post]="post" [path]="path()" />
     }
     @if (mayHaveMore()) {
+      @if (online()) {
+        <app-endless [length]="list.items()?.length ?? 0" (nearEnd)="list.loadMore()" />
+      }
       <div class="pad">
         <button type="button" class="btn block" [disabled]="!online()" (click)="list.loadMore()">
           Show older updates

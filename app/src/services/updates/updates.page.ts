@@ -24,7 +24,7 @@ import { Updates } from './updates.service';
     PostRowComponent,
   ],
   template: `
-    <app-page heading="Updates">
+    <app-page heading="Updates" [refreshes]="[]">
       @if (isOrganiser()) {
         <a actions class="btn small" appLink="/manage/announcements/new">Write</a>
       }

@@ -19,7 +19,7 @@ import { Venue } from './venue.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [ArrangeListComponent, EmptyComponent, LoadStateComponent, NewButtonComponent, PageComponent],
   template: `
-    <app-page heading="Floor plans">
+    <app-page heading="Floor plans" [refreshes]="[]">
       <button actions type="button" appNew="floor" (click)="add()"></button>
       @if (venue.source.state() !== 'ready') {
         <app-load-state [source]="venue.source" />
