@@ -5,6 +5,9 @@ import { PICTURE } from '../support/scene';
 import { signInParts } from '../support/smtp';
 import { button, field, storedDrafts } from './support/edit-forms';
 import { expect, expectAccessible, openTab, SMALL_PHONE, test } from './support/fixtures';
+import { LostAnswers } from './support/lost-answers';
+
+const DRAWING = '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"><path d="M0 0h8v8z"/></svg>';
 
 /** A form fetches its record when the app comes back to the front. */
 const resume = (page: Page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
@@ -133,9 +136,76 @@ test('deleting a session from its own page leads back to the agenda', async ({ f
   await page.getByRole('link', { name: 'Keynote' }).first().click();
   await page.getByRole('link', { name: 'Edit session' }).click();
   await button(page, 'Delete session').click();
+  await page.evaluate(() => {
+    const look = () => {
+      const notice = document.querySelector('app-session app-empty');
+      if (notice?.checkVisibility({ opacityProperty: true })) Object.assign(window, { flashed: true });
+      requestAnimationFrame(look);
+    };
+    look();
+  });
   await button(page, 'Delete').click();
   await expect(page).toHaveURL(/\/agenda$/);
-  await expect(page.getByText('This session is not on the agenda')).toBeHidden();
+  await expect(page.locator('app-session')).toHaveCount(0);
+  expect(await page.evaluate(() => 'flashed' in window)).toBe(false);
+});
+
+test('a chosen image outlives a reload, and a corrected resend keeps it', async ({ forum, open }) => {
+  const network = new LostAnswers(true);
+  const page = await open(forum.organiser, '/manage/announcements/new', { prepare: network.prepare });
+  await field(page, 'Title').fill('Lunch');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add an image').click();
+  await (await chooser).setFiles({ name: 'a.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(DRAWING) });
+  await expect(button(page, 'Replace the image')).toBeVisible();
+  network.loses = 'answer';
+  await button(page, 'Publish').click();
+  await expect(page.getByText('No answer came')).toBeVisible();
+
+  await page.reload();
+  await expect(button(page, 'Replace the image')).toBeVisible();
+  await field(page, 'Title').fill('Late lunch');
+  await network.pressInReach(button(page, 'Publish'));
+  await expect
+    .poll(() => forum.organiser.call('GET /announcements'))
+    .toMatchObject([{ title: 'Late lunch', imageUrl: expect.any(String) }]);
+  await expect.poll(() => storedDrafts(page)).toEqual([]);
+});
+
+test('a draft whose subject is gone can be read, and one that was delivered is not called unsent', async ({
+  forum,
+  open,
+}) => {
+  const { organiser } = forum;
+  const { id } = await addLiveSession(forum);
+  const network = new LostAnswers(true);
+  const page = await open(organiser, `/manage/edit-session/${id}`, { prepare: network.prepare });
+  await field(page, 'Description').fill('An hour of writing');
+  await organiser.call('DELETE /sessions/:id', { params: { id } });
+  await page.goto('/manage/announcements/new');
+  await field(page, 'Title').fill('Lunch');
+  network.loses = 'answer';
+  await button(page, 'Publish').click();
+  await expect(page.getByText('No answer came')).toBeVisible();
+
+  await page.goto('/more');
+  const question = page.getByRole('alertdialog');
+  await button(page, 'Sign out').click();
+  await expect(question).toContainText('“Lunch” (may have been sent)');
+  await question.getByRole('button', { name: 'Cancel' }).click();
+  await expect(question).toBeHidden();
+  await network.restoreReach();
+  await button(page, 'Sign out').click();
+  await expect(question).toContainText('Changes to the session');
+  await expect(question).not.toContainText('Lunch');
+  await question.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('link', { name: /^Drafts/ }).click();
+  await expect(page.getByText('An hour of writing')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Discard').click();
+  await question.getByRole('button', { name: 'Discard' }).click();
+  await expect.poll(() => storedDrafts(page)).toEqual([]);
 });
 
 test('a scheduled announcement that goes out while it is edited can be saved', async ({ forum, open }) => {

@@ -45,6 +45,7 @@ export async function sampleScreens(forum: TestForum) {
       'notifications',
       'privacy',
       'other-device',
+      'drafts',
       'conduct',
       'delete-account',
       'no-such-screen',

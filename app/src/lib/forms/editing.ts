@@ -84,10 +84,12 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     this.recreates = create !== undefined;
     this.followed = new FollowedRecord(() => existing?.record(), existing?.fetch);
     this.draft = new FormDraft({ form, key, label, fit, stored: this.stored });
+    options.image?.keepIn(this.draft);
     this.sender = formSender({
       key,
       creates: computed(() => create !== undefined && this.isNew()),
       changes: this.draft.changes,
+      image: this.draft.image,
       discard: () => this.discard(),
     });
     this.submission = submission({
@@ -145,6 +147,7 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
 
   private async save(): Promise<void> {
     const { confirm, create, existing, done } = this.options;
+    await this.options.image?.ready();
     if (confirm && !(await confirm(this.request()))) return;
     if (create && this.creates()) {
       const body = this.request() as Body;

@@ -7,6 +7,7 @@ import {
   merged,
   pending,
   sameValue,
+  typedText,
   withInput,
 } from '../../utils/forms/field-changes';
 import { Drafts } from '../storage/drafts';
@@ -34,12 +35,14 @@ export class FormDraft<Values extends Fields> {
   private typed = false;
 
   readonly changes = computed(() => this.draft()?.value ?? {});
+  readonly image = computed(() => this.draft()?.image);
   /** The form shows text from before it was opened. */
   readonly restored = signal(false);
 
   constructor(private readonly options: FormDraftOptions<Values>) {
     effect(() => {
       this.changes();
+      this.image();
       options.stored();
       if (!this.held()) untracked(() => this.show());
     });
@@ -52,7 +55,7 @@ export class FormDraft<Values extends Fields> {
     if (!stored) return;
     const changes = pending(this.changes(), stored);
     this.keep(changes);
-    const touched = Object.keys(changes).length > 0;
+    const touched = Object.keys(changes).length > 0 || this.image() !== undefined;
     if (!touched || !this.typed) this.restored.set(touched);
 
     const { form, fit } = this.options;
@@ -67,14 +70,20 @@ export class FormDraft<Values extends Fields> {
   }
 
   keep(changes: FieldChanges): void {
-    if (sameValue(changes, this.changes())) return;
-    const { key, label } = this.options;
-    if (Object.keys(changes).length === 0) void this.drafts.remove(key());
-    else
-      void this.drafts.set(key(), {
-        label: label(),
-        value: changes,
-      });
+    if (!sameValue(changes, this.changes())) this.store(changes, this.image());
+  }
+
+  keepImage(image: string | null | undefined): void {
+    this.typed = true;
+    if (image !== this.image()) this.store(this.changes(), image);
+  }
+
+  setFile(file: Blob): Promise<void> {
+    return this.drafts.setFile(this.options.key(), file);
+  }
+
+  getFile(): Promise<Blob | undefined> {
+    return this.drafts.getFile(this.options.key());
   }
 
   /** Leaves the fields as they are during `work`, so that a form does not go blank as it closes. */
@@ -85,6 +94,12 @@ export class FormDraft<Values extends Fields> {
     } finally {
       this.held.set(false);
     }
+  }
+
+  private store(value: FieldChanges, image: string | null | undefined): void {
+    const { key, label } = this.options;
+    if (Object.keys(value).length === 0 && image === undefined) void this.drafts.remove(key());
+    else void this.drafts.set(key(), { label: label(), value, text: typedText(value), image });
   }
 
   private read(): void {

@@ -9,6 +9,7 @@ interface FormSenderOptions {
   /** False while the form edits something that exists. */
   creates: () => boolean;
   changes: Signal<FieldChanges>;
+  image: Signal<string | null | undefined>;
   discard(): void;
 }
 
@@ -16,11 +17,12 @@ interface FormSenderOptions {
 const NAMING_FIELDS = ['title', 'name', 'question', 'label', 'email'];
 
 /** The `Sender` of a form that creates. It compares touched fields alone, since defaults may follow the clock. */
-export function formSender({ key, creates, changes, discard }: FormSenderOptions): Sender {
+export function formSender({ key, creates, changes, image, discard }: FormSenderOptions): Sender {
   const drafts = inject(Drafts);
-  const typed = computed(() =>
-    Object.fromEntries(Object.entries(changes()).map(([field, change]) => [field, change?.mine])),
-  );
+  const typed = computed((): Record<string, unknown> => ({
+    ...Object.fromEntries(Object.entries(changes()).map(([field, change]) => [field, change?.mine])),
+    ...(image() && { image: image() }),
+  }));
   const isEmpty = computed(() => Object.keys(typed()).length === 0);
   const sender = new Sender({
     key,

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -10,6 +10,7 @@ import { type Tab, TABS } from '../../types/feature';
 export class Navigation {
   private readonly router = inject(Router);
   private readonly nav = inject(NavController);
+  private readonly passed = signal<{ id: string; tab: Tab } | undefined>(undefined);
 
   readonly url = toSignal(
     this.router.events.pipe(
@@ -47,8 +48,15 @@ export class Navigation {
     if (!popped) await this.nav.navigateBack(fallback ? this.resolve(fallback) : `/${this.tab()}`);
   }
 
+  /** Whether `backPast` is closing this tab's screens of `id`, which should then stay as they were. Reads signals. */
+  isPassing(id: string): boolean {
+    const passed = this.passed();
+    return passed?.id === id && passed.tab === this.tab();
+  }
+
   /** Goes back past every screen of something that was just deleted. */
   async backPast(id: string, fallback?: string): Promise<void> {
+    this.passed.set({ id, tab: this.tab() });
     let left: string;
     do {
       left = this.router.url;

@@ -2,27 +2,13 @@ import { inject, signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { SECOND } from '@core/types/limits/common';
 import { filter, interval, merge } from 'rxjs';
-import { Api } from '../net/api';
 import { ApiError, hasCode } from '../net/api-error';
 import { Connectivity } from '../net/connectivity';
-import { DeviceCache } from '../storage/device-cache';
 import { randomId } from '../device/random-id';
+import { type Attempt, Attempts } from './attempts';
 import { type SendNotice, sendNotices } from './send-notices';
 
 const CHECK_EVERY = 5 * SECOND;
-
-/** A send whose answer has not come. It is on the device before the request leaves. */
-interface Attempt {
-  clientId: string;
-  /** What was confirmed, as JSON. */
-  content: string;
-  /** Its text or title, by which a notice names it. */
-  summary: string;
-  /** The server has some version of it, so that a further send with this id is a correction. */
-  arrived?: boolean;
-  /** Its draft was cleared, so that what is typed next is something else. */
-  abandoned?: boolean;
-}
 
 export interface SenderOptions {
   /** Names the send on this device, such as `question:SESSION`. */
@@ -44,8 +30,7 @@ const isUnanswered = (error: unknown): boolean =>
  * anything, and goes on asking after Back or a reload. Create it in an injection context.
  */
 export class Sender {
-  private readonly api = inject(Api);
-  private readonly cache = inject(DeviceCache);
+  private readonly attempts = inject(Attempts);
   private readonly connectivity = inject(Connectivity);
   private turn: Promise<unknown> = Promise.resolve();
   private waiting = 0;
@@ -69,14 +54,15 @@ export class Sender {
    */
   run(post: (clientId: string) => Promise<unknown>): Promise<boolean> {
     const [content, summary] = [this.content(), this.options.summary?.() ?? ''];
+    const draft = this.attempts.snapshot(this.key());
     return this.inTurn(async () => {
       this.tell(undefined);
       const earlier = await this.load();
       const continues = earlier && (!earlier.abandoned || earlier.content === content);
-      const arrived = continues ? earlier.arrived || (await this.ask(earlier)) : false;
+      const arrived = continues ? earlier.arrived || (await this.attempts.ask(earlier)) : false;
       if (arrived === undefined) return this.tell(sendNotices.unknown);
       const clientId = earlier && arrived ? earlier.clientId : randomId();
-      return this.deliver({ clientId, content, summary, arrived }, post);
+      return this.deliver({ clientId, content, draft, summary, arrived }, post);
     });
   }
 
@@ -85,7 +71,7 @@ export class Sender {
     return this.inTurn(async () => {
       const attempt = await this.load();
       if (!attempt) return this.inDoubt && this.tell(undefined);
-      const arrived = await this.ask(attempt);
+      const arrived = await this.attempts.ask(attempt);
       if (arrived === undefined) return this.tell(sendNotices.unknown);
       if (!arrived) return this.finish(sendNotices.notSent(attempt.summary));
       if (!attempt.arrived && attempt.content === this.content()) return this.conclude(attempt);
@@ -115,7 +101,7 @@ export class Sender {
     const wasOnline = this.connectivity.online();
     await this.store(attempt);
     if (await this.answered(attempt, post)) return true;
-    const arrived = await this.ask(attempt);
+    const arrived = await this.attempts.ask(attempt);
     if (arrived === undefined) return this.tell(wasOnline ? sendNotices.unknown : sendNotices.offline);
     if (!arrived) return this.finish(sendNotices.notSent(''));
     // The same request again makes nothing new, and brings the answer that was lost.
@@ -137,21 +123,13 @@ export class Sender {
     return true;
   }
 
-  /** `undefined` while the server is out of reach. */
-  private ask({ clientId }: Attempt): Promise<boolean | undefined> {
-    return this.api.call('POST /sends/settle', { body: { clientId } }).then(
-      ({ arrived }) => arrived,
-      () => undefined,
-    );
-  }
-
   private conclude({ content, summary }: Attempt): Promise<false> {
     if (content === this.content()) this.options.onArrived?.();
     return this.finish(sendNotices.sent(summary));
   }
 
   private async finish(notice: SendNotice | undefined): Promise<false> {
-    await this.cache.remove(this.name(), 'queue');
+    await this.attempts.remove(this.key());
     return this.tell(notice);
   }
 
@@ -173,16 +151,15 @@ export class Sender {
     return JSON.stringify(untracked(() => this.options.content()) ?? null);
   }
 
-  private name(): string {
-    return `send:${untracked(() => this.options.key())}`;
+  private key(): string {
+    return untracked(() => this.options.key());
   }
 
-  /** Read each time, since another browser tab may have settled it. */
   private load(): Promise<Attempt | undefined> {
-    return this.cache.get<Attempt>(this.name(), 'queue');
+    return this.attempts.get(this.key());
   }
 
   private store(attempt: Attempt): Promise<void> {
-    return this.cache.set(this.name(), attempt, 'queue');
+    return this.attempts.set(this.key(), attempt);
   }
 }

@@ -47,6 +47,22 @@ export class DeviceCache {
     await (shelf === 'large' ? attempt(() => idb.del(key)) : preferences.remove(key));
   }
 
+  /** A file that is part of unsent work. It is stored as bytes, since Safari refuses a Blob in private windows. */
+  async setFile(name: string, file: Blob | undefined): Promise<void> {
+    const key = this.key(name, 'queue');
+    await attempt(async () => {
+      const bytes = await file?.arrayBuffer();
+      await (file && !this.closed ? idb.set(key, { bytes, type: file.type }) : idb.del(key));
+    });
+  }
+
+  async getFile(name: string): Promise<Blob | undefined> {
+    const stored = await attempt(() =>
+      idb.get<{ bytes: ArrayBuffer; type: string }>(this.key(name, 'queue')),
+    );
+    return stored && new Blob([stored.bytes], { type: stored.type });
+  }
+
   /** The names of the user's unsent work. */
   async queueNames(): Promise<string[]> {
     const prefix = this.key('', 'queue');
@@ -74,8 +90,11 @@ export class DeviceCache {
     });
   }
 
-  dropOtherUsers(userId: string): Promise<void> {
-    return preferences.removeWhere((key) => /^(list|queue):/.test(key) && key.split(':')[1] !== userId);
+  async dropOtherUsers(userId: string): Promise<void> {
+    const isOthers = (key: string): boolean => /^(list|queue):/.test(key) && key.split(':')[1] !== userId;
+    await preferences.removeWhere(isOthers);
+    // Signing in does not wait for IndexedDB, which can be slow to open.
+    void attempt(async () => idb.delMany((await idb.keys<string>()).filter(isOthers)));
   }
 
   private key(name: string, shelf: Shelf): string {

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal, untracked } from '@angular/core';
+import { inject, Injectable, signal, untracked } from '@angular/core';
 import { Subject } from 'rxjs';
 import { DeviceCache } from './device-cache';
 
@@ -7,9 +7,14 @@ export interface Draft<Value = unknown> {
   /** Names it to the user, as in "A question in Opening keynote". */
   label: string;
   value: Value;
+  /** What was typed, to read and copy where its screen no longer opens. */
+  text?: string;
+  /** Identifies the chosen image that `getFile` gives. With `null`, saving removes the stored image. */
+  image?: string | null;
 }
 
 const PREFIX = 'draft:';
+const FILE_PREFIX = 'file:';
 
 /**
  * The signed-in user's drafts. They outlive a reload and a 401, go with a sign-out, and are the
@@ -22,9 +27,9 @@ export class Drafts {
   /** The newest read or write of each key, which a slower, older read must not undo. */
   private readonly latest = new Map<string, symbol>();
 
-  /** `get` and `labels` know the stored drafts once this has resolved. */
+  /** `get` and `all` know the stored drafts once this has resolved. */
   readonly ready: Promise<void> = this.restore();
-  readonly labels = computed(() => [...this.drafts().values()].map(({ label }) => label));
+  readonly all = this.drafts.asReadonly();
   /** The key of each draft that another tab has just changed or removed. */
   readonly changedElsewhere = new Subject<string>();
 
@@ -43,13 +48,28 @@ export class Drafts {
 
   /** Shows at once, and resolves when it is stored. */
   set<Value>(key: string, draft: Draft<Value>): Promise<void> {
+    if (!draft.image) this.dropFile(key);
     this.hold(key, draft);
     return this.cache.set(PREFIX + key, draft, 'queue');
   }
 
   remove(key: string): Promise<void> {
+    this.dropFile(key);
     this.hold(key, undefined);
     return this.cache.remove(PREFIX + key, 'queue');
+  }
+
+  /** Store the file before the draft that names it, so that another tab finds it. */
+  setFile(key: string, file: Blob): Promise<void> {
+    return this.cache.setFile(FILE_PREFIX + key, file);
+  }
+
+  getFile(key: string): Promise<Blob | undefined> {
+    return this.cache.getFile(FILE_PREFIX + key);
+  }
+
+  private dropFile(key: string): void {
+    if (untracked(this.drafts).get(key)?.image) void this.cache.setFile(FILE_PREFIX + key, undefined);
   }
 
   private async restore(): Promise<void> {

@@ -1,4 +1,4 @@
-import { laptopOutline, personOutline } from 'ionicons/icons';
+import { createOutline, laptopOutline, personOutline } from 'ionicons/icons';
 import { signedIn } from '../../guards/signed-in.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
@@ -18,12 +18,21 @@ export const accountFeature: Feature = {
       canDeactivate: [unsavedChanges],
       loadComponent: () => import('./profile.page').then((m) => m.ProfilePage),
     },
+    { path: 'drafts', loadComponent: () => import('./drafts.page').then((m) => m.DraftsPage) },
     {
       path: 'other-device',
       loadComponent: () => import('./other-device.page').then((m) => m.OtherDevicePage),
     },
   ],
   more: [
+    {
+      group: 'You',
+      order: 90,
+      label: 'Drafts',
+      hint: 'What you typed here and have not sent',
+      icon: createOutline,
+      path: 'drafts',
+    },
     {
       group: 'Settings',
       order: 0,

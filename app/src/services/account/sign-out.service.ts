@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { Attempts } from '../../lib/sends/attempts';
 import { Drafts } from '../../lib/storage/drafts';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { WriteQueue } from '../../lib/writes/write-queue';
@@ -9,6 +10,7 @@ import { Account } from './account.service';
 @Injectable({ providedIn: 'root' })
 export class SignOut {
   private readonly account = inject(Account);
+  private readonly attempts = inject(Attempts);
   private readonly dialogs = inject(Dialogs);
   private readonly drafts = inject(Drafts);
   private readonly queue = inject(WriteQueue);
@@ -42,10 +44,13 @@ export class SignOut {
   }
 
   private async unsentWarning(): Promise<string | undefined> {
-    await Promise.all([this.queue.ready, this.drafts.ready]);
+    const [inDoubt] = await Promise.all([this.attempts.dropDelivered(), this.queue.ready]);
     // They have another chance while the question is open.
     void this.queue.retry();
-    const labels = [...this.drafts.labels(), ...this.queue.labels()];
+    const drafts = [...this.drafts.all()].map(([key, { label }]) =>
+      inDoubt.has(key) ? `${label} (may have been sent)` : label,
+    );
+    const labels = [...drafts, ...this.queue.labels()];
     if (labels.length === 0) return undefined;
     return `Not sent yet:\n${unsentList(labels)}\n\nWhatever is still unsent when you sign out is lost.`;
   }

@@ -5,6 +5,7 @@ import {
   effect,
   inject,
   input,
+  linkedSignal,
   signal,
   untracked,
 } from '@angular/core';
@@ -23,6 +24,7 @@ import {
   starOutline,
   timeOutline,
 } from 'ionicons/icons';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -72,6 +74,7 @@ export class SessionPage {
   protected readonly isOrganiser = inject(Credentials).isOrganiser;
   protected readonly descriptions = this.agenda.descriptions();
   private readonly time = inject(Clock).time;
+  private readonly navigation = inject(Navigation);
   private readonly visible = signal(true);
   private readonly inFront = inFront();
   /** Kept from before this screen marked the session as seen, so that what changed stays readable. */
@@ -89,7 +92,15 @@ export class SessionPage {
   };
   protected readonly typeLabels = TYPE_LABELS;
   protected readonly affiliation = affiliation;
-  protected readonly session = computed(() => this.agenda.session(this.id()));
+  private readonly current = computed(() => this.agenda.session(this.id()));
+  private readonly lastKnown = linkedSignal<Session | undefined, Session | undefined>({
+    source: this.current,
+    computation: (session, previous) => session ?? previous?.value,
+  });
+  protected readonly session = computed(() => {
+    const lastKnown = this.lastKnown();
+    return this.navigation.isPassing(this.id()) ? lastKnown : this.current();
+  });
 
   constructor() {
     effect(() => {

@@ -47,6 +47,6 @@ export class LiveDraft {
   private store(value: LiveText): Promise<void> {
     this.lastChoice.set(value.anonymous);
     if (!value.text) return this.drafts.remove(this.key());
-    return this.drafts.set(this.key(), { label: this.label(), value });
+    return this.drafts.set(this.key(), { label: this.label(), value, text: value.text });
   }
 }

@@ -43,3 +43,11 @@ export const afterSave = (changes: FieldChanges, sent: Fields, stored: Fields): 
   Object.fromEntries(
     Object.entries(pending(changes, sent)).map(([field, { mine }]) => [field, { base: stored[field], mine }]),
   );
+
+/** The text in the touched fields, a paragraph for each. Fields that hold ids are left out. */
+export const typedText = (changes: FieldChanges): string =>
+  Object.entries(changes)
+    .filter(([field]) => !/Ids?$/.test(field))
+    .flatMap(([, { mine }]) => mine)
+    .filter((value) => typeof value === 'string' && value.trim())
+    .join('\n\n');
