@@ -268,7 +268,27 @@ const manage: Record<string, RowCase> = {
   },
 };
 
+const device: Record<string, RowCase> = {
+  drafts: {
+    lists: ['drafts.page draft'],
+    add: async (_scene, name) => name,
+    screen: at('/more/drafts'),
+    async reveal(page) {
+      await page.evaluate(() => {
+        const { user } = JSON.parse(localStorage['CapacitorStorage.credentials']);
+        for (const row of [0, 1, 2])
+          localStorage[`CapacitorStorage.queue:${user.id}:draft:${row}`] =
+            `{"label":"Row ${row}","value":{}}`;
+      });
+      await page.reload();
+    },
+    control: /^Discard$/,
+    does: 'opens',
+  },
+};
+
 export const ROW_CASES = {
+  ...device,
   drafts: {
     lists: ['drafts.page draft'],
     add: async (_scene, name) => name,
