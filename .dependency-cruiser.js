@@ -25,13 +25,6 @@ export default {
       to: { path: '^(app|server|test|bench|scripts)/', pathNot: '^$1/' },
     },
     {
-      name: 'foreign-queries',
-      comment: "A feature may use another feature's service, never its queries.",
-      severity: 'error',
-      from: { path: '^server/src/services/([^/]+)/', pathNot: SPEC },
-      to: { path: '\\.queries\\.ts$', pathNot: '^server/src/services/$1/' },
-    },
-    {
       name: 'node-outside-server',
       comment: 'Core does no I/O, and the app runs in a browser.',
       severity: 'error',

@@ -9,38 +9,52 @@ import { auditFeature } from './services/audit/audit.routes';
 import { essentialsFeature } from './services/essentials/essentials.routes';
 import { forumFeature } from './services/forum/forum.routes';
 import { insightsFeature } from './services/insights/insights.routes';
-import { liveFeature } from './services/live-hub/live-hub.routes';
+import { liveHubFeature } from './services/live-hub/live-hub.routes';
 import { meetingsFeature } from './services/meetings/meetings.routes';
-import { participantsFeature } from './services/registration/registration.routes';
-import { peopleFeature } from './services/directory/directory.routes';
+import { registrationFeature } from './services/registration/registration.routes';
+import { directoryFeature } from './services/directory/directory.routes';
 import { privacyFeature } from './services/privacy/privacy.routes';
 import { pushFeature } from './services/push/push.routes';
-import { scheduleFeature } from './services/planner/planner.routes';
+import { plannerFeature } from './services/planner/planner.routes';
 import { updatesFeature } from './services/updates/updates.routes';
 import { venueFeature } from './services/venue/venue.routes';
 import { shellFeature } from './services/shell/shell.routes';
 import { TabsComponent } from './services/shell/tabs.component';
 import { type Feature, type Tab, TABS } from './types/feature';
 
-export const features: Feature[] = [
-  shellFeature,
-  accountFeature,
-  forumFeature,
-  agendaFeature,
-  scheduleFeature,
-  agendaImportFeature,
-  participantsFeature,
-  liveFeature,
-  peopleFeature,
-  meetingsFeature,
-  updatesFeature,
-  venueFeature,
-  essentialsFeature,
-  pushFeature,
-  insightsFeature,
-  auditFeature,
-  privacyFeature,
-];
+/**
+ * Every folder of `services`, in order. A feature imports only those before it, which `npm test` checks.
+ * `{}` is a feature with no routes of its own.
+ */
+const featureOrder: Record<string, Feature> = {
+  account: accountFeature,
+  forum: forumFeature,
+  audit: auditFeature,
+  reminders: {},
+  programme: {},
+  push: pushFeature,
+  safety: {},
+  meetings: meetingsFeature,
+  directory: directoryFeature,
+  liveSession: {},
+  polls: {},
+  questions: {},
+  chat: {},
+  liveHub: liveHubFeature,
+  insights: insightsFeature,
+  agenda: agendaFeature,
+  planner: plannerFeature,
+  agendaImport: agendaImportFeature,
+  registration: registrationFeature,
+  venue: venueFeature,
+  updates: updatesFeature,
+  essentials: essentialsFeature,
+  privacy: privacyFeature,
+  manage: {},
+  shell: shellFeature,
+};
+
+export const features: Feature[] = Object.values(featureOrder);
 
 const details = features.flatMap((feature) => feature.details ?? []);
 

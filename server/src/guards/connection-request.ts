@@ -1,7 +1,7 @@
 import { conflict, tooSoon } from '@core/types/errors';
 import { HOUR } from '@core/types/limits/common';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
-import type { ConnectionRow } from '../types/tables/people';
+import type { ConnectionRow } from '../types/tables/directory';
 
 export function requireNoOpenConnection(existing: ConnectionRow | undefined): void {
   if (existing?.state === 'accepted') throw conflict('already_connected', 'You are already connected.');

@@ -1,6 +1,6 @@
 import type { SessionEdit, SessionType } from '@core/types/api/agenda';
 import type { Interval } from '@core/types/interval';
-import type { AgendaTables } from './tables/agenda';
+import type { ProgrammeTables } from './tables/programme';
 
 /** What an organiser or a file says about a session. Times are epoch milliseconds. */
 export interface SessionValues {
@@ -41,8 +41,8 @@ export interface SessionRevision {
   after: StoredSession;
 }
 
-export type StoredRoom = AgendaTables['rooms'];
-export type StoredSpeaker = AgendaTables['speakers'];
+export type StoredRoom = ProgrammeTables['rooms'];
+export type StoredSpeaker = ProgrammeTables['speakers'];
 
 /** Rooms or speakers to add, under ids that the caller made, and to change. */
 export interface NamedChanges<Row> {

@@ -1,14 +1,14 @@
 import type { Kysely } from 'kysely';
 import type { FoundationTables } from './tables/foundation';
-import type { AgendaTables } from './tables/agenda';
+import type { ProgrammeTables } from './tables/programme';
 import type { AgendaImportTables } from './tables/agenda-import';
-import type { ScheduleTables } from './tables/schedule';
-import type { ParticipantsTables } from './tables/participants';
-import type { LiveTables } from './tables/live';
+import type { DelaysTables } from './tables/delays';
+import type { RegistrationTables } from './tables/registration';
+import type { LiveSessionTables } from './tables/live-session';
 import type { PollsTables } from './tables/polls';
 import type { QuestionsTables } from './tables/questions';
 import type { ChatTables } from './tables/chat';
-import type { PeopleTables } from './tables/people';
+import type { DirectoryTables } from './tables/directory';
 import type { MeetingsTables } from './tables/meetings';
 import type { UpdatesTables } from './tables/updates';
 import type { VenueTables } from './tables/venue';
@@ -16,20 +16,32 @@ import type { EssentialsTables } from './tables/essentials';
 import type { PushTables } from './tables/push';
 import type { SendsTables } from './tables/sends';
 import type { InsightsTables } from './tables/insights';
+import type { ForumTables } from './tables/forum';
+import type { ImagesTables } from './tables/images';
+import type { AccountTables } from './tables/account';
+import type { SyncTables } from './tables/sync';
+import type { AuditTables } from './tables/audit';
+import type { LiveHubTables } from './tables/live-hub';
 
-/** Every table. Times are epoch milliseconds. */
+/** Every table. Only the feature that `tables/<feature>.ts` is named after writes its tables. Times are epoch milliseconds. */
 export interface Tables
   extends
     FoundationTables,
-    AgendaTables,
+    LiveHubTables,
+    AuditTables,
+    SyncTables,
+    AccountTables,
+    ImagesTables,
+    ForumTables,
+    ProgrammeTables,
     AgendaImportTables,
-    ScheduleTables,
-    ParticipantsTables,
-    LiveTables,
+    DelaysTables,
+    RegistrationTables,
+    LiveSessionTables,
     PollsTables,
     QuestionsTables,
     ChatTables,
-    PeopleTables,
+    DirectoryTables,
     MeetingsTables,
     UpdatesTables,
     VenueTables,

@@ -2,7 +2,7 @@ import type { RowRemark } from '@core/types/api/participant-import';
 import type { Role } from '@core/types/fields';
 import type { ParticipantColumns } from '@core/types/participant-columns';
 import type { TableRow } from '@core/types/table';
-import type { DeskColumns } from './tables/participants';
+import type { DeskColumns } from './tables/registration';
 
 /** A file as a table, before its rows are judged. */
 export interface ParticipantTable {

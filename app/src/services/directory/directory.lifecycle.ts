@@ -4,7 +4,7 @@ import { Navigation } from '../../lib/navigation/navigation';
 import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
 import type { Lifecycle } from '../../types/feature';
-import { Blocks } from './blocks.service';
+import { Blocks } from '../safety/blocks.service';
 import { Connections } from './connections.service';
 import { Reports } from './reports.service';
 

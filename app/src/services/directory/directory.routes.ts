@@ -1,7 +1,7 @@
 import { flagOutline, qrCodeOutline } from 'ionicons/icons';
 import type { Feature } from '../../types/feature';
 
-export const peopleFeature: Feature = {
+export const directoryFeature: Feature = {
   tabs: {
     people: [
       { path: '', loadComponent: () => import('./people.page').then((m) => m.PeoplePage) },

@@ -4,7 +4,7 @@ import { MINUTE } from '@core/types/limits/common';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { Api } from '../../lib/net/api';
 import { pagedList, settled } from '../../lib/data/paged-list';
-import { Blocks } from './blocks.service';
+import { Blocks } from '../safety/blocks.service';
 import { Connections } from './connections.service';
 
 const FEW_PEOPLE = 3 * PEOPLE_LIMITS.page;

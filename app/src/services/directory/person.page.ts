@@ -25,10 +25,10 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from '../account/account.service';
 import { RequestMeetingComponent } from '../meetings/request-meeting.component';
-import { Blocks } from './blocks.service';
+import { Blocks } from '../safety/blocks.service';
 import { ConnectComponent } from './connect.component';
 import { Connections } from './connections.service';
-import { Safety, UNNAMED } from './safety.service';
+import { Safety, UNNAMED } from '../safety/safety.service';
 
 const SAVED_CARD_ONLY = {
   bio: null,

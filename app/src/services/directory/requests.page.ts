@@ -10,7 +10,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 import { AnswerButtonsComponent } from './answer-buttons.component';
 import { Connections } from './connections.service';
 import { PersonRowComponent } from './person-row.component';
-import { ReportOrBlockComponent } from './report-or-block.component';
+import { ReportOrBlockComponent } from '../safety/report-or-block.component';
 
 const RECENT = 5;
 /** A popular speaker's further requests move up as these are answered. */

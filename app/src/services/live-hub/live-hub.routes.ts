@@ -2,7 +2,7 @@ import { chatbubblesOutline, shieldHalfOutline, statsChartOutline, textOutline }
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
-export const liveFeature: Feature = {
+export const liveHubFeature: Feature = {
   tabs: {
     live: [{ path: '', loadComponent: () => import('./live.page').then((m) => m.LivePage) }],
     manage: [

@@ -4,7 +4,7 @@ import { Connectivity } from '../../lib/net/connectivity';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import type { Meeting } from '../../types/meeting';
 import { groupOf, statusOf } from '../../utils/meetings/meeting-groups';
-import { ReportOrBlockComponent } from '../directory/report-or-block.component';
+import { ReportOrBlockComponent } from '../safety/report-or-block.component';
 import { DayPlan } from './day-plan.service';
 import { MeetingActions } from './meeting-actions.service';
 import { MeetingRowComponent } from './meeting-row.component';

@@ -1,7 +1,7 @@
 import { gridOutline, timerOutline } from 'ionicons/icons';
 import type { Feature } from '../../types/feature';
 
-export const scheduleFeature: Feature = {
+export const plannerFeature: Feature = {
   tabs: {
     manage: [
       { path: 'grid', loadComponent: () => import('./grid.page').then((m) => m.GridPage) },

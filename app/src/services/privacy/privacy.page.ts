@@ -10,9 +10,9 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { REACH_CHOICES } from '../../utils/account/reach-choices';
 import { ProfileSwitches } from '../account/profile-switches.service';
-import { Blocks } from '../directory/blocks.service';
+import { Blocks } from '../safety/blocks.service';
 import { MyData } from './my-data.service';
-import { Safety } from '../directory/safety.service';
+import { Safety } from '../safety/safety.service';
 
 @Component({
   selector: 'app-privacy-page',

@@ -20,7 +20,7 @@ import { steadyList } from '../../lib/ui/steady-list';
 import { withOwnQuestions } from '../../utils/live/question-list';
 import { ComposerComponent, type Send } from '../live-session/composer.component';
 import type { LiveSession } from '../live-session/live-session';
-import { Blocks } from '../directory/blocks.service';
+import { Blocks } from '../safety/blocks.service';
 import { Asking } from './asking.service';
 import { QuestionTextComponent } from './question-text.component';
 import { ReportQuestionComponent } from './report-question.component';

@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import type { Question } from '@core/types/api/questions';
 import { Api } from '../../lib/net/api';
 import { Dialogs } from '../../lib/ui/dialogs';
-import { FlagButtonComponent } from '../directory/flag-button.component';
-import { ReportOrBlockComponent } from '../directory/report-or-block.component';
+import { FlagButtonComponent } from '../safety/flag-button.component';
+import { ReportOrBlockComponent } from '../safety/report-or-block.component';
 
 /** An anonymous question can be reported but not blocked, since the list of blocked people would name its author. */
 @Component({

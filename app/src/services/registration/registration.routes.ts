@@ -3,7 +3,7 @@ import { desk } from '../../guards/role.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
-export const participantsFeature: Feature = {
+export const registrationFeature: Feature = {
   tabs: {
     manage: [
       {

@@ -15,6 +15,10 @@ export async function keepMeta(tx: Tx, key: string, value: string): Promise<stri
   return row.value;
 }
 
+export async function dropMeta(db: Db, key: string): Promise<void> {
+  await db.deleteFrom('meta').where('key', '=', key).execute();
+}
+
 /** Transactions that take the same named lock run one after another. */
 export async function takeLock(tx: Tx, name: string): Promise<void> {
   await keepMeta(tx, `lock:${name}`, '');

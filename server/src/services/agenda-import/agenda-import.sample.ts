@@ -3,6 +3,7 @@ import type { Context } from '../../lib/runtime/context';
 import type { SampleForum } from '../../types/sample';
 import { peopleChanged } from '../account/people-changes.service';
 import { GUESTS } from '../programme/programme.sample';
+import { addRegistrants } from '../registration/registrants.service';
 
 /** Two guest speakers have registered since, so that "Link speakers" has matches to confirm. */
 export function addSampleSpeakerMatches(ctx: Context, { now }: SampleForum): Promise<void> {
@@ -11,7 +12,7 @@ export function addSampleSpeakerMatches(ctx: Context, { now }: SampleForum): Pro
     email: `${searchWords(name).join('.')}@example.org`,
   }));
   return ctx.write(async (tx) => {
-    await tx.insertInto('participants').values(guests).execute();
+    await addRegistrants(tx, guests);
     await peopleChanged(
       ctx,
       tx,

@@ -1,6 +1,6 @@
 import type { Tx } from '../../types/database';
-import type { FoundationTables } from '../../types/tables/foundation';
+import type { AuditTables } from '../../types/tables/audit';
 
-export async function insertAction(tx: Tx, action: FoundationTables['auditLog']): Promise<void> {
+export async function insertAction(tx: Tx, action: AuditTables['auditLog']): Promise<void> {
   await tx.insertInto('auditLog').values(action).execute();
 }

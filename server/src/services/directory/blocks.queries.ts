@@ -1,7 +1,7 @@
 import type { BlocksBetween } from '../../guards/not-blocked';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
-import type { PeopleTables } from '../../types/tables/people';
+import type { DirectoryTables } from '../../types/tables/directory';
 
 export interface BlockedRow {
   email: string;
@@ -69,7 +69,7 @@ export const selectBlocked = (db: Db, blockerEmail: string): Promise<BlockedRow[
     .orderBy('blocks.createdAt', 'desc')
     .execute();
 
-export async function insertBlock(tx: Tx, block: PeopleTables['blocks']): Promise<void> {
+export async function insertBlock(tx: Tx, block: DirectoryTables['blocks']): Promise<void> {
   await tx.insertInto('blocks').values(block).execute();
 }
 

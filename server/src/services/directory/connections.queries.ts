@@ -1,5 +1,5 @@
 import type { Db, Tx } from '../../types/database';
-import type { ConnectionRow } from '../../types/tables/people';
+import type { ConnectionRow } from '../../types/tables/directory';
 
 const pairOf = (one: string, other: string): string => [one, other].sort().join(':');
 

@@ -10,7 +10,7 @@ import type { Context } from '../../lib/runtime/context';
 import { newId } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import type { ConnectionRow } from '../../types/tables/people';
+import type { ConnectionRow } from '../../types/tables/directory';
 import { countUse, resetLimit, spend, waitLeft } from '../account/counters.service';
 import { viewOf } from '../programme/visibility.service';
 import { getReachable } from './blocks.service';

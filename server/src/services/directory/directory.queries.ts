@@ -2,7 +2,7 @@ import type { DirectoryFilter } from '@core/types/api/people';
 import { contains } from '../../lib/db/contains';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
-import type { PeopleTables } from '../../types/tables/people';
+import type { DirectoryTables } from '../../types/tables/directory';
 import type { DirectoryPlace } from '../../utils/directory/directory-text';
 import type { View } from '../../types/visibility';
 import { visibleSpeakers } from '../programme/visibility.service';
@@ -80,7 +80,7 @@ export async function lockProfiles(tx: Tx, ids: string[]): Promise<void> {
 export async function replaceEntries(
   tx: Tx,
   ids: string[],
-  entries: PeopleTables['directory'][],
+  entries: DirectoryTables['directory'][],
 ): Promise<void> {
   await tx.deleteFrom('directory').where('userId', 'in', ids).execute();
   if (entries.length > 0) await tx.insertInto('directory').values(entries).execute();

@@ -3,7 +3,7 @@ import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
-import type { PeopleTables } from '../../types/tables/people';
+import type { DirectoryTables } from '../../types/tables/directory';
 import { toBit } from '../../utils/db/bits';
 import { chunks } from '../../utils/collections/chunks';
 import {
@@ -44,7 +44,7 @@ export async function searchDirectory(
   return { items: ids.flatMap((id) => cards.get(id) ?? []), next: last ? encodePlace(last) : null };
 }
 
-const entryOf = (person: PersonRow): PeopleTables['directory'] => ({
+const entryOf = (person: PersonRow): DirectoryTables['directory'] => ({
   ...directoryText(person),
   userId: person.id,
   listed: toBit(isListed(person)),

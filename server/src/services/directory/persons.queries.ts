@@ -98,14 +98,6 @@ export function selectHolderOf(db: Db, userId: string): Promise<AccountHolder | 
     .executeTakeFirst();
 }
 
-export async function lockUser(tx: Tx, id: string): Promise<void> {
-  await tx
-    .updateTable('users')
-    .set((row) => ({ createdAt: row.ref('createdAt') }))
-    .where('id', '=', id)
-    .execute();
-}
-
 /** Organisers who have an account and are not suspended. */
 export async function selectOrganiserIds(db: Db): Promise<string[]> {
   const rows = await db

@@ -1,9 +1,10 @@
 import type { PersonCard } from '@core/types/api/people';
 import { notFound } from '@core/types/errors';
+import { lockRow } from '../../lib/db/lock-row';
 import type { Db, Tx } from '../../types/database';
 import type { View } from '../../types/visibility';
 import { imageUrl } from '../images/images.service';
-import { lockUser, selectPersons, selectSpeakerLinks, type PersonRow } from './persons.queries';
+import { selectPersons, selectSpeakerLinks, type PersonRow } from './persons.queries';
 
 export type { PersonRow };
 export { selectPersons as readPersons };
@@ -59,5 +60,5 @@ export async function getPerson(db: Db, id: string): Promise<PersonRow> {
 
 /** Changes between the same people then run one after another. A fixed order avoids deadlocks. */
 export async function lockPeople(tx: Tx, ids: string[]): Promise<void> {
-  for (const id of [...ids].sort()) await lockUser(tx, id);
+  for (const id of [...ids].sort()) await lockRow(tx, 'users', id);
 }

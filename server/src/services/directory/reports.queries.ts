@@ -1,9 +1,9 @@
 import type { ReportOutcome } from '@core/types/api/people-safety';
 import { DELETED_ACCOUNT, PEOPLE_LIMITS } from '@core/types/limits/people';
 import type { Db, Tx } from '../../types/database';
-import type { PeopleTables } from '../../types/tables/people';
+import type { DirectoryTables } from '../../types/tables/directory';
 
-type Report = PeopleTables['personReports'];
+type Report = DirectoryTables['personReports'];
 
 export type ReportRow = Report & {
   reporterName: string | null;

@@ -48,7 +48,3 @@ export async function updateForumRow(tx: Tx, columns: Updateable<Tables['forum']
     .executeTakeFirstOrThrow();
   return row.logoId;
 }
-
-export async function insertFirstOrganiser(tx: Tx, email: string, now: number): Promise<void> {
-  await tx.insertInto('participants').values({ email, role: 'organiser', importedAt: now }).execute();
-}

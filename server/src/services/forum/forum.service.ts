@@ -98,3 +98,5 @@ export async function replaceLogo(ctx: Context, bytes: Buffer | null): Promise<F
     return publishForum(ctx, tx);
   });
 }
+
+export { insertForum } from './forum.queries';

@@ -7,8 +7,11 @@ import type { Actor } from '../../types/actor';
 import { chatModeration, countToReview, queuedMessages } from '../chat/chat-reads.service';
 import { allPolls } from '../polls/poll-reads.service';
 import { countPending, oldestPending } from '../questions/question-reads.service';
-import { moderatedSession } from '../live-session/live-sessions.service';
-import { selectLiveSessions, selectRecentSessionIds } from '../live-session/live-sessions.queries';
+import {
+  moderatedSession,
+  selectLiveSessions,
+  selectRecentSessionIds,
+} from '../live-session/live-sessions.service';
 import { watchers } from './watchers.service';
 
 export async function getModerationView(

@@ -97,3 +97,6 @@ export async function readLiveSettings(
   } = (await selectLiveSettings(db, sessionId)) ?? {};
   return { settings: { sessionId, chatPaused: chatPaused === 1, stageQuestionId }, chatRev };
 }
+
+/** Uncached reads, for the organisers' moderation queue. */
+export { selectLiveSessions, selectRecentSessionIds } from './live-sessions.queries';

@@ -51,10 +51,6 @@ export async function selectForumName(db: Db): Promise<string | undefined> {
   return (await db.selectFrom('forum').select('name').executeTakeFirst())?.name;
 }
 
-export async function dropSyncEpoch(db: Db): Promise<void> {
-  await db.deleteFrom('meta').where('key', '=', 'syncEpoch').execute();
-}
-
 /** The servers that run on this PostgreSQL database. */
 export async function countNodes(db: Db): Promise<number> {
   const { rows } = await sql`

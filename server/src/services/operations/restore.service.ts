@@ -11,7 +11,8 @@ import {
 import { dropTables, insertRows, refillTables, tablesOf } from '../../lib/db/whole-tables';
 import type { Db, Dialect, Migration } from '../../types/database';
 import type { Settings } from '../../types/settings';
-import { countNodes, dropSyncEpoch, selectForumName } from './operations.queries';
+import { dropMeta } from '../../lib/db/meta';
+import { countNodes, selectForumName } from './operations.queries';
 import { explained, placeOf, withStore } from './stored-data.service';
 
 async function clear(
@@ -62,7 +63,7 @@ export function restore(
         await load(tx, dialect, migrationsThen, file);
         await runMissingMigrations(tx, dialect, migrations);
         // Devices may hold changes made after the backup. A new epoch makes them load everything afresh.
-        await dropSyncEpoch(tx);
+        await dropMeta(tx, 'syncEpoch');
         return `Restored ${await selectForumName(tx)}, as it was at ${header.createdAt}, into ${placeOf(settings)}.`;
       }),
     ).finally(unlock);

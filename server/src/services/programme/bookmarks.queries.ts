@@ -2,11 +2,11 @@ import type { Bookmark, LostBookmark } from '@core/types/api/agenda';
 import { toIso } from '@core/utils/time/forum-time';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
-import type { AgendaTables } from '../../types/tables/agenda';
+import type { ProgrammeTables } from '../../types/tables/programme';
 import type { View } from '../../types/visibility';
 import { visibleSessions } from './visibility.queries';
 
-type BookmarkRow = AgendaTables['bookmarks'];
+type BookmarkRow = ProgrammeTables['bookmarks'];
 
 const toBookmark = ({ userId, sessionId, createdAt, seenVersion }: BookmarkRow): Bookmark => ({
   userId,

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@core/types/limits/common';
 import type { Context } from '../../lib/runtime/context';
-import { newId } from '../../lib/crypto/ids';
 import type { SampleForum } from '../../types/sample';
+import { addSampleAction } from '../audit/audit.sample';
 import { upsertEntries } from './participant-import.queries';
 
 /** Fictional people who are registered and have not signed in, for the help desk to find. */
@@ -33,17 +33,8 @@ export function addSampleRegistrants(ctx: Context, { now, organiser, people }: S
   ] as const;
   return ctx.write(async (tx) => {
     await upsertEntries(tx, entries, now);
-    await tx
-      .insertInto('auditLog')
-      .values(
-        log.map(([ago, action, detail]) => ({
-          id: newId(),
-          at: now - ago,
-          actorEmail: organiser.email,
-          action,
-          detail,
-        })),
-      )
-      .execute();
+    for (const [ago, action, detail] of log) {
+      await addSampleAction(tx, { at: now - ago, actorEmail: organiser.email, action, detail });
+    }
   });
 }

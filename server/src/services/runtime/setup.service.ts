@@ -8,7 +8,8 @@ import { keepMeta, readMeta } from '../../lib/db/meta';
 import { hashSecret, newSecret } from '../../lib/crypto/ids';
 import type { Tx } from '../../types/database';
 import { issueToken } from '../account/tokens.service';
-import { insertFirstOrganiser, insertForum } from '../forum/forum.queries';
+import { insertForum } from '../forum/forum.service';
+import { addRegistrants } from '../registration/registrants.service';
 
 const setupKey = (token: string): string => `setup:${hashSecret(token)}`;
 
@@ -22,7 +23,7 @@ export async function issueSetupLink(ctx: Context): Promise<string> {
 export async function createForum(ctx: Context, tx: Tx, setup: ForumSetup): Promise<void> {
   requireForumDates(setup);
   if (!(await insertForum(tx, setup))) throw conflict('already_set_up', 'This forum is already set up.');
-  await insertFirstOrganiser(tx, setup.organiserEmail, ctx.clock.now());
+  await addRegistrants(tx, [{ email: setup.organiserEmail, role: 'organiser', importedAt: ctx.clock.now() }]);
 }
 
 export function claimForum(ctx: Context, token: string, setup: ForumSetup): Promise<SignedIn> {

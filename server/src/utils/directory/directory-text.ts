@@ -1,7 +1,7 @@
 import { invalid } from '@core/types/errors';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { foldText, joinedWords, searchWords } from '@core/utils/text/fold-text';
-import type { PeopleTables } from '../../types/tables/people';
+import type { DirectoryTables } from '../../types/tables/directory';
 
 const SORTED_LETTERS = 40;
 
@@ -17,7 +17,7 @@ export function directoryText(user: {
   displayName: string;
   title: string | null;
   organisation: string | null;
-}): Pick<PeopleTables['directory'], 'sortKey' | 'nameText' | 'allText'> {
+}): Pick<DirectoryTables['directory'], 'sortKey' | 'nameText' | 'allText'> {
   const name = wordsOf(user.displayName).join(' ');
   const joinedNames = joinedWords(foldText(user.displayName));
   const affiliation = `${user.title ?? ''} ${user.organisation ?? ''}`;

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Bit } from './columns';
 
-export interface LiveTables {
+export interface LiveSessionTables {
   /** Made on first use. Every write to a session's discussion locks its row. */
   /** Each session's live settings. The name is older than the word channel, and means no physical room. */
   liveRooms: {
@@ -21,5 +21,4 @@ export interface LiveTables {
     roomId: string | null;
     track: string | null;
   };
-  stageLinks: { id: string; sessionId: string; hash: string; createdAt: number };
 }

@@ -2,7 +2,7 @@ import type { Connection } from '@core/types/api/people';
 import type { ReportOutcome, ReportReason } from '@core/types/api/people-safety';
 import type { Bit } from './columns';
 
-export interface PeopleTables {
+export interface DirectoryTables {
   /** All that a search needs, for everyone who is not suspended. `onPeopleChanged` keeps it. */
   directory: {
     userId: string;
@@ -43,4 +43,4 @@ export interface PeopleTables {
   };
 }
 
-export type ConnectionRow = PeopleTables['connections'];
+export type ConnectionRow = DirectoryTables['connections'];

@@ -1,7 +1,7 @@
 import type { SessionType } from '@core/types/api/agenda';
 import type { Bit } from './columns';
 
-export interface AgendaTables {
+export interface ProgrammeTables {
   rooms: { id: string; name: string; floorId: string | null; x: number | null; y: number | null };
   speakers: {
     id: string;

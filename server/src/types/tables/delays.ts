@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Bit } from './columns';
 
-export interface ScheduleTables {
+export interface DelaysTables {
   delays: {
     id: string;
     at: number;

@@ -1,0 +1,43 @@
+import type { Generated } from 'kysely';
+import type { Bit } from './columns';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string;
+    displayName: string;
+    title: string | null;
+    organisation: string | null;
+    bio: string | null;
+    photoId: string | null;
+    directoryVisible: Generated<Bit>;
+    pushEnabled: Generated<Bit>;
+    meetingsEnabled: Generated<Bit>;
+    shareContact: Generated<Bit>;
+    profileComplete: Generated<Bit>;
+    pushAlias: string;
+    conductAcceptedAt: number | null;
+    createdAt: number;
+  };
+  /** Whose each deleted account was, so that its owner can still be blocked and reported. */
+  deletedAccounts: {
+    /** The hash of the account's id, which is itself kept nowhere. */
+    id: string;
+    email: string;
+    deletedAt: number;
+  };
+  tokens: { hash: string; userId: string; issuedAt: number; expiresAt: number | null };
+  signInLinks: {
+    hash: string;
+    email: string;
+    codeHash: string;
+    triesLeft: number;
+    expiresAt: number;
+    mailed: Bit;
+    /** It was delivered, and no mail has been asked for since. */
+    newest: Generated<Bit>;
+    spent: Generated<Bit>;
+    /** Set where a signed-in device showed it. */
+    issuerTokenHash: string | null;
+  };
+}

@@ -1,0 +1,3 @@
+export interface AuditTables {
+  auditLog: { id: string; at: number; actorEmail: string; action: string; detail: string };
+}

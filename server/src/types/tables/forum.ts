@@ -1,0 +1,19 @@
+import type { Bit } from './columns';
+
+export interface ForumTables {
+  forum: {
+    singleton: 1;
+    id: string;
+    name: string;
+    timezone: string;
+    startDate: string;
+    endDate: string;
+    /** A JSON array of strings. */
+    meetingPoints: string;
+    agendaPublished: Bit;
+    logoId: string | null;
+    accentColor: string;
+    contactEmail: string | null;
+    codeOfConduct: string | null;
+  };
+}

@@ -1,0 +1,3 @@
+export interface ImagesTables {
+  images: { id: string; data: Buffer; width: number; height: number };
+}

@@ -1,0 +1,3 @@
+export interface LiveHubTables {
+  stageLinks: { id: string; sessionId: string; hash: string; createdAt: number };
+}
