@@ -1,6 +1,6 @@
 import type { Role } from '@core/types/fields';
 import { hashSecret } from '../../lib/crypto/ids';
-import type { Db, Tx } from '../../types/database';
+import type { Db } from '../../types/database';
 import type { Bit } from '../../types/tables/columns';
 import { chunks } from '../../utils/collections/chunks';
 import { inChunks } from '../../lib/db/bulk';
