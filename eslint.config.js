@@ -69,8 +69,22 @@ export default defineConfig(
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
     rules: {
       '@angular-eslint/template/eqeqeq': ['error', { allowNullOrUndefined: true }],
-      // NewButtonComponent fills and names its host.
-      '@angular-eslint/template/elements-content': ['error', { allowList: ['appNew'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TextAttribute[name="class"][value=/(^| )(btn|icon-btn|switch|check)( |$)/]',
+          message: 'Use ion-button, ion-toggle or ion-checkbox. See "Controls" in docs/app.md.',
+        },
+        {
+          selector: 'Element[name="input"] > TextAttribute[name="type"][value=/^(checkbox|radio)$/]',
+          message: 'Use ion-checkbox, ion-toggle or ion-radio-group.',
+        },
+        {
+          selector:
+            'Element[name="ion-button"] > :matches(TextAttribute, BoundAttribute)[name=/^(aria-|appRow$)/]',
+          message: 'Use the inputs of ButtonDirective for ARIA states, and put appRow on a span around it.',
+        },
+      ],
     },
   },
 );

@@ -3,6 +3,7 @@
 @import './lib/theme/tokens.css';
 @import './lib/theme/base.css';
 @import './lib/theme/controls.css';
+@import './lib/theme/ionic-controls.css';
 @import './lib/theme/parts.css';
 @import './lib/theme/panes.css';
 @import './lib/theme/frame.css';

@@ -5,6 +5,7 @@ import { toIso } from '@core/utils/time/forum-time';
 import { issueSetupLink } from '../../server/src/services/runtime/setup.service';
 import { addSession, star } from '../support/agenda';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -82,8 +83,8 @@ test('a first sign-in by code leads through profile set-up to the screen being o
     await choose(page, 'Choose a photo', await picture());
     await expect(page.locator('app-avatar img')).toHaveJSProperty('complete', true);
     await page.getByLabel('Bio').fill('Engines.');
-    await page.getByRole('switch', { name: 'Visible in directory' }).uncheck();
-    await page.getByLabel('I accept the code of conduct').check();
+    await setChecked(page.getByRole('switch', { name: 'Visible in directory' }), false);
+    await setChecked(page.getByRole('checkbox', { name: 'I accept the code of conduct' }));
     await button(page, 'Save and continue').click();
     await expect(heading(page, 'Code of conduct')).toBeVisible();
     await expect(page.getByText('Accepted', { exact: true })).toBeVisible();

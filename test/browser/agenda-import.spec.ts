@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 
 test.use({
@@ -37,9 +38,9 @@ test('an organiser imports a spreadsheet, links its speakers, and imports it aga
 
   await choose(page, 'draft.csv', sheet(DIKES, ...OTHERS, '4;Canals;04/05/2027;TBA;;;;'));
   await expect(page.getByText('Row 2: is “04/05/2027” 4 May or 5 Apr?')).toBeVisible();
-  await page.getByLabel('Month first').check();
+  await setChecked(page.getByRole('radio', { name: 'Month first' }));
   await expect(page.getByText('3 sessions start outside the forum’s dates.')).toBeVisible();
-  await page.getByLabel('Day first').check();
+  await setChecked(page.getByRole('radio', { name: 'Day first' }));
   await expect(group('Added')).toContainText(/09:00\s*Tue 4 May\s*Dikes <b>& dams<\/b>/);
   await expect(group('Skipped')).toContainText('Row 5: Its start “04/05/2027 TBA” cannot be read.');
   await expect(page.getByText('read as Europe/Brussels')).toBeVisible();
@@ -53,7 +54,7 @@ test('an organiser imports a spreadsheet, links its speakers, and imports it aga
   await expect(page.getByLabel(zoe.email)).toBeChecked();
   await expect(page.getByLabel(li!.email)).not.toBeChecked();
   await page.getByRole('button', { name: 'Tick all', exact: true }).click();
-  await page.getByLabel(sam!.email).check();
+  await setChecked(page.getByRole('checkbox', { name: sam!.email }));
   await expectAccessible(page);
   await tap(page, 'Link 3 speakers');
   await expect(page.locator('[data-landing]:focus')).toBeVisible();

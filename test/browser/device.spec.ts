@@ -2,6 +2,7 @@
 import type { Page } from '@playwright/test';
 import { HOUR } from '@core/types/limits/common';
 import { addSession } from '../support/starred-sessions';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, openTab, SMALL_PHONE, test } from './support/fixtures';
 import { NativePhone } from './support/native-phone';
 
@@ -91,7 +92,7 @@ test('Chrome on Android with no push is told that no reminders come, and copies 
   await expect(page.getByText('This browser could not turn on pushes')).toBeVisible();
   await expect(page.getByText('You are reminded')).toBeHidden();
   await expectAccessible(page);
-  await page.getByRole('switch', { name: 'Push notifications' }).uncheck();
+  await setChecked(page.getByRole('switch', { name: 'Push notifications' }), false);
   await expect(page.getByText('Turn on Push notifications below')).toBeVisible();
 
   await page.goto('/agenda?mine=1');

@@ -3,6 +3,7 @@ import { HOUR } from '@core/types/limits/common';
 import { addLiveSession } from '../support/live';
 import { PICTURE } from '../support/scene';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { button, field, storedDrafts } from './support/edit-forms';
 import { expect, expectAccessible, openTab, SMALL_PHONE, test } from './support/fixtures';
 import { LostAnswers } from './support/lost-answers';
@@ -33,7 +34,7 @@ test('the profile form follows Privacy, and its photo changes only with a save',
   await expect(field(page, 'Job title')).toBeVisible();
   await openTab(page, 'More');
   await page.getByRole('link', { name: /^Privacy/ }).click();
-  await page.getByRole('switch', { name: /Visible in directory/ }).uncheck();
+  await setChecked(page.getByRole('switch', { name: /Visible in directory/ }), false);
   await openTab(page, 'Agenda');
   await expect(field(page, 'Job title')).toBeVisible();
   await expect(page.getByRole('switch', { name: /Visible in directory/ })).not.toBeChecked();

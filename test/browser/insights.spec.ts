@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { HOUR } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 
 test('a participant rates a session, and the organiser reads it in the overview and the export', async ({
@@ -15,7 +16,7 @@ test('a participant rates a session, and the organiser reads it in the overview 
   await phone.getByRole('button', { name: 'Rate this session' }).click();
   await phone.getByRole('button', { name: 'Send rating' }).click();
   await expect(phone.getByText('Choose one to five stars.')).toBeVisible();
-  await phone.getByRole('radio', { name: '4 stars' }).check();
+  await setChecked(phone.getByRole('radio', { name: '4 stars' }));
   await phone.getByLabel('Comment').fill('Très bien');
   await expectAccessible(phone);
   await phone.getByRole('button', { name: 'Send rating' }).click();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { addLiveSession, ask, review } from '../support/live';
 import { invite, listMeetingPoints, MEETING_FORUM } from '../support/meetings';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test.use({ forumOptions: MEETING_FORUM });
@@ -115,7 +116,7 @@ test('whatever someone sent can be reported or blocked from where it shows', asy
   const reported = async () =>
     (await forum.organiser.call('GET /person-reports')).map((one: any) => [one.reported.email, one.quote]);
   async function sendReport() {
-    await page.getByRole('radio').first().check();
+    await setChecked(page.getByRole('radio').first());
     await button(page, 'Send report').click();
     await expect(button(page, 'Send report')).toBeHidden();
   }

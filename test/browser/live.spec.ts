@@ -4,6 +4,7 @@ import { editSession } from '../support/agenda';
 import { addHistory } from '../support/discussion';
 import { addLiveSession, addOpenPoll, ask, draftPoll, joined, review, say } from '../support/live';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 import { button, confirm, segment, shown, write } from './support/live-screens';
 
@@ -32,15 +33,15 @@ test('Acceptance check 5: two votes for A and one for B show 67%, 33% and 0% to 
   const expectShares = (...shares: string[]) =>
     Promise.all(phones.map((page) => expect(shown(page, /^\d+%$/)).toHaveText(shares)));
 
-  await option(phones[1]!, 'A').check();
+  await setChecked(option(phones[1]!, 'A'));
   await expect(shown(first, '1 vote')).toBeVisible();
   await expect(shown(first, /%/), 'no results before voting').toHaveCount(0);
-  await option(first, 'A').check();
-  await option(phones[2]!, 'B').check();
+  await setChecked(option(first, 'A'));
+  await setChecked(option(phones[2]!, 'B'));
   await expectShares('67%', '33%', '0%');
   await expectAccessible(first);
 
-  await option(first, 'C').check();
+  await setChecked(option(first, 'C'));
   await expectShares('33%', '33%', '33%');
   await forum.organiser.call('POST /polls/:id/close', { params: { id: poll.id } });
   await expect(first.getByRole('listitem').filter({ hasText: 'Your vote' })).toContainText('C');
@@ -66,7 +67,7 @@ test("Acceptance check 6: a question is its author's alone until approved, and a
   await write(author, 'Ask a question', 'Never mind');
   await button(author, /^Delete your question/).click();
   await confirm(author, 'Delete');
-  await author.getByLabel('Ask anonymously').check();
+  await setChecked(author.getByRole('checkbox', { name: 'Ask anonymously' }));
   await write(author, 'Ask a question', 'Who <b>pays</b>?');
   await expect(rows(author)).toHaveText([/Who <b>pays<\/b>\?\s*Awaiting review/]);
   await expect(desk.getByRole('article')).toHaveText([/Who <b>pays.*Anonymous \(Ann\)/]);
@@ -243,17 +244,17 @@ test('a 401 keeps a typed question and message for the same person, and for nobo
   await segment(page, 'Discussion');
   await message.fill('Half a thought');
   await segment(page, 'Questions');
-  await page.getByLabel('Ask anonymously').check();
+  await setChecked(page.getByRole('checkbox', { name: 'Ask anonymously' }));
   await question.fill('Who pays?');
 
   await endAnnsTokenAndSignIn(ann.email);
   await expect(question).toHaveValue('Who pays?');
-  await expect(page.getByLabel('Ask anonymously')).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Ask anonymously' })).toBeChecked();
   await expect(message).toHaveValue('Half a thought');
 
   await endAnnsTokenAndSignIn(bob.email);
   await expect(question).toHaveValue('');
-  await expect(page.getByLabel('Ask anonymously')).not.toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Ask anonymously' })).not.toBeChecked();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Who pays|Half a thought/);
 });
 

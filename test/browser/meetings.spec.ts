@@ -11,6 +11,7 @@ import {
   MEETING_FORUM,
   on,
 } from '../support/meetings';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, openTab, test } from './support/fixtures';
 import { NativePhone } from './support/native-phone';
 
@@ -52,7 +53,7 @@ test('Acceptance check 9: the second acceptance of one slot fails with "This tim
   await test.step('another time is proposed and accepted', async () => {
     await button(second, 'Propose another time').click();
     const sheet = page.locator('app-sheet');
-    await sheet.getByRole('radio', { name: '10:30' }).check();
+    await setChecked(sheet.getByRole('radio', { name: '10:30' }));
     await expect(sheet.getByRole('radio', { name: /09:45|10:00|10:15/ })).toHaveCount(0);
     await button(sheet, 'Send proposal').click();
     await expect(card(page, 'Sent', 'Cy')).toContainText('10:30');
@@ -104,7 +105,7 @@ test('a request from a speaker’s profile becomes part of My day and its calend
   const sheet = page.locator('app-sheet');
   await sheet.getByRole('tab', { name: 'Wed 7 May' }).click();
   await button(sheet, '30 min').click();
-  await sheet.getByRole('radio', { name: '11:00' }).check();
+  await setChecked(sheet.getByRole('radio', { name: '11:00' }));
   await expect(sheet.getByRole('radio', { name: /08:45|09:|14:00/ })).toHaveCount(0);
   await expect(sheet.getByRole('status')).toContainText('Overlaps “Shore power”, which you starred.');
   await sheet.getByLabel('Meeting point').selectOption('Terrace');
@@ -116,7 +117,7 @@ test('a request from a speaker’s profile becomes part of My day and its calend
     await button(sheet, 'Send request').click();
     await expect(sheet.getByRole('alert')).toHaveText('This time is no longer free');
     await expect(sheet.getByRole('radio', { name: '11:00' })).toHaveCount(0);
-    await sheet.getByRole('radio', { name: '11:30' }).check();
+    await setChecked(sheet.getByRole('radio', { name: '11:30' }));
     await button(sheet, 'Send request').click();
     await expect(page.getByRole('link', { name: /Wed 7 May, 11:30 · Terrace/ })).toContainText(
       'Awaiting answer',

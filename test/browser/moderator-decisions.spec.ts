@@ -1,5 +1,6 @@
 import { ask, review, say } from '../support/live';
 import { PICTURE, Scene, SCENE_TIME } from '../support/scene';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 import { button, segment, shown } from './support/live-screens';
 import { centreOf, settled } from './support/taps';
@@ -159,7 +160,7 @@ test("a tap beside another room's pin places the chosen room", async ({ forum, o
   await organiser.call('POST /rooms', { body: { name: 'Attic' } });
   await organiser.call('POST /rooms', { body: { name: 'Hall', floorId: floor.id, x: 0.5, y: 0.5 } });
   const page = await open(organiser, `/manage/floors/${floor.id}`, { viewport: LAPTOP });
-  await page.getByRole('radio', { name: /Attic/ }).check();
+  await setChecked(page.getByRole('radio', { name: /Attic/ }));
   const { x, y } = await centreOf(button(page, 'Hall'));
   await page.mouse.click(x + 20, y);
   await page.mouse.click(x + 20, y + 150);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DAY } from '@core/types/limits/common';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -54,7 +55,7 @@ test('an organiser previews an export, removes a cancellation, invites, and find
   await button(page, 'Use more columns').click();
   await page.getByLabel('Organisation', { exact: true }).selectOption('Works for');
   await expect(visible(page, 'zoe@example.org · Ek & Co')).toBeVisible();
-  await page.getByLabel('Make this person an organiser').check();
+  await setChecked(page.getByRole('checkbox', { name: 'Make this person an organiser' }));
   await expectAccessible(page);
   await button(page, 'Import 1 person').click();
   await expect(visible(page, '1 imported, 1 skipped')).toBeVisible();
@@ -161,7 +162,7 @@ test('a store reviewer gets in by code, and after the forum a fresh sign-in eras
   await expect(visible(page, 'This is not the forum’s name.')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('The forum’s name').fill('Test Forum');
-  await page.getByLabel('Keep speakers’ names').check();
+  await setChecked(page.getByRole('checkbox', { name: 'Keep speakers’ names' }));
   await button(page, 'Erase all personal data').click();
   await confirm(page, 'Erase');
   await expect(button(page, 'Send sign-in link')).toBeVisible();

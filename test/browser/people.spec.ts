@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
 
 const button = (page: Page | Locator, name: string) => page.getByRole('button', { name, exact: true });
@@ -115,7 +116,7 @@ test('a person is reported, blocked and suspended; my data is downloaded and del
   await page.getByLabel('What happened?').fill('Follows me <b>everywhere</b>');
   await button(page, 'Send report').click();
   await expect(text(page, 'Choose a reason.')).toBeVisible();
-  await page.getByLabel('Harassment or threats').check();
+  await setChecked(page.getByRole('radio', { name: 'Harassment or threats' }));
   await expectAccessible(page);
   await button(page, 'Send report').click();
   await button(page, 'Block too').click();
@@ -136,7 +137,7 @@ test('a person is reported, blocked and suspended; my data is downloaded and del
   await test.step('a report about the only organiser says that nobody can read it yet', async () => {
     await page.goto(`/people/person/${forum.organiser.id}`);
     await button(page, 'Report to the organisers').click();
-    await page.getByLabel('Harassment or threats').check();
+    await setChecked(page.getByRole('radio', { name: 'Harassment or threats' }));
     await page.getByLabel('What happened?').fill('Shouted at me');
     await button(page, 'Send report').click();
     await expect(page.locator('app-report-sheet').getByRole('alert')).toHaveText(
@@ -150,7 +151,7 @@ test('a person is reported, blocked and suspended; my data is downloaded and del
 
   await openTab(page, 'More');
   await page.getByRole('link', { name: 'Privacy' }).click();
-  await page.getByRole('switch', { name: 'Visible in directory' }).uncheck();
+  await setChecked(page.getByRole('switch', { name: 'Visible in directory' }), false);
   await expect.poll(async () => (await me.call('GET /me')).directoryVisible).toBe(false);
   expect(JSON.parse(await download(page, 'Download my data'))).toMatchObject({
     profile: { email: me.email },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addSession, editSession } from '../support/agenda';
 import { invite, listMeetingPoints } from '../support/meetings';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 // 12:10 in Brussels.
@@ -39,7 +40,7 @@ test('an agenda preview comes back after an edit, and replaces only the edit tha
     'Dikes!: Title was set by hand to “Dikes!”, and the file has “Dams”',
   );
   await expect(button(page, 'Nothing to import')).toBeDisabled();
-  await page.getByLabel('Dikes!, Time').check();
+  await setChecked(page.getByRole('checkbox', { name: 'Dikes!, Time' }));
   await expectAccessible(page);
   await button(page, 'Apply 1 change').click();
   await expect(page.getByRole('group', { name: 'Changed by hand' })).toContainText(
@@ -104,7 +105,7 @@ test('a second organiser’s delay is not added to the first unasked, also after
   await expect(button(page, 'Delay by another 10 min')).toBeDisabled();
   expect(await end()).toBe('10:45');
 
-  await page.getByLabel('Add to the delay already made').check();
+  await setChecked(page.getByRole('checkbox', { name: 'Add to the delay already made' }));
   await button(page, 'Delay by another 10 min').click();
   await expect.poll(end).toBe('10:55');
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { addLiveSession } from '../support/live';
 import { agree, invite, MEETING_FORUM, on, terms } from '../support/meetings';
 import { resendableCalls, type SendName, SENDS, sendScene, textsFor } from '../support/sends';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { LostAnswers, storedSends } from './support/lost-answers';
 import { box, control, SEND_SCREENS } from './support/send-screens';
@@ -130,24 +131,24 @@ test('a question keeps its own anonymous flag, in every tab and through a resend
   const tab = await page.context().newPage();
   const anonymous = (within: Page) => within.getByRole('checkbox', { name: 'Ask anonymously' });
   await tap(page, ['Questions']);
-  await anonymous(page).check();
+  await setChecked(anonymous(page));
   await box(page, 'Ask a question').fill('Who pays?');
 
   await tab.goto(`/live/room/${elsewhere.id}`);
   await tap(tab, ['Questions']);
   await expect(anonymous(tab)).toBeChecked();
-  await anonymous(tab).uncheck();
+  await setChecked(anonymous(tab), false);
   await tab.goto(`/live/room/${sessionId}`);
   await tap(tab, ['Questions']);
   await expect(box(tab, 'Ask a question')).toHaveValue('Who pays?');
   await expect(anonymous(tab)).toBeChecked();
-  await anonymous(tab).uncheck();
+  await setChecked(anonymous(tab), false);
   await expect(anonymous(page)).not.toBeChecked();
 
   network.loses = 'answer';
   await tap(page, ['Ask']);
   await expect(said(page, UNKNOWN)).toBeVisible();
-  await anonymous(page).check();
+  await setChecked(anonymous(page));
   await network.pressInReach(control(page, 'Ask'));
   await expect(box(tab, 'Ask a question')).toHaveValue('');
   expect(await other.call('GET /questions', { query: { sessionId } })).toMatchObject([
@@ -178,7 +179,7 @@ test('a proposal starts from the note, and a declined move says that the meeting
     .getByRole('button', { name: 'Propose another time' })
     .click();
   await expect(box(page, 'Note')).toHaveValue('About ferries');
-  await page.getByRole('radio', { name: '16:30' }).check();
+  await setChecked(page.getByRole('radio', { name: '16:30' }));
   await tap(page, ['Send proposal']);
   await expect(page.getByRole('region', { name: 'Sent' }).getByText('About ferries')).toBeVisible();
 });

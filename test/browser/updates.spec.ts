@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { addDays, wallTime } from '@core/utils/time/forum-time';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, openTab, test } from './support/fixtures';
 
 test('an organiser publishes, schedules, edits and deletes news, and a reader follows it live', async ({
@@ -19,7 +20,7 @@ test('an organiser publishes, schedules, edits and deletes news, and a reader fo
     .png()
     .toBuffer();
   await (await chooser).setFiles({ name: 'lunch.png', mimeType: 'image/png', buffer });
-  await laptop.getByRole('switch', { name: 'Pin to the top' }).check();
+  await setChecked(laptop.getByRole('switch', { name: 'Pin to the top' }));
   await expect(laptop.getByRole('region', { name: 'Preview' }).locator('img')).toHaveJSProperty(
     'naturalWidth',
     320,
@@ -32,7 +33,7 @@ test('an organiser publishes, schedules, edits and deletes news, and a reader fo
   const tomorrow = addDays(wallTime(forum.clock.now(), 'Europe/Brussels').date, 1);
   await laptop.getByRole('link', { name: 'New announcement' }).click();
   await laptop.getByLabel('Title').fill('Doors open');
-  await laptop.getByRole('switch', { name: 'Publish later' }).check();
+  await setChecked(laptop.getByRole('switch', { name: 'Publish later' }));
   await laptop.getByLabel('Publish at').fill('2020-01-01T08:30');
   await laptop.getByRole('button', { name: 'Schedule' }).click();
   await expect(laptop.getByText('Choose a time that is still to come.')).toBeVisible();

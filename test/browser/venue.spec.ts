@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { HOUR } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures';
 import { button, confirm } from './support/live-screens';
 
@@ -31,7 +32,7 @@ test('an organiser pins a room and writes pages, and a participant finds both', 
   const chooser = laptop.waitForEvent('filechooser');
   await laptop.getByRole('button', { name: 'Upload plan' }).click();
   await (await chooser).setFiles({ name: 'plan.png', mimeType: 'image/png', buffer });
-  await laptop.getByRole('radio', { name: 'Attic' }).check();
+  await setChecked(laptop.getByRole('radio', { name: 'Attic' }));
   const plan = (await laptop.locator('.plan').boundingBox())!;
   await laptop.mouse.click(plan.x + plan.width / 4, plan.y + plan.height * 0.75);
   await laptop.getByRole('button', { name: 'Attic', exact: true }).press('ArrowRight');

@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@core/types/limits/common';
 import { hasPush } from '../../server/src/services/push/push.service';
 import { sendDueReminders } from '../../server/src/services/push/reminders.service';
 import { addSession } from '../support/starred-sessions';
+import { setChecked } from './support/controls';
 import { expect, expectAccessible, openTab, test } from './support/fixtures';
 import { newDevice } from './support/open-app';
 
@@ -94,7 +95,7 @@ test('a browser gets its reminder from the server, by one path, and the service 
   await page.getByRole('button', { name: 'Install the app' }).click();
   expect(await page.evaluate('window.asked')).toBe(true);
 
-  await page.getByRole('switch', { name: 'Push notifications' }).uncheck();
+  await setChecked(page.getByRole('switch', { name: 'Push notifications' }), false);
   await expect(page.getByText('No pushes reach this device')).toBeVisible();
   await expect(
     page.getByRole('heading', { name: 'Reminders come only while the app is open' }),

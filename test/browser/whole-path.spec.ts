@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { issueSetupLink } from '../../server/src/services/runtime/setup.service';
 import { frabSchedule } from '../support/frab-schedule';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { expect, LAPTOP, test, waitUntilSavedForOffline } from './support/fixtures';
 
 const FOSDEM = '../shared/agendas/fosdem26-jan.xml';
@@ -86,7 +87,7 @@ test('from an empty server, through set-up and both imports, to a delay as a par
   await desk.getByRole('searchbox', { name: 'Find a session or room' }).fill(TITLE);
   await tap(desk, new RegExp(`^${TITLE}`));
   await tap(desk, '15 minutes');
-  await desk.getByRole('radio', { name: /starts late/i }).check();
+  await setChecked(desk.getByRole('radio', { name: /starts late/i }));
   await expect(desk.getByText('1 person with a bookmark will be told.')).toBeVisible();
   await tap(desk, 'Delay by 15 min');
   await expect(row).toContainText(/09:45.*10:05.*Changed/);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { addSession, star } from '../support/agenda';
 import { addLiveSession, addOpenPoll, ask, review } from '../support/live';
 import { signInParts } from '../support/smtp';
+import { setChecked } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { button, segment, shown } from './support/live-screens';
 import { unsentWrites } from './support/unsent-writes';
@@ -73,7 +74,7 @@ test('a vote shows as counted only while the server has it', async ({ forum, ope
 
   await test.step('an unsent vote says so, and survives a reload', async () => {
     await page.route('**/vote', (route) => route.abort());
-    await option(page, 'A').check();
+    await setChecked(option(page, 'A'));
     await expect(shown(page, 'Your vote is not counted yet.')).toBeVisible();
     await page.reload();
     await expect(option(page, 'A')).toBeChecked();
@@ -150,7 +151,7 @@ test('a switch and a new order are sent after a reload on another screen', async
   await button(page, 'Move Food up').click();
   await expect(page.locator('app-arrange-list .row-title')).toHaveText(['Food', 'Wi-Fi']);
   await page.goto('/more/privacy');
-  await page.getByRole('switch', { name: /^Visible in directory/ }).uncheck();
+  await setChecked(page.getByRole('switch', { name: /^Visible in directory/ }), false);
   await expect(page.getByText('Your last change is not saved yet.')).toBeVisible();
 
   await page.goto('about:blank');

@@ -1,3 +1,4 @@
+import { setChecked } from './controls';
 import type { Locator, Page } from '@playwright/test';
 import { on } from '../../support/meetings';
 import { newAddress, PICTURE } from '../../support/scene';
@@ -35,7 +36,7 @@ const manage = (path: string, label: string, button: string, ...taps: string[]):
   buttons: [button],
 });
 
-const chooseTime = (page: Page) => page.getByRole('radio', { name: '11:00' }).check();
+const chooseTime = (page: Page) => setChecked(page.getByRole('radio', { name: '11:00' }));
 const announcement = manage('announcements/new', 'Title', 'Publish');
 
 /** The type demands a row for each row of `SENDS`, which a test compares with the contract. */
@@ -81,7 +82,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
   },
   'POST /users/:id/report': {
     at: ({ other }) => [`/people/person/${other.id}`, 'Report to the organisers'],
-    rest: (page) => page.getByRole('radio').first().check(),
+    rest: (page) => setChecked(page.getByRole('radio').first()),
     label: 'What happened? (optional)',
     buttons: ['Send report'],
   },
@@ -110,7 +111,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
     at: ({ sender }) => ['/manage/running-late', new RegExp(`^Keynote ${sender.id}`)],
     label: 'Minutes late',
     typed: (text) => String(minutesFor(text)),
-    again: (page) => page.getByRole('checkbox', { name: 'Add to the delay already made' }).check(),
+    again: (page) => setChecked(page.getByRole('checkbox', { name: 'Add to the delay already made' })),
     buttons: [/^Delay by/],
   },
   'POST /sessions': manage('new-session', 'Title', 'Add session'),

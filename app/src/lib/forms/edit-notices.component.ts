@@ -9,6 +9,7 @@ import {
   output,
   viewChildren,
 } from '@angular/core';
+import { Button } from '../ui/button.directive';
 import { Dialogs } from '../ui/dialogs';
 import { RowDirective } from '../ui/row.directive';
 import type { EditState } from './editing';
@@ -17,7 +18,7 @@ import type { EditState } from './editing';
 @Component({
   selector: 'app-edit-notices',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [RowDirective],
+  imports: [Button, RowDirective],
   template: `
     @if (of().gone()) {
       <p class="notice cue" role="alert">
@@ -42,9 +43,9 @@ import type { EditState } from './editing';
               <p class="version" dir="auto" tabindex="0" [class.muted]="!conflict[version.key]">
                 {{ conflict[version.key] || 'Left empty' }}
               </p>
-              <button type="button" class="btn small" (click)="choose(conflict.field, version.key)">
+              <ion-button fill="outline" size="small" (click)="choose(conflict.field, version.key)">
                 {{ version.action }}
-              </button>
+              </ion-button>
             </div>
           }
         </div>
@@ -53,7 +54,7 @@ import type { EditState } from './editing';
       @if (of().restored() && !of().gone()) {
         <p class="restored meta">
           <span class="grow" role="status">Your unsaved changes were restored.</span>
-          <button type="button" class="btn small quiet" (click)="startAgain()">Start again</button>
+          <ion-button fill="clear" size="small" (click)="startAgain()">Start again</ion-button>
         </p>
       }
     }

@@ -18,13 +18,15 @@ import { fieldErrorsOf } from './schema-validator';
 
 let fields = 0;
 
-/** A label, hint, error and counter around one native input, select or textarea. */
+/** A label, hint, error and counter around one input, select, textarea or `ion-checkbox`. */
 @Component({
   selector: 'app-field',
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'field', '(input)': 'changed()' },
   template: `
-    <label [for]="id">{{ label() }}</label>
+    @if (label()) {
+      <label [for]="id">{{ label() }}</label>
+    }
     <ng-content />
     <div class="field-notes">
       <span [id]="id + '-note'" [class.error]="message()">{{ message() ?? hint() }}</span>
@@ -35,7 +37,8 @@ let fields = 0;
   `,
 })
 export class FieldComponent implements AfterContentInit {
-  readonly label = input.required<string>();
+  /** Left out for a checkbox, whose content is its label. */
+  readonly label = input<string>();
   readonly hint = input<string>();
   /** Shows a counter. Longer text is refused on saving, not cut off on pasting. */
   readonly max = input<number>();
@@ -62,10 +65,10 @@ export class FieldComponent implements AfterContentInit {
   constructor() {
     afterRenderEffect({
       write: () => {
-        const element = this.element();
-        element?.setAttribute('id', this.id);
-        element?.setAttribute('aria-describedby', `${this.id}-note`);
-        element?.setAttribute('aria-invalid', String(this.message() !== undefined));
+        const invalid = this.message() !== undefined;
+        this.describe(invalid);
+        // Ionic takes ARIA attributes off a checkbox when it first draws it.
+        if (!this.label()) requestAnimationFrame(() => this.describe(invalid));
       },
     });
   }
@@ -80,8 +83,15 @@ export class FieldComponent implements AfterContentInit {
     this.changes.update((count) => count + 1);
   }
 
+  private describe(invalid: boolean): void {
+    const element = this.element();
+    element?.setAttribute('id', this.id);
+    element?.setAttribute('aria-describedby', `${this.id}-note`);
+    element?.setAttribute('aria-invalid', String(invalid));
+  }
+
   private element(): HTMLInputElement | null {
-    return this.host.querySelector('input, select, textarea');
+    return this.host.querySelector('ion-checkbox, input, select, textarea');
   }
 
   private formError(): string | undefined {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, input } from '@angular/core';
 import { SendNoticeComponent } from '../sends/send-notice.component';
+import { Button } from '../ui/button.directive';
 import { RowDirective } from '../ui/row.directive';
 import { EditNoticesComponent } from './edit-notices.component';
 import type { Submission } from './submission';
@@ -8,7 +9,7 @@ import type { Submission } from './submission';
 @Component({
   selector: 'app-submit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EditNoticesComponent, RowDirective, SendNoticeComponent],
+  imports: [Button, EditNoticesComponent, RowDirective, SendNoticeComponent],
   host: { class: 'stack', '[class.undocked]': 'of().state?.conflicts()?.length' },
   template: `
     @if (of().state; as state) {
@@ -22,17 +23,12 @@ import type { Submission } from './submission';
     @if (gone() && of().state?.recreates) {
       <!-- It takes the place of the button that was just tapped. -->
       <div appRow>
-        <button type="submit" class="btn primary block" [attr.aria-busy]="of().busy()">Add it again</button>
+        <ion-button type="submit" expand="block" [busy]="of().busy()">Add it again</ion-button>
       </div>
     } @else {
-      <button
-        type="submit"
-        class="btn primary block"
-        [disabled]="disabled() || gone()"
-        [attr.aria-busy]="of().busy()"
-      >
+      <ion-button type="submit" expand="block" [disabled]="disabled() || gone()" [busy]="of().busy()">
         <ng-content />
-      </button>
+      </ion-button>
     }
   `,
 })

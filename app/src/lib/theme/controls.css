@@ -1,12 +1,11 @@
-.btn,
-.icon-btn,
+/* Plain buttons are for the agenda's first frame and the rows of long lists; see docs/app.md. */
+ion-button,
+.plain-button,
 .chip {
   display: inline-flex;
-  align-items: center;
   justify-content: center;
-  gap: var(--s2);
-  min-width: var(--target);
-  min-height: var(--target);
+  min-inline-size: var(--target);
+  min-block-size: var(--target);
   border-radius: var(--radius);
   color: var(--ink);
   font-weight: 600;
@@ -14,79 +13,58 @@
   text-decoration: none;
   cursor: pointer;
 }
-.btn {
-  padding: var(--s2) var(--s4);
+.plain-button,
+.chip {
+  align-items: center;
+  gap: var(--s2);
+}
+.plain-button {
+  padding-block: var(--s2);
+  padding-inline: var(--s4);
   border: 1px solid var(--edge);
   text-align: center;
 }
-.btn.primary {
+.plain-button.primary {
   border-color: transparent;
   background: var(--accent);
   color: var(--on-accent);
 }
-.btn.live {
-  border-color: transparent;
-  background: var(--tally);
-  color: #fff;
-}
-.btn.danger {
-  border-color: currentColor;
-  color: var(--danger);
-}
-.btn.quiet {
+.plain-button.quiet {
   padding-inline: var(--s3);
   border-color: transparent;
-}
-.btn.quiet:not(.danger) {
   color: var(--accent);
 }
-.btn.small {
+.plain-button.small {
   padding-inline: var(--s3);
   font-size: 0.875rem;
 }
-.btn.block {
-  width: 100%;
-  min-height: 48px;
+.plain-button.icon {
+  padding: 0;
+  border: 0;
 }
-.btn:focus-visible {
-  outline-offset: 2px;
-}
-.icon-btn {
+:is(ion-button, .plain-button).icon {
   flex: none;
   font-size: calc(0.5rem + 10px);
 }
-.icon-btn[aria-pressed='true'] {
-  color: var(--accent);
+.plain-button.block,
+ion-button[expand] {
+  inline-size: 100%;
+  min-block-size: 48px;
 }
-:is(.btn, .icon-btn, .chip):disabled {
+:is(.plain-button, .chip):disabled {
   opacity: 0.45;
   cursor: default;
 }
-:is(.btn, .icon-btn, .chip, a.row, button.row, label.row):active:not(:disabled) {
+:is(.plain-button, .chip, a.row, button.row, ion-toggle.row, ion-checkbox.row):active:not(:disabled) {
   box-shadow: inset 0 0 0 100vmax var(--pressed);
 }
 @media (hover: hover) {
-  :is(.btn, .icon-btn, .chip, a.row, button.row):hover:not(:disabled, :active) {
+  :is(.plain-button, .chip, a.row, button.row):hover:not(:disabled, :active) {
     box-shadow: inset 0 0 0 100vmax rgb(128 140 160 / 0.09);
   }
 }
-.btn[aria-busy='true']::before {
-  content: '';
-  width: 1em;
-  height: 1em;
-  box-sizing: border-box;
-  border: 2px solid;
-  border-right-color: transparent;
-  border-radius: 50%;
-  animation: spin 0.8s linear infinite;
-}
-@keyframes spin {
-  to {
-    rotate: 1turn;
-  }
-}
 
-:where(input:not([type='checkbox'], [type='radio'], [type='range'], [type='file']), select, textarea) {
+:where(input:not([type='range'], [type='file']), select, textarea) {
   width: 100%;
   min-width: 0;
   min-height: var(--target);
@@ -103,7 +81,7 @@
   appearance: none;
 }
 :where(select) {
-  padding-right: var(--s6);
+  padding-inline-end: var(--s6);
   background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 12'%3E%3Cpath d='m2 4 4 4 4-4' fill='none' stroke='%237d8796' stroke-width='1.8'/%3E%3C/svg%3E");
   background-position: right 10px center;
   background-repeat: no-repeat;
@@ -120,75 +98,13 @@ textarea {
 :is(input, select, textarea):disabled {
   opacity: 0.6;
 }
-[aria-invalid='true'] {
+:is(input, select, textarea)[aria-invalid='true'] {
   border-color: var(--danger);
   outline-color: var(--danger);
 }
 /* A date and a time have to fit a phone's width with large text. */
 input[type='datetime-local'] {
   font-size: min(1rem, 6.4vw);
-}
-input:is([type='checkbox'], [type='radio']) {
-  flex: none;
-  width: 24px;
-  height: 24px;
-  margin: 0;
-  outline-offset: 2px;
-  cursor: pointer;
-}
-/* With forced colours the browser's own marks stay, since those drawn here would vanish. */
-@media not (forced-colors: active) {
-  input:is([type='checkbox'], [type='radio']) {
-    border: 2px solid var(--edge);
-    border-radius: var(--radius);
-    background: var(--ground);
-    appearance: none;
-  }
-  input:is([type='checkbox'], [type='radio']):checked {
-    border-color: var(--accent);
-    background: var(--accent);
-  }
-  input[type='radio'] {
-    border-radius: 50%;
-  }
-  input[type='radio']:checked {
-    box-shadow: inset 0 0 0 4px var(--ground);
-  }
-  input[type='checkbox']::before {
-    content: '';
-    display: block;
-    width: 20px;
-    height: 20px;
-  }
-  input[type='checkbox']:checked::before {
-    background: var(--on-accent);
-  }
-  input[type='checkbox']:not(.switch)::before {
-    clip-path: polygon(10% 54%, 20% 44%, 39% 63%, 80% 21%, 90% 31%, 39% 83%);
-  }
-  input[type='checkbox'].switch {
-    width: 48px;
-    height: 28px;
-    padding: 2px;
-  }
-  .switch::before {
-    border-radius: 2px;
-    background: var(--edge);
-    scale: 0.8;
-    transition: 0.12s;
-  }
-  .switch:checked::before {
-    scale: 1;
-    translate: 20px;
-  }
-}
-.check {
-  display: flex;
-  align-items: center;
-  gap: var(--s3);
-  min-height: var(--target);
-  padding-block: calc(0.5rem - 8px);
-  cursor: pointer;
 }
 
 .field {
@@ -239,31 +155,12 @@ input:is([type='checkbox'], [type='radio']) {
 }
 select.chip {
   max-width: 11rem;
-  padding-right: 28px;
+  padding-inline-end: 28px;
 }
 .chip:is([aria-pressed='true'], [aria-checked='true'], .on) {
   border-color: var(--ink);
   background-color: var(--ink);
   color: var(--ground);
-}
-
-/* A field around a checkbox. */
-.field.tick {
-  display: grid;
-  grid-template-columns: auto 1fr;
-  align-items: center;
-}
-.field.tick > input {
-  order: -1;
-}
-.field.tick > label {
-  margin: 0;
-  padding: var(--s3);
-  font-size: 1rem;
-  cursor: pointer;
-}
-.field.tick > .field-notes {
-  grid-column: 1 / -1;
 }
 
 /* A long form's button, which stays in view. */
@@ -287,7 +184,7 @@ select.chip {
   position: static;
 }
 /* A field that is scrolled to stops clear of the bar, with its error. */
-form:has(.docked) :is(input, select, textarea) {
+form:has(.docked) :is(input, select, textarea, ion-checkbox) {
   scroll-margin-bottom: 2.5rem;
 }
 :is(.page-body, .sheet-body):has(.docked) {

@@ -82,7 +82,6 @@ fieldset:disabled ion-button {
   /* A tap on it must not reach the row beneath. */
   pointer-events: auto;
 }
-/* The spinner stands over the start of the button, so the label does not move. */
 ion-button.busy::part(native)::before {
   content: '';
   flex: none;

@@ -10,7 +10,7 @@
   text-align: start;
   overflow-wrap: anywhere;
 }
-.table.linked .btn {
+.table.linked ion-button {
   position: relative;
   z-index: 1;
 }
@@ -60,8 +60,8 @@
   .table.linked thead {
     display: none;
   }
-  .page-bar .btn.small[actions] {
-    padding-inline: 0;
+  .page-bar :is([actions] > ion-button, ion-button[actions])[size='small'] {
+    --padding-inline: 0;
   }
   .row.wraps {
     flex-wrap: wrap;

@@ -17,15 +17,15 @@
   scroll-padding-top: 40px;
 }
 /* A button that lies over a list, so that its coming and going moves nothing. */
-.btn.floating {
+ion-button.floating {
   position: absolute;
   bottom: var(--s3);
   left: 50%;
   z-index: 3;
   width: max-content;
   max-width: 90%;
-  border-color: transparent;
-  background: var(--ink);
+  --border-color: transparent;
+  --background: var(--ink);
   color: var(--ground);
   translate: -50%;
 }

@@ -63,7 +63,7 @@
 .row-link:active::after {
   background: var(--pressed);
 }
-.row :is(.btn, .icon-btn) {
+.row :is(ion-button, .plain-button) {
   position: relative;
   z-index: 1;
 }

@@ -10,7 +10,7 @@ import { IconComponent } from './icon.component';
   template: `
     <label [class.over]="over()" [class.off]="disabled()">
       <app-icon [icon]="icon" />
-      <span class="btn primary">{{ label() }}</span>
+      <span class="plain-button primary">{{ label() }}</span>
       <span class="meta">{{ hint() }}</span>
       <input
         #field
@@ -42,7 +42,7 @@ import { IconComponent } from './icon.component';
     label:has(:focus-visible) {
       outline: 2px solid var(--accent);
     }
-    .off .btn {
+    .off .plain-button {
       border-color: var(--rule);
       background: none;
       color: var(--muted);

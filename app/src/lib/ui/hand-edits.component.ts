@@ -1,10 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
 import type { HandEdit } from '@core/types/preview';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { Button } from './button.directive';
 
 /** Every hand edit with which a file disagrees, none folded away. Each stays unless it is ticked. */
 @Component({
   selector: 'app-hand-edits',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button, IonCheckbox],
   host: { role: 'group', 'aria-label': 'Changed by hand' },
   template: `
     <h3 class="strip">
@@ -14,9 +17,9 @@ import type { HandEdit } from '@core/types/preview';
       <div class="cluster pad">
         <p class="meta grow">The file says something else. Each stays as it is unless you tick it.</p>
         @if (edits().length > 1) {
-          <button type="button" class="btn small" [disabled]="disabled()" (click)="tickAll()">
+          <ion-button fill="outline" size="small" [disabled]="disabled()" (click)="tickAll()">
             {{ allTicked() ? 'Keep all' : 'Replace all' }}
-          </button>
+          </ion-button>
         }
       </div>
     }
@@ -38,19 +41,18 @@ import type { HandEdit } from '@core/types/preview';
                 replaced ? 'Replaced' : 'Kept'
               }}</span>
             } @else {
-              <label class="check">
-                <input
-                  type="checkbox"
-                  [checked]="replaced"
-                  [disabled]="disabled()"
-                  (change)="toggle(edit.id)"
-                />
+              <ion-checkbox
+                [checked]="replaced"
+                [disabled]="disabled()"
+                (ionChange)="toggle(edit.id)"
+                labelPlacement="end"
+              >
                 <span
                   >Use the file’s version<span class="sr-only"
                     >: {{ edit.name }}, {{ edit.field }}</span
                   ></span
                 >
-              </label>
+              </ion-checkbox>
             }
           </div>
         </li>

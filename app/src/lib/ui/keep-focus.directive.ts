@@ -9,9 +9,12 @@ export class KeepFocusDirective {
   constructor() {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     let inUse: Element | undefined;
+    const note = ({ target }: Event): void => {
+      // An `ion-button` submits its form by clicking a hidden button.
+      if ((target as HTMLElement).style.display !== 'none') inUse = target as Element;
+    };
     // Safari gives a tapped button no focus.
-    for (const type of ['focusin', 'click'])
-      host.addEventListener(type, ({ target }) => (inUse = target as Element), { capture: true });
+    for (const type of ['focusin', 'click']) host.addEventListener(type, note, { capture: true });
 
     afterEveryRender(() => {
       if (!inUse || inUse.isConnected) return;
@@ -19,7 +22,8 @@ export class KeepFocusDirective {
       if (!landing) return;
       inUse = undefined;
       if (!document.activeElement?.contains(landing)) return;
-      if (landing.tabIndex < 0) landing.tabIndex = -1;
+      // On an `ion-button`, this would take the button inside out of the tab order.
+      if (landing.tabIndex < 0 && !landing.matches('ion-button')) landing.tabIndex = -1;
       landing.focus({ preventScroll: true });
       landing.scrollIntoView({ block: 'nearest' });
     });

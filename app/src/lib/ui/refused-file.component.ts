@@ -1,19 +1,21 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import type { ApiError } from '../net/api-error';
+import { Button } from './button.directive';
 
 /** Why a file could not be read, and the way on: again if that may help, or else another file. */
 @Component({
   selector: 'app-refused-file',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button],
   host: { class: 'stack pad' },
   template: `
     <p class="notice danger" role="alert">{{ failure().message }} Nothing was changed.</p>
     @if (failure().temporary) {
-      <button type="button" class="btn block" data-landing (click)="retry.emit()">Try again</button>
+      <ion-button fill="outline" expand="block" data-landing (click)="retry.emit()">Try again</ion-button>
     } @else {
-      <button type="button" class="btn block" data-landing (click)="another.emit()">
+      <ion-button fill="outline" expand="block" data-landing (click)="another.emit()">
         Choose another file
-      </button>
+      </ion-button>
     }
   `,
 })

@@ -2,7 +2,7 @@ import { type ControlLook, hasMoved, isNew } from '../../utils/lists/control-cha
 
 /** Longer than a double tap, and about as long as it takes to see that something moved. */
 const SETTLES_IN = 600;
-const CONTROLS = 'button, a, input, ion-button, ion-checkbox, ion-toggle, [role="button"]';
+const CONTROLS = 'button, a, input, ion-button, ion-checkbox, ion-radio, ion-toggle, [role="button"]';
 
 function covers(element: Element, x: number, y: number): boolean {
   const { left, right, top, bottom } = element.getBoundingClientRect();
@@ -36,7 +36,8 @@ export class Row {
     const origin = this.element.closest('.ion-page')?.getBoundingClientRect() ?? { left: 0, top: 0 };
     this.looks = this.controls().flatMap((control) => {
       const { left, top, height } = control.getBoundingClientRect();
-      const label = control.getAttribute('aria-label') ?? control.textContent ?? '';
+      const label =
+        control.getAttribute('data-label') ?? control.getAttribute('aria-label') ?? control.textContent ?? '';
       return height === 0 ? [] : { control, label, x: left - origin.left, y: top - origin.top };
     });
   }

@@ -18,7 +18,7 @@ export class ScreenFocus {
 
   private leave(screen: HTMLElement): void {
     // Not a field, whose focus would raise a phone's keyboard.
-    const control = screen.querySelector<HTMLElement>(':is(a, button):focus');
+    const control = screen.querySelector<HTMLElement>(':is(a, button, ion-button):focus');
     if (control) this.leftAt.set(screen, control);
     else this.leftAt.delete(screen);
   }

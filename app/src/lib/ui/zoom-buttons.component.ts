@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { add, remove } from 'ionicons/icons';
+import { Button } from './button.directive';
 import { IconComponent } from './icon.component';
 import type { ZoomViewComponent } from './zoom-view.component';
 
@@ -7,15 +8,15 @@ import type { ZoomViewComponent } from './zoom-view.component';
 @Component({
   selector: 'app-zoom-buttons',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [Button, IconComponent],
   template: `
     @if (view(); as view) {
-      <button type="button" class="icon-btn" aria-label="Zoom out" (click)="view.zoomOut()">
+      <ion-button fill="clear" class="icon" label="Zoom out" (click)="view.zoomOut()">
         <app-icon [icon]="icons.remove" />
-      </button>
-      <button type="button" class="icon-btn" aria-label="Zoom in" (click)="view.zoomIn()">
+      </ion-button>
+      <ion-button fill="clear" class="icon" label="Zoom in" (click)="view.zoomIn()">
         <app-icon [icon]="icons.add" />
-      </button>
+      </ion-button>
     }
   `,
   styles: ':host { display: flex; }',

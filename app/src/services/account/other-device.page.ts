@@ -5,13 +5,14 @@ import { Api } from '../../lib/net/api';
 import { messageOf } from '../../lib/net/api-error';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { Button } from '../../lib/ui/button.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from './account.service';
 import { ShownSignInComponent } from './shown-sign-in.component';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PageComponent, ShownSignInComponent],
+  imports: [Button, PageComponent, ShownSignInComponent],
   template: `
     <app-page heading="Other device">
       <div class="stack pad">
@@ -43,15 +44,9 @@ import { ShownSignInComponent } from './shown-sign-in.component';
             Whoever has the code can sign in as you. It works once, for {{ minutes }} minutes. Nobody from the
             forum will ask for it.
           </p>
-          <button
-            type="button"
-            class="btn primary block"
-            [attr.aria-busy]="busy()"
-            [disabled]="!online()"
-            (click)="show()"
-          >
+          <ion-button expand="block" [busy]="busy()" [disabled]="!online()" (click)="show()">
             Show a code
-          </button>
+          </ion-button>
         }
         @if (error(); as message) {
           <p class="notice danger" role="alert">{{ message }}</p>

@@ -3,34 +3,30 @@ import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
 import type { StagedImage } from '../../lib/forms/staged-image';
 import { pickImage, takePhoto } from '../../lib/device/gallery';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 
 @Component({
   selector: 'app-photo',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, IconComponent],
+  imports: [AvatarComponent, Button, IconComponent],
   host: { class: 'stack tight' },
   template: `
     @let photo = image();
     <div class="photo">
       <app-avatar [name]="name()" [photoUrl]="photo.url()" [size]="96" />
       <div class="stack tight grow">
-        <button
-          type="button"
-          class="btn small"
-          [attr.aria-busy]="photo.busy()"
-          (click)="photo.use(pickImage())"
-        >
-          <app-icon [icon]="icons.imageOutline" />Choose a photo
-        </button>
+        <ion-button fill="outline" size="small" [busy]="photo.busy()" (click)="photo.use(pickImage())">
+          <app-icon slot="start" [icon]="icons.imageOutline" />Choose a photo
+        </ion-button>
         <div class="cluster">
-          <button type="button" class="btn small grow" (click)="photo.use(takePhoto())">
-            <app-icon [icon]="icons.cameraOutline" />Take a photo
-          </button>
+          <ion-button fill="outline" size="small" class="grow" (click)="photo.use(takePhoto())">
+            <app-icon slot="start" [icon]="icons.cameraOutline" />Take a photo
+          </ion-button>
           @if (photo.url()) {
-            <button type="button" class="icon-btn" aria-label="Remove photo" (click)="photo.remove()">
+            <ion-button fill="clear" class="icon" label="Remove photo" (click)="photo.remove()">
               <app-icon [icon]="icons.trashOutline" />
-            </button>
+            </ion-button>
           }
         </div>
       </div>

@@ -12,13 +12,12 @@
   <fieldset>
     <legend class="label">Who can reach you</legend>
     @for (choice of choices; track choice.key) {
-      <label class="row">
+      <ion-toggle class="row" [formControlName]="choice.key">
         <span class="row-main">
           <span class="row-title">{{ choice.label }}</span>
           <span class="row-meta">{{ choice.hint }}</span>
         </span>
-        <input type="checkbox" role="switch" class="switch" [formControlName]="choice.key" />
-      </label>
+      </ion-toggle>
     }
   </fieldset>
 
@@ -27,9 +26,11 @@
     <p class="notice prose conduct" role="region" aria-labelledby="conduct-heading" tabindex="0">
       {{ conduct }}
     </p>
-    <app-field class="tick" label="I accept the code of conduct">
-      <input type="checkbox" formControlName="conductAccepted" />
-    </app-field>
+    <app-field
+      ><ion-checkbox labelPlacement="end" formControlName="conductAccepted"
+        >I accept the code of conduct</ion-checkbox
+      ></app-field
+    >
   }
 
   <app-submit [class.docked]="!first()" [of]="save">{{ first() ? 'Save and continue' : 'Save' }}</app-submit>

@@ -3,6 +3,8 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type ProfilePatch, profilePatch } from '@core/types/api/account';
 import { TEXT_LIMITS } from '@core/types/limits/common';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -17,7 +19,7 @@ import { PhotoComponent } from './photo.component';
 @Component({
   selector: 'app-profile-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, PhotoComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [FieldComponent, IonCheckbox, IonToggle, PhotoComponent, ReactiveFormsModule, SubmitComponent],
   templateUrl: './profile-form.component.html',
   styles: `
     .row {

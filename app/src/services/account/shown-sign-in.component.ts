@@ -14,6 +14,7 @@ import { checkmarkCircle } from 'ionicons/icons';
 import { exhaustMap, filter, interval } from 'rxjs';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { QrComponent } from '../../lib/ui/qr.component';
 
@@ -23,7 +24,7 @@ const CHECK_EVERY = 1.5 * SECOND;
 @Component({
   selector: 'app-shown-sign-in',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, QrComponent],
+  imports: [Button, IconComponent, QrComponent],
   host: { class: 'stack' },
   template: `
     @let pass = shown();
@@ -36,7 +37,7 @@ const CHECK_EVERY = 1.5 * SECOND;
         <p class="notice cue" role="status">
           The digits have had too many wrong tries. The QR code still works.
         </p>
-        <button type="button" class="btn block" (click)="renew.emit()">Show a new one</button>
+        <ion-button fill="outline" expand="block" (click)="renew.emit()">Show a new one</ion-button>
       } @else {
         <div>
           <p class="meta">{{ typeHint() }}</p>
@@ -48,7 +49,7 @@ const CHECK_EVERY = 1.5 * SECOND;
       }
     } @else {
       <p class="notice cue" role="status">This sign-in has expired.</p>
-      <button type="button" class="btn block" (click)="renew.emit()">Show a new one</button>
+      <ion-button fill="outline" expand="block" (click)="renew.emit()">Show a new one</ion-button>
     }
   `,
   styles: `

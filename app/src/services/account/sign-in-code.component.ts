@@ -17,6 +17,7 @@ import { Clock } from '../../lib/net/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { followMail } from './mail-state';
 import { type Attempt, SignIn } from './sign-in.service';
@@ -32,7 +33,7 @@ const MAIL_NOTICES: Partial<Record<SignInMailState, string>> = {
 @Component({
   selector: 'app-sign-in-code',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="verify.run()">
       @let to = attempt().email;
@@ -75,11 +76,11 @@ const MAIL_NOTICES: Partial<Record<SignInMailState, string>> = {
       </app-field>
       <app-submit [of]="verify">Sign in</app-submit>
       <div class="cluster">
-        <button type="button" class="btn quiet small" [disabled]="wait() > 0" (click)="resend()">
+        <ion-button fill="clear" size="small" [disabled]="wait() > 0" (click)="resend()">
           {{ attempt().hasCode ? 'Send a mail instead' : 'Send again'
           }}{{ wait() > 0 ? ' in ' + wait() + ' s' : '' }}
-        </button>
-        <button type="button" class="btn quiet small" (click)="signIn.abandon()">Use another address</button>
+        </ion-button>
+        <ion-button fill="clear" size="small" (click)="signIn.abandon()">Use another address</ion-button>
       </div>
     </form>
   `,
@@ -90,7 +91,7 @@ const MAIL_NOTICES: Partial<Record<SignInMailState, string>> = {
       text-align: center;
     }
     /* The countdown is there to be read. */
-    .btn:disabled {
+    ion-button[disabled] {
       color: var(--muted);
       opacity: 1;
     }

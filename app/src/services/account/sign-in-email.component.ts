@@ -5,13 +5,14 @@ import { hasCode } from '../../lib/net/api-error';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Account } from './account.service';
 import { SignIn } from './sign-in.service';
 
 @Component({
   selector: 'app-sign-in-email',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="send.run()">
       <div class="stack tight">
@@ -40,7 +41,7 @@ import { SignIn } from './sign-in.service';
         </div>
       }
       <app-submit [of]="send">Send sign-in link</app-submit>
-      <button type="button" class="btn block" (click)="useCode.run()">I have a code</button>
+      <ion-button fill="outline" expand="block" (click)="useCode.run()">I have a code</ion-button>
       <p class="meta">
         The help desk can give you a code, and so can a device on which you are signed in, under More › Other
         device.

@@ -9,12 +9,14 @@ import {
 } from '@angular/core';
 import { messageOf } from '../../lib/net/api-error';
 import { Credentials } from '../../lib/net/credentials';
+import { Button } from '../../lib/ui/button.directive';
 import { SignIn } from './sign-in.service';
 
 /** Mail scanners open links, so opening this spends nothing: the button does. */
 @Component({
   selector: 'app-sign-in-link',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button],
   host: { class: 'stack' },
   template: `
     <div class="stack tight">
@@ -31,13 +33,11 @@ import { SignIn } from './sign-in.service';
     @if (error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
     }
-    <button type="button" class="btn primary block" [attr.aria-busy]="busy()" (click)="spend()">
-      Sign in
-    </button>
+    <ion-button expand="block" [busy]="busy()" (click)="spend()"> Sign in </ion-button>
     @if (current || error()) {
-      <button type="button" class="btn block" (click)="giveUp.emit()">
+      <ion-button fill="outline" expand="block" (click)="giveUp.emit()">
         {{ current ? 'Back to the agenda' : 'Get a new link' }}
-      </button>
+      </ion-button>
     }
   `,
 })

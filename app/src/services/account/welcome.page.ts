@@ -12,6 +12,7 @@ import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
 import { resumed } from '../../lib/device/resumed';
 import { Sync } from '../../lib/data/sync';
+import { Button } from '../../lib/ui/button.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { ownPath } from '../../utils/navigation/own-path';
 import { Account } from './account.service';
@@ -23,7 +24,7 @@ import { SignOut } from './sign-out.service';
 @Component({
   selector: 'app-welcome',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DoorComponent, LoadStateComponent, ProfileFormComponent],
+  imports: [Button, DoorComponent, LoadStateComponent, ProfileFormComponent],
   template: `
     <app-door>
       <div class="stack tight">
@@ -39,9 +40,9 @@ import { SignOut } from './sign-out.service';
       } @else {
         <app-load-state [source]="forum" />
       }
-      <button type="button" class="btn quiet small" (click)="signOut.here()">
+      <ion-button fill="clear" size="small" (click)="signOut.here()">
         Not {{ me().email }}? Sign out
-      </button>
+      </ion-button>
     </app-door>
   `,
 })

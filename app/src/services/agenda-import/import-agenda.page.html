@@ -12,9 +12,9 @@
           <span class="row-meta">{{ formatNames[report.format] }}</span>
         }
       </span>
-      <button type="button" class="btn quiet small" [disabled]="saving" (click)="flow.clear()">
+      <ion-button fill="clear" size="small" [disabled]="saving" (click)="flow.clear()">
         Another file
-      </button>
+      </ion-button>
     </div>
 
     @if (flow.dateQuestion() && !done) {
@@ -22,12 +22,16 @@
         <fieldset class="notice cue" [attr.data-landing]="report ? null : ''" [disabled]="saving">
           <legend>Which comes first in this file’s dates?</legend>
           <p>{{ flow.dateQuestion() }}</p>
-          @for (order of dateOrders; track order.value) {
-            <label class="check">
-              <input type="radio" name="date-order" (change)="flow.answer({ dateOrder: order.value })" />
-              {{ order.label }}
-            </label>
-          }
+          <ion-radio-group
+            aria-label="Order of dates"
+            (ionChange)="flow.answer({ dateOrder: $event.detail.value })"
+          >
+            @for (order of dateOrders; track order.value) {
+              <ion-radio labelPlacement="end" justify="start" [value]="order.value" [disabled]="saving">{{
+                order.label
+              }}</ion-radio>
+            }
+          </ion-radio-group>
         </fieldset>
       </div>
     }
@@ -75,21 +79,16 @@
         <app-progress [step]="progress.label" [percent]="progress.percent" />
       } @else if (done) {
         <div class="pair">
-          <a class="btn" appLink="/manage/link-speakers">Link speakers</a>
-          <a class="btn primary" appLink="/agenda">See the agenda</a>
+          <ion-button fill="outline" appLink="/manage/link-speakers">Link speakers</ion-button>
+          <ion-button appLink="/agenda">See the agenda</ion-button>
         </div>
       } @else if (report) {
         @if (flow.failure(); as failure) {
           <p class="notice danger" role="alert">{{ failure.message }}</p>
         }
-        <button
-          type="button"
-          class="btn primary block"
-          [disabled]="!action() || !online()"
-          (click)="apply(report)"
-        >
+        <ion-button expand="block" [disabled]="!action() || !online()" (click)="apply(report)">
           {{ action() || 'Nothing to import' }}
-        </button>
+        </ion-button>
       }
     </div>
   }

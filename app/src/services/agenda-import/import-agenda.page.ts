@@ -1,10 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
 import { countOf } from '@core/utils/text/count-of';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { documentTextOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -30,11 +33,14 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     ForumTimePipe,
     IconComponent,
     ImportReportComponent,
     ImportStartComponent,
+    IonRadio,
+    IonRadioGroup,
     KeepFocusDirective,
     LinkDirective,
     PageComponent,
@@ -51,7 +57,7 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
       min-width: 8rem;
       overflow-wrap: anywhere;
     }
-    .row .btn {
+    .row ion-button {
       flex: none;
     }
     legend {

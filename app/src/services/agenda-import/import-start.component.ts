@@ -6,6 +6,7 @@ import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import type { Resource } from '../../lib/data/resource';
 import { saveFile } from '../../lib/device/save-file';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { FilePickerComponent } from '../../lib/ui/file-picker.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -16,7 +17,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 @Component({
   selector: 'app-import-start',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FilePickerComponent, ForumTimePipe, IconComponent, LoadStateComponent],
+  imports: [Button, FilePickerComponent, ForumTimePipe, IconComponent, LoadStateComponent],
   template: `
     <div class="stack pad">
       <p>Bring the programme that you already have. You see every change before it is made.</p>
@@ -57,9 +58,9 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
           <span class="row-title">Your own spreadsheet</span>
           <span class="row-meta">One session a row, with a title, a date, a start and an end</span>
         </span>
-        <button type="button" class="btn small" [disabled]="!online()" (click)="downloadTemplate()">
-          <app-icon [icon]="downloadIcon" />Template
-        </button>
+        <ion-button fill="outline" size="small" [disabled]="!online()" (click)="downloadTemplate()">
+          <app-icon slot="start" [icon]="downloadIcon" />Template
+        </ion-button>
       </li>
       @for (kind of kinds; track kind.name) {
         <li class="row">

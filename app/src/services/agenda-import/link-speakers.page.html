@@ -16,9 +16,9 @@
           <div class="strip">
             <h2 class="label">{{ group.heading }} · {{ group.matches.length }}</h2>
             @if (group.sure) {
-              <button type="button" class="btn quiet small" (click)="toggleAll(group.matches)">
+              <ion-button fill="clear" size="small" (click)="toggleAll(group.matches)">
                 {{ allChosen(group.matches) ? 'Untick all' : 'Tick all' }}
-              </button>
+              </ion-button>
             }
           </div>
           @for (match of group.matches.slice(0, shown()); track match.speakerId) {
@@ -34,12 +34,11 @@
               </span>
               <div>
                 @for (person of match.candidates; track person.email) {
-                  <label class="check">
-                    <input
-                      type="checkbox"
-                      [checked]="chosenFor(match) === person.email"
-                      (change)="toggle(match, person.email)"
-                    />
+                  <ion-checkbox
+                    [checked]="chosenFor(match) === person.email"
+                    (ionChange)="toggle(match, person.email)"
+                    labelPlacement="end"
+                  >
                     <span class="row-main">
                       <span>{{ person.email }}</span>
                       <span class="row-meta"
@@ -47,7 +46,7 @@
                         }}{{ person.organisation }}</span
                       >
                     </span>
-                  </label>
+                  </ion-checkbox>
                 }
               </div>
             </div>
@@ -65,7 +64,7 @@
           ' no participant with the same address or name. Import the participant list, or link them in each speaker’s form.'
         "
       >
-        <a class="btn primary" appLink="/manage/import-participants">Import participants</a>
+        <ion-button appLink="/manage/import-participants">Import participants</ion-button>
       </app-empty>
     } @else if (result.linked) {
       <app-empty
@@ -76,7 +75,7 @@
       />
     } @else {
       <app-empty data-landing heading="No speakers yet" text="Import the programme first." [icon]="icon">
-        <a class="btn primary" appLink="/manage/import-agenda">Import agenda</a>
+        <ion-button appLink="/manage/import-agenda">Import agenda</ion-button>
       </app-empty>
     }
   } @else {
@@ -85,15 +84,14 @@
 
   @if (found.value()?.matches?.length) {
     <div footer>
-      <button
-        type="button"
-        class="btn primary block"
+      <ion-button
+        expand="block"
         [disabled]="!links().length || !online() || saving()"
-        [attr.aria-busy]="saving()"
+        [busy]="saving()"
         (click)="save()"
       >
         {{ links().length ? 'Link ' + countOf(links().length, 'speaker') : 'Tick someone to link' }}
-      </button>
+      </ion-button>
     </div>
   }
 </app-page>

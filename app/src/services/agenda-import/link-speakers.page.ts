@@ -2,11 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import type { SpeakerMatch } from '@core/types/api/agenda-import';
 import { countOf } from '@core/utils/text/count-of';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { linkOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { loader } from '../../lib/data/resource';
 import { Sync } from '../../lib/data/sync';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
@@ -34,7 +36,9 @@ const GROUPS = [
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
+    IonCheckbox,
     KeepFocusDirective,
     LinkDirective,
     LoadStateComponent,
@@ -49,7 +53,7 @@ const GROUPS = [
       gap: var(--s1) var(--s4);
       overflow-wrap: anywhere;
     }
-    .strip .btn {
+    .strip ion-button {
       margin: calc(var(--s1) * -1) calc(var(--s3) * -1);
       font-family: var(--sans);
     }

@@ -13,7 +13,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
       <strong>{{ heading() }}</strong>
       <ng-content />
     </div>
-    <button type="button" class="icon-btn" aria-label="Dismiss" (click)="dismissed.emit()">
+    <button type="button" class="plain-button icon" aria-label="Dismiss" (click)="dismissed.emit()">
       <app-icon [icon]="close" />
     </button>
   `,

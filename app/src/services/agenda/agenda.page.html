@@ -1,13 +1,18 @@
 <app-page heading="Agenda" [refreshes]="[]" [scroll]="false">
   <div actions class="actions">
     @if (days.byDate().has(days.current())) {
-      <button type="button" class="btn quiet now label" aria-label="Jump to now" (click)="jumpToNow()">
+      <button
+        type="button"
+        class="plain-button quiet now label"
+        aria-label="Jump to now"
+        (click)="jumpToNow()"
+      >
         Now
       </button>
     }
     <button
       type="button"
-      class="icon-btn"
+      class="plain-button icon"
       [attr.aria-label]="searching() ? 'Close search' : 'Search the agenda'"
       (click)="searching() ? closeSearch() : openSearch()"
     >
@@ -119,8 +124,8 @@
           "
         >
           @if (isOrganiser()) {
-            <a class="btn primary" appLink="/manage/import-agenda">Import a programme</a>
-            <a class="btn quiet" appLink="new-session">Add a session</a>
+            <a class="plain-button primary" appLink="/manage/import-agenda">Import a programme</a>
+            <a class="plain-button quiet" appLink="new-session">Add a session</a>
           }
         </app-empty>
       } @else if (allDays() && filteredOut() === 0) {
@@ -137,7 +142,7 @@
             allDays() ? 'Your filters hide what the search found.' : 'Try another day, or fewer filters.'
           "
         >
-          <button type="button" class="btn" (click)="clearFilters()">Clear filters</button>
+          <button type="button" class="plain-button" (click)="clearFilters()">Clear filters</button>
         </app-empty>
       } @else if (onlyMine()) {
         <app-empty
@@ -145,7 +150,7 @@
           text="Tap a star to put a session here and be reminded ten minutes before it starts."
           [icon]="icons.starOutline"
         >
-          <button type="button" class="btn" (click)="toggleMine()">Show all sessions</button>
+          <button type="button" class="plain-button" (click)="toggleMine()">Show all sessions</button>
         </app-empty>
       } @else {
         <app-empty

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
 import { countOf } from '@core/utils/text/count-of';
 import { searchOutline } from 'ionicons/icons';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -15,6 +16,7 @@ import type { Loadable } from '../../types/loadable';
   selector: 'app-programme-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
@@ -25,7 +27,7 @@ import type { Loadable } from '../../types/loadable';
   ],
   template: `
     <app-page wide [heading]="heading()" [eyebrow]="eyebrow()" [refreshes]="[source()]">
-      <a actions [appNew]="noun()" [appLink]="'new-' + noun()"></a>
+      <app-new-button actions [noun]="noun()" [link]="'new-' + noun()" />
       <app-search toolbar class="above-list" [label]="'Find a ' + noun()" [(value)]="query" />
       <p class="sr-only" role="status">{{ query() && countOf(found().length, noun()) + ' found' }}</p>
       @if (found().length > 0) {
@@ -37,7 +39,7 @@ import type { Loadable } from '../../types/loadable';
         <app-empty [heading]="'No ' + noun() + ' matches'" [text]="searchHint()" [icon]="searchIcon" />
       } @else {
         <app-empty [heading]="'No ' + noun() + 's yet'" [text]="emptyText()" [icon]="icon()">
-          <a class="btn primary" appLink="import-agenda">Import agenda</a>
+          <ion-button appLink="import-agenda">Import agenda</ion-button>
         </app-empty>
       }
     </app-page>

@@ -6,6 +6,7 @@ import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
@@ -15,15 +16,15 @@ import { Agenda } from '../programme/agenda.service';
 @Component({
   selector: 'app-room-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field label="Name"><input autocomplete="off" formControlName="name" /></app-field>
       <app-submit [of]="save">{{ room() ? 'Save room' : 'Add room' }}</app-submit>
       @if (!save.gone() && room(); as room) {
-        <button type="button" class="btn danger" [disabled]="sessions() > 0" (click)="remove(room)">
+        <ion-button fill="outline" class="danger" [disabled]="sessions() > 0" (click)="remove(room)">
           Delete room
-        </button>
+        </ion-button>
         @if (sessions() > 0) {
           <p class="meta">
             A room in use cannot be deleted. This one holds {{ countOf(sessions(), 'session') }}.

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import type { Room } from '@core/types/api/agenda';
 import { countOf } from '@core/utils/text/count-of';
 import { easelOutline } from 'ionicons/icons';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -18,6 +19,7 @@ import { RoomFormComponent } from './room-form.component';
   selector: 'app-rooms-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
@@ -28,7 +30,7 @@ import { RoomFormComponent } from './room-form.component';
   ],
   template: `
     <app-page wide heading="Rooms" [refreshes]="[]">
-      <button actions type="button" appNew="room" (click)="edit()"></button>
+      <app-new-button actions noun="room" (click)="edit()" />
       @if (agenda.rooms().length > 0) {
         <table class="table linked">
           <thead>
@@ -61,7 +63,7 @@ import { RoomFormComponent } from './room-form.component';
           text="Add the places where sessions are held. An imported programme brings its own."
           [icon]="icon"
         >
-          <a class="btn primary" appLink="import-agenda">Import agenda</a>
+          <ion-button appLink="import-agenda">Import agenda</ion-button>
         </app-empty>
       } @else {
         <app-load-state [source]="agenda.roomSource" />

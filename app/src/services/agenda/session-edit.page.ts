@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild 
 import { Api } from '../../lib/net/api';
 import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -12,7 +13,7 @@ import { SessionFormComponent } from './session-form.component';
 @Component({
   selector: 'app-session-edit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LoadStateComponent, PageComponent, SessionFormComponent],
+  imports: [Button, LoadStateComponent, PageComponent, SessionFormComponent],
   template: `
     <app-page back="/manage/sessions" [heading]="id() ? 'Edit session' : 'New session'">
       @if (session.state() === 'ready' && agenda.ready()) {
@@ -22,10 +23,10 @@ import { SessionFormComponent } from './session-form.component';
         <app-session-form class="stack pad" [session]="session.value() ?? undefined" />
         @if (!editor()?.save?.gone() && id(); as id) {
           <div class="pad pair">
-            <button type="button" class="btn" (click)="setCancelled(id, !cancelled())">
+            <ion-button fill="outline" (click)="setCancelled(id, !cancelled())">
               {{ cancelled() ? 'Restore session' : 'Cancel session' }}
-            </button>
-            <button type="button" class="btn danger" (click)="remove(id)">Delete session</button>
+            </ion-button>
+            <ion-button fill="outline" class="danger" (click)="remove(id)">Delete session</ion-button>
           </div>
         }
       } @else {

@@ -48,12 +48,11 @@
   >
     <textarea rows="8" formControlName="description"></textarea>
   </app-field>
-  <label class="row">
+  <ion-toggle class="row" formControlName="liveEnabled">
     <span class="row-main">
       <span class="row-title">Polls, questions and discussion</span>
       <span class="row-meta">Open while the session is live, and for 15 minutes after.</span>
     </span>
-    <input type="checkbox" role="switch" class="switch" formControlName="liveEnabled" />
-  </label>
+  </ion-toggle>
   <app-submit class="docked" [of]="save">{{ session() ? 'Save session' : 'Add session' }}</app-submit>
 </form>

@@ -3,6 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
 import { HOUR } from '@core/types/limits/common';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import { map } from 'rxjs';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -25,13 +26,13 @@ const CLASHES_NAMED = 4;
 @Component({
   selector: 'app-session-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SpeakerPickerComponent, SubmitComponent],
+  imports: [FieldComponent, IonToggle, ReactiveFormsModule, SpeakerPickerComponent, SubmitComponent],
   templateUrl: './session-form.component.html',
   styles: `
     .times {
       grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
     }
-    label.row {
+    ion-toggle.row {
       padding-inline: 0;
       border-top: 1px solid var(--rule);
     }

@@ -39,12 +39,12 @@ header {
   }
 }
 
-.buttons .btn {
+.buttons ion-button {
   flex: 1 1 9rem;
   min-height: 48px;
 }
 
-.star[aria-pressed='true'] app-icon {
+.star.pressed app-icon {
   color: var(--accent);
 }
 

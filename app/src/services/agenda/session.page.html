@@ -1,8 +1,8 @@
 <app-page heading="Session" [refreshes]="[]">
   @if (isOrganiser() && session()) {
-    <a actions class="icon-btn" aria-label="Edit session" [appLink]="'edit-session/' + id()"
+    <ion-button actions fill="clear" class="icon" label="Edit session" [appLink]="'edit-session/' + id()"
       ><app-icon [icon]="icons.createOutline"
-    /></a>
+    /></ion-button>
   }
   @if (session(); as session) {
     @let starred = bookmarks.has(session.id);
@@ -68,21 +68,20 @@
 
     <div class="cluster buttons" [class.docked]="state !== 'ended'">
       @if (joinable(session)) {
-        <a class="btn live" [appLink]="'room/' + session.id"
-          ><app-icon [icon]="icons.radioOutline" />Join live</a
+        <ion-button class="live" [appLink]="'room/' + session.id"
+          ><app-icon slot="start" [icon]="icons.radioOutline" />Join live</ion-button
         >
       }
-      <button
-        type="button"
-        class="btn star"
-        [class.primary]="!starred && state === 'scheduled'"
-        [attr.aria-pressed]="starred"
+      <ion-button
+        [fill]="!starred && state === 'scheduled' ? 'solid' : 'outline'"
+        class="star"
+        [pressed]="starred"
         (click)="starring.toggle(session)"
       >
-        <app-icon [icon]="starred ? icons.star : icons.starOutline" />{{
+        <app-icon slot="start" [icon]="starred ? icons.star : icons.starOutline" />{{
           starred ? 'Bookmarked' : 'Bookmark'
         }}
-      </button>
+      </ion-button>
     </div>
     @if (state !== 'ended' && bookmarks.clashesWith(session); as clashes) {
       @if (clashes.length > 0) {
@@ -134,7 +133,7 @@
       text="It was removed, or has not been published yet."
       [icon]="icons.calendarClearOutline"
     >
-      <a class="btn" appLink="/agenda">Open the agenda</a>
+      <ion-button fill="outline" appLink="/agenda">Open the agenda</ion-button>
     </app-empty>
   } @else {
     <app-load-state [source]="agenda.source" />

@@ -30,6 +30,7 @@ import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { inFront } from '../../lib/device/resumed';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -51,6 +52,7 @@ import { Starring } from '../programme/starring.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AvatarComponent,
+    Button,
     EmptyComponent,
     ForumTimePipe,
     IconComponent,

@@ -4,11 +4,11 @@
       @if (save.record(); as speaker) {
         <div class="cluster">
           <app-avatar [name]="speaker.name" [photoUrl]="photo.url()" [size]="72" />
-          <button type="button" class="btn" [attr.aria-busy]="photo.busy()" (click)="photo.use(pickImage())">
+          <ion-button fill="outline" [busy]="photo.busy()" (click)="photo.use(pickImage())">
             Choose a photo
-          </button>
+          </ion-button>
           @if (photo.url()) {
-            <button type="button" class="btn quiet danger" (click)="photo.remove()">Remove photo</button>
+            <ion-button fill="clear" class="danger" (click)="photo.remove()">Remove photo</ion-button>
           }
         </div>
         @if (photo.error(); as message) {
@@ -31,7 +31,7 @@
     </form>
     @if (id()) {
       <div class="pad pair">
-        <button type="button" class="btn danger" (click)="remove()">Delete speaker</button>
+        <ion-button fill="outline" class="danger" (click)="remove()">Delete speaker</ion-button>
       </div>
     }
   } @else {

@@ -10,6 +10,7 @@ import { pickImage } from '../../lib/device/gallery';
 import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -22,6 +23,7 @@ import { Agenda } from '../programme/agenda.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AvatarComponent,
+    Button,
     FieldComponent,
     LoadStateComponent,
     PageComponent,

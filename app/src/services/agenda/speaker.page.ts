@@ -5,6 +5,7 @@ import { Connectivity } from '../../lib/net/connectivity';
 import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { IdentityComponent } from '../../lib/ui/identity.component';
@@ -20,6 +21,7 @@ import { SessionRowComponent } from '../programme/session-row.component';
   selector: 'app-speaker',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     IconComponent,
     IdentityComponent,
@@ -33,20 +35,23 @@ import { SessionRowComponent } from '../programme/session-row.component';
   template: `
     <app-page heading="Speaker" [refreshes]="[]">
       @if (credentials.isOrganiser() && speaker()) {
-        <a actions class="icon-btn" aria-label="Edit speaker" [appLink]="'edit-speaker/' + id()"
+        <ion-button actions fill="clear" class="icon" label="Edit speaker" [appLink]="'edit-speaker/' + id()"
           ><app-icon [icon]="icons.createOutline"
-        /></a>
+        /></ion-button>
       }
       @if (speaker(); as speaker) {
         <app-identity class="banner" [person]="{ ...speaker, displayName: speaker.name }" />
         <div class="pad stack tight request">
           @if (!speaker.userId) {
-            <button type="button" class="btn block" disabled aria-describedby="not-in-app">
+            <ion-button
+              fill="outline"
+              expand="block"
+              [disabled]="true"
+              [description]="speaker.name + ' is not in the app'"
+            >
               Request meeting
-            </button>
-            <p id="not-in-app" class="meta">
-              {{ speaker.name }} is not in the app, so a request could not reach them.
-            </p>
+            </ion-button>
+            <p class="meta">{{ speaker.name }} is not in the app, so a request could not reach them.</p>
           } @else if (speaker.userId !== credentials.user()?.id) {
             <app-request-meeting
               [person]="{ id: speaker.userId, displayName: speaker.name }"
@@ -75,7 +80,7 @@ import { SessionRowComponent } from '../programme/session-row.component';
           text="They were removed, or the agenda has not been published yet."
           [icon]="icons.personOutline"
         >
-          <a class="btn" appLink="/agenda">Open the agenda</a>
+          <ion-button fill="outline" appLink="/agenda">Open the agenda</ion-button>
         </app-empty>
       } @else {
         <app-load-state [source]="agenda.speakerSource" />

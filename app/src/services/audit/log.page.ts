@@ -3,6 +3,7 @@ import { readerOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { pagedList, settled } from '../../lib/data/paged-list';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { EndlessComponent } from '../../lib/ui/endless.component';
@@ -13,8 +14,9 @@ import { SearchComponent } from '../../lib/ui/search.component';
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    EndlessComponent,
+    Button,
     EmptyComponent,
+    EndlessComponent,
     ForumTimePipe,
     LoadStateComponent,
     PageComponent,
@@ -57,14 +59,9 @@ import { SearchComponent } from '../../lib/ui/search.component';
           <div class="stack pad">
             @if (log.hasMore()) {
               <app-endless [length]="log.items()?.length ?? 0" (nearEnd)="log.loadMore()" />
-              <button
-                type="button"
-                class="btn block"
-                [attr.aria-busy]="log.loadingMore()"
-                (click)="log.loadMore()"
-              >
+              <ion-button fill="outline" expand="block" [busy]="log.loadingMore()" (click)="log.loadMore()">
                 Show older
-              </button>
+              </ion-button>
             }
             <p class="meta">Entries cannot be edited.</p>
           </div>

@@ -20,28 +20,28 @@
     <ng-template let-message>
       @let muted = mutedIds().has(message.userId);
       <app-message data-row tabindex="-1" [message]="message">
-        <button
-          type="button"
-          class="icon-btn"
+        <ion-button
+          fill="clear"
+          class="icon"
           title="Hide"
-          aria-keyshortcuts="H"
-          [attr.aria-label]="'Hide message from ' + message.authorName"
+          shortcut="H"
+          [label]="'Hide message from ' + message.authorName"
           [disabled]="off"
           (click)="desk().decideMessage(message, 'hide')"
         >
           <app-icon [icon]="icons.eyeOffOutline" />
-        </button>
-        <button
-          type="button"
-          class="icon-btn"
+        </ion-button>
+        <ion-button
+          fill="clear"
+          class="icon"
           [title]="muted ? 'Unmute' : 'Mute'"
-          aria-keyshortcuts="M"
-          [attr.aria-label]="(muted ? 'Unmute ' : 'Mute ') + message.authorName"
+          shortcut="M"
+          [label]="(muted ? 'Unmute ' : 'Mute ') + message.authorName"
           [disabled]="off"
           (click)="desk().decideMessage(message, muted ? 'unmute' : 'mute')"
         >
           <app-icon [icon]="muted ? icons.volumeMute : icons.volumeMuteOutline" />
-        </button>
+        </ion-button>
       </app-message>
     </ng-template>
   </app-stream>
@@ -52,16 +52,16 @@
         <div class="row" data-row tabindex="-1" [appRow]="mute">
           <app-avatar [name]="mute.displayName" [size]="32" />
           <span class="row-main row-title">{{ mute.displayName }}</span>
-          <button
-            type="button"
-            class="btn small"
-            aria-keyshortcuts="M"
-            [attr.aria-label]="'Unmute ' + mute.displayName"
+          <ion-button
+            fill="outline"
+            size="small"
+            shortcut="M"
+            [label]="'Unmute ' + mute.displayName"
             [disabled]="off"
             (click)="unmute(mute)"
           >
             Unmute
-          </button>
+          </ion-button>
         </div>
       } @empty {
         <p class="pad muted">Nobody is muted in this session.</p>
@@ -93,16 +93,16 @@
       <span class="badge cue">Paused</span>
     }
   </span>
-  <button
-    type="button"
-    class="btn small"
-    aria-keyshortcuts="P"
+  <ion-button
+    fill="outline"
+    size="small"
+    shortcut="P"
     [disabled]="off"
     (click)="setPaused(!room.chatPaused())"
   >
-    <app-icon [icon]="room.chatPaused() ? icons.play : icons.pause" />{{
+    <app-icon slot="start" [icon]="room.chatPaused() ? icons.play : icons.pause" />{{
       room.chatPaused() ? 'Resume' : 'Pause'
     }}
     discussion
-  </button>
+  </ion-button>
 </div>

@@ -11,6 +11,7 @@ import type { Mute } from '@core/types/api/chat';
 import { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -29,6 +30,7 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AvatarComponent,
+    Button,
     IconComponent,
     MessageCaseComponent,
     MessageComponent,
@@ -43,7 +45,7 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
       padding: var(--s2) var(--s4);
       border-top: 1px solid var(--rule);
     }
-    .icon-btn {
+    ion-button.icon {
       font-size: 15px;
     }
   `,

@@ -42,7 +42,7 @@ const SPEAK_EVERY = 10 * SECOND;
           }
           <button
             type="button"
-            class="icon-btn"
+            class="plain-button icon"
             [attr.aria-label]="own ? 'Delete your message' : 'Report message from ' + message.authorName"
             [disabled]="room().interrupted()"
             (click)="own ? chat.delete(room(), message) : showOptions(message)"
@@ -80,7 +80,7 @@ const SPEAK_EVERY = 10 * SECOND;
     .own {
       box-shadow: inset 3px 0 var(--accent);
     }
-    .icon-btn {
+    .plain-button {
       color: var(--muted);
       font-size: 13px;
     }

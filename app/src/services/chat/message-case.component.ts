@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
 import type { ModeratedMessage } from '@core/types/api/chat';
 import { countOf } from '@core/utils/text/count-of';
+import { Button } from '../../lib/ui/button.directive';
 import type { MessageDecision } from '../../types/live';
 import { MessageComponent } from './message.component';
 
@@ -8,7 +9,7 @@ import { MessageComponent } from './message.component';
 @Component({
   selector: 'app-message-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [MessageComponent],
+  imports: [Button, MessageComponent],
   host: { class: 'case', tabindex: '-1', 'data-row': '' },
   template: `
     @let state = message().state;
@@ -34,37 +35,38 @@ import { MessageComponent } from './message.component';
     </p>
     <div class="cluster">
       @if (state !== 'deleted') {
-        <button
-          type="button"
-          class="btn small"
-          aria-keyshortcuts="R"
+        <ion-button
+          fill="outline"
+          size="small"
+          shortcut="R"
           [disabled]="disabled()"
           (click)="decided.emit('restore')"
         >
           {{ state === 'visible' ? 'Keep' : state === 'held' ? 'Show' : 'Restore' }}
-        </button>
+        </ion-button>
       }
       @if (message().needsReview) {
-        <button
-          type="button"
-          class="btn small quiet danger"
-          aria-keyshortcuts="H"
+        <ion-button
+          fill="clear"
+          size="small"
+          class="danger"
+          shortcut="H"
           [disabled]="disabled()"
           (click)="decided.emit('hide')"
         >
           {{ state === 'deleted' ? 'Dismiss' : state === 'hidden' ? 'Keep hidden' : 'Hide' }}
-        </button>
+        </ion-button>
       }
       @if (message().userId) {
-        <button
-          type="button"
-          class="btn small quiet"
-          aria-keyshortcuts="M"
+        <ion-button
+          fill="clear"
+          size="small"
+          shortcut="M"
           [disabled]="disabled()"
           (click)="decided.emit(muted() ? 'unmute' : 'mute')"
         >
           {{ muted() ? 'Unmute author' : 'Mute author' }}
-        </button>
+        </ion-button>
       }
     </div>
   `,

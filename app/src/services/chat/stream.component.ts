@@ -17,6 +17,7 @@ import {
 import type { ChatMessage } from '@core/types/api/chat';
 import { countOf } from '@core/utils/text/count-of';
 import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -35,7 +36,7 @@ const NEAR_START = 800;
 @Component({
   selector: 'app-stream',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, IconComponent, NgTemplateOutlet, RowDirective, VirtualListComponent],
+  imports: [Button, EmptyComponent, IconComponent, NgTemplateOutlet, RowDirective, VirtualListComponent],
   host: { class: 'pane' },
   template: `
     @if (items().length > 0) {
@@ -64,23 +65,24 @@ const NEAR_START = 800;
       />
     }
     @if (room().hasEarlier() && (atStart() || items().length < 12)) {
-      <button
-        type="button"
-        class="btn small floating earlier"
-        [attr.aria-busy]="loading()"
+      <ion-button
+        fill="outline"
+        size="small"
+        class="floating earlier"
+        [busy]="loading()"
         (click)="loadEarlier()"
       >
         Earlier messages
-      </button>
+      </ion-button>
     }
     @if (readUpTo() !== undefined || items().length < list.rows().length) {
-      <button type="button" class="btn small floating" (click)="follow()">
-        <app-icon [icon]="icons.arrowDown" />{{ unread() }}
-      </button>
+      <ion-button fill="outline" size="small" class="floating" (click)="follow()">
+        <app-icon slot="start" [icon]="icons.arrowDown" />{{ unread() }}
+      </ion-button>
     }
   `,
   styles: `
-    .btn.earlier {
+    ion-button.earlier {
       inset-block: var(--s2) auto;
     }
   `,

@@ -1,26 +1,26 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Connection } from '@core/types/api/people';
 import { Connectivity } from '../../lib/net/connectivity';
+import { Button } from '../../lib/ui/button.directive';
 import { Connections } from './connections.service';
 
 @Component({
   selector: 'app-answer-buttons',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button],
   host: {
     class: 'cluster',
     role: 'group',
     '[attr.aria-label]': '"Request from " + request().person.displayName',
   },
   template: `
-    <button type="button" class="btn primary" [disabled]="disabled()" (click)="connections.accept(request())">
-      Accept
-    </button>
-    <button type="button" class="btn" [disabled]="disabled()" (click)="connections.decline(request())">
+    <ion-button [disabled]="disabled()" (click)="connections.accept(request())"> Accept </ion-button>
+    <ion-button fill="outline" [disabled]="disabled()" (click)="connections.decline(request())">
       Decline
-    </button>
+    </ion-button>
   `,
   styles: `
-    .btn {
+    ion-button {
       flex: 1 1 40%;
     }
   `,

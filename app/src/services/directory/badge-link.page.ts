@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, effect, inject, input, untracked } 
 import { Api } from '../../lib/net/api';
 import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -10,11 +11,11 @@ import { PageComponent } from '../../lib/ui/page.component';
 @Component({
   selector: 'app-badge-link-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LinkDirective, LoadStateComponent, PageComponent],
+  imports: [Button, LinkDirective, LoadStateComponent, PageComponent],
   template: `
     <app-page heading="Badge">
       <app-load-state [source]="scan"
-        ><a class="btn" appLink="/people">Search for the person</a></app-load-state
+        ><ion-button fill="outline" appLink="/people">Search for the person</ion-button></app-load-state
       >
     </app-page>
   `,

@@ -3,6 +3,7 @@ import type { PersonProfile } from '@core/types/api/people';
 import { checkmark, personAddOutline, timeOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
+import { Button } from '../../lib/ui/button.directive';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -13,7 +14,7 @@ import { Connections } from './connections.service';
 @Component({
   selector: 'app-connect',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AnswerButtonsComponent, ForumTimePipe, IconComponent],
+  imports: [AnswerButtonsComponent, Button, ForumTimePipe, IconComponent],
   hostDirectives: [RowDirective],
   host: { class: 'stack tight' },
   template: `
@@ -28,26 +29,20 @@ import { Connections } from './connections.service';
       } @else {
         <div class="cluster">
           <p class="state cue"><app-icon [icon]="icons.timeOutline" />Pending</p>
-          <button
-            type="button"
-            class="btn quiet"
-            [disabled]="busy || !online()"
-            (click)="connections.remove(link)"
-          >
+          <ion-button fill="clear" [disabled]="busy || !online()" (click)="connections.remove(link)">
             Withdraw
-          </button>
+          </ion-button>
         </div>
       }
     } @else {
-      <button
-        type="button"
-        class="btn primary block"
+      <ion-button
+        expand="block"
         [disabled]="!online() || !person().acceptsConnections || waitUntil() !== null"
-        [attr.aria-busy]="busy"
+        [busy]="busy"
         (click)="connections.request(person().id)"
       >
-        <app-icon [icon]="icons.personAddOutline" />Connect
-      </button>
+        <app-icon slot="start" [icon]="icons.personAddOutline" />Connect
+      </ion-button>
       @if (waitUntil(); as time) {
         <p class="meta">
           Your last request was declined. You can ask again from {{ time | forumTime: 'zoned' }}.

@@ -3,6 +3,7 @@ import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { savedResource } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IdentityComponent } from '../../lib/ui/identity.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -13,7 +14,7 @@ import { RoleBadgesComponent } from './role-badges.component';
 @Component({
   selector: 'app-my-badge',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [RoleBadgesComponent, IdentityComponent, LoadStateComponent, QrComponent],
+  imports: [Button, IdentityComponent, LoadStateComponent, QrComponent, RoleBadgesComponent],
   template: `
     @if (badge.value(); as badge) {
       <div class="stack pad">
@@ -28,9 +29,9 @@ import { RoleBadgesComponent } from './role-badges.component';
             You are hidden from the directory, but whoever scans it can see your profile.
           }
         </p>
-        <button type="button" class="btn quiet small" [disabled]="!online()" (click)="renew()">
+        <ion-button fill="clear" size="small" [disabled]="!online()" (click)="renew()">
           Replace this code
-        </button>
+        </ion-button>
       </div>
     } @else {
       <app-load-state

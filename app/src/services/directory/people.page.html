@@ -1,9 +1,9 @@
 <app-page heading="People" [scroll]="false" [refreshes]="[directory.list.source]">
-  <a actions class="icon-btn" appLink="requests" aria-label="Requests">
+  <ion-button actions fill="clear" class="icon" appLink="requests" label="Requests">
     <app-icon [icon]="icons.personAddOutline" />
-  </a>
-  <a actions class="btn small" appLink="badge" aria-label="Badge"
-    ><app-icon [icon]="icons.qrCodeOutline" /><span class="if-roomy">Badge</span></a
+  </ion-button>
+  <ion-button actions fill="outline" size="small" appLink="badge" label="Badge"
+    ><app-icon slot="start" [icon]="icons.qrCodeOutline" /><span class="if-roomy">Badge</span></ion-button
   >
 
   <!-- Offline it is disabled, and with large text it would leave the saved list no room. -->
@@ -65,7 +65,7 @@
           [icon]="icons.searchOutline"
         >
           @if (results.filter !== 'all') {
-            <button type="button" class="btn" (click)="directory.filter.set('all')">Search everyone</button>
+            <ion-button fill="outline" (click)="directory.filter.set('all')">Search everyone</ion-button>
           }
         </app-empty>
       } @else {

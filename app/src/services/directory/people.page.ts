@@ -10,6 +10,7 @@ import {
   searchOutline,
 } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -47,6 +48,7 @@ const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: strin
   selector: 'app-people-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     DirectoryListComponent,
     EmptyComponent,
     IconComponent,

@@ -5,7 +5,7 @@
       text="The person keeps it private, or has left the forum. If you are with them, scan their badge."
       [icon]="icons.eyeOffOutline"
     >
-      <a class="btn" appLink="badge?show=scan">Scan a badge</a>
+      <ion-button fill="outline" appLink="badge?show=scan">Scan a badge</ion-button>
     </app-empty>
     <h2 class="strip">Options</h2>
     @if (blocked()) {
@@ -26,14 +26,14 @@
     <div class="actions stack tight pad">
       @if (isMe()) {
         <p class="meta">This is how others see you. Only you see your address here, unless you share it.</p>
-        <a class="btn block" appLink="profile">Edit profile</a>
+        <ion-button fill="outline" expand="block" appLink="profile">Edit profile</ion-button>
       } @else if (blocked()) {
         <p class="notice">
           You blocked this person. Their messages are hidden, and neither of you can send a request.
         </p>
-        <button type="button" class="btn block" [disabled]="!online()" (click)="safety.unblock(person)">
+        <ion-button fill="outline" expand="block" [disabled]="!online()" (click)="safety.unblock(person)">
           Unblock
-        </button>
+        </ion-button>
       } @else {
         <app-connect [person]="person" />
         <app-request-meeting [person]="person" [available]="person.acceptsMeetings" />

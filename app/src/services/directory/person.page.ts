@@ -16,6 +16,7 @@ import { Connectivity } from '../../lib/net/connectivity';
 import { loader } from '../../lib/data/resource';
 import { saveFile } from '../../lib/device/save-file';
 import { Socket } from '../../lib/net/socket';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -44,7 +45,7 @@ import { RoleBadgesComponent } from './role-badges.component';
   selector: 'app-person-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    RoleBadgesComponent,
+    Button,
     ConnectComponent,
     EmptyComponent,
     IconComponent,
@@ -53,6 +54,7 @@ import { RoleBadgesComponent } from './role-badges.component';
     LoadStateComponent,
     PageComponent,
     RequestMeetingComponent,
+    RoleBadgesComponent,
   ],
   templateUrl: './person.page.html',
   styles: `

@@ -37,9 +37,22 @@
     </div>
   }
   <fieldset class="choices" [disabled]="busy() || !online()">
-    <button type="button" class="btn small" (click)="close('dismissed')">Dismiss</button>
-    <button type="button" class="btn small" (click)="close('warned')">Spoken to</button>
-    <button type="button" class="btn small danger" (click)="suspend()">Suspend</button>
-    <button type="button" class="btn small danger" (click)="remove()">Remove</button>
+    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" (click)="close('dismissed')"
+      >Dismiss</ion-button
+    >
+    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" (click)="close('warned')"
+      >Spoken to</ion-button
+    >
+    <ion-button
+      [disabled]="busy() || !online()"
+      fill="outline"
+      size="small"
+      class="danger"
+      (click)="suspend()"
+      >Suspend</ion-button
+    >
+    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" class="danger" (click)="remove()"
+      >Remove</ion-button
+    >
   </fieldset>
 </div>

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angu
 import type { ReportOutcome } from '@core/types/api/people-safety';
 import { Connectivity } from '../../lib/net/connectivity';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -11,7 +12,7 @@ import { Reports, type Case } from './reports.service';
 @Component({
   selector: 'app-report-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, ForumTimePipe, LinkDirective],
+  imports: [AvatarComponent, Button, ForumTimePipe, LinkDirective],
   host: { role: 'group', '[attr.aria-label]': 'of().reported.displayName' },
   templateUrl: './report-case.component.html',
   styles: `

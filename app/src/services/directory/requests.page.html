@@ -27,7 +27,7 @@
       <p class="row muted">Nobody is waiting for your answer.</p>
     } @else {
       <app-empty heading="No requests" text="When someone asks to connect, you answer here." [icon]="icon">
-        <a class="btn" appLink="badge">Show my badge</a>
+        <ion-button fill="outline" appLink="badge">Show my badge</ion-button>
       </app-empty>
     }
 
@@ -40,15 +40,15 @@
           @for (request of sent; track request.id) {
             <li class="sent" [appRow]="request">
               <app-person-row [person]="request.person" />
-              <button
-                type="button"
-                class="btn quiet small"
-                [attr.aria-label]="'Withdraw the request to ' + request.person.displayName"
+              <ion-button
+                fill="clear"
+                size="small"
+                [label]="'Withdraw the request to ' + request.person.displayName"
                 [disabled]="!online() || connections.isBusy(request.person.id)"
                 (click)="connections.remove(request)"
               >
                 Withdraw
-              </button>
+              </ion-button>
             </li>
           }
         </ul>

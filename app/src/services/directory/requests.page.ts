@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { personAddOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -21,6 +22,7 @@ const SHOWN = 100;
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AnswerButtonsComponent,
+    Button,
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
@@ -55,8 +57,9 @@ const SHOWN = 100;
     .sent app-person-row {
       flex: 1 1 16rem;
     }
-    .sent .btn {
-      padding-inline: var(--s1) var(--s4);
+    .sent ion-button {
+      --padding-start: var(--s1);
+      --padding-end: var(--s4);
     }
     @container (max-width: 17rem) {
       app-answer-buttons {

@@ -13,6 +13,7 @@ import { cameraOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { messageOf } from '../../lib/net/api-error';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { badgeCodeIn } from '../../utils/directory/badge-code';
 import type { CameraTrouble } from '../../lib/device/camera-trouble';
@@ -36,11 +37,11 @@ const TROUBLES: Record<CameraTrouble, { heading: string; text: string }> = {
 @Component({
   selector: 'app-scan-badge',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent],
+  imports: [Button, EmptyComponent],
   template: `
     @if (trouble(); as trouble) {
       <app-empty role="alert" [heading]="trouble.heading" [text]="trouble.text" [icon]="icon">
-        <button type="button" class="btn" (click)="watch()">Try again</button>
+        <ion-button fill="outline" (click)="watch()">Try again</ion-button>
       </app-empty>
     }
     <div class="stack pad" [hidden]="trouble()">

@@ -8,6 +8,7 @@ import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -20,6 +21,7 @@ import { Essentials } from './essentials.service';
   selector: 'app-essential-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     FieldComponent,
     LoadStateComponent,
@@ -43,7 +45,7 @@ import { Essentials } from './essentials.service';
         </form>
         @if (page()) {
           <div class="pad pair">
-            <button type="button" class="btn danger" (click)="remove()">Delete page</button>
+            <ion-button fill="outline" class="danger" (click)="remove()">Delete page</ion-button>
           </div>
         }
       } @else if (source.state() === 'ready') {

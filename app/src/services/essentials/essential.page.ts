@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { documentOutline } from 'ionicons/icons';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -10,7 +11,7 @@ import { Essentials } from './essentials.service';
 @Component({
   selector: 'app-essential',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, RichTextComponent],
+  imports: [Button, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, RichTextComponent],
   template: `
     <app-page heading="Essentials" back="essentials">
       @if (source.byId().get(id()); as page) {
@@ -20,7 +21,7 @@ import { Essentials } from './essentials.service';
         </article>
       } @else if (source.state() === 'ready') {
         <app-empty heading="This page was removed" text="The organisers took it down." [icon]="icon"
-          ><a class="btn" appLink="essentials">See the other pages</a></app-empty
+          ><ion-button fill="outline" appLink="essentials">See the other pages</ion-button></app-empty
         >
       } @else {
         <app-load-state prose [source]="source" />

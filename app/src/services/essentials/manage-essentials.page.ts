@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { informationCircleOutline } from 'ionicons/icons';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -14,6 +15,7 @@ import { PageOrder } from './page-order.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     ArrangeListComponent,
+    Button,
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
@@ -22,7 +24,7 @@ import { PageOrder } from './page-order.service';
   ],
   template: `
     <app-page heading="Essentials" [refreshes]="[]">
-      <a actions appNew="page" appLink="essentials/new"></a>
+      <app-new-button actions noun="page" link="essentials/new" />
       @if (essentials.source.state() !== 'ready') {
         <app-load-state [source]="essentials.source" />
       } @else if (items().length) {
@@ -33,7 +35,7 @@ import { PageOrder } from './page-order.service';
           text="Start with what people ask at the desk: Wi-Fi, getting here, food."
           [icon]="icon"
         >
-          <a class="btn primary" appLink="essentials/new">Write the first</a>
+          <ion-button appLink="essentials/new">Write the first</ion-button>
         </app-empty>
       }
     </app-page>

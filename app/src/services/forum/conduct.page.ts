@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { shieldCheckmarkOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Sync } from '../../lib/data/sync';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -12,7 +13,7 @@ import { Account } from '../account/account.service';
 @Component({
   selector: 'app-conduct',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
+  imports: [Button, EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
   template: `
     <app-page heading="Code of conduct">
       @if (forum()?.codeOfConduct; as conduct) {
@@ -26,9 +27,7 @@ import { Account } from '../account/account.service';
           @if (account.me().conductAccepted) {
             <p class="cluster meta"><span class="badge go">Accepted</span>You have agreed to this code.</p>
           } @else {
-            <button type="button" class="btn primary block" (click)="accept()">
-              I accept the code of conduct
-            </button>
+            <ion-button expand="block" (click)="accept()"> I accept the code of conduct </ion-button>
           }
         </div>
       } @else if (forum()) {

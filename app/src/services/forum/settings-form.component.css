@@ -2,7 +2,7 @@
   border: 1px solid var(--rule);
   border-radius: var(--radius);
 }
-.swatch[aria-pressed='true'] {
+.swatch.pressed {
   box-shadow:
     0 0 0 2px var(--ground),
     0 0 0 4px var(--ink);

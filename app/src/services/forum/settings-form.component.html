@@ -26,18 +26,13 @@
       </div>
       <div class="stack tight">
         <div class="cluster">
-          <button
-            type="button"
-            class="btn small"
-            [attr.aria-busy]="logo.busy()"
-            (click)="logo.use(pickImage())"
-          >
+          <ion-button fill="outline" size="small" [busy]="logo.busy()" (click)="logo.use(pickImage())">
             {{ logo.url() ? 'Replace the logo' : 'Choose a logo' }}
-          </button>
+          </ion-button>
           @if (logo.url()) {
-            <button type="button" class="btn small quiet danger" (click)="logo.remove()">
+            <ion-button fill="clear" size="small" class="danger" (click)="logo.remove()">
               Remove the logo
-            </button>
+            </ion-button>
           }
         </div>
         <p class="meta">A square mark that shows on a dark ground works best.</p>
@@ -48,14 +43,14 @@
       <app-field label="Accent colour" hint="Lightened or darkened where text in it would be hard to read.">
         <div class="cluster">
           @for (swatch of swatches; track swatch.name) {
-            <button
-              type="button"
-              class="icon-btn swatch"
-              [style.background]="swatch.colour"
-              [attr.aria-label]="swatch.name"
-              [attr.aria-pressed]="draft()?.accentColor === swatch.colour"
+            <ion-button
+              fill="clear"
+              class="icon swatch"
+              [style.--background]="swatch.colour"
+              [label]="swatch.name"
+              [pressed]="draft()?.accentColor === swatch.colour"
               (click)="setAccent(swatch.colour)"
-            ></button>
+            ></ion-button>
           }
           <input type="color" formControlName="accentColor" />
         </div>

@@ -10,6 +10,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/device/gallery';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { accentTokens } from '../../utils/theme/accent';
@@ -27,7 +28,14 @@ const SWATCHES = [
 @Component({
   selector: 'app-settings-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ForumBasicsComponent, ImageDirective, ReactiveFormsModule, SubmitComponent],
+  imports: [
+    Button,
+    FieldComponent,
+    ForumBasicsComponent,
+    ImageDirective,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
   providers: [DatesChange],
   templateUrl: './settings-form.component.html',
   styleUrl: './settings-form.component.css',

@@ -8,6 +8,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { linkToken } from '../../lib/navigation/link-token';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { Account } from '../account/account.service';
 import { DoorComponent } from '../account/door.component';
@@ -17,6 +18,7 @@ import { ForumBasicsComponent } from './forum-basics.component';
   selector: 'app-setup',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     DoorComponent,
     EmptyComponent,
     FieldComponent,
@@ -32,7 +34,7 @@ import { ForumBasicsComponent } from './forum-basics.component';
           text="Its set-up link has been used."
           [icon]="icons.checkmark"
         >
-          <a class="btn primary" href="/sign-in">Sign in</a>
+          <ion-button href="/sign-in">Sign in</ion-button>
         </app-empty>
       } @else if (!token()) {
         <app-empty

@@ -82,14 +82,14 @@
         <h2 class="strip">Export as CSV</h2>
         <div class="cluster pad">
           @for (table of exports; track table[0]) {
-            <button
-              type="button"
-              class="btn small"
-              [attr.aria-busy]="exporting() === table[0]"
+            <ion-button
+              fill="outline"
+              size="small"
+              [busy]="exporting() === table[0]"
               (click)="export(table[0])"
             >
-              <app-icon [icon]="icon" />{{ table[1] }}
-            </button>
+              <app-icon slot="start" [icon]="icon" />{{ table[1] }}
+            </ion-button>
           }
         </div>
       </section>

@@ -10,6 +10,7 @@ import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
 import { saveFile } from '../../lib/device/save-file';
 import { BarChartComponent } from '../../lib/ui/bar-chart.component';
+import { Button } from '../../lib/ui/button.directive';
 import { ColumnChartComponent } from '../../lib/ui/column-chart.component';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { FiguresComponent, type Figure } from '../../lib/ui/figures.component';
@@ -35,6 +36,7 @@ const figures = (values: Record<string, number>): Figure[] =>
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     BarChartComponent,
+    Button,
     ColumnChartComponent,
     FiguresComponent,
     ForumTimePipe,

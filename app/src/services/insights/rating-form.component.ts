@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { star, starOutline } from 'ionicons/icons';
 import { type Rating, ratingInput, STARS } from '@core/types/api/insights';
 import { TEXT_LIMITS } from '@core/types/limits/common';
@@ -8,6 +10,7 @@ import { countOf } from '@core/utils/text/count-of';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
@@ -19,51 +22,42 @@ const UNRATED = { stars: null, comment: null };
 @Component({
   selector: 'app-rating-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IconComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [
+    Button,
+    FieldComponent,
+    IconComponent,
+    IonRadio,
+    IonRadioGroup,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-      <fieldset class="cluster">
-        <legend class="sr-only">Stars</legend>
+      <ion-radio-group class="cluster" aria-label="Stars" formControlName="stars">
         @for (value of stars; track value) {
-          <label class="icon-btn">
-            <input
-              type="radio"
-              formControlName="stars"
-              [value]="value"
-              [attr.aria-label]="countOf(value, 'star')"
-            />
-            <app-icon [icon]="value <= chosen() ? icons.star : icons.starOutline" />
-          </label>
+          <ion-radio class="unmarked" [value]="value" [attr.aria-label]="countOf(value, 'star')"
+            ><app-icon [icon]="value <= chosen() ? icons.star : icons.starOutline"
+          /></ion-radio>
         }
-      </fieldset>
+      </ion-radio-group>
       <app-field label="Comment (optional)" hint="Organisers read it without your name." [max]="limit">
         <textarea rows="3" formControlName="comment"></textarea>
       </app-field>
       <app-submit [of]="save">Send rating</app-submit>
       @if (ratings.of(sessionId())) {
-        <button type="button" class="btn quiet danger" (click)="withdraw()">Withdraw my rating</button>
+        <ion-button fill="clear" class="danger" (click)="withdraw()">Withdraw my rating</ion-button>
       }
     </form>
   `,
   styles: `
-    fieldset {
+    ion-radio-group {
       justify-content: center;
     }
-    label {
-      position: relative;
+    ion-radio {
+      min-inline-size: var(--target);
       color: var(--accent);
       font-size: 30px;
-    }
-    label:has(:focus-visible) {
-      outline: 2px solid;
-    }
-    label input[type='radio'] {
-      position: absolute;
-      z-index: 1;
-      width: 100%;
-      height: 100%;
-      opacity: 0;
-      cursor: pointer;
+      line-height: 1;
     }
   `,
 })

@@ -11,6 +11,7 @@ import {
 import { optionsOutline } from 'ionicons/icons';
 import { holdFeeds } from '../../lib/data/feed';
 import { Announcer } from '../../lib/ui/announcer';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -28,29 +29,30 @@ import { LiveStatusComponent } from '../live-session/live-status.component';
   selector: 'app-room',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     DiscussionComponent,
     IconComponent,
     InterruptionComponent,
     LinkDirective,
+    LiveStatusComponent,
     LoadStateComponent,
     PageComponent,
     PollsComponent,
     QuestionsComponent,
-    LiveStatusComponent,
     SegmentsComponent,
   ],
   template: `
     <app-page [heading]="room().session()?.title ?? 'Live session'" [scroll]="false">
       @if (room().mine.value()?.moderator) {
-        <a actions class="btn small" aria-label="Moderate" [appLink]="'moderate/' + id()"
-          ><app-icon [icon]="deskIcon" /><span class="if-roomy">Moderate</span></a
+        <ion-button actions fill="outline" size="small" label="Moderate" [appLink]="'moderate/' + id()"
+          ><app-icon slot="start" [icon]="deskIcon" /><span class="if-roomy">Moderate</span></ion-button
         >
       }
       <app-room-status console [room]="room()" />
       <app-segments toolbar label="Live session" [options]="parts()" [(value)]="part" />
       @if (awaited(); as source) {
         <app-load-state offlineText="Live features need a connection." [source]="source"
-          ><a class="btn" appLink="/live">See what is live</a></app-load-state
+          ><ion-button fill="outline" appLink="/live">See what is live</ion-button></app-load-state
         >
       } @else {
         <app-interruption [shown]="room().interrupted()" />

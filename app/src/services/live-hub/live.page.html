@@ -28,7 +28,7 @@
             [icon]="icons.radioOutline"
           >
             @if (next().length === 0) {
-              <a class="btn" appLink="/agenda">Open the agenda</a>
+              <ion-button fill="outline" appLink="/agenda">Open the agenda</ion-button>
             }
           </app-empty>
         } @else if (item.key === 'offline') {

@@ -1,10 +1,10 @@
 <app-page wide eyebrow="Moderation" [heading]="desk().room.session()?.title ?? 'Session'" [scroll]="false">
   @if (isOrganiser()) {
-    <button actions type="button" class="btn small" aria-label="Stage screen" (click)="showStageLinks()">
-      <app-icon [icon]="stageIcon" /><span class="if-roomy"
+    <ion-button actions fill="outline" size="small" label="Stage screen" (click)="showStageLinks()">
+      <app-icon slot="start" [icon]="stageIcon" /><span class="if-roomy"
         >Stage<span class="laptop-only"> screen</span></span
       >
-    </button>
+    </ion-button>
   }
   <app-room-status console [room]="desk().room" />
   @if (awaited(); as source) {

@@ -11,6 +11,7 @@ import {
 import { easelOutline } from 'ionicons/icons';
 import { Credentials } from '../../lib/net/credentials';
 import { holdFeeds } from '../../lib/data/feed';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -45,14 +46,15 @@ const LEGEND = [
   selector: 'app-moderate',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     DiscussionModerationComponent,
     IconComponent,
     InterruptionComponent,
+    LiveStatusComponent,
     LoadStateComponent,
     PageComponent,
     PollModerationComponent,
     QuestionModerationComponent,
-    LiveStatusComponent,
     SegmentsComponent,
     ShortcutsComponent,
   ],

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { statsChartOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -12,7 +13,7 @@ import { SessionPickerComponent } from '../programme/session-picker.component';
 @Component({
   selector: 'app-prepare',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, PageComponent, SessionPickerComponent],
+  imports: [Button, EmptyComponent, LinkDirective, PageComponent, SessionPickerComponent],
   template: `
     <app-page heading="Polls and stage" [eyebrow]="zoneLabel()">
       <app-session-picker
@@ -25,7 +26,7 @@ import { SessionPickerComponent } from '../programme/session-picker.component';
           text="Sessions with polls, questions and discussion are listed here."
           [icon]="icon"
         >
-          <a class="btn" appLink="sessions">See the sessions</a>
+          <ion-button fill="outline" appLink="sessions">See the sessions</ion-button>
         </app-empty>
       </app-session-picker>
     </app-page>

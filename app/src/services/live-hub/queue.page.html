@@ -9,7 +9,7 @@
           text="No session is live, and nothing awaits review."
           [icon]="icons.checkmarkDoneOutline"
         >
-          <a class="btn" appLink="polls">Prepare polls</a>
+          <ion-button fill="outline" appLink="polls">Prepare polls</ion-button>
         </app-empty>
       } @else {
         <div class="columns">

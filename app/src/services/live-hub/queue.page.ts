@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { checkmarkDoneOutline, chevronForward } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { holdFeeds } from '../../lib/data/feed';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -30,6 +31,7 @@ const LEGEND = [
   selector: 'app-queue',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     IconComponent,
     InterruptionComponent,

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, ElementRef, inject, input, signal } from '@angular/core';
 import { SECOND } from '@core/types/limits/common';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { preferences } from '../../lib/storage/preferences';
 import { Rows } from '../../lib/ui/rows';
 
@@ -16,11 +17,12 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
 /**
  * Keys for the screen that it is in, and their legend. J and K move through the `data-row`s of a
  * `data-pane`, a digit picks the pane that it names, and any other key presses the button with that
- * `aria-keyshortcuts`, in the focused row or outside all rows.
+ * `shortcut`, in the focused row or outside all rows.
  */
 @Component({
   selector: 'app-shortcuts',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [IonCheckbox],
   host: {
     class: 'cluster meta laptop-only',
     '(document:keydown)': 'press($event)',
@@ -35,8 +37,8 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
         >
       }
     }
-    <label class="check"
-      ><input #box type="checkbox" [checked]="enabled()" (change)="enable(box.checked)" />Shortcuts</label
+    <ion-checkbox [checked]="enabled()" (ionChange)="enable($event.detail.checked)" labelPlacement="end"
+      >Shortcuts</ion-checkbox
     >
   `,
   styles: `
@@ -53,9 +55,8 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
       color: var(--ink);
       font: 600 var(--text-label) var(--mono);
     }
-    .check {
-      gap: var(--s2);
-      margin-left: auto;
+    ion-checkbox {
+      margin-inline-start: auto;
     }
   `,
 })
@@ -82,7 +83,7 @@ export class ShortcutsComponent {
     const page = this.host.closest<HTMLElement>('app-page');
     const target = event.target as HTMLElement;
     if (!this.enabled() || !page?.offsetParent || event.ctrlKey || event.metaKey || event.altKey) return;
-    if (target.matches('textarea, select, input:not([type=checkbox])')) return;
+    if (target.matches('textarea, select, input')) return;
     if (document.querySelector('ion-modal, ion-alert') || !/^[a-z1-9]$/i.test(event.key)) return;
 
     const key = event.key.toUpperCase();
@@ -96,7 +97,7 @@ export class ShortcutsComponent {
     if (named || key === 'J' || key === 'K') return this.focus(pane, index + (key === 'K' ? -1 : 1));
     // A held key must not work its way through the queue.
     if (event.repeat) return;
-    shown(page, `[aria-keyshortcuts="${key}"]`)
+    shown(page, `[data-shortcut="${key}"]`)
       .find((button) => [row, null].includes(button.closest(ROW)))
       ?.click();
   }

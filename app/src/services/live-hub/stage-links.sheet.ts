@@ -4,6 +4,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { loader } from '../../lib/data/resource';
 import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
 import { Sender } from '../../lib/sends/sender';
+import { Button } from '../../lib/ui/button.directive';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -15,7 +16,15 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 @Component({
   selector: 'app-stage-links',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [SendNoticeComponent, FieldComponent, ForumTimePipe, LoadStateComponent, RowDirective, SteadyPipe],
+  imports: [
+    Button,
+    FieldComponent,
+    ForumTimePipe,
+    LoadStateComponent,
+    RowDirective,
+    SendNoticeComponent,
+    SteadyPipe,
+  ],
   hostDirectives: [KeepFocusDirective],
   template: `
     <div class="stack pad">
@@ -28,20 +37,14 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
           <input #address data-landing readonly [value]="link.url" (focus)="address.select()" />
         </app-field>
         <div class="pair">
-          <button type="button" class="btn primary" (click)="copier.copy(link.url)">Copy link</button>
-          <a class="btn" target="_blank" rel="noopener" [href]="link.url">Open</a>
+          <ion-button (click)="copier.copy(link.url)">Copy link</ion-button>
+          <ion-button fill="outline" target="_blank" rel="noopener" [href]="link.url">Open</ion-button>
         </div>
       } @else {
         <app-send-notice [of]="sender.notice()" />
-        <button
-          type="button"
-          class="btn primary block"
-          data-landing
-          [attr.aria-busy]="busy()"
-          (click)="create()"
-        >
+        <ion-button expand="block" data-landing [busy]="busy()" (click)="create()">
           Create a stage link
-        </button>
+        </ion-button>
       }
     </div>
     @if (links.value(); as list) {
@@ -51,7 +54,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
       @for (link of list | steady; track link.id) {
         <div [appRow]="link" class="row wraps">
           <span class="row-main">Made {{ link.createdAt | forumTime: 'moment' }}</span>
-          <button type="button" class="btn small danger" (click)="revoke(link.id)">Revoke</button>
+          <ion-button fill="outline" size="small" class="danger" (click)="revoke(link.id)">Revoke</ion-button>
         </div>
       }
     } @else if (links.state() !== 'loading') {

@@ -10,7 +10,7 @@
 :host(.idle) {
   cursor: none;
 }
-:host(.idle) .btn:not(:focus-visible) {
+:host(.idle) ion-button:not(:focus-visible) {
   opacity: 0;
 }
 header {
@@ -149,7 +149,7 @@ footer {
   grid-template-rows: 1.6em auto;
   justify-items: center;
 }
-footer .btn {
+footer ion-button {
   font-family: var(--sans);
   letter-spacing: 0;
   text-transform: none;

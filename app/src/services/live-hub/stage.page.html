@@ -85,8 +85,8 @@
     }
   </span>
   @if (canFillScreen) {
-    <button type="button" class="btn small" (click)="toggleFullScreen()">
-      <app-icon [icon]="icons.expand" />Full screen
-    </button>
+    <ion-button fill="outline" size="small" (click)="toggleFullScreen()">
+      <app-icon slot="start" [icon]="icons.expand" />Full screen
+    </ion-button>
   }
 </footer>

@@ -8,6 +8,7 @@ import { Clock } from '../../lib/net/clock';
 import { linkToken } from '../../lib/navigation/link-token';
 import { openSocket } from '../../lib/net/open-socket';
 import { stayAwake } from '../../lib/device/stay-awake';
+import { Button } from '../../lib/ui/button.directive';
 import { FitDirective } from '../../lib/ui/fit.directive';
 import { handsOn } from '../../lib/ui/hands-on';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -25,7 +26,7 @@ const RESULT_STAYS = 45 * SECOND;
 @Component({
   selector: 'app-stage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FitDirective, IconComponent, ImageDirective, PollResultsComponent, QrComponent],
+  imports: [Button, FitDirective, IconComponent, ImageDirective, PollResultsComponent, QrComponent],
   host: { class: 'ion-page console', '[style]': 'accent()', '[class.idle]': '!handsOn()' },
   templateUrl: './stage.page.html',
   styleUrl: './stage.page.css',

@@ -13,9 +13,11 @@ import {
 import { countCharacters, isBlank } from '@core/types/characters';
 import { SECOND } from '@core/types/limits/common';
 import { countOf } from '@core/utils/text/count-of';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { hasCode, messageOf } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
 import { Sender } from '../../lib/sends/sender';
+import { Button } from '../../lib/ui/button.directive';
 import { LiveDraft, type LiveText } from './live-draft';
 
 export type Send = (content: LiveText, clientId: string) => Promise<void>;
@@ -26,6 +28,7 @@ let composers = 0;
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button, IonCheckbox],
   template: `
     <form (submit)="submit($event)">
       <div role="alert" [id]="noteId">
@@ -54,29 +57,26 @@ let composers = 0;
           (keydown.enter)="submit($event)"
         ></textarea>
         <!-- The box keeps the focus, so that the keyboard stays open. -->
-        <button
-          class="btn primary"
+        <ion-button
           [disabled]="disabled()"
-          [attr.aria-busy]="sending() !== undefined"
+          [busy]="sending() !== undefined"
           (mousedown)="$event.preventDefault()"
         >
           {{ action() }}
-        </button>
+        </ion-button>
       </div>
       <div class="line notes">
         @if (question()) {
-          <label class="check">
-            <input
-              #flag
-              type="checkbox"
-              [checked]="stored.value().anonymous"
-              (change)="stored.setAnonymous(flag.checked)"
-            />
+          <ion-checkbox
+            [checked]="stored.value().anonymous"
+            (ionChange)="stored.setAnonymous($event.detail.checked)"
+            labelPlacement="end"
+          >
             <span class="row-main">
               <span>Ask anonymously</span>
               <span class="meta">Only organisers can see who asked.</span>
             </span>
-          </label>
+          </ion-checkbox>
         }
         @if (length() > max() / 2) {
           <span class="mono meta" [class.error]="excess() > 0">{{ length() }}/{{ max() }}</span>
@@ -103,13 +103,13 @@ let composers = 0;
     .notes .error {
       color: var(--danger);
     }
-    .check {
+    ion-checkbox {
       margin-top: var(--s2);
     }
-    .check .row-main {
+    ion-checkbox .row-main {
       gap: 0;
     }
-    .btn {
+    ion-button {
       flex: none;
     }
     textarea {

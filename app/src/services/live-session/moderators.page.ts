@@ -4,6 +4,7 @@ import { close, shieldCheckmarkOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { loader } from '../../lib/data/resource';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -22,6 +23,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AvatarComponent,
+    Button,
     EmptyComponent,
     IconComponent,
     KeepFocusDirective,
@@ -33,7 +35,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
   ],
   template: `
     <app-page appKeepFocus heading="Moderators" [refreshes]="[moderators]">
-      <button actions type="button" appNew="moderator" data-landing (click)="assign()"></button>
+      <app-new-button actions noun="moderator" data-landing (click)="assign()" />
       <p class="pad">
         A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
         power. Organisers moderate every session, and linked speakers their own.
@@ -58,14 +60,14 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
                 ><span class="badge">{{ duty.kind }}</span> {{ duty.name }}</span
               >
             </span>
-            <button
-              type="button"
-              class="icon-btn"
-              [attr.aria-label]="'Remove ' + name + ' from ' + duty.name"
+            <ion-button
+              fill="clear"
+              class="icon"
+              [label]="'Remove ' + name + ' from ' + duty.name"
               (click)="remove(moderator)"
             >
               <app-icon [icon]="icons.close" />
-            </button>
+            </ion-button>
           </div>
         } @empty {
           <app-empty
@@ -73,7 +75,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
             text="Give someone a session, a room or a track."
             [icon]="icons.shieldCheckmarkOutline"
           >
-            <button type="button" class="btn primary" (click)="assign()">Add the first</button>
+            <ion-button (click)="assign()">Add the first</ion-button>
           </app-empty>
         }
       } @else {

@@ -11,11 +11,11 @@
     <p class="notice mono address">{{ url() }}</p>
     <div class="cluster">
       @if (!android) {
-        <a class="btn primary" [href]="webcal()">Open in calendar</a>
+        <ion-button [href]="webcal()">Open in calendar</ion-button>
       }
-      <button type="button" class="btn" [class.primary]="android" (click)="copier.copy(url())">
+      <ion-button [fill]="android ? 'solid' : 'outline'" (click)="copier.copy(url())">
         Copy address
-      </button>
+      </ion-button>
     </div>
     @if (android) {
       <p class="muted">
@@ -28,29 +28,26 @@
     </p>
   } @else if (feed.value()?.createdAt; as createdAt) {
     <p class="notice go">Your address has been working since {{ createdAt | forumTime: 'moment' }}.</p>
-    <button type="button" class="btn block" [disabled]="disabled()" (click)="renew()">
+    <ion-button fill="outline" expand="block" [disabled]="disabled()" (click)="renew()">
       Make a new address
-    </button>
+    </ion-button>
   } @else if (feed.state() === 'error') {
-    <button type="button" class="btn block" (click)="feed.reload()">Couldn't load — retry</button>
+    <ion-button fill="outline" expand="block" (click)="feed.reload()">Couldn't load — retry</ion-button>
   } @else {
-    <button
-      type="button"
-      class="btn primary block"
-      [disabled]="disabled() || !feed.value()"
-      (click)="renew()"
-    >
+    <ion-button expand="block" [disabled]="disabled() || !feed.value()" (click)="renew()">
       Make a private address
-    </button>
+    </ion-button>
   }
   @if (feed.value()?.createdAt) {
-    <button type="button" class="btn quiet danger" [disabled]="disabled()" (click)="end()">
+    <ion-button fill="clear" class="danger" [disabled]="disabled()" (click)="end()">
       End this address
-    </button>
+    </ion-button>
   }
 </div>
 <h3 class="strip">Or save a copy</h3>
 <div class="stack pad">
   <p class="muted">A file with all your days as they are now. Later changes do not reach it.</p>
-  <button type="button" class="btn block" [disabled]="disabled()" (click)="save()">Save .ics file</button>
+  <ion-button fill="outline" expand="block" [disabled]="disabled()" (click)="save()"
+    >Save .ics file</ion-button
+  >
 </div>

@@ -4,6 +4,7 @@ import { Connectivity } from '../../lib/net/connectivity';
 import { isAndroid } from '../../lib/device/platform';
 import { loader } from '../../lib/data/resource';
 import { saveFile } from '../../lib/device/save-file';
+import { Button } from '../../lib/ui/button.directive';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -13,7 +14,7 @@ import { WriteQueue } from '../../lib/writes/write-queue';
 @Component({
   selector: 'app-calendar-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe],
+  imports: [Button, ForumTimePipe],
   templateUrl: './calendar-sheet.component.html',
   styles: `
     .address {
@@ -21,7 +22,7 @@ import { WriteQueue } from '../../lib/writes/write-queue';
       overflow-wrap: anywhere;
       user-select: all;
     }
-    .cluster .btn {
+    .cluster ion-button {
       flex: 1 1 auto;
     }
   `,

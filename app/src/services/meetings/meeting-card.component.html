@@ -41,34 +41,34 @@
   }
   <div class="cluster buttons">
     @if (group() === 'incoming') {
-      <button type="button" class="btn primary answer" [disabled]="disabled()" (click)="actions.accept(one)">
-        Accept
-      </button>
-      <button type="button" class="btn answer" [disabled]="disabled()" (click)="actions.decline(one)">
+      <ion-button class="answer" [disabled]="disabled()" (click)="actions.accept(one)"> Accept </ion-button>
+      <ion-button fill="outline" class="answer" [disabled]="disabled()" (click)="actions.decline(one)">
         Decline
-      </button>
+      </ion-button>
     }
-    <button type="button" class="btn quiet small" [disabled]="disabled()" (click)="actions.propose(one)">
+    <ion-button fill="clear" size="small" [disabled]="disabled()" (click)="actions.propose(one)">
       Propose another time
-    </button>
+    </ion-button>
     @if (group() === 'upcoming') {
-      <button
-        type="button"
-        class="btn quiet small danger"
+      <ion-button
+        fill="clear"
+        size="small"
+        class="danger"
         [disabled]="disabled()"
         (click)="actions.cancel(one)"
       >
         Cancel
-      </button>
+      </ion-button>
     } @else if (group() === 'sent') {
-      <button
-        type="button"
-        class="btn quiet small danger"
+      <ion-button
+        fill="clear"
+        size="small"
+        class="danger"
         [disabled]="disabled()"
         (click)="actions.withdraw(one)"
       >
         Withdraw
-      </button>
+      </ion-button>
     }
   </div>
 }

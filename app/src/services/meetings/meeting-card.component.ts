@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
+import { Button } from '../../lib/ui/button.directive';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import type { Meeting } from '../../types/meeting';
 import { groupOf, statusOf } from '../../utils/meetings/meeting-groups';
@@ -14,7 +15,7 @@ import { Meetings } from './meetings.service';
 @Component({
   selector: 'app-meeting-card',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, MeetingRowComponent, ReportOrBlockComponent],
+  imports: [Button, ForumTimePipe, MeetingRowComponent, ReportOrBlockComponent],
   host: { role: 'article', '[attr.aria-label]': '"Meeting with " + meeting().name' },
   templateUrl: './meeting-card.component.html',
   styleUrl: './meeting-card.component.css',

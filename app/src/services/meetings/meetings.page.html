@@ -1,6 +1,6 @@
 <app-page heading="My meetings" [eyebrow]="zoneLabel()" [refreshes]="[]">
-  <a actions class="btn small" aria-label="My day" [appLink]="myDay"
-    ><app-icon [icon]="dayIcon" /><span class="if-roomy">My day</span></a
+  <ion-button actions fill="outline" size="small" label="My day" [appLink]="myDay"
+    ><app-icon slot="start" [icon]="dayIcon" /><span class="if-roomy">My day</span></ion-button
   >
   @if (meetings.all().length > 0) {
     @if (!online()) {
@@ -19,9 +19,9 @@
             <p class="row muted">{{ section.none }}</p>
           }
           @if (section.all.length > section.shown.length) {
-            <button type="button" class="btn quiet block" (click)="showMore(section.heading)">
+            <ion-button fill="clear" expand="block" (click)="showMore(section.heading)">
               Show more
-            </button>
+            </ion-button>
           }
         </section>
       }
@@ -32,7 +32,7 @@
       text="Open anyone’s profile and tap Request meeting. You are offered the times at which you are both free."
       [icon]="icon"
     >
-      <a class="btn primary" appLink="/people">Find people</a>
+      <ion-button appLink="/people">Find people</ion-button>
     </app-empty>
   } @else {
     <app-load-state

@@ -31,7 +31,7 @@
       } @else if (item.header) {
         <div class="strip">
           <h2 class="label">{{ date() }}</h2>
-          <button type="button" class="btn quiet small" (click)="openCalendar()">
+          <button type="button" class="plain-button quiet small" (click)="openCalendar()">
             <app-icon [icon]="icon" />Add to calendar
           </button>
         </div>

@@ -10,7 +10,6 @@ import { Sheets } from '../../lib/ui/sheets';
 import { VirtualListComponent } from '../../lib/ui/virtual-list.component';
 import { lengthLabel } from '../../utils/programme/session-labels';
 import { SessionRowComponent } from '../programme/session-row.component';
-import { CalendarSheetComponent } from './calendar-sheet.component';
 import { DayPlan } from './day-plan.service';
 import { MeetingRowComponent } from './meeting-row.component';
 import { UpNextComponent } from './up-next.component';
@@ -40,7 +39,7 @@ const WORTH_NAMING = 30 * MINUTE;
       padding-block: 0;
       padding-right: var(--s1);
     }
-    .strip .btn {
+    .strip .plain-button {
       font-family: var(--sans);
       letter-spacing: 0;
       text-transform: none;
@@ -87,7 +86,9 @@ export class MyDayComponent {
   protected readonly date = computed(() => dateLabel(this.day()));
   protected readonly jump = computed(() => ({ day: this.day(), index: 0 }));
 
-  protected openCalendar(): void {
-    void this.sheets.open('Add to your calendar', CalendarSheetComponent);
+  protected async openCalendar(): Promise<void> {
+    // Loaded on demand, so that Ionic's button stays out of the agenda's download.
+    const { CalendarSheetComponent } = await import('./calendar-sheet.component');
+    await this.sheets.open('Add to your calendar', CalendarSheetComponent);
   }
 }

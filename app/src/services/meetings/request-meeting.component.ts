@@ -3,6 +3,7 @@ import { cafeOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { Button } from '../../lib/ui/button.directive';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -14,17 +15,17 @@ import { Meetings } from './meetings.service';
 @Component({
   selector: 'app-request-meeting',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, IconComponent, LinkDirective],
+  imports: [Button, ForumTimePipe, IconComponent, LinkDirective],
   host: { class: 'stack tight' },
   template: `
-    <button
-      type="button"
-      class="btn block"
+    <ion-button
+      fill="outline"
+      expand="block"
       [disabled]="!online() || !available()"
       (click)="actions.request(person())"
     >
-      <app-icon [icon]="icon" />Request meeting
-    </button>
+      <app-icon slot="start" [icon]="icon" />Request meeting
+    </ion-button>
     @if (online() && !available()) {
       <p class="meta">This person is not taking meeting requests.</p>
     }

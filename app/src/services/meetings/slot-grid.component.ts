@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { star } from 'ionicons/icons';
 import { IconComponent } from '../../lib/ui/icon.component';
 
@@ -14,21 +16,26 @@ export interface Slot {
 @Component({
   selector: 'app-slot-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
-  host: { role: 'radiogroup', 'aria-label': 'Time' },
+  imports: [IconComponent, IonRadio, IonRadioGroup],
   template: `
-    @for (slot of placed(); track slot.start) {
-      <label class="chip mono" [class.on]="slot.start === value()" [style.grid-area]="slot.area">
-        <input type="radio" name="slot" [checked]="slot.start === value()" (change)="value.set(slot.start)" />
-        {{ slot.time }}
-        @if (slot.hint) {
-          <app-icon [icon]="star" /><span class="sr-only">{{ slot.hint }}</span>
-        }
-      </label>
-    }
+    <ion-radio-group aria-label="Time" [value]="value()" (ionChange)="value.set($event.detail.value)">
+      @for (slot of placed(); track slot.start) {
+        <ion-radio
+          class="chip mono unmarked"
+          [value]="slot.start"
+          [class.on]="slot.start === value()"
+          [style.grid-area]="slot.area"
+        >
+          {{ slot.time }}
+          @if (slot.hint) {
+            <app-icon [icon]="star" /><span class="sr-only">{{ slot.hint }}</span>
+          }
+        </ion-radio>
+      }
+    </ion-radio-group>
   `,
   styles: `
-    :host {
+    ion-radio-group {
       display: grid;
       grid-template-columns: repeat(4, minmax(0, 1fr));
       align-content: start;
@@ -45,23 +52,10 @@ export interface Slot {
       padding: 0;
       font-size: min(0.875rem, 5vw);
     }
-    .chip:has(:focus-visible) {
-      outline: 2px solid var(--accent);
-      outline-offset: 1px;
-    }
-    input[type='radio'] {
-      position: absolute;
-      inset: 0;
-      z-index: 1;
-      width: 100%;
-      height: 100%;
-      opacity: 0;
-      cursor: pointer;
-    }
     app-icon {
       position: absolute;
-      top: 3px;
-      right: 3px;
+      inset-block-start: 3px;
+      inset-inline-end: 3px;
       font-size: 9px;
     }
     .chip:not(.on) app-icon {

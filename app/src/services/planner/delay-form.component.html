@@ -22,19 +22,17 @@
       />
     </app-field>
   </div>
-  <fieldset>
-    <legend class="sr-only">What happens</legend>
+  <ion-radio-group aria-label="What happens" [value]="mode()" (ionChange)="mode.set($event.detail.value)">
     @for (choice of modes; track choice.mode) {
-      <label class="check"
-        ><input
-          type="radio"
-          name="mode"
-          [checked]="mode() === choice.mode"
-          (change)="mode.set(choice.mode)"
-        />{{ choice.label }}</label
+      <ion-radio
+        labelPlacement="end"
+        justify="start"
+        [value]="choice.mode"
+        [disabled]="delay.stage() === 'saving'"
+        >{{ choice.label }}</ion-radio
       >
     }
-  </fieldset>
+  </ion-radio-group>
 </fieldset>
 
 @if (delay.report(); as outcome) {
@@ -97,26 +95,28 @@
     <app-send-notice [of]="delay.sender.notice()" />
     @let repeats = outcome.recent.length > 0;
     @if (repeats) {
-      <label class="check">
-        <input #again type="checkbox" [checked]="addsToRecent()" (change)="addsToRecent.set(again.checked)" />
+      <ion-checkbox
+        [checked]="addsToRecent()"
+        (ionChange)="addsToRecent.set($event.detail.checked)"
+        labelPlacement="end"
+      >
         Add to the delay already made
-      </label>
+      </ion-checkbox>
     }
-    <button
-      type="button"
-      class="btn primary block"
+    <ion-button
+      expand="block"
       [disabled]="delay.stage() !== 'preview' || (repeats && !addsToRecent())"
-      [attr.aria-busy]="delay.stage() === 'saving'"
+      [busy]="delay.stage() === 'saving'"
       (click)="apply()"
     >
       Delay by {{ repeats ? 'another ' : '' }}{{ minutes() }} min
-    </button>
+    </ion-button>
   </footer>
 } @else if (delay.error(); as error) {
   <app-send-notice [of]="delay.sender.notice()" />
   <p class="notice danger" role="alert">
     {{ online() ? messageOf(error) : 'Running late needs a connection.' }}
-    <button type="button" class="btn small" (click)="delay.preview()">Retry</button>
+    <ion-button fill="outline" size="small" (click)="delay.preview()">Retry</ion-button>
   </p>
 } @else if (delay.stage() === 'loading') {
   <p class="meta pad" role="status">Working out the new times…</p>

@@ -12,11 +12,15 @@ import {
 import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import type { DelayMode } from '@core/types/api/schedule';
 import { countOf } from '@core/utils/text/count-of';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { messageOf } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { Connectivity } from '../../lib/net/connectivity';
 import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
+import { Button } from '../../lib/ui/button.directive';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
 import { Sheets } from '../../lib/ui/sheets';
@@ -34,7 +38,16 @@ const MODES: { mode: DelayMode; label: string }[] = [
 @Component({
   selector: 'app-delay-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ForumTimePipe, PreviewChangesComponent, SendNoticeComponent],
+  imports: [
+    Button,
+    FieldComponent,
+    ForumTimePipe,
+    IonCheckbox,
+    IonRadio,
+    IonRadioGroup,
+    PreviewChangesComponent,
+    SendNoticeComponent,
+  ],
   providers: [DelayPreview],
   templateUrl: './delay-form.component.html',
   styles: `
@@ -48,7 +61,7 @@ const MODES: { mode: DelayMode; label: string }[] = [
     .minutes app-field {
       flex: 1 0 5rem;
     }
-    .check {
+    ion-radio {
       padding-block: 0.375rem;
     }
     .move {

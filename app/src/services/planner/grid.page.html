@@ -1,5 +1,5 @@
 <app-page wide heading="Grid" [eyebrow]="forum.zoneLabel()" [scroll]="false">
-  <a actions appNew="session" appLink="new-session"></a>
+  <app-new-button actions noun="session" link="new-session" />
   <app-segments
     console
     label="Day"
@@ -9,14 +9,15 @@
   />
   <div toolbar class="cluster bar">
     @if (clashes().length > 0) {
-      <button
-        type="button"
-        class="btn small danger"
-        [attr.aria-expanded]="listing()"
+      <ion-button
+        fill="outline"
+        size="small"
+        class="danger"
+        [expanded]="listing()"
         (click)="listing.set(!listing())"
       >
         {{ clashCount() }}
-      </button>
+      </ion-button>
     } @else if (agenda.sessions().length > 0) {
       <span class="meta">No clashes</span>
     }
@@ -50,7 +51,7 @@
       text="Add one, or bring the programme that you already have."
       [icon]="icons.gridOutline"
     >
-      <a class="btn primary" appLink="import-agenda">Import agenda</a>
+      <ion-button appLink="import-agenda">Import agenda</ion-button>
     </app-empty>
   } @else {
     <app-load-state [source]="agenda.source" />

@@ -4,6 +4,7 @@ import { countOf } from '@core/utils/text/count-of';
 import { zonedInstant } from '@core/utils/time/zoned-instant';
 import { gridOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -24,6 +25,7 @@ const CLASHES_LISTED = 100;
   selector: 'app-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     DayGridComponent,
     EmptyComponent,
     ForumTimePipe,

@@ -1,12 +1,14 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 
 /** Whether participants see the agenda, and the button that changes it. */
 @Component({
   selector: 'app-publishing',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button],
   host: { class: 'cluster' },
   template: `
     @if (forum.forum(); as current) {
@@ -14,15 +16,14 @@ import { Dialogs } from '../../lib/ui/dialogs';
       <span class="badge" role="status" [class]="published ? 'go' : 'cue'">{{
         published ? 'Published' : 'Held back'
       }}</span>
-      <button
-        type="button"
-        class="btn small"
-        [class.primary]="!published"
-        [attr.aria-busy]="busy()"
+      <ion-button
+        [fill]="!published ? 'solid' : 'outline'"
+        size="small"
+        [busy]="busy()"
         (click)="publish(!published)"
       >
         {{ published ? 'Hold back' : 'Publish' }}
-      </button>
+      </ion-button>
     }
   `,
 })

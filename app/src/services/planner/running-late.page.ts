@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import type { DelayOutcome } from '@core/types/api/schedule';
 import { timerOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
@@ -21,6 +22,7 @@ const DELAYS_SHOWN = 3;
   selector: 'app-running-late',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     ForumTimePipe,
     KeepFocusDirective,
@@ -41,15 +43,15 @@ const DELAYS_SHOWN = 3;
                 <span>{{ delay.summary }}</span>
                 <span class="row-meta">{{ delay.at | forumTime: 'moment' }}</span>
               </span>
-              <button
-                type="button"
-                class="btn small"
+              <ion-button
+                fill="outline"
+                size="small"
                 [disabled]="delays.undoing()"
-                [attr.aria-label]="'Undo: ' + delay.summary"
+                [label]="'Undo: ' + delay.summary"
                 (click)="delays.undo(delay.id)"
               >
                 Undo
-              </button>
+              </ion-button>
             </div>
           }
         </section>
@@ -69,7 +71,7 @@ const DELAYS_SHOWN = 3;
     </app-page>
   `,
   styles: `
-    .btn {
+    ion-button {
       flex: none;
     }
   `,

@@ -1,7 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/live/percentages';
-import { randomId } from '../../lib/device/random-id';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { votesIn } from '../../utils/live/poll-labels';
 import type { LiveSession } from '../live-session/live-session';
@@ -12,7 +13,7 @@ import { Voting } from './voting.service';
 @Component({
   selector: 'app-ballot',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PollBarComponent, RowDirective],
+  imports: [IonRadio, IonRadioGroup, PollBarComponent, RowDirective],
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">
@@ -24,20 +25,27 @@ import { Voting } from './voting.service';
       <span class="label">{{ votes() }}</span>
     </p>
     <h2 class="title said" dir="auto">{{ poll().question }}</h2>
-    <div class="stack tight" role="radiogroup" [attr.aria-label]="poll().question">
+    <ion-radio-group
+      class="stack tight"
+      [attr.aria-label]="poll().question"
+      [value]="choice()"
+      (ionChange)="vote($event.detail.value)"
+    >
       @for (option of poll().options; track option.id) {
-        <label appRow class="option" [class.chosen]="option.id === choice()">
-          <input
-            type="radio"
-            [name]="group"
-            [checked]="option.id === choice()"
+        <div appRow>
+          <ion-radio
+            labelPlacement="end"
+            justify="start"
+            class="option"
+            [class.chosen]="option.id === choice()"
+            [value]="option.id"
             [disabled]="!room().accepting()"
-            (change)="voting.vote(poll(), option)"
-          />
-          <app-poll-bar [text]="option.text" [share]="counted() ? shares()[option.id] : undefined" />
-        </label>
+          >
+            <app-poll-bar [text]="option.text" [share]="counted() ? shares()[option.id] : undefined" />
+          </ion-radio>
+        </div>
       }
-    </div>
+    </ion-radio-group>
     <p class="meta" role="status">
       @if (voting.delayed(poll().id)) {
         Your vote is not counted yet. The app keeps trying to send it.
@@ -54,10 +62,7 @@ import { Voting } from './voting.service';
   `,
   styles: `
     .option {
-      display: flex;
-      align-items: center;
-      gap: var(--s3);
-      min-height: 64px;
+      min-block-size: 40px;
       padding: var(--s3);
       border: 1px solid var(--edge);
       border-radius: var(--radius);
@@ -68,7 +73,7 @@ import { Voting } from './voting.service';
     .option:active {
       background: var(--pressed);
     }
-    .option:has(:disabled) {
+    .option[aria-disabled='true'] {
       border-color: var(--rule);
       background: none;
       cursor: default;
@@ -85,11 +90,14 @@ export class BallotComponent {
   readonly poll = input.required<Poll>();
 
   protected readonly voting = inject(Voting);
-  /** The same poll may be open in two tabs of the app. */
-  protected readonly group = randomId();
   protected readonly unsent = computed(() => this.voting.unsent(this.poll().id));
   protected readonly choice = computed(() => this.unsent() ?? this.counted());
   protected readonly counted = computed(() => this.voting.counted(this.room(), this.poll().id));
   protected readonly shares = computed(() => percentages(this.poll().counts));
   protected readonly votes = computed(() => votesIn(this.poll()));
+
+  protected vote(optionId: string): void {
+    const option = this.poll().options.find(({ id }) => id === optionId);
+    if (option) this.voting.vote(this.poll(), option);
+  }
 }

@@ -16,6 +16,7 @@ import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
@@ -26,7 +27,7 @@ import { draftLabel } from '../../utils/forms/draft-label';
 @Component({
   selector: 'app-poll-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IconComponent, ReactiveFormsModule, RowDirective, SubmitComponent],
+  imports: [Button, FieldComponent, IconComponent, ReactiveFormsModule, RowDirective, SubmitComponent],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field label="Question" [max]="limits.pollQuestion">
@@ -38,22 +39,22 @@ import { draftLabel } from '../../utils/forms/draft-label';
             <input autocomplete="off" dir="auto" [formControl]="option" />
           </app-field>
           @if (options.length > limits.fewestOptions) {
-            <button
-              appRow
-              type="button"
-              class="icon-btn"
-              [attr.aria-label]="'Remove option ' + ($index + 1)"
-              (click)="remove($index)"
-            >
-              <app-icon [icon]="icons.close" />
-            </button>
+            <span appRow
+              ><ion-button
+                fill="clear"
+                class="icon"
+                [label]="'Remove option ' + ($index + 1)"
+                (click)="remove($index)"
+              >
+                <app-icon [icon]="icons.close" /> </ion-button
+            ></span>
           }
         </div>
       }
       @if (options.length < limits.mostOptions) {
-        <button type="button" class="btn" (click)="addOption()">
-          <app-icon [icon]="icons.add" />Add an option
-        </button>
+        <ion-button fill="outline" (click)="addOption()">
+          <app-icon slot="start" [icon]="icons.add" />Add an option
+        </ion-button>
       }
       <p class="meta">Nobody sees the poll until you open it. From then on it cannot be edited.</p>
       <app-submit class="docked" [of]="save">{{ poll() ? 'Save poll' : 'Add poll' }}</app-submit>
@@ -65,7 +66,7 @@ import { draftLabel } from '../../utils/forms/draft-label';
       align-items: flex-start;
       gap: var(--s1);
     }
-    .icon-btn {
+    ion-button.icon {
       margin-top: calc(1.225rem + 6px);
     }
   `,

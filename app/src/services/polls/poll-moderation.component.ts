@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, signal } f
 import type { Poll } from '@core/types/api/polls';
 import { add, trashOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -16,21 +17,22 @@ import { PollResultsComponent } from './poll-results.component';
 @Component({
   selector: 'app-poll-desk',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, PollResultsComponent, RowDirective, SteadyPipe],
+  imports: [Button, IconComponent, PollResultsComponent, RowDirective, SteadyPipe],
   host: { class: 'pane' },
   template: `
     @let off = desk().interrupted() || busy();
     @let closed = desk().room.closed();
     <div class="chips filters">
-      <button
-        type="button"
-        class="btn small grow"
-        aria-keyshortcuts="N"
+      <ion-button
+        fill="outline"
+        size="small"
+        class="grow"
+        shortcut="N"
         [disabled]="desk().interrupted()"
         (click)="edit()"
       >
-        <app-icon [icon]="icons.add" />New poll
-      </button>
+        <app-icon slot="start" [icon]="icons.add" />New poll
+      </ion-button>
     </div>
     <div class="pane-scroll" tabindex="0">
       @for (poll of polls() | steady; track poll.id) {
@@ -66,47 +68,34 @@ import { PollResultsComponent } from './poll-results.component';
           <app-poll-results [class]="poll.state" [poll]="poll" />
           <div class="cluster">
             @if (poll.state === 'open') {
-              <button
-                type="button"
-                class="btn small live"
-                aria-keyshortcuts="O"
-                [disabled]="off"
-                (click)="close(poll)"
-              >
+              <ion-button size="small" class="live" shortcut="O" [disabled]="off" (click)="close(poll)">
                 Close poll
-              </button>
+              </ion-button>
             } @else if (!closed) {
-              <button
-                type="button"
-                class="btn small"
-                aria-keyshortcuts="O"
-                [class.primary]="poll.state === 'draft'"
+              <ion-button
+                [fill]="poll.state === 'draft' ? 'solid' : 'outline'"
+                size="small"
+                shortcut="O"
                 [disabled]="off"
                 (click)="open(poll)"
               >
                 {{ poll.state === 'draft' ? 'Open poll' : 'Reopen' }}
-              </button>
+              </ion-button>
             }
             @if (poll.state === 'draft') {
-              <button
-                type="button"
-                class="btn small"
-                aria-keyshortcuts="E"
-                [disabled]="off"
-                (click)="edit(poll)"
-              >
+              <ion-button fill="outline" size="small" shortcut="E" [disabled]="off" (click)="edit(poll)">
                 Edit
-              </button>
+              </ion-button>
             }
-            <button
-              type="button"
-              class="icon-btn"
-              [attr.aria-label]="'Delete poll: ' + poll.question"
+            <ion-button
+              fill="clear"
+              class="icon"
+              [label]="'Delete poll: ' + poll.question"
               [disabled]="off"
               (click)="delete(poll)"
             >
               <app-icon [icon]="icons.trashOutline" />
-            </button>
+            </ion-button>
           </div>
         </article>
       } @empty {
@@ -125,7 +114,7 @@ import { PollResultsComponent } from './poll-results.component';
       gap: var(--s1);
       color: var(--muted);
     }
-    .icon-btn {
+    ion-button.icon {
       margin-left: auto;
       color: var(--muted);
       font-size: 15px;

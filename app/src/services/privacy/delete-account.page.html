@@ -23,26 +23,27 @@
     } @else if (!online()) {
       <p class="notice">Deleting your account needs a connection.</p>
     }
-    <button
-      type="button"
-      class="btn block"
+    <ion-button
+      fill="outline"
+      expand="block"
       [disabled]="!online()"
-      [attr.aria-busy]="myData.downloading()"
+      [busy]="myData.downloading()"
       (click)="myData.download()"
     >
       Download my data first
-    </button>
-    <button
-      type="button"
-      class="btn danger block"
+    </ion-button>
+    <ion-button
+      fill="outline"
+      expand="block"
+      class="danger"
       [disabled]="!online()"
-      [attr.aria-busy]="deleting()"
+      [busy]="deleting()"
       (click)="delete()"
     >
       Delete my account
-    </button>
-    <button type="button" class="btn quiet block" (click)="navigation.back('/more/privacy')">
+    </ion-button>
+    <ion-button fill="clear" expand="block" (click)="navigation.back('/more/privacy')">
       Keep my account
-    </button>
+    </ion-button>
   </div>
 </app-page>

@@ -3,6 +3,7 @@ import { Api } from '../../lib/net/api';
 import { messageOf } from '../../lib/net/api-error';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from '../account/account.service';
@@ -11,7 +12,7 @@ import { MyData } from './my-data.service';
 @Component({
   selector: 'app-delete-account-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PageComponent],
+  imports: [Button, PageComponent],
   templateUrl: './delete-account.page.html',
   styles: `
     .strip {

@@ -27,9 +27,11 @@
         <p class="notice cue">You can erase after the forum’s last day, {{ dateLabel(event.endDate) }}.</p>
       } @else if (fresh()) {
         <form class="stack" [formGroup]="form" (ngSubmit)="erase.run()">
-          <app-field class="tick" label="Keep speakers’ names, photos and bios"
-            ><input type="checkbox" formControlName="keepSpeakers"
-          /></app-field>
+          <app-field
+            ><ion-checkbox labelPlacement="end" formControlName="keepSpeakers"
+              >Keep speakers’ names, photos and bios</ion-checkbox
+            ></app-field
+          >
           <app-field label="The forum’s name" [hint]="'Type “' + event.name + '” to confirm.'"
             ><input autocomplete="off" formControlName="forumName"
           /></app-field>
@@ -39,7 +41,7 @@
         <app-sign-in-code [attempt]="attempt" [next]="here" />
       } @else {
         <p>This cannot be undone, so sign in again first, to show that it is you.</p>
-        <button type="button" class="btn primary block" (click)="sendCode()">Mail me a code</button>
+        <ion-button expand="block" (click)="sendCode()">Mail me a code</ion-button>
       }
     </div>
   } @else {

@@ -5,6 +5,7 @@ import { MINUTE } from '@core/types/limits/common';
 import { countOf } from '@core/utils/text/count-of';
 import { foldText } from '@core/utils/text/fold-text';
 import { dateLabel } from '@core/utils/time/forum-time';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -12,6 +13,7 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -22,7 +24,9 @@ import { SignIn } from '../account/sign-in.service';
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     FieldComponent,
+    IonCheckbox,
     LoadStateComponent,
     PageComponent,
     ReactiveFormsModule,

@@ -4,21 +4,17 @@
   }
   <h2 class="strip">Who can reach you</h2>
   @for (choice of choices; track choice.key) {
-    <label class="row">
+    <ion-toggle
+      class="row"
+      [checked]="switches.isOn(choice.key)"
+      [disabled]="!online()"
+      (ionChange)="switches.set(choice.key, $event.detail.checked, choice.label)"
+    >
       <span class="row-main">
         <span class="row-title">{{ choice.label }}</span>
         <span class="row-meta">{{ choice.hint }}</span>
       </span>
-      <input
-        #control
-        type="checkbox"
-        role="switch"
-        class="switch"
-        [checked]="switches.isOn(choice.key)"
-        [disabled]="!online()"
-        (change)="switches.set(choice.key, control.checked, choice.label)"
-      />
-    </label>
+    </ion-toggle>
   }
   @if (switches.delayed()) {
     <p class="notice cue" role="status">
@@ -33,15 +29,15 @@
       <div [appRow]="person" class="row">
         <app-avatar [name]="name" [size]="36" />
         <span class="row-main row-title">{{ name }}</span>
-        <button
-          type="button"
-          class="btn small"
-          [attr.aria-label]="'Unblock ' + name"
+        <ion-button
+          fill="outline"
+          size="small"
+          [label]="'Unblock ' + name"
           [disabled]="!online()"
           (click)="safety.unblock({ id: person.id, displayName: name })"
         >
           Unblock
-        </button>
+        </ion-button>
       </div>
     } @empty {
       <p class="row muted">Nobody. You can block someone from their profile.</p>

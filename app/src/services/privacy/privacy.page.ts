@@ -1,7 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import { chevronForward, downloadOutline, trashOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -19,7 +21,9 @@ import { Safety } from '../safety/safety.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AvatarComponent,
+    Button,
     IconComponent,
+    IonToggle,
     LinkDirective,
     LoadStateComponent,
     PageComponent,

@@ -36,12 +36,12 @@
   display: none;
 }
 
-.icon-btn {
+.plain-button {
   margin: -10px 0 -10px calc(-1 * var(--s2));
   color: var(--muted);
 }
 
-.icon-btn[aria-pressed='true'] {
+.plain-button[aria-pressed='true'] {
   color: var(--accent);
 }
 

@@ -52,7 +52,7 @@ import { Starring } from './starring.service';
     <button
       appRow
       type="button"
-      class="icon-btn"
+      class="plain-button icon"
       [attr.aria-label]="'Bookmark ' + session().title"
       [attr.aria-pressed]="starred()"
       (click)="starring.toggle(session())"

@@ -4,6 +4,7 @@ import { Api } from '../../lib/net/api';
 import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
 import { Sender } from '../../lib/sends/sender';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -17,7 +18,7 @@ const SUGGESTED = 5;
 @Component({
   selector: 'app-speaker-picker',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, IconComponent, RowDirective, SearchComponent, SendNoticeComponent],
+  imports: [AvatarComponent, Button, IconComponent, RowDirective, SearchComponent, SendNoticeComponent],
   template: `
     <fieldset class="field">
       <legend>Speakers</legend>
@@ -25,14 +26,14 @@ const SUGGESTED = 5;
         <div appRow class="row">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
           <span class="row-main row-title">{{ speaker.name }}</span>
-          <button
-            type="button"
-            class="icon-btn"
-            [attr.aria-label]="'Remove ' + speaker.name"
+          <ion-button
+            fill="clear"
+            class="icon"
+            [label]="'Remove ' + speaker.name"
             (click)="remove(speaker.id)"
           >
             <app-icon [icon]="icons.close" />
-          </button>
+          </ion-button>
         </div>
       }
       <app-search #box label="Add a speaker" [(value)]="query" (keydown.enter)="$event.preventDefault()" />

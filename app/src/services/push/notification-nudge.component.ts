@@ -26,8 +26,10 @@ interface Nudge {
     @if (nudge(); as nudge) {
       <aside class="notice cue" aria-label="Reminders">
         <p>{{ nudge.text }}</p>
-        <button type="button" class="btn primary small" (click)="nudge.run()">{{ nudge.action }}</button>
-        <button type="button" class="icon-btn" aria-label="Not now" (click)="dismiss(nudge.id)">
+        <button type="button" class="plain-button primary small" (click)="nudge.run()">
+          {{ nudge.action }}
+        </button>
+        <button type="button" class="plain-button icon" aria-label="Not now" (click)="dismiss(nudge.id)">
           <app-icon [icon]="closeIcon" />
         </button>
       </aside>
@@ -51,7 +53,7 @@ interface Nudge {
     }
     /* It lies over the agenda, which needs the room more when text is large. */
     p,
-    .btn.small {
+    .plain-button.small {
       font-size: min(0.875rem, 5.4vw);
     }
   `,

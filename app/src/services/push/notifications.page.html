@@ -38,19 +38,19 @@
           Allow notifications to be reminded 10 minutes before each starred session, and to hear when one
           moves.
         </p>
-        <button type="button" class="btn primary block" (click)="reminders.ask()">Allow notifications</button>
+        <ion-button expand="block" (click)="reminders.ask()">Allow notifications</ion-button>
       } @else if (push.native) {
         <p class="muted">
           Your phone does not let this app show notifications. Badges in the app keep working.
         </p>
-        <button type="button" class="btn primary block" (click)="openSettings()">Open system settings</button>
+        <ion-button expand="block" (click)="openSettings()">Open system settings</ion-button>
       } @else if (permission === 'denied') {
         <p class="muted">
           Your browser blocks notifications from this app. Allow them in its site settings, behind the icon
           next to the address. For an installed app, look under Notifications in the system settings. Badges
           in the app keep working.
         </p>
-        <button type="button" class="btn block" (click)="reminders.refresh()">Check again</button>
+        <ion-button fill="outline" expand="block" (click)="reminders.refresh()">Check again</ion-button>
       } @else {
         <p class="muted">
           This browser cannot show notifications. Open the app in Chrome, Safari, Firefox or Edge to get them.
@@ -69,9 +69,7 @@
         <span class="row-title">Reminders may come late</span>
         <span class="row-meta">Android holds them back by up to an hour until you allow exact alarms.</span>
       </span>
-      <button type="button" class="btn primary small" (click)="reminders.askExact()">
-        Allow exact alarms
-      </button>
+      <ion-button size="small" (click)="reminders.askExact()"> Allow exact alarms </ion-button>
     </div>
   }
   @if (installation.offered()) {
@@ -81,28 +79,24 @@
         <span class="row-title">Keep the forum one tap away</span>
         <span class="row-meta">The app opens from your home screen, and works offline.</span>
       </span>
-      <button type="button" class="btn small" (click)="installation.install()">Install the app</button>
+      <ion-button fill="outline" size="small" (click)="installation.install()">Install the app</ion-button>
     </div>
   }
 
   <h2 class="strip">On all your devices</h2>
-  <label class="row">
+  <ion-toggle
+    class="row"
+    [checked]="pushEnabled()"
+    [disabled]="!online()"
+    (ionChange)="switches.set('pushEnabled', $event.detail.checked, 'Push notifications')"
+  >
     <span class="row-main">
       <span class="row-title">Push notifications</span>
       <span class="row-meta">
         Changes to your starred sessions, announcements, and meeting and connection requests.
       </span>
     </span>
-    <input
-      #toggle
-      type="checkbox"
-      role="switch"
-      class="switch"
-      [checked]="pushEnabled()"
-      [disabled]="!online()"
-      (change)="switches.set('pushEnabled', toggle.checked, 'Push notifications')"
-    />
-  </label>
+  </ion-toggle>
   <p class="meta pad">
     @if (switches.delayed()) {
       Your last change is not saved yet. The app keeps trying to send it.

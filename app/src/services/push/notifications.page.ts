@@ -1,9 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Installation } from '../../lib/device/installation';
 import { openNotificationSettings } from '../../lib/device/system-settings';
 import { Notifications } from '../../lib/device/notifications';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { PageComponent } from '../../lib/ui/page.component';
@@ -15,7 +17,7 @@ import { Push } from './push.service';
 @Component({
   selector: 'app-notifications',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, InstallStepsComponent, PageComponent],
+  imports: [Button, IconComponent, InstallStepsComponent, IonToggle, PageComponent],
   templateUrl: './notifications.page.html',
   styles: `
     .state {
@@ -33,13 +35,13 @@ import { Push } from './push.service';
     .status {
       border-bottom: 1px solid var(--rule);
     }
-    .row:has(.btn) {
+    .row:has(ion-button) {
       flex-wrap: wrap;
     }
-    .row:has(.btn) .row-main {
+    .row:has(ion-button) .row-main {
       flex-basis: 75%;
     }
-    .row .btn {
+    .row ion-button {
       flex: 1;
     }
   `,

@@ -1,16 +1,17 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
 import type { Question, QuestionState } from '@core/types/api/questions';
 import { countOf } from '@core/utils/text/count-of';
+import { Button } from '../../lib/ui/button.directive';
 import type { QuestionDecision } from '../../types/live';
 import { QuestionTextComponent } from './question-text.component';
 
 const BUTTONS = {
-  approve: { decision: 'approved', label: 'Approve', key: 'A', look: 'primary' },
-  reopen: { decision: 'approved', label: 'Show again', key: 'A', look: '' },
-  stage: { decision: 'stage', label: 'Put on stage', key: 'S', look: '' },
-  unstage: { decision: 'unstage', label: 'Take off stage', key: 'S', look: '' },
-  answered: { decision: 'answered', label: 'Mark answered', key: 'D', look: '' },
-  hide: { decision: 'hidden', label: 'Hide', key: 'H', look: 'quiet danger' },
+  approve: { decision: 'approved', label: 'Approve', key: 'A', fill: 'solid' },
+  reopen: { decision: 'approved', label: 'Show again', key: 'A', fill: 'outline' },
+  stage: { decision: 'stage', label: 'Put on stage', key: 'S', fill: 'outline' },
+  unstage: { decision: 'unstage', label: 'Take off stage', key: 'S', fill: 'outline' },
+  answered: { decision: 'answered', label: 'Mark answered', key: 'D', fill: 'outline' },
+  hide: { decision: 'hidden', label: 'Hide', key: 'H', fill: 'clear' },
 } as const;
 
 const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
@@ -25,7 +26,7 @@ const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
 @Component({
   selector: 'app-question-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [QuestionTextComponent],
+  imports: [Button, QuestionTextComponent],
   host: { class: 'case', role: 'article', tabindex: '-1', 'data-row': '', '[class.on-air]': 'onStage()' },
   template: `
     <ng-content />
@@ -36,16 +37,16 @@ const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
     </app-question-text>
     <div class="cluster">
       @for (button of buttons(); track button.key) {
-        <button
-          type="button"
-          class="btn small"
-          [class]="button.look"
-          [attr.aria-keyshortcuts]="button.key"
+        <ion-button
+          size="small"
+          [fill]="button.fill"
+          [class.danger]="button.decision === 'hidden'"
+          [shortcut]="button.key"
           [disabled]="disabled()"
           (click)="decided.emit(button.decision)"
         >
           {{ button.label }}
-        </button>
+        </ion-button>
       }
     </div>
   `,

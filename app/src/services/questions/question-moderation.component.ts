@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
 import type { QuestionState } from '@core/types/api/questions';
+import { Button } from '../../lib/ui/button.directive';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { inListOrder } from '../../utils/live/question-list';
@@ -26,7 +27,7 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
 @Component({
   selector: 'app-question-desk',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [QuestionCaseComponent, RowDirective, SteadyPipe],
+  imports: [Button, QuestionCaseComponent, RowDirective, SteadyPipe],
   host: { class: 'pane' },
   template: `
     <div class="chips filters" role="group" aria-label="Questions to show">
@@ -53,9 +54,9 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
       }
       @if (shown().length > limit()) {
         <div class="pad">
-          <button type="button" class="btn block" (click)="limit.set(limit() + page)">
+          <ion-button fill="outline" expand="block" (click)="limit.set(limit() + page)">
             Show more questions
-          </button>
+          </ion-button>
         </div>
       }
     </div>

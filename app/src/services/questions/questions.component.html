@@ -22,19 +22,19 @@
             <app-report-question [question]="question" />
           }
           @if (question.state === 'pending') {
-            <button
-              type="button"
-              class="icon-btn"
-              [attr.aria-label]="'Delete your question: ' + question.text"
+            <ion-button
+              fill="clear"
+              class="icon"
+              [label]="'Delete your question: ' + question.text"
               [disabled]="room().interrupted()"
               (click)="withdraw(question)"
             >
               <app-icon [icon]="icons.trashOutline" />
-            </button>
+            </ion-button>
           } @else if (question.state !== 'hidden') {
             <button
               type="button"
-              class="btn upvote mono"
+              class="plain-button upvote mono"
               [attr.aria-pressed]="upvoting.upvoted(room(), question.id)"
               [attr.aria-label]="'Upvote, ' + question.upvoteCount + ' so far: ' + question.text"
               [disabled]="!room().accepting() || question.state === 'answered'"
@@ -48,9 +48,9 @@
     </ul>
     @if (list.rows().length > limit()) {
       <div class="pad">
-        <button type="button" class="btn block" (click)="limit.set(limit() + page)">
+        <ion-button fill="outline" expand="block" (click)="limit.set(limit() + page)">
           Show more questions
-        </button>
+        </ion-button>
       </div>
     }
   } @else {
@@ -66,7 +66,7 @@
   }
 </div>
 @if (scrolled() && list.outdated()) {
-  <button type="button" class="btn small floating" (click)="showLatest()">
-    <app-icon [icon]="icons.swapVertical" />Show the latest order
-  </button>
+  <ion-button fill="outline" size="small" class="floating" (click)="showLatest()">
+    <app-icon slot="start" [icon]="icons.swapVertical" />Show the latest order
+  </ion-button>
 }

@@ -13,6 +13,7 @@ import type { Question } from '@core/types/api/questions';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { caretUp, helpCircleOutline, swapVertical, trashOutline } from 'ionicons/icons';
 import { Announcer } from '../../lib/ui/announcer';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -33,6 +34,7 @@ const PAGE = 60;
   selector: 'app-questions',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     ComposerComponent,
     EmptyComponent,
     IconComponent,

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
 import { countOf } from '@core/utils/text/count-of';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ParticipantImport } from './participant-import.service';
 
@@ -10,35 +12,41 @@ const SHOWN_AT_ONCE = 200;
 @Component({
   selector: 'app-cancelled-people',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [Button, IonCheckbox],
   template: `
     <h3 class="strip">
       Cancelled, but still on the list <span>{{ people().length.toLocaleString('en') }}</span>
     </h3>
     @for (person of shown(); track person.id) {
-      <label class="row">
-        <input type="checkbox" [checked]="!kept().has(person.id)" (change)="toggle(person.id)" />
+      <ion-checkbox
+        class="row"
+        [checked]="!kept().has(person.id)"
+        (ionChange)="toggle(person.id)"
+        labelPlacement="end"
+      >
         <span class="row-main">
           <span class="row-title">{{ person.name ?? person.email }}</span>
           @if (person.name) {
             <span class="row-meta">{{ person.email }}</span>
           }
         </span>
-      </label>
+      </ion-checkbox>
     }
     <div class="stack tight pad">
       <p class="meta">The import leaves them on the list, so they can still sign in.</p>
       @if (people().length > shown().length) {
-        <button type="button" class="btn block" (click)="limit.set(people().length)">Show all</button>
+        <ion-button fill="outline" expand="block" (click)="limit.set(people().length)">Show all</ion-button>
       }
-      <button
-        type="button"
-        class="btn danger block"
+      <ion-button
+        fill="outline"
+        expand="block"
+        class="danger"
         [disabled]="!leaving().length || busy()"
-        [attr.aria-busy]="busy()"
+        [busy]="busy()"
         (click)="remove()"
       >
         Remove {{ count() }}
-      </button>
+      </ion-button>
     </div>
   `,
   styles: `

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input, output, signal } f
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
 import { PARTICIPANT_FIELDS, type ParticipantField } from '@core/types/participant-columns';
 import { FieldComponent } from '../../lib/forms/field.component';
+import { Button } from '../../lib/ui/button.directive';
 
 const LABELS: Record<ParticipantField, string> = {
   email: 'E-mail',
@@ -19,7 +20,7 @@ const LABELS: Record<ParticipantField, string> = {
 @Component({
   selector: 'app-column-choice',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent],
+  imports: [Button, FieldComponent],
   template: `
     <h3 class="strip">Columns</h3>
     <fieldset class="pad" aria-label="Columns" [disabled]="disabled()">
@@ -42,7 +43,7 @@ const LABELS: Record<ParticipantField, string> = {
         }
       </div>
       @if (fields().length < all.length && report().headers.length > 1) {
-        <button type="button" class="btn quiet small" (click)="showAll.set(true)">Use more columns</button>
+        <ion-button fill="clear" size="small" (click)="showAll.set(true)">Use more columns</ion-button>
       }
     </fieldset>
   `,
@@ -51,7 +52,7 @@ const LABELS: Record<ParticipantField, string> = {
       grid-template-columns: repeat(auto-fill, minmax(min(9.5rem, 100%), 1fr));
       overflow-wrap: anywhere;
     }
-    .btn {
+    ion-button {
       margin: var(--s2) 0 calc(-1 * var(--s2)) calc(-1 * var(--s3));
     }
   `,

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input, output } from '@angu
 import type { DeskPerson } from '@core/types/api/help-desk';
 import { qrCodeOutline } from 'ionicons/icons';
 import { Credentials } from '../../lib/net/credentials';
+import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
@@ -12,7 +13,7 @@ import { StandingComponent } from './standing.component';
 @Component({
   selector: 'app-desk-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, RowDirective, StandingComponent, SteadyPipe],
+  imports: [Button, IconComponent, RowDirective, StandingComponent, SteadyPipe],
   template: `
     <ul class="rows if-narrow">
       @for (person of people() | steady; track person.id) {
@@ -30,14 +31,9 @@ import { StandingComponent } from './standing.component';
             <app-standing [person]="person" />
           </span>
           @if (canSignIn(person)) {
-            <button
-              type="button"
-              class="btn"
-              [attr.aria-label]="'Sign in ' + nameOf(person)"
-              (click)="signIn.emit(person)"
-            >
+            <ion-button fill="outline" [label]="'Sign in ' + nameOf(person)" (click)="signIn.emit(person)">
               <app-icon [icon]="qr" />
-            </button>
+            </ion-button>
           }
         </li>
       }
@@ -66,14 +62,14 @@ import { StandingComponent } from './standing.component';
               <td><app-standing [person]="person" /></td>
               <td>
                 @if (canSignIn(person)) {
-                  <button
-                    type="button"
-                    class="btn quiet small"
-                    [attr.aria-label]="'Sign in ' + nameOf(person)"
+                  <ion-button
+                    fill="clear"
+                    size="small"
+                    [label]="'Sign in ' + nameOf(person)"
                     (click)="signIn.emit(person)"
                   >
-                    <app-icon [icon]="qr" />Sign in
-                  </button>
+                    <app-icon slot="start" [icon]="qr" />Sign in
+                  </ion-button>
                 }
               </td>
             </tr>
@@ -107,10 +103,11 @@ import { StandingComponent } from './standing.component';
     .row app-standing {
       margin-top: 2px;
     }
-    .row .btn {
+    .row ion-button {
       flex: none;
       min-height: 52px;
-      padding: 0 var(--s3);
+      --padding-inline: var(--s3);
+      --padding-block: 0;
       font-size: 22px;
     }
   `,

@@ -10,9 +10,9 @@
   @if (obstacle(); as reason) {
     <p class="notice">{{ reason }}</p>
   } @else {
-    <button type="button" class="btn primary block" (click)="signIn()">
-      <app-icon [icon]="qr" />Show sign-in QR
-    </button>
+    <ion-button expand="block" (click)="signIn()">
+      <app-icon slot="start" [icon]="qr" />Show sign-in QR
+    </ion-button>
   }
 </div>
 
@@ -30,9 +30,11 @@
           }
         </select>
       </app-field>
-      <app-field class="tick" label="Door volunteer" hint="Can find people, add walk-ins and sign them in.">
-        <input type="checkbox" formControlName="doorVolunteer" />
-      </app-field>
+      <app-field hint="Can find people, add walk-ins and sign them in."
+        ><ion-checkbox labelPlacement="end" formControlName="doorVolunteer"
+          >Door volunteer</ion-checkbox
+        ></app-field
+      >
       @if (save.unsaved() || save.busy() || save.gone()) {
         <app-submit [of]="save">Save changes</app-submit>
       }
@@ -48,20 +50,20 @@
           <input autocomplete="off" formControlName="reason" />
         </app-field>
         <app-submit danger [of]="suspend">Suspend now</app-submit>
-        <button type="button" class="btn quiet" (click)="suspend.discard(); suspending.set(false)">
+        <ion-button fill="clear" (click)="suspend.discard(); suspending.set(false)">
           Do not suspend
-        </button>
+        </ion-button>
       </form>
     } @else {
       <div class="pair pad">
         @if (who.suspended) {
-          <button type="button" class="btn" data-landing (click)="lift()">Lift suspension</button>
+          <ion-button fill="outline" data-landing (click)="lift()">Lift suspension</ion-button>
         } @else {
-          <button type="button" class="btn danger" data-landing (click)="suspending.set(true)">
+          <ion-button fill="outline" class="danger" data-landing (click)="suspending.set(true)">
             Suspend
-          </button>
+          </ion-button>
         }
-        <button type="button" class="btn danger" (click)="remove()">Remove</button>
+        <ion-button fill="outline" class="danger" (click)="remove()">Remove</ion-button>
       </div>
     }
   </div>

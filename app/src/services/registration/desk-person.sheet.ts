@@ -3,12 +3,14 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { deskPatch, type DeskPerson, suspension } from '@core/types/api/help-desk';
 import type { Role } from '@core/types/fields';
 import { DESK_LIMITS } from '@core/types/limits/participant';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { qrCodeOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
@@ -21,8 +23,10 @@ import { StandingComponent } from './standing.component';
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     FieldComponent,
     IconComponent,
+    IonCheckbox,
     KeepFocusDirective,
     ReactiveFormsModule,
     StandingComponent,

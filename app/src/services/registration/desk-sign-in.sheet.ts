@@ -2,13 +2,14 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import type { DeskPerson } from '@core/types/api/help-desk';
 import { Api } from '../../lib/net/api';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { ShownSignInComponent } from '../account/shown-sign-in.component';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LoadStateComponent, ShownSignInComponent],
+  imports: [Button, LoadStateComponent, ShownSignInComponent],
   template: `
     @if (pass.value(); as shown) {
       <div class="stack pad">
@@ -21,7 +22,7 @@ import { ShownSignInComponent } from '../account/shown-sign-in.component';
         >
           They are told by e-mail.
         </app-shown-sign-in>
-        <button type="button" class="btn primary block" (click)="sheets.close(true)">Next person</button>
+        <ion-button expand="block" (click)="sheets.close(true)">Next person</ion-button>
       </div>
     } @else {
       <app-load-state offlineText="A sign-in needs a connection." [source]="pass" />

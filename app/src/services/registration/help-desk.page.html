@@ -1,7 +1,7 @@
 <app-page heading="Help desk" wide [refreshes]="[people.source]">
-  <button actions type="button" class="btn primary small" aria-label="Add a walk-in" (click)="addWalkIn()">
-    <app-icon [icon]="icons.add" /><span class="if-roomy">Walk-in</span>
-  </button>
+  <ion-button actions size="small" label="Add a walk-in" (click)="addWalkIn()">
+    <app-icon slot="start" [icon]="icons.add" /><span class="if-roomy">Walk-in</span>
+  </ion-button>
   <div toolbar>
     <app-search class="above-list" label="Name, organisation or e-mail" [(value)]="text" />
     @if (isOrganiser()) {
@@ -33,14 +33,9 @@
       @if (people.hasMore()) {
         <app-endless [length]="items.length" (nearEnd)="people.loadMore()" />
         <div class="pad">
-          <button
-            type="button"
-            class="btn block"
-            [attr.aria-busy]="people.loadingMore()"
-            (click)="people.loadMore()"
-          >
+          <ion-button fill="outline" expand="block" [busy]="people.loadingMore()" (click)="people.loadMore()">
             Show more
-          </button>
+          </ion-button>
         </div>
       } @else if (!isOrganiser() && items.length === volunteerResults) {
         <p class="meta pad">These are the first {{ volunteerResults }}. Type more to narrow them down.</p>
@@ -49,7 +44,7 @@
       <p class="meta pad">Searching…</p>
     } @else if (filter()) {
       <app-empty heading="Nobody here" text="Nobody under this filter matches." [icon]="icons.search">
-        <button type="button" class="btn" (click)="filter.set(undefined)">Look among everyone</button>
+        <ion-button fill="outline" (click)="filter.set(undefined)">Look among everyone</ion-button>
       </app-empty>
     } @else {
       <app-empty
@@ -57,7 +52,7 @@
         text="Try the family name alone, or the organisation. Accents do not matter."
         [icon]="icons.search"
       >
-        <button type="button" class="btn primary" (click)="addWalkIn()">Add as a walk-in</button>
+        <ion-button (click)="addWalkIn()">Add as a walk-in</ion-button>
       </app-empty>
     }
   } @else {

@@ -15,6 +15,7 @@ import { personAddOutline, searchOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { pagedList, settled } from '../../lib/data/paged-list';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -43,9 +44,10 @@ const FILTERS: { value: DeskFilter | undefined; label: string }[] = [
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    EndlessComponent,
+    Button,
     DeskListComponent,
     EmptyComponent,
+    EndlessComponent,
     IconComponent,
     LoadStateComponent,
     PageComponent,

@@ -10,14 +10,9 @@
           <span class="row-meta">{{ source }} export</span>
         }
       </span>
-      <button
-        type="button"
-        class="btn quiet small"
-        [disabled]="flow.stage() === 'saving'"
-        (click)="flow.clear()"
-      >
+      <ion-button fill="clear" size="small" [disabled]="flow.stage() === 'saving'" (click)="flow.clear()">
         Another file
-      </button>
+      </ion-button>
     </div>
     @if (report) {
       <app-list-report [report]="report" />
@@ -53,14 +48,14 @@
           (input)="pasted.set(box.value)"
         ></textarea>
       </app-field>
-      <button
-        type="button"
-        class="btn block"
+      <ion-button
+        fill="outline"
+        expand="block"
         [disabled]="!pasted().trim() || !online()"
         (click)="previewPasted()"
       >
         Preview addresses
-      </button>
+      </ion-button>
     </div>
     <h2 class="strip">Your own spreadsheet</h2>
     <div class="pad">
@@ -82,16 +77,16 @@
         <app-progress [step]="progress.label" [percent]="progress.percent" />
       } @else if (flow.stage() === 'done') {
         <div class="pair">
-          <a class="btn" appLink="desk">See the list</a>
-          <a class="btn primary" appLink="invitations">Invite them</a>
+          <ion-button fill="outline" appLink="desk">See the list</ion-button>
+          <ion-button appLink="invitations">Invite them</ion-button>
         </div>
       } @else {
         @if (flow.failure(); as failure) {
           <p class="notice danger" role="alert">{{ failure.message }} Importing again is safe.</p>
         }
-        <button type="button" class="btn primary block" [disabled]="!action() || !online()" (click)="apply()">
+        <ion-button expand="block" [disabled]="!action() || !online()" (click)="apply()">
           {{ action() || 'Nothing new to import' }}
-        </button>
+        </ion-button>
       }
     </div>
   }

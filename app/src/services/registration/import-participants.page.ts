@@ -3,6 +3,7 @@ import { countOf } from '@core/utils/text/count-of';
 import { documentTextOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
 import { FieldComponent } from '../../lib/forms/field.component';
+import { Button } from '../../lib/ui/button.directive';
 import { FilePickerComponent } from '../../lib/ui/file-picker.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
@@ -17,6 +18,7 @@ import { ParticipantImport } from './participant-import.service';
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     FieldComponent,
     FilePickerComponent,
     FirstRowsComponent,
@@ -34,7 +36,7 @@ import { ParticipantImport } from './participant-import.service';
     .row-title {
       overflow-wrap: anywhere;
     }
-    .row .btn {
+    .row ion-button {
       flex: none;
     }
     ul {

@@ -30,9 +30,11 @@
         <textarea rows="3" formControlName="note"></textarea>
       </app-field>
       @if (now.remindable) {
-        <app-field class="tick" [label]="'Also remind ' + people(now.remindable) + ' invited before'">
-          <input type="checkbox" formControlName="remind" />
-        </app-field>
+        <app-field
+          ><ion-checkbox labelPlacement="end" formControlName="remind">{{
+            'Also remind ' + people(now.remindable) + ' invited before'
+          }}</ion-checkbox></app-field
+        >
       }
       @if (mail(); as mail) {
         <section class="notice stack tight" aria-label="The mail">

@@ -5,6 +5,7 @@ import { invitationRequest } from '@core/types/api/participants';
 import { MINUTE, SECOND, TEXT_LIMITS } from '@core/types/limits/common';
 import { countOf } from '@core/utils/text/count-of';
 import { invitationText } from '@core/utils/text/invitation-text';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { filter, interval } from 'rxjs';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -30,6 +31,7 @@ const people = (count: number): string => countOf(count, 'person', 'people');
     FieldComponent,
     FiguresComponent,
     ForumTimePipe,
+    IonCheckbox,
     LinkDirective,
     LoadStateComponent,
     PageComponent,

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { FiguresComponent } from '../../lib/ui/figures.component';
 import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
@@ -17,6 +18,7 @@ import { RowRemarksComponent } from './row-remarks.component';
     ColumnChoiceComponent,
     FiguresComponent,
     HandEditsComponent,
+    IonCheckbox,
     PreviewChangesComponent,
     RowRemarksComponent,
   ],
@@ -39,17 +41,15 @@ import { RowRemarksComponent } from './row-remarks.component';
             This list names new organisers, who see everyone’s address and can change or erase everything:
           </p>
           <p class="organisers">{{ organisers() }}</p>
-          <label class="check">
-            <input
-              #agree
-              type="checkbox"
-              [checked]="flow.confirmOrganisers()"
-              [disabled]="flow.stage() === 'saving'"
-              (change)="flow.confirmOrganisers.set(agree.checked)"
-            />
+          <ion-checkbox
+            [checked]="flow.confirmOrganisers()"
+            [disabled]="flow.stage() === 'saving'"
+            (ionChange)="flow.confirmOrganisers.set($event.detail.checked)"
+            labelPlacement="end"
+          >
             Make
             {{ result.organisersRequested.length === 1 ? 'this person an organiser' : 'them organisers' }}
-          </label>
+          </ion-checkbox>
         </div>
       }
     </section>

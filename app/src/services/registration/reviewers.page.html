@@ -20,8 +20,8 @@
             </dl>
             <p>Put both in the store’s review notes. The code is shown only now.</p>
             <div class="pair">
-              <button type="button" class="btn primary" (click)="copy(pass)">Copy notes</button>
-              <button type="button" class="btn" (click)="issued.set(undefined)">Done</button>
+              <ion-button (click)="copy(pass)">Copy notes</ion-button>
+              <ion-button fill="outline" (click)="issued.set(undefined)">Done</ion-button>
             </div>
           </div>
         }
@@ -52,14 +52,15 @@
             <span class="row-meta">Until {{ pass.expiresAt | forumTime: 'zoned' }}</span>
           }
         </span>
-        <button
-          type="button"
-          class="btn danger small"
-          [attr.aria-label]="'Revoke ' + pass.label"
+        <ion-button
+          fill="outline"
+          size="small"
+          class="danger"
+          [label]="'Revoke ' + pass.label"
           (click)="revoke(pass)"
         >
           Revoke
-        </button>
+        </ion-button>
       </div>
     } @empty {
       <p class="muted pad">None yet. The web app needs none.</p>

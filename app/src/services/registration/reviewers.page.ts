@@ -8,6 +8,7 @@ import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { Copier } from '../../lib/ui/copier';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -20,6 +21,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     FieldComponent,
     ForumTimePipe,
     KeepFocusDirective,
@@ -40,7 +42,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
     .row-main {
       overflow-wrap: anywhere;
     }
-    .row .btn {
+    .row ion-button {
       flex: none;
     }
   `,

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
 import type { InvitationStatus } from '@core/types/api/participants';
+import { Button } from '../../lib/ui/button.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 
 const FIRST_SHOWN = 5;
@@ -8,7 +9,7 @@ const FIRST_SHOWN = 5;
 @Component({
   selector: 'app-undelivered',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LinkDirective],
+  imports: [Button, LinkDirective],
   template: `
     <h2 class="strip">
       Not delivered <span>{{ count() }}</span>
@@ -31,7 +32,7 @@ const FIRST_SHOWN = 5;
     </ul>
     @if (people().length > limit()) {
       <div class="pad">
-        <button type="button" class="btn block" (click)="limit.set(people().length)">Show more</button>
+        <ion-button fill="outline" expand="block" (click)="limit.set(people().length)">Show more</ion-button>
       </div>
     } @else if (count() > people().length) {
       <p class="row meta">

@@ -11,7 +11,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
   template: `
     <button
       type="button"
-      class="icon-btn"
+      class="plain-button icon"
       [attr.aria-label]="label()"
       [disabled]="!online()"
       (click)="pressed.emit()"
@@ -23,7 +23,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
     :host {
       display: flex;
     }
-    .icon-btn {
+    .plain-button {
       color: var(--muted);
     }
     app-icon {

@@ -2,7 +2,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   effect,
-  type ElementRef,
+  ElementRef,
   inject,
   input,
   signal,
@@ -11,12 +11,15 @@ import {
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { reportInput } from '@core/types/api/people-safety';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import type * as z from 'zod';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
+import { Button } from '../../lib/ui/button.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { REPORT_REASONS } from '../../utils/directory/report-labels';
@@ -25,7 +28,7 @@ import type { NamedPerson } from './blocks.service';
 @Component({
   selector: 'app-report-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, IonRadio, IonRadioGroup, ReactiveFormsModule, SubmitComponent],
   template: `
     @if (undelivered()) {
       <div class="stack pad">
@@ -35,7 +38,7 @@ import type { NamedPerson } from './blocks.service';
           Yours is kept, and reaches the next organiser who joins them.
         </p>
         <p>To be heard now, speak to the venue’s staff or to whoever is behind the forum.</p>
-        <button #done type="button" class="btn block" (click)="sheets.close(false)">Done</button>
+        <ion-button #done fill="outline" expand="block" (click)="sheets.close(false)">Done</ion-button>
       </div>
     } @else {
       <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
@@ -44,15 +47,11 @@ import type { NamedPerson } from './blocks.service';
         }
         <fieldset class="field">
           <legend>What is wrong?</legend>
-          <div>
+          <ion-radio-group aria-label="What is wrong?" formControlName="reason">
             @for (reason of reasons; track reason[0]) {
-              <label class="check">
-                <input type="radio" name="reason" formControlName="reason" [value]="reason[0]" />{{
-                  reason[1]
-                }}
-              </label>
+              <ion-radio labelPlacement="end" justify="start" [value]="reason[0]">{{ reason[1] }}</ion-radio>
             }
-          </div>
+          </ion-radio-group>
         </fieldset>
         <app-field label="What happened? (optional)" [max]="noteLimit">
           <textarea formControlName="note" rows="3"></textarea>
@@ -75,7 +74,7 @@ export class ReportSheetComponent implements HoldsUnsavedChanges {
   readonly quote = input<string>();
 
   private readonly api = inject(Api);
-  private readonly done = viewChild<ElementRef<HTMLElement>>('done');
+  private readonly done = viewChild<unknown, ElementRef<HTMLElement>>('done', { read: ElementRef });
 
   protected readonly sheets = inject(Sheets);
   protected readonly undelivered = signal(false);

@@ -1,13 +1,14 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { helpOutline } from 'ionicons/icons';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { PageComponent } from '../../lib/ui/page.component';
 
 @Component({
   selector: 'app-not-found',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, PageComponent],
+  imports: [Button, EmptyComponent, PageComponent],
   template: `
     <app-page heading="Not found">
       <app-empty
@@ -15,7 +16,7 @@ import { PageComponent } from '../../lib/ui/page.component';
         text="The link may be incomplete or out of date."
         [icon]="icon"
       >
-        <button type="button" class="btn" (click)="navigation.restart('/agenda')">Open the agenda</button>
+        <ion-button fill="outline" (click)="navigation.restart('/agenda')">Open the agenda</ion-button>
       </app-empty>
     </app-page>
   `,

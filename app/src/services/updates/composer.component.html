@@ -5,13 +5,13 @@
       <textarea rows="6" formControlName="body"></textarea>
     </app-field>
     <div class="cluster">
-      <button type="button" class="btn small" (click)="picture.use(pickImage())">
+      <ion-button fill="outline" size="small" (click)="picture.use(pickImage())">
         {{ picture.url() ? 'Replace the image' : 'Add an image' }}
-      </button>
+      </ion-button>
       @if (picture.url()) {
-        <button type="button" class="btn small quiet danger" (click)="picture.remove()">
+        <ion-button fill="clear" size="small" class="danger" (click)="picture.remove()">
           Remove the image
-        </button>
+        </ion-button>
       }
     </div>
     @if (picture.error(); as message) {
@@ -20,14 +20,13 @@
   </div>
 
   <h2 class="strip">Delivery</h2>
-  <label class="row">
+  <ion-toggle class="row" formControlName="pinned">
     <span class="row-main">
       <span class="row-title">Pin to the top</span>
       <span class="row-meta">It stays above newer updates.</span>
     </span>
-    <input type="checkbox" role="switch" class="switch" formControlName="pinned" />
-  </label>
-  <label class="row">
+  </ion-toggle>
+  <ion-toggle class="row" formControlName="pushed">
     <span class="row-main">
       <span class="row-title">Send a push</span>
       <span class="row-meta">{{
@@ -36,16 +35,14 @@
           : 'Reaches people whose app is closed.'
       }}</span>
     </span>
-    <input type="checkbox" role="switch" class="switch" formControlName="pushed" />
-  </label>
+  </ion-toggle>
   @if (!isOut()) {
-    <label class="row">
+    <ion-toggle class="row" formControlName="later">
       <span class="row-main">
         <span class="row-title">Publish later</span>
         <span class="row-meta">Until then only organisers see it.</span>
       </span>
-      <input type="checkbox" role="switch" class="switch" formControlName="later" />
-    </label>
+    </ion-toggle>
   }
 
   <div class="stack pad">
@@ -69,7 +66,7 @@
             : 'Publish'
     }}</app-submit>
     @if (!save.gone() && post(); as post) {
-      <button type="button" class="btn danger" (click)="remove(post)">Delete announcement</button>
+      <ion-button fill="outline" class="danger" (click)="remove(post)">Delete announcement</ion-button>
     }
   </div>
 </form>

@@ -12,6 +12,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { announcementPatch, type Announcement } from '@core/types/api/updates';
 import { HOUR, TEXT_LIMITS } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -21,6 +22,7 @@ import { stagedImage } from '../../lib/forms/staged-image';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { pickImage } from '../../lib/device/gallery';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { fieldLabel, isoFromField, toField } from '../../utils/forms/time-field';
@@ -30,7 +32,7 @@ import { Updates } from './updates.service';
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, PostComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, IonToggle, PostComponent, ReactiveFormsModule, SubmitComponent],
   templateUrl: './composer.component.html',
   styles: `
     :host {

@@ -4,6 +4,7 @@ import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { loader } from '../../lib/data/resource';
 import { Socket } from '../../lib/net/socket';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -17,6 +18,7 @@ import { Updates } from './updates.service';
   selector: 'app-manage-updates',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
@@ -27,7 +29,7 @@ import { Updates } from './updates.service';
   ],
   template: `
     <app-page heading="Announcements" [eyebrow]="zoneLabel()" [refreshes]="[scheduled]">
-      <a actions appNew="announcement" appLink="announcements/new"></a>
+      <app-new-button actions noun="announcement" link="announcements/new" />
       @if (scheduled.value(); as waiting) {
         @if (waiting.length) {
           <section>
@@ -51,7 +53,7 @@ import { Updates } from './updates.service';
             text="Write one, and it reaches every open app at once."
             [icon]="icon"
           >
-            <a class="btn primary" appLink="announcements/new">Write the first</a>
+            <ion-button appLink="announcements/new">Write the first</ion-button>
           </app-empty>
         }
       } @else {

@@ -5,6 +5,7 @@ import { Api } from '../../lib/net/api';
 import { changesOf } from '../../lib/data/changes-of';
 import { Connectivity } from '../../lib/net/connectivity';
 import { pagedList } from '../../lib/data/paged-list';
+import { Button } from '../../lib/ui/button.directive';
 import { EndlessComponent } from '../../lib/ui/endless.component';
 import { PostRowComponent } from './post-row.component';
 import { Updates } from './updates.service';
@@ -15,7 +16,7 @@ const PAGE = CONTENT_LIMITS.savedAnnouncements;
 @Component({
   selector: 'app-older-posts',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EndlessComponent, PostRowComponent],
+  imports: [Button, EndlessComponent, PostRowComponent],
   template: `
     @for (post of older(); track post.id) {
       <app-post-row [post]="post" [path]="path()" />
@@ -25,9 +26,9 @@ const PAGE = CONTENT_LIMITS.savedAnnouncements;
         <app-endless [length]="list.items()?.length ?? 0" (nearEnd)="list.loadMore()" />
       }
       <div class="pad">
-        <button type="button" class="btn block" [disabled]="!online()" (click)="list.loadMore()">
+        <ion-button fill="outline" expand="block" [disabled]="!online()" (click)="list.loadMore()">
           Show older updates
-        </button>
+        </ion-button>
       </div>
     }
   `,

@@ -3,6 +3,7 @@ import { megaphoneOutline } from 'ionicons/icons';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { loader } from '../../lib/data/resource';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -13,14 +14,14 @@ import { Updates } from './updates.service';
 @Component({
   selector: 'app-post-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, PostComponent],
+  imports: [Button, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, PostComponent],
   template: `
     <app-page heading="Update">
       @if (saved() ?? post.value(); as post) {
         <app-post [post]="post" />
       } @else if (removed()) {
         <app-empty heading="This update was removed" text="The organisers took it down." [icon]="icon"
-          ><a class="btn" appLink="/updates">See the other updates</a></app-empty
+          ><ion-button fill="outline" appLink="/updates">See the other updates</ion-button></app-empty
         >
       } @else {
         <app-load-state prose [source]="post" />

@@ -4,6 +4,7 @@ import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Navigation } from '../../lib/navigation/navigation';
 import { inFront } from '../../lib/device/resumed';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -16,6 +17,7 @@ import { Updates } from './updates.service';
   selector: 'app-updates',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     LinkDirective,
     LoadStateComponent,
@@ -26,7 +28,7 @@ import { Updates } from './updates.service';
   template: `
     <app-page heading="Updates" [refreshes]="[]">
       @if (isOrganiser()) {
-        <a actions class="btn small" appLink="/manage/announcements/new">Write</a>
+        <ion-button actions fill="outline" size="small" appLink="/manage/announcements/new">Write</ion-button>
       }
       @if (updates.source.state() !== 'ready') {
         <app-load-state [source]="updates.source" />

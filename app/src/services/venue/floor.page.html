@@ -2,17 +2,16 @@
   <app-zoom-buttons actions [view]="shownPlan()?.view()" />
   @if (floor(); as floor) {
     <div class="chips">
-      <button
-        type="button"
-        class="btn small"
-        [class.primary]="!floor.imageUrl"
-        [attr.aria-busy]="plan.busy()"
+      <ion-button
+        [fill]="!floor.imageUrl ? 'solid' : 'outline'"
+        size="small"
+        [busy]="plan.busy()"
         (click)="plan.use(pickImage())"
       >
         {{ floor.imageUrl ? 'Replace plan' : 'Upload plan' }}
-      </button>
-      <button type="button" class="btn small" (click)="rename(floor)">Rename</button>
-      <button type="button" class="btn small danger" (click)="remove(floor)">Delete floor</button>
+      </ion-button>
+      <ion-button fill="outline" size="small" (click)="rename(floor)">Rename</ion-button>
+      <ion-button fill="outline" size="small" class="danger" (click)="remove(floor)">Delete floor</ion-button>
     </div>
     @if (plan.error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
@@ -33,42 +32,49 @@
             {{ chosen() ? 'Now tap its place on the plan' : 'Choose a room to pin' }}
           </h2>
           <p class="row meta laptop-only">Arrow keys move the focused pin; Shift moves it further.</p>
-          @for (room of rooms(); track room.id) {
-            <div class="row" [class.wraps]="room.id === chosenId() && room.floorId !== floor.id">
-              <label class="check grow">
-                <input
-                  type="radio"
-                  name="room"
+          <ion-radio-group
+            aria-label="Room to pin"
+            [value]="chosenId()"
+            (ionChange)="chosenId.set($event.detail.value)"
+          >
+            @for (room of rooms(); track room.id) {
+              <div class="row" [class.wraps]="room.id === chosenId() && room.floorId !== floor.id">
+                <ion-radio
+                  labelPlacement="end"
+                  justify="start"
+                  class="grow"
+                  [value]="room.id"
                   [attr.data-landing]="room.id === chosenId() ? '' : null"
-                  [checked]="room.id === chosenId()"
-                  (change)="chosenId.set(room.id)"
-                />
-                <span class="row-main">
-                  <span class="row-title">{{ room.name }}</span>
-                  <span class="row-meta">{{ whereIs(room) }}</span>
-                </span>
-              </label>
-              @if (room.floorId === floor.id) {
-                <button
-                  appRow
-                  type="button"
-                  class="icon-btn"
-                  [attr.aria-label]="'Remove the pin of ' + room.name"
-                  (click)="chosenId.set(room.id); place(room, null)"
                 >
-                  <app-icon [icon]="icons.close" />
-                </button>
-              } @else if (room.id === chosenId()) {
-                <button appRow type="button" class="btn small" (click)="place(room, { x: 0.5, y: 0.5 })">
-                  Pin in the middle
-                </button>
-              }
-            </div>
-          } @empty {
-            <p class="pad muted">
-              There are no rooms yet. Import the programme, or add rooms under Programme.
-            </p>
-          }
+                  <span class="row-main">
+                    <span class="row-title">{{ room.name }}</span>
+                    <span class="row-meta">{{ whereIs(room) }}</span>
+                  </span>
+                </ion-radio>
+                @if (room.floorId === floor.id) {
+                  <span appRow
+                    ><ion-button
+                      fill="clear"
+                      class="icon"
+                      [label]="'Remove the pin of ' + room.name"
+                      (click)="chosenId.set(room.id); place(room, null)"
+                    >
+                      <app-icon [icon]="icons.close" /> </ion-button
+                  ></span>
+                } @else if (room.id === chosenId()) {
+                  <span appRow
+                    ><ion-button fill="outline" size="small" (click)="place(room, { x: 0.5, y: 0.5 })">
+                      Pin in the middle
+                    </ion-button></span
+                  >
+                }
+              </div>
+            } @empty {
+              <p class="pad muted">
+                There are no rooms yet. Import the programme, or add rooms under Programme.
+              </p>
+            }
+          </ion-radio-group>
         </div>
       </div>
     } @else {

@@ -7,12 +7,15 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { close, mapOutline } from 'ionicons/icons';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
 import { Api } from '../../lib/net/api';
 import { pickImage } from '../../lib/device/gallery';
 import { Navigation } from '../../lib/navigation/navigation';
+import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -34,9 +37,12 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
   selector: 'app-floor',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     FloorPlanComponent,
     IconComponent,
+    IonRadio,
+    IonRadioGroup,
     KeepFocusDirective,
     LoadStateComponent,
     PageComponent,

@@ -4,6 +4,7 @@ import type { Floor } from '@core/types/api/venue';
 import { countOf } from '@core/utils/text/count-of';
 import { Navigation } from '../../lib/navigation/navigation';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { NewButtonComponent } from '../../lib/ui/new-button.component';
@@ -17,10 +18,17 @@ import { Venue } from './venue.service';
 @Component({
   selector: 'app-floors',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ArrangeListComponent, EmptyComponent, LoadStateComponent, NewButtonComponent, PageComponent],
+  imports: [
+    ArrangeListComponent,
+    Button,
+    EmptyComponent,
+    LoadStateComponent,
+    NewButtonComponent,
+    PageComponent,
+  ],
   template: `
     <app-page heading="Floor plans" [refreshes]="[]">
-      <button actions type="button" appNew="floor" (click)="add()"></button>
+      <app-new-button actions noun="floor" (click)="add()" />
       @if (venue.source.state() !== 'ready') {
         <app-load-state [source]="venue.source" />
       } @else if (items().length) {
@@ -31,7 +39,7 @@ import { Venue } from './venue.service';
           text="Add a floor, upload its plan, and tap where each room is."
           [icon]="icon"
         >
-          <button type="button" class="btn primary" (click)="add()">Add the first</button>
+          <ion-button (click)="add()">Add the first</ion-button>
         </app-empty>
       }
     </app-page>

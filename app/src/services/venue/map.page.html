@@ -36,14 +36,9 @@
               >
             </div>
             @if (floors().length > 0) {
-              <button
-                type="button"
-                class="icon-btn"
-                aria-label="Show all rooms"
-                (click)="chosenId.set(undefined)"
-              >
+              <ion-button fill="clear" class="icon" label="Show all rooms" (click)="chosenId.set(undefined)">
                 <app-icon [icon]="icons.close" />
-              </button>
+              </ion-button>
             }
           </div>
           <app-room-sessions [sessions]="sessionsByRoom().get(room.id) ?? []" />

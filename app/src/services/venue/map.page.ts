@@ -12,6 +12,7 @@ import {
 import { close, mapOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -29,6 +30,7 @@ import { Venue } from './venue.service';
   selector: 'app-map',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    Button,
     EmptyComponent,
     FloorPlanComponent,
     ForumTimePipe,

@@ -18,6 +18,6 @@
     border-left: 1px solid var(--rule);
   }
 }
-.chips .btn {
+.chips ion-button {
   flex: none;
 }
