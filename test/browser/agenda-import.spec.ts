@@ -51,8 +51,8 @@ test('an organiser imports a spreadsheet, links its speakers, and imports it aga
   const zoe = await forum.addPerson({ email: 'zoe@example.org' });
   const [li, , sam] = await forum.addPeople(3, (index) => ({ displayName: index ? 'Sam Lee' : 'Wei Li' }));
   await page.getByRole('link', { name: 'Link speakers', exact: true }).last().click();
-  await expect(page.getByLabel(zoe.email)).toBeChecked();
-  await expect(page.getByLabel(li!.email)).not.toBeChecked();
+  await expect(page.getByRole('checkbox', { name: zoe.email })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: li!.email })).not.toBeChecked();
   await page.getByRole('button', { name: 'Tick all', exact: true }).click();
   await setChecked(page.getByRole('checkbox', { name: sam!.email }));
   await expectAccessible(page);
