@@ -49,23 +49,21 @@ import { close, searchOutline } from 'ionicons/icons';
       background: none;
     }
     /* Ionic has no variables for the target sizes, the icons' places or a focus ring. */
-    :host ::ng-deep ion-searchbar {
-      input {
-        min-block-size: var(--target);
-        padding-inline: calc(1.3125rem + 20px) var(--target);
-        text-overflow: ellipsis;
-      }
-      input:focus-visible {
-        outline: 2px solid var(--accent);
-      }
-      input + ion-icon {
-        inset-block-start: calc(50% - 0.65625rem);
-        inset-inline-start: var(--s3);
-      }
-      button[type] {
-        inset-inline-end: 0;
-        inline-size: var(--target);
-      }
+    :host ::ng-deep ion-searchbar input {
+      min-block-size: var(--target);
+      padding-inline: calc(1.3125rem + 20px) var(--target);
+      text-overflow: ellipsis;
+    }
+    :host ::ng-deep ion-searchbar input:focus-visible {
+      outline: 2px solid var(--accent);
+    }
+    :host ::ng-deep ion-searchbar input + ion-icon {
+      inset-block-start: calc(50% - 0.65625rem);
+      inset-inline-start: var(--s3);
+    }
+    :host ::ng-deep ion-searchbar button[type] {
+      inset-inline-end: 0;
+      inline-size: var(--target);
     }
   `,
 })
