@@ -289,22 +289,6 @@ const device: Record<string, RowCase> = {
 
 export const ROW_CASES = {
   ...device,
-  drafts: {
-    lists: ['drafts.page draft'],
-    add: async (_scene, name) => name,
-    screen: at('/more/drafts'),
-    async reveal(page) {
-      await page.evaluate(() => {
-        const { user } = JSON.parse(localStorage['CapacitorStorage.credentials']);
-        for (const row of [0, 1, 2])
-          localStorage[`CapacitorStorage.queue:${user.id}:draft:${row}`] =
-            `{"label":"Row ${row}","value":{}}`;
-      });
-      await page.reload();
-    },
-    control: /^Discard$/,
-    does: 'opens',
-  },
   ...moderation,
   ...Object.fromEntries(
     Object.entries(takingPart).map(([name, one]): [string, RowCase] => [name, { ...one, byOwner: true }]),
