@@ -108,6 +108,7 @@ const signedIn: Calls = {
   'PATCH /me': sending({ body: { bio: 'Hello' } }),
   'PUT /me/photo': sending(file),
   'PUT /push/device': sending({ body: { channel: 'native' } }),
+  'GET /refresh': sending({ query: { forum: '', me: '', bookmarks: '', meetings: '' } }),
   'GET /sync': sending({ query: { sessions: '', announcements: '' } }),
   'GET /sessions/:id': ({ sessionId }) => ({ params: { id: sessionId } }),
   'GET /speakers/:id': on(speaker),

@@ -17,10 +17,10 @@ export interface CollectionHost<Row> {
 }
 
 /** One refresh of one collection, from its request to its answer. */
-export interface Refresh<Row> {
+export interface Refresh<Row, Done = void> {
   cursor: string;
   /** No delta means that nothing changed. */
-  finish(delta: CollectionDelta<Row> | undefined): void;
+  finish(delta: CollectionDelta<Row> | undefined): Done;
   fail(error: unknown): void;
 }
 
@@ -29,6 +29,7 @@ export class Collection<Row extends { id: string }> implements Loadable {
   private readonly confirmed = signal<SavedCollection<Row> | undefined>(undefined);
   private readonly pushed = signal<RowChange<Row>[]>([]);
   private readonly failure = signal<unknown>(undefined);
+  private refreshing = false;
 
   readonly byId: Signal<ReadonlyMap<string, Row>> = computed(() =>
     withChanges(this.confirmed()?.rows ?? [], this.pushed()),
@@ -59,7 +60,42 @@ export class Collection<Row extends { id: string }> implements Loadable {
     this.confirmed.set(saved);
   }
 
+  /** For the collection's own requests, of which one is under way at a time. */
   beginRefresh(): Refresh<Row> {
+    const { cursor, finish, fail } = this.prepareRefresh();
+    this.refreshing = true;
+    return {
+      cursor,
+      finish: (delta) => {
+        this.refreshing = false;
+        finish(delta);
+      },
+      fail: (error) => {
+        this.refreshing = false;
+        fail(error);
+      },
+    };
+  }
+
+  /**
+   * For the refresh of all lists, which may overlap another. It is then unknown which answer is newer, so the
+   * changes are asked for again. Gives nothing while the collection has never loaded.
+   */
+  joinRefresh(): Refresh<Row, Promise<void>> | undefined {
+    const before = this.confirmed();
+    if (!before) return undefined;
+    const { cursor, finish, fail } = this.prepareRefresh();
+    return {
+      cursor,
+      fail,
+      finish: async (delta) => {
+        if (!this.refreshing && this.confirmed() === before) finish(delta);
+        else if (delta) await this.reload();
+      },
+    };
+  }
+
+  private prepareRefresh(): Refresh<Row> {
     const before = this.confirmed();
     const pushedBefore = new Set(this.pushed());
     return {

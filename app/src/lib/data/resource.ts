@@ -3,10 +3,7 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { merge, type Observable } from 'rxjs';
 import type { Loadable } from '../../types/loadable';
 import { Connectivity } from '../net/connectivity';
-import { DeviceCache } from '../storage/device-cache';
 import { loadState } from './load-state';
-import { Retry } from '../net/retry';
-import { Staleness } from '../net/staleness';
 
 /** One fetched value. Only the newest request counts. */
 export class Resource<Value> implements Loadable {
@@ -77,26 +74,9 @@ export class Resource<Value> implements Loadable {
   }
 }
 
-interface ResourceOptions {
+export interface ResourceOptions {
   /** Reloads whenever one of these emits, such as `socket.on('meeting:changed')`. */
   reloadOn?: Observable<unknown>[];
-}
-
-/** The user's own data: shown from the device first, and refreshed whenever it may be stale. */
-export function savedResource<Value>(
-  name: string,
-  fetch: () => Promise<Value>,
-  { reloadOn = [] }: ResourceOptions = {},
-): Resource<Value> {
-  const cache = inject(DeviceCache);
-  const retry = new Retry();
-  const resource = new Resource(
-    () => retry.watch(fetch()),
-    (value) => void cache.set(name, value),
-  );
-  void cache.get<Value>(name).then((saved) => resource.start(saved));
-  reloadWhen(resource, [inject(Staleness).suspected, retry.due, ...reloadOn]);
-  return resource;
 }
 
 /** Data that is not kept. Loads again when a signal that `fetch` read changes, and when the network returns. */
@@ -116,7 +96,7 @@ export function loader<Value>(
   return resource;
 }
 
-function reloadWhen(resource: Loadable, triggers: Observable<unknown>[]): void {
+export function reloadWhen(resource: Loadable, triggers: Observable<unknown>[]): void {
   merge(...triggers)
     .pipe(takeUntilDestroyed())
     .subscribe(() => void resource.reload());

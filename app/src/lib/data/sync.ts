@@ -1,5 +1,8 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
+import type { CollectionDelta } from '@core/types/api/sync';
 import type { CollectionName, Collections } from '@core/types/collections';
+import { MINUTE } from '@core/types/limits/common';
+import { merge } from 'rxjs';
 import { delay } from '../net/delay';
 import { Api } from '../net/api';
 import { Collection, type SavedCollection } from './collection';
@@ -7,6 +10,8 @@ import { Connectivity } from '../net/connectivity';
 import { DeviceCache } from '../storage/device-cache';
 import { FirstScreen } from '../startup/first-screen';
 import { type AnyRow, Lane } from './serial-task';
+import { PersonalLists } from './personal-lists';
+import { Retry } from '../net/retry';
 import { Socket } from '../net/socket';
 import { Staleness } from '../net/staleness';
 
@@ -18,11 +23,14 @@ interface CollectionOptions {
 /** The shared collections: shown from the device at once, and refreshed by their changes only. */
 @Injectable({ providedIn: 'root' })
 export class Sync {
+  private readonly api = inject(Api);
+  private readonly personal = inject(PersonalLists);
+  private readonly retry = new Retry();
   private readonly cache = inject(DeviceCache);
   private readonly online = inject(Connectivity).online;
   private readonly firstScreen = inject(FirstScreen);
-  private readonly lists = new Lane(inject(Api));
-  private readonly texts = new Lane(inject(Api));
+  private readonly lists = new Lane(this.api);
+  private readonly texts = new Lane(this.api);
   private readonly collections = new Map<string, Collection<AnyRow>>();
   private readonly restoring: Promise<void>[] = [];
   private readonly foreground = signal<Collection<AnyRow>[]>([]);
@@ -31,7 +39,7 @@ export class Sync {
   readonly loading = computed(() => this.foreground().some((list) => list.state() === 'loading'));
 
   constructor() {
-    inject(Staleness).suspected.subscribe(() => void this.refreshAll());
+    merge(inject(Staleness).suspected, this.retry.due).subscribe(() => void this.refreshAll());
     inject(Socket)
       .on('sync:changed')
       .subscribe(({ collections, spreadMs }) => {
@@ -60,9 +68,34 @@ export class Sync {
     await Promise.all(names.flatMap((name) => this.collections.get(name)?.reload() ?? []));
   }
 
-  /** Refreshes every list that is in use. It never rejects: a list that failed shows its own error. */
+  /** Refreshes every shared and personal list in use, in one request. It never rejects: a list that failed shows its own error. */
   refreshAll(): Promise<void> {
-    return this.refresh([...this.collections.keys()]);
+    return untracked(() => this.refreshTogether());
+  }
+
+  private async refreshTogether(): Promise<void> {
+    const open = [...this.collections].map(([name, collection]) => ({
+      name,
+      collection,
+      part: collection.joinRefresh(),
+    }));
+    const cursors = Object.fromEntries(open.flatMap(({ name, part }) => (part ? [[name, part.cursor]] : [])));
+    const personal = this.personal.beginRefresh();
+    const answer = this.api.call('GET /refresh', { query: { ...cursors, ...personal.tags } });
+    const deltas = this.retry.watch(
+      answer.then(
+        ({ collections }) => collections ?? this.api.call('GET /sync', { query: cursors, timeoutMs: MINUTE }),
+      ),
+    );
+    await Promise.allSettled([
+      deltas,
+      personal.follow(answer),
+      ...open.map(({ name, collection, part }) =>
+        part
+          ? deltas.then((all) => part.finish(all[name] as CollectionDelta<AnyRow> | undefined), part.fail)
+          : collection.reload(),
+      ),
+    ]);
   }
 
   private open(name: string, { background = false }: CollectionOptions): Collection<AnyRow> {

@@ -1,4 +1,5 @@
 import { inject, Injectable, untracked } from '@angular/core';
+import type { TaggedList } from '@core/types/api/sync';
 import { MINUTE, SECOND } from '@core/types/limits/common';
 import {
   type AxiosInstance,
@@ -29,14 +30,14 @@ export class Api {
   private client?: AxiosInstance;
 
   async call<Key extends EndpointKey>(key: Key, ...[options]: CallArguments<Key>): Promise<Answer<Key>> {
-    const elapsed = stopwatch();
-    const response = await this.tagged.revalidate(
-      requestFor(key, options as UntypedOptions | undefined),
-      (request) => this.send(request),
-    );
-    const serverTime = serverTimeOf(response);
-    if (serverTime) this.clock.observe(serverTime, elapsed());
+    const response = await this.exchange(requestFor(key, options as UntypedOptions | undefined));
     return (response.data === '' ? undefined : response.data) as Answer<Key>;
+  }
+
+  /** The answer of an endpoint that takes no input, with its `ETag`. */
+  async getTagged(key: EndpointKey): Promise<TaggedList> {
+    const { data, headers } = await this.exchange(requestFor(key));
+    return { tag: String(headers['etag'] ?? ''), value: data };
   }
 
   /** The answer of a `file` endpoint, under the name that the server gave it. */
@@ -58,6 +59,14 @@ export class Api {
       return request;
     });
     return this.client;
+  }
+
+  private async exchange(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    const elapsed = stopwatch();
+    const response = await this.tagged.revalidate(request, (conditional) => this.send(conditional));
+    const serverTime = serverTimeOf(response);
+    if (serverTime) this.clock.observe(serverTime, elapsed());
+    return response;
   }
 
   private async send(request: AxiosRequestConfig): Promise<AxiosResponse> {

@@ -83,6 +83,7 @@ export class Socket {
     this.connection.on('connect', () => {
       this.open.set(true);
       this.opened.next();
+      if (!untracked(this.connectivity.online)) this.connectivity.suspect();
     });
     this.connection.on('disconnect', (reason) => {
       this.open.set(false);

@@ -8,11 +8,14 @@ import { Socket } from './socket';
 
 const POLL_INTERVAL = 45 * SECOND;
 const MERGE_WITHIN = 100;
-const RECONNECT_PATIENCE = 5 * SECOND;
+/** A full hall's sockets are back within this time. */
+const RECONNECT_PATIENCE = 20 * SECOND;
 
 @Injectable({ providedIn: 'root' })
 export class Staleness {
   private readonly socket = inject(Socket);
+
+  private readonly connectsOnline = this.socket.connects.pipe(filter(() => this.socket.connected()));
 
   private readonly whileDown = interval(spread(POLL_INTERVAL)).pipe(
     filter(() => !this.socket.connected() && !document.hidden),
@@ -20,13 +23,12 @@ export class Staleness {
 
   /**
    * Events may have been missed: on connecting, on resuming, and now and then while the socket is down.
-   * Each cause names a wait, and the latest holds. A network that returns does so for the whole hall, so
-   * the app waits for its socket, on which the server may give it a later turn.
+   * Each cause names a wait, and the latest holds. When the network returns the socket connects afresh, so
+   * the app waits for that connection and refreshes once.
    */
   readonly suspected: Observable<unknown> = merge(
-    merge(this.socket.connects, resumed, this.whileDown).pipe(map(() => MERGE_WITHIN)),
+    merge(this.connectsOnline, resumed, this.whileDown).pipe(map(() => MERGE_WITHIN)),
     inject(Connectivity).recovered.pipe(map(() => (this.socket.dialled ? RECONNECT_PATIENCE : MERGE_WITHIN))),
-    this.socket.on('sync:wait').pipe(map(({ waitMs }) => MERGE_WITHIN + waitMs)),
   ).pipe(
     debounce((wait) => timer(wait)),
     share(),

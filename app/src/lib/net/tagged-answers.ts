@@ -1,6 +1,8 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 const KEPT = 30;
+/** These leave out what is unchanged by themselves. */
+const HAVE_CURSORS = ['/sync', '/refresh'];
 
 /** The latest GET answers with their ETags. The browser may not store them, and an unchanged one should cost no body. */
 export class TaggedAnswers {
@@ -10,8 +12,7 @@ export class TaggedAnswers {
     request: AxiosRequestConfig,
     send: (request: AxiosRequestConfig) => Promise<AxiosResponse>,
   ): Promise<AxiosResponse> {
-    // A sync has cursors for the same purpose.
-    if (request.method !== 'GET' || request.url === '/sync') return send(request);
+    if (request.method !== 'GET' || HAVE_CURSORS.includes(request.url ?? '')) return send(request);
 
     const key = JSON.stringify([request.url, request.params, request.headers]);
     const known = this.answers.get(key);

@@ -1,13 +1,10 @@
 import { computed, effect, inject, Injectable, untracked } from '@angular/core';
-import { catchError, EMPTY, from, merge, startWith, switchMap } from 'rxjs';
-import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { ImageCache } from '../../lib/storage/image-cache';
 import { Navigation } from '../../lib/navigation/navigation';
-import { Retry } from '../../lib/net/retry';
+import { PersonalLists } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
-import { Staleness } from '../../lib/net/staleness';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import type { Lifecycle } from '../../types/feature';
 import { Account } from './account.service';
@@ -16,18 +13,13 @@ import { Account } from './account.service';
 @Injectable({ providedIn: 'root' })
 export class AccountLifecycle implements Lifecycle {
   private readonly account = inject(Account);
-  private readonly api = inject(Api);
 
   start(): void {
     // Being made is enough for it to send what an earlier launch left.
     inject(WriteQueue);
-    const retry = new Retry();
-    merge(inject(Socket).on('me:changed'), inject(Staleness).suspected, retry.due)
-      .pipe(
-        startWith(undefined),
-        switchMap(() => from(retry.watch(this.api.call('GET /me'))).pipe(catchError(() => EMPTY))),
-      )
-      .subscribe((user) => void this.account.accept(user));
+    const reloadOn = [inject(Socket).on('me:changed')];
+    const profile = inject(PersonalLists).open('me', (user) => void this.account.accept(user), { reloadOn });
+    void profile.reload();
     this.leaveManageWithTheRole();
     this.keepOwnImages();
   }

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { filter } from 'rxjs';
 import { Api } from '../../lib/net/api';
-import { savedResource } from '../../lib/data/resource';
+import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -31,7 +31,7 @@ export class LostBookmarksComponent {
   private readonly dialogs = inject(Dialogs);
   private readonly bookmarks = inject(Bookmarks);
 
-  protected readonly lost = savedResource('lost-bookmarks', () => this.api.call('GET /lost-bookmarks'), {
+  protected readonly lost = savedResource('lost-bookmarks', {
     reloadOn: [
       inject(Socket)
         .on('session:changed')

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import type { Connection } from '@core/types/api/people';
 import { Api } from '../../lib/net/api';
-import { savedResource } from '../../lib/data/resource';
+import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
 import { Announcer } from '../../lib/ui/announcer';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -14,7 +14,7 @@ export class Connections {
   private readonly announcer = inject(Announcer);
   private readonly working = signal<readonly string[]>([]);
 
-  readonly list = savedResource('connections', () => this.api.call('GET /connections'), {
+  readonly list = savedResource('connections', {
     reloadOn: [inject(Socket).on('connections:changed')],
   });
   readonly byPerson = computed(() => new Map(this.list.value()?.map((one) => [one.person.id, one])));

@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
-import { savedResource } from '../../lib/data/resource';
 import { Button } from '../../lib/ui/button.directive';
+import { savedResource } from '../../lib/data/personal-lists';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { IdentityComponent } from '../../lib/ui/identity.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -77,7 +77,7 @@ export class MyBadgeComponent {
   protected readonly forum = inject(CurrentForum).forum;
   protected readonly online = inject(Connectivity).online;
   protected readonly card = computed(() => ({ ...this.me(), speaker: this.me().role === 'speaker' }));
-  protected readonly badge = savedResource('badge', () => this.api.call('GET /me/badge'));
+  protected readonly badge = savedResource('badge');
 
   protected async renew(): Promise<void> {
     const question = {

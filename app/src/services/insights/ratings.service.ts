@@ -2,12 +2,12 @@ import { inject, Injectable } from '@angular/core';
 import type { Rating, RatingInput } from '@core/types/api/insights';
 import type { Edit } from '@core/types/edit-base';
 import { Api } from '../../lib/net/api';
-import { savedResource } from '../../lib/data/resource';
+import { savedResource } from '../../lib/data/personal-lists';
 
 @Injectable({ providedIn: 'root' })
 export class Ratings {
   private readonly api = inject(Api);
-  private readonly mine = savedResource('ratings', () => this.api.call('GET /ratings/mine'));
+  private readonly mine = savedResource('ratings');
 
   of(sessionId: string): Rating | undefined {
     return this.mine.value()?.find((rating) => rating.sessionId === sessionId);

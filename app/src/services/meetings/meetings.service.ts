@@ -3,7 +3,7 @@ import type { Meeting as MeetingAnswer } from '@core/types/api/meetings';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
-import { savedResource } from '../../lib/data/resource';
+import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
 import type { Meeting, MeetingGroup } from '../../types/meeting';
 import { groupOf, readMeeting } from '../../utils/meetings/meeting-groups';
@@ -16,7 +16,7 @@ export class Meetings {
   private readonly time = inject(Clock).time;
 
   /** For `<app-load-state [source]>`. */
-  readonly source = savedResource('meetings', () => this.api.call('GET /meetings'), {
+  readonly source = savedResource('meetings', {
     reloadOn: [inject(Socket).on('meetings:changed')],
   });
 

@@ -5,7 +5,7 @@ import { Api } from '../../lib/net/api';
 import { changesOf } from '../../lib/data/changes-of';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { DeviceCache } from '../../lib/storage/device-cache';
-import { savedResource } from '../../lib/data/resource';
+import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import type { BookmarkIntent, Session } from '../../types/agenda';
@@ -31,7 +31,7 @@ export class Bookmarks {
   private readonly publishing = changesOf(() => this.forum()?.agendaPublished);
 
   /** For `<app-load-state [source]>`. */
-  readonly source = savedResource('bookmarks', () => this.api.call('GET /bookmarks'), {
+  readonly source = savedResource('bookmarks', {
     reloadOn: [this.publishing],
   });
   private readonly stars = this.queue.register<BookmarkIntent>('star', {

@@ -3,7 +3,7 @@ import type { PersonCard } from '@core/types/api/people';
 import { toIso } from '@core/utils/time/forum-time';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
-import { savedResource } from '../../lib/data/resource';
+import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
 
 export type NamedPerson = Pick<PersonCard, 'id' | 'displayName'>;
@@ -14,7 +14,7 @@ export class Blocks {
   private readonly api = inject(Api);
   private readonly clock = inject(Clock);
 
-  readonly list = savedResource('blocks', () => this.api.call('GET /blocks'), {
+  readonly list = savedResource('blocks', {
     reloadOn: [inject(Socket).on('blocks:changed')],
   });
   /** Screens hide what these people wrote. */

@@ -23,7 +23,7 @@ function serialise(value: unknown): string | Buffer {
  */
 export class JsonAnswer {
   readonly json: string | Buffer;
-  private tag: string | undefined;
+  private knownTag: string | undefined;
   private readonly encoded: Partial<Record<string, Promise<Buffer>>> = {};
 
   constructor(
@@ -35,10 +35,14 @@ export class JsonAnswer {
     this.json = serialise(value);
   }
 
+  /** The `ETag`. */
+  get tag(): string {
+    return (this.knownTag ??= `W/"${hash('sha1', this.json, 'base64url')}"`);
+  }
+
   /** Sets the reply's headers, and gives the body to send. */
   async bodyFor(request: FastifyRequest, reply: FastifyReply): Promise<Body> {
     if (request.method === 'GET') {
-      this.tag ??= `W/"${hash('sha1', this.json, 'base64url')}"`;
       reply.header('etag', this.tag);
       if (request.headers['if-none-match'] === this.tag) return void reply.code(304);
     }

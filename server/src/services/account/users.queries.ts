@@ -2,6 +2,7 @@ import type { Updateable } from 'kysely';
 import type { Me } from '@core/types/api/account';
 import { toIso } from '@core/utils/time/forum-time';
 import { hashSecret, newId, newSecret } from '../../lib/crypto/ids';
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tables, Tx } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 import { imageUrl } from '../images/images.service';
@@ -56,14 +57,20 @@ export async function ensureUser(
   return { id, created: id === fresh };
 }
 
+const readProfiles = batchedRead(
+  (db, userIds) =>
+    db
+      .selectFrom('users')
+      .innerJoin('participants', 'participants.email', 'users.email')
+      .selectAll('users')
+      .select(['role', 'doorVolunteer'])
+      .where('users.id', 'in', userIds)
+      .execute(),
+  ({ id }) => [id],
+);
+
 export async function selectMe(db: Db, userId: string): Promise<Me | undefined> {
-  const row = await db
-    .selectFrom('users')
-    .innerJoin('participants', 'participants.email', 'users.email')
-    .selectAll('users')
-    .select(['role', 'doorVolunteer'])
-    .where('users.id', '=', userId)
-    .executeTakeFirst();
+  const [row] = await readProfiles(db, [userId]);
   if (!row) return undefined;
   const { photoId, conductAcceptedAt, ...same } = row;
   return {

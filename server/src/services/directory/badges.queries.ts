@@ -1,7 +1,13 @@
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tx } from '../../types/database';
 
+const readBadges = batchedRead(
+  (db, userIds) => db.selectFrom('badges').selectAll().where('userId', 'in', userIds).execute(),
+  ({ userId }) => [userId],
+);
+
 export async function selectCode(db: Db, userId: string): Promise<string | undefined> {
-  return (await db.selectFrom('badges').select('code').where('userId', '=', userId).executeTakeFirst())?.code;
+  return (await readBadges(db, [userId]))[0]?.code;
 }
 
 /** Stores `code` unless the person has one, and gives the stored one. */
@@ -32,13 +38,13 @@ export async function insertScan(tx: Tx, viewerId: string, ownerId: string): Pro
     .execute();
 }
 
+const readScans = batchedRead(
+  (db, viewerIds) => db.selectFrom('badgeScans').selectAll().where('viewerId', 'in', viewerIds).execute(),
+  ({ viewerId }) => [viewerId],
+);
+
 /** Those of `ids` whose badge the viewer scanned. */
 export async function selectScanned(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
-  const scans = await db
-    .selectFrom('badgeScans')
-    .select('ownerId')
-    .where('viewerId', '=', viewerId)
-    .where('ownerId', 'in', ids)
-    .execute();
-  return scans.map(({ ownerId }) => ownerId);
+  const scanned = new Set((await readScans(db, [viewerId])).map(({ ownerId }) => ownerId));
+  return ids.filter((id) => scanned.has(id));
 }

@@ -1,5 +1,5 @@
 import type { BlocksBetween } from '../../guards/not-blocked';
-import { inChunks } from '../../lib/db/bulk';
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tx } from '../../types/database';
 import type { DirectoryTables } from '../../types/tables/directory';
 
@@ -25,49 +25,53 @@ export async function selectBlocksBetween(db: Db, mine: string, theirs: string):
   };
 }
 
-/** Those of `ids` who have blocked this person. */
-export async function selectBlockers(db: Db, blockedId: string, ids: string[]): Promise<string[]> {
-  const rows = await db
-    .selectFrom('blocks')
-    .innerJoin('users as blocker', 'blocker.email', 'blockerEmail')
-    .innerJoin('users as blocked', 'blocked.email', 'blockedEmail')
-    .select('blocker.id')
-    .where('blocker.id', 'in', ids)
-    .where('blocked.id', '=', blockedId)
-    .execute();
-  return rows.map(({ id }) => id);
-}
-
-/** The users who have blocked any of these. */
-export async function selectBlockersOfAny(db: Db, blockedIds: string[]): Promise<string[]> {
-  const rows = await inChunks(blockedIds, (chunk) =>
+const readBlockers = batchedRead(
+  (db, blockedIds) =>
     db
       .selectFrom('users as blocked')
       .innerJoin('blocks', 'blockedEmail', 'blocked.email')
       .innerJoin('users as blocker', 'blocker.email', 'blockerEmail')
-      .select('blocker.id')
-      .where('blocked.id', 'in', chunk)
+      .select(['blocker.id', 'blocked.id as blockedId'])
+      .where('blocked.id', 'in', blockedIds)
       .execute(),
-  );
+  ({ blockedId }) => [blockedId],
+);
+
+/** Those of `ids` who have blocked this person. */
+export async function selectBlockers(db: Db, blockedId: string, ids: string[]): Promise<string[]> {
+  const blockerIds = new Set(await selectBlockersOfAny(db, [blockedId]));
+  return ids.filter((id) => blockerIds.has(id));
+}
+
+/** The users who have blocked any of these. */
+export async function selectBlockersOfAny(db: Db, blockedIds: string[]): Promise<string[]> {
+  const rows = await readBlockers(db, blockedIds);
   return [...new Set(rows.map(({ id }) => id))];
 }
 
+const readBlocked = batchedRead(
+  (db, blockerEmails) =>
+    db
+      .selectFrom('blocks')
+      .leftJoin('users', 'users.email', 'blockedEmail')
+      .select(['blockerEmail', 'blockedEmail as email', 'displayName', 'blocks.createdAt'])
+      .select(({ fn, selectFrom }) => {
+        const lastDeleted = selectFrom('deletedAccounts')
+          .select('deletedAccounts.id')
+          .whereRef('deletedAccounts.email', '=', 'blockedEmail')
+          .orderBy('deletedAt', 'desc')
+          .limit(1);
+        return fn.coalesce('users.id', lastDeleted).as('id');
+      })
+      .where('blockerEmail', 'in', blockerEmails)
+      .orderBy('blocks.createdAt', 'desc')
+      .orderBy('blockedEmail')
+      .execute(),
+  ({ blockerEmail }) => [blockerEmail],
+);
+
 export const selectBlocked = (db: Db, blockerEmail: string): Promise<BlockedRow[]> =>
-  db
-    .selectFrom('blocks')
-    .leftJoin('users', 'users.email', 'blockedEmail')
-    .select(['blockedEmail as email', 'displayName', 'blocks.createdAt'])
-    .select(({ fn, selectFrom }) => {
-      const lastDeleted = selectFrom('deletedAccounts')
-        .select('deletedAccounts.id')
-        .whereRef('deletedAccounts.email', '=', 'blockedEmail')
-        .orderBy('deletedAt', 'desc')
-        .limit(1);
-      return fn.coalesce('users.id', lastDeleted).as('id');
-    })
-    .where('blockerEmail', '=', blockerEmail)
-    .orderBy('blocks.createdAt', 'desc')
-    .execute();
+  readBlocked(db, [blockerEmail]);
 
 export async function insertBlock(tx: Tx, block: DirectoryTables['blocks']): Promise<void> {
   await tx.insertInto('blocks').values(block).execute();

@@ -1,3 +1,4 @@
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tx } from '../../types/database';
 import type { ConnectionRow } from '../../types/tables/directory';
 
@@ -9,30 +10,40 @@ export const selectBetween = (db: Db, one: string, other: string): Promise<Conne
 export const selectConnection = (db: Db, id: string): Promise<ConnectionRow | undefined> =>
   db.selectFrom('connections').selectAll().where('id', '=', id).executeTakeFirst();
 
+const readConnections = batchedRead(
+  (db, userIds) =>
+    db
+      .selectFrom('connections')
+      .selectAll()
+      .where((row) => row.or([row('fromUserId', 'in', userIds), row('toUserId', 'in', userIds)]))
+      .orderBy('createdAt', 'desc')
+      .orderBy('id')
+      .execute(),
+  ({ fromUserId, toUserId }) => [fromUserId, toUserId],
+);
+
 export const selectConnectionsOf = (db: Db, userId: string): Promise<ConnectionRow[]> =>
-  db
-    .selectFrom('connections')
-    .selectAll()
-    .where((row) => row.or([row('fromUserId', '=', userId), row('toUserId', '=', userId)]))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id')
-    .execute();
+  readConnections(db, [userId]);
+
+const readPairs = batchedRead(
+  (db, pairs) =>
+    db
+      .selectFrom('connections')
+      .select(['pair', 'fromUserId', 'toUserId', 'state'])
+      .where('pair', 'in', pairs)
+      .execute(),
+  ({ pair }) => [pair],
+);
 
 /** Those of `ids` who are connected to the viewer, or have asked to be. Asking someone reveals nothing of them. */
 export async function selectAcquainted(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
-  const rows = await db
-    .selectFrom('connections')
-    .select(['fromUserId', 'toUserId'])
-    .where(
-      'pair',
-      'in',
-      ids.map((id) => pairOf(viewerId, id)),
-    )
-    .where((row) =>
-      row.or([row('state', '=', 'accepted'), row('state', '=', 'pending').and('toUserId', '=', viewerId)]),
-    )
-    .execute();
-  return rows.map((row) => otherOf(row, viewerId));
+  const rows = await readPairs(
+    db,
+    ids.map((id) => pairOf(viewerId, id)),
+  );
+  return rows
+    .filter(({ state, toUserId }) => state === 'accepted' || (state === 'pending' && toUserId === viewerId))
+    .map((row) => otherOf(row, viewerId));
 }
 
 export const otherOf = (row: Pick<ConnectionRow, 'fromUserId' | 'toUserId'>, userId: string): string =>

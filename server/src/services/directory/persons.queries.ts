@@ -1,8 +1,8 @@
 import type { Role } from '@core/types/fields';
 import { hashSecret } from '../../lib/crypto/ids';
 import type { Db } from '../../types/database';
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Bit } from '../../types/tables/columns';
-import { chunks } from '../../utils/collections/chunks';
 import { inChunks } from '../../lib/db/bulk';
 import type { View } from '../../types/visibility';
 import { visibleSpeakers } from '../programme/visibility.service';
@@ -38,10 +38,9 @@ export async function selectSpeakerLinks(
   return new Map(rows.map(({ email, id }) => [email, id]));
 }
 
-export async function selectPersons(db: Db, ids: string[]): Promise<PersonRow[]> {
-  const rows: PersonRow[] = [];
-  for (const chunk of chunks([...new Set(ids)])) {
-    const found = await db
+export const selectPersons = batchedRead<PersonRow>(
+  (db, ids) =>
+    db
       .selectFrom('users')
       .innerJoin('participants', 'participants.email', 'users.email')
       .leftJoin('suspensions', 'suspensions.email', 'users.email')
@@ -64,12 +63,10 @@ export async function selectPersons(db: Db, ids: string[]): Promise<PersonRow[]>
           .limit(1)
           .as('speakerId'),
       )
-      .where('users.id', 'in', chunk)
-      .execute();
-    rows.push(...found);
-  }
-  return rows;
-}
+      .where('users.id', 'in', ids)
+      .execute(),
+  ({ id }) => [id],
+);
 
 /** A registration, with the id of its present account if it has one. */
 export interface AccountHolder {

@@ -1,15 +1,27 @@
 import type { Rating } from '@core/types/api/insights';
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tables, Tx } from '../../types/database';
 
 /** Not in the order of arrival, which could give an author away. */
-export function selectRatings(db: Db, column: 'userId' | 'sessionId', id: string): Promise<Rating[]> {
-  return db
-    .selectFrom('ratings')
-    .select(['sessionId', 'stars', 'comment'])
-    .where(column, '=', id)
-    .orderBy('stars', 'desc')
-    .orderBy('comment')
-    .execute();
+const ratingsBy = (column: 'userId' | 'sessionId'): ((db: Db, ids: string[]) => Promise<Rating[]>) =>
+  batchedRead(
+    (db, ids) =>
+      db
+        .selectFrom('ratings')
+        .selectAll()
+        .where(column, 'in', ids)
+        .orderBy('stars', 'desc')
+        .orderBy('comment')
+        .orderBy('sessionId')
+        .execute(),
+    (row) => [row[column]],
+  );
+
+const readRatings = { userId: ratingsBy('userId'), sessionId: ratingsBy('sessionId') };
+
+export async function selectRatings(db: Db, column: 'userId' | 'sessionId', id: string): Promise<Rating[]> {
+  const rows = await readRatings[column](db, [id]);
+  return rows.map(({ sessionId, stars, comment }) => ({ sessionId, stars, comment }));
 }
 
 export async function upsertRatings(tx: Tx, ratings: Tables['ratings'][]): Promise<void> {

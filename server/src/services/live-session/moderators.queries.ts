@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Moderator } from '@core/types/api/moderation';
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tables, Tx } from '../../types/database';
 
 type Duties = SelectQueryBuilder<{ duties: { sessionId: string; email: string | null } }, 'duties', object>;
@@ -30,16 +31,33 @@ export async function selectModeratorEmails(db: Db, sessionId: string): Promise<
   return new Set(rows.flatMap(({ email }) => email ?? []));
 }
 
+const readDuties = batchedRead(
+  (db, emails) =>
+    duties(db)
+      .select(['email', 'sessionId'])
+      .distinct()
+      .where('email', 'in', emails)
+      .orderBy('sessionId')
+      .execute(),
+  ({ email }) => [email],
+);
+
 export async function selectModeratedSessionIds(db: Db, email: string): Promise<string[]> {
-  const rows = await duties(db).select('sessionId').distinct().where('email', '=', email).execute();
-  return rows.map(({ sessionId }) => sessionId);
+  return (await readDuties(db, [email])).map(({ sessionId }) => sessionId);
 }
+
+const readOnCall = batchedRead(
+  (db, emails) => {
+    const linked = db.selectFrom('speakers').select('email').where('email', 'in', emails);
+    const assigned = db.selectFrom('moderators').select('email').where('email', 'in', emails);
+    return linked.union(assigned).execute();
+  },
+  ({ email }) => [email],
+);
 
 /** True also while they have no session. */
 export async function isModeratorOrSpeaker(db: Db, email: string): Promise<boolean> {
-  const linked = db.selectFrom('speakers').select('id').where('email', '=', email);
-  const assigned = db.selectFrom('moderators').select('id').where('email', '=', email);
-  return (await assigned.unionAll(linked).executeTakeFirst()) !== undefined;
+  return (await readOnCall(db, [email])).length > 0;
 }
 
 export function selectAssignments(

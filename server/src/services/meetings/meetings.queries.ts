@@ -1,4 +1,5 @@
 import type { Interval } from '@core/types/interval';
+import { batchedRead } from '../../lib/db/batched-read';
 import { inChunks } from '../../lib/db/bulk';
 import { hashSecret } from '../../lib/crypto/ids';
 import type { Appointment } from '../../types/agenda';
@@ -10,14 +11,19 @@ const SIDES = ['requester', 'invitee'] as const;
 export const selectMeeting = (db: Db, id: string): Promise<MeetingRow | undefined> =>
   db.selectFrom('meetings').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const selectMeetingsOf = (db: Db, userId: string): Promise<MeetingRow[]> =>
-  db
-    .selectFrom('meetings')
-    .selectAll()
-    .where((row) => row.or([row('requesterId', '=', userId), row('inviteeId', '=', userId)]))
-    .orderBy('start')
-    .orderBy('id')
-    .execute();
+const readMeetings = batchedRead(
+  (db, userIds) =>
+    db
+      .selectFrom('meetings')
+      .selectAll()
+      .where((row) => row.or([row('requesterId', 'in', userIds), row('inviteeId', 'in', userIds)]))
+      .orderBy('start')
+      .orderBy('id')
+      .execute(),
+  ({ requesterId, inviteeId }) => [requesterId, inviteeId],
+);
+
+export const selectMeetingsOf = (db: Db, userId: string): Promise<MeetingRow[]> => readMeetings(db, [userId]);
 
 export const selectPendingFrom = (db: Db, userId: string, now: number): Promise<MeetingRow[]> =>
   db
@@ -76,19 +82,12 @@ export const selectTalks = (db: Db, userIds: string[]): Promise<Interval[]> =>
 
 /** Those who asked the viewer for a meeting, or agreed to one. */
 export async function selectPartners(db: Db, viewerId: string, userIds: string[]): Promise<string[]> {
-  const asked = db.selectFrom('meetings').select('requesterId as id').where('inviteeId', '=', viewerId);
-  const agreed = db
-    .selectFrom('meetings')
-    .select('inviteeId as id')
-    .where('requesterId', '=', viewerId)
-    .where('acceptedAt', 'is not', null);
-  const rows = await db
-    .selectFrom(asked.union(agreed).as('partners'))
-    .select('id')
-    .where('id', 'in', userIds)
-    .$castTo<{ id: string }>()
-    .execute();
-  return rows.map(({ id }) => id);
+  const partnerIds = new Set<string | null>();
+  for (const { requesterId, inviteeId, acceptedAt } of await selectMeetingsOf(db, viewerId)) {
+    if (inviteeId === viewerId) partnerIds.add(requesterId);
+    else if (acceptedAt !== null) partnerIds.add(inviteeId);
+  }
+  return userIds.filter((id) => partnerIds.has(id));
 }
 
 export async function selectSuspendedIds(db: Db): Promise<string[]> {

@@ -1,5 +1,6 @@
 import type { Bookmark, LostBookmark } from '@core/types/api/agenda';
 import { toIso } from '@core/utils/time/forum-time';
+import { batchedRead } from '../../lib/db/batched-read';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { ProgrammeTables } from '../../types/tables/programme';
@@ -15,9 +16,28 @@ const toBookmark = ({ userId, sessionId, createdAt, seenVersion }: BookmarkRow):
   seenVersion: toIso(seenVersion),
 });
 
+const readBookmarks = batchedRead(
+  (db, userIds) =>
+    db
+      .selectFrom('bookmarks')
+      .selectAll()
+      .where('userId', 'in', userIds)
+      .orderBy('userId')
+      .orderBy('sessionId')
+      .execute(),
+  ({ userId }) => [userId],
+);
+
 export async function selectBookmarks(db: Db, userId: string, sessionId?: string): Promise<Bookmark[]> {
-  const mine = db.selectFrom('bookmarks').selectAll().where('userId', '=', userId).orderBy('sessionId');
-  return (await (sessionId ? mine.where('sessionId', '=', sessionId) : mine).execute()).map(toBookmark);
+  const rows = await (sessionId
+    ? db
+        .selectFrom('bookmarks')
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('sessionId', '=', sessionId)
+        .execute()
+    : readBookmarks(db, [userId]));
+  return rows.map(toBookmark);
 }
 
 export async function selectVisibleBookmarks(db: Db, userId: string, view: View): Promise<Bookmark[]> {
@@ -99,13 +119,20 @@ export async function insertLostBookmarks(tx: Tx, sessionIds: string[]): Promise
   );
 }
 
+const readLostBookmarks = batchedRead(
+  (db, userIds) =>
+    db
+      .selectFrom('lostBookmarks')
+      .selectAll()
+      .where('userId', 'in', userIds)
+      .orderBy('start')
+      .orderBy('sessionId')
+      .execute(),
+  ({ userId }) => [userId],
+);
+
 export async function selectLostBookmarks(db: Db, userId: string): Promise<LostBookmark[]> {
-  const rows = await db
-    .selectFrom('lostBookmarks')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('start')
-    .execute();
+  const rows = await readLostBookmarks(db, [userId]);
   return rows.map(({ sessionId, title, start }) => ({ sessionId, title, start: toIso(start) }));
 }
 

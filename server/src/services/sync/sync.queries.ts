@@ -1,3 +1,4 @@
+import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tx } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 
@@ -28,8 +29,13 @@ export async function insertChanges(tx: Tx, collection: string, ids: string[]): 
   return rev;
 }
 
+const readHeads = batchedRead(
+  (db) => db.selectFrom('syncHeads').selectAll().execute(),
+  () => [ALL],
+);
+
 export async function selectHeads(db: Db): Promise<Map<string, number>> {
-  const heads = await db.selectFrom('syncHeads').selectAll().execute();
+  const heads = await readHeads(db, [ALL]);
   return new Map(heads.map(({ collection, rev }) => [collection, rev]));
 }
 

@@ -1,13 +1,15 @@
 import type { Feature } from '../../lib/runtime/context';
 import { announceChanges } from './changes.service';
+import { refresh } from './refresh.service';
 import { changesSince, loadEpoch } from './sync.service';
-import { giveRefreshTurns } from './turns.service';
 
 export const sync: Feature = {
-  routes: { 'GET /sync': (ctx, { actor, query }) => changesSince(ctx, actor, query) },
+  routes: {
+    'GET /sync': (ctx, { actor, query }) => changesSince(ctx, actor, query),
+    'GET /refresh': (ctx, { actor, query }) => refresh(ctx, actor, query),
+  },
   start(ctx) {
     announceChanges(ctx);
-    giveRefreshTurns(ctx.realtime.io, ctx.clock);
     return loadEpoch(ctx);
   },
 };
