@@ -19,13 +19,13 @@ test('a proxy’s 404 loses no star, and a failed refresh is repeated unasked', 
   await star(person, earlier);
   await expect(starOf(page, 'Earlier')).toHaveAttribute('aria-pressed', 'true');
 
-  const paths = ['/api/me', '/api/bookmarks', `/api/bookmarks/${tapped.id}`];
+  const paths = ['/api/refresh', `/api/bookmarks/${tapped.id}`];
   const answered: string[] = [];
   page.on('response', (response) =>
     answered.push(`${response.status() < 400} ${new URL(response.url()).pathname}`),
   );
   const all = (ok: boolean) => expect.arrayContaining(paths.map((path) => `${ok} ${path}`));
-  await page.route(/\/api\/(me$|bookmarks)/, (route) =>
+  await page.route(/\/api\/(refresh|bookmarks)/, (route) =>
     route.fulfill({ status: 404, body: '404 page not found' }),
   );
   await resume(page);
@@ -166,7 +166,7 @@ test('My agenda does not call itself empty while the bookmarks cannot be loaded'
   const person = await forum.addPerson();
   await star(person, await addSession(forum, 'Starred elsewhere', { from: 0 }));
   const page = await open(person, '/agenda?mine=1', {
-    prepare: (page) => page.route('**/api/bookmarks', (route) => route.fulfill({ status: 500 })),
+    prepare: (page) => page.route(/\/api\/(bookmarks$|refresh)/, (route) => route.fulfill({ status: 500 })),
   });
   await expect(page.getByText("Couldn't load — retry")).toBeVisible();
   await expect(page.getByText('Nothing starred')).toHaveCount(0);

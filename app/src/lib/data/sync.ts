@@ -9,7 +9,7 @@ import { Collection, type SavedCollection } from './collection';
 import { Connectivity } from '../net/connectivity';
 import { DeviceCache } from '../storage/device-cache';
 import { FirstScreen } from '../startup/first-screen';
-import { type AnyRow, Lane } from './serial-task';
+import { type AnyRow, CollectionRequests } from './collection-requests';
 import { PersonalLists } from './personal-lists';
 import { Retry } from '../net/retry';
 import { Socket } from '../net/socket';
@@ -29,8 +29,8 @@ export class Sync {
   private readonly cache = inject(DeviceCache);
   private readonly online = inject(Connectivity).online;
   private readonly firstScreen = inject(FirstScreen);
-  private readonly lists = new Lane(this.api);
-  private readonly texts = new Lane(this.api);
+  private readonly lists = new CollectionRequests(this.api);
+  private readonly texts = new CollectionRequests(this.api);
   private readonly collections = new Map<string, Collection<AnyRow>>();
   private readonly restoring: Promise<void>[] = [];
   private readonly foreground = signal<Collection<AnyRow>[]>([]);
@@ -59,7 +59,7 @@ export class Sync {
   /** Resolves once the open lists are read from the device and, if one was not there, asked for. */
   async started(): Promise<void> {
     await Promise.all(this.restoring);
-    // Longer than a lane waits for its request to fill.
+    // Longer than a request waits for more collections to join it.
     if (this.loading()) await delay(2);
   }
 

@@ -3,8 +3,8 @@ import { hashSecret } from '../../lib/crypto/ids';
 import type { Db } from '../../types/database';
 import { batchedRead } from '../../lib/db/batched-read';
 import type { Bit } from '../../types/tables/columns';
-import { inChunks } from '../../lib/db/bulk';
 import type { View } from '../../types/visibility';
+import { batchedReadInView } from '../programme/view-reads.service';
 import { visibleSpeakers } from '../programme/visibility.service';
 
 export interface PersonRow {
@@ -26,15 +26,19 @@ export interface PersonRow {
   suspendedAt: number | null;
 }
 
+const readSpeakerLinks = batchedReadInView(
+  (db, emails, view) =>
+    visibleSpeakers(db, view).select(['email', 'id']).where('email', 'in', emails).orderBy('id').execute(),
+  ({ email }) => [email],
+);
+
 /** The speaker in a view that each of these addresses is linked to. */
 export async function selectSpeakerLinks(
   db: Db,
   emails: string[],
   view: View,
 ): Promise<Map<string | null, string>> {
-  const rows = await inChunks(emails, (chunk) =>
-    visibleSpeakers(db, view).select(['email', 'id']).where('email', 'in', chunk).orderBy('id').execute(),
-  );
+  const rows = await readSpeakerLinks(db, emails, view);
   return new Map(rows.map(({ email, id }) => [email, id]));
 }
 

@@ -5,6 +5,7 @@ import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { ProgrammeTables } from '../../types/tables/programme';
 import type { View } from '../../types/visibility';
+import { batchedReadInView } from './view-reads.service';
 import { visibleSessions } from './visibility.queries';
 
 type BookmarkRow = ProgrammeTables['bookmarks'];
@@ -16,11 +17,16 @@ const toBookmark = ({ userId, sessionId, createdAt, seenVersion }: BookmarkRow):
   seenVersion: toIso(seenVersion),
 });
 
-const readBookmarks = batchedRead(
-  (db, userIds) =>
-    db
-      .selectFrom('bookmarks')
-      .selectAll()
+export async function selectBookmarks(db: Db, userId: string, sessionId?: string): Promise<Bookmark[]> {
+  const mine = db.selectFrom('bookmarks').selectAll().where('userId', '=', userId).orderBy('sessionId');
+  return (await (sessionId ? mine.where('sessionId', '=', sessionId) : mine).execute()).map(toBookmark);
+}
+
+const readVisibleBookmarks = batchedReadInView(
+  (db, userIds, view) =>
+    visibleSessions(db, view)
+      .innerJoin('bookmarks', 'bookmarks.sessionId', 'sessions.id')
+      .selectAll('bookmarks')
       .where('userId', 'in', userIds)
       .orderBy('userId')
       .orderBy('sessionId')
@@ -28,26 +34,8 @@ const readBookmarks = batchedRead(
   ({ userId }) => [userId],
 );
 
-export async function selectBookmarks(db: Db, userId: string, sessionId?: string): Promise<Bookmark[]> {
-  const rows = await (sessionId
-    ? db
-        .selectFrom('bookmarks')
-        .selectAll()
-        .where('userId', '=', userId)
-        .where('sessionId', '=', sessionId)
-        .execute()
-    : readBookmarks(db, [userId]));
-  return rows.map(toBookmark);
-}
-
 export async function selectVisibleBookmarks(db: Db, userId: string, view: View): Promise<Bookmark[]> {
-  const rows = await visibleSessions(db, view)
-    .innerJoin('bookmarks', 'bookmarks.sessionId', 'sessions.id')
-    .selectAll('bookmarks')
-    .where('userId', '=', userId)
-    .orderBy('sessionId')
-    .execute();
-  return rows.map(toBookmark);
+  return (await readVisibleBookmarks(db, [userId], view)).map(toBookmark);
 }
 
 export async function selectVersion(db: Db, sessionId: string): Promise<number | undefined> {

@@ -11,7 +11,7 @@ export interface AnyRow {
 }
 
 /** Collections that share requests. One is in flight at a time, so answers cannot overtake each other. */
-export class Lane {
+export class CollectionRequests {
   private readonly due = new Map<string, Collection<AnyRow>>();
   private readonly retry = new Retry();
   private last: Promise<void> = Promise.resolve();

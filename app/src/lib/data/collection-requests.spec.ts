@@ -4,7 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { Api } from '../net/api';
 import { ApiError, timeoutError } from '../net/api-error';
 import { Collection } from './collection';
-import { Lane } from './serial-task';
+import { CollectionRequests } from './collection-requests';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -14,11 +14,11 @@ const changed = { sessions: { cursor: 'c2', rev: 2, full: false, rows: [{ id: 'n
 
 function setUp() {
   const call = vi.fn();
-  const lane = new Lane({ call } as unknown as Api);
+  const requests = new CollectionRequests({ call } as unknown as Api);
   const open = (name: string) => {
     const collection: Collection<{ id: string }> = new Collection({
       online: signal(true),
-      refresh: () => lane.refresh(name, collection),
+      refresh: () => requests.refresh(name, collection),
       save: () => undefined,
     });
     collection.restore({ cursor: 'c1', rev: 1, rows: [] });
