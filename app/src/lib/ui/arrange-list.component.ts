@@ -12,6 +12,7 @@ import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core';
 import { arrowDown, arrowUp, reorderTwoOutline } from 'ionicons/icons';
 import type { Arrangement } from '../writes/arrangement';
+import { Button } from './button.directive';
 import { Announcer } from './announcer';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
@@ -28,7 +29,7 @@ export interface ArrangedItem {
 @Component({
   selector: 'app-arrange-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, IonReorder, IonReorderGroup, LinkDirective, RowDirective],
+  imports: [Button, IconComponent, IonReorder, IonReorderGroup, LinkDirective, RowDirective],
   template: `
     <ion-reorder-group role="list" [disabled]="false" (ionReorderEnd)="drop($event.detail)">
       @for (item of shown(); track item.id) {
@@ -38,26 +39,24 @@ export interface ArrangedItem {
             <span class="row-title">{{ item.title }}</span>
             <span class="row-meta truncate">{{ item.note }}</span>
           </a>
-          <button
-            #up
-            type="button"
-            class="icon-btn"
-            [attr.aria-label]="'Move ' + item.title + ' up'"
-            [attr.aria-disabled]="$first"
-            (click)="move(item.id, -1, up)"
+          <ion-button
+            fill="clear"
+            class="icon"
+            [label]="'Move ' + item.title + ' up'"
+            [unavailable]="$first"
+            (click)="move(item.id, -1, $event)"
           >
             <app-icon [icon]="icons.arrowUp" />
-          </button>
-          <button
-            #down
-            type="button"
-            class="icon-btn"
-            [attr.aria-label]="'Move ' + item.title + ' down'"
-            [attr.aria-disabled]="$last"
-            (click)="move(item.id, 1, down)"
+          </ion-button>
+          <ion-button
+            fill="clear"
+            class="icon"
+            [label]="'Move ' + item.title + ' down'"
+            [unavailable]="$last"
+            (click)="move(item.id, 1, $event)"
           >
             <app-icon [icon]="icons.arrowDown" />
-          </button>
+          </ion-button>
         </div>
       }
     </ion-reorder-group>
@@ -80,7 +79,7 @@ export interface ArrangedItem {
       color: var(--muted);
     }
     /* Not disabled, which would drop the focus when a row reaches an end. */
-    [aria-disabled='true'] {
+    ion-button.unavailable {
       opacity: 0.45;
       cursor: default;
     }
@@ -108,7 +107,8 @@ export class ArrangeListComponent {
     this.place(drag.from, drag.to);
   }
 
-  protected move(movedId: string, by: number, button: HTMLElement): void {
+  protected move(movedId: string, by: number, event: Event): void {
+    const button = event.currentTarget as HTMLElement;
     const from = this.shown().findIndex(({ id }) => id === movedId);
     this.place(from, from + by);
     // A row that is moved in the document loses the focus.

@@ -13,6 +13,7 @@ import { IonButton } from '@ionic/angular/ion-button';
     '[attr.data-label]': 'label()',
     '[attr.data-shortcut]': 'shortcut()',
     '[class.busy]': 'busy()',
+    '[class.unavailable]': 'unavailable()',
     '[class.pressed]': 'pressed()',
   },
 })
@@ -23,7 +24,7 @@ export class ButtonDirective {
   readonly busy = input<boolean | null>();
   readonly pressed = input<boolean | null>();
   readonly expanded = input<boolean | null>();
-  /** Looks and is announced as disabled, but keeps the focus and takes taps. */
+  /** Announced as disabled, but keeps the focus and takes taps. */
   readonly unavailable = input<boolean | null>();
   /** Read after the name. An `aria-describedby` cannot point out of the shadow root. */
   readonly description = input<string>();

@@ -57,7 +57,7 @@ import { EmptyComponent } from './empty.component';
             [heading]="failed"
             [icon]="errorIcon"
           >
-            <button type="button" class="btn" (click)="source().reload()">Retry</button>
+            <button type="button" class="plain-button" (click)="source().reload()">Retry</button>
           </app-empty>
         }
       }

@@ -11,11 +11,11 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import { close } from 'ionicons/icons';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Navigation } from '../navigation/navigation';
+import { Button } from './button.directive';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
 import { IonicFrame } from './ionic-frame';
@@ -24,7 +24,7 @@ import { IonicFrame } from './ionic-frame';
 @Component({
   selector: 'app-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, IonButton, NgComponentOutlet],
+  imports: [IconComponent, Button, NgComponentOutlet],
   schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     <ion-header class="sheet-header ion-no-border" role="none">
@@ -33,7 +33,7 @@ import { IonicFrame } from './ionic-frame';
           ><h2 class="two-lines">{{ heading() }}</h2></ion-title
         >
         <ion-buttons slot="end">
-          <ion-button fill="clear" class="icon-btn" aria-label="Close" (click)="overlay.dismiss()">
+          <ion-button fill="clear" class="icon" label="Close" (click)="overlay.dismiss()">
             <app-icon [icon]="closeIcon" />
           </ion-button>
         </ion-buttons>

@@ -7,7 +7,7 @@ import {
   model,
   type WritableSignal,
 } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
+import { Button } from './button.directive';
 import { EndlessComponent } from './endless.component';
 
 const FIRST_ROWS = 60;
@@ -20,14 +20,14 @@ export const rowLimit = (query: () => string): WritableSignal<number> =>
 @Component({
   selector: 'app-show-more',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EndlessComponent, IonButton],
+  imports: [EndlessComponent, Button],
   template: `
     @if (total() > limit()) {
       @if (endless()) {
         <app-endless [length]="limit()" (nearEnd)="limit.set(limit() + step)" />
       } @else {
         <div class="pad">
-          <ion-button class="btn block" (click)="showMore()">
+          <ion-button fill="outline" expand="block" (click)="showMore()">
             Show more ({{ (total() - limit()).toLocaleString('en') }} left)
           </ion-button>
         </div>
