@@ -129,6 +129,9 @@ test('a person is reported, blocked and suspended; my data is downloaded and del
 
   await expect(text(desk, 'Follows me <b>everywhere</b>')).toBeVisible();
   await expectAccessible(desk);
+  await button(desk, 'Dismiss').click();
+  await expect(text(desk, 'Nothing to review')).toBeVisible();
+  await button(desk, 'Undo').click();
   await button(desk, 'Suspend').click();
   await confirm(desk, 'Suspend');
   await expect(text(desk, 'Nothing to review')).toBeVisible();

@@ -92,6 +92,27 @@ test('a vote shows as counted only while the server has it', async ({ forum, ope
     await expect(option(page, 'B')).toBeChecked();
   });
 
+  await test.step('a vote that waited here gives way to a later one from another device', async () => {
+    await page.route('**/vote', (route) => route.abort());
+    await option(page, 'A').click();
+    await expect(shown(page, 'Your vote is not counted yet.')).toBeVisible();
+    await page.goto('about:blank');
+    await page.unrouteAll();
+    // The phone's clock cannot follow the forum's, so the vote is made older instead.
+    await page.goto('/api/health');
+    await page.evaluate(() => {
+      const key = Object.keys(localStorage).find((name) => name.includes(':write:'))!;
+      const write = JSON.parse(localStorage[key]);
+      write.value.madeAt -= 60_000;
+      localStorage[key] = JSON.stringify(write);
+    });
+    await laptop.call('PUT /polls/:id/vote', { params, body: { optionId: poll.options[1].id } });
+    await page.goto(`/live/room/${id}`);
+    await expect.poll(() => unsentWrites(page)).toEqual([]);
+    await expect(option(page, 'B')).toBeChecked();
+    expect(await counted()).toBe(poll.options[1].id);
+  });
+
   await test.step('a vote whose answer was lost is confirmed by the socket', async () => {
     await page.route('**/vote', async (route) => {
       await route.fetch();

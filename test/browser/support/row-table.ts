@@ -76,7 +76,7 @@ async function pinned(scene: Scene, name: string) {
 
 const moderation: Record<string, RowCase> = {
   'Approve on the moderation screen': {
-    lists: ['question-desk.component question', 'question-case.component button'],
+    lists: ['question-moderation.component question', 'question-case.component button'],
     ...{ add: question, screen: desk('Questions'), decide: hideQuestion },
     ...{ control: /^Approve$/, does: /PATCH .*questions/ },
   },
@@ -91,17 +91,17 @@ const moderation: Record<string, RowCase> = {
     ...{ control: /^Show$/, does: /restore$/ },
   },
   'Show on the moderation screen': {
-    lists: ['discussion-desk.component message 2'],
+    lists: ['discussion-moderation.component message 2'],
     ...{ add: held, screen: desk('Discussion', 'To review'), decide: hideMessage },
     ...{ control: /^Show$/, does: /restore$/ },
   },
   'Hide in the running discussion': {
-    lists: ['discussion-desk.component message'],
+    lists: ['discussion-moderation.component message'],
     ...{ add: message, screen: desk('Discussion'), decide: hideMessage },
     ...{ control: /^Hide message/, does: /hide$/ },
   },
   Unmute: {
-    lists: ['discussion-desk.component mute'],
+    lists: ['discussion-moderation.component mute'],
     async add(scene, name) {
       const person = await named(scene, name);
       await scene.host.call('PUT /live/:sessionId/mutes/:userId', muteOf(scene, person));
@@ -111,7 +111,7 @@ const moderation: Record<string, RowCase> = {
     ...{ screen: desk('Discussion', 'Muted'), control: /^Unmute/, does: /mutes/ },
   },
   'Open poll': {
-    lists: ['poll-desk.component poll'],
+    lists: ['poll-moderation.component poll'],
     add: (scene, name) => draftPoll(scene.host, scene.sessionId, name),
     decide: (scene, row) => scene.moderator.call('DELETE /polls/:id', on(row)),
     ...{ screen: desk('Poll'), control: /^Open poll$/, does: /polls.*(open|close)$/ },
@@ -302,7 +302,7 @@ export const CHOICE_LISTS = [
   'column-choice.component field',
   'delay-form.component choice',
   'delay-form.component usual',
-  'discussion-desk.component option',
+  'discussion-moderation.component option',
   'edit-notices.component conflict',
   'edit-notices.component version',
   'floor-plan.component room',
@@ -317,7 +317,7 @@ export const CHOICE_LISTS = [
   'meeting-sheet.component minutes',
   'moderator-form.sheet person',
   'people.page filter',
-  'question-desk.component option',
+  'question-moderation.component option',
   'segments.component option',
   'session-picker.component session',
   'settings-form.component swatch',

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal, type Signal, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -48,10 +48,16 @@ export class Navigation {
     if (!popped) await this.nav.navigateBack(fallback ? this.resolve(fallback) : `/${this.tab()}`);
   }
 
-  /** Whether `backPast` is closing this tab's screens of `id`, which should then stay as they were. Reads signals. */
-  isPassing(id: string): boolean {
-    const passed = this.passed();
-    return passed?.id === id && passed.tab === this.tab();
+  /** Follows `source`, but keeps its last value while `backPast` closes the screen, which would else say that it is gone. */
+  keptWhileClosing<Value>(id: () => string, source: () => Value | undefined): Signal<Value | undefined> {
+    const lastKnown = linkedSignal<Value | undefined, Value | undefined>({
+      source,
+      computation: (value, previous) => value ?? previous?.value,
+    });
+    return computed(() => {
+      const [kept, passed] = [lastKnown(), this.passed()];
+      return passed?.id === id() && passed.tab === this.tab() ? kept : source();
+    });
   }
 
   /** Goes back past every screen of something that was just deleted. */

@@ -1,14 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  linkedSignal,
-  signal,
-  untracked,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, effect, inject, input, signal, untracked } from '@angular/core';
 import type { SessionStatus } from '@core/types/api/agenda';
 import { inLiveWindow } from '@core/guards/live-window';
 import { isRatable } from '@core/guards/ratable';
@@ -76,7 +66,6 @@ export class SessionPage {
   protected readonly isOrganiser = inject(Credentials).isOrganiser;
   protected readonly descriptions = this.agenda.descriptions();
   private readonly time = inject(Clock).time;
-  private readonly navigation = inject(Navigation);
   private readonly visible = signal(true);
   private readonly inFront = inFront();
   /** Kept from before this screen marked the session as seen, so that what changed stays readable. */
@@ -94,15 +83,9 @@ export class SessionPage {
   };
   protected readonly typeLabels = TYPE_LABELS;
   protected readonly affiliation = affiliation;
-  private readonly current = computed(() => this.agenda.session(this.id()));
-  private readonly lastKnown = linkedSignal<Session | undefined, Session | undefined>({
-    source: this.current,
-    computation: (session, previous) => session ?? previous?.value,
-  });
-  protected readonly session = computed(() => {
-    const lastKnown = this.lastKnown();
-    return this.navigation.isPassing(this.id()) ? lastKnown : this.current();
-  });
+  protected readonly session = inject(Navigation).keptWhileClosing(this.id, () =>
+    this.agenda.session(this.id()),
+  );
 
   constructor() {
     effect(() => {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { createOutline, personOutline } from 'ionicons/icons';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Credentials } from '../../lib/net/credentials';
@@ -104,7 +105,9 @@ export class SpeakerPage {
   protected readonly bios = this.agenda.bios();
   protected readonly icons = { createOutline, personOutline };
 
-  protected readonly speaker = computed(() => this.agenda.speaker(this.id()));
+  protected readonly speaker = inject(Navigation).keptWhileClosing(this.id, () =>
+    this.agenda.speaker(this.id()),
+  );
   private readonly userId = computed(() => this.speaker()?.userId);
   protected readonly profile = loader(async () => {
     const id = this.userId();

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer, request } from 'node:http';
 import { expect, test } from 'vitest';
 import { runCommand } from '../../../../test/support/command';
@@ -120,4 +121,10 @@ test.runIf(onPostgres)('a stop ends while the sockets’ adapter is still connec
   await realtime.close();
   await forum.halt();
   expect(store.pool).toMatchObject({ ended: true, totalCount: 0 });
+});
+
+test('the proxy counts no dropped request against a node, and pins sockets that send no cookie', () => {
+  const settings = readFileSync('deploy/Caddyfile', 'utf8').replaceAll(/#.*/g, '');
+  expect(settings).not.toContain('fail_duration');
+  expect(settings).toMatch(/lb_policy cookie \{\s*fallback query affinity\s*\}/);
 });
