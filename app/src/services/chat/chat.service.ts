@@ -19,7 +19,7 @@ export class Chat {
   /** By `performance.now()`. The limit is the person's, whatever the session. */
   private nextTurnAt = 0;
 
-  async send(room: LiveSession, text: string, clientId: string): Promise<void> {
+  async send(live: LiveSession, text: string, clientId: string): Promise<void> {
     const wait = this.nextTurnAt - performance.now();
     if (wait > 0)
       throw new ApiError(429, {
@@ -29,7 +29,7 @@ export class Chat {
       });
     this.nextTurnAt = performance.now() + CHAT_INTERVAL;
     try {
-      await this.socket.emit('chat:send', { sessionId: room.sessionId, text, clientId });
+      await this.socket.emit('chat:send', { sessionId: live.sessionId, text, clientId });
       this.nextTurnAt = performance.now() + CHAT_INTERVAL;
     } catch (error) {
       const seconds = hasCode(error, 'rate_limited') ? (error.retryAfter ?? 0) : 0;
@@ -38,8 +38,8 @@ export class Chat {
     }
   }
 
-  async loadEarlier(room: LiveSession): Promise<void> {
-    const oldest = room.messages()[0];
+  async loadEarlier(live: LiveSession): Promise<void> {
+    const oldest = live.messages()[0];
     // The page may have been read before one of its messages was hidden.
     const hiddenMeanwhile = new Set<string>();
     const watch = this.socket
@@ -47,12 +47,12 @@ export class Chat {
       .subscribe(({ messageIds }) => messageIds.forEach((id) => hiddenMeanwhile.add(id)));
     try {
       const page = await this.api.call('GET /messages', {
-        query: { sessionId: room.sessionId, limit: EARLIER_PAGE, ...(oldest && { before: oldest.seq }) },
+        query: { sessionId: live.sessionId, limit: EARLIER_PAGE, ...(oldest && { before: oldest.seq }) },
       });
       // If the discussion started afresh meanwhile, this page no longer adjoins it.
-      if (room.messages()[0]?.id !== oldest?.id) return;
+      if (live.messages()[0]?.id !== oldest?.id) return;
       const messages = page.filter(({ id }) => !hiddenMeanwhile.has(id));
-      room.content.update((state) =>
+      live.content.update((state) =>
         withEarlierPage(state, { messages, hasEarlier: page.length === EARLIER_PAGE }),
       );
     } finally {
@@ -60,12 +60,12 @@ export class Chat {
     }
   }
 
-  async delete(room: LiveSession, { id, text }: ChatMessage): Promise<void> {
+  async delete(live: LiveSession, { id, text }: ChatMessage): Promise<void> {
     const question = { heading: 'Delete your message?', text, confirm: 'Delete' };
     await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /messages/:id', { params: { id } });
-      room.apply(['chat:hidden', { sessionId: room.sessionId, messageIds: [id] }]);
-      room.mine.confirm((mine) => ({
+      live.apply(['chat:hidden', { sessionId: live.sessionId, messageIds: [id] }]);
+      live.mine.confirm((mine) => ({
         ...mine,
         heldMessages: mine.heldMessages.filter((one) => one.id !== id),
         hiddenMessages: mine.hiddenMessages.filter((one) => one.id !== id),
@@ -73,9 +73,9 @@ export class Chat {
     });
   }
 
-  async report(room: LiveSession, { id }: ChatMessage): Promise<void> {
+  async report(live: LiveSession, { id }: ChatMessage): Promise<void> {
     const sent = this.api.call('POST /messages/:id/report', { params: { id } });
     if (await this.dialogs.attempt(sent, 'Reported to the moderators'))
-      room.mine.confirm((mine) => ({ ...mine, reportedIds: [...mine.reportedIds, id] }));
+      live.mine.confirm((mine) => ({ ...mine, reportedIds: [...mine.reportedIds, id] }));
   }
 }

@@ -18,10 +18,10 @@ interface Vote {
 export class Voting {
   private readonly api = inject(Api);
   private readonly clock = inject(Clock);
-  private readonly rooms = inject(LiveSessions);
+  private readonly liveSessions = inject(LiveSessions);
   private readonly votes = inject(WriteQueue).register<Vote>('vote', {
     send: (pollId, vote) => this.send(pollId, vote),
-    refresh: ({ sessionId }) => this.rooms.get(sessionId).mine.refresh(),
+    refresh: ({ sessionId }) => this.liveSessions.get(sessionId).mine.refresh(),
   });
 
   /** The option that the user chose, until the server has confirmed or refused it. */
@@ -34,8 +34,8 @@ export class Voting {
   }
 
   /** The option that the server has. */
-  counted(room: LiveSession, pollId: string): string | undefined {
-    return room.mine.value()?.votes[pollId];
+  counted(live: LiveSession, pollId: string): string | undefined {
+    return live.mine.value()?.votes[pollId];
   }
 
   vote({ id, sessionId }: Poll, option: Poll['options'][number]): void {
@@ -47,20 +47,20 @@ export class Voting {
   }
 
   private async send(pollId: string, { sessionId, optionId, madeAt }: Vote): Promise<void> {
-    const room = this.rooms.get(sessionId);
-    const shown = (): PollCounts | undefined => room.polls().find(({ id }) => id === pollId)?.counts;
-    const [countsBefore, voteBefore] = [shown(), this.counted(room, pollId)];
+    const live = this.liveSessions.get(sessionId);
+    const shown = (): PollCounts | undefined => live.polls().find(({ id }) => id === pollId)?.counts;
+    const [countsBefore, voteBefore] = [shown(), this.counted(live, pollId)];
     const answer = await this.cast(pollId, optionId, madeAt).catch((error: unknown) => {
       // The answer was lost, but the socket has confirmed the vote. A repeat could undo one made elsewhere since.
-      if (voteBefore !== optionId && this.counted(room, pollId) === optionId) return undefined;
+      if (voteBefore !== optionId && this.counted(live, pollId) === optionId) return undefined;
       throw error;
     });
     // Another device voted meanwhile, and only the server knows which came last.
-    const contested = ![voteBefore, optionId].includes(this.counted(room, pollId));
-    room.mine.confirm(withVote(pollId, answer?.myOptionId ?? optionId));
-    if (contested) room.mine.refresh();
+    const contested = ![voteBefore, optionId].includes(this.counted(live, pollId));
+    live.mine.confirm(withVote(pollId, answer?.myOptionId ?? optionId));
+    if (contested) live.mine.refresh();
     // Counts that came by an event in the meantime may be newer than these.
-    if (answer && shown() === countsBefore) room.apply(['poll:update', { pollId, counts: answer.counts }]);
+    if (answer && shown() === countsBefore) live.apply(['poll:update', { pollId, counts: answer.counts }]);
   }
 
   private async cast(id: string, optionId: string, at: number | undefined): Promise<MyPoll> {

@@ -10,20 +10,20 @@ export class Asking {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
 
-  async ask(room: LiveSession, body: Omit<NewQuestion, 'sessionId'>): Promise<void> {
-    const asked = await this.api.call('POST /questions', { body: { ...body, sessionId: room.sessionId } });
-    room.mine.confirm((mine) =>
+  async ask(live: LiveSession, body: Omit<NewQuestion, 'sessionId'>): Promise<void> {
+    const asked = await this.api.call('POST /questions', { body: { ...body, sessionId: live.sessionId } });
+    live.mine.confirm((mine) =>
       mine.questions.some(({ id }) => id === asked.id)
         ? mine
         : { ...mine, questions: [...mine.questions, asked] },
     );
   }
 
-  async withdraw(room: LiveSession, { id, text }: Question): Promise<void> {
+  async withdraw(live: LiveSession, { id, text }: Question): Promise<void> {
     const question = { heading: 'Delete your question?', text, confirm: 'Delete' };
     await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /questions/:id', { params: { id } });
-      room.mine.confirm((mine) => ({ ...mine, questions: mine.questions.filter((one) => one.id !== id) }));
+      live.mine.confirm((mine) => ({ ...mine, questions: mine.questions.filter((one) => one.id !== id) }));
     });
   }
 }

@@ -14,49 +14,49 @@ interface Upvote {
 @Injectable({ providedIn: 'root' })
 export class Upvoting {
   private readonly api = inject(Api);
-  private readonly rooms = inject(LiveSessions);
+  private readonly liveSessions = inject(LiveSessions);
   private readonly upvotes = inject(WriteQueue).register<Upvote>('upvote', {
     send: (questionId, upvote) => this.send(questionId, upvote),
     refresh: ({ sessionId }) => {
-      const room = this.rooms.get(sessionId);
-      room.content.refresh();
-      room.mine.refresh();
+      const live = this.liveSessions.get(sessionId);
+      live.content.refresh();
+      live.mine.refresh();
     },
   });
 
-  upvoted(room: LiveSession, id: string): boolean {
-    return this.upvotes.unsent().get(id)?.upvoted ?? room.mine.value()?.upvotedIds.includes(id) ?? false;
+  upvoted(live: LiveSession, id: string): boolean {
+    return this.upvotes.unsent().get(id)?.upvoted ?? live.mine.value()?.upvotedIds.includes(id) ?? false;
   }
 
-  toggleUpvote(room: LiveSession, { id, upvoteCount }: Question): void {
-    const upvoted = !this.upvoted(room, id);
-    showCount(room, id, Math.max(0, upvoteCount + (upvoted ? 1 : -1)));
+  toggleUpvote(live: LiveSession, { id, upvoteCount }: Question): void {
+    const upvoted = !this.upvoted(live, id);
+    showCount(live, id, Math.max(0, upvoteCount + (upvoted ? 1 : -1)));
     const label = upvoted ? 'Your upvote of a question' : 'The removal of your upvote';
-    void this.upvotes.add(id, { sessionId: room.sessionId, upvoted }, label);
+    void this.upvotes.add(id, { sessionId: live.sessionId, upvoted }, label);
   }
 
   private async send(id: string, { sessionId, upvoted }: Upvote): Promise<void> {
-    const room = this.rooms.get(sessionId);
-    const shown = (): Question | undefined => room.questions().find((one) => one.id === id);
+    const live = this.liveSessions.get(sessionId);
+    const shown = (): Question | undefined => live.questions().find((one) => one.id === id);
     const before = shown();
     try {
       const key = upvoted ? 'PUT /questions/:id/upvote' : 'DELETE /questions/:id/upvote';
       const { upvoteCount } = await this.api.call(key, { params: { id } });
       // A count that came by an event or a tap in the meantime may be newer than this one.
-      if (shown() === before) showCount(room, id, upvoteCount);
+      if (shown() === before) showCount(live, id, upvoteCount);
     } catch (error) {
       if (!hasCode(error, 'closed')) throw error;
       // An earlier try may have been counted although its answer was lost.
       const { upvotedIds } = await this.api.call('GET /live/:sessionId/me', { params: { sessionId } });
       if (upvotedIds.includes(id) !== upvoted) throw error;
     }
-    room.mine.confirm(withUpvote(id, upvoted));
+    live.mine.confirm(withUpvote(id, upvoted));
   }
 }
 
-function showCount(room: LiveSession, id: string, upvoteCount: number): void {
-  const { sessionId } = room;
-  room.apply([
+function showCount(live: LiveSession, id: string, upvoteCount: number): void {
+  const { sessionId } = live;
+  live.apply([
     'question:update',
     { sessionId, questions: [], removedIds: [], upvotes: [{ id, upvoteCount }] },
   ]);

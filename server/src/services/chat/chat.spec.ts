@@ -5,7 +5,7 @@ import { sendMessage } from './send-message.service';
 
 describe('discussion', () => {
   const forum = useForum();
-  const deskOf = (sessionId: string) =>
+  const moderationOf = (sessionId: string) =>
     forum.organiser.call('GET /live/:sessionId/desk', { params: { sessionId } });
   const texts = async (sessionId: string, query = {}) =>
     (await forum.organiser.call('GET /messages', { query: { sessionId, ...query } })).map(
@@ -53,7 +53,7 @@ describe('discussion', () => {
     expect(await author.refusal('POST /messages/:id/report', { params })).toEqual([400, 'invalid']);
     await Promise.all([0, 0, 0, 1].map(report));
     expect(await texts(sessionId)).toEqual(['Hello']);
-    expect((await deskOf(sessionId)).toReview).toMatchObject([{ reportCount: 2, hidden: false }]);
+    expect((await moderationOf(sessionId)).toReview).toMatchObject([{ reportCount: 2, hidden: false }]);
     await report(2);
     expect(await texts(sessionId)).toEqual([]);
     await expect.poll(() => socket.events('chat:hidden')).toEqual([{ sessionId, messageIds: [params.id] }]);
@@ -62,9 +62,11 @@ describe('discussion', () => {
     await Promise.all([3, 4].map(report));
     expect(await texts(sessionId)).toEqual(['Hello']);
     await expect.poll(() => heard(socket)).toHaveLength(2);
-    expect((await deskOf(sessionId)).toReview).toMatchObject([{ reportCount: 5, hidden: false }]);
+    expect((await moderationOf(sessionId)).toReview).toMatchObject([{ reportCount: 5, hidden: false }]);
     await forum.organiser.call('POST /messages/:id/hide', { params });
-    expect((await deskOf(sessionId)).hidden).toMatchObject([{ text: 'Hello', hidden: true, reportCount: 5 }]);
+    expect((await moderationOf(sessionId)).hidden).toMatchObject([
+      { text: 'Hello', hidden: true, reportCount: 5 },
+    ]);
   });
 
   it('deletes a message for its author alone, and keeps a reported one until it is reviewed', async () => {
@@ -72,7 +74,7 @@ describe('discussion', () => {
     expect(await others[0]!.refusal('DELETE /messages/:id', { params })).toEqual([403, 'forbidden']);
     await others[0]!.call('POST /messages/:id/report', { params });
     await author.call('DELETE /messages/:id', { params });
-    expect((await deskOf(sessionId)).toReview).toMatchObject([{ text: 'Rude', state: 'deleted' }]);
+    expect((await moderationOf(sessionId)).toReview).toMatchObject([{ text: 'Rude', state: 'deleted' }]);
     expect(await forum.organiser.call('POST /messages/:id/restore', { params })).toMatchObject({
       text: '',
       state: 'deleted',
@@ -90,7 +92,7 @@ describe('discussion', () => {
       message: 'You have been muted in this session.',
     });
     expect((await author.call('GET /live/:sessionId/me', { params })).muted).toBe(true);
-    expect((await deskOf(sessionId)).mutes).toMatchObject([{ userId: author.id }]);
+    expect((await moderationOf(sessionId)).mutes).toMatchObject([{ userId: author.id }]);
     expect(await say(socket, (await addLiveSession(forum)).id, 'Elsewhere')).toEqual({ ok: true });
     await forum.organiser.call('DELETE /live/:sessionId/mutes/:userId', { params });
     await expect
@@ -117,12 +119,12 @@ describe('discussion', () => {
     ).toHaveLength(1);
     expect(await texts(sessionId)).toEqual(['Hello', 'Meanwhile']);
     await forum.organiser.call('POST /messages/:id/restore', {
-      params: (await deskOf(sessionId)).toReview[0],
+      params: (await moderationOf(sessionId)).toReview[0],
     });
     expect(await texts(sessionId)).toEqual(['Hello', 'Meanwhile', 'CASÍNOS!']);
   });
 
-  it("gives a wait notice past the room's capacity, pages history, and starts afresh after a long absence", async () => {
+  it("gives a wait notice past the channel's capacity, pages history, and starts afresh after a long absence", async () => {
     const { id: sessionId } = await addLiveSession(forum);
     const people = await forum.addPeople(600);
     const before = await follow(people[0]!, sessionId);

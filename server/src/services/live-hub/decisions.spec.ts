@@ -25,21 +25,21 @@ async function scene() {
   ];
   const { organiser } = forum;
   await organiser.call('POST /moderators', { body: { email: moderator.email, sessionId } });
-  const room = { params: { sessionId } };
+  const inSession = { params: { sessionId } };
   const texts = async () =>
     (await reader.call('GET /messages', { query: { sessionId } })).map(({ text }: any) => text);
-  const toReview = async () => (await organiser.call('GET /live/:sessionId/desk', room)).toReview;
+  const toReview = async () => (await organiser.call('GET /live/:sessionId/desk', inSession)).toReview;
   async function post(by = author, text = 'Hello') {
     const socket = await joined(by, sessionId);
     await say(socket, sessionId, text);
     const [{ id }] = [...(await toReview()), ...(await by.call('GET /messages', { query: { sessionId } }))];
     return { params: { id }, socket };
   }
-  return { sessionId, author, reader, moderator, organiser, room, texts, toReview, post };
+  return { sessionId, author, reader, moderator, organiser, inSession, texts, toReview, post };
 }
 
 it('neither approves nor stages a question that was hidden after the moderator saw it', async () => {
-  const { sessionId, author, reader, moderator, organiser, room } = await scene();
+  const { sessionId, author, reader, moderator, organiser, inSession } = await scene();
   const question = await ask(author, sessionId, 'Rude');
   const params = { id: question.id };
   await review(organiser, question, 'hidden');
@@ -49,11 +49,11 @@ it('neither approves nor stages a question that was hidden after the moderator s
   ).toEqual(STALE);
   expect(
     await moderator.refusal('PATCH /live/:sessionId', {
-      ...room,
+      ...inSession,
       body: { stageQuestionId: question.id, seenState },
     }),
   ).toEqual(STALE);
-  expect(await reader.call('GET /live/:sessionId', room)).toMatchObject({
+  expect(await reader.call('GET /live/:sessionId', inSession)).toMatchObject({
     questions: [],
     stageQuestionId: null,
   });
@@ -63,15 +63,15 @@ it('neither approves nor stages a question that was hidden after the moderator s
 });
 
 it('takes off the stage only the question that the moderator saw there', async () => {
-  const { sessionId, author, reader, moderator, room } = await scene();
+  const { sessionId, author, reader, moderator, inSession } = await scene();
   const [first, second] = [await ask(author, sessionId, 'One'), await ask(author, sessionId, 'Two')];
   const stage = ({ id }: any) =>
-    moderator.call('PATCH /live/:sessionId', { ...room, body: { stageQuestionId: id } });
+    moderator.call('PATCH /live/:sessionId', { ...inSession, body: { stageQuestionId: id } });
   await stage(first);
   expect((await stage(second)).replacedQuestionId).toBe(first.id);
   const body = { stageQuestionId: null, seenStageQuestionId: first.id };
-  expect(await moderator.refusal('PATCH /live/:sessionId', { ...room, body })).toEqual(STALE);
-  expect((await reader.call('GET /live/:sessionId', room)).stageQuestionId).toBe(second.id);
+  expect(await moderator.refusal('PATCH /live/:sessionId', { ...inSession, body })).toEqual(STALE);
+  expect((await reader.call('GET /live/:sessionId', inSession)).stageQuestionId).toBe(second.id);
 });
 
 it('neither keeps a message that was hidden meanwhile nor hides one that was kept', async () => {
@@ -88,7 +88,7 @@ it('neither keeps a message that was hidden meanwhile nor hides one that was kep
 });
 
 it.each(['hide', 'restore'] as const)('undoes a %s of a held message', async (verb) => {
-  const { author, moderator, organiser, room, texts, toReview, post } = await scene();
+  const { author, moderator, organiser, inSession, texts, toReview, post } = await scene();
   await organiser.call('PUT /moderation/words', { body: { words: ['casino'] } });
   const { params } = await post(author, 'casino');
   const held = await toReview();
@@ -96,21 +96,21 @@ it.each(['hide', 'restore'] as const)('undoes a %s of a held message', async (ve
   await moderator.call('POST /messages/:id/undo', { params, body: { seenState: state, before } });
   expect(await texts()).toEqual([]);
   expect(await toReview()).toEqual([{ ...held[0], seq: expect.any(Number) }]);
-  expect(await author.call('GET /live/:sessionId/me', room)).toMatchObject({
+  expect(await author.call('GET /live/:sessionId/me', inSession)).toMatchObject({
     heldMessages: [params],
     hiddenMessages: [],
   });
 });
 
 it('tells an author, and nobody else, that their message was hidden', async () => {
-  const { sessionId, author, reader, moderator, room, post } = await scene();
+  const { sessionId, author, reader, moderator, inSession, post } = await scene();
   const { params, socket } = await post();
   await moderator.call('POST /messages/:id/hide', { params });
   await expect.poll(() => socket.events('live:me')).toEqual([{ sessionId }]);
-  expect((await author.call('GET /live/:sessionId/me', room)).hiddenMessages).toMatchObject([
+  expect((await author.call('GET /live/:sessionId/me', inSession)).hiddenMessages).toMatchObject([
     { text: 'Hello' },
   ]);
-  expect((await reader.call('GET /live/:sessionId/me', room)).hiddenMessages).toEqual([]);
+  expect((await reader.call('GET /live/:sessionId/me', inSession)).hiddenMessages).toEqual([]);
 });
 
 it('lets a linked speaker neither lift their own mute, mute an organiser, nor restore their own message', async () => {
@@ -137,14 +137,14 @@ it('lets a linked speaker neither lift their own mute, mute an organiser, nor re
 });
 
 it('returns an opened poll to a draft until someone votes, and spares one that is no longer the draft seen', async () => {
-  const { sessionId, reader, moderator, room } = await scene();
+  const { sessionId, reader, moderator, inSession } = await scene();
   const undo = ({ id }: any) =>
     moderator.call('POST /polls/:id/close', { params: { id }, body: { toDraft: true } });
   expect(await undo(await addOpenPoll(moderator, sessionId))).toMatchObject({
     state: 'draft',
     openedAt: null,
   });
-  expect((await reader.call('GET /live/:sessionId', room)).polls).toEqual([]);
+  expect((await reader.call('GET /live/:sessionId', inSession)).polls).toEqual([]);
 
   const poll = await draftPoll(moderator, sessionId);
   const params = { id: poll.id };

@@ -127,13 +127,13 @@ describe('moderation', () => {
       () => moderator!.disconnect(),
       () => forum.organiser.call('DELETE /moderators/:id', { params: assignment }),
     ]) {
-      const desk = await moderator!.connect();
-      await desk.emitWithAck('desk:watch', { sessionId });
+      const watcher = await moderator!.connect();
+      await watcher.emitWithAck('desk:watch', { sessionId });
       expect((await entry()).watched).toBe(true);
       await moderator!.call('POST /polls', {
         body: { sessionId, question: 'Q', options: [{ text: 'A' }, { text: 'B' }] },
       });
-      await expect.poll(() => desk.events('desk:changed')).toEqual([{ sessionId }]);
+      await expect.poll(() => watcher.events('desk:changed')).toEqual([{ sessionId }]);
       await leave();
       await expect.poll(async () => (await entry()).watched).toBe(false);
     }

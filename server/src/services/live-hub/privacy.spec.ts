@@ -107,7 +107,7 @@ describe('what each audience is sent', () => {
     const { id: sessionId } = await addLiveSession(forum);
     const params = { sessionId };
     const [leaver, witness] = await forum.addPeople(2);
-    const [socket, room] = [await leaver!.connect(), await joined(witness!, sessionId)];
+    const [socket, listener] = [await leaver!.connect(), await joined(witness!, sessionId)];
     const poll = await addOpenPoll(organiser, sessionId);
     await leaver!.call('PUT /polls/:id/vote', { params: poll, body: { optionId: poll.options[1].id } });
     const question = await ask(leaver!, sessionId, 'Mine?');
@@ -115,8 +115,8 @@ describe('what each audience is sent', () => {
     await say(socket, sessionId, 'Harmless');
     forum.clock.advance(5000);
     await say(socket, sessionId, 'Abusive');
-    await expect.poll(() => heard(room)).toHaveLength(2);
-    await witness!.call('POST /messages/:id/report', { params: heard(room)[1] });
+    await expect.poll(() => heard(listener)).toHaveLength(2);
+    await witness!.call('POST /messages/:id/report', { params: heard(listener)[1] });
     expect(await leaver!.call('GET /me/export')).toMatchObject({
       votes: [{ question: 'Which?', answer: 'B' }],
       questions: [{ text: 'Mine?' }],
@@ -125,7 +125,7 @@ describe('what each audience is sent', () => {
 
     await leaver!.call('DELETE /me');
     await expect
-      .poll(() => room.events('chat:hidden').flatMap(({ messageIds }) => messageIds))
+      .poll(() => listener.events('chat:hidden').flatMap(({ messageIds }) => messageIds))
       .toHaveLength(2);
     const snapshot = await witness!.call('GET /live/:sessionId', { params });
     expect(snapshot).toMatchObject({ questions: [], stageQuestionId: null, chat: { messages: [] } });

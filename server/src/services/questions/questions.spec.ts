@@ -50,14 +50,14 @@ describe('questions', () => {
   it('lets only its author delete a question, and only while it is pending', async () => {
     const { id: sessionId } = await addLiveSession(forum);
     const [ann, ben] = await forum.addPeople(2);
-    const desk = await joined(forum.organiser, sessionId);
+    const watcher = await joined(forum.organiser, sessionId);
     const [pending, approved] = [await ask(ann!, sessionId, 'One?'), await ask(ann!, sessionId, 'Two?')];
     await review(forum.organiser, approved, 'approved');
     expect(await ben!.refusal('DELETE /questions/:id', { params: pending })).toEqual([403, 'forbidden']);
     expect(await ann!.refusal('DELETE /questions/:id', { params: approved })).toEqual([409, 'not_pending']);
     await ann!.call('DELETE /questions/:id', { params: pending });
     await expect
-      .poll(() => desk.events('question:update').flatMap(({ removedIds }) => removedIds))
+      .poll(() => watcher.events('question:update').flatMap(({ removedIds }) => removedIds))
       .toContain(pending.id);
   });
 
