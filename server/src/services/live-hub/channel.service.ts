@@ -5,20 +5,15 @@ import { broadcast, type Outgoing } from '../../lib/realtime/broadcast';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { Pacer } from '../../lib/concurrency/pacer';
 import type { UserSocket } from '../../lib/realtime/realtime';
-import { within } from '../../lib/concurrency/within';
 import type { LiveChanges, LivePart } from '../../types/live';
 import { BroadcastPace } from '../../utils/live/channel-pace';
 import { chatEvents } from '../chat/chat-reads.service';
 import { audienceOf } from '../programme/audience.service';
 import { pollEvents } from '../polls/poll-reads.service';
-import { flushVotes } from '../polls/votes.service';
 import { questionEvents, type Audience } from '../questions/question-reads.service';
 import { sessionChannel, moderatorsOf, readLiveSettings } from '../live-session/live-sessions.service';
 import { dropSnapshots } from './snapshots.service';
 import { hasScreens, refreshScreens } from './stage-screens.service';
-
-const LONG_REST = 100;
-const FLUSH_PATIENCE = 50;
 
 const paceOf = perContext(() => new BroadcastPace());
 
@@ -30,7 +25,6 @@ export class Channel {
   private pending = new Map<LivePart, Set<string>>();
   /** The discussion has been sent up to here. */
   private chatRev: Promise<number> | undefined;
-  private rest = 0;
   private readonly pacer = new Pacer(() => this.tick());
 
   constructor(
@@ -62,7 +56,6 @@ export class Channel {
 
   private async tick(): Promise<number> {
     const { ctx, sessionId } = this;
-    if (this.rest >= LONG_REST) await this.takeLastVotes();
     const changes: LiveChanges = Object.fromEntries([...this.pending].map(([part, ids]) => [part, [...ids]]));
     this.pending = new Map();
     dropSnapshots(ctx, sessionId);
@@ -74,20 +67,14 @@ export class Channel {
       return 0;
     }
     try {
-      this.rest = await this.send(changes);
+      const pause = await this.send(changes);
       await refreshScreens(ctx, sessionId);
-      return this.rest;
+      return pause;
     } catch (error) {
       ctx.report(error);
       this.note(changes);
       return SECOND;
     }
-  }
-
-  /** A vote that just misses a hall's tick waits a whole rest for the next. A slow commit holds no tick up. */
-  private async takeLastVotes(): Promise<void> {
-    const flushed = flushVotes(this.ctx, this.pending.get('counts') ?? []);
-    await within(FLUSH_PATIENCE, flushed).catch(() => undefined);
   }
 
   private async send(changes: LiveChanges): Promise<number> {

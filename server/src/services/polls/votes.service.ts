@@ -126,10 +126,6 @@ export async function vote(
   return answerFor(await getPoll(ctx, pollId), optionId);
 }
 
-/** Commits the votes that are gathering for these polls on this node. */
-export const flushVotes = (ctx: Context, pollIds: Iterable<string>): Promise<unknown> =>
-  Promise.all([...pollIds].map((id) => ballotBoxes(ctx).flush(id)));
-
 export async function exportVotes(db: Db, userId: string): Promise<object[]> {
   return (await selectVotesOf(db, userId)).map((row) => ({
     sessionId: row.sessionId,
