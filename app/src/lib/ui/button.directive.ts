@@ -7,7 +7,6 @@ import { IonButton } from '@ionic/angular/ion-button';
  * where they are invalid, so states that can change are inputs here.
  */
 @Directive({
-  // eslint-disable-next-line @angular-eslint/directive-selector -- It extends Ionic's element.
   selector: 'ion-button',
   host: {
     '[attr.data-label]': 'label()',
