@@ -1,0 +1,137 @@
+import type { TableClasses } from '../../types/personal-data';
+import { listed, ofAccount, ofRegistration, personal, shaped, untilErasure, withheld } from './class-builders';
+
+const CREDENTIAL = withheld('It is a credential, and the file may be passed on.');
+const IN_TRANSIT = withheld('It is a mail or push on its way, or a record of when one went.');
+const DIGEST = withheld('It holds only a hash.');
+const NO_RESET = 'Deleting an account must reset no block, mute or report, on either side.';
+const SET_BY_ORGANISERS = 'Organisers set it for the address, also before a first sign-in.';
+const LOG = 'Organisers must be able to see who did what to whom.';
+
+/**
+ * What each table holds about people. The export, the deletion of an account, the removal of a registration
+ * and the erasure are carried out from this, in this order of tables. See docs/personal-data.md.
+ */
+export const TABLE_CLASSES: TableClasses = {
+  // Accounts
+  images: { links: [ofAccount('id', shaped('profile'), { holds: 'photoId' })], erasure: 'photos' },
+  pushDevices: personal(ofAccount('userId', CREDENTIAL)),
+  signInLinks: personal(ofAccount('email', CREDENTIAL, { holds: 'email' })),
+  tokens: personal(ofAccount('userId', listed('signIns', 'issuedAt', 'expiresAt'))),
+  users: personal(ofAccount('id', shaped('profile'))),
+  deletedAccounts: personal(ofRegistration('email', listed('earlierAccounts', 'deletedAt'), NO_RESET)),
+  sendReceipts: personal(ofAccount('userId', DIGEST)),
+  rateCounters: personal(
+    untilErasure('key', withheld('It only counts requests.'), 'Limits outlast the account, and expire by themselves.', { holds: 'registrationId', inside: 'text' }),
+  ),
+
+  // Registration
+  participants: personal(
+    ofRegistration('email', listed('registration', 'email', 'role', 'name', 'title', 'organisation', 'importedAt', 'invitedAt'), 'The person may sign in afresh.'),
+  ),
+  suspensions: personal(
+    untilErasure('email', withheld('A suspended person cannot sign in to download.'), 'Removal and a new import must not lift a suspension.'),
+  ),
+  formerAddresses: personal(
+    ofRegistration('email', DIGEST, 'An import must not undo a corrected address.', { removal: 'unlink' }),
+    untilErasure('digest', DIGEST, 'An import must not bring a removed person back.', { holds: 'emailDigest' }),
+  ),
+  reviewerPasses: personal(ofRegistration('email', listed('reviewerPasses', 'label', 'expiresAt'), SET_BY_ORGANISERS)),
+  // An organiser's free text, which may name people.
+  invitationNotes: personal(),
+  auditLog: personal(
+    untilErasure('actorEmail', listed('loggedActions', 'action', 'at'), LOG),
+    untilErasure('detail', withheld('It names other people, and tells of reports.'), LOG, { inside: 'text' }),
+  ),
+
+  // Programme. A speaker's profile is published content: erasure deletes it unless the organiser keeps it.
+  speakers: {
+    links: [
+      ofRegistration('email', listed('speakerProfiles', 'name', 'title', 'organisation', 'bio'), SET_BY_ORGANISERS, { removal: 'unlink' }),
+    ],
+    erasure: 'unlink',
+  },
+  importedSpeakers: {
+    links: [
+      ofAccount('email', withheld("It repeats the person's address."), { holds: 'email', removal: 'unlink' }),
+    ],
+    erasure: 'unlink',
+  },
+  bookmarks: personal(ofAccount('userId', shaped('bookmarks'))),
+  lostBookmarks: personal(ofAccount('userId', listed('bookmarksOfDeletedSessions', 'sessionId'))),
+  ratings: personal(ofAccount('userId', listed('ratings', 'sessionId', 'stars', 'comment'))),
+
+  // Live sessions
+  moderators: personal(ofRegistration('email', listed('moderating', 'sessionId', 'roomId', 'track'), SET_BY_ORGANISERS)),
+  votes: personal(ofAccount('userId', shaped('votes'))),
+  upvotes: personal(ofAccount('userId', shaped('upvotes'))),
+  questions: personal(ofAccount('userId', shaped('questions'))),
+  messageReports: personal(ofRegistration('reporterEmail', listed('messageReports', 'messageId', 'createdAt'), NO_RESET)),
+  // The row tells devices that the message is gone. Its text is erased, but a reported one's only after review.
+  chatMessages: personal(ofAccount('userId', shaped('messages'), { removal: 'unlink' })),
+  mutes: personal(
+    ofRegistration('email', listed('mutes', 'sessionId', 'createdAt'), NO_RESET),
+    ofAccount('byOrganiserId', withheld('It is about the muted person.'), { removal: 'unlink' }),
+  ),
+
+  // People
+  directory: personal(ofAccount('userId', withheld('It repeats the profile, for searching.'))),
+  connections: personal(ofAccount('fromUserId', shaped('connections')), ofAccount('toUserId', shaped('connections'))),
+  badges: personal(ofAccount('userId', CREDENTIAL)),
+  badgeScans: personal(
+    ofAccount('viewerId', listed('scannedBadges', 'ownerId')),
+    ofAccount('ownerId', withheld('It names who scanned, and they may be hidden.')),
+  ),
+  blocks: personal(
+    ofRegistration('blockerEmail', shaped('blockedPeople'), NO_RESET),
+    ofRegistration('blockedEmail', withheld('It names who blocked the person.'), NO_RESET),
+  ),
+  // Once a report is handled, it loses a deleted reporter's note and its copy of a deleted profile.
+  personReports: personal(
+    ofAccount('reporterId', listed('reportsOfPeople', 'reason', 'note', 'createdAt'), { removal: 'unlink' }),
+    ofRegistration('reportedEmail', withheld('It names who reported the person.'), NO_RESET),
+  ),
+  // The other person still sees the cancellation, without the note.
+  meetings: personal(
+    ofAccount('requesterId', shaped('meetings'), { removal: 'unlink' }),
+    ofAccount('inviteeId', shaped('meetings'), { removal: 'unlink' }),
+    untilErasure('formerPersonId', DIGEST, NO_RESET, { holds: 'userDigest' }),
+  ),
+  calendarFeeds: personal(ofAccount('userId', listed('calendarFeeds', 'createdAt'))),
+
+  // Mail and pushes
+  pushQueues: personal(ofAccount('userId', IN_TRANSIT)),
+  sentReminders: personal(ofAccount('userId', IN_TRANSIT)),
+  notices: personal(
+    untilErasure('notice', IN_TRANSIT, 'Others wait for it too, and it goes within seconds.', { holds: 'userId', inside: 'json' }),
+  ),
+  jobs: {
+    links: [
+      ofAccount('payload', IN_TRANSIT, { inside: 'json' }),
+      ofRegistration('payload', IN_TRANSIT, 'Mail goes to the address, with or without an account.', { inside: 'json' }),
+    ],
+    // OneSignal must still be told to forget people. The other two kinds name nobody.
+    erasure: { emptyExcept: { kind: ['onesignal-erase', 'publish-announcement', 'scrub'], failedAt: null } },
+  },
+
+  // The forum's own content and bookkeeping
+  announcements: 'impersonal',
+  delays: 'impersonal',
+  essentials: 'impersonal',
+  floors: 'impersonal',
+  forum: 'impersonal',
+  heldWords: 'impersonal',
+  importedSessions: 'impersonal',
+  importSources: 'impersonal',
+  liveRooms: 'impersonal',
+  meta: 'impersonal',
+  migrations: 'impersonal',
+  polls: 'impersonal',
+  pushSubjects: 'impersonal',
+  rooms: 'impersonal',
+  sessions: 'impersonal',
+  sessionSpeakers: 'impersonal',
+  stageLinks: 'impersonal',
+  syncChanges: 'impersonal',
+  syncHeads: 'impersonal',
+};
