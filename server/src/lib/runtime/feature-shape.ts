@@ -4,7 +4,6 @@ import type { CollectionName, Collections } from '@core/types/collections';
 import type { ClientEventContract, Contract } from '@core/types/contract';
 import type { OutputOf, ParamsOf } from '@core/types/endpoint';
 import type { Actor } from '../../types/actor';
-import type { Tx } from '../../types/database';
 import type { SampleForum } from '../../types/sample';
 import type { FileAnswer, JsonAnswer } from '../http/answers';
 import type { CookieJar } from '../http/cookie-jar';
@@ -61,12 +60,6 @@ export interface FeatureOf<Ctx> {
   start?(ctx: Ctx, http: FastifyInstance): MaybePromise<void>;
   /** Handlers for the extension points of earlier features. */
   extensions?: Extension[];
-  /** This feature's sections of "Download my data". */
-  exportPerson?(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
-  /** Runs before the user's row, and all that cascades from it, is deleted. */
-  erasePerson?(ctx: Ctx, tx: Tx, userId: string): Promise<void>;
-  /** Runs when all personal data is erased after the forum, before the users' rows go. */
-  eraseEveryone?(ctx: Ctx, tx: Tx): Promise<void>;
   /** Adds to the sample forum, after the features listed before this one. */
   sample?(ctx: Ctx, sample: SampleForum): Promise<void>;
 }

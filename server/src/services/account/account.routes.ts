@@ -1,9 +1,9 @@
 import { DAY, MINUTE } from '@core/types/limits/common';
 import { repeat, type Feature } from '../../lib/runtime/context';
 import { dropSpentCounters } from '../../lib/db/rate-counters';
-import { embedImage } from '../images/embedded-image.service';
+import { exportSections } from './personal-data.extension-points';
 import { deleteLinksExpiredBy } from './links.queries';
-import { changeProfile, getMe, replacePhoto } from './profile.service';
+import { changeProfile, exportProfile, getMe, replacePhoto } from './profile.service';
 import { signOut } from './tokens.service';
 import { getShownSignInState, issueDeviceCode } from './sign-in-links.service';
 import { getSignInMailState, requestSignInMail, sendSignInMail, signInMailJob } from './sign-in-mail.service';
@@ -41,9 +41,5 @@ export const account: Feature = {
       }),
     );
   },
-  async exportPerson(ctx, userId) {
-    // The alias is a credential, and the file may be passed on.
-    const { pushAlias, ...profile } = await getMe(ctx.db, userId);
-    return { profile: { ...profile, photo: await embedImage(ctx.db, profile.photoUrl) } };
-  },
+  extensions: [exportSections.extend(exportProfile)],
 };

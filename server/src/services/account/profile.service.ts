@@ -4,19 +4,27 @@ import { notSignedIn } from '../../guards/access';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { lockRow } from '../../lib/db/lock-row';
+import { removePersonalRows } from '../../lib/db/personal-rows';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
 import { toBit } from '../../utils/db/bits';
+import { embedImage } from '../images/embedded-image.service';
 import { deleteImage, encodePortrait, storeImage } from '../images/images.service';
 import { spend } from './counters.service';
 import { announcePeople } from './people-changes.service';
-import { deleteLinks } from './links.queries';
-import { deleteUser, selectMe, updateUser } from './users.queries';
+import { beforeAccountDeleted } from './personal-data.extension-points';
+import { insertDeletedAccount, selectMe, updateUser } from './users.queries';
 
 export async function getMe(db: Db, userId: string): Promise<Me> {
   const me = await selectMe(db, userId);
   if (!me) throw notSignedIn();
   return me;
+}
+
+export async function exportProfile(ctx: Context, userId: string): Promise<Record<string, unknown>> {
+  // The alias is a credential, and the file may be passed on.
+  const { pushAlias, ...profile } = await getMe(ctx.db, userId);
+  return { profile: { ...profile, photo: await embedImage(ctx.db, profile.photoUrl) } };
 }
 
 async function publishProfile(ctx: Context, tx: Tx, { id, email }: Actor): Promise<Me> {
@@ -60,9 +68,8 @@ export async function replacePhoto(ctx: Context, actor: Actor, bytes: Buffer | n
 export async function deleteAccount(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const user = await updateUser(tx, userId, {});
   if (!user) return;
-  for (const feature of ctx.features) await feature.erasePerson?.(ctx, tx, userId);
-  await deleteUser(tx, userId, user.email, ctx.clock.now());
-  await deleteImage(tx, user.photoId);
-  await deleteLinks(tx, user.email);
+  for (const handler of beforeAccountDeleted.handlers(ctx)) await handler(ctx, tx, userId);
+  await removePersonalRows(tx, [user.email], 'account');
+  await insertDeletedAccount(tx, userId, user.email, ctx.clock.now());
   await announcePeople(ctx, tx, { emails: [user.email], userIds: [userId] });
 }

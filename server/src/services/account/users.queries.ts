@@ -101,8 +101,12 @@ export function updateUser(
     .executeTakeFirst();
 }
 
-export async function deleteUser(tx: Tx, id: string, email: string, deletedAt: number): Promise<void> {
-  await tx.deleteFrom('users').where('id', '=', id).execute();
+export async function insertDeletedAccount(
+  tx: Tx,
+  id: string,
+  email: string,
+  deletedAt: number,
+): Promise<void> {
   await tx
     .insertInto('deletedAccounts')
     .values({ id: hashSecret(id), email, deletedAt })

@@ -92,11 +92,3 @@ export async function selectBookmarksOn(
   }
   return pieces.flat();
 }
-
-/** Forgets the addresses that files gave for speakers: one user's, or all. */
-export async function clearFileEmails(tx: Tx, userId?: string): Promise<void> {
-  const all = tx.updateTable('importedSpeakers').set({ email: null });
-  await (
-    userId ? all.where('email', 'in', tx.selectFrom('users').select('email').where('id', '=', userId)) : all
-  ).execute();
-}

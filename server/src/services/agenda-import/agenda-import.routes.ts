@@ -1,9 +1,10 @@
 import type { Feature } from '../../lib/runtime/context';
 import { agendaTemplate } from '../../utils/agenda-import/formats/template';
 import { getForum } from '../forum/forum.service';
-import { clearFileEmails } from './agenda-import.queries';
+import { beforeErasure } from '../account/personal-data.extension-points';
 import { addSampleSpeakerMatches } from './agenda-import.sample';
 import { importAgenda, listSources } from './agenda-import.service';
+import { forgetImportedSpeakers } from './speaker-erasure.queries';
 import { linkSpeakers, suggestLinks } from './speaker-links.service';
 
 export const agendaImport: Feature = {
@@ -18,7 +19,10 @@ export const agendaImport: Feature = {
     'GET /import/speaker-links': suggestLinks,
     'POST /import/speaker-links': (ctx, { actor, body }) => linkSpeakers(ctx, actor, body.links),
   },
-  erasePerson: (_ctx, tx, userId) => clearFileEmails(tx, userId),
-  eraseEveryone: (_ctx, tx) => clearFileEmails(tx),
+  extensions: [
+    beforeErasure.extend(async (_ctx, tx, { keepSpeakers }) => {
+      if (!keepSpeakers) await forgetImportedSpeakers(tx);
+    }),
+  ],
   sample: addSampleSpeakerMatches,
 };

@@ -145,7 +145,7 @@ export async function chatModeration(db: Db, sessionId: string): Promise<Omit<Mo
   return {
     toReview: await messagesToReview(db, sessionId),
     hidden: (await selectHidden(db, LIVE_LIMITS.queueItems, sessionId)).map(toModerated),
-    mutes: await selectMutes(db, 'sessionId', sessionId),
+    mutes: await selectMutes(db, sessionId),
   };
 }
 
@@ -157,14 +157,6 @@ export async function exportChat(db: Db, userId: string): Promise<Record<string,
       text,
       state,
       createdAt: toIso(createdAt),
-    })),
-    messageReports: (await selectReports(db, [userId])).map(({ messageId, createdAt }) => ({
-      messageId,
-      createdAt: toIso(createdAt),
-    })),
-    mutes: (await selectMutes(db, 'users.id', userId)).map(({ sessionId, createdAt }) => ({
-      sessionId,
-      createdAt,
     })),
   };
 }

@@ -30,16 +30,12 @@ export async function selectByMuted(db: Db, messageIds: string[]): Promise<Set<s
   return new Set(rows.map(({ id }) => id));
 }
 
-export async function selectMutes(
-  db: Db,
-  by: 'sessionId' | 'users.id',
-  value: string,
-): Promise<(Mute & { sessionId: string })[]> {
+export async function selectMutes(db: Db, sessionId: string): Promise<(Mute & { sessionId: string })[]> {
   const rows = await db
     .selectFrom('mutes')
     .innerJoin('users', 'users.email', 'mutes.email')
     .select(['sessionId', 'users.id as userId', 'displayName', 'mutes.createdAt'])
-    .where(by, '=', value)
+    .where('sessionId', '=', sessionId)
     .orderBy('mutes.createdAt', 'desc')
     .execute();
   return rows.map((row) => ({

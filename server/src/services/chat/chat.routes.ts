@@ -1,16 +1,11 @@
 import type { Feature } from '../../lib/runtime/context';
 import { hiddenByModerator, restoredByModerator, returnedTo } from '../../utils/live/message-states';
 import { visibleSession } from '../live-session/live-sessions.service';
+import { beforeAccountDeleted, exportSections } from '../account/personal-data.extension-points';
 import { exportChat, messagePage } from './chat-reads.service';
 import { listHeldWords, setHeldWords, setMute } from './chat-rules.service';
 import { addSampleChat } from './chat.sample';
-import {
-  deleteAllMessages,
-  deleteMessage,
-  reportMessage,
-  reviewMessage,
-  withdrawMessagesOf,
-} from './message-changes.service';
+import { deleteMessage, reportMessage, reviewMessage, withdrawMessagesOf } from './message-changes.service';
 import { sendMessage } from './send-message.service';
 
 export const chat: Feature = {
@@ -35,8 +30,9 @@ export const chat: Feature = {
     }),
   },
   socketEvents: { 'chat:send': (ctx, socket, message) => sendMessage(ctx, socket.data.actor, message) },
-  exportPerson: (ctx, userId) => exportChat(ctx.db, userId),
-  erasePerson: withdrawMessagesOf,
-  eraseEveryone: (_ctx, tx) => deleteAllMessages(tx),
+  extensions: [
+    exportSections.extend((ctx, userId) => exportChat(ctx.db, userId)),
+    beforeAccountDeleted.extend(withdrawMessagesOf),
+  ],
   sample: addSampleChat,
 };

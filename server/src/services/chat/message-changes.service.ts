@@ -23,8 +23,6 @@ import {
   type MessageRow,
 } from './messages.queries';
 
-export { deleteAllMessages } from './messages.queries';
-
 async function getMessage(db: Db, id: string): Promise<MessageRow> {
   const message = await selectMessage(db, id);
   if (!message) throw notFound('message');

@@ -104,11 +104,6 @@ export async function updateMessage(
   await tx.updateTable('chatMessages').set(columns).where('id', '=', id).execute();
 }
 
-export async function deleteAllMessages(tx: Tx): Promise<void> {
-  await tx.deleteFrom('chatMessages').execute();
-  await tx.deleteFrom('mutes').execute();
-}
-
 /** Gives whether this person had not reported it before. */
 export async function insertReport(tx: Tx, report: Tables['messageReports']): Promise<boolean> {
   const row = await tx
@@ -132,7 +127,7 @@ export async function countReporters(db: Db, messageId: string): Promise<number>
 export function selectReports(
   db: Db,
   userIds: string[],
-  sessionId?: string,
+  sessionId: string,
 ): Promise<{ messageId: string; userId: string; createdAt: number }[]> {
   return db
     .selectFrom('messageReports')
@@ -140,6 +135,6 @@ export function selectReports(
     .innerJoin('users', 'users.email', 'reporterEmail')
     .select(['messageId', 'users.id as userId', 'messageReports.createdAt'])
     .where('users.id', 'in', userIds)
-    .$if(sessionId !== undefined, (query) => query.where('sessionId', '=', sessionId as string))
+    .where('sessionId', '=', sessionId)
     .execute();
 }

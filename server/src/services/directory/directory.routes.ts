@@ -1,5 +1,6 @@
 import type { Feature } from '../../lib/runtime/context';
 import { onPeopleChanged } from '../account/account.extension-points';
+import { beforeAccountDeleted, exportSections } from '../account/personal-data.extension-points';
 import { selectScanned } from './badges.queries';
 import { getBadge, renewBadge, scanBadge } from './badges.service';
 import { block, listBlocked, refreshBlockers, unblock } from './blocks.service';
@@ -13,8 +14,9 @@ import {
 import { indexPeople, searchDirectory } from './directory.service';
 import { addSampleConnections } from './directory.sample';
 import { getProfile, getVcard } from './profiles.service';
-import { deleteAllReports } from './reports.queries';
-import { handleReports, listReports, reopenReports, reportPerson } from './reports.service';
+import { exportContacts, leaveDirectory } from './personal-data.service';
+import { clearReportsOfDeleted } from './reports.queries';
+import { clearReportsJob, handleReports, listReports, reopenReports, reportPerson } from './reports.service';
 import { acquaintances } from './directory.extension-points';
 
 export const directory: Feature = {
@@ -40,6 +42,8 @@ export const directory: Feature = {
     'POST /person-reports/handle': (ctx, { actor, body }) => handleReports(ctx, actor, body),
     'POST /person-reports/reopen': (ctx, { actor, body }) => reopenReports(ctx, actor, body),
   },
+  start: (ctx) =>
+    ctx.outbox.handle(clearReportsJob, (ids) => ctx.write((tx) => clearReportsOfDeleted(tx, ids))),
   extensions: [
     onPeopleChanged.extend(async (ctx, tx, { userIds }) => {
       await indexPeople(ctx, tx, userIds);
@@ -49,7 +53,8 @@ export const directory: Feature = {
       ...(await selectAcquainted(db, viewerId, userIds)),
       ...(await selectScanned(db, viewerId, userIds)),
     ]),
+    exportSections.extend(exportContacts),
+    beforeAccountDeleted.extend(leaveDirectory),
   ],
-  eraseEveryone: (_ctx, tx) => deleteAllReports(tx),
   sample: addSampleConnections,
 };

@@ -56,9 +56,6 @@ export async function hasReportWithoutIds(db: Db): Promise<boolean> {
   return found !== undefined;
 }
 
-export const selectReportsBy = (db: Db, reporterId: string): Promise<Report[]> =>
-  db.selectFrom('personReports').selectAll().where('reporterId', '=', reporterId).execute();
-
 /** Closes or reopens those reports whose outcome is `from`, and gives the addresses that they are about. */
 export async function changeOutcomes(
   tx: Tx,
@@ -90,6 +87,8 @@ export const selectOutcomes = (
     .where('reportedEmail', '!=', readerEmail)
     .execute();
 
+const NO_PROFILE = { reportedName: DELETED_ACCOUNT, profileText: '', quote: null };
+
 /**
  * Takes a leaving person's words and profile out of handled reports. The reports stay, so that a warning is
  * still on record when its subject returns. Open reports stay whole until an organiser has read them.
@@ -98,11 +97,27 @@ export async function clearHandledReports(tx: Tx, userId: string): Promise<void>
   const handled = tx.updateTable('personReports').where('outcome', 'is not', null);
   await handled.set({ note: null }).where('reporterId', '=', userId).execute();
   await handled
-    .set({ reportedName: DELETED_ACCOUNT, profileText: '', quote: null })
+    .set(NO_PROFILE)
     .where('reportedEmail', 'in', tx.selectFrom('users').select('email').where('id', '=', userId))
     .execute();
 }
 
-export async function deleteAllReports(tx: Tx): Promise<void> {
-  await tx.deleteFrom('personReports').execute();
+/** Does the same for reports that were handled after their reporter or subject had deleted their account. */
+export async function clearReportsOfDeleted(tx: Tx, ids: string[]): Promise<void> {
+  const handled = tx.updateTable('personReports').where('id', 'in', ids).where('outcome', 'is not', null);
+  await handled.set({ note: null }).where('reporterId', 'is', null).execute();
+  await handled
+    .set(NO_PROFILE)
+    .where(({ exists, not, or, selectFrom }) =>
+      or([
+        not(exists(selectFrom('users').select('users.id').whereRef('users.email', '=', 'reportedEmail'))),
+        exists(
+          selectFrom('deletedAccounts')
+            .select('deletedAccounts.id')
+            .whereRef('deletedAccounts.email', '=', 'reportedEmail')
+            .whereRef('deletedAt', '>=', 'personReports.createdAt'),
+        ),
+      ]),
+    )
+    .execute();
 }

@@ -1,10 +1,12 @@
 import type { PersonReport, ReportInput, ReportOutcome, ReportReceipt } from '@core/types/api/people-safety';
+import { MINUTE } from '@core/types/limits/common';
 import { DELETED_ACCOUNT } from '@core/types/limits/people';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
 import { requireAsSeen } from '../../guards/moderation';
 import type { Context } from '../../lib/runtime/context';
 import { hashSecret } from '../../lib/crypto/ids';
+import { jobKind } from '../../lib/outbox/job';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
@@ -124,6 +126,10 @@ export async function listReports(ctx: Context, actor: Actor): Promise<PersonRep
   }));
 }
 
+/** Takes deleted accounts' words and profiles out of handled reports, once the decision is unlikely to be undone. */
+export const clearReportsJob = jobKind<string[]>('clear-reports');
+const CLEAR_AFTER = 10 * MINUTE;
+
 interface Closing {
   ids: string[];
   outcome: ReportOutcome;
@@ -139,8 +145,9 @@ export function handleReports(
     const emails = await changeOutcomes(tx, ids, actor.email, null, { outcome, handledAt: ctx.clock.now() });
     for (const report of await selectOutcomes(tx, ids, actor.email))
       requireAsSeen<string | null>('report', { seen: seenState, current: report.outcome, wanted: outcome });
-    if (emails.length > 0)
-      await announce(ctx, tx, actor, `Closed reports about ${emails.join(', ')}: ${outcome}.`);
+    if (emails.length === 0) return;
+    await ctx.outbox.add(tx, clearReportsJob, ids, { dueAt: ctx.clock.now() + CLEAR_AFTER });
+    await announce(ctx, tx, actor, `Closed reports about ${emails.join(', ')}: ${outcome}.`);
   });
 }
 

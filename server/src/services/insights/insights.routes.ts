@@ -17,6 +17,5 @@ export const insights: Feature = {
       return exportTable(ctx, actor, query.name, query.separator === 'comma' ? ',' : ';');
     },
   },
-  exportPerson: async (ctx, userId) => ({ ratings: await selectRatings(ctx.db, 'userId', userId) }),
   sample: addSampleRatings,
 };

@@ -1,4 +1,3 @@
-import { signalsLost } from '../../lib/realtime/bus';
 import type { Feature } from '../../lib/runtime/context';
 import { getModerationView, getQueue } from './moderation.service';
 import { changeLiveSettings, followChannels, joinChannel, leaveChannels } from './channels.service';
@@ -32,6 +31,4 @@ export const liveHub: Feature = {
     followChannels(ctx);
     watchers(ctx).start();
   },
-  // Every channel loses everything at once, so every node and every device starts afresh.
-  eraseEveryone: (ctx, tx) => ctx.bus.publish(tx, signalsLost, null),
 };

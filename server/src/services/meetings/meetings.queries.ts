@@ -161,7 +161,3 @@ export async function deleteTracesOf(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('meetings').where('requesterId', '=', userId).where('inviteeId', 'is', null).execute();
   await tx.deleteFrom('meetings').where('inviteeId', '=', userId).where('requesterId', 'is', null).execute();
 }
-
-export async function deleteAllMeetings(tx: Tx): Promise<void> {
-  await tx.deleteFrom('meetings').execute();
-}

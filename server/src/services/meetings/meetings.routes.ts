@@ -3,12 +3,13 @@ import { onAccessRevoked, onPeopleChanged } from '../account/account.extension-p
 import { acquaintances, onBlocked } from '../directory/directory.extension-points';
 import { onDatesChanged, strandedByDates } from '../forum/forum.extension-points';
 import { dueReminders } from '../push/push.extension-points';
+import { beforeAccountDeleted, exportSections } from '../account/personal-data.extension-points';
 import { acceptMeeting, cancelMeeting, declineMeeting } from './answers.service';
 import { deleteFeed } from './calendar.queries';
 import { endFeed, followedCalendar, getFeed, myCalendar, renewFeed } from './calendar.service';
 import { endMeetingsBetween, endMeetingsOfSuspended, eraseMeetingsOf } from './endings.service';
 import { mailUnseenNews, unseenNewsJob } from './meeting-news.service';
-import { deleteAllMeetings, selectPartners } from './meetings.queries';
+import { selectPartners } from './meetings.queries';
 import { addSampleMeetings } from './meetings.sample';
 import { dueMeetings, exportMeetings, listMeetings, markSeen } from './meetings.service';
 import { proposeTime, requestMeeting } from './requests.service';
@@ -41,9 +42,8 @@ export const meetings: Feature = {
     onDatesChanged.extend(cancelStranded),
     dueReminders.extend(dueMeetings),
     acquaintances.extend(selectPartners),
+    exportSections.extend(exportMeetings),
+    beforeAccountDeleted.extend(eraseMeetingsOf),
   ],
-  exportPerson: exportMeetings,
-  erasePerson: eraseMeetingsOf,
-  eraseEveryone: (_ctx, tx) => deleteAllMeetings(tx),
   sample: addSampleMeetings,
 };

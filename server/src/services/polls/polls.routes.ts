@@ -1,5 +1,6 @@
 import type { Feature } from '../../lib/runtime/context';
 import { sendOnce } from '../../lib/sends/send-once';
+import { beforeAccountDeleted, exportSections } from '../account/personal-data.extension-points';
 import { listPolls, showPoll } from './poll-reads.service';
 import { addSamplePolls } from './polls.sample';
 import { closePoll, createPoll, deletePoll, editPoll, openPoll } from './polls.service';
@@ -22,7 +23,9 @@ export const polls: Feature = {
     'POST /polls/:id/open': (ctx, { actor, params, body }) => openPoll(ctx, actor, params.id, body),
     'POST /polls/:id/close': (ctx, { actor, params, body }) => closePoll(ctx, actor, params.id, body.toDraft),
   },
-  exportPerson: async (ctx, userId) => ({ votes: await exportVotes(ctx.db, userId) }),
-  erasePerson: announceLostVotes,
+  extensions: [
+    exportSections.extend(async (ctx, userId) => ({ votes: await exportVotes(ctx.db, userId) })),
+    beforeAccountDeleted.extend(announceLostVotes),
+  ],
   sample: addSamplePolls,
 };

@@ -3,23 +3,17 @@ import { DAY, MINUTE, SECOND, SIGN_IN } from '@core/types/limits/common';
 import { countOf } from '@core/utils/text/count-of';
 import { toIso } from '@core/utils/time/forum-time';
 import { isForumOver, requireErasureAllowed } from '../../guards/erasure-allowed';
+import { erasePersonalRows } from '../../lib/db/personal-rows';
+import { signalsLost } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
 import { jobKind, RetryLater } from '../../lib/outbox/job';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import { announcePeople } from '../account/people-changes.service';
-import { publishSpeakers } from '../programme/speakers.service';
+import { beforeErasure } from '../account/personal-data.extension-points';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
-import { recordChanges } from '../sync/changes.service';
-import {
-  countPeople,
-  deleteEveryone,
-  deleteOutgoing,
-  deleteSpeakers,
-  forgetImportedSpeakers,
-  selectEveryone,
-} from './erasure.queries';
+import { countPeople, selectEveryone } from './erasure.queries';
 import { lockList } from '../registration/list-changes.service';
 import { insertRegistrant } from '../registration/registrants.queries';
 
@@ -44,13 +38,6 @@ export async function getErasureStatus(ctx: Context, actor: Actor): Promise<Eras
   };
 }
 
-async function eraseSpeakers(ctx: Context, tx: Tx): Promise<void> {
-  const { speakerIds, sessionIds } = await deleteSpeakers(tx);
-  await forgetImportedSpeakers(tx);
-  await publishSpeakers(ctx, tx, speakerIds);
-  await recordChanges(ctx, tx, 'sessions', sessionIds);
-}
-
 /** Only the caller's address is left, with no account, so that the forum still has an organiser. */
 export async function erasePersonalData(
   ctx: Context,
@@ -61,12 +48,11 @@ export async function erasePersonalData(
   await ctx.store.longWrite(async (tx) => {
     await lockList(tx);
     const everyone = await selectEveryone(tx);
-    // First, since the features below queue requests for vendors to forget people too.
-    await deleteOutgoing(tx);
     await announcePeople(ctx, tx, everyone);
-    for (const feature of ctx.features) await feature.eraseEveryone?.(ctx, tx);
-    if (!keepSpeakers) await eraseSpeakers(ctx, tx);
-    await deleteEveryone(tx);
+    for (const handler of beforeErasure.handlers(ctx)) await handler(ctx, tx, { keepSpeakers });
+    await erasePersonalRows(tx);
+    // Every node drops its caches, and every device starts afresh.
+    await ctx.bus.publish(tx, signalsLost, null);
     await insertRegistrant(tx, { email: actor.email, role: 'organiser', importedAt: ctx.clock.now() });
     await recordAction(
       ctx,

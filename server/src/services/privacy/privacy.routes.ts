@@ -1,6 +1,6 @@
 import type { Feature } from '../../lib/runtime/context';
 import { erasePersonalData, finishErasure, getErasureStatus, scrubJob } from './erasure.service';
-import { deleteMyAccount, erasePeopleData, exportMyData, exportPeopleData } from './my-data.service';
+import { deleteMyAccount, exportMyData } from './my-data.service';
 
 export const privacy: Feature = {
   routes: {
@@ -10,6 +10,4 @@ export const privacy: Feature = {
     'POST /erasure': (ctx, { actor, body }) => erasePersonalData(ctx, actor, body),
   },
   start: (ctx) => ctx.outbox.handle(scrubJob, () => finishErasure(ctx)),
-  exportPerson: exportPeopleData,
-  erasePerson: erasePeopleData,
 };

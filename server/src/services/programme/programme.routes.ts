@@ -4,6 +4,8 @@ import { toSessionRow } from '../../utils/programme/session-versions';
 import { onPeopleChanged } from '../account/account.extension-points';
 import { hasDuty } from '../registration/registration.extension-points';
 import { dueReminders } from '../push/push.extension-points';
+import { beforeErasure, exportSections } from '../account/personal-data.extension-points';
+import { eraseSpeakers } from './speaker-erasure.service';
 import { byView } from './visibility.service';
 import { dueSessions } from './reminders.service';
 import { addSampleAgenda } from './add-programme.sample';
@@ -19,12 +21,7 @@ import { selectRooms } from './rooms.queries';
 import { createRoom, deleteRoom, editRoom } from './rooms.service';
 import { selectDescriptions, selectListedSessions } from './sessions.queries';
 import { createSession, deleteSession, editSession, getSession, listSessions } from './sessions.service';
-import {
-  selectBios,
-  selectLinkedSpeakerIds,
-  selectSpeakerIdsByEmail,
-  selectSpeakers,
-} from './speakers.queries';
+import { selectBios, selectSpeakerIdsByEmail, selectSpeakers } from './speakers.queries';
 import {
   createSpeaker,
   deleteSpeaker,
@@ -97,8 +94,8 @@ export const programme: Feature = {
     }),
     hasDuty.extend(async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0),
     dueReminders.extend(dueSessions),
+    exportSections.extend(async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) })),
+    beforeErasure.extend(eraseSpeakers),
   ],
-  eraseEveryone: async (ctx, tx) => publishSpeakers(ctx, tx, await selectLinkedSpeakerIds(tx)),
-  exportPerson: async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) }),
   sample: addSampleAgenda,
 };

@@ -34,7 +34,7 @@ const oneSignalJob = jobKind<OneSignalBatch>('onesignal', {
   longestPause: MINUTE,
 });
 const webPushJob = jobKind<BrowserPush>('web-push', { queue: 'push', priority: 2, longestPause: MINUTE });
-// Not in the push queue, which erasure after the forum empties.
+// Erasure keeps jobs of this kind: see the class of `jobs`.
 const eraseJob = jobKind<string>('onesignal-erase', { priority: 9, giveUpAfter: 30 * DAY });
 
 /** Made once and kept in the database, so that every node and every restored backup has the same. */

@@ -1,11 +1,11 @@
 import type { Feature } from '../../lib/runtime/context';
 import { onAccessRevoked } from '../account/account.extension-points';
+import { beforeAccountDeleted, beforeErasure } from '../account/personal-data.extension-points';
 import { serveAppFiles } from './app-files.service';
 import { followClockCorrections } from './clock-correction.service';
 import { eraseAliases, startDeliveries, webPushKeys } from './delivery.service';
 import { forgetDevice, registerDevice } from './devices.service';
 import { dispatch, dispatchJob } from './dispatch.service';
-import { deleteNotices } from './queues.queries';
 import { startReminders } from './reminders.service';
 
 export const push: Feature = {
@@ -21,10 +21,9 @@ export const push: Feature = {
     followClockCorrections(ctx);
     serveAppFiles(ctx, http);
   },
-  extensions: [onAccessRevoked.extend(eraseAliases)],
-  erasePerson: eraseAliases,
-  async eraseEveryone(ctx, tx) {
-    await deleteNotices(tx);
-    await eraseAliases(ctx, tx);
-  },
+  extensions: [
+    onAccessRevoked.extend(eraseAliases),
+    beforeAccountDeleted.extend(eraseAliases),
+    beforeErasure.extend((ctx, tx) => eraseAliases(ctx, tx)),
+  ],
 };

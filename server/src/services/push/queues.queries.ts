@@ -28,10 +28,6 @@ export async function takeOldestNotice(
   return row && { serial: row.serial, notice: JSON.parse(row.notice) as StoredNotice };
 }
 
-export async function deleteNotices(tx: Tx): Promise<void> {
-  await tx.deleteFrom('notices').execute();
-}
-
 export async function saveSubjects(tx: Tx, messages: PushMessage[]): Promise<void> {
   for (const chunk of chunks([
     ...new Map(messages.map(({ tag, serial }) => [tag, { tag, serial }])).values(),

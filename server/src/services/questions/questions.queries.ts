@@ -105,10 +105,6 @@ export async function deleteQuestionRow(tx: Tx, id: string): Promise<void> {
   await tx.deleteFrom('questions').where('id', '=', id).execute();
 }
 
-export async function deleteAllQuestions(tx: Tx): Promise<void> {
-  await tx.deleteFrom('questions').execute();
-}
-
 export function selectUpvotes(db: Db, sessionId: string, userIds: string[]): Promise<Upvote[]> {
   return db
     .selectFrom('upvotes')

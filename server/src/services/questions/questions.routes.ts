@@ -1,15 +1,10 @@
 import type { Feature } from '../../lib/runtime/context';
+import { beforeAccountDeleted, exportSections } from '../account/personal-data.extension-points';
 import { askQuestion } from './asking.service';
 import { listQuestions } from './question-reads.service';
 import { reportQuestion } from './question-reports.service';
 import { addSampleQuestions } from './questions.sample';
-import {
-  announceLostQuestions,
-  deleteAllQuestions,
-  deleteQuestion,
-  exportQuestions,
-  reviewQuestion,
-} from './questions.service';
+import { announceLostQuestions, deleteQuestion, exportQuestions, reviewQuestion } from './questions.service';
 import { setUpvote } from './upvotes.service';
 
 export const questions: Feature = {
@@ -22,8 +17,9 @@ export const questions: Feature = {
     'PUT /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, true),
     'DELETE /questions/:id/upvote': (ctx, { actor, params }) => setUpvote(ctx, actor, params.id, false),
   },
-  exportPerson: (ctx, userId) => exportQuestions(ctx.db, userId),
-  erasePerson: announceLostQuestions,
-  eraseEveryone: (_ctx, tx) => deleteAllQuestions(tx),
+  extensions: [
+    exportSections.extend((ctx, userId) => exportQuestions(ctx.db, userId)),
+    beforeAccountDeleted.extend(announceLostQuestions),
+  ],
   sample: addSampleQuestions,
 };

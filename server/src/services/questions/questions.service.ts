@@ -21,8 +21,6 @@ import {
   updateState,
 } from './questions.queries';
 
-export { deleteAllQuestions } from './questions.queries';
-
 export async function getQuestion(db: Db, id: string): Promise<Question> {
   const [question] = await selectQuestions(db, [id]);
   if (!question) throw notFound('question');

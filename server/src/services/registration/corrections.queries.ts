@@ -19,10 +19,6 @@ export async function forgetFormerAddresses(tx: Tx, addresses: string[]): Promis
   );
 }
 
-export async function deleteFormerAddresses(tx: Tx): Promise<void> {
-  await tx.deleteFrom('formerAddresses').execute();
-}
-
 /** Those of `addresses` that were corrected or removed, each with its person's present address. */
 export async function selectFormerAddresses(
   db: Db,

@@ -115,10 +115,6 @@ export async function updateRegistrant(
   await tx.updateTable('participants').set(columns).where('email', '=', email).execute();
 }
 
-export async function deleteRegistrants(tx: Tx, emails: string[]): Promise<void> {
-  await tx.deleteFrom('participants').where('email', 'in', emails).execute();
-}
-
 export async function selectSuspended(db: Db, emails: string[]): Promise<Set<string>> {
   const rows = await db.selectFrom('suspensions').select('email').where('email', 'in', emails).execute();
   return new Set(rows.map(({ email }) => email));

@@ -1,7 +1,6 @@
 import { MINUTE } from '@core/types/limits/common';
 import { repeat, type Feature } from '../../lib/runtime/context';
 import { onPeopleChanged, signInByCode } from '../account/account.extension-points';
-import { deleteFormerAddresses } from './corrections.queries';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
 import { indexList } from './list-changes.service';
@@ -43,6 +42,5 @@ export const registration: Feature = {
     onPeopleChanged.extend((_ctx, tx, { emails }) => markUnindexed(tx, emails)),
     signInByCode.extend(signInReviewer),
   ],
-  eraseEveryone: (_ctx, tx) => deleteFormerAddresses(tx),
   sample: addSampleRegistrants,
 };

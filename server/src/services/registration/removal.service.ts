@@ -1,3 +1,4 @@
+import { removePersonalRows } from '../../lib/db/personal-rows';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
@@ -8,7 +9,7 @@ import { deleteAccount } from '../account/profile.service';
 import { recordAction } from '../audit/audit.service';
 import { rememberFormerAddress } from './corrections.queries';
 import { changeList, changePerson, requireMayLeave, tellOwner } from './list-changes.service';
-import { deleteRegistrants, selectEmailsByIds, selectRegistrants } from './registrants.queries';
+import { selectEmailsByIds, selectRegistrants } from './registrants.queries';
 
 /** Deleting an account touches every feature, so few share a transaction. */
 const REMOVED_TOGETHER = 20;
@@ -24,9 +25,11 @@ export async function removeRegistrants(
   const emails = people.map(({ email }) => email);
   // Before the rows go, while other features can still find what is linked to them.
   await peopleChanged(ctx, tx, emails);
-  for (const { email, userId } of people) {
-    if (userId === null) continue;
-    await deleteAccount(ctx, tx, userId);
+  const owners = people.flatMap(({ email, userId }) => (userId === null ? [] : [{ email, userId }]));
+  for (const { userId } of owners) await deleteAccount(ctx, tx, userId);
+  await removePersonalRows(tx, emails, 'registration');
+  // Only now, since the removal drops mail that was waiting for them.
+  for (const { email } of owners) {
     await tellOwner(
       ctx,
       tx,
@@ -35,7 +38,6 @@ export async function removeRegistrants(
       'The organisers took you off the participant list and deleted your account.',
     );
   }
-  await deleteRegistrants(tx, emails);
   await recordAction(ctx, tx, actor, 'person.removed', `Removed ${emails.join(', ')}.`);
 }
 

@@ -36,7 +36,13 @@ export const ofRegistration = <Column extends string, Exported extends string = 
   because: string,
   { holds = 'email', inside, removal = 'delete' }: LinkOptions = {},
 ): PersonLink<Column | Exported> => ({
-  column, holds, inside, export: rule, until: 'registration', removal, because,
+  column,
+  holds,
+  inside,
+  export: rule,
+  until: 'registration',
+  removal,
+  because,
 });
 
 /** A column whose row outlives the registration too. By default it holds an address. */

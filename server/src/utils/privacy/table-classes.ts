@@ -1,5 +1,13 @@
 import type { TableClasses } from '../../types/personal-data';
-import { listed, ofAccount, ofRegistration, personal, shaped, untilErasure, withheld } from './class-builders';
+import {
+  listed,
+  ofAccount,
+  ofRegistration,
+  personal,
+  shaped,
+  untilErasure,
+  withheld,
+} from './class-builders';
 
 const CREDENTIAL = withheld('It is a credential, and the file may be passed on.');
 const IN_TRANSIT = withheld('It is a mail or push on its way, or a record of when one went.');
@@ -22,21 +30,38 @@ export const TABLE_CLASSES: TableClasses = {
   deletedAccounts: personal(ofRegistration('email', listed('earlierAccounts', 'deletedAt'), NO_RESET)),
   sendReceipts: personal(ofAccount('userId', DIGEST)),
   rateCounters: personal(
-    untilErasure('key', withheld('It only counts requests.'), 'Limits outlast the account, and expire by themselves.', { holds: 'registrationId', inside: 'text' }),
+    untilErasure(
+      'key',
+      withheld('It only counts requests.'),
+      'Limits outlast the account, and expire by themselves.',
+      { holds: 'registrationId', inside: 'text' },
+    ),
   ),
 
   // Registration
   participants: personal(
-    ofRegistration('email', listed('registration', 'email', 'role', 'name', 'title', 'organisation', 'importedAt', 'invitedAt'), 'The person may sign in afresh.'),
+    ofRegistration(
+      'email',
+      listed('registration', 'email', 'role', 'name', 'title', 'organisation', 'importedAt', 'invitedAt'),
+      'The person may sign in afresh.',
+    ),
   ),
   suspensions: personal(
-    untilErasure('email', withheld('A suspended person cannot sign in to download.'), 'Removal and a new import must not lift a suspension.'),
+    untilErasure(
+      'email',
+      withheld('A suspended person cannot sign in to download.'),
+      'Removal and a new import must not lift a suspension.',
+    ),
   ),
   formerAddresses: personal(
     ofRegistration('email', DIGEST, 'An import must not undo a corrected address.', { removal: 'unlink' }),
-    untilErasure('digest', DIGEST, 'An import must not bring a removed person back.', { holds: 'emailDigest' }),
+    untilErasure('digest', DIGEST, 'An import must not bring a removed person back.', {
+      holds: 'emailDigest',
+    }),
   ),
-  reviewerPasses: personal(ofRegistration('email', listed('reviewerPasses', 'label', 'expiresAt'), SET_BY_ORGANISERS)),
+  reviewerPasses: personal(
+    ofRegistration('email', listed('reviewerPasses', 'label', 'expiresAt'), SET_BY_ORGANISERS),
+  ),
   // An organiser's free text, which may name people.
   invitationNotes: personal(),
   auditLog: personal(
@@ -47,7 +72,12 @@ export const TABLE_CLASSES: TableClasses = {
   // Programme. A speaker's profile is published content: erasure deletes it unless the organiser keeps it.
   speakers: {
     links: [
-      ofRegistration('email', listed('speakerProfiles', 'name', 'title', 'organisation', 'bio'), SET_BY_ORGANISERS, { removal: 'unlink' }),
+      ofRegistration(
+        'email',
+        listed('speakerProfiles', 'name', 'title', 'organisation', 'bio'),
+        SET_BY_ORGANISERS,
+        { removal: 'unlink' },
+      ),
     ],
     erasure: 'unlink',
   },
@@ -62,11 +92,15 @@ export const TABLE_CLASSES: TableClasses = {
   ratings: personal(ofAccount('userId', listed('ratings', 'sessionId', 'stars', 'comment'))),
 
   // Live sessions
-  moderators: personal(ofRegistration('email', listed('moderating', 'sessionId', 'roomId', 'track'), SET_BY_ORGANISERS)),
+  moderators: personal(
+    ofRegistration('email', listed('moderating', 'sessionId', 'roomId', 'track'), SET_BY_ORGANISERS),
+  ),
   votes: personal(ofAccount('userId', shaped('votes'))),
   upvotes: personal(ofAccount('userId', shaped('upvotes'))),
   questions: personal(ofAccount('userId', shaped('questions'))),
-  messageReports: personal(ofRegistration('reporterEmail', listed('messageReports', 'messageId', 'createdAt'), NO_RESET)),
+  messageReports: personal(
+    ofRegistration('reporterEmail', listed('messageReports', 'messageId', 'createdAt'), NO_RESET),
+  ),
   // The row tells devices that the message is gone. Its text is erased, but a reported one's only after review.
   chatMessages: personal(ofAccount('userId', shaped('messages'), { removal: 'unlink' })),
   mutes: personal(
@@ -76,7 +110,10 @@ export const TABLE_CLASSES: TableClasses = {
 
   // People
   directory: personal(ofAccount('userId', withheld('It repeats the profile, for searching.'))),
-  connections: personal(ofAccount('fromUserId', shaped('connections')), ofAccount('toUserId', shaped('connections'))),
+  connections: personal(
+    ofAccount('fromUserId', shaped('connections')),
+    ofAccount('toUserId', shaped('connections')),
+  ),
   badges: personal(ofAccount('userId', CREDENTIAL)),
   badgeScans: personal(
     ofAccount('viewerId', listed('scannedBadges', 'ownerId')),
@@ -103,12 +140,17 @@ export const TABLE_CLASSES: TableClasses = {
   pushQueues: personal(ofAccount('userId', IN_TRANSIT)),
   sentReminders: personal(ofAccount('userId', IN_TRANSIT)),
   notices: personal(
-    untilErasure('notice', IN_TRANSIT, 'Others wait for it too, and it goes within seconds.', { holds: 'userId', inside: 'json' }),
+    untilErasure('notice', IN_TRANSIT, 'Others wait for it too, and it goes within seconds.', {
+      holds: 'userId',
+      inside: 'json',
+    }),
   ),
   jobs: {
     links: [
       ofAccount('payload', IN_TRANSIT, { inside: 'json' }),
-      ofRegistration('payload', IN_TRANSIT, 'Mail goes to the address, with or without an account.', { inside: 'json' }),
+      ofRegistration('payload', IN_TRANSIT, 'Mail goes to the address, with or without an account.', {
+        inside: 'json',
+      }),
     ],
     // OneSignal must still be told to forget people. The other two kinds name nobody.
     erasure: { emptyExcept: { kind: ['onesignal-erase', 'publish-announcement', 'scrub'], failedAt: null } },
