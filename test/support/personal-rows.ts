@@ -39,11 +39,12 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
   },
   async bookmarks({ scene, me }) {
     const [soon, dropped] = [
-      await scene.session(times(scene.forum.clock.now() + 5 * MINUTE)),
+      await scene.session(times(scene.forum.clock.now() + 11 * MINUTE)),
       await scene.session(),
     ];
     for (const session of [soon, dropped]) await me.call('PUT /bookmarks/:sessionId', inSession(session));
     await scene.host.call('DELETE /sessions/:id', at(dropped));
+    scene.forum.clock.advance(2 * MINUTE);
     await sendDueReminders(scene.forum.ctx);
   },
   async ratings({ scene, me, mark }) {
@@ -102,7 +103,7 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
 export async function addFilledPerson(scene: Scene, mark: string): Promise<Person> {
   const { forum, host } = scene;
   const email = `filled${Buffer.from(mark).toString('hex')}@example.org`;
-  const { id } = await host.call('POST /desk/people', { body: { email: `old.${email}` } });
+  const { id } = await host.call('POST /desk/people', { body: { email: email.replace('@', '.old@') } });
   await host.call('PATCH /desk/people/:id', { params: { id }, body: { email, role: 'organiser' } });
   forum.mail.refuse = () => 550;
   await host.call('POST /invitations', { body: { note: 'Welcome' } });

@@ -14,6 +14,7 @@ const IN_TRANSIT = withheld('It is a mail or push on its way, or a record of whe
 const DIGEST = withheld('It holds only a hash.');
 const NO_RESET = 'Deleting an account must reset no block, mute or report, on either side.';
 const SET_BY_ORGANISERS = 'Organisers set it for the address, also before a first sign-in.';
+const SENDER_LIMIT = "A sender's share of someone's pushes outlasts the account.";
 const LOG = 'Organisers must be able to see who did what to whom.';
 
 /**
@@ -27,7 +28,10 @@ export const TABLE_CLASSES: TableClasses = {
   signInLinks: personal(ofAccount('email', CREDENTIAL, { holds: 'email' })),
   tokens: personal(ofAccount('userId', listed('signIns', 'issuedAt', 'expiresAt'))),
   users: personal(ofAccount('id', shaped('profile'))),
-  deletedAccounts: personal(ofRegistration('email', listed('earlierAccounts', 'deletedAt'), NO_RESET)),
+  deletedAccounts: personal(
+    ofRegistration('email', listed('earlierAccounts', 'deletedAt'), NO_RESET),
+    ofRegistration('id', DIGEST, NO_RESET, { holds: 'userDigest' }),
+  ),
   sendReceipts: personal(ofAccount('userId', DIGEST)),
   rateCounters: personal(
     untilErasure(
@@ -137,9 +141,13 @@ export const TABLE_CLASSES: TableClasses = {
   calendarFeeds: personal(ofAccount('userId', listed('calendarFeeds', 'createdAt'))),
 
   // Mail and pushes
-  pushQueues: personal(ofAccount('userId', IN_TRANSIT)),
+  pushQueues: personal(
+    ofAccount('userId', IN_TRANSIT),
+    untilErasure('queue', IN_TRANSIT, SENDER_LIMIT, { holds: 'registrationId', inside: 'json' }),
+  ),
   sentReminders: personal(ofAccount('userId', IN_TRANSIT)),
   notices: personal(
+    untilErasure('notice', IN_TRANSIT, SENDER_LIMIT, { holds: 'registrationId', inside: 'json' }),
     untilErasure('notice', IN_TRANSIT, 'Others wait for it too, and it goes within seconds.', {
       holds: 'userId',
       inside: 'json',
