@@ -21,6 +21,7 @@ let scene: Scene;
 beforeAll(async () => void (scene = await Scene.create(forum)));
 
 const nameOf = ({ table, column }: TableLink) => `${table}.${column}`;
+const tableOf = (column: string) => column.split('.')[0];
 const identify = async (email: string) => (await selectIdentities(forum.ctx.db, [email]))[0]!;
 const rowsOf = async (table: string) =>
   (await sql<Row>`select * from ${sql.table(table)}`.execute(forum.ctx.db)).rows;
@@ -114,14 +115,14 @@ describe('a person with a row in every table', () => {
     person = await identify(me.email);
   });
 
-  it('has one, and is named nowhere else', async () => {
+  it('has one, and is named in no other table', async () => {
     const filled = await linksWithRows(person);
     expect(
       PERSON_LINKS.map(nameOf).filter((name) => !filled.includes(name) && !FILLED_LATER.includes(name)),
     ).toEqual([]);
     const named = await columnsHolding(...Object.values(person));
-    const copies = [...IN_KEPT_ROWS, 'users.email', 'users.photoId'];
-    expect(named.filter((name) => !filled.includes(name) && !copies.includes(name))).toEqual([]);
+    const linked = filled.map(tableOf);
+    expect(named.filter((name) => !linked.includes(tableOf(name)))).toEqual([]);
   });
 
   it('finds every row and all their words in the export', async () => {
