@@ -16,7 +16,7 @@ export class Allowance {
 
   /** Gives 0, or how long to wait if the bucket holds less than `amount`. A refusal takes nothing. */
   take(key: string, amount: number, now: number): number {
-    // A clock that was set back would count as time owed.
+    // If the clock was set back, the bucket would otherwise seem emptier than it can be.
     if (now < this.lastAt) this.fullAt.clear();
     this.lastAt = now;
     if (Math.abs(now - this.sweptAt) >= MINUTE) this.sweep(now);

@@ -28,8 +28,8 @@ interface Holder {
 const oldestEvictable = ({ entries }: Holder): Entry | undefined => [...entries].find(({ evict }) => evict);
 
 /**
- * Shares out the memory of transfers under way. A holder who is over their share loses their oldest claim.
- * When all of it is taken, the holder who has the most loses theirs, so nobody is kept out by another.
+ * Limits the memory of transfers in progress. A holder who is over their share loses their oldest claim. When
+ * the total is reached, the holder who uses the most loses their oldest claim.
  */
 export class MemoryShares {
   private total = 0;

@@ -4,8 +4,8 @@ import { signalsLost } from '../realtime/bus';
 import type { Context } from '../runtime/context';
 
 /**
- * One read for everyone who asks for a key, until the key is dropped. Dropping forgets a read that is
- * under way too, so nobody who asks after a change gets what was read before it.
+ * A cache of reads by key, in which concurrent callers share one read. Dropping a key also forgets a read in
+ * progress, so a caller who asks after a change never gets data from before it.
  */
 export class SharedReads<Value> {
   private readonly reads: LRUCache<string, Promise<Value>>;

@@ -1,11 +1,11 @@
 export interface TurnRules {
   /** How many calls of one key run at once. */
   atOnce: number;
-  /** How many times as long as its call took a place rests. */
+  /** The pause after a call, as a multiple of the call's duration. */
   restFactor: number;
 }
 
-/** A call that only waited, for a commit or a slow drawing, must not hold its place for as long again. */
+/** Caps the pause, since a long call may have spent its time waiting for a commit or another process. */
 const LONGEST_REST_MILLISECONDS = 250;
 
 interface Line {
@@ -14,8 +14,8 @@ interface Line {
 }
 
 /**
- * Runs each key's calls in order, a few at a time. While a key uses all its places, each place rests after
- * its call. So a key that keeps asking waits for itself, and leaves time for all other keys.
+ * A queue for each key, with a limit on concurrent calls. While all of a key's slots are in use, each slot
+ * pauses after its call. This throttles a busy key and leaves time for the other keys.
  */
 export class Turns {
   private readonly lines = new Map<string, Line>();

@@ -1,4 +1,4 @@
-/** Gives up on work that has not settled in time. The work itself goes on. */
+/** Rejects if the work has not settled in time. The work is not cancelled. */
 export function within<T>(milliseconds: number, work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(

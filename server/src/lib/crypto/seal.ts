@@ -2,10 +2,10 @@ import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
 const TAG_BYTES = 16;
-/** Each key seals one text only, so the nonce need not vary. */
+/** Each key encrypts only one text, so a fixed nonce is safe. */
 const NONCE = Buffer.alloc(12);
 
-/** Encrypts a text with a new key. Neither part tells anything without the other. */
+/** Encrypts a text with a new key. Both the key and the ciphertext are needed to read it. */
 export function seal(text: string): { sealed: string; key: string } {
   const key = randomBytes(32);
   const cipher = createCipheriv(CIPHER, key, NONCE);

@@ -11,7 +11,7 @@ async function lockedRows(tx: Tx, table: Arranged): Promise<{ id: string; order:
   return tx.selectFrom(table).select(['id', 'order']).orderBy('order').orderBy('id').execute();
 }
 
-/** The place after the last row, if the list is under its limit. */
+/** The position after the last row. Refuses if the list is full. */
 export async function nextPlace(tx: Tx, table: Arranged, limit: number): Promise<number> {
   const rows = await lockedRows(tx, table);
   if (rows.length >= limit) throw conflict('too_many', `There can be at most ${limit}. Delete one first.`);

@@ -4,8 +4,8 @@ import Sqlite from 'better-sqlite3';
 import { conflict } from '@core/types/errors';
 
 /**
- * Claims a data folder until the function that it gives is called. The claim is the system's lock on an
- * empty database, so it ends with the process however that ends, and never goes stale.
+ * Locks a data folder until the returned function is called. It uses the operating system's lock on an empty
+ * database file, so the lock ends with the process and cannot go stale.
  */
 export function lockFolder(dataDir: string): () => void {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });

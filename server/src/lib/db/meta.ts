@@ -4,7 +4,7 @@ export async function readMeta(db: Db, key: string): Promise<string | undefined>
   return (await db.selectFrom('meta').select('value').where('key', '=', key).executeTakeFirst())?.value;
 }
 
-/** Stores `value` unless the key has one, and gives the stored one: nodes that race agree. */
+/** Stores `value` unless the key has one, and returns the stored value, so that racing nodes get the same one. */
 export async function keepMeta(tx: Tx, key: string, value: string): Promise<string> {
   const row = await tx
     .insertInto('meta')

@@ -48,7 +48,7 @@ export async function appliedMigrations(
   );
 }
 
-/** Nodes that start together, and a restore, take turns. */
+/** A lock that keeps starting nodes and a restore from migrating at the same time. */
 export async function lockSchema(tx: Db, dialect: Dialect): Promise<void> {
   if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(tx);
 }

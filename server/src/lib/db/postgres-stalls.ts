@@ -8,7 +8,7 @@ export const LONG_WRITE_NAME = 'conference long write';
 
 const CHECK_EVERY_MILLISECONDS = 300;
 
-/** Ends every transaction of a node that holds a lock which this node waits for, and has gone silent. */
+/** Ends every transaction of an unresponsive node that holds a lock which this node is waiting for. */
 const END_STALLED_NODES = `
   select pg_terminate_backend(pid) from pg_stat_activity
   where xact_start is not null and application_name in (

@@ -35,7 +35,7 @@ function reclaimerOf(pool: pg.Pool): () => void {
   const lent = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => lent.add(client)).on('release', (_error, client) => lent.delete(client));
   return () => {
-    // The adapter would take the end for a fault, and connect again.
+    // The adapter would treat the closed connection as an error, and reconnect.
     for (const client of lent) client.removeAllListeners('end').release(true);
   };
 }

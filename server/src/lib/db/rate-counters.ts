@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tx } from '../../types/database';
 import { latestEnd } from '../../utils/db/clock-slack';
 
-/** At most `limit` in a window that opens with the first. Counters are shared by all nodes. */
+/** At most `limit` uses in a window that starts at the first use. Counters are shared by all nodes. */
 export interface Rate {
   limit: number;
   window: number;
@@ -40,7 +40,10 @@ export async function count(tx: Tx, key: string, { limit, window }: Rate, now: n
   return row.count > limit ? row.resetAt - now : 0;
 }
 
-/** A limit of one in a window, for many keys at once. Gives the keys whose turn it was; the others are untouched. */
+/**
+ * Allows one use per window, for many keys at once. Returns the keys that were allowed, and leaves the others
+ * unchanged.
+ */
 export async function takeTurns(tx: Tx, keys: string[], window: number, now: number): Promise<Set<string>> {
   if (keys.length === 0) return new Set();
   const rows = await tx
@@ -57,7 +60,7 @@ export async function takeTurns(tx: Tx, keys: string[], window: number, now: num
   return new Set(rows.map(({ key }) => key));
 }
 
-/** When each of these counters that is running starts afresh. */
+/** When the current window of each of these counters ends. */
 export async function resetTimes(
   db: Db,
   keys: string[],
@@ -81,7 +84,7 @@ export async function dropSpentCounters(tx: Tx, now: number): Promise<void> {
   await tx.deleteFrom('rateCounters').where('resetAt', '<', now).execute();
 }
 
-/** Books up to `wanted` evenly spaced moments within the next second, after those that any node has booked. */
+/** Reserves up to `wanted` evenly spaced times within the next second, after those that any node has reserved. */
 export async function bookTurns(
   tx: Tx,
   key: string,

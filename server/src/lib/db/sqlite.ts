@@ -16,7 +16,7 @@ const GATHER_MILLISECONDS = 10;
 const QUIET_TURNS = 8;
 const LONGEST_CACHED_STATEMENT = 2000;
 const WRITER_PRAGMAS = ['synchronous = full', 'foreign_keys = on'];
-/** A long write comes back to pages all over the file. The memory is freed with its thread. */
+/** A long write revisits pages all over the file, so it gets a large cache, which is freed with its thread. */
 const LONG_WRITE_CACHE_KILOBYTES = 128_000;
 
 interface Waiting {
@@ -40,11 +40,11 @@ function queryBuilder(connection: Sqlite.Database): Db {
 }
 
 /**
- * Transactions that arrive together share one commit, and so one sync of the disk.
- * Each runs alone under its own savepoint, and none is answered before the commit.
+ * Group commit: transactions that arrive together share one commit, and so one fsync. Each runs alone under
+ * its own savepoint, and none resolves before the commit.
  */
 class GroupWriter {
-  /** Runs between two groups and keeps the next waiting, so that another connection can write. */
+  /** Runs a task between two group commits and delays the next, so that another connection can write. */
   readonly inTurn = pLimit(1);
   private readonly queue: Waiting[] = [];
   private readonly db: Db;
@@ -78,8 +78,8 @@ class GroupWriter {
   }
 
   /**
-   * Lets the event loop turn while more transactions keep coming. Node accepts one connection a turn, so a
-   * commit on every turn would make a crowd sync the disk once each. A lone write waits only microseconds.
+   * Waits while more transactions keep arriving. Node accepts one connection per event loop iteration, so
+   * committing in every iteration would cost one fsync per request. A single write waits only microseconds.
    */
   private async gather(): Promise<void> {
     const deadline = performance.now() + GATHER_MILLISECONDS;
@@ -142,7 +142,7 @@ function onThread(file: string, role: 'reader' | 'writer'): Db {
   });
 }
 
-/** Lends a connection on a thread of its own. Ending the thread rolls back whatever `work` left open. */
+/** Runs `work` with a connection on a worker thread. Ending the thread rolls back any open transaction. */
 async function writeOnThread<T>(file: string, writer: GroupWriter, work: (db: Db) => Promise<T>): Promise<T> {
   const db = onThread(file, 'writer');
   try {
@@ -155,7 +155,7 @@ async function writeOnThread<T>(file: string, writer: GroupWriter, work: (db: Db
   return writer.inTurn(() => work(db).finally(() => db.destroy()));
 }
 
-/** Copies the log into the database and empties it. Gives `false` if a reader still needs either as it was. */
+/** Checkpoints and truncates the write-ahead log. Returns `false` if a reader still uses an older snapshot. */
 async function emptyLog(db: Db, patience: number): Promise<boolean> {
   await sql`pragma busy_timeout = ${sql.lit(patience)}`.execute(db);
   const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
@@ -174,7 +174,7 @@ export function openSqlite(dataDir: string, report: (error: unknown) => void): S
   const file = join(dataDir, SQLITE_FILE);
   const writing = new Sqlite(file);
   for (const pragma of ['journal_mode = wal', ...WRITER_PRAGMAS]) writing.pragma(pragma);
-  // A hall rewrites the same pages, which a longer log copies back once. Savepoints keep theirs in memory.
+  // Many votes rewrite the same pages, so rarer checkpoints copy less. Savepoint journals stay in memory.
   writing.exec('pragma wal_autocheckpoint = 4000; pragma temp_store = memory');
   const writer = new GroupWriter(writing, report);
   const reading = new Sqlite(file, { readonly: true });

@@ -5,7 +5,7 @@ import type { Db, Dialect, Tx, Write } from '../../types/database';
 export interface Store {
   dialect: Dialect;
   db: Db;
-  /** For reads of whole tables: slower to begin than `db`, but they never hold the event loop. */
+  /** For reads of whole tables. They start more slowly than on `db`, but never block the event loop. */
   scans: Db;
   write: Write;
   /** For a write that takes seconds. On SQLite other writes wait for it, but reads and the event loop do not. */
@@ -20,7 +20,7 @@ export interface Store {
   close(): Promise<void>;
 }
 
-/** Makes a transaction of `db`, with the list that its after-commit actions gather in. */
+/** Wraps `db` as a transaction, and returns it with the list of its after-commit actions. */
 export function asTransaction(db: Db): { tx: Tx; actions: (() => void)[] } {
   const actions: (() => void)[] = [];
   return {

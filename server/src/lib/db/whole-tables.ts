@@ -33,7 +33,7 @@ export async function tablesOf(migrations: Migration[]): Promise<Table[]> {
   return rows.map(({ name, files }) => ({ name, holdsFiles: files > 0 }));
 }
 
-/** Runs work on the data as it is at one moment, and holds no writer up. */
+/** Runs work on a snapshot of the data, without blocking writers. */
 export function inSnapshot<T>(db: Db, dialect: Dialect, work: (snapshot: Db) => Promise<T>): Promise<T> {
   const transaction = db.transaction();
   return (dialect === 'postgres' ? transaction.setIsolationLevel('repeatable read') : transaction).execute(
@@ -74,7 +74,7 @@ export async function dropTables(tx: Db, dialect: Dialect, tables: Table[]): Pro
   }
 }
 
-/** Takes PostgreSQL's foreign keys off, and gives the statements that put them back and move its counters on. */
+/** Drops PostgreSQL's foreign keys, and returns the statements that restore them and advance its sequences. */
 async function loosenPostgres(tx: Db, tables: Table[]): Promise<string[]> {
   const ours = sql`(select quote_ident(name)::regclass from unnest(${tables.map(({ name }) => name)}::text[]) name)`;
   const keys = await sql<{ drop: string; add: string }>`

@@ -27,7 +27,7 @@ const encodeValue = (value: unknown): unknown =>
 const decodeValue = (value: unknown): unknown =>
   value && typeof value === 'object' ? Buffer.from((value as { base64: string }).base64, 'base64') : value;
 
-/** Newer versions of Node also end a line at U+2028 and U+2029, which JSON leaves bare. */
+/** Newer versions of Node also end a line at U+2028 and U+2029, which JSON does not escape. */
 const toLine = (line: Line): string =>
   `${JSON.stringify(line).replace(/[\u2028\u2029]/g, (mark) => `\\u${mark.charCodeAt(0).toString(16)}`)}\n`;
 
@@ -46,7 +46,7 @@ async function* encode(header: BackupHeader, batches: AsyncIterable<RowBatch>): 
   yield toLine({ sha256: hash.digest('hex') });
 }
 
-/** The file appears whole or not at all, and only its owner can read it. */
+/** The file is written atomically, and only its owner can read it. */
 export async function writeBackup(
   file: string,
   header: BackupHeader,

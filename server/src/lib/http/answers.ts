@@ -10,7 +10,7 @@ const LARGE = 1024 * 1024;
 /** What is sent after the headers. */
 export type Body = string | Buffer | Readable | undefined;
 
-/** Bytes are shared by all the connections that send them, where each would copy a string. */
+/** A Buffer is shared by all connections that send it, whereas a string is copied for each. */
 function serialise(value: unknown): string | Buffer {
   if (Buffer.isBuffer(value)) return value;
   const text = JSON.stringify(value);
@@ -18,8 +18,8 @@ function serialise(value: unknown): string | Buffer {
 }
 
 /**
- * JSON that is serialised, tagged and compressed once. A handler that keeps one answers a crowd cheaply;
- * it is then sent as it is, without the response schema dropping what that does not name.
+ * JSON that is serialised, given an ETag and compressed once, so that a handler can cache it for many
+ * callers. It is sent unchanged: the response schema does not remove unknown fields from it.
  */
 export class JsonAnswer {
   readonly json: string | Buffer;
@@ -29,7 +29,7 @@ export class JsonAnswer {
   constructor(
     /** A Buffer is taken as JSON that is already serialised. */
     value: unknown,
-    /** Worth a slower, tighter compression. */
+    /** Whether the answer is reused enough to justify slower, stronger compression. */
     private readonly shared = true,
   ) {
     this.json = serialise(value);
@@ -71,7 +71,7 @@ export interface FileAnswer {
   content: string | Buffer | Readable;
   /** Offers it as a download with this name. */
   fileName?: string;
-  /** This address always gives these bytes. */
+  /** The content at this URL never changes, so clients may cache it for good. */
   immutable?: boolean;
 }
 

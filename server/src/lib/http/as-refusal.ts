@@ -1,14 +1,17 @@
 import type { Logger } from 'pino';
 import { conflict, Refusal, tooLarge } from '@core/types/errors';
 
-/** A unique or foreign key, where another request got in between a check and its write. */
+/**
+ * Whether a unique or foreign key was violated, which means that another request wrote between a check and
+ * its write.
+ */
 const RACE = /^(23503|23505|SQLITE_CONSTRAINT_(FOREIGNKEY|UNIQUE|PRIMARYKEY))$/;
 const OUTAGE = /^(08...|53...|57P0.|SQLITE_(FULL|BUSY|IOERR).*|ECONN.*|EPIPE|ETIMEDOUT)$/;
 const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
 
 export const isRace = (error: unknown): boolean => RACE.test(String((error as { code?: string }).code));
 
-/** What a caller is told of any error. One that is not the caller's doing is logged. */
+/** Turns any error into the answer for the caller. Errors that the caller did not cause are logged. */
 export function asRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof Refusal) return error;
   const { code = '', statusCode = 500, message } = error as Error & { code?: string; statusCode?: number };

@@ -14,10 +14,10 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
   const refuse = (error: unknown, { raw }: FastifyRequest, reply: FastifyReply): void => {
     const { status, body } = asRefusal(error, log);
     if (body.retryAfter) reply.header('retry-after', body.retryAfter);
-    // Node serves every open connection on each turn and accepts only one new one, so a caller who keeps
-    // on asking would starve a hall's votes. Without a connection, they queue with everyone else.
+    // In each event loop iteration, Node serves every open connection but accepts only one new one. Closing
+    // the connection stops a rate-limited caller from delaying those who are waiting to connect.
     if (status === 429) reply.header('connection', 'close');
-    // The rest of a half-read upload is never taken, and a browser reads no answer until it can stop sending.
+    // The rest of the upload will not be read, and a browser reads no answer while it is still sending.
     if (raw.readableDidRead && !raw.complete) reply.header('connection', 'close');
     void reply.code(status).type('application/json').send(body);
   };
@@ -34,7 +34,7 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
   answerPipelinedInTurn(http);
   logRequests(http, log);
 
-  // Many clients name JSON on a request with no body.
+  // Many clients send the JSON content type on a request with no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body ? parseJson(request, body, done) : done(null, undefined),

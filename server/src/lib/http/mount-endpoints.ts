@@ -13,7 +13,7 @@ import { fileBody, JsonAnswer, type Body, type FileAnswer } from './answers';
 import { cookieJar, type CookieJar } from './cookie-jar';
 import { withUpload, type ReceivedUpload } from './read-upload';
 
-/** A smaller body or answer fits in the system's own buffers. */
+/** A smaller body or answer fits in the operating system's socket buffers. */
 const WORTH_COUNTING = 8 * 1024;
 
 declare module 'fastify' {
@@ -25,7 +25,7 @@ declare module 'fastify' {
 export interface Gate {
   /** Gives the caller if they have the access and are within their limits, and refuses otherwise. */
   admit(method: Method, endpoint: Endpoint, token: string | undefined): Promise<Actor | null>;
-  /** Checks the access of someone who was admitted, and gives them as they are now. */
+  /** Checks an admitted caller's access again, and returns their current account. */
   readmit(endpoint: Endpoint, actor: Actor): Promise<Actor>;
   /** Runs a call within the caller's share of time. */
   inTurn<T>(endpoint: Endpoint, actor: Actor, work: () => Promise<T>): Promise<T>;
@@ -39,7 +39,7 @@ export interface Gate {
 class Call {
   constructor(private readonly reply: FastifyReply) {}
 
-  /** A system call, and few handlers ask. */
+  /** A getter, because it costs a system call and few handlers need it. */
   get ip(): string {
     return this.reply.request.ip;
   }
@@ -96,7 +96,7 @@ async function bodyOf(
   return json.bodyFor(request, reply);
 }
 
-/** Counts bytes towards the caller's memory until the answer is sent. Eviction hangs up. */
+/** Counts bytes towards the caller's memory share until the answer is sent. Eviction closes the connection. */
 function holdUntilSent(
   gate: Gate,
   { actor, raw: { socket } }: FastifyRequest,

@@ -33,7 +33,7 @@ function describe(path: string, endpoint: Endpoint): FastifySchema {
   };
 }
 
-/** Generates the document from the contract, on an instance of its own so that a start pays nothing for it. */
+/** Generates the document from the contract. It uses a separate Fastify instance, so start-up is not slowed. */
 export async function buildOpenApi(publicUrl: string): Promise<unknown> {
   const scratch = Fastify().setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   await scratch.register(swagger, {

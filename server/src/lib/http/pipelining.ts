@@ -5,8 +5,8 @@ import type { FastifyInstance } from 'fastify';
 const MOST_WAITING = 32;
 
 /**
- * Node starts on every request that a connection sends ahead, and keeps all the answers until the client
- * reads them. Here each waits until the answer before it is sent, and a longer queue is hung up on.
+ * Node handles all pipelined requests at once, and buffers their answers until the client reads them. Here
+ * each waits until the previous answer is sent, and a connection with too many waiting is closed.
  */
 export function answerPipelinedInTurn(http: FastifyInstance): void {
   const waiting = new WeakMap<Socket, number>();

@@ -20,7 +20,7 @@ interface Share {
   nextPiece(): Promise<void>;
 }
 
-/** Counts a piece that has arrived, and resolves when the next may be read. */
+/** Counts a chunk that has arrived, and resolves when the next may be read. */
 type TakePiece = (bytes: number) => Promise<void>;
 
 async function readFile(stream: Readable, take: TakePiece, evicted: AbortSignal): Promise<Buffer> {
@@ -64,8 +64,8 @@ async function readParts(
 }
 
 /**
- * Reads an upload, and holds its memory until `work` ends. Bytes count as they arrive, so a slow phone
- * keeps nobody out. An upload that is evicted before it is whole is refused.
+ * Reads an upload, and counts its memory until `work` ends. Bytes count as they arrive, so a slow upload
+ * reserves nothing ahead. An upload that is evicted before it is complete is refused.
  */
 export async function withUpload<T>(
   request: FastifyRequest,

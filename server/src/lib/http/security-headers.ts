@@ -12,7 +12,7 @@ const BUGSNAG_HOSTS = ['https://notify.bugsnag.com', 'https://notify.bugsnag.sma
 /** They never vary, so they are worked out once: Helmet would otherwise cost an eighth of a vote. */
 export function securityHeaders(settings: Settings): Record<'pages' | 'api', OutgoingHttpHeaders> {
   const setHeaders = helmet({
-    // Other sites of the organiser's may sit under this name, and are not ours to bind.
+    // Subdomains are left out, because the organiser may run other sites on them.
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
@@ -36,7 +36,7 @@ export function securityHeaders(settings: Settings): Record<'pages' | 'api', Out
   const all = blank.getHeaders();
   return {
     pages: { ...all, 'permissions-policy': PERMISSIONS },
-    // Data runs nothing, and a page's headers would be most of a small answer.
+    // API answers are not rendered as pages, and the full set of headers would be larger than most of them.
     api: {
       'content-security-policy': "default-src 'none';frame-ancestors 'none'",
       'strict-transport-security': all['strict-transport-security'],

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 
-/** The declared path, never the address that was asked for: that may hold a secret or a search. */
+/** The route's pattern. The requested URL is not used, since it may hold a secret or a search term. */
 export const routeOf = (request: FastifyRequest): string => request.routeOptions.url ?? '/*';
 
 /** Logs requests: failures as warnings, and the rest at the level `debug`. */

@@ -7,7 +7,7 @@ export interface IconDesign {
   size: number;
   /** The part of the edge that the picture takes; launchers crop the rest. */
   fill: number;
-  /** `null` leaves the ground transparent. */
+  /** `null` leaves the background transparent. */
   ground: string | null;
 }
 
@@ -17,7 +17,7 @@ const mark = (accent: string): string =>
     <path d="M15 10h11M6 17h20M6 23h13" stroke="#f4f6f8" stroke-width="3"/>
   </svg>`;
 
-/** A square PNG. With a ground it has no alpha channel, which the App Store refuses. */
+/** A square PNG. With a background it has no alpha channel, as the App Store requires. */
 export async function drawIcon({ logo, accent, size, fill, ground }: IconDesign): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   const edge = Math.round(size * fill);

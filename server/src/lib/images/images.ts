@@ -10,13 +10,14 @@ export type ImageSource = Buffer | string;
 
 /** JPEG, PNG and WebP, whose cost follows from the size in their header. */
 const PLAIN_RASTER = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
-/** A phone camera's usual picture. */
+/** The size of a typical photo from a phone. */
 const LIGHT_PIXELS = 13_000_000;
 const PATIENCE = { raster: 30 * SECOND, other: 10 * SECOND };
 
 /**
- * Organisers' images never queue behind profile photos. A participant has one photo here at a time, so with
- * two places nobody waits for one other person. Light work shares Node's four threads with compression.
+ * Organisers' images have their own queue. A participant has one photo in progress at a time, so with two
+ * slots one person cannot block the others. Cheap images run on Node's thread pool, which compression also
+ * uses.
  */
 const QUEUES = {
   organiser: { light: pLimit(1), heavy: pLimit(1), megabytes: 512 },
@@ -25,7 +26,7 @@ const QUEUES = {
 
 export type ImageSender = keyof typeof QUEUES;
 
-/** A drawing of a few kilobytes can take hours or gigabytes, and only a process can be stopped part-way. */
+/** A small SVG can take hours or gigabytes to render, and only a process can be killed part-way. */
 function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage> {
   return new Promise((resolve, reject) => {
     const child = fork(imageWorkerFile, {
@@ -41,7 +42,7 @@ function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage>
       if ('image' in outcome) resolve(outcome.image);
       else reject(new Refusal(outcome.status, outcome.refusal.error, outcome.refusal.message));
     });
-    // A child that is gone before it has read the order is dealt with when it closes.
+    // If the child exits before it reads the message, its `close` handler reports that.
     child.send(order, () => undefined);
   });
 }

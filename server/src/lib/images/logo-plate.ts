@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import type { EncodedImage } from '../../types/image';
 
-/** Grey levels that are lost on the dark header, and on white. */
+/** The grey levels that are invisible on the dark header, and on white. */
 const DARK = 70;
 const PALE = 225;
 
-/** Most logos are drawn for white paper, but the app shows them on a dark ground. Those get their paper back. */
+/** Adds a white background to a logo that would be hard to see on the app's dark header. */
 export async function plateIfDark(logo: EncodedImage): Promise<EncodedImage> {
   const pixels = await sharp(logo.data).ensureAlpha().raw().toBuffer();
   let [drawn, dark, pale] = [0, 0, 0];

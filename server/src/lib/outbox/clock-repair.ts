@@ -1,7 +1,10 @@
 import { latestEnd } from '../../utils/db/clock-slack';
 import type { Store } from '../db/store';
 
-/** After the clock was set back, moves the jobs that it timed while it ran fast. Each waits its own delay again. */
+/**
+ * After the clock is set back, reschedules the jobs that were timed by the wrong clock. Each waits its
+ * original delay again.
+ */
 export async function pullBackJobs(store: Store, now: number): Promise<void> {
   const latest = latestEnd(0, now);
   const ahead = store.db.selectFrom('jobs').select('id').where('delayedFrom', '>', latest).limit(1);

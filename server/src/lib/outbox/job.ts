@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@core/types/limits/common';
 
-/** Each queue is drained apart, so a slow mail server never holds up a push. */
+/** Each queue is processed separately, so a slow mail server never delays a push. */
 export type Queue = 'mail' | 'push' | 'general';
 
 /** A kind of job, and the type of its JSON payload. */

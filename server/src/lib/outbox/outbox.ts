@@ -22,7 +22,10 @@ export interface JobOptions {
   key?: string;
 }
 
-/** Work that must follow a write. It is stored in that write's transaction, and tried until it is done. */
+/**
+ * A transactional outbox. A job is stored in the transaction of the write that causes it, and retried until
+ * it succeeds.
+ */
 export class Outbox {
   private readonly runners = new Map<string, { kind: JobKind<unknown>; run: JobRunner<never> }>();
   private readonly queues = new Map<Queue, QueueDrainer>();
@@ -93,7 +96,7 @@ export class Outbox {
     ];
   }
 
-  /** Runs what is due now, and what that adds, and waits for it. */
+  /** Runs the jobs that are due, and any that they add, and waits for them. */
   async flush(): Promise<void> {
     await pullBackJobs(this.store, this.clock.now());
     const queues = [...this.queues.values()];

@@ -10,7 +10,7 @@ import type { Queue } from './job';
 
 export type JobRow = Selectable<Tables['jobs']>;
 
-/** The jobs of a node that dies are taken up again after this long. A living node renews its leases. */
+/** Other nodes take over a job when its lease expires. A running node renews its leases. */
 export const LEASE = 10 * SECOND;
 
 export interface QueueOptions {

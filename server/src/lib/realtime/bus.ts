@@ -27,7 +27,7 @@ export const topic = <Payload = null>(name: string): Topic<Payload> => ({ name }
 /** Signals may have been missed: drop whatever is cached, and read it again. */
 export const signalsLost = topic('lost');
 
-/** Tells every node, this one included, that something changed. It is how caches stay right. */
+/** Tells every node, including this one, that something changed. Caches are invalidated this way. */
 export class Bus {
   private readonly node = newId();
   private readonly listeners = new Map<string, ((payload: never) => void)[]>();
@@ -41,7 +41,7 @@ export class Bus {
     private readonly report: (error: unknown) => void,
   ) {}
 
-  /** Whether this node hears the others. */
+  /** Whether this node is receiving the other nodes' signals. */
   get connected(): boolean {
     return !this.store.pool || this.client !== null;
   }
@@ -56,7 +56,7 @@ export class Bus {
     if (this.store.pool) await sql`select pg_notify(${CHANNEL}, ${this.encode(name, payload)})`.execute(tx);
   }
 
-  /** Signals at once, for news that no write stands behind. */
+  /** Signals at once, for a change that is not stored in the database. */
   announce<Payload>({ name }: Topic<Payload>, payload: Payload): void {
     if (this.stopped) return;
     this.deliver(name, payload);
@@ -75,7 +75,7 @@ export class Bus {
       const [node, name, value] = JSON.parse(payload) as [string, string, unknown];
       if (node !== this.node) this.deliver(name, value);
     });
-    // A listener sends nothing, so it would never notice a network that drops its packets.
+    // A listening connection sends nothing, so it needs a heartbeat to detect a broken network.
     this.heartbeat = setInterval(() => {
       within(2 * HEARTBEAT_MILLISECONDS, client.query('select 1')).catch(() => {
         if (this.client === client) this.reconnect();

@@ -31,7 +31,7 @@ export class Realtime {
 
   private hasPeers = false;
 
-  /** To everyone who is signed in, on every node, by the fastest way. */
+  /** Sends to everyone who is signed in, on every node, through `broadcast`. */
   toEveryone(...event: Outgoing): void {
     if (this.hasPeers) this.io.serverSideEmit(TO_EVERYONE, event);
     this.toEveryoneHere(event);
@@ -76,7 +76,7 @@ export class Realtime {
     this.io.attach(server);
   }
 
-  /** Closes the transports without a goodbye, so that clients reconnect by themselves. */
+  /** Closes the transports without a Socket.IO disconnect packet, so that clients reconnect automatically. */
   async close(): Promise<void> {
     this.io.engine.close();
     await Promise.all([...this.io._nsps.values()].map(async ({ adapter }) => adapter.close()));

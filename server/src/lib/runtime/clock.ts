@@ -1,4 +1,4 @@
-/** The time that the forum's rules follow. Tests move it; timers and pacing keep to real time. */
+/** The current time for the forum's rules. Tests can set it. Timers and throttles use real time. */
 export class Clock {
   private offset = 0;
 
@@ -6,7 +6,7 @@ export class Clock {
     return Date.now() + this.offset;
   }
 
-  /** Goes on running from `at`. */
+  /** Sets the clock to `at`, from where it keeps running. */
   set(at: number): void {
     this.offset = at - Date.now();
   }

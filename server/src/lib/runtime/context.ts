@@ -35,7 +35,7 @@ export interface Context {
 
 export type Feature = FeatureOf<Context>;
 
-/** What the entry file puts together. */
+/** The parts of the product that the entry file passes in. */
 export interface Product {
   features: Feature[];
   migrations: Migration[];

@@ -1,7 +1,7 @@
 import { pino, stdTimeFunctions, type Logger } from 'pino';
 import { scrub } from '../../utils/operations/scrub';
 
-/** Only these fields are kept, since drivers hang whole rows and requests on their errors. */
+/** Only these fields are logged, because drivers attach whole rows and requests to their errors. */
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
@@ -14,7 +14,10 @@ function describeError(error: unknown): object {
   };
 }
 
-/** One JSON object a line on standard error. Log an error as `err`, and another system's words as `reason`. */
+/**
+ * Writes one JSON object per line to standard error. Log an error as `err`, and another system's message as
+ * `reason`.
+ */
 export const createLogger = (level: string): Logger =>
   pino(
     {

@@ -38,7 +38,10 @@ export async function updateReceipt(
     .execute();
 }
 
-/** Waits for this person's sends in progress, whose receipts refer to the locked row. SQLite has one writer anyway. */
+/**
+ * Waits for this person's sends in progress, by locking the row that their receipts refer to. SQLite has only
+ * one writer anyway.
+ */
 export async function awaitClaims(tx: Tx, dialect: Dialect, userId: string): Promise<void> {
   if (dialect === 'postgres')
     await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();

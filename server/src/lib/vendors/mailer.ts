@@ -8,7 +8,10 @@ import { isLoopback } from '../../utils/operations/loopback';
 import { refusesRecipient } from '../../utils/mail/smtp-replies';
 import { PermanentFailure } from '../outbox/job';
 
-/** Options in SMTP_URL's query win over these. Past loopback, mail with sign-in links travels only by TLS. */
+/**
+ * Options in SMTP_URL's query override these. TLS is required except on loopback, since mail holds sign-in
+ * links.
+ */
 function withDefaults(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   const defaults = {
@@ -34,7 +37,7 @@ type SmtpError = Error & { command?: string; response?: string };
 const isRefusedRecipient = ({ command, response = '' }: SmtpError): boolean =>
   command === 'RCPT TO' && refusesRecipient(response);
 
-/** The mail server is in reach and refuses the sender, or refuses to relay for it. */
+/** The mail server is reachable, but refuses the sender or refuses to relay. */
 export class RefusedSender extends Error {}
 
 /** Sends over SMTP, or prints where there is no mail server. */
@@ -61,13 +64,13 @@ export class Mailer {
         headers: HEADERS,
       });
     } catch (error) {
-      // Only a refused recipient is final: a refused login or sender, or a spent quota, can be mended.
+      // Only a refused recipient is a permanent failure. The operator can fix a login, a sender or a quota.
       const { response } = error as SmtpError;
       throw isRefusedRecipient(error as SmtpError) ? new PermanentFailure(response) : error;
     }
   }
 
-  /** Logs in and offers a mail to `recipient`, then hangs up before any of its text, so nothing is delivered. */
+  /** Logs in and starts a mail to `recipient`, then disconnects before the body, so nothing is delivered. */
   async verify(recipient: string): Promise<void> {
     const { smtpUrl, mailFrom } = this.settings;
     if (!smtpUrl) return;

@@ -10,7 +10,7 @@ export const ALIASES_PER_CALL = 2000;
 export interface OneSignalBatch {
   message: PushMessage;
   aliases: string[];
-  /** Stored with the batch, so that OneSignal knows a retry for what it is. */
+  /** An idempotency key. It is stored with the batch, so that OneSignal recognises a retry. */
   idempotencyKey: string;
 }
 
@@ -46,7 +46,7 @@ export class OneSignal {
     await this.call(path, { method: 'DELETE', accept: [404] });
   }
 
-  /** Proves the app id and key with a read, which sends nothing to anyone. */
+  /** Checks the app id and key with a read request, which sends no notification. */
   async check(): Promise<void> {
     await this.call(`/notifications?app_id=${this.account.appId}&limit=1`, { method: 'GET' });
   }

@@ -12,7 +12,7 @@ export interface VendorRequest extends Pick<RequestInit, 'method' | 'headers' | 
   accept?: number[];
 }
 
-/** Calls a vendor from a job, and throws what makes the outbox wait, try again or give up. */
+/** Calls a vendor from a job. The type of a thrown error tells the outbox to wait, retry or give up. */
 export async function callVendor(
   vendor: string,
   url: string,
@@ -22,7 +22,7 @@ export async function callVendor(
     const reason = (error.cause as NodeJS.ErrnoException | undefined)?.code ?? error.message;
     throw new Error(`${vendor} cannot be reached: ${reason}`);
   };
-  // Following a redirect would lead past the list of allowed hosts.
+  // A redirect could lead to a host that is not on the allow list.
   const options: RequestInit = { ...request, redirect: 'manual', signal: AbortSignal.timeout(timeout) };
   const response = await fetch(url, options).catch(unreachable);
   const { status } = response;

@@ -39,7 +39,10 @@ const payloadOf = ({ title, body, tag, path }: PushMessage): string =>
   });
 
 export class WebPush {
-  /** By push service. A signature holds for twelve hours, and Apple asks for no more than one an hour. */
+  /**
+   * Cached for each push service. A signature is valid for twelve hours, and Apple asks for at most one an
+   * hour.
+   */
   private readonly signatures = new LRUCache<string, string>({ max: 200, ttl: 2 * HOUR });
 
   constructor(
