@@ -11,14 +11,14 @@ export const TIME_SHARES: Record<WorkKind, TurnRules> = {
   plain: { atOnce: 4, restFactor: 3 },
   costly: { atOnce: 1, restFactor: 1 },
   upload: { atOnce: 1, restFactor: 1 },
-  // A rest takes at least a millisecond, which bounds all of a person's uploads to about 60 MB a second.
+  // A pause lasts at least a millisecond, which limits all of a person's uploads to about 60 MB a second.
   uploadPiece: { atOnce: 1, restFactor: 1 },
 };
 
-/** Participants and organisers have separate memory, so that no crowd of photos keeps an import out. */
+/** Participants and organisers have separate memory limits, so that photo uploads cannot block an import. */
 export const MEMORY_SHARES: Record<'participants' | 'organisers', Record<MemoryKind, MemoryRules>> = {
   participants: {
-    // No total: a hall's answers are mostly the same bytes, which are held once.
+    // No total, because many callers mostly get the same cached answer, which is in memory once.
     transfers: { each: 32 * MEGABYTE, total: Infinity },
     uploads: { each: 1.5 * SIZE_LIMITS.imageBytes, total: 120 * MEGABYTE },
   },

@@ -18,12 +18,13 @@ import { hasScreens, refreshScreens } from './stage-screens.service';
 const paceOf = perContext(() => new BroadcastPace());
 
 /**
- * One session's listeners on this node. Changes gather as ids; each tick reads their present state and
- * writes it to every socket once. Ticks never overlap, so no client is sent an older state after a newer.
+ * Broadcasts one session's changes to its sockets on this node. The ids of changed rows are collected, and
+ * each tick (one throttled broadcast) reads their current state and sends it in one write per socket. Ticks
+ * never overlap, so a client never gets an older state after a newer one.
  */
 export class Channel {
   private pending = new Map<LivePart, Set<string>>();
-  /** The discussion has been sent up to here. */
+  /** The last revision of the discussion that was broadcast. */
   private chatRev: Promise<number> | undefined;
   private readonly pacer = new Pacer(() => this.tick());
 
@@ -102,7 +103,8 @@ export class Channel {
     if (eventsFor('organisers').length === 0) return 0;
     const started = performance.now();
     const present = allowed(ctx.realtime.localSocketsIn(sessionChannel(sessionId)));
-    // Sorting a hall costs milliseconds, and most ticks say the same to everyone.
+    // Splitting thousands of sockets by role takes milliseconds, and most ticks send everyone the same
+    // events.
     const alike = Object.values(questions).every((own) => isDeepStrictEqual(own, questions.participants));
     const audiences = alike ? { participants: present } : this.audiences(present, moderators);
     for (const [audience, sockets] of Object.entries(audiences))
@@ -111,7 +113,7 @@ export class Channel {
     return paceOf(ctx).restAfter({ listeners, events, started, ended: performance.now() });
   }
 
-  /** Worked out at every tick, so a right that ended is never used. */
+  /** Computed at every tick, so that a person who has lost a role stops getting its events at once. */
   private audiences(present: UserSocket[], moderators: ReadonlySet<string>): Record<Audience, UserSocket[]> {
     const audiences: Record<Audience, UserSocket[]> = { organisers: [], moderators: [], participants: [] };
     for (const socket of present) {

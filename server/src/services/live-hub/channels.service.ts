@@ -40,14 +40,15 @@ export function followChannels(ctx: Context): void {
   ctx.bus.on(liveChanged, ({ sessionId, changes }) => {
     const channel = channels.get(sessionId);
     channel?.note(changes);
-    // A snapshot's counts may wait for the tick. Anything else, such as a message just hidden, may not.
+    // Cached snapshots may keep old counts until the next tick. Any other change, such as a hidden message,
+    // invalidates them at once.
     if (!channel || !(changes.counts || changes.upvotes)) dropSnapshots(ctx, sessionId);
   });
   ctx.bus.on(sessionsChanged, (ids) => ids.forEach((id) => channels.get(id)?.note({ stage: [] })));
   const refreshStages = (): void => channels.forEach((channel) => channel.note({ stage: [] }));
   ctx.bus.on(forumChanged, refreshStages);
   onVisibilityChanged(ctx, refreshStages);
-  // Every socket is being closed, and starts afresh when it is back.
+  // Every socket is being closed, and reloads its state when it reconnects.
   ctx.bus.on(signalsLost, () => channels.clear());
   admitScreens(ctx, (sessionId) => openChannel(ctx, sessionId).note({ stage: [] }));
 }
@@ -55,7 +56,7 @@ export function followChannels(ctx: Context): void {
 const followed = (socket: UserSocket): string[] =>
   [...socket.rooms].filter((name) => name.startsWith(sessionChannel('')));
 
-/** Takes effect before it first waits, so a `leave` that follows is never overtaken. */
+/** Joins before the first `await`, so that a `leave` sent just afterwards is applied after it. */
 export async function joinChannel(ctx: Context, socket: UserSocket, sessionId: string): Promise<void> {
   const name = sessionChannel(sessionId);
   if (!socket.connected) return;

@@ -21,7 +21,7 @@ async function readSnapshot(ctx: Context, sessionId: string, since?: number): Pr
   return { ...settings, polls, questions, chat };
 }
 
-/** A hall that dropped together holds the same cursor, so it shares one compressed answer. */
+/** Devices that disconnected together have the same cursor, so they share one cached, compressed answer. */
 const snapshots = perContext(
   (ctx) =>
     new SharedReads(

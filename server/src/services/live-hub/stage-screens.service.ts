@@ -80,7 +80,7 @@ async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
 export const hasScreens = (ctx: Context, sessionId: string): boolean =>
   stage(ctx).adapter.rooms.has(sessionId);
 
-/** Links are read again with the state, so a screen is sent nothing that happened after its link ended. */
+/** Links are checked each time the state is read, so a screen gets no update after its link is revoked. */
 export async function refreshScreens(ctx: Context, sessionId: string): Promise<void> {
   const { adapter, sockets } = stage(ctx);
   const screens = [...(adapter.rooms.get(sessionId) ?? [])].flatMap((id) => sockets.get(id) ?? []);

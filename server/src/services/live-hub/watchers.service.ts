@@ -16,7 +16,7 @@ import {
 } from '../live-session/live-sessions.service';
 
 const HEARTBEAT = 10 * SECOND;
-/** A node that is silent this long has died, and its watchers with it. */
+/** A node that has sent no signal for this long is taken to be down, and its watchers are dropped. */
 const SILENCE = 2.5 * HEARTBEAT;
 
 export const QUEUE_CHANNEL = 'queue';

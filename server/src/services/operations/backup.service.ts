@@ -22,7 +22,7 @@ async function* readEverything(
   }
 }
 
-/** Writes the data of one moment to a file. It migrates nothing, so it is safe just before an upgrade. */
+/** Writes a snapshot of the data to a file. It migrates nothing, so it is safe just before an upgrade. */
 export function backup({ migrations }: Product, settings: Settings, file: string): Promise<string> {
   return explained('No backup was made', async () => {
     if (!hasDatabase(settings)) throw noForumIn(settings);

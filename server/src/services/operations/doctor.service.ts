@@ -82,7 +82,7 @@ const checkProgram = (): Finding[] =>
     ? [ok(`Version ${version}, on Node.js ${process.version}.`)]
     : [warn('The web app is not built, so only the API is served. Run "npm run build".')];
 
-/** Prints what is well and what to mend, and changes nothing. Gives whether nothing failed. */
+/** Prints the result of each check, and changes nothing. Returns whether no check failed. */
 export async function doctor(
   { migrations }: Product,
   environment: NodeJS.ProcessEnv,

@@ -7,7 +7,7 @@ import { ping } from './operations.queries';
 
 export const HEALTHY = { status: 'ok', version } as const;
 
-/** A node that cannot hear the others would serve stale caches, so it is not ready either. */
+/** A node that gets no signals from the others would serve stale caches, so it is not ready either. */
 export async function requireReady(ctx: Context): Promise<typeof HEALTHY> {
   const answers = await within(2 * SECOND, ping(ctx.db)).then(
     () => true,

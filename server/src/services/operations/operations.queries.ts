@@ -67,7 +67,7 @@ export async function selectPostgresSettings(db: Db): Promise<Record<string, str
   return Object.fromEntries(rows.map(({ name, setting }) => [name, setting]));
 }
 
-/** `ok`, or SQLite's first complaint about its file. */
+/** `ok`, or the first problem that SQLite's integrity check finds. */
 export async function checkSqliteFile(db: Db): Promise<string | undefined> {
   return (await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(db)).rows[0]?.quick_check;
 }

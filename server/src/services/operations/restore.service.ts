@@ -62,7 +62,7 @@ export function restore(
         await clear(tx, dialect, migrations, settings, replace);
         await load(tx, dialect, migrationsThen, file);
         await runMissingMigrations(tx, dialect, migrations);
-        // Devices may hold changes made after the backup. A new epoch makes them load everything afresh.
+        // Devices may hold changes made after the backup. A new epoch makes them reload everything.
         await dropMeta(tx, 'syncEpoch');
         return `Restored ${await selectForumName(tx)}, as it was at ${header.createdAt}, into ${placeOf(settings)}.`;
       }),

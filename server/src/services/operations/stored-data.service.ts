@@ -18,7 +18,7 @@ export const hasDatabase = ({ databaseUrl, dataDir }: Settings): boolean =>
 
 /** Opens the data as it is, without migrating it. */
 export async function withStore<T>(settings: Settings, work: (store: Store) => Promise<T>): Promise<T> {
-  // A connection that breaks also fails the work, which says so.
+  // A broken connection also fails the running query, which reports the error.
   const store = await openStore(settings, () => undefined);
   try {
     return await work(store);
@@ -27,7 +27,7 @@ export async function withStore<T>(settings: Settings, work: (store: Store) => P
   }
 }
 
-/** Turns what a disk or a database says into one sentence, for the person at the terminal. */
+/** Turns a disk or database error into one sentence for the operator. */
 export function explained<T>(consequence: string, work: () => Promise<T>): Promise<T> {
   return work().catch((error: Error) => {
     throw error instanceof Refusal ? error : invalid(`${consequence}: ${error.message}.`);

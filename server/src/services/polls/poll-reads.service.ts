@@ -28,7 +28,7 @@ const reads = perContext((ctx) => {
 
 const isPublic = (poll: Poll | undefined): poll is Poll => poll !== undefined && poll.state !== 'draft';
 
-/** One recount after each group of votes serves their answers, the channel's tick and every reader. */
+/** Caches the recount after each batch of votes, for the voters' answers, the broadcast and other readers. */
 export async function getPoll(ctx: Context, id: string): Promise<Poll> {
   const poll = await reads(ctx).byId.get(id);
   if (!poll) throw notFound('poll');

@@ -16,7 +16,7 @@ export async function selectPolls(db: Db, by: 'id' | 'sessionId', value: string)
     .select(({ fn }) => ['pollId', 'optionId', fn.countAll<number>().as('votes')])
     .where('pollId', 'in', polls.select('id'))
     .groupBy(['pollId', 'optionId']);
-  // One statement: a poll seen as closed has its final counts, and a busy node waits for one answer only.
+  // One statement, so that a closed poll is always read with its final counts, in one round trip.
   const rows = await polls
     .leftJoin(tallies.as('tallies'), 'tallies.pollId', 'polls.id')
     .selectAll('polls')

@@ -42,7 +42,7 @@ export async function createPoll(
   return getPoll(ctx, made);
 }
 
-/** Runs a moderator's change with the poll locked, so that it falls wholly before or after each group of votes. */
+/** Runs a moderator's change with the poll locked, so that it never interleaves with a batch of votes. */
 async function changePoll(
   ctx: Context,
   actor: Actor,

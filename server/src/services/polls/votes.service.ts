@@ -56,7 +56,7 @@ async function lastChoices(
   return choices;
 }
 
-/** A voter may have the poll open on another device. */
+/** Tells each voter's devices. The device that voted needs it too, in case its HTTP answer is lost. */
 function tellVoters(ctx: Context, sessionId: string, pollId: string, ballots: Iterable<Ballot>): void {
   for (const [optionId, alike] of groupBy(ballots, (ballot) => ballot.optionId)) {
     const voters = alike.map(({ userId }) => userId);
@@ -99,7 +99,7 @@ const ballotBoxes = perContext(
     ),
 );
 
-/** Those of one group who chose alike share an answer, for as long as its recount is kept. */
+/** Voters of one batch who chose the same option share one serialised answer, cached with the recount. */
 const answers = new WeakMap<Poll, Map<string, JsonAnswer>>();
 
 function answerFor(poll: Poll, myOptionId: string): JsonAnswer {
@@ -135,7 +135,7 @@ export async function exportVotes(db: Db, userId: string): Promise<object[]> {
   }));
 }
 
-/** The votes go with the account; the channels must hear of it. */
+/** Deleting an account deletes its votes, so the new counts must be broadcast. */
 export async function announceLostVotes(ctx: Context, tx: Tx, userId: string): Promise<void> {
   for (const { sessionId, pollId } of await selectVotesOf(tx, userId)) {
     await signalLive(ctx, tx, sessionId, { polls: [pollId] });

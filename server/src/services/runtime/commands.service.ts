@@ -46,7 +46,7 @@ export const untilStopped = (): Promise<void> =>
 export async function serve(ctx: Context): Promise<void> {
   keepHeapSmall();
   const stopped = untilStopped();
-  // Neither a log on a full disk nor one forgotten promise is worth a hall's connections.
+  // A failed log write or an unhandled rejection must not end the process and drop every connection.
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
   process.on('unhandledRejection', (err) => ctx.log.error({ err }, 'a promise was left unhandled'));
   const port = await startServer(ctx);

@@ -9,7 +9,7 @@ import { serveWebApp } from '../../lib/http/web-app';
 import { gateOf } from './gate.service';
 import { mountSockets } from './sockets.service';
 
-/** A hall connects at once; the system caps this at its own limit. */
+/** Thousands of clients may connect at once. The operating system caps this at its own limit. */
 const BACKLOG = 16_384;
 /** How long a stop waits for the requests under way. */
 const PATIENCE = 8 * SECOND;
@@ -49,7 +49,7 @@ export async function startServer(ctx: Context): Promise<number> {
     http.server.removeAllListeners('upgrade');
     ctx.realtime.io.engine.close();
     await untilAnswered(PATIENCE);
-    // A connection that slipped in before the port closed would otherwise hold the stop up.
+    // A connection accepted just before the port closed would otherwise delay the shutdown.
     const sweep = setInterval(() => http.server.closeAllConnections(), 20);
     await closed;
     clearInterval(sweep);

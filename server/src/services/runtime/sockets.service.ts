@@ -20,7 +20,10 @@ type Handler = (
   payload: unknown,
 ) => object | undefined | Promise<object | undefined>;
 
-/** A socket whose token ended is dismissed. One whose role changed reconnects, and joins what it now may. */
+/**
+ * Disconnects a socket whose token has ended. One whose role changed is made to reconnect with its new
+ * rights.
+ */
 async function recheck(ctx: Context, socket: UserSocket, ifUnchanged?: () => void): Promise<void> {
   const actor = await reauthenticate(ctx, socket.data.actor).catch(() => undefined);
   if (actor === null) socket.disconnect(true);
@@ -30,7 +33,7 @@ async function recheck(ctx: Context, socket: UserSocket, ifUnchanged?: () => voi
 
 function followAccounts(ctx: Context): void {
   const { io } = ctx.realtime;
-  // The cache must hear of a change before the sockets ask it.
+  // Subscribes the cache first, so that it is invalidated before the listener below reads it.
   actorCache(ctx);
   ctx.bus.on(usersChanged, (userIds) => {
     for (const socket of userIds.flatMap((id) => ctx.realtime.localSocketsOf(id))) {
@@ -74,11 +77,11 @@ export function mountSockets(ctx: Context): void {
       .catch((error: unknown) => next(asSocketError(error, ctx.log)));
   });
   io.on('connection', (socket) => {
-    // Nothing reads the opening request again, and a hall's worth of them is tens of megabytes.
+    // Frees the handshake request, which is not read again. For 10,000 sockets it is tens of megabytes.
     Object.assign(socket.conn, { request: null });
     socket.handshake.headers = {};
     void socket.join(userChannel(socket.data.actor.id));
-    // A change since the handshake found no socket to tell.
+    // The account may have changed during the handshake, before this socket could be notified.
     void recheck(ctx, socket);
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge =

@@ -13,14 +13,17 @@ export interface Broadcast {
 }
 
 /**
- * Keeps one node's broadcasts from starving the votes that they report, on a slow machine or with many
- * busy channels: each earns a rest of twice its length, and the rests of all channels add up. Small channels keep
- * an account of their own, so that they never wait for a hall.
+ * Throttles a node's broadcasts so that it has time left to accept votes. Each broadcast is followed by a
+ * pause of twice its duration, and the pauses of all channels add up. Small channels are counted separately,
+ * so that they never wait for a large one.
  */
 export class BroadcastPace {
   private readonly restedAt = { small: 0, large: 0 };
 
-  /** Milliseconds until this channel's next broadcast. A large channel also rests by its size and its events. */
+  /**
+   * Milliseconds until this channel's next broadcast. A large channel's pause also grows with its listeners
+   * and events.
+   */
   restAfter({ listeners, events, started, ended }: Broadcast): number {
     if (events === 0) return 0;
     const size = listeners <= SMALL_CHANNEL ? 'small' : 'large';
@@ -37,15 +40,18 @@ const MESSAGE_OVERHEAD_BYTES = 200;
 export const CHAT_BURST = { shortest: SECOND, longest: 3 * SECOND };
 
 /**
- * How much of its capacity a quiet channel takes at once. One tick sends all of it, and the channel's votes
- * wait behind that, so it is at most what the node sends in a second.
+ * The burst of chat that an idle channel accepts, in milliseconds of its capacity. One tick sends the whole
+ * burst and delays the vote counts, so it is at most what the node can send in a second.
  */
 export function chatBurst(listeners: number): number {
   const affordable = (SECOND * NODE_BYTES_PER_SECOND) / (listeners * CHANNEL_BYTES_PER_SECOND.most);
   return Math.min(CHAT_BURST.longest, Math.max(CHAT_BURST.shortest, affordable));
 }
 
-/** How long a message keeps a channel busy: a hall of 10,000 takes about 30 short ones a second, or 11 long ones. */
+/**
+ * The milliseconds of a channel's capacity that a message uses. With 10,000 listeners, that allows about 30
+ * short or 11 long messages a second.
+ */
 export function messageCost(textBytes: number, listeners: number): number {
   const { least, most } = CHANNEL_BYTES_PER_SECOND;
   const rate = Math.min(most, Math.max(least, NODE_BYTES_PER_SECOND / listeners));
