@@ -1,4 +1,4 @@
-// Builds the app for the server in native.json, and brings android/ and ios/ in line. It compiles neither.
+// Builds the app for the server in native.json, and updates android/ and ios/ to match. It compiles neither.
 import { drawNativeIcons } from './support/native-icons';
 import { applyNativeSettings, readNativeSettings } from './support/native-settings';
 import { run, tool } from './support/processes';

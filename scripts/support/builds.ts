@@ -24,7 +24,7 @@ function filesIn(path: string): string[] {
     .flatMap((name) => filesIn(join(path, name)));
 }
 
-/** The server sends these twins as they are, so it never compresses a static file itself. */
+/** The server sends these precompressed copies, so it never compresses a static file itself. */
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
@@ -58,7 +58,7 @@ function fingerprint(sources: string[]): string {
   return hash.digest('hex');
 }
 
-/** A step for each part of `dist` that was not built from today's sources, or for every part. */
+/** A step for each part of `dist` that is older than its sources, or for every part. */
 export function buildSteps({ force = false } = {}): Steps {
   const steps: Steps = {};
   for (const [name, target] of Object.entries(TARGETS)) {

@@ -10,7 +10,7 @@ const schema = z.strictObject({
     .string()
     .overwrite((url) => url.replace(/\/$/, ''))
     .refine(isOrigin, 'Use the PUBLIC_URL of the server: https, with no port or path.'),
-  // What both stores take: Android has no hyphens, and iOS no underscores.
+  // The form that both stores accept: Android allows no hyphens, and iOS no underscores.
   appId: z.string().regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i, 'Use an id such as org.example.forum.'),
   appName: z.string().regex(/^[^\p{Cc}]{1,30}$/u, 'Use 1 to 30 characters.'),
   version: z.string().regex(/^\d+(\.\d+){0,2}$/, 'Use a version such as 1.0.0.'),
