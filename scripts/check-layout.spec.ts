@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { readFeatureOrder } from './support/layout/feature-order';
 import { layoutProblems } from './support/layout/layout-problems';
 
 const SOUND = {
@@ -111,3 +112,13 @@ test('the script that CI runs fails, and names each problem', () => {
   expect(stderr).toContain('account writes votes, which belongs to polls');
   expect(status).toBe(1);
 });
+
+test.each(['server/src/routes.ts', 'app/src/app.routes.ts'])(
+  'the diagram in the docs shows the order in %s',
+  (entry) => {
+    const diagram = readFileSync('docs/architecture.md', 'utf8')
+      .split(`\n${entry}\n\n`)[1]!
+      .split(/\n\n|```/)[0]!;
+    expect(diagram.match(/[a-z-]+(?= →)|(?<=→ )[a-z-]+/g)).toEqual(readFeatureOrder('.', entry).features);
+  },
+);
