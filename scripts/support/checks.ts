@@ -13,6 +13,7 @@ export const checkSteps: Steps = {
   format: () => run([...tool('prettier'), '--check', '--cache', '--cache-location=.cache/prettier', '.']),
   async layout() {
     await run(script('scripts/check-layout.ts'));
+    await run(script('scripts/check-visibility.ts'));
     await run([...tool('dependency-cruiser', 'depcruise'), 'app/src', 'core/src', 'server']);
   },
 };

@@ -32,7 +32,7 @@ export class Scene {
   constructor(readonly forum: TestForum) {}
 
   static async create(forum: TestForum) {
-    const scene = new Scene(forum);
+    const scene = new this(forum);
     scene.host = await scene.person({ role: 'organiser' });
     scene.owner = await scene.person();
     await scene.host.call('PATCH /forum', { body: SCENE_FORUM });

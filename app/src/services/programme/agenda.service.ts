@@ -1,10 +1,9 @@
-import { computed, effect, inject, Injectable, untracked } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import type { Room, SessionRow, Speaker } from '@core/types/api/agenda';
 import type { Collections } from '@core/types/collections';
 import { compareText } from '@core/utils/text/compare-text';
 import { foldText } from '@core/utils/text/fold-text';
 import type { Collection } from '../../lib/data/collection';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { Socket } from '../../lib/net/socket';
 import { Sync } from '../../lib/data/sync';
 import type { Session } from '../../types/agenda';
@@ -58,14 +57,9 @@ export class Agenda {
     inject(Socket)
       .on('session:changed')
       .subscribe(({ rev, sessions, removed }) => this.source.apply(rev, sessions, removed));
-
-    const { forum } = inject(CurrentForum);
-    let wasPublished: boolean | undefined;
-    effect(() => {
-      const published = forum()?.agendaPublished;
-      if (wasPublished !== undefined && published !== wasPublished) untracked(() => void this.reload());
-      wasPublished = published;
-    });
+    inject(Socket)
+      .on('view:changed')
+      .subscribe(({ spreadMs }) => setTimeout(() => void this.sync.refreshAll(), Math.random() * spreadMs));
   }
 
   session(id: string): Session | undefined {

@@ -2,8 +2,6 @@ import { computed, inject, Injectable } from '@angular/core';
 import type { Bookmark } from '@core/types/api/agenda';
 import { overlaps } from '@core/utils/time/intervals';
 import { Api } from '../../lib/net/api';
-import { changesOf } from '../../lib/data/changes-of';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { DeviceCache } from '../../lib/storage/device-cache';
 import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
@@ -27,13 +25,9 @@ export class Bookmarks {
   private readonly cache = inject(DeviceCache);
   private readonly agenda = inject(Agenda);
   private readonly queue = inject(WriteQueue);
-  private readonly forum = inject(CurrentForum).forum;
-  private readonly publishing = changesOf(() => this.forum()?.agendaPublished);
 
   /** For `<app-load-state [source]>`. */
-  readonly source = savedResource('bookmarks', {
-    reloadOn: [this.publishing],
-  });
+  readonly source = savedResource('bookmarks');
   private readonly stars = this.queue.register<BookmarkIntent>('star', {
     send: async (sessionId, intent) => {
       this.confirm(sessionId, await this.send(sessionId, intent));
@@ -53,7 +47,9 @@ export class Bookmarks {
   constructor() {
     void this.adoptOldQueue();
     // Stars wait while the agenda is held back.
-    this.publishing.subscribe(() => void this.queue.retry());
+    inject(Socket)
+      .on('view:changed')
+      .subscribe(() => void this.queue.retry());
     inject(Socket)
       .on('bookmark:changed')
       .subscribe(({ sessionId, bookmark }) => this.confirm(sessionId, bookmark));

@@ -235,6 +235,8 @@ export const agendaApi = {
 } satisfies Endpoints;
 
 export interface AgendaEvents {
+  /** The sessions that this user may see have changed. Refresh every list at a random moment within `spreadMs`. */
+  'view:changed': (event: { spreadMs: number }) => void;
   'session:changed': (event: { rev: number; sessions: SessionRow[]; removed: string[] }) => void;
   /** One of this person's devices changed a bookmark; `null` means that it is gone. */
   'bookmark:changed': (event: { sessionId: string; bookmark: Bookmark | null }) => void;

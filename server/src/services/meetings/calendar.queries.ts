@@ -4,7 +4,7 @@ import type { Db, Tx } from '../../types/database';
 import type { Bit } from '../../types/tables/columns';
 import type { MeetingsTables } from '../../types/tables/meetings';
 import type { View } from '../../types/visibility';
-import { visibleSessions } from '../programme/visibility.service';
+import { visibleSessions, visibleSpeakers } from '../programme/visibility.service';
 
 type FeedRow = MeetingsTables['calendarFeeds'];
 
@@ -26,8 +26,7 @@ export function selectOwnSessions(
   view: View,
 ): Promise<OwnSession[]> {
   const bookmarked = db.selectFrom('bookmarks').select('sessionId').where('userId', '=', person.id);
-  const presented = db
-    .selectFrom('speakers')
+  const presented = visibleSpeakers(db, view)
     .innerJoin('sessionSpeakers', 'sessionSpeakers.speakerId', 'speakers.id')
     .select('sessionId')
     .where('speakers.email', '=', person.email);

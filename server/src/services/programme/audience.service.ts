@@ -4,8 +4,9 @@ import type { UserSocket } from '../../lib/realtime/realtime';
 import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import { idsOf } from '../../utils/collections/patches';
+import { refreshSpread } from '../sync/changes.service';
 import { selectOrganiserIds, selectRules } from './visibility.queries';
-import { currentRules, factsOf, viewerOf } from './visibility.service';
+import { currentRules, factsOf, onVisibilityChanged, viewerOf } from './visibility.service';
 
 type SessionsEvent = Parameters<ServerEvents['session:changed']>[0];
 
@@ -31,6 +32,13 @@ export async function notifiable<Pair extends { sessionId: string; userId: strin
   if (pairs.length === 0) return pairs;
   const rules = await selectRules(db);
   return pairs.filter(({ sessionId }) => mayBeNotified(ANYONE, factsOf(rules, sessionId)));
+}
+
+/** Has open apps refresh when their view may have changed, so that they never work that out themselves. */
+export function announceViewChanges(ctx: Context): void {
+  onVisibilityChanged(ctx, () =>
+    ctx.realtime.toEveryoneHere(['view:changed', { spreadMs: refreshSpread(ctx) }]),
+  );
 }
 
 /** Sends changed rows, after the commit, to those who see them. The rules are read in the transaction. */

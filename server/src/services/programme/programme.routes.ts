@@ -6,6 +6,7 @@ import { hasDuty } from '../registration/registration.extension-points';
 import { dueReminders } from '../push/push.extension-points';
 import { beforeErasure, exportSections } from '../account/personal-data.extension-points';
 import { eraseSpeakers } from './speaker-erasure.service';
+import { announceViewChanges } from './audience.service';
 import { byView } from './visibility.service';
 import { dueSessions } from './reminders.service';
 import { addSampleAgenda } from './add-programme.sample';
@@ -87,6 +88,7 @@ export const programme: Feature = {
     // Rooms belong to the venue too, so the map works while the agenda is held back.
     rooms: { load: (ctx, ids) => selectRooms(ctx.db, ids) },
   },
+  start: announceViewChanges,
   extensions: [
     onPeopleChanged.extend(async (ctx, tx, { emails, userIds }) => {
       // Only an account shows on a speaker.

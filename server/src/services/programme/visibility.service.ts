@@ -7,7 +7,7 @@ import type { CollectionSource } from '../../lib/runtime/feature-shape';
 import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
 import type { View, VisibilityRules } from '../../types/visibility';
-import { forumChanged, getForum } from '../forum/forum.service';
+import { getForum, publishingChanged } from '../forum/forum.service';
 import { selectRole } from './visibility.queries';
 
 export { visibleSessions, visibleSpeakers } from './visibility.queries';
@@ -21,7 +21,7 @@ export async function currentRules(ctx: Context): Promise<VisibilityRules> {
 
 /** Runs on every node when someone's view may have changed. */
 export const onVisibilityChanged = (ctx: Context, listener: () => void): void =>
-  ctx.bus.on(forumChanged, listener);
+  ctx.bus.on(publishingChanged, listener);
 
 export const viewerOf = (_rules: VisibilityRules, person: Person): Viewer => ({
   organiser: isOrganiser(person),

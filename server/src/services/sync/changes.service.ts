@@ -26,6 +26,10 @@ export async function recordChanges(
 export const revisionOf = async (db: Db, collection: CollectionName): Promise<number> =>
   (await selectHeads(db)).get(collection) ?? 0;
 
+/** Over how long this node's apps spread a refresh that they are all asked for. */
+export const refreshSpread = (ctx: Context): number =>
+  Math.min(2 * ctx.realtime.io.sockets.sockets.size, 30 * SECOND);
+
 /** Tells this node's clients what to refresh. The more there are, the longer changes gather and refreshes spread. */
 export function announceChanges(ctx: Context): void {
   const { io } = ctx.realtime;
@@ -33,7 +37,7 @@ export function announceChanges(ctx: Context): void {
   let timer: NodeJS.Timeout | undefined;
   ctx.bus.on(collectionChanged, (collection) => {
     waiting.add(collection);
-    const spreadMs = Math.min(2 * io.sockets.sockets.size, 30 * SECOND);
+    const spreadMs = refreshSpread(ctx);
     timer ??= setTimeout(() => {
       io.local.emit('sync:changed', { collections: [...waiting], spreadMs });
       waiting.clear();
