@@ -20,6 +20,8 @@ import { previews } from './0021-previews';
 import { registrations } from './0022-registrations';
 import { jobDelays } from './0023-job-delays';
 import { searchWords } from './0025-search-words';
+import { linkIssueTimes } from './0031-link-issue-times';
+import { deletedImports } from './0032-deleted-imports';
 
 /** In the order in which they run. A released migration never changes. */
 export const migrations: Migration[] = [
@@ -44,4 +46,6 @@ export const migrations: Migration[] = [
   registrations,
   jobDelays,
   searchWords,
+  linkIssueTimes,
+  deletedImports,
 ];

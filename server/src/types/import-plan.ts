@@ -15,12 +15,15 @@ export interface ImportedSession extends Omit<SessionValues, 'description'> {
   held?: string[];
 }
 
-export interface SourcedSession extends SessionValues {
+/** Which entry of which source a session came from. */
+export interface ImportRecord {
   id: string;
   source: string;
   sourceKey: string | null;
   imported: ImportedSession;
 }
+
+export interface SourcedSession extends SessionValues, ImportRecord {}
 
 export interface SpeakerValues {
   name: string;
@@ -58,6 +61,8 @@ export interface StoredSource {
 export interface StoredProgramme {
   sources: StoredSource[];
   sessions: SourcedSession[];
+  /** Imported sessions that were deleted by hand. */
+  deleted: ImportRecord[];
   rooms: { id: string; name: string }[];
   speakers: KnownSpeaker[];
   origins: SpeakerOrigin[];
@@ -86,6 +91,8 @@ export interface ImportWrites {
   origins: SpeakerOrigin[];
   newSessions: SourcedSession[];
   sessionUpdates: SessionUpdate[];
+  /** The ids of deleted sessions that are no longer kept out. */
+  forgottenDeletions: string[];
 }
 
 export interface ImportPlan {

@@ -1,8 +1,10 @@
 import { DAY, MINUTE } from '@core/types/limits/common';
 import { repeat, type Feature } from '../../lib/runtime/context';
+import { onClockSetBack } from '../../lib/runtime/clock-set-back';
+import { latestEnd } from '../../utils/db/clock-slack';
 import { dropSpentCounters } from '../../lib/db/rate-counters';
 import { exportSections } from './personal-data.extension-points';
-import { deleteLinksExpiredBy } from './links.queries';
+import { deleteLinksExpiredBy, deleteLinksIssuedAfter } from './links.queries';
 import { changeProfile, exportProfile, getMe, replacePhoto } from './profile.service';
 import { signOut } from './tokens.service';
 import { getShownSignInState, issueDeviceCode } from './sign-in-links.service';
@@ -33,6 +35,8 @@ export const account: Feature = {
   },
   start(ctx) {
     ctx.outbox.handle(signInMailJob, (email) => sendSignInMail(ctx, email));
+    // A link from a clock that ran fast would stay valid that much longer, and its true age is unknown.
+    onClockSetBack(ctx, (now) => ctx.write((tx) => deleteLinksIssuedAfter(tx, latestEnd(0, now))));
     repeat(ctx, 10 * MINUTE, () =>
       ctx.write(async (tx) => {
         // The newest mailed link may stay good for as long as the daily limit lasts.

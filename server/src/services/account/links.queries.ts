@@ -69,3 +69,7 @@ export async function deleteLinks(tx: Tx, email: string): Promise<void> {
 export async function deleteLinksExpiredBy(tx: Tx, time: number): Promise<void> {
   await tx.deleteFrom('signInLinks').where('expiresAt', '<=', time).execute();
 }
+
+export async function deleteLinksIssuedAfter(tx: Tx, time: number): Promise<void> {
+  await tx.deleteFrom('signInLinks').where('issuedAt', '>', time).execute();
+}

@@ -33,12 +33,14 @@ export async function issueSignInLink(
   requireRegistered(await selectRegistration(tx, email));
   const [token, code] = [newSecret(), newCode()];
   const hash = hashSecret(token);
-  const expiresAt = ctx.clock.now() + validFor;
+  const issuedAt = ctx.clock.now();
+  const expiresAt = issuedAt + validFor;
   await insertLink(tx, {
     hash,
     email,
     codeHash: hashCode(hash, code),
     triesLeft: SIGN_IN.triesPerCode,
+    issuedAt,
     expiresAt,
     mailed: toBit(mailed),
     issuerTokenHash,

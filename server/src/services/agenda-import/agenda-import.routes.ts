@@ -2,8 +2,10 @@ import type { Feature } from '../../lib/runtime/context';
 import { agendaTemplate } from '../../utils/agenda-import/formats/template';
 import { getForum } from '../forum/forum.service';
 import { beforeErasure } from '../account/personal-data.extension-points';
+import { beforeSessionDeleted } from '../programme/programme.extension-points';
 import { addSampleSpeakerMatches } from './agenda-import.sample';
 import { importAgenda, listSources } from './agenda-import.service';
+import { rememberDeleted } from './deleted-imports.queries';
 import { forgetImportedSpeakers } from './speaker-erasure.queries';
 import { linkSpeakers, suggestLinks } from './speaker-links.service';
 
@@ -20,6 +22,7 @@ export const agendaImport: Feature = {
     'POST /import/speaker-links': (ctx, { actor, body }) => linkSpeakers(ctx, actor, body.links),
   },
   extensions: [
+    beforeSessionDeleted.extend(rememberDeleted),
     beforeErasure.extend(async (_ctx, tx, { keepSpeakers }) => {
       if (!keepSpeakers) await forgetImportedSpeakers(tx);
     }),

@@ -154,10 +154,11 @@ test('two imports at once add each session once, and an edit made while comparin
     return write(work);
   });
   expect(await load(forum, [...FIRST.slice(0, 3), talk(4, 'Weirs', '15:00')])).toMatchObject({
-    added: 1,
+    added: 0,
     changed: 0,
+    handEdits: [{ name: 'Weirs', byHand: 'deleted', replaced: false }],
   });
-  expect((await sessionsOf(forum))['Weirs'].start).toBe('2027-05-04T15:00:00.000Z');
+  expect(await sessionsOf(forum)).not.toHaveProperty('Weirs');
 });
 
 describe('one forum', () => {

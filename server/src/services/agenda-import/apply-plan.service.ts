@@ -9,6 +9,7 @@ import { changeSessions } from '../programme/session-changes.service';
 import { changeSpeakers } from '../programme/speakers.service';
 import { recordAction } from '../audit/audit.service';
 import { saveImportRecord } from './agenda-import.queries';
+import { forgetDeleted } from './deleted-imports.queries';
 import { selectProgrammeVersion } from './stored-programme.queries';
 
 function logLine({ source, counts, handEdits }: ImportPlan): string {
@@ -34,6 +35,7 @@ export function applyPlan(ctx: Context, actor: Actor, plan: ImportPlan, version:
     await changeRooms(ctx, tx, { create: newRooms });
     await changeSpeakers(ctx, tx, speakers);
     await changeSessions(ctx, tx, sessions);
+    await forgetDeleted(tx, plan.writes.forgottenDeletions);
     await saveImportRecord(tx, plan, ctx.clock.now());
     await recordAction(ctx, tx, actor, 'agenda.imported', logLine(plan));
     return true;

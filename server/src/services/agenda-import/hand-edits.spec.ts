@@ -49,3 +49,39 @@ test('an import applies what was previewed or nothing, and replaces only the han
   expect(agreed.handEdits).toMatchObject([{ replaced: false }, { replaced: true }]);
   expect(await names()).toEqual(['Dams', 'Dr Li']);
 });
+
+test.each([true, false])(
+  'a session deleted by hand stays deleted until the organiser agrees (ids: %s)',
+  async (withIds) => {
+    const { organiser } = await ownForum({ forum: MAY_FORUM });
+    const load = (second: string, body = {}) => {
+      const rows = [
+        'id,title,start,end,room',
+        '1,Dikes,2027-05-04 09:00,2027-05-04 10:00,A',
+        `${second},2027-05-04 10:00,2027-05-04 11:00,A`,
+      ];
+      const content = rows.map((row) => (withIds ? row : row.replace(/^\w+,/, ''))).join('\n');
+      return organiser.call('POST /import/agenda', { file: { name: 'agenda.csv', content }, body });
+    };
+    const titles = async () => (await organiser.call('GET /sessions')).map(({ title }) => title);
+    const remove = async (title: string) => {
+      const { id } = (await organiser.call('GET /sessions')).find((session) => session.title === title)!;
+      await organiser.call('DELETE /sessions/:id', { params: { id } });
+    };
+    await load('2,Dams');
+    await remove('Dams');
+
+    const kept = await load('2,Dams');
+    expect(kept).toMatchObject({
+      added: 0,
+      handEdits: [{ name: 'Dams', byHand: 'deleted', replaced: false }],
+    });
+    expect(await titles()).toEqual(['Dikes']);
+    expect(await load('2,Dams', { replaceEdits: [kept.handEdits[0]!.id] })).toMatchObject({ added: 1 });
+    expect(await load('2,Dams')).toMatchObject({ added: 0, unchanged: 2, handEdits: [] });
+
+    await remove('Dams');
+    expect(await load('3,Locks')).toMatchObject({ added: 1, handEdits: [] });
+    expect(await titles()).toEqual(['Dikes', 'Locks']);
+  },
+);

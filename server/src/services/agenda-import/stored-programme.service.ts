@@ -4,6 +4,7 @@ import type { SourcedSession, StoredProgramme } from '../../types/import-plan';
 import { readRooms } from '../programme/rooms.service';
 import { readSessions } from '../programme/sessions.service';
 import { readSpeakers } from '../programme/speakers.service';
+import { selectDeleted } from './deleted-imports.queries';
 import {
   selectSessionOriginsAfter,
   selectSpeakerOrigins,
@@ -27,6 +28,7 @@ export async function readStoredProgramme(db: Db): Promise<StoredProgramme> {
   }
   return {
     sessions,
+    deleted: await selectDeleted(db),
     sources: await selectStoredSources(db),
     rooms: await readRooms(db, null),
     speakers: await readSpeakers(db, null),

@@ -75,7 +75,7 @@ async function remove({ email }: Identity) {
   await scene.host.call('DELETE /desk/people/:id', { params: { id: items[0]!.id } });
 }
 
-/** These cannot name someone who is signed in and idle. Each is looked at below. */
+/** These cannot name someone who is signed in and idle. Later tests look at all but notices, which go at once. */
 const FILLED_LATER = [
   'suspensions.email',
   'formerAddresses.digest',
@@ -173,7 +173,6 @@ describe('a person with a row in every table', () => {
         ...before.filter((name) => kept.includes(name)),
         'meetings.formerPersonId',
         'deletedAccounts.id',
-        'notices.notice',
       ]),
     );
   });

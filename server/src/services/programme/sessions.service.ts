@@ -15,6 +15,7 @@ import { recordAction } from '../audit/audit.service';
 import { revisionOf } from '../sync/changes.service';
 import { lockAgenda } from './agenda-access.service';
 import { countBookmarkers } from './bookmarks.queries';
+import { beforeSessionDeleted } from './programme.extension-points';
 import { changeSessions } from './session-changes.service';
 import { selectListedSessions, selectSessions } from './sessions.queries';
 import { keyOfView, requireSeen, viewOf, viewOfKey } from './visibility.service';
@@ -108,6 +109,8 @@ export const FULL_HALL = 2000;
 export async function deleteSession(ctx: Context, actor: Actor, id: string): Promise<void> {
   const write = (await countBookmarkers(ctx.db, id)) >= FULL_HALL ? ctx.store.longWrite : ctx.write;
   return write(async (tx) => {
+    await lockAgenda(tx);
+    for (const handler of beforeSessionDeleted.handlers(ctx)) await handler(tx, id);
     const { removed } = await changeSessions(ctx, tx, { remove: [id] });
     await recordAction(ctx, tx, actor, 'session.deleted', `Deleted the session "${removed[0]?.title}".`);
   });

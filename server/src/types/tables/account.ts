@@ -32,6 +32,7 @@ export interface AccountTables {
     email: string;
     codeHash: string;
     triesLeft: number;
+    issuedAt: Generated<number>;
     expiresAt: number;
     mailed: Bit;
     /** It was delivered, and no mail has been asked for since. */

@@ -167,6 +167,7 @@ export const TABLE_CLASSES: TableClasses = {
   // The forum's own content and bookkeeping
   announcements: 'impersonal',
   delays: 'impersonal',
+  deletedImports: 'impersonal',
   essentials: 'impersonal',
   floors: 'impersonal',
   forum: 'impersonal',

@@ -1,4 +1,4 @@
-import type { SourcedSession } from '../../../types/import-plan';
+import type { ImportRecord } from '../../../types/import-plan';
 import type { FileEntry } from '../../../types/programme-file';
 import { groupBy } from '../../collections/group-by';
 import { digestOf, nameKey, personDigests } from './comparable';
@@ -44,11 +44,11 @@ const couldBeRetitled = (a: Traits, b: Traits): boolean =>
   !a.speakers.length || !b.speakers.length || a.speakers.some((name) => b.speakers.includes(name));
 
 /** For each entry of the file, the session of the same source that it updates, if any. No session is used twice. */
-export function matchEntries(
+export function matchEntries<Session extends ImportRecord>(
   entries: FileEntry[],
-  sessions: SourcedSession[],
-): (SourcedSession | undefined)[] {
-  const matches = entries.map((): SourcedSession | undefined => undefined);
+  sessions: Session[],
+): (Session | undefined)[] {
+  const matches = entries.map((): Session | undefined => undefined);
   if (sessions.length === 0) return matches;
   const fresh = new Set(
     entries.map((entry, index) =>

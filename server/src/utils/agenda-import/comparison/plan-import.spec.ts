@@ -18,7 +18,14 @@ const entry = (key: string | null, title: string, at: number, more: Partial<File
 
 /** A programme in memory, to which plans are applied as the database would. */
 function agenda() {
-  const stored: StoredProgramme = { sources: [], sessions: [], rooms: [], speakers: [], origins: [] };
+  const stored: StoredProgramme = {
+    sources: [],
+    sessions: [],
+    deleted: [],
+    rooms: [],
+    speakers: [],
+    origins: [],
+  };
   let ids = 0;
   function load(
     entries: FileEntry[],

@@ -1,9 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { notFound } from '@core/types/errors';
+import type { HandEdit } from '@core/types/preview';
 import { countOf } from '@core/utils/text/count-of';
 import { wallTime } from '@core/utils/time/forum-time';
-import type { ImportPlan, StoredProgramme, SourcedSession, StoredSource } from '../../../types/import-plan';
-import type { Programme, ReadSettings, SkippedEntry } from '../../../types/programme-file';
+import type {
+  ImportPlan,
+  ImportRecord,
+  StoredProgramme,
+  SourcedSession,
+  StoredSource,
+} from '../../../types/import-plan';
+import type { FileEntry, Programme, ReadSettings, SkippedEntry } from '../../../types/programme-file';
 import { HandEdits } from '../../collections/previews';
 import { nameKey } from './comparable';
 import { ChangeDescriber } from './describe-changes';
@@ -79,12 +86,24 @@ function withoutUnused(writes: ImportPlan['writes']): ImportPlan['writes'] {
   };
 }
 
+const stillExists = (session: SourcedSession | ImportRecord): session is SourcedSession => 'title' in session;
+
+const deletionOf = ({ title }: FileEntry): Omit<HandEdit, 'id' | 'replaced'> => ({
+  name: title,
+  field: 'Status',
+  byHand: 'deleted',
+  inFile: 'scheduled',
+});
+
 /** Everything that importing this programme would write, and the same in words. Nothing is changed here. */
 export function planImport(programme: Programme, stored: StoredProgramme, options: PlanOptions): ImportPlan {
   const { forum, fileName, newId } = options;
   const { entries, skipped, format, code, name } = programme;
   const source = earlierImport(programme, stored, options)?.id ?? newId();
   const own = stored.sessions.filter((session) => session.source === source);
+  const deleted = stored.deleted.filter((record) => record.source === source);
+  // Deleting every session of a source is how an organiser starts over.
+  const startsAfresh = own.length === 0;
 
   const people = [...new Set(entries.flatMap(({ speakers }) => speakers))];
   const handEdits = new HandEdits(options.replaceEdits);
@@ -98,15 +117,26 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
     ...directory.speakers.writes,
     newSessions: [],
     sessionUpdates: [],
+    forgottenDeletions: startsAfresh ? deleted.map(({ id }) => id) : [],
   };
   const counts = { added: 0, changed: 0, removed: 0, unchanged: 0, skipped: skipped.length };
   const changes: ImportPlan['changes'] = [];
 
-  const matches = matchEntries(entries, own);
+  const matches = matchEntries<SourcedSession | ImportRecord>(
+    entries,
+    startsAfresh ? [] : [...own, ...deleted],
+  );
   entries.forEach((entry, index) => {
     const session = matches[index];
     const sourceKey = entry.key;
-    if (!session) {
+    if (session && !stillExists(session)) {
+      if (entry.cancelled || !handEdits.replaces(session.id, deletionOf(entry))) {
+        counts.unchanged++;
+        return;
+      }
+      writes.forgottenDeletions.push(session.id);
+    }
+    if (!session || !stillExists(session)) {
       const imported = importedValues(entry, directory);
       const added = {
         ...sessionValues(imported, entry.description),
