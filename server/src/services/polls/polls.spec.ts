@@ -111,7 +111,7 @@ describe('polls', () => {
     await forum.ctx.write((tx) => deleteAccount(forum.ctx, tx, people[3]!.id));
     const outcomes = await Promise.allSettled(
       people.map(({ id }) =>
-        vote(forum.ctx, { id, role: 'participant' } as never, poll.id, poll.options[0].id),
+        vote(forum.ctx, { id, role: 'participant' } as never, poll.id, { optionId: poll.options[0].id }),
       ),
     );
     expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual([true, true, true, false, true]);
