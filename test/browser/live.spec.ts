@@ -305,7 +305,7 @@ test('open live screens follow a session that is given to a speaker, held back, 
   await expectOnBoth('Which?');
 
   await editSession(forum, session, { cancelled: true });
-  await expect(shown(room, 'Not taking votes')).toBeVisible();
+  await expect(shown(room, /^Closed$/)).toBeVisible();
   await expect(shown(room, /Poll open$|Choose one/)).toHaveCount(0);
   await editSession(forum, session, { cancelled: false });
   await expect(shown(stage, 'Vote now')).toBeVisible();

@@ -26,6 +26,7 @@ export class Dialogs {
   private readonly shield = inject(TapShield);
   private readonly asking = new Set<string>();
   private shown?: { dismiss(): Promise<boolean> };
+  private presenting = Promise.resolve();
 
   /** Replaces the toast that is showing. */
   toast(message: string, options: ToastOptions = {}): void {
@@ -116,8 +117,12 @@ export class Dialogs {
       duration: (action || tone === 'error' ? 8 : 3.5) * SECOND,
       buttons: action ? [{ text: action.label, handler: (): void => void action.run() }] : [],
     });
-    void this.shown?.dismiss();
-    this.shown = toast;
-    await toast.present();
+    // A toast that is still appearing cannot be dismissed, so each waits for the one before it.
+    this.presenting = this.presenting.then(() => {
+      void this.shown?.dismiss();
+      this.shown = toast;
+      return toast.present();
+    });
+    await this.presenting;
   }
 }
