@@ -16,7 +16,8 @@ test('the table has every list with actions', () => {
 /** The number in the "Row 2" that is nearest to a control. */
 const rowNumber = (control: Locator) =>
   control.evaluate((element: Element | null) => {
-    while (element && !/Row \d/.test(element.textContent ?? '')) element = element.parentElement;
+    while (element && !/Row \d/.test(element.textContent ?? ''))
+      element = element.parentElement ?? (element.getRootNode() as ShadowRoot).host;
     return Number(/Row (\d)/.exec(element?.textContent ?? '')?.[1] ?? 0);
   });
 

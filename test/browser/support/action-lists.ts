@@ -46,6 +46,8 @@ export function listsWithActions(): string[] {
   const acts = (nodes: any[]): boolean =>
     descendants(nodes).some(
       (node) =>
+        // A radio's group takes its event.
+        node.name === 'ion-radio' ||
         node.outputs?.some(({ name }: { name: string }) => ACTIONS.has(name)) ||
         (node.name && acts(bySelector.get(node.name) ?? [])),
     );
