@@ -1,12 +1,10 @@
 import { LIVE_GRACE } from '../types/limits/common';
+import type { LivePhase } from '../types/live-phase';
 import type { SessionTiming } from '../utils/live/session-status';
 
 export interface LiveTiming extends SessionTiming {
   liveEnabled: boolean;
 }
-
-/** `grace` is the quarter of an hour after the end. `off` is a session with no live features. */
-export type LivePhase = 'cancelled' | 'off' | 'early' | 'live' | 'grace' | 'over';
 
 export function livePhaseAt({ start, end, cancelled, liveEnabled }: LiveTiming, now: number): LivePhase {
   if (cancelled) return 'cancelled';

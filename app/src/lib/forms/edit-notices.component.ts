@@ -12,7 +12,7 @@ import {
 import { Button } from '../ui/button.directive';
 import { Dialogs } from '../ui/dialogs';
 import { RowDirective } from '../ui/row.directive';
-import type { EditState } from './editing';
+import type { EditState } from './edit-state';
 
 /** Above a form's button: a restored draft, a deleted subject, or two versions of a field to choose from. */
 @Component({

@@ -1,7 +1,8 @@
-import { computed, type Signal, signal } from '@angular/core';
+import { computed, signal } from '@angular/core';
 import { afterSave, contested, differences, pending } from '../../utils/forms/field-changes';
 import { ApiError } from '../net/api-error';
 import type { Sender } from '../sends/sender';
+import type { Conflict, EditState } from './edit-state';
 import type { EditingOptions, Existing } from './editing-options';
 import { FollowedRecord } from './followed-record';
 import { FormDraft } from './form-draft';
@@ -9,26 +10,6 @@ import { formSender } from './form-sender';
 import { type Submission, submission } from './submission';
 
 type Fields = Record<string, unknown>;
-
-/** A field that both the user and someone else changed, with both versions in words. */
-export interface Conflict {
-  field: string;
-  label: string;
-  mine: string;
-  theirs: string;
-}
-
-/** What a form's button has to say beside a failure. */
-export interface EditState {
-  /** Empty until the user tries to save. */
-  conflicts: Signal<Conflict[]>;
-  restored: Signal<boolean>;
-  gone: Signal<boolean>;
-  /** Once it is gone, a save adds it again. */
-  recreates: boolean;
-  choose(field: string, version: 'mine' | 'theirs'): void;
-  discard(): void;
-}
 
 /** How often a save is tried when it meets only changes that the user has no part in. */
 const TRIES = 3;

@@ -3,7 +3,7 @@ import type { AbstractControl } from '@angular/forms';
 import * as z from 'zod';
 import { ApiError, messageOf } from '../net/api-error';
 import type { SendNotice } from '../sends/send-notices';
-import type { EditState } from './editing';
+import type { EditState } from './edit-state';
 import { fieldErrorsOf, schemaValidator } from './schema-validator';
 
 // Zod would otherwise try `new Function`, which the content security policy reports.

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { type LivePhase, livePhaseAt } from '@core/guards/live-window';
+import { livePhaseAt } from '@core/guards/live-window';
+import type { LivePhase } from '@core/types/live-phase';
 import { chevronForward, cloudOfflineOutline, optionsOutline, radioOutline } from 'ionicons/icons';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';

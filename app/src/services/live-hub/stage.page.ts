@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
-import { type LivePhase, livePhaseAt } from '@core/guards/live-window';
+import { livePhaseAt } from '@core/guards/live-window';
+import type { LivePhase } from '@core/types/live-phase';
 import type { StageState } from '@core/types/api/stage';
 import { SECOND } from '@core/types/limits/common';
 import { STAGE_NAMESPACE } from '@core/types/limits/live';

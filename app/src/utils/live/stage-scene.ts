@@ -1,4 +1,4 @@
-import type { LivePhase } from '@core/guards/live-window';
+import type { LivePhase } from '@core/types/live-phase';
 import type { Poll } from '@core/types/api/polls';
 import type { StageQuestion, StageState } from '@core/types/api/stage';
 

@@ -15,7 +15,7 @@ import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
 import { countPeople, selectEveryone } from './erasure.queries';
 import { lockList } from '../registration/list-changes.service';
-import { insertRegistrant } from '../registration/registrants.queries';
+import { addRegistrants } from '../registration/registrants.service';
 
 /** Rewrites the database's files if the erasure itself could not, because of a backup or a crash. */
 export const scrubJob = jobKind<null>('scrub', { giveUpAfter: 30 * DAY });
@@ -53,7 +53,7 @@ export async function erasePersonalData(
     await erasePersonalRows(tx);
     // Every node drops its caches, and every device starts afresh.
     await ctx.bus.publish(tx, signalsLost, null);
-    await insertRegistrant(tx, { email: actor.email, role: 'organiser', importedAt: ctx.clock.now() });
+    await addRegistrants(tx, [{ email: actor.email, role: 'organiser', importedAt: ctx.clock.now() }]);
     await recordAction(
       ctx,
       tx,
