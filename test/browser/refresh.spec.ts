@@ -1,13 +1,13 @@
 import { addSession, star } from '../support/agenda';
 import { APP_REFRESH } from '../support/app-refresh';
-import { expect, test } from './support/fixtures';
+import { expect, openTab, test } from './support/fixtures';
 
 test('after a dropped connection the app refreshes every list in one request', async ({ forum, open }) => {
   const person = await forum.addPerson();
   await addSession(forum, 'First', { from: 0 });
   const asked: URL[] = [];
   const pending = new Set<unknown>();
-  const page = await open(person, '/agenda', {
+  const page = await open(person, '/live', {
     prepare(page) {
       page.on('request', (request) => {
         const url = new URL(request.url());
@@ -19,8 +19,12 @@ test('after a dropped connection the app refreshes every list in one request', a
       page.on('requestfailed', (request) => pending.delete(request));
     },
   });
+  // Someone in a keynote has seen both tabs, and each opens lists of its own.
+  await expect.poll(() => asked.some(({ pathname }) => pathname === '/api/moderation/mine')).toBe(true);
+  await openTab(page, 'Agenda');
   const { sockets } = forum.ctx.realtime.io.sockets;
   const starOf = (title: string) => page.getByRole('button', { name: `Bookmark ${title}`, exact: true });
+  await expect(starOf('First')).toBeVisible();
   await expect.poll(() => asked.some(({ pathname }) => pathname === '/api/refresh') && pending.size).toBe(0);
 
   for (const [title, offline] of [

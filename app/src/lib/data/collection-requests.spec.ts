@@ -57,3 +57,15 @@ test('a server that keeps failing is asked at most once a minute', async () => {
   expect(call.mock.calls.length).toBeGreaterThanOrEqual(3);
   expect(call.mock.calls.length).toBeLessThanOrEqual(10);
 });
+
+test('a refresh of all lists that overlapped the collection’s own request asks again', async () => {
+  const { call, open } = setUp();
+  call.mockResolvedValueOnce(changed).mockResolvedValue({});
+  const sessions = open('sessions');
+  const overlapping = sessions.joinRefresh();
+  await vi.advanceTimersByTimeAsync(SECOND);
+  void overlapping?.finish({ cursor: 'older', rev: 1, full: true, rows: [], removed: [] });
+  await vi.advanceTimersByTimeAsync(SECOND);
+  expect(sessions.rows()).toEqual([{ id: 'new' }]);
+  expect(call.mock.calls.map(([, { query }]) => query)).toEqual([{ sessions: 'c1' }, { sessions: 'c2' }]);
+});
