@@ -63,6 +63,15 @@ export default defineConfig(
     files: ['app/**/*.ts'],
     extends: [angular.configs.tsRecommended],
     processor: angular.processInlineTemplates,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['ion-button', 'ion-radio'].map((name) => ({
+          name: `@ionic/angular/${name}`,
+          message: 'It would join the first download. Use the directive in lib/ui.',
+        })),
+      ],
+    },
   },
   {
     files: ['app/**/*.html'],
@@ -82,7 +91,7 @@ export default defineConfig(
         {
           selector:
             'Element[name="ion-button"] > :matches(TextAttribute, BoundAttribute)[name=/^(aria-|appRow$)/]',
-          message: 'Use the inputs of ButtonDirective for ARIA states, and put appRow on a span around it.',
+          message: 'Use the inputs of Button for ARIA states, and put appRow on a span around it.',
         },
       ],
     },

@@ -1,14 +1,21 @@
 import { DestroyRef, Directive, effect, ElementRef, inject, input } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
+import { defineCustomElement } from '@ionic/core/components/ion-button.js';
+
+defineCustomElement();
 
 /**
  * Makes `ion-button` behave like a native button. Ionic draws the real one in its shadow root, a moment
  * after Angular has rendered. It moves ARIA attributes there once and leaves later values on the host too,
  * where they are invalid, so states that can change are inputs here.
+ *
+ * It also replaces Ionic's `IonButton` wrapper. `IonTabs` imports a file that lists all such wrappers, so
+ * the bundler puts each one that is used anywhere into the first download.
  */
 @Directive({
   selector: 'ion-button',
   host: {
+    '[attr.fill]': 'fill()',
+    '[attr.disabled]': 'disabled() ? "" : null',
     '[attr.data-label]': 'label()',
     '[attr.data-shortcut]': 'shortcut()',
     '[class.busy]': 'busy()',
@@ -16,7 +23,9 @@ import { IonButton } from '@ionic/angular/ion-button';
     '[class.pressed]': 'pressed()',
   },
 })
-export class ButtonDirective {
+export class Button {
+  readonly fill = input<'solid' | 'outline' | 'clear'>();
+  readonly disabled = input<boolean>();
   /** The name for screen readers, where the visible text is not enough. */
   readonly label = input<string | null>();
   /** Shows a spinner. */
@@ -67,7 +76,7 @@ export class ButtonDirective {
 
   /** The host still gets a click from `click()`, and from a tap in the frame before Ionic redraws. */
   private ignoreIfDisabled(event: Event): void {
-    if (!this.host.disabled && !this.host.closest('fieldset:disabled')) return;
+    if (!this.disabled() && !this.host.closest('fieldset:disabled')) return;
     event.preventDefault();
     event.stopImmediatePropagation();
   }
@@ -89,6 +98,3 @@ export class ButtonDirective {
     }
   }
 }
-
-/** What a component imports to use `ion-button`. */
-export const Button = [IonButton, ButtonDirective] as const;

@@ -27,7 +27,7 @@
             (ionChange)="flow.answer({ dateOrder: $event.detail.value })"
           >
             @for (order of dateOrders; track order.value) {
-              <ion-radio labelPlacement="end" justify="start" [value]="order.value" [disabled]="saving">{{
+              <ion-radio label-placement="end" justify="start" [value]="order.value" [disabled]="saving">{{
                 order.label
               }}</ion-radio>
             }

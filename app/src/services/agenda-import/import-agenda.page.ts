@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
 import { countOf } from '@core/utils/text/count-of';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { documentTextOutline } from 'ionicons/icons';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { loader } from '../../lib/data/resource';
@@ -39,7 +39,7 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
     IconComponent,
     ImportReportComponent,
     ImportStartComponent,
-    IonRadio,
+    RadioDirective,
     IonRadioGroup,
     KeepFocusDirective,
     LinkDirective,

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { star, starOutline } from 'ionicons/icons';
 import { type Rating, ratingInput, STARS } from '@core/types/api/insights';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { countOf } from '@core/utils/text/count-of';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
@@ -26,7 +26,7 @@ const UNRATED = { stars: null, comment: null };
     Button,
     FieldComponent,
     IconComponent,
-    IonRadio,
+    RadioDirective,
     IonRadioGroup,
     ReactiveFormsModule,
     SubmitComponent,

@@ -38,7 +38,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
         </app-field>
         <div class="pair">
           <ion-button (click)="copier.copy(link.url)">Copy link</ion-button>
-          <ion-button fill="outline" target="_blank" rel="noopener" [href]="link.url">Open</ion-button>
+          <ion-button fill="outline" target="_blank" rel="noopener" [attr.href]="link.url">Open</ion-button>
         </div>
       } @else {
         <app-send-notice [of]="sender.notice()" />

@@ -58,6 +58,7 @@ let composers = 0;
         ></textarea>
         <!-- The box keeps the focus, so that the keyboard stays open. -->
         <ion-button
+          type="submit"
           [disabled]="disabled()"
           [busy]="sending() !== undefined"
           (mousedown)="$event.preventDefault()"

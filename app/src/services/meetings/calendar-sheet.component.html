@@ -11,7 +11,7 @@
     <p class="notice mono address">{{ url() }}</p>
     <div class="cluster">
       @if (!android) {
-        <ion-button [href]="webcal()">Open in calendar</ion-button>
+        <ion-button [attr.href]="webcal()">Open in calendar</ion-button>
       }
       <ion-button [fill]="android ? 'solid' : 'outline'" (click)="copier.copy(url())">
         Copy address

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { star } from 'ionicons/icons';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 
 export interface Slot {
@@ -16,7 +16,7 @@ export interface Slot {
 @Component({
   selector: 'app-slot-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, IonRadio, IonRadioGroup],
+  imports: [IconComponent, RadioDirective, IonRadioGroup],
   template: `
     <ion-radio-group aria-label="Time" [value]="value()" (ionChange)="value.set($event.detail.value)">
       @for (slot of placed(); track slot.start) {

@@ -25,7 +25,7 @@
   <ion-radio-group aria-label="What happens" [value]="mode()" (ionChange)="mode.set($event.detail.value)">
     @for (choice of modes; track choice.mode) {
       <ion-radio
-        labelPlacement="end"
+        label-placement="end"
         justify="start"
         [value]="choice.mode"
         [disabled]="delay.stage() === 'saving'"

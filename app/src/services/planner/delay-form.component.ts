@@ -13,8 +13,8 @@ import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import type { DelayMode } from '@core/types/api/schedule';
 import { countOf } from '@core/utils/text/count-of';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { messageOf } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -43,7 +43,7 @@ const MODES: { mode: DelayMode; label: string }[] = [
     FieldComponent,
     ForumTimePipe,
     IonCheckbox,
-    IonRadio,
+    RadioDirective,
     IonRadioGroup,
     PreviewChangesComponent,
     SendNoticeComponent,

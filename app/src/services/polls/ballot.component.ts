@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/live/percentages';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { votesIn } from '../../utils/live/poll-labels';
 import type { LiveSession } from '../live-session/live-session';
@@ -13,7 +13,7 @@ import { Voting } from './voting.service';
 @Component({
   selector: 'app-ballot',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonRadio, IonRadioGroup, PollBarComponent, RowDirective],
+  imports: [RadioDirective, IonRadioGroup, PollBarComponent, RowDirective],
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">
@@ -34,7 +34,7 @@ import { Voting } from './voting.service';
       @for (option of poll().options; track option.id) {
         <div appRow>
           <ion-radio
-            labelPlacement="end"
+            label-placement="end"
             justify="start"
             class="option"
             [class.chosen]="option.id === choice()"

@@ -11,9 +11,9 @@ import {
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { reportInput } from '@core/types/api/people-safety';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import type * as z from 'zod';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -28,7 +28,7 @@ import type { NamedPerson } from './blocks.service';
 @Component({
   selector: 'app-report-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, IonRadio, IonRadioGroup, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, RadioDirective, IonRadioGroup, ReactiveFormsModule, SubmitComponent],
   template: `
     @if (undelivered()) {
       <div class="stack pad">
@@ -49,7 +49,7 @@ import type { NamedPerson } from './blocks.service';
           <legend>What is wrong?</legend>
           <ion-radio-group aria-label="What is wrong?" formControlName="reason">
             @for (reason of reasons; track reason[0]) {
-              <ion-radio labelPlacement="end" justify="start" [value]="reason[0]">{{ reason[1] }}</ion-radio>
+              <ion-radio label-placement="end" justify="start" [value]="reason[0]">{{ reason[1] }}</ion-radio>
             }
           </ion-radio-group>
         </fieldset>

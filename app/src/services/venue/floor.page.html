@@ -40,7 +40,7 @@
             @for (room of rooms(); track room.id) {
               <div class="row" [class.wraps]="room.id === chosenId() && room.floorId !== floor.id">
                 <ion-radio
-                  labelPlacement="end"
+                  label-placement="end"
                   justify="start"
                   class="grow"
                   [value]="room.id"

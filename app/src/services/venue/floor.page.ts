@@ -7,11 +7,11 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { close, mapOutline } from 'ionicons/icons';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
+import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Api } from '../../lib/net/api';
 import { pickImage } from '../../lib/device/gallery';
 import { Navigation } from '../../lib/navigation/navigation';
@@ -41,7 +41,7 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
     EmptyComponent,
     FloorPlanComponent,
     IconComponent,
-    IonRadio,
+    RadioDirective,
     IonRadioGroup,
     KeepFocusDirective,
     LoadStateComponent,
