@@ -1,4 +1,4 @@
-import type { Db, Tables, Tx } from '../../types/database';
+import type { Tables, Tx } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 
 /** Gives those that were not recorded before. Of nodes that race, one gets each. */
