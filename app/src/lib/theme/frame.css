@@ -58,7 +58,7 @@ ion-buttons {
   flex: none;
   align-items: center;
   gap: var(--s1);
-  margin-inline-start: var(--s1);
+  margin-inline: var(--s1) 0;
 }
 ion-back-button {
   --color: var(--ink);

@@ -1,4 +1,6 @@
 import {
+  afterRenderEffect,
+  ElementRef,
   ChangeDetectionStrategy,
   Component,
   computed,
@@ -39,7 +41,6 @@ export interface Segment<Value> {
           [attr.value]="$index"
           [attr.role]="ready() ? null : 'tab'"
           [attr.aria-selected]="ready() ? null : selected"
-          [attr.tabindex]="selected ? null : -1"
           (click)="value.set(option.value)"
         >
           <span>
@@ -61,6 +62,21 @@ export class SegmentsComponent<Value> {
   protected readonly ready = inject(IonicFrame).ready;
   /** Ionic's values are strings, so it is given each option's position. */
   protected readonly chosen = computed(() => this.options().findIndex(({ value }) => value === this.value()));
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // Only the chosen tab is a stop for the Tab key. Ionic draws its buttons a moment after Angular.
+    afterRenderEffect(() => {
+      const chosen = Math.max(0, this.chosen());
+      this.options();
+      if (!this.ready()) return;
+      requestAnimationFrame(() => {
+        host.querySelectorAll('ion-segment-button').forEach(({ shadowRoot }, index) => {
+          shadowRoot?.querySelector('[part=native]')?.setAttribute('tabindex', index === chosen ? '0' : '-1');
+        });
+      });
+    });
+  }
 
   protected follow(event: Event): void {
     const option = this.options()[Number((event as SegmentCustomEvent).detail.value)];

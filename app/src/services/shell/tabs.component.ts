@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, ElementRef, inject } from '@angular/core';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
-import { IonTabs } from '@ionic/angular/ion-tabs';
 import {
   calendarClearOutline,
   megaphoneOutline,
@@ -15,6 +14,7 @@ import { Credentials } from '../../lib/net/credentials';
 import { FirstScreen } from '../../lib/startup/first-screen';
 import { Lifecycles } from '../../lib/startup/lifecycles';
 import { Navigation } from '../../lib/navigation/navigation';
+import { RoutedTabsComponent } from '../../lib/navigation/routed-tabs.component';
 import { Socket } from '../../lib/net/socket';
 import { TabSwitch } from '../../lib/navigation/tab-switch';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -32,7 +32,7 @@ const BUTTONS = [
 @Component({
   selector: 'app-tabs',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, IonTabBar, IonTabButton, IonTabs, SideMenuComponent],
+  imports: [IconComponent, IonTabBar, IonTabButton, RoutedTabsComponent, SideMenuComponent],
   styleUrl: './tabs.component.css',
   template: `
     <ion-tabs
