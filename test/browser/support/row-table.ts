@@ -327,4 +327,9 @@ export const CHOICE_LISTS = [
 ];
 
 /** Lists of the app's own switches and buttons, whose rows never come, go or move. */
-export const FIXED_LISTS = ['overview.page table', 'privacy.page choice'];
+export const FIXED_LISTS = [
+  'rating-form.component value',
+  'report-sheet.component reason',
+  'overview.page table',
+  'privacy.page choice',
+];
