@@ -60,6 +60,12 @@ ion-buttons {
   gap: var(--s1);
   margin-inline: var(--s1) 0;
 }
+/* Ionic makes a toolbar's buttons smaller than a thumb. */
+:is(.page-bar, .sheet-bar) ion-buttons ion-button {
+  min-block-size: var(--target);
+  margin: 0;
+  font-weight: 600;
+}
 ion-back-button {
   --color: var(--ink);
   --border-radius: var(--radius);

@@ -10,7 +10,7 @@ import { LinkDirective } from './link.directive';
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [Button, IconComponent, LinkDirective],
   template: `
-    <ion-button size="small" [appLink]="link()" [label]="'New ' + noun()">
+    <ion-button fill="solid" size="small" [appLink]="link()" [label]="'New ' + noun()">
       <app-icon [icon]="icon" />
       <span class="if-roomy"
         >New<span class="laptop-only"> {{ noun() }}</span></span

@@ -21,7 +21,6 @@ import { close, searchOutline } from 'ionicons/icons';
     <ion-searchbar
       mode="md"
       enterkeyhint="search"
-      [attr.aria-label]="label()"
       [searchIcon]="icons.searchOutline"
       [clearIcon]="icons.close"
       [attr.maxlength]="maxLength"
