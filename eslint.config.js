@@ -68,7 +68,7 @@ export default defineConfig(
         'error',
         ...['ion-button', 'ion-radio'].map((name) => ({
           name: `@ionic/angular/${name}`,
-          message: 'It would join the first download. Use the directive in lib/ui.',
+          message: 'Use Button or RadioDirective from lib/ui.',
         })),
       ],
     },

@@ -8,8 +8,7 @@ defineCustomElement();
  * after Angular has rendered. It moves ARIA attributes there once and leaves later values on the host too,
  * where they are invalid, so states that can change are inputs here.
  *
- * It also replaces Ionic's `IonButton` wrapper. `IonTabs` imports a file that lists all such wrappers, so
- * the bundler puts each one that is used anywhere into the first download.
+ * It takes the place of Ionic's `IonButton` wrapper, and defines the element itself.
  */
 @Directive({
   selector: 'ion-button',

@@ -3,7 +3,7 @@ import { defineCustomElement } from '@ionic/core/components/ion-radio.js';
 
 defineCustomElement();
 
-/** Ionic's radio. Its own Angular wrapper would join the first download, as `Button` explains. */
+/** Defines Ionic's radio, and passes it its typed value. */
 @Directive({ selector: 'ion-radio' })
 export class RadioDirective implements OnChanges {
   readonly value = input.required<string | number>();
