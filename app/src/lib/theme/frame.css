@@ -66,6 +66,11 @@ ion-buttons {
   margin: 0;
   font-weight: 600;
 }
+/* In a toolbar, Ionic fills a button with the toolbar's text colour. */
+ion-buttons ion-button[fill='solid'] {
+  --ion-toolbar-color: var(--accent);
+  --ion-toolbar-background: var(--on-accent);
+}
 ion-back-button {
   --color: var(--ink);
   --border-radius: var(--radius);

@@ -1,5 +1,5 @@
 <app-page heading="Help desk" wide [refreshes]="[people.source]">
-  <ion-button actions size="small" label="Add a walk-in" (click)="addWalkIn()">
+  <ion-button actions fill="solid" size="small" label="Add a walk-in" (click)="addWalkIn()">
     <app-icon slot="start" [icon]="icons.add" /><span class="if-roomy">Walk-in</span>
   </ion-button>
   <div toolbar>
