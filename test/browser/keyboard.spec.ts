@@ -131,7 +131,7 @@ test("a form stays usable above a phone's keyboard, Back keeps the scroll positi
 
   await page.getByRole('tab', { name: 'More' }).click();
   const scrolled = () => page.locator('app-more .page-body').evaluate(({ scrollTop }) => scrollTop);
-  await page.locator('app-more main').evaluate((body) => body.scrollTo(0, 200));
+  await page.locator('app-more .page-body').evaluate((body) => body.scrollTo(0, 200));
   await page.getByRole('link', { name: /^Profile/ }).click();
 
   await page.getByLabel('Bio').focus();
