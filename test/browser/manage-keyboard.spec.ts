@@ -27,7 +27,7 @@ test("an organiser's flows work by keyboard alone, and never drop the focus", as
   const press = async (...keys: string[]) => {
     for (const key of keys) await page.keyboard.press(key);
   };
-  const focused = page.locator(':focus');
+  const focused = page.locator(':focus').first();
   const spoken = page.locator('app-root > [aria-live]');
 
   await test.step('import a programme', async () => {
