@@ -1,5 +1,5 @@
-import { MINUTE } from '../../types/limits';
-import { wallTime } from '../forum-time';
+import { MINUTE } from '../../types/limits/common';
+import { wallTime } from '../time/forum-time';
 import { formatLocale } from './locale';
 import { formatNumber } from './runtime';
 
