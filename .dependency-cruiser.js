@@ -38,7 +38,7 @@ export default {
       from: { path: '^core/src/', pathNot: SPEC },
       to: {
         path: 'node_modules/',
-        pathNot: 'node_modules/(@types/)?(zod|luxon|papaparse|entities|htmlparser2)/',
+        pathNot: 'node_modules/(@types/)?(@messageformat/runtime|zod|luxon|papaparse|entities|htmlparser2)/',
       },
     },
     {

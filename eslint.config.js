@@ -6,6 +6,8 @@ import typescript from 'typescript-eslint';
 export default defineConfig(
   globalIgnores([
     'dist',
+    '**/generated',
+    '**/*.generated.ts',
     '.angular',
     '.cache',
     'android',

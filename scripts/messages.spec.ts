@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { checkCatalogue } from './messages/check';
 import { isolated, pseudo } from './messages/syntax';
 
-const entry = (message, key = 'a.b') => ({ key, bundle: 'app' as const, message, file: 'a.json' });
+const entry = (message: string, key = 'a.b') => ({ key, bundle: 'app' as const, message, file: 'a.json' });
 const source = [entry('{name} has {count, plural, one {# seat} other {# seats}}')];
 
 test.each([

@@ -1,4 +1,4 @@
-// Installs the dependencies where they are missing, then runs scripts/<task>.ts.
+// Installs the dependencies where they are missing, compiles the message catalogues, then runs scripts/<task>.ts.
 // This file runs before anything is installed, so it is plain JavaScript with no dependencies.
 import { spawnSync } from 'node:child_process';
 import { existsSync, lstatSync, readFileSync } from 'node:fs';
@@ -44,4 +44,5 @@ if (task === 'prepare' && isInstallInCheckout()) process.exit(0);
 requireSupportedNode();
 if (!isInstalled()) install();
 (await import('tsx/esm/api')).register();
+await (await import('./messages/compile.ts')).compileMessages();
 await import(`./${task}.ts`);

@@ -38,7 +38,7 @@ function keyTypes(source: Entry[]): string {
 
 async function compiled(language: Language, entries: Entry[]): Promise<string> {
   const { default: MessageFormat } = await import('@messageformat/core');
-  const { default: compileModule } = await import('@messageformat/core/compile-module.js');
+  const { default: compileModule } = await import('@messageformat/core/lib/compile-module.js');
   const number = { formatter: String, id: 'formatNumber', module: '../runtime' };
   const format = new MessageFormat(language, { customFormatters: { formatNumber: number } });
   const messages = entries.map(({ key, message }) => [

@@ -7,7 +7,7 @@ export const FROZEN_FORMATS = 'test/fixtures/formats';
 /** What a participant sees that no upgrade may change. It uses only names that the API keeps. */
 export async function readLastingFacts(person: Client) {
   const list = async (key: Parameters<Client['call']>[0], ...fields: string[]) =>
-    (await person.call(key)).map((row: any) => fields.map((field) => row[field]).join(' | ')).sort();
+    ((await person.call(key)) as any[]).map((row) => fields.map((field) => row[field]).join(' | ')).sort();
   const image = async (address: string) => {
     const answer = await fetch(person.url + new URL(address, person.url).pathname);
     return hash('sha256', Buffer.from(await answer.arrayBuffer()));

@@ -86,7 +86,7 @@ export async function startPushService() {
       browsers.set(path, browser);
       return {
         /** The body for `PUT /push/device`. */
-        device: { channel: 'web', endpoint: vendor.url + path, keys },
+        device: { channel: 'web' as const, endpoint: vendor.url + path, keys },
         /** Decrypted. */
         payloads: browser.payloads,
         shown: () => browser.payloads.map(show),

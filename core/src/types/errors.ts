@@ -1,3 +1,5 @@
+import type { Text } from './messages/phrase';
+
 /** The body of every refusal: a stable code, and a sentence for people. */
 export interface ErrorBody {
   error: string;
@@ -10,36 +12,39 @@ export interface ErrorBody {
   current?: Record<string, unknown>;
 }
 
-/** Thrown by guards, services and file readers. The server answers with its status and body. */
+type RefusalDetails = Pick<ErrorBody, 'retryAfter' | 'current'> & { fields?: Record<string, Text> };
+
+/** Thrown by guards, services and file readers. The server words it in the caller's language. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
-    readonly details: Omit<ErrorBody, 'error' | 'message'> = {},
+    readonly text: Text,
+    readonly details: RefusalDetails = {},
   ) {
-    super(message);
+    super(typeof text === 'string' ? text : JSON.stringify(text));
   }
 
+  /** Removed once every boundary uses `refusalBody`. */
   get body(): ErrorBody {
-    return { error: this.code, message: this.message, ...this.details };
+    return { error: this.code, message: this.message, ...this.details } as ErrorBody;
   }
 }
 
 export const notFound = (thing: string): Refusal =>
   new Refusal(404, 'not_found', `This ${thing} does not exist, or was removed.`);
 
-export const forbidden = (message = 'You are not allowed to do this.'): Refusal =>
+export const forbidden = (message: Text = 'You are not allowed to do this.'): Refusal =>
   new Refusal(403, 'forbidden', message);
 
-export const invalid = (message: string, field?: string): Refusal =>
+export const invalid = (message: Text, field?: string): Refusal =>
   new Refusal(400, 'invalid', message, field ? { fields: { [field]: message } } : {});
 
-export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message);
+export const conflict = (code: string, message: Text): Refusal => new Refusal(409, code, message);
 
-export const badFile = (message: string): Refusal => new Refusal(422, 'bad_file', message);
+export const badFile = (message: Text): Refusal => new Refusal(422, 'bad_file', message);
 
-export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
+export const tooLarge = (message: Text): Refusal => new Refusal(413, 'too_large', message);
 
-export const tooSoon = (message: string, waitMs: number, code = 'rate_limited'): Refusal =>
+export const tooSoon = (message: Text, waitMs: number, code = 'rate_limited'): Refusal =>
   new Refusal(429, code, message, { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) });

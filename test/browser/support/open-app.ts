@@ -32,6 +32,7 @@ export async function newDevice(
   const context = await browser.newContext({
     baseURL: person.url,
     viewport: PHONE,
+    locale: 'en-GB',
     timezoneId: 'Pacific/Honolulu',
     reducedMotion: 'reduce',
     serviceWorkers: 'block',

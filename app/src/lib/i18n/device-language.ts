@@ -16,7 +16,10 @@ export class DeviceLanguage {
     effect(() => wordingZone.set(zone()));
     effect(() => {
       const { language, direction } = wording();
-      Object.assign(document.documentElement, { lang: language === 'zh' ? 'zh-Hans' : language, dir: direction });
+      Object.assign(document.documentElement, {
+        lang: language === 'zh' ? 'zh-Hans' : language,
+        dir: direction,
+      });
     });
     void inject(FirstScreen).shown.then(saveLabels);
   }

@@ -22,7 +22,8 @@ const loaded = signal<Loaded>({ locale: SOURCE_LANGUAGE, parts: [], messages: {}
 export const wordingZone = signal('UTC');
 
 async function fetchParts(locale: string, parts: readonly CataloguePart[]): Promise<Messages> {
-  const catalogue = APP_CATALOGUES[locale === PSEUDO_LOCALE ? locale : (languageOf(locale) ?? SOURCE_LANGUAGE)];
+  const catalogue =
+    APP_CATALOGUES[locale === PSEUDO_LOCALE ? locale : (languageOf(locale) ?? SOURCE_LANGUAGE)];
   const modules = await Promise.all(parts.map((part) => catalogue[part]()));
   return Object.assign({}, ...modules.map((module) => module.default)) as Messages;
 }
@@ -56,6 +57,7 @@ export const wording = computed(() => {
   return new Wording({ locale, messages, zone: wordingZone(), missing, labels: labelsFor(locale) });
 });
 
-export const t = <Key extends MessageKey>(key: Key, ...params: ParamsFor<Key>): string => wording().t(key, ...params);
+export const t = <Key extends MessageKey>(key: Key, ...params: ParamsFor<Key>): string =>
+  wording().t(key, ...params);
 
 export const say = (text: Text): string => wording().say(text);

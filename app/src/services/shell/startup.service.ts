@@ -5,6 +5,8 @@ import { filter, firstValueFrom } from 'rxjs';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
+import { DeviceLanguage } from '../../lib/i18n/device-language';
+import { loadPart } from '../../lib/i18n/wording';
 import { FirstScreen } from '../../lib/startup/first-screen';
 import { LazyCode } from '../../lib/startup/lazy-code';
 import { Lifecycles } from '../../lib/startup/lifecycles';
@@ -29,6 +31,7 @@ export class Startup {
     await Promise.all([
       injector.get(Account).restore(),
       injector.get(Clock).restore(),
+      injector.get(DeviceLanguage).restore(),
       injector.get(CurrentForum).restore(),
     ]);
   }
@@ -41,6 +44,7 @@ export class Startup {
       toObservable(injector.get(Sync).loading, { injector }).pipe(filter((busy) => !busy)),
     );
     await delay(SETTLE_MS);
+    await loadPart('app').catch(() => undefined);
     injector.get(FirstScreen).markShown();
     injector.get(Lifecycles).start('boot');
   }

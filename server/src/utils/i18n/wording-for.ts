@@ -12,7 +12,11 @@ export function wordingFor(tag: string | null | undefined, zone = 'UTC'): Wordin
   const locale = formatLocale(tag ?? SOURCE_LANGUAGE);
   let wording = kept.get(`${locale} ${zone}`);
   if (!wording) {
-    wording = new Wording({ locale, zone, messages: SERVER_CATALOGUES[languageOf(locale) ?? SOURCE_LANGUAGE] });
+    wording = new Wording({
+      locale,
+      zone,
+      messages: SERVER_CATALOGUES[languageOf(locale) ?? SOURCE_LANGUAGE],
+    });
     kept.set(`${locale} ${zone}`, wording);
   }
   return wording;
