@@ -22,6 +22,7 @@ import { jobDelays } from './0023-job-delays';
 import { searchWords } from './0025-search-words';
 import { linkIssueTimes } from './0031-link-issue-times';
 import { deletedImports } from './0032-deleted-imports';
+import { userLocales } from './0034-user-locales';
 
 /** In the order in which they run. A released migration never changes. */
 export const migrations: Migration[] = [
@@ -48,4 +49,5 @@ export const migrations: Migration[] = [
   searchWords,
   linkIssueTimes,
   deletedImports,
+  userLocales,
 ];

@@ -21,11 +21,19 @@ export const me = z.object({
   meetingsEnabled: z.boolean(),
   shareContact: z.boolean(),
   pushAlias: z.string(),
+  /** The BCP 47 tag for mail and pushes. With `null`, they are in the forum's first language. */
+  locale: z.string().nullable(),
   profileComplete: z.boolean(),
   conductAccepted: z.boolean(),
   createdAt: instant,
 });
 export type Me = z.infer<typeof me>;
+
+/** A BCP 47 tag, such as `fr` or `en-US`. Its language need not be one that is offered. */
+const localeTag = z
+  .string()
+  .max(64)
+  .regex(/^[a-z]{2,3}(-[a-z\d]{1,8})*$/i);
 
 export const profilePatch = z
   .object({
@@ -37,6 +45,7 @@ export const profilePatch = z
     pushEnabled: z.boolean(),
     meetingsEnabled: z.boolean(),
     shareContact: z.boolean(),
+    locale: localeTag.nullable(),
     conductAccepted: z.literal(true, 'Accept the code of conduct to go on.'),
   })
   .partial();

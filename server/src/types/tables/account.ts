@@ -16,6 +16,8 @@ export interface AccountTables {
     shareContact: Generated<Bit>;
     profileComplete: Generated<Bit>;
     pushAlias: string;
+    /** A BCP 47 tag. */
+    locale: string | null;
     conductAcceptedAt: number | null;
     createdAt: number;
   };
