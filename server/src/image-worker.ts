@@ -1,5 +1,5 @@
 // Encodes one image, in a process that ends itself before it takes too much memory.
-import type { Refusal } from '@core/types/errors';
+import { refusalData, type Refusal } from '@core/types/errors';
 import { toWebp } from './lib/images/image-codec';
 import type { ImageOrder, ImageOutcome } from './types/image';
 
@@ -12,6 +12,6 @@ process.once('message', ({ bytes, shape, megabytes }: ImageOrder) => {
   const answer = (outcome: ImageOutcome): unknown => process.send?.(outcome);
   toWebp(bytes, shape).then(
     (image) => answer({ image }),
-    ({ status, body }: Refusal) => answer({ status, refusal: body }),
+    (refusal: Refusal) => answer({ refusal: refusalData(refusal) }),
   );
 });

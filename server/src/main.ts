@@ -68,5 +68,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
-  program.error(error.message);
+  const { english } = await import('./utils/i18n/wording-for');
+  program.error(english.say(error.text));
 }

@@ -12,7 +12,11 @@ export interface ErrorBody {
   current?: Record<string, unknown>;
 }
 
-type RefusalDetails = Pick<ErrorBody, 'retryAfter' | 'current'> & { fields?: Record<string, Text> };
+type RefusalDetails = Pick<ErrorBody, 'retryAfter' | 'current'> & {
+  fields?: Record<string, Text>;
+  /** The forum's time zone, if the text holds a time. */
+  zone?: string;
+};
 
 /** Thrown by guards, services and file readers. The server words it in the caller's language. */
 export class Refusal extends Error {
@@ -24,12 +28,20 @@ export class Refusal extends Error {
   ) {
     super(typeof text === 'string' ? text : JSON.stringify(text));
   }
-
-  /** Removed once every boundary uses `refusalBody`. */
-  get body(): ErrorBody {
-    return { error: this.code, message: this.message, ...this.details } as ErrorBody;
-  }
 }
+
+/** A refusal as plain data, which can be sent to another thread or process. */
+export type RefusalData = Pick<Refusal, 'status' | 'code' | 'text' | 'details'>;
+
+export const refusalData = ({ status, code, text, details }: Refusal): RefusalData => ({
+  status,
+  code,
+  text,
+  details,
+});
+
+export const refusalFrom = ({ status, code, text, details }: RefusalData): Refusal =>
+  new Refusal(status, code, text, details);
 
 export const notFound = (thing: string): Refusal =>
   new Refusal(404, 'not_found', `This ${thing} does not exist, or was removed.`);

@@ -1,3 +1,4 @@
+import { refusalData } from '@core/types/errors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { codesToTry, refusalOfCode } from './sign-in-code';
@@ -10,8 +11,8 @@ test('closing mailed codes closes no other, and its refusal does not show whethe
       const tried = codesToTry(live, closedFor);
       expect(tried).toEqual(codesToTry(live, 0).filter(({ mailed }) => !mailed));
       for (const guessed of live.filter((code) => !tried.includes(code)))
-        expect(refusalOfCode(live, guessed, closedFor).body).toEqual(
-          refusalOfCode(live, undefined, closedFor).body,
+        expect(refusalData(refusalOfCode(live, guessed, closedFor))).toEqual(
+          refusalData(refusalOfCode(live, undefined, closedFor)),
         );
     }),
     { seed: 1 },

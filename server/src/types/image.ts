@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@core/types/errors';
+import type { RefusalData } from '@core/types/errors';
 
 export interface EncodedImage {
   data: Buffer;
@@ -21,4 +21,4 @@ export interface ImageOrder {
   megabytes: number;
 }
 
-export type ImageOutcome = { image: EncodedImage } | { status: number; refusal: ErrorBody };
+export type ImageOutcome = { image: EncodedImage } | { refusal: RefusalData };

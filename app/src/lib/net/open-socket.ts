@@ -1,15 +1,17 @@
+import { untracked } from '@angular/core';
 import { SECOND } from '@core/types/limits/common';
 import { io, type Socket } from 'socket.io-client';
 import { spread } from './backoff';
 import { randomId } from '../device/random-id';
 import { serverAddress } from './server-address';
+import { wording } from '../i18n/wording';
 
 const RETRY_AFTER_REFUSAL = 5 * SECOND;
 
 /** A connection that keeps coming back until the server says that `auth` is no good. Import this lazily. */
 export function openSocket(auth: Record<string, string>, onUnauthorized: () => void, namespace = ''): Socket {
   const socket = io((serverAddress || location.origin) + namespace, {
-    auth,
+    auth: (send) => send({ ...auth, locale: untracked(wording).locale }),
     // A proxy keeps the requests of a polling connection on one node by this: the native apps send no cookie.
     query: { affinity: randomId() },
     forceNew: true,

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal, untracked } from '@angular/core';
+import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import type { ClientEventContract } from '@core/types/contract';
 import type { InputOf, OutputOf } from '@core/types/endpoint';
 import type { ServerEvents } from '@core/types/events';
@@ -9,6 +9,7 @@ import { ApiError, isErrorBody, offlineError, timeoutError } from './api-error';
 import { Connectivity } from './connectivity';
 import { Credentials } from './credentials';
 import { LazyCode } from '../startup/lazy-code';
+import { wording } from '../i18n/wording';
 
 const ACK_TIMEOUT = 8 * SECOND;
 
@@ -35,7 +36,14 @@ export class Socket {
   readonly connects: Observable<void> = this.opened;
 
   constructor() {
-    this.connectivity.recovered.subscribe(() => this.connection?.disconnect().connect());
+    const reconnect = (): unknown => this.connection?.disconnect().connect();
+    this.connectivity.recovered.subscribe(reconnect);
+    // The server words a socket's refusals in the locale of its handshake.
+    const locale = computed(() => wording().locale);
+    effect(() => {
+      locale();
+      untracked(reconnect);
+    });
   }
 
   /** There is a connection, open or not, which starts afresh when the network returns. */

@@ -1,6 +1,6 @@
 import { parentPort, Worker, workerData } from 'node:worker_threads';
 import pLimit from 'p-limit';
-import { Refusal, tooLarge, type ErrorBody } from '@core/types/errors';
+import { Refusal, refusalData, refusalFrom, tooLarge, type RefusalData } from '@core/types/errors';
 import { MINUTE } from '@core/types/limits/common';
 import { workerFile } from '../files/package-files';
 
@@ -12,7 +12,7 @@ const inTurn = pLimit(1);
 /** Pure work on values that can be cloned. A Buffer arrives as a Uint8Array. */
 export type WorkerTask = (input: never, progress: (fraction: number) => void) => unknown;
 
-type Message = { progress: number } | { result: unknown } | { status: number; refusal: ErrorBody };
+type Message = { progress: number } | { result: unknown } | { refusal: RefusalData };
 
 /**
  * Runs a task listed in `worker.ts` on a thread of its own, so that a large file never stalls a live poll.
@@ -46,8 +46,7 @@ function startWorker<Task extends WorkerTask>(
     worker.on('message', (message: Message) => {
       if ('progress' in message) return onProgress?.(message.progress);
       if ('result' in message) return resolve(message.result as Awaited<ReturnType<Task>>);
-      const { error, message: sentence, ...details } = message.refusal;
-      reject(new Refusal(message.status, error, sentence, details));
+      reject(refusalFrom(message.refusal));
     });
   }).finally(() => {
     clearTimeout(timer);
@@ -65,6 +64,6 @@ export async function serveWorkerTask(tasks: Record<string, () => Promise<Worker
     post({ result: await task(input, (progress) => post({ progress })) });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    post({ status: error.status, refusal: error.body });
+    post({ refusal: refusalData(error) });
   }
 }

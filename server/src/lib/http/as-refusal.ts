@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
-import { conflict, Refusal, tooLarge } from '@core/types/errors';
+import { conflict, Refusal, tooLarge, type ErrorBody } from '@core/types/errors';
+import { refusalBody } from '@core/utils/i18n/refusal-body';
+import { wordingFor } from '../../utils/i18n/wording-for';
 
 /**
  * Whether a unique or foreign key was violated, which means that another request wrote between a check and
@@ -27,8 +29,12 @@ export function asRefusal(error: unknown, log: Logger): Refusal {
     : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
 }
 
-/** The same for a socket that is refused as it connects. */
-export function asSocketError(error: unknown, log: Logger): Error {
-  const { code, body } = asRefusal(error, log);
-  return Object.assign(new Error(code), { data: body });
+/** The body of a refusal, in the language of `locale`. */
+export const wordRefusal = (refusal: Refusal, locale: string): ErrorBody =>
+  refusalBody(refusal, wordingFor(locale, refusal.details.zone));
+
+/** The error for a socket that is refused as it connects. */
+export function asSocketError(error: unknown, log: Logger, locale: string): Error {
+  const refusal = asRefusal(error, log);
+  return Object.assign(new Error(refusal.code), { data: wordRefusal(refusal, locale) });
 }

@@ -2,17 +2,20 @@ import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { MINUTE, SECOND, SIZE_LIMITS } from '@core/types/limits/common';
-import { asRefusal } from './as-refusal';
+import { asRefusal, wordRefusal } from './as-refusal';
 import type { Context } from '../runtime/context';
 import { NATIVE_ORIGINS } from '../realtime/realtime';
 import { answerPipelinedInTurn } from './pipelining';
 import { securityHeaders } from './security-headers';
 import { logRequests } from './watch-requests';
+import { acceptedLocale } from '../../utils/i18n/accept-language';
 
 /** The HTTP server with its limits, headers and error answers, and no routes yet. */
 export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
   const refuse = (error: unknown, { raw }: FastifyRequest, reply: FastifyReply): void => {
-    const { status, body } = asRefusal(error, log);
+    const refusal = asRefusal(error, log);
+    const { status } = refusal;
+    const body = wordRefusal(refusal, acceptedLocale(raw.headers['accept-language']));
     if (body.retryAfter) reply.header('retry-after', body.retryAfter);
     // In each event loop iteration, Node serves every open connection but accepts only one new one. Closing
     // the connection stops a rate-limited caller from delaying those who are waiting to connect.

@@ -24,8 +24,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
   const triedPage = new WeakSet<object>();
   http.setNotFoundHandler((request, reply) => {
     if (!['GET', 'HEAD'].includes(request.method) || !SCREEN.test(request.url) || triedPage.has(request)) {
-      reply.code(404).send(notFound('address').body);
-      return;
+      throw notFound('address');
     }
     triedPage.add(request);
     // Not returned: Fastify would wait on the reply a second time, and exceed Node's listener limit.

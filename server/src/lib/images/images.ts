@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import pLimit from 'p-limit';
-import { Refusal, tooLarge } from '@core/types/errors';
+import { refusalFrom, tooLarge } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
 import type { EncodedImage, ImageOrder, ImageOutcome, ImageShape } from '../../types/image';
 import { imageWorkerFile } from '../files/package-files';
@@ -40,7 +40,7 @@ function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage>
     child.once('message', (outcome: ImageOutcome) => {
       child.kill('SIGKILL');
       if ('image' in outcome) resolve(outcome.image);
-      else reject(new Refusal(outcome.status, outcome.refusal.error, outcome.refusal.message));
+      else reject(refusalFrom(outcome.refusal));
     });
     // If the child exits before it reads the message, its `close` handler reports that.
     child.send(order, () => undefined);

@@ -2,12 +2,16 @@ import type { Server as HttpServer } from 'node:http';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { ServerEvents } from '@core/types/events';
 import { SIZE_LIMITS } from '@core/types/limits/common';
+import { formatLocale } from '@core/utils/i18n/locale';
 import type { Actor } from '../../types/actor';
 import { broadcast, type Outgoing } from './broadcast';
 import type { Store } from '../db/store';
+import { acceptedLocale } from '../../utils/i18n/accept-language';
 
 interface SocketData {
   actor: Actor;
+  /** The language of this socket's refusals. */
+  locale: string;
 }
 
 export type Io = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
@@ -19,6 +23,12 @@ export const NATIVE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 const TO_EVERYONE = 'to-everyone';
 
 export const userChannel = (userId: string): string => `user:${userId}`;
+
+/** The `locale` that a client sent with its token, or else the handshake's `Accept-Language`. */
+export function handshakeLocale({ auth, headers }: Socket['handshake']): string {
+  const sent: unknown = auth['locale'];
+  return formatLocale(typeof sent === 'string' ? sent : acceptedLocale(headers['accept-language']));
+}
 
 /** Socket.IO, joined across nodes on PostgreSQL. Emit only after a commit. */
 export class Realtime {

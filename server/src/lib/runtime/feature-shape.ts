@@ -27,6 +27,8 @@ export interface Call<Key extends keyof Contract> {
   /** The access token as it was sent. */
   token: Contract[Key]['access'] extends 'public' | 'link' ? unknown : string;
   cookies: CookieJar;
+  /** The BCP 47 tag chosen from `Accept-Language`. Word an answer with `wordingFor(locale, zone)`. */
+  locale: string;
 }
 
 type Answer<E> = E extends { response: z.ZodType }

@@ -17,6 +17,7 @@ import { publicPolls } from '../polls/poll-reads.service';
 import { publicQuestions } from '../questions/question-reads.service';
 import { findSession, readLiveSettings } from '../live-session/live-sessions.service';
 import { selectStageLinks, type StageLinkRow } from './stage-links.queries';
+import { handshakeLocale } from '../../lib/realtime/realtime';
 
 interface Screen {
   link: StageLinkRow;
@@ -110,7 +111,7 @@ export function admitScreens(ctx: Context, onScreen: (sessionId: string) => void
         screen.data = { link };
         next();
       })
-      .catch((error: unknown) => next(asSocketError(error, ctx.log)));
+      .catch((error: unknown) => next(asSocketError(error, ctx.log, handshakeLocale(screen.handshake))));
   });
   screens.on('connection', (screen) => {
     void screen.join(screen.data.link.sessionId);

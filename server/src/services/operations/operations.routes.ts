@@ -10,6 +10,6 @@ export const operations: Feature = {
   async start(ctx, http) {
     const { metricsToken } = ctx.settings;
     if (metricsToken) (await import('./metrics.service')).serveMetrics(ctx, http, metricsToken);
-    else http.get('/metrics', (_request, reply) => reply.code(404).send(notFound('address').body));
+    else http.get('/metrics', () => Promise.reject(notFound('address')));
   },
 };

@@ -3,10 +3,10 @@ import type { ClientEvent } from '@core/types/endpoint';
 import { invalid } from '@core/types/errors';
 import { MINUTE, SECOND } from '@core/types/limits/common';
 import { requireAccess } from '../../guards/access';
-import { asRefusal, asSocketError } from '../../lib/http/as-refusal';
+import { asRefusal, asSocketError, wordRefusal } from '../../lib/http/as-refusal';
 import { signalsLost } from '../../lib/realtime/bus';
 import { repeat, type Context } from '../../lib/runtime/context';
-import { userChannel, type UserSocket } from '../../lib/realtime/realtime';
+import { handshakeLocale, userChannel, type UserSocket } from '../../lib/realtime/realtime';
 import { closeSlowReaders } from '../../lib/realtime/slow-readers';
 import { parseInput } from '../../utils/text/parse-input';
 import { actorCache, authenticate, hasExpired, reauthenticate } from '../account/authenticate.service';
@@ -66,15 +66,16 @@ export function mountSockets(ctx: Context): void {
   }
 
   io.use((socket, next) => {
+    const locale = handshakeLocale(socket.handshake);
     authenticate(ctx, socket.handshake.auth['token'])
       .then((found) => {
         const actor = requireAccess('user', found);
         limits.requireAction(actor, ctx.clock.now());
         limits.requireSocket(actor.registrationId, socket.conn);
-        socket.data = { actor };
+        socket.data = { actor, locale };
         next();
       })
-      .catch((error: unknown) => next(asSocketError(error, ctx.log)));
+      .catch((error: unknown) => next(asSocketError(error, ctx.log, locale)));
   });
   io.on('connection', (socket) => {
     // Frees the handshake request, which is not read again. For 10,000 sockets it is tens of megabytes.
@@ -83,18 +84,19 @@ export function mountSockets(ctx: Context): void {
     void socket.join(userChannel(socket.data.actor.id));
     // The account may have changed during the handshake, before this socket could be notified.
     void recheck(ctx, socket);
+    const refused = (error: unknown): object => wordRefusal(asRefusal(error, ctx.log), socket.data.locale);
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge =
         typeof args.at(-1) === 'function' ? (args.pop() as (answer: object) => void) : undefined;
       try {
         limits.requireAction(socket.data.actor, ctx.clock.now());
       } catch (error) {
-        acknowledge?.(asRefusal(error, ctx.log).body);
+        acknowledge?.(refused(error));
         // Refusing a stream of events one by one would still take the node's time.
         return void socket.conn.close();
       }
       void inTurn(ctx, socket.data.actor, 'plain', () => dispatch(socket, name, args[0]))
-        .catch((error: unknown) => asRefusal(error, ctx.log).body)
+        .catch(refused)
         .then(acknowledge);
     });
   });
