@@ -2,6 +2,7 @@ import { getSupportedBrowsers } from '@angular/build/private';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { NATIVE_LINK_PATHS } from '@core/utils/access/app-links';
+import { LANGUAGES } from '@core/types/messages/languages';
 import capacitor from '../capacitor.config';
 import { copyNativeProjects, readPlist, readText, readXml } from '../test/support/native-projects';
 import { temporaryFolder } from '../test/support/temporary';
@@ -128,5 +129,29 @@ test('native.json sets the link host, id, name, version and icons of both projec
   ]) {
     copyNativeProjects(root, { serverUrl });
     expect(() => readNativeSettings(root)).toThrow(/serverUrl/);
+  }
+});
+
+test('both projects list every language, and iOS has each usage string in each', () => {
+  const tags = Object.keys(LANGUAGES).map((language) => (language === 'zh' ? 'zh-Hans' : language));
+  const { locale } = readXml('.', 'android/app/src/main/res/xml/locales_config.xml')['locale-config'];
+  expect(locale.map(({ name }: any) => name)).toEqual(tags);
+  expect(readXml('.', MANIFEST).manifest.application).toMatchObject({
+    localeConfig: '@xml/locales_config',
+    supportsRtl: 'true',
+  });
+
+  const project = readText('.', PROJECT);
+  const regions = /knownRegions = \(([^)]*)/.exec(project)![1]!.match(/[\w-]+/g);
+  expect(regions).toEqual(expect.arrayContaining(tags));
+  const info = Object.entries(readPlist('.', 'ios/App/App/Info.plist'));
+  const english = Object.fromEntries(info.filter(([key]) => key.endsWith('UsageDescription')));
+  for (const tag of tags) {
+    const path = `${tag}.lproj/InfoPlist.strings`;
+    expect(project).toContain(path);
+    const lines = readText('.', `ios/App/App/${path}`).matchAll(/^"(\w+)" = "([^"]+)";$/gm);
+    const strings = Object.fromEntries([...lines].map(([, key, text]) => [key, text]));
+    expect(Object.keys(strings)).toEqual(Object.keys(english));
+    for (const key in english) expect(strings[key] === english[key]).toBe(tag === 'en');
   }
 });

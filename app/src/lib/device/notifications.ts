@@ -1,7 +1,9 @@
 import { Injectable, signal } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import type { LocalNotificationsPlugin } from '@capacitor/local-notifications';
+import type { PlainKey } from '@core/types/messages/phrase';
 import type { Alarm, NotificationPermission } from '../../types/reminder';
+import { loadPart, t } from '../i18n/wording';
 import { isAndroid, isMobileSafari } from './platform';
 
 /** Android freezes a channel's settings once it is made, so other settings need a new id. */
@@ -78,17 +80,18 @@ export class Notifications {
     return notifications.map(({ id, extra }) => ({ id, source: (extra as Extra)?.source }));
   }
 
-  /** On Android, makes a channel whose notifications sound, vibrate and show a banner. */
-  async createChannel(id: string, name: string): Promise<void> {
+  /** On Android, makes a channel whose notifications sound, vibrate and show a banner, or renames it. */
+  async createChannel(id: string, name: PlainKey): Promise<void> {
     if (!this.android) return;
-    const channel = { id, name, importance: HIGH_IMPORTANCE, vibration: true } as const;
+    await loadPart('app');
+    const channel = { id, name: t(name), importance: HIGH_IMPORTANCE, vibration: true } as const;
     await withPlugin((plugin) => plugin.createChannel(channel)).catch(unlessNoChannels);
   }
 
   /** Only with permission and for future times: the plugin would ask by itself, and fires past ones at once. */
   async schedule(alarms: Alarm[]): Promise<void> {
     if (alarms.length === 0 || !this.canSchedule) return;
-    await this.createChannel(CHANNEL, 'Reminders');
+    await this.createChannel(CHANNEL, 'notifications.reminders');
     const notifications = alarms.map(({ id, at, title, body, source, path }) => ({
       ...{ id, title, body },
       schedule: { at: new Date(at), allowWhileIdle: true },

@@ -31,7 +31,7 @@ export class NativePush implements PushChannel {
     if (alias !== this.alias) oneSignal.login((this.alias = alias));
     if (!allowed) return null;
 
-    await this.notifications.createChannel(ANDROID_PUSH_CHANNEL, 'Changes and news');
+    await this.notifications.createChannel(ANDROID_PUSH_CHANNEL, 'notifications.newsChannel');
     // Asks nothing, as it is allowed already; but OneSignal would not notice until the next launch.
     await oneSignal.Notifications.requestPermission(false);
     const subscription = oneSignal.User.pushSubscription;

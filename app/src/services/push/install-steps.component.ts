@@ -1,21 +1,22 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { shareOutline } from 'ionicons/icons';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-install-steps',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [IconComponent, TPipe],
   template: `
     <ol class="stack tight">
-      <li>Tap <b>Share</b> <app-icon [icon]="share" /> in the browser's menu.</li>
-      <li>Choose <b>Add to Home Screen</b>.</li>
-      <li>Open the app from there, and sign in with the code from the e-mail. Your stars come with you.</li>
+      <li>{{ 'notifications.stepShare' | t }} <app-icon [icon]="share" /></li>
+      <li>{{ 'notifications.stepAdd' | t }}</li>
+      <li>{{ 'notifications.stepOpen' | t }}</li>
     </ol>
   `,
   styles: `
     ol {
-      padding-left: 1.75em;
+      padding-inline-start: 1.75em;
     }
     li::marker {
       color: var(--muted);
@@ -23,7 +24,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
     }
     app-icon {
       color: var(--accent);
-      margin-left: var(--s1);
+      margin-inline-start: var(--s1);
       vertical-align: text-bottom;
     }
   `,

@@ -7,29 +7,31 @@ import { Navigation } from '../../lib/navigation/navigation';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Bookmarks } from '../programme/bookmarks.service';
 import { Reminders } from '../reminders/reminders.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import type { PlainKey } from '@core/types/messages/phrase';
 
 const DISMISSED = 'dismissed-nudges';
 
 interface Nudge {
   id: string;
-  text: string;
-  action: string;
+  text: PlainKey;
+  action: PlainKey;
   run(): unknown;
 }
 
-/** Once there is a session to be reminded of, offers the one step that is missing. A step stays away from whoever dismissed it. */
+/** Offers the next step needed for reminders, once an upcoming session is starred. A dismissed step is not shown again. */
 @Component({
   selector: 'app-notification-nudge',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [IconComponent, TPipe],
   template: `
     @if (nudge(); as nudge) {
-      <aside class="notice cue" aria-label="Reminders">
-        <p>{{ nudge.text }}</p>
+      <aside class="notice cue" [attr.aria-label]="'notifications.reminders' | t">
+        <p>{{ nudge.text | t }}</p>
         <button type="button" class="plain-button primary small" (click)="nudge.run()">
-          {{ nudge.action }}
+          {{ nudge.action | t }}
         </button>
-        <button type="button" class="plain-button icon" aria-label="Not now" (click)="dismiss(nudge.id)">
+        <button type="button" class="plain-button icon" [attr.aria-label]="'notifications.notNow' | t" (click)="dismiss(nudge.id)">
           <app-icon [icon]="closeIcon" />
         </button>
       </aside>
@@ -45,7 +47,8 @@ interface Nudge {
       align-items: center;
       justify-content: end;
       gap: var(--s1);
-      padding: var(--s2) var(--s1) var(--s2) var(--s3);
+      padding-block: var(--s2);
+      padding-inline: var(--s3) var(--s1);
       border-top: 1px solid var(--rule);
     }
     p {
@@ -87,19 +90,19 @@ export class NotificationNudgeComponent {
   private missingStep(): Nudge | undefined {
     const { installation, reminders } = this;
     if (installation.byHand) {
-      const text = 'Add this app to your Home Screen to get reminders.';
-      return { id: 'home-screen', text, action: 'Show me', run: () => this.navigation.open('notifications') };
+      const text = 'notifications.nudgeHomeScreen';
+      return { id: 'home-screen', text, action: 'notifications.showMe', run: () => this.navigation.open('notifications') };
     }
     if (reminders.permission() === 'prompt') {
-      const text = 'Get a reminder 10 minutes before your sessions.';
-      return { id: 'permission', text, action: 'Turn on', run: () => reminders.ask() };
+      const text = 'notifications.nudgePermission';
+      return { id: 'permission', text, action: 'notifications.turnOn', run: () => reminders.ask() };
     }
     if (reminders.permission() === 'granted' && !reminders.exact()) {
-      const text = 'Reminders may come late without exact alarms.';
-      return { id: 'exact', text, action: 'Allow', run: () => reminders.askExact() };
+      const text = 'notifications.nudgeExact';
+      return { id: 'exact', text, action: 'notifications.allowShort', run: () => reminders.askExact() };
     }
     if (!installation.offered()) return undefined;
-    const text = 'Keep your agenda one tap away, also offline.';
-    return { id: 'install', text, action: 'Install', run: () => installation.install() };
+    const text = 'notifications.nudgeInstall';
+    return { id: 'install', text, action: 'notifications.install', run: () => installation.install() };
   }
 }

@@ -11,13 +11,15 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProfileSwitches } from '../account/profile-switches.service';
 import { Reminders } from '../reminders/reminders.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { InstallStepsComponent } from './install-steps.component';
 import { Push } from './push.service';
 
 @Component({
   selector: 'app-notifications',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, InstallStepsComponent, IonToggle, PageComponent],
+  imports: [Button, IconComponent, InstallStepsComponent, IonToggle, PageComponent, TPipe],
   templateUrl: './notifications.page.html',
   styles: `
     .state {
@@ -63,9 +65,13 @@ export class NotificationsPage {
     void this.reminders.refresh();
   }
 
+  protected setPush(on: boolean): void {
+    this.switches.set('pushEnabled', on, t('notifications.push'));
+  }
+
   protected openSettings(): void {
     openNotificationSettings().catch(() =>
-      this.dialogs.toast("Open your phone's settings, and allow notifications for this app."),
+      this.dialogs.toast(t('notifications.openSettingsByHand')),
     );
   }
 }

@@ -13,10 +13,11 @@ import { resumed } from '../../lib/device/resumed';
 import type { Lifecycle } from '../../types/feature';
 import type { PushChannel } from '../../types/push-channel';
 import { Reminders } from '../reminders/reminders.service';
+import { wording } from '../../lib/i18n/wording';
 
 const REGISTERED = 'push-registered';
 
-/** Keeps the server's record of whether pushes reach this device equal to the truth. */
+/** Subscribes this device to pushes, and tells the server whether they reach it. */
 @Injectable({ providedIn: 'root' })
 export class Push implements Lifecycle {
   readonly native = Capacitor.isNativePlatform();
@@ -42,6 +43,7 @@ export class Push implements Lifecycle {
     const { config } = inject(CurrentForum);
     const appId = computed(() => config.value()?.oneSignalAppId);
     const alias = computed(() => this.user()?.pushAlias);
+    const language = computed(() => wording().language);
     // The last known state holds until the server is in reach, so an offline start does not remind twice.
     this.work = this.cache.get<boolean>(REGISTERED).then((saved) => this.registered.set(saved ?? false));
 
@@ -49,6 +51,8 @@ export class Push implements Lifecycle {
     effect(() => {
       appId();
       alias();
+      // Connecting also names Android's notification channel.
+      language();
       if (this.reminders.permission()) untracked(() => this.reconnect());
     });
     merge(inject(Connectivity).recovered, resumed, inject(NativePush).changed).subscribe(() =>
@@ -57,7 +61,7 @@ export class Push implements Lifecycle {
     await this.work;
   }
 
-  /** The server's record ends with the token. */
+  /** The server deletes its record of the device when the token is revoked. */
   afterSignOut(): Promise<void> {
     this.stopped = true;
     return this.channel.disconnect();

@@ -11,7 +11,10 @@ import { planAlarms, WEB_HORIZON } from '../../utils/reminders/reminder-plan';
 /** `undefined` means not known yet, and leaves that source's alarms as they are. */
 type Source = Signal<readonly Reminder[] | undefined>;
 
-/** Keeps the device's notifications equal to what its sources ask for: on every change, launch and resume. */
+/**
+ * Schedules the device's notifications for its sources, on every change, launch and resume. A source words its
+ * reminders inside its signal, so a change of language schedules them again.
+ */
 @Injectable({ providedIn: 'root' })
 export class Reminders {
   private readonly notifications = inject(Notifications);
@@ -65,7 +68,7 @@ export class Reminders {
     this.sources.update((sources) => ({ ...sources, [name]: source }));
   }
 
-  /** Reads the permissions again, and fills the places of alarms that have fired. */
+  /** Reads the permissions again, and schedules later alarms in place of those that have fired. */
   async refresh(): Promise<void> {
     await this.notifications.check();
     this.checks.update((count) => count + 1);
