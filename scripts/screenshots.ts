@@ -7,7 +7,7 @@ import { launchOptions } from '../test/browser/support/chromium';
 import { newDevice } from '../test/browser/support/open-app';
 import { startForum } from '../test/support/forum';
 
-type Options = Record<'as' | 'size' | 'scheme' | 'mode' | 'text' | 'out', string>;
+type Options = Record<'as' | 'size' | 'scheme' | 'mode' | 'text' | 'locale' | 'out', string>;
 
 const command = new Command('screenshots')
   .argument('<screens...>', 'a path, then any texts to tap: "/agenda > Opening keynote > Join live"')
@@ -16,13 +16,14 @@ const command = new Command('screenshots')
   .option('--scheme <list>', 'light, dark or light,dark', 'light')
   .option('--mode <list>', 'md, ios or md,ios', 'md')
   .option('--text <percent>', 'text size', '100')
+  .option('--locale <list>', 'such as ar,de,zh or en-XA', 'en-GB')
   .option('--out <folder>', 'where the pictures go', join(tmpdir(), 'screenshots'))
   .parse();
 const options = command.opts<Options>();
 
 async function settle(page: Page): Promise<void> {
   await page.locator('h1, h2').filter({ visible: true }).first().waitFor();
-  await page.getByRole('status', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  await page.locator('app-load-state [role=status]').first().waitFor({ state: 'hidden' });
   await page.waitForTimeout(700);
 }
 
@@ -53,20 +54,25 @@ try {
     .flatMap((size) =>
       options.scheme
         .split(',')
-        .flatMap((scheme) => options.mode.split(',').map((mode) => ({ size, scheme, mode }))),
+        .flatMap((scheme) =>
+          options.mode
+            .split(',')
+            .flatMap((mode) => options.locale.split(',').map((locale) => ({ size, scheme, mode, locale }))),
+        ),
     );
 
-  for (const { size, scheme, mode } of variants) {
+  for (const { size, scheme, mode, locale } of variants) {
     const [width = 0, height = 0] = size.split('x').map(Number);
     const { page, problems } = await newDevice(browser, person, {
       viewport: { width, height },
+      locale,
       colorScheme: scheme === 'dark' ? 'dark' : 'light',
       mode: mode === 'ios' ? 'ios' : 'md',
     });
     page.setDefaultTimeout(15_000);
     for (const screen of command.args) {
       await show(page, screen).catch((error: unknown) => console.error(`${screen}: ${String(error)}`));
-      const name = `${screen} ${size} ${scheme} ${mode}`.replace(/\W+/g, '-').replace(/^-/, '');
+      const name = `${screen} ${size} ${scheme} ${mode} ${locale}`.replace(/\W+/g, '-').replace(/^-/, '');
       const path = join(options.out, `${name}.png`);
       await page.screenshot({ path });
       console.log(path);

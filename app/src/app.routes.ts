@@ -1,4 +1,5 @@
 import type { Route, Routes } from '@angular/router';
+import { messagesLoaded } from './guards/messages.guard';
 import { desk, organiser } from './guards/role.guard';
 import { profileComplete, signedIn } from './guards/signed-in.guard';
 import { afterTabSwitch } from './guards/tab-switch.guard';
@@ -70,12 +71,14 @@ function tabRoute(tab: Tab): Route {
 
 export const routes: Routes = [
   { path: '', pathMatch: 'full', redirectTo: 'agenda' },
-  ...features.flatMap((feature) => feature.top ?? []),
+  ...features
+    .flatMap((feature) => feature.top ?? [])
+    .map((route) => ({ ...route, canActivate: [...(route.canActivate ?? []), messagesLoaded] })),
   {
     path: '',
     component: TabsComponent,
     canActivate: [signedIn, profileComplete],
-    canActivateChild: [afterTabSwitch],
+    canActivateChild: [messagesLoaded, afterTabSwitch],
     children: [
       ...TABS.map(tabRoute),
       {

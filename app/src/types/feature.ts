@@ -1,18 +1,25 @@
 import type { Type } from '@angular/core';
 import type { Routes } from '@angular/router';
+import type { PlainKey } from '@core/types/messages/phrase';
 
 export const TABS = ['agenda', 'live', 'people', 'updates', 'more', 'manage'] as const;
 export type Tab = (typeof TABS)[number];
 
-export const MORE_GROUPS = ['At the forum', 'You', 'Settings'] as const;
-export const MANAGE_GROUPS = ['On the day', 'Programme', 'People', 'Content', 'Forum'] as const;
+export const MORE_GROUPS = ['menu.atForum', 'menu.you', 'menu.groupSettings'] as const;
+export const MANAGE_GROUPS = [
+  'menu.onTheDay',
+  'menu.programme',
+  'menu.people',
+  'menu.content',
+  'menu.forum',
+] as const;
 
-export interface MenuEntry<Group extends string = string> {
+export interface MenuEntry<Group extends PlainKey = PlainKey> {
   group: Group;
   /** Lower comes first within the group. */
   order: number;
-  label: string;
-  hint?: string;
+  label: PlainKey;
+  hint?: PlainKey;
   /** From `ionicons/icons`. */
   icon: string;
   /** Under the menu's tab, such as `meetings`. */

@@ -6,6 +6,7 @@ import { Credentials } from '../net/credentials';
 import { preferences } from '../storage/preferences';
 import { Resource } from './resource';
 import { Sync } from './sync';
+import { t } from '../i18n/wording';
 
 const KEY = 'config';
 
@@ -33,7 +34,7 @@ export class CurrentForum {
     const zone = this.zone();
     const offset = offsetLabel(Date.parse(`${this.brand()?.startDate ?? '2000-01-01'}T12:00Z`), zone);
     const place = zone.includes('/') && !zone.startsWith('Etc/') && zone.split('/').at(-1);
-    return place ? `${place.replaceAll('_', ' ')} time (${offset})` : offset;
+    return place ? t('common.zone', { place: place.replaceAll('_', ' '), offset }) : offset;
   });
 
   async restore(): Promise<void> {

@@ -1,6 +1,7 @@
 import type { FormGroup } from '@angular/forms';
 import type { Edit } from '@core/types/edit-base';
 import type { ZodType } from 'zod';
+import type { Text } from '@core/types/messages/phrase';
 import type { FormName } from '../../types/form-names';
 import type { StagedImage } from './staged-image';
 
@@ -18,7 +19,7 @@ export interface Existing<Values, Stored, Body> {
   /** The record as the form holds it. */
   fields: (record: Stored) => Values;
   /** Names each field where two versions of it are shown. */
-  labels: Record<Contestable<Values>, string>;
+  labels: Record<Contestable<Values>, Text>;
   /** Puts a value into words, where it is not text already. */
   words?: { [Field in keyof Values]?: (value: Values[Field]) => string };
   /** Parts of the body that are sent even when untouched. */
@@ -33,7 +34,7 @@ export interface EditingOptions<Values, Stored, Body> {
   /** Keeps drafts of new ones apart, as for polls in two sessions. */
   scope?: () => string;
   /** Names the draft on signing out. */
-  label: () => string;
+  label: () => Text;
   form: FormGroup & { getRawValue(): Values };
   /** Adds or removes controls before these values are written. */
   fit?: (values: NoInfer<Values>) => void;

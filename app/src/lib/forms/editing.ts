@@ -1,4 +1,5 @@
 import { computed, signal } from '@angular/core';
+import type { Text } from '@core/types/messages/phrase';
 import { afterSave, contested, differences, pending } from '../../utils/forms/field-changes';
 import { ApiError } from '../net/api-error';
 import type { Sender } from '../sends/sender';
@@ -8,6 +9,7 @@ import { FollowedRecord } from './followed-record';
 import { FormDraft } from './form-draft';
 import { formSender } from './form-sender';
 import { type Submission, submission } from './submission';
+import { say } from '../i18n/wording';
 
 type Fields = Record<string, unknown>;
 
@@ -177,13 +179,13 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
 
   private describe(field: string): Conflict {
     const { labels, words } = this.options.existing as Existing<Fields, unknown, Fields>;
-    const say = words?.[field] ?? inWords;
+    const spell = words?.[field] ?? inWords;
     const [mine, theirs] = [this.changes()[field]?.mine, this.stored()?.[field]];
     return {
       field,
-      label: (labels as Record<string, string>)[field] ?? field,
-      mine: say(mine),
-      theirs: say(theirs),
+      label: say((labels as Record<string, Text>)[field] ?? field),
+      mine: spell(mine),
+      theirs: spell(theirs),
     };
   }
 }

@@ -1,6 +1,7 @@
 import { ChangeDetectorRef, computed, effect, inject, signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { FormGroup } from '@angular/forms';
+import type { Text } from '@core/types/messages/phrase';
 import {
   differences,
   type FieldChanges,
@@ -17,7 +18,7 @@ type Fields = Record<string, unknown>;
 interface FormDraftOptions<Values> {
   form: FormGroup;
   key: () => string;
-  label: () => string;
+  label: () => Text;
   /** What untouched fields show; undefined until that is known. */
   stored: () => Values | undefined;
   fit?: (values: Values) => void;

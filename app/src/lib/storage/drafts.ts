@@ -1,11 +1,12 @@
 import { inject, Injectable, signal, untracked } from '@angular/core';
 import { Subject } from 'rxjs';
+import type { Text } from '@core/types/messages/phrase';
 import { DeviceCache } from './device-cache';
 
 /** Something typed and not yet saved or sent. */
 export interface Draft<Value = unknown> {
   /** Names it to the user, as in "A question in Opening keynote". */
-  label: string;
+  label: Text;
   value: Value;
   /** What was typed, to read and copy where its screen no longer opens. */
   text?: string;

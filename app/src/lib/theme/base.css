@@ -1,6 +1,21 @@
 html {
   font-family: var(--sans);
 }
+/* Multiply a horizontal offset by `--forward` to make it follow the direction of the text. */
+html {
+  --forward: 1;
+  --safe-start: var(--ion-safe-area-left, 0px);
+  --safe-end: var(--ion-safe-area-right, 0px);
+}
+html[dir='rtl'] {
+  --forward: -1;
+  --safe-start: var(--ion-safe-area-right, 0px);
+  --safe-end: var(--ion-safe-area-left, 0px);
+}
+/* Letter spacing would break the joins of Arabic script. */
+html:lang(ar) * {
+  letter-spacing: 0 !important;
+}
 /* Follows the text size that is set in iOS. */
 @supports (-webkit-touch-callout: none) {
   html {
@@ -77,6 +92,9 @@ app-icon {
   width: 1.25em;
   height: 1.25em;
   vertical-align: -0.25em;
+}
+[dir='rtl'] app-icon.directional svg {
+  scale: -1 1;
 }
 app-icon svg {
   display: block;

@@ -1,4 +1,8 @@
 import { ChangeDetectionStrategy, Component, ElementRef, inject, input, type OnChanges } from '@angular/core';
+import { arrowBack, arrowForward, chevronBack, chevronForward, logOutOutline, send } from 'ionicons/icons';
+
+/** Icons that point along the line of text, and so are mirrored in a right-to-left language. */
+const DIRECTIONAL = new Set([arrowBack, arrowForward, chevronBack, chevronForward, logOutOutline, send]);
 
 const drawings = new Map<string, DocumentFragment>();
 
@@ -28,6 +32,7 @@ export class IconComponent implements OnChanges {
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
   ngOnChanges(): void {
+    this.host.classList.toggle('directional', DIRECTIONAL.has(this.icon()));
     this.host.replaceChildren(drawingOf(this.icon()));
   }
 }

@@ -8,8 +8,9 @@ import {
 } from '@angular/core';
 import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
 import type { Loadable } from '../../types/loadable';
-import { ApiError, LOAD_FAILED } from '../net/api-error';
+import { ApiError } from '../net/api-error';
 import { EmptyComponent } from './empty.component';
+import { TPipe } from '../i18n/t.pipe';
 
 /**
  * What a screen shows until its data is ready: rows in outline, the failure, or the offline message.
@@ -18,12 +19,12 @@ import { EmptyComponent } from './empty.component';
 @Component({
   selector: 'app-load-state',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent],
+  imports: [TPipe, EmptyComponent],
   schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     @switch (source().state()) {
       @case ('loading') {
-        <div role="status" aria-label="Loading">
+        <div role="status" [attr.aria-label]="'common.loading' | t">
           @if (prose()) {
             <div class="stack pad skeleton">
               @for (width of widths; track $index) {
@@ -43,21 +44,27 @@ import { EmptyComponent } from './empty.component';
         </div>
       }
       @case ('offline') {
-        <app-empty heading="You're offline" [icon]="offlineIcon" [text]="offlineText()" />
+        <app-empty
+          [heading]="'common.offline' | t"
+          [icon]="offlineIcon"
+          [text]="offlineText() ?? ('common.loadsLater' | t)"
+        />
       }
       @case ('error') {
         @if (refusal(); as message) {
-          <app-empty role="alert" heading="Not available" [icon]="errorIcon" [text]="message"
+          <app-empty role="alert" [heading]="'common.notAvailable' | t" [icon]="errorIcon" [text]="message"
             ><ng-content
           /></app-empty>
         } @else {
           <app-empty
             role="alert"
-            text="The server did not answer as it should."
-            [heading]="failed"
+            [text]="'common.serverFault' | t"
+            [heading]="'common.loadFailed' | t"
             [icon]="errorIcon"
           >
-            <button type="button" class="plain-button" (click)="source().reload()">Retry</button>
+            <button type="button" class="plain-button" (click)="source().reload()">
+              {{ 'common.retry' | t }}
+            </button>
           </app-empty>
         }
       }
@@ -66,7 +73,7 @@ import { EmptyComponent } from './empty.component';
 })
 export class LoadStateComponent {
   readonly source = input.required<Loadable>();
-  readonly offlineText = input('This loads by itself once you are connected again.');
+  readonly offlineText = input<string>();
   /** Outlines a text in place of rows. */
   readonly prose = input(false, { transform: booleanAttribute });
 
@@ -75,7 +82,7 @@ export class LoadStateComponent {
     return error instanceof ApiError && !error.temporary ? error.message : undefined;
   });
   protected readonly widths = [62, 44, 70, 52, 36];
-  protected readonly failed = LOAD_FAILED;
+
   protected readonly errorIcon = alertCircleOutline;
   protected readonly offlineIcon = cloudOfflineOutline;
 }

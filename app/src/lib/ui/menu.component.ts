@@ -5,23 +5,24 @@ import type { MenuGroup } from '../../utils/navigation/menu-groups';
 import { Badges } from '../navigation/badges';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
+import { TPipe } from '../i18n/t.pipe';
 
 /** The entries that features add to More or Manage. */
 @Component({
   selector: 'app-menu',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, LinkDirective],
+  imports: [TPipe, IconComponent, LinkDirective],
   template: `
     @for (group of groups(); track group.name) {
       <section>
-        <h2 class="strip">{{ group.name }}</h2>
+        <h2 class="strip">{{ group.name | t }}</h2>
         @for (entry of group.entries; track entry.path) {
           <a class="row" [appLink]="entry.path">
             <app-icon class="row-icon" [icon]="entry.icon" />
             <span class="row-main">
-              <span class="row-title">{{ entry.label }}</span>
+              <span class="row-title">{{ entry.label | t }}</span>
               @if (entry.hint) {
-                <span class="row-meta">{{ entry.hint }}</span>
+                <span class="row-meta">{{ entry.hint | t }}</span>
               }
             </span>
             @if (badges.count(tab() + '/' + entry.path); as count) {

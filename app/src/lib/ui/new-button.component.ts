@@ -3,17 +3,19 @@ import { add } from 'ionicons/icons';
 import { Button } from './button.directive';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
+import { TPipe } from '../i18n/t.pipe';
 
-/** The link or button in a list's header that adds to it. A phone leaves the noun to the screen's title. */
+/** The link or button in a list's header that adds to it. A phone shows only "New". */
 @Component({
   selector: 'app-new-button',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, LinkDirective],
+  imports: [TPipe, Button, IconComponent, LinkDirective],
   template: `
-    <ion-button fill="solid" size="small" [appLink]="link()" [label]="'New ' + noun()">
+    <ion-button fill="solid" size="small" [appLink]="link()" [label]="label()">
       <app-icon [icon]="icon" />
       <span class="if-roomy"
-        >New<span class="laptop-only"> {{ noun() }}</span></span
+        ><span class="phone-only">{{ 'common.new' | t }}</span
+        ><span class="laptop-only">{{ label() }}</span></span
       >
     </ion-button>
   `,
@@ -28,8 +30,8 @@ import { LinkDirective } from './link.directive';
   `,
 })
 export class NewButtonComponent {
-  /** What it adds, such as `session`. */
-  readonly noun = input.required<string>();
+  /** Such as "New session". */
+  readonly label = input.required<string>();
   /** The screen that it opens. Without one, listen for its `click`. */
   readonly link = input<string>();
   protected readonly icon = add;

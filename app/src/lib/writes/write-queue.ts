@@ -1,6 +1,7 @@
 import { computed, ErrorHandler, inject, Injectable, Injector } from '@angular/core';
 import { MINUTE, SECOND } from '@core/types/limits/common';
 import { merge } from 'rxjs';
+import { phrase } from '@core/types/messages/phrase';
 import type { QueuedWrite, WriteHandler, Writes } from '../../types/queued-write';
 import { ApiError, offlineError } from '../net/api-error';
 import { Backoff } from '../net/backoff';
@@ -13,6 +14,7 @@ import { RefusalNotices } from './refusal-notices';
 import { withTabLock } from './tab-lock';
 import { subjectOf, WriteLog, type WriteStore } from './write-log';
 import { WriteSender } from './write-sender';
+import { say } from '../i18n/wording';
 
 const PREFIX = 'write:';
 
@@ -49,7 +51,8 @@ export class WriteQueue {
     exclusively: (subject, work): Promise<void> => withTabLock(PREFIX + subject, work),
     refused: async (write, { code, message }): Promise<void> => {
       const own = this.handlers.get(write.kind)?.refusals?.[code];
-      if (write.label) this.notices.tell(own ?? `${write.label} was not saved. ${message}`);
+      if (write.label)
+        this.notices.tell(say(own ?? phrase('common.notSaved', { what: write.label, reason: message })));
       await this.refresh(write);
     },
     postponed: (error): void => {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { createOutline } from 'ionicons/icons';
+import type { Text } from '@core/types/messages/phrase';
 import { Attempts } from '../../lib/sends/attempts';
 import { Drafts } from '../../lib/storage/drafts';
 import { Button } from '../../lib/ui/button.directive';
@@ -9,11 +10,13 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
+import { SayPipe } from '../../lib/i18n/t.pipe';
+import { say } from '../../lib/i18n/wording';
 
 /** Every draft on this device, also one whose session, page or person is gone. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, PageComponent, RowDirective, SteadyPipe],
+  imports: [SayPipe, Button, EmptyComponent, PageComponent, RowDirective, SteadyPipe],
   template: `
     <app-page heading="Drafts">
       @if (list().length > 0) {
@@ -23,7 +26,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
       }
       @for (draft of list() | steady; track draft.id) {
         <article class="stack tight pad" [appRow]="draft">
-          <h2 class="row-title">{{ draft.label }}</h2>
+          <h2 class="row-title">{{ draft.label | say }}</h2>
           @if (inDoubt().has(draft.id)) {
             <p class="meta">No answer came, so this may have been sent.</p>
           }
@@ -69,8 +72,8 @@ export class DraftsPage {
     void this.attempts.dropDelivered().then((keys) => this.inDoubt.set(keys));
   }
 
-  protected async discard(key: string, text: string): Promise<void> {
-    const question = { heading: 'Discard this draft?', text, confirm: 'Discard' };
+  protected async discard(key: string, label: Text): Promise<void> {
+    const question = { heading: 'Discard this draft?', text: say(label), confirm: 'Discard' };
     await this.dialogs.attemptIfSure(question, () => this.attempts.discard(key));
   }
 }

@@ -1,10 +1,12 @@
 import { inject, Injectable } from '@angular/core';
+import { phrase } from '@core/types/messages/phrase';
 import { Attempts } from '../../lib/sends/attempts';
 import { Drafts } from '../../lib/storage/drafts';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import { unsentList } from '../../utils/account/unsent-list';
 import { Account } from './account.service';
+import { say } from '../../lib/i18n/wording';
 
 /** The questions around signing out. */
 @Injectable({ providedIn: 'root' })
@@ -48,9 +50,9 @@ export class SignOut {
     // They have another chance while the question is open.
     void this.queue.retry();
     const drafts = [...this.drafts.all()].map(([key, { label }]) =>
-      inDoubt.has(key) ? `${label} (may have been sent)` : label,
+      inDoubt.has(key) ? phrase('drafts.maybeSent', { label }) : label,
     );
-    const labels = [...drafts, ...this.queue.labels()];
+    const labels = [...drafts, ...this.queue.labels()].map(say);
     if (labels.length === 0) return undefined;
     return `Not sent yet:\n${unsentList(labels)}\n\nWhatever is still unsent when you sign out is lost.`;
   }

@@ -10,12 +10,14 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { rowLimit, ShowMoreComponent } from '../../lib/ui/show-more.component';
 import type { Loadable } from '../../types/loadable';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 /** A Manage screen that searches one list of the programme. Its content is the table of `shown()`. */
 @Component({
   selector: 'app-programme-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     EmptyComponent,
     LinkDirective,
@@ -27,7 +29,11 @@ import type { Loadable } from '../../types/loadable';
   ],
   template: `
     <app-page wide [heading]="heading()" [eyebrow]="eyebrow()" [refreshes]="[source()]">
-      <app-new-button actions [noun]="noun()" [link]="'new-' + noun()" />
+      <app-new-button
+        actions
+        [label]="(noun() === 'session' ? 'common.newSession' : 'common.newSpeaker') | t"
+        [link]="'new-' + noun()"
+      />
       <app-search toolbar class="above-list" [label]="'Find a ' + noun()" [(value)]="query" />
       <p class="sr-only" role="status">{{ query() && countOf(found().length, noun()) + ' found' }}</p>
       @if (found().length > 0) {

@@ -14,11 +14,13 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 import { tally } from '../../utils/lists/tally';
 import { Agenda } from '../programme/agenda.service';
 import { RoomFormComponent } from './room-form.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-rooms-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     EmptyComponent,
     LinkDirective,
@@ -30,7 +32,7 @@ import { RoomFormComponent } from './room-form.component';
   ],
   template: `
     <app-page wide heading="Rooms" [refreshes]="[]">
-      <app-new-button actions noun="room" (click)="edit()" />
+      <app-new-button actions [label]="'common.newRoom' | t" (click)="edit()" />
       @if (agenda.rooms().length > 0) {
         <table class="table linked">
           <thead>

@@ -4,6 +4,13 @@ import type { Feature } from '../../types/feature';
 export const auditFeature: Feature = {
   tabs: { manage: [{ path: 'log', loadComponent: () => import('./log.page').then((m) => m.LogPage) }] },
   manage: [
-    { group: 'Forum', order: 70, label: 'Log', hint: 'Who did what', icon: readerOutline, path: 'log' },
+    {
+      group: 'menu.forum',
+      order: 70,
+      label: 'menu.log',
+      hint: 'menu.logHint',
+      icon: readerOutline,
+      path: 'log',
+    },
   ],
 };

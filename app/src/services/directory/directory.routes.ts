@@ -16,20 +16,20 @@ export const directoryFeature: Feature = {
   ],
   more: [
     {
-      group: 'You',
+      group: 'menu.you',
       order: 20,
-      label: 'My badge',
-      hint: 'Show your QR code, or scan one',
+      label: 'menu.badge',
+      hint: 'menu.badgeHint',
       icon: qrCodeOutline,
       path: 'badge',
     },
   ],
   manage: [
     {
-      group: 'People',
+      group: 'menu.people',
       order: 25,
-      label: 'Reported people',
-      hint: 'Review, suspend or remove',
+      label: 'menu.reported',
+      hint: 'menu.reportedHint',
       icon: flagOutline,
       path: 'reports',
     },

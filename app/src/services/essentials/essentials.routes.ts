@@ -2,7 +2,7 @@ import { informationCircleOutline } from 'ionicons/icons';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import type { Feature } from '../../types/feature';
 
-const entry = { label: 'Essentials', icon: informationCircleOutline, path: 'essentials' };
+const entry = { label: 'menu.essentials', icon: informationCircleOutline, path: 'essentials' } as const;
 
 export const essentialsFeature: Feature = {
   tabs: {
@@ -25,8 +25,8 @@ export const essentialsFeature: Feature = {
       },
     ],
   },
-  more: [{ ...entry, group: 'At the forum', order: 10, hint: 'Wi-Fi, travel and other practical matters' }],
-  manage: [{ ...entry, group: 'Content', order: 20, hint: 'Pages such as Wi-Fi, transport and dress code' }],
+  more: [{ ...entry, group: 'menu.atForum', order: 10, hint: 'menu.essentialsHint' }],
+  manage: [{ ...entry, group: 'menu.content', order: 20, hint: 'menu.pagesHint' }],
   writes: { 'essentials-order': () => import('./page-order.service').then((m) => m.PageOrder) },
   lifecycle: () => import('./essentials.service').then((m) => m.Essentials),
 };

@@ -9,11 +9,13 @@ import { NewButtonComponent } from '../../lib/ui/new-button.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Essentials } from './essentials.service';
 import { PageOrder } from './page-order.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-manage-essentials',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     ArrangeListComponent,
     Button,
     EmptyComponent,
@@ -24,7 +26,7 @@ import { PageOrder } from './page-order.service';
   ],
   template: `
     <app-page heading="Essentials" [refreshes]="[]">
-      <app-new-button actions noun="page" link="essentials/new" />
+      <app-new-button actions [label]="'common.newPage' | t" link="essentials/new" />
       @if (essentials.source.state() !== 'ready') {
         <app-load-state [source]="essentials.source" />
       } @else if (items().length) {

@@ -16,10 +16,10 @@ export const forumFeature: Feature = {
   },
   manage: [
     {
-      group: 'Forum',
+      group: 'menu.forum',
       order: 0,
-      label: 'Forum settings',
-      hint: 'Name, dates, meeting points, logo and code of conduct',
+      label: 'menu.settings',
+      hint: 'menu.settingsHint',
       icon: settingsOutline,
       path: 'settings',
     },

@@ -9,10 +9,10 @@ export const insightsFeature: Feature = {
   },
   manage: [
     {
-      group: 'On the day',
+      group: 'menu.onTheDay',
       order: -1,
-      label: 'Overview',
-      hint: 'Sign-ins, activity, ratings, delivery and exports',
+      label: 'menu.overview',
+      hint: 'menu.overviewHint',
       icon: speedometerOutline,
       path: 'overview',
     },

@@ -17,11 +17,13 @@ import { Sheets } from '../../lib/ui/sheets';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { Agenda } from '../programme/agenda.service';
 import { ModeratorFormSheet } from './moderator-form.sheet';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-moderators',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     AvatarComponent,
     Button,
     EmptyComponent,
@@ -35,7 +37,7 @@ import { ModeratorFormSheet } from './moderator-form.sheet';
   ],
   template: `
     <app-page appKeepFocus heading="Moderators" [refreshes]="[moderators]">
-      <app-new-button actions noun="moderator" data-landing (click)="assign()" />
+      <app-new-button actions [label]="'common.newModerator' | t" data-landing (click)="assign()" />
       <p class="pad">
         A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
         power. Organisers moderate every session, and linked speakers their own.

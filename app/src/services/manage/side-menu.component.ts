@@ -10,15 +10,16 @@ import { Badges } from '../../lib/navigation/badges';
 import { Navigation } from '../../lib/navigation/navigation';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { ManageMenu } from './manage-menu.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-side-menu',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [TPipe, IconComponent],
   template: `
-    <nav aria-label="Manage">
+    <nav [attr.aria-label]="'tabs.manage' | t">
       @for (group of groups(); track group.name) {
-        <p class="label">{{ group.name }}</p>
+        <p class="label">{{ group.name | t }}</p>
         @for (entry of group.entries; track entry.path) {
           <a
             class="row"
@@ -27,7 +28,7 @@ import { ManageMenu } from './manage-menu.service';
             (click)="open($event, entry.path)"
           >
             <app-icon [icon]="entry.icon" />
-            <span class="grow">{{ entry.label }}</span>
+            <span class="grow">{{ entry.label | t }}</span>
             @if (badges.count('manage/' + entry.path); as count) {
               <span class="count">{{ count }}</span>
             }

@@ -5,10 +5,10 @@ export const meetingsFeature: Feature = {
   details: [{ path: 'meetings', loadComponent: () => import('./meetings.page').then((m) => m.MeetingsPage) }],
   more: [
     {
-      group: 'You',
+      group: 'menu.you',
       order: 5,
-      label: 'My meetings',
-      hint: 'Requests to answer, and where to be',
+      label: 'menu.meetings',
+      hint: 'menu.meetingsHint',
       icon: cafeOutline,
       path: 'meetings',
     },

@@ -1,5 +1,5 @@
 <app-page wide heading="Grid" [eyebrow]="forum.zoneLabel()" [scroll]="false">
-  <app-new-button actions noun="session" link="new-session" />
+  <app-new-button actions [label]="'common.newSession' | t" link="new-session" />
   <app-segments
     console
     label="Day"

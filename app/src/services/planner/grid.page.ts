@@ -18,6 +18,7 @@ import { Agenda } from '../programme/agenda.service';
 import { ClashLabels } from '../programme/clash-labels.service';
 import { DayGridComponent } from './day-grid.component';
 import { PublishingComponent } from './publishing.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 const CLASHES_LISTED = 100;
 
@@ -25,6 +26,7 @@ const CLASHES_LISTED = 100;
   selector: 'app-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     DayGridComponent,
     EmptyComponent,

@@ -18,20 +18,20 @@ export const privacyFeature: Feature = {
   top: [{ path: 'delete-account', canActivate: [signedIn], loadComponent: deleteAccountPage }],
   more: [
     {
-      group: 'Settings',
+      group: 'menu.groupSettings',
       order: 30,
-      label: 'Privacy',
-      hint: 'Blocked people, your data and your account',
+      label: 'menu.privacy',
+      hint: 'menu.privacyHint',
       icon: shieldCheckmarkOutline,
       path: 'privacy',
     },
   ],
   manage: [
     {
-      group: 'Forum',
+      group: 'menu.forum',
       order: 90,
-      label: 'Erase personal data',
-      hint: 'After the forum',
+      label: 'menu.erase',
+      hint: 'menu.eraseHint',
       icon: trashOutline,
       path: 'erase',
     },

@@ -10,10 +10,10 @@ export const pushFeature: Feature = {
   ],
   more: [
     {
-      group: 'Settings',
+      group: 'menu.groupSettings',
       order: 10,
-      label: 'Notification settings',
-      hint: 'Reminders and pushes',
+      label: 'menu.notifications',
+      hint: 'menu.notificationsHint',
       icon: notificationsOutline,
       path: 'notifications',
     },

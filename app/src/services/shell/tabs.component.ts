@@ -19,20 +19,21 @@ import { Socket } from '../../lib/net/socket';
 import { TabSwitch } from '../../lib/navigation/tab-switch';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { SideMenuComponent } from '../manage/side-menu.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 const BUTTONS = [
-  { tab: 'agenda', label: 'Agenda', icon: calendarClearOutline },
-  { tab: 'live', label: 'Live', icon: radioOutline },
-  { tab: 'people', label: 'People', icon: peopleOutline },
-  { tab: 'updates', label: 'Updates', icon: megaphoneOutline },
-  { tab: 'more', label: 'More', icon: menuOutline },
-  { tab: 'manage', label: 'Manage', icon: optionsOutline },
-];
+  { tab: 'agenda', label: 'tabs.agenda', icon: calendarClearOutline },
+  { tab: 'live', label: 'tabs.live', icon: radioOutline },
+  { tab: 'people', label: 'tabs.people', icon: peopleOutline },
+  { tab: 'updates', label: 'tabs.updates', icon: megaphoneOutline },
+  { tab: 'more', label: 'tabs.more', icon: menuOutline },
+  { tab: 'manage', label: 'tabs.manage', icon: optionsOutline },
+] as const;
 
 @Component({
   selector: 'app-tabs',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, IonTabBar, IonTabButton, RoutedTabsComponent, SideMenuComponent],
+  imports: [TPipe, IconComponent, IonTabBar, IonTabButton, RoutedTabsComponent, SideMenuComponent],
   styleUrl: './tabs.component.css',
   template: `
     <ion-tabs
@@ -42,7 +43,7 @@ const BUTTONS = [
     >
       <!-- Before the screen in the tab order: after it, a long list would lie in the way. -->
       <div slot="top">
-        <ion-tab-bar slot="bottom" class="console" aria-label="Sections">
+        <ion-tab-bar slot="bottom" class="console" [attr.aria-label]="'tabs.sections' | t">
           @for (button of buttons(); track button.tab) {
             <!-- Ionic acts when Enter is released. Following the link as well would return the tab to its root. -->
             <ion-tab-button
@@ -51,9 +52,12 @@ const BUTTONS = [
               (keydown.enter)="$event.preventDefault()"
             >
               <app-icon [icon]="button.icon" />
-              <span class="name">{{ button.label }}</span>
+              <span class="name">{{ button.label | t }}</span>
               @if (badges.count(button.tab); as count) {
-                <span class="count">{{ count > 99 ? '99+' : count }}<span class="sr-only"> new</span></span>
+                <span class="count" dir="ltr"
+                  >{{ count > 99 ? '99+' : count
+                  }}<span class="sr-only"> {{ 'tabs.unseen' | t: { count } }}</span></span
+                >
               }
             </ion-tab-button>
           }

@@ -13,11 +13,13 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { OlderPostsComponent } from './older-posts.component';
 import { PostRowComponent } from './post-row.component';
 import { Updates } from './updates.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-manage-updates',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     EmptyComponent,
     LinkDirective,
@@ -29,7 +31,7 @@ import { Updates } from './updates.service';
   ],
   template: `
     <app-page heading="Announcements" [eyebrow]="zoneLabel()" [refreshes]="[scheduled]">
-      <app-new-button actions noun="announcement" link="announcements/new" />
+      <app-new-button actions [label]="'common.newAnnouncement' | t" link="announcements/new" />
       @if (scheduled.value(); as waiting) {
         @if (waiting.length) {
           <section>

@@ -20,10 +20,10 @@ export const updatesFeature: Feature = {
   details: [{ path: 'post/:id', loadComponent: () => import('./post.page').then((m) => m.PostPage) }],
   manage: [
     {
-      group: 'Content',
+      group: 'menu.content',
       order: 0,
-      label: 'Announcements',
-      hint: 'Publish, push or schedule news',
+      label: 'menu.announcements',
+      hint: 'menu.announcementsHint',
       icon: megaphoneOutline,
       path: 'announcements',
     },

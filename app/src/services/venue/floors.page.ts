@@ -14,11 +14,13 @@ import { Agenda } from '../programme/agenda.service';
 import { FloorNameComponent } from './floor-name.component';
 import { FloorPlanEdits } from './floor-plan-edits.service';
 import { Venue } from './venue.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-floors',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     ArrangeListComponent,
     Button,
     EmptyComponent,
@@ -28,7 +30,7 @@ import { Venue } from './venue.service';
   ],
   template: `
     <app-page heading="Floor plans" [refreshes]="[]">
-      <app-new-button actions noun="floor" (click)="add()" />
+      <app-new-button actions [label]="'common.newFloor' | t" (click)="add()" />
       @if (venue.source.state() !== 'ready') {
         <app-load-state [source]="venue.source" />
       } @else if (items().length) {

@@ -11,20 +11,20 @@ export const venueFeature: Feature = {
   },
   more: [
     {
-      group: 'At the forum',
+      group: 'menu.atForum',
       order: 0,
-      label: 'Map',
-      hint: 'Floors, rooms and what is on in them',
+      label: 'menu.map',
+      hint: 'menu.mapHint',
       icon: mapOutline,
       path: 'map',
     },
   ],
   manage: [
     {
-      group: 'Content',
+      group: 'menu.content',
       order: 10,
-      label: 'Floor plans',
-      hint: 'Upload plans and pin the rooms',
+      label: 'menu.floors',
+      hint: 'menu.floorsHint',
       icon: mapOutline,
       path: 'floors',
     },

@@ -1,3 +1,7 @@
+import { phrase, type Phrase } from '@core/types/messages/phrase';
+
+type Kind = 'announcement' | 'floor' | 'page' | 'poll' | 'room' | 'session' | 'speaker';
+
 /** Names an unsaved form, as in `Changes to the room “Hall A”`. */
-export const draftLabel = (kind: string, name: string): string =>
-  name.trim() ? `Changes to the ${kind} “${name.trim()}”` : `An unfinished ${kind}`;
+export const draftLabel = (kind: Kind, name: string): Phrase =>
+  name.trim() ? phrase('drafts.changes', { kind, name: name.trim() }) : phrase('drafts.unfinished', { kind });

@@ -1,12 +1,13 @@
+import type { PlainKey } from '@core/types/messages/phrase';
 import type { MenuEntry } from '../../types/feature';
 
 export interface MenuGroup {
-  name: string;
+  name: PlainKey;
   entries: MenuEntry[];
 }
 
 /** The groups that have entries, in the order of `names`. */
-export const menuGroups = (names: readonly string[], entries: MenuEntry[]): MenuGroup[] =>
+export const menuGroups = (names: readonly PlainKey[], entries: MenuEntry[]): MenuGroup[] =>
   names
     .map((name) => ({
       name,
