@@ -23,6 +23,7 @@ import { searchWords } from './0025-search-words';
 import { linkIssueTimes } from './0031-link-issue-times';
 import { deletedImports } from './0032-deleted-imports';
 import { userLocales } from './0034-user-locales';
+import { translations } from './0035-translations';
 
 /** In the order in which they run. A released migration never changes. */
 export const migrations: Migration[] = [
@@ -50,4 +51,5 @@ export const migrations: Migration[] = [
   linkIssueTimes,
   deletedImports,
   userLocales,
+  translations,
 ];

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@core/types/errors';
+import type { Translatable, Translations, TranslationsPatch } from '@core/types/translations';
+import { patchedTexts } from '@core/utils/i18n/translation-changes';
 
 type Fields = Record<string, unknown>;
 
@@ -9,6 +11,18 @@ const isStored = (wanted: unknown, stored: unknown): boolean =>
     wanted,
     typeof wanted === 'number' && typeof stored === 'string' ? Date.parse(stored) : stored,
   );
+
+/** Each text of each language counts as a field of its own. */
+function replacesUnseenTranslation({ translations }: Translatable, wanted: Fields, base: Fields): boolean {
+  if (!('translations' in base)) return false;
+  const seen = base['translations'] as Translations | null;
+  return patchedTexts(translations, wanted['translations'] as TranslationsPatch).some(
+    ([locale, field, text]) => {
+      const stored = translations?.[locale]?.[field] ?? '';
+      return stored !== text && stored !== (seen?.[locale]?.[field] ?? '');
+    },
+  );
+}
 
 /**
  * Refuses an edit that would replace a value that its sender has not seen. Asking for what is stored
@@ -20,13 +34,15 @@ export function requireUnchanged(current: object, patch: object, base: Fields = 
   const [stored, wanted] = [current as Fields, patch as Fields];
   const changed = Object.keys(wanted).filter(
     (field) =>
+      field !== 'translations' &&
       field in base &&
       field in stored &&
       !isDeepStrictEqual(base[field], stored[field]) &&
       !isStored(wanted[field], stored[field]),
   );
+  if (replacesUnseenTranslation(current, wanted, base)) changed.push('translations');
   if (changed.length === 0) return;
   throw new Refusal(409, 'edit_conflict', 'Someone else changed this meanwhile, so nothing was saved.', {
-    current: Object.fromEntries(changed.map((field) => [field, stored[field]])),
+    current: Object.fromEntries(changed.map((field) => [field, field in stored ? stored[field] : {}])),
   });
 }

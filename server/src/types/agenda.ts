@@ -1,5 +1,6 @@
 import type { SessionEdit, SessionType } from '@core/types/api/agenda';
 import type { Interval } from '@core/types/interval';
+import type { Translatable, TranslationsPatch } from '@core/types/translations';
 import type { ProgrammeTables } from './tables/programme';
 
 /** What an organiser or a file says about a session. Times are epoch milliseconds. */
@@ -16,7 +17,7 @@ export interface SessionValues {
   cancelled: boolean;
 }
 
-export interface StoredSession extends SessionValues {
+export interface StoredSession extends SessionValues, Translatable {
   id: string;
   updatedAt: number;
   edits: SessionEdit[];
@@ -43,6 +44,9 @@ export interface SessionRevision {
 
 export type StoredRoom = ProgrammeTables['rooms'];
 export type StoredSpeaker = ProgrammeTables['speakers'];
+
+/** A room or speaker as a request gives it. */
+export type Requested<Row> = Partial<Omit<Row, 'translations'>> & { translations?: TranslationsPatch };
 
 /** Rooms or speakers to add, under ids that the caller made, and to change. */
 export interface NamedChanges<Row> {

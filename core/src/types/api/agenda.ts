@@ -5,6 +5,9 @@ import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
+import { TRANSLATED_FIELDS } from '../limits/translations';
+import { translatable, translated } from '../translation-fields';
+import type { Translatable } from '../translations';
 
 export { SESSION_TYPES };
 export const sessionType = z.enum(SESSION_TYPES);
@@ -48,6 +51,7 @@ export const sessionRow = z.object({
   updatedAt: instant,
   /** Oldest first; left out while there are none. */
   edits: z.array(sessionEdit).optional(),
+  ...translated,
 });
 export type SessionRow = z.infer<typeof sessionRow>;
 
@@ -57,6 +61,7 @@ export const room = z.object({
   floorId: z.string().nullable(),
   x: z.number().nullable(),
   y: z.number().nullable(),
+  ...translated,
 });
 export type Room = z.infer<typeof room>;
 
@@ -68,6 +73,7 @@ export const speaker = z.object({
   photoUrl: imageUrl,
   /** The linked participant, once they have signed in. */
   userId: z.string().nullable(),
+  ...translated,
 });
 export type Speaker = z.infer<typeof speaker>;
 
@@ -105,6 +111,7 @@ export const sessionPatch = z
     cancelled: z.boolean(),
     /** Another way to say `cancelled`. The other statuses follow the clock. */
     status: sessionStatus,
+    ...translatable(TRANSLATED_FIELDS.session),
   })
   .partial();
 export type SessionPatch = z.output<typeof sessionPatch>;
@@ -114,6 +121,7 @@ const sessionInput = sessionPatch.required({ title: true, type: true, start: tru
 const fraction = z.number().min(0).max(1).nullable();
 const roomPatch = z
   .object({ name: requiredText(TEXT_LIMITS.roomName), floorId: id.nullable(), x: fraction, y: fraction })
+  .extend(translatable(TRANSLATED_FIELDS.room))
   .partial();
 export const roomInput = roomPatch.required({ name: true });
 
@@ -124,6 +132,7 @@ export const speakerPatch = z
     organisation: clearableText(TEXT_LIMITS.organisation),
     bio: text(TEXT_LIMITS.speakerBio),
     email: email.nullable(),
+    ...translatable(TRANSLATED_FIELDS.speaker),
   })
   .partial();
 export const speakerInput = speakerPatch.required({ name: true });
@@ -246,6 +255,6 @@ export interface AgendaCollections {
   sessions: SessionRow;
   rooms: Room;
   speakers: Speaker;
-  sessionTexts: { id: string; description: string };
-  speakerTexts: { id: string; bio: string };
+  sessionTexts: { id: string; description: string } & Translatable;
+  speakerTexts: { id: string; bio: string } & Translatable;
 }

@@ -4,12 +4,15 @@ import type { Endpoints } from '../endpoint';
 import { ordering, position, requiredText, text } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
+import { TRANSLATED_FIELDS } from '../limits/translations';
+import { translatable, translated } from '../translation-fields';
 
 export const essentialPage = z.object({
   id: z.string(),
   title: z.string(),
   body: z.string(),
   order: z.number(),
+  ...translated,
 });
 export type EssentialPage = z.infer<typeof essentialPage>;
 
@@ -17,6 +20,7 @@ export const essentialInput = z.object({
   title: requiredText(TEXT_LIMITS.pageTitle),
   body: text(TEXT_LIMITS.pageBody),
   order: position.optional(),
+  ...translatable(TRANSLATED_FIELDS.essential),
 });
 export type EssentialInput = z.infer<typeof essentialInput>;
 

@@ -5,6 +5,8 @@ import { clearableText, date, email, imageUrl, instant, requiredText, secret } f
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { asPreviewed, previewFields } from '../preview';
 import { signedIn } from './account';
+import { forumLocales, translatable, translated } from '../translation-fields';
+import { TRANSLATED_FIELDS } from '../limits/translations';
 
 function isTimeZone(name: string): boolean {
   try {
@@ -26,6 +28,9 @@ export const forum = z.object({
   accentColor: z.string(),
   contactEmail: z.string().nullable(),
   codeOfConduct: z.string().nullable(),
+  /** The first is the language of the plain fields. */
+  locales: z.array(z.string()),
+  ...translated,
 });
 export type Forum = z.infer<typeof forum>;
 
@@ -46,6 +51,8 @@ export const forumPatch = forumBasics
     accentColor: z.string().regex(/^#[0-9a-f]{6}$/i, 'Give a colour as #rrggbb.'),
     contactEmail: email.nullable(),
     codeOfConduct: clearableText(TEXT_LIMITS.pageBody),
+    locales: forumLocales,
+    ...translatable(TRANSLATED_FIELDS.forum),
   })
   .partial();
 export type ForumPatch = z.infer<typeof forumPatch>;

@@ -5,6 +5,8 @@ import { id, instant, instantInput, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
 import { LIVE_LIMITS } from '../limits/live';
 import { resendable } from '../resendable';
+import { TRANSLATED_FIELDS } from '../limits/translations';
+import { translatable, translated } from '../translation-fields';
 
 export const pollState = z.enum(['draft', 'open', 'closed']);
 export type PollState = z.infer<typeof pollState>;
@@ -22,6 +24,7 @@ export const poll = z.object({
   counts: pollCounts,
   createdAt: instant,
   openedAt: instant.nullable(),
+  ...translated,
 });
 export type Poll = z.infer<typeof poll>;
 
@@ -30,6 +33,7 @@ export type MyPoll = z.infer<typeof myPoll>;
 
 export const pollDraft = z.object({
   question: requiredText(TEXT_LIMITS.pollQuestion),
+  ...translatable(TRANSLATED_FIELDS.poll),
   options: z
     .array(z.object({ text: requiredText(TEXT_LIMITS.pollOption) }))
     .min(LIVE_LIMITS.fewestOptions, `Give at least ${LIVE_LIMITS.fewestOptions} options.`)

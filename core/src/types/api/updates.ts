@@ -5,6 +5,8 @@ import type { Endpoints } from '../endpoint';
 import { id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
+import { TRANSLATED_FIELDS } from '../limits/translations';
+import { translatable, translated } from '../translation-fields';
 
 export const announcement = z.object({
   id: z.string(),
@@ -16,6 +18,7 @@ export const announcement = z.object({
   publishedAt: instant,
   /** Waiting for `publishedAt`, and seen by organisers only. */
   scheduled: z.boolean(),
+  ...translated,
 });
 export type Announcement = z.infer<typeof announcement>;
 
@@ -26,6 +29,7 @@ const announcementFields = z.object({
   pushed: z.boolean(),
   /** A time to come schedules it. `null`, or a past time, publishes it now. */
   publishedAt: instantInput.nullable(),
+  ...translatable(TRANSLATED_FIELDS.announcement),
 });
 
 export const announcementPatch = announcementFields.partial();

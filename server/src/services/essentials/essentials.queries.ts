@@ -1,20 +1,19 @@
-import type { EssentialInput, EssentialPage } from '@core/types/api/essentials';
-import type { Db, Tx } from '../../types/database';
+import type { EssentialPage } from '@core/types/api/essentials';
+import type { Db, Tables, Tx } from '../../types/database';
+import { parseTranslations } from '../../utils/db/translations-column';
 
-export function selectPages(db: Db, ids: string[] | null): Promise<EssentialPage[]> {
+type PageRow = Tables['essentials'];
+
+export async function selectPages(db: Db, ids: string[] | null): Promise<EssentialPage[]> {
   const all = db.selectFrom('essentials').selectAll().orderBy('order').orderBy('id');
-  return (ids ? all.where('id', 'in', ids) : all).execute();
+  return (await (ids ? all.where('id', 'in', ids) : all).execute()).map(parseTranslations);
 }
 
-export async function insertPage(tx: Tx, page: EssentialPage): Promise<void> {
+export async function insertPage(tx: Tx, page: PageRow): Promise<void> {
   await tx.insertInto('essentials').values(page).execute();
 }
 
-export function updatePage(
-  tx: Tx,
-  id: string,
-  patch: Partial<EssentialInput>,
-): Promise<EssentialPage | undefined> {
+export function updatePage(tx: Tx, id: string, patch: Partial<PageRow>): Promise<PageRow | undefined> {
   return tx
     .updateTable('essentials')
     .set({ ...patch, id })

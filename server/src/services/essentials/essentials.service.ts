@@ -8,6 +8,7 @@ import { arrange, nextPlace } from '../../lib/db/arranged';
 import { type Claim, unclaimed } from '../../lib/sends/send-once';
 import { recordChanges } from '../sync/changes.service';
 import { deletePage, insertPage, updatePage } from './essentials.queries';
+import { parseTranslations, patchTranslationsColumn } from '../../utils/db/translations-column';
 
 export function addPage(
   ctx: Context,
@@ -16,10 +17,11 @@ export function addPage(
 ): Promise<EssentialPage> {
   return ctx.write(async (tx) => {
     const last = await nextPlace(tx, 'essentials', CONTENT_LIMITS.essentialPages);
-    const page = { ...input, id: await claim(tx), order: input.order ?? last };
+    const translations = patchTranslationsColumn(null, input.translations);
+    const page = { ...input, translations, id: await claim(tx), order: input.order ?? last };
     await insertPage(tx, page);
     await recordChanges(ctx, tx, 'essentials', [page.id]);
-    return page;
+    return parseTranslations(page);
   });
 }
 
@@ -31,11 +33,12 @@ export function changePage(
   return ctx.write(async (tx) => {
     // An empty update takes the row's lock.
     const before = await updatePage(tx, id, {});
-    if (before) requireUnchanged(before, patch, base);
-    const page = await updatePage(tx, id, patch);
+    if (before) requireUnchanged(parseTranslations(before), patch, base);
+    const translations = patchTranslationsColumn(before?.translations, patch.translations);
+    const page = await updatePage(tx, id, { ...patch, translations });
     if (!page) throw notFound('page');
     await recordChanges(ctx, tx, 'essentials', [id]);
-    return page;
+    return parseTranslations(page);
   });
 }
 

@@ -1,8 +1,11 @@
 import type { Updateable } from 'kysely';
 import type { Forum, ForumSetup } from '@core/types/api/forum';
+import { SOURCE_LANGUAGE } from '@core/types/messages/languages';
+import { withTranslations } from '@core/utils/i18n/translation-changes';
 import { newId } from '../../lib/crypto/ids';
 import type { Db, Tables, Tx } from '../../types/database';
 import { imageUrl } from '../images/images.service';
+import { readTranslations } from '../../utils/db/translations-column';
 
 const DEFAULT_ACCENT = '#0a6cdb';
 
@@ -15,6 +18,8 @@ export async function selectForum(db: Db): Promise<Forum | null> {
     meetingPoints: JSON.parse(row.meetingPoints) as string[],
     agendaPublished: row.agendaPublished === 1,
     logoUrl: imageUrl(row.logoId),
+    locales: row.locales ? (JSON.parse(row.locales) as string[]) : [SOURCE_LANGUAGE],
+    ...withTranslations(readTranslations(row.translations)),
   };
 }
 
@@ -47,4 +52,24 @@ export async function updateForumRow(tx: Tx, columns: Updateable<Tables['forum']
     .returning('logoId')
     .executeTakeFirstOrThrow();
   return row.logoId;
+}
+
+const TRANSLATED_TABLES = [
+  'forum',
+  'sessions',
+  'tracks',
+  'rooms',
+  'speakers',
+  'announcements',
+  'essentials',
+  'polls',
+] as const;
+
+/** A quotation mark inside a text is escaped in JSON, so only a language's key matches. */
+export async function hasTranslationsInto(db: Db, locale: string): Promise<boolean> {
+  for (const table of TRANSLATED_TABLES) {
+    const rows = db.selectFrom(table).select('id').where('translations', 'like', `%"${locale}":{"%`);
+    if (await rows.limit(1).executeTakeFirst()) return true;
+  }
+  return false;
 }

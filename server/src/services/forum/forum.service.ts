@@ -1,6 +1,8 @@
 import type { Forum, ForumPatch } from '@core/types/api/forum';
 import type { Edit } from '@core/types/edit-base';
 import { conflict } from '@core/types/errors';
+import { patchTranslations } from '@core/utils/i18n/translation-changes';
+import { phrase } from '@core/types/messages/phrase';
 import { requireForumDates } from '../../guards/forum-dates';
 import { requireUnchanged } from '../../guards/unchanged';
 import { signalsLost, topic } from '../../lib/realtime/bus';
@@ -13,7 +15,8 @@ import { recordAction } from '../audit/audit.service';
 import { deleteImage, storeImage } from '../images/images.service';
 import { recordChanges } from '../sync/changes.service';
 import { followDates } from './dates-change.service';
-import { selectForum, updateForumRow } from './forum.queries';
+import { hasTranslationsInto, selectForum, updateForumRow } from './forum.queries';
+import { toTranslationsColumn } from '../../utils/db/translations-column';
 
 export const forumChanged = topic('forum-changed');
 /** The agenda was held back or published. It follows `forumChanged`. */
@@ -29,6 +32,8 @@ const SETTING_NAMES: Record<keyof ForumPatch, string> = {
   accentColor: 'accent colour',
   contactEmail: 'contact address',
   codeOfConduct: 'code of conduct',
+  locales: 'languages',
+  translations: 'translations',
 };
 
 const cache = perContext((ctx) => {
@@ -74,15 +79,23 @@ export function changeForum(
     await updateForumRow(tx, {});
     const before = (await selectForum(tx)) as Forum;
     requireUnchanged(before, patch, base);
+    const translations = patchTranslations(before.translations, patch.translations);
+    const wanted = { ...patch, translations };
     const changed = (Object.keys(patch) as (keyof ForumPatch)[]).filter(
-      (key) => JSON.stringify(patch[key]) !== JSON.stringify(before[key]),
+      (key) => JSON.stringify(wanted[key]) !== JSON.stringify(before[key]),
     );
     if (changed.length === 0) return before;
+    const [first] = patch.locales ?? [];
+    // The plain fields would hide those translations, and pass for text in that language.
+    if (first && first !== before.locales[0] && (await hasTranslationsInto(tx, first)))
+      throw conflict('first_language_in_use', phrase('translations.firstLanguageInUse'));
     await followDates(ctx, tx, before, patch, previewed);
     await updateForumRow(tx, {
       ...patch,
       meetingPoints: patch.meetingPoints && JSON.stringify([...new Set(patch.meetingPoints)]),
       agendaPublished: toBit(patch.agendaPublished),
+      locales: patch.locales && JSON.stringify(patch.locales),
+      translations: toTranslationsColumn(translations),
     });
     const names = changed.map((key) => SETTING_NAMES[key]).join(', ');
     await recordAction(ctx, tx, actor, 'forum.changed', `Changed the forum's ${names}.`);

@@ -1,7 +1,8 @@
-import type { Updateable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import type { Poll } from '@core/types/api/polls';
 import { toIso } from '@core/utils/time/forum-time';
 import type { Db, Tables, Tx } from '../../types/database';
+import { parseTranslations } from '../../utils/db/translations-column';
 
 export type PollRow = Tables['polls'];
 export type VoteRow = Tables['votes'];
@@ -29,7 +30,7 @@ export async function selectPolls(db: Db, by: 'id' | 'sessionId', value: string)
   return [...byId.values()].map((row) => {
     const options = optionsOf(row);
     return {
-      ...row,
+      ...parseTranslations(row),
       options,
       counts: Object.fromEntries(options.map(({ id }) => [id, votes.get(id) ?? 0])),
       createdAt: toIso(row.createdAt),
@@ -52,7 +53,7 @@ export function lockPoll(
     .executeTakeFirst();
 }
 
-export async function insertPoll(tx: Tx, row: PollRow): Promise<void> {
+export async function insertPoll(tx: Tx, row: Insertable<PollRow>): Promise<void> {
   await tx.insertInto('polls').values(row).execute();
 }
 

@@ -2,6 +2,7 @@ import type { Poll, PollDraft, PollState } from '@core/types/api/polls';
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/limits/live';
+import { patchTranslations } from '@core/utils/i18n/translation-changes';
 import { closed } from '../../guards/live-session';
 import { requireAsSeen } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
@@ -15,6 +16,12 @@ import type { LiveSession } from '../../types/live';
 import { moderatedSession, signalLive } from '../live-session/live-sessions.service';
 import { allPolls, getPoll } from './poll-reads.service';
 import { deletePollRow, hasVotes, insertPoll, lockPoll, optionsOf, type PollRow } from './polls.queries';
+import {
+  parseTranslations,
+  patchTranslationsColumn,
+  toTranslationsColumn,
+} from '../../utils/db/translations-column';
+import { followOptions } from '../../utils/polls/option-translations';
 
 const storedOptions = (options: PollDraft['options']): string =>
   JSON.stringify(options.map(({ text }) => ({ id: newId(), text })));
@@ -35,6 +42,7 @@ export async function createPoll(
     await insertPoll(tx, {
       ...{ id, sessionId, question: draft.question, options: storedOptions(draft.options) },
       ...{ state: 'draft', createdAt: ctx.clock.now(), openedAt: null },
+      translations: patchTranslationsColumn(null, draft.translations),
     });
     await signalLive(ctx, tx, sessionId, { moderation: [id] });
     return id;
@@ -65,12 +73,16 @@ export async function editPoll(
   id: string,
   { base, ...patch }: Edit<Partial<PollDraft>>,
 ): Promise<Poll> {
-  await changePoll(ctx, actor, id, (tx, { state, question, options }) => {
-    if (state !== 'draft') throw conflict('poll_frozen', 'A poll cannot be changed once it has been opened.');
-    requireUnchanged({ question, options: JSON.parse(options) as unknown }, patch, base);
+  await changePoll(ctx, actor, id, (tx, poll) => {
+    if (poll.state !== 'draft')
+      throw conflict('poll_frozen', 'A poll cannot be changed once it has been opened.');
+    const before = { ...parseTranslations(poll), options: optionsOf(poll) };
+    requireUnchanged(before, patch, base);
+    const followed = followOptions(before.translations, before.options, patch.options ?? before.options);
     return lockPoll(tx, id, {
       question: patch.question,
       options: patch.options && storedOptions(patch.options),
+      translations: toTranslationsColumn(patchTranslations(followed, patch.translations)),
     });
   });
   return getPoll(ctx, id);

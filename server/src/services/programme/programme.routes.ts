@@ -18,8 +18,7 @@ import {
   removeBookmark,
   saveBookmark,
 } from './bookmarks.service';
-import { selectRooms } from './rooms.queries';
-import { createRoom, deleteRoom, editRoom } from './rooms.service';
+import { createRoom, deleteRoom, editRoom, listRooms } from './rooms.service';
 import { selectDescriptions, selectListedSessions } from './sessions.queries';
 import { createSession, deleteSession, editSession, getSession, listSessions } from './sessions.service';
 import { selectBios, selectSpeakerIdsByEmail, selectSpeakers } from './speakers.queries';
@@ -47,7 +46,7 @@ export const programme: Feature = {
     'PATCH /sessions/:id': (ctx, { params, body }) => editSession(ctx, params.id, body),
     'DELETE /sessions/:id': (ctx, { actor, params }) => deleteSession(ctx, actor, params.id),
 
-    'GET /rooms': (ctx) => selectRooms(ctx.db, null),
+    'GET /rooms': (ctx) => listRooms(ctx, null),
     'POST /rooms': (ctx, call) =>
       sendOnce(ctx, 'room', call, {
         create: (claim, body) => createRoom(ctx, claim, body),
@@ -86,7 +85,7 @@ export const programme: Feature = {
     speakers: byView(selectSpeakers),
     speakerTexts: byView(selectBios),
     // Rooms belong to the venue too, so the map works while the agenda is held back.
-    rooms: { load: (ctx, ids) => selectRooms(ctx.db, ids) },
+    rooms: { load: listRooms },
   },
   start: announceViewChanges,
   extensions: [

@@ -1,19 +1,24 @@
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
+import type { Room } from '@core/types/api/agenda';
 import { requireOwnRoomName } from '../../guards/room-name';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { upsertRows } from '../../lib/db/bulk';
 import type { Claim } from '../../lib/sends/send-once';
-import type { NamedChanges, StoredRoom } from '../../types/agenda';
+import type { NamedChanges, Requested, StoredRoom } from '../../types/agenda';
 import type { Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/collections/patches';
 import { recordChanges } from '../sync/changes.service';
 import { lockAgenda } from './agenda-access.service';
 import { deleteRoomRow, selectFloorIds, selectRooms } from './rooms.queries';
 import { selectSessionIdsInRoom } from './sessions.queries';
+import { parseTranslations, patchTranslationsColumn } from '../../utils/db/translations-column';
 
 export { selectRooms as readRooms } from './rooms.queries';
+
+export const listRooms = async (ctx: Context, ids: string[] | null): Promise<Room[]> =>
+  (await selectRooms(ctx.db, ids)).map(parseTranslations);
 
 /** The one way in which rooms are added, renamed or placed on a floor. */
 export async function changeRooms(
@@ -25,7 +30,10 @@ export async function changeRooms(
   const revised = applyPatches(await selectRooms(tx, idsOf(patch)), patch, () => notFound('room'));
   const rooms = [
     ...create.map((room) =>
-      patched<StoredRoom>({ id: room.id, name: room.name, floorId: null, x: null, y: null }, room),
+      patched<StoredRoom>(
+        { id: room.id, name: room.name, floorId: null, x: null, y: null, translations: null },
+        room,
+      ),
     ),
     ...revised.map(({ after }) => after),
   ];
@@ -36,42 +44,39 @@ export async function changeRooms(
 }
 
 /** A change by hand. A name is checked only when it is new, so rooms that share one can still be placed. */
-async function saveRoom(
-  ctx: Context,
-  tx: Tx,
-  id: string,
-  changes: NamedChanges<StoredRoom>,
-): Promise<StoredRoom> {
+async function saveRoom(ctx: Context, tx: Tx, id: string, changes: NamedChanges<StoredRoom>): Promise<Room> {
   await lockAgenda(tx);
   const before = await selectRooms(tx, null);
   await changeRooms(ctx, tx, changes);
   const room = (await selectRooms(tx, [id]))[0] as StoredRoom;
   requireOwnRoomName(room, before);
-  return room;
+  return parseTranslations(room);
 }
 
 export function createRoom(
   ctx: Context,
   claim: Claim,
-  room: Partial<StoredRoom> & { name: string },
-): Promise<StoredRoom> {
+  room: Requested<StoredRoom> & { name: string },
+): Promise<Room> {
   return ctx.write(async (tx) => {
     const id = await claim(tx);
-    return saveRoom(ctx, tx, id, { create: [{ ...room, id }] });
+    const translations = patchTranslationsColumn(null, room.translations);
+    return saveRoom(ctx, tx, id, { create: [{ ...room, id, translations }] });
   });
 }
 
 export function editRoom(
   ctx: Context,
   id: string,
-  { base, ...patch }: Edit<Partial<StoredRoom>>,
-): Promise<StoredRoom> {
+  { base, ...patch }: Edit<Requested<StoredRoom>>,
+): Promise<Room> {
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     const [room] = await selectRooms(tx, [id]);
     if (!room) throw notFound('room');
-    requireUnchanged(room, patch, base);
-    return saveRoom(ctx, tx, id, { patch: [{ ...patch, id }] });
+    requireUnchanged(parseTranslations(room), patch, base);
+    const translations = patchTranslationsColumn(room.translations, patch.translations);
+    return saveRoom(ctx, tx, id, { patch: [{ ...patch, id, translations }] });
   });
 }
 

@@ -15,7 +15,13 @@ import { emitSessions } from './audience.service';
 import { insertLostBookmarks } from './bookmarks.queries';
 import { bookmarkersToNotify } from './bookmarks.service';
 import { selectRooms } from './rooms.queries';
-import { deleteSessions, replaceSessionSpeakers, selectSessions, upsertSessions } from './sessions.queries';
+import {
+  deleteSessions,
+  replaceSessionSpeakers,
+  selectAnySessions,
+  selectSessions,
+  upsertSessions,
+} from './sessions.queries';
 import { countSpeakers } from './speakers.queries';
 
 /** The ids of sessions that were added, changed or deleted. */
@@ -116,7 +122,10 @@ async function announce(
   for (const chunk of chunks(ids, IDS_PER_SIGNAL)) await ctx.bus.publish(tx, sessionsChanged, chunk);
 
   if (notices.length > 0) await queueNotice(ctx, tx, { kind: 'sessions', sessions: notices });
-  if (fitsEvent) await emitSessions(ctx, tx, { rev, sessions: written.map(toSessionRow), removed });
+  if (!fitsEvent) return;
+  // Read again, since a session that joins a track gets that track's translations.
+  const sessions = (await selectAnySessions(tx, idsOf(written))).map(toSessionRow);
+  await emitSessions(ctx, tx, { rev, sessions, removed });
 }
 
 /**

@@ -1,4 +1,10 @@
 import type { SessionEdit } from '@core/types/api/agenda';
+import type { Collections } from '@core/types/collections';
+import {
+  patchTranslations,
+  translationsOfFields,
+  withTranslations,
+} from '@core/utils/i18n/translation-changes';
 import { inChunks, upsertRows, withIds } from '../../lib/db/bulk';
 import type { ListedSession, StoredSession } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
@@ -6,6 +12,8 @@ import { toBit } from '../../utils/db/bits';
 import { idsOf } from '../../utils/collections/patches';
 import type { View } from '../../types/visibility';
 import { visibleSessions, WHOLE_PROGRAMME } from './visibility.queries';
+import { readTranslations } from '../../utils/db/translations-column';
+import { selectTrackTranslations } from './session-translations.queries';
 
 async function selectSpeakerIds(db: Db, ids: string[] | null): Promise<Map<string, string[]>> {
   const all = db.selectFrom('sessionSpeakers').select(['sessionId', 'speakerId']).orderBy('position');
@@ -36,14 +44,17 @@ export async function selectListedSessions(
       'cancelled',
       'updatedAt',
       'edits',
+      'translations',
     ])
     .orderBy('start')
     .orderBy('id');
   const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
   if (rows.length === 0) return [];
   const speakerIds = await selectSpeakerIds(db, ids);
-  return rows.map((row) => ({
+  const tracks = await selectTrackTranslations(db);
+  return rows.map(({ translations, ...row }) => ({
     ...row,
+    ...withTranslations(patchTranslations(readTranslations(translations), tracks.get(row.track ?? ''))),
     liveEnabled: row.liveEnabled === 1,
     cancelled: row.cancelled === 1,
     speakerIds: speakerIds.get(row.id) ?? [],
@@ -51,13 +62,17 @@ export async function selectListedSessions(
   }));
 }
 
-export function selectDescriptions(
+export async function selectDescriptions(
   db: Db,
   ids: string[] | null,
   view: View,
-): Promise<{ id: string; description: string }[]> {
-  const all = visibleSessions(db, view).select(['id', 'description']).where('description', '!=', '');
-  return withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+): Promise<Collections['sessionTexts'][]> {
+  const all = visibleSessions(db, view).select(['id', 'description', 'translations']);
+  const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+  return rows.flatMap(({ id, description, translations }) => {
+    const translated = translationsOfFields(readTranslations(translations), ['description']);
+    return description || translated ? { id, description, ...withTranslations(translated) } : [];
+  });
 }
 
 /** Whoever may see them. */

@@ -2,6 +2,7 @@ import type { Session, SessionPatch } from '@core/types/api/agenda';
 import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
 import { sessionStatusAt } from '@core/utils/live/session-status';
+import { withTranslations } from '@core/utils/i18n/translation-changes';
 import { requireUnchanged } from '../../guards/unchanged';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { JsonAnswer } from '../../lib/http/answers';
@@ -19,6 +20,7 @@ import { beforeSessionDeleted } from './programme.extension-points';
 import { changeSessions } from './session-changes.service';
 import { selectListedSessions, selectSessions } from './sessions.queries';
 import { keyOfView, requireSeen, viewOf, viewOfKey } from './visibility.service';
+import { translateSessions } from './session-translations.service';
 
 /** Sessions by id, or with `null` all, in order of start. All but `readVisibleSessions` are for organisers' tools. */
 export {
@@ -28,7 +30,11 @@ export {
   selectSessions as readSessions,
 } from './sessions.queries';
 
-const toValues = ({ status, ...values }: SessionPatch): Partial<SessionValues> => ({
+const toValues = ({
+  status,
+  translations: _translations,
+  ...values
+}: SessionPatch): Partial<SessionValues> => ({
   ...values,
   cancelled: status ? status === 'cancelled' : values.cancelled,
 });
@@ -40,6 +46,7 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
     ...toSessionRow(session),
     status: sessionStatusAt(session, ctx.clock.now()),
     description: session.description,
+    ...withTranslations(session.translations),
   };
 }
 
@@ -86,6 +93,7 @@ export function createSession(
   return ctx.write(async (tx) => {
     const id = await claim(tx);
     await changeSessions(ctx, tx, { create: [{ ...toValues(input), id } as NewSession] });
+    if (input.translations) await translateSessions(ctx, tx, new Map([[id, input.translations]]));
     return describe(ctx, tx, id);
   });
 }
@@ -99,6 +107,7 @@ export function editSession(
     await lockAgenda(tx);
     requireUnchanged(await describe(ctx, tx, id), patch, base);
     await changeSessions(ctx, tx, { patch: [{ ...toValues(patch), id }] });
+    if (patch.translations) await translateSessions(ctx, tx, new Map([[id, patch.translations]]));
     return describe(ctx, tx, id);
   });
 }

@@ -1,4 +1,6 @@
 import type { Speaker } from '@core/types/api/agenda';
+import type { Collections } from '@core/types/collections';
+import { translationsOfFields, withTranslations } from '@core/utils/i18n/translation-changes';
 import { inChunks, withIds } from '../../lib/db/bulk';
 import type { StoredSpeaker } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
@@ -6,6 +8,7 @@ import { idsOf } from '../../utils/collections/patches';
 import { imageUrl } from '../images/images.service';
 import type { View } from '../../types/visibility';
 import { visibleSpeakers } from './visibility.queries';
+import { readTranslations } from '../../utils/db/translations-column';
 
 /** Each speaker beside the linked person's account, unless that is suspended. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined tables.
@@ -21,6 +24,7 @@ export async function selectSpeakers(db: Db, ids: string[] | null, view: View): 
     .select(({ fn }) => [
       'speakers.id',
       'speakers.name',
+      'speakers.translations',
       fn.coalesce('speakers.title', 'users.title').as('title'),
       fn.coalesce('speakers.organisation', 'users.organisation').as('organisation'),
       fn.coalesce('users.photoId', 'speakers.photoId').as('photoId'),
@@ -29,17 +33,33 @@ export async function selectSpeakers(db: Db, ids: string[] | null, view: View): 
     .orderBy('speakers.name')
     .orderBy('speakers.id');
   const rows = await withIds(ids, all, (chunk) => all.where('speakers.id', 'in', chunk));
-  return rows.map(({ photoId, ...speaker }) => ({ ...speaker, photoUrl: imageUrl(photoId) }));
+  return rows.map(({ photoId, translations, ...speaker }) => ({
+    ...speaker,
+    photoUrl: imageUrl(photoId),
+    ...withTranslations(
+      translationsOfFields(readTranslations(translations), ['name', 'title', 'organisation']),
+    ),
+  }));
 }
 
 export async function selectBios(
   db: Db,
   ids: string[] | null,
   view: View,
-): Promise<{ id: string; bio: string }[]> {
-  const all = withAccounts(db, view).select(['speakers.id', 'speakers.bio', 'users.bio as ownBio']);
+): Promise<Collections['speakerTexts'][]> {
+  const all = withAccounts(db, view).select([
+    'speakers.id',
+    'speakers.bio',
+    'speakers.translations',
+    'users.bio as ownBio',
+  ]);
   const rows = await withIds(ids, all, (chunk) => all.where('speakers.id', 'in', chunk));
-  return rows.map(({ id, bio, ownBio }) => ({ id, bio: ownBio || bio })).filter(({ bio }) => bio);
+  return rows.flatMap(({ id, bio, ownBio, translations }) => {
+    // The organisers' translations are of the bio that the person's own replaces.
+    if (ownBio) return { id, bio: ownBio };
+    const translated = translationsOfFields(readTranslations(translations), ['bio']);
+    return bio || translated ? { id, bio, ...withTranslations(translated) } : [];
+  });
 }
 
 export function selectStoredSpeakers(db: Db, ids: string[] | null): Promise<StoredSpeaker[]> {

@@ -1,12 +1,13 @@
 import type { Speaker, SpeakerRecord } from '@core/types/api/agenda';
 import type { Edit } from '@core/types/edit-base';
 import { invalid, notFound } from '@core/types/errors';
+import { patchTranslations, withTranslations } from '@core/utils/i18n/translation-changes';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { upsertRows } from '../../lib/db/bulk';
 import type { Claim } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
-import type { NamedChanges, StoredSpeaker } from '../../types/agenda';
+import type { NamedChanges, Requested, StoredSpeaker } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
 import { applyPatches, idsOf, patched } from '../../utils/collections/patches';
 import { peopleChanged } from '../account/people-changes.service';
@@ -25,10 +26,11 @@ import {
 } from './speakers.queries';
 import { WHOLE_PROGRAMME } from './visibility.queries';
 import { viewOf } from './visibility.service';
+import { parseTranslations, patchTranslationsColumn } from '../../utils/db/translations-column';
 
 export { selectStoredSpeakers as readSpeakers } from './speakers.queries';
 
-const BLANK = { title: null, organisation: null, bio: '', photoId: null, email: null };
+const BLANK = { title: null, organisation: null, bio: '', photoId: null, email: null, translations: null };
 
 export async function publishSpeakers(ctx: Context, tx: Tx, ids: string[]): Promise<void> {
   await recordChanges(ctx, tx, 'speakers', ids);
@@ -76,7 +78,12 @@ export async function getSpeaker(ctx: Context, actor: Actor, id: string): Promis
   const view = await viewOf(ctx, actor);
   const [speaker] = await selectSpeakers(ctx.db, [id], view);
   if (!speaker) throw notFound('speaker');
-  return { ...speaker, bio: (await selectBios(ctx.db, [id], view))[0]?.bio ?? '' };
+  const [text] = await selectBios(ctx.db, [id], view);
+  return {
+    ...speaker,
+    bio: text?.bio ?? '',
+    ...withTranslations(patchTranslations(speaker.translations, text?.translations)),
+  };
 }
 
 async function storedSpeaker(db: Db, id: string): Promise<StoredSpeaker> {
@@ -86,7 +93,7 @@ async function storedSpeaker(db: Db, id: string): Promise<StoredSpeaker> {
 }
 
 export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecord> {
-  const { photoId, ...speaker } = await storedSpeaker(db, id);
+  const { photoId, ...speaker } = parseTranslations(await storedSpeaker(db, id));
   return {
     ...speaker,
     photoUrl: imageUrl(photoId),
@@ -97,11 +104,12 @@ export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecor
 export function createSpeaker(
   ctx: Context,
   claim: Claim,
-  speaker: Partial<StoredSpeaker> & { name: string },
+  speaker: Requested<StoredSpeaker> & { name: string },
 ): Promise<SpeakerRecord> {
   return ctx.write(async (tx) => {
     const id = await claim(tx);
-    await changeSpeakers(ctx, tx, { create: [{ ...speaker, id }] });
+    const translations = patchTranslationsColumn(null, speaker.translations);
+    await changeSpeakers(ctx, tx, { create: [{ ...speaker, id, translations }] });
     return getSpeakerRecord(tx, id);
   });
 }
@@ -109,12 +117,16 @@ export function createSpeaker(
 export function editSpeaker(
   ctx: Context,
   id: string,
-  { base, ...patch }: Edit<Partial<StoredSpeaker>>,
+  { base, ...patch }: Edit<Requested<StoredSpeaker>>,
 ): Promise<SpeakerRecord> {
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     requireUnchanged(await getSpeakerRecord(tx, id), patch, base);
-    await changeSpeakers(ctx, tx, { patch: [{ ...patch, id }] });
+    const translations = patchTranslationsColumn(
+      (await storedSpeaker(tx, id)).translations,
+      patch.translations,
+    );
+    await changeSpeakers(ctx, tx, { patch: [{ ...patch, id, translations }] });
     return getSpeakerRecord(tx, id);
   });
 }

@@ -2,11 +2,13 @@ import type { Announcement } from '@core/types/api/updates';
 import { CONTENT_LIMITS } from '@core/types/limits/content';
 import { notFound } from '@core/types/errors';
 import { toIso } from '@core/utils/time/forum-time';
+import { withTranslations } from '@core/utils/i18n/translation-changes';
 import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import { imageUrl } from '../images/images.service';
 import { selectAnnouncement, selectFeed, selectScheduled, type AnnouncementRow } from './updates.queries';
+import { readTranslations } from '../../utils/db/translations-column';
 
 export const toAnnouncement = ({ id, title, body, ...row }: AnnouncementRow): Announcement => ({
   ...{ id, title, body },
@@ -15,6 +17,7 @@ export const toAnnouncement = ({ id, title, body, ...row }: AnnouncementRow): An
   pushed: row.pushed === 1,
   publishedAt: toIso(row.publishedAt),
   scheduled: row.scheduled === 1,
+  ...withTranslations(readTranslations(row.translations)),
 });
 
 export const listFeed = async (ctx: Context, limit: number, offset = 0): Promise<Announcement[]> =>

@@ -26,6 +26,7 @@ import {
   upsertAnnouncement,
   type AnnouncementRow,
 } from './updates.queries';
+import { patchTranslationsColumn } from '../../utils/db/translations-column';
 
 export const publishJob = jobKind<string>('publish-announcement');
 
@@ -120,6 +121,7 @@ export async function createAnnouncement(
       id: typeof target === 'string' ? target : await target(tx),
       title: input.title,
       body: input.body ?? '',
+      translations: patchTranslationsColumn(null, input.translations),
       imageId: image && (await storeImage(tx, image)),
       pinned: toBit(input.pinned ?? false),
       pushed: toBit(input.pushed ?? false),
@@ -144,6 +146,7 @@ export function changeAnnouncement(
     return save(ctx, tx, row, {
       ...row,
       ...texts,
+      translations: patchTranslationsColumn(row.translations, patch.translations),
       pinned: toBit(pinned) ?? row.pinned,
       pushed: toBit(pushed) ?? row.pushed,
       publishedAt: row.scheduled && publishedAt !== undefined ? (publishedAt ?? 0) : row.publishedAt,

@@ -64,6 +64,7 @@ export async function addSampleNews(ctx: Context, { now }: SampleForum): Promise
         pushed: 0,
         publishedAt: now - ago,
         scheduled: 0,
+        translations: null,
       });
     }
   });

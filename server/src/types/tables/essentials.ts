@@ -1,3 +1,3 @@
 export interface EssentialsTables {
-  essentials: { id: string; title: string; body: string; order: number };
+  essentials: { id: string; title: string; body: string; order: number; translations: string | null };
 }

@@ -15,5 +15,8 @@ export interface ForumTables {
     accentColor: string;
     contactEmail: string | null;
     codeOfConduct: string | null;
+    /** A JSON array of language tags; English until an organiser picks them. */
+    locales: string | null;
+    translations: string | null;
   };
 }

@@ -10,6 +10,7 @@ export interface PollsTables {
     state: PollState;
     createdAt: number;
     openedAt: number | null;
+    translations: string | null;
   };
   votes: { pollId: string; userId: string; optionId: string; at: number };
 }

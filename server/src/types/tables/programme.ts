@@ -2,7 +2,14 @@ import type { SessionType } from '@core/types/api/agenda';
 import type { Bit } from './columns';
 
 export interface ProgrammeTables {
-  rooms: { id: string; name: string; floorId: string | null; x: number | null; y: number | null };
+  rooms: {
+    id: string;
+    name: string;
+    floorId: string | null;
+    x: number | null;
+    y: number | null;
+    translations: string | null;
+  };
   speakers: {
     id: string;
     name: string;
@@ -12,6 +19,7 @@ export interface ProgrammeTables {
     photoId: string | null;
     /** The linked participant. */
     email: string | null;
+    translations: string | null;
   };
   sessions: {
     id: string;
@@ -27,7 +35,11 @@ export interface ProgrammeTables {
     updatedAt: number;
     /** A JSON array of `SessionEdit`. */
     edits: string | null;
+    /** Those of the title and description. */
+    translations: string | null;
   };
+  /** Only tracks that are translated. The id is the name that sessions give. */
+  tracks: { id: string; translations: string };
   sessionSpeakers: { sessionId: string; speakerId: string; position: number };
   bookmarks: { userId: string; sessionId: string; createdAt: number; seenVersion: number };
   lostBookmarks: { userId: string; sessionId: string; title: string; start: number };

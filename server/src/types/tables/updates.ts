@@ -10,5 +10,6 @@ export interface UpdatesTables {
     pushed: Bit;
     publishedAt: number;
     scheduled: Bit;
+    translations: string | null;
   };
 }

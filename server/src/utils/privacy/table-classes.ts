@@ -183,6 +183,7 @@ export const TABLE_CLASSES: TableClasses = {
   sessions: 'impersonal',
   sessionSpeakers: 'impersonal',
   stageLinks: 'impersonal',
+  tracks: 'impersonal',
   syncChanges: 'impersonal',
   syncHeads: 'impersonal',
 };

@@ -1,6 +1,7 @@
 import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import type { SessionEdit, SessionRow } from '@core/types/api/agenda';
 import { toIso } from '@core/utils/time/forum-time';
+import { translationsOfFields, withTranslations } from '@core/utils/i18n/translation-changes';
 import type { ListedSession, NewSession, SessionRevision, StoredSession } from '../../types/agenda';
 import { differences, patched } from '../collections/patches';
 
@@ -65,4 +66,5 @@ export const toSessionRow = (session: ListedSession): SessionRow => ({
   cancelled: session.cancelled,
   updatedAt: toIso(session.updatedAt),
   ...(session.edits.length > 0 && { edits: session.edits }),
+  ...withTranslations(translationsOfFields(session.translations, ['title', 'track'])),
 });
