@@ -1,4 +1,5 @@
 import { ApplicationRef, inject } from '@angular/core';
+import type { Text } from '@core/types/messages/phrase';
 import type { Loadable } from '../../types/loadable';
 import { WriteQueue } from './write-queue';
 
@@ -10,7 +11,7 @@ export interface Arrangement {
 }
 
 interface ArrangementOptions {
-  label: string;
+  label: Text;
   source: Loadable;
   save: (ids: string[]) => Promise<unknown>;
 }

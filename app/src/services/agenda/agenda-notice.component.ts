@@ -1,19 +1,25 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { close } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 
-/** News about bookmarked sessions, above the agenda until it is dismissed. */
+/** A notice about bookmarked sessions, shown above the agenda until it is dismissed. */
 @Component({
   selector: 'app-agenda-notice',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [IconComponent, TPipe],
   host: { class: 'notice cue' },
   template: `
     <div class="grow" tabindex="0">
       <strong>{{ heading() }}</strong>
       <ng-content />
     </div>
-    <button type="button" class="plain-button icon" aria-label="Dismiss" (click)="dismissed.emit()">
+    <button
+      type="button"
+      class="plain-button icon"
+      [attr.aria-label]="'agenda.dismiss' | t"
+      (click)="dismissed.emit()"
+    >
       <app-icon [icon]="close" />
     </button>
   `,
@@ -21,7 +27,8 @@ import { IconComponent } from '../../lib/ui/icon.component';
     :host {
       display: flex;
       align-items: flex-start;
-      padding: var(--s2) var(--s1) var(--s2) 13px;
+      padding-block: var(--s2);
+      padding-inline: 13px var(--s1);
       border-bottom: 1px solid var(--rule);
     }
     .grow {

@@ -22,8 +22,9 @@ app-search {
 .chips select {
   flex: 1 0 auto;
   width: 6.25rem;
-  padding-right: 22px;
-  background-position: right 7px center;
+  padding-inline-end: 22px;
+  background-position: calc(50% + var(--forward) * (50% - 7px)) center;
+  text-overflow: ellipsis;
 }
 
 .summary {

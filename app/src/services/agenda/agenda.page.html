@@ -1,19 +1,19 @@
-<app-page heading="Agenda" [refreshes]="[]" [scroll]="false">
+<app-page [heading]="'agenda.title' | t" [refreshes]="[]" [scroll]="false">
   <div actions class="actions">
     @if (days.byDate().has(days.current())) {
       <button
         type="button"
         class="plain-button quiet now label"
-        aria-label="Jump to now"
+        [attr.aria-label]="'agenda.jumpToNow' | t"
         (click)="jumpToNow()"
       >
-        Now
+        {{ 'programme.now' | t }}
       </button>
     }
     <button
       type="button"
       class="plain-button icon"
-      [attr.aria-label]="searching() ? 'Close search' : 'Search the agenda'"
+      [attr.aria-label]="searching() ? ('agenda.closeSearch' | t) : ('agenda.search' | t)"
       (click)="searching() ? closeSearch() : openSearch()"
     >
       <app-icon [icon]="searching() ? icons.close : icons.searchOutline" />
@@ -24,7 +24,7 @@
       @if (searching()) {
         <app-search
           focused
-          label="Title, speaker, room or track"
+          [label]="'agenda.searchLabel' | t"
           [(value)]="query"
           (keydown.escape)="closeSearch()"
         />
@@ -32,7 +32,7 @@
     }
     @if (!searching()) {
       <app-segments
-        label="Day"
+        [label]="'agenda.day' | t"
         [options]="days.options()"
         [value]="day()"
         (valueChange)="chosenDay.set($event)"
@@ -43,19 +43,19 @@
   <div toolbar>
     <div class="chips">
       <button type="button" class="chip" [attr.aria-pressed]="onlyMine()" (click)="toggleMine()">
-        <app-icon [icon]="onlyMine() ? icons.star : icons.starOutline" />My agenda
+        <app-icon [icon]="onlyMine() ? icons.star : icons.starOutline" />{{ 'agenda.mine' | t }}
       </button>
       @if (agenda.tracks().length > 0 || track()) {
         <select
           #trackBox
           class="chip"
-          aria-label="Track"
+          [attr.aria-label]="'programme.track' | t"
           [class.on]="track()"
           [value]="track()"
           (change)="track.set(trackBox.value)"
         >
-          <option value="">All tracks</option>
-          @for (name of agenda.tracks(); track name) {
+          <option value="">{{ 'agenda.allTracks' | t }}</option>
+          @for (name of tracks(); track name) {
             <option [value]="name">{{ name }}</option>
           }
         </select>
@@ -63,28 +63,28 @@
       <select
         #typeBox
         class="chip"
-        aria-label="Type"
+        [attr.aria-label]="'programme.type' | t"
         [class.on]="type()"
         [value]="type()"
         (change)="type.set(typeBox.value)"
       >
-        <option value="">All types</option>
+        <option value="">{{ 'agenda.allTypes' | t }}</option>
         @for (name of types(); track name) {
-          <option [value]="name">{{ typeLabels[name] }}</option>
+          <option [value]="name">{{ typeLabels[name] | t }}</option>
         }
       </select>
     </div>
     <p class="summary meta">
       <span role="status">
         @if (agenda.ready() && (!onlyMine() || narrowed())) {
-          {{ count() }}{{ allDays() ? ' on all days' : '' }}
+          {{ (allDays() ? 'agenda.countOnAllDays' : 'agenda.count') | t: { count: count() } }}
         }
       </span>
       <span>{{ forum.zoneLabel() }}</span>
     </p>
     @if (isOrganiser() && forum.forum()?.agendaPublished === false) {
       <p class="notice cue">
-        Held back: only organisers see this. <a appLink="/manage/grid">Review and publish</a>
+        {{ 'agenda.heldBack' | t }} <a appLink="/manage/grid">{{ 'agenda.review' | t }}</a>
       </p>
     }
     @defer (when settled()) {
@@ -111,51 +111,50 @@
   } @else {
     <div class="rest" tabindex="0">
       @if (!agenda.ready()) {
-        <app-load-state
-          offlineText="The agenda has not been saved on this device yet."
-          [source]="agenda.source"
-        />
+        <app-load-state [offlineText]="'agenda.notSaved' | t" [source]="agenda.source" />
       } @else if (agenda.sessions().length === 0) {
         <app-empty
-          heading="The agenda has not been published yet."
+          [heading]="'agenda.unpublished' | t"
           [icon]="icons.calendarClearOutline"
-          [text]="
-            onlyMine() ? 'My agenda is empty until there are sessions to star.' : 'It appears here by itself.'
-          "
+          [text]="onlyMine() ? ('agenda.unpublishedMine' | t) : ('agenda.unpublishedText' | t)"
         >
           @if (isOrganiser()) {
-            <a class="plain-button primary" appLink="/manage/import-agenda">Import a programme</a>
-            <a class="plain-button quiet" appLink="new-session">Add a session</a>
+            <a class="plain-button primary" appLink="/manage/import-agenda">{{
+              'agenda.importProgramme' | t
+            }}</a>
+            <a class="plain-button quiet" appLink="new-session">{{ 'agenda.addASession' | t }}</a>
           }
         </app-empty>
       } @else if (allDays() && filteredOut() === 0) {
         <app-empty
-          heading="No session matches"
-          text="Try fewer words, or a speaker’s name."
+          [heading]="'programme.noMatch' | t"
+          [text]="'agenda.fewerWords' | t"
           [icon]="icons.searchOutline"
         />
       } @else if (narrowed()) {
         <app-empty
-          heading="No session matches"
+          [heading]="'programme.noMatch' | t"
           [icon]="icons.searchOutline"
-          [text]="
-            allDays() ? 'Your filters hide what the search found.' : 'Try another day, or fewer filters.'
-          "
+          [text]="allDays() ? ('agenda.filtersHide' | t) : ('agenda.fewerFilters' | t)"
         >
-          <button type="button" class="plain-button" (click)="clearFilters()">Clear filters</button>
+          <button type="button" class="plain-button" (click)="clearFilters()">
+            {{ 'agenda.clearFilters' | t }}
+          </button>
         </app-empty>
       } @else if (onlyMine()) {
         <app-empty
-          heading="Nothing starred on this day"
-          text="Tap a star to put a session here and be reminded ten minutes before it starts."
+          [heading]="'agenda.nothingStarred' | t"
+          [text]="'agenda.nothingStarredText' | t"
           [icon]="icons.starOutline"
         >
-          <button type="button" class="plain-button" (click)="toggleMine()">Show all sessions</button>
+          <button type="button" class="plain-button" (click)="toggleMine()">
+            {{ 'agenda.showAll' | t }}
+          </button>
         </app-empty>
       } @else {
         <app-empty
-          heading="No sessions on this day"
-          text="Choose another day above."
+          [heading]="'agenda.emptyDay' | t"
+          [text]="'agenda.emptyDayText' | t"
           [icon]="icons.calendarClearOutline"
         />
       }

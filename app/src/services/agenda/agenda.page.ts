@@ -13,8 +13,9 @@ import {
 } from '@angular/core';
 import { Router } from '@angular/router';
 import { SESSION_TYPES } from '@core/types/limits/agenda';
-import { countOf } from '@core/utils/text/count-of';
 import { calendarClearOutline, close, searchOutline, star, starOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -58,6 +59,7 @@ import { TimeStripComponent } from '../programme/time-strip.component';
     SearchComponent,
     SegmentsComponent,
     SessionRowComponent,
+    TPipe,
     TimeStripComponent,
     VirtualListComponent,
   ],
@@ -105,6 +107,10 @@ export class AgendaPage {
   protected readonly myDayShown = computed(
     () => this.onlyMine() && !this.narrowed() && this.agenda.ready() && !!this.myDay()?.planned(),
   );
+  /** Sorted for the reader's language after the first screen, because `Intl.Collator` is slow to set up. */
+  protected readonly tracks = computed(() =>
+    this.settled() ? [...this.agenda.tracks()].sort(wording().compare) : this.agenda.tracks(),
+  );
   protected readonly types = computed(() =>
     SESSION_TYPES.filter((type) => this.agenda.sessions().some((session) => session.type === type)),
   );
@@ -121,18 +127,16 @@ export class AgendaPage {
     return { sessions: day?.sessions.filter(passes) ?? [], continuing: day?.continuing.filter(passes) ?? [] };
   });
   protected readonly items = computed(() => agendaItems(this.shown()));
-  protected readonly count = computed(() =>
-    countOf(this.shown().sessions.length + this.shown().continuing.length, 'session'),
-  );
+  protected readonly count = computed(() => this.shown().sessions.length + this.shown().continuing.length);
 
   private readonly jumps = signal(0);
-  /** Where the list stood when search was opened. Another day or filter forgets it. */
+  /** The scroll position when search was opened. Changing the day or a filter resets it. */
   private readonly beforeSearch = linkedSignal<unknown, ListPlace | undefined>({
     source: () => [this.jumps(), this.day(), this.track(), this.type(), this.onlyMine()],
     computation: () => undefined,
   });
   private readonly isEmpty = computed(() => this.items().length === 0);
-  /** Today opens at now, and any other list at its top. A refresh or a star leaves the view where it is. */
+  /** Today's list opens at the current time, others at the top. A refresh or a bookmark does not scroll. */
   protected readonly jump = computed((): ListPlace => {
     for (const choice of [this.jumps, this.isEmpty, this.track, this.type, this.onlyMine, this.query])
       choice();

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { filter } from 'rxjs';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
@@ -8,18 +9,19 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { AgendaNoticeComponent } from './agenda-notice.component';
 import { Bookmarks } from '../programme/bookmarks.service';
 
-/** Names the bookmarked sessions that were deleted, also to someone whom no push reached. */
+/** Lists the bookmarked sessions that were deleted, for people who may have missed the push. */
 @Component({
   selector: 'app-lost-bookmarks',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AgendaNoticeComponent, ForumTimePipe],
+  imports: [AgendaNoticeComponent, ForumTimePipe, TPipe],
   host: { role: 'status' },
   template: `
     @if (lost.value()?.length) {
-      <app-agenda-notice heading="Removed from the programme" (dismissed)="dismiss()">
+      <app-agenda-notice [heading]="'agenda.removed' | t" (dismissed)="dismiss()">
         @for (session of lost.value(); track session.sessionId) {
           <p>
-            {{ session.title }} <span class="meta">· {{ session.start | forumTime: 'moment' }}</span>
+            <bdi>{{ session.title }}</bdi>
+            <span class="meta">· {{ session.start | forumTime: 'moment' }}</span>
           </p>
         }
       </app-agenda-notice>

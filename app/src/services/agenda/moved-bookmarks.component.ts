@@ -1,23 +1,24 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
-import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { movedToAnotherDay } from '../../utils/programme/session-changes';
 import { AgendaNoticeComponent } from './agenda-notice.component';
 import { Bookmarks } from '../programme/bookmarks.service';
 
-/** Names the bookmarked sessions that moved to another day, whose "Changed" badge left the list with them. */
+/** Lists the bookmarked sessions that moved to another day, where their "Changed" badge is easy to miss. */
 @Component({
   selector: 'app-moved-bookmarks',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AgendaNoticeComponent, ForumTimePipe],
+  imports: [AgendaNoticeComponent, TPipe],
   host: { role: 'status' },
   template: `
     @if (moved().length) {
-      <app-agenda-notice heading="Moved to another day" (dismissed)="dismiss()">
+      <app-agenda-notice [heading]="'agenda.moved' | t" (dismissed)="dismiss()">
         @for (session of moved(); track session.id) {
           <p>
-            {{ session.title }} <span class="meta">· now {{ session.start | forumTime: 'moment' }}</span>
+            <bdi>{{ session.title }}</bdi>
+            <span class="meta">· {{ 'agenda.movedTo' | t: { moment: { moment: session.start } } }}</span>
           </p>
         }
       </app-agenda-notice>

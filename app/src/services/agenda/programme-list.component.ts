@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
-import { countOf } from '@core/utils/text/count-of';
 import { searchOutline } from 'ionicons/icons';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -11,6 +10,23 @@ import { SearchComponent } from '../../lib/ui/search.component';
 import { rowLimit, ShowMoreComponent } from '../../lib/ui/show-more.component';
 import type { Loadable } from '../../types/loadable';
 import { TPipe } from '../../lib/i18n/t.pipe';
+
+const LABELS = {
+  session: {
+    add: 'common.newSession',
+    find: 'agenda.findSession',
+    found: 'agenda.sessionsFound',
+    noMatch: 'programme.noMatch',
+    empty: 'agenda.noSessions',
+  },
+  speaker: {
+    add: 'common.newSpeaker',
+    find: 'agenda.findSpeaker',
+    found: 'agenda.speakersFound',
+    noMatch: 'agenda.noSpeakerMatch',
+    empty: 'agenda.noSpeakers',
+  },
+} as const;
 
 /** A Manage screen that searches one list of the programme. Its content is the table of `shown()`. */
 @Component({
@@ -29,23 +45,19 @@ import { TPipe } from '../../lib/i18n/t.pipe';
   ],
   template: `
     <app-page wide [heading]="heading()" [eyebrow]="eyebrow()" [refreshes]="[source()]">
-      <app-new-button
-        actions
-        [label]="(noun() === 'session' ? 'common.newSession' : 'common.newSpeaker') | t"
-        [link]="'new-' + noun()"
-      />
-      <app-search toolbar class="above-list" [label]="'Find a ' + noun()" [(value)]="query" />
-      <p class="sr-only" role="status">{{ query() && countOf(found().length, noun()) + ' found' }}</p>
+      <app-new-button actions [label]="labels().add | t" [link]="'new-' + noun()" />
+      <app-search toolbar class="above-list" [label]="labels().find | t" [(value)]="query" />
+      <p class="sr-only" role="status">{{ query() && (labels().found | t: { count: found().length }) }}</p>
       @if (found().length > 0) {
         <ng-content />
         <app-show-more endless [total]="found().length" [(limit)]="limit" />
       } @else if (source().state() !== 'ready') {
         <app-load-state [source]="source()" />
       } @else if (query()) {
-        <app-empty [heading]="'No ' + noun() + ' matches'" [text]="searchHint()" [icon]="searchIcon" />
+        <app-empty [heading]="labels().noMatch | t" [text]="searchHint()" [icon]="searchIcon" />
       } @else {
-        <app-empty [heading]="'No ' + noun() + 's yet'" [text]="emptyText()" [icon]="icon()">
-          <ion-button appLink="import-agenda">Import agenda</ion-button>
+        <app-empty [heading]="labels().empty | t" [text]="emptyText()" [icon]="icon()">
+          <ion-button appLink="import-agenda">{{ 'agenda.import' | t }}</ion-button>
         </app-empty>
       }
     </app-page>
@@ -61,7 +73,7 @@ export class ProgrammeListComponent<Row> {
   readonly emptyText = input.required<string>();
   readonly icon = input.required<string>();
 
-  protected readonly countOf = countOf;
+  protected readonly labels = computed(() => LABELS[this.noun()]);
   protected readonly searchIcon = searchOutline;
   protected readonly query = signal('');
   protected readonly limit = rowLimit(this.query);

@@ -1,7 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { phrase } from '@core/types/messages/phrase';
 import { type Room, roomInput } from '@core/types/api/agenda';
-import { countOf } from '@core/utils/text/count-of';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -16,18 +18,20 @@ import { Agenda } from '../programme/agenda.service';
 @Component({
   selector: 'app-room-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent, TPipe],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-      <app-field label="Name"><input autocomplete="off" formControlName="name" /></app-field>
-      <app-submit [of]="save">{{ room() ? 'Save room' : 'Add room' }}</app-submit>
+      <app-field [label]="'programme.nameField' | t"
+        ><input dir="auto" autocomplete="off" formControlName="name"
+      /></app-field>
+      <app-submit [of]="save">{{ room() ? ('agenda.saveRoom' | t) : ('agenda.addRoom' | t) }}</app-submit>
       @if (!save.gone() && room(); as room) {
         <ion-button fill="outline" class="danger" [disabled]="sessions() > 0" (click)="remove(room)">
-          Delete room
+          {{ 'agenda.deleteRoom' | t }}
         </ion-button>
         @if (sessions() > 0) {
           <p class="meta">
-            A room in use cannot be deleted. This one holds {{ countOf(sessions(), 'session') }}.
+            {{ 'agenda.roomInUse' | t: { count: sessions() } }}
           </p>
         }
       }
@@ -43,7 +47,6 @@ export class RoomFormComponent implements HoldsUnsavedChanges {
   private readonly dialogs = inject(Dialogs);
   private readonly sheets = inject(Sheets);
 
-  protected readonly countOf = countOf;
   protected readonly form = inject(NonNullableFormBuilder).group({ name: '' });
   protected readonly save = new Editing({
     name: 'room',
@@ -55,12 +58,12 @@ export class RoomFormComponent implements HoldsUnsavedChanges {
     existing: {
       record: () => this.agenda.room(this.room()?.id ?? null),
       fields: ({ name }) => ({ name }),
-      labels: { name: 'Name' },
+      labels: { name: phrase('programme.nameField') },
       update: (body, id) => this.api.call('PATCH /rooms/:id', { params: { id }, body }),
     },
     create: (body, clientId) => this.api.call('POST /rooms', { body: { ...body, clientId } }),
     done: () => {
-      this.dialogs.toast('Room saved.');
+      this.dialogs.toast(t('agenda.roomSaved'));
       return this.leave();
     },
   });
@@ -75,9 +78,13 @@ export class RoomFormComponent implements HoldsUnsavedChanges {
 
   protected async remove({ id, name }: Room): Promise<void> {
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: `Delete ${name}?`, text: 'Its pin on the map goes too.', confirm: 'Delete' },
+      {
+        heading: t('agenda.deleteRoomQuestion', { name }),
+        text: t('agenda.deleteRoomText'),
+        confirm: t('common.delete'),
+      },
       () => this.api.call('DELETE /rooms/:id', { params: { id } }),
-      'Room deleted.',
+      t('agenda.roomDeleted'),
     );
     if (deleted) await this.save.close(() => this.leave());
   }

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
-import { countOf } from '@core/utils/text/count-of';
 import { easelOutline } from 'ionicons/icons';
+import { t } from '../../lib/i18n/wording';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -31,25 +31,27 @@ import { TPipe } from '../../lib/i18n/t.pipe';
     SteadyPipe,
   ],
   template: `
-    <app-page wide heading="Rooms" [refreshes]="[]">
+    <app-page wide [heading]="'programme.rooms' | t" [refreshes]="[]">
       <app-new-button actions [label]="'common.newRoom' | t" (click)="edit()" />
       @if (agenda.rooms().length > 0) {
         <table class="table linked">
           <thead>
             <tr>
-              <th>Room</th>
-              <th class="if-wide number">Sessions</th>
-              <th class="if-wide">Map</th>
+              <th>{{ 'programme.room' | t }}</th>
+              <th class="if-wide number">{{ 'programme.sessions' | t }}</th>
+              <th class="if-wide">{{ 'venue.map' | t }}</th>
             </tr>
           </thead>
           <tbody>
             @for (room of agenda.rooms() | steady; track room.id) {
               @let sessions = uses().get(room.id) ?? 0;
-              @let map = room.floorId ? 'On the map' : 'Not on the map';
+              @let map = room.floorId ? ('agenda.onMap' | t) : ('agenda.notOnMap' | t);
               <tr [appRow]="room">
                 <td>
-                  <button type="button" class="row-link" (click)="edit(room)">{{ room.name }}</button>
-                  <div class="meta if-narrow">{{ countOf(sessions, 'session') }} · {{ map }}</div>
+                  <button type="button" class="row-link" (click)="edit(room)">
+                    <bdi>{{ room.name }}</bdi>
+                  </button>
+                  <div class="meta if-narrow">{{ 'agenda.count' | t: { count: sessions } }} · {{ map }}</div>
                 </td>
                 <td class="if-wide number">{{ sessions }}</td>
                 <td class="if-wide">
@@ -60,12 +62,8 @@ import { TPipe } from '../../lib/i18n/t.pipe';
           </tbody>
         </table>
       } @else if (agenda.roomSource.state() === 'ready') {
-        <app-empty
-          heading="No rooms yet"
-          text="Add the places where sessions are held. An imported programme brings its own."
-          [icon]="icon"
-        >
-          <ion-button appLink="import-agenda">Import agenda</ion-button>
+        <app-empty [heading]="'agenda.noRooms' | t" [text]="'agenda.noRoomsText' | t" [icon]="icon">
+          <ion-button appLink="import-agenda">{{ 'agenda.import' | t }}</ion-button>
         </app-empty>
       } @else {
         <app-load-state [source]="agenda.roomSource" />
@@ -78,11 +76,11 @@ export class RoomsManagePage {
   private readonly sheets = inject(Sheets);
 
   protected readonly icon = easelOutline;
-  protected readonly countOf = countOf;
+
   protected readonly uses = computed(() => tally(this.agenda.sessions().map(({ roomId }) => roomId)));
 
   protected edit(room?: Room): void {
-    void this.sheets.open(room ? 'Edit room' : 'New room', RoomFormComponent, {
+    void this.sheets.open(room ? t('agenda.editRoom') : t('common.newRoom'), RoomFormComponent, {
       room,
       sessions: this.uses().get(room?.id ?? '') ?? 0,
     });

@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
@@ -13,20 +15,25 @@ import { SessionFormComponent } from './session-form.component';
 @Component({
   selector: 'app-session-edit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, LoadStateComponent, PageComponent, SessionFormComponent],
+  imports: [Button, LoadStateComponent, PageComponent, SessionFormComponent, TPipe],
   template: `
-    <app-page back="/manage/sessions" [heading]="id() ? 'Edit session' : 'New session'">
+    <app-page
+      back="/manage/sessions"
+      [heading]="id() ? ('agenda.editSession' | t) : ('common.newSession' | t)"
+    >
       @if (session.state() === 'ready' && agenda.ready()) {
         @if (cancelled()) {
-          <p class="notice danger">This session is cancelled.</p>
+          <p class="notice danger">{{ 'agenda.isCancelled' | t }}</p>
         }
         <app-session-form class="stack pad" [session]="session.value() ?? undefined" />
         @if (!editor()?.save?.gone() && id(); as id) {
           <div class="pad pair">
             <ion-button fill="outline" (click)="setCancelled(id, !cancelled())">
-              {{ cancelled() ? 'Restore session' : 'Cancel session' }}
+              {{ cancelled() ? ('agenda.restoreSession' | t) : ('agenda.cancelSession' | t) }}
             </ion-button>
-            <ion-button fill="outline" class="danger" (click)="remove(id)">Delete session</ion-button>
+            <ion-button fill="outline" class="danger" (click)="remove(id)">{{
+              'agenda.deleteSession' | t
+            }}</ion-button>
           </div>
         }
       } @else {
@@ -61,32 +68,31 @@ export class SessionEditPage implements HoldsUnsavedChanges {
   protected async setCancelled(id: string, cancelled: boolean): Promise<void> {
     const question = cancelled
       ? {
-          heading: 'Cancel this session?',
-          text: 'It stays on the agenda, struck out. Everyone who bookmarked it is told.',
-          confirm: 'Cancel session',
-          cancel: 'Keep it',
+          heading: t('agenda.cancelQuestion'),
+          text: t('agenda.cancelText'),
+          confirm: t('agenda.cancelSession'),
+          cancel: t('agenda.keep'),
         }
       : {
-          heading: 'Restore this session?',
-          text: 'Everyone who bookmarked it is told.',
-          confirm: 'Restore',
+          heading: t('agenda.restoreQuestion'),
+          text: t('agenda.restoreText'),
+          confirm: t('agenda.restore'),
           danger: false,
         };
     const changed = await this.dialogs.attemptIfSure(
       question,
       () => this.api.call('PATCH /sessions/:id', { params: { id }, body: { cancelled } }),
-      cancelled ? 'Session cancelled.' : 'Session restored.',
+      cancelled ? t('agenda.sessionCancelled') : t('agenda.sessionRestored'),
     );
     if (changed) await this.agenda.reload();
   }
 
   protected async remove(id: string): Promise<void> {
-    const text =
-      'Its polls, questions and discussion go with it, for good. Everyone who bookmarked it is told.';
+    const text = t('agenda.deleteSessionText');
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: 'Delete this session?', text, confirm: 'Delete' },
+      { heading: t('agenda.deleteSessionQuestion'), text, confirm: t('common.delete') },
       () => this.api.call('DELETE /sessions/:id', { params: { id } }),
-      'Session deleted.',
+      t('agenda.sessionDeleted'),
     );
     if (!deleted) return;
     await this.editor()?.save.close(() =>

@@ -1,32 +1,32 @@
 <form class="stack" novalidate [formGroup]="form" (ngSubmit)="save.run()">
-  <app-field label="Title"><input formControlName="title" /></app-field>
+  <app-field [label]="'programme.titleField' | t"><input dir="auto" formControlName="title" /></app-field>
   <div class="pair times">
-    <app-field label="Starts" [hint]="forum.zoneLabel()"
+    <app-field [label]="'agenda.starts' | t" [hint]="forum.zoneLabel()"
       ><input type="datetime-local" formControlName="start" (input)="moveEnd()"
     /></app-field>
-    <app-field label="Ends"
+    <app-field [label]="'agenda.ends' | t"
       ><input type="datetime-local" formControlName="end" (input)="endTyped = true"
     /></app-field>
   </div>
   <div class="pair">
-    <app-field label="Room">
+    <app-field [label]="'programme.room' | t">
       <select formControlName="roomId">
-        <option value="">No room</option>
+        <option value="">{{ 'programme.noRoom' | t }}</option>
         @for (room of agenda.rooms(); track room.id) {
           <option [value]="room.id">{{ room.name }}</option>
         }
       </select>
     </app-field>
-    <app-field label="Type">
+    <app-field [label]="'programme.type' | t">
       <select formControlName="type" (change)="followType()">
         @for (type of types; track type) {
-          <option [value]="type">{{ typeLabels[type] }}</option>
+          <option [value]="type">{{ typeLabels[type] | t }}</option>
         }
       </select>
     </app-field>
   </div>
-  <app-field label="Track"
-    ><input list="known-tracks" autocomplete="off" formControlName="track"
+  <app-field [label]="'programme.track' | t"
+    ><input dir="auto" list="known-tracks" autocomplete="off" formControlName="track"
   /></app-field>
   <datalist id="known-tracks">
     @for (track of agenda.tracks(); track track) {
@@ -36,23 +36,22 @@
   <app-speaker-picker [ids]="fields().speakerIds" (idsChange)="setSpeakers($event)" />
   @if (clashes().length > 0) {
     <div class="notice cue" role="status">
-      <strong>At this time</strong>
+      <strong>{{ 'agenda.atThisTime' | t }}</strong>
       @for (clash of clashes(); track $index) {
         <p>{{ clash }}</p>
       }
     </div>
   }
-  <app-field
-    label="Description"
-    hint="A blank line starts a paragraph, “- ” a list item. Web addresses become links."
-  >
-    <textarea rows="8" formControlName="description"></textarea>
+  <app-field [label]="'agenda.description' | t" [hint]="'agenda.descriptionHint' | t">
+    <textarea dir="auto" rows="8" formControlName="description"></textarea>
   </app-field>
   <ion-toggle class="row" formControlName="liveEnabled">
     <span class="row-main">
-      <span class="row-title">Polls, questions and discussion</span>
-      <span class="row-meta">Open while the session is live, and for 15 minutes after.</span>
+      <span class="row-title">{{ 'agenda.liveFeatures' | t }}</span>
+      <span class="row-meta">{{ 'agenda.liveFeaturesHint' | t }}</span>
     </span>
   </ion-toggle>
-  <app-submit class="docked" [of]="save">{{ session() ? 'Save session' : 'Add session' }}</app-submit>
+  <app-submit class="docked" [of]="save">{{
+    session() ? ('agenda.saveSession' | t) : ('agenda.addSession' | t)
+  }}</app-submit>
 </form>

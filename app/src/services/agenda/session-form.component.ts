@@ -1,10 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { phrase } from '@core/types/messages/phrase';
 import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
 import { HOUR } from '@core/types/limits/common';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { map } from 'rxjs';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -26,7 +29,7 @@ const CLASHES_NAMED = 4;
 @Component({
   selector: 'app-session-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IonToggle, ReactiveFormsModule, SpeakerPickerComponent, SubmitComponent],
+  imports: [FieldComponent, IonToggle, ReactiveFormsModule, SpeakerPickerComponent, SubmitComponent, TPipe],
   templateUrl: './session-form.component.html',
   styles: `
     .times {
@@ -95,28 +98,28 @@ export class SessionFormComponent {
       fetch: () => this.api.call('GET /sessions/:id', { params: { id: this.session()?.id ?? '' } }),
       fields: (session) => fieldsOf(session, this.zone()),
       labels: {
-        title: 'Title',
-        type: 'Type',
-        track: 'Track',
-        roomId: 'Room',
-        start: 'Starts',
-        end: 'Ends',
-        speakerIds: 'Speakers',
-        description: 'Description',
+        title: phrase('programme.titleField'),
+        type: phrase('programme.type'),
+        track: phrase('programme.track'),
+        roomId: phrase('programme.room'),
+        start: phrase('agenda.starts'),
+        end: phrase('agenda.ends'),
+        speakerIds: phrase('programme.speakers'),
+        description: phrase('agenda.description'),
       },
       words: {
-        type: (type) => TYPE_LABELS[type],
-        roomId: (id) => this.agenda.room(id)?.name ?? 'No room',
+        type: (type) => t(TYPE_LABELS[type]),
+        roomId: (id) => this.agenda.room(id)?.name ?? t('programme.noRoom'),
         start: (value) => fieldLabel(value, this.zone()),
         end: (value) => fieldLabel(value, this.zone()),
-        speakerIds: (ids) => ids.flatMap((id) => this.agenda.speaker(id)?.name ?? []).join(', '),
+        speakerIds: (ids) => this.agenda.speakerNames({ speakerIds: ids }),
       },
       update: (body, id) => this.api.call('PATCH /sessions/:id', { params: { id }, body }),
     },
     create: (body, clientId) => this.api.call('POST /sessions', { body: { ...body, clientId } }),
     done: async () => {
       await this.agenda.reload();
-      this.dialogs.toast('Session saved.');
+      this.dialogs.toast(t('agenda.sessionSaved'));
       await this.navigation.back('/manage/sessions');
     },
   });

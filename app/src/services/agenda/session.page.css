@@ -1,7 +1,7 @@
 header {
   padding-top: var(--s5);
   border-bottom: 1px solid var(--rule);
-  box-shadow: inset 3px 0 var(--track, transparent);
+  box-shadow: inset calc(3px * var(--forward)) 0 var(--track, transparent);
 }
 
 .display {
@@ -21,7 +21,7 @@ header {
   margin-top: var(--s1);
 }
 
-/* Stays in reach under a long title. */
+/* The buttons stay on screen under a long title. */
 .buttons {
   margin-top: -1px;
   padding: var(--s3) var(--s4);

@@ -1,6 +1,11 @@
-<app-page heading="Session" [refreshes]="[]">
+<app-page [heading]="'programme.session' | t" [refreshes]="[]">
   @if (isOrganiser() && session()) {
-    <ion-button actions fill="clear" class="icon" label="Edit session" [appLink]="'edit-session/' + id()"
+    <ion-button
+      actions
+      fill="clear"
+      class="icon"
+      [label]="'agenda.editSession' | t"
+      [appLink]="'edit-session/' + id()"
       ><app-icon [icon]="icons.createOutline"
     /></ion-button>
   }
@@ -11,18 +16,21 @@
       <p class="cluster">
         @switch (state) {
           @case ('live') {
-            <span class="badge live">Live</span>
+            <span class="badge live">{{ 'programme.live' | t }}</span>
           }
           @case ('cancelled') {
-            <span class="badge danger">Cancelled</span>
+            <span class="badge danger">{{ 'programme.cancelled' | t }}</span>
           }
           @case ('ended') {
-            <span class="badge">Ended</span>
+            <span class="badge">{{ 'programme.ended' | t }}</span>
           }
         }
         <span class="label"
-          >{{ typeLabels[session.type] }}{{ session.track ? ' · ' + session.track : '' }}</span
-        >
+          >{{ typeLabels[session.type] | t }}
+          @if (session.track) {
+            · <bdi>{{ session.track }}</bdi>
+          }
+        </span>
       </p>
       <h2 class="display" dir="auto" [class.long]="session.title.length > 70">{{ session.title }}</h2>
     </header>
@@ -30,7 +38,7 @@
     @if (changes(session); as changes) {
       @if (changes.length > 0) {
         <section class="notice cue" role="status">
-          <h3 class="label">What changed</h3>
+          <h3 class="label">{{ 'agenda.whatChanged' | t }}</h3>
           @for (change of changes; track change) {
             <p>{{ change }}</p>
           }
@@ -49,8 +57,10 @@
       <a class="row" [appLink]="'map?room=' + room.id">
         <app-icon class="row-icon" [icon]="icons.locationOutline" />
         <span class="row-main">
-          <span class="row-title">{{ room.name }}</span>
-          <span class="row-meta">{{ room.floorId ? 'Show on the map' : 'All sessions in this room' }}</span>
+          <span class="row-title" dir="auto">{{ room.name }}</span>
+          <span class="row-meta">{{
+            room.floorId ? ('agenda.showOnMap' | t) : ('agenda.allInRoom' | t)
+          }}</span>
         </span>
         <app-icon [icon]="icons.chevronForward" />
       </a>
@@ -69,7 +79,7 @@
     <div class="cluster buttons" [class.docked]="state !== 'ended'">
       @if (joinable(session)) {
         <ion-button class="live" [appLink]="'room/' + session.id"
-          ><app-icon slot="start" [icon]="icons.radioOutline" />Join live</ion-button
+          ><app-icon slot="start" [icon]="icons.radioOutline" />{{ 'agenda.joinLive' | t }}</ion-button
         >
       }
       <ion-button
@@ -79,18 +89,18 @@
         (click)="starring.toggle(session)"
       >
         <app-icon slot="start" [icon]="starred ? icons.star : icons.starOutline" />{{
-          starred ? 'Bookmarked' : 'Bookmark'
+          starred ? ('agenda.bookmarked' | t) : ('agenda.bookmark' | t)
         }}
       </ion-button>
     </div>
     @if (state !== 'ended' && bookmarks.clashesWith(session); as clashes) {
       @if (clashes.length > 0) {
         <div class="notice clashes">
-          <h3 class="label">{{ starred ? 'Clashes with' : 'At the same time in your agenda' }}</h3>
+          <h3 class="label">{{ starred ? ('agenda.clashesWith' | t) : ('agenda.atSameTime' | t) }}</h3>
           @for (other of clashes; track other.id) {
             <a class="clash" [appLink]="'session/' + other.id"
               ><span class="mono">{{ other.start | forumTime }}</span
-              ><span class="two-lines">{{ other.title }}</span></a
+              ><span class="two-lines" dir="auto">{{ other.title }}</span></a
             >
           }
         </div>
@@ -100,13 +110,15 @@
     @if (agenda.speakersOf(session); as speakers) {
       @if (speakers.length > 0) {
         <section>
-          <h3 class="strip">{{ speakers.length === 1 ? 'Speaker' : 'Speakers' }}</h3>
+          <h3 class="strip">
+            {{ speakers.length === 1 ? ('programme.speaker' | t) : ('programme.speakers' | t) }}
+          </h3>
           @for (speaker of speakers; track speaker.id) {
             <a class="row" [appLink]="'speaker/' + speaker.id">
               <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" />
               <span class="row-main">
-                <span class="row-title">{{ speaker.name }}</span>
-                <span class="row-meta">{{ affiliation(speaker) }}</span>
+                <span class="row-title" dir="auto">{{ speaker.name }}</span>
+                <span class="row-meta" dir="auto">{{ affiliation(speaker) }}</span>
               </span>
               <app-icon [icon]="icons.chevronForward" />
             </a>
@@ -116,24 +128,20 @@
     }
 
     @if (descriptions.state() !== 'ready') {
-      <app-load-state
-        prose
-        offlineText="The description has not been saved on this device yet."
-        [source]="descriptions"
-      />
+      <app-load-state prose [offlineText]="'agenda.descriptionNotSaved' | t" [source]="descriptions" />
     } @else if (descriptions.byId().get(session.id); as text) {
       <section>
-        <h3 class="strip">About</h3>
+        <h3 class="strip">{{ 'agenda.about' | t }}</h3>
         <app-rich-text class="pad" [text]="text.description" />
       </section>
     }
   } @else if (agenda.ready()) {
     <app-empty
-      heading="This session is not on the agenda"
-      text="It was removed, or has not been published yet."
+      [heading]="'agenda.sessionGone' | t"
+      [text]="'agenda.sessionGoneText' | t"
       [icon]="icons.calendarClearOutline"
     >
-      <ion-button fill="outline" appLink="/agenda">Open the agenda</ion-button>
+      <ion-button fill="outline" appLink="/agenda">{{ 'agenda.open' | t }}</ion-button>
     </app-empty>
   } @else {
     <app-load-state [source]="agenda.source" />

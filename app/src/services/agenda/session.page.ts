@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, effect, inject, input, signal, untr
 import type { SessionStatus } from '@core/types/api/agenda';
 import { inLiveWindow } from '@core/guards/live-window';
 import { isRatable } from '@core/guards/ratable';
-import { dateLabel, momentLabel, wallTime } from '@core/utils/time/forum-time';
 import { sessionStatusAt } from '@core/utils/live/session-status';
 import {
   calendarClearOutline,
@@ -14,6 +13,8 @@ import {
   starOutline,
   timeOutline,
 } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { say, wording } from '../../lib/i18n/wording';
 import { Navigation } from '../../lib/navigation/navigation';
 import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
@@ -30,7 +31,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import type { Session } from '../../types/agenda';
 import { changesSince } from '../../utils/programme/session-changes';
-import { affiliation, lengthLabel, midnightsIn, TYPE_LABELS } from '../../utils/programme/session-labels';
+import { affiliation, midnightsIn, TYPE_LABELS } from '../../utils/programme/session-labels';
 import { SessionRatingComponent } from '../insights/session-rating.component';
 import { LiveLinksComponent } from '../live-session/live-links.component';
 import { Agenda } from '../programme/agenda.service';
@@ -52,6 +53,7 @@ import { Starring } from '../programme/starring.service';
     PageComponent,
     RichTextComponent,
     SessionRatingComponent,
+    TPipe,
   ],
   templateUrl: './session.page.html',
   styleUrl: './session.page.css',
@@ -119,19 +121,18 @@ export class SessionPage {
   }
 
   protected when(session: Session): { span: string; length: string } {
-    const zone = this.forum.zone();
-    const [start, end] = [wallTime(session.start, zone), wallTime(session.end, zone)];
-    const until = midnightsIn(session, zone) > 0 ? ` – ${momentLabel(session.end, zone)}` : `–${end.time}`;
-    return {
-      span: `${dateLabel(start.date)}, ${start.time}${until}`,
-      length: lengthLabel(session.end - session.start),
-    };
+    const { start, end } = session;
+    const words = wording();
+    const until = midnightsIn(session, words.zone) > 0 ? ` – ${words.moment(end)}` : `–${words.time(end)}`;
+    return { span: words.moment(start) + until, length: words.duration(end - start) };
   }
 
   protected changes(session: Session): string[] {
     const seen = this.seenBefore();
     return seen
-      ? changesSince(session, seen, this.agenda.room(session.roomId)?.name ?? null, this.forum.zone())
+      ? changesSince(session, seen, this.agenda.room(session.roomId)?.name ?? null, this.forum.zone()).map(
+          say,
+        )
       : [];
   }
 }

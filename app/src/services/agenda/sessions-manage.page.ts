@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { calendarClearOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -11,14 +12,14 @@ import { SessionSearch } from '../programme/session-search.service';
 @Component({
   selector: 'app-sessions-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, LinkDirective, ProgrammeListComponent],
+  imports: [ForumTimePipe, LinkDirective, ProgrammeListComponent, TPipe],
   template: `
     <app-programme-list
       #list
-      heading="Sessions"
+      [heading]="'programme.sessions' | t"
       noun="session"
-      searchHint="Search by title, speaker, room or track."
-      emptyText="Bring the programme that you already have, or add sessions one by one."
+      [searchHint]="'programme.searchHint' | t"
+      [emptyText]="'agenda.noSessionsText' | t"
       [eyebrow]="zoneLabel()"
       [icon]="icon"
       [source]="agenda.source"
@@ -27,11 +28,11 @@ import { SessionSearch } from '../programme/session-search.service';
       <table class="table linked">
         <thead>
           <tr>
-            <th>When</th>
-            <th>Session</th>
-            <th class="if-wide room">Room</th>
-            <th class="if-wide speakers">Speakers</th>
-            <th class="if-wide track">Type and track</th>
+            <th>{{ 'agenda.when' | t }}</th>
+            <th>{{ 'programme.session' | t }}</th>
+            <th class="if-wide room">{{ 'programme.room' | t }}</th>
+            <th class="if-wide speakers">{{ 'programme.speakers' | t }}</th>
+            <th class="if-wide track">{{ 'agenda.typeAndTrack' | t }}</th>
           </tr>
         </thead>
         <tbody>
@@ -42,16 +43,29 @@ import { SessionSearch } from '../programme/session-search.service';
                 {{ session.start | forumTime }}–{{ session.end | forumTime }}
               </td>
               <td>
-                <a class="row-link" [appLink]="'edit-session/' + session.id">{{ session.title }}</a>
-                <div class="meta if-narrow">{{ agenda.room(session.roomId)?.name }}</div>
+                <a class="row-link" [appLink]="'edit-session/' + session.id"
+                  ><bdi>{{ session.title }}</bdi></a
+                >
+                <div class="meta if-narrow">
+                  <bdi>{{ agenda.room(session.roomId)?.name }}</bdi>
+                </div>
                 @if (session.cancelled) {
-                  <div><span class="badge danger">Cancelled</span></div>
+                  <div>
+                    <span class="badge danger">{{ 'programme.cancelled' | t }}</span>
+                  </div>
                 }
               </td>
-              <td class="if-wide">{{ agenda.room(session.roomId)?.name }}</td>
-              <td class="if-wide">{{ agenda.speakerNames(session) }}</td>
+              <td class="if-wide">
+                <bdi>{{ agenda.room(session.roomId)?.name }}</bdi>
+              </td>
+              <td class="if-wide">
+                <bdi>{{ agenda.speakerNames(session) }}</bdi>
+              </td>
               <td class="if-wide muted">
-                {{ typeLabels[session.type] }}{{ session.track ? ' · ' + session.track : '' }}
+                {{ typeLabels[session.type] | t }}
+                @if (session.track) {
+                  · <bdi>{{ session.track }}</bdi>
+                }
               </td>
             </tr>
           }

@@ -1,6 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { phrase } from '@core/types/messages/phrase';
 import { speakerPatch } from '@core/types/api/agenda';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -29,6 +32,7 @@ import { Agenda } from '../programme/agenda.service';
     PageComponent,
     ReactiveFormsModule,
     SubmitComponent,
+    TPipe,
   ],
   templateUrl: './speaker-edit.page.html',
 })
@@ -78,17 +82,17 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
         bio,
       }),
       labels: {
-        name: 'Name',
-        title: 'Job title',
-        organisation: 'Organisation',
-        email: 'Participant’s e-mail',
-        bio: 'Bio',
+        name: phrase('agenda.speakerName'),
+        title: phrase('agenda.jobTitle'),
+        organisation: phrase('agenda.organisation'),
+        email: phrase('agenda.speakerEmail'),
+        bio: phrase('agenda.bio'),
       },
       update: (body) => this.api.call('PATCH /speakers/:id', { ...this.target(), body }),
     },
     create: (body, clientId) => this.api.call('POST /speakers', { body: { ...body, clientId } }),
     done: async () => {
-      this.dialogs.toast('Speaker saved.');
+      this.dialogs.toast(t('agenda.speakerSaved'));
       await this.agenda.reload();
       await this.navigation.back('/manage/speakers');
     },
@@ -103,11 +107,11 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
   }
 
   protected async remove(): Promise<void> {
-    const text = 'Their sessions stay, without them. A linked participant keeps their account.';
+    const text = t('agenda.deleteSpeakerText');
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: 'Delete this speaker?', text, confirm: 'Delete' },
+      { heading: t('agenda.deleteSpeakerQuestion'), text, confirm: t('common.delete') },
       () => this.api.call('DELETE /speakers/:id', this.target()),
-      'Speaker deleted.',
+      t('agenda.speakerDeleted'),
     );
     if (!deleted) return;
     await this.save.close(async () => {

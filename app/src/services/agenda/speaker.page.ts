@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { createOutline, personOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Navigation } from '../../lib/navigation/navigation';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -32,11 +33,17 @@ import { SessionRowComponent } from '../programme/session-row.component';
     RequestMeetingComponent,
     RichTextComponent,
     SessionRowComponent,
+    TPipe,
   ],
   template: `
-    <app-page heading="Speaker" [refreshes]="[]">
+    <app-page [heading]="'programme.speaker' | t" [refreshes]="[]">
       @if (credentials.isOrganiser() && speaker()) {
-        <ion-button actions fill="clear" class="icon" label="Edit speaker" [appLink]="'edit-speaker/' + id()"
+        <ion-button
+          actions
+          fill="clear"
+          class="icon"
+          [label]="'agenda.editSpeaker' | t"
+          [appLink]="'edit-speaker/' + id()"
           ><app-icon [icon]="icons.createOutline"
         /></ion-button>
       }
@@ -48,40 +55,40 @@ import { SessionRowComponent } from '../programme/session-row.component';
               fill="outline"
               expand="block"
               [disabled]="true"
-              [description]="speaker.name + ' is not in the app'"
+              [description]="'agenda.speakerAbsent' | t: { name: speaker.name }"
             >
-              Request meeting
+              {{ 'agenda.requestMeeting' | t }}
             </ion-button>
-            <p class="meta">{{ speaker.name }} is not in the app, so a request could not reach them.</p>
+            <p class="meta">{{ 'agenda.speakerAbsentText' | t: { name: speaker.name } }}</p>
           } @else if (speaker.userId !== credentials.user()?.id) {
             <app-request-meeting
               [person]="{ id: speaker.userId, displayName: speaker.name }"
               [available]="profile.value()?.acceptsMeetings ?? true"
             />
             @if (!online()) {
-              <p class="meta">You're offline. Requests need a connection.</p>
+              <p class="meta">{{ 'agenda.requestsOffline' | t }}</p>
             }
           }
         </div>
         @if (sessions().length > 0) {
           <h3 class="strip">
-            Sessions <span class="aside">{{ zoneLabel() }}</span>
+            {{ 'programme.sessions' | t }} <span class="aside">{{ zoneLabel() }}</span>
           </h3>
           @for (session of sessions(); track session.id) {
             <app-session-row dated [session]="session" />
           }
         }
         @if (bios.byId().get(speaker.id)?.bio; as bio) {
-          <h3 class="strip">About</h3>
+          <h3 class="strip">{{ 'agenda.about' | t }}</h3>
           <app-rich-text class="pad" [text]="bio" />
         }
       } @else if (agenda.speakerSource.state() === 'ready') {
         <app-empty
-          heading="This speaker is not on the agenda"
-          text="They were removed, or the agenda has not been published yet."
+          [heading]="'agenda.speakerGone' | t"
+          [text]="'agenda.speakerGoneText' | t"
           [icon]="icons.personOutline"
         >
-          <ion-button fill="outline" appLink="/agenda">Open the agenda</ion-button>
+          <ion-button fill="outline" appLink="/agenda">{{ 'agenda.open' | t }}</ion-button>
         </app-empty>
       } @else {
         <app-load-state [source]="agenda.speakerSource" />

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { countOf } from '@core/utils/text/count-of';
 import { micOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { affiliation } from '../../utils/programme/session-labels';
@@ -12,14 +12,14 @@ import { SpeakerSearch } from '../programme/speaker-search.service';
 @Component({
   selector: 'app-speakers-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, LinkDirective, ProgrammeListComponent],
+  imports: [AvatarComponent, LinkDirective, ProgrammeListComponent, TPipe],
   template: `
     <app-programme-list
       #list
-      heading="Speakers"
+      [heading]="'programme.speakers' | t"
       noun="speaker"
-      searchHint="Search by name or organisation."
-      emptyText="An imported programme brings its speakers with it."
+      [searchHint]="'agenda.speakerSearchHint' | t"
+      [emptyText]="'agenda.noSpeakersText' | t"
       [icon]="icon"
       [source]="agenda.speakerSource"
       [search]="search"
@@ -27,28 +27,33 @@ import { SpeakerSearch } from '../programme/speaker-search.service';
       <table class="table linked">
         <thead>
           <tr>
-            <th>Speaker</th>
-            <th class="if-wide affiliation">Title and organisation</th>
-            <th class="if-wide number">Sessions</th>
-            <th class="if-wide account">Account</th>
+            <th>{{ 'programme.speaker' | t }}</th>
+            <th class="if-wide affiliation">{{ 'agenda.affiliation' | t }}</th>
+            <th class="if-wide number">{{ 'programme.sessions' | t }}</th>
+            <th class="if-wide account">{{ 'agenda.account' | t }}</th>
           </tr>
         </thead>
         <tbody>
           @for (speaker of list.shown(); track speaker.id) {
-            @let account = speaker.userId ? 'In the app' : 'Not in the app';
+            @let account = speaker.userId ? ('agenda.inApp' | t) : ('agenda.notInApp' | t);
             <tr>
               <td>
                 <span class="cluster">
                   <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
                   <span class="row-main"
-                    ><a class="row-link" [appLink]="'edit-speaker/' + speaker.id">{{ speaker.name }}</a>
+                    ><a class="row-link" [appLink]="'edit-speaker/' + speaker.id"
+                      ><bdi>{{ speaker.name }}</bdi></a
+                    >
                     <span class="row-meta if-narrow"
-                      >{{ countOf(sessionCounts().get(speaker.id) ?? 0, 'session') }} · {{ account }}</span
+                      >{{ 'agenda.count' | t: { count: sessionCounts().get(speaker.id) ?? 0 } }} ·
+                      {{ account }}</span
                     ></span
                   >
                 </span>
               </td>
-              <td class="if-wide muted">{{ affiliation(speaker) }}</td>
+              <td class="if-wide muted">
+                <bdi>{{ affiliation(speaker) }}</bdi>
+              </td>
               <td class="if-wide number">{{ sessionCounts().get(speaker.id) ?? 0 }}</td>
               <td class="if-wide">
                 <span class="badge" [class.go]="speaker.userId">{{ account }}</span>
@@ -76,7 +81,7 @@ export class SpeakersManagePage {
   protected readonly search = inject(SpeakerSearch);
 
   protected readonly icon = micOutline;
-  protected readonly countOf = countOf;
+
   protected readonly affiliation = affiliation;
   protected readonly sessionCounts = computed(() =>
     tally(this.agenda.sessions().flatMap(({ speakerIds }) => speakerIds)),

@@ -1,8 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { phrase } from '@core/types/messages/phrase';
 import { essentialInput } from '@core/types/api/essentials';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { informationCircleOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -28,28 +31,35 @@ import { Essentials } from './essentials.service';
     PageComponent,
     ReactiveFormsModule,
     SubmitComponent,
+    TPipe,
   ],
   template: `
-    <app-page [heading]="id() === 'new' ? 'New page' : 'Edit page'" back="essentials">
+    <app-page [heading]="id() === 'new' ? ('common.newPage' | t) : ('essentials.edit' | t)" back="essentials">
       @if (id() === 'new' || save.record()) {
         <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-          <app-field label="Title" [max]="limits.pageTitle"><input formControlName="title" /></app-field>
+          <app-field [label]="'programme.titleField' | t" [max]="limits.pageTitle"
+            ><input dir="auto" formControlName="title"
+          /></app-field>
           <app-field
-            label="Text"
-            hint="Line breaks are kept, and web addresses become links."
+            [label]="'programme.textField' | t"
+            [hint]="'essentials.textHint' | t"
             [max]="limits.pageBody"
           >
-            <textarea rows="12" formControlName="body"></textarea>
+            <textarea dir="auto" rows="12" formControlName="body"></textarea>
           </app-field>
-          <app-submit class="docked" [of]="save">{{ id() === 'new' ? 'Add page' : 'Save page' }}</app-submit>
+          <app-submit class="docked" [of]="save">{{
+            id() === 'new' ? ('essentials.add' | t) : ('essentials.save' | t)
+          }}</app-submit>
         </form>
         @if (page()) {
           <div class="pad pair">
-            <ion-button fill="outline" class="danger" (click)="remove()">Delete page</ion-button>
+            <ion-button fill="outline" class="danger" (click)="remove()">{{
+              'essentials.delete' | t
+            }}</ion-button>
           </div>
         }
       } @else if (source.state() === 'ready') {
-        <app-empty heading="This page was removed" text="Go back for the others." [icon]="icon" />
+        <app-empty [heading]="'essentials.gone' | t" [text]="'venue.goneText' | t" [icon]="icon" />
       } @else {
         <app-load-state prose [source]="source" />
       }
@@ -79,12 +89,12 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
     existing: {
       record: this.page,
       fields: ({ title, body }) => ({ title, body }),
-      labels: { title: 'Title', body: 'Text' },
+      labels: { title: phrase('programme.titleField'), body: phrase('programme.textField') },
       update: (body, id) => this.api.call('PATCH /essentials/:id', { params: { id }, body }),
     },
     create: (body, clientId) => this.api.call('POST /essentials', { body: { ...body, clientId } }),
     done: () => {
-      this.dialogs.toast('Page saved.');
+      this.dialogs.toast(t('essentials.saved'));
       return Promise.all([this.source.reload(), this.navigation.back('essentials')]);
     },
   });
@@ -99,9 +109,13 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
 
   protected async remove(): Promise<void> {
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: 'Delete this page?', text: 'This cannot be undone.', confirm: 'Delete' },
+      {
+        heading: t('essentials.deleteQuestion'),
+        text: t('essentials.deleteText'),
+        confirm: t('common.delete'),
+      },
       () => this.api.call('DELETE /essentials/:id', { params: { id: this.id() } }),
-      'Page deleted.',
+      t('essentials.deleted'),
     );
     if (!deleted) return;
     await this.save.close(() =>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { documentOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -11,17 +12,27 @@ import { Essentials } from './essentials.service';
 @Component({
   selector: 'app-essential',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, RichTextComponent],
+  imports: [
+    Button,
+    EmptyComponent,
+    LinkDirective,
+    LoadStateComponent,
+    PageComponent,
+    RichTextComponent,
+    TPipe,
+  ],
   template: `
-    <app-page heading="Essentials" back="essentials">
+    <app-page [heading]="'essentials.title' | t" back="essentials">
       @if (source.byId().get(id()); as page) {
         <article class="stack pad">
-          <h2 class="display">{{ page.title }}</h2>
+          <h2 class="display" dir="auto">{{ page.title }}</h2>
           <app-rich-text [text]="page.body" />
         </article>
       } @else if (source.state() === 'ready') {
-        <app-empty heading="This page was removed" text="The organisers took it down." [icon]="icon"
-          ><ion-button fill="outline" appLink="essentials">See the other pages</ion-button></app-empty
+        <app-empty [heading]="'essentials.gone' | t" [text]="'updates.goneText' | t" [icon]="icon"
+          ><ion-button fill="outline" appLink="essentials">{{
+            'essentials.seeOthers' | t
+          }}</ion-button></app-empty
         >
       } @else {
         <app-load-state prose [source]="source" />

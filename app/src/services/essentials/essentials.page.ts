@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { chevronForward, informationCircleOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -11,22 +12,22 @@ import { Essentials } from './essentials.service';
 @Component({
   selector: 'app-essentials',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EmptyComponent, IconComponent, LinkDirective, LoadStateComponent, PageComponent],
+  imports: [EmptyComponent, IconComponent, LinkDirective, LoadStateComponent, PageComponent, TPipe],
   template: `
-    <app-page heading="Essentials" [refreshes]="[]">
+    <app-page [heading]="'essentials.title' | t" [refreshes]="[]">
       @if (essentials.source.state() === 'ready') {
         @for (page of essentials.pages(); track page.id) {
           <a class="row" [appLink]="'essentials/' + page.id">
             <span class="row-main">
-              <span class="row-title">{{ page.title }}</span>
-              <span class="row-meta two-lines">{{ excerptOf(page.body) }}</span>
+              <span class="row-title" dir="auto">{{ page.title }}</span>
+              <span class="row-meta two-lines" dir="auto">{{ excerptOf(page.body) }}</span>
             </span>
             <app-icon [icon]="icons.chevronForward" />
           </a>
         } @empty {
           <app-empty
-            heading="Nothing here yet"
-            text="Wi-Fi, travel and other practical pages appear here once the organisers add them."
+            [heading]="'essentials.empty' | t"
+            [text]="'essentials.emptyText' | t"
             [icon]="icons.informationCircleOutline"
           />
         }

@@ -9,6 +9,6 @@ export class Essentials implements Lifecycle {
   readonly pages = computed(() => byOrder(this.source.rows()));
 
   start(): void {
-    // Being made is enough: the open collection saves every page for offline use.
+    // Nothing to do: creating this service opens the collection, which saves every page for offline use.
   }
 }

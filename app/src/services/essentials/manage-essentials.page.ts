@@ -25,19 +25,15 @@ import { TPipe } from '../../lib/i18n/t.pipe';
     PageComponent,
   ],
   template: `
-    <app-page heading="Essentials" [refreshes]="[]">
+    <app-page [heading]="'essentials.title' | t" [refreshes]="[]">
       <app-new-button actions [label]="'common.newPage' | t" link="essentials/new" />
       @if (essentials.source.state() !== 'ready') {
         <app-load-state [source]="essentials.source" />
       } @else if (items().length) {
         <app-arrange-list [items]="items()" [order]="order" />
       } @else {
-        <app-empty
-          heading="No pages yet"
-          text="Start with what people ask at the desk: Wi-Fi, getting here, food."
-          [icon]="icon"
-        >
-          <ion-button appLink="essentials/new">Write the first</ion-button>
+        <app-empty [heading]="'essentials.none' | t" [text]="'essentials.noneText' | t" [icon]="icon">
+          <ion-button appLink="essentials/new">{{ 'essentials.writeFirst' | t }}</ion-button>
         </app-empty>
       }
     </app-page>

@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { dateLabel, datesBetween, wallTime } from '@core/utils/time/forum-time';
+import { datesBetween, wallTime } from '@core/utils/time/forum-time';
+import { wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { agendaDays, currentDay, openingDay } from '../../utils/programme/agenda-days';
@@ -23,10 +24,10 @@ export class AgendaDays {
   readonly opening = computed(() => openingDay(this.byDate(), this.current()));
   /** For `app-segments`. */
   readonly options = computed(() =>
-    [...this.byDate().keys()].map((date) => ({ value: date, label: dateLabel(date) })),
+    [...this.byDate().keys()].map((date) => ({ value: date, label: wording().date(date) })),
   );
 
-  /** A chosen day, while there is such a day. */
+  /** The given date if the agenda has it, or else the opening day. */
   orOpening(date: string): string {
     return this.byDate().has(date) ? date : this.opening();
   }

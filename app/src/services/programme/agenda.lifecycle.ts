@@ -1,7 +1,6 @@
 import { computed, effect, inject, Injectable } from '@angular/core';
 import { appLinks } from '@core/utils/access/app-links';
-import { wallTime } from '@core/utils/time/forum-time';
-import { CurrentForum } from '../../lib/data/current-forum';
+import { t } from '../../lib/i18n/wording';
 import { ImageCache } from '../../lib/storage/image-cache';
 import { Navigation } from '../../lib/navigation/navigation';
 import { Notifications } from '../../lib/device/notifications';
@@ -19,7 +18,6 @@ export class AgendaLifecycle implements Lifecycle {
     const agenda = inject(Agenda);
     const bookmarks = inject(Bookmarks);
     const navigation = inject(Navigation);
-    const { zone } = inject(CurrentForum);
     agenda.descriptions();
     agenda.bios();
     const images = inject(ImageCache);
@@ -30,7 +28,10 @@ export class AgendaLifecycle implements Lifecycle {
 
     const toReminder = ({ id, start, title, roomId }: Session): Reminder => {
       const room = agenda.room(roomId);
-      const body = `Starts at ${wallTime(start, zone()).time}${room ? ` in ${room.name}` : ''}`;
+      const time = { time: start };
+      const body = room
+        ? t('programme.reminderInRoom', { time, room: room.name })
+        : t('programme.reminder', { time });
       return { key: id, start, title, body, path: appLinks.session(id) };
     };
     inject(Reminders).register(

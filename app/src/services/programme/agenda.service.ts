@@ -3,6 +3,7 @@ import type { Room, SessionRow, Speaker } from '@core/types/api/agenda';
 import type { Collections } from '@core/types/collections';
 import { compareText } from '@core/utils/text/compare-text';
 import { foldText } from '@core/utils/text/fold-text';
+import { wording } from '../../lib/i18n/wording';
 import type { Collection } from '../../lib/data/collection';
 import { Socket } from '../../lib/net/socket';
 import { Sync } from '../../lib/data/sync';
@@ -12,7 +13,7 @@ import { trackColour } from '../../utils/programme/session-labels';
 const LISTS = ['sessions', 'rooms', 'speakers'];
 const TEXTS = ['sessionTexts', 'speakerTexts'];
 
-/** The programme as this device knows it. */
+/** The sessions, rooms and speakers that are saved on this device. */
 @Injectable({ providedIn: 'root' })
 export class Agenda {
   private readonly sync = inject(Sync);
@@ -27,7 +28,7 @@ export class Agenda {
 
   /** By name. */
   readonly rooms = computed<readonly Room[]>(() =>
-    [...this.roomSource.rows()].sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true })),
+    [...this.roomSource.rows()].sort((a, b) => wording().compare(a.name, b.name)),
   );
   /** By start, with keynotes first and then by room. Cancelled ones are included. */
   readonly sessions = computed<readonly Session[]>(() => {
@@ -44,7 +45,7 @@ export class Agenda {
           compareText(a.id, b.id),
       );
   });
-  /** In alphabetical order. */
+  /** In the same order in every language, because the order decides their colours. */
   readonly tracks = computed<readonly string[]>(
     () =>
       [...new Set(this.source.rows().map(({ track }) => track))]
@@ -96,12 +97,12 @@ export class Agenda {
     );
   }
 
-  /** Descriptions by session id. They load behind the first screen; a session with none has no row. */
+  /** Descriptions by session id. They load after the first screen; a session with none has no row. */
   descriptions(): Collection<Collections['sessionTexts']> {
     return this.sync.collection('sessionTexts', { background: true });
   }
 
-  /** Bios by speaker id, likewise. */
+  /** Bios by speaker id. They also load after the first screen. */
   bios(): Collection<Collections['speakerTexts']> {
     return this.sync.collection('speakerTexts', { background: true });
   }

@@ -1,4 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { Bookmark } from '@core/types/api/agenda';
 import { overlaps } from '@core/utils/time/intervals';
 import { Api } from '../../lib/net/api';
@@ -13,9 +14,10 @@ import { Agenda } from './agenda.service';
 /** Where version 1.0.0 stored its unsent stars, by session id. */
 const OLD_QUEUE = 'bookmarks';
 
-function labelOf({ kind }: BookmarkIntent, session: Session | undefined): string | undefined {
-  const name = session ? `“${session.title}”` : 'a session';
-  return { add: `Your star on ${name}`, remove: `The removal of your star on ${name}`, see: undefined }[kind];
+function labelOf({ kind }: BookmarkIntent, session: Session | undefined): Phrase | undefined {
+  if (kind === 'see') return undefined;
+  if (!session) return phrase(kind === 'add' ? 'programme.starOnUnknown' : 'programme.starOffUnknown');
+  return phrase(kind === 'add' ? 'programme.starOn' : 'programme.starOff', { title: session.title });
 }
 
 /** The user's bookmarks. A tap shows at once and waits in the write queue until the server confirms it. */
@@ -34,7 +36,7 @@ export class Bookmarks {
       if (!this.source.value()) await this.source.reload();
     },
     refresh: () => this.source.reload(),
-    refusals: { not_found: 'A session that you starred is no longer on the agenda.' },
+    refusals: { not_found: phrase('programme.starredGone') },
   });
   private readonly seen = computed(() => seenVersions(this.source.value() ?? [], this.stars.unsent()));
 
@@ -46,7 +48,7 @@ export class Bookmarks {
 
   constructor() {
     void this.adoptOldQueue();
-    // Stars wait while the agenda is held back.
+    // Queued bookmarks are refused while the agenda is unpublished, so retry when that changes.
     inject(Socket)
       .on('view:changed')
       .subscribe(() => void this.queue.retry());

@@ -1,12 +1,13 @@
 import { inject, Injectable } from '@angular/core';
 import type { Clash } from '@core/utils/time/clashes';
 import { overlaps } from '@core/utils/time/intervals';
+import { t } from '../../lib/i18n/wording';
 import type { Session } from '../../types/agenda';
 import { Agenda } from './agenda.service';
 
 type Placement = Pick<Session, 'id' | 'start' | 'end' | 'roomId' | 'speakerIds'>;
 
-/** Room and speaker clashes, in organisers' words. */
+/** Describes room and speaker clashes for organisers. */
 @Injectable({ providedIn: 'root' })
 export class ClashLabels {
   private readonly agenda = inject(Agenda);
@@ -15,17 +16,24 @@ export class ClashLabels {
     return (kind === 'room' ? this.agenda.room(id) : this.agenda.speaker(id))?.name ?? '';
   }
 
-  /** What a session in this place would run into, among the given sessions. */
+  /** One sentence for each clash that this placement would have with the given sessions. */
   against(placement: Placement, sessions: readonly Session[] = this.agenda.sessions()): string[] {
     return sessions
       .filter((other) => other.id !== placement.id && !other.cancelled && overlaps(other, placement))
       .flatMap((other) => [
         ...(other.roomId && other.roomId === placement.roomId
-          ? [`${this.nameOf({ kind: 'room', id: other.roomId })} is in use for “${other.title}”.`]
+          ? [
+              t('programme.roomInUse', {
+                room: this.nameOf({ kind: 'room', id: other.roomId }),
+                title: other.title,
+              }),
+            ]
           : []),
         ...other.speakerIds
           .filter((id) => placement.speakerIds.includes(id))
-          .map((id) => `${this.nameOf({ kind: 'speaker', id })} is speaking in “${other.title}”.`),
+          .map((id) =>
+            t('programme.speakerBusy', { name: this.nameOf({ kind: 'speaker', id }), title: other.title }),
+          ),
       ]);
   }
 }

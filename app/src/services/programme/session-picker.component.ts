@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, output, si
 import { LIVE_GRACE } from '@core/types/limits/common';
 import { sessionStatusAt } from '@core/utils/live/session-status';
 import { chevronForward, searchOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
@@ -24,10 +25,11 @@ import { SessionSearch } from './session-search.service';
     LoadStateComponent,
     SearchComponent,
     ShowMoreComponent,
+    TPipe,
   ],
   template: `
     <h2 class="strip">{{ heading() }}</h2>
-    <div class="pad"><app-search label="Find a session or room" [(value)]="query" /></div>
+    <div class="pad"><app-search [label]="'programme.findSessionOrRoom' | t" [(value)]="query" /></div>
     @for (session of found().slice(0, limit()); track session.id) {
       @let status = statusAt(session, time());
       <button
@@ -41,12 +43,12 @@ import { SessionSearch } from './session-search.service';
           <span class="cluster">
             <span class="row-meta"
               >{{ session.start | forumTime: 'moment' }}–{{ session.end | forumTime }} ·
-              {{ agenda.room(session.roomId)?.name ?? 'No room' }}</span
+              <bdi>{{ agenda.room(session.roomId)?.name ?? ('programme.noRoom' | t) }}</bdi></span
             >
             @if (status === 'live') {
-              <span class="badge live">Live</span>
+              <span class="badge live">{{ 'programme.live' | t }}</span>
             } @else if (status === 'ended') {
-              <span class="badge">Ended</span>
+              <span class="badge">{{ 'programme.ended' | t }}</span>
             }
           </span>
         </span>
@@ -57,8 +59,8 @@ import { SessionSearch } from './session-search.service';
         <app-load-state [source]="agenda.source" />
       } @else if (query()) {
         <app-empty
-          heading="No session matches"
-          text="Search by title, speaker, room or track."
+          [heading]="'programme.noMatch' | t"
+          [text]="'programme.searchHint' | t"
           [icon]="icons.searchOutline"
         />
       } @else {

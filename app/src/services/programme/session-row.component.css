@@ -1,13 +1,14 @@
 :host {
   align-items: flex-start;
-  padding: var(--s3) var(--s1) var(--s3) var(--s4);
+  padding-block: var(--s3);
+  padding-inline: var(--s4) var(--s1);
 }
 
 .times {
   display: flex;
   flex: none;
   flex-direction: column;
-  min-width: 5ch;
+
   white-space: nowrap;
   font-size: 0.875rem;
   line-height: 1.3rem;
@@ -37,7 +38,8 @@
 }
 
 .plain-button {
-  margin: -10px 0 -10px calc(-1 * var(--s2));
+  margin-block: -10px;
+  margin-inline: calc(-1 * var(--s2)) 0;
   color: var(--muted);
 }
 
@@ -48,7 +50,7 @@
 .elapsed {
   position: absolute;
   bottom: -1px;
-  left: 0;
+  inset-inline-start: 0;
   height: 2px;
   background: var(--tally);
 }

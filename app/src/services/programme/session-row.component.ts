@@ -1,9 +1,9 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { dateLabel, wallTime } from '@core/utils/time/forum-time';
 import { sessionStatusAt } from '@core/utils/live/session-status';
 import { star, starOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -13,38 +13,40 @@ import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Starring } from './starring.service';
 
-/** A session in any list. Its content joins the badges. */
+/** A session in any list. Projected content is shown beside the badges. */
 @Component({
   selector: 'app-session-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, LinkDirective, RowDirective],
+  imports: [IconComponent, LinkDirective, RowDirective, TPipe],
   styleUrl: './session-row.component.css',
   host: { class: 'row tracked', '[attr.data-status]': 'status()', '[style.--track]': 'text().colour' },
   template: `
     @let row = text();
-    <div class="times mono">
+    <div class="times mono" [style.min-width.ch]="row.timeWidth">
       <span>{{ row.start }}</span>
-      <span class="end"><span class="sr-only">to </span>{{ row.end }}</span>
+      <span class="end"
+        ><span class="sr-only">{{ row.to }} </span>{{ row.end }}</span
+      >
     </div>
     <div class="row-main">
       <a class="row-link row-title" dir="auto" [appLink]="link() ?? 'session/' + session().id">{{
         session().title
       }}</a>
       @if (row.speakers) {
-        <span class="row-meta speakers two-lines">{{ row.speakers }}</span>
+        <span class="row-meta speakers two-lines" dir="auto">{{ row.speakers }}</span>
       }
       <span class="row-meta">{{ row.place }}</span>
       <div class="cluster badges">
         @if (status() === 'live') {
-          <span class="badge live">Live</span>
+          <span class="badge live">{{ 'programme.live' | t }}</span>
         } @else if (status() === 'cancelled') {
-          <span class="badge danger">Cancelled</span>
+          <span class="badge danger">{{ 'programme.cancelled' | t }}</span>
         }
         @if (changed()) {
-          <span class="badge cue">Changed</span>
+          <span class="badge cue">{{ 'programme.changed' | t }}</span>
         }
         @if (clash() ?? clashing()) {
-          <span class="badge">Clash</span>
+          <span class="badge">{{ 'programme.clash' | t }}</span>
         }
         <ng-content />
       </div>
@@ -53,7 +55,7 @@ import { Starring } from './starring.service';
       appRow
       type="button"
       class="plain-button icon"
-      [attr.aria-label]="'Bookmark ' + session().title"
+      [attr.aria-label]="row.bookmark"
       [attr.aria-pressed]="starred()"
       (click)="starring.toggle(session())"
     >
@@ -70,13 +72,13 @@ export class SessionRowComponent {
   readonly dated = input(false, { transform: booleanAttribute });
   /** Where a tap leads; by default to the session's detail. */
   readonly link = input<string>();
-  /** Whether it clashes, where the list knows of more than bookmarks. */
+  /** Overrides the clash badge, for a list that also counts meetings. */
   readonly clash = input<boolean>();
 
   private readonly agenda = inject(Agenda);
   private readonly bookmarks = inject(Bookmarks);
   private readonly time = inject(Clock).time;
-  private readonly zone = inject(CurrentForum).zone;
+
   protected readonly starring = inject(Starring);
   protected readonly star = star;
   protected readonly starOutline = starOutline;
@@ -94,19 +96,21 @@ export class SessionRowComponent {
   });
   protected readonly text = computed(() => {
     const session = this.session();
-    const start = wallTime(session.start, this.zone());
-    const end = wallTime(session.end, this.zone());
-    const overnight = midnightsIn(session, this.zone()) > 0;
+    const words = wording();
     const place = [
-      this.dated() && dateLabel(start.date),
-      overnight && `Until ${dateLabel(end.date)}`,
+      this.dated() && words.day(session.start),
+      midnightsIn(session, words.zone) > 0 && t('programme.until', { date: words.day(session.end) }),
       this.agenda.room(session.roomId)?.name,
-      session.type !== 'talk' && TYPE_LABELS[session.type],
+      session.type !== 'talk' && t(TYPE_LABELS[session.type]),
       session.track,
     ];
     return {
-      start: start.time,
-      end: end.time,
+      start: words.time(session.start),
+      end: words.time(session.end),
+      // As wide as the locale's longest time, so that the titles of all rows line up.
+      timeWidth: words.clockTime('22:30').length,
+      to: t('programme.spokenTo'),
+      bookmark: t('programme.bookmarkNamed', { title: session.title }),
       place: place.filter(Boolean).join(' · '),
       speakers: this.agenda.speakerNames(session),
       colour: this.agenda.colourOf(session),

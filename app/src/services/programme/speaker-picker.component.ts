@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, model, signal } from '@angular/core';
 import { add, close } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { SendNoticeComponent } from '../../lib/sends/send-notice.component';
 import { Sender } from '../../lib/sends/sender';
@@ -18,38 +19,51 @@ const SUGGESTED = 5;
 @Component({
   selector: 'app-speaker-picker',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, Button, IconComponent, RowDirective, SearchComponent, SendNoticeComponent],
+  imports: [
+    AvatarComponent,
+    Button,
+    IconComponent,
+    RowDirective,
+    SearchComponent,
+    SendNoticeComponent,
+    TPipe,
+  ],
   template: `
     <fieldset class="field">
-      <legend>Speakers</legend>
+      <legend>{{ 'programme.speakers' | t }}</legend>
       @for (speaker of agenda.speakersOf({ speakerIds: ids() }); track speaker.id) {
         <div appRow class="row">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
-          <span class="row-main row-title">{{ speaker.name }}</span>
+          <span class="row-main row-title" dir="auto">{{ speaker.name }}</span>
           <ion-button
             fill="clear"
             class="icon"
-            [label]="'Remove ' + speaker.name"
+            [label]="'programme.removeSpeaker' | t: { name: speaker.name }"
             (click)="remove(speaker.id)"
           >
             <app-icon [icon]="icons.close" />
           </ion-button>
         </div>
       }
-      <app-search #box label="Add a speaker" [(value)]="query" (keydown.enter)="$event.preventDefault()" />
+      <app-search
+        #box
+        [label]="'programme.addASpeaker' | t"
+        [(value)]="query"
+        (keydown.enter)="$event.preventDefault()"
+      />
       @for (speaker of suggestions(); track speaker.id) {
         <button appRow type="button" class="row" (click)="choose(speaker.id); box.focus()">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
           <span class="row-main">
-            <span class="row-title">{{ speaker.name }}</span>
-            <span class="row-meta">{{ speaker.organisation }}</span>
+            <span class="row-title" dir="auto">{{ speaker.name }}</span>
+            <span class="row-meta" dir="auto">{{ speaker.organisation }}</span>
           </span>
         </button>
       }
       @if (query().trim(); as name) {
         <button type="button" class="row" [disabled]="busy()" (click)="create(name); box.focus()">
           <app-icon class="row-icon" [icon]="icons.add" />
-          <span class="row-main">Add “{{ name }}” as a new speaker</span>
+          <span class="row-main">{{ 'programme.addAsNewSpeaker' | t: { name } }}</span>
         </button>
       }
       <app-send-notice [of]="sender.notice()" />

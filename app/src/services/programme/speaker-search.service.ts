@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Speaker } from '@core/types/api/agenda';
-import { compareText } from '@core/utils/text/compare-text';
 import { searchableText, searchWords } from '@core/utils/text/fold-text';
+import { wording } from '../../lib/i18n/wording';
 import { Agenda } from './agenda.service';
 
 @Injectable({ providedIn: 'root' })
@@ -10,7 +10,7 @@ export class SpeakerSearch {
   private readonly index = computed(() =>
     this.speakers()
       .map((speaker) => ({ speaker, text: searchableText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
-      .sort((a, b) => compareText(a.text, b.text)),
+      .sort((a, b) => wording().compare(a.speaker.name, b.speaker.name)),
   );
 
   /** By name or organisation, in alphabetical order. */

@@ -1,11 +1,12 @@
 import { inject, Injectable, Injector } from '@angular/core';
+import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { Dialogs } from '../../lib/ui/dialogs';
 import type { Session } from '../../types/agenda';
 import { Bookmarks } from './bookmarks.service';
 import { Reminders } from '../reminders/reminders.service';
 
-/** What a tap on any star does. */
+/** Toggles a bookmark, asks for notifications and warns of a clash. */
 @Injectable({ providedIn: 'root' })
 export class Starring {
   private readonly bookmarks = inject(Bookmarks);
@@ -17,17 +18,17 @@ export class Starring {
     if (this.bookmarks.has(session.id)) return this.bookmarks.remove(session.id);
     this.bookmarks.add(session);
     const now = this.clock.now();
-    // The first star is when a question about notifications makes sense.
+    // Ask for the notification permission on the first bookmark, when its purpose is clear.
     if (session.start > now) void this.injector.get(Reminders).ask();
 
     const [clash, ...more] = session.end > now ? this.bookmarks.clashesWith(session) : [];
     if (!clash) return;
-    const message = `Clashes with “${clash.title}”${more.length > 0 ? ` and ${more.length} more` : ''}`;
+    const message = t('programme.clashesWith', { title: clash.title, more: more.length });
     // After the star has been drawn.
     requestAnimationFrame(() =>
       setTimeout(() =>
         this.dialogs.toast(message, {
-          action: { label: 'Undo', run: () => this.bookmarks.remove(session.id) },
+          action: { label: t('common.undo'), run: () => this.bookmarks.remove(session.id) },
         }),
       ),
     );

@@ -1,11 +1,10 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { HOUR } from '@core/types/limits/common';
-import { momentLabel, wallTime } from '@core/utils/time/forum-time';
 import { sessionStatusAt } from '@core/utils/live/session-status';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
-import { CurrentForum } from '../../lib/data/current-forum';
 import type { Session } from '../../types/agenda';
-import { lengthLabel } from '../../utils/programme/session-labels';
 
 const SOON = 2 * HOUR;
 
@@ -13,13 +12,14 @@ const SOON = 2 * HOUR;
 @Component({
   selector: 'app-time-strip',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [TPipe],
   template: `
     <h2 class="strip">
       <span class="time">{{ label() }}</span>
       @if (onAir()) {
-        <span class="on-air">On now</span>
+        <span class="on-air">{{ 'programme.onNow' | t }}</span>
       } @else if (countdown(); as left) {
-        <span class="soon">In {{ left }}</span>
+        <span class="soon">{{ 'programme.startsIn' | t: { duration: left } }}</span>
       }
     </h2>
   `,
@@ -47,18 +47,17 @@ export class TimeStripComponent {
   readonly dated = input(false, { transform: booleanAttribute });
 
   private readonly time = inject(Clock).time;
-  private readonly zone = inject(CurrentForum).zone;
 
   protected readonly label = computed(() => {
     const start = this.start();
-    if (start === null) return 'From earlier';
-    return this.dated() ? momentLabel(start, this.zone()) : wallTime(start, this.zone()).time;
+    if (start === null) return t('programme.fromEarlier');
+    return this.dated() ? wording().moment(start) : wording().time(start);
   });
   protected readonly onAir = computed(() =>
     this.sessions().some((session) => sessionStatusAt(session, this.time()) === 'live'),
   );
   protected readonly countdown = computed(() => {
     const left = (this.start() ?? 0) - this.time();
-    return left > 0 && left <= SOON ? lengthLabel(left) : undefined;
+    return left > 0 && left <= SOON ? wording().duration(left) : undefined;
   });
 }

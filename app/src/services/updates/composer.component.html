@@ -1,16 +1,18 @@
 <form [formGroup]="form" (ngSubmit)="save.run()">
   <div class="stack pad">
-    <app-field label="Title" [max]="limits.pageTitle"><input formControlName="title" /></app-field>
-    <app-field label="Text" [max]="limits.pageBody">
-      <textarea rows="6" formControlName="body"></textarea>
+    <app-field [label]="'programme.titleField' | t" [max]="limits.pageTitle"
+      ><input dir="auto" formControlName="title"
+    /></app-field>
+    <app-field [label]="'programme.textField' | t" [max]="limits.pageBody">
+      <textarea dir="auto" rows="6" formControlName="body"></textarea>
     </app-field>
     <div class="cluster">
       <ion-button fill="outline" size="small" (click)="picture.use(pickImage())">
-        {{ picture.url() ? 'Replace the image' : 'Add an image' }}
+        {{ picture.url() ? ('updates.replaceImage' | t) : ('updates.addImage' | t) }}
       </ion-button>
       @if (picture.url()) {
         <ion-button fill="clear" size="small" class="danger" (click)="picture.remove()">
-          Remove the image
+          {{ 'updates.removeImage' | t }}
         </ion-button>
       }
     </div>
@@ -19,28 +21,26 @@
     }
   </div>
 
-  <h2 class="strip">Delivery</h2>
+  <h2 class="strip">{{ 'updates.delivery' | t }}</h2>
   <ion-toggle class="row" formControlName="pinned">
     <span class="row-main">
-      <span class="row-title">Pin to the top</span>
-      <span class="row-meta">It stays above newer updates.</span>
+      <span class="row-title">{{ 'updates.pin' | t }}</span>
+      <span class="row-meta">{{ 'updates.pinHint' | t }}</span>
     </span>
   </ion-toggle>
   <ion-toggle class="row" formControlName="pushed">
     <span class="row-main">
-      <span class="row-title">Send a push</span>
+      <span class="row-title">{{ 'updates.push' | t }}</span>
       <span class="row-meta">{{
-        form.controls.pushed.disabled
-          ? 'Sent. An edit sends no second one.'
-          : 'Reaches people whose app is closed.'
+        form.controls.pushed.disabled ? ('updates.pushSent' | t) : ('updates.pushHint' | t)
       }}</span>
     </span>
   </ion-toggle>
   @if (!isOut()) {
     <ion-toggle class="row" formControlName="later">
       <span class="row-main">
-        <span class="row-title">Publish later</span>
-        <span class="row-meta">Until then only organisers see it.</span>
+        <span class="row-title">{{ 'updates.later' | t }}</span>
+        <span class="row-meta">{{ 'updates.laterHint' | t }}</span>
       </span>
     </ion-toggle>
   }
@@ -48,30 +48,30 @@
   <div class="stack pad">
     @if (wentOut() && !save.busy()) {
       <p class="notice cue" role="status">
-        It went out while you were editing. Saving changes the published announcement.
+        {{ 'updates.wentOut' | t }}
       </p>
     }
     @if (draft().later && !isOut()) {
-      <app-field label="Publish at" [hint]="forum.zoneLabel()"
+      <app-field [label]="'updates.publishAt' | t" [hint]="forum.zoneLabel()"
         ><input type="datetime-local" formControlName="publishedAt"
       /></app-field>
     }
     <app-submit [of]="save">{{
       isOut()
-        ? 'Save announcement'
+        ? ('updates.save' | t)
         : draft().later
-          ? 'Schedule'
+          ? ('updates.schedule' | t)
           : draft().pushed
-            ? 'Publish and push'
-            : 'Publish'
+            ? ('updates.publishAndPush' | t)
+            : ('updates.publish' | t)
     }}</app-submit>
     @if (!save.gone() && post(); as post) {
-      <ion-button fill="outline" class="danger" (click)="remove(post)">Delete announcement</ion-button>
+      <ion-button fill="outline" class="danger" (click)="remove(post)">{{ 'updates.delete' | t }}</ion-button>
     }
   </div>
 </form>
 
-<section aria-label="Preview">
-  <h2 class="strip">Preview</h2>
+<section [attr.aria-label]="'updates.preview' | t">
+  <h2 class="strip">{{ 'updates.preview' | t }}</h2>
   <app-post [post]="preview()" />
 </section>

@@ -9,10 +9,13 @@ import {
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { phrase } from '@core/types/messages/phrase';
 import { announcementPatch, type Announcement } from '@core/types/api/updates';
 import { HOUR, TEXT_LIMITS } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
 import { IonToggle } from '@ionic/angular/ion-toggle';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -32,7 +35,7 @@ import { Updates } from './updates.service';
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, IonToggle, PostComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [Button, FieldComponent, IonToggle, PostComponent, ReactiveFormsModule, SubmitComponent, TPipe],
   templateUrl: './composer.component.html',
   styles: `
     :host {
@@ -40,7 +43,7 @@ import { Updates } from './updates.service';
       grid-template-columns: repeat(auto-fit, minmax(min(24rem, 100%), 1fr));
     }
     section {
-      box-shadow: -1px 0 var(--rule);
+      box-shadow: calc(-1px * var(--forward)) 0 var(--rule);
     }
   `,
 })
@@ -52,7 +55,7 @@ export class ComposerComponent {
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
   private readonly updates = inject(Updates);
-  /** Where "Publish later" starts. */
+  /** The default time for "Publish later". */
   private readonly inAnHour = this.clock.now() + HOUR;
   protected readonly forum = inject(CurrentForum);
 
@@ -78,7 +81,13 @@ export class ComposerComponent {
     const publishedAt =
       (this.isOut() ? this.save.record()?.publishedAt : this.publishTime(this.form.getRawValue())) ||
       toIso(this.clock.time());
-    return { title: title || 'Your title', body, pinned, publishedAt, imageUrl: this.picture.url() };
+    return {
+      title: title || t('updates.yourTitle'),
+      body,
+      pinned,
+      publishedAt,
+      imageUrl: this.picture.url(),
+    };
   });
 
   protected readonly picture = stagedImage({
@@ -96,7 +105,7 @@ export class ComposerComponent {
     // The server would publish a past time at once, which is not what a mistyped date means.
     schema: announcementPatch.refine(({ publishedAt }) => !publishedAt || publishedAt > this.clock.now(), {
       path: ['publishedAt'],
-      error: 'Choose a time that is still to come.',
+      error: () => t('updates.timePassed'),
     }),
     body: ({ title, body, pinned, pushed, ...time }) => ({
       title,
@@ -112,7 +121,11 @@ export class ComposerComponent {
         ...{ title, body, pinned, pushed, later: scheduled },
         publishedAt: toField(Date.parse(publishedAt), this.forum.zone()),
       }),
-      labels: { title: 'Title', body: 'Text', publishedAt: 'Publish at' },
+      labels: {
+        title: phrase('programme.titleField'),
+        body: phrase('programme.textField'),
+        publishedAt: phrase('updates.publishAt'),
+      },
       words: { publishedAt: (value) => fieldLabel(value, this.forum.zone()) },
       update: (body) => this.api.call('PATCH /announcements/:id', { ...this.target(), body }),
     },
@@ -124,7 +137,9 @@ export class ComposerComponent {
     },
     done: ({ scheduled }) => {
       const wasOut = this.post()?.scheduled === false;
-      this.dialogs.toast(`Announcement ${scheduled ? 'scheduled' : wasOut ? 'saved' : 'published'}.`);
+      this.dialogs.toast(
+        t(scheduled ? 'updates.wasScheduled' : wasOut ? 'updates.wasSaved' : 'updates.wasPublished'),
+      );
       return Promise.all([this.updates.source.reload(), this.navigation.back('announcements')]);
     },
   });
@@ -137,11 +152,11 @@ export class ComposerComponent {
   }
 
   protected async remove({ id }: Announcement): Promise<void> {
-    const text = "It goes from everyone's Updates. A push that was sent cannot be taken back.";
+    const text = t('updates.deleteText');
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: 'Delete this announcement?', text, confirm: 'Delete' },
+      { heading: t('updates.deleteQuestion'), text, confirm: t('common.delete') },
       () => this.api.call('DELETE /announcements/:id', { params: { id } }),
-      'Announcement deleted.',
+      t('updates.wasDeleted'),
     );
     if (!deleted) return;
     await this.save.close(() =>
@@ -149,7 +164,7 @@ export class ComposerComponent {
     );
   }
 
-  /** `null` for now, and empty while the field holds no time. One that is out has no time to set. */
+  /** `null` to publish now or if already published, and empty while the field holds no valid time. */
   private publishTime({ later, publishedAt }: { later: boolean; publishedAt: string }): string | null {
     return later && !this.isOut() ? isoFromField(publishedAt, this.forum.zone()) : null;
   }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input, viewChild } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { loader } from '../../lib/data/resource';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
@@ -9,9 +10,13 @@ import { ComposerComponent } from './composer.component';
 @Component({
   selector: 'app-composer-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ComposerComponent, LoadStateComponent, PageComponent],
+  imports: [ComposerComponent, LoadStateComponent, PageComponent, TPipe],
   template: `
-    <app-page wide back="announcements" [heading]="id() === 'new' ? 'New announcement' : 'Edit announcement'">
+    <app-page
+      wide
+      back="announcements"
+      [heading]="id() === 'new' ? ('common.newAnnouncement' | t) : ('updates.edit' | t)"
+    >
       @if (post.value() !== undefined) {
         <app-composer [post]="post.value() ?? null" />
       } @else {

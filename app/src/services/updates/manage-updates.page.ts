@@ -30,32 +30,36 @@ import { TPipe } from '../../lib/i18n/t.pipe';
     PostRowComponent,
   ],
   template: `
-    <app-page heading="Announcements" [eyebrow]="zoneLabel()" [refreshes]="[scheduled]">
+    <app-page [heading]="'updates.announcements' | t" [eyebrow]="zoneLabel()" [refreshes]="[scheduled]">
       <app-new-button actions [label]="'common.newAnnouncement' | t" link="announcements/new" />
       @if (scheduled.value(); as waiting) {
         @if (waiting.length) {
           <section>
-            <h2 class="strip">Scheduled</h2>
+            <h2 class="strip">{{ 'updates.scheduled' | t }}</h2>
             @for (post of waiting; track post.id) {
-              <app-post-row path="announcements" [post]="post" [flag]="post.pushed ? 'Will push' : ''" />
+              <app-post-row
+                path="announcements"
+                [post]="post"
+                [flag]="post.pushed ? ('updates.willPush' | t) : ''"
+              />
             }
           </section>
         }
         @if (feed().length) {
           <section>
-            <h2 class="strip">Published</h2>
+            <h2 class="strip">{{ 'updates.published' | t }}</h2>
             @for (post of feed(); track post.id) {
-              <app-post-row path="announcements" [post]="post" [flag]="post.pushed ? 'Pushed' : ''" />
+              <app-post-row
+                path="announcements"
+                [post]="post"
+                [flag]="post.pushed ? ('updates.pushed' | t) : ''"
+              />
             }
             <app-older-posts path="announcements" />
           </section>
         } @else if (!waiting.length) {
-          <app-empty
-            heading="No announcements yet"
-            text="Write one, and it reaches every open app at once."
-            [icon]="icon"
-          >
-            <ion-button appLink="announcements/new">Write the first</ion-button>
+          <app-empty [heading]="'updates.none' | t" [text]="'updates.noneText' | t" [icon]="icon">
+            <ion-button appLink="announcements/new">{{ 'updates.writeFirst' | t }}</ion-button>
           </app-empty>
         }
       } @else {

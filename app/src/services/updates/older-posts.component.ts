@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
 import { CONTENT_LIMITS } from '@core/types/limits/content';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { changesOf } from '../../lib/data/changes-of';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -12,11 +13,11 @@ import { Updates } from './updates.service';
 
 const PAGE = CONTENT_LIMITS.savedAnnouncements;
 
-/** The announcements behind the saved ones, fetched a page at a time. */
+/** The announcements older than the saved ones, fetched a page at a time. */
 @Component({
   selector: 'app-older-posts',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EndlessComponent, PostRowComponent],
+  imports: [Button, EndlessComponent, PostRowComponent, TPipe],
   template: `
     @for (post of older(); track post.id) {
       <app-post-row [post]="post" [path]="path()" />
@@ -27,7 +28,7 @@ const PAGE = CONTENT_LIMITS.savedAnnouncements;
       }
       <div class="pad">
         <ion-button fill="outline" expand="block" [disabled]="!online()" (click)="list.loadMore()">
-          Show older updates
+          {{ 'updates.older' | t }}
         </ion-button>
       </div>
     }
@@ -53,7 +54,7 @@ export class OlderPostsComponent {
   protected readonly mayHaveMore = computed(() => this.feed().length === PAGE && this.list.hasMore());
 
   constructor() {
-    // A change to the saved ones shifts the pages behind them.
+    // A change to the saved ones shifts the offsets of the older pages.
     changesOf(this.feed).subscribe(() => void this.list.source.reload());
   }
 }

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -8,21 +9,21 @@ import { excerptOf } from '../../utils/text/rich-text';
 @Component({
   selector: 'app-post-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective, LinkDirective],
+  imports: [ForumTimePipe, ImageDirective, LinkDirective, TPipe],
   template: `
     <a class="row" [appLink]="path() + '/' + post().id">
       <span class="row-main">
         <span class="cluster">
           <span class="label">{{ post().publishedAt | forumTime: 'moment' }}</span>
           @if (post().pinned) {
-            <span class="badge accent">Pinned</span>
+            <span class="badge accent">{{ 'updates.pinned' | t }}</span>
           }
           @if (flag()) {
             <span class="badge cue">{{ flag() }}</span>
           }
         </span>
-        <span class="row-title">{{ post().title }}</span>
-        <span class="excerpt muted two-lines">{{ excerpt() }}</span>
+        <span class="row-title" dir="auto">{{ post().title }}</span>
+        <span class="excerpt muted two-lines" dir="auto">{{ excerpt() }}</span>
       </span>
       @if (post().imageUrl; as imageUrl) {
         <img alt="" loading="lazy" [appSrc]="imageUrl" />

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
@@ -8,17 +9,17 @@ import { RichTextComponent } from '../../lib/ui/rich-text.component';
 @Component({
   selector: 'app-post',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective, RichTextComponent],
+  imports: [ForumTimePipe, ImageDirective, RichTextComponent, TPipe],
   template: `
     <article class="stack pad">
       <header class="stack tight">
         <p class="cluster">
           <span class="meta">{{ post().publishedAt | forumTime: 'zoned' }}</span>
           @if (post().pinned) {
-            <span class="badge accent">Pinned</span>
+            <span class="badge accent">{{ 'updates.pinned' | t }}</span>
           }
         </p>
-        <h2 class="display">{{ post().title }}</h2>
+        <h2 class="display" dir="auto">{{ post().title }}</h2>
       </header>
       @if (post().imageUrl; as imageUrl) {
         <img alt="" [appSrc]="imageUrl" />

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { megaphoneOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { loader } from '../../lib/data/resource';
@@ -14,14 +15,14 @@ import { Updates } from './updates.service';
 @Component({
   selector: 'app-post-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, PostComponent],
+  imports: [Button, EmptyComponent, LinkDirective, LoadStateComponent, PageComponent, PostComponent, TPipe],
   template: `
-    <app-page heading="Update">
+    <app-page [heading]="'updates.update' | t">
       @if (saved() ?? post.value(); as post) {
         <app-post [post]="post" />
       } @else if (removed()) {
-        <app-empty heading="This update was removed" text="The organisers took it down." [icon]="icon"
-          ><ion-button fill="outline" appLink="/updates">See the other updates</ion-button></app-empty
+        <app-empty [heading]="'updates.gone' | t" [text]="'updates.goneText' | t" [icon]="icon"
+          ><ion-button fill="outline" appLink="/updates">{{ 'updates.seeOthers' | t }}</ion-button></app-empty
         >
       } @else {
         <app-load-state prose [source]="post" />

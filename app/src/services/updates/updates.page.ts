@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
 import { megaphoneOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Navigation } from '../../lib/navigation/navigation';
@@ -24,28 +25,27 @@ import { Updates } from './updates.service';
     OlderPostsComponent,
     PageComponent,
     PostRowComponent,
+    TPipe,
   ],
   template: `
-    <app-page heading="Updates" [refreshes]="[]">
+    <app-page [heading]="'updates.title' | t" [refreshes]="[]">
       @if (isOrganiser()) {
-        <ion-button actions fill="outline" size="small" appLink="/manage/announcements/new">Write</ion-button>
+        <ion-button actions fill="outline" size="small" appLink="/manage/announcements/new">{{
+          'updates.write' | t
+        }}</ion-button>
       }
       @if (updates.source.state() !== 'ready') {
         <app-load-state [source]="updates.source" />
       } @else if (updates.feed().length) {
         <h2 class="strip">
-          <span>Latest</span><span class="aside">{{ zoneLabel() }}</span>
+          <span>{{ 'updates.latest' | t }}</span><span class="aside">{{ zoneLabel() }}</span>
         </h2>
         @for (post of updates.feed(); track post.id) {
-          <app-post-row [post]="post" [flag]="isNew(post.publishedAt) ? 'New' : ''" />
+          <app-post-row [post]="post" [flag]="isNew(post.publishedAt) ? ('updates.new' | t) : ''" />
         }
         <app-older-posts />
       } @else {
-        <app-empty
-          heading="No updates yet"
-          text="News from the organisers arrives here by itself."
-          [icon]="icon"
-        />
+        <app-empty [heading]="'updates.empty' | t" [text]="'updates.emptyText' | t" [icon]="icon" />
       }
     </app-page>
   `,

@@ -1,6 +1,7 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
 import { CONTENT_LIMITS } from '@core/types/limits/content';
+import { t } from '../../lib/i18n/wording';
 import { Badges } from '../../lib/navigation/badges';
 import { DeviceCache } from '../../lib/storage/device-cache';
 import { ImageCache } from '../../lib/storage/image-cache';
@@ -10,7 +11,7 @@ import { Announcer } from '../../lib/ui/announcer';
 import type { Lifecycle } from '../../types/feature';
 
 const READ_KEY = 'updates-read-until';
-/** A hall does not fetch a new picture in the same second. */
+/** Phones fetch a new image at a random time within this period, to spread the load. */
 const IMAGE_SPREAD_MS = 3000;
 
 @Injectable({ providedIn: 'root' })
@@ -43,7 +44,7 @@ export class Updates implements Lifecycle {
       .on('announcement:new')
       .subscribe(({ rev, ...announcement }) => {
         this.source.apply(rev, [announcement]);
-        announcer.say(`New update: ${announcement.title}`);
+        announcer.say(t('updates.arrived', { title: announcement.title }));
       });
     effect((onCleanup) => {
       if (this.source.state() !== 'ready') return;

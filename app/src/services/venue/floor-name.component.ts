@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { phrase } from '@core/types/messages/phrase';
 import { floorInput, type Floor } from '@core/types/api/venue';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -10,17 +12,17 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { Venue } from './venue.service';
 
-/** The sheet that adds or renames a floor, and closes with it. */
+/** The sheet that adds or renames a floor, and returns it when it closes. */
 @Component({
   selector: 'app-floor-name',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent, TPipe],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-      <app-field label="Name" hint="Such as Ground floor, or Building B"
-        ><input formControlName="name"
+      <app-field [label]="'programme.nameField' | t" [hint]="'venue.nameHint' | t"
+        ><input dir="auto" formControlName="name"
       /></app-field>
-      <app-submit [of]="save">{{ floor() ? 'Save floor' : 'Add floor' }}</app-submit>
+      <app-submit [of]="save">{{ floor() ? ('venue.saveFloor' | t) : ('venue.addFloor' | t) }}</app-submit>
     </form>
   `,
 })
@@ -42,7 +44,7 @@ export class FloorNameComponent implements HoldsUnsavedChanges {
     existing: {
       record: () => this.venue.source.byId().get(this.floor()?.id ?? ''),
       fields: ({ name }) => ({ name }),
-      labels: { name: 'Name' },
+      labels: { name: phrase('programme.nameField') },
       update: (body, id) => this.api.call('PATCH /floors/:id', { params: { id }, body }),
     },
     create: (body, clientId) => this.api.call('POST /floors', { body: { ...body, clientId } }),

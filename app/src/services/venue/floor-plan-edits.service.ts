@@ -1,4 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
+import { phrase } from '@core/types/messages/phrase';
 import type { Room } from '@core/types/api/agenda';
 import { Api } from '../../lib/net/api';
 import { arrangement } from '../../lib/writes/arrangement';
@@ -22,17 +23,17 @@ export class FloorPlanEdits {
   });
 
   readonly order = arrangement('floor-order', {
-    label: 'The order of the floors',
+    label: phrase('venue.floorOrder'),
     source: inject(Venue).source,
     save: (ids) => this.api.call('PUT /floors/order', { body: { ids } }),
   });
-  /** With each pin where it was last put. */
+  /** The rooms, with unsent pin changes applied. */
   readonly rooms = computed(() => {
     const pins = this.pins.unsent();
     return this.agenda.rooms().map((room) => (pins.has(room.id) ? { ...room, ...pins.get(room.id) } : room));
   });
 
   pin({ id, name }: Room, pin: Pin): void {
-    void this.pins.add(id, pin, `The pin of ${name}`);
+    void this.pins.add(id, pin, phrase('venue.pinOf', { name }));
   }
 }

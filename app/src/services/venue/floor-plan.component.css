@@ -24,7 +24,7 @@ img {
 .pin {
   --plate: var(--console);
   position: absolute;
-  left: calc(var(--x) * 100%);
+  inset-inline-start: calc(var(--x) * 100%);
   display: grid;
   place-items: center;
   width: var(--target);
@@ -43,7 +43,7 @@ img {
 .pin span {
   position: absolute;
   bottom: 34px;
-  left: 50%;
+  inset-inline-start: 50%;
   max-width: 140px;
   padding: 2px 6px;
   border-radius: 2px;

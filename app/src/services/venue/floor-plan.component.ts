@@ -16,6 +16,7 @@ import {
 } from '@angular/core';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { ZoomViewComponent } from '../../lib/ui/zoom-view.component';
 import { ARROWS } from '../../utils/navigation/arrow-keys';
@@ -33,9 +34,14 @@ const KEY_STEP = { plain: 0.01, shifted: 0.1 };
 @Component({
   selector: 'app-floor-plan',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ImageDirective, ZoomViewComponent],
+  imports: [ImageDirective, TPipe, ZoomViewComponent],
   template: `
-    <app-zoom-view [label]="'Plan of ' + floor().name" [subject]="chosenPin()" (tapped)="tap($event)">
+    <app-zoom-view
+      dir="ltr"
+      [label]="'venue.planOf' | t: { name: floor().name }"
+      [subject]="chosenPin()"
+      (tapped)="tap($event)"
+    >
       <div #plan class="plan" [class.placing]="placing()" [style.--ratio]="floor().aspectRatio ?? 1">
         @if (floor().imageUrl; as imageUrl) {
           <img draggable="false" [alt]="floor().name" [appSrc]="imageUrl" />
@@ -55,7 +61,9 @@ const KEY_STEP = { plain: 0.01, shifted: 0.1 };
             (keydown)="nudge(room, $event)"
           >
             @if (labels().get(room.id); as side) {
-              <span class="truncate" [class]="side">{{ room.name }}</span>
+              <span class="truncate" [class]="side"
+                ><bdi>{{ room.name }}</bdi></span
+              >
             }
           </button>
         }
@@ -73,7 +81,7 @@ export class FloorPlanComponent {
   readonly placing = input(false);
   readonly chosen = output<string>();
   readonly placed = output<Spot>();
-  /** A step, since keys can come faster than `rooms` follows them. */
+  /** An offset and not a position, because keys can repeat faster than `rooms` updates. */
   readonly nudged = output<Spot>();
   readonly view = viewChild(ZoomViewComponent);
 

@@ -1,4 +1,4 @@
-<app-page wide back="floors" [heading]="floor()?.name ?? 'Floor'" [scroll]="false">
+<app-page wide back="floors" [heading]="floor()?.name ?? ('venue.floor' | t)" [scroll]="false">
   <app-zoom-buttons actions [view]="shownPlan()?.view()" />
   @if (floor(); as floor) {
     <div class="chips">
@@ -8,10 +8,12 @@
         [busy]="plan.busy()"
         (click)="plan.use(pickImage())"
       >
-        {{ floor.imageUrl ? 'Replace plan' : 'Upload plan' }}
+        {{ floor.imageUrl ? ('venue.replacePlan' | t) : ('venue.uploadPlan' | t) }}
       </ion-button>
-      <ion-button fill="outline" size="small" (click)="rename(floor)">Rename</ion-button>
-      <ion-button fill="outline" size="small" class="danger" (click)="remove(floor)">Delete floor</ion-button>
+      <ion-button fill="outline" size="small" (click)="rename(floor)">{{ 'venue.rename' | t }}</ion-button>
+      <ion-button fill="outline" size="small" class="danger" (click)="remove(floor)">{{
+        'venue.deleteFloor' | t
+      }}</ion-button>
     </div>
     @if (plan.error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
@@ -29,11 +31,11 @@
         />
         <div class="panel">
           <h2 class="strip" aria-live="polite">
-            {{ chosen() ? 'Now tap its place on the plan' : 'Choose a room to pin' }}
+            {{ chosen() ? ('venue.tapPlace' | t) : ('venue.chooseRoom' | t) }}
           </h2>
-          <p class="row meta laptop-only">Arrow keys move the focused pin; Shift moves it further.</p>
+          <p class="row meta laptop-only">{{ 'venue.keysHint' | t }}</p>
           <ion-radio-group
-            aria-label="Room to pin"
+            [attr.aria-label]="'venue.roomToPin' | t"
             [value]="chosenId()"
             (ionChange)="chosenId.set($event.detail.value)"
           >
@@ -47,7 +49,7 @@
                   [attr.data-landing]="room.id === chosenId() ? '' : null"
                 >
                   <span class="row-main">
-                    <span class="row-title">{{ room.name }}</span>
+                    <span class="row-title" dir="auto">{{ room.name }}</span>
                     <span class="row-meta">{{ whereIs(room) }}</span>
                   </span>
                 </ion-radio>
@@ -56,7 +58,7 @@
                     ><ion-button
                       fill="clear"
                       class="icon"
-                      [label]="'Remove the pin of ' + room.name"
+                      [label]="'venue.removePin' | t: { name: room.name }"
                       (click)="chosenId.set(room.id); place(room, null)"
                     >
                       <app-icon [icon]="icons.close" /> </ion-button
@@ -64,28 +66,24 @@
                 } @else if (room.id === chosenId()) {
                   <span appRow
                     ><ion-button fill="outline" size="small" (click)="place(room, { x: 0.5, y: 0.5 })">
-                      Pin in the middle
+                      {{ 'venue.pinInMiddle' | t }}
                     </ion-button></span
                   >
                 }
               </div>
             } @empty {
               <p class="pad muted">
-                There are no rooms yet. Import the programme, or add rooms under Programme.
+                {{ 'venue.noRooms' | t }}
               </p>
             }
           </ion-radio-group>
         </div>
       </div>
     } @else {
-      <app-empty
-        heading="No plan yet"
-        text="Upload a JPEG, PNG, WebP or SVG of this floor. Then pin the rooms on it."
-        [icon]="icons.mapOutline"
-      />
+      <app-empty [heading]="'venue.noPlan' | t" [text]="'venue.noPlanText' | t" [icon]="icons.mapOutline" />
     }
   } @else if (venue.source.state() === 'ready') {
-    <app-empty heading="This floor was removed" text="Go back for the others." [icon]="icons.mapOutline" />
+    <app-empty [heading]="'venue.gone' | t" [text]="'venue.goneText' | t" [icon]="icons.mapOutline" />
   } @else {
     <app-load-state [source]="venue.source" />
   }

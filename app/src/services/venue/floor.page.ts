@@ -11,6 +11,8 @@ import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { close, mapOutline } from 'ionicons/icons';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Api } from '../../lib/net/api';
 import { pickImage } from '../../lib/device/gallery';
@@ -41,12 +43,13 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
     EmptyComponent,
     FloorPlanComponent,
     IconComponent,
-    RadioDirective,
     IonRadioGroup,
     KeepFocusDirective,
     LoadStateComponent,
     PageComponent,
+    RadioDirective,
     RowDirective,
+    TPipe,
     ZoomButtonsComponent,
   ],
   templateUrl: './floor.page.html',
@@ -78,8 +81,9 @@ export class FloorPage {
   });
 
   protected whereIs({ floorId }: Room): string {
-    if (floorId === this.id()) return 'Pinned here';
-    return floorId ? `On ${this.venue.source.byId().get(floorId)?.name}` : 'No pin yet';
+    if (floorId === this.id()) return t('venue.pinnedHere');
+    const floor = this.venue.source.byId().get(floorId ?? '');
+    return floor ? t('venue.onFloor', { floor: floor.name }) : t('venue.noPin');
   }
 
   /** With `null`, takes the pin away. */
@@ -95,15 +99,15 @@ export class FloorPage {
   }
 
   protected rename(floor: Floor): void {
-    void this.sheets.open('Rename floor', FloorNameComponent, { floor });
+    void this.sheets.open(t('venue.renameFloor'), FloorNameComponent, { floor });
   }
 
   protected async remove({ id, name }: Floor): Promise<void> {
-    const text = 'Its plan and pins go. The rooms and their sessions stay.';
+    const text = t('venue.deleteText');
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: `Delete ${name}?`, text, confirm: 'Delete' },
+      { heading: t('venue.deleteQuestion', { name }), text, confirm: t('common.delete') },
       () => this.api.call('DELETE /floors/:id', { params: { id } }),
-      'Floor deleted.',
+      t('venue.deleted'),
     );
     if (deleted) await Promise.all([this.navigation.back('floors'), this.venue.source.reload()]);
   }

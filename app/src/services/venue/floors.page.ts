@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { mapOutline } from 'ionicons/icons';
 import type { Floor } from '@core/types/api/venue';
-import { countOf } from '@core/utils/text/count-of';
+import { t } from '../../lib/i18n/wording';
 import { Navigation } from '../../lib/navigation/navigation';
 import { ArrangeListComponent } from '../../lib/ui/arrange-list.component';
 import { Button } from '../../lib/ui/button.directive';
@@ -29,19 +29,15 @@ import { TPipe } from '../../lib/i18n/t.pipe';
     PageComponent,
   ],
   template: `
-    <app-page heading="Floor plans" [refreshes]="[]">
+    <app-page [heading]="'venue.floorPlans' | t" [refreshes]="[]">
       <app-new-button actions [label]="'common.newFloor' | t" (click)="add()" />
       @if (venue.source.state() !== 'ready') {
         <app-load-state [source]="venue.source" />
       } @else if (items().length) {
         <app-arrange-list [items]="items()" [order]="order" />
       } @else {
-        <app-empty
-          heading="No floors yet"
-          text="Add a floor, upload its plan, and tap where each room is."
-          [icon]="icon"
-        >
-          <ion-button (click)="add()">Add the first</ion-button>
+        <app-empty [heading]="'venue.noFloors' | t" [text]="'venue.noFloorsText' | t" [icon]="icon">
+          <ion-button (click)="add()">{{ 'venue.addFirst' | t }}</ion-button>
         </app-empty>
       }
     </app-page>
@@ -61,14 +57,14 @@ export class FloorsPage {
       return {
         id,
         title: name,
-        note: imageUrl ? `${countOf(pins, 'room')} pinned` : 'No plan yet',
+        note: imageUrl ? t('venue.roomsPinned', { count: pins }) : t('venue.noPlan'),
         path: `floors/${id}`,
       };
     }),
   );
 
   protected async add(): Promise<void> {
-    const floor = await this.sheets.open<Floor>('New floor', FloorNameComponent);
+    const floor = await this.sheets.open<Floor>(t('common.newFloor'), FloorNameComponent);
     if (floor) await this.navigation.open(`floors/${floor.id}`);
   }
 }

@@ -1,9 +1,13 @@
-<app-page [heading]="chosen() && !floor() ? 'Room' : 'Map'" [wide]="!!floor()" [scroll]="false">
+<app-page
+  [heading]="chosen() && !floor() ? ('programme.room' | t) : ('venue.map' | t)"
+  [wide]="!!floor()"
+  [scroll]="false"
+>
   <app-zoom-buttons actions [view]="plan()?.view()" />
   @if (floor(); as floor) {
     <app-segments
       console
-      label="Floor"
+      [label]="'venue.floor' | t"
       [options]="options()"
       [value]="floor.id"
       (valueChange)="showFloor($event)"
@@ -27,16 +31,21 @@
         @if (chosen(); as room) {
           <div class="row">
             <div class="row-main" aria-live="polite">
-              <h2 class="title">{{ room.name }}</h2>
+              <h2 class="title" dir="auto">{{ room.name }}</h2>
               <span class="row-meta"
-                >{{
-                  shown && room.floorId === shown.id && room.x !== null ? shown.name : 'Not marked on the map'
-                }}
+                ><bdi>{{
+                  shown && room.floorId === shown.id && room.x !== null ? shown.name : ('venue.notMarked' | t)
+                }}</bdi>
                 · {{ zoneLabel() }}</span
               >
             </div>
             @if (floors().length > 0) {
-              <ion-button fill="clear" class="icon" label="Show all rooms" (click)="chosenId.set(undefined)">
+              <ion-button
+                fill="clear"
+                class="icon"
+                [label]="'venue.showAllRooms' | t"
+                (click)="chosenId.set(undefined)"
+              >
                 <app-icon [icon]="icons.close" />
               </ion-button>
             }
@@ -44,35 +53,32 @@
           <app-room-sessions [sessions]="sessionsByRoom().get(room.id) ?? []" />
         } @else {
           <h2 class="strip">
-            <span>Rooms</span><span class="aside">{{ zoneLabel() }}</span>
+            <span>{{ 'programme.rooms' | t }}</span><span class="aside">{{ zoneLabel() }}</span>
           </h2>
           @for (room of rooms(); track room.id) {
             <button type="button" class="row" (click)="chosenId.set(room.id)">
               <span class="row-main">
-                <span class="row-title">{{ room.name }}</span>
+                <span class="row-title" dir="auto">{{ room.name }}</span>
                 <span class="row-meta truncate">
                   @if (room.session; as session) {
-                    {{ room.live ? 'Now' : (session.start | forumTime: 'moment') }} · {{ session.title }}
+                    {{ room.live ? ('programme.now' | t) : (session.start | forumTime: 'moment') }} ·
+                    <bdi>{{ session.title }}</bdi>
                   } @else {
-                    No more sessions
+                    {{ 'venue.noMoreSessions' | t }}
                   }
                 </span>
               </span>
               @if (room.live) {
-                <span class="badge live">Live</span>
+                <span class="badge live">{{ 'programme.live' | t }}</span>
               }
             </button>
           } @empty {
-            <p class="pad muted">No rooms are marked on this floor.</p>
+            <p class="pad muted">{{ 'venue.noRoomsMarked' | t }}</p>
           }
         }
       </div>
     </div>
   } @else {
-    <app-empty
-      heading="No maps yet"
-      text="Floor plans appear here once the organisers add them."
-      [icon]="icons.mapOutline"
-    />
+    <app-empty [heading]="'venue.noMaps' | t" [text]="'venue.noMapsText' | t" [icon]="icons.mapOutline" />
   }
 </app-page>

@@ -10,6 +10,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { close, mapOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Button } from '../../lib/ui/button.directive';
@@ -39,6 +40,7 @@ import { Venue } from './venue.service';
     PageComponent,
     RoomSessionsComponent,
     SegmentsComponent,
+    TPipe,
     ZoomButtonsComponent,
   ],
   templateUrl: './map.page.html',

@@ -15,7 +15,7 @@
   }
   .panel {
     border-top: 0;
-    border-left: 1px solid var(--rule);
+    border-inline-start: 1px solid var(--rule);
   }
 }
 .chips ion-button {

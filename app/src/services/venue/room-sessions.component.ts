@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import type { Session } from '../../types/agenda';
 import { AgendaDays } from '../programme/agenda-days.service';
@@ -8,7 +10,7 @@ import { SessionRowComponent } from '../programme/session-row.component';
 @Component({
   selector: 'app-room-sessions',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [SessionRowComponent],
+  imports: [SessionRowComponent, TPipe],
   template: `
     @for (group of groups(); track group.label) {
       <section>
@@ -18,7 +20,7 @@ import { SessionRowComponent } from '../programme/session-row.component';
         }
       </section>
     } @empty {
-      <p class="pad muted">No sessions are held in this room.</p>
+      <p class="pad muted">{{ 'venue.emptyRoom' | t }}</p>
     }
   `,
   styles: `
@@ -39,10 +41,13 @@ export class RoomSessionsComponent {
     const now = this.time();
     const coming = this.sessions().filter(({ start }) => start > now);
     return [
-      { label: 'Now', sessions: this.sessions().filter(({ start, end }) => start <= now && now < end) },
-      { label: 'Next', sessions: coming.slice(0, 1) },
-      { label: 'Later', sessions: coming.slice(1) },
-      { label: 'Earlier', sessions: this.sessions().filter(({ end }) => end <= now) },
+      {
+        label: t('programme.now'),
+        sessions: this.sessions().filter(({ start, end }) => start <= now && now < end),
+      },
+      { label: t('venue.next'), sessions: coming.slice(0, 1) },
+      { label: t('venue.later'), sessions: coming.slice(1) },
+      { label: t('venue.earlier'), sessions: this.sessions().filter(({ end }) => end <= now) },
     ].filter(({ sessions }) => sessions.length > 0);
   });
 }

@@ -83,8 +83,16 @@ it('says what changed since the version seen, against what the user saw', () => 
     { at: '3', was: { ...was('04T10:00', '04T11:00'), roomName: 'Hall' } },
   ];
   expect(changesSince(session('s', '04T11:00', '04T12:00', { edits }), '1', 'Loft', ZONE)).toEqual([
-    'Time: now 11:00–12:00, was 09:00–10:00.',
-    'Room: now Loft, was Hall.',
+    {
+      key: 'programme.timeChanged',
+      params: {
+        start: { time: at('04T11:00') },
+        end: { time: at('04T12:00') },
+        oldStart: { time: at('04T09:00') },
+        oldEnd: { time: at('04T10:00') },
+      },
+    },
+    { key: 'programme.roomChanged', params: { now: 'Loft', was: 'Hall' } },
   ]);
 });
 

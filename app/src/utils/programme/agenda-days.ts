@@ -3,7 +3,7 @@ import { wallTime } from '@core/utils/time/forum-time';
 import { sessionStatusAt } from '@core/utils/live/session-status';
 import type { AgendaItem, Session } from '../../types/agenda';
 
-/** An exhibition that has been open since morning is not what "now" means. */
+/** "Now" may skip a session that has run for longer than this, such as an all-day exhibition. */
 const RECENT = 3 * HOUR;
 /** A session that starts within this time matters more than one that has long been running. */
 const SOON = HOUR;

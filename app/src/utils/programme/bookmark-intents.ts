@@ -1,7 +1,7 @@
 import type { Bookmark } from '@core/types/api/agenda';
 import type { BookmarkIntent } from '../../types/agenda';
 
-/** Having seen a session must not replace its unsent star. */
+/** Marking a session as seen keeps its unsent bookmark. */
 export const seenIntent = (unsent: BookmarkIntent | undefined, seenVersion: string): BookmarkIntent => ({
   kind: unsent?.kind === 'add' ? 'add' : 'see',
   seenVersion,

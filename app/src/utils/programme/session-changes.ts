@@ -1,5 +1,6 @@
+import { phrase, type Phrase, type Text } from '@core/types/messages/phrase';
 import type { SessionEdit } from '@core/types/api/agenda';
-import { momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { wallTime } from '@core/utils/time/forum-time';
 import type { Session } from '../../types/agenda';
 import { TYPE_LABELS } from './session-labels';
 
@@ -18,7 +19,7 @@ export function changesSince(
   seenVersion: string,
   roomName: string | null,
   zone: string,
-): string[] {
+): Phrase[] {
   const unseen = unseenEdits(session, seenVersion);
   if (unseen.length === 0) return [];
   const was = unseen.reduceRight<SessionEdit['was']>((values, edit) => ({ ...values, ...edit.was }), {});
@@ -27,24 +28,35 @@ export function changesSince(
     was.end ? Date.parse(was.end) : session.end,
   ];
   const sameDay = !movedToAnotherDay(session, seenVersion, zone);
-  const span = (from: number, to: number): string =>
-    `${sameDay ? wallTime(from, zone).time : momentLabel(from, zone)}–${wallTime(to, zone).time}`;
+  const startText = (at: number): Text => (sameDay ? { time: at } : { moment: at });
+  const none = phrase('programme.noRoomOrTrack');
   const differs = <Value>(before: Value | undefined, now: Value): before is Value =>
     before !== undefined && before !== now;
 
   const sentences = [
-    differs(was.cancelled, session.cancelled) && (session.cancelled ? 'It was cancelled.' : 'It is back on.'),
+    differs(was.cancelled, session.cancelled) &&
+      phrase(session.cancelled ? 'programme.wasCancelled' : 'programme.backOn'),
     (start !== session.start || end !== session.end) &&
-      `Time: now ${span(session.start, session.end)}, was ${span(start, end)}.`,
-    differs(was.roomName, roomName) && `Room: now ${roomName ?? 'none'}, was ${was.roomName ?? 'none'}.`,
-    differs(was.title, session.title) && `Title: was “${was.title}”.`,
+      phrase('programme.timeChanged', {
+        start: startText(session.start),
+        end: { time: session.end },
+        oldStart: startText(start),
+        oldEnd: { time: end },
+      }),
+    differs(was.roomName, roomName) &&
+      phrase('programme.roomChanged', { now: roomName ?? none, was: was.roomName ?? none }),
+    differs(was.title, session.title) && phrase('programme.titleChanged', { was: was.title }),
     differs(was.type, session.type) &&
-      `Type: now ${TYPE_LABELS[session.type]}, was ${TYPE_LABELS[was.type]}.`,
-    differs(was.track, session.track) && `Track: now ${session.track ?? 'none'}, was ${was.track ?? 'none'}.`,
-    was.speakers && 'The speakers changed.',
-    was.description && 'The description changed.',
+      phrase('programme.typeChanged', {
+        now: phrase(TYPE_LABELS[session.type]),
+        was: phrase(TYPE_LABELS[was.type]),
+      }),
+    differs(was.track, session.track) &&
+      phrase('programme.trackChanged', { now: session.track ?? none, was: was.track ?? none }),
+    was.speakers && phrase('programme.speakersChanged'),
+    was.description && phrase('programme.descriptionChanged'),
     differs(was.liveEnabled, session.liveEnabled) &&
-      `Polls, questions and discussion are now ${session.liveEnabled ? 'on' : 'off'}.`,
-  ].filter((sentence) => typeof sentence === 'string');
-  return sentences.length > 0 ? sentences : ['It was edited, and is now as it was before.'];
+      phrase(session.liveEnabled ? 'programme.liveNowOn' : 'programme.liveNowOff'),
+  ].filter((sentence) => typeof sentence === 'object');
+  return sentences.length > 0 ? sentences : [phrase('programme.changedBack')];
 }

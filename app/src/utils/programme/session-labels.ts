@@ -1,17 +1,18 @@
+import type { PlainKey } from '@core/types/messages/phrase';
 import type { SessionType } from '@core/types/api/agenda';
 import { wallTime } from '@core/utils/time/forum-time';
 import type { Interval } from '@core/types/interval';
 import { DAY, MINUTE } from '@core/types/limits/common';
 
-export const TYPE_LABELS: Record<SessionType, string> = {
-  keynote: 'Keynote',
-  panel: 'Panel',
-  workshop: 'Workshop',
-  talk: 'Talk',
-  break: 'Break',
+export const TYPE_LABELS: Record<SessionType, PlainKey> = {
+  keynote: 'programme.keynote',
+  panel: 'programme.panel',
+  workshop: 'programme.workshop',
+  talk: 'programme.talk',
+  break: 'programme.break',
 };
 
-/** Clear on both grounds. None is red, which means on air. */
+/** Visible on light and dark backgrounds. Red is left out because it marks live sessions. */
 const TRACK_COLOURS = [
   '#12a594',
   '#e08a1e',
