@@ -181,43 +181,51 @@ test('a long day opens at now, and Back keeps the day, the filters and the scrol
     }, y);
   const header = async () => (await at(10)).text;
 
-  await expect.poll(header).toMatch(/^12:00 ON NOW/);
-  expect(await page.locator('app-session-row').count()).toBeLessThan(25);
-
-  await page.getByRole('tab', { name: 'Wed 5 May' }).click();
-  await page.getByLabel('Track').selectOption('Odd');
-  await expect(page.getByText('300 sessions')).toBeVisible();
-  await list.evaluate((element) => element.scrollBy(0, 5000));
-  await expect.poll(header).toMatch(/^(09:30|10:00)/);
-  const { text, top } = await at(200);
-  const place = { text, top: expect.closeTo(top, -0.6) };
-
-  await addSession(forum, 'Inserted above', {
-    track: 'Odd',
-    start: '2027-05-05T05:00:00Z',
-    end: '2027-05-05T05:30:00Z',
+  await test.step('the day opens at now', async () => {
+    await expect.poll(header).toMatch(/^12:00 ON NOW/);
+    expect(await page.locator('app-session-row').count()).toBeLessThan(25);
   });
-  await expect(page.getByText('301 sessions')).toBeVisible();
-  await expect.poll(() => at(200)).toEqual(place);
-  await list.click({ position: { x: 150, y: 200 } });
-  await expect(page.getByRole('heading', { name: 'Session', exact: true })).toBeVisible();
-  await openTab(page, 'More');
-  await openTab(page, 'Agenda');
-  await back(page);
-  await expect(page.getByRole('tab', { name: 'Wed 5 May' })).toHaveAttribute('aria-selected', 'true');
-  await expect(page.getByLabel('Track')).toHaveValue('Odd');
-  await expect.poll(() => at(200)).toEqual(place);
 
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
-  await page.getByRole('button', { name: 'Jump to now' }).click();
-  await expect.poll(header).toMatch(/^12:00 ON NOW/);
-  const overflowing = await list.evaluate(
-    (element) =>
-      [...element.querySelectorAll('app-session-row')].filter(
-        (row) => row.scrollWidth > row.clientWidth || row.scrollHeight > row.clientHeight + 1,
-      ).length,
-  );
-  expect(overflowing).toBe(0);
+  const place = await test.step('choose a day and a filter, and scroll', async () => {
+    await page.getByRole('tab', { name: 'Wed 5 May' }).click();
+    await page.getByLabel('Track').selectOption('Odd');
+    await expect(page.getByText('300 sessions')).toBeVisible();
+    await list.evaluate((element) => element.scrollBy(0, 5000));
+    await expect.poll(header).toMatch(/^(09:30|10:00)/);
+    const { text, top } = await at(200);
+    return { text, top: expect.closeTo(top, -0.6) };
+  });
+
+  await test.step('Back keeps the place after a session is inserted above', async () => {
+    await addSession(forum, 'Inserted above', {
+      track: 'Odd',
+      start: '2027-05-05T05:00:00Z',
+      end: '2027-05-05T05:30:00Z',
+    });
+    await expect(page.getByText('301 sessions')).toBeVisible();
+    await expect.poll(() => at(200)).toEqual(place);
+    await list.click({ position: { x: 150, y: 200 } });
+    await expect(page.getByRole('heading', { name: 'Session', exact: true })).toBeVisible();
+    await openTab(page, 'More');
+    await openTab(page, 'Agenda');
+    await back(page);
+    await expect(page.getByRole('tab', { name: 'Wed 5 May' })).toHaveAttribute('aria-selected', 'true');
+    await expect(page.getByLabel('Track')).toHaveValue('Odd');
+    await expect.poll(() => at(200)).toEqual(place);
+  });
+
+  await test.step('Jump to now works with large text', async () => {
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+    await page.getByRole('button', { name: 'Jump to now' }).click();
+    await expect.poll(header).toMatch(/^12:00 ON NOW/);
+    const overflowing = await list.evaluate(
+      (element) =>
+        [...element.querySelectorAll('app-session-row')].filter(
+          (row) => row.scrollWidth > row.clientWidth || row.scrollHeight > row.clientHeight + 1,
+        ).length,
+    );
+    expect(overflowing).toBe(0);
+  });
 });
 
 test('stars made offline survive a restart with no network, and reach the server when it is back', async ({
