@@ -142,7 +142,7 @@ test('the stage fits a tall question, and no screen invites what the session ref
 
   await change({ liveEnabled: false });
   await expect(invitations).toHaveText([]);
-  await expect(phone.locator('app-room-status')).toHaveText(/Closed\s*Live features are off/);
+  await expect(phone.locator('app-live-status')).toHaveText(/Closed\s*Live features are off/);
   await expect(standing).toHaveText('Closed');
   await change({ liveEnabled: true, start: '2027-05-04T12:00:00Z', end: '2027-05-04T13:00:00Z' });
   await expect(invitations).toHaveText(['Scan to be ready']);

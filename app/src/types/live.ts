@@ -1,4 +1,5 @@
 import type { QuestionState } from '@core/types/api/questions';
+import type { PlainKey } from '@core/types/messages/phrase';
 import type { Session } from './agenda';
 
 export type LivePart = 'poll' | 'questions' | 'discussion';
@@ -12,12 +13,12 @@ export type MessageDecision = 'hide' | 'restore' | 'mute' | 'unmute';
 export interface LiveRow {
   session: Session;
   link: string;
-  badge?: { text: string; tone: 'accent' | 'go' | 'cue' };
+  badge?: { text: PlainKey; tone: 'accent' | 'go' | 'cue' };
   dated?: boolean;
 }
 
 /** A line of the Live tab. */
 export type LiveItem =
   | { key: 'offline' | 'queue' | 'none' | 'zone' }
-  | { key: string; header: true }
+  | { key: PlainKey; header: true }
   | ({ key: string } & LiveRow);

@@ -2,6 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import type { ChatMessage } from '@core/types/api/chat';
 import { CHAT_INTERVAL, SECOND } from '@core/types/limits/common';
 import { withEarlierPage } from '@core/utils/live/live-state';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { ApiError, hasCode } from '../../lib/net/api-error';
 import { Socket } from '../../lib/net/socket';
@@ -17,23 +18,23 @@ export class Chat {
   private readonly socket = inject(Socket);
   private readonly dialogs = inject(Dialogs);
   /** By `performance.now()`. The limit is the person's, whatever the session. */
-  private nextTurnAt = 0;
+  private nextSendAt = 0;
 
   async send(live: LiveSession, text: string, clientId: string): Promise<void> {
-    const wait = this.nextTurnAt - performance.now();
+    const wait = this.nextSendAt - performance.now();
     if (wait > 0)
       throw new ApiError(429, {
         error: 'rate_limited',
-        message: 'Wait a moment.',
+        message: t('chat.wait'),
         retryAfter: wait / SECOND,
       });
-    this.nextTurnAt = performance.now() + CHAT_INTERVAL;
+    this.nextSendAt = performance.now() + CHAT_INTERVAL;
     try {
       await this.socket.emit('chat:send', { sessionId: live.sessionId, text, clientId });
-      this.nextTurnAt = performance.now() + CHAT_INTERVAL;
+      this.nextSendAt = performance.now() + CHAT_INTERVAL;
     } catch (error) {
       const seconds = hasCode(error, 'rate_limited') ? (error.retryAfter ?? 0) : 0;
-      this.nextTurnAt = performance.now() + seconds * SECOND;
+      this.nextSendAt = performance.now() + seconds * SECOND;
       throw error;
     }
   }
@@ -61,7 +62,7 @@ export class Chat {
   }
 
   async delete(live: LiveSession, { id, text }: ChatMessage): Promise<void> {
-    const question = { heading: 'Delete your message?', text, confirm: 'Delete' };
+    const question = { heading: t('chat.deleteSure'), text, confirm: t('common.delete') };
     await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /messages/:id', { params: { id } });
       live.apply(['chat:hidden', { sessionId: live.sessionId, messageIds: [id] }]);
@@ -75,7 +76,7 @@ export class Chat {
 
   async report(live: LiveSession, { id }: ChatMessage): Promise<void> {
     const sent = this.api.call('POST /messages/:id/report', { params: { id } });
-    if (await this.dialogs.attempt(sent, 'Reported to the moderators'))
+    if (await this.dialogs.attempt(sent, t('chat.reported')))
       live.mine.confirm((mine) => ({ ...mine, reportedIds: [...mine.reportedIds, id] }));
   }
 }

@@ -1,6 +1,6 @@
-@let room = desk().room;
-@let off = desk().interrupted();
-<div class="chips filters" role="group" aria-label="Messages to show">
+@let live = moderation().live;
+@let off = moderation().interrupted();
+<div class="chips filters" role="group" [attr.aria-label]="'chat.filter' | t">
   @for (option of views(); track option.value) {
     <button
       type="button"
@@ -10,35 +10,35 @@
     >
       {{ option.label }}
       @if (option.count) {
-        <span class="mono">{{ option.count }}</span>
+        <span class="mono">{{ wording().number(option.count) }}</span>
       }
     </button>
   }
 </div>
 @if (view() === 'all') {
-  <app-stream emptyText="Messages appear here as they are sent." [room]="room" [messages]="room.messages()">
+  <app-stream [emptyText]="'chat.appearHere' | t" [live]="live" [messages]="live.messages()">
     <ng-template let-message>
       @let muted = mutedIds().has(message.userId);
       <app-message data-row tabindex="-1" [message]="message">
         <ion-button
           fill="clear"
           class="icon"
-          title="Hide"
+          [title]="'moderation.hide' | t"
           shortcut="H"
-          [label]="'Hide message from ' + message.authorName"
+          [label]="'chat.hideFrom' | t: { name: message.authorName }"
           [disabled]="off"
-          (click)="desk().decideMessage(message, 'hide')"
+          (click)="moderation().decideMessage(message, 'hide')"
         >
           <app-icon [icon]="icons.eyeOffOutline" />
         </ion-button>
         <ion-button
           fill="clear"
           class="icon"
-          [title]="muted ? 'Unmute' : 'Mute'"
+          [title]="muted ? ('chat.unmute' | t) : ('chat.mute' | t)"
           shortcut="M"
-          [label]="(muted ? 'Unmute ' : 'Mute ') + message.authorName"
+          [label]="(muted ? 'chat.unmuteNamed' : 'chat.muteNamed') | t: { name: message.authorName }"
           [disabled]="off"
-          (click)="desk().decideMessage(message, muted ? 'unmute' : 'mute')"
+          (click)="moderation().decideMessage(message, muted ? 'unmute' : 'mute')"
         >
           <app-icon [icon]="muted ? icons.volumeMute : icons.volumeMuteOutline" />
         </ion-button>
@@ -51,37 +51,38 @@
       @for (mute of mutes() | steady; track mute.id) {
         <div class="row" data-row tabindex="-1" [appRow]="mute">
           <app-avatar [name]="mute.displayName" [size]="32" />
-          <span class="row-main row-title">{{ mute.displayName }}</span>
+          <span class="row-main row-title"
+            ><bdi>{{ mute.displayName }}</bdi></span
+          >
           <ion-button
             fill="outline"
             size="small"
             shortcut="M"
-            [label]="'Unmute ' + mute.displayName"
+            [label]="'chat.unmuteNamed' | t: { name: mute.displayName }"
             [disabled]="off"
             (click)="unmute(mute)"
           >
-            Unmute
+            {{ 'chat.unmute' | t }}
           </ion-button>
         </div>
       } @empty {
-        <p class="pad muted">Nobody is muted in this session.</p>
+        <p class="pad muted">{{ 'chat.noneMuted' | t }}</p>
       }
     } @else {
-      @for (message of (view() === 'review' ? desk().toReview() : hidden()) | steady; track message.id) {
+      @for (
+        message of (view() === 'review' ? moderation().toReview() : hidden()) | steady;
+        track message.id
+      ) {
         <app-message-case
           [appRow]="message"
           [message]="message"
           [muted]="mutedIds().has(message.userId ?? '')"
           [disabled]="off"
-          (decided)="desk().decideMessage(message, $event)"
+          (decided)="moderation().decideMessage(message, $event)"
         />
       } @empty {
         <p class="pad muted">
-          {{
-            view() === 'review'
-              ? 'Nothing to review. Reported messages, and those that the word list holds, appear here.'
-              : 'No message is hidden.'
-          }}
+          {{ view() === 'review' ? ('chat.noneToReview' | t) : ('chat.noneHidden' | t) }}
         </p>
       }
     }
@@ -89,8 +90,8 @@
 }
 <div appRow class="cluster pause">
   <span class="grow" role="status">
-    @if (room.chatPaused()) {
-      <span class="badge cue">Paused</span>
+    @if (live.chatPaused()) {
+      <span class="badge cue">{{ 'chat.pausedBadge' | t }}</span>
     }
   </span>
   <ion-button
@@ -98,11 +99,10 @@
     size="small"
     shortcut="P"
     [disabled]="off"
-    (click)="setPaused(!room.chatPaused())"
+    (click)="setPaused(!live.chatPaused())"
   >
-    <app-icon slot="start" [icon]="room.chatPaused() ? icons.play : icons.pause" />{{
-      room.chatPaused() ? 'Resume' : 'Pause'
+    <app-icon slot="start" [icon]="live.chatPaused() ? icons.play : icons.pause" />{{
+      live.chatPaused() ? ('chat.resume' | t) : ('chat.pause' | t)
     }}
-    discussion
   </ion-button>
 </div>

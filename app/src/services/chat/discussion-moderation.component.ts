@@ -9,6 +9,8 @@ import {
 } from '@angular/core';
 import type { Mute } from '@core/types/api/chat';
 import { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Button } from '../../lib/ui/button.directive';
@@ -26,7 +28,7 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
 
 /** A session's discussion for its moderators. People whom they have blocked are shown here. */
 @Component({
-  selector: 'app-discussion-desk',
+  selector: 'app-discussion-moderation',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     AvatarComponent,
@@ -37,6 +39,7 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
     RowDirective,
     SteadyPipe,
     StreamComponent,
+    TPipe,
   ],
   host: { class: 'pane' },
   templateUrl: './discussion-moderation.component.html',
@@ -51,34 +54,35 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
   `,
 })
 export class DiscussionModerationComponent {
-  readonly desk = input.required<SessionModeration>();
+  readonly moderation = input.required<SessionModeration>();
 
   private readonly api = inject(Api);
   private readonly decisions = inject(Decisions);
   private readonly dialogs = inject(Dialogs);
 
+  protected readonly wording = wording;
   protected readonly icons = { eyeOffOutline, pause, play, volumeMute, volumeMuteOutline };
   protected readonly view = linkedSignal<View>(() =>
-    untracked(this.desk().toReview).length > 0 ? 'review' : 'all',
+    untracked(this.moderation().toReview).length > 0 ? 'review' : 'all',
   );
-  protected readonly hidden = computed(() => this.desk().review.value()?.hidden ?? []);
+  protected readonly hidden = computed(() => this.moderation().review.value()?.hidden ?? []);
   protected readonly mutes = computed(() =>
-    (this.desk().review.value()?.mutes ?? []).map((mute) => ({ ...mute, id: mute.userId })),
+    (this.moderation().review.value()?.mutes ?? []).map((mute) => ({ ...mute, id: mute.userId })),
   );
   protected readonly mutedIds = computed(() => new Set(this.mutes().map(({ userId }) => userId)));
   protected readonly views = computed<{ value: View; label: string; count?: number }[]>(() => [
-    { value: 'review', label: 'To review', count: this.desk().toReview().length },
-    { value: 'all', label: 'All' },
-    { value: 'hidden', label: 'Hidden', count: this.hidden().length },
-    { value: 'muted', label: 'Muted', count: this.mutes().length },
+    { value: 'review', label: t('moderation.toReview'), count: this.moderation().toReview().length },
+    { value: 'all', label: t('chat.all') },
+    { value: 'hidden', label: t('chat.hiddenView'), count: this.hidden().length },
+    { value: 'muted', label: t('chat.mutedView'), count: this.mutes().length },
   ]);
 
   protected async unmute(mute: Mute): Promise<void> {
-    await this.decisions.mute(this.desk().room.sessionId, mute, false);
+    await this.decisions.mute(this.moderation().live.sessionId, mute, false);
   }
 
   protected async setPaused(chatPaused: boolean): Promise<void> {
-    const params = { sessionId: this.desk().room.sessionId };
+    const params = { sessionId: this.moderation().live.sessionId };
     await this.dialogs.attempt(this.api.call('PATCH /live/:sessionId', { params, body: { chatPaused } }));
   }
 }

@@ -5,6 +5,9 @@ import { SECOND, TEXT_LIMITS } from '@core/types/limits/common';
 import { MUTED_NOTICE } from '@core/types/limits/live';
 import { flag, flagOutline, trashOutline } from 'ionicons/icons';
 import { asyncScheduler, throttleTime } from 'rxjs';
+import { phrase } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { say, t } from '../../lib/i18n/wording';
 import { Credentials } from '../../lib/net/credentials';
 import { Announcer } from '../../lib/ui/announcer';
 import { IconComponent } from '../../lib/ui/icon.component';
@@ -26,13 +29,13 @@ const SPEAK_EVERY = 10 * SECOND;
 @Component({
   selector: 'app-discussion',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ComposerComponent, IconComponent, MessageComponent, StreamComponent],
+  imports: [ComposerComponent, IconComponent, MessageComponent, StreamComponent, TPipe],
   host: { class: 'pane' },
   template: `
     <app-stream
-      [room]="room()"
+      [live]="live()"
       [messages]="messages()"
-      [emptyText]="room().closed() ? undefined : 'Say what you think. Everyone in this session can read it.'"
+      [emptyText]="live().closed() ? undefined : ('chat.invitation' | t)"
     >
       <ng-template let-message>
         @let own = message.userId === user()?.id;
@@ -43,9 +46,11 @@ const SPEAK_EVERY = 10 * SECOND;
           <button
             type="button"
             class="plain-button icon"
-            [attr.aria-label]="own ? 'Delete your message' : 'Report message from ' + message.authorName"
-            [disabled]="room().interrupted()"
-            (click)="own ? chat.delete(room(), message) : showOptions(message)"
+            [attr.aria-label]="
+              own ? ('chat.delete' | t) : ('chat.reportFrom' | t: { name: message.authorName })
+            "
+            [disabled]="live().interrupted()"
+            (click)="own ? chat.delete(live(), message) : showOptions(message)"
           >
             <app-icon
               [icon]="
@@ -61,15 +66,15 @@ const SPEAK_EVERY = 10 * SECOND;
         <p class="notice cue">{{ reason }}</p>
       }
     </div>
-    @if (!room().closed()) {
+    @if (!live().closed()) {
       <app-composer
-        label="Write a message"
-        action="Send"
+        [label]="'chat.write' | t"
+        [action]="'chat.send' | t"
         [max]="max"
-        [draft]="'message-draft:' + room().sessionId"
-        [draftLabel]="'A message in ' + (room().session()?.title ?? 'a session')"
+        [draft]="'message-draft:' + live().sessionId"
+        [draftLabel]="draftLabel()"
         [send]="send"
-        [disabled]="!room().accepting() || !!silenced()"
+        [disabled]="!live().accepting() || !!silenced()"
       />
     }
   `,
@@ -80,6 +85,9 @@ const SPEAK_EVERY = 10 * SECOND;
     .own {
       box-shadow: inset 3px 0 var(--accent);
     }
+    .own:dir(rtl) {
+      box-shadow: inset -3px 0 var(--accent);
+    }
     .plain-button {
       color: var(--muted);
       font-size: 13px;
@@ -87,7 +95,7 @@ const SPEAK_EVERY = 10 * SECOND;
   `,
 })
 export class DiscussionComponent {
-  readonly room = input.required<LiveSession>();
+  readonly live = input.required<LiveSession>();
   /** In view, so that new messages are worth speaking. */
   readonly heard = input.required<boolean>();
 
@@ -95,20 +103,24 @@ export class DiscussionComponent {
   private readonly safety = inject(Safety);
   private readonly blocked = inject(Blocks).ids;
   private readonly stream = viewChild.required(StreamComponent);
-  private readonly mine = computed(() => this.room().mine.value());
+  private readonly mine = computed(() => this.live().mine.value());
   /** The user's own messages that nobody else sees. */
   private readonly unshown = computed(() => {
-    const shown = this.room().messages();
+    const shown = this.live().messages();
     const { heldMessages = [], hiddenMessages = [] } = this.mine() ?? {};
     return [
-      ...heldMessages.map((one) => ({ ...one, label: 'Awaiting review' })),
-      ...hiddenMessages.map((one) => ({ ...one, label: 'Hidden from others' })),
+      ...heldMessages.map((one) => ({ ...one, label: t('questions.pendingBadge') })),
+      ...hiddenMessages.map((one) => ({ ...one, label: t('chat.hiddenFromOthers') })),
     ].filter(({ id }) => !shown.some((one) => one.id === id));
   });
 
   protected readonly chat = inject(Chat);
   protected readonly user = inject(Credentials).user;
   protected readonly icons = { flag, flagOutline, trashOutline };
+  protected readonly draftLabel = computed(() => {
+    const title = this.live().session()?.title;
+    return title ? phrase('chat.draftIn', { title }) : phrase('chat.draft');
+  });
   protected readonly max = TEXT_LIMITS.chatMessage;
   protected readonly unshownLabels = computed(
     () => new Map(this.unshown().map(({ id, label }) => [id, label])),
@@ -116,15 +128,15 @@ export class DiscussionComponent {
   protected readonly reportedIds = computed(() => new Set(this.mine()?.reportedIds));
   protected readonly messages = computed(() => {
     const blocked = this.blocked();
-    const shown = this.room()
+    const shown = this.live()
       .messages()
       .filter(({ userId }) => !blocked.has(userId));
     return this.unshown().length > 0 ? [...shown, ...this.unshown()].sort((a, b) => a.seq - b.seq) : shown;
   });
   protected readonly silenced = computed(() => {
-    if (this.room().closed()) return undefined;
-    if (this.mine()?.muted) return MUTED_NOTICE;
-    return this.room().chatPaused() ? 'A moderator has paused the discussion.' : undefined;
+    if (this.live().closed()) return undefined;
+    if (this.mine()?.muted) return say(MUTED_NOTICE);
+    return this.live().chatPaused() ? t('chat.pausedNotice') : undefined;
   });
 
   constructor() {
@@ -143,23 +155,25 @@ export class DiscussionComponent {
         known = Math.max(known ?? 0, messages.at(-1)?.seq ?? 0);
         if (!news[0] || !this.heard()) return;
         announcer.say(
-          news.length > 1 ? `${news.length} new messages` : `${news[0].authorName}: ${news[0].text}`,
+          news.length > 1
+            ? t('chat.newMessages', { count: news.length })
+            : t('chat.spoken', { name: news[0].authorName, text: news[0].text }),
         );
       });
   }
 
   protected readonly send: Send = async ({ text }, clientId) => {
-    await this.chat.send(this.room(), text, clientId);
+    await this.chat.send(this.live(), text, clientId);
     this.stream().follow();
   };
 
   protected async showOptions(message: ChatMessage): Promise<void> {
     const reported = this.reportedIds().has(message.id);
-    const option = await this.sheets.open<MessageOption>('Report or block', MessageOptionsSheet, {
+    const option = await this.sheets.open<MessageOption>(t('chat.reportOrBlock'), MessageOptionsSheet, {
       message,
       reported,
     });
-    if (option === 'report') await this.chat.report(this.room(), message);
+    if (option === 'report') await this.chat.report(this.live(), message);
     if (option === 'block') await this.safety.block({ id: message.userId, displayName: message.authorName });
   }
 }

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
 import type { ModeratedMessage } from '@core/types/api/chat';
-import { countOf } from '@core/utils/text/count-of';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Button } from '../../lib/ui/button.directive';
 import type { MessageDecision } from '../../types/live';
 import { MessageComponent } from './message.component';
@@ -9,7 +10,7 @@ import { MessageComponent } from './message.component';
 @Component({
   selector: 'app-message-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, MessageComponent],
+  imports: [Button, MessageComponent, TPipe],
   host: { class: 'case', tabindex: '-1', 'data-row': '' },
   template: `
     @let state = message().state;
@@ -17,20 +18,20 @@ import { MessageComponent } from './message.component';
     <app-message [message]="message()" />
     <p class="cluster">
       @if (state === 'held') {
-        <span class="badge cue">Held by the word list</span>
+        <span class="badge cue">{{ 'chat.held' | t }}</span>
       } @else if (state === 'hidden') {
-        <span class="badge">Hidden</span>
+        <span class="badge">{{ 'chat.hiddenBadge' | t }}</span>
       } @else if (state === 'deleted') {
-        <span class="badge">Deleted by its author</span>
+        <span class="badge">{{ 'chat.deletedBadge' | t }}</span>
       }
       @if (message().reportCount > 0) {
         <span class="badge danger">{{ reports() }}</span>
       }
       @if (message().kept && state === 'visible') {
-        <span class="badge">Kept before</span>
+        <span class="badge">{{ 'chat.keptBefore' | t }}</span>
       }
       @if (muted()) {
-        <span class="badge">Author muted</span>
+        <span class="badge">{{ 'chat.authorMuted' | t }}</span>
       }
     </p>
     <div class="cluster">
@@ -42,7 +43,13 @@ import { MessageComponent } from './message.component';
           [disabled]="disabled()"
           (click)="decided.emit('restore')"
         >
-          {{ state === 'visible' ? 'Keep' : state === 'held' ? 'Show' : 'Restore' }}
+          {{
+            state === 'visible'
+              ? ('chat.keep' | t)
+              : state === 'held'
+                ? ('chat.show' | t)
+                : ('chat.restore' | t)
+          }}
         </ion-button>
       }
       @if (message().needsReview) {
@@ -54,7 +61,13 @@ import { MessageComponent } from './message.component';
           [disabled]="disabled()"
           (click)="decided.emit('hide')"
         >
-          {{ state === 'deleted' ? 'Dismiss' : state === 'hidden' ? 'Keep hidden' : 'Hide' }}
+          {{
+            state === 'deleted'
+              ? ('moderation.dismiss' | t)
+              : state === 'hidden'
+                ? ('chat.keepHidden' | t)
+                : ('moderation.hide' | t)
+          }}
         </ion-button>
       }
       @if (message().userId) {
@@ -65,7 +78,7 @@ import { MessageComponent } from './message.component';
           [disabled]="disabled()"
           (click)="decided.emit(muted() ? 'unmute' : 'mute')"
         >
-          {{ muted() ? 'Unmute author' : 'Mute author' }}
+          {{ muted() ? ('chat.unmuteAuthor' | t) : ('chat.muteAuthor' | t) }}
         </ion-button>
       }
     </div>
@@ -86,5 +99,5 @@ export class MessageCaseComponent {
   readonly disabled = input(false);
   readonly decided = output<MessageDecision>();
 
-  protected readonly reports = computed(() => countOf(this.message().reportCount, 'report'));
+  protected readonly reports = computed(() => t('chat.reports', { count: this.message().reportCount }));
 }

@@ -4,7 +4,7 @@ import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { FewLinesPipe } from '../../lib/ui/few-lines.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 
-/** A message. Content marked `badges` follows its time; the rest stands at its right. */
+/** A message. Content marked `badges` follows its time; the rest stands at the end of its row. */
 @Component({
   selector: 'app-message',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -14,7 +14,7 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
     <app-avatar [name]="message().authorName" [size]="32" />
     <div class="row-main">
       <p class="byline">
-        <strong class="truncate">{{ message().authorName }}</strong>
+        <strong class="truncate" dir="auto">{{ message().authorName }}</strong>
         <span class="mono muted">{{ message().createdAt | forumTime }}</span>
         <ng-content select="[badges]" />
       </p>
@@ -26,10 +26,11 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
     :host {
       display: flex;
       align-items: flex-start;
-      padding: 0 var(--s1) 0 var(--s4);
+      padding-inline: var(--s4) var(--s1);
     }
     app-avatar {
-      margin: var(--s3) var(--s3) 0 0;
+      margin-top: var(--s3);
+      margin-inline-end: var(--s3);
     }
     @container (max-width: 17rem) {
       :host app-avatar {

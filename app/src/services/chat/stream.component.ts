@@ -15,8 +15,9 @@ import {
   untracked,
 } from '@angular/core';
 import type { ChatMessage } from '@core/types/api/chat';
-import { countOf } from '@core/utils/text/count-of';
 import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -36,15 +37,23 @@ const NEAR_START = 800;
 @Component({
   selector: 'app-stream',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, IconComponent, NgTemplateOutlet, RowDirective, VirtualListComponent],
+  imports: [
+    Button,
+    EmptyComponent,
+    IconComponent,
+    NgTemplateOutlet,
+    RowDirective,
+    TPipe,
+    VirtualListComponent,
+  ],
   host: { class: 'pane' },
   template: `
     @if (items().length > 0) {
-      <!-- A log is read aloud as it changes, which scrolling and a busy room would turn into a flood. -->
+      <!-- Screen readers read a log on every change, which is too often when scrolling or in a busy session. -->
       <app-virtual-list
         role="log"
         aria-live="off"
-        aria-label="Messages"
+        [attr.aria-label]="'chat.messages' | t"
         tabindex="0"
         [items]="items()"
         [guess]="80"
@@ -56,15 +65,15 @@ const NEAR_START = 800;
           </div>
         </ng-template>
       </app-virtual-list>
-    } @else if (!room().hasEarlier()) {
+    } @else if (!live().hasEarlier()) {
       <app-empty
         class="pane-scroll"
-        heading="No messages yet"
+        [heading]="'chat.none' | t"
         [text]="emptyText()"
         [icon]="icons.chatbubblesOutline"
       />
     }
-    @if (room().hasEarlier() && (atStart() || items().length < 12)) {
+    @if (live().hasEarlier() && (atStart() || items().length < 12)) {
       <ion-button
         fill="outline"
         size="small"
@@ -72,7 +81,7 @@ const NEAR_START = 800;
         [busy]="loading()"
         (click)="loadEarlier()"
       >
-        Earlier messages
+        {{ 'chat.earlier' | t }}
       </ion-button>
     }
     @if (readUpTo() !== undefined || items().length < list.rows().length) {
@@ -88,7 +97,7 @@ const NEAR_START = 800;
   `,
 })
 export class StreamComponent {
-  readonly room = input.required<LiveSession>();
+  readonly live = input.required<LiveSession>();
   readonly messages = input.required<readonly ChatMessage[]>();
   readonly emptyText = input<string>();
 
@@ -124,7 +133,7 @@ export class StreamComponent {
   protected readonly unread = computed(() => {
     const [messages, seen] = [this.messages(), this.readUpTo() ?? this.heldAt() ?? Infinity];
     const count = messages.length - 1 - messages.findLastIndex(({ seq }) => seq <= seen);
-    return count > 0 ? countOf(count, 'new message') : 'Latest';
+    return count > 0 ? t('chat.newMessages', { count }) : t('chat.latest');
   });
   protected readonly jump = linkedSignal({
     source: () => ({
@@ -155,7 +164,7 @@ export class StreamComponent {
   protected async loadEarlier(): Promise<void> {
     if (this.loading()) return;
     this.loading.set(true);
-    await this.chat.loadEarlier(this.room()).catch((error: unknown) => this.dialogs.failure(error));
+    await this.chat.loadEarlier(this.live()).catch((error: unknown) => this.dialogs.failure(error));
     this.loading.set(false);
   }
 
@@ -166,7 +175,7 @@ export class StreamComponent {
     this.atStart.set(scrollTop === 0);
     if (scrollHeight - scrollTop - clientHeight <= AT_END) return this.follow();
     if (upwards) this.readUpTo.update((seq) => seq ?? this.messages().at(-1)?.seq);
-    if (scrollTop < NEAR_START && this.room().hasEarlier() && !this.room().interrupted())
+    if (scrollTop < NEAR_START && this.live().hasEarlier() && !this.live().interrupted())
       void this.loadEarlier();
   }
 }

@@ -1,6 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { heldWords } from '@core/types/api/moderation';
+import { phrase } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -14,19 +17,15 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
 @Component({
   selector: 'app-word-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, LoadStateComponent, PageComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [FieldComponent, LoadStateComponent, PageComponent, ReactiveFormsModule, SubmitComponent, TPipe],
   template: `
-    <app-page heading="Word list">
+    <app-page [heading]="'chat.wordList' | t">
       @if (list.value()) {
         <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
           <p>
-            A message with one of these words is held until a moderator shows or hides it. Meanwhile only its
-            author sees it. The list applies to every session.
+            {{ 'chat.wordListText' | t }}
           </p>
-          <app-field
-            label="Words and phrases, one on each line"
-            hint="Whole words match, whatever their case and accents. End one with * to match any ending, as in spam*."
-          >
+          <app-field [label]="'chat.wordsLabel' | t" [hint]="'chat.wordsHint' | t">
             <textarea
               formControlName="words"
               rows="12"
@@ -35,7 +34,7 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
               dir="auto"
             ></textarea>
           </app-field>
-          <app-submit class="docked" [of]="save">Save word list</app-submit>
+          <app-submit class="docked" [of]="save">{{ 'chat.saveWords' | t }}</app-submit>
         </form>
       } @else {
         <app-load-state prose [source]="list" />
@@ -51,7 +50,7 @@ export class WordListPage implements HoldsUnsavedChanges {
   protected readonly form = inject(NonNullableFormBuilder).group({ words: '' });
   protected readonly save = new Editing({
     name: 'word-list',
-    label: () => 'Changes to the word list',
+    label: () => phrase('chat.wordsUnsaved'),
     form: this.form,
     schema: heldWords.partial(),
     body: ({ words }) => ({ words: words.split('\n').filter((line) => line.trim()) }),
@@ -59,10 +58,10 @@ export class WordListPage implements HoldsUnsavedChanges {
       record: this.list.value,
       fetch: () => this.api.call('GET /moderation/words'),
       fields: ({ words }) => ({ words: words.join('\n') }),
-      labels: { words: 'Words and phrases' },
+      labels: { words: phrase('chat.words') },
       update: ({ words = [], base }) => this.api.call('PUT /moderation/words', { body: { words, base } }),
     },
-    done: () => this.dialogs.toast('Word list saved.'),
+    done: () => this.dialogs.toast(t('chat.wordsSaved')),
   });
 
   hasUnsavedChanges(): boolean {

@@ -1,85 +1,81 @@
-<app-page wide heading="Overview" [eyebrow]="zoneLabel()" [refreshes]="[overview]">
+<app-page wide [heading]="'overview.title' | t" [eyebrow]="zoneLabel()" [refreshes]="[overview]">
   @if (view(); as view) {
     <div class="panels">
       <section>
-        <h2 class="strip">Sign-ins</h2>
+        <h2 class="strip">{{ 'overview.signIns' | t }}</h2>
         <div class="stack pad">
           <app-figures [figures]="view.peopleFigures" />
-          <app-column-chart label="New, last 24 hours" [bars]="view.charts.hours" />
-          <app-column-chart label="New, last 14 days" [bars]="view.charts.days" />
+          <app-column-chart [label]="'overview.lastHours' | t" [bars]="view.charts.hours" />
+          <app-column-chart [label]="'overview.lastDays' | t" [bars]="view.charts.days" />
         </div>
       </section>
       <section>
-        <h2 class="strip">Most bookmarked</h2>
-        <app-bar-chart
-          class="pad"
-          empty="Nobody has bookmarked a session yet."
-          [bars]="view.charts.bookmarked"
-        />
+        <h2 class="strip">{{ 'overview.mostBookmarked' | t }}</h2>
+        <app-bar-chart class="pad" [empty]="'overview.noBookmarks' | t" [bars]="view.charts.bookmarked" />
       </section>
       <section>
         <h2 class="strip">
-          <span>Live activity</span><span>{{ countOf(view.live.polls, 'poll') }}</span>
+          <span>{{ 'overview.liveActivity' | t }}</span><span>{{
+            'overview.pollCount' | t: { count: view.live.polls }
+          }}</span>
         </h2>
         <div class="stack pad">
           <app-figures [figures]="view.liveFigures" />
-          <h3 class="label">Most votes</h3>
-          <app-bar-chart empty="No votes yet." [bars]="view.charts.votes" />
-          <h3 class="label">Most questions</h3>
-          <app-bar-chart empty="No questions yet." [bars]="view.charts.questions" />
+          <h3 class="label">{{ 'overview.mostVotes' | t }}</h3>
+          <app-bar-chart [empty]="'overview.noVotes' | t" [bars]="view.charts.votes" />
+          <h3 class="label">{{ 'overview.mostQuestions' | t }}</h3>
+          <app-bar-chart [empty]="'overview.noQuestions' | t" [bars]="view.charts.questions" />
         </div>
       </section>
       <section>
         <h2 class="strip">
-          <span>Ratings</span><span>{{ view.stars.summary }}</span>
+          <span>{{ 'overview.ratings' | t }}</span><span>{{ view.stars.summary }}</span>
         </h2>
-        <app-bar-chart
-          class="pad"
-          empty="People can rate a session once it has ended."
-          [bars]="view.stars.bars"
-        />
+        <app-bar-chart class="pad" [empty]="'overview.ratedLater' | t" [bars]="view.stars.bars" />
         <h2 class="strip">
-          <span>Meetings</span><span>{{ countOf(view.meetings.connections, 'connection') }}</span>
+          <span>{{ 'overview.meetings' | t }}</span><span>{{
+            'overview.connectionCount' | t: { count: view.meetings.connections }
+          }}</span>
         </h2>
         <app-bar-chart class="pad" [bars]="view.charts.meetings" />
       </section>
       <section>
-        <h2 class="strip"><span>Most rated</span><span>Mean (count)</span></h2>
-        <app-bar-chart class="pad" empty="No ratings yet." [max]="5" [bars]="view.charts.rated" />
+        <h2 class="strip">
+          <span>{{ 'overview.mostRated' | t }}</span
+          ><span>{{ 'overview.meanCount' | t }}</span>
+        </h2>
+        <app-bar-chart class="pad" [empty]="'overview.noRatings' | t" [max]="5" [bars]="view.charts.rated" />
       </section>
       <section>
-        <h2 class="strip">Mail and push</h2>
+        <h2 class="strip">{{ 'overview.delivery' | t }}</h2>
         @for (channel of channels; track channel[0]) {
           @let counts = view.deliveries[channel[0]];
           <p class="row wraps">
             <span class="row-main">
-              <span class="row-title">{{ channel[1] }}</span>
-              <span class="row-meta"
-                >{{ counts.waiting }} waiting · {{ counts.retrying }} being retried ·
-                {{ counts.failed }} failed</span
-              >
+              <span class="row-title">{{ channel[1] | t }}</span>
+              <span class="row-meta">{{ 'overview.deliveryCounts' | t: counts }}</span>
             </span>
             @if (counts.retrying) {
-              <span class="badge cue">Retrying</span>
+              <span class="badge cue">{{ 'overview.retrying' | t }}</span>
             } @else if (counts.failed) {
-              <span class="badge danger">Failures</span>
+              <span class="badge danger">{{ 'overview.failures' | t }}</span>
             } @else {
-              <span class="badge go">No failures</span>
+              <span class="badge go">{{ 'overview.noFailures' | t }}</span>
             }
           </p>
         }
         @for (problem of view.deliveries.problems; track $index) {
           <p class="row">
             <span class="row-main">
-              <span class="label"
-                >{{ problem.count }} × {{ problem.channel }} · since
-                {{ problem.since | forumTime: 'moment' }}</span
-              >
-              <span class="meta error">{{ problem.reason }}</span>
+              <span class="label">{{
+                (problem.channel === 'mail' ? 'overview.mailProblem' : 'overview.pushProblem')
+                  | t: { count: problem.count, time: problem.since | forumTime: 'moment' }
+              }}</span>
+              <span class="meta error" dir="auto">{{ problem.reason }}</span>
             </span>
           </p>
         }
-        <h2 class="strip">Export as CSV</h2>
+        <h2 class="strip">{{ 'overview.export' | t }}</h2>
         <div class="cluster pad">
           @for (table of exports; track table[0]) {
             <ion-button
@@ -88,7 +84,7 @@
               [busy]="exporting() === table[0]"
               (click)="export(table[0])"
             >
-              <app-icon slot="start" [icon]="icon" />{{ table[1] }}
+              <app-icon slot="start" [icon]="icon" />{{ table[1] | t }}
             </ion-button>
           }
         </div>

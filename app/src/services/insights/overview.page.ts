@@ -3,7 +3,9 @@ import { downloadOutline } from 'ionicons/icons';
 import { filter, interval } from 'rxjs';
 import type { ExportName } from '@core/types/api/insights';
 import { MINUTE } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
+import type { PlainKey } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Navigation } from '../../lib/navigation/navigation';
@@ -21,15 +23,15 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { overviewCharts } from '../../utils/insights/overview-charts';
 import { starBars } from '../../utils/insights/star-bars';
 
-const EXPORT_LABELS: [ExportName, string][] = [
-  ['participants', 'Participants'],
-  ['polls', 'Polls'],
-  ['questions', 'Questions'],
-  ['ratings', 'Ratings'],
+const EXPORT_LABELS: [ExportName, PlainKey][] = [
+  ['participants', 'overview.participants'],
+  ['polls', 'moderation.polls'],
+  ['questions', 'live.questions'],
+  ['ratings', 'overview.ratings'],
 ];
 
-const figures = (values: Record<string, number>): Figure[] =>
-  Object.entries(values).map(([label, value]) => ({ label, value, tone: 'var(--ink)' }));
+const figures = (values: [PlainKey, number][]): Figure[] =>
+  values.map(([label, value]) => ({ label: t(label), value, tone: 'var(--ink)' }));
 
 @Component({
   selector: 'app-overview',
@@ -43,6 +45,7 @@ const figures = (values: Record<string, number>): Figure[] =>
     IconComponent,
     LoadStateComponent,
     PageComponent,
+    TPipe,
   ],
   templateUrl: './overview.page.html',
   styles: `
@@ -52,9 +55,13 @@ const figures = (values: Record<string, number>): Figure[] =>
     }
     section {
       box-shadow: 1px 1px var(--rule);
-      margin: 0 1px 1px 0;
+      margin-block-end: 1px;
+      margin-inline-end: 1px;
       content-visibility: auto;
       contain-intrinsic-height: auto 26rem;
+    }
+    section:dir(rtl) {
+      box-shadow: -1px 1px var(--rule);
     }
   `,
 })
@@ -64,12 +71,12 @@ export class OverviewPage {
   private readonly url = inject(Navigation).url;
 
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
-  protected readonly countOf = countOf;
+
   protected readonly icon = downloadOutline;
   protected readonly exports = EXPORT_LABELS;
   protected readonly channels = [
-    ['mail', 'Mail'],
-    ['push', 'Push'],
+    ['mail', 'overview.mail'],
+    ['push', 'overview.push'],
   ] as const;
   protected readonly exporting = signal<ExportName | undefined>(undefined);
   protected readonly overview = loader(() => this.api.call('GET /overview'), {
@@ -81,14 +88,18 @@ export class OverviewPage {
     const { people, live, ratings } = overview;
     return {
       ...overview,
-      charts: overviewCharts(overview),
-      stars: starBars(ratings.byStars),
-      peopleFigures: figures({
-        Registered: people.registered,
-        'Signed in': people.signedIn,
-        Profiles: people.withProfile,
-      }),
-      liveFigures: figures({ Votes: live.votes, Questions: live.questions, Messages: live.messages }),
+      charts: overviewCharts(overview, wording()),
+      stars: starBars(ratings.byStars, wording()),
+      peopleFigures: figures([
+        ['overview.registered', people.registered],
+        ['overview.signedIn', people.signedIn],
+        ['overview.profiles', people.withProfile],
+      ]),
+      liveFigures: figures([
+        ['overview.votes', live.votes],
+        ['live.questions', live.questions],
+        ['chat.messages', live.messages],
+      ]),
     };
   });
 

@@ -5,7 +5,9 @@ import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { star, starOutline } from 'ionicons/icons';
 import { type Rating, ratingInput, STARS } from '@core/types/api/insights';
 import { TEXT_LIMITS } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
+import { phrase } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -26,26 +28,30 @@ const UNRATED = { stars: null, comment: null };
     Button,
     FieldComponent,
     IconComponent,
-    RadioDirective,
     IonRadioGroup,
+    RadioDirective,
     ReactiveFormsModule,
     SubmitComponent,
+    TPipe,
   ],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-      <ion-radio-group class="cluster" aria-label="Stars" formControlName="stars">
+      <ion-radio-group class="cluster" [attr.aria-label]="'ratings.stars' | t" formControlName="stars">
         @for (value of stars; track value) {
-          <ion-radio class="unmarked" [value]="value" [attr.aria-label]="countOf(value, 'star')"
+          <ion-radio
+            class="unmarked"
+            [value]="value"
+            [attr.aria-label]="'ratings.starCount' | t: { count: value }"
             ><app-icon [icon]="value <= chosen() ? icons.star : icons.starOutline"
           /></ion-radio>
         }
       </ion-radio-group>
-      <app-field label="Comment (optional)" hint="Organisers read it without your name." [max]="limit">
-        <textarea rows="3" formControlName="comment"></textarea>
+      <app-field [label]="'ratings.commentOptional' | t" [hint]="'ratings.commentHint' | t" [max]="limit">
+        <textarea dir="auto" rows="3" formControlName="comment"></textarea>
       </app-field>
-      <app-submit [of]="save">Send rating</app-submit>
+      <app-submit [of]="save">{{ 'ratings.send' | t }}</app-submit>
       @if (ratings.of(sessionId())) {
-        <ion-button fill="clear" class="danger" (click)="withdraw()">Withdraw my rating</ion-button>
+        <ion-button fill="clear" class="danger" (click)="withdraw()">{{ 'ratings.withdraw' | t }}</ion-button>
       }
     </form>
   `,
@@ -71,21 +77,21 @@ export class RatingFormComponent implements HoldsUnsavedChanges {
   protected readonly stars = STARS;
   protected readonly limit = TEXT_LIMITS.comment;
   protected readonly icons = { star, starOutline };
-  protected readonly countOf = countOf;
+
   protected readonly form = inject(NonNullableFormBuilder).group({ stars: 0, comment: '' });
   protected readonly chosen = toSignal(this.form.controls.stars.valueChanges, { initialValue: 0 });
   protected readonly save = new Editing({
     name: 'rating',
     id: this.sessionId,
-    label: () => 'A rating of a session',
+    label: () => phrase('ratings.unsaved'),
     form: this.form,
     schema: ratingInput,
     body: (values) => values,
     existing: {
       record: (): Rating | typeof UNRATED => this.ratings.of(this.sessionId()) ?? UNRATED,
       fields: ({ stars, comment }) => ({ stars: stars ?? 0, comment: comment ?? '' }),
-      labels: { stars: 'Stars', comment: 'Comment' },
-      words: { stars: (stars) => countOf(stars, 'star') },
+      labels: { stars: phrase('ratings.stars'), comment: phrase('ratings.comment') },
+      words: { stars: (stars) => t('ratings.starCount', { count: stars }) },
       // A rating is replaced as a whole.
       always: () => ['stars', 'comment'],
       update: ({ stars = 0, ...rest }, id) => this.ratings.rate(id, { stars, ...rest }),

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { STARS } from '@core/types/api/insights';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { loader } from '../../lib/data/resource';
 import { BarChartComponent } from '../../lib/ui/bar-chart.component';
@@ -9,11 +11,11 @@ import { starBars } from '../../utils/insights/star-bars';
 @Component({
   selector: 'app-rating-results',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [BarChartComponent, LoadStateComponent],
+  imports: [BarChartComponent, LoadStateComponent, TPipe],
   template: `
     @if (ratings.value(); as all) {
-      <p class="strip">{{ stars().summary || 'Stars' }}</p>
-      <app-bar-chart class="pad" empty="Nobody has rated this session yet." [bars]="stars().bars" />
+      <p class="strip">{{ stars().summary || ('ratings.stars' | t) }}</p>
+      <app-bar-chart class="pad" [empty]="'ratings.nobody' | t" [bars]="stars().bars" />
       @for (rating of all; track $index) {
         @if (rating.comment) {
           <p class="row">
@@ -36,6 +38,9 @@ export class RatingResultsComponent {
     this.api.call('GET /ratings', { query: { sessionId: this.sessionId() } }),
   );
   protected readonly stars = computed(() =>
-    starBars(STARS.map((value) => this.ratings.value()?.filter(({ stars }) => stars === value).length ?? 0)),
+    starBars(
+      STARS.map((value) => this.ratings.value()?.filter(({ stars }) => stars === value).length ?? 0),
+      wording(),
+    ),
   );
 }

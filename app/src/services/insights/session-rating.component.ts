@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { chevronForward, statsChartOutline, thumbsUpOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Credentials } from '../../lib/net/credentials';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
@@ -11,19 +13,17 @@ import { Ratings } from './ratings.service';
 @Component({
   selector: 'app-session-rating',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [IconComponent, TPipe],
   template: `
     @let mine = ratings.of(sessionId());
     <button type="button" class="row" (click)="rate()">
       <app-icon class="row-icon" [icon]="icons.thumbsUpOutline" />
       <span class="row-main">
         <span class="row-title">{{
-          mine ? 'You gave it ' + mine.stars + ' of 5' : 'Rate this session'
+          mine ? ('ratings.youGave' | t: { stars: mine.stars }) : ('ratings.rate' | t)
         }}</span>
-        <span class="row-meta truncate">{{
-          mine
-            ? (mine.comment ?? 'Thank you. You can still change it.')
-            : 'Stars and a comment, without your name'
+        <span class="row-meta truncate" dir="auto">{{
+          mine ? (mine.comment ?? ('ratings.thanks' | t)) : ('ratings.rateHint' | t)
         }}</span>
       </span>
       <app-icon [icon]="icons.chevronForward" />
@@ -31,7 +31,7 @@ import { Ratings } from './ratings.service';
     @if (isOrganiser()) {
       <button type="button" class="row" (click)="showResults()">
         <app-icon class="row-icon" [icon]="icons.statsChartOutline" />
-        <span class="row-main row-title">Ratings and comments</span>
+        <span class="row-main row-title">{{ 'ratings.results' | t }}</span>
         <app-icon [icon]="icons.chevronForward" />
       </button>
     }
@@ -47,10 +47,10 @@ export class SessionRatingComponent {
   protected readonly icons = { chevronForward, statsChartOutline, thumbsUpOutline };
 
   protected rate(): void {
-    void this.sheets.open('Rate this session', RatingFormComponent, { sessionId: this.sessionId() });
+    void this.sheets.open(t('ratings.rate'), RatingFormComponent, { sessionId: this.sessionId() });
   }
 
   protected showResults(): void {
-    void this.sheets.open('Ratings and comments', RatingResultsComponent, { sessionId: this.sessionId() });
+    void this.sheets.open(t('ratings.results'), RatingResultsComponent, { sessionId: this.sessionId() });
   }
 }

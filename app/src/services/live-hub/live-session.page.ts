@@ -9,6 +9,8 @@ import {
   untracked,
 } from '@angular/core';
 import { optionsOutline } from 'ionicons/icons';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { holdFeeds } from '../../lib/data/feed';
 import { Announcer } from '../../lib/ui/announcer';
 import { Button } from '../../lib/ui/button.directive';
@@ -26,7 +28,7 @@ import { LiveSessions } from '../live-session/live-sessions.service';
 import { LiveStatusComponent } from '../live-session/live-status.component';
 
 @Component({
-  selector: 'app-room',
+  selector: 'app-live-session',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
     Button,
@@ -39,39 +41,53 @@ import { LiveStatusComponent } from '../live-session/live-status.component';
     PageComponent,
     PollsComponent,
     QuestionsComponent,
+    SayPipe,
     SegmentsComponent,
+    TPipe,
   ],
   template: `
-    <app-page [heading]="room().session()?.title ?? 'Live session'" [scroll]="false">
-      @if (room().mine.value()?.moderator) {
-        <ion-button actions fill="outline" size="small" label="Moderate" [appLink]="'moderate/' + id()"
-          ><app-icon slot="start" [icon]="deskIcon" /><span class="if-roomy">Moderate</span></ion-button
+    <app-page [heading]="live().session()?.title ?? ('live.session' | t)" [scroll]="false">
+      @if (live().mine.value()?.moderator) {
+        <ion-button
+          actions
+          fill="outline"
+          size="small"
+          [label]="'live.moderate' | t"
+          [appLink]="'moderate/' + id()"
+          ><app-icon slot="start" [icon]="moderateIcon" /><span class="if-roomy">{{
+            'live.moderate' | t
+          }}</span></ion-button
         >
       }
-      <app-room-status console [room]="room()" />
-      <app-segments toolbar label="Live session" [options]="parts()" [(value)]="part" />
+      <app-live-status console [live]="live()" />
+      <app-segments toolbar [label]="'live.session' | t" [options]="parts()" [(value)]="part" />
       @if (awaited(); as source) {
-        <app-load-state offlineText="Live features need a connection." [source]="source"
-          ><ion-button fill="outline" appLink="/live">See what is live</ion-button></app-load-state
+        <app-load-state [offlineText]="'live.needsConnection' | t" [source]="source"
+          ><ion-button fill="outline" appLink="/live">{{ 'live.seeLive' | t }}</ion-button></app-load-state
         >
       } @else {
-        <app-interruption [shown]="room().interrupted()" />
-        @if (room().closed(); as reason) {
-          <p class="notice">{{ reason }}</p>
+        <app-interruption [shown]="live().interrupted()" />
+        @if (live().closed(); as reason) {
+          <p class="notice">{{ reason | say }}</p>
         }
         <!-- Hidden, not removed, so that each keeps its place. -->
-        <app-polls role="tabpanel" aria-label="Poll" [hidden]="part() !== 'poll'" [room]="room()" />
+        <app-polls
+          role="tabpanel"
+          [attr.aria-label]="'live.poll' | t"
+          [hidden]="part() !== 'poll'"
+          [live]="live()"
+        />
         <app-questions
           role="tabpanel"
-          aria-label="Questions"
+          [attr.aria-label]="'live.questions' | t"
           [hidden]="part() !== 'questions'"
-          [room]="room()"
+          [live]="live()"
         />
         <app-discussion
           role="tabpanel"
-          aria-label="Discussion"
+          [attr.aria-label]="'live.discussion' | t"
           [hidden]="part() !== 'discussion'"
-          [room]="room()"
+          [live]="live()"
           [heard]="visible() && part() === 'discussion'"
         />
       }
@@ -81,36 +97,36 @@ import { LiveStatusComponent } from '../live-session/live-status.component';
 export class LiveSessionPage {
   readonly id = input.required<string>();
 
-  private readonly rooms = inject(LiveSessions);
+  private readonly liveSessions = inject(LiveSessions);
   private readonly announcer = inject(Announcer);
 
-  protected readonly deskIcon = optionsOutline;
+  protected readonly moderateIcon = optionsOutline;
   protected readonly visible = signal(true);
-  protected readonly room = computed(() => this.rooms.get(this.id()));
+  protected readonly live = computed(() => this.liveSessions.get(this.id()));
   protected readonly awaited = computed(() =>
-    [this.room().content, this.room().mine].find((feed) => feed.state() !== 'ready'),
+    [this.live().content, this.live().mine].find((feed) => feed.state() !== 'ready'),
   );
   protected readonly part = signal<LivePart>('poll');
   private readonly awaitsVote = computed(() => {
-    const poll = this.room().openPoll();
-    return !!poll && !this.room().closed() && !this.room().mine.value()?.votes[poll.id];
+    const poll = this.live().openPoll();
+    return !!poll && !this.live().closed() && !this.live().mine.value()?.votes[poll.id];
   });
   protected readonly parts = computed<Segment<LivePart>[]>(() => [
-    { value: 'poll', label: 'Poll', count: Number(this.awaitsVote() && this.part() !== 'poll') },
-    { value: 'questions', label: 'Questions' },
-    { value: 'discussion', label: 'Discussion' },
+    { value: 'poll', label: t('live.poll'), count: Number(this.awaitsVote() && this.part() !== 'poll') },
+    { value: 'questions', label: t('live.questions') },
+    { value: 'discussion', label: t('live.discussion') },
   ]);
 
   constructor() {
-    holdFeeds(computed(() => (this.visible() ? [this.room().content, this.room().mine] : [])));
+    holdFeeds(computed(() => (this.visible() ? [this.live().content, this.live().mine] : [])));
 
     const onStage = computed(() =>
-      this.room()
+      this.live()
         .questions()
-        .find(({ id }) => id === this.room().stageQuestionId()),
+        .find(({ id }) => id === this.live().stageQuestionId()),
     );
-    this.announce(() => this.room().openPoll()?.question, 'Poll open');
-    this.announce(() => onStage()?.text, 'On stage');
+    this.announce(() => this.live().openPoll()?.question, 'live.pollOpened');
+    this.announce(() => onStage()?.text, 'live.nowOnStage');
   }
 
   ionViewWillEnter(): void {
@@ -121,10 +137,11 @@ export class LiveSessionPage {
     this.visible.set(false);
   }
 
-  private announce(read: () => string | undefined, prefix: string): void {
-    const text = computed(read);
+  private announce(read: () => string | undefined, key: 'live.pollOpened' | 'live.nowOnStage'): void {
+    const current = computed(read);
     effect(() => {
-      if (text() && untracked(this.visible)) this.announcer.say(`${prefix}: ${text()}`);
+      const text = current();
+      if (text && untracked(this.visible)) untracked(() => this.announcer.say(t(key, { text })));
     });
   }
 }

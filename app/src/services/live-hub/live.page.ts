@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { livePhaseAt } from '@core/guards/live-window';
 import type { LivePhase } from '@core/types/live-phase';
 import { chevronForward, cloudOfflineOutline, optionsOutline, radioOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Credentials } from '../../lib/net/credentials';
@@ -31,6 +32,7 @@ import { Duties } from '../live-session/duties.service';
     LoadStateComponent,
     PageComponent,
     SessionRowComponent,
+    TPipe,
     VirtualListComponent,
   ],
   templateUrl: './live.page.html',

@@ -1,4 +1,4 @@
-.desk {
+.moderation {
   container-type: inline-size;
 }
 app-segments {
@@ -21,7 +21,7 @@ app-segments {
   }
   section + section {
     flex: 1.3;
-    border-left: 1px solid var(--rule);
+    border-inline-start: 1px solid var(--rule);
   }
   section + [data-first] {
     flex: 1.7;

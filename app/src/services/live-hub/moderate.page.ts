@@ -9,6 +9,8 @@ import {
   untracked,
 } from '@angular/core';
 import { easelOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Credentials } from '../../lib/net/credentials';
 import { holdFeeds } from '../../lib/data/feed';
 import { Button } from '../../lib/ui/button.directive';
@@ -29,16 +31,16 @@ import { ShortcutsComponent } from './shortcuts.component';
 import { StageLinksSheet } from './stage-links.sheet';
 
 const LEGEND = [
-  ['1–3', 'column'],
-  ['A', 'approve'],
-  ['S', 'stage'],
-  ['D', 'answered'],
-  ['H', 'hide'],
-  ['R', 'restore'],
-  ['M', 'mute'],
-  ['P', 'pause'],
-  ['N', 'new poll'],
-  ['O', 'open'],
+  ['1–3', 'shortcuts.column'],
+  ['A', 'shortcuts.approve'],
+  ['S', 'shortcuts.stage'],
+  ['D', 'shortcuts.answered'],
+  ['H', 'shortcuts.hide'],
+  ['R', 'shortcuts.restore'],
+  ['M', 'shortcuts.mute'],
+  ['P', 'shortcuts.pause'],
+  ['N', 'shortcuts.newPoll'],
+  ['O', 'shortcuts.open'],
 ] as const;
 
 /** Runs one session: three segments on a phone, three columns where they fit. */
@@ -57,6 +59,7 @@ const LEGEND = [
     QuestionModerationComponent,
     SegmentsComponent,
     ShortcutsComponent,
+    TPipe,
   ],
   templateUrl: './moderate.page.html',
   styleUrl: './moderate.page.css',
@@ -64,32 +67,32 @@ const LEGEND = [
 export class ModeratePage {
   readonly id = input.required<string>();
 
-  private readonly desks = inject(SessionModerations);
+  private readonly moderations = inject(SessionModerations);
   private readonly sheets = inject(Sheets);
   private readonly visible = signal(true);
   private readonly feeds = computed(() => [
-    this.desk().review,
-    this.desk().room.content,
-    this.desk().questions,
+    this.moderation().review,
+    this.moderation().live.content,
+    this.moderation().questions,
   ]);
 
   protected readonly isOrganiser = inject(Credentials).isOrganiser;
   protected readonly stageIcon = easelOutline;
   protected readonly legend = LEGEND;
-  protected readonly desk = computed(() => this.desks.get(this.id()));
+  protected readonly moderation = computed(() => this.moderations.get(this.id()));
   protected readonly awaited = computed(() => this.feeds().find((feed) => feed.state() !== 'ready'));
   protected readonly part = linkedSignal<LivePart>(() =>
-    untracked(this.desk().room.phase) === 'early' ? 'poll' : 'questions',
+    untracked(this.moderation().live.phase) === 'early' ? 'poll' : 'questions',
   );
   protected readonly parts = computed<Segment<LivePart>[]>(() => [
-    { value: 'poll', label: 'Polls' },
-    { value: 'questions', label: 'Questions', count: this.desk().pending() },
-    { value: 'discussion', label: 'Discussion', count: this.desk().toReview().length },
+    { value: 'poll', label: t('moderation.polls') },
+    { value: 'questions', label: t('live.questions'), count: this.moderation().pending() },
+    { value: 'discussion', label: t('live.discussion'), count: this.moderation().toReview().length },
   ]);
 
   constructor() {
     holdFeeds(computed(() => (this.visible() ? this.feeds() : [])));
-    announceReviews(() => this.desk().pending() + this.desk().toReview().length);
+    announceReviews(() => this.moderation().pending() + this.moderation().toReview().length);
   }
 
   ionViewWillEnter(): void {
@@ -101,6 +104,6 @@ export class ModeratePage {
   }
 
   protected showStageLinks(): void {
-    void this.sheets.open('Stage screen', StageLinksSheet, { sessionId: this.id() });
+    void this.sheets.open(t('stage.screen'), StageLinksSheet, { sessionId: this.id() });
   }
 }

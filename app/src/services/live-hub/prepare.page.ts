@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { statsChartOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Navigation } from '../../lib/navigation/navigation';
 import { Button } from '../../lib/ui/button.directive';
@@ -13,20 +14,20 @@ import { SessionPickerComponent } from '../programme/session-picker.component';
 @Component({
   selector: 'app-prepare',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, LinkDirective, PageComponent, SessionPickerComponent],
+  imports: [Button, EmptyComponent, LinkDirective, PageComponent, SessionPickerComponent, TPipe],
   template: `
-    <app-page heading="Polls and stage" [eyebrow]="zoneLabel()">
+    <app-page [heading]="'moderation.prepare' | t" [eyebrow]="zoneLabel()">
       <app-session-picker
-        heading="For which session?"
+        [heading]="'moderation.whichSession' | t"
         [offers]="offers"
         (chosen)="navigation.open('moderate/' + $event.id)"
       >
         <app-empty
-          heading="No session to prepare"
-          text="Sessions with polls, questions and discussion are listed here."
+          [heading]="'moderation.noneToPrepare' | t"
+          [text]="'moderation.noneToPrepareText' | t"
           [icon]="icon"
         >
-          <ion-button fill="outline" appLink="sessions">See the sessions</ion-button>
+          <ion-button fill="outline" appLink="sessions">{{ 'moderation.seeSessions' | t }}</ion-button>
         </app-empty>
       </app-session-picker>
     </app-page>

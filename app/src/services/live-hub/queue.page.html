@@ -1,21 +1,21 @@
-<app-page wide heading="Moderation queue" [eyebrow]="zoneLabel()" [scroll]="false">
+<app-page wide [heading]="'live.queue' | t" [eyebrow]="zoneLabel()" [scroll]="false">
   @if (queue.feed.value(); as waiting) {
     @let off = queue.feed.interrupted();
     <app-interruption [shown]="off" />
     <div class="pane-scroll" tabindex="0">
       @if (waiting.sessions.length === 0) {
         <app-empty
-          heading="Nothing to moderate"
-          text="No session is live, and nothing awaits review."
+          [heading]="'moderation.nothing' | t"
+          [text]="'moderation.nothingText' | t"
           [icon]="icons.checkmarkDoneOutline"
         >
-          <ion-button fill="outline" appLink="polls">Prepare polls</ion-button>
+          <ion-button fill="outline" appLink="polls">{{ 'moderation.preparePolls' | t }}</ion-button>
         </app-empty>
       } @else {
         <div class="columns">
-          <section aria-label="Questions" data-pane="1">
+          <section [attr.aria-label]="'live.questions' | t" data-pane="1">
             <h2 class="strip">
-              Questions <span>{{ totals().questions }}</span>
+              {{ 'live.questions' | t }} <span>{{ wording().number(totals().questions) }}</span>
             </h2>
             @for (question of waiting.questions | steady; track question.id) {
               <app-question-case
@@ -24,15 +24,15 @@
                 [disabled]="off"
                 (decided)="queue.decideQuestion(question, $event)"
               >
-                <p class="label truncate">{{ titles().get(question.sessionId) }}</p>
+                <p class="label truncate" dir="auto">{{ titles().get(question.sessionId) }}</p>
               </app-question-case>
             } @empty {
-              <p class="pad muted">No question awaits review.</p>
+              <p class="pad muted">{{ 'moderation.noQuestion' | t }}</p>
             }
           </section>
-          <section aria-label="Messages" data-pane="2">
+          <section [attr.aria-label]="'chat.messages' | t" data-pane="2">
             <h2 class="strip">
-              Reported and held messages <span>{{ totals().messages }}</span>
+              {{ 'moderation.reportedAndHeld' | t }} <span>{{ wording().number(totals().messages) }}</span>
             </h2>
             @for (message of waiting.messages | steady; track message.id) {
               <app-message-case
@@ -42,31 +42,34 @@
                 [disabled]="off"
                 (decided)="queue.decideMessage(message, $event)"
               >
-                <p class="label truncate">{{ titles().get(message.sessionId) }}</p>
+                <p class="label truncate" dir="auto">{{ titles().get(message.sessionId) }}</p>
               </app-message-case>
             } @empty {
-              <p class="pad muted">No message awaits review.</p>
+              <p class="pad muted">{{ 'moderation.noMessage' | t }}</p>
             }
           </section>
-          <section aria-label="Sessions">
-            <h2 class="strip">Sessions</h2>
+          <section [attr.aria-label]="'moderation.sessions' | t">
+            <h2 class="strip">{{ 'moderation.sessions' | t }}</h2>
             @for (session of sessions(); track session.id) {
               <a class="row" [appLink]="'moderate/' + session.id">
                 <span class="row-main">
                   <span class="row-title" dir="auto">{{ session.title }}</span>
                   <span class="cluster">
                     @if (!session.live) {
-                      <span class="badge">Not live</span>
+                      <span class="badge">{{ 'moderation.notLive' | t }}</span>
                     }
                     @if (session.watched) {
-                      <span class="badge go">Watched</span>
+                      <span class="badge go">{{ 'moderation.watched' | t }}</span>
                     } @else {
-                      <span class="badge cue">Nobody watching</span>
+                      <span class="badge cue">{{ 'moderation.unwatched' | t }}</span>
                     }
                   </span>
                 </span>
                 @if (session.pendingQuestions + session.messagesToReview; as count) {
-                  <span class="count">{{ count }}<span class="sr-only"> to review</span></span>
+                  <span class="count"
+                    ><span aria-hidden="true">{{ wording().number(count) }}</span
+                    ><span class="sr-only">{{ 'moderation.countToReview' | t: { count } }}</span></span
+                  >
                 }
                 <app-icon [icon]="icons.chevronForward" />
               </a>
@@ -77,6 +80,6 @@
     </div>
     <app-shortcuts [legend]="legend" />
   } @else {
-    <app-load-state offlineText="Live features need a connection." [source]="queue.feed" />
+    <app-load-state [offlineText]="'live.needsConnection' | t" [source]="queue.feed" />
   }
 </app-page>

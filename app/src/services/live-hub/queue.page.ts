@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { checkmarkDoneOutline, chevronForward } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { holdFeeds } from '../../lib/data/feed';
 import { Button } from '../../lib/ui/button.directive';
@@ -18,13 +20,13 @@ import { announceReviews } from './review-announcements';
 import { ShortcutsComponent } from './shortcuts.component';
 
 const LEGEND = [
-  ['1', 'questions'],
-  ['2', 'messages'],
-  ['A', 'approve'],
-  ['S', 'stage'],
-  ['H', 'hide'],
-  ['R', 'restore'],
-  ['M', 'mute'],
+  ['1', 'shortcuts.questions'],
+  ['2', 'shortcuts.messages'],
+  ['A', 'shortcuts.approve'],
+  ['S', 'shortcuts.stage'],
+  ['H', 'shortcuts.hide'],
+  ['R', 'shortcuts.restore'],
+  ['M', 'shortcuts.mute'],
 ] as const;
 
 @Component({
@@ -43,6 +45,7 @@ const LEGEND = [
     RowDirective,
     ShortcutsComponent,
     SteadyPipe,
+    TPipe,
   ],
   templateUrl: './queue.page.html',
   styles: `
@@ -56,7 +59,7 @@ const LEGEND = [
         min-height: 100%;
       }
       section + section {
-        border-left: 1px solid var(--rule);
+        border-inline-start: 1px solid var(--rule);
       }
     }
     .row .cluster {
@@ -67,6 +70,7 @@ const LEGEND = [
 export class QueuePage {
   private readonly visible = signal(true);
 
+  protected readonly wording = wording;
   protected readonly queue = inject(Queue);
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly icons = { checkmarkDoneOutline, chevronForward };

@@ -1,5 +1,5 @@
-import { effect, inject } from '@angular/core';
-import { countOf } from '@core/utils/text/count-of';
+import { effect, inject, untracked } from '@angular/core';
+import { t } from '../../lib/i18n/wording';
 import { Announcer } from '../../lib/ui/announcer';
 
 /** Tells a screen reader how much awaits review, whenever that grows. Call it in an injection context. */
@@ -8,7 +8,7 @@ export function announceReviews(waiting: () => number): void {
   let before = 0;
   effect(() => {
     const now = waiting();
-    if (now > before) announcer.say(`${countOf(now, 'item')} to review`);
+    if (now > before) untracked(() => announcer.say(t('moderation.itemsToReview', { count: now })));
     before = now;
   });
 }

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, ElementRef, inject, input, signal } from '@angular/core';
 import { SECOND } from '@core/types/limits/common';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import type { PlainKey } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { preferences } from '../../lib/storage/preferences';
 import { Rows } from '../../lib/ui/rows';
 
@@ -8,6 +10,14 @@ const OFF = 'shortcuts-off';
 const LEAVES_WITHIN = 5 * SECOND;
 const ROW = '[data-row]';
 const PANE = '[data-pane]';
+
+/** The Latin letter or digit that was typed. An Arabic layout types none, so the key's position counts there. */
+const shortcutOf = ({ key, code }: KeyboardEvent): string | undefined =>
+  /^[a-z1-9]$/i.test(key)
+    ? key.toUpperCase()
+    : /^\p{ASCII}/u.test(key)
+      ? undefined
+      : /^(?:Key|Digit)([A-Z1-9])$/.exec(code)?.[1];
 
 const shown = (root: Element, selector: string): HTMLElement[] =>
   [...root.querySelectorAll<HTMLElement>(selector)].filter(
@@ -22,7 +32,7 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
 @Component({
   selector: 'app-shortcuts',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonCheckbox],
+  imports: [IonCheckbox, TPipe],
   host: {
     class: 'cluster meta laptop-only',
     '(document:keydown)': 'press($event)',
@@ -30,16 +40,16 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
   },
   template: `
     @if (enabled()) {
-      <span><kbd>J</kbd><kbd>K</kbd> move</span>
+      <span><kbd>J</kbd><kbd>K</kbd> {{ 'shortcuts.move' | t }}</span>
       @for (entry of legend(); track entry[0]) {
         <span
-          ><kbd>{{ entry[0] }}</kbd> {{ entry[1] }}</span
+          ><kbd>{{ entry[0] }}</kbd> {{ entry[1] | t }}</span
         >
       }
     }
-    <ion-checkbox [checked]="enabled()" (ionChange)="enable($event.detail.checked)" labelPlacement="end"
-      >Shortcuts</ion-checkbox
-    >
+    <ion-checkbox [checked]="enabled()" (ionChange)="enable($event.detail.checked)" labelPlacement="end">{{
+      'moderation.shortcuts' | t
+    }}</ion-checkbox>
   `,
   styles: `
     :host {
@@ -48,7 +58,7 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
       border-top: 1px solid var(--rule);
     }
     kbd {
-      margin-right: 2px;
+      margin-inline-end: 2px;
       padding: 1px 5px;
       border: 1px solid var(--edge);
       border-radius: 2px;
@@ -61,7 +71,7 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
   `,
 })
 export class ShortcutsComponent {
-  readonly legend = input.required<readonly (readonly [string, string])[]>();
+  readonly legend = input.required<readonly (readonly [string, PlainKey])[]>();
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly rows = inject(Rows);
@@ -84,9 +94,9 @@ export class ShortcutsComponent {
     const target = event.target as HTMLElement;
     if (!this.enabled() || !page?.offsetParent || event.ctrlKey || event.metaKey || event.altKey) return;
     if (target.matches('textarea, select, input')) return;
-    if (document.querySelector('ion-modal, ion-alert') || !/^[a-z1-9]$/i.test(event.key)) return;
+    const key = shortcutOf(event);
+    if (!key || document.querySelector('ion-modal, ion-alert')) return;
 
-    const key = event.key.toUpperCase();
     const row = page.contains(target) ? target.closest<HTMLElement>(ROW) : null;
     const named = shown(page, `[data-pane="${key}"]`)[0];
     const pane = named ?? row?.closest(PANE) ?? shown(page, `${PANE}[data-first]`)[0] ?? shown(page, PANE)[0];
@@ -95,14 +105,14 @@ export class ShortcutsComponent {
     event.preventDefault();
 
     if (named || key === 'J' || key === 'K') return this.focus(pane, index + (key === 'K' ? -1 : 1));
-    // A held key must not work its way through the queue.
+    // A held key must not repeat its action on the following rows.
     if (event.repeat) return;
     shown(page, `[data-shortcut="${key}"]`)
       .find((button) => [row, null].includes(button.closest(ROW)))
       ?.click();
   }
 
-  /** A click with no count was made by a key: a shortcut, Enter or Space. */
+  /** A click whose `detail` is 0 was made by a key: a shortcut, Enter or Space. */
   protected follow({ detail, target }: MouseEvent): void {
     const row = (target as Element).closest<HTMLElement>(ROW);
     const pane = row?.closest(PANE);
@@ -121,7 +131,7 @@ export class ShortcutsComponent {
    * key would hit something that was never chosen.
    */
   private passFocusOn(row: HTMLElement, pane: Element, index: number): void {
-    // Only the latest decision has a say in where the focus goes.
+    // Only the latest decision decides where the focus goes.
     this.watching?.disconnect();
     const observer = new MutationObserver(() => {
       const lost = document.activeElement === document.body;

@@ -1,4 +1,7 @@
-import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { LANGUAGES } from '@core/types/messages/languages';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { loader } from '../../lib/data/resource';
@@ -24,37 +27,49 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
     RowDirective,
     SendNoticeComponent,
     SteadyPipe,
+    TPipe,
   ],
   hostDirectives: [KeepFocusDirective],
   template: `
     <div class="stack pad">
       <p>
-        Open a stage link on the projector's computer. It needs no sign-in, and shows only this session's
-        poll, its approved questions and a QR code to join.
+        {{ 'stage.linkIntro' | t }}
       </p>
-      @if (made(); as link) {
-        <app-field label="New link" hint="It is shown only this once.">
-          <input #address data-landing readonly [value]="link.url" (focus)="address.select()" />
+      @if (made()) {
+        <app-field [label]="'stage.newLink' | t" [hint]="'stage.shownOnce' | t">
+          <input #address dir="ltr" data-landing readonly [value]="url()" (focus)="address.select()" />
         </app-field>
+        <app-field [label]="'stage.language' | t"
+          ><select #choice (change)="language.set(choice.value)">
+            <option value="">{{ 'stage.forumLanguage' | t }}</option>
+            @for (entry of languages; track entry[0]) {
+              <option [value]="entry[0]" [selected]="entry[0] === language()">{{ entry[1].name }}</option>
+            }
+          </select></app-field
+        >
         <div class="pair">
-          <ion-button (click)="copier.copy(link.url)">Copy link</ion-button>
-          <ion-button fill="outline" target="_blank" rel="noopener" [attr.href]="link.url">Open</ion-button>
+          <ion-button (click)="copier.copy(url())">{{ 'stage.copyLink' | t }}</ion-button>
+          <ion-button fill="outline" target="_blank" rel="noopener" [attr.href]="url()">{{
+            'stage.open' | t
+          }}</ion-button>
         </div>
       } @else {
         <app-send-notice [of]="sender.notice()" />
         <ion-button expand="block" data-landing [busy]="busy()" (click)="create()">
-          Create a stage link
+          {{ 'stage.createLink' | t }}
         </ion-button>
       }
     </div>
     @if (links.value(); as list) {
       @if (list.length > 0) {
-        <h3 class="strip">Links that work</h3>
+        <h3 class="strip">{{ 'stage.links' | t }}</h3>
       }
       @for (link of list | steady; track link.id) {
         <div [appRow]="link" class="row wraps">
-          <span class="row-main">Made {{ link.createdAt | forumTime: 'moment' }}</span>
-          <ion-button fill="outline" size="small" class="danger" (click)="revoke(link.id)">Revoke</ion-button>
+          <span class="row-main">{{ 'stage.made' | t: { time: link.createdAt | forumTime: 'moment' } }}</span>
+          <ion-button fill="outline" size="small" class="danger" (click)="revoke(link.id)">{{
+            'stage.revoke' | t
+          }}</ion-button>
         </div>
       }
     } @else if (links.state() !== 'loading') {
@@ -76,6 +91,12 @@ export class StageLinksSheet {
   protected readonly copier = inject(Copier);
   protected readonly busy = signal(false);
   protected readonly made = signal<{ id: string; url: string } | undefined>(undefined);
+  protected readonly languages = Object.entries(LANGUAGES);
+  protected readonly language = signal('');
+  protected readonly url = computed(() => {
+    const url = this.made()?.url ?? '';
+    return this.language() ? url.replace('#', `?lang=${this.language()}#`) : url;
+  });
   protected readonly links = loader(() =>
     this.api.call('GET /live/:sessionId/stage-links', { params: { sessionId: this.sessionId() } }),
   );
@@ -96,11 +117,11 @@ export class StageLinksSheet {
   }
 
   protected async revoke(id: string): Promise<void> {
-    const text = 'Every screen that uses it goes blank at once.';
+    const text = t('stage.revokeText');
     const revoked = await this.dialogs.attemptIfSure(
-      { heading: 'Revoke this link?', text, confirm: 'Revoke' },
+      { heading: t('stage.revokeSure'), text, confirm: t('stage.revoke') },
       () => this.api.call('DELETE /stage-links/:id', { params: { id } }),
-      'Link revoked.',
+      t('stage.revoked'),
     );
     if (!revoked) return;
     this.made.update((link) => (link?.id === id ? undefined : link));

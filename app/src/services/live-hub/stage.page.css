@@ -110,7 +110,7 @@ app-poll-results {
 }
 .upvotes {
   flex: none;
-  margin-left: auto;
+  margin-inline-start: auto;
   color: var(--muted);
 }
 aside {

@@ -6,7 +6,9 @@
       <img alt="" [appSrc]="logo" />
     }
     <div class="grow">
-      <p class="tag accent truncate">{{ now?.forum?.name }}</p>
+      <p class="tag accent truncate">
+        <bdi>{{ now?.forum?.name }}</bdi>
+      </p>
       <h1 class="two-lines" dir="auto">{{ now?.session?.title }}</h1>
     </div>
   </header>
@@ -15,11 +17,11 @@
       <section class="poll">
         <p class="tag">
           @if (poll.state === 'open') {
-            <span class="badge live">Vote now</span>
+            <span class="badge live">{{ 'stage.voteNow' | t }}</span>
           } @else {
-            <span class="badge">Result</span>
+            <span class="badge">{{ 'stage.result' | t }}</span>
           }
-          {{ votesIn(poll) }}
+          {{ votesIn(poll) | say }}
         </p>
         <h2 class="said" dir="auto">{{ poll.question }}</h2>
         <app-poll-results [poll]="poll" />
@@ -29,14 +31,16 @@
       <section class="question" [class.under]="picture.poll" [class.alone]="picture.runnersUp.length === 0">
         <p class="tag">
           @if (picture.chosen) {
-            <span class="badge live">On stage</span>
+            <span class="badge live">{{ 'questions.onStage' | t }}</span>
           } @else {
-            <span class="badge accent">Top question</span>
+            <span class="badge accent">{{ 'stage.topQuestion' | t }}</span>
           }
-          <span class="truncate">{{ question.authorName ?? 'Anonymous' }}</span>
+          <span class="truncate" dir="auto">{{ question.authorName ?? ('questions.anonymous' | t) }}</span>
           <span class="upvotes"
-            ><app-icon [icon]="icons.caretUp" />{{ question.upvoteCount
-            }}<span class="sr-only"> upvotes</span></span
+            ><app-icon [icon]="icons.caretUp" /><span aria-hidden="true">{{
+              wording().number(question.upvoteCount)
+            }}</span
+            ><span class="sr-only">{{ 'questions.upvotes' | t: { count: question.upvoteCount } }}</span></span
           >
         </p>
         <h2 class="said" dir="auto">{{ question.text }}</h2>
@@ -46,47 +50,49 @@
       <p class="runner-up">
         <span class="grow said" dir="auto">{{ question.text }}</span>
         <span class="upvotes mono"
-          ><app-icon [icon]="icons.caretUp" />{{ question.upvoteCount
-          }}<span class="sr-only"> upvotes</span></span
+          ><app-icon [icon]="icons.caretUp" /><span aria-hidden="true">{{
+            wording().number(question.upvoteCount)
+          }}</span
+          ><span class="sr-only">{{ 'questions.upvotes' | t: { count: question.upvoteCount } }}</span></span
         >
       </p>
     }
     @if (!picture.poll && !picture.question) {
       <section class="question alone">
-        <h2>{{ invitation().idle }}</h2>
+        <h2>{{ invitation().idle | t }}</h2>
       </section>
     }
   </main>
   @if (invitation().scan; as scan) {
     <aside>
-      <app-qr label="QR code that opens this session" [value]="now?.session?.joinUrl ?? ''" />
-      <p class="join">{{ scan }}</p>
-      <p class="hint">or open Live in the app</p>
+      <app-qr [label]="'stage.qr' | t" [value]="now?.session?.joinUrl ?? ''" />
+      <p class="join">{{ scan | t }}</p>
+      <p class="hint">{{ 'stage.orOpenLive' | t }}</p>
     </aside>
   }
 } @else {
   <main class="card" role="status">
     <i></i>
     @if (link() === 'revoked') {
-      <h1>This stage link no longer works</h1>
-      <p class="hint">It was revoked, or is not complete. An organiser can make a new one.</p>
+      <h1>{{ 'stage.deadLink' | t }}</h1>
+      <p class="hint">{{ 'stage.deadLinkText' | t }}</p>
     } @else if (now) {
-      <h1>{{ now.session ? 'This session was cancelled' : now.forum.name }}</h1>
-      <p class="hint">{{ now.session?.title ?? 'The session appears here once it is on the agenda.' }}</p>
+      <h1>{{ now.session ? ('stage.cancelled' | t) : now.forum.name }}</h1>
+      <p class="hint">{{ now.session?.title ?? ('stage.unpublished' | t) }}</p>
     } @else {
-      <h1>Connecting…</h1>
+      <h1>{{ 'stage.connecting' | t }}</h1>
     }
   </main>
 }
 <footer class="tag">
   <span role="status">
     @if (now && link() === 'connecting') {
-      <span class="badge cue">Reconnecting</span>
+      <span class="badge cue">{{ 'stage.reconnecting' | t }}</span>
     }
   </span>
   @if (canFillScreen) {
     <ion-button fill="outline" size="small" (click)="toggleFullScreen()">
-      <app-icon slot="start" [icon]="icons.expand" />Full screen
+      <app-icon slot="start" [icon]="icons.expand" />{{ 'stage.fullScreen' | t }}
     </ion-button>
   }
 </footer>

@@ -1,10 +1,23 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  inject,
+  input,
+  signal,
+} from '@angular/core';
 import { livePhaseAt } from '@core/guards/live-window';
 import type { LivePhase } from '@core/types/live-phase';
 import type { StageState } from '@core/types/api/stage';
 import { SECOND } from '@core/types/limits/common';
 import { STAGE_NAMESPACE } from '@core/types/limits/live';
+import { languageOf } from '@core/utils/i18n/locale';
 import { caretUp, expand } from 'ionicons/icons';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { DeviceLanguage } from '../../lib/i18n/device-language';
+import { useLocale, wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { linkToken } from '../../lib/navigation/link-token';
 import { openSocket } from '../../lib/net/open-socket';
@@ -20,23 +33,36 @@ import { votesIn } from '../../utils/live/poll-labels';
 import { stageInvitation, stageScene } from '../../utils/live/stage-scene';
 import { PollResultsComponent } from '../polls/poll-results.component';
 
-/** How long the result of a poll that was just closed keeps the screen from the top questions. */
+/** How long the result of a poll that was just closed is shown before the top questions replace it. */
 const RESULT_STAYS = 45 * SECOND;
 
 /** The projector's screen. It has a connection of its own, which carries the whole state each time. */
 @Component({
   selector: 'app-stage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FitDirective, IconComponent, ImageDirective, PollResultsComponent, QrComponent],
+  imports: [
+    Button,
+    FitDirective,
+    IconComponent,
+    ImageDirective,
+    PollResultsComponent,
+    QrComponent,
+    SayPipe,
+    TPipe,
+  ],
   host: { class: 'ion-page console', '[style]': 'accent()', '[class.idle]': '!handsOn()' },
   templateUrl: './stage.page.html',
   styleUrl: './stage.page.css',
 })
 export class StagePage {
+  /** The link's own language, such as `?lang=fr`. Without it the screen uses the forum's first. */
+  readonly lang = input<string>();
+
   private readonly token = linkToken();
   private readonly time = inject(Clock).second;
   private readonly resultIsFresh = signal(false);
 
+  protected readonly wording = wording;
   protected readonly icons = { caretUp, expand };
   protected readonly votesIn = votesIn;
   protected readonly handsOn = handsOn();
@@ -68,6 +94,7 @@ export class StagePage {
 
   constructor() {
     stayAwake();
+    this.followLanguage();
     effect((onCleanup) => {
       this.state.set(undefined);
       this.link.set('connecting');
@@ -82,7 +109,7 @@ export class StagePage {
       });
       socket.on('disconnect', (reason) => {
         this.link.set('connecting');
-        // A dropped connection leaves the picture up; being sent away does not.
+        // The screen keeps its content when the connection drops, and clears it when the server disconnects it.
         if (reason === 'io server disconnect') this.state.set(undefined);
       });
       onCleanup(() => socket.off().disconnect());
@@ -100,5 +127,16 @@ export class StagePage {
     void (document.fullscreenElement
       ? document.exitFullscreen()
       : document.documentElement.requestFullscreen());
+  }
+
+  private followLanguage(): void {
+    const wanted = computed(() => [this.lang(), this.state()?.forum.locale].find((tag) => languageOf(tag)));
+    effect(() => {
+      const locale = wanted();
+      // If the catalogue cannot be fetched, the screen stays in its present language.
+      if (locale) useLocale(locale).catch(() => undefined);
+    });
+    const device = inject(DeviceLanguage);
+    inject(DestroyRef).onDestroy(() => void device.restore());
   }
 }

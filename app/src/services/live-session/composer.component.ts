@@ -12,8 +12,10 @@ import {
 } from '@angular/core';
 import { countCharacters, isBlank } from '@core/types/characters';
 import { SECOND } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import type { Text } from '@core/types/messages/phrase';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { hasCode, messageOf } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
 import { Sender } from '../../lib/sends/sender';
@@ -28,19 +30,19 @@ let composers = 0;
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IonCheckbox],
+  imports: [Button, IonCheckbox, SayPipe, TPipe],
   template: `
     <form (submit)="submit($event)">
       <div role="alert" [id]="noteId">
         @if (secondsToWait(); as seconds) {
           <p class="notice cue">
-            Please wait a moment, then send it again.
-            <span class="mono" aria-hidden="true">{{ seconds }} s</span>
+            {{ 'live.waitToSend' | t }}
+            <span class="mono" aria-hidden="true">{{ 'live.seconds' | t: { seconds } }}</span>
           </p>
         } @else if (error(); as message) {
           <p class="notice danger">{{ message }}</p>
         } @else if (sender.notice(); as notice) {
-          <p class="notice" [class]="notice.tone">{{ notice.text }}</p>
+          <p class="notice" [class]="notice.tone">{{ notice.text | say }}</p>
         }
       </div>
       <div class="line">
@@ -74,8 +76,8 @@ let composers = 0;
             labelPlacement="end"
           >
             <span class="row-main">
-              <span>Ask anonymously</span>
-              <span class="meta">Only organisers can see who asked.</span>
+              <span>{{ 'live.askAnonymously' | t }}</span>
+              <span class="meta">{{ 'live.anonymousHint' | t }}</span>
             </span>
           </ion-checkbox>
         }
@@ -99,7 +101,7 @@ let composers = 0;
       align-items: center;
     }
     .notes .mono {
-      margin-left: auto;
+      margin-inline-start: auto;
     }
     .notes .error {
       color: var(--danger);
@@ -132,7 +134,7 @@ export class ComposerComponent implements OnInit {
   /** The name under which the device keeps the draft. */
   readonly draft = input.required<string>();
   /** Names the draft when the user signs out. */
-  readonly draftLabel = input.required<string>();
+  readonly draftLabel = input.required<Text>();
   /** A question may be anonymous, and can be corrected while it awaits review. */
   readonly question = input(false);
   readonly send = input.required<Send>();
@@ -191,7 +193,7 @@ export class ComposerComponent implements OnInit {
     const [typed, content] = [this.text(), this.content()];
     if (isBlank(content.text)) return this.box().nativeElement.focus();
     if (this.disabled() || this.sending() === content.text) return;
-    if (this.excess() > 0) return this.error.set(`This is ${countOf(this.excess(), 'character')} too long.`);
+    if (this.excess() > 0) return this.error.set(t('live.tooLong', { count: this.excess() }));
 
     this.error.set(undefined);
     this.sending.set(content.text);

@@ -1,6 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import type { MessageState, ModeratedMessage, ReviewedMessage } from '@core/types/api/chat';
 import type { Question, QuestionState } from '@core/types/api/questions';
+import type { PlainKey } from '@core/types/messages/phrase';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Dialogs } from '../../lib/ui/dialogs';
 import type { MessageDecision, QuestionDecision } from '../../types/live';
@@ -9,17 +11,17 @@ import type { MessageDecision, QuestionDecision } from '../../types/live';
 export type JudgedMessage = Pick<ModeratedMessage, 'id' | 'sessionId' | 'userId' | 'authorName'> &
   Partial<Pick<ModeratedMessage, 'state' | 'needsReview'>>;
 
-const QUESTION_DONE: Record<QuestionState, string> = {
-  pending: 'Question returned to review.',
-  approved: 'Question approved.',
-  answered: 'Question marked as answered.',
-  hidden: 'Question hidden.',
+const QUESTION_DONE: Record<QuestionState, PlainKey> = {
+  pending: 'moderation.questionReturned',
+  approved: 'moderation.questionApproved',
+  answered: 'moderation.questionAnswered',
+  hidden: 'moderation.questionHidden',
 };
 
-const RESTORED: Record<Exclude<MessageState, 'deleted'>, string> = {
-  visible: 'Message kept.',
-  held: 'Message shown.',
-  hidden: 'Message restored.',
+const RESTORED: Record<Exclude<MessageState, 'deleted'>, PlainKey> = {
+  visible: 'moderation.messageKept',
+  held: 'moderation.messageShown',
+  hidden: 'moderation.messageRestored',
 };
 
 /**
@@ -42,18 +44,22 @@ export class Decisions {
       });
 
     if (decision === 'unstage')
-      return this.dialogs.attemptWithUndo(setStage(id, null), 'Question taken off stage.', () =>
+      return this.dialogs.attemptWithUndo(setStage(id, null), t('moderation.questionUnstaged'), () =>
         setStage(null, id),
       );
     if (decision === 'stage') {
       const body = { stageQuestionId: id, seenState: state };
       const sent = this.api.call('PATCH /live/:sessionId', { params: { sessionId }, body });
-      return this.dialogs.attemptWithUndo(sent, 'Question put on stage.', async ({ replacedQuestionId }) => {
-        if (state !== 'approved') await setState('approved', state);
-        await setStage(state === 'approved' ? id : null, replacedQuestionId);
-      });
+      return this.dialogs.attemptWithUndo(
+        sent,
+        t('moderation.questionStaged'),
+        async ({ replacedQuestionId }) => {
+          if (state !== 'approved') await setState('approved', state);
+          await setStage(state === 'approved' ? id : null, replacedQuestionId);
+        },
+      );
     }
-    return this.dialogs.attemptWithUndo(setState(state, decision), QUESTION_DONE[decision], async () => {
+    return this.dialogs.attemptWithUndo(setState(state, decision), t(QUESTION_DONE[decision]), async () => {
       await setState(decision, state);
       if (onStage) await setStage(null, id);
     });
@@ -71,10 +77,13 @@ export class Decisions {
       return this.api.call(`POST /messages/:id/${decision}`, { params: { id }, body });
     };
     if (state === 'deleted') {
-      const text = 'Its author deleted the message, so its text is then erased. This cannot be undone.';
-      return this.dialogs.attemptIfSure({ heading: 'Dismiss this report?', text, confirm: 'Dismiss' }, send);
+      const text = t('moderation.dismissText');
+      return this.dialogs.attemptIfSure(
+        { heading: t('moderation.dismissSure'), text, confirm: t('moderation.dismiss') },
+        send,
+      );
     }
-    const done = decision === 'hide' ? 'Message hidden.' : RESTORED[state];
+    const done = decision === 'hide' ? t('moderation.messageHidden') : t(RESTORED[state]);
     return this.dialogs.attemptWithUndo(send(), done, ({ state: seenState, before }) =>
       this.api.call('POST /messages/:id/undo', { params: { id }, body: { seenState, before } }),
     );
@@ -84,7 +93,9 @@ export class Decisions {
     const params = { sessionId, userId: person.userId };
     const set = (on: boolean): Promise<unknown> =>
       this.api.call(`${on ? 'PUT' : 'DELETE'} /live/:sessionId/mutes/:userId`, { params });
-    const done = `${person.displayName} ${muted ? 'is muted in this session' : 'can write again'}.`;
+    const done = t(muted ? 'moderation.personMuted' : 'moderation.personUnmuted', {
+      name: person.displayName,
+    });
     return this.dialogs.attemptWithUndo(set(muted), done, () => set(!muted));
   }
 }

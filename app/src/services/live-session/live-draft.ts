@@ -1,4 +1,5 @@
 import { computed, inject, type Signal, signal } from '@angular/core';
+import type { Text } from '@core/types/messages/phrase';
 import { DeviceCache } from '../../lib/storage/device-cache';
 import { Drafts } from '../../lib/storage/drafts';
 
@@ -22,7 +23,7 @@ export class LiveDraft {
 
   constructor(
     private readonly key: Signal<string>,
-    private readonly label: Signal<string>,
+    private readonly label: Signal<Text>,
   ) {}
 
   async restore(): Promise<void> {

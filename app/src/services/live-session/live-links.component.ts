@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { livePhaseAt } from '@core/guards/live-window';
 import { chevronForward, optionsOutline, statsChartOutline } from 'ionicons/icons';
+import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -39,14 +40,14 @@ export class LiveLinksComponent {
       moderates && {
         path: 'moderate/',
         icon: optionsOutline,
-        title: 'Moderate',
-        hint: 'Write polls, review questions and messages',
+        title: t('live.moderate'),
+        hint: t('live.moderateHint'),
       },
       phase === 'over' && {
         path: 'room/',
         icon: statsChartOutline,
-        title: 'Look back',
-        hint: 'Poll results, questions and discussion',
+        title: t('live.lookBack'),
+        hint: t('live.lookBackHint'),
       },
     ].filter((link) => link !== false);
   });

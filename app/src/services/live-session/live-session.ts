@@ -62,7 +62,7 @@ export class LiveSession {
     const { api, socket } = this;
     const params = { sessionId };
     const here = (event: { sessionId: string }): boolean => event.sessionId === sessionId;
-    // The session was deleted, held back or published, of which its room hears nothing.
+    // The session was deleted, held back or published, which sends no event on its live channel.
     const cameOrWent = changesOf(() => (this.agenda.ready() ? !!this.session() : undefined));
 
     this.content = new Feed<LiveState>({

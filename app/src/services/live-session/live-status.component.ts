@@ -1,46 +1,55 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { LIVE_GRACE } from '@core/types/limits/common';
 import { offsetLabel } from '@core/utils/time/forum-time';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { CurrentForum } from '../../lib/data/current-forum';
-import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { Agenda } from '../programme/agenda.service';
 import type { LiveSession } from './live-session';
 
-/** The console's line under a session's title: on air or not, until when, and where. */
+/** The header's line under a session's title: whether it is live, until when, and where. */
 @Component({
-  selector: 'app-room-status',
+  selector: 'app-live-status',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe],
+  imports: [TPipe],
   template: `
-    @if (room().session(); as session) {
-      @switch (room().phase()) {
+    @if (live().session(); as session) {
+      @switch (live().phase()) {
         @case ('live') {
-          <span class="badge live">Live</span>
-          <span>Until {{ session.end | forumTime }} {{ offsetLabel(session.end, zone()) }}</span>
+          <span class="badge live">{{ 'live.title' | t }}</span>
+          <span>{{
+            'live.until' | t: { time: { time: session.end }, zone: offsetLabel(session.end, zone()) }
+          }}</span>
         }
         @case ('grace') {
-          <span class="badge cue">Ended</span>
-          <span>Open until {{ session.end + grace | forumTime }} {{ offsetLabel(session.end, zone()) }}</span>
+          <span class="badge cue">{{ 'live.ended' | t }}</span>
+          <span>{{
+            'live.openUntil'
+              | t: { time: { time: session.end + grace }, zone: offsetLabel(session.end, zone()) }
+          }}</span>
         }
         @case ('early') {
-          <span class="badge cue">Stand by</span>
-          <span
-            >Opens {{ session.start | forumTime: 'moment' }} {{ offsetLabel(session.start, zone()) }}</span
-          >
+          <span class="badge cue">{{ 'live.standBy' | t }}</span>
+          <span>{{
+            'live.opensAt' | t: { time: { moment: session.start }, zone: offsetLabel(session.start, zone()) }
+          }}</span>
         }
         @case ('cancelled') {
-          <span class="badge danger">Cancelled</span>
+          <span class="badge danger">{{ 'live.cancelled' | t }}</span>
         }
         @case ('off') {
-          <span class="badge">Closed</span>
-          <span>Live features are off</span>
+          <span class="badge">{{ 'live.closed' | t }}</span>
+          <span>{{ 'live.featuresOff' | t }}</span>
         }
         @default {
-          <span class="badge">Closed</span>
-          <span>Ended {{ session.end | forumTime: 'moment' }} {{ offsetLabel(session.end, zone()) }}</span>
+          <span class="badge">{{ 'live.closed' | t }}</span>
+          <span>{{
+            'live.endedAt' | t: { time: { moment: session.end }, zone: offsetLabel(session.end, zone()) }
+          }}</span>
         }
       }
-      <span class="grow truncate if-roomy">{{ place() }}</span>
+      <span class="grow truncate if-roomy"
+        ><bdi>{{ place() }}</bdi></span
+      >
     }
   `,
   styles: `
@@ -62,12 +71,12 @@ import type { LiveSession } from './live-session';
   `,
 })
 export class LiveStatusComponent {
-  readonly room = input.required<LiveSession>();
+  readonly live = input.required<LiveSession>();
 
   private readonly agenda = inject(Agenda);
 
   protected readonly zone = inject(CurrentForum).zone;
   protected readonly offsetLabel = offsetLabel;
   protected readonly grace = LIVE_GRACE;
-  protected readonly place = computed(() => this.agenda.room(this.room().session()?.roomId ?? null)?.name);
+  protected readonly place = computed(() => this.agenda.room(this.live().session()?.roomId ?? null)?.name);
 }

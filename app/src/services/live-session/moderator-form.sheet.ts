@@ -2,9 +2,10 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { newModerator } from '@core/types/api/moderation';
-import { momentLabel } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
@@ -16,9 +17,9 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Agenda } from '../programme/agenda.service';
 
 const SCOPES = [
-  { value: 'sessionId', label: 'Session' },
-  { value: 'roomId', label: 'Room' },
-  { value: 'track', label: 'Track' },
+  { value: 'sessionId', label: 'moderation.session' },
+  { value: 'roomId', label: 'moderators.room' },
+  { value: 'track', label: 'moderators.track' },
 ] as const;
 const SUGGESTIONS = 4;
 
@@ -27,36 +28,49 @@ type Scope = (typeof SCOPES)[number]['value'];
 @Component({
   selector: 'app-moderator-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SegmentsComponent, SubmitComponent],
+  imports: [FieldComponent, ReactiveFormsModule, SegmentsComponent, SubmitComponent, TPipe],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <div>
-        <app-field label="Person" hint="Type a name or an e-mail address from the participant list.">
-          <input formControlName="email" inputmode="email" autocomplete="off" autocapitalize="off" />
+        <app-field [label]="'moderators.person' | t" [hint]="'moderators.personHint' | t">
+          <input
+            dir="auto"
+            formControlName="email"
+            inputmode="email"
+            autocomplete="off"
+            autocapitalize="off"
+          />
         </app-field>
         @for (person of suggestions(); track person.id) {
           <button type="button" class="row" (click)="form.controls.email.setValue(person.email)">
             <span class="row-main">
-              <span class="row-title">{{ person.name ?? person.email }}</span>
+              <span class="row-title" dir="auto">{{ person.name ?? person.email }}</span>
               <span class="row-meta">{{ person.email }}</span>
             </span>
           </button>
         }
       </div>
-      <app-segments label="Moderates" [options]="scopes" [value]="scope()" (valueChange)="choose($event)" />
+      <app-segments
+        [label]="'moderators.moderates' | t"
+        [options]="scopes()"
+        [value]="scope()"
+        (valueChange)="choose($event)"
+      />
       <app-field
         [label]="scopeLabel()"
         [path]="scope()"
-        [hint]="scope() === 'sessionId' ? undefined : 'Sessions that are added to it later count too.'"
+        [hint]="scope() === 'sessionId' ? undefined : ('moderators.laterSessions' | t)"
       >
         <select formControlName="target">
-          <option value="">{{ targets().length > 0 ? 'Choose…' : 'There are none yet' }}</option>
+          <option value="">
+            {{ targets().length > 0 ? ('moderators.choose' | t) : ('moderators.noTargets' | t) }}
+          </option>
           @for (target of targets(); track target.value) {
             <option [value]="target.value">{{ target.label }}</option>
           }
         </select>
       </app-field>
-      <app-submit [of]="save">Add moderator</app-submit>
+      <app-submit [of]="save">{{ 'moderators.add' | t }}</app-submit>
     </form>
   `,
 })
@@ -64,9 +78,8 @@ export class ModeratorFormSheet implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly agenda = inject(Agenda);
   private readonly sheets = inject(Sheets);
-  private readonly zone = inject(CurrentForum).zone;
 
-  protected readonly scopes = SCOPES;
+  protected readonly scopes = computed(() => SCOPES.map(({ value, label }) => ({ value, label: t(label) })));
   protected readonly form = inject(NonNullableFormBuilder).group({
     email: '',
     scope: 'sessionId' as Scope,
@@ -76,11 +89,11 @@ export class ModeratorFormSheet implements HoldsUnsavedChanges {
     initialValue: this.form.controls.scope.value,
   });
   protected readonly scopeLabel = computed(
-    () => SCOPES.find(({ value }) => value === this.scope())?.label ?? '',
+    () => this.scopes().find(({ value }) => value === this.scope())?.label ?? '',
   );
   protected readonly save = new Editing({
     name: 'moderator',
-    label: () => 'A new moderator',
+    label: () => phrase('moderators.unsaved'),
     form: this.form,
     schema: newModerator,
     body: ({ email, scope, target }) => ({ email, [scope]: target || null }),
@@ -108,10 +121,10 @@ export class ModeratorFormSheet implements HoldsUnsavedChanges {
     if (this.scope() === 'sessionId')
       return sessions.map(({ id, start, title }) => ({
         value: id,
-        label: `${momentLabel(start, this.zone())} · ${title}`,
+        label: `${wording().moment(start)} · ${title}`,
       }));
     return [...new Set(sessions.flatMap(({ track }) => track ?? []))]
-      .sort()
+      .sort(wording().compare)
       .map((track) => ({ value: track, label: track }));
   });
 

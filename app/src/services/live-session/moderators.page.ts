@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import type { Moderator } from '@core/types/api/moderation';
 import { close, shieldCheckmarkOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { loader } from '../../lib/data/resource';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
@@ -23,7 +25,6 @@ import { TPipe } from '../../lib/i18n/t.pipe';
   selector: 'app-moderators',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
-    TPipe,
     AvatarComponent,
     Button,
     EmptyComponent,
@@ -34,18 +35,19 @@ import { TPipe } from '../../lib/i18n/t.pipe';
     PageComponent,
     RowDirective,
     SteadyPipe,
+    TPipe,
+    TPipe,
   ],
   template: `
-    <app-page appKeepFocus heading="Moderators" [refreshes]="[moderators]">
+    <app-page appKeepFocus [heading]="'moderators.title' | t" [refreshes]="[moderators]">
       <app-new-button actions [label]="'common.newModerator' | t" data-landing (click)="assign()" />
       <p class="pad">
-        A moderator runs a session's polls, questions and discussion from the Live tab, and has no other
-        power. Organisers moderate every session, and linked speakers their own.
+        {{ 'moderators.intro' | t }}
       </p>
       @if (moderators.value(); as list) {
         @if (list.length > 0) {
           <h2 class="strip">
-            Assigned <span>{{ list.length }}</span>
+            {{ 'moderators.assigned' | t }} <span>{{ wording().number(list.length) }}</span>
           </h2>
         }
         @for (moderator of list | steady; track moderator.id) {
@@ -54,18 +56,20 @@ import { TPipe } from '../../lib/i18n/t.pipe';
           <div [appRow]="moderator" class="row">
             <app-avatar [name]="name" />
             <span class="row-main">
-              <span class="row-title">{{ name }}</span>
+              <span class="row-title"
+                ><bdi>{{ name }}</bdi></span
+              >
               @if (moderator.name) {
                 <span class="row-meta">{{ moderator.email }}</span>
               }
               <span class="two-lines"
-                ><span class="badge">{{ duty.kind }}</span> {{ duty.name }}</span
+                ><span class="badge">{{ duty.kind }}</span> <bdi>{{ duty.name }}</bdi></span
               >
             </span>
             <ion-button
               fill="clear"
               class="icon"
-              [label]="'Remove ' + name + ' from ' + duty.name"
+              [label]="'moderators.removeFrom' | t: { name, duty: duty.name }"
               (click)="remove(moderator)"
             >
               <app-icon [icon]="icons.close" />
@@ -73,11 +77,11 @@ import { TPipe } from '../../lib/i18n/t.pipe';
           </div>
         } @empty {
           <app-empty
-            heading="No moderators yet"
-            text="Give someone a session, a room or a track."
+            [heading]="'moderators.none' | t"
+            [text]="'moderators.noneText' | t"
             [icon]="icons.shieldCheckmarkOutline"
           >
-            <ion-button (click)="assign()">Add the first</ion-button>
+            <ion-button (click)="assign()">{{ 'moderators.addFirst' | t }}</ion-button>
           </app-empty>
         }
       } @else {
@@ -92,29 +96,32 @@ export class ModeratorsPage {
   private readonly sheets = inject(Sheets);
   private readonly dialogs = inject(Dialogs);
 
+  protected readonly wording = wording;
   protected readonly icons = { close, shieldCheckmarkOutline };
   protected readonly moderators = loader(() => this.api.call('GET /moderators'));
 
   protected dutyOf({ sessionId, roomId, track }: Moderator): { kind: string; name: string } {
-    if (sessionId) return { kind: 'Session', name: this.agenda.session(sessionId)?.title ?? '' };
+    if (sessionId)
+      return { kind: t('moderation.session'), name: this.agenda.session(sessionId)?.title ?? '' };
     return track
-      ? { kind: 'Track', name: track }
-      : { kind: 'Room', name: this.agenda.room(roomId)?.name ?? '' };
+      ? { kind: t('moderators.track'), name: track }
+      : { kind: t('moderators.room'), name: this.agenda.room(roomId)?.name ?? '' };
   }
 
   protected async assign(): Promise<void> {
-    if (await this.sheets.open<boolean>('New moderator', ModeratorFormSheet)) await this.moderators.reload();
+    if (await this.sheets.open<boolean>(t('moderators.new'), ModeratorFormSheet))
+      await this.moderators.reload();
   }
 
   protected async remove(moderator: Moderator): Promise<void> {
     const removed = await this.dialogs.attemptIfSure(
       {
-        heading: `Remove ${moderator.name || moderator.email}?`,
-        text: `They stop moderating ${this.dutyOf(moderator).name} at once.`,
-        confirm: 'Remove',
+        heading: t('moderators.removeSure', { name: moderator.name || moderator.email }),
+        text: t('moderators.removeText', { duty: this.dutyOf(moderator).name }),
+        confirm: t('moderators.remove'),
       },
       () => this.api.call('DELETE /moderators/:id', { params: { id: moderator.id } }),
-      'Moderator removed.',
+      t('moderators.removed'),
     );
     if (removed) await this.moderators.reload();
   }

@@ -13,7 +13,7 @@ import { Duties } from './duties.service';
 import type { LiveSession } from './live-session';
 import { LiveSessions } from './live-sessions.service';
 
-/** What a session's moderators see beyond its room. Decisions show at once, and are fetched again if refused. */
+/** What a session's moderators see in addition to what participants see. Decisions show at once, and are fetched again if refused. */
 export class SessionModeration {
   private readonly api = inject(Api);
   private readonly socket = inject(Socket);
@@ -23,28 +23,28 @@ export class SessionModeration {
   /** In every state. */
   readonly questions: Feed<Question[]>;
 
-  readonly interrupted = computed(() => this.room.interrupted() || this.review.interrupted());
+  readonly interrupted = computed(() => this.live.interrupted() || this.review.interrupted());
   readonly pending = computed(
     () => this.questions.value()?.filter(({ state }) => state === 'pending').length ?? 0,
   );
   readonly toReview = computed(() => this.review.value()?.toReview ?? []);
 
-  constructor(readonly room: LiveSession) {
+  constructor(readonly live: LiveSession) {
     const { api, socket } = this;
-    const { sessionId } = room;
+    const { sessionId } = live;
     const params = { sessionId };
     const rightsChanged = merge(socket.on('moderation:changed'), inject(Duties).changes);
 
     this.review = new Feed<ModerationView>({
       join: () => socket.emit('desk:watch', params),
       leave: () => socket.emit('desk:unwatch', params),
-      fetch: () => api.call('GET /live/:sessionId/desk', { params }).then((desk) => () => desk),
+      fetch: () => api.call('GET /live/:sessionId/desk', { params }).then((view) => () => view),
       stale: merge(
         socket.on('desk:changed').pipe(filter((event) => event.sessionId === sessionId)),
         rightsChanged,
       ),
     });
-    // Held together with the room's content, which does the leaving.
+    // Held together with the live session's content, which sends `leave`.
     this.questions = new Feed<Question[]>({
       join: () => socket.emit('join', params),
       fetch: () => api.call('GET /questions', { query: params }).then((questions) => () => questions),
@@ -62,16 +62,16 @@ export class SessionModeration {
 
   async decideQuestion(question: Question, decision: QuestionDecision): Promise<void> {
     const state = decision === 'stage' || decision === 'unstage' ? 'approved' : decision;
-    const onStage = question.id === this.room.stageQuestionId();
+    const onStage = question.id === this.live.stageQuestionId();
     this.questions.update((all) => all.map((one) => (one.id === question.id ? { ...one, state } : one)));
     if (!(await this.decisions.question(question, decision, onStage))) this.questions.refresh();
   }
 
   async decideMessage(message: JudgedMessage, decision: MessageDecision): Promise<void> {
     await this.decisions.message(message, decision, () =>
-      this.review.update((desk) => ({
-        ...desk,
-        toReview: desk.toReview.filter(({ id }) => id !== message.id),
+      this.review.update((view) => ({
+        ...view,
+        toReview: view.toReview.filter(({ id }) => id !== message.id),
       })),
     );
     this.review.refresh();

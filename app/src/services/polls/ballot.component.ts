@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/live/percentages';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { votesIn } from '../../utils/live/poll-labels';
@@ -13,16 +14,16 @@ import { Voting } from './voting.service';
 @Component({
   selector: 'app-ballot',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [RadioDirective, IonRadioGroup, PollBarComponent, RowDirective],
+  imports: [IonRadioGroup, PollBarComponent, RadioDirective, RowDirective, SayPipe, TPipe],
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">
-      @if (room().closed()) {
-        <span class="badge">Not taking votes</span>
+      @if (live().closed()) {
+        <span class="badge">{{ 'polls.notTaking' | t }}</span>
       } @else {
-        <span class="badge live">Poll open</span>
+        <span class="badge live">{{ 'polls.isOpen' | t }}</span>
       }
-      <span class="label">{{ votes() }}</span>
+      <span class="label">{{ votes() | say }}</span>
     </p>
     <h2 class="title said" dir="auto">{{ poll().question }}</h2>
     <ion-radio-group
@@ -39,7 +40,7 @@ import { Voting } from './voting.service';
             class="option"
             [class.chosen]="option.id === choice()"
             [value]="option.id"
-            [disabled]="!room().accepting()"
+            [disabled]="!live().accepting()"
           >
             <app-poll-bar [text]="option.text" [share]="counted() ? shares()[option.id] : undefined" />
           </ion-radio>
@@ -48,15 +49,15 @@ import { Voting } from './voting.service';
     </ion-radio-group>
     <p class="meta" role="status">
       @if (voting.delayed(poll().id)) {
-        Your vote is not counted yet. The app keeps trying to send it.
+        {{ 'polls.delayed' | t }}
       } @else if (unsent()) {
-        Sending your vote…
-      } @else if (room().closed()) {
-        {{ counted() ? 'Your vote is counted.' : '' }}
+        {{ 'polls.sending' | t }}
+      } @else if (live().closed()) {
+        {{ counted() ? ('polls.counted' | t) : '' }}
       } @else if (counted()) {
-        Your vote is counted. You can change it while the poll is open.
+        {{ 'polls.countedChange' | t }}
       } @else {
-        Choose one. You see the results once you have voted.
+        {{ 'polls.chooseOne' | t }}
       }
     </p>
   `,
@@ -86,13 +87,13 @@ import { Voting } from './voting.service';
   `,
 })
 export class BallotComponent {
-  readonly room = input.required<LiveSession>();
+  readonly live = input.required<LiveSession>();
   readonly poll = input.required<Poll>();
 
   protected readonly voting = inject(Voting);
   protected readonly unsent = computed(() => this.voting.unsent(this.poll().id));
   protected readonly choice = computed(() => this.unsent() ?? this.counted());
-  protected readonly counted = computed(() => this.voting.counted(this.room(), this.poll().id));
+  protected readonly counted = computed(() => this.voting.counted(this.live(), this.poll().id));
   protected readonly shares = computed(() => percentages(this.poll().counts));
   protected readonly votes = computed(() => votesIn(this.poll()));
 

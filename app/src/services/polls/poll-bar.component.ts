@@ -1,13 +1,15 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { wording } from '../../lib/i18n/wording';
 
-/** An option's text with its share of the votes as a level meter; with no `share`, the text alone. */
+/** An option's text with its share of the votes as a bar; with no `share`, the text alone. */
 @Component({
   selector: 'app-poll-bar',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <span class="said" dir="auto">{{ text() }} <ng-content /></span>
-    @if (share() !== undefined) {
-      <span class="mono">{{ share() }}%</span>
+    @let percent = share();
+    @if (percent !== undefined) {
+      <span class="mono">{{ wording().percent(percent) }}</span>
       <span class="meter" [style.--value]="share()"></span>
     }
   `,
@@ -30,4 +32,6 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 export class PollBarComponent {
   readonly text = input.required<string>();
   readonly share = input<number>();
+
+  protected readonly wording = wording;
 }

@@ -12,6 +12,8 @@ import { type Poll, pollDraft } from '@core/types/api/polls';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { add, close } from 'ionicons/icons';
+import { phrase } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -21,21 +23,24 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { draftLabel } from '../../utils/forms/draft-label';
 
 /** The poll builder. It closes with the saved draft. */
 @Component({
   selector: 'app-poll-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, IconComponent, ReactiveFormsModule, RowDirective, SubmitComponent],
+  imports: [Button, FieldComponent, IconComponent, ReactiveFormsModule, RowDirective, SubmitComponent, TPipe],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
-      <app-field label="Question" [max]="limits.pollQuestion">
+      <app-field [label]="'polls.question' | t" [max]="limits.pollQuestion">
         <textarea formControlName="question" rows="2" dir="auto"></textarea>
       </app-field>
       @for (option of options.controls; track option) {
         <div class="option">
-          <app-field class="grow" [label]="'Option ' + ($index + 1)" [path]="'options.' + $index">
+          <app-field
+            class="grow"
+            [label]="'polls.option' | t: { number: $index + 1 }"
+            [path]="'options.' + $index"
+          >
             <input autocomplete="off" dir="auto" [formControl]="option" />
           </app-field>
           @if (options.length > limits.fewestOptions) {
@@ -43,7 +48,7 @@ import { draftLabel } from '../../utils/forms/draft-label';
               ><ion-button
                 fill="clear"
                 class="icon"
-                [label]="'Remove option ' + ($index + 1)"
+                [label]="'polls.removeOption' | t: { number: $index + 1 }"
                 (click)="remove($index)"
               >
                 <app-icon [icon]="icons.close" /> </ion-button
@@ -53,11 +58,13 @@ import { draftLabel } from '../../utils/forms/draft-label';
       }
       @if (options.length < limits.mostOptions) {
         <ion-button fill="outline" (click)="addOption()">
-          <app-icon slot="start" [icon]="icons.add" />Add an option
+          <app-icon slot="start" [icon]="icons.add" />{{ 'polls.addOption' | t }}
         </ion-button>
       }
-      <p class="meta">Nobody sees the poll until you open it. From then on it cannot be edited.</p>
-      <app-submit class="docked" [of]="save">{{ poll() ? 'Save poll' : 'Add poll' }}</app-submit>
+      <p class="meta">{{ 'polls.formHint' | t }}</p>
+      <app-submit class="docked" [of]="save">{{
+        poll() ? ('polls.save' | t) : ('polls.add' | t)
+      }}</app-submit>
     </form>
   `,
   styles: `
@@ -90,7 +97,10 @@ export class PollFormSheet implements HoldsUnsavedChanges {
     name: 'poll',
     id: () => this.poll()?.id,
     scope: this.sessionId,
-    label: () => draftLabel('poll', this.form.controls.question.value),
+    label: () => {
+      const name = this.form.controls.question.value.trim();
+      return name ? phrase('polls.unsavedNamed', { name }) : phrase('polls.unsaved');
+    },
     form: this.form,
     fit: ({ options }) => {
       while (this.options.length > options.length) this.options.removeAt(-1);
@@ -102,7 +112,7 @@ export class PollFormSheet implements HoldsUnsavedChanges {
       record: this.poll,
       fetch: (): Promise<Poll> => this.api.call('GET /polls/:id', { params: { id: this.poll()?.id ?? '' } }),
       fields: ({ question, options }) => ({ question, options: options.map(({ text }) => text) }),
-      labels: { question: 'Question', options: 'Options' },
+      labels: { question: phrase('polls.question'), options: phrase('polls.options') },
       update: (body, id) => this.api.call('PATCH /polls/:id', { params: { id }, body }),
     },
     create: (body, clientId) =>

@@ -1,6 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
+import { totalVotes } from '@core/utils/live/percentages';
 import { add, trashOutline } from 'ionicons/icons';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -15,23 +18,23 @@ import { PollResultsComponent } from './poll-results.component';
 
 /** A session's polls for its moderators: the open one, the drafts in their order, and the closed ones. */
 @Component({
-  selector: 'app-poll-desk',
+  selector: 'app-poll-moderation',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, PollResultsComponent, RowDirective, SteadyPipe],
+  imports: [Button, IconComponent, PollResultsComponent, RowDirective, SayPipe, SteadyPipe, TPipe],
   host: { class: 'pane' },
   template: `
-    @let off = desk().interrupted() || busy();
-    @let closed = desk().room.closed();
+    @let off = moderation().interrupted() || busy();
+    @let closed = moderation().live.closed();
     <div class="chips filters">
       <ion-button
         fill="outline"
         size="small"
         class="grow"
         shortcut="N"
-        [disabled]="desk().interrupted()"
+        [disabled]="moderation().interrupted()"
         (click)="edit()"
       >
-        <app-icon slot="start" [icon]="icons.add" />New poll
+        <app-icon slot="start" [icon]="icons.add" />{{ 'polls.new' | t }}
       </ion-button>
     </div>
     <div class="pane-scroll" tabindex="0">
@@ -47,29 +50,33 @@ import { PollResultsComponent } from './poll-results.component';
             @switch (poll.state) {
               @case ('open') {
                 <span class="badge" [class.live]="!closed">{{
-                  !closed ? 'Open' : desk().room.phase() === 'early' ? 'Waiting' : 'Closed'
+                  !closed
+                    ? ('polls.openBadge' | t)
+                    : moderation().live.phase() === 'early'
+                      ? ('polls.waiting' | t)
+                      : ('polls.closedBadge' | t)
                 }}</span>
               }
               @case ('draft') {
-                <span class="badge cue">Draft</span>
+                <span class="badge cue">{{ 'polls.draft' | t }}</span>
               }
               @default {
-                <span class="badge">Closed</span>
+                <span class="badge">{{ 'polls.closedBadge' | t }}</span>
               }
             }
             @if (poll.state !== 'draft') {
-              <span class="label">{{ votesIn(poll) }}</span>
+              <span class="label">{{ votesIn(poll) | say }}</span>
             }
           </p>
           @if (poll.state === 'open' && closed) {
-            <p class="meta">{{ closed }} The poll was left open, and takes votes if the session goes live.</p>
+            <p class="meta">{{ closed | say }} {{ 'polls.leftOpen' | t }}</p>
           }
           <h3 class="said" dir="auto">{{ poll.question }}</h3>
           <app-poll-results [class]="poll.state" [poll]="poll" />
           <div class="cluster">
             @if (poll.state === 'open') {
               <ion-button size="small" class="live" shortcut="O" [disabled]="off" (click)="close(poll)">
-                Close poll
+                {{ 'polls.close' | t }}
               </ion-button>
             } @else if (!closed) {
               <ion-button
@@ -79,18 +86,18 @@ import { PollResultsComponent } from './poll-results.component';
                 [disabled]="off"
                 (click)="open(poll)"
               >
-                {{ poll.state === 'draft' ? 'Open poll' : 'Reopen' }}
+                {{ poll.state === 'draft' ? ('polls.open' | t) : ('polls.reopen' | t) }}
               </ion-button>
             }
             @if (poll.state === 'draft') {
               <ion-button fill="outline" size="small" shortcut="E" [disabled]="off" (click)="edit(poll)">
-                Edit
+                {{ 'polls.edit' | t }}
               </ion-button>
             }
             <ion-button
               fill="clear"
               class="icon"
-              [label]="'Delete poll: ' + poll.question"
+              [label]="'polls.deleteNamed' | t: { question: poll.question }"
               [disabled]="off"
               (click)="delete(poll)"
             >
@@ -100,7 +107,7 @@ import { PollResultsComponent } from './poll-results.component';
         </article>
       } @empty {
         <p class="pad muted">
-          No polls yet. Write them now, and open each with one tap when its moment comes.
+          {{ 'polls.noneYet' | t }}
         </p>
       }
     </div>
@@ -115,14 +122,14 @@ import { PollResultsComponent } from './poll-results.component';
       color: var(--muted);
     }
     ion-button.icon {
-      margin-left: auto;
+      margin-inline-start: auto;
       color: var(--muted);
       font-size: 15px;
     }
   `,
 })
 export class PollModerationComponent {
-  readonly desk = input.required<SessionModeration>();
+  readonly moderation = input.required<SessionModeration>();
 
   private readonly api = inject(Api);
   private readonly sheets = inject(Sheets);
@@ -132,59 +139,64 @@ export class PollModerationComponent {
   protected readonly votesIn = votesIn;
   protected readonly busy = signal(false);
   protected readonly polls = computed(() => {
-    const { room, review } = this.desk();
-    // The room has the running counts. A poll that it does not have yet, or never will, is the desk's.
-    const inRoom = new Map(room.polls().map((poll) => [poll.id, poll]));
+    const { live, review } = this.moderation();
+    // The live session has the running counts. Drafts, and polls that it has not received yet, keep their own.
+    const published = new Map(live.polls().map((poll) => [poll.id, poll]));
     const all = (review.value()?.polls ?? []).map((poll) => ({
       ...poll,
-      counts: (inRoom.get(poll.id) ?? poll).counts,
+      counts: (published.get(poll.id) ?? poll).counts,
     }));
     const having = (state: Poll['state']): Poll[] => all.filter((poll) => poll.state === state);
     return [...having('open'), ...having('draft'), ...having('closed').sort(lastOpenedFirst)];
   });
 
   protected async edit(poll?: Poll): Promise<void> {
-    const { sessionId } = this.desk().room;
-    await this.sheets.open(poll ? 'Edit poll' : 'New poll', PollFormSheet, { sessionId, poll });
-    this.desk().review.refresh();
+    const { sessionId } = this.moderation().live;
+    await this.sheets.open(poll ? t('polls.editHeading') : t('polls.new'), PollFormSheet, {
+      sessionId,
+      poll,
+    });
+    this.moderation().review.refresh();
   }
 
   protected async open({ id, state, question, options }: Poll): Promise<void> {
     const other = this.polls().find(({ state }) => state === 'open');
     if (other) {
       const sure = await this.dialogs.confirm({
-        heading: 'Close the open poll first?',
-        text: `Only one poll can be open at a time. “${other.question}” is open now.`,
-        confirm: 'Close and open',
+        heading: t('polls.closeFirst'),
+        text: t('polls.closeFirstText', { question: other.question }),
+        confirm: t('polls.closeAndOpen'),
       });
       if (!sure || !(await this.close(other))) return;
     }
     const body = { seenState: state, seenWording: [question, ...options.map(({ text }) => text)] };
     const opening = this.api.call('POST /polls/:id/open', { params: { id }, body });
-    await this.change(opening, 'Poll opened.', async () => {
+    await this.change(opening, t('polls.openedDone'), async () => {
       const toDraft = state === 'draft';
       const undone = await this.api.call('POST /polls/:id/close', { params: { id }, body: { toDraft } });
-      if (toDraft && undone.state !== 'draft') this.dialogs.toast('People had voted, so the poll is closed.');
+      if (toDraft && undone.state !== 'draft') this.dialogs.toast(t('polls.hadVotes'));
     });
   }
 
   protected close({ id }: Poll): Promise<boolean> {
     return this.change(
       this.api.call('POST /polls/:id/close', { params: { id }, body: {} }),
-      'Poll closed.',
+      t('polls.closedDone'),
       () => this.api.call('POST /polls/:id/open', { params: { id }, body: {} }),
     );
   }
 
   protected async delete(poll: Poll): Promise<void> {
     const text =
-      poll.state === 'draft' ? poll.question : `“${poll.question}” goes with its ${votesIn(poll)}.`;
+      poll.state === 'draft'
+        ? poll.question
+        : t('polls.deleteText', { question: poll.question, count: totalVotes(poll.counts) });
     const deleted = await this.dialogs.attemptIfSure(
-      { heading: 'Delete this poll?', text, confirm: 'Delete' },
+      { heading: t('polls.deleteSure'), text, confirm: t('common.delete') },
       () => this.api.call('DELETE /polls/:id', { params: { id: poll.id }, query: { seenState: poll.state } }),
-      'Poll deleted.',
+      t('polls.deletedDone'),
     );
-    if (deleted) this.desk().review.refresh();
+    if (deleted) this.moderation().review.refresh();
   }
 
   private async change(
@@ -195,7 +207,7 @@ export class PollModerationComponent {
     this.busy.set(true);
     const taken = await this.dialogs.attemptWithUndo(request, done, undo);
     this.busy.set(false);
-    this.desk().review.refresh();
+    this.moderation().review.refresh();
     return taken;
   }
 }

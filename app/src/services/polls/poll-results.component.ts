@@ -1,12 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/live/percentages';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { PollBarComponent } from './poll-bar.component';
 
 @Component({
   selector: 'app-poll-results',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PollBarComponent],
+  imports: [PollBarComponent, TPipe],
   host: { role: 'list' },
   template: `
     @for (option of poll().options; track option.id) {
@@ -16,7 +17,7 @@ import { PollBarComponent } from './poll-bar.component';
         [share]="poll().state === 'draft' ? undefined : shares()[option.id]"
       >
         @if (option.id === choice()) {
-          <span class="badge go">Your vote</span>
+          <span class="badge go">{{ 'polls.yourVote' | t }}</span>
         }
       </app-poll-bar>
     }

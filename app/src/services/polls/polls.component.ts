@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { statsChartOutline } from 'ionicons/icons';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { lastOpenedFirst, votesIn } from '../../utils/live/poll-labels';
 import type { LiveSession } from '../live-session/live-session';
@@ -11,34 +12,34 @@ import { Voting } from './voting.service';
 @Component({
   selector: 'app-polls',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [BallotComponent, EmptyComponent, PollResultsComponent],
+  imports: [BallotComponent, EmptyComponent, PollResultsComponent, SayPipe, TPipe],
   host: { class: 'pane-scroll', tabindex: '0' },
   template: `
     @if (open(); as poll) {
-      <app-ballot [room]="room()" [poll]="poll" />
+      <app-ballot [live]="live()" [poll]="poll" />
     } @else if (earlier().length === 0) {
       <app-empty
-        heading="No poll is open"
+        [heading]="'polls.noneOpen' | t"
         [text]="
-          room().closed() && room().phase() !== 'early'
-            ? 'None has been held in this session.'
-            : 'A poll appears here the moment it opens.'
+          live().closed() && live().phase() !== 'early' ? ('polls.noneHeld' | t) : ('polls.appearsHere' | t)
         "
         [icon]="icon"
       />
     }
     @if (earlier().length > 0) {
       <section>
-        <h2 class="strip">{{ open() ? 'Earlier polls' : 'Results' }}</h2>
+        <h2 class="strip">{{ open() ? ('polls.earlier' | t) : ('polls.results' | t) }}</h2>
         @for (poll of earlier(); track poll.id) {
           <article class="stack pad">
             <div class="stack tight">
               <p class="cluster">
-                <span class="badge">Closed</span><span class="label">{{ votesIn(poll) }}</span>
+                <span class="badge">{{ 'polls.closedBadge' | t }}</span><span class="label">{{
+                  votesIn(poll) | say
+                }}</span>
               </p>
               <h3 class="said" dir="auto">{{ poll.question }}</h3>
             </div>
-            <app-poll-results [poll]="poll" [choice]="voting.counted(room(), poll.id)" />
+            <app-poll-results [poll]="poll" [choice]="voting.counted(live(), poll.id)" />
           </article>
         }
       </section>
@@ -51,17 +52,17 @@ import { Voting } from './voting.service';
   `,
 })
 export class PollsComponent {
-  readonly room = input.required<LiveSession>();
+  readonly live = input.required<LiveSession>();
 
   protected readonly voting = inject(Voting);
   protected readonly icon = statsChartOutline;
   protected readonly votesIn = votesIn;
   /** A poll that was left open counts as closed once its session takes no votes. */
   protected readonly open = computed(() =>
-    this.room().closed() && this.room().phase() !== 'early' ? undefined : this.room().openPoll(),
+    this.live().closed() && this.live().phase() !== 'early' ? undefined : this.live().openPoll(),
   );
   protected readonly earlier = computed(() =>
-    this.room()
+    this.live()
       .polls()
       .filter((poll) => poll !== this.open())
       .sort(lastOpenedFirst),

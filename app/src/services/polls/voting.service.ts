@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { MyPoll, Poll, PollCounts } from '@core/types/api/polls';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
@@ -42,7 +43,7 @@ export class Voting {
     void this.votes.add(
       id,
       { sessionId, optionId: option.id, madeAt: Date.now() },
-      `Your vote for “${option.text}”`,
+      phrase('polls.voteFor', { option: option.text }),
     );
   }
 

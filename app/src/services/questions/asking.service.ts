@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { NewQuestion, Question } from '@core/types/api/questions';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Dialogs } from '../../lib/ui/dialogs';
 import type { LiveSession } from '../live-session/live-session';
@@ -20,7 +21,7 @@ export class Asking {
   }
 
   async withdraw(live: LiveSession, { id, text }: Question): Promise<void> {
-    const question = { heading: 'Delete your question?', text, confirm: 'Delete' };
+    const question = { heading: t('questions.deleteSure'), text, confirm: t('common.delete') };
     await this.dialogs.attemptIfSure(question, async () => {
       await this.api.call('DELETE /questions/:id', { params: { id } });
       live.mine.confirm((mine) => ({ ...mine, questions: mine.questions.filter((one) => one.id !== id) }));

@@ -1,17 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
 import type { Question, QuestionState } from '@core/types/api/questions';
-import { countOf } from '@core/utils/text/count-of';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Button } from '../../lib/ui/button.directive';
 import type { QuestionDecision } from '../../types/live';
 import { QuestionTextComponent } from './question-text.component';
 
 const BUTTONS = {
-  approve: { decision: 'approved', label: 'Approve', key: 'A', fill: 'solid' },
-  reopen: { decision: 'approved', label: 'Show again', key: 'A', fill: 'outline' },
-  stage: { decision: 'stage', label: 'Put on stage', key: 'S', fill: 'outline' },
-  unstage: { decision: 'unstage', label: 'Take off stage', key: 'S', fill: 'outline' },
-  answered: { decision: 'answered', label: 'Mark answered', key: 'D', fill: 'outline' },
-  hide: { decision: 'hidden', label: 'Hide', key: 'H', fill: 'clear' },
+  approve: { decision: 'approved', label: 'questions.approve', key: 'A', fill: 'solid' },
+  reopen: { decision: 'approved', label: 'questions.showAgain', key: 'A', fill: 'outline' },
+  stage: { decision: 'stage', label: 'questions.stage', key: 'S', fill: 'outline' },
+  unstage: { decision: 'unstage', label: 'questions.unstage', key: 'S', fill: 'outline' },
+  answered: { decision: 'answered', label: 'questions.markAnswered', key: 'D', fill: 'outline' },
+  hide: { decision: 'hidden', label: 'moderation.hide', key: 'H', fill: 'clear' },
 } as const;
 
 const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
@@ -26,7 +27,7 @@ const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
 @Component({
   selector: 'app-question-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, QuestionTextComponent],
+  imports: [Button, QuestionTextComponent, TPipe],
   host: { class: 'case', role: 'article', tabindex: '-1', 'data-row': '', '[class.on-air]': 'onStage()' },
   template: `
     <ng-content />
@@ -45,7 +46,7 @@ const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
           [disabled]="disabled()"
           (click)="decided.emit(button.decision)"
         >
-          {{ button.label }}
+          {{ button.label | t }}
         </ion-button>
       }
     </div>
@@ -53,7 +54,7 @@ const CHOICES: Record<QuestionState | 'onStage', (keyof typeof BUTTONS)[]> = {
   styles: `
     .upvotes {
       flex: none;
-      margin-left: auto;
+      margin-inline-start: auto;
       color: var(--ink);
     }
   `,
@@ -64,7 +65,7 @@ export class QuestionCaseComponent {
   readonly disabled = input(false);
   readonly decided = output<QuestionDecision>();
 
-  protected readonly upvotes = computed(() => countOf(this.question().upvoteCount, 'upvote'));
+  protected readonly upvotes = computed(() => t('questions.upvotes', { count: this.question().upvoteCount }));
   protected readonly buttons = computed(() =>
     CHOICES[this.onStage() ? 'onStage' : this.question().state].map((name) => BUTTONS[name]),
   );

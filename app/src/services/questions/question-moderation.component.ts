@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
 import type { QuestionState } from '@core/types/api/questions';
+import type { PlainKey } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 import { Button } from '../../lib/ui/button.directive';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
@@ -8,34 +11,34 @@ import type { SessionModeration } from '../live-session/session-moderation';
 import { QuestionCaseComponent } from './question-case.component';
 
 const PAGE = 50;
-const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
+const VIEWS: { state: QuestionState; label: PlainKey; empty: PlainKey }[] = [
   {
     state: 'pending',
-    label: 'To review',
-    empty: 'Nothing to review. New questions appear here as they are asked.',
+    label: 'moderation.toReview',
+    empty: 'questions.nonePending',
   },
   {
     state: 'approved',
-    label: 'Approved',
-    empty: 'Questions that you approve appear here, most upvoted first.',
+    label: 'questions.approvedView',
+    empty: 'questions.noneApproved',
   },
-  { state: 'answered', label: 'Answered', empty: 'No question has been marked as answered.' },
-  { state: 'hidden', label: 'Hidden', empty: 'No question is hidden.' },
+  { state: 'answered', label: 'questions.answeredView', empty: 'questions.noneAnswered' },
+  { state: 'hidden', label: 'questions.hiddenView', empty: 'questions.noneHidden' },
 ];
 
 /** A session's questions for its moderators. */
 @Component({
-  selector: 'app-question-desk',
+  selector: 'app-question-moderation',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, QuestionCaseComponent, RowDirective, SteadyPipe],
+  imports: [Button, QuestionCaseComponent, RowDirective, SteadyPipe, TPipe],
   host: { class: 'pane' },
   template: `
-    <div class="chips filters" role="group" aria-label="Questions to show">
+    <div class="chips filters" role="group" [attr.aria-label]="'questions.filter' | t">
       @for (option of views; track option.state) {
         <button type="button" class="chip" [attr.aria-pressed]="option === view()" (click)="show(option)">
-          {{ option.label }}
+          {{ option.label | t }}
           @if (counts()[option.state]; as count) {
-            <span class="mono">{{ count }}</span>
+            <span class="mono">{{ wording().number(count) }}</span>
           }
         </button>
       }
@@ -45,17 +48,17 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
         <app-question-case
           [appRow]="question"
           [question]="question"
-          [onStage]="question.state === 'approved' && question.id === desk().room.stageQuestionId()"
-          [disabled]="desk().interrupted()"
-          (decided)="desk().decideQuestion(question, $event)"
+          [onStage]="question.state === 'approved' && question.id === moderation().live.stageQuestionId()"
+          [disabled]="moderation().interrupted()"
+          (decided)="moderation().decideQuestion(question, $event)"
         />
       } @empty {
-        <p class="pad muted">{{ view().empty }}</p>
+        <p class="pad muted">{{ view().empty | t }}</p>
       }
       @if (shown().length > limit()) {
         <div class="pad">
           <ion-button fill="outline" expand="block" (click)="limit.set(limit() + page)">
-            Show more questions
+            {{ 'questions.showMore' | t }}
           </ion-button>
         </div>
       }
@@ -63,14 +66,15 @@ const VIEWS: { state: QuestionState; label: string; empty: string }[] = [
   `,
 })
 export class QuestionModerationComponent {
-  readonly desk = input.required<SessionModeration>();
+  readonly moderation = input.required<SessionModeration>();
 
+  protected readonly wording = wording;
   protected readonly views = VIEWS;
   protected readonly page = PAGE;
   protected readonly limit = signal(PAGE);
   protected readonly view = signal(VIEWS[0] as (typeof VIEWS)[number]);
 
-  private readonly all = computed(() => this.desk().questions.value() ?? []);
+  private readonly all = computed(() => this.moderation().questions.value() ?? []);
   protected readonly shown = computed(() =>
     inListOrder(this.all().filter(({ state }) => state === this.view().state)),
   );

@@ -1,34 +1,36 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { FewLinesPipe } from '../../lib/ui/few-lines.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 
-/** A question with its author, time and standing. Its content joins the line under the text. */
+/** A question with its author, time and state. Its content joins the line under the text. */
 @Component({
   selector: 'app-question-text',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FewLinesPipe, ForumTimePipe],
+  imports: [FewLinesPipe, ForumTimePipe, TPipe],
   host: { class: 'row-main' },
   template: `
     <p class="said" dir="auto">{{ question().text | fewLines }}</p>
     <p class="row-meta">
       @switch (question().state) {
         @case ('pending') {
-          <span class="badge cue">Awaiting review</span>
+          <span class="badge cue">{{ 'questions.pendingBadge' | t }}</span>
         }
         @case ('answered') {
-          <span class="badge go">Answered</span>
+          <span class="badge go">{{ 'questions.answeredBadge' | t }}</span>
         }
         @case ('hidden') {
-          <span class="badge">Not shown</span>
+          <span class="badge">{{ 'questions.notShown' | t }}</span>
         }
         @default {
           @if (onStage()) {
-            <span class="badge live">On stage</span>
+            <span class="badge live">{{ 'questions.onStage' | t }}</span>
           }
         }
       }
-      <span class="truncate">{{ author() }}</span>
+      <span class="truncate" dir="auto">{{ author() }}</span>
       <span class="mono">{{ question().createdAt | forumTime }}</span>
       <ng-content />
     </p>
@@ -61,8 +63,8 @@ export class QuestionTextComponent {
 
   protected readonly author = computed(() => {
     const { anonymous, authorName } = this.question();
-    const name = this.mine() ? 'You' : authorName;
+    const name = this.mine() ? t('questions.you') : authorName;
     // The word comes first, so that a moderator still sees it where a long name is cut.
-    return name && anonymous ? `Anonymous (${name})` : (name ?? 'Anonymous');
+    return name && anonymous ? t('questions.anonymousNamed', { name }) : (name ?? t('questions.anonymous'));
   });
 }

@@ -1,21 +1,21 @@
 <div #scroller class="pane-scroll" tabindex="0" (scroll)="scrolled.set(scroller.scrollTop > 24)">
-  @if (!room().closed()) {
+  @if (!live().closed()) {
     <app-composer
-      label="Ask a question"
-      action="Ask"
+      [label]="'questions.askLabel' | t"
+      [action]="'questions.ask' | t"
       [max]="max"
-      [draft]="'question-draft:' + room().sessionId"
-      [draftLabel]="'A question in ' + (room().session()?.title ?? 'a session')"
+      [draft]="'question-draft:' + live().sessionId"
+      [draftLabel]="draftLabel()"
       [question]="true"
       [send]="ask"
-      [disabled]="!room().accepting()"
+      [disabled]="!live().accepting()"
     />
   }
   @if (list.rows().length > 0) {
-    <h2 class="strip">Most upvoted first</h2>
+    <h2 class="strip">{{ 'questions.order' | t }}</h2>
     <ul class="rows">
       @for (question of list.rows().slice(0, limit()); track question.id) {
-        @let onStage = question.id === room().stageQuestionId();
+        @let onStage = question.id === live().stageQuestionId();
         <li class="row" [class.tracked]="onStage" [appRow]="question">
           <app-question-text [question]="question" [onStage]="onStage" [mine]="ownIds().has(question.id)" />
           @if (!ownIds().has(question.id)) {
@@ -25,8 +25,8 @@
             <ion-button
               fill="clear"
               class="icon"
-              [label]="'Delete your question: ' + question.text"
-              [disabled]="room().interrupted()"
+              [label]="'questions.deleteNamed' | t: { text: question.text }"
+              [disabled]="live().interrupted()"
               (click)="withdraw(question)"
             >
               <app-icon [icon]="icons.trashOutline" />
@@ -35,12 +35,12 @@
             <button
               type="button"
               class="plain-button upvote mono"
-              [attr.aria-pressed]="upvoting.upvoted(room(), question.id)"
-              [attr.aria-label]="'Upvote, ' + question.upvoteCount + ' so far: ' + question.text"
-              [disabled]="!room().accepting() || question.state === 'answered'"
-              (click)="upvoting.toggleUpvote(room(), question)"
+              [attr.aria-pressed]="upvoting.upvoted(live(), question.id)"
+              [attr.aria-label]="'questions.upvote' | t: { count: question.upvoteCount, text: question.text }"
+              [disabled]="!live().accepting() || question.state === 'answered'"
+              (click)="upvoting.toggleUpvote(live(), question)"
             >
-              <app-icon [icon]="icons.caretUp" />{{ question.upvoteCount }}
+              <app-icon [icon]="icons.caretUp" />{{ wording().number(question.upvoteCount) }}
             </button>
           }
         </li>
@@ -49,24 +49,20 @@
     @if (list.rows().length > limit()) {
       <div class="pad">
         <ion-button fill="outline" expand="block" (click)="limit.set(limit() + page)">
-          Show more questions
+          {{ 'questions.showMore' | t }}
         </ion-button>
       </div>
     }
   } @else {
     <app-empty
-      heading="No questions yet"
-      [text]="
-        room().closed()
-          ? undefined
-          : 'Be the first to ask. Everyone sees a question once a moderator has approved it.'
-      "
+      [heading]="'questions.none' | t"
+      [text]="live().closed() ? undefined : ('questions.noneText' | t)"
       [icon]="icons.helpCircleOutline"
     />
   }
 </div>
 @if (scrolled() && list.outdated()) {
   <ion-button fill="outline" size="small" class="floating" (click)="showLatest()">
-    <app-icon slot="start" [icon]="icons.swapVertical" />Show the latest order
+    <app-icon slot="start" [icon]="icons.swapVertical" />{{ 'questions.latestOrder' | t }}
   </ion-button>
 }

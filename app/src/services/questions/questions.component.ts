@@ -12,6 +12,9 @@ import {
 import type { Question } from '@core/types/api/questions';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { caretUp, helpCircleOutline, swapVertical, trashOutline } from 'ionicons/icons';
+import { phrase } from '@core/types/messages/phrase';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Announcer } from '../../lib/ui/announcer';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -41,27 +44,33 @@ const PAGE = 60;
     QuestionTextComponent,
     ReportQuestionComponent,
     RowDirective,
+    TPipe,
   ],
   host: { class: 'pane' },
   templateUrl: './questions.component.html',
   styleUrl: './questions.component.css',
 })
 export class QuestionsComponent {
-  readonly room = input.required<LiveSession>();
+  readonly live = input.required<LiveSession>();
 
   private readonly announcer = inject(Announcer);
   private readonly blocked = inject(Blocks).ids;
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
-  private readonly own = computed(() => this.room().mine.value()?.questions ?? []);
+  private readonly own = computed(() => this.live().mine.value()?.questions ?? []);
   private readonly ranked = computed(() =>
-    withOwnQuestions(this.room().questions(), this.own()).filter(
+    withOwnQuestions(this.live().questions(), this.own()).filter(
       ({ userId }) => !this.blocked().has(userId ?? ''),
     ),
   );
 
+  protected readonly wording = wording;
   protected readonly asking = inject(Asking);
   protected readonly upvoting = inject(Upvoting);
   protected readonly icons = { caretUp, helpCircleOutline, swapVertical, trashOutline };
+  protected readonly draftLabel = computed(() => {
+    const title = this.live().session()?.title;
+    return title ? phrase('questions.draftIn', { title }) : phrase('questions.draft');
+  });
   protected readonly max = TEXT_LIMITS.question;
   protected readonly page = PAGE;
   protected readonly limit = signal(PAGE);
@@ -74,19 +83,19 @@ export class QuestionsComponent {
     effect(() => {
       const own = this.own();
       if (own.some(({ id, state }) => state === 'approved' && waiting.has(id)))
-        this.announcer.say('Your question was approved.');
+        this.announcer.say(t('questions.yoursApproved'));
       waiting = new Set(own.filter(({ state }) => state === 'pending').map(({ id }) => id));
     });
   }
 
   protected readonly ask: Send = async (content, clientId) => {
-    await this.asking.ask(this.room(), { ...content, clientId });
+    await this.asking.ask(this.live(), { ...content, clientId });
     this.showLatest();
-    this.announcer.say('Your question is awaiting review.');
+    this.announcer.say(t('questions.yoursPending'));
   };
 
   protected async withdraw(question: Question): Promise<void> {
-    await this.asking.withdraw(this.room(), question);
+    await this.asking.withdraw(this.live(), question);
     this.list.settle();
   }
 

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { FlagButtonComponent } from '../safety/flag-button.component';
@@ -9,13 +11,13 @@ import { ReportOrBlockComponent } from '../safety/report-or-block.component';
 @Component({
   selector: 'app-report-question',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FlagButtonComponent, ReportOrBlockComponent],
+  imports: [FlagButtonComponent, ReportOrBlockComponent, TPipe],
   template: `
     @let asked = question();
     @if (asked.userId && asked.authorName) {
       <app-report-or-block [userId]="asked.userId" [name]="asked.authorName" [text]="asked.text" />
     } @else {
-      <app-flag-button [label]="'Report this anonymous question: ' + asked.text" (pressed)="report()" />
+      <app-flag-button [label]="'questions.reportAnonymous' | t: { text: asked.text }" (pressed)="report()" />
     }
   `,
   styles: `
@@ -34,12 +36,12 @@ export class ReportQuestionComponent {
     const params = { id: this.question().id };
     await this.dialogs.attemptIfSure(
       {
-        heading: 'Report this question?',
-        text: 'The organisers see the question, who asked it, and your name. Its author is not told who reported it.',
-        confirm: 'Report',
+        heading: t('questions.reportSure'),
+        text: t('questions.reportText'),
+        confirm: t('questions.report'),
       },
       () => this.api.call('POST /questions/:id/report', { params }),
-      'Reported to the organisers',
+      t('questions.reported'),
     );
   }
 }

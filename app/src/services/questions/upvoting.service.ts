@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Question } from '@core/types/api/questions';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { WriteQueue } from '../../lib/writes/write-queue';
@@ -31,7 +32,7 @@ export class Upvoting {
   toggleUpvote(live: LiveSession, { id, upvoteCount }: Question): void {
     const upvoted = !this.upvoted(live, id);
     showCount(live, id, Math.max(0, upvoteCount + (upvoted ? 1 : -1)));
-    const label = upvoted ? 'Your upvote of a question' : 'The removal of your upvote';
+    const label = upvoted ? phrase('questions.yourUpvote') : phrase('questions.upvoteRemoval');
     void this.upvotes.add(id, { sessionId: live.sessionId, upvoted }, label);
   }
 

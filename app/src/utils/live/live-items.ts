@@ -1,3 +1,4 @@
+import type { PlainKey } from '@core/types/messages/phrase';
 import type { Session } from '../../types/agenda';
 import type { LiveItem, LiveRow } from '../../types/live';
 
@@ -12,7 +13,7 @@ interface LiveNow {
 
 /** A header and its rows, or nothing. A session may stand under several headers. */
 function group(
-  heading: string,
+  heading: PlainKey,
   sessions: Session[],
   row: (session: Session) => Omit<LiveRow, 'session'>,
 ): LiveItem[] {
@@ -24,18 +25,18 @@ function whileOnline({ isOrganiser, running, justEnded, moderated }: LiveNow): L
   return [
     ...(isOrganiser ? [{ key: 'queue' } as const] : []),
     ...(running.length === 0 ? [{ key: 'none' } as const] : []),
-    ...group('On now', running, ({ id, liveEnabled }) =>
+    ...group('live.onNow', running, ({ id, liveEnabled }) =>
       liveEnabled
-        ? { link: `room/${id}`, badge: { text: 'Join', tone: 'accent' } }
+        ? { link: `room/${id}`, badge: { text: 'live.join', tone: 'accent' } }
         : { link: `session/${id}` },
     ),
-    ...group('Just ended', justEnded, ({ id }) => ({
+    ...group('live.justEnded', justEnded, ({ id }) => ({
       link: `room/${id}`,
-      badge: { text: 'Still open', tone: 'accent' },
+      badge: { text: 'live.stillOpen', tone: 'accent' },
     })),
-    ...group('You moderate', moderated, ({ id }) => ({
+    ...group('live.youModerate', moderated, ({ id }) => ({
       link: `moderate/${id}`,
-      badge: { text: 'Moderate', tone: 'go' },
+      badge: { text: 'live.moderate', tone: 'go' },
       dated: true,
     })),
   ];
@@ -45,9 +46,9 @@ function whileOnline({ isOrganiser, running, justEnded, moderated }: LiveNow): L
 export function liveItems(now: LiveNow): LiveItem[] {
   const items: LiveItem[] = [
     ...(now.online ? whileOnline(now) : [{ key: 'offline' } as const]),
-    ...group('Starting next', now.next, ({ id }) => ({
+    ...group('live.startingNext', now.next, ({ id }) => ({
       link: `session/${id}`,
-      badge: { text: 'Next', tone: 'cue' },
+      badge: { text: 'live.next', tone: 'cue' },
       dated: true,
     })),
   ];

@@ -12,8 +12,8 @@ export const inListOrder = (questions: readonly Question[]): Question[] =>
       byUpvotes(a, b),
   );
 
-/** The room's questions, and those of the user's own that the room does not see. */
-export function withOwnQuestions(room: readonly Question[], own: readonly Question[]): Question[] {
-  const shown = new Set(room.map(({ id }) => id));
-  return inListOrder([...room, ...own.filter((one) => !isPublicQuestion(one) && !shown.has(one.id))]);
+/** The public questions, and those of the user's own that others do not see. */
+export function withOwnQuestions(published: readonly Question[], own: readonly Question[]): Question[] {
+  const shown = new Set(published.map(({ id }) => id));
+  return inListOrder([...published, ...own.filter((one) => !isPublicQuestion(one) && !shown.has(one.id))]);
 }

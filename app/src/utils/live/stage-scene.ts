@@ -1,6 +1,7 @@
 import type { LivePhase } from '@core/types/live-phase';
 import type { Poll } from '@core/types/api/polls';
 import type { StageQuestion, StageState } from '@core/types/api/stage';
+import type { PlainKey } from '@core/types/messages/phrase';
 
 const RUNNERS_UP = 2;
 
@@ -27,23 +28,23 @@ export function stageScene({ poll, chosen, top }: StageState, resultIsFresh: boo
 
 export interface StageInvitation {
   /** Fills the screen while there is no poll or question. */
-  idle: string;
+  idle: PlainKey;
   /** Stands under the QR code. Without it there is no code. */
-  scan?: string;
+  scan?: PlainKey;
 }
 
-/** The stage asks the hall for nothing that the session would refuse. */
+/** The stage invites votes and questions only while the session accepts them. */
 export function stageInvitation(phase: LivePhase): StageInvitation {
   if (phase === 'live' || phase === 'grace')
     return {
-      idle: 'Scan the code to vote, ask a question and join the discussion.',
-      scan: 'Scan to vote and ask',
+      idle: 'stage.idleLive',
+      scan: 'stage.scanLive',
     };
   if (phase === 'early')
     return {
-      idle: 'Polls, questions and the discussion open when the session starts.',
-      scan: 'Scan to be ready',
+      idle: 'stage.idleEarly',
+      scan: 'stage.scanEarly',
     };
-  if (phase === 'over') return { idle: 'This session has ended.', scan: 'Scan to look back' };
-  return { idle: 'This session has no polls, questions or discussion.' };
+  if (phase === 'over') return { idle: 'stage.idleOver', scan: 'stage.scanOver' };
+  return { idle: 'stage.idleOff' };
 }

@@ -28,7 +28,8 @@ export type StageQuestion = Pick<Question, 'id' | 'text' | 'authorName' | 'upvot
 
 /** All that a projector shows. */
 export interface StageState {
-  forum: { name: string; logoUrl: string | null; accentColor: string; timezone: string };
+  /** `locale` is the forum's first language. */
+  forum: { name: string; logoUrl: string | null; accentColor: string; timezone: string; locale: string };
   /** `null`, with no poll or question, while the agenda is held back. */
   session: {
     title: string;

@@ -6,6 +6,7 @@ import { Refusal } from '@core/types/errors';
 import { LIVE_LIMITS, STAGE_NAMESPACE } from '@core/types/limits/live';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
+import { SOURCE_LANGUAGE } from '@core/types/messages/languages';
 import { asSocketError } from '../../lib/http/as-refusal';
 import { signalsLost } from '../../lib/realtime/bus';
 import { perContext, type Context } from '../../lib/runtime/context';
@@ -47,7 +48,7 @@ const lastOpened = (polls: Poll[]): Poll | undefined =>
   [...polls].sort((a, b) => Date.parse(b.openedAt ?? '') - Date.parse(a.openedAt ?? ''))[0];
 
 async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
-  const [{ name, logoUrl, accentColor, timezone }, view, session, { settings }, polls, questions] =
+  const [{ name, logoUrl, accentColor, timezone, locales }, view, session, { settings }, polls, questions] =
     await Promise.all([
       getForum(ctx),
       commonView(ctx),
@@ -56,7 +57,7 @@ async function readStage(ctx: Context, sessionId: string): Promise<StageState> {
       publicPolls(ctx, sessionId),
       publicQuestions(ctx, sessionId),
     ]);
-  const forum = { name, logoUrl, accentColor, timezone };
+  const forum = { name, logoUrl, accentColor, timezone, locale: locales[0] ?? SOURCE_LANGUAGE };
   if (!session || !canSee(view, sessionId))
     return { forum, session: null, poll: null, chosen: null, top: [] };
   const approved = questions.filter(({ state }) => state === 'approved');
