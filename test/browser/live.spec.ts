@@ -54,7 +54,7 @@ test("Acceptance check 6: a question is its author's alone until approved, and a
 }) => {
   const { id } = await addLiveSession(forum);
   const [ann, bob, cy] = await forum.addPeople(3, (index) => ({ displayName: ['Ann', 'Bob', 'Cy'][index] }));
-  const [author, other, desk] = await Promise.all([
+  const [author, other, moderation] = await Promise.all([
     open(ann!, `/live/room/${id}`),
     open(bob!, `/live/room/${id}`),
     open(forum.organiser, `/live/moderate/${id}`),
@@ -70,10 +70,10 @@ test("Acceptance check 6: a question is its author's alone until approved, and a
   await setChecked(author.getByRole('checkbox', { name: 'Ask anonymously' }));
   await write(author, 'Ask a question', 'Who <b>pays</b>?');
   await expect(rows(author)).toHaveText([/Who <b>pays<\/b>\?\s*Awaiting review/]);
-  await expect(desk.getByRole('article')).toHaveText([/Who <b>pays.*Anonymous \(Ann\)/]);
+  await expect(moderation.getByRole('article')).toHaveText([/Who <b>pays.*Anonymous \(Ann\)/]);
   await expect(shown(other, 'No questions yet')).toBeVisible();
 
-  await button(desk, 'Approve').click();
+  await button(moderation, 'Approve').click();
   await expect(rows(other)).toHaveText([/Who <b>pays<\/b>\?\s*Anonymous/]);
   await expect(rows(author)).not.toContainText('Awaiting review');
 
@@ -109,7 +109,7 @@ test('Acceptance check 7: a second message within five seconds gets a wait notic
   const frames: string[] = [];
   const recordFrames = (page: Page) =>
     page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => frames.push(String(payload))));
-  const [sender, reader, desk] = await Promise.all([
+  const [sender, reader, moderation] = await Promise.all([
     open(ann!, `/live/room/${id}`, { prepare: recordFrames }),
     open(bob!, `/live/room/${id}`),
     open(forum.organiser, `/live/moderate/${id}`, { viewport: LAPTOP }),
@@ -135,14 +135,14 @@ test('Acceptance check 7: a second message within five seconds gets a wait notic
   await test.step('report, hide, restore, mute and pause', async () => {
     await button(reader, 'Report message from Ann').click();
     await button(reader, /^Report this message/).click();
-    const column = desk.getByRole('region', { name: 'Discussion' });
+    const column = moderation.getByRole('region', { name: 'Discussion' });
     await button(column, 'To review 1').click();
     await expect(column).toContainText('1 report');
-    await expectAccessible(desk);
-    await desk.keyboard.press('3');
-    await desk.keyboard.press('m');
+    await expectAccessible(moderation);
+    await moderation.keyboard.press('3');
+    await moderation.keyboard.press('m');
     await expect(shown(sender, 'You have been muted in this session.')).toBeVisible();
-    await desk.keyboard.press('h');
+    await moderation.keyboard.press('h');
     await expect(messages(reader)).toHaveCount(0);
     await button(column, 'Hidden 1').click();
     await button(column, 'Restore').click();
@@ -150,7 +150,7 @@ test('Acceptance check 7: a second message within five seconds gets a wait notic
     await button(column, 'Muted 1').click();
     await button(column, 'Unmute Ann').click();
     await expect(button(sender, 'Send')).toBeEnabled();
-    await desk.keyboard.press('p');
+    await moderation.keyboard.press('p');
     await expect(shown(sender, 'A moderator has paused the discussion.')).toBeVisible();
     await expect(button(sender, 'Send')).toBeDisabled();
   });
@@ -160,11 +160,11 @@ test('Acceptance check 7: a second message within five seconds gets a wait notic
     await button(reader, /^Block Ann/).click();
     await confirm(reader, 'Block');
     await expect(shown(reader, 'No messages yet')).toBeVisible();
-    await button(desk, 'All').click();
-    await expect(messages(desk)).toHaveCount(1);
+    await button(moderation, 'All').click();
+    await expect(messages(moderation)).toHaveCount(1);
     await button(sender, 'Delete your message').click();
     await confirm(sender, 'Delete');
-    await expect(messages(desk)).toHaveCount(0);
+    await expect(messages(moderation)).toHaveCount(0);
   });
 });
 
@@ -185,43 +185,52 @@ test('a reconnection catches up with no gap or duplicate, keeps typed text, and 
   await expect(log.getByText('Before')).toBeInViewport();
   await page.getByLabel('Write a message').fill('Half a thought');
 
-  await page.context().setOffline(true);
-  await expect(shown(page, 'Live features need a connection')).toBeVisible();
-  await expect(button(page, 'Send')).toBeDisabled();
-  // The browser's offline switch leaves an open WebSocket alone, so the server drops it.
-  await forum.restart();
-  await send('Missed one');
-  await send('Missed two');
-  const [last] = await reader!.call('GET /messages', { query: { sessionId: id, before: 121, limit: 1 } });
-  await forum.organiser.call('POST /messages/:id/hide', { params: { id: last.id } });
-  const poll = await draftPoll(forum.organiser, id, 'Missed poll');
-  await forum.organiser.call('POST /polls/:id/open', { params: { id: poll.id } });
-  await page.context().setOffline(false);
-  await expect(log.getByText('Missed two')).toBeVisible();
-  await send('After');
-  await expect(log.getByText('After')).toBeInViewport();
-  expect((await texts.allTextContents()).slice(-5).map((text) => text.split('.')[0])).toEqual([
-    'Message 119',
-    'Before',
-    'Missed one',
-    'Missed two',
-    'After',
-  ]);
-  await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+  await test.step('offline, nothing can be sent', async () => {
+    await page.context().setOffline(true);
+    await expect(shown(page, 'Live features need a connection')).toBeVisible();
+    await expect(button(page, 'Send')).toBeDisabled();
+  });
 
-  await expect(async () => {
-    await log.evaluate((list) => list.scrollTo(0, 0));
-    await expect(log.getByText('Message 1.')).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  await send('While reading');
-  await expect(button(page, '1 new message')).toBeVisible();
-  await expect(log.getByText('Message 1.')).toBeInViewport();
-  await button(page, '1 new message').click();
-  await expect(log.getByText('While reading')).toBeInViewport();
+  await test.step('what was missed arrives in order', async () => {
+    // The browser's offline switch leaves an open WebSocket alone, so the server drops it.
+    await forum.restart();
+    await send('Missed one');
+    await send('Missed two');
+    const [last] = await reader!.call('GET /messages', { query: { sessionId: id, before: 121, limit: 1 } });
+    await forum.organiser.call('POST /messages/:id/hide', { params: { id: last.id } });
+    const poll = await draftPoll(forum.organiser, id, 'Missed poll');
+    await forum.organiser.call('POST /polls/:id/open', { params: { id: poll.id } });
+    await page.context().setOffline(false);
+    await expect(log.getByText('Missed two')).toBeVisible();
+    await send('After');
+    await expect(log.getByText('After')).toBeInViewport();
+    expect((await texts.allTextContents()).slice(-5).map((text) => text.split('.')[0])).toEqual([
+      'Message 119',
+      'Before',
+      'Missed one',
+      'Missed two',
+      'After',
+    ]);
+    await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+  });
 
-  await page.reload();
-  await expect(shown(page, 'Missed poll').first()).toBeVisible();
-  await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+  await test.step('a new message leaves a reader in place', async () => {
+    await expect(async () => {
+      await log.evaluate((list) => list.scrollTo(0, 0));
+      await expect(log.getByText('Message 1.')).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await send('While reading');
+    await expect(button(page, '1 new message')).toBeVisible();
+    await expect(log.getByText('Message 1.')).toBeInViewport();
+    await button(page, '1 new message').click();
+    await expect(log.getByText('While reading')).toBeInViewport();
+  });
+
+  await test.step('a reload keeps the poll and the typed text', async () => {
+    await page.reload();
+    await expect(shown(page, 'Missed poll').first()).toBeVisible();
+    await expect(page.getByLabel('Write a message')).toHaveValue('Half a thought');
+  });
 });
 
 test('a 401 keeps a typed question and message for the same person, and for nobody else', async ({
@@ -269,51 +278,59 @@ test('open live screens follow a session that is given to a speaker, held back, 
   const link = await organiser.call('POST /live/:sessionId/stage-links', {
     params: { sessionId: session.id },
   });
-  const [room, desk, stage] = await Promise.all([
+  const [phone, moderation, stage] = await Promise.all([
     open(await forum.addPerson(), `/live/room/${session.id}`),
     open(sam, `/live/moderate/${session.id}`),
     open(forum.nobody, `/stage#token=${link.token}`),
   ]);
   const expectOnBoth = async (text: string) => {
-    for (const page of [room, desk]) await expect(shown(page, text).first()).toBeVisible();
+    for (const page of [phone, moderation]) await expect(shown(page, text).first()).toBeVisible();
   };
   const publish = (agendaPublished: boolean) => organiser.call('PATCH /forum', { body: { agendaPublished } });
 
-  await expect(shown(desk, "Only this session's moderators can do this.")).toBeVisible();
-  // The answer that Sam is a speaker is still on its way when the session becomes theirs.
-  await desk.waitForLoadState('networkidle');
-  let answered = false;
-  await desk.route(
-    '**/api/moderation/mine',
-    async (route) => {
-      const response = await route.fetch();
-      answered = true;
-      await expect(desk.getByRole('heading', { name: 'Sam’s keynote' })).toBeVisible();
-      await route.fulfill({ response });
-    },
-    { times: 1 },
-  );
-  const speaker = await organiser.call('POST /speakers', { body: { name: 'Sam', email: sam.email } });
-  await expect.poll(() => answered).toBe(true);
-  await editSession(forum, session, { title: 'Sam’s keynote', speakerIds: [speaker.id] });
-  await segment(desk, 'Polls');
-  await expectOnBoth('Which?');
+  await test.step('a speaker who is given the session moderates it', async () => {
+    await expect(shown(moderation, "Only this session's moderators can do this.")).toBeVisible();
+    // The answer that Sam is a speaker is still on its way when the session becomes theirs.
+    await moderation.waitForLoadState('networkidle');
+    let answered = false;
+    await moderation.route(
+      '**/api/moderation/mine',
+      async (route) => {
+        const response = await route.fetch();
+        answered = true;
+        await expect(moderation.getByRole('heading', { name: 'Sam’s keynote' })).toBeVisible();
+        await route.fulfill({ response });
+      },
+      { times: 1 },
+    );
+    const speaker = await organiser.call('POST /speakers', { body: { name: 'Sam', email: sam.email } });
+    await expect.poll(() => answered).toBe(true);
+    await editSession(forum, session, { title: 'Sam’s keynote', speakerIds: [speaker.id] });
+    await segment(moderation, 'Polls');
+    await expectOnBoth('Which?');
+  });
 
-  await publish(false);
-  await expectOnBoth('This session does not exist, or was removed.');
-  await publish(true);
-  await expectOnBoth('Which?');
+  await test.step('the agenda is held back and published again', async () => {
+    await publish(false);
+    await expectOnBoth('This session does not exist, or was removed.');
+    await publish(true);
+    await expectOnBoth('Which?');
+  });
 
-  await editSession(forum, session, { cancelled: true });
-  await expect(shown(room, /^Closed$/)).toBeVisible();
-  await expect(shown(room, /Poll open$|Choose one/)).toHaveCount(0);
-  await editSession(forum, session, { cancelled: false });
-  await expect(shown(stage, 'Vote now')).toBeVisible();
-  const [start, end] = [-60, -16].map((minutes) => new Date(forum.clock.now() + minutes * MINUTE));
-  await editSession(forum, session, { start, end });
-  await expect(shown(stage, 'Result')).toBeVisible();
-  await expect(shown(stage, 'Vote now')).toHaveCount(0);
+  await test.step('the session is cancelled, restored and ended', async () => {
+    await editSession(forum, session, { cancelled: true });
+    await expect(shown(phone, /^Closed$/)).toBeVisible();
+    await expect(shown(phone, /Poll open$|Choose one/)).toHaveCount(0);
+    await editSession(forum, session, { cancelled: false });
+    await expect(shown(stage, 'Vote now')).toBeVisible();
+    const [start, end] = [-60, -16].map((minutes) => new Date(forum.clock.now() + minutes * MINUTE));
+    await editSession(forum, session, { start, end });
+    await expect(shown(stage, 'Result')).toBeVisible();
+    await expect(shown(stage, 'Vote now')).toHaveCount(0);
+  });
 
-  await organiser.call('DELETE /sessions/:id', { params: { id: session.id } });
-  await expectOnBoth('This session does not exist, or was removed.');
+  await test.step('the session is deleted', async () => {
+    await organiser.call('DELETE /sessions/:id', { params: { id: session.id } });
+    await expectOnBoth('This session does not exist, or was removed.');
+  });
 });

@@ -17,13 +17,15 @@ test('venueless fault: questions and moderator rights survive a reload', async (
     open(mo!, '/live'),
   ]);
 
-  await button(laptop, 'New moderator').click();
-  await laptop.getByLabel('Person', { exact: true }).fill('Derator');
-  await button(laptop, /^Mo Derator/).click();
-  await segment(laptop, 'Track');
-  await laptop.getByRole('combobox').selectOption('Water');
-  await expectAccessible(laptop);
-  await button(laptop, 'Add moderator').click();
+  await test.step('an organiser assigns a track', async () => {
+    await button(laptop, 'New moderator').click();
+    await laptop.getByLabel('Person', { exact: true }).fill('Derator');
+    await button(laptop, /^Mo Derator/).click();
+    await segment(laptop, 'Track');
+    await laptop.getByRole('combobox').selectOption('Water');
+    await expectAccessible(laptop);
+    await button(laptop, 'Add moderator').click();
+  });
 
   await test.step('a moderator with no Manage tab writes a poll before its session starts', async () => {
     await phone
@@ -50,22 +52,29 @@ test('venueless fault: questions and moderator rights survive a reload', async (
     await button(phone, 'Back').click();
   });
 
-  await ask(ann!, id, 'Before the reload', true);
-  await phone.locator('app-session-row', { hasText: 'Join' }).getByRole('link', { name: 'Keynote' }).click();
-  await phone.getByRole('link', { name: 'Moderate' }).click();
-  await expect(phone.getByRole('article')).toHaveText([/Before the reload.*Anonymous/]);
-  await phone.reload();
-  await expect(phone.getByRole('article')).toHaveText([/Before the reload/]);
-  await ask(ann!, id, 'After the reload');
-  await expect(phone.getByRole('article')).toHaveText([/Before the reload/, /After the reload/]);
-  await button(phone, 'Put on stage').first().click();
-  await button(phone, 'Approved 1').click();
-  await expect(phone.getByRole('article')).toHaveText([/Before the reload.*On stage/]);
+  await test.step('questions survive a reload', async () => {
+    await ask(ann!, id, 'Before the reload', true);
+    await phone
+      .locator('app-session-row', { hasText: 'Join' })
+      .getByRole('link', { name: 'Keynote' })
+      .click();
+    await phone.getByRole('link', { name: 'Moderate' }).click();
+    await expect(phone.getByRole('article')).toHaveText([/Before the reload.*Anonymous/]);
+    await phone.reload();
+    await expect(phone.getByRole('article')).toHaveText([/Before the reload/]);
+    await ask(ann!, id, 'After the reload');
+    await expect(phone.getByRole('article')).toHaveText([/Before the reload/, /After the reload/]);
+    await button(phone, 'Put on stage').first().click();
+    await button(phone, 'Approved 1').click();
+    await expect(phone.getByRole('article')).toHaveText([/Before the reload.*On stage/]);
+  });
 
-  await button(laptop, 'Remove Mo Derator from Water').click();
-  await confirm(laptop, 'Remove');
-  await expect(shown(phone, 'Not available')).toBeVisible();
-  await expect(phone.getByText('After the reload')).toHaveCount(0);
+  await test.step('a removed moderator loses the screen', async () => {
+    await button(laptop, 'Remove Mo Derator from Water').click();
+    await confirm(laptop, 'Remove');
+    await expect(shown(phone, 'Not available')).toBeVisible();
+    await expect(phone.getByText('After the reload')).toHaveCount(0);
+  });
 });
 
 test('one queue holds every session, marks those that nobody watches, and is worked by keyboard', async ({
@@ -126,54 +135,60 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
   const words = (length: number) => 'Many long words '.repeat(20).slice(0, length);
   const options = Array.from({ length: 6 }, (_, index) => ({ text: `${index} ${words(118)}` }));
   await forum.organiser.call('POST /polls', { body: { sessionId: id, question: words(280), options } });
-  const desk = await open(forum.organiser, '/manage/polls', {
+  const moderation = await open(forum.organiser, '/manage/polls', {
     viewport: LAPTOP,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await desk.getByLabel('Find a session').fill('keyn');
-  await button(desk, /^Keynote/).click();
-  await button(desk, 'Stage screen').click();
-  await button(desk, 'Create a stage link').click();
-  await button(desk, 'Copy link').click();
-  await expect(shown(desk, 'Copied.')).toBeVisible();
-  const url = new URL(await desk.evaluate(() => navigator.clipboard.readText()));
-  await button(desk, 'Close').click();
+  await moderation.getByLabel('Find a session').fill('keyn');
+  await button(moderation, /^Keynote/).click();
+  await button(moderation, 'Stage screen').click();
+  await button(moderation, 'Create a stage link').click();
+  await button(moderation, 'Copy link').click();
+  await expect(shown(moderation, 'Copied.')).toBeVisible();
+  const url = new URL(await moderation.evaluate(() => navigator.clipboard.readText()));
+  await button(moderation, 'Close').click();
 
   const stage = await open(forum.nobody, url.pathname + url.hash, { viewport: { width: 1024, height: 768 } });
-  await expect(stage.getByRole('img', { name: 'QR code' })).toHaveAttribute(
-    'data-value',
-    new RegExp(`/live/room/${id}$`),
-  );
-  await voteFor(ann, poll, 1);
-  await expect(shown(stage, /^\d+%$/)).toHaveText(['0%', '100%', '0%']);
-  await review(forum.organiser, await ask(ann, id, words(280), true), 'approved');
-  await button(desk, 'Open poll').click();
-  await confirm(desk, 'Close and open');
-  await expect(shown(stage, /^\d+%$/)).toHaveCount(6);
-  await expect(stage.getByRole('heading', { level: 2 })).toHaveCount(2);
-  for (const heading of await stage.getByRole('heading').all())
-    await expect(heading).toBeInViewport({ ratio: 0.99 });
-  await expectAccessible(stage);
-  await button(desk, 'Close poll').click();
-  await expect(shown(stage, 'Result')).toBeVisible();
-
-  await forum.halt();
-  await expect(shown(stage, 'Reconnecting')).toBeVisible();
-  await forum.restart();
-  const chosen = await ask(ann, id, 'Chosen while it was away');
-  await forum.organiser.call('PATCH /live/:sessionId', {
-    params: { sessionId: id },
-    body: { stageQuestionId: chosen.id },
-  });
-  await expect(stage.getByRole('heading', { level: 2 })).toHaveText(['Chosen while it was away'], {
-    timeout: 40_000,
+  await test.step('the longest poll and question fit', async () => {
+    await expect(stage.getByRole('img', { name: 'QR code' })).toHaveAttribute(
+      'data-value',
+      new RegExp(`/live/room/${id}$`),
+    );
+    await voteFor(ann, poll, 1);
+    await expect(shown(stage, /^\d+%$/)).toHaveText(['0%', '100%', '0%']);
+    await review(forum.organiser, await ask(ann, id, words(280), true), 'approved');
+    await button(moderation, 'Open poll').click();
+    await confirm(moderation, 'Close and open');
+    await expect(shown(stage, /^\d+%$/)).toHaveCount(6);
+    await expect(stage.getByRole('heading', { level: 2 })).toHaveCount(2);
+    for (const heading of await stage.getByRole('heading').all())
+      await expect(heading).toBeInViewport({ ratio: 0.99 });
+    await expectAccessible(stage);
+    await button(moderation, 'Close poll').click();
+    await expect(shown(stage, 'Result')).toBeVisible();
   });
 
-  await button(desk, 'Stage screen').click();
-  await button(desk, 'Revoke').click({ timeout: 40_000 });
-  await confirm(desk, 'Revoke');
-  await expect(shown(stage, 'This stage link no longer works')).toBeVisible();
-  await expect(stage.getByText('Chosen while it was away')).toHaveCount(0);
+  await test.step('it catches up after a restart', async () => {
+    await forum.halt();
+    await expect(shown(stage, 'Reconnecting')).toBeVisible();
+    await forum.restart();
+    const chosen = await ask(ann, id, 'Chosen while it was away');
+    await forum.organiser.call('PATCH /live/:sessionId', {
+      params: { sessionId: id },
+      body: { stageQuestionId: chosen.id },
+    });
+    await expect(stage.getByRole('heading', { level: 2 })).toHaveText(['Chosen while it was away'], {
+      timeout: 40_000,
+    });
+  });
+
+  await test.step('revoking the link clears it', async () => {
+    await button(moderation, 'Stage screen').click();
+    await button(moderation, 'Revoke').click({ timeout: 40_000 });
+    await confirm(moderation, 'Revoke');
+    await expect(shown(stage, 'This stage link no longer works')).toBeVisible();
+    await expect(stage.getByText('Chosen while it was away')).toHaveCount(0);
+  });
 
   await test.step('once it has ended, a participant looks back at its results', async () => {
     forum.clock.advance(3 * 3_600_000);
@@ -182,4 +197,24 @@ test('the stage screen fits the longest poll, recovers by itself, and goes blank
     await segment(phone, 'Poll');
     await expect(shown(phone, '100%')).toBeVisible();
   });
+});
+
+test("the stage speaks the forum's first language, or that of its link", async ({ forum, open }) => {
+  const { id } = await addLiveSession(forum);
+  await addOpenPoll(forum.organiser, id);
+  await forum.organiser.call('PATCH /forum', { body: { locales: ['de', 'en'] } });
+  const moderation = await open(forum.organiser, `/live/moderate/${id}`);
+  await button(moderation, 'Stage screen').click();
+  await button(moderation, 'Create a stage link').click();
+  const openStage = async () => {
+    const url = new URL(await moderation.getByLabel('New link').inputValue());
+    return open(forum.nobody, url.pathname + url.search + url.hash);
+  };
+
+  await expect(shown(await openStage(), 'Jetzt abstimmen')).toBeVisible();
+  await moderation.getByLabel('Language of the screen').selectOption('ar');
+  await expect(moderation.getByLabel('New link')).toHaveValue(/\?lang=ar#/);
+  const arabic = await openStage();
+  await expect(shown(arabic, 'صوّتوا الآن')).toBeVisible();
+  await expect(arabic.locator('html')).toHaveAttribute('dir', 'rtl');
 });

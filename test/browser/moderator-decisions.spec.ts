@@ -10,18 +10,18 @@ test.use({ forumOptions: { now: SCENE_TIME } });
 test('each decision can be undone, and a key pressed twice decides one question', async ({ forum, open }) => {
   const scene = await Scene.create(forum);
   const { host, sessionId } = scene;
-  const room = { params: { sessionId } };
+  const live = { params: { sessionId } };
   const onStage = await ask(scene.owner, sessionId, 'On stage before');
-  await host.call('PATCH /live/:sessionId', { ...room, body: { stageQuestionId: onStage.id } });
+  await host.call('PATCH /live/:sessionId', { ...live, body: { stageQuestionId: onStage.id } });
   for (const text of ['One', 'Two']) await ask(scene.owner, sessionId, text);
   await host.call('PUT /moderation/words', { body: { words: ['casino'] } });
   await say(await scene.owner.connect(), sessionId, 'casino');
   await scene.draftPoll();
   const stored = async () => {
-    const { polls, toReview, mutes } = await host.call('GET /live/:sessionId/desk', room);
+    const { polls, toReview, mutes } = await host.call('GET /live/:sessionId/desk', live);
     const questions = await host.call('GET /questions', { query: { sessionId } });
     const states = (rows: any[]) => rows.map(({ state }) => state).sort();
-    const { stageQuestionId } = await host.call('GET /live/:sessionId', room);
+    const { stageQuestionId } = await host.call('GET /live/:sessionId', live);
     return {
       polls: states(polls),
       questions: states(questions),
@@ -42,31 +42,38 @@ test('each decision can be undone, and a key pressed twice decides one question'
     await expect(toast).toHaveCount(0);
   };
 
-  await undo('Approve', 'Question approved.');
-  await undo('Put on stage', 'Question put on stage.');
-  await undo('Show', 'Message shown.');
-  await undo('Mute author', /is muted/);
-  await undo('Open poll', 'Poll opened.');
-  await button(page, /^Approved/).click();
-  await undo('Take off stage', 'Question taken off stage.');
-  await undo('Mark answered', 'Question marked as answered.');
-
-  const questions = page.getByRole('region', { name: 'Questions' });
-  await button(questions, /^To review/).click();
-  await expect(questions.getByRole('article')).toHaveCount(2);
-  await settled(page);
-  await page.keyboard.press('2');
-  // The second press comes as soon as the next question has the focus.
-  await questions.evaluate((pane) => {
-    const again = ({ target }: Event) =>
-      setTimeout(() => target!.dispatchEvent(new KeyboardEvent('keydown', { key: 'a', bubbles: true })), 100);
-    pane.addEventListener('focusin', again, { once: true });
+  await test.step('each decision is undone', async () => {
+    await undo('Approve', 'Question approved.');
+    await undo('Put on stage', 'Question put on stage.');
+    await undo('Show', 'Message shown.');
+    await undo('Mute author', /is muted/);
+    await undo('Open poll', 'Poll opened.');
+    await button(page, /^Approved/).click();
+    await undo('Take off stage', 'Question taken off stage.');
+    await undo('Mark answered', 'Question marked as answered.');
   });
-  await page.keyboard.press('a');
-  await expect(shown(page, 'Question approved.')).toBeVisible();
-  await settled(page);
-  await expect(questions.getByRole('article')).toBeFocused();
-  expect((await stored()).questions).toEqual(['approved', 'approved', 'pending']);
+
+  await test.step('a double press decides one question', async () => {
+    const questions = page.getByRole('region', { name: 'Questions' });
+    await button(questions, /^To review/).click();
+    await expect(questions.getByRole('article')).toHaveCount(2);
+    await settled(page);
+    await page.keyboard.press('2');
+    // The second press comes as soon as the next question has the focus.
+    await questions.evaluate((pane) => {
+      const again = ({ target }: Event) =>
+        setTimeout(
+          () => target!.dispatchEvent(new KeyboardEvent('keydown', { key: 'a', bubbles: true })),
+          100,
+        );
+      pane.addEventListener('focusin', again, { once: true });
+    });
+    await page.keyboard.press('a');
+    await expect(shown(page, 'Question approved.')).toBeVisible();
+    await settled(page);
+    await expect(questions.getByRole('article')).toBeFocused();
+    expect((await stored()).questions).toEqual(['approved', 'approved', 'pending']);
+  });
 });
 
 test('a running discussion stops under the pointer, shows a tall message, and tells an author what was hidden', async ({
@@ -87,7 +94,7 @@ test('a running discussion stops under the pointer, shows a tall message, and te
       .execute(),
   );
   await write('Loud');
-  const [desk, phone] = await Promise.all([
+  const [moderation, phone] = await Promise.all([
     open(host, `/manage/moderate/${sessionId}`, { viewport: LAPTOP }),
     open(scene.owner, `/live/room/${sessionId}`),
   ]);
@@ -95,16 +102,16 @@ test('a running discussion stops under the pointer, shows a tall message, and te
   const tall = phone.getByRole('article').filter({ hasText: 'Foot' });
   await expect(tall).toBeInViewport({ ratio: 0.99 });
 
-  const { x, y } = await centreOf(button(desk, 'Mute Loud'));
-  await desk.mouse.move(x, y);
+  const { x, y } = await centreOf(button(moderation, 'Mute Loud'));
+  await moderation.mouse.move(x, y);
   await write('Innocent');
-  await expect(button(desk, '1 new message')).toBeVisible();
-  await settled(desk);
-  await desk.mouse.click(x, y);
+  await expect(button(moderation, '1 new message')).toBeVisible();
+  await settled(moderation);
+  await moderation.mouse.click(x, y);
   const muted = async () => (await host.call('GET /live/:sessionId/desk', { params: { sessionId } })).mutes;
   await expect.poll(muted).toMatchObject([{ displayName: 'Loud' }]);
-  await desk.mouse.move(0, 0);
-  await expect(button(desk, 'Mute Innocent')).toBeInViewport();
+  await moderation.mouse.move(0, 0);
+  await expect(button(moderation, 'Mute Innocent')).toBeInViewport();
 
   await host.call('POST /messages/:id/hide', { params: { id: own.id } });
   await expect(shown(phone, 'One of your messages was hidden')).toBeVisible();
@@ -129,7 +136,7 @@ test('the stage fits a tall question, and no screen invites what the session ref
   );
   await scene.openPoll();
   const { token } = await host.call('POST /live/:sessionId/stage-links', { params: { sessionId } });
-  const [stage, desk, phone] = await Promise.all([
+  const [stage, moderation, phone] = await Promise.all([
     open(forum.nobody, `/stage#token=${token}`, { viewport: LAPTOP }),
     open(host, `/manage/moderate/${sessionId}`, { viewport: LAPTOP }),
     open(scene.owner, `/live/room/${sessionId}`),
@@ -137,7 +144,7 @@ test('the stage fits a tall question, and no screen invites what the session ref
   await expect(stage.getByRole('heading', { name: /^Why/ })).toBeInViewport({ ratio: 0.99 });
   const invitations = shown(stage, /^(Vote now|Scan to .*)$/);
   await expect(invitations).toHaveText(['Vote now', 'Scan to vote and ask']);
-  const standing = desk.getByRole('region', { name: 'Polls' }).locator('.badge');
+  const standing = moderation.getByRole('region', { name: 'Polls' }).locator('.badge');
   const change = (body: object) => host.call('PATCH /sessions/:id', { params: { id: sessionId }, body });
 
   await change({ liveEnabled: false });
