@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import type { Moderator } from '@core/types/api/moderation';
 import { close, shieldCheckmarkOutline } from 'ionicons/icons';
-import { TPipe } from '../../lib/i18n/t.pipe';
 import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { loader } from '../../lib/data/resource';
@@ -35,7 +34,6 @@ import { TPipe } from '../../lib/i18n/t.pipe';
     PageComponent,
     RowDirective,
     SteadyPipe,
-    TPipe,
     TPipe,
   ],
   template: `
