@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, effect, inject, input, untracked } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { Navigation } from '../../lib/navigation/navigation';
 import { loader } from '../../lib/data/resource';
@@ -11,11 +12,13 @@ import { PageComponent } from '../../lib/ui/page.component';
 @Component({
   selector: 'app-badge-link-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, LinkDirective, LoadStateComponent, PageComponent],
+  imports: [Button, LinkDirective, LoadStateComponent, PageComponent, TPipe],
   template: `
-    <app-page heading="Badge">
+    <app-page [heading]="'people.badge' | t">
       <app-load-state [source]="scan"
-        ><ion-button fill="outline" appLink="/people">Search for the person</ion-button></app-load-state
+        ><ion-button fill="outline" appLink="/people">{{
+          'people.searchForPerson' | t
+        }}</ion-button></app-load-state
       >
     </app-page>
   `,

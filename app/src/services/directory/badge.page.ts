@@ -11,6 +11,8 @@ import {
 import { toSignal } from '@angular/core/rxjs-interop';
 import { cloudOfflineOutline } from 'ionicons/icons';
 import { fromEvent, map } from 'rxjs';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -33,24 +35,23 @@ type Side = 'mine' | 'scan';
     PageComponent,
     ScanBadgeComponent,
     SegmentsComponent,
+    TPipe,
   ],
   template: `
-    <app-page heading="Badge">
-      <app-segments toolbar label="Badge" [options]="sides" [(value)]="side" />
+    <app-page [heading]="'people.badge' | t">
+      <app-segments toolbar [label]="'people.badge' | t" [options]="sides()" [(value)]="side" />
       @if (side() === 'mine') {
         @if (newRequest(); as request) {
           <a class="row tracked arrived" [appLink]="'person/' + request.person.id">
-            <span class="row-main row-title">{{ request.person.displayName }} would like to connect</span>
-            <span class="badge cue">Answer</span>
+            <span class="row-main row-title">{{
+              'people.wantsToConnect' | t: { name: request.person.displayName }
+            }}</span>
+            <span class="badge cue">{{ 'people.answer' | t }}</span>
           </a>
         }
         <app-my-badge />
       } @else if (!online()) {
-        <app-empty
-          heading="You're offline"
-          text="Scanning needs a connection. It comes back by itself."
-          [icon]="offlineIcon"
-        />
+        <app-empty [heading]="'common.offline' | t" [text]="'people.scanOffline' | t" [icon]="offlineIcon" />
       } @else if (inView() && inFront()) {
         <app-scan-badge />
       }
@@ -74,11 +75,11 @@ export class BadgePage {
   protected readonly online = inject(Connectivity).online;
   protected readonly offlineIcon = cloudOfflineOutline;
   protected readonly side = linkedSignal<Side>(() => (this.show() === 'scan' ? 'scan' : 'mine'));
-  protected readonly sides: Segment<Side>[] = [
-    { value: 'mine', label: 'My badge' },
-    { value: 'scan', label: 'Scan' },
-  ];
-  /** Whoever has just scanned the badge is standing there, waiting. */
+  protected readonly sides = computed<Segment<Side>[]>(() => [
+    { value: 'mine', label: t('people.myBadge') },
+    { value: 'scan', label: t('people.scan') },
+  ]);
+  /** A request that arrived while this page was open, usually from the person who just scanned the badge. */
   protected readonly newRequest = computed(() =>
     this.incoming().find(({ createdAt }) => Date.parse(createdAt) >= this.openedAt),
   );
@@ -93,7 +94,7 @@ export class BadgePage {
     this.inView.set(true);
   }
 
-  /** The page lives on, undrawn, under other screens and tabs. It is drawn once more so that the camera stops. */
+  /** Ionic keeps a hidden page without change detection, so it is run here to remove the scanner and stop the camera. */
   ionViewWillLeave(): void {
     this.inView.set(false);
     this.view.detectChanges();

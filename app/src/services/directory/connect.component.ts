@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { PersonProfile } from '@core/types/api/people';
 import { checkmark, personAddOutline, timeOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Button } from '../../lib/ui/button.directive';
@@ -14,23 +15,23 @@ import { Connections } from './connections.service';
 @Component({
   selector: 'app-connect',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AnswerButtonsComponent, Button, ForumTimePipe, IconComponent],
+  imports: [AnswerButtonsComponent, Button, ForumTimePipe, IconComponent, TPipe],
   hostDirectives: [RowDirective],
   host: { class: 'stack tight' },
   template: `
     @let link = connection();
     @let busy = connections.isBusy(person().id);
     @if (link?.state === 'accepted') {
-      <p class="state go"><app-icon [icon]="icons.checkmark" />Connected</p>
+      <p class="state go"><app-icon [icon]="icons.checkmark" />{{ 'people.connected' | t }}</p>
     } @else if (link && link.state === 'pending') {
       @if (link.fromUserId === person().id) {
-        <p class="notice cue">{{ person().displayName }} would like to connect.</p>
+        <p class="notice cue">{{ 'people.wantsToConnectNotice' | t: { name: person().displayName } }}</p>
         <app-answer-buttons [request]="link" />
       } @else {
         <div class="cluster">
-          <p class="state cue"><app-icon [icon]="icons.timeOutline" />Pending</p>
+          <p class="state cue"><app-icon [icon]="icons.timeOutline" />{{ 'people.pending' | t }}</p>
           <ion-button fill="clear" [disabled]="busy || !online()" (click)="connections.remove(link)">
-            Withdraw
+            {{ 'people.withdraw' | t }}
           </ion-button>
         </div>
       }
@@ -41,14 +42,14 @@ import { Connections } from './connections.service';
         [busy]="busy"
         (click)="connections.request(person().id)"
       >
-        <app-icon slot="start" [icon]="icons.personAddOutline" />Connect
+        <app-icon slot="start" [icon]="icons.personAddOutline" />{{ 'people.connect' | t }}
       </ion-button>
       @if (waitUntil(); as time) {
         <p class="meta">
-          Your last request was declined. You can ask again from {{ time | forumTime: 'zoned' }}.
+          {{ 'people.askAgainFrom' | t: { moment: time | forumTime: 'zoned' } }}
         </p>
       } @else if (online() && !person().acceptsConnections) {
-        <p class="meta">This person is not taking requests.</p>
+        <p class="meta">{{ 'people.noRequestsTaken' | t }}</p>
       }
     }
   `,

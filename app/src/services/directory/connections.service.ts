@@ -1,5 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import type { Connection } from '@core/types/api/people';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
@@ -27,19 +28,19 @@ export class Connections {
   }
 
   request(toUserId: string): Promise<void> {
-    return this.change(toUserId, 'Request sent', () =>
+    return this.change(toUserId, t('people.requestSent'), () =>
       this.api.call('POST /connections', { body: { toUserId } }),
     );
   }
 
   accept({ id, person }: Connection): Promise<void> {
-    return this.change(person.id, `Connected with ${person.displayName}`, () =>
+    return this.change(person.id, t('people.connectedWith', { name: person.displayName }), () =>
       this.api.call('POST /connections/:id/accept', { params: { id } }),
     );
   }
 
   decline({ id, person }: Connection): Promise<void> {
-    return this.change(person.id, 'Request declined', () =>
+    return this.change(person.id, t('people.requestDeclined'), () =>
       this.api.call('POST /connections/:id/decline', { params: { id } }),
     );
   }
@@ -47,14 +48,16 @@ export class Connections {
   /** Withdraws a request, or removes a connection after a question. */
   async remove({ id, person, state }: Connection): Promise<void> {
     const question = {
-      heading: `Remove ${person.displayName}?`,
-      text: 'They are not notified. Neither of you will see the other’s shared contact details any more.',
-      confirm: 'Remove',
+      heading: t('people.removeQuestion', { name: person.displayName }),
+      text: t('people.removeText'),
+      confirm: t('people.remove'),
       danger: true,
     };
     if (state === 'accepted' && !(await this.dialogs.confirm(question))) return;
-    await this.change(person.id, state === 'accepted' ? 'Connection removed' : 'Request withdrawn', () =>
-      this.api.call('DELETE /connections/:id', { params: { id } }),
+    await this.change(
+      person.id,
+      state === 'accepted' ? t('people.connectionRemoved') : t('people.requestWithdrawn'),
+      () => this.api.call('DELETE /connections/:id', { params: { id } }),
     );
   }
 

@@ -13,6 +13,7 @@ import {
   viewChild,
 } from '@angular/core';
 import type { PersonCard } from '@core/types/api/people';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { rem } from '../../lib/ui/rem';
 import { ScrollHostDirective } from '../../lib/ui/scroll-host.directive';
 import { Account } from '../account/account.service';
@@ -34,12 +35,13 @@ const rowPixels = (): number => PERSON_ROW_REM * rem();
     CdkVirtualScrollViewport,
     PersonRowComponent,
     ScrollHostDirective,
+    TPipe,
   ],
   template: `
     <cdk-virtual-scroll-viewport
       appScrollHost
       role="list"
-      aria-label="People"
+      [attr.aria-label]="'people.title' | t"
       [itemSize]="rowHeight()"
       [minBufferPx]="rowHeight() * 3"
       [maxBufferPx]="rowHeight() * 4"
@@ -52,11 +54,13 @@ const rowPixels = (): number => PERSON_ROW_REM * rem();
       >
         @let connection = connections().get(person.id);
         @if (person.id === me().id) {
-          <span class="badge">You</span>
+          <span class="badge">{{ 'people.you' | t }}</span>
         } @else if (connection?.state === 'accepted') {
-          <span class="badge go">Connected</span>
+          <span class="badge go">{{ 'people.connected' | t }}</span>
         } @else if (connection?.state === 'pending') {
-          <span class="badge cue">{{ connection?.toUserId === person.id ? 'Pending' : 'Asked you' }}</span>
+          <span class="badge cue">{{
+            (connection?.toUserId === person.id ? 'people.pending' : 'people.askedYou') | t
+          }}</span>
         }
       </app-person-row>
     </cdk-virtual-scroll-viewport>

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { t } from '../../lib/i18n/wording';
 import { Badges } from '../../lib/navigation/badges';
 import { Navigation } from '../../lib/navigation/navigation';
 import { Socket } from '../../lib/net/socket';
@@ -8,7 +9,7 @@ import { Blocks } from '../safety/blocks.service';
 import { Connections } from './connections.service';
 import { Reports } from './reports.service';
 
-/** Keeps the counts on the tabs, and tells of requests and answers that arrive while another tab is open. */
+/** Updates the counts on the tabs, and shows a toast for requests and answers that arrive while another tab is open. */
 @Injectable({ providedIn: 'root' })
 export class PeopleLifecycle implements Lifecycle {
   private readonly dialogs = inject(Dialogs);
@@ -25,9 +26,9 @@ export class PeopleLifecycle implements Lifecycle {
       .on('connections:changed')
       .subscribe(({ news }) => {
         if (!news || this.navigation.tab() === 'people') return;
-        const text = news === 'requested' ? 'New connection request' : 'Your connection request was accepted';
+        const text = news === 'requested' ? t('people.newRequest') : t('people.requestAccepted');
         this.dialogs.toast(text, {
-          action: { label: 'View', run: () => this.navigation.open('/people/requests') },
+          action: { label: t('people.view'), run: () => this.navigation.open('/people/requests') },
         });
       });
   }

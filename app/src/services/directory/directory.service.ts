@@ -8,7 +8,7 @@ import { Blocks } from '../safety/blocks.service';
 import { Connections } from './connections.service';
 
 const FEW_PEOPLE = 3 * PEOPLE_LIMITS.page;
-/** A list of more takes many requests, so it is not fetched again after each look at a profile. */
+/** Reloading a list longer than `FEW_PEOPLE` takes many requests, so it happens at most this often. */
 const LONG_LIST_PAUSE = MINUTE;
 
 /** One search of the directory, and the pages of it that have been scrolled to. */

@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -14,30 +16,27 @@ import { RoleBadgesComponent } from './role-badges.component';
 @Component({
   selector: 'app-my-badge',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IdentityComponent, LoadStateComponent, QrComponent, RoleBadgesComponent],
+  imports: [Button, IdentityComponent, LoadStateComponent, QrComponent, RoleBadgesComponent, TPipe],
   template: `
     @if (badge.value(); as badge) {
       <div class="stack pad">
         <div class="pass console">
-          <p class="label two-lines">{{ forum()?.name }}</p>
-          <div class="code"><app-qr label="My badge’s QR code" [value]="badge.link" /></div>
+          <p class="label two-lines" dir="auto">{{ forum()?.name }}</p>
+          <div class="code" dir="ltr"><app-qr [label]="'people.badgeCode' | t" [value]="badge.link" /></div>
           <app-identity [person]="card()"><app-role-badges [person]="card()" /></app-identity>
         </div>
         <p class="muted">
-          Let someone scan this to open your profile and connect.
+          {{ 'people.badgeHint' | t }}
           @if (!me().directoryVisible) {
-            You are hidden from the directory, but whoever scans it can see your profile.
+            {{ 'people.badgeHidden' | t }}
           }
         </p>
         <ion-button fill="clear" size="small" [disabled]="!online()" (click)="renew()">
-          Replace this code
+          {{ 'people.replaceCode' | t }}
         </ion-button>
       </div>
     } @else {
-      <app-load-state
-        offlineText="Open your badge once with a connection. After that it works without one."
-        [source]="badge"
-      />
+      <app-load-state [offlineText]="'people.badgeOffline' | t" [source]="badge" />
     }
   `,
   styles: `
@@ -81,12 +80,12 @@ export class MyBadgeComponent {
 
   protected async renew(): Promise<void> {
     const question = {
-      heading: 'Replace your badge’s code?',
-      text: 'Copies of the old one stop working. If you are hidden, those who only scanned it lose sight of your profile. Your connections stay.',
-      confirm: 'Replace',
+      heading: t('people.replaceQuestion'),
+      text: t('people.replaceText'),
+      confirm: t('people.replace'),
       danger: false,
     };
     const replace = async (): Promise<void> => this.badge.set(await this.api.call('POST /me/badge/renew'));
-    await this.dialogs.attemptIfSure(question, replace, 'Your badge has a new code');
+    await this.dialogs.attemptIfSure(question, replace, t('people.codeReplaced'));
   }
 }

@@ -1,15 +1,17 @@
-<app-page heading="People" [scroll]="false" [refreshes]="[directory.list.source]">
-  <ion-button actions fill="clear" class="icon" appLink="requests" label="Requests">
+<app-page [heading]="'people.title' | t" [scroll]="false" [refreshes]="[directory.list.source]">
+  <ion-button actions fill="clear" class="icon" appLink="requests" [label]="'people.requests' | t">
     <app-icon [icon]="icons.personAddOutline" />
   </ion-button>
-  <ion-button actions fill="outline" size="small" appLink="badge" label="Badge"
-    ><app-icon slot="start" [icon]="icons.qrCodeOutline" /><span class="if-roomy">Badge</span></ion-button
+  <ion-button actions fill="outline" size="small" appLink="badge" [label]="'people.badge' | t"
+    ><app-icon slot="start" [icon]="icons.qrCodeOutline" /><span class="if-roomy">{{
+      'people.badge' | t
+    }}</span></ion-button
   >
 
-  <!-- Offline it is disabled, and with large text it would leave the saved list no room. -->
+  <!-- Offline with large text, the disabled search is hidden to leave room for the saved list. -->
   <div toolbar [class.if-roomy]="!online()">
-    <app-search label="Name, title or organisation" [disabled]="!online()" [(value)]="directory.text" />
-    <div class="chips" role="group" aria-label="Show">
+    <app-search [label]="'people.search' | t" [disabled]="!online()" [(value)]="directory.text" />
+    <div class="chips" role="group" [attr.aria-label]="'people.show' | t">
       @for (filter of filters; track filter) {
         <button
           type="button"
@@ -18,7 +20,7 @@
           [attr.aria-pressed]="filter === (online() ? directory.filter() : 'connections')"
           (click)="directory.filter.set(filter)"
         >
-          {{ labels[filter].label }}
+          {{ labels[filter].label | t }}
         </button>
       }
     </div>
@@ -36,14 +38,16 @@
   @if (!online()) {
     @if (savedPeople().length > 0) {
       <p class="notice">
-        <span class="if-roomy">Search needs a connection. </span>These are your saved connections.
+        <span class="if-roomy">{{ 'people.searchNeedsConnection' | t }} </span>{{
+          'people.savedConnections' | t
+        }}
       </p>
       <app-directory-list [people]="savedPeople()" />
     } @else {
       <div class="message">
         <app-empty
-          heading="You're offline"
-          text="Search needs a connection. It comes back by itself."
+          [heading]="'common.offline' | t"
+          [text]="'people.searchOffline' | t"
           [icon]="icons.cloudOfflineOutline"
         />
       </div>
@@ -60,18 +64,20 @@
     <div class="message">
       @if (results.q; as text) {
         <app-empty
-          heading="Nobody matches"
-          [text]="'Nothing was found for “' + text + '”. Try part of a name, or an organisation.'"
+          [heading]="'people.noMatch' | t"
+          [text]="'people.noMatchText' | t: { text }"
           [icon]="icons.searchOutline"
         >
           @if (results.filter !== 'all') {
-            <ion-button fill="outline" (click)="directory.filter.set('all')">Search everyone</ion-button>
+            <ion-button fill="outline" (click)="directory.filter.set('all')">{{
+              'people.searchEveryone' | t
+            }}</ion-button>
           }
         </app-empty>
       } @else {
         <app-empty
-          [heading]="labels[results.filter].none"
-          [text]="labels[results.filter].why"
+          [heading]="labels[results.filter].none | t"
+          [text]="labels[results.filter].why | t"
           [icon]="icons.peopleOutline"
         />
       }

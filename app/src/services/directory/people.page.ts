@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { DirectoryFilter } from '@core/types/api/people';
-import { countOf } from '@core/utils/text/count-of';
+import type { PlainKey } from '@core/types/messages/phrase';
 import {
   chevronForward,
   cloudOfflineOutline,
@@ -9,6 +9,8 @@ import {
   qrCodeOutline,
   searchOutline,
 } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -21,26 +23,26 @@ import { Connections } from './connections.service';
 import { DirectoryListComponent } from './directory-list.component';
 import { Directory } from './directory.service';
 
-const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: string }> = {
+const FILTERS: Record<DirectoryFilter, { label: PlainKey; none: PlainKey; why: PlainKey }> = {
   all: {
-    label: 'All',
-    none: 'Nobody is here yet',
-    why: 'People appear once they have set up their profile.',
+    label: 'people.all',
+    none: 'people.allNone',
+    why: 'people.allWhy',
   },
   speakers: {
-    label: 'Speakers',
-    none: 'No speakers yet',
-    why: 'Speakers appear here once they have signed in.',
+    label: 'people.speakers',
+    none: 'people.speakersNone',
+    why: 'people.speakersWhy',
   },
   partners: {
-    label: 'Partners',
-    none: 'No partners yet',
-    why: 'Partners appear here once they have signed in.',
+    label: 'people.partners',
+    none: 'people.partnersNone',
+    why: 'people.partnersWhy',
   },
   connections: {
-    label: 'My connections',
-    none: 'No connections yet',
-    why: 'Open someone’s profile and tap Connect, or scan their badge.',
+    label: 'people.mine',
+    none: 'people.mineNone',
+    why: 'people.mineWhy',
   },
 };
 
@@ -56,6 +58,7 @@ const FILTERS: Record<DirectoryFilter, { label: string; none: string; why: strin
     LoadStateComponent,
     PageComponent,
     SearchComponent,
+    TPipe,
   ],
   providers: [Directory],
   templateUrl: './people.page.html',
@@ -101,21 +104,23 @@ export class PeoplePage {
 
   protected readonly waiting = computed(() => {
     const count = this.connections.incoming().length;
-    return count > 0 ? countOf(count, 'connection request') : '';
+    return count > 0 ? t('people.waitingCount', { count }) : '';
   });
   protected readonly savedPeople = computed(() =>
     this.connections
       .accepted()
       .map(({ person }) => person)
-      .sort((one, other) => one.displayName.localeCompare(other.displayName)),
+      .sort((one, other) => wording().compare(one.displayName, other.displayName)),
   );
   protected readonly summary = computed(() => {
     const results = this.directory.results();
     if (!results?.q) return '';
-    return `${this.directory.list.hasMore() ? 'At least ' : ''}${countOf(results.people.length, 'person', 'people')} found`;
+    return t(this.directory.list.hasMore() ? 'people.foundAtLeast' : 'people.found', {
+      count: results.people.length,
+    });
   });
 
-  /** People keep arriving. */
+  /** Reloads the list, because people sign up throughout the forum. */
   ionViewWillEnter(): void {
     this.directory.refresh();
   }

@@ -11,9 +11,10 @@
 .row-main {
   gap: 0;
 }
-/* Names in right-to-left scripts stay beside their avatar. */
+/* Each line is only as wide as its text, so it stays beside the avatar whatever its direction. */
 .truncate {
-  text-align: left;
+  align-self: flex-start;
+  max-width: 100%;
 }
 .row-meta:empty {
   display: none;

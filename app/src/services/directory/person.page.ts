@@ -10,6 +10,8 @@ import {
   micOutline,
   personRemoveOutline,
 } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -29,7 +31,8 @@ import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Blocks } from '../safety/blocks.service';
 import { ConnectComponent } from './connect.component';
 import { Connections } from './connections.service';
-import { Safety, UNNAMED } from '../safety/safety.service';
+import { RoleBadgesComponent } from './role-badges.component';
+import { Safety } from '../safety/safety.service';
 
 const SAVED_CARD_ONLY = {
   bio: null,
@@ -39,7 +42,6 @@ const SAVED_CARD_ONLY = {
   acceptsMeetings: false,
   connectAgainAt: null,
 };
-import { RoleBadgesComponent } from './role-badges.component';
 
 @Component({
   selector: 'app-person-page',
@@ -55,6 +57,7 @@ import { RoleBadgesComponent } from './role-badges.component';
     PageComponent,
     RequestMeetingComponent,
     RoleBadgesComponent,
+    TPipe,
   ],
   templateUrl: './person.page.html',
   styles: `
@@ -100,7 +103,7 @@ export class PersonPage {
   protected readonly connection = computed(() => this.connections.byPerson().get(this.id()));
   protected readonly connected = computed(() => this.connection()?.state === 'accepted');
 
-  /** What a profile holds, and whether it may be seen at all, follows from these. */
+  /** The profile is reloaded when the connection or block changes, since both decide what the user may see. */
   private readonly relation = computed(() => `${this.connection()?.state} ${this.blocked()}`);
   protected readonly profile = loader(
     () => {
@@ -113,7 +116,7 @@ export class PersonPage {
   /** Someone whose profile is not available can still be blocked and reported. */
   protected readonly unseen = computed(() => {
     const known = this.blocks.list.value()?.find(({ id }) => id === this.id()) ?? this.connection()?.person;
-    return { id: this.id(), displayName: known?.displayName ?? UNNAMED };
+    return { id: this.id(), displayName: known?.displayName ?? t('safety.unnamed') };
   });
 
   /** Offline, a connection's saved card stands in for the profile. */
@@ -122,7 +125,7 @@ export class PersonPage {
     return this.profile.value() ?? (saved && { ...saved, ...SAVED_CARD_ONLY });
   });
 
-  /** Ionic returns to this very page when the same person is opened again, perhaps after their badge was scanned. */
+  /** Ionic reuses this page when the same person is opened again, and a badge scan may have made the profile visible. */
   ionViewWillEnter(): void {
     if (this.profile.state() !== 'loading') void this.profile.reload();
   }

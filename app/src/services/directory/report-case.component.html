@@ -4,55 +4,68 @@
   <div class="row-main">
     <h2>
       @if (person.userId) {
-        <a [appLink]="'person/' + person.userId">{{ person.displayName }}</a>
+        <a [appLink]="'person/' + person.userId"
+          ><bdi>{{ person.displayName }}</bdi></a
+        >
       } @else {
-        {{ person.displayName }}
+        <bdi>{{ person.displayName }}</bdi>
       }
     </h2>
-    <span class="row-meta">{{ person.email }}</span>
+    <span class="row-meta"
+      ><bdi>{{ person.email }}</bdi></span
+    >
     @if (person.suspended) {
-      <span class="badge danger">Suspended</span>
+      <span class="badge danger">{{ 'personReports.suspended' | t }}</span>
     } @else if (!person.userId) {
-      <span class="badge">Account deleted</span>
+      <span class="badge">{{ 'personReports.accountDeleted' | t }}</span>
     }
     @if (person.profileText) {
-      <p class="meta prose"><b>Profile when reported:</b> {{ person.profileText }}</p>
+      <p class="meta prose">
+        <b>{{ 'personReports.profileThen' | t }}</b> <bdi>{{ person.profileText }}</bdi>
+      </p>
     }
   </div>
 </div>
 <div class="what stack tight">
   @for (report of of().reports; track report.id) {
     <div class="notice cue">
-      <p class="row-title">{{ reasons[report.reason] }}</p>
+      <p class="row-title">{{ reasons[report.reason] | t }}</p>
       @if (report.quote) {
-        <p class="prose" dir="auto"><b>Quoted in the report:</b> {{ report.quote }}</p>
+        <p class="prose">
+          <b>{{ 'personReports.quoted' | t }}</b> <bdi>{{ report.quote }}</bdi>
+        </p>
       }
       @if (report.note) {
         <p class="prose" dir="auto">{{ report.note }}</p>
       }
       <p class="meta">
-        {{ report.reporter?.displayName || 'Someone who has left' }} ·
+        <bdi>{{ report.reporter?.displayName || ('personReports.formerReporter' | t) }}</bdi> ·
         {{ report.createdAt | forumTime: 'zoned' }}
       </p>
     </div>
   }
   <fieldset class="choices" [disabled]="busy() || !online()">
-    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" (click)="close('dismissed')"
-      >Dismiss</ion-button
-    >
-    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" (click)="close('warned')"
-      >Spoken to</ion-button
-    >
+    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" (click)="close('dismissed')">{{
+      'personReports.dismiss' | t
+    }}</ion-button>
+    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" (click)="close('warned')">{{
+      'personReports.warned' | t
+    }}</ion-button>
     <ion-button
       [disabled]="busy() || !online()"
       fill="outline"
       size="small"
       class="danger"
       (click)="suspend()"
-      >Suspend</ion-button
+      >{{ 'personReports.suspend' | t }}</ion-button
     >
-    <ion-button [disabled]="busy() || !online()" fill="outline" size="small" class="danger" (click)="remove()"
-      >Remove</ion-button
+    <ion-button
+      [disabled]="busy() || !online()"
+      fill="outline"
+      size="small"
+      class="danger"
+      (click)="remove()"
+      >{{ 'personReports.remove' | t }}</ion-button
     >
   </fieldset>
 </div>

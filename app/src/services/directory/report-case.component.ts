@@ -1,18 +1,26 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
 import type { ReportOutcome } from '@core/types/api/people-safety';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Connectivity } from '../../lib/net/connectivity';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
-import { REPORT_OUTCOMES, REPORT_REASONS } from '../../utils/directory/report-labels';
+import { REPORT_REASONS } from '../../utils/directory/report-labels';
 import { Reports, type Case } from './reports.service';
+
+const CLOSED = {
+  dismissed: 'personReports.doneDismissed',
+  warned: 'personReports.doneWarned',
+  suspended: 'personReports.doneSuspended',
+} as const;
 
 @Component({
   selector: 'app-report-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, Button, ForumTimePipe, LinkDirective],
+  imports: [AvatarComponent, Button, ForumTimePipe, LinkDirective, TPipe],
   host: { role: 'group', '[attr.aria-label]': 'of().reported.displayName' },
   templateUrl: './report-case.component.html',
   styles: `
@@ -53,16 +61,16 @@ export class ReportCaseComponent {
 
   protected close(outcome: ReportOutcome): Promise<void> {
     const closed = this.of();
-    const done = `${closed.reported.displayName}: ${REPORT_OUTCOMES[outcome].toLowerCase()}.`;
+    const done = t(CLOSED[outcome], { name: closed.reported.displayName });
     const undo = (): Promise<void> => this.reports.reopen(closed, outcome);
     return this.act(this.reports.close(closed, outcome), done, outcome === 'suspended' ? undefined : undo);
   }
 
   protected async suspend(): Promise<void> {
     const sure = await this.dialogs.confirm({
-      heading: `Suspend ${this.of().reported.displayName}?`,
-      text: 'They are signed out at once, told by mail, and cannot sign in again until the help desk lifts it.',
-      confirm: 'Suspend',
+      heading: t('personReports.suspendQuestion', { name: this.of().reported.displayName }),
+      text: t('personReports.suspendText'),
+      confirm: t('personReports.suspend'),
       danger: true,
     });
     if (sure) await this.close('suspended');
@@ -71,12 +79,13 @@ export class ReportCaseComponent {
   protected async remove(): Promise<void> {
     const { displayName } = this.of().reported;
     const sure = await this.dialogs.confirm({
-      heading: `Remove ${displayName}?`,
-      text: 'Their account, their content and these reports are deleted for good. A later import can register them again; a suspension prevents that from letting them in.',
-      confirm: 'Remove',
+      heading: t('personReports.removeQuestion', { name: displayName }),
+      text: t('personReports.removeText'),
+      confirm: t('personReports.remove'),
       danger: true,
     });
-    if (sure) await this.act(this.reports.remove(this.of()), `${displayName}: removed.`);
+    if (sure)
+      await this.act(this.reports.remove(this.of()), t('personReports.doneRemoved', { name: displayName }));
   }
 
   private async act(action: Promise<void>, done: string, undo?: () => Promise<void>): Promise<void> {

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { flagOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
@@ -29,10 +31,11 @@ type Shown = 'open' | 'handled';
     RowDirective,
     SegmentsComponent,
     SteadyPipe,
+    TPipe,
   ],
   template: `
-    <app-page appKeepFocus heading="Reported people" wide [refreshes]="[reports.list]">
-      <app-segments toolbar label="Reports" [options]="options()" [(value)]="shown" />
+    <app-page appKeepFocus [heading]="'personReports.title' | t" wide [refreshes]="[reports.list]">
+      <app-segments toolbar [label]="'personReports.reports' | t" [options]="options()" [(value)]="shown" />
       @if (!reports.list.value()) {
         <app-load-state [source]="reports.list" />
       } @else if (shown() === 'open') {
@@ -41,8 +44,8 @@ type Shown = 'open' | 'handled';
         } @empty {
           <app-empty
             data-landing
-            heading="Nothing to review"
-            text="When a participant reports someone, it shows here and you get a push. Reports about you go to the other organisers alone, so have at least two."
+            [heading]="'personReports.none' | t"
+            [text]="'personReports.noneText' | t"
             [icon]="icon"
           />
         }
@@ -50,18 +53,28 @@ type Shown = 'open' | 'handled';
         @for (report of reports.handled(); track report.id) {
           <a class="row" [appLink]="'desk?person=' + report.reported.deskId">
             <span class="row-main">
-              <span class="row-title">{{ report.reported.displayName }}</span>
-              <span>{{ reasons[report.reason] }}{{ report.note ? ': ' + report.note : '' }}</span>
-              <span class="row-meta"
-                >Closed {{ report.handledAt ?? report.createdAt | forumTime: 'zoned' }}</span
+              <span class="row-title"
+                ><bdi>{{ report.reported.displayName }}</bdi></span
               >
+              @let reason = reasons[report.reason] | t;
+              <span>{{
+                report.note ? ('personReports.reasonWithNote' | t: { reason, note: report.note }) : reason
+              }}</span>
+              <span class="row-meta">{{
+                'personReports.closedAt'
+                  | t: { moment: report.handledAt ?? report.createdAt | forumTime: 'zoned' }
+              }}</span>
             </span>
             <span class="badge" [class.danger]="report.outcome === 'suspended'">
-              {{ report.outcome && outcomes[report.outcome] }}
+              {{ report.outcome && (outcomes[report.outcome] | t) }}
             </span>
           </a>
         } @empty {
-          <app-empty heading="None handled yet" text="Reports that were closed stay here." [icon]="icon" />
+          <app-empty
+            [heading]="'personReports.noneHandled' | t"
+            [text]="'personReports.noneHandledText' | t"
+            [icon]="icon"
+          />
         }
       }
     </app-page>
@@ -71,8 +84,8 @@ export class ReportsPage {
   protected readonly reports = inject(Reports);
   protected readonly shown = signal<Shown>('open');
   protected readonly options = computed<Segment<Shown>[]>(() => [
-    { value: 'open', label: 'Open', count: this.reports.open().length },
-    { value: 'handled', label: 'Handled' },
+    { value: 'open', label: t('personReports.open'), count: this.reports.open().length },
+    { value: 'handled', label: t('personReports.handled') },
   ]);
   protected readonly icon = flagOutline;
   protected readonly reasons = REPORT_REASONS;

@@ -1,12 +1,13 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { PersonReport, ReportOutcome } from '@core/types/api/people-safety';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { loader } from '../../lib/data/resource';
 import { Socket } from '../../lib/net/socket';
 import { Staleness } from '../../lib/net/staleness';
 
-/** The open reports about one person, who is dealt with once. */
+/** All open reports about one person, which are closed together. */
 export interface Case {
   id: string;
   reported: PersonReport['reported'];
@@ -40,10 +41,10 @@ export class Reports {
     if (outcome === 'suspended') {
       await this.api.call('PUT /desk/people/:id/suspension', {
         params: { id: reported.deskId },
-        body: { reason: 'Reported by participants.' },
+        body: { reason: t('personReports.suspensionReason') },
       });
     }
-    // A suspension has been made, whoever closed the reports first.
+    // The person is now suspended, so that outcome is recorded even if another organiser closed the reports first.
     const seenState = outcome === 'suspended' ? undefined : 'open';
     await this.api
       .call('POST /person-reports/handle', { body: { ids: reports.map(({ id }) => id), outcome, seenState } })
@@ -57,7 +58,7 @@ export class Reports {
     await this.list.reload();
   }
 
-  /** Their reports go with them. */
+  /** Removing a person also deletes the reports about them. */
   async remove({ reported }: Case): Promise<void> {
     await this.api.call('DELETE /desk/people/:id', { params: { id: reported.deskId } });
     await this.list.reload();

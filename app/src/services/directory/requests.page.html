@@ -1,14 +1,14 @@
-<app-page heading="Requests" [refreshes]="[]">
+<app-page [heading]="'people.requests' | t" [refreshes]="[]">
   @if (connections.list.value()) {
     @if (!online()) {
-      <p class="notice">Answering and withdrawing need a connection.</p>
+      <p class="notice">{{ 'people.requestsOffline' | t }}</p>
     }
     @let waiting = incoming() | steady: connections.outgoing();
     @let sent = connections.outgoing() | steady;
     @if (waiting.length > 0) {
       <section>
         <h2 class="strip">
-          Waiting for you <span>{{ connections.incoming().length }}</span>
+          {{ 'people.waitingForYou' | t }} <span>{{ connections.incoming().length }}</span>
         </h2>
         <ul class="rows">
           @for (request of waiting; track request.id) {
@@ -23,18 +23,18 @@
         </ul>
       </section>
     } @else if (connections.outgoing().length + recent().length > 0) {
-      <h2 class="strip">Waiting for you</h2>
-      <p class="row muted">Nobody is waiting for your answer.</p>
+      <h2 class="strip">{{ 'people.waitingForYou' | t }}</h2>
+      <p class="row muted">{{ 'people.nobodyWaiting' | t }}</p>
     } @else {
-      <app-empty heading="No requests" text="When someone asks to connect, you answer here." [icon]="icon">
-        <ion-button fill="outline" appLink="badge">Show my badge</ion-button>
+      <app-empty [heading]="'people.noRequests' | t" [text]="'people.noRequestsText' | t" [icon]="icon">
+        <ion-button fill="outline" appLink="badge">{{ 'people.showBadge' | t }}</ion-button>
       </app-empty>
     }
 
     @if (sent.length > 0) {
       <section>
         <h2 class="strip">
-          Sent <span>{{ connections.outgoing().length }}</span>
+          {{ 'people.sent' | t }} <span>{{ connections.outgoing().length }}</span>
         </h2>
         <ul class="rows">
           @for (request of sent; track request.id) {
@@ -43,11 +43,11 @@
               <ion-button
                 fill="clear"
                 size="small"
-                [label]="'Withdraw the request to ' + request.person.displayName"
+                [label]="'people.withdrawTo' | t: { name: request.person.displayName }"
                 [disabled]="!online() || connections.isBusy(request.person.id)"
                 (click)="connections.remove(request)"
               >
-                Withdraw
+                {{ 'people.withdraw' | t }}
               </ion-button>
             </li>
           }
@@ -57,7 +57,7 @@
 
     @if (recent().length > 0) {
       <section>
-        <h2 class="strip">Recently connected</h2>
+        <h2 class="strip">{{ 'people.recent' | t }}</h2>
         <ul class="rows">
           @for (connection of recent(); track connection.id) {
             <li>

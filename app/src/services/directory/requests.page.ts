@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { personAddOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
@@ -14,7 +15,7 @@ import { PersonRowComponent } from './person-row.component';
 import { ReportOrBlockComponent } from '../safety/report-or-block.component';
 
 const RECENT = 5;
-/** A popular speaker's further requests move up as these are answered. */
+/** Only this many requests are drawn. The rest appear as these are answered. */
 const SHOWN = 100;
 
 @Component({
@@ -31,6 +32,7 @@ const SHOWN = 100;
     ReportOrBlockComponent,
     RowDirective,
     SteadyPipe,
+    TPipe,
   ],
   templateUrl: './requests.page.html',
   styles: `
@@ -40,7 +42,8 @@ const SHOWN = 100;
     }
     app-answer-buttons {
       max-width: 26rem;
-      padding: 0 var(--s4) var(--s3) 76px;
+      padding-block: 0 var(--s3);
+      padding-inline: 76px var(--s4);
     }
     .sender {
       display: grid;
@@ -63,7 +66,7 @@ const SHOWN = 100;
     }
     @container (max-width: 17rem) {
       app-answer-buttons {
-        padding-left: var(--s4);
+        padding-inline-start: var(--s4);
       }
     }
   `,

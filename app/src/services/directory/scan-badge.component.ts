@@ -8,8 +8,11 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { SECOND } from '@core/types/limits/common';
 import { cameraOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { messageOf } from '../../lib/net/api-error';
 import { Navigation } from '../../lib/navigation/navigation';
@@ -21,15 +24,15 @@ import { delay } from '../../lib/net/delay';
 
 const AFTER_REFUSAL = 2 * SECOND;
 
-const TROUBLES: Record<CameraTrouble, { heading: string; text: string }> = {
+const TROUBLES: Record<CameraTrouble, { heading: PlainKey; text: PlainKey }> = {
   denied: {
-    heading: 'The camera is not allowed',
-    text: 'Allow it in your device’s settings, or point your phone’s own camera app at the badge.',
+    heading: 'people.cameraDenied',
+    text: 'people.cameraDeniedText',
   },
-  missing: { heading: 'No camera was found', text: 'Show your own badge, and let the other person scan it.' },
+  missing: { heading: 'people.cameraMissing', text: 'people.cameraMissingText' },
   failed: {
-    heading: 'The camera did not start',
-    text: 'Another app may be using it. Close that, and try again.',
+    heading: 'people.cameraFailed',
+    text: 'people.cameraFailedText',
   },
 };
 
@@ -37,20 +40,22 @@ const TROUBLES: Record<CameraTrouble, { heading: string; text: string }> = {
 @Component({
   selector: 'app-scan-badge',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent],
+  imports: [Button, EmptyComponent, TPipe],
   template: `
     @if (trouble(); as trouble) {
-      <app-empty role="alert" [heading]="trouble.heading" [text]="trouble.text" [icon]="icon">
-        <ion-button fill="outline" (click)="watch()">Try again</ion-button>
+      <app-empty role="alert" [heading]="trouble.heading | t" [text]="trouble.text | t" [icon]="icon">
+        <ion-button fill="outline" (click)="watch()">{{ 'common.tryAgain' | t }}</ion-button>
       </app-empty>
     }
     <div class="stack pad" [hidden]="trouble()">
-      <div class="finder"><video #video playsinline [muted]="true" aria-label="Camera"></video></div>
+      <div class="finder">
+        <video #video playsinline [muted]="true" [attr.aria-label]="'people.camera' | t"></video>
+      </div>
       <div role="status">
         @if (refusal(); as text) {
           <p class="notice cue">{{ text }}</p>
         } @else {
-          <p class="muted">Point the camera at someone’s badge to open their profile.</p>
+          <p class="muted">{{ 'people.scanHint' | t }}</p>
         }
       </div>
     </div>
@@ -113,7 +118,7 @@ export class ScanBadgeComponent {
 
   private async open(text: string): Promise<void> {
     const code = badgeCodeIn(text);
-    if (!code) return this.refusal.set('This QR code is not a badge of this forum.');
+    if (!code) return this.refusal.set(t('people.notABadge'));
     try {
       const { userId } = await this.api.call('POST /badges/scan', { body: { code } });
       if (this.gone.signal.aborted) return;

@@ -1,53 +1,53 @@
 @if (!online()) {
-  <p class="notice">You're offline. Saving and following your day need a connection.</p>
+  <p class="notice">{{ 'calendarFeed.needsConnection' | t }}</p>
 }
-<h3 class="strip">Follow it</h3>
+<h3 class="strip">{{ 'calendarFeed.follow' | t }}</h3>
 <div class="stack pad">
   <p class="muted">
-    Your calendar fetches your starred sessions, talks and meetings from a private address. Some calendars
-    take hours to show a change.
+    {{ 'calendarFeed.followText' | t }}
   </p>
   @if (url()) {
-    <p class="notice mono address">{{ url() }}</p>
+    <p class="notice mono address" dir="ltr">{{ url() }}</p>
     <div class="cluster">
       @if (!android) {
-        <ion-button [attr.href]="webcal()">Open in calendar</ion-button>
+        <ion-button [attr.href]="webcal()">{{ 'calendarFeed.open' | t }}</ion-button>
       }
       <ion-button [fill]="android ? 'solid' : 'outline'" (click)="copier.copy(url())">
-        Copy address
+        {{ 'calendarFeed.copy' | t }}
       </ion-button>
     </div>
     @if (android) {
       <p class="muted">
-        Paste it into your calendar. For Google Calendar, use its website on a computer: Other calendars, then
-        From URL.
+        {{ 'calendarFeed.paste' | t }}
       </p>
     }
     <p class="meta">
-      Anyone with this address can read your day, so keep it to yourself. It is shown only now.
+      {{ 'calendarFeed.keepPrivate' | t }}
     </p>
   } @else if (feed.value()?.createdAt; as createdAt) {
-    <p class="notice go">Your address has been working since {{ createdAt | forumTime: 'moment' }}.</p>
+    <p class="notice go">{{ 'calendarFeed.since' | t: { moment: createdAt | forumTime: 'moment' } }}</p>
     <ion-button fill="outline" expand="block" [disabled]="disabled()" (click)="renew()">
-      Make a new address
+      {{ 'calendarFeed.renew' | t }}
     </ion-button>
   } @else if (feed.state() === 'error') {
-    <ion-button fill="outline" expand="block" (click)="feed.reload()">Couldn't load — retry</ion-button>
+    <ion-button fill="outline" expand="block" (click)="feed.reload()">{{
+      'common.loadFailed' | t
+    }}</ion-button>
   } @else {
     <ion-button expand="block" [disabled]="disabled() || !feed.value()" (click)="renew()">
-      Make a private address
+      {{ 'calendarFeed.make' | t }}
     </ion-button>
   }
   @if (feed.value()?.createdAt) {
     <ion-button fill="clear" class="danger" [disabled]="disabled()" (click)="end()">
-      End this address
+      {{ 'calendarFeed.end' | t }}
     </ion-button>
   }
 </div>
-<h3 class="strip">Or save a copy</h3>
+<h3 class="strip">{{ 'calendarFeed.orSave' | t }}</h3>
 <div class="stack pad">
-  <p class="muted">A file with all your days as they are now. Later changes do not reach it.</p>
-  <ion-button fill="outline" expand="block" [disabled]="disabled()" (click)="save()"
-    >Save .ics file</ion-button
-  >
+  <p class="muted">{{ 'calendarFeed.saveText' | t }}</p>
+  <ion-button fill="outline" expand="block" [disabled]="disabled()" (click)="save()">{{
+    'calendarFeed.save' | t
+  }}</ion-button>
 </div>

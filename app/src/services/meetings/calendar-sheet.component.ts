@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { isAndroid } from '../../lib/device/platform';
@@ -14,7 +16,7 @@ import { WriteQueue } from '../../lib/writes/write-queue';
 @Component({
   selector: 'app-calendar-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, ForumTimePipe],
+  imports: [Button, ForumTimePipe, TPipe],
   templateUrl: './calendar-sheet.component.html',
   styles: `
     .address {
@@ -51,7 +53,10 @@ export class CalendarSheetComponent {
   }
 
   protected async renew(): Promise<void> {
-    if (this.feed.value()?.createdAt && !(await this.confirmEnd('Make a new address?', 'Make a new one')))
+    if (
+      this.feed.value()?.createdAt &&
+      !(await this.confirmEnd(t('calendarFeed.renewQuestion'), t('calendarFeed.renewConfirm')))
+    )
       return;
     await this.attempt(async () => {
       const { url, createdAt } = await this.api.call('POST /me/calendar-feed');
@@ -61,7 +66,7 @@ export class CalendarSheetComponent {
   }
 
   protected async end(): Promise<void> {
-    if (!(await this.confirmEnd('End this address?', 'End it'))) return;
+    if (!(await this.confirmEnd(t('calendarFeed.endQuestion'), t('calendarFeed.endConfirm')))) return;
     await this.attempt(async () => {
       await this.api.call('DELETE /me/calendar-feed');
       this.url.set('');
@@ -70,7 +75,7 @@ export class CalendarSheetComponent {
   }
 
   private confirmEnd(heading: string, confirm: string): Promise<boolean> {
-    const text = 'Calendars that follow the present address get no more changes.';
+    const text = t('calendarFeed.endText');
     return this.dialogs.confirm({ heading, text, confirm, danger: true });
   }
 

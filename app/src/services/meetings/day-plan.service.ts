@@ -1,6 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Interval } from '@core/types/interval';
 import { overlaps } from '@core/utils/time/intervals';
+import { t } from '../../lib/i18n/wording';
 import { Credentials } from '../../lib/net/credentials';
 import type { PlanEntry } from '../../types/meeting';
 import { planOf, takesTime } from '../../utils/meetings/day-plan';
@@ -21,21 +22,24 @@ export class DayPlan {
     planOf(this.bookmarks.sessions(), this.talks(), this.meetings.accepted()),
   );
 
-  /** A list that has not been loaded on this device, without which an empty plan proves nothing. */
+  /** The bookmarks or meetings, if they have not been loaded yet. Until then the plan may be incomplete. */
   readonly missing = computed(() =>
     [this.bookmarks.source, this.meetings.source].find((source) => source.state() !== 'ready'),
   );
 
-  /** A sentence on what a meeting at this time would run into, leaving out the entries with these keys. */
+  /** A sentence that names what a meeting at this time would overlap, leaving out the entries with these keys. */
   hintFor(span: Interval, ...apartFrom: (string | null | undefined)[]): string | undefined {
     const [first, ...more] = this.entries().filter(
       (entry) => overlaps(entry, span) && takesTime(entry) && !apartFrom.includes(entry.key),
     );
-    return first && `Overlaps ${describe(first)}${more.length > 0 ? `, and ${more.length} more` : ''}.`;
+    return first && describeOverlap(first, more.length);
   }
 }
 
-function describe(entry: PlanEntry): string {
-  if (entry.meeting) return `your meeting with ${entry.meeting.name}`;
-  return `“${entry.session.title}”, ${entry.speaking ? 'where you speak' : 'which you starred'}`;
+function describeOverlap(entry: PlanEntry, more: number): string {
+  if (entry.meeting) return t('myMeetings.overlapsMeeting', { name: entry.meeting.name, more });
+  return t(entry.speaking ? 'myMeetings.overlapsTalk' : 'myMeetings.overlapsStarred', {
+    title: entry.session.title,
+    more,
+  });
 }

@@ -1,9 +1,8 @@
 import { inject, Injectable, signal } from '@angular/core';
 import type { PersonCard } from '@core/types/api/people';
-import { momentLabel } from '@core/utils/time/forum-time';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { hasCode, messageOf } from '../../lib/net/api-error';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { LazyCode } from '../../lib/startup/lazy-code';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
@@ -22,10 +21,10 @@ export class MeetingActions {
   private readonly sheets = inject(Sheets);
   private readonly lazy = inject(LazyCode);
   private readonly reminders = inject(Reminders);
-  private readonly zone = inject(CurrentForum).zone;
+
   private readonly working = signal<readonly string[]>([]);
 
-  /** The last request that could not be accepted for its time. It stays open, so the reason shows beside it. */
+  /** The last request that could not be accepted because its time was taken. It stays open, so the reason shows beside it. */
   readonly taken = signal<{ id: string; message: string } | undefined>(undefined);
 
   isBusy({ id }: Meeting): boolean {
@@ -33,43 +32,51 @@ export class MeetingActions {
   }
 
   request(person: Invitee): Promise<void> {
-    return this.openSheet(`Meet ${person.displayName}`, { inviteeId: person.id }, 'Meeting request sent');
+    return this.openSheet(
+      t('myMeetings.meet', { name: person.displayName }),
+      { inviteeId: person.id },
+      t('myMeetings.requestSent'),
+    );
   }
 
   propose(meeting: Meeting): Promise<void> {
-    return this.openSheet('Propose another time', { replacing: meeting }, 'Another time proposed');
+    return this.openSheet(t('myMeetings.propose'), { replacing: meeting }, t('myMeetings.proposed'));
   }
 
   accept(meeting: Meeting): Promise<void> {
     void this.reminders.ask();
-    return this.change(meeting, 'accept', `You meet ${meeting.name} on ${this.when(meeting)}`);
+    return this.change(
+      meeting,
+      'accept',
+      t('myMeetings.youMeet', { name: meeting.name, moment: { moment: meeting.start } }),
+    );
   }
 
   decline(meeting: Meeting): Promise<void> {
     return this.change(
       meeting,
       'decline',
-      meeting.leavesStanding ? 'Move declined. The meeting stands.' : 'Request declined',
+      meeting.leavesStanding ? t('myMeetings.moveDeclinedStands') : t('people.requestDeclined'),
     );
   }
 
   withdraw(meeting: Meeting): Promise<void> {
-    return this.change(meeting, 'cancel', meeting.replacesId ? 'Proposal withdrawn' : 'Request withdrawn');
+    return this.change(
+      meeting,
+      'cancel',
+      meeting.replacesId ? t('myMeetings.proposalWithdrawn') : t('people.requestWithdrawn'),
+    );
   }
 
   async cancel(meeting: Meeting): Promise<void> {
     const sure = await this.dialogs.confirm({
-      heading: 'Cancel this meeting?',
-      text: `${meeting.name} is told that ${this.when(meeting)} is off.`,
-      confirm: 'Cancel meeting',
-      cancel: 'Keep it',
+      heading: t('myMeetings.cancelQuestion'),
+      text: t('myMeetings.cancelText', { name: meeting.name, moment: { moment: meeting.start } }),
+      confirm: t('myMeetings.cancelConfirm'),
+      cancel: t('myMeetings.keep'),
       danger: true,
     });
-    if (sure) await this.change(meeting, 'cancel', 'Meeting cancelled');
-  }
-
-  private when({ start }: Meeting): string {
-    return momentLabel(start, this.zone());
+    if (sure) await this.change(meeting, 'cancel', t('myMeetings.meetingCancelled'));
   }
 
   private async openSheet(heading: string, inputs: Record<string, unknown>, done: string): Promise<void> {

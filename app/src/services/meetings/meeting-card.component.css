@@ -10,18 +10,20 @@
   padding-inline-end: var(--s1);
 }
 app-report-or-block {
-  margin: var(--s2) 0 0 calc(-1 * var(--s2));
+  margin-block-start: var(--s2);
+  margin-inline-start: calc(-1 * var(--s2));
 }
 app-meeting-row {
   border-bottom: 0;
 }
 p {
-  margin: 0 var(--s4) var(--s3) var(--indent);
+  margin-block: 0 var(--s3);
+  margin-inline: var(--indent) var(--s4);
   overflow-wrap: anywhere;
 }
 .note {
-  padding-left: var(--s3);
-  border-left: 2px solid var(--rule);
+  padding-inline-start: var(--s3);
+  border-inline-start: 2px solid var(--rule);
   font-size: 0.9375rem;
 }
 .overlap {
@@ -29,14 +31,15 @@ p {
 }
 .buttons {
   gap: 0 var(--s2);
-  margin: 0 var(--s4) var(--s1) var(--indent);
+  margin-block: 0 var(--s1);
+  margin-inline: var(--indent) var(--s4);
 }
 .answer {
   flex: 1 1 40%;
   max-width: 12rem;
 }
 .buttons .quiet {
-  margin-right: var(--s3);
+  margin-inline-end: var(--s3);
   padding-inline: 0;
 }
 .buttons:not(:has(.answer)) {

@@ -3,16 +3,16 @@
   <app-meeting-row
     [meeting]="one"
     [heading]="one.name"
-    [place]="(one.start | forumTime: 'date') + ' · ' + one.meetingPoint"
+    dated
     [link]="one.person ? 'person/' + one.person.id : undefined"
   >
     @if (group() !== 'incoming') {
-      <span class="badge" [class]="status().tone">{{ status().label }}</span>
+      <span class="badge" [class]="status().tone">{{ status().label | t }}</span>
     } @else if (one.replacesId) {
-      <span class="badge cue">Another time</span>
+      <span class="badge cue">{{ 'myMeetings.anotherTime' | t }}</span>
     }
     @if (fresh() && group() !== 'past') {
-      <span class="badge cue">New</span>
+      <span class="badge cue">{{ 'myMeetings.new' | t }}</span>
     }
   </app-meeting-row>
   @if (one.person?.id ?? one.formerPersonId; as personId) {
@@ -24,12 +24,12 @@
   <p class="note prose" dir="auto">{{ one.note }}</p>
 }
 @if (group() === 'past' && moves(); as moved) {
-  <p class="meta">Your meeting of {{ moved.start | forumTime: 'moment' }} stands.</p>
+  <p class="meta">{{ 'myMeetings.stands' | t: { moment: { moment: moved.start } } }}</p>
 }
 @if (group() !== 'past') {
   @if (moves(); as moved) {
     <p class="meta">
-      Would move your meeting of {{ moved.start | forumTime: 'moment' }}, which stands until then.
+      {{ 'myMeetings.wouldMove' | t: { moment: { moment: moved.start } } }}
     </p>
   }
   @if (overlap(); as hint) {
@@ -41,13 +41,15 @@
   }
   <div class="cluster buttons">
     @if (group() === 'incoming') {
-      <ion-button class="answer" [disabled]="disabled()" (click)="actions.accept(one)"> Accept </ion-button>
+      <ion-button class="answer" [disabled]="disabled()" (click)="actions.accept(one)">
+        {{ 'people.accept' | t }}
+      </ion-button>
       <ion-button fill="outline" class="answer" [disabled]="disabled()" (click)="actions.decline(one)">
-        Decline
+        {{ 'people.decline' | t }}
       </ion-button>
     }
     <ion-button fill="clear" size="small" [disabled]="disabled()" (click)="actions.propose(one)">
-      Propose another time
+      {{ 'myMeetings.propose' | t }}
     </ion-button>
     @if (group() === 'upcoming') {
       <ion-button
@@ -57,7 +59,7 @@
         [disabled]="disabled()"
         (click)="actions.cancel(one)"
       >
-        Cancel
+        {{ 'myMeetings.callOff' | t }}
       </ion-button>
     } @else if (group() === 'sent') {
       <ion-button
@@ -67,7 +69,7 @@
         [disabled]="disabled()"
         (click)="actions.withdraw(one)"
       >
-        Withdraw
+        {{ 'people.withdraw' | t }}
       </ion-button>
     }
   </div>

@@ -1,8 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Button } from '../../lib/ui/button.directive';
-import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import type { Meeting } from '../../types/meeting';
 import { groupOf, statusOf } from '../../utils/meetings/meeting-groups';
 import { ReportOrBlockComponent } from '../safety/report-or-block.component';
@@ -15,14 +16,14 @@ import { Meetings } from './meetings.service';
 @Component({
   selector: 'app-meeting-card',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, ForumTimePipe, MeetingRowComponent, ReportOrBlockComponent],
-  host: { role: 'article', '[attr.aria-label]': '"Meeting with " + meeting().name' },
+  imports: [Button, MeetingRowComponent, ReportOrBlockComponent, TPipe],
+  host: { role: 'article', '[attr.aria-label]': 'label()' },
   templateUrl: './meeting-card.component.html',
   styleUrl: './meeting-card.component.css',
 })
 export class MeetingCardComponent {
   readonly meeting = input.required<Meeting>();
-  /** It had changed when the user came to look. */
+  /** Whether the meeting changed since the user last saw it. */
   readonly fresh = input(false);
 
   private readonly time = inject(Clock).time;
@@ -31,6 +32,7 @@ export class MeetingCardComponent {
   private readonly meetings = inject(Meetings);
   protected readonly actions = inject(MeetingActions);
 
+  protected readonly label = computed(() => t('myDay.meetingWith', { name: this.meeting().name }));
   protected readonly group = computed(() => groupOf(this.meeting(), this.time()));
   protected readonly status = computed(() => statusOf(this.meeting(), this.time()));
   protected readonly disabled = computed(() => !this.online() || this.actions.isBusy(this.meeting()));

@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -8,24 +9,36 @@ import type { Meeting } from '../../types/meeting';
 @Component({
   selector: 'app-meeting-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, ForumTimePipe, LinkDirective],
+  imports: [AvatarComponent, ForumTimePipe, LinkDirective, TPipe],
   host: { class: 'row' },
   template: `
     @let one = meeting();
     <div class="times mono">
       <span>{{ one.start | forumTime }}</span>
-      <span class="end"><span class="sr-only">to </span>{{ one.end | forumTime }}</span>
+      <span class="end" aria-hidden="true">{{ one.end | forumTime }}</span>
+      <span class="sr-only">{{ 'myDay.to' | t: { time: { time: one.end } } }}</span>
     </div>
     <div class="row-main">
       @if (link(); as link) {
-        <a class="row-link row-title" [appLink]="link">{{ heading() }}</a>
+        <a class="row-link row-title" [appLink]="link"
+          ><bdi>{{ heading() }}</bdi></a
+        >
       } @else {
-        <span class="row-title">{{ heading() }}</span>
+        <span class="row-title"
+          ><bdi>{{ heading() }}</bdi></span
+        >
       }
       @if (one.person?.organisation; as organisation) {
-        <span class="row-meta speakers two-lines">{{ organisation }}</span>
+        <span class="row-meta speakers two-lines"
+          ><bdi>{{ organisation }}</bdi></span
+        >
       }
-      <span class="row-meta">{{ place() }}</span>
+      <span class="row-meta">
+        @if (dated()) {
+          {{ one.start | forumTime: 'date' }} ·
+        }
+        <bdi>{{ one.meetingPoint }}</bdi></span
+      >
       <div class="cluster badges"><ng-content /></div>
     </div>
     <app-avatar [name]="one.name" [photoUrl]="one.person?.photoUrl ?? null" [size]="40" />
@@ -33,13 +46,14 @@ import type { Meeting } from '../../types/meeting';
   styleUrl: '../programme/session-row.component.css',
   styles: `
     app-avatar {
-      margin-right: var(--s3);
+      margin-inline-end: var(--s3);
     }
   `,
 })
 export class MeetingRowComponent {
   readonly meeting = input.required<Meeting>();
   readonly heading = input.required<string>();
-  readonly place = input.required<string>();
+  /** Shows the date before the meeting point. */
+  readonly dated = input(false, { transform: booleanAttribute });
   readonly link = input<string>();
 }

@@ -1,14 +1,19 @@
 @if (day(); as day) {
   @if (replacing(); as old) {
     <p class="meta instead">
-      With {{ old.name }}, instead of {{ old.start | forumTime: 'moment' }}.
+      {{ 'myMeetings.instead' | t: { name: old.name, moment: { moment: old.start } } }}
       @if (old.state === 'accepted') {
-        That time stands until they accept this one.
+        {{ 'myMeetings.standsUntil' | t }}
       }
     </p>
   }
-  <app-segments label="Date" [options]="dates()" [value]="day.date" (valueChange)="chosenDate.set($event)" />
-  <div class="cluster lengths" role="group" aria-label="Length">
+  <app-segments
+    [label]="'myMeetings.date' | t"
+    [options]="dates()"
+    [value]="day.date"
+    (valueChange)="chosenDate.set($event)"
+  />
+  <div class="cluster lengths" role="group" [attr.aria-label]="'myMeetings.length' | t">
     @for (minutes of lengths; track minutes) {
       <button
         type="button"
@@ -16,15 +21,15 @@
         [attr.aria-pressed]="minutes === length()"
         (click)="form.controls.durationMin.setValue(minutes)"
       >
-        {{ minutes }} min
+        {{ { duration: minutes * minute } | say }}
       </button>
     }
-    <span class="meta grow">Free for you both<br />{{ forum.zoneLabel() }}</span>
+    <span class="meta grow">{{ 'myMeetings.freeForBoth' | t }}<br />{{ forum.zoneLabel() }}</span>
   </div>
   @if (slots().length > 0) {
     <app-slot-grid [slots]="slots()" [value]="start()" (valueChange)="form.controls.start.setValue($event)" />
   } @else {
-    <p class="notice">No {{ length() }} minutes are free for you both on this day.</p>
+    <p class="notice">{{ 'myMeetings.noSlots' | t: { minutes: length() } }}</p>
   }
 
   <form class="stack pad" [formGroup]="form" (ngSubmit)="slot() && send.run()">
@@ -35,14 +40,14 @@
           <p class="meta overlap two-lines">{{ slot.hint }}</p>
         }
       } @else {
-        <p class="row-title">Choose a time above</p>
+        <p class="row-title">{{ 'myMeetings.chooseTime' | t }}</p>
         @if (hinted()) {
-          <p class="meta">A star marks a time that overlaps a session you starred.</p>
+          <p class="meta">{{ 'myMeetings.starHint' | t }}</p>
         }
       }
     </div>
     @if (points().length > 0) {
-      <app-field label="Meeting point">
+      <app-field [label]="'myMeetings.point' | t">
         <select formControlName="meetingPoint">
           @for (point of points(); track point) {
             <option [value]="point">{{ point }}</option>
@@ -50,26 +55,22 @@
         </select>
       </app-field>
     } @else {
-      <app-field label="Meeting point" hint="The organisers have listed none, so name a place.">
-        <input formControlName="meetingPoint" />
+      <app-field [label]="'myMeetings.point' | t" [hint]="'myMeetings.pointHint' | t">
+        <input dir="auto" formControlName="meetingPoint" />
       </app-field>
     }
-    <app-field label="Note" hint="Optional. What would you like to talk about?" [max]="noteLimit">
-      <textarea formControlName="note" rows="2"></textarea>
+    <app-field [label]="'myMeetings.note' | t" [hint]="'myMeetings.noteHint' | t" [max]="noteLimit">
+      <textarea dir="auto" formControlName="note" rows="2"></textarea>
     </app-field>
     @if (!online()) {
-      <p class="notice">You're offline. Sending needs a connection.</p>
+      <p class="notice">{{ 'myMeetings.sendOffline' | t }}</p>
     }
     <app-submit class="docked" [of]="send" [disabled]="!online() || !slot()">
-      {{ replacing() ? 'Send proposal' : 'Send request' }}
+      {{ (replacing() ? 'myMeetings.sendProposal' : 'myMeetings.sendRequest') | t }}
     </app-submit>
   </form>
 } @else if (days.value()) {
-  <app-empty
-    heading="No meeting times are left"
-    text="Meetings take place on the days of the forum."
-    [icon]="icon"
-  />
+  <app-empty [heading]="'myMeetings.noTimes' | t" [text]="'myMeetings.noTimesText' | t" [icon]="icon" />
 } @else {
-  <app-load-state offlineText="Free times need a connection." [source]="days" />
+  <app-load-state [offlineText]="'myMeetings.slotsOffline' | t" [source]="days" />
 }

@@ -12,9 +12,12 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { meetingTerms, type Meeting as MeetingAnswer } from '@core/types/api/meetings';
 import { MINUTE, TEXT_LIMITS } from '@core/types/limits/common';
 import { MEETING_LENGTHS, type MeetingLength } from '@core/types/limits/meeting';
-import { dateLabel, wallTime } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
+import { wallTime } from '@core/utils/time/forum-time';
 import { calendarClearOutline } from 'ionicons/icons';
 import type * as z from 'zod';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
@@ -47,9 +50,11 @@ import { SlotGridComponent } from './slot-grid.component';
     ForumTimePipe,
     LoadStateComponent,
     ReactiveFormsModule,
+    SayPipe,
     SegmentsComponent,
     SlotGridComponent,
     SubmitComponent,
+    TPipe,
   ],
   templateUrl: './meeting-sheet.component.html',
   styleUrl: './meeting-sheet.component.css',
@@ -69,6 +74,7 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   protected readonly online = inject(Connectivity).online;
   protected readonly icon = calendarClearOutline;
   protected readonly lengths = MEETING_LENGTHS;
+  protected readonly minute = MINUTE;
   protected readonly noteLimit = TEXT_LIMITS.meetingNote;
   protected readonly points = computed(() => this.forum.forum()?.meetingPoints ?? []);
 
@@ -82,7 +88,7 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
     { reloadOn: [inject(Socket).on('meetings:changed')] },
   );
   protected readonly dates = computed(() =>
-    (this.days.value() ?? []).map(({ date }) => ({ value: date, label: dateLabel(date) })),
+    (this.days.value() ?? []).map(({ date }) => ({ value: date, label: wording().date(date) })),
   );
 
   protected readonly form = inject(NonNullableFormBuilder).group({
@@ -115,18 +121,18 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
         return { start, end: span.end, time: wallTime(from, this.forum.zone()).time, hint };
       }),
   );
-  /** Nothing once the chosen time is off the list: by another day or length, or because it was taken. */
+  /** The chosen slot. It is undefined once the day or length changes so that it is not offered, or someone takes it. */
   protected readonly slot = computed(() => this.slots().find(({ start }) => start === this.start()));
   protected readonly hinted = computed(() => this.slots().some(({ hint }) => hint));
 
   protected readonly send = new Editing({
     name: 'meeting',
-    // By person, since a proposal that arrived unseen takes the place of the request that it answered.
+    // Keyed by person: a proposal whose response was lost has already replaced the meeting, so the meeting's id is no longer valid.
     scope: () => {
       const old = this.replacing();
       return old ? `proposal:${old.person?.id}` : this.inviteeId();
     },
-    label: () => (this.replacing() ? 'Another time for a meeting' : 'A meeting request'),
+    label: () => phrase(this.replacing() ? 'myMeetings.proposalDraft' : 'myMeetings.requestDraft'),
     form: this.form,
     schema: meetingTerms,
     body: (values) => values,

@@ -1,9 +1,9 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { MeetingNews } from '@core/types/api/meetings';
 import { appLinks } from '@core/utils/access/app-links';
-import { wallTime } from '@core/utils/time/forum-time';
+import type { PlainKey } from '@core/types/messages/phrase';
+import { t } from '../../lib/i18n/wording';
 import { Badges } from '../../lib/navigation/badges';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { Navigation } from '../../lib/navigation/navigation';
 import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
@@ -13,22 +13,21 @@ import type { Reminder } from '../../types/reminder';
 import { Reminders } from '../reminders/reminders.service';
 import { Meetings } from './meetings.service';
 
-const NEWS: Record<MeetingNews, string> = {
-  requested: 'New meeting request',
-  proposed: 'Another time was proposed for a meeting',
-  accepted: 'Your meeting request was accepted',
-  declined: 'Your meeting request was declined',
-  unmoved: 'Your proposed time was declined. The meeting stands.',
-  withdrawn: 'A proposed time was withdrawn',
-  cancelled: 'A meeting was cancelled',
+const NEWS: Record<MeetingNews, PlainKey> = {
+  requested: 'myMeetings.newsRequested',
+  proposed: 'myMeetings.newsProposed',
+  accepted: 'myMeetings.newsAccepted',
+  declined: 'myMeetings.newsDeclined',
+  unmoved: 'myMeetings.newsUnmoved',
+  withdrawn: 'myMeetings.newsWithdrawn',
+  cancelled: 'myMeetings.newsCancelled',
 };
 
-/** Keeps the tab's count and a reminder for each accepted meeting, and tells of news on other screens. */
+/** Keeps the tab's count and a reminder for each accepted meeting, and shows a toast for changes on other screens. */
 @Injectable({ providedIn: 'root' })
 export class MeetingsLifecycle implements Lifecycle {
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(Navigation);
-  private readonly zone = inject(CurrentForum).zone;
 
   start(): void {
     const meetings = inject(Meetings);
@@ -41,8 +40,8 @@ export class MeetingsLifecycle implements Lifecycle {
       .on('meetings:changed')
       .subscribe(({ news }) => {
         if (!news || this.navigation.url().endsWith('/meetings')) return;
-        this.dialogs.toast(NEWS[news], {
-          action: { label: 'View', run: () => this.navigation.open('meetings') },
+        this.dialogs.toast(t(NEWS[news]), {
+          action: { label: t('people.view'), run: () => this.navigation.open('meetings') },
         });
       });
   }
@@ -51,8 +50,8 @@ export class MeetingsLifecycle implements Lifecycle {
     return {
       key: `meeting:${id}`,
       start,
-      title: `Meeting with ${name}`,
-      body: `Starts at ${wallTime(start, this.zone()).time} at ${meetingPoint}`,
+      title: t('myDay.meetingWith', { name }),
+      body: t('myMeetings.reminder', { time: { time: start }, place: meetingPoint }),
       path: appLinks.meetings(),
     };
   }

@@ -7,8 +7,10 @@ import {
   signal,
   untracked,
 } from '@angular/core';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { appLinks } from '@core/utils/access/app-links';
 import { cafeOutline, todayOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -26,6 +28,13 @@ import { Meetings } from './meetings.service';
 
 const PAGE = 15;
 
+interface Section {
+  heading: PlainKey;
+  all: Meeting[];
+  /** Shown when the section is empty. Without it, an empty section is hidden. */
+  none?: PlainKey;
+}
+
 @Component({
   selector: 'app-meetings-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -39,6 +48,7 @@ const PAGE = 15;
     PageComponent,
     RowDirective,
     SteadyPipe,
+    TPipe,
   ],
   host: { '(document:visibilitychange)': 'followVisibility()' },
   templateUrl: './meetings.page.html',
@@ -61,14 +71,21 @@ export class MeetingsPage {
   protected readonly sections = computed(() => {
     const { incoming, upcoming, sent, past } = this.meetings.groups();
     const justOff = ({ id, end }: Meeting): boolean => this.fresh().has(id) && end > this.time();
-    return [
-      { heading: 'Called off', all: past.filter((meeting) => justOff(meeting) && !meeting.leavesStanding) },
-      { heading: 'Not moved', all: past.filter((meeting) => justOff(meeting) && meeting.leavesStanding) },
-      { heading: 'Incoming', all: incoming, none: 'Nobody is waiting for your answer.' },
-      { heading: 'Upcoming', all: upcoming, none: 'Accepted meetings appear here and in My agenda.' },
-      { heading: 'Sent', all: sent },
-      { heading: 'Past', all: past.filter((meeting) => !justOff(meeting)) },
-    ].map((section) => ({
+    const sections: Section[] = [
+      {
+        heading: 'myMeetings.calledOff',
+        all: past.filter((meeting) => justOff(meeting) && !meeting.leavesStanding),
+      },
+      {
+        heading: 'myMeetings.notMoved',
+        all: past.filter((meeting) => justOff(meeting) && meeting.leavesStanding),
+      },
+      { heading: 'myMeetings.incoming', all: incoming, none: 'people.nobodyWaiting' },
+      { heading: 'myMeetings.upcoming', all: upcoming, none: 'myMeetings.noUpcoming' },
+      { heading: 'myMeetings.sent', all: sent },
+      { heading: 'myMeetings.past', all: past.filter((meeting) => !justOff(meeting)) },
+    ];
+    return sections.map((section) => ({
       ...section,
       shown: section.all.slice(0, PAGE * (this.pages()[section.heading] ?? 1)),
     }));

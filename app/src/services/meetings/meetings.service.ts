@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Meeting as MeetingAnswer } from '@core/types/api/meetings';
+import { wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
@@ -20,11 +21,11 @@ export class Meetings {
     reloadOn: [inject(Socket).on('meetings:changed')],
   });
 
-  /** Earliest first. Those whose place another time took are left out. */
+  /** Earliest first. Meetings that were replaced by a proposal are left out. */
   readonly all = computed(() =>
     (this.source.value() ?? [])
       .filter(({ endedBy }) => endedBy !== 'proposal')
-      .map((answer) => readMeeting(answer, this.user()?.id, this.source.value()))
+      .map((answer) => readMeeting(answer, this.user()?.id, this.source.value() ?? [], wording()))
       .sort((a, b) => a.start - b.start),
   );
   readonly accepted = computed(() => this.all().filter(({ state }) => state === 'accepted'));
@@ -43,7 +44,7 @@ export class Meetings {
         .length,
   );
 
-  /** Shows the answer to a write, and fetches what else it changed. */
+  /** Shows the server's response at once, then reloads the list, since the write may have changed other meetings. */
   apply(changed: MeetingAnswer): void {
     this.source.update((all) => [...all.filter(({ id }) => id !== changed.id), changed]);
     void this.source.reload();

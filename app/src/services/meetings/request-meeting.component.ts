@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { cafeOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -15,7 +16,7 @@ import { Meetings } from './meetings.service';
 @Component({
   selector: 'app-request-meeting',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, ForumTimePipe, IconComponent, LinkDirective],
+  imports: [Button, ForumTimePipe, IconComponent, LinkDirective, TPipe],
   host: { class: 'stack tight' },
   template: `
     <ion-button
@@ -24,19 +25,21 @@ import { Meetings } from './meetings.service';
       [disabled]="!online() || !available()"
       (click)="actions.request(person())"
     >
-      <app-icon slot="start" [icon]="icon" />Request meeting
+      <app-icon slot="start" [icon]="icon" />{{ 'myMeetings.request' | t }}
     </ion-button>
     @if (online() && !available()) {
-      <p class="meta">This person is not taking meeting requests.</p>
+      <p class="meta">{{ 'myMeetings.notTaking' | t }}</p>
     }
     @for (meeting of arranged(); track meeting.id) {
       <a class="notice cluster" appLink="meetings" [class]="meeting.status.tone">
-        <span>{{ meeting.start | forumTime: 'moment' }} · {{ meeting.meetingPoint }}</span>
-        <span class="badge" [class]="meeting.status.tone">{{ meeting.status.label }}</span>
+        <span
+          >{{ meeting.start | forumTime: 'moment' }} · <bdi>{{ meeting.meetingPoint }}</bdi></span
+        >
+        <span class="badge" [class]="meeting.status.tone">{{ meeting.status.label | t }}</span>
       </a>
     }
     @if (arranged().length > 0) {
-      <p class="meta">Times are in {{ zoneLabel() }}.</p>
+      <p class="meta">{{ 'myMeetings.timesIn' | t: { zone: zoneLabel() } }}</p>
     }
   `,
   styles: `

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { star } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 
@@ -16,9 +18,13 @@ export interface Slot {
 @Component({
   selector: 'app-slot-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, RadioDirective, IonRadioGroup],
+  imports: [IconComponent, IonRadioGroup, RadioDirective, TPipe],
   template: `
-    <ion-radio-group aria-label="Time" [value]="value()" (ionChange)="value.set($event.detail.value)">
+    <ion-radio-group
+      [attr.aria-label]="'myMeetings.time' | t"
+      [value]="value()"
+      (ionChange)="value.set($event.detail.value)"
+    >
       @for (slot of placed(); track slot.start) {
         <ion-radio
           class="chip mono unmarked"
@@ -26,7 +32,7 @@ export interface Slot {
           [class.on]="slot.start === value()"
           [style.grid-area]="slot.area"
         >
-          {{ slot.time }}
+          {{ slot.label }}
           @if (slot.hint) {
             <app-icon [icon]="star" /><span class="sr-only">{{ slot.hint }}</span>
           }
@@ -40,7 +46,7 @@ export interface Slot {
       grid-template-columns: repeat(4, minmax(0, 1fr));
       align-content: start;
       gap: 6px;
-      /* Ends within a line, which shows that there is more. */
+      /* Cuts the last visible row in half, to show that the grid scrolls. */
       height: 231px;
       padding: 6px var(--s4);
       overflow-y: auto;
@@ -50,7 +56,8 @@ export interface Slot {
     .chip {
       position: relative;
       padding: 0;
-      font-size: min(0.875rem, 5vw);
+      font-size: min(0.875rem, 3.7vw);
+      white-space: nowrap;
     }
     app-icon {
       position: absolute;
@@ -72,6 +79,7 @@ export class SlotGridComponent {
     const hours = [...new Set(this.slots().map(({ time }) => time.slice(0, 2)))];
     return this.slots().map((slot) => ({
       ...slot,
+      label: wording().clockTime(slot.time),
       area: `${hours.indexOf(slot.time.slice(0, 2)) + 1} / ${Number(slot.time.slice(3)) / 15 + 1}`,
     }));
   });

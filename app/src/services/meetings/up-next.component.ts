@@ -1,12 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { HOUR } from '@core/types/limits/common';
-import { momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import type { PlanEntry } from '../../types/meeting';
 import { nowAndNext } from '../../utils/meetings/day-plan';
-import { lengthLabel } from '../../utils/programme/session-labels';
 import { Agenda } from '../programme/agenda.service';
 import { DayPlan } from './day-plan.service';
 
@@ -16,13 +15,15 @@ const COUNTDOWN = 6 * HOUR;
 @Component({
   selector: 'app-up-next',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LinkDirective],
+  imports: [LinkDirective, TPipe],
   template: `
     @for (cue of cues(); track cue.key) {
       <a class="row console" [appLink]="cue.link">
-        <span class="badge" [class]="cue.tone">{{ cue.next ? 'Next' : 'Now' }}</span>
+        <span class="badge" [class]="cue.tone">{{ (cue.next ? 'myDay.next' : 'myDay.now') | t }}</span>
         <span class="row-main">
-          <span class="row-title two-lines">{{ cue.title }}</span>
+          <span class="row-title two-lines"
+            ><bdi>{{ cue.title }}</bdi></span
+          >
           <span class="row-meta">{{ cue.detail }}</span>
         </span>
       </a>
@@ -38,8 +39,9 @@ const COUNTDOWN = 6 * HOUR;
     .badge {
       justify-content: center;
       gap: 3px;
-      width: 2.625rem;
-      padding: 0;
+      flex: none;
+      min-width: 2.625rem;
+      padding: 0 2px;
     }
     @container (max-width: 17rem) {
       .row {
@@ -53,7 +55,6 @@ export class UpNextComponent {
   private readonly plan = inject(DayPlan);
   private readonly agenda = inject(Agenda);
   private readonly time = inject(Clock).time;
-  private readonly zone = inject(CurrentForum).zone;
 
   protected readonly cues = computed(() =>
     nowAndNext(this.plan.entries(), this.time()).map((entry) => {
@@ -65,8 +66,8 @@ export class UpNextComponent {
         next,
         tone: next ? 'cue' : meeting ? 'go' : 'live',
         link: meeting ? 'meetings' : `session/${key}`,
-        title: meeting ? `Meeting with ${meeting.name}` : session.title,
-        detail: [this.when(entry), place, session && entry.speaking && 'You speak']
+        title: meeting ? t('myDay.meetingWith', { name: meeting.name }) : session.title,
+        detail: [this.when(entry), place, session && entry.speaking && t('myDay.youSpeak')]
           .filter(Boolean)
           .join(' · '),
       };
@@ -75,8 +76,8 @@ export class UpNextComponent {
 
   private when({ start, end }: PlanEntry): string {
     const left = start - this.time();
-    if (left <= 0) return `Until ${wallTime(end, this.zone()).time}`;
-    if (left > COUNTDOWN) return momentLabel(start, this.zone());
-    return `${wallTime(start, this.zone()).time}, in ${lengthLabel(left)}`;
+    if (left <= 0) return t('myDay.until', { time: { time: end } });
+    if (left > COUNTDOWN) return wording().moment(start);
+    return t('myDay.startsIn', { time: { time: start }, length: { duration: left } });
   }
 }

@@ -1,27 +1,29 @@
-<app-page heading="Delete my account" back="privacy">
+<app-page [heading]="'privacy.deleteAccount' | t" back="privacy">
   <p class="row">
     <span class="row-main">
-      <span class="row-meta">Signed in as</span>
-      <span class="row-title">{{ email }}</span>
+      <span class="row-meta">{{ 'privacy.signedInAs' | t }}</span>
+      <span class="row-title"
+        ><bdi>{{ email }}</bdi></span
+      >
     </span>
   </p>
-  <h2 class="strip">Deleted at once</h2>
+  <h2 class="strip">{{ 'privacy.deletedAtOnce' | t }}</h2>
   <ul class="stack tight pad">
-    <li>Your profile, photo and badge</li>
-    <li>Your messages, questions and bookmarks</li>
-    <li>Your connections and meetings. The people you were to meet are told.</li>
+    <li>{{ 'privacy.deletedProfile' | t }}</li>
+    <li>{{ 'privacy.deletedMessages' | t }}</li>
+    <li>{{ 'privacy.deletedConnections' | t }}</li>
   </ul>
-  <h2 class="strip">Kept</h2>
+  <h2 class="strip">{{ 'privacy.kept' | t }}</h2>
   <ul class="stack tight pad">
-    <li>Your registration, so you can sign in again and start afresh. The organisers can remove it.</li>
-    <li>Your name on sessions that you present</li>
-    <li>Anything that was reported, until it has been reviewed</li>
+    <li>{{ 'privacy.keptRegistration' | t }}</li>
+    <li>{{ 'privacy.keptName' | t }}</li>
+    <li>{{ 'privacy.keptReported' | t }}</li>
   </ul>
   <div class="stack tight pad">
     @if (failure()) {
       <p class="notice danger" role="alert">{{ failure() }}</p>
     } @else if (!online()) {
-      <p class="notice">Deleting your account needs a connection.</p>
+      <p class="notice">{{ 'privacy.deleteOffline' | t }}</p>
     }
     <ion-button
       fill="outline"
@@ -30,7 +32,7 @@
       [busy]="myData.downloading()"
       (click)="myData.download()"
     >
-      Download my data first
+      {{ 'privacy.downloadFirst' | t }}
     </ion-button>
     <ion-button
       fill="outline"
@@ -40,10 +42,10 @@
       [busy]="deleting()"
       (click)="delete()"
     >
-      Delete my account
+      {{ 'privacy.deleteAccount' | t }}
     </ion-button>
     <ion-button fill="clear" expand="block" (click)="navigation.back('/more/privacy')">
-      Keep my account
+      {{ 'privacy.keepAccount' | t }}
     </ion-button>
   </div>
 </app-page>

@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { messageOf } from '../../lib/net/api-error';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -12,14 +14,14 @@ import { MyData } from './my-data.service';
 @Component({
   selector: 'app-delete-account-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, PageComponent],
+  imports: [Button, PageComponent, TPipe],
   templateUrl: './delete-account.page.html',
   styles: `
     .strip {
       position: static;
     }
     ul {
-      padding-left: calc(var(--s4) + 1em);
+      padding-inline-start: calc(var(--s4) + 1em);
       border-bottom: 1px solid var(--rule);
     }
   `,
@@ -38,9 +40,9 @@ export class DeleteAccountPage {
 
   protected async delete(): Promise<void> {
     const question = {
-      heading: 'Delete your account?',
-      text: 'This cannot be undone.',
-      confirm: 'Delete',
+      heading: t('privacy.deleteQuestion'),
+      text: t('privacy.noUndo'),
+      confirm: t('common.delete'),
       danger: true,
     };
     if (this.deleting() || !(await this.dialogs.confirm(question))) return;

@@ -1,47 +1,46 @@
-<app-page heading="Erase personal data">
+<app-page [heading]="'erasure.title' | t">
   @let now = status.value();
   @let event = forum();
   @if (now && event) {
-    <h2 class="strip">Erased for good</h2>
+    <h2 class="strip">{{ 'erasure.erased' | t }}</h2>
     <ul class="stack tight pad">
       <li>
-        The list of {{ countOf(now.registered, 'person', 'people') }}, and
-        {{ countOf(now.accounts, 'account') }} with their profiles and photos
+        {{ 'erasure.erasedPeople' | t: { people: now.registered, accounts: now.accounts } }}
       </li>
-      <li>Bookmarks, votes, questions, messages, ratings, connections and meetings</li>
-      <li>Speaker profiles, unless you keep them</li>
-      <li>The log, suspensions, and mail or pushes that are still waiting</li>
+      <li>{{ 'erasure.erasedActivity' | t }}</li>
+      <li>{{ 'erasure.erasedSpeakers' | t }}</li>
+      <li>{{ 'erasure.erasedLog' | t }}</li>
     </ul>
-    <h2 class="strip">Kept</h2>
+    <h2 class="strip">{{ 'privacy.kept' | t }}</h2>
     <ul class="stack tight pad">
-      <li>Sessions, rooms, maps, essentials and announcements</li>
-      <li>Your address, as the only organiser</li>
+      <li>{{ 'erasure.keptProgramme' | t }}</li>
+      <li>{{ 'erasure.keptAddress' | t }}</li>
       <li>
-        Backups and exports that you made. Download what you need first, and delete them when you are done.
+        {{ 'erasure.keptBackups' | t }}
       </li>
-      <li>If a backup is running now, the database’s files hold the erased data until it ends.</li>
+      <li>{{ 'erasure.keptDuringBackup' | t }}</li>
     </ul>
-    <h2 class="strip">Erase</h2>
+    <h2 class="strip">{{ 'erasure.erase' | t }}</h2>
     <div class="stack pad">
       @if (!now.forumOver) {
-        <p class="notice cue">You can erase after the forum’s last day, {{ dateLabel(event.endDate) }}.</p>
+        <p class="notice cue">{{ 'erasure.notYet' | t: { date: { date: event.endDate } } }}</p>
       } @else if (fresh()) {
         <form class="stack" [formGroup]="form" (ngSubmit)="erase.run()">
           <app-field
-            ><ion-checkbox labelPlacement="end" formControlName="keepSpeakers"
-              >Keep speakers’ names, photos and bios</ion-checkbox
-            ></app-field
+            ><ion-checkbox labelPlacement="end" formControlName="keepSpeakers">{{
+              'erasure.keepSpeakers' | t
+            }}</ion-checkbox></app-field
           >
-          <app-field label="The forum’s name" [hint]="'Type “' + event.name + '” to confirm.'"
-            ><input autocomplete="off" formControlName="forumName"
+          <app-field [label]="'erasure.forumName' | t" [hint]="'erasure.typeName' | t: { name: event.name }"
+            ><input dir="auto" autocomplete="off" formControlName="forumName"
           /></app-field>
-          <app-submit danger [of]="erase">Erase all personal data</app-submit>
+          <app-submit danger [of]="erase">{{ 'erasure.eraseAll' | t }}</app-submit>
         </form>
       } @else if (signIn.attempt(); as attempt) {
         <app-sign-in-code [attempt]="attempt" [next]="here" />
       } @else {
-        <p>This cannot be undone, so sign in again first, to show that it is you.</p>
-        <ion-button expand="block" (click)="sendCode()">Mail me a code</ion-button>
+        <p>{{ 'erasure.signInAgain' | t }}</p>
+        <ion-button expand="block" (click)="sendCode()">{{ 'erasure.mailCode' | t }}</ion-button>
       }
     </div>
   } @else {

@@ -2,10 +2,10 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type ErasureRequest, erasureRequest } from '@core/types/api/erasure';
 import { MINUTE } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
 import { foldText } from '@core/utils/text/fold-text';
-import { dateLabel } from '@core/utils/time/forum-time';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -32,11 +32,12 @@ import { SignIn } from '../account/sign-in.service';
     ReactiveFormsModule,
     SignInCodeComponent,
     SubmitComponent,
+    TPipe,
   ],
   templateUrl: './erasure.page.html',
   styles: `
     ul {
-      padding-left: calc(var(--s4) + 1.25em);
+      padding-inline-start: calc(var(--s4) + 1.25em);
     }
   `,
 })
@@ -53,8 +54,6 @@ export class ErasurePage {
   protected readonly fresh = computed(
     () => this.clock.time() < Date.parse(this.status.value()?.freshUntil ?? ''),
   );
-  protected readonly countOf = countOf;
-  protected readonly dateLabel = dateLabel;
 
   protected readonly form = inject(NonNullableFormBuilder).group({ forumName: '', keepSpeakers: false });
   protected readonly erase = submission({
@@ -63,7 +62,7 @@ export class ErasurePage {
       ({ forumName }) => foldText(forumName) === foldText(this.forum()?.name ?? ''),
       {
         path: ['forumName'],
-        error: 'This is not the forum’s name.',
+        error: () => t('erasure.nameDiffers'),
       },
     ),
     send: (body) => this.confirmAndErase(body),
@@ -77,9 +76,9 @@ export class ErasurePage {
 
   private async confirmAndErase(body: ErasureRequest): Promise<void> {
     const sure = await this.dialogs.confirm({
-      heading: 'Erase all personal data?',
-      text: 'Everyone is signed out, you too. This cannot be undone.',
-      confirm: 'Erase',
+      heading: t('erasure.question'),
+      text: t('erasure.questionText'),
+      confirm: t('erasure.erase'),
       danger: true,
     });
     if (sure)

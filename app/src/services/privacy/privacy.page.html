@@ -1,8 +1,8 @@
-<app-page heading="Privacy" [refreshes]="[blocked]">
+<app-page [heading]="'privacy.title' | t" [refreshes]="[blocked]">
   @if (!online()) {
-    <p class="notice">Changes here need a connection.</p>
+    <p class="notice">{{ 'privacy.changesOffline' | t }}</p>
   }
-  <h2 class="strip">Who can reach you</h2>
+  <h2 class="strip">{{ 'privacy.reach' | t }}</h2>
   @for (choice of choices; track choice.key) {
     <ion-toggle
       class="row"
@@ -18,45 +18,49 @@
   }
   @if (switches.delayed()) {
     <p class="notice cue" role="status">
-      Your last change is not saved yet. The app keeps trying to send it.
+      {{ 'privacy.notSavedYet' | t }}
     </p>
   }
 
-  <h2 class="strip">Blocked people</h2>
+  <h2 class="strip">{{ 'privacy.blockedPeople' | t }}</h2>
   @if (blocked.value(); as people) {
     @for (person of people | steady; track person.id) {
-      @let name = person.displayName || 'New participant';
+      @let name = person.displayName || ('privacy.newParticipant' | t);
       <div [appRow]="person" class="row">
         <app-avatar [name]="name" [size]="36" />
-        <span class="row-main row-title">{{ name }}</span>
+        <span class="row-main row-title"
+          ><bdi>{{ name }}</bdi></span
+        >
         <ion-button
           fill="outline"
           size="small"
-          [label]="'Unblock ' + name"
+          [label]="'privacy.unblockName' | t: { name }"
           [disabled]="!online()"
           (click)="safety.unblock({ id: person.id, displayName: name })"
         >
-          Unblock
+          {{ 'safety.unblock' | t }}
         </ion-button>
       </div>
     } @empty {
-      <p class="row muted">Nobody. You can block someone from their profile.</p>
+      <p class="row muted">{{ 'privacy.nobodyBlocked' | t }}</p>
     }
   } @else {
     <app-load-state [source]="blocked" />
   }
 
-  <h2 class="strip">Your data</h2>
+  <h2 class="strip">{{ 'privacy.yourData' | t }}</h2>
   <button type="button" class="row" [disabled]="!online()" (click)="myData.download()">
     <app-icon class="row-icon" [icon]="icons.downloadOutline" />
     <span class="row-main">
-      <span class="row-title">{{ myData.downloading() ? 'Preparing your file…' : 'Download my data' }}</span>
-      <span class="row-meta">Your profile and all that you did here, as one JSON file</span>
+      <span class="row-title">{{
+        (myData.downloading() ? 'privacy.preparing' : 'privacy.download') | t
+      }}</span>
+      <span class="row-meta">{{ 'privacy.downloadHint' | t }}</span>
     </span>
   </button>
   <a class="row" appLink="delete-account">
     <app-icon class="row-icon error" [icon]="icons.trashOutline" />
-    <span class="row-main row-title error">Delete my account</span>
+    <span class="row-main row-title error">{{ 'privacy.deleteAccount' | t }}</span>
     <app-icon [icon]="icons.chevronForward" />
   </a>
 </app-page>

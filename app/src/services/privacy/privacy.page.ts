@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { chevronForward, downloadOutline, trashOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { Connectivity } from '../../lib/net/connectivity';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Button } from '../../lib/ui/button.directive';
@@ -29,6 +30,7 @@ import { Safety } from '../safety/safety.service';
     PageComponent,
     RowDirective,
     SteadyPipe,
+    TPipe,
   ],
   templateUrl: './privacy.page.html',
   styles: `

@@ -3,7 +3,7 @@ import { flagOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
 import { IconComponent } from '../../lib/ui/icon.component';
 
-/** The quiet flag beside something that can be reported. */
+/** The small flag button beside something that can be reported. */
 @Component({
   selector: 'app-flag-button',
   changeDetection: ChangeDetectionStrategy.OnPush,

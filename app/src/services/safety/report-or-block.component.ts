@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { FlagButtonComponent } from './flag-button.component';
 import { Safety } from './safety.service';
 
@@ -6,10 +7,10 @@ import { Safety } from './safety.service';
 @Component({
   selector: 'app-report-or-block',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FlagButtonComponent],
+  imports: [FlagButtonComponent, TPipe],
   template: `
     <app-flag-button
-      [label]="'Report or block ' + name()"
+      [label]="'safety.reportOrBlockName' | t: { name: name() }"
       (pressed)="safety.reportOrBlock({ id: userId(), displayName: name() }, text() ?? undefined)"
     />
   `,

@@ -11,8 +11,11 @@ import {
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { reportInput } from '@core/types/api/people-safety';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
+import { phrase } from '@core/types/messages/phrase';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import type * as z from 'zod';
+import { TPipe } from '../../lib/i18n/t.pipe';
+
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -28,42 +31,54 @@ import type { NamedPerson } from './blocks.service';
 @Component({
   selector: 'app-report-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, RadioDirective, IonRadioGroup, ReactiveFormsModule, SubmitComponent],
+  imports: [
+    Button,
+    FieldComponent,
+    IonRadioGroup,
+    RadioDirective,
+    ReactiveFormsModule,
+    SubmitComponent,
+    TPipe,
+  ],
   template: `
     @if (undelivered()) {
       <div class="stack pad">
-        <p class="notice cue" role="alert">Nobody can read your report yet.</p>
+        <p class="notice cue" role="alert">{{ 'safety.undelivered' | t }}</p>
         <p>
-          {{ person().displayName }} is the only organiser, and is never shown a report about themselves.
-          Yours is kept, and reaches the next organiser who joins them.
+          {{ 'safety.onlyOrganiser' | t: { name: person().displayName } }}
         </p>
-        <p>To be heard now, speak to the venue’s staff or to whoever is behind the forum.</p>
-        <ion-button #done fill="outline" expand="block" (click)="sheets.close(false)">Done</ion-button>
+        <p>{{ 'safety.speakToStaff' | t }}</p>
+        <ion-button #done fill="outline" expand="block" (click)="sheets.close(false)">{{
+          'common.done' | t
+        }}</ion-button>
       </div>
     } @else {
       <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
         @if (quote()) {
-          <p class="notice prose" dir="auto"><b>Sent with your report:</b> {{ quote() }}</p>
+          <p class="notice prose">
+            <b>{{ 'safety.sentWith' | t }}</b> <bdi>{{ quote() }}</bdi>
+          </p>
         }
         <fieldset class="field">
-          <legend>What is wrong?</legend>
-          <ion-radio-group aria-label="What is wrong?" formControlName="reason">
+          <legend>{{ 'safety.whatIsWrong' | t }}</legend>
+          <ion-radio-group [attr.aria-label]="'safety.whatIsWrong' | t" formControlName="reason">
             @for (reason of reasons; track reason[0]) {
-              <ion-radio label-placement="end" justify="start" [value]="reason[0]">{{ reason[1] }}</ion-radio>
+              <ion-radio label-placement="end" justify="start" [value]="reason[0]">{{
+                reason[1] | t
+              }}</ion-radio>
             }
           </ion-radio-group>
         </fieldset>
-        <app-field label="What happened? (optional)" [max]="noteLimit">
-          <textarea formControlName="note" rows="3"></textarea>
+        <app-field [label]="'safety.whatHappened' | t" [max]="noteLimit">
+          <textarea dir="auto" formControlName="note" rows="3"></textarea>
         </app-field>
         <p class="meta">
-          The organisers see your name. {{ person().displayName }} is not told who reported them. If it is
-          urgent, speak to any member of staff.
+          {{ 'safety.whoSees' | t: { name: person().displayName } }}
           @if (forum()?.contactEmail; as address) {
-            You can also write to <a [href]="'mailto:' + address">{{ address }}</a>.
+            {{ 'safety.writeTo' | t }} <a dir="ltr" [href]="'mailto:' + address">{{ address }}</a>
           }
         </p>
-        <app-submit class="docked" [of]="send">Send report</app-submit>
+        <app-submit class="docked" [of]="send">{{ 'safety.send' | t }}</app-submit>
       </form>
     }
   `,
@@ -85,7 +100,7 @@ export class ReportSheetComponent implements HoldsUnsavedChanges {
   protected readonly send = new Editing({
     name: 'report',
     scope: () => this.person().id,
-    label: () => `A report about ${this.person().displayName}`,
+    label: () => phrase('safety.draft', { name: this.person().displayName }),
     form: this.form,
     schema: reportInput,
     body: (values) => values as z.input<typeof reportInput>,

@@ -1,13 +1,11 @@
 import { inject, Injectable } from '@angular/core';
+import { t } from '../../lib/i18n/wording';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Sheets } from '../../lib/ui/sheets';
 import { Blocks, type NamedPerson } from './blocks.service';
 import type { SenderOption } from './sender-options.sheet';
 
-/** Stands for the name of someone whose profile is not available. */
-export const UNNAMED = 'This person';
-
-/** Blocking and reporting from any screen. Each asks, sends and tells the result by itself. */
+/** Blocking and reporting from any screen. Each method shows its own dialog, sends the request and shows the result. */
 @Injectable({ providedIn: 'root' })
 export class Safety {
   private readonly blocks = inject(Blocks);
@@ -17,7 +15,7 @@ export class Safety {
   /** Offers both. `text` is what the person sent, which the report then quotes. */
   async reportOrBlock(person: NamedPerson, text?: string): Promise<void> {
     const { SenderOptionsSheet } = await import('./sender-options.sheet');
-    const option = await this.sheets.open<SenderOption>('Report or block', SenderOptionsSheet, {
+    const option = await this.sheets.open<SenderOption>(t('safety.reportOrBlock'), SenderOptionsSheet, {
       person,
       text,
     });
@@ -27,29 +25,32 @@ export class Safety {
 
   async block(person: NamedPerson): Promise<void> {
     const sure = await this.dialogs.confirm({
-      heading: person.displayName === UNNAMED ? 'Block this person?' : `Block ${person.displayName}?`,
-      text: 'Neither of you can send the other a request, your connection and meetings end, and their messages are hidden from you. They are not told of the block.',
-      confirm: 'Block',
+      heading:
+        person.displayName === t('safety.unnamed')
+          ? t('safety.blockUnnamedQuestion')
+          : t('safety.blockQuestion', { name: person.displayName }),
+      text: t('safety.blockText'),
+      confirm: t('safety.block'),
       danger: true,
     });
-    if (sure) await this.tell(this.blocks.add(person), `${person.displayName} is blocked`);
+    if (sure) await this.tell(this.blocks.add(person), t('safety.blocked', { name: person.displayName }));
   }
 
   unblock({ id, displayName }: NamedPerson): Promise<void> {
-    return this.tell(this.blocks.remove(id), `${displayName} is no longer blocked`);
+    return this.tell(this.blocks.remove(id), t('safety.unblocked', { name: displayName }));
   }
 
   async report(person: NamedPerson, quote?: string): Promise<void> {
     const { ReportSheetComponent } = await import('./report-sheet.component');
-    const sent = await this.sheets.open<boolean>('Report this person', ReportSheetComponent, {
+    const sent = await this.sheets.open<boolean>(t('safety.reportPerson'), ReportSheetComponent, {
       person,
       quote,
     });
     if (!sent) return;
-    this.dialogs.toast('Reported to the organisers', {
+    this.dialogs.toast(t('safety.reported'), {
       action: this.blocks.ids().has(person.id)
         ? undefined
-        : { label: 'Block too', run: () => this.block(person) },
+        : { label: t('safety.blockToo'), run: () => this.block(person) },
     });
   }
 

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { banOutline, flagOutline } from 'ionicons/icons';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { Blocks, type NamedPerson } from './blocks.service';
@@ -9,7 +10,7 @@ export type SenderOption = 'report' | 'block';
 /** What can be done about the sender of a request or a question. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent],
+  imports: [IconComponent, TPipe],
   template: `
     @let name = person().displayName;
     @let blocked = blocks.ids().has(person().id);
@@ -19,15 +20,17 @@ export type SenderOption = 'report' | 'block';
     <button type="button" class="row" (click)="choose('report')">
       <app-icon class="row-icon" [icon]="icons.flagOutline" />
       <span class="row-main">
-        <span class="row-title">Report {{ name }}</span>
-        <span class="row-meta">The organisers review it. The person is not told who reported them.</span>
+        <span class="row-title">{{ 'safety.reportName' | t: { name } }}</span>
+        <span class="row-meta">{{ 'safety.reportHint' | t }}</span>
       </span>
     </button>
     <button type="button" class="row" [disabled]="blocked" (click)="choose('block')">
       <app-icon class="row-icon" [icon]="icons.banOutline" />
       <span class="row-main">
-        <span class="row-title">{{ blocked ? 'You blocked' : 'Block' }} {{ name }}</span>
-        <span class="row-meta">They cannot send you requests, even from a new account.</span>
+        <span class="row-title">{{
+          (blocked ? 'safety.youBlocked' : 'safety.blockName') | t: { name }
+        }}</span>
+        <span class="row-meta">{{ 'safety.blockHint' | t }}</span>
       </span>
     </button>
   `,

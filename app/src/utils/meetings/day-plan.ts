@@ -5,10 +5,10 @@ import type { Commitment, Meeting, PlanEntry } from '../../types/meeting';
 export const takesTime = ({ session }: Commitment): boolean =>
   !session || (!session.cancelled && session.type !== 'break');
 
-/** What others wait for goes before what was only starred. */
+/** Among entries that start together, own talks come first, then meetings, then bookmarks. */
 const rank = (commitment: Commitment): number => (commitment.meeting ? 1 : commitment.speaking ? 0 : 2);
 
-/** Everything in order, in one pass: whatever starts before the latest end so far clashes with it. */
+/** Sorts all entries by start, and marks clashes and free time. An entry clashes if it starts before an earlier one ends. */
 export function planOf(
   starred: readonly Session[],
   talks: readonly Session[],
@@ -35,7 +35,7 @@ export function planOf(
   return plan;
 }
 
-/** What is under way, the latest to have started, and what starts next. */
+/** The running entry that started last, and the next entry to start. */
 export function nowAndNext(plan: readonly PlanEntry[], now: number): PlanEntry[] {
   const ahead = plan.filter((entry) => entry.end > now && !entry.session?.cancelled);
   const running = ahead.findLast((entry) => entry.start <= now && takesTime(entry));

@@ -1,11 +1,14 @@
 import type { Meeting as MeetingAnswer } from '@core/types/api/meetings';
 import { MINUTE } from '@core/types/limits/common';
+import type { PlainKey } from '@core/types/messages/phrase';
+import type { Wording } from '@core/utils/i18n/wording';
 import type { Meeting, MeetingGroup } from '../../types/meeting';
 
 export function readMeeting(
   answer: MeetingAnswer,
   userId: string | undefined,
-  all: MeetingAnswer[] = [],
+  all: MeetingAnswer[],
+  { t }: Wording,
 ): Meeting {
   const replaced = answer.replacesId ? all.find(({ id }) => id === answer.replacesId) : undefined;
   const start = Date.parse(answer.start);
@@ -15,7 +18,7 @@ export function readMeeting(
     end: start + answer.durationMin * MINUTE,
     leavesStanding: replaced?.state === 'accepted' || replaced?.state === 'pending',
     mine: answer.requesterId === userId,
-    name: answer.person?.displayName ?? 'Deleted account',
+    name: answer.person?.displayName ?? t('myDay.deletedAccount'),
   };
 }
 
@@ -25,19 +28,20 @@ export function groupOf({ state, start, end, mine }: Meeting, now: number): Meet
 }
 
 /** Its state in a word or two, with the class of its badge. */
-export function statusOf(meeting: Meeting, now: number): { label: string; tone: string } {
+export function statusOf(meeting: Meeting, now: number): { label: PlainKey; tone: string } {
   const { state, start, end, mine, endedBy } = meeting;
   if (state === 'accepted') {
-    if (end <= now) return { label: 'Ended', tone: '' };
-    return { label: start <= now ? 'Now' : 'Accepted', tone: 'go' };
+    if (end <= now) return { label: 'myMeetings.ended', tone: '' };
+    return { label: start <= now ? 'myDay.now' : 'myMeetings.accepted', tone: 'go' };
   }
   if (state === 'pending') {
-    if (start <= now) return { label: 'Expired', tone: '' };
-    return { label: mine ? 'Awaiting answer' : 'Asks to meet', tone: 'cue' };
+    if (start <= now) return { label: 'myMeetings.expired', tone: '' };
+    return { label: mine ? 'myMeetings.awaiting' : 'myMeetings.asksToMeet', tone: 'cue' };
   }
-  if (endedBy === 'forum') return { label: 'Forum times changed', tone: 'danger' };
+  if (endedBy === 'forum') return { label: 'myMeetings.forumChanged', tone: 'danger' };
   if (meeting.leavesStanding)
-    return { label: state === 'declined' ? 'Move declined' : 'Move withdrawn', tone: '' };
-  if (endedBy === (mine ? 'requester' : 'invitee')) return { label: `You ${state}`, tone: '' };
-  return { label: state === 'declined' ? 'Declined' : 'Cancelled', tone: 'danger' };
+    return { label: state === 'declined' ? 'myMeetings.moveDeclined' : 'myMeetings.moveWithdrawn', tone: '' };
+  if (endedBy === (mine ? 'requester' : 'invitee'))
+    return { label: state === 'declined' ? 'myMeetings.youDeclined' : 'myMeetings.youCancelled', tone: '' };
+  return { label: state === 'declined' ? 'myMeetings.declined' : 'myMeetings.cancelled', tone: 'danger' };
 }
