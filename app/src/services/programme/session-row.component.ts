@@ -111,7 +111,8 @@ export class SessionRowComponent {
       timeWidth: words.clockTime('22:30').length,
       to: t('programme.spokenTo'),
       bookmark: t('programme.bookmarkNamed', { title: session.title }),
-      place: place.filter(Boolean).join(' · '),
+      // The right-to-left mark keeps neighbouring Latin names in the line's order.
+      place: place.filter(Boolean).join(words.direction === 'rtl' ? '\u200f · ' : ' · '),
       speakers: this.agenda.speakerNames(session),
       colour: this.agenda.colourOf(session),
     };

@@ -18,6 +18,9 @@
     border-inline-start: 1px solid var(--rule);
   }
 }
+.chips {
+  flex-wrap: wrap;
+}
 .chips ion-button {
   flex: none;
 }
