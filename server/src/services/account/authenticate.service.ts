@@ -8,10 +8,10 @@ import { findForum } from '../forum/forum.service';
 import { usersChanged } from './people-changes.service';
 import { selectActors } from './tokens.queries';
 
-/** Past this many people the cache starts afresh. */
+/** The cache is cleared when it holds more people than this. */
 const CACHED_USERS = 100_000;
 
-/** Valid tokens, so that a vote needs no look-up. A signal drops a user's on every node. */
+/** Caches valid tokens, so that requests need no query. A signal evicts a user's tokens on every node. */
 class ActorCache {
   private readonly byHash = new Map<string, Actor>();
   private readonly hashesByUser = new Map<string, Set<string>>();
@@ -44,7 +44,7 @@ class ActorCache {
     const actors = (
       await Promise.all(chunks(hashes).map((chunk) => selectActors(this.ctx.db, chunk)))
     ).flat();
-    // A signal during the query may have revoked what it read.
+    // A token may have been revoked while the query ran.
     for (const actor of version === this.version ? actors : []) {
       this.byHash.set(actor.tokenHash, actor);
       this.hashesByUser.set(

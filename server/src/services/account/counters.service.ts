@@ -11,11 +11,11 @@ import type { Context } from '../../lib/runtime/context';
 import { count, resetCounters, waitFor } from '../../lib/db/rate-counters';
 import type { Db, Tx } from '../../types/database';
 
-/** Counts one, and gives how long to wait if that was one too many, or else 0. */
+/** Counts one use. Returns the time to wait if the limit is exceeded, or else 0. */
 export const countUse = (ctx: Context, tx: Tx, name: LimitName, ...holders: Holder[]): Promise<number> =>
   count(tx, limitKey(name, ...holders), LIMITS[name], ctx.clock.now());
 
-/** Counts one, and refuses if that was one too many. */
+/** Counts one use, and throws a refusal if the limit is exceeded. */
 export async function spend(ctx: Context, tx: Tx, name: RefusingLimit, holder: Holder): Promise<void> {
   requireWithinLimit(name, await countUse(ctx, tx, name, holder));
 }

@@ -6,7 +6,7 @@ import { Allowance } from '../../lib/concurrency/allowance';
 import { perContext } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 
-/** Far above what fingers manage. The reads let every socket's app catch up at the same moment. */
+/** Rate limits far above manual use. The read limit lets all of a person's devices refresh at once. */
 const PERSON_LIMITS = {
   actions: { atOnce: 1200, perMinute: 1200 },
   reads: { atOnce: 600, perMinute: 1200 },
@@ -18,7 +18,7 @@ const SOCKET_RETRY = 5 * SECOND;
 
 type Person = Pick<Actor, 'registrationId' | 'role'>;
 
-/** Bounds one person's share of one node. Organisers' calls are not counted: they load whole programmes by script. */
+/** Rate-limits one person on one node. Organisers are exempt, since they load whole programmes by script. */
 class PersonLimits {
   private readonly actions = new Allowance(PERSON_LIMITS.actions);
   private readonly reads = new Allowance(PERSON_LIMITS.reads);

@@ -29,7 +29,7 @@ export async function takeTries(tx: Tx, links: LinkRow[]): Promise<void> {
     .execute();
 }
 
-/** Of several racing calls, one gets `true`. */
+/** If several calls race, exactly one returns `true`. */
 export async function spendLink(tx: Tx, hash: string): Promise<boolean> {
   const { numUpdatedRows } = await tx
     .updateTable('signInLinks')

@@ -13,7 +13,7 @@ export async function announcePeople(ctx: Context, tx: Tx, people: ChangedPeople
   for (const ids of chunks(people.userIds, IDS_PER_SIGNAL)) await ctx.bus.publish(tx, usersChanged, ids);
 }
 
-/** Call after writing to `users`, `participants` or `suspensions`. Caches, sockets and other features follow. */
+/** Call after writing to `users`, `participants` or `suspensions`, to update caches, sockets and other features. */
 export async function peopleChanged(ctx: Context, tx: Tx, emails: string[]): Promise<void> {
   if (emails.length > 0) await announcePeople(ctx, tx, { emails, userIds: await selectUserIds(tx, emails) });
 }

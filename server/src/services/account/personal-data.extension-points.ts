@@ -1,5 +1,5 @@
 // Rows are exported, deleted and erased by their table's class (utils/privacy/table-classes.ts).
-// A feature extends these only to shape a section, or to tell others of what is about to go.
+// A feature extends these only to format a section of the export, or to notify people before rows are deleted.
 import type { Context } from '../../lib/runtime/context';
 import { ExtensionPoint } from '../../lib/runtime/extension-point';
 import type { Tx } from '../../types/database';

@@ -22,7 +22,7 @@ export async function getMe(db: Db, userId: string): Promise<Me> {
 }
 
 export async function exportProfile(ctx: Context, userId: string): Promise<Record<string, unknown>> {
-  // The alias is a credential, and the file may be passed on.
+  // The push alias is left out: it is a credential, and the export may be shared.
   const { pushAlias, ...profile } = await getMe(ctx.db, userId);
   return { profile: { ...profile, photo: await embedImage(ctx.db, profile.photoUrl) } };
 }
@@ -53,7 +53,7 @@ export function changeProfile(
   });
 }
 
-/** With `null`, removes it. */
+/** Sets the profile photo, or removes it when given `null`. */
 export async function replacePhoto(ctx: Context, actor: Actor, bytes: Buffer | null): Promise<Me> {
   if (bytes) await ctx.write((tx) => spend(ctx, tx, 'photos', actor));
   const image = bytes && (await encodePortrait(bytes, 'participant'));

@@ -8,7 +8,7 @@ import { seal, unseal } from '../../lib/crypto/seal';
 import { authenticate } from './authenticate.service';
 import { getMe } from './profile.service';
 
-/** The most that browsers allow. The token's own end is checked when it is restored. */
+/** The longest cookie lifetime that browsers allow. The token's expiry is checked when it is restored. */
 const MAX_AGE = (400 * DAY) / SECOND;
 
 function setCookies(
@@ -37,7 +37,7 @@ const tokenIn = (jar: CookieJar): string | undefined =>
 export const keepSignIn = (ctx: Context, jar: CookieJar, token: string): void =>
   setCookies(ctx, jar, seal(token), MAX_AGE);
 
-/** Gives back the same token, so whatever ends a token ends its cookies too, and restoring extends nothing. */
+/** Returns the original token, so revoking it also invalidates its cookies, and restoring never extends it. */
 export async function restoreSignIn(ctx: Context, jar: CookieJar): Promise<SignedIn> {
   const accessToken = tokenIn(jar);
   const actor = await authenticate(ctx, accessToken);
@@ -45,7 +45,7 @@ export async function restoreSignIn(ctx: Context, jar: CookieJar): Promise<Signe
   return { accessToken, user: await getMe(ctx.db, actor.id), firstSignIn: false };
 }
 
-/** Leaves alone the cookies of a later sign-in, since a token may be revoked long after its owner left. */
+/** Keeps cookies that belong to a later sign-in, since a token may be revoked long after its user signed out. */
 export function dropCookiesOf(ctx: Context, jar: CookieJar, token: string): void {
   if (jar.get(SIGN_IN_COOKIES.sealed) && (tokenIn(jar) ?? token) === token)
     setCookies(ctx, jar, { sealed: '', key: '' }, 0);

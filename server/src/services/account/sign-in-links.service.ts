@@ -15,9 +15,9 @@ import { selectRegistration, updateUser } from './users.queries';
 
 interface LinkOptions {
   validFor?: number;
-  /** Anyone can have a code mailed, so a limit on wrong guesses can close those. It closes no others. */
+  /** Anyone can request a mailed code, so only mailed codes are disabled by the limit on wrong guesses. */
   mailed?: boolean;
-  /** The sign-in of the device that shows it. */
+  /** The token of the signed-in device that displays this link. */
   issuerTokenHash?: string;
 }
 
@@ -61,7 +61,7 @@ export function issueDeviceCode(ctx: Context, actor: Actor): Promise<ShownSignIn
   });
 }
 
-/** Only whoever was shown a sign-in knows its id. */
+/** The id serves as the credential: only the client that displayed the sign-in knows it. */
 export async function getShownSignInState(ctx: Context, id: string): Promise<ShownSignInState> {
   const link = await selectLink(ctx.db, id);
   if (link?.spent) return 'used';

@@ -16,7 +16,7 @@ import { signInByCode } from './account.extension-points';
 const invalidLink = (): Refusal =>
   new Refusal(400, 'invalid_link', 'This link was used already or has expired. Ask for a new one.');
 
-/** While no further mail can be had, the newest one outlasts its ten minutes. */
+/** While the mail limit blocks another mail, the newest link stays valid beyond its ten minutes. */
 async function isLive(ctx: Context, db: Db, link: LinkRow): Promise<boolean> {
   if (link.expiresAt > ctx.clock.now()) return true;
   const registration = link.newest ? await selectRegistration(db, link.email) : undefined;
@@ -48,7 +48,7 @@ async function signInBy(ctx: Context, tx: Tx, link: LinkRow): Promise<SignedIn |
   if (!(await spendLink(tx, link.hash))) return invalidLink();
   await resetMailLimits(tx, requireRegistered(await selectRegistration(tx, link.email)));
   if (!link.issuerTokenHash) return issueToken(ctx, tx, link.email);
-  // A device passes on its own sign-in, which this makes neither more recent nor longer.
+  // A sign-in from another device keeps that device's sign-in time and expiry.
   const issuer = await selectIssuer(tx, link.issuerTokenHash);
   return issuer ? issueToken(ctx, tx, link.email, issuer.expiresAt, issuer.issuedAt) : invalidLink();
 }
@@ -58,7 +58,7 @@ export async function verifySignIn(ctx: Context, proof: SignInProof): Promise<Si
     const signedIn = 'code' in proof && (await signIn(ctx, proof.email, proof.code));
     if (signedIn) return signedIn;
   }
-  // A refusal is returned and not thrown, so that the spent try is committed.
+  // The refusal is returned, not thrown, so that the transaction commits the failed attempt.
   const outcome = await ctx.write(async (tx) => {
     const link = await ('code' in proof
       ? findByCode(ctx, tx, proof.email, proof.code)

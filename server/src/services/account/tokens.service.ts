@@ -26,13 +26,13 @@ export async function issueToken(
   return { accessToken, user: (await selectMe(tx, id)) as Me, firstSignIn: created };
 }
 
-/** Ends every token, socket, push and unspent link of an address. */
+/** Revokes all tokens, sockets, push subscriptions and unused sign-in links of an address. */
 export async function revokeAccess(ctx: Context, tx: Tx, email: string): Promise<void> {
   await deleteLinks(tx, email);
   for (const userId of await selectUserIds(tx, [email])) {
     await deleteTokens(tx, userId);
     for (const handle of onAccessRevoked.handlers(ctx)) await handle(ctx, tx, userId);
-    // Phones that were signed in keep the old alias.
+    // Signed-out phones still hold the old push alias, so it must stop working.
     await updateUser(tx, userId, { pushAlias: newSecret() });
     await ctx.bus.publish(tx, usersChanged, [userId]);
   }

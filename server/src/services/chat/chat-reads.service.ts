@@ -100,7 +100,7 @@ export async function chatEvents(
 ): Promise<{ rev: number; events: Outgoing[] }> {
   const { rev, messages, hiddenIds } = await changesSince(db, sessionId, since);
   const events: Outgoing[] = [];
-  // The event with the cursor goes last, so a device that holds the cursor has had both.
+  // The event with the cursor is sent last, so a device that has the cursor has received both events.
   if (hiddenIds.length > 0) events.push(['chat:hidden', { sessionId, messageIds: hiddenIds }]);
   if (messages.length > 0) events.push(['chat:message', { sessionId, messages, rev }]);
   return { rev, events };

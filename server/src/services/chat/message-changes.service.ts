@@ -29,7 +29,7 @@ async function getMessage(db: Db, id: string): Promise<MessageRow> {
   return message;
 }
 
-/** Moves messages of one session. One that appears or leaves takes the discussion's next revision. */
+/** Changes the state of one session's messages. Each that is shown or hidden gets the discussion's next revision. */
 async function move(
   ctx: Context,
   tx: Tx,

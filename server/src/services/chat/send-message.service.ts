@@ -29,7 +29,7 @@ import { insertMessages, selectResent, type NewMessageRow } from './messages.que
 interface Draft extends Holder {
   userId: string;
   text: string;
-  /** The sender's, or else made up, so that every draft has a name. */
+  /** The id that the client sent, or else a generated one, so that every draft has one. */
   clientId: string;
 }
 
@@ -52,7 +52,7 @@ interface Admission {
   chatFreeAt: number;
 }
 
-/** Writes a batch's receipts at once, and gives the drafts whose senders have not given them up. */
+/** Writes a batch's receipts in one statement, and returns the drafts that their senders have not abandoned. */
 async function claimDrafts(tx: Tx, sessionId: string, drafts: Draft[], createdAt: number): Promise<Draft[]> {
   const receipts = drafts.map(({ userId, clientId }) => ({
     ...receiptKey(userId, clientId, `message ${sessionId}`),
@@ -62,7 +62,7 @@ async function claimDrafts(tx: Tx, sessionId: string, drafts: Draft[], createdAt
   return drafts.filter((_draft, index) => claimed.has(receipts[index] as SendReceipt));
 }
 
-/** A refusal costs neither the sender's turn nor the channel's capacity. */
+/** A refused message counts towards neither the sender's rate limit nor the channel's. */
 async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]): Promise<Admission> {
   const settings = await lockLiveSettings(tx, session.id);
   const userIds = drafts.map(({ userId }) => userId);
@@ -93,7 +93,7 @@ async function admit(ctx: Context, tx: Tx, session: LiveSession, drafts: Draft[]
     };
     const refusal =
       refusalToChat({ session, ...facts }, now) ??
-      // A random wait, so that those turned away do not all come back together.
+      // Jitter, so that refused senders do not all retry at once.
       (chatFreeAt - now >= chatBurst(listeners) ? chatIsBusy(CHAT_INTERVAL * (0.4 + Math.random())) : null);
     outcomes.set(nameOf(draft), refusal ?? {});
     if (refusal) continue;

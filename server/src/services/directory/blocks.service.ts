@@ -47,7 +47,7 @@ export async function getReachable(
   if (!other || other.suspendedAt !== null) throw notFound('person');
   if (!me) throw notSignedIn();
   const blocks = await selectBlocksBetween(db, me.email, other.email);
-  // A hidden person answers as one who does not exist, whether or not they have blocked the actor.
+  // A hidden person gets the same 404 as an unknown id, whether or not they have blocked the actor.
   if (!blocks.byMe && !(await visibleAmong(ctx, db, me, [other])).has(otherId)) throw notFound('person');
   requireNotBlocked(blocks);
   return other;
@@ -82,7 +82,7 @@ export async function unblock(ctx: Context, actor: Actor, anyAccountId: string):
   ctx.realtime.toUsers([actor.id], 'blocks:changed');
 }
 
-/** A blocked person who returns has a new id, by which the apps of those who blocked them hide what they write. */
+/** A blocked person who signs up again has a new user id. Blockers' apps need it to hide that person's messages. */
 export async function refreshBlockers(ctx: Context, tx: Tx, userIds: string[]): Promise<void> {
   const blockerIds = await selectBlockersOfAny(tx, userIds);
   if (blockerIds.length > 0) tx.afterCommit(() => ctx.realtime.toUsers(blockerIds, 'blocks:changed'));

@@ -35,7 +35,7 @@ const readPairs = batchedRead(
   ({ pair }) => [pair],
 );
 
-/** Those of `ids` who are connected to the viewer, or have asked to be. Asking someone reveals nothing of them. */
+/** Those of `ids` who are connected to the viewer or sent them a request. The viewer's own requests do not count. */
 export async function selectAcquainted(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
   const rows = await readPairs(
     db,
@@ -79,7 +79,7 @@ export const updateState = (
     .returningAll()
     .executeTakeFirstOrThrow();
 
-/** Gives whether there was one. */
+/** Returns whether a row was deleted. */
 export async function deleteBetween(tx: Tx, one: string, other: string): Promise<boolean> {
   const result = await tx.deleteFrom('connections').where('pair', '=', pairOf(one, other)).executeTakeFirst();
   return result.numDeletedRows > 0;

@@ -20,12 +20,12 @@ import { selectPersons } from './persons.queries';
 import { asSeenIn, getPerson, lockPeople, privateCard, toCard } from './persons.service';
 import { visibleAmong, type Viewer } from './visibility.service';
 
-/** The wait is a counter apart from the request, so deleting the request does not lift it. */
+/** The cooldown is stored separately from the request, so deleting the request does not reset it. */
 async function startCooldown(ctx: Context, tx: Tx, { fromUserId, toUserId }: ConnectionRow): Promise<void> {
   await countUse(ctx, tx, 'declined', await getPerson(tx, fromUserId), await getPerson(tx, toUserId));
 }
 
-/** Rows as `viewer` sees them. Those with a suspended person wait unseen until the suspension is lifted. */
+/** Rows as `viewer` sees them. Connections with a suspended person are hidden until the suspension is lifted. */
 async function present(ctx: Context, db: Db, viewer: Viewer, rows: ConnectionRow[]): Promise<Connection[]> {
   const people = await selectPersons(
     db,

@@ -10,7 +10,7 @@ const CONNECTED = 7;
 const INCOMING = 2;
 const OUTGOING = 1;
 
-/** Each of the four printed people gets connections and requests. The two participants stay strangers. */
+/** Gives connections and requests to the four demo accounts. The two participants are not connected to each other. */
 export function addSampleConnections(ctx: Context, sample: SampleForum): Promise<void> {
   const { now, people, organiser, speaker, participants } = sample;
   const printed = [organiser, speaker, ...participants];

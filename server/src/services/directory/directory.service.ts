@@ -31,7 +31,7 @@ export async function searchDirectory(
   const runs = [start];
   if (start.run === 'name' && search.words.length > 0) runs.push({ run: 'other', sortKey: '' });
 
-  // One more than a page shows whether another follows.
+  // One extra row is fetched to tell whether there is another page.
   const matches: (DirectoryPlace & { userId: string })[] = [];
   for (const place of runs) {
     if (matches.length > limit) break;

@@ -21,7 +21,7 @@ export interface PersonRow {
   profileComplete: Bit;
   meetingsEnabled: Bit;
   shareContact: Bit;
-  /** Any speaker that they are linked to. An answer takes the row through `asSeenIn` first. */
+  /** The linked speaker, even a hidden one. Pass the row through `asSeenIn` before returning it to a client. */
   speakerId: string | null;
   suspendedAt: number | null;
 }

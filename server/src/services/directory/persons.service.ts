@@ -35,7 +35,7 @@ export const toCard = (person: SeenPerson): PersonCard => ({
   speaker: isSpeaker(person),
 });
 
-/** Stands for someone whom the caller asked by id, but may not see. */
+/** A placeholder card for a person whom the caller may not see. */
 export const privateCard = (id: string): PersonCard => ({
   id,
   displayName: 'Private profile',
@@ -46,7 +46,7 @@ export const privateCard = (id: string): PersonCard => ({
   speaker: false,
 });
 
-/** Cards by id, whatever their visibility: the caller has a reason to show each. */
+/** Cards by id, with no visibility check. The caller must have checked that each may be shown. */
 export async function loadCards(db: Db, ids: string[], view: View): Promise<Map<string, PersonCard>> {
   const people = await asSeenIn(db, view, await selectPersons(db, ids));
   return new Map(people.map((person) => [person.id, toCard(person)]));
@@ -58,7 +58,7 @@ export async function getPerson(db: Db, id: string): Promise<PersonRow> {
   return person;
 }
 
-/** Changes between the same people then run one after another. A fixed order avoids deadlocks. */
+/** Locks these people's rows, so that changes between them are serialised. A fixed order avoids deadlocks. */
 export async function lockPeople(tx: Tx, ids: string[]): Promise<void> {
   for (const id of [...ids].sort()) await lockRow(tx, 'users', id);
 }

@@ -62,11 +62,11 @@ export async function acceptMeeting(ctx: Context, actor: Actor, id: string): Pro
 export const declineMeeting = (ctx: Context, actor: Actor, id: string): Promise<Meeting> =>
   answer(ctx, actor, id, 'declined', async () => ({ endedBy: 'invitee' }));
 
-/** A proposal to move the meeting goes with it. */
+/** Cancels the meeting, and any open proposal to move it. */
 export function cancelMeeting(ctx: Context, actor: Actor, id: string): Promise<Meeting> {
   return ctx.write(async (tx) => {
     const row = await lockOwn(tx, actor.id, id);
-    // Someone who cancels what has just been moved must not believe that the new time is off too.
+    // If the meeting was just moved, the user must be told, or they would think that the new time is cancelled too.
     if (row.endedBy === 'proposal') throw conflict('moved', 'Another time has taken the place of this one.');
     if (row.state !== 'cancelled') {
       requireOpen(row, ctx.clock.now());

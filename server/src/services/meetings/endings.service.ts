@@ -21,7 +21,7 @@ import {
 export const proposalsFor = async (db: Db, userId: string, { id }: MeetingRow): Promise<MeetingRow[]> =>
   (await selectMeetingsOf(db, userId)).filter((row) => row.replacesId === id && row.state === 'pending');
 
-/** Ends, with no news of their own, meetings whose place another time has taken. */
+/** Cancels meetings that were replaced by another time, without sending a notification. */
 export const supersede = (ctx: Context, tx: Tx, rows: MeetingRow[]): Promise<void> =>
   updateMeetings(tx, idsOf(rows), {
     state: 'cancelled',
@@ -31,7 +31,7 @@ export const supersede = (ctx: Context, tx: Tx, rows: MeetingRow[]): Promise<voi
     updatedAt: ctx.clock.now(),
   });
 
-/** Cancels open meetings in this person's name. Withdrawing a request disturbs nobody, unless it took the place of theirs. */
+/** Cancels open meetings as this person. A withdrawal notifies nobody, unless it had replaced the other's request. */
 export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: MeetingRow[]): Promise<void> {
   const isQuiet = (row: MeetingRow): boolean =>
     row.state === 'pending' && row.requesterId === userId && !row.displacedId;
@@ -55,7 +55,7 @@ export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: Meeti
   }
 }
 
-/** The other person's request, which this proposal had ended, stands again. */
+/** Restores the other person's request, which this proposal had replaced. */
 export async function withdrawProposal(
   ctx: Context,
   tx: Tx,
@@ -68,7 +68,7 @@ export async function withdrawProposal(
   await updateMeetings(tx, [proposal.id], { endedBy: 'requester' });
   const restored = { state: 'pending', endedBy: null, unseenBy: 'requester', updatedAt } as const;
   await updateMeetings(tx, [displaced.id], restored);
-  // Proposing and withdrawing in turn must not be a way to keep ringing someone's phone.
+  // Rate-limited, so that repeated proposing and withdrawing cannot flood someone with pushes.
   const partner = await getPerson(tx, displaced.requesterId as string);
   const quiet = (await countUse(ctx, tx, 'meeting-alerts', actor, partner)) > 0;
   refreshMeetings(ctx, tx, quiet ? peopleIn(displaced) : [actor.id]);
@@ -94,7 +94,7 @@ export async function endMeetingsBetween(
   );
 }
 
-/** Nobody is left waiting for a person who can no longer sign in. */
+/** Cancels the open meetings of people who can no longer sign in. */
 export async function endMeetingsOfSuspended(ctx: Context, tx: Tx, changedIds: string[]): Promise<void> {
   if (changedIds.length === 0) return;
   const changed = new Set(changedIds);

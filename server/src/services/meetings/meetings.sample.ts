@@ -32,7 +32,7 @@ const PLANS: Plan[] = [
   { from: [2, '15:00'], incoming: false, state: 'pending', note: 'A quick word about a joint study visit.' },
 ];
 
-/** Each printed person gets meetings in every state, and the others enough to give the organisers' figures. */
+/** Each demo account gets meetings in every state. Other people get enough to fill the organisers' statistics. */
 export function addSampleMeetings(ctx: Context, sample: SampleForum): Promise<void> {
   const { now, forum, people, organiser, speaker, participants } = sample;
   const printed = [organiser, speaker, ...participants];

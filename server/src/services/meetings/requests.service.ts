@@ -40,7 +40,7 @@ async function requirePossible(
   requireFree(await busyTimes(tx, actor.id, target, now), span);
 }
 
-/** Both people are locked already. */
+/** The caller must have locked both people. */
 async function send(
   ctx: Context,
   tx: Tx,
@@ -75,7 +75,7 @@ async function send(
   return row;
 }
 
-/** A proposal keeps the note unless it gives another. Whose words they are matters when an account is deleted. */
+/** A proposal keeps the note unless it has a new one. Its author is stored, so that account deletion can remove it. */
 function noteOf(actor: Actor, terms: MeetingTerms, old?: MeetingRow): Pick<MeetingRow, 'note' | 'noteBy'> {
   const note = terms.note === undefined ? (old?.note ?? null) : terms.note;
   if (!old?.note || !note?.includes(old.note)) return { note, noteBy: null };
@@ -146,7 +146,7 @@ export function requestMeeting(
   });
 }
 
-/** A request gives way to the proposal at once; an accepted meeting stands until the proposal is accepted. */
+/** A proposal replaces a pending request at once, and an accepted meeting only when the proposal is accepted. */
 export function proposeTime(ctx: Context, actor: Actor, id: string, terms: MeetingTerms): Promise<Meeting> {
   return sendTerms(ctx, actor, `proposal ${id}`, terms, async (tx, forum, claim) => {
     const old = await lockOwn(tx, actor.id, id);

@@ -18,7 +18,7 @@ export interface Target {
   replacesId: string | null;
 }
 
-/** When the two are taken from `now` on. The meeting that would move is not in its own way. */
+/** The two people's busy times from `now` on, excluding the meeting that is being moved. */
 export async function busyTimes(db: Db, userId: string, target: Target, now: number): Promise<Interval[]> {
   const both = [userId, target.inviteeId];
   const meetings = await selectAppointments(db, both, { start: now, end: Number.MAX_SAFE_INTEGER });
@@ -46,7 +46,7 @@ export async function proposalTarget(
   requireOpen(old, now);
   const partner = await getReachable(ctx, db, userId, partnerOf(old, userId) as string);
   const earlier = old.state === 'pending' && old.replacesId ? await selectMeeting(db, old.replacesId) : null;
-  // However often proposals go back and forth, they move the one meeting that stands.
+  // Every counter-proposal refers to the accepted meeting, not to the previous proposal.
   const replaced = earlier?.state === 'accepted' ? earlier : old;
   if (replaced.state === 'pending' && old.requesterId === userId) requireTakesMeetings(partner);
   return { inviteeId: partner.id, replacesId: replaced.id };

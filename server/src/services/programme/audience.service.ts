@@ -34,7 +34,7 @@ export async function notifiable<Pair extends { sessionId: string; userId: strin
   return pairs.filter(({ sessionId }) => mayBeNotified(ANYONE, factsOf(rules, sessionId)));
 }
 
-/** Has open apps refresh when their view may have changed, so that they never work that out themselves. */
+/** Tells open apps to refresh when the sessions that they may see could have changed. */
 export function announceViewChanges(ctx: Context): void {
   onVisibilityChanged(ctx, () =>
     ctx.realtime.toEveryoneHere(['view:changed', { spreadMs: refreshSpread(ctx) }]),

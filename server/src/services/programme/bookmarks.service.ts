@@ -45,7 +45,7 @@ const tellDevices = (
 ): void =>
   tx.afterCommit(() => ctx.realtime.toUsers([actor.id], 'bookmark:changed', { sessionId, bookmark }));
 
-/** What was seen never goes back, nor past the session's own version, so a queue may be replayed in any order. */
+/** The seen version never decreases or exceeds the session's version, so queued writes can arrive in any order. */
 export async function saveBookmark(
   ctx: Context,
   actor: Actor,

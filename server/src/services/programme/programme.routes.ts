@@ -90,7 +90,7 @@ export const programme: Feature = {
   start: announceViewChanges,
   extensions: [
     onPeopleChanged.extend(async (ctx, tx, { emails, userIds }) => {
-      // Only an account shows on a speaker.
+      // Only people who have an account appear on a speaker's profile.
       if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
     }),
     hasDuty.extend(async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0),

@@ -63,7 +63,7 @@ export const FIRST_DAY: Block[] = [
   [['break', CAFE, null, 'Welcome reception', 'Drinks, a brass trio and the view from the roof terrace.']],
 ];
 
-/** On air whenever the sample starts. */
+/** The sessions that are live whenever the sample starts. */
 // prettier-ignore
 export const LIVE_BLOCK: Block = [
   ['keynote', HALL, CLIMATE, 'Living with the water: the next fifty years', 'Higher walls buy time, not safety. A tour of the cities that let the sea in on their own terms.'],

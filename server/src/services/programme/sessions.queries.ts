@@ -75,11 +75,11 @@ export async function selectDescriptions(
   });
 }
 
-/** Whoever may see them. */
+/** Reads sessions with no visibility check. */
 export const selectAnySessions = (db: Db, ids: string[] | null): Promise<ListedSession[]> =>
   selectListedSessions(db, ids, WHOLE_PROGRAMME);
 
-/** With their descriptions, whoever may see them. */
+/** Reads sessions and their descriptions, with no visibility check. */
 export async function selectSessions(db: Db, ids: string[] | null): Promise<StoredSession[]> {
   const descriptions = new Map(
     (await selectDescriptions(db, ids, WHOLE_PROGRAMME)).map(({ id, description }) => [id, description]),

@@ -7,7 +7,7 @@ import { deleteAllSpeakers } from './speaker-erasure.queries';
 import { selectLinkedSpeakerIds } from './speakers.queries';
 import { publishSpeakers } from './speakers.service';
 
-/** Speakers who are kept lose their links to participants, which devices must hear of too. */
+/** Kept speakers are unlinked from participants, and that change is synced to devices too. */
 export async function eraseSpeakers(
   ctx: Context,
   tx: Tx,

@@ -131,7 +131,7 @@ export function editSpeaker(
   });
 }
 
-/** With `null`, removes it. */
+/** Sets the speaker's photo, or removes it when given `null`. */
 export async function replaceSpeakerPhoto(
   ctx: Context,
   id: string,

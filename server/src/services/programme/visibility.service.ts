@@ -32,7 +32,7 @@ export const factsOf = (rules: VisibilityRules, _sessionId: string): SessionFact
   heldBack: !rules.agendaPublished,
 });
 
-/** Costs no query. */
+/** Answers from memory, with no database query. */
 export async function viewOf(ctx: Context, person: Person): Promise<View> {
   const rules = await currentRules(ctx);
   return { viewer: viewerOf(rules, person), rules };
@@ -74,7 +74,7 @@ export async function requireSeenOrWait(ctx: Context, person: Person, sessionId:
 export const isHeldBack = async (ctx: Context, sessionId: string): Promise<boolean> =>
   factsOf(await currentRules(ctx), sessionId).heldBack;
 
-/** Names what is seen and not who sees it, so that people who see the same share cached answers. */
+/** A cache key made from what is visible, not from the user, so people with the same view share cached answers. */
 export const keyOfView = ({ viewer, rules }: View): string =>
   viewer.organiser || rules.agendaPublished ? 'open' : 'held';
 

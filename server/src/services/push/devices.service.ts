@@ -24,7 +24,7 @@ function readSubscription(
 export function registerDevice(ctx: Context, actor: Actor, device: PushDevice): Promise<void> {
   const subscription = device.channel === 'web' ? readSubscription(ctx, device) : NO_SUBSCRIPTION;
   return ctx.write(async (tx) => {
-    // Two tokens may bring one endpoint at once. Its last character spreads a hall over many locks.
+    // Two tokens may register one endpoint at once. Locking by its last character keeps contention low.
     await takeLock(tx, `push-device:${subscription.endpoint?.at(-1) ?? actor.id.at(-1)}`);
     await saveDevice(tx, { tokenHash: actor.tokenHash, userId: actor.id, ...subscription });
   });

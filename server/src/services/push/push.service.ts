@@ -7,7 +7,7 @@ import { insertNotice } from './queues.queries';
 
 let lastSerial = 0;
 
-/** Pushes once `tx` has committed. A vendor's trouble never reaches the caller. */
+/** Queues a push that is sent after `tx` commits. A vendor failure never reaches the caller. */
 export async function queueNotice(ctx: Context, tx: Tx, notice: Notice): Promise<void> {
   const senderId = notice.kind === 'personal' ? notice.senderId : undefined;
   // Someone who is being removed from the list has no registration any more.

@@ -1,7 +1,7 @@
 import type { Tables, Tx } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 
-/** Gives those that were not recorded before. Of nodes that race, one gets each. */
+/** Returns the reminders that were not recorded before. If nodes race, each reminder goes to exactly one. */
 export async function claimReminders(
   tx: Tx,
   reminders: Tables['sentReminders'][],

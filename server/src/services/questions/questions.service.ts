@@ -27,7 +27,7 @@ export async function getQuestion(db: Db, id: string): Promise<Question> {
   return question;
 }
 
-/** Every change of state locks the live settings first, which keeps the stage free of all but approved questions. */
+/** Every change of state locks the live settings first, so that only approved questions can be on stage. */
 export async function moveQuestion(
   ctx: Context,
   tx: Tx,
@@ -84,7 +84,7 @@ export async function exportQuestions(db: Db, userId: string): Promise<Record<st
   };
 }
 
-/** Questions and upvotes go with the account; the channels and stage screens must hear of it. */
+/** Deleting an account deletes its questions and upvotes, so live channels and stage screens are updated. */
 export async function announceLostQuestions(ctx: Context, tx: Tx, userId: string): Promise<void> {
   const touched = [...(await selectAskedBy(tx, userId)), ...(await selectUpvotedBy(tx, userId))];
   for (const [sessionId, questions] of groupBy(touched, (question) => question.sessionId)) {

@@ -56,7 +56,7 @@ function tellUpvoters(
 async function storeToggles(ctx: Context, toggles: Toggle[]): Promise<(Question | Refusal)[]> {
   const { open, refusals } = await judge(ctx, [...new Set(toggles.map(({ upvote }) => upvote.questionId))]);
   const latest = new Map(toggles.map((toggle) => [toggle.upvote.userId + toggle.upvote.questionId, toggle]));
-  // In one order on every node, so that two groups cannot deadlock.
+  // Sorted the same way on every node, so that two batches cannot deadlock.
   const accepted = [...latest.keys()]
     .sort()
     .map((key) => latest.get(key) as Toggle)
@@ -92,7 +92,7 @@ const sessionIds = perContext(
     }),
 );
 
-/** Upvotes of all questions share their commits. Repeating one changes nothing. */
+/** Upvotes of all questions are committed in shared batches. Repeating an upvote changes nothing. */
 export async function setUpvote(
   ctx: Context,
   actor: Actor,

@@ -31,7 +31,7 @@ export async function selectFormerAddresses(
   return new Map(rows.map(({ digest, email }) => [byDigest.get(digest) as string, email]));
 }
 
-/** Keeps an import from changing these fields unasked. */
+/** Marks fields as edited by hand, so that an import changes them only after confirmation. */
 export async function markSetByHand(tx: Tx, email: string, fields: ListField[]): Promise<void> {
   const row = await tx
     .selectFrom('participants')

@@ -95,7 +95,7 @@ export const revokePass = (ctx: Context, actor: Actor, id: string): Promise<void
     await removeRegistrants(ctx, tx, actor, await selectRegistrants(tx, [pass.email]));
   });
 
-/** Answers for reviewers' addresses only. The token ends when the pass does. */
+/** Signs in reviewers' addresses only. The token expires with the reviewer's pass. */
 export async function signInReviewer(
   ctx: Context,
   email: string,
@@ -103,7 +103,7 @@ export async function signInReviewer(
 ): Promise<SignedIn | undefined> {
   if (!isReviewer(email) || !(await selectPasses(ctx.db)).some((pass) => pass.email === email))
     return undefined;
-  // A refusal is returned and not thrown, so that the wrong try is committed.
+  // The refusal is returned, not thrown, so that the transaction commits the failed attempt.
   const outcome = await changeList(ctx, async (tx) => {
     const [now, counter] = [ctx.clock.now(), `reviewer-codes:${email}`];
     const wait = await waitFor(tx, counter, WRONG_CODES, now);

@@ -41,7 +41,7 @@ export async function indexSome(tx: Tx): Promise<void> {
     deskId: row.deskId ?? newId(),
     searchText: searchTextOf(email, [row.name, row.displayName], [row.organisation, row.ownOrganisation]),
   }));
-  // Every row exists, under the list's lock: this is the one bulk update that both databases write alike.
+  // An upsert is the only bulk update with the same SQL on both databases. Under the list's lock it never inserts.
   await tx
     .insertInto('participants')
     .values(indexed)
