@@ -121,7 +121,7 @@ export class StageLinksSheet {
     const revoked = await this.dialogs.attemptIfSure(
       { heading: t('stage.revokeSure'), text, confirm: t('stage.revoke') },
       () => this.api.call('DELETE /stage-links/:id', { params: { id } }),
-      t('stage.revoked'),
+      t('stage.revokedDone'),
     );
     if (!revoked) return;
     this.made.update((link) => (link?.id === id ? undefined : link));

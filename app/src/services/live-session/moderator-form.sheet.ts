@@ -19,7 +19,7 @@ import { Agenda } from '../programme/agenda.service';
 const SCOPES = [
   { value: 'sessionId', label: 'moderation.session' },
   { value: 'roomId', label: 'moderators.room' },
-  { value: 'track', label: 'moderators.track' },
+  { value: 'track', label: 'moderators.trackScope' },
 ] as const;
 const SUGGESTIONS = 4;
 

@@ -102,7 +102,7 @@ export class ModeratorsPage {
     if (sessionId)
       return { kind: t('moderation.session'), name: this.agenda.session(sessionId)?.title ?? '' };
     return track
-      ? { kind: t('moderators.track'), name: track }
+      ? { kind: t('moderators.trackScope'), name: track }
       : { kind: t('moderators.room'), name: this.agenda.room(roomId)?.name ?? '' };
   }
 
