@@ -21,7 +21,7 @@
         [attr.aria-pressed]="minutes === length()"
         (click)="form.controls.durationMin.setValue(minutes)"
       >
-        {{ { duration: minutes * minute } | say }}
+        {{ 'myMeetings.minutes' | t: { minutes } }}
       </button>
     }
     <span class="meta grow">{{ 'myMeetings.freeForBoth' | t }}<br />{{ forum.zoneLabel() }}</span>

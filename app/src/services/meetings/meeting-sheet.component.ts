@@ -16,7 +16,7 @@ import { phrase } from '@core/types/messages/phrase';
 import { wallTime } from '@core/utils/time/forum-time';
 import { calendarClearOutline } from 'ionicons/icons';
 import type * as z from 'zod';
-import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
@@ -50,7 +50,6 @@ import { SlotGridComponent } from './slot-grid.component';
     ForumTimePipe,
     LoadStateComponent,
     ReactiveFormsModule,
-    SayPipe,
     SegmentsComponent,
     SlotGridComponent,
     SubmitComponent,
@@ -74,7 +73,6 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   protected readonly online = inject(Connectivity).online;
   protected readonly icon = calendarClearOutline;
   protected readonly lengths = MEETING_LENGTHS;
-  protected readonly minute = MINUTE;
   protected readonly noteLimit = TEXT_LIMITS.meetingNote;
   protected readonly points = computed(() => this.forum.forum()?.meetingPoints ?? []);
 
