@@ -34,9 +34,9 @@ import { venue } from './services/venue/venue.routes';
 const featureOrder: Record<string, Feature> = {
   audit,
   images,
-  mail,
   sync,
   forum,
+  mail,
   account,
   sends,
   push,

@@ -127,7 +127,7 @@ test('after the first star, Safari on an iPhone is shown how to install, and a d
   await expect(nudge).toBeHidden();
   await page.getByRole('button', { name: 'Bookmark' }).click();
   await nudge.getByRole('button', { name: 'Show me' }).click();
-  await expect(page.getByText('Add to Home Screen', { exact: true })).toBeVisible();
+  await expect(page.getByText('Choose Add to Home Screen.', { exact: true })).toBeVisible();
   await expectAccessible(page);
   await openTab(page, 'Agenda');
   await nudge.getByRole('button', { name: 'Not now' }).click();

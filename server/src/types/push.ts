@@ -1,8 +1,13 @@
+import type { Language } from '@core/types/messages/languages';
+import type { Text } from '@core/types/messages/phrase';
+import type { Translatable } from '@core/types/translations';
 import type { Notice } from './notices';
 
+/** A push as it is sent. */
 export interface PushMessage {
   title: string;
   body: string;
+  language?: Language;
   /** A summary's text with nothing named in it, which many people can share. */
   sharedBody?: string;
   /** The screen that a tap opens. */
@@ -15,6 +20,21 @@ export interface PushMessage {
   expiresAt: number;
 }
 
+/** A push before it is worded. The organisers' texts in it are already the recipient's translation. */
+export interface PushDraft extends Pick<PushMessage, 'path' | 'tag' | 'serial' | 'expiresAt'> {
+  title: Text;
+  body: Text;
+  /** What a summary calls it, where that is not its title. */
+  name?: string;
+}
+
+/** One push that stands for `count` drafts, of which a summary names the `latest`. */
+export interface DuePush {
+  kind: PileKind | 'reminders';
+  latest: PushDraft[];
+  count: number;
+}
+
 /** `participants` holds the personal notices that have a sender. */
 export type PileKind = Notice['kind'] | 'participants';
 
@@ -22,8 +42,8 @@ export type PileKind = Notice['kind'] | 'participants';
 export interface Pile {
   since: number;
   /** The last few in full, newest first. */
-  latest: PushMessage[];
-  /** Of all, so that a session that changed twice counts once. */
+  latest: PushDraft[];
+  /** The tags of all of them, so that a session that changed twice counts once. */
   tags: string[];
   /** The registrations of the participants who caused them. */
   senders?: string[];
@@ -39,11 +59,11 @@ export interface PushQueue {
 }
 
 /** Something about to start, of which these people are to be reminded once. */
-export interface DueReminder {
-  /** Names the thing, such as `meeting:ID`. With a new `start`, it is reminded of anew. */
+export interface DueReminder extends Translatable {
+  /** Names the thing, such as `meeting:ID`. A new `start` causes a new reminder. */
   key: string;
   /** It shows on a lock screen, so it holds no private text. */
-  title: string;
+  title: Text;
   place: string | null;
   start: number;
   path: string;

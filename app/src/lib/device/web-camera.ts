@@ -13,7 +13,10 @@ const TROUBLES: Record<CameraTrouble, PlainKey> = {
 function explainTrouble(event: Event): void {
   const viewfinder = event.target as Element;
   if (viewfinder.localName !== 'pwa-camera-modal-instance') return;
-  Object.assign(viewfinder, { noDevicesText: t(TROUBLES[troubleOf((event as CustomEvent).detail)]), noDevicesButtonText: t('viewfinder.chooseImage') });
+  Object.assign(viewfinder, {
+    noDevicesText: t(TROUBLES[troubleOf((event as CustomEvent).detail)]),
+    noDevicesButtonText: t('viewfinder.chooseImage'),
+  });
 }
 
 /** Gives the camera plugin a viewfinder in a browser. */

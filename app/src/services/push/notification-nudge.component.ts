@@ -31,7 +31,12 @@ interface Nudge {
         <button type="button" class="plain-button primary small" (click)="nudge.run()">
           {{ nudge.action | t }}
         </button>
-        <button type="button" class="plain-button icon" [attr.aria-label]="'notifications.notNow' | t" (click)="dismiss(nudge.id)">
+        <button
+          type="button"
+          class="plain-button icon"
+          [attr.aria-label]="'notifications.notNow' | t"
+          (click)="dismiss(nudge.id)"
+        >
           <app-icon [icon]="closeIcon" />
         </button>
       </aside>
@@ -91,7 +96,12 @@ export class NotificationNudgeComponent {
     const { installation, reminders } = this;
     if (installation.byHand) {
       const text = 'notifications.nudgeHomeScreen';
-      return { id: 'home-screen', text, action: 'notifications.showMe', run: () => this.navigation.open('notifications') };
+      return {
+        id: 'home-screen',
+        text,
+        action: 'notifications.showMe',
+        run: () => this.navigation.open('notifications'),
+      };
     }
     if (reminders.permission() === 'prompt') {
       const text = 'notifications.nudgePermission';

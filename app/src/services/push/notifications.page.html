@@ -1,7 +1,9 @@
 <app-page [heading]="'notifications.heading' | t">
   <section class="status stack pad" aria-live="polite">
     @if (allowed() && (push.native || push.on())) {
-      <h2 class="title state on"><app-icon [icon]="icons.notificationsOutline" />{{ 'notifications.on' | t }}</h2>
+      <h2 class="title state on">
+        <app-icon [icon]="icons.notificationsOutline" />{{ 'notifications.on' | t }}
+      </h2>
       <p class="muted">{{ 'notifications.onHint' | t }}</p>
     } @else if (allowed()) {
       @if (canSchedule) {
@@ -9,7 +11,9 @@
           <app-icon [icon]="icons.notificationsOutline" />{{ 'notifications.onlyWhileOpen' | t }}
         </h2>
       } @else {
-        <h2 class="title state"><app-icon [icon]="icons.notificationsOffOutline" />{{ 'notifications.off' | t }}</h2>
+        <h2 class="title state">
+          <app-icon [icon]="icons.notificationsOffOutline" />{{ 'notifications.off' | t }}
+        </h2>
       }
       <p class="muted">
         {{ (canSchedule ? 'notifications.closedAsPushes' : 'notifications.phoneAsPushes') | t }}
@@ -24,7 +28,9 @@
         }
       </p>
     } @else if (reminders.permission(); as permission) {
-      <h2 class="title state"><app-icon [icon]="icons.notificationsOffOutline" />{{ 'notifications.off' | t }}</h2>
+      <h2 class="title state">
+        <app-icon [icon]="icons.notificationsOffOutline" />{{ 'notifications.off' | t }}
+      </h2>
       @if (installation.byHand) {
         <p class="muted">{{ 'notifications.needsHomeScreen' | t }}</p>
         <app-install-steps />
@@ -37,12 +43,16 @@
         <p class="muted">
           {{ 'notifications.phoneBlocks' | t }}
         </p>
-        <ion-button expand="block" (click)="openSettings()">{{ 'notifications.openSettings' | t }}</ion-button>
+        <ion-button expand="block" (click)="openSettings()">{{
+          'notifications.openSettings' | t
+        }}</ion-button>
       } @else if (permission === 'denied') {
         <p class="muted">
           {{ 'notifications.browserBlocks' | t }}
         </p>
-        <ion-button fill="outline" expand="block" (click)="reminders.refresh()">{{ 'notifications.checkAgain' | t }}</ion-button>
+        <ion-button fill="outline" expand="block" (click)="reminders.refresh()">{{
+          'notifications.checkAgain' | t
+        }}</ion-button>
       } @else {
         <p class="muted">
           {{ 'notifications.unsupported' | t }}
@@ -60,7 +70,9 @@
         <span class="row-title">{{ 'notifications.late' | t }}</span>
         <span class="row-meta">{{ 'notifications.lateHint' | t }}</span>
       </span>
-      <ion-button size="small" (click)="reminders.askExact()"> {{ 'notifications.allowExact' | t }} </ion-button>
+      <ion-button size="small" (click)="reminders.askExact()">
+        {{ 'notifications.allowExact' | t }}
+      </ion-button>
     </div>
   }
   @if (installation.offered()) {
@@ -70,7 +82,9 @@
         <span class="row-title">{{ 'notifications.installTitle' | t }}</span>
         <span class="row-meta">{{ 'notifications.installHint' | t }}</span>
       </span>
-      <ion-button fill="outline" size="small" (click)="installation.install()">{{ 'notifications.installApp' | t }}</ion-button>
+      <ion-button fill="outline" size="small" (click)="installation.install()">{{
+        'notifications.installApp' | t
+      }}</ion-button>
     </div>
   }
 

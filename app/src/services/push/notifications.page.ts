@@ -70,8 +70,6 @@ export class NotificationsPage {
   }
 
   protected openSettings(): void {
-    openNotificationSettings().catch(() =>
-      this.dialogs.toast(t('notifications.openSettingsByHand')),
-    );
+    openNotificationSettings().catch(() => this.dialogs.toast(t('notifications.openSettingsByHand')));
   }
 }

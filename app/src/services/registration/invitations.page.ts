@@ -5,6 +5,7 @@ import { invitationRequest } from '@core/types/api/participants';
 import { MINUTE, SECOND, TEXT_LIMITS } from '@core/types/limits/common';
 import { countOf } from '@core/utils/text/count-of';
 import { invitationText } from '@core/utils/text/invitation-text';
+import { chooseLocale } from '@core/utils/i18n/locale';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { filter, interval } from 'rxjs';
 import { Api } from '../../lib/net/api';
@@ -20,6 +21,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { wordingIn } from '../../lib/i18n/wording-in';
 import { InvitationRun } from './invitation-run.service';
 import { UndeliveredComponent } from './undelivered.component';
 
@@ -96,12 +98,19 @@ export class InvitationsPage implements HoldsUnsavedChanges {
       { label: 'To invite', value: uninvited, tone: 'var(--cue)' },
     ];
   });
+  private readonly mailWording = wordingIn(computed(() => chooseLocale(this.current.forum()?.locales ?? [])));
   protected readonly mail = computed(() => {
     const [forum, config] = [this.current.forum(), this.current.config.value()];
     return (
       forum &&
       config &&
-      invitationText(forum, config.publicUrl, '(their address)', this.draft().note?.trim() ?? null)
+      invitationText(
+        this.mailWording(),
+        forum,
+        config.publicUrl,
+        '(their address)',
+        this.draft().note?.trim() ?? null,
+      )
     );
   });
 

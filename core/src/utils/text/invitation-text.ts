@@ -1,23 +1,26 @@
 import type { Forum } from '../../types/api/forum';
 import { appLinks } from '../access/app-links';
-import { dateLabel } from '../time/forum-time';
+import type { Wording } from '../i18n/wording';
 
 /** The invitation, as it is mailed and previewed. It holds no token, so it can be forwarded and never expires. */
 export function invitationText(
-  { name, startDate, endDate, contactEmail }: Forum,
+  { t }: Wording,
+  { name: forum, startDate, endDate, contactEmail }: Forum,
   publicUrl: string,
   email: string,
   note: string | null,
 ): { subject: string; text: string } {
-  const dates =
-    startDate === endDate ? dateLabel(startDate) : `${dateLabel(startDate)} to ${dateLabel(endDate)}`;
+  const [first, last] = [{ date: startDate }, { date: endDate }];
   const paragraphs = [
-    `You are registered for ${name}, ${dates}.`,
+    startDate === endDate
+      ? t('invitationMail.registeredDay', { forum, day: first })
+      : t('invitationMail.registeredDays', { forum, first, last }),
     note,
-    'The app has the programme, live polls and questions, the people who are coming, and the venue map. Open it here:',
+    t('invitationMail.about'),
     publicUrl + appLinks.signIn(),
-    `Sign in with ${email}. There is no password: we mail you a code.`,
-    contactEmail && `Questions? Write to ${contactEmail}.`,
+    t('invitationMail.signIn', { email }),
+    contactEmail && t('invitationMail.questions', { email: contactEmail }),
   ];
-  return { subject: `Your app for ${name}`, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };
+  const text = `${paragraphs.filter(Boolean).join('\n\n')}\n`;
+  return { subject: t('invitationMail.subject', { forum }), text };
 }

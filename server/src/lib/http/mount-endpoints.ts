@@ -12,7 +12,7 @@ import type { Claim } from '../concurrency/memory-shares';
 import { fileBody, JsonAnswer, type Body, type FileAnswer } from './answers';
 import { cookieJar, type CookieJar } from './cookie-jar';
 import { withUpload, type ReceivedUpload } from './read-upload';
-import { acceptedLocale } from '../../utils/i18n/accept-language';
+import { acceptedLocale, askedLocale } from '../../utils/i18n/accept-language';
 
 /** A smaller body or answer fits in the operating system's socket buffers. */
 const WORTH_COUNTING = 8 * 1024;
@@ -51,6 +51,10 @@ class Call {
 
   get locale(): string {
     return acceptedLocale(this.reply.request.headers['accept-language']);
+  }
+
+  get askedLocale(): string | undefined {
+    return askedLocale(this.reply.request.headers['accept-language']);
   }
 
   get cookies(): CookieJar {

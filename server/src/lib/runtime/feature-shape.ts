@@ -29,6 +29,8 @@ export interface Call<Key extends keyof Contract> {
   cookies: CookieJar;
   /** The BCP 47 tag chosen from `Accept-Language`. Word an answer with `wordingFor(locale, zone)`. */
   locale: string;
+  /** The same, but undefined where the header names no language that is offered. */
+  askedLocale: string | undefined;
 }
 
 type Answer<E> = E extends { response: z.ZodType }

@@ -49,7 +49,7 @@ export class Mailer {
     private readonly print: (text: string) => void,
   ) {}
 
-  async send({ to, subject, text, html }: Mail): Promise<void> {
+  async send({ to, subject, text, html, language }: Mail): Promise<void> {
     if (isReviewer(to)) return;
     const { smtpUrl, mailFrom } = this.settings;
     if (!smtpUrl) return this.print(`\nMail to ${to}: ${subject}\n\n${text}\n`.replace(/[^\P{Cc}\n]/gu, ' '));
@@ -61,7 +61,7 @@ export class Mailer {
         subject,
         text,
         html,
-        headers: HEADERS,
+        headers: language ? { ...HEADERS, 'Content-Language': language } : HEADERS,
       });
     } catch (error) {
       // Only a refused recipient is a permanent failure. The operator can fix a login, a sender or a quota.

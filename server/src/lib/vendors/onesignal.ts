@@ -29,6 +29,8 @@ export class OneSignal {
       app_id: this.account.appId,
       target_channel: 'push',
       include_aliases: { external_id: aliases },
+      // OneSignal would choose among languages by the phone's, and falls back to `en`, which it requires.
+      // A batch is already in its recipients' language, so that text is the only one.
       headings: { en: literal(message.title) },
       contents: { en: literal(message.body) },
       data: { path: message.path },

@@ -1,6 +1,7 @@
 import { ECDH } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { HOUR } from '@core/types/limits/common';
+import { LANGUAGES } from '@core/types/messages/languages';
 import type { PushMessage, WebSubscription } from '../../types/push';
 import { collapseKeyOf } from '../../utils/push/push-messages';
 import { hashSecret } from '../crypto/ids';
@@ -26,11 +27,13 @@ export function isSubscriptionKey(p256dh: string): boolean {
 }
 
 /** The shape that Angular's service worker shows, and opens on a tap. */
-const payloadOf = ({ title, body, tag, path }: PushMessage): string =>
+const payloadOf = ({ title, body, language, tag, path }: PushMessage): string =>
   JSON.stringify({
     notification: {
       title,
       body,
+      lang: language,
+      dir: language && LANGUAGES[language].direction,
       tag,
       renotify: true,
       icon: '/icons/192.png',

@@ -14,8 +14,8 @@ import { dropCookiesOf, keepSignIn, restoreSignIn } from './sign-in-cookies.serv
 
 export const account: Feature = {
   routes: {
-    async 'POST /auth/link'(ctx, { body, ip }) {
-      await requestSignInMail(ctx, body.email, ip);
+    async 'POST /auth/link'(ctx, { body, ip, askedLocale }) {
+      await requestSignInMail(ctx, body.email, ip, askedLocale);
       return { mailGoesToTerminal: !ctx.settings.smtpUrl };
     },
     'POST /auth/link/status': async (ctx, { body }) => ({ state: await getSignInMailState(ctx, body.email) }),
@@ -34,7 +34,7 @@ export const account: Feature = {
     'DELETE /me/photo': (ctx, { actor }) => replacePhoto(ctx, actor, null),
   },
   start(ctx) {
-    ctx.outbox.handle(signInMailJob, (email) => sendSignInMail(ctx, email));
+    ctx.outbox.handle(signInMailJob, (request) => sendSignInMail(ctx, request));
     // A link from a clock that ran fast would stay valid that much longer, and its true age is unknown.
     onClockSetBack(ctx, (now) => ctx.write((tx) => deleteLinksIssuedAfter(tx, latestEnd(0, now))));
     repeat(ctx, 10 * MINUTE, () =>

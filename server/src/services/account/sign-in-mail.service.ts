@@ -10,14 +10,19 @@ import { selectKeyedJob, type KeyedJob } from '../../lib/outbox/keyed-job';
 import type { Db, Tx } from '../../types/database';
 import { isReviewer } from '../../utils/registration/desk-text';
 import { signInMail } from '../../utils/account/sign-in-mail';
+import { readerOf } from '../../utils/i18n/reader';
 import { getForum } from '../forum/forum.service';
+import { localeOfAddress } from '../mail/mail.service';
 import { countUse, resetLimit, waitLeft } from './counters.service';
 import { hasNewest, markNewest } from './links.queries';
 import { issueSignInLink } from './sign-in-links.service';
 import { selectRegistration } from './users.queries';
 
-/** The link is made when the mail is sent, so the outbox holds no secret and a queue uses none of its minutes. */
-export const signInMailJob = jobKind<string>('sign-in-mail', {
+/** An address, alone or with the locale of the screen that asked. */
+type MailRequest = string | { email: string; locale: string };
+
+/** The link is made when the mail is sent, so the outbox holds no secret and the link does not expire in the queue. */
+export const signInMailJob = jobKind<MailRequest>('sign-in-mail', {
   queue: 'mail',
   priority: 0,
   longestPause: 15 * SECOND,
@@ -60,7 +65,12 @@ async function anotherMailHelps(
   return last.failedAt !== null && now - last.failedAt >= SIGN_IN.mailWindow;
 }
 
-export async function requestSignInMail(ctx: Context, email: string, ip: string): Promise<void> {
+export async function requestSignInMail(
+  ctx: Context,
+  email: string,
+  ip: string,
+  locale?: string,
+): Promise<void> {
   const found = await selectRegistration(ctx.db, email);
   if (!found) await countUnregistered(ctx, ip);
   const registration = requireRegistered(found);
@@ -78,15 +88,17 @@ export async function requestSignInMail(ctx: Context, email: string, ip: string)
     await markNewest(tx, email, null);
     // Asking again keeps the place in a throttled queue.
     const dueAt = last?.failedAt === null ? Math.min(last.dueAt, now) : now;
-    await ctx.outbox.add(tx, signInMailJob, email, { key: email, dueAt });
+    await ctx.outbox.add(tx, signInMailJob, locale ? { email, locale } : email, { key: email, dueAt });
   });
 }
 
-export async function sendSignInMail(ctx: Context, email: string): Promise<void> {
+export async function sendSignInMail(ctx: Context, request: MailRequest): Promise<void> {
+  const { email, locale } = typeof request === 'string' ? { email: request, locale: undefined } : request;
   if ((await selectRegistration(ctx.db, email))?.suspendedAt !== null) return;
-  const { name } = await getForum(ctx);
+  const forum = await getForum(ctx);
+  const { wording } = readerOf(forum, locale ?? (await localeOfAddress(ctx.db, email)));
   const issued = await ctx.write((tx) => issueSignInLink(ctx, tx, email, { mailed: true }));
-  await ctx.mailer.send(signInMail(email, name, issued));
+  await ctx.mailer.send(signInMail(wording, email, forum.name, issued));
   await ctx.write((tx) => markNewest(tx, email, issued.id));
 }
 

@@ -1,5 +1,6 @@
 import { appLinks } from '@core/utils/access/app-links';
 import { overlaps } from '@core/utils/time/intervals';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { Move } from '../../types/agenda';
 import type { Db, Tx } from '../../types/database';
@@ -9,10 +10,10 @@ import { queueNotice } from '../push/push.service';
 import { acceptedMeetingsWithin } from '../meetings/meetings.service';
 import { selectPresentingUsers, type PresentingUser } from './delays.queries';
 
-const TITLE = 'Your session now clashes with a meeting';
-const BODY = 'A session that you speak in has a new time. Check your meetings.';
+const TITLE = phrase('push.clash');
+const BODY = phrase('push.clashBody');
 
-/** The speakers with a meeting that a move runs into, each once. A clash that was there before is no news. */
+/** The speakers with a meeting that a move runs into, each once. Clashes from before the move are left out. */
 export async function speakersWithNewClashes(ctx: Context, db: Db, moves: Move[]): Promise<PresentingUser[]> {
   const moveOf = new Map(moves.map((move) => [move.sessionId, move]));
   const speakers = await notifiable(db, await selectPresentingUsers(db, [...moveOf.keys()]));
@@ -44,6 +45,6 @@ export async function tellSpeakers(ctx: Context, tx: Tx, speakers: PresentingUse
     body: BODY,
     path,
   });
-  const text = `${BODY}\n\n${ctx.settings.publicUrl}${path}\n`;
+  const text = [BODY, ctx.settings.publicUrl + path];
   for (const { email } of speakers) await queueMail(ctx, tx, { to: email, subject: TITLE, text });
 }

@@ -1,4 +1,5 @@
 import { appLinks } from '@core/utils/access/app-links';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { Tx } from '../../types/database';
 import { countUse } from '../account/counters.service';
@@ -7,8 +8,8 @@ import { getPerson } from './persons.service';
 
 // Pushes pass through a vendor and show on locked screens, so they name nobody.
 const PUSHES = {
-  requested: { title: 'New connection request', body: 'Someone at the forum would like to connect.' },
-  accepted: { title: 'You have a new connection', body: 'Your request was accepted.' },
+  requested: { title: phrase('push.connectionRequested'), body: phrase('push.connectionRequestedBody') },
+  accepted: { title: phrase('push.connectionAccepted'), body: phrase('push.connectionAcceptedBody') },
 };
 
 /** Makes these people's open apps reload their connections. */

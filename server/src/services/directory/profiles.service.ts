@@ -7,9 +7,11 @@ import type { Context } from '../../lib/runtime/context';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
 import { toVcard } from '../../utils/directory/vcard';
+import { readerOf } from '../../utils/i18n/reader';
 import { waitLeft } from '../account/counters.service';
 import { viewOf } from '../programme/visibility.service';
 import { getForum } from '../forum/forum.service';
+import { localeOfAddress } from '../mail/mail.service';
 import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
 import { asSeenIn, getPerson, toCard, type SeenPerson } from './persons.service';
@@ -45,8 +47,10 @@ export async function getVcard(ctx: Context, actor: Actor, id: string): Promise<
   const { email, ...profile } = await getProfile(ctx, actor, id);
   if (!email) throw forbidden('This person has not shared their contact details with you.');
   const name = foldText(profile.displayName).match(/[a-z\d]+/g) ?? ['contact'];
+  const forum = await getForum(ctx);
+  const { wording } = readerOf(forum, await localeOfAddress(ctx.db, actor.email));
   return {
-    content: toVcard({ ...profile, email, note: `Met at ${(await getForum(ctx)).name}` }),
+    content: toVcard({ ...profile, email, note: wording.t('savedFiles.metAt', { forum: forum.name }) }),
     fileName: `${name.join('-').slice(0, 60)}.vcf`,
   };
 }

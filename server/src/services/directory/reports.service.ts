@@ -3,6 +3,7 @@ import { MINUTE } from '@core/types/limits/common';
 import { DELETED_ACCOUNT } from '@core/types/limits/people';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsSeen } from '../../guards/moderation';
 import type { Context } from '../../lib/runtime/context';
 import { hashSecret } from '../../lib/crypto/ids';
@@ -95,8 +96,8 @@ async function fileReport(
     kind: 'personal',
     userIds,
     senderId: actor.id,
-    title: 'A person was reported',
-    body: 'Open Manage to review the report.',
+    title: phrase('push.reported'),
+    body: phrase('push.reportedBody'),
     path: appLinks.personReports(),
   });
   return { delivered: userIds.length > 0 };

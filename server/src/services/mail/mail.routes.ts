@@ -1,6 +1,6 @@
 import type { Feature } from '../../lib/runtime/context';
-import { plainMail } from './mail.service';
+import { plainMail, sendMail } from './mail.service';
 
 export const mail: Feature = {
-  start: (ctx) => ctx.outbox.handle(plainMail, (message) => ctx.mailer.send(message)),
+  start: (ctx) => ctx.outbox.handle(plainMail, (draft) => sendMail(ctx, draft)),
 };

@@ -17,6 +17,8 @@ interface OwnSession {
   end: number;
   updatedAt: number;
   cancelled: Bit;
+  translations: string | null;
+  roomTranslations: string | null;
 }
 
 /** The sessions that a person bookmarked or presents. */
@@ -34,6 +36,7 @@ export function selectOwnSessions(
   return visibleSessions(db, view)
     .leftJoin('rooms', 'rooms.id', 'sessions.roomId')
     .select(['sessions.id', 'title', 'rooms.name as place', 'start', 'end', 'updatedAt', 'cancelled'])
+    .select(['sessions.translations', 'rooms.translations as roomTranslations'])
     .select(sql<string>`substr(description, 1, ${longest})`.as('description'))
     .where('sessions.id', 'in', bookmarked.union(presented))
     .orderBy('start')

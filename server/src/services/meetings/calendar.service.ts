@@ -3,37 +3,60 @@ import { notFound } from '@core/types/errors';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
 import { meetingSpan } from '@core/utils/time/free-slots';
+import { MEETING_LIMITS } from '@core/types/limits/meeting';
+import { inLocale } from '@core/utils/i18n/own-texts';
 import { writeCalendar, type CalendarEntry } from '../../lib/files/calendar-file';
 import type { Context } from '../../lib/runtime/context';
 import type { FileAnswer } from '../../lib/http/answers';
 import { hashSecret, newSecret } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
 import { tokenExpiry } from '../../utils/account/token-expiry';
+import { readTranslations } from '../../utils/db/translations-column';
+import { type Reader, readerOf } from '../../utils/i18n/reader';
+import { withRoomName } from '../../utils/programme/named-translations';
 import { personLimits } from '../account/limits.service';
 import { inTurn } from '../account/shares.service';
 import { viewOf } from '../programme/visibility.service';
 import { getForum } from '../forum/forum.service';
 import { getPerson } from '../directory/persons.service';
+import { localeOfAddress } from '../mail/mail.service';
 import { deleteFeed, selectFeed, selectOwnSessions, upsertFeed } from './calendar.queries';
 import { listMeetings } from './meetings.service';
 
 type Owner = Pick<Actor, 'id' | 'email' | 'role'>;
 
-async function sessionEntries(ctx: Context, owner: Owner): Promise<CalendarEntry[]> {
+async function sessionEntries(ctx: Context, owner: Owner, { translation }: Reader): Promise<CalendarEntry[]> {
   const view = await viewOf(ctx, owner);
-  return (await selectOwnSessions(ctx.db, owner, view)).map(({ id, cancelled, ...session }) => ({
-    ...session,
-    uid: `session-${id}`,
-    url: ctx.settings.publicUrl + appLinks.session(id),
-    cancelled: cancelled === 1,
-  }));
+  return (await selectOwnSessions(ctx.db, owner, view)).map((session) => {
+    const { id, start, end, updatedAt } = session;
+    const translations = withRoomName(
+      readTranslations(session.translations),
+      ['title', 'description'],
+      readTranslations(session.roomTranslations),
+      'place',
+    );
+    const { title, description, place } = inLocale({ ...session, translations }, translation);
+    return {
+      ...{ title, place, start, end, updatedAt },
+      description: [...description].slice(0, MEETING_LIMITS.calendarDescription).join(''),
+      uid: `session-${id}`,
+      url: ctx.settings.publicUrl + appLinks.session(id),
+      cancelled: session.cancelled === 1,
+    };
+  });
 }
 
-async function meetingEntries(ctx: Context, owner: Owner): Promise<CalendarEntry[]> {
+async function meetingEntries(
+  ctx: Context,
+  owner: Owner,
+  { wording: { t } }: Reader,
+): Promise<CalendarEntry[]> {
   const accepted = (await listMeetings(ctx, owner)).filter(({ state }) => state === 'accepted');
   return accepted.map((meeting) => ({
     uid: `meeting-${meeting.id}`,
-    title: meeting.person ? `Meeting with ${meeting.person.displayName}` : 'Meeting',
+    title: meeting.person
+      ? t('savedFiles.meetingWith', { name: meeting.person.displayName })
+      : t('savedFiles.meeting'),
     description: meeting.note ?? '',
     place: meeting.meetingPoint,
     url: ctx.settings.publicUrl + appLinks.meetings(),
@@ -44,8 +67,13 @@ async function meetingEntries(ctx: Context, owner: Owner): Promise<CalendarEntry
 }
 
 export async function myCalendar(ctx: Context, owner: Owner): Promise<FileAnswer> {
-  const entries = [...(await sessionEntries(ctx, owner)), ...(await meetingEntries(ctx, owner))];
-  return { content: await writeCalendar((await getForum(ctx)).name, entries), fileName: 'my-day.ics' };
+  const forum = await getForum(ctx);
+  const reader = readerOf(forum, await localeOfAddress(ctx.db, owner.email));
+  const entries = [
+    ...(await sessionEntries(ctx, owner, reader)),
+    ...(await meetingEntries(ctx, owner, reader)),
+  ];
+  return { content: await writeCalendar(forum.name, entries), fileName: 'my-day.ics' };
 }
 
 /** An address lasts as long as a sign-in made at the same time would. */

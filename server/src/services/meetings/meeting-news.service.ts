@@ -1,6 +1,7 @@
 import type { MeetingNews } from '@core/types/api/meetings';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import { appLinks } from '@core/utils/access/app-links';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
@@ -14,14 +15,14 @@ import { hasPush, queueNotice } from '../push/push.service';
 import { selectMeetingsOf, updateMeetings } from './meetings.queries';
 
 // Pushes pass through a vendor and show on locked screens, so they name nobody and no place.
-const PUSHES: Record<MeetingNews, { title: string; body: string }> = {
-  requested: { title: 'New meeting request', body: 'Someone at the forum would like to meet you.' },
-  proposed: { title: 'Another time was proposed', body: 'See whether it suits you.' },
-  accepted: { title: 'Meeting accepted', body: 'It is now in your day.' },
-  declined: { title: 'Meeting request declined', body: 'Open My meetings to see which.' },
-  unmoved: { title: 'Proposed time declined', body: 'The meeting stands as it was.' },
-  withdrawn: { title: 'A proposed time was withdrawn', body: 'Open My meetings to see what stands.' },
-  cancelled: { title: 'Meeting cancelled', body: 'Open My meetings to see which.' },
+const PUSHES: Record<MeetingNews, { title: Phrase; body: Phrase }> = {
+  requested: { title: phrase('push.meetingRequested'), body: phrase('push.meetingRequestedBody') },
+  proposed: { title: phrase('push.meetingProposed'), body: phrase('push.meetingProposedBody') },
+  accepted: { title: phrase('push.meetingAccepted'), body: phrase('push.meetingAcceptedBody') },
+  declined: { title: phrase('push.meetingDeclined'), body: phrase('push.meetingSeeWhich') },
+  unmoved: { title: phrase('push.meetingUnmoved'), body: phrase('push.meetingUnmovedBody') },
+  withdrawn: { title: phrase('push.meetingWithdrawn'), body: phrase('push.meetingWithdrawnBody') },
+  cancelled: { title: phrase('push.meetingCancelled'), body: phrase('push.meetingSeeWhich') },
 };
 
 interface UnseenNews {

@@ -4,6 +4,7 @@ import { MINUTE } from '@core/types/limits/common';
 import type { MeetingLength } from '@core/types/limits/meeting';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import type { DueReminder } from '../../types/push';
@@ -85,7 +86,7 @@ export function markSeen(ctx: Context, userId: string, upTo: number): Promise<vo
 export async function dueMeetings(ctx: Context, span: { from: number; to: number }): Promise<DueReminder[]> {
   return (await selectStarting(ctx.db, span.from, span.to)).map((row) => ({
     key: `meeting:${row.id}`,
-    title: 'Your meeting',
+    title: phrase('push.yourMeeting'),
     place: row.meetingPoint,
     start: row.start,
     path: appLinks.meetings(),

@@ -1,13 +1,14 @@
 import { isOnForumDay, meetingHoursFault } from '@core/guards/meeting-hours';
 import type { Forum } from '@core/types/api/forum';
 import { appLinks } from '@core/utils/access/app-links';
-import { momentLabel } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import type { ForumDates } from '@core/utils/time/free-slots';
 import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { chunks } from '../../utils/collections/chunks';
 import { groupBy } from '../../utils/collections/group-by';
+import { strandedMail } from '../../utils/meetings/meeting-mail';
 import { peopleIn } from '../../utils/meetings/meeting-sides';
 import { idsOf } from '../../utils/collections/patches';
 import { queueMail } from '../mail/mail.service';
@@ -17,8 +18,7 @@ import { refreshMeetings } from './meeting-news.service';
 import { updateMeetings } from './meetings.queries';
 import { selectUpcoming } from './stranded-meetings.queries';
 
-const TITLE = 'Meeting cancelled';
-const REASON = 'The forum’s dates or time zone changed.';
+const PUSH = { title: phrase('push.meetingCancelled'), body: phrase('push.datesChanged') };
 
 /** An agreed meeting stands while its day is one of the forum's. A request stands while it can be accepted. */
 async function strandedRows(db: Db, dates: ForumDates, now: number): Promise<MeetingRow[]> {
@@ -38,7 +38,7 @@ export const strandedMeetings = async (
     accepted: state === 'accepted',
   }));
 
-/** Neither person chose this, so both get a push and a mail. The mail gives the times as they knew them. */
+/** Neither person chose this, so both get a push and a mail. */
 export async function cancelStranded(ctx: Context, tx: Tx, before: Forum, dates: ForumDates): Promise<void> {
   const now = ctx.clock.now();
   const rows = await strandedRows(tx, dates, now);
@@ -58,16 +58,11 @@ export async function cancelStranded(ctx: Context, tx: Tx, before: Forum, dates:
   const userIds = [...lostBy.keys()];
   const path = appLinks.meetings();
   refreshMeetings(ctx, tx, userIds, 'cancelled');
-  await queueNotice(ctx, tx, { kind: 'personal', userIds, title: TITLE, body: REASON, path });
+  await queueNotice(ctx, tx, { kind: 'personal', userIds, ...PUSH, path });
   for (const chunk of chunks(userIds)) {
     for (const { id, email } of await readPersons(tx, chunk)) {
-      const times = (lostBy.get(id) ?? []).map(({ start }) => `- ${momentLabel(start, before.timezone)}`);
-      const text = [
-        `${REASON} These meetings and requests no longer fit, and are cancelled:`,
-        times.join('\n'),
-        `Times are in ${before.timezone}. See who they were with in My meetings:\n${ctx.settings.publicUrl}${path}\n`,
-      ].join('\n\n');
-      await queueMail(ctx, tx, { to: email, subject: `${TITLE} at ${before.name}`, text });
+      const mail = strandedMail(before, lostBy.get(id) ?? [], ctx.settings.publicUrl + path);
+      await queueMail(ctx, tx, { to: email, ...mail });
     }
   }
 }

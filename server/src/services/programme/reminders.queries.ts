@@ -7,6 +7,8 @@ interface DueBookmark {
   title: string;
   start: number;
   place: string | null;
+  translations: string | null;
+  roomTranslations: string | null;
 }
 
 /** Bookmarks on sessions that start in the span, of those who have a browser and still await the reminder. */
@@ -29,6 +31,8 @@ export function selectDueBookmarks(db: Db, from: number, to: number): Promise<Du
         'sessions.start',
         'rooms.name as place',
         'bookmarks.userId',
+        'sessions.translations',
+        'rooms.translations as roomTranslations',
       ])
       .where('sessions.start', '>', from)
       .where('sessions.start', '<=', to)

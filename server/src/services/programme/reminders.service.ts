@@ -1,6 +1,8 @@
 import { appLinks } from '@core/utils/access/app-links';
 import type { Context } from '../../lib/runtime/context';
 import type { DueReminder } from '../../types/push';
+import { readTranslations } from '../../utils/db/translations-column';
+import { withRoomName } from '../../utils/programme/named-translations';
 import { notifiable } from './audience.service';
 import { selectDueBookmarks } from './reminders.queries';
 
@@ -11,9 +13,20 @@ export async function dueSessions(
 ): Promise<DueReminder[]> {
   const bookmarks = await notifiable(ctx.db, await selectDueBookmarks(ctx.db, from, to));
   const due = new Map<string, DueReminder>();
-  for (const { sessionId, userId, ...session } of bookmarks) {
+  for (const { sessionId, userId, translations, roomTranslations, ...session } of bookmarks) {
     if (due.get(sessionId)?.userIds.push(userId)) continue;
-    due.set(sessionId, { ...session, key: sessionId, path: appLinks.session(sessionId), userIds: [userId] });
+    due.set(sessionId, {
+      ...session,
+      translations: withRoomName(
+        readTranslations(translations),
+        ['title'],
+        readTranslations(roomTranslations),
+        'place',
+      ),
+      key: sessionId,
+      path: appLinks.session(sessionId),
+      userIds: [userId],
+    });
   }
   return [...due.values()];
 }

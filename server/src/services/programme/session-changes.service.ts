@@ -2,11 +2,13 @@ import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import { invalid, notFound } from '@core/types/errors';
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
-import type { SessionChanges, SessionRevision, StoredSession } from '../../types/agenda';
+import type { SessionChanges, SessionRevision, StoredRoom, StoredSession } from '../../types/agenda';
 import type { Tx } from '../../types/database';
 import type { SessionNotice } from '../../types/notices';
 import { chunks } from '../../utils/collections/chunks';
 import { applyPatches, differences, idsOf } from '../../utils/collections/patches';
+import { readTranslations } from '../../utils/db/translations-column';
+import { withRoomName } from '../../utils/programme/named-translations';
 import { firstVersion, movesPeople, nextVersion, toSessionRow } from '../../utils/programme/session-versions';
 import { queueNotice } from '../push/push.service';
 import { recordChanges } from '../sync/changes.service';
@@ -89,18 +91,23 @@ async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promis
 async function noticesFor(
   tx: Tx,
   { revised, removed }: ChangedSessions,
-  rooms: RoomNames,
+  allRooms: StoredRoom[],
 ): Promise<SessionNotice[]> {
+  const rooms = new Map(allRooms.map((room) => [room.id, room]));
   const moved = revised.filter(movesPeople).map(({ after }) => after);
   const bookmarkers = await bookmarkersToNotify(tx, idsOf([...moved, ...removed]));
   const notice = (
-    { id, title, start, roomId }: StoredSession,
+    { id, title, start, roomId, translations }: StoredSession,
     change: SessionNotice['change'],
-  ): SessionNotice => ({
-    ...{ sessionId: id, title, change, start },
-    roomName: rooms.get(roomId ?? '') ?? null,
-    userIds: bookmarkers.get(id) ?? [],
-  });
+  ): SessionNotice => {
+    const room = rooms.get(roomId ?? '');
+    return {
+      ...{ sessionId: id, title, change, start },
+      roomName: room?.name ?? null,
+      translations: withRoomName(translations, ['title'], readTranslations(room?.translations), 'roomName'),
+      userIds: bookmarkers.get(id) ?? [],
+    };
+  };
   return [
     ...moved.map((session) => notice(session, session.cancelled ? 'cancelled' : 'changed')),
     ...removed.map((session) => notice(session, 'deleted')),
@@ -138,12 +145,13 @@ export async function changeSessions(
   changes: SessionChanges,
 ): Promise<ChangedSessions> {
   await lockAgenda(tx);
-  const rooms = new Map((await selectRooms(tx, null)).map(({ id, name }) => [id, name]));
+  const allRooms = await selectRooms(tx, null);
+  const rooms = new Map(allRooms.map(({ id, name }) => [id, name]));
   const changed = await workOut(tx, changes, rooms, ctx.clock.now());
   const written = writtenOf(changed);
   if (written.length + changed.removed.length === 0) return changed;
   await check(tx, changed, rooms);
-  const notices = await noticesFor(tx, changed, rooms);
+  const notices = await noticesFor(tx, changed, allRooms);
 
   await upsertSessions(tx, written);
   await replaceSessionSpeakers(tx, withNew(changed, 'speakerIds'));

@@ -15,7 +15,7 @@ const ICONS = {
   'maskable.png': { size: 512, fill: 0.56 },
   'apple.png': { size: 180, fill: 0.68 },
 };
-const BEFORE_SET_UP = { name: 'Conference', logoUrl: null, accentColor: '#0a6cdb' };
+const BEFORE_SET_UP = { name: 'Conference', logoUrl: null, accentColor: '#0a6cdb', locales: ['en'] };
 
 type Brand = Pick<Forum, keyof typeof BEFORE_SET_UP>;
 
@@ -48,6 +48,9 @@ function manifest(brand: Brand): object {
   });
   return {
     id: '/',
+    // The only text is the forum's name, which is in its first language.
+    lang: brand.locales[0],
+    dir: 'auto',
     name: brand.name,
     short_name: brand.name,
     start_url: '/',

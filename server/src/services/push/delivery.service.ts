@@ -69,7 +69,7 @@ function batchesOf(deliveries: Delivery[]): OneSignalBatch[] {
   );
 }
 
-/** To each person's browsers, and with `native` through OneSignal too, which knows best who has the app. */
+/** To each person's browsers, and with `native` also to OneSignal, which skips aliases that have no phone. */
 export async function queueDeliveries(
   ctx: Context,
   tx: Tx,

@@ -5,6 +5,7 @@ import { chunks } from '../../utils/collections/chunks';
 export interface Recipient {
   id: string;
   alias: string;
+  locale: string | null;
   /** The token hashes of their browsers that take Web Push. */
   browsers: string[];
   hasNativePush: boolean;
@@ -17,13 +18,13 @@ export async function selectRecipients(db: Db, userIds: string[] | null): Promis
     .innerJoin('tokens', 'tokens.userId', 'users.id')
     .leftJoin('pushDevices', 'pushDevices.tokenHash', 'tokens.hash')
     .leftJoin('suspensions', 'suspensions.email', 'users.email')
-    .select(['users.id', 'pushAlias', 'tokenHash', 'endpoint'])
+    .select(['users.id', 'pushAlias', 'locale', 'tokenHash', 'endpoint'])
     .where('pushEnabled', '=', 1)
     .where('suspensions.email', 'is', null);
   const people = new Map<string, Recipient>();
   for (const query of userIds ? chunks(userIds).map((ids) => all.where('users.id', 'in', ids)) : [all]) {
-    for (const { id, pushAlias, tokenHash, endpoint } of await query.execute()) {
-      const person = people.get(id) ?? { id, alias: pushAlias, browsers: [], hasNativePush: false };
+    for (const { id, pushAlias, locale, tokenHash, endpoint } of await query.execute()) {
+      const person = people.get(id) ?? { id, alias: pushAlias, locale, browsers: [], hasNativePush: false };
       if (tokenHash && endpoint) person.browsers.push(tokenHash);
       else if (tokenHash) person.hasNativePush = true;
       people.set(id, person);

@@ -1,12 +1,15 @@
 import { SECOND } from '@core/types/limits/common';
+import { translationLocale } from '@core/utils/i18n/own-texts';
 import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
 import { jobKind } from '../../lib/outbox/job';
 import type { Tx } from '../../types/database';
 import type { StoredNotice } from '../../types/notices';
-import type { PushMessage, PushQueue } from '../../types/push';
-import { messagesOf } from '../../utils/push/push-messages';
+import type { PushDraft, PushQueue } from '../../types/push';
+import type { ForumLanguages } from '../../utils/i18n/reader';
+import { addresseesOf, draftsOf } from '../../utils/push/push-messages';
 import { emptyQueue, enqueue, release } from '../../utils/push/push-queue';
+import { pushWorder } from '../../utils/push/word-push';
 import { getForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients, type Recipient } from './devices.queries';
@@ -19,6 +22,7 @@ export const dispatchJob = jobKind<null>('push-dispatch', { priority: 1, longest
 async function releaseQueues(
   ctx: Context,
   tx: Tx,
+  forum: ForumLanguages,
   waiting: Map<string, PushQueue>,
   people: Recipient[],
 ): Promise<void> {
@@ -27,8 +31,9 @@ async function releaseQueues(
     [...waiting].map(([userId, queue]) => [userId, { userId, ...release(queue, now) }]),
   );
   await queues.saveQueues(tx, [...released.values()]);
+  const word = pushWorder(forum);
   const deliveries = people.flatMap((to): Delivery[] =>
-    (released.get(to.id)?.pushes ?? []).map((message) => ({ to, message })),
+    (released.get(to.id)?.pushes ?? []).map((push) => ({ to, message: word(to.locale, push) })),
   );
   await queueDeliveries(ctx, tx, deliveries, { native: true });
 }
@@ -36,39 +41,47 @@ async function releaseQueues(
 async function shareOut(
   ctx: Context,
   tx: Tx,
-  notice: StoredNotice,
-  serial: number,
-  zone: string,
+  forum: ForumLanguages,
+  { notice, serial }: { notice: StoredNotice; serial: number },
 ): Promise<void> {
   const now = ctx.clock.now();
-  const addressed = messagesOf(notice, { serial, now, zone });
-  const messages = addressed.map(({ message }) => message);
-  if (notice.kind === 'sessions') await queues.saveSubjects(tx, messages);
+  const plain = draftsOf(notice, { serial, now });
+  if (notice.kind === 'sessions') await queues.saveSubjects(tx, plain);
 
-  const byUser = new Map<string, PushMessage[]>();
-  for (const { message, userIds } of addressed) {
-    for (const id of userIds ?? []) if (!byUser.get(id)?.push(message)) byUser.set(id, [message]);
-  }
-  const people = await selectRecipients(tx, notice.kind === 'everyone' ? null : [...byUser.keys()]);
+  const addressees = addresseesOf(notice);
+  const byLocale = new Map<string | null, PushDraft[]>();
+  const draftsFor = ({ id, locale }: Recipient): PushDraft[] => {
+    const translated = (translation?: string): PushDraft[] =>
+      translation ? draftsOf(notice, { serial, now }, translation) : plain;
+    const drafts = byLocale.get(locale) ?? translated(translationLocale(forum.locales, locale));
+    byLocale.set(locale, drafts);
+    return addressees.get(id)?.map((index) => drafts[index] as PushDraft) ?? drafts;
+  };
+  const people = await selectRecipients(tx, notice.kind === 'everyone' ? null : [...addressees.keys()]);
   const ids = people.map(({ id }) => id);
   const stored = await queues.selectQueues(tx, ids);
   const kind = notice.sender ? 'participants' : notice.kind;
-  const filled = (id: string): PushQueue =>
-    enqueue(stored.get(id) ?? emptyQueue(), kind, byUser.get(id) ?? messages, now, notice.sender);
-  await releaseQueues(ctx, tx, new Map(ids.map((id) => [id, filled(id)])), people);
+  const filled = (to: Recipient): PushQueue =>
+    enqueue(stored.get(to.id) ?? emptyQueue(), kind, draftsFor(to), now, notice.sender);
+  await releaseQueues(ctx, tx, forum, new Map(people.map((to) => [to.id, filled(to)])), people);
 }
 
-async function releaseHeld(ctx: Context, tx: Tx, dueBy = ctx.clock.now()): Promise<void> {
+async function releaseHeld(
+  ctx: Context,
+  tx: Tx,
+  forum: ForumLanguages,
+  dueBy = ctx.clock.now(),
+): Promise<void> {
   const ids = await queues.selectDueUserIds(tx, dueBy);
-  await releaseQueues(ctx, tx, await queues.selectQueues(tx, ids), await selectRecipients(tx, ids));
+  await releaseQueues(ctx, tx, forum, await queues.selectQueues(tx, ids), await selectRecipients(tx, ids));
   const dueAt = await queues.selectNextDueAt(tx);
   if (dueAt !== null) await ctx.outbox.add(tx, dispatchJob, null, { dueAt, key: 'held' });
 }
 
 /** Works out anew when each waiting push may go. */
-export async function rescheduleHeld(ctx: Context, tx: Tx): Promise<void> {
+export async function rescheduleHeld(ctx: Context, tx: Tx, forum: ForumLanguages): Promise<void> {
   await takeLock(tx, 'push');
-  await releaseHeld(ctx, tx, Number.MAX_SAFE_INTEGER);
+  await releaseHeld(ctx, tx, forum, Number.MAX_SAFE_INTEGER);
 }
 
 /**
@@ -76,11 +89,11 @@ export async function rescheduleHeld(ctx: Context, tx: Tx): Promise<void> {
  * transaction under one lock, so neither a crash nor a second node loses or repeats one.
  */
 export async function dispatch(ctx: Context): Promise<void> {
-  const { timezone } = await getForum(ctx);
+  const forum = await getForum(ctx);
   const step = async (tx: Tx): Promise<boolean> => {
     await takeLock(tx, 'push');
     const oldest = await queues.takeOldestNotice(tx);
-    await (oldest ? shareOut(ctx, tx, oldest.notice, oldest.serial, timezone) : releaseHeld(ctx, tx));
+    await (oldest ? shareOut(ctx, tx, forum, oldest) : releaseHeld(ctx, tx, forum));
     return oldest !== undefined;
   };
   while (await ctx.write(step));

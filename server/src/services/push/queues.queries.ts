@@ -1,7 +1,7 @@
 import { newId } from '../../lib/crypto/ids';
 import type { Db, Tx } from '../../types/database';
 import type { StoredNotice } from '../../types/notices';
-import type { PushMessage, PushQueue } from '../../types/push';
+import type { PushDraft, PushMessage, PushQueue } from '../../types/push';
 import { chunks } from '../../utils/collections/chunks';
 
 export interface UserQueue {
@@ -28,7 +28,7 @@ export async function takeOldestNotice(
   return row && { serial: row.serial, notice: JSON.parse(row.notice) as StoredNotice };
 }
 
-export async function saveSubjects(tx: Tx, messages: PushMessage[]): Promise<void> {
+export async function saveSubjects(tx: Tx, messages: PushDraft[]): Promise<void> {
   for (const chunk of chunks([
     ...new Map(messages.map(({ tag, serial }) => [tag, { tag, serial }])).values(),
   ])) {

@@ -1,8 +1,10 @@
 import { HOUR, REMINDER_LEAD, SECOND } from '@core/types/limits/common';
+import { translationLocale } from '@core/utils/i18n/own-texts';
 import { repeat, type Context } from '../../lib/runtime/context';
-import type { DueReminder, PushMessage } from '../../types/push';
-import { reminderMessage, summarise } from '../../utils/push/push-messages';
+import type { DueReminder } from '../../types/push';
+import { reminderDraft } from '../../utils/push/push-messages';
 import { NAMED_MESSAGES } from '../../utils/push/push-queue';
+import { pushWorder } from '../../utils/push/word-push';
 import { findForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients } from './devices.queries';
@@ -29,21 +31,23 @@ export async function sendDueReminders(ctx: Context): Promise<void> {
   const people = new Map(concerned.filter(({ browsers }) => browsers.length > 0).map((to) => [to.id, to]));
   if (!forum || people.size === 0) return;
 
-  const messages = new Map(due.map((reminder) => [reminder.key, reminderMessage(reminder, forum.timezone)]));
+  const reminders = new Map(due.map((reminder) => [reminder.key, reminder]));
+  const word = pushWorder(forum);
   const wanted = due.flatMap(({ key, start, userIds }) =>
     userIds.filter((userId) => people.has(userId)).map((userId) => ({ userId, key, start })),
   );
   await ctx.write(async (tx) => {
-    const byUser = new Map<string, PushMessage[]>();
+    const byUser = new Map<string, DueReminder[]>();
     for (const { userId, key } of await claimReminders(tx, wanted)) {
-      const message = messages.get(key) as PushMessage;
-      if (!byUser.get(userId)?.push(message)) byUser.set(userId, [message]);
+      const reminder = reminders.get(key) as DueReminder;
+      if (!byUser.get(userId)?.push(reminder)) byUser.set(userId, [reminder]);
     }
     const deliveries = [...people.values()].flatMap((to): Delivery[] => {
       const theirs = byUser.get(to.id);
-      return theirs
-        ? [{ to, message: summarise('reminders', theirs.slice(0, NAMED_MESSAGES), theirs.length) }]
-        : [];
+      if (!theirs) return [];
+      const translation = translationLocale(forum.locales, to.locale);
+      const latest = theirs.slice(0, NAMED_MESSAGES).map((reminder) => reminderDraft(reminder, translation));
+      return [{ to, message: word(to.locale, { kind: 'reminders', latest, count: theirs.length }) }];
     });
     await queueDeliveries(ctx, tx, deliveries, { native: false });
   });

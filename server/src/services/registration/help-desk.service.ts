@@ -4,6 +4,7 @@ import { conflict, forbidden, notFound } from '@core/types/errors';
 import { DESK_LIMITS } from '@core/types/limits/participant';
 import { searchWords } from '@core/utils/text/fold-text';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { isOrganiser } from '../../guards/access';
 import { requireMaySignIn, requireOrdinaryAddress } from '../../guards/desk-reach';
 import type { Context } from '../../lib/runtime/context';
@@ -129,9 +130,7 @@ export function signInAtDesk(ctx: Context, actor: Actor, id: string): Promise<Sh
     const deskSignInBy = isOrganiser(actor) ? (person.deskSignInBy ?? 'organiser') : 'volunteer';
     await updateRegistrant(tx, person.email, { deskSignInBy });
     await recordAction(ctx, tx, actor, 'person.signed-in', `Showed a one-time sign-in for ${person.email}.`);
-    const news =
-      'The help desk showed a one-time sign-in for your account. If you were not there, sign in and choose "Sign out everywhere".';
-    await tellOwner(ctx, tx, person.email, 'signed in at the help desk', news);
+    await tellOwner(ctx, tx, person.email, 'mail.deskSignInSubject', phrase('mail.deskSignIn'));
     return shown;
   });
 }

@@ -9,6 +9,8 @@ import { failureReason, jobKind, PermanentFailure } from '../../lib/outbox/job';
 import { sendOnce } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import { fingerprintOf } from '../../utils/collections/previews';
+import { readerOf } from '../../utils/i18n/reader';
+import { wordMail } from '../../utils/mail/word-mail';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
 import {
@@ -27,7 +29,7 @@ interface Invitation {
   noteId: string | null;
 }
 
-/** Behind all other mail, and patient enough to outlast a provider's daily quota. */
+/** Sent after all other mail, and retried for longer than a provider's daily quota lasts. */
 export const invitationJob = jobKind<Invitation>('invitation', {
   queue: 'mail',
   priority: 9,
@@ -115,9 +117,12 @@ export async function sendInvitation(ctx: Context, { email, noteId }: Invitation
   const [person] = await selectRegistrants(ctx.db, [email]);
   if (!person || person.userId || person.suspended) return;
   const note = noteId && (await selectNote(ctx.db, noteId));
-  const text = invitationText(await getForum(ctx), ctx.settings.publicUrl, email, note);
+  const [forum, { publicUrl }] = [await getForum(ctx), ctx.settings];
+  // An invitee has no account, so no locale either.
+  const { wording } = readerOf(forum, null);
+  const text = invitationText(wording, forum, publicUrl, email, note);
   try {
-    await ctx.mailer.send({ to: email, ...text });
+    await ctx.mailer.send(wordMail(wording, { to: email, ...text }, publicUrl));
   } catch (error) {
     const overdue = ctx.clock.now() - (person.invitedAt ?? 0) >= invitationJob.giveUpAfter;
     if (error instanceof PermanentFailure || overdue) {

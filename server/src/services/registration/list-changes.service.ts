@@ -1,4 +1,5 @@
 import { notFound } from '@core/types/errors';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import { requireAnotherOrganiser } from '../../guards/desk-reach';
 import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
@@ -68,19 +69,23 @@ export async function endDeskSignIns(
   }
 }
 
-/** Tells the owner of an address what the desk did with it. */
+type OwnerSubject =
+  | 'mail.deskSignInSubject'
+  | 'mail.removedSubject'
+  | 'mail.addressSubject'
+  | 'mail.roleSubject'
+  | 'mail.doorSubject';
+
+/** Tells the owner of an address what the desk did with it. Give `locale` where the address has lost its account. */
 export async function tellOwner(
   ctx: Context,
   tx: Tx,
   to: string,
-  subject: string,
-  news: string,
+  subject: OwnerSubject,
+  news: Text | Text[],
+  locale?: string,
 ): Promise<void> {
-  const { name, contactEmail } = await getForum(ctx);
-  const contact = contactEmail ? `write to ${contactEmail}` : 'speak to the organisers';
-  await queueMail(ctx, tx, {
-    to,
-    subject: `${name}: ${subject}`,
-    text: `${news}\n\nIf this is not what you expected, ${contact}.\n`,
-  });
+  const { name: forum, contactEmail: email } = await getForum(ctx);
+  const contact = email ? phrase('mail.unexpectedWrite', { email }) : phrase('mail.unexpectedSpeak');
+  await queueMail(ctx, tx, { to, locale, subject: phrase(subject, { forum }), text: [news, contact] });
 }

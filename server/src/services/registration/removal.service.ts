@@ -7,9 +7,11 @@ import { chunks } from '../../utils/collections/chunks';
 import { peopleChanged } from '../account/people-changes.service';
 import { deleteAccount } from '../account/profile.service';
 import { recordAction } from '../audit/audit.service';
+import { localeOfAddress } from '../mail/mail.service';
 import { rememberFormerAddress } from './corrections.queries';
 import { changeList, changePerson, requireMayLeave, tellOwner } from './list-changes.service';
 import { selectEmailsByIds, selectRegistrants } from './registrants.queries';
+import { phrase } from '@core/types/messages/phrase';
 
 /** Deleting an account touches every feature, so few share a transaction. */
 const REMOVED_TOGETHER = 20;
@@ -25,18 +27,16 @@ export async function removeRegistrants(
   const emails = people.map(({ email }) => email);
   // Before the rows go, while other features can still find what is linked to them.
   await peopleChanged(ctx, tx, emails);
-  const owners = people.flatMap(({ email, userId }) => (userId === null ? [] : [{ email, userId }]));
-  for (const { userId } of owners) await deleteAccount(ctx, tx, userId);
+  const owners: { email: string; locale?: string }[] = [];
+  for (const { email, userId } of people) {
+    if (userId === null) continue;
+    owners.push({ email, locale: await localeOfAddress(tx, email) });
+    await deleteAccount(ctx, tx, userId);
+  }
   await removePersonalRows(tx, emails, 'registration');
   // Only now, since the removal drops mail that was waiting for them.
-  for (const { email } of owners) {
-    await tellOwner(
-      ctx,
-      tx,
-      email,
-      'account removed',
-      'The organisers took you off the participant list and deleted your account.',
-    );
+  for (const { email, locale } of owners) {
+    await tellOwner(ctx, tx, email, 'mail.removedSubject', phrase('mail.removed'), locale);
   }
   await recordAction(ctx, tx, actor, 'person.removed', `Removed ${emails.join(', ')}.`);
 }

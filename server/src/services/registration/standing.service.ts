@@ -2,6 +2,7 @@ import type { DeskPatch, DeskPerson } from '@core/types/api/help-desk';
 import type { Edit } from '@core/types/edit-base';
 import { conflict } from '@core/types/errors';
 import type { Role } from '@core/types/fields';
+import { phrase } from '@core/types/messages/phrase';
 import { requireOrdinaryAddress } from '../../guards/desk-reach';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
@@ -11,6 +12,7 @@ import type { Registrant } from '../../types/participant-list';
 import { toBit } from '../../utils/db/bits';
 import { peopleChanged } from '../account/people-changes.service';
 import { recordAction } from '../audit/audit.service';
+import { localeOfAddress } from '../mail/mail.service';
 import { markSetByHand, rememberFormerAddress } from './corrections.queries';
 import { describePerson, requireFreeAddress } from './help-desk.service';
 import { changePerson, cutOff, endDeskSignIns, requireMayLeave, tellOwner } from './list-changes.service';
@@ -42,16 +44,14 @@ async function changeEmail(
     ctx,
     tx,
     person.email,
-    'address changed',
-    'The help desk moved this registration to another e-mail address. This one no longer signs in.',
+    'mail.addressSubject',
+    phrase('mail.addressLeft'),
+    await localeOfAddress(tx, email),
   );
-  await tellOwner(
-    ctx,
-    tx,
-    email,
-    'address changed',
-    `The help desk moved your registration to this address. Sign in with it at ${ctx.settings.publicUrl}`,
-  );
+  await tellOwner(ctx, tx, email, 'mail.addressSubject', [
+    phrase('mail.addressTaken'),
+    ctx.settings.publicUrl,
+  ]);
 }
 
 async function changeRole(
@@ -76,8 +76,11 @@ async function changeRole(
     ctx,
     tx,
     email,
-    'role changed',
-    `The help desk changed your role from ${before} to ${role}.`,
+    'mail.roleSubject',
+    phrase('mail.roleChanged', {
+      before: phrase('mail.role', { role: before }),
+      after: phrase('mail.role', { role }),
+    }),
   );
 }
 
@@ -97,10 +100,8 @@ async function changeDoorDuty(
     'person.door-duty',
     onDuty ? `Made ${email} a door volunteer.` : `Ended the door duty of ${email}.`,
   );
-  const news = onDuty
-    ? 'You are now a door volunteer. The Help desk in the app lets you find people, add walk-ins and sign them in.'
-    : 'You are no longer a door volunteer.';
-  await tellOwner(ctx, tx, email, 'door duty', news);
+  const news = phrase(onDuty ? 'mail.doorStarted' : 'mail.doorEnded');
+  await tellOwner(ctx, tx, email, 'mail.doorSubject', news);
 }
 
 export function editPerson(

@@ -93,7 +93,13 @@ async function save(
   if (row.scheduled)
     await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt, fixedTime: true });
   else if (row.pushed && !wasPushed)
-    await queueNotice(ctx, tx, { kind: 'everyone', title, body, path: appLinks.announcement(id) });
+    await queueNotice(ctx, tx, {
+      kind: 'everyone',
+      title,
+      body,
+      translations: announcement.translations,
+      path: appLinks.announcement(id),
+    });
   return announcement;
 }
 

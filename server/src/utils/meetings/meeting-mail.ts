@@ -1,26 +1,45 @@
 import type { Forum } from '@core/types/api/forum';
-import { countOf } from '@core/utils/text/count-of';
-import { momentLabel } from '@core/utils/time/forum-time';
-import type { Mail } from '../../types/notices';
+import { phrase, type Text } from '@core/types/messages/phrase';
+import type { MailDraft } from '../../types/notices';
 import type { MeetingRow } from '../../types/tables/meetings';
 
+const LISTS = [
+  { state: 'cancelled', counted: 'mail.cancelledCount', heading: 'mail.cancelledList' },
+  { state: 'pending', counted: 'mail.requestCount', heading: 'mail.requestList' },
+] as const;
+
+const timesOf = (meetings: { start: number }[]): Text[] =>
+  meetings.map(({ start }) => phrase('mail.listedTime', { when: { moment: start } }));
+
 /** Gives times only: nothing that a participant wrote is sent in the forum's name. */
-export function meetingMail(forum: Forum, unseen: MeetingRow[], link: string): Omit<Mail, 'to'> {
-  const parts = [
-    { state: 'cancelled', noun: 'cancelled meeting', lead: 'Cancelled:' },
-    { state: 'pending', noun: 'meeting request', lead: 'Waiting for your answer:' },
-  ]
-    .map((part) => ({ ...part, rows: unseen.filter(({ state }) => state === part.state) }))
-    .filter(({ rows }) => rows.length > 0);
-  const lists = parts.map(({ lead, rows }) =>
-    [lead, ...rows.map(({ start }) => `- ${momentLabel(start, forum.timezone)}`)].join('\n'),
-  );
+export function meetingMail(forum: Forum, unseen: MeetingRow[], link: string): Omit<MailDraft, 'to'> {
+  const lists = LISTS.map((list) => ({
+    ...list,
+    rows: unseen.filter(({ state }) => state === list.state),
+  })).filter(({ rows }) => rows.length > 0);
+  const counts = lists.map(({ counted, rows }) => phrase(counted, { count: rows.length }));
   return {
-    subject: `${parts.map(({ rows, noun }) => countOf(rows.length, noun)).join(' and ')} at ${forum.name}`,
+    zone: forum.timezone,
+    subject: phrase('mail.meetingsSubject', { news: { all: counts }, forum: forum.name }),
     text: [
-      ...lists,
-      `Times are in ${forum.timezone}. See who and where in My meetings:\n${link}`,
-      'You get this mail because notifications reach none of your devices. You can turn meeting requests off in your profile.\n',
-    ].join('\n\n'),
+      ...lists.map(({ heading, rows }) => [phrase(heading), ...timesOf(rows)]),
+      [phrase('mail.seeMeetings', { zone: forum.timezone }), link],
+      phrase('mail.whyMeetings'),
+    ],
   };
 }
+
+/** Lists the meetings that a change of dates cancelled, in the time zone that the forum had before. */
+export const strandedMail = (
+  before: Forum,
+  lost: { start: number }[],
+  link: string,
+): Omit<MailDraft, 'to'> => ({
+  zone: before.timezone,
+  subject: phrase('mail.strandedSubject', { forum: before.name }),
+  text: [
+    phrase('mail.stranded'),
+    timesOf(lost),
+    [phrase('mail.seeStranded', { zone: before.timezone }), link],
+  ],
+});

@@ -1,99 +1,72 @@
 import { PUSH_LIMITS } from '@core/types/limits/push';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import { appLinks } from '@core/utils/access/app-links';
-import { momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { inLocale } from '@core/utils/i18n/own-texts';
 import type { Notice, SessionNotice } from '../../types/notices';
-import type { DueReminder, PileKind, PushMessage } from '../../types/push';
+import type { DueReminder, PushDraft } from '../../types/push';
 
-const NAMED_IN_SUMMARY = 60;
 const SESSION_TAG = 'session:';
-const SESSION_CHANGED = 'Session changed: ';
 
-type Kind = PileKind | 'reminders';
-
-const SUMMARIES: Record<Kind, { title: string; path?: string }> = {
-  sessions: { title: 'of your sessions changed', path: appLinks.myAgenda() },
-  everyone: { title: 'new announcements', path: appLinks.updates() },
-  personal: { title: 'updates for you' },
-  participants: { title: 'updates for you' },
-  reminders: { title: 'things on your agenda start soon', path: appLinks.myAgenda() },
-};
-
-/** One line of at most `max` UTF-16 units, never cut inside a surrogate pair. */
-function clip(text: string, max: number): string {
-  const line = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+/** One line of at most `max` UTF-16 units, never cut inside a surrogate pair. No-break spaces stay. */
+export function clip(text: string, max: number): string {
+  const line = text.replace(/(?:[^\S\u00a0\u202f]|\p{Cc})+/gu, ' ').trim();
   return line.length <= max ? line : `${line.slice(0, max - 1).replace(/\p{Surrogate}$/u, '')}…`;
 }
 
-const fitted = (message: PushMessage): PushMessage => ({
-  ...message,
-  title: clip(message.title, PUSH_LIMITS.title),
-  // OneSignal refuses an empty text.
-  body: clip(message.body, PUSH_LIMITS.body) || clip(message.title, PUSH_LIMITS.body),
-});
+/** A waiting draft is stored once for each recipient, so an organiser's long text is cut before that. */
+const shortened = (text: Text, max: number): Text => (typeof text === 'string' ? clip(text, max) : text);
 
-const at = (place: string | null): string => (place ? ` · ${place}` : '');
-
-function describeChange({ change, start, roomName }: SessionNotice, zone: string): string {
-  if (change === 'cancelled') return 'This session is cancelled.';
-  if (change === 'deleted') return 'This session was removed from the agenda.';
-  return `Now ${momentLabel(start, zone)}${at(roomName)}`;
+function describeChange({ change, start, roomName: place }: SessionNotice): Text {
+  if (change === 'cancelled') return phrase('push.sessionCancelled');
+  if (change === 'deleted') return phrase('push.sessionRemoved');
+  const when = { moment: start };
+  return place ? phrase('push.nowAtPlace', { when, place }) : phrase('push.nowAt', { when });
 }
 
-/** What a notice says, and to whom; `null` is everyone. */
-export function messagesOf(
+/** A notice's drafts with one translation of the organisers' texts: one for each of its sessions, or else one. */
+export function draftsOf(
   notice: Notice,
-  { serial, now, zone }: { serial: number; now: number; zone: string },
-): { message: PushMessage; userIds: string[] | null }[] {
+  { serial, now }: { serial: number; now: number },
+  translation?: string,
+): PushDraft[] {
   const shared = { serial, expiresAt: now + PUSH_LIMITS.worthDeliveringFor };
   if (notice.kind !== 'sessions') {
-    const { title, body, path } = notice;
-    const message = fitted({ ...shared, title, body, path, tag: `notice:${serial}` });
-    return [{ message, userIds: notice.kind === 'personal' ? notice.userIds : null }];
+    const { title, body, path } = notice.kind === 'everyone' ? inLocale(notice, translation) : notice;
+    const texts = { title: shortened(title, PUSH_LIMITS.title), body: shortened(body, PUSH_LIMITS.body) };
+    return [{ ...shared, ...texts, path, tag: `notice:${serial}` }];
   }
-  return notice.sessions.map((session) => ({
-    userIds: session.userIds,
-    message: fitted({
+  return notice.sessions
+    .map((session) => inLocale(session, translation))
+    .map((session) => ({
       ...shared,
-      title: SESSION_CHANGED + session.title,
-      body: describeChange(session, zone),
+      name: session.title,
+      title: phrase('push.sessionChanged', { title: session.title }),
+      body: describeChange(session),
       path: session.change === 'deleted' ? appLinks.myAgenda() : appLinks.session(session.sessionId),
       tag: SESSION_TAG + session.sessionId,
-    }),
-  }));
+    }));
+}
+
+/** For each person whom a notice names, which of its drafts they get, by index. */
+export function addresseesOf(notice: Notice): Map<string, number[]> {
+  const parts = notice.kind === 'sessions' ? notice.sessions : notice.kind === 'personal' ? [notice] : [];
+  const indexes = new Map<string, number[]>();
+  for (const [index, { userIds }] of parts.entries()) {
+    for (const id of userIds) if (!indexes.get(id)?.push(index)) indexes.set(id, [index]);
+  }
+  return indexes;
 }
 
 /**
  * The key under which a push service may replace an undelivered message with a newer one. Only a session's
  * changes have one, because Firebase keeps just four such keys for a phone that is offline.
  */
-export const collapseKeyOf = ({ tag }: PushMessage): string | undefined =>
+export const collapseKeyOf = ({ tag }: { tag: string }): string | undefined =>
   tag.startsWith(SESSION_TAG) ? tag : undefined;
 
-export const reminderMessage = ({ key, title, place, start, path }: DueReminder, zone: string): PushMessage =>
-  fitted({
-    title,
-    body: `Starts at ${wallTime(start, zone).time}${at(place)}`,
-    path,
-    tag: `reminder:${key}`,
-    serial: start,
-    expiresAt: start,
-  });
-
-/** One push for `count` messages, of which `latest` are named. */
-export function summarise(kind: Kind, latest: PushMessage[], count: number): PushMessage {
-  const newest = latest[0] as PushMessage;
-  if (count === 1) return newest;
-  const lines = latest.map(({ title, body }) => {
-    const name = clip(kind === 'sessions' ? title.slice(SESSION_CHANGED.length) : title, NAMED_IN_SUMMARY);
-    return kind === 'everyone' ? name : `${name}: ${clip(body, NAMED_IN_SUMMARY)}`;
-  });
-  if (count > latest.length) lines.push(`and ${count - latest.length} more`);
-  return {
-    ...newest,
-    title: `${count} ${SUMMARIES[kind].title}`,
-    body: lines.join('\n'),
-    sharedBody: 'Open the app to see them.',
-    path: SUMMARIES[kind].path ?? newest.path,
-    tag: `${kind}:${newest.serial}`,
-  };
+export function reminderDraft(reminder: DueReminder, translation: string | undefined): PushDraft {
+  const { key, title, place, start, path } = inLocale(reminder, translation);
+  const time = { time: start };
+  const body = place ? phrase('push.startsAtPlace', { time, place }) : phrase('push.startsAt', { time });
+  return { title, body, path, tag: `reminder:${key}`, serial: start, expiresAt: start };
 }

@@ -19,7 +19,7 @@ test('whatever arrives, nobody gets more than eight pushes in 15 minutes, and ev
     const sent: { at: number; count: number }[] = [];
     const step = (queue: typeof state.queue, at: number) => {
       state = release(queue, at);
-      sent.push(...state.pushes.map(({ title }) => ({ at, count: parseInt(title) || 1 })));
+      sent.push(...state.pushes.map(({ count }) => ({ at, count })));
     };
     const runUntil = (time: number) => {
       while (state.dueAt !== null && state.dueAt <= time) step(state.queue, state.dueAt);

@@ -1,6 +1,5 @@
 import { PUSH_LIMITS } from '@core/types/limits/push';
-import type { Pile, PileKind, PushMessage, PushQueue } from '../../types/push';
-import { summarise } from './push-messages';
+import type { DuePush, Pile, PileKind, PushDraft, PushQueue } from '../../types/push';
 
 export const NAMED_MESSAGES = 3;
 
@@ -13,7 +12,7 @@ export const emptyQueue = (): PushQueue => ({ sentAt: [], waiting: {} });
 export function enqueue(
   queue: PushQueue,
   kind: PileKind,
-  messages: PushMessage[],
+  messages: PushDraft[],
   now: number,
   sender?: string,
 ): PushQueue {
@@ -33,7 +32,7 @@ export function enqueue(
 const roomAt = (times: number[], allowed: number): number =>
   (times.at(-allowed) ?? -Infinity) + PUSH_LIMITS.window;
 
-/** Participants' news goes when they have room together, and one of those who caused it has room too. */
+/** When both the limit on all participants' pushes and the limit on at least one of the pile's senders allow one. */
 function participantsRoomAt({ fromParticipants = [] }: PushQueue, { senders = [] }: Pile): number {
   const timesOf = (sender?: string): number[] =>
     fromParticipants.filter((push) => !sender || push.senders.includes(sender)).map(({ at }) => at);
@@ -68,17 +67,17 @@ const pilesOf = ({ waiting }: PushQueue): [PileKind, Pile][] => Object.entries(w
 export function release(
   before: PushQueue,
   now: number,
-): { queue: PushQueue; pushes: PushMessage[]; dueAt: number | null } {
+): { queue: PushQueue; pushes: DuePush[]; dueAt: number | null } {
   const { sentAt, fromParticipants } = recentPushes(before, now);
   const queue: PushQueue = { sentAt, fromParticipants, waiting: {} };
   if (before.sessionsSentAt !== undefined) queue.sessionsSentAt = Math.min(before.sessionsSentAt, now);
-  const pushes: PushMessage[] = [];
+  const pushes: DuePush[] = [];
   for (const [kind, pile] of pilesOf(before).sort(([, a], [, b]) => a.since - b.since)) {
     if (mayGoAt(queue, kind, pile) > now) {
       queue.waiting[kind] = pile;
       continue;
     }
-    pushes.push(summarise(kind, pile.latest, pile.tags.length));
+    pushes.push({ kind, latest: pile.latest, count: pile.tags.length });
     sentAt.push(now);
     if (kind === 'sessions') queue.sessionsSentAt = now;
     if (pile.senders) fromParticipants.push({ at: now, senders: pile.senders });
