@@ -1,5 +1,7 @@
-import type { AgendaFormat, ChangeKind, ImportProblem } from '@core/types/api/agenda-import';
-import type { HandEdit } from '@core/types/preview';
+import type { AgendaFormat, ChangeKind } from '@core/types/api/agenda-import';
+import type { Text } from '@core/types/messages/phrase';
+import type { EntryProblem } from './programme-file';
+import type { FoundEdit } from './hand-edit';
 import type { SessionValues } from './agenda';
 
 /**
@@ -81,7 +83,7 @@ export interface PlannedChange {
   sessionId: string;
   title: string;
   start: number;
-  details: string[];
+  details: Text[];
 }
 
 export interface ImportWrites {
@@ -102,8 +104,8 @@ export interface ImportPlan {
   /** Of the source's sessions that are not cancelled, how many there are and how many this plan cancels. */
   cancels: { count: number; of: number };
   changes: PlannedChange[];
-  handEdits: HandEdit[];
-  problems: ImportProblem[];
-  notes: string[];
+  handEdits: FoundEdit[];
+  problems: EntryProblem[];
+  notes: Text[];
   assumedTimezone: string | null;
 }

@@ -2,6 +2,7 @@ import type { RowRemark } from '@core/types/api/participant-import';
 import type { Role } from '@core/types/fields';
 import type { ParticipantColumns } from '@core/types/participant-columns';
 import type { TableRow } from '@core/types/table';
+import type { Text } from '@core/types/messages/phrase';
 import type { DeskColumns } from './tables/registration';
 
 /** A file as a table, before its rows are judged. */
@@ -22,15 +23,18 @@ export interface ListedPerson {
   title: string | null;
 }
 
+/** The API's `RowRemark`, before it is worded for the caller. */
+export type ListRemark = Omit<RowRemark, 'reason'> & { reason: Text };
+
 export interface ParticipantList {
   source: string | null;
-  headers: { name: string; example: string }[];
+  headers: { name: Text; example: string }[];
   columns: ParticipantColumns;
   people: ListedPerson[];
   /** One for each skipped row. */
-  problems: RowRemark[];
+  problems: ListRemark[];
   /** Rows that are imported, but not quite as written. */
-  notes: RowRemark[];
+  notes: ListRemark[];
   /** Addresses with a cancelled ticket and no other. */
   cancelled: string[];
 }

@@ -1,5 +1,6 @@
 import type { SessionType } from '@core/types/api/agenda';
-import type { AgendaFormat, DateOrder, ImportProblem } from '@core/types/api/agenda-import';
+import type { AgendaFormat, DateOrder } from '@core/types/api/agenda-import';
+import type { Text } from '@core/types/messages/phrase';
 
 /** What a reader needs to know besides the file. */
 export interface ReadSettings {
@@ -19,12 +20,12 @@ export interface RawSpeaker {
 }
 
 /** Epoch milliseconds, or the reason why the file gives none. */
-export type Timing = { start: number; end: number } | { problem: string };
+export type Timing = { start: number; end: number } | { problem: Text };
 
 /** One entry as its format spells it. Text is not yet cleaned, and may be empty. */
 export interface RawEntry {
   /** Where people find it in the file, such as `Row 12`. Entries without one are numbered. */
-  where?: string;
+  where?: Text;
   id: string;
   title: string;
   /** Plain text, Markdown or HTML, in reading order. */
@@ -37,7 +38,7 @@ export interface RawEntry {
   timing: Timing;
   cancelled?: boolean;
   /** Why the file itself keeps this entry off the programme. */
-  withheld?: string;
+  withheld?: Text;
 }
 
 export interface RawProgramme {
@@ -48,7 +49,7 @@ export interface RawProgramme {
   /** What relative links in descriptions start from. */
   baseUrl?: string;
   entries: RawEntry[];
-  notes?: string[];
+  notes?: Text[];
 }
 
 export interface FileSpeaker {
@@ -74,7 +75,13 @@ export interface FileEntry {
   cancelled: boolean;
 }
 
-export interface SkippedEntry extends ImportProblem {
+export interface EntryProblem {
+  where: Text;
+  title: string;
+  reason: Text;
+}
+
+export interface SkippedEntry extends EntryProblem {
   key: string | null;
   /** The entry is faulty rather than withdrawn, so a session that came from it is not cancelled. */
   faulty: boolean;
@@ -86,7 +93,7 @@ export interface Programme {
   name: string | null;
   entries: FileEntry[];
   skipped: SkippedEntry[];
-  notes: string[];
+  notes: Text[];
   /** The forum's zone, if any time in the file had none. */
   assumedTimezone: string | null;
 }

@@ -28,6 +28,8 @@ export type Text =
   | { moment: number }
   /** `YYYY-MM-DD` */
   | { date: string }
+  /** `YYYY-MM-DD`, shown without weekday or year. */
+  | { dayAndMonth: string }
   /** Milliseconds. */
   | { duration: number }
   | { all: Text[] }

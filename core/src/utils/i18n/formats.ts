@@ -49,6 +49,11 @@ export class Formats {
     return this.label(date, () => this.dates().format(Date.parse(date)));
   }
 
+  /** `4 May`, from `YYYY-MM-DD`. */
+  dayAndMonth(date: string): string {
+    return this.dateFormat({ day: 'numeric', month: 'short' }).format(Date.parse(date));
+  }
+
   /** The date of a moment. */
   day(at: number): string {
     return this.date(wallTime(at, this.zone).date);

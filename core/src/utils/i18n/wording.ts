@@ -37,6 +37,7 @@ export class Wording extends Formats {
     if ('time' in text) return this.time(text.time);
     if ('moment' in text) return this.moment(text.moment);
     if ('date' in text) return this.date(text.date);
+    if ('dayAndMonth' in text) return this.dayAndMonth(text.dayAndMonth);
     if ('duration' in text) return this.duration(text.duration);
     if ('all' in text) return this.list(text.all.map(this.say));
     return this.list(text.oneOf.map(this.say), 'disjunction');

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { badFile, type Refusal, tooLarge } from '../../types/errors';
 import { TABLE_LIMITS, type TableRow } from '../../types/table';
+import { phrase } from '../../types/messages/phrase';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE = { rows: 60, characters: 200_000 };
@@ -8,8 +9,11 @@ const EXCEL_SEPARATOR_LINE = /^"?sep=([,;\t|])"?\n/i;
 
 export const tableTooLarge = (): Refusal =>
   tooLarge(
-    `A sheet may have ${TABLE_LIMITS.rows.toLocaleString('en')} rows, ${TABLE_LIMITS.columns.toLocaleString('en')} ` +
-      `columns and ${TABLE_LIMITS.cells.toLocaleString('en')} cells. Delete what is not needed, or split the file.`,
+    phrase('tableFile.tooLarge', {
+      rows: TABLE_LIMITS.rows,
+      columns: TABLE_LIMITS.columns,
+      cells: TABLE_LIMITS.cells,
+    }),
   );
 
 function requireAtMost(most: number, character: string, text: string): void {
@@ -61,8 +65,7 @@ export function parseCsv(source: string, mostRows = Infinity): TableRow[] {
       number += 1;
       cellCount += data.length;
       // A stray quotation mark swallows the rows after it, which must not vanish unnoticed.
-      if (errors.length > 0)
-        throw badFile(`Row ${number} has a quotation mark that is not closed, or is out of place.`);
+      if (errors.length > 0) throw badFile(phrase('tableFile.strayQuote', { row: String(number) }));
       if (number > TABLE_LIMITS.sheetRows || cellCount > TABLE_LIMITS.cells) throw tableTooLarge();
       const cells = data.map((cell) => cell.trim());
       const width = cells.findLastIndex(Boolean) + 1;

@@ -11,8 +11,8 @@ import { linkSpeakers, suggestLinks } from './speaker-links.service';
 
 export const agendaImport: Feature = {
   routes: {
-    'POST /import/agenda': (ctx, { actor, file, query, body }) =>
-      importAgenda(ctx, actor, file, { ...query, ...body }),
+    'POST /import/agenda': (ctx, { actor, file, query, body, locale }) =>
+      importAgenda(ctx, actor, file, { ...query, ...body }, locale),
     'GET /import/agenda/sources': listSources,
     'GET /import/agenda/template': async (ctx) => ({
       content: agendaTemplate((await getForum(ctx)).startDate),

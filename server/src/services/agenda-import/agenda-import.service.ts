@@ -7,7 +7,7 @@ import type {
 } from '@core/types/api/agenda-import';
 import { conflict } from '@core/types/errors';
 import type { ImportApproval } from '@core/types/preview';
-import { countOf } from '@core/utils/text/count-of';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import { type Context, perContext } from '../../lib/runtime/context';
 import type { Upload } from '../../lib/runtime/feature-shape';
@@ -21,6 +21,7 @@ import {
 } from '../../utils/agenda-import/comparison/import-report';
 import { getForum } from '../forum/forum.service';
 import { notifiable } from '../programme/audience.service';
+import { wordingFor } from '../../utils/i18n/wording-for';
 import { selectBookmarksOn, selectSources } from './agenda-import.queries';
 import { applyPlan } from './apply-plan.service';
 import type { planAgendaImport } from './plan-import.task';
@@ -36,10 +37,7 @@ export const listSources = (ctx: Context): Promise<ImportSource[]> => selectSour
 function requireConfirmation(plan: ImportPlan, confirmed = false): void {
   if (confirmed || !cancelsMost(plan)) return;
   const { count, of } = plan.cancels;
-  throw conflict(
-    'confirmation_needed',
-    `This file would cancel ${count} of ${countOf(of, 'session')}. Send it with confirm=true to go ahead, or with source=new if it is a separate programme.`,
-  );
+  throw conflict('confirmation_needed', phrase('importPlan.confirmationNeeded', { count, total: of }));
 }
 
 /** Plans outside any transaction, and plans again if the agenda changed before the plan could be applied. */
@@ -48,6 +46,7 @@ async function planAndApply(
   actor: Actor,
   file: Upload,
   query: AgendaImportQuery & ImportApproval,
+  locale: string,
 ): Promise<AgendaImportReport> {
   const announce = (stage: ImportStage): void =>
     ctx.realtime.toUsers([actor.id], 'agenda-import:progress', { stage });
@@ -69,7 +68,13 @@ async function planAndApply(
       announce('comparing'),
     );
     const bookmarks = await selectBookmarksOn(ctx.db, touchedSessions(plan));
-    const report = importReport(plan, bookmarks, await notifiable(ctx.db, bookmarks), await listSources(ctx));
+    const report = importReport(
+      plan,
+      bookmarks,
+      await notifiable(ctx.db, bookmarks),
+      await listSources(ctx),
+      wordingFor(locale, timezone),
+    );
     if (query.dryRun) return { ...report, fingerprint, applied: false };
 
     requireAsPreviewed(query.fingerprint, fingerprint);
@@ -77,18 +82,16 @@ async function planAndApply(
     announce('saving');
     if (await applyPlan(ctx, actor, plan, version)) return { ...report, fingerprint, applied: true };
   }
-  throw conflict(
-    'agenda_busy',
-    'The agenda kept being edited during this import, so nothing was imported. Try again.',
-  );
+  throw conflict('agenda_busy', phrase('importPlan.busy'));
 }
 
-/** One at a time on each node, which spares imports from planning twice. */
+/** Each node runs one import at a time, so that imports do not make each other plan again. */
 export function importAgenda(
   ctx: Context,
   actor: Actor,
   file: Upload,
   query: AgendaImportQuery & ImportApproval,
+  locale: string,
 ): Promise<AgendaImportReport> {
-  return inTurn(ctx)(() => planAndApply(ctx, actor, file, query));
+  return inTurn(ctx)(() => planAndApply(ctx, actor, file, query, locale));
 }

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { SpeakerMatches } from '@core/types/api/agenda-import';
 import { conflict, invalid } from '@core/types/errors';
 import { countOf } from '@core/utils/text/count-of';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import { LinkSuggester } from '../../utils/agenda-import/suggest-speaker-links';
@@ -29,15 +30,14 @@ export function linkSpeakers(
   links: { speakerId: string; email: string }[],
 ): Promise<{ linked: number }> {
   const emails = new Map(links.map(({ speakerId, email }) => [speakerId, email]));
-  if (emails.size < links.length) throw invalid('A speaker can be linked to only one participant.', 'links');
+  if (emails.size < links.length) throw invalid(phrase('importPlan.oneParticipant'), 'links');
 
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     const taken = (await readSpeakers(tx, [...emails.keys()])).find(
       ({ id, email }) => email && email !== emails.get(id),
     );
-    if (taken)
-      throw conflict('already_linked', `${taken.name} has been linked to someone else in the meantime.`);
+    if (taken) throw conflict('already_linked', phrase('importPlan.alreadyLinked', { name: taken.name }));
     await changeSpeakers(ctx, tx, { patch: links.map(({ speakerId, email }) => ({ id: speakerId, email })) });
     await recordAction(
       ctx,

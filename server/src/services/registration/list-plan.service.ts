@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { ParticipantImportOptions, RowRemark } from '@core/types/api/participant-import';
-import type { HandEdit } from '@core/types/preview';
+import type { ParticipantImportOptions } from '@core/types/api/participant-import';
+import { phrase } from '@core/types/messages/phrase';
 import type { Db } from '../../types/database';
-import type { ListedPerson } from '../../types/participant-list';
 import { chunks } from '../../utils/collections/chunks';
 import { followAddresses } from '../../utils/registration/follow-addresses';
 import { planListEntry, type PlannedEntry } from '../../utils/registration/plan-list-entry';
 import { fingerprintOf, HandEdits } from '../../utils/collections/previews';
+import type { ListedPerson, ListRemark } from '../../types/participant-list';
+import type { FoundEdit } from '../../types/hand-edit';
 import { selectFormerAddresses } from './corrections.queries';
 import { selectEntries } from './participant-import.queries';
 import { selectSuspended } from './registrants.queries';
@@ -24,8 +25,8 @@ export interface Choices {
 
 export interface ListPlan {
   rows: PlannedRow[];
-  skipped: RowRemark[];
-  handEdits: HandEdit[];
+  skipped: ListRemark[];
+  handEdits: FoundEdit[];
   fingerprint: string;
 }
 
@@ -49,11 +50,11 @@ export async function planRows(
   return people.map((person) => ({
     row: person.row,
     ...planListEntry(person, stored.get(person.email), confirmed, handEdits),
-    ...(suspended.has(person.email) && { note: 'Stays suspended.' }),
+    ...(suspended.has(person.email) && { note: phrase('participantFile.staysSuspended') }),
   }));
 }
 
-/** Gives `step` a thousand people at a time, with votes in between. */
+/** Gives `step` a thousand people at a time, and lets other requests run between the batches. */
 export async function goThrough(
   listed: ListedPerson[],
   former: FormerAddresses,

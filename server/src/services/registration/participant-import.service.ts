@@ -1,14 +1,19 @@
-import type { ParticipantImportOptions, ParticipantImportReport } from '@core/types/api/participant-import';
 import { countOf } from '@core/utils/text/count-of';
+import type {
+  ParticipantImportOptions,
+  ParticipantImportReport,
+  RowRemark,
+} from '@core/types/api/participant-import';
+import type { Wording } from '@core/utils/i18n/wording';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/runtime/context';
 import { runInWorker } from '../../lib/concurrency/worker-task';
 import type { Actor } from '../../types/actor';
-import type { ListedPerson } from '../../types/participant-list';
-import { handEditsSentence } from '../../utils/collections/previews';
 import type { readParticipantUpload } from '../../utils/registration/read-participant-list';
 import { peopleChanged } from '../account/people-changes.service';
 import { recordAction } from '../audit/audit.service';
+import { handEditsSentence, wordedEdits } from '../../utils/collections/previews';
+import type { ListedPerson, ListRemark } from '../../types/participant-list';
 import { forgetFormerAddresses, selectFormerAddresses } from './corrections.queries';
 import { changeList, endDeskSignIns, indexList } from './list-changes.service';
 import {
@@ -80,14 +85,15 @@ async function registeredAmong(
 }
 
 /**
- * The whole file is read before anything is written. It is then saved a thousand people at a time, with
- * votes in between; an import that is cut short is finished by sending the file again.
+ * The whole file is read before anything is written. It is then saved a thousand people at a time, and
+ * other requests run between the batches. An import that is cut short is finished by sending the file again.
  */
 export async function importParticipants(
   ctx: Context,
   actor: Actor,
   bytes: Buffer,
   { columns, dryRun = false, ...options }: ParticipantImportOptions & { dryRun?: boolean },
+  wording: Wording,
 ): Promise<ParticipantImportReport> {
   const { people, ...list } = await runInWorker<typeof readParticipantUpload>('participants', {
     bytes,
@@ -123,16 +129,20 @@ export async function importParticipants(
     const detail = `Imported ${countOf(rows.length, 'person', 'people')}: ${counts.added} new, ${counts.changed} changed. Rows skipped: ${problems.length}.${handEditsSentence(handEdits)}`;
     await ctx.write((tx) => recordAction(ctx, tx, actor, 'participants.imported', detail));
   }
+  const worded = (remark: ListRemark): RowRemark => ({ ...remark, reason: wording.say(remark.reason) });
   const notes = rows.flatMap(({ row, entry, note }) =>
     note ? [{ row, value: entry.email, reason: note }] : [],
   );
   return {
     ...list,
     ...counts,
-    ...{ fingerprint, handEdits, problems },
+    fingerprint,
+    handEdits: wordedEdits(handEdits, wording),
+    headers: list.headers.map(({ name, example }) => ({ name: wording.say(name), example })),
+    problems: problems.map(worded),
     imported: rows.length,
     skipped: problems.length,
-    notes: [...list.notes, ...notes].sort((a, b) => a.row - b.row),
+    notes: [...list.notes, ...notes].sort((a, b) => a.row - b.row).map(worded),
     sample: rows.slice(0, SAMPLE_SIZE).map(({ entry }) => entry),
     organisersRequested: rows.filter(({ asksOrganiser }) => asksOrganiser).map(({ entry }) => entry),
     cancelled: await registeredAmong(

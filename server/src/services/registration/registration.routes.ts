@@ -1,6 +1,7 @@
 import { MINUTE } from '@core/types/limits/common';
 import { repeat, type Feature } from '../../lib/runtime/context';
 import { onPeopleChanged, signInByCode } from '../account/account.extension-points';
+import { wordingFor } from '../../utils/i18n/wording-for';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
 import { indexList } from './list-changes.service';
@@ -15,8 +16,8 @@ import { editPerson, liftSuspension, suspendPerson } from './standing.service';
 export const registration: Feature = {
   routes: {
     'GET /participants': (ctx) => selectRoles(ctx.store.scans),
-    'POST /import/participants': (ctx, { actor, file, query, body }) =>
-      importParticipants(ctx, actor, file.bytes, { ...body, ...query }),
+    'POST /import/participants': (ctx, { actor, file, query, body, locale }) =>
+      importParticipants(ctx, actor, file.bytes, { ...body, ...query }, wordingFor(locale)),
     'GET /desk/people': (ctx, { actor, query }) => findPeople(ctx, actor, query),
     'GET /desk/people/:id': (ctx, { actor, params }) => getPerson(ctx, actor, params.id),
     'POST /desk/people': (ctx, { actor, body }) => addWalkIn(ctx, actor, body),

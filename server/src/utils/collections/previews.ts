@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import type { HandEdit } from '@core/types/preview';
 import { countOf } from '@core/utils/text/count-of';
+import type { Wording } from '@core/utils/i18n/wording';
+import type { Disagreement, FoundEdit } from '../../types/hand-edit';
 
 /** Stands for what an action would do. Leave out of `effects` whatever differs between two runs, such as new ids. */
 export const fingerprintOf = (effects: unknown): string =>
@@ -8,7 +10,7 @@ export const fingerprintOf = (effects: unknown): string =>
 
 /** Collects the hand edits with which a file disagrees, and settles each: it stays unless the organiser named it. */
 export class HandEdits {
-  private readonly byId = new Map<string, HandEdit>();
+  private readonly byId = new Map<string, FoundEdit>();
   private readonly agreed: ReadonlySet<string>;
 
   constructor(replaceEdits: string[] = []) {
@@ -16,12 +18,12 @@ export class HandEdits {
   }
 
   /** Each once, also where a transaction was run again. */
-  get found(): HandEdit[] {
+  get found(): FoundEdit[] {
     return [...this.byId.values()];
   }
 
   /** Whether the file's value is taken. The id covers both values, so an agreement ends when either changes. */
-  replaces(ownerId: string, edit: Omit<HandEdit, 'id' | 'replaced'>): boolean {
+  replaces(ownerId: string, edit: Disagreement): boolean {
     const id = fingerprintOf([ownerId, edit.field, edit.byHand, edit.inFile]);
     const replaced = this.agreed.has(id);
     this.byId.set(id, { ...edit, id, replaced });
@@ -29,8 +31,16 @@ export class HandEdits {
   }
 }
 
+export const wordedEdits = (edits: FoundEdit[], { say }: Wording): HandEdit[] =>
+  edits.map((edit) => ({
+    ...edit,
+    field: say(edit.field),
+    byHand: say(edit.byHand),
+    inFile: say(edit.inFile),
+  }));
+
 /** For the organisers' log. Empty where the file disagreed with no hand edit. */
-export function handEditsSentence(edits: HandEdit[]): string {
+export function handEditsSentence(edits: FoundEdit[]): string {
   const replaced = edits.filter((edit) => edit.replaced).length;
   return edits.length
     ? ` Kept ${countOf(edits.length - replaced, 'hand edit')} and replaced ${replaced}.`

@@ -2,6 +2,7 @@ import { badFile, invalid } from '@core/types/errors';
 import { PARTICIPANT_FIELDS, type ParticipantColumns } from '@core/types/participant-columns';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
 import { parseCsv } from '@core/utils/tables/parse-csv';
+import { phrase } from '@core/types/messages/phrase';
 import type { ParticipantTable } from '../../types/participant-list';
 import { decodeText } from '../text/decode-text';
 import { PARTICIPANT_HEADERS, sourceOf } from './participant-headers';
@@ -71,7 +72,10 @@ function requireColumns({ headers, rows }: ParticipantTable, chosen: Partial<Par
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), headers.length);
   for (const [field, column] of Object.entries(chosen)) {
     if ((column ?? 0) >= width)
-      throw invalid(`There is no column ${column}: the file's are 0 to ${width - 1}.`, `columns.${field}`);
+      throw invalid(
+        phrase('participantFile.noSuchColumn', { column: column ?? 0, last: width - 1 }),
+        `columns.${field}`,
+      );
   }
 }
 
@@ -81,10 +85,9 @@ export async function readParticipantTable(
   chosen: Partial<ParticipantColumns> = {},
 ): Promise<ParticipantTable> {
   const table = isWorkbook(bytes) ? tableIn(await readSheets(bytes)) : tableInText(decodeText(bytes));
-  if (!table) throw badFile('No e-mail addresses were found. The file needs a column named "email".');
+  if (!table) throw badFile(phrase('participantFile.noAddresses'));
   requireColumns(table, chosen);
   const columns = { ...table.columns, ...chosen };
-  if (columns.email === null)
-    throw invalid('Choose the column that holds the e-mail addresses.', 'columns.email');
+  if (columns.email === null) throw invalid(phrase('participantFile.chooseEmail'), 'columns.email');
   return { ...table, columns };
 }

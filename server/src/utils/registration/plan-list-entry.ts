@@ -1,3 +1,4 @@
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { ListedPerson, ListField, StoredEntry } from '../../types/participant-list';
 import type { HandEdits } from '../collections/previews';
 
@@ -6,18 +7,23 @@ export interface PlannedEntry {
   outcome: 'added' | 'changed' | 'unchanged';
   /** The file makes an organiser of someone who is none. */
   asksOrganiser: boolean;
-  note?: string;
+  note?: Text;
 }
 
-const LABELS: Record<ListField, string> = {
-  role: 'Role',
-  name: 'Name',
-  title: 'Job title',
-  organisation: 'Organisation',
+const LABELS: Record<ListField, Text> = {
+  role: phrase('participantFile.role'),
+  name: phrase('participantFile.name'),
+  title: phrase('participantFile.jobTitle'),
+  organisation: phrase('participantFile.organisation'),
 };
 const FIELDS = Object.keys(LABELS) as ListField[];
 
-/** An organiser is never demoted, a new one needs a confirmation, and the desk's word on that role is final. */
+function shown(field: ListField, value: string | null): Text {
+  if (value === null) return phrase('importPlan.none');
+  return field === 'role' ? phrase('participantFile.roleName', { role: value }) : value;
+}
+
+/** An import never demotes an organiser, needs a confirmation to make one, and never makes one of someone whose role the desk set. */
 function roleToTake(
   { role }: ListedPerson,
   stored: StoredEntry,
@@ -26,11 +32,18 @@ function roleToTake(
   const concernsOrganiser = role && role !== stored.role && [role, stored.role].includes('organiser');
   if (!concernsOrganiser) return { role, asksOrganiser: false };
   if (stored.role === 'organiser' || stored.byHand.includes('role')) {
-    const kept = stored.role === 'organiser' ? 'an organiser' : `a ${stored.role}`;
-    return { role: null, asksOrganiser: false, note: `Stays ${kept}. Change this role at the help desk.` };
+    return {
+      role: null,
+      asksOrganiser: false,
+      note: phrase('participantFile.staysInRole', { role: stored.role }),
+    };
   }
   if (confirmed) return { role, asksOrganiser: true };
-  return { role: null, asksOrganiser: true, note: `A ${stored.role} until you confirm the organiser role.` };
+  return {
+    role: null,
+    asksOrganiser: true,
+    note: phrase('participantFile.untilConfirmed', { role: stored.role }),
+  };
 }
 
 /** A blank cell changes nothing, and what the help desk set stays unless `handEdits` says otherwise. */
@@ -54,7 +67,12 @@ export function planListEntry(
   for (const field of FIELDS) {
     const inFile = field === 'role' ? role : person[field];
     if (inFile === null || inFile === before[field]) continue;
-    const edit = { name: personLabel(before), field: LABELS[field], byHand: before[field] ?? 'none', inFile };
+    const edit = {
+      name: personLabel(before),
+      field: LABELS[field],
+      byHand: shown(field, before[field]),
+      inFile: shown(field, inFile),
+    };
     if (before.byHand.includes(field) && !handEdits.replaces(email, edit)) continue;
     Object.assign(entry, { [field]: inFile, byHand: entry.byHand.filter((other) => other !== field) });
   }

@@ -4,9 +4,10 @@ import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { Refusal } from '@core/types/errors';
+import { readInEnglish } from '../../../../test/support/in-english';
 import { readParticipantList } from './read-participant-list';
 
-const read = (...lines: string[]) => readParticipantList(Buffer.from(lines.join('\n')));
+const read = (...lines: string[]) => readInEnglish(readParticipantList(Buffer.from(lines.join('\n'))));
 const emailsOf = (list: { people: { email: string }[] }) => list.people.map(({ email }) => email);
 
 describe('a participant list', () => {
@@ -118,7 +119,7 @@ describe('a participant list', () => {
       'Timestamp,Where can we write?,Your role\n1/4/2027,a@example.org,Organiser\n,b@example.org,Speaker',
     );
     expect((await readParticipantList(form)).people.map(({ role }) => role)).toEqual([null, null]);
-    const chosen = await readParticipantList(form, { role: 2 });
+    const chosen = await readInEnglish(readParticipantList(form, { role: 2 }));
     expect(chosen.people.map(({ role }) => role)).toEqual([null, 'speaker']);
     expect(chosen.notes[0]?.reason).toContain('Only a column named "role"');
   });
@@ -126,7 +127,9 @@ describe('a participant list', () => {
   it('refuses a chosen column that the file does not have', async () => {
     const file = Buffer.from('email,kind\nada@example.org,speaker\n');
     expect((await readParticipantList(file, { role: 1 })).people).toMatchObject([{ role: 'speaker' }]);
-    await expect(readParticipantList(file, { role: 2 })).rejects.toThrow("the file's are 0 to 1");
+    await expect(readInEnglish(readParticipantList(file, { role: 2 }))).rejects.toThrow(
+      "the file's are 0 to 1",
+    );
   });
 
   it('stores a name the same however its accents are encoded', async () => {

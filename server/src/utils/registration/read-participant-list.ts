@@ -1,16 +1,21 @@
-import type { RowRemark } from '@core/types/api/participant-import';
 import { tooLarge } from '@core/types/errors';
 import { type Role, ROLES } from '@core/types/fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '@core/types/limits/common';
 import type { ParticipantColumns } from '@core/types/participant-columns';
 import type { TableRow } from '@core/types/table';
-import type { ListedPerson, ParticipantList, ParticipantTable } from '../../types/participant-list';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import { isReviewer } from './desk-text';
 import { sourceOf } from './participant-headers';
 import { readParticipantTable } from './participant-table';
 import { parseAddress } from './read-addresses';
 import { cellAt, headerKey } from '../tables/read-table';
 import { oneLine, shortened } from '../text/storable-text';
+import type {
+  ListedPerson,
+  ListRemark,
+  ParticipantList,
+  ParticipantTable,
+} from '../../types/participant-list';
 import { statusReader } from './ticket-status';
 
 const QUOTED_LENGTH = 80;
@@ -29,7 +34,7 @@ const ROLE_WORDS = new Map<string, Role>([
 const fitted = (cell: string, max: number): string | null =>
   cell ? shortened(oneLine(cell), max) || null : null;
 
-const remark = (row: number, value: string, reason: string): RowRemark => ({
+const remark = (row: number, value: string, reason: Text): ListRemark => ({
   row,
   value: fitted(value, QUOTED_LENGTH) ?? '',
   reason,
@@ -39,19 +44,19 @@ function nameIn(row: TableRow, columns: ParticipantColumns): string {
   const [name = '', first = '', last = ''] = [columns.name, columns.firstName, columns.lastName].map(
     (column) => cellAt(row, column),
   );
-  // Beside "Vorname" alone, "Name" is the family name.
+  // Beside "Vorname" alone, phrase('participantFile.name') is the family name.
   if (columns.lastName === null && !name.includes(first)) return `${first} ${name}`;
   return name || `${first} ${last}`.trim();
 }
 
 /** The role in a cell, and why it is not taken as written. */
-function roleIn(cell: string, header: string): [Role | null, string?] {
+function roleIn(cell: string, header: string): [Role | null, Text?] {
   if (!cell) return [null];
   const role = ROLE_WORDS.get(headerKey(cell).replace(/s$/, ''));
-  if (!role) return [null, `"${fitted(cell, QUOTED_LENGTH)}" is not a role, so no role was set.`];
+  if (!role) return [null, phrase('participantFile.notARole', { value: fitted(cell, QUOTED_LENGTH) ?? '' })];
   // In a registration form, people describe themselves.
   if (role === 'organiser' && header.toLowerCase() !== 'role') {
-    return [null, 'Only a column named "role" can make an organiser.'];
+    return [null, phrase('participantFile.onlyRoleColumn')];
   }
   return [role];
 }
@@ -70,7 +75,9 @@ function describeColumns({ headers, rows }: ParticipantTable): ParticipantList['
     ...[headers, ...first.map(({ cells }) => cells)].map((cells) => cells.findLastIndex(Boolean) + 1),
   );
   return Array.from({ length: width }, (_, column) => ({
-    name: fitted(headers[column] ?? '', QUOTED_LENGTH) ?? `Column ${column + 1}`,
+    name:
+      fitted(headers[column] ?? '', QUOTED_LENGTH) ??
+      phrase('participantFile.column', { number: column + 1 }),
     example: fitted(first.map((row) => cellAt(row, column)).find(Boolean) ?? '', QUOTED_LENGTH) ?? '',
   }));
 }
@@ -83,30 +90,33 @@ function judgeRows({
   const statusOf = statusReader(headers[columns.status ?? -1] ?? '');
   const people = new Map<string, ListedPerson>();
   const [cancelled, waiting] = [new Set<string>(), new Set<string>()];
-  const problems: RowRemark[] = [];
-  const notes: RowRemark[] = [];
+  const problems: ListRemark[] = [];
+  const notes: ListRemark[] = [];
 
   for (const row of rows) {
     const written = cellAt(row, columns.email) || cellAt(row, columns.buyerEmail);
     const address = parseAddress(written);
     const name = nameIn(row, columns) || (address?.name ?? '');
-    const skip = (reason: string): number => problems.push(remark(row.number, written || name, reason));
+    const skip = (reason: Text): number => problems.push(remark(row.number, written || name, reason));
     const status = statusOf(cellAt(row, columns.status));
-    const statusWord = (): string => `"${fitted(cellAt(row, columns.status), QUOTED_LENGTH)}"`;
+    const statusWord = (): string => fitted(cellAt(row, columns.status), QUOTED_LENGTH) ?? '';
 
     if (status === 'cancelled' || status === 'unconfirmed') {
       if (address) (status === 'cancelled' ? cancelled : waiting).add(address.email);
       skip(
-        `The ticket is ${status === 'cancelled' ? 'cancelled' : 'not approved or paid yet'} (${statusWord()}).`,
+        phrase(
+          status === 'cancelled' ? 'participantFile.ticketCancelled' : 'participantFile.ticketUnconfirmed',
+          { status: statusWord() },
+        ),
       );
       continue;
     }
     if (!address) {
-      skip(written ? 'This is not an e-mail address.' : 'The row has no e-mail address.');
+      skip(written ? phrase('participantFile.notAnAddress') : phrase('participantFile.noAddress'));
       continue;
     }
     if (isReviewer(address.email)) {
-      skip("This is a store reviewer's sign-in, which an import cannot add or change.");
+      skip(phrase('participantFile.reviewer'));
       continue;
     }
     const [role, roleNote] = roleIn(cellAt(row, columns.role), headers[columns.role ?? -1] ?? '');
@@ -121,13 +131,15 @@ function judgeRows({
     const earlier = people.get(person.email);
     if (earlier) {
       fillBlanks(earlier, person);
-      skip(`The same address is in row ${earlier.row}.`);
+      skip(phrase('participantFile.repeated', { row: String(earlier.row) }));
       continue;
     }
     people.set(person.email, person);
     if (roleNote) notes.push(remark(row.number, written, roleNote));
     if (status === 'unknown')
-      notes.push(remark(row.number, written, `The status ${statusWord()} is taken as valid.`));
+      notes.push(
+        remark(row.number, written, phrase('participantFile.takenAsValid', { status: statusWord() })),
+      );
   }
   const gone = [...cancelled].filter((email) => !people.has(email) && !waiting.has(email));
   return { people: [...people.values()], problems, notes, cancelled: gone };
@@ -140,9 +152,7 @@ export async function readParticipantList(
 ): Promise<ParticipantList> {
   const table = await readParticipantTable(bytes, chosenColumns);
   if (table.rows.length > SIZE_LIMITS.importedParticipants) {
-    throw tooLarge(
-      `Import at most ${SIZE_LIMITS.importedParticipants.toLocaleString('en')} people at a time.`,
-    );
+    throw tooLarge(phrase('participantFile.tooManyPeople', { most: SIZE_LIMITS.importedParticipants }));
   }
   return {
     source: sourceOf(table.headers),

@@ -3,6 +3,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { decodeText } from '../text/decode-text';
+import { readInEnglish } from '../../../../test/support/in-english';
 import { findTable, readSheets } from './read-table';
 
 const SYNONYMS = { email: ['email', 'e-mail address'], name: ['name'] };
@@ -25,8 +26,8 @@ describe('decodeText', () => {
   });
 
   it('refuses empty and binary files', () => {
-    expect(() => decodeText(Buffer.alloc(0))).toThrow('empty');
-    expect(() => decodeText(Buffer.from('89504e470d0a1a0a00000000', 'hex'))).toThrow('cannot be read');
+    expect(() => decodeText(Buffer.alloc(0))).toThrow('tableFile.empty');
+    expect(() => decodeText(Buffer.from('89504e470d0a1a0a00000000', 'hex'))).toThrow('tableFile.unreadable');
   });
 });
 
@@ -55,9 +56,9 @@ describe('reading a table', () => {
   );
 
   it('names the row of a quotation mark that would swallow the rest', async () => {
-    await expect(readSheets(Buffer.from('email,name\na@example.org,"Al\nb@example.org,Bo'))).rejects.toThrow(
-      'Row 2',
-    );
+    await expect(
+      readInEnglish(readSheets(Buffer.from('email,name\na@example.org,"Al\nb@example.org,Bo'))),
+    ).rejects.toThrow('Row 2');
   });
 
   it('reads a workbook with its row numbers and dates', async () => {
@@ -69,9 +70,13 @@ describe('reading a table', () => {
   it('refuses far-apart cells, too many rows, and damaged workbooks', async () => {
     const far =
       '<worksheet><sheetData><row r="900000"><c r="ZZ900000"><v>1</v></c></row></sheetData></worksheet>';
-    await expect(readSheets(await withSheet(far))).rejects.toMatchObject({ status: 413 });
-    await expect(readSheets(Buffer.from('a\n'.repeat(250_001)))).rejects.toMatchObject({ status: 413 });
-    await expect(readSheets((await withSheet(far)).slice(0, 200))).rejects.toMatchObject({ status: 422 });
+    await expect(readInEnglish(readSheets(await withSheet(far)))).rejects.toMatchObject({ status: 413 });
+    await expect(readInEnglish(readSheets(Buffer.from('a\n'.repeat(250_001))))).rejects.toMatchObject({
+      status: 413,
+    });
+    await expect(readInEnglish(readSheets((await withSheet(far)).slice(0, 200)))).rejects.toMatchObject({
+      status: 422,
+    });
   });
 
   it('refuses a part that unpacks to too much, whatever size it declares', async () => {
@@ -80,7 +85,7 @@ describe('reading a table', () => {
       archive.writeUInt32LE(size, archive.lastIndexOf('PK\x01\x02') + 24);
       return archive;
     };
-    await expect(readSheets(declaring(2 ** 31))).rejects.toMatchObject({ status: 413 });
-    await expect(readSheets(declaring(10))).rejects.toMatchObject({ status: 422 });
+    await expect(readInEnglish(readSheets(declaring(2 ** 31)))).rejects.toMatchObject({ status: 413 });
+    await expect(readInEnglish(readSheets(declaring(10)))).rejects.toMatchObject({ status: 422 });
   });
 });

@@ -5,6 +5,7 @@ import yauzl from 'yauzl';
 import { badFile, Refusal, tooLarge } from '@core/types/errors';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
 import { tableTooLarge } from '@core/utils/tables/parse-csv';
+import { phrase } from '@core/types/messages/phrase';
 
 const ROW_OR_CELL = /<(?:\w{1,20}:)?(c|row)\s([^<>]*)>/g;
 const REFERENCE = /(?:^|\s)r\s*=\s*["']([A-Z]*)([^"']*)/;
@@ -54,8 +55,7 @@ async function unpackWithinLimits(bytes: Uint8Array): Promise<Record<string, Uin
   for await (const entry of archive.eachEntry()) {
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
     size += entry.uncompressedSize;
-    if (size > TABLE_LIMITS.unpackedBytes)
-      throw tooLarge('The workbook is too large once unpacked. Save it as CSV.');
+    if (size > TABLE_LIMITS.unpackedBytes) throw tooLarge(phrase('tableFile.workbookTooLarge'));
     const part = await buffer(await archive.openReadStreamPromise(entry));
     const xml = part.toString('latin1');
     elements += countElements(xml);
@@ -93,6 +93,6 @@ export async function readWorkbook(bytes: Uint8Array): Promise<TableRow[][]> {
     return sheets.map(({ data }) => sheetRows(data));
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw badFile('This is not an .xlsx workbook, or it is damaged. Save it again as .xlsx or CSV UTF-8.');
+    throw badFile(phrase('tableFile.workbookDamaged'));
   }
 }

@@ -1,23 +1,24 @@
 import type { ChangeKind } from '@core/types/api/agenda-import';
-import type { HandEdit } from '@core/types/preview';
-import { dateLabel, momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { wallTime } from '@core/utils/time/forum-time';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { SessionValues } from '../../../types/agenda';
 import type { PlannedChange, SourcedSession } from '../../../types/import-plan';
+import type { Disagreement } from '../../../types/hand-edit';
 import type { Directory, Merge, MergedField } from './merge-session';
 
-const LABELS: Record<MergedField, string> = {
-  time: 'Time',
-  room: 'Room',
-  title: 'Title',
-  speakers: 'Speakers',
-  track: 'Track',
-  type: 'Type',
-  description: 'Description',
-  live: 'Live features',
-  status: 'Status',
+const LABELS: Record<MergedField, Text> = {
+  time: phrase('importPlan.time'),
+  room: phrase('importPlan.room'),
+  title: phrase('importPlan.title'),
+  speakers: phrase('importPlan.speakers'),
+  track: phrase('importPlan.track'),
+  type: phrase('importPlan.type'),
+  description: phrase('importPlan.description'),
+  live: phrase('importPlan.live'),
+  status: phrase('importPlan.status'),
 };
 
-/** Puts a plan's changes into the words of the preview, with times in the forum's zone. */
+/** Describes a plan's changes for the preview. */
 export class ChangeDescriber {
   constructor(
     private readonly directory: Directory,
@@ -25,61 +26,71 @@ export class ChangeDescriber {
   ) {}
 
   added(session: SourcedSession): PlannedChange {
-    const facts = [
-      this.directory.rooms.nameOf(session.roomId),
-      this.speakerNames(session),
-      session.cancelled && 'Cancelled',
-    ];
-    const details = [facts.filter(Boolean).join(' · ')].filter(Boolean);
+    const facts = [this.directory.rooms.nameOf(session.roomId), this.speakerNames(session)]
+      .filter(Boolean)
+      .join(' · ');
+    const cancelled = facts
+      ? phrase('importPlan.addedCancelled', { facts })
+      : phrase('importPlan.onlyCancelled');
+    const details = [session.cancelled ? cancelled : facts].filter(Boolean);
     return { kind: 'added', sessionId: session.id, title: session.title, start: session.start, details };
   }
 
   removed({ id, title, start }: SourcedSession): PlannedChange {
-    return { kind: 'cancelled', sessionId: id, title, start, details: ['Removed from the file’s programme'] };
+    return { kind: 'cancelled', sessionId: id, title, start, details: [phrase('importPlan.removed')] };
   }
 
   merged(session: SourcedSession, { patch, changed, kept }: Merge): PlannedChange[] {
     const after = { ...session, ...patch };
-    const change = (kind: ChangeKind, details: string[]): PlannedChange => ({
+    const change = (kind: ChangeKind, details: Text[]): PlannedChange => ({
       kind,
       sessionId: session.id,
       title: after.title,
       start: after.start,
       details,
     });
-    const details = new Map<ChangeKind, string[]>();
+    const details = new Map<ChangeKind, Text[]>();
     for (const field of changed) {
       const kind = this.kindOf(field, after);
       details.set(kind, [
         ...(details.get(kind) ?? []),
-        `${LABELS[field]}: ${this.changeOf(field, session, after)}`,
+        phrase('importPlan.fact', { field: LABELS[field], value: this.changeOf(field, session, after) }),
       ]);
     }
     if (kept.length)
       details.set(
         'kept',
-        kept.map((field) => `${LABELS[field]}: ${this.valueOf(field, session)}`),
+        kept.map((field) =>
+          phrase('importPlan.fact', { field: LABELS[field], value: this.valueOf(field, session) }),
+        ),
       );
     return [...details].map(([kind, lines]) => change(kind, lines));
   }
 
-  handEdit(
-    field: MergedField,
-    session: SessionValues,
-    inFile: SessionValues,
-  ): Omit<HandEdit, 'id' | 'replaced'> {
-    const shown = (values: SessionValues): string =>
-      field === 'description' ? values.description || 'none' : this.valueOf(field, values);
+  handEdit(field: MergedField, session: SessionValues, inFile: SessionValues): Disagreement {
+    const shown = (values: SessionValues): Text =>
+      field === 'description' ? values.description || phrase('importPlan.none') : this.valueOf(field, values);
     return { name: session.title, field: LABELS[field], byHand: shown(session), inFile: shown(inFile) };
   }
 
-  private changeOf(field: MergedField, before: SessionValues, after: SessionValues): string {
-    if (field === 'description') return 'rewritten';
-    const [from, to] = [this.valueOf(field, before), this.valueOf(field, after)];
+  private changeOf(field: MergedField, before: SessionValues, after: SessionValues): Text {
+    if (field === 'description') return phrase('importPlan.rewritten');
     // The day is named only where it changes.
-    const day = `${dateLabel(wallTime(after.start, this.zone).date)}, `;
-    const sameDay = field === 'time' && from.startsWith(day);
-    return sameDay ? `${from.slice(day.length)} → ${to.slice(day.length)}` : `${from} → ${to}`;
+    const sameDay = field === 'time' && this.onSameDay(before.start, after.start);
+    const shown = (values: SessionValues): Text =>
+      sameDay ? this.span({ time: values.start }, values) : this.valueOf(field, values);
+    return phrase('importPlan.change', { from: shown(before), to: shown(after) });
+  }
+
+  private onSameDay(a: number, b: number): boolean {
+    return wallTime(a, this.zone).date === wallTime(b, this.zone).date;
+  }
+
+  private span(from: Text, { start, end }: SessionValues): Text {
+    return phrase('importPlan.span', {
+      start: from,
+      end: this.onSameDay(start, end) ? { time: end } : { moment: end },
+    });
   }
 
   private kindOf(field: MergedField, after: SessionValues): ChangeKind {
@@ -92,25 +103,22 @@ export class ChangeDescriber {
     return speakerIds.map((id) => this.directory.speakers.nameOf(id)).join(', ');
   }
 
-  private valueOf(field: MergedField, values: SessionValues): string {
+  private valueOf(field: MergedField, values: SessionValues): Text {
     switch (field) {
-      case 'time': {
-        const end = wallTime(values.end, this.zone);
-        const sameDay = end.date === wallTime(values.start, this.zone).date;
-        return `${momentLabel(values.start, this.zone)}–${sameDay ? end.time : momentLabel(values.end, this.zone)}`;
-      }
+      case 'time':
+        return this.span({ moment: values.start }, values);
       case 'room':
-        return this.directory.rooms.nameOf(values.roomId) ?? 'none';
+        return this.directory.rooms.nameOf(values.roomId) ?? phrase('importPlan.none');
       case 'speakers':
-        return this.speakerNames(values) || 'none';
+        return this.speakerNames(values) || phrase('importPlan.none');
       case 'description':
-        return 'as edited';
+        return phrase('importPlan.asEdited');
       case 'live':
-        return values.liveEnabled ? 'on' : 'off';
+        return values.liveEnabled ? phrase('importPlan.on') : phrase('importPlan.off');
       case 'status':
-        return values.cancelled ? 'cancelled' : 'scheduled';
+        return values.cancelled ? phrase('importPlan.cancelled') : phrase('importPlan.scheduled');
       default:
-        return values[field] ?? 'none';
+        return values[field] ?? phrase('importPlan.none');
     }
   }
 }

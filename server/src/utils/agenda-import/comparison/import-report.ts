@@ -6,9 +6,10 @@ import {
   type ImportSource,
 } from '@core/types/api/agenda-import';
 import { toIso } from '@core/utils/time/forum-time';
+import type { Wording } from '@core/utils/i18n/wording';
 import type { ImportPlan } from '../../../types/import-plan';
 import { groupBy } from '../../collections/group-by';
-import { fingerprintOf } from '../../collections/previews';
+import { fingerprintOf, wordedEdits } from '../../collections/previews';
 
 const PUSHED: ChangeKind[] = ['moved', 'cancelled', 'restored'];
 const MOST_NOTES = 20;
@@ -35,8 +36,10 @@ export function importReport(
   bookmarks: { sessionId: string; userId: string }[],
   notifiable: typeof bookmarks,
   sources: ImportSource[],
+  wording: Wording,
 ): Omit<AgendaImportReport, 'applied' | 'fingerprint'> {
   const { counts, changes, problems, notes, assumedTimezone, source, writes } = plan;
+  const { say, t } = wording;
   const onSession = groupBy(bookmarks, ({ sessionId }) => sessionId);
   const pushed = new Set(
     changes.filter(({ kind }) => PUSHED.includes(kind)).map(({ sessionId }) => sessionId),
@@ -55,21 +58,24 @@ export function importReport(
     return {
       kind,
       count: items.length,
-      items: listed.map((item) => ({ ...item, start: toIso(item.start) })),
+      items: listed.map((item) => ({ ...item, start: toIso(item.start), details: item.details.map(say) })),
     };
   });
 
   const unlisted = notes.length - MOST_NOTES;
   return {
     ...counts,
-    problems,
-    notes: unlisted > 0 ? [...notes.slice(0, MOST_NOTES), `And ${unlisted} more like these.`] : notes,
+    problems: problems.map(({ where, title, reason }) => ({ where: say(where), title, reason: say(reason) })),
+    notes: [
+      ...notes.slice(0, MOST_NOTES).map(say),
+      ...(unlisted > 0 ? [t('importPlan.moreNotes', { count: unlisted })] : []),
+    ],
     format: source.format,
     assumedTimezone,
     source: sources.find(({ id }) => id === source.id) ?? null,
     needsConfirmation: cancelsMost(plan),
     groups: groups.filter(({ count }) => count > 0),
-    handEdits: plan.handEdits,
+    handEdits: wordedEdits(plan.handEdits, wording),
     newRooms: writes.newRooms.length,
     newSpeakers: writes.newSpeakers.length,
     changedSpeakers: writes.speakerUpdates.length,

@@ -1,3 +1,4 @@
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { KnownSpeaker, SpeakerOrigin, SpeakerValues } from '../../../types/import-plan';
 import type { HandEdits } from '../../collections/previews';
 import { digestOf } from './comparable';
@@ -5,11 +6,11 @@ import { digestOf } from './comparable';
 type SpeakerRecord = SpeakerOrigin['imported'];
 type Field = keyof SpeakerValues;
 
-const LABELS: Record<Field, string> = {
-  name: 'Speaker’s name',
-  title: 'Speaker’s job title',
-  organisation: 'Speaker’s organisation',
-  bio: 'Speaker’s bio',
+const LABELS: Record<Field, Text> = {
+  name: phrase('importPlan.speakerName'),
+  title: phrase('importPlan.speakerTitle'),
+  organisation: phrase('importPlan.speakerOrganisation'),
+  bio: phrase('importPlan.speakerBio'),
 };
 
 const isRecorded = (record: SpeakerRecord, field: Field, value: string | null): boolean =>
@@ -49,7 +50,12 @@ export function mergeSpeaker(
     // Another source's blank does not explain a blank here, since it would have erased nothing.
     const byHand =
       base && (wasHeld || !(ours ? records : [base]).some((record) => isRecorded(record, field, ours)));
-    const edit = { name: current.name, field: LABELS[field], byHand: ours || 'none', inFile };
+    const edit = {
+      name: current.name,
+      field: LABELS[field],
+      byHand: ours || phrase('importPlan.none'),
+      inFile,
+    };
     if (byHand && !handEdits.replaces(current.id, edit)) hold(field);
     else patch[field] = inFile;
   }

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { MAY_FORUM } from '../../../../../test/support/programmes';
 import type { StoredProgramme } from '../../../types/import-plan';
 import type { FileEntry, Programme } from '../../../types/programme-file';
+import { phrasesInEnglish } from '../../../../../test/support/in-english';
 import { pairNearest } from './pair-nearest';
 import { planImport } from './plan-import';
 
@@ -77,7 +78,7 @@ function agenda() {
         patch,
         record,
       );
-    return plan;
+    return phrasesInEnglish(plan, MAY_FORUM.timezone);
   }
   const lines = () =>
     stored.sessions.map(

@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { notFound } from '@core/types/errors';
-import type { HandEdit } from '@core/types/preview';
-import { countOf } from '@core/utils/text/count-of';
 import { wallTime } from '@core/utils/time/forum-time';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type {
   ImportPlan,
   ImportRecord,
@@ -12,6 +11,7 @@ import type {
 } from '../../../types/import-plan';
 import type { FileEntry, Programme, ReadSettings, SkippedEntry } from '../../../types/programme-file';
 import { HandEdits } from '../../collections/previews';
+import type { Disagreement } from '../../../types/hand-edit';
 import { nameKey } from './comparable';
 import { ChangeDescriber } from './describe-changes';
 import { identifySource } from './identify-source';
@@ -55,21 +55,17 @@ function notesOn(
   { entries }: Programme,
   { timezone, startDate, endDate }: ReadSettings,
   spared: number,
-): string[] {
+): Text[] {
   const outside = entries
     .map(({ start }) => wallTime(start, timezone).date)
     .filter((date) => date < startDate || date > endDate);
   return [
-    outside.length
-      ? `${countOf(outside.length, 'session starts', 'sessions start')} outside the forum’s dates.`
-      : '',
-    spared
-      ? `${countOf(spared, 'session is', 'sessions are')} left unchanged, since the file’s entry cannot be used.`
-      : '',
+    outside.length ? phrase('importPlan.outsideDates', { count: outside.length }) : '',
+    spared ? phrase('importPlan.spared', { count: spared }) : '',
   ].filter(Boolean);
 }
 
-/** Leaves out the new rooms and speakers that only a kept hand edit would have given way to. */
+/** Leaves out new rooms and speakers that no session uses, which happens when a hand edit is kept. */
 function withoutUnused(writes: ImportPlan['writes']): ImportPlan['writes'] {
   const used = new Set(
     [...writes.newSessions, ...writes.sessionUpdates].flatMap(({ imported }) => [
@@ -88,11 +84,11 @@ function withoutUnused(writes: ImportPlan['writes']): ImportPlan['writes'] {
 
 const stillExists = (session: SourcedSession | ImportRecord): session is SourcedSession => 'title' in session;
 
-const deletionOf = ({ title }: FileEntry): Omit<HandEdit, 'id' | 'replaced'> => ({
+const deletionOf = ({ title }: FileEntry): Disagreement => ({
   name: title,
-  field: 'Status',
-  byHand: 'deleted',
-  inFile: 'scheduled',
+  field: phrase('importPlan.status'),
+  byHand: phrase('importPlan.deleted'),
+  inFile: phrase('importPlan.scheduled'),
 });
 
 /** Everything that importing this programme would write, and the same in words. Nothing is changed here. */

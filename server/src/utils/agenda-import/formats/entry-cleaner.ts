@@ -2,9 +2,11 @@ import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { tooLarge } from '@core/types/errors';
 import { email } from '@core/types/fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '@core/types/limits/common';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { FileEntry, FileSpeaker, RawEntry, RawSpeaker } from '../../../types/programme-file';
 import { digestOf, nameKey } from '../comparison/comparable';
 import { oneLine, shortened } from '../../text/storable-text';
+import { Notes } from './notes';
 import { richText } from './clean-text';
 import { sessionTypeOf } from './session-type';
 
@@ -17,7 +19,7 @@ export function keyOf(id: string): string | null {
 
 /** Cleans one file's text and fits it to the app's limits, noting whatever had to be shortened. */
 export class EntryCleaner {
-  readonly notes = new Set<string>();
+  readonly notes = new Notes();
   private readonly speakers = new Map<string, FileSpeaker>();
   // Repeats of an event share their texts, and a speaker's sessions a bio; converting them is the costly part.
   private readonly converted = new Map<string, string>();
@@ -26,8 +28,8 @@ export class EntryCleaner {
 
   constructor(private readonly baseUrl: string | undefined) {}
 
-  private fit(text: string, max: number, what: string): string {
-    if (text.length > max) this.notes.add(`${what} was cut to ${max.toLocaleString('en')} characters.`);
+  private fit(text: string, max: number, noteOnCut: (max: number) => Text): string {
+    if (text.length > max) this.notes.add(noteOnCut(max));
     return shortened(text, max);
   }
 
@@ -38,27 +40,33 @@ export class EntryCleaner {
   }
 
   /** An abstract is often repeated in full at the head of the description. */
-  private description(texts: string[], where: string): string {
+  private description(texts: string[], where: Text): string {
     const parts = texts.map((text) => this.rich(text)).filter(Boolean);
     const whole = parts.filter((part, index) => !parts[index + 1]?.startsWith(part)).join('\n\n');
-    const text = this.fit(whole, TEXT_LIMITS.sessionDescription, `${where}: the description`);
-    // Repeats multiply a small file's text.
+    const text = this.fit(whole, TEXT_LIMITS.sessionDescription, (max) =>
+      phrase('agendaFile.descriptionCut', { where, max }),
+    );
+    // A repeating event copies its description to each occurrence, so a small file can exceed the limit.
     if ((this.descriptionLength += text.length) > SIZE_LIMITS.importBytes)
-      throw tooLarge('The descriptions of this programme are too long in all.');
+      throw tooLarge(phrase('agendaFile.descriptionsTooLong'));
     return text;
   }
 
   /** The file's first spelling stands for all, so that "Water" and "water" do not become two filters. */
-  private track(raw: string, where: string): string | null {
-    const name = this.fit(oneLine(raw), TEXT_LIMITS.track, `${where}: the track`);
+  private track(raw: string, where: Text): string | null {
+    const name = this.fit(oneLine(raw), TEXT_LIMITS.track, (max) =>
+      phrase('agendaFile.trackCut', { where, max }),
+    );
     const first = this.tracks.get(nameKey(name)) ?? name;
     this.tracks.set(nameKey(name), first);
     return first || null;
   }
 
   /** One object for each person, to which every mention adds what the earlier ones left out. */
-  private speaker(raw: RawSpeaker, where: string): FileSpeaker[] {
-    const name = this.fit(oneLine(raw.name), TEXT_LIMITS.name, `${where}: a speaker’s name`);
+  private speaker(raw: RawSpeaker, where: Text): FileSpeaker[] {
+    const name = this.fit(oneLine(raw.name), TEXT_LIMITS.name, (max) =>
+      phrase('agendaFile.speakerNameCut', { where, max }),
+    );
     if (!name) return [];
     const address = raw.email ? (email.safeParse(raw.email).data ?? null) : null;
     const id = keyOf(raw.id ?? '');
@@ -76,29 +84,34 @@ export class EntryCleaner {
       bio: '',
     };
     const line = (text: string | undefined, max: number): string | null =>
-      this.fit(oneLine(text ?? ''), max, `A detail of ${name}`) || null;
+      this.fit(oneLine(text ?? ''), max, () => phrase('agendaFile.detailCut', { name, max })) || null;
     speaker.email ??= address;
     speaker.title ??= line(raw.title, TEXT_LIMITS.jobTitle);
     speaker.organisation ??= line(raw.organisation, TEXT_LIMITS.organisation);
-    speaker.bio ||= this.fit(this.rich(raw.bio ?? ''), TEXT_LIMITS.speakerBio, `The bio of ${name}`);
+    speaker.bio ||= this.fit(this.rich(raw.bio ?? ''), TEXT_LIMITS.speakerBio, (max) =>
+      phrase('agendaFile.bioCut', { name, max }),
+    );
     if (this.speakers.set(key, speaker).size > AGENDA_IMPORT_LIMITS.speakers)
-      throw tooLarge(
-        `A programme may have at most ${AGENDA_IMPORT_LIMITS.speakers.toLocaleString('en')} speakers.`,
-      );
+      throw tooLarge(phrase('agendaFile.tooManySpeakers', { most: AGENDA_IMPORT_LIMITS.speakers }));
     return [speaker];
   }
 
-  entry(raw: RawEntry, title: string, where: string): Omit<FileEntry, 'key' | 'start' | 'end'> {
+  entry(raw: RawEntry, title: string, where: Text): Omit<FileEntry, 'key' | 'start' | 'end'> {
     const most = AGENDA_IMPORT_LIMITS.speakersPerSession;
-    if (raw.speakers.length > most) this.notes.add(`${where}: only the first ${most} speakers were kept.`);
+    if (raw.speakers.length > most) this.notes.add(phrase('agendaFile.speakersCut', { where, most }));
     const speakers = [...new Set(raw.speakers.slice(0, most).flatMap((each) => this.speaker(each, where)))];
-    const fitted = this.fit(title, TEXT_LIMITS.sessionTitle, `${where}: the title`);
+    const fitted = this.fit(title, TEXT_LIMITS.sessionTitle, (max) =>
+      phrase('agendaFile.titleCut', { where, max }),
+    );
     return {
       title: fitted,
       description: this.description(raw.texts, where),
       type: sessionTypeOf(oneLine(raw.kind), fitted, speakers.length > 0),
       track: this.track(raw.track, where),
-      room: this.fit(oneLine(raw.room), TEXT_LIMITS.roomName, `${where}: the room`) || null,
+      room:
+        this.fit(oneLine(raw.room), TEXT_LIMITS.roomName, (max) =>
+          phrase('agendaFile.roomCut', { where, max }),
+        ) || null,
       speakers,
       cancelled: raw.cancelled ?? false,
     };

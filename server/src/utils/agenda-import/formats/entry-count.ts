@@ -1,9 +1,8 @@
 import { tooLarge } from '@core/types/errors';
 import { SIZE_LIMITS } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 
 export function checkEntryCount(count: number): void {
   if (count > SIZE_LIMITS.importedSessions)
-    throw tooLarge(
-      `A programme may have at most ${SIZE_LIMITS.importedSessions.toLocaleString('en')} entries.`,
-    );
+    throw tooLarge(phrase('agendaFile.tooManyEntries', { most: SIZE_LIMITS.importedSessions }));
 }

@@ -1,6 +1,7 @@
 import { foldText } from '@core/utils/text/fold-text';
+import { phrase } from '@core/types/messages/phrase';
 import type { RawEntry } from '../../../types/programme-file';
-import { quoted } from './time-reader';
+import { excerpt } from './time-reader';
 
 const CANCELLED =
   /^(cancell?ed|called off|abgesagt|entfallt|annulee?|cancelad[oa]|geannuleerd|annullat[oa])$/;
@@ -10,6 +11,7 @@ const NOT_ON_PROGRAMME =
 /** What a status word in the file means for its entry. Any other word lets the entry through. */
 export function entryStatus(status: string): Pick<RawEntry, 'cancelled' | 'withheld'> {
   const word = foldText(status).trim();
-  if (NOT_ON_PROGRAMME.test(word)) return { withheld: `The file marks it as ${quoted(status)}.` };
+  if (NOT_ON_PROGRAMME.test(word))
+    return { withheld: phrase('agendaFile.markedAs', { status: excerpt(status) }) };
   return { cancelled: CANCELLED.test(word) };
 }

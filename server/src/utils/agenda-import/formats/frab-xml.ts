@@ -1,4 +1,5 @@
 import { badFile } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import type { RawEntry, RawProgramme, RawSpeaker } from '../../../types/programme-file';
 import { type FrabDay, frabTiming } from './frab-timing';
 import type { TimeReader } from './time-reader';
@@ -41,8 +42,7 @@ function speakerOf(xml: string, person: XmlElement): RawSpeaker {
 /** The schedule XML that Pentabarf began, and that frab, pretalx, wafer and others write. */
 export function readFrabXml(xml: string, times: TimeReader): RawProgramme {
   const schedule = parseXml(xml);
-  if (schedule?.name !== 'schedule')
-    throw badFile('This is XML or a web page, but not a frab, pretalx or Pentabarf schedule.');
+  if (schedule?.name !== 'schedule') throw badFile(phrase('agendaFile.unknownXml'));
 
   const conference = childOf(schedule, 'conference');
   const zone = times.knownZone(textIn(conference, 'time_zone_name'));

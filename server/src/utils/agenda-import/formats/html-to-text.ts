@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { badFile } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { singleSpaced } from '../../text/storable-text';
 
 const words = (list: string): Set<string> => new Set(list.split(' '));
@@ -66,7 +67,7 @@ export function htmlToText(html: string, baseUrl?: string): string {
 
   const parser: Parser = new Parser({
     onopentag(name, attributes, isImplied) {
-      if (++depth > AGENDA_IMPORT_LIMITS.htmlNesting) throw badFile('A description is nested too deeply.');
+      if (++depth > AGENDA_IMPORT_LIMITS.htmlNesting) throw badFile(phrase('agendaFile.descriptionTooDeep'));
       if (!isHtmlTag(name) && !within.hidden && !isImplied)
         out.push(html.slice(parser.startIndex, parser.endIndex + 1));
       boundary(name);

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { badFile } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { type CalendarTime, calendarTime, type CalendarZones, isAllDay, rawValues } from './icalendar-times';
 
 /** The steps that a file's repeat rules have left. A rule that never matches, such as 30 February, would never end. */
@@ -14,7 +15,7 @@ const STEPS_TO_FAR_END = 200;
 
 function spend(budget: StepBudget, steps: number): void {
   budget.steps -= steps;
-  if (budget.steps < 0) throw badFile('The repeat rules in this calendar are too long to work out.');
+  if (budget.steps < 0) throw badFile(phrase('agendaFile.rulesTooLong'));
 }
 
 function boundedIterator(parts: object, dtstart: ICAL.Time, budget: StepBudget): ICAL.RecurIterator {

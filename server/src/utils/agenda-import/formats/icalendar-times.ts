@@ -1,6 +1,8 @@
 import ICAL from 'ical.js';
 import { SECOND } from '@core/types/limits/common';
-import { quoted, type TimeReader } from './time-reader';
+import { phrase } from '@core/types/messages/phrase';
+import { Notes } from './notes';
+import { excerpt, type TimeReader } from './time-reader';
 
 /** A calendar's date or time as written: `2027-05-04`, `2027-05-04T09:00:00`, or that with `Z`. */
 export interface CalendarTime {
@@ -42,7 +44,7 @@ function hasYearlyRules(zone: ICAL.Component): boolean {
 
 /** The zones of one calendar: IANA names first, then its own definitions, as Outlook writes them. */
 export class CalendarZones {
-  readonly notes = new Set<string>();
+  readonly notes = new Notes();
   private readonly defaultZone: string | undefined;
   private readonly defined = new Map<string, ICAL.Timezone>();
 
@@ -70,7 +72,7 @@ export class CalendarZones {
     if (named) return this.times.stamp(text, named);
     const defined = this.defined.get(tzid);
     if (!defined) {
-      this.notes.add(`The file does not define its time zone ${quoted(tzid)}, so the forum’s is used.`);
+      this.notes.add(phrase('agendaFile.undefinedZone', { zone: excerpt(tzid) }));
       return this.times.stamp(text);
     }
     const asUtc = this.times.stamp(`${text}Z`);

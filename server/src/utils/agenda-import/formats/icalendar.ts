@@ -4,12 +4,13 @@ import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { badFile, Refusal, tooLarge } from '@core/types/errors';
 import { DAY, SECOND } from '@core/types/limits/common';
 import { addDays } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import type { RawEntry, RawProgramme, Timing } from '../../../types/programme-file';
 import { checkEntryCount } from './entry-count';
 import { entryStatus } from './entry-status';
 import { startsOf, type StepBudget } from './icalendar-recurrence';
 import { type CalendarTime, calendarTime, CalendarZones, isAllDay, rawValues } from './icalendar-times';
-import { quoted, type TimeReader, unreadable } from './time-reader';
+import { excerpt, type TimeReader, unreadable } from './time-reader';
 
 const DURATION =
   /^\+?P(?=.)(?:(\d{1,3})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,5})H)?(?:(\d{1,6})M)?(?:(\d{1,8})S)?)?$/;
@@ -52,7 +53,7 @@ function timingOf(event: ICAL.Component, zones: CalendarZones, occurrence?: Cale
 function entryOf(event: ICAL.Component, timing: Timing): RawEntry {
   const category = decodeHTMLStrict(textOf(event, 'categories'));
   const withheld =
-    event.name === 'vevent' ? entryStatus(textOf(event, 'class')).withheld : 'It is not an event.';
+    event.name === 'vevent' ? entryStatus(textOf(event, 'class')).withheld : phrase('agendaFile.notAnEvent');
   return {
     id: textOf(event, 'uid'),
     title: decodeHTMLStrict(textOf(event, 'summary')),
@@ -89,16 +90,19 @@ function entriesOf(
     const entry = entryOf(event, timingOf(event, zones));
     const first = timeOf(event, 'dtstart');
     if (event.getFirstProperty('recurrence-id')?.getParameter('range'))
-      zones.notes.add(
-        `A change to ${quoted(entry.title)} and all its later repeats is applied to that one only.`,
-      );
+      zones.notes.add(phrase('agendaFile.laterRepeats', { title: excerpt(entry.title) }));
     if (!first || 'problem' in entry.timing || event.hasProperty('recurrence-id')) return [entry];
 
     const starts = startsOf(event, first, { zones, budget, lastDate });
-    if (starts.size === 0) return [{ ...entry, withheld: 'Every one of its dates is excluded.' }];
+    if (starts.size === 0) return [{ ...entry, withheld: phrase('agendaFile.allExcluded') }];
     if (starts.size > AGENDA_IMPORT_LIMITS.occurrences)
       return [
-        { ...entry, timing: { problem: `It repeats more than ${AGENDA_IMPORT_LIMITS.occurrences} times.` } },
+        {
+          ...entry,
+          timing: {
+            problem: phrase('agendaFile.tooManyRepeats', { most: AGENDA_IMPORT_LIMITS.occurrences }),
+          },
+        },
       ];
     return [...starts]
       .filter(([moment]) => !replaced.has(`${moment} ${entry.id}`))
@@ -119,13 +123,13 @@ function orProblem(event: ICAL.Component, read: (event: ICAL.Component) => RawEn
     return read(event);
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    return [entryOf(event, { problem: 'Its repeat rule or time zone cannot be read.' })];
+    return [entryOf(event, { problem: phrase('agendaFile.badRule') })];
   }
 }
 
 function parseCalendars(text: string): ICAL.Component[] {
   const lines = text.split(/\r\n?|\n/, AGENDA_IMPORT_LIMITS.nodes);
-  if (lines.length === AGENDA_IMPORT_LIMITS.nodes) throw tooLarge('This calendar has too many lines.');
+  if (lines.length === AGENDA_IMPORT_LIMITS.nodes) throw tooLarge(phrase('agendaFile.calendarTooLong'));
   // Spaces at the end of a line are text only where the line is folded.
   const tidy = lines.map((line, index) => (/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()));
   const parsed = ICAL.parse(tidy.join('\r\n')) as unknown[];
@@ -150,10 +154,10 @@ export function readICalendar(text: string, lastDate: string, times: TimeReader)
       format: 'icalendar',
       name: names.find(Boolean),
       entries,
-      notes: calendars.flatMap(({ zones }) => [...zones.notes]),
+      notes: calendars.flatMap(({ zones }) => zones.notes.all),
     };
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw badFile(`This calendar is cut short or damaged: ${(error as Error).message.slice(0, 160)}.`);
+    throw badFile(phrase('agendaFile.calendarDamaged', { detail: (error as Error).message.slice(0, 160) }));
   }
 }

@@ -1,5 +1,6 @@
 import { badFile } from '@core/types/errors';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
+import { phrase } from '@core/types/messages/phrase';
 import type { RawProgramme, ReadSettings } from '../../../types/programme-file';
 import { checkEntryCount } from './entry-count';
 import { readFrabJson } from './frab-json';
@@ -34,7 +35,5 @@ export function readJsonProgramme(json: string, settings: ReadSettings, times: T
     if (Array.isArray(first['sessions'])) return readSessionize(root, times);
     if (Array.isArray(first['results'] ?? first['talks'])) return readPretalxJson(first, times);
   }
-  throw badFile(
-    'This JSON is not a frab or pretalx schedule, nor Sessionize’s All, Sessions or GridSmart view.',
-  );
+  throw badFile(phrase('agendaFile.unknownJson'));
 }

@@ -1,5 +1,6 @@
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { badFile, tooLarge } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 
 export type JsonObject = Record<string, unknown>;
 
@@ -16,9 +17,9 @@ function checkShape(json: string): void {
     } else if (character === '"') inString = true;
     else if (character === '}' || character === ']') depth--;
     else if ((character === '{' || character === '[') && ++depth > AGENDA_IMPORT_LIMITS.nesting)
-      throw badFile(`This JSON is nested more than ${AGENDA_IMPORT_LIMITS.nesting} levels deep.`);
+      throw badFile(phrase('agendaFile.jsonTooDeep', { most: AGENDA_IMPORT_LIMITS.nesting }));
     else if (character === ',' && ++values > AGENDA_IMPORT_LIMITS.nodes)
-      throw tooLarge('This JSON has too many values.');
+      throw tooLarge(phrase('agendaFile.jsonTooLong'));
   }
 }
 
@@ -27,7 +28,7 @@ export function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw badFile(`This JSON is cut short or damaged: ${(error as Error).message}.`);
+    throw badFile(phrase('agendaFile.jsonDamaged', { detail: (error as Error).message }));
   }
 }
 

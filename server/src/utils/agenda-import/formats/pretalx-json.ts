@@ -1,4 +1,5 @@
 import { badFile } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import type { RawEntry, RawProgramme } from '../../../types/programme-file';
 import { entryStatus } from './entry-status';
 import { fieldOf, isObject, type JsonObject, listOf, lookUpIn, objectsOf, textOf } from './json-values';
@@ -13,17 +14,13 @@ function namesIn(list: unknown): (value: unknown) => string {
 /** The widget's talks carry their own times. The API's have one `slot`, or in later versions `slots`. */
 function slotsOf(talk: JsonObject): JsonObject[] {
   const slots = listOf(talk['slots'] ?? talk['slot']);
-  if (!slots.every(isObject))
-    throw badFile(
-      'This pretalx answer has slot numbers but no times. Use the schedule’s JSON export instead.',
-    );
+  if (!slots.every(isObject)) throw badFile(phrase('agendaFile.pretalxNoTimes'));
   return slots.length ? slots : [talk];
 }
 
 /** pretalx's other JSON: an answer of its API (`results`), or the data behind its schedule widget (`talks`). */
 export function readPretalxJson(root: JsonObject, times: TimeReader): RawProgramme {
-  if (root['next'] || root['previous'])
-    throw badFile('This is one page of a longer pretalx answer. Use the schedule’s JSON export instead.');
+  if (root['next'] || root['previous']) throw badFile(phrase('agendaFile.pretalxOnePage'));
 
   const zone = times.knownZone(fieldOf(root, 'timezone'));
   const roomName = namesIn(root['rooms']);

@@ -1,5 +1,6 @@
 import { badFile } from '@core/types/errors';
 import { parseCsv } from '@core/utils/tables/parse-csv';
+import { phrase } from '@core/types/messages/phrase';
 import type { Programme, RawProgramme, ReadSettings } from '../../../types/programme-file';
 import { decodeText } from '../../text/decode-text';
 import { isWorkbook, readSheets } from '../../tables/read-table';
@@ -26,6 +27,6 @@ async function readRaw(bytes: Uint8Array, settings: ReadSettings, times: TimeRea
 export async function readProgramme(bytes: Uint8Array, settings: ReadSettings): Promise<Programme> {
   const times = new TimeReader(settings.timezone);
   const raw = await readRaw(bytes, settings, times);
-  if (raw.entries.length === 0) throw badFile('This file holds no sessions.');
+  if (raw.entries.length === 0) throw badFile(phrase('agendaFile.noSessions'));
   return { ...settleEntries(raw), assumedTimezone: times.assumedForumZone ? settings.timezone : null };
 }

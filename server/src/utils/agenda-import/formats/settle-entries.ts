@@ -1,4 +1,5 @@
 import { TEXT_LIMITS } from '@core/types/limits/common';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { Programme, RawEntry, RawProgramme } from '../../../types/programme-file';
 import { oneLine, shortened } from '../../text/storable-text';
 import { EntryCleaner, keyOf } from './entry-cleaner';
@@ -6,12 +7,12 @@ import { checkEntryCount } from './entry-count';
 
 const LAST_MOMENT = Date.UTC(2200, 0);
 
-function faultOf({ timing }: RawEntry, title: string): string | undefined {
-  if (!title) return 'It has no title.';
+function faultOf({ timing }: RawEntry, title: string): Text | undefined {
+  if (!title) return phrase('agendaFile.noTitle');
   if ('problem' in timing) return timing.problem;
-  if (timing.end === timing.start) return 'It has no length: it ends when it starts.';
-  if (timing.end < timing.start) return 'It ends before it starts.';
-  return timing.start >= 0 && timing.end < LAST_MOMENT ? undefined : 'Its year is not between 1970 and 2199.';
+  if (timing.end === timing.start) return phrase('agendaFile.zeroLength');
+  if (timing.end < timing.start) return phrase('agendaFile.endsBeforeStart');
+  return timing.start >= 0 && timing.end < LAST_MOMENT ? undefined : phrase('agendaFile.badYear');
 }
 
 /** Makes each entry of any format either a valid session or a named problem. */
@@ -22,13 +23,13 @@ export function settleEntries(raw: RawProgramme): Omit<Programme, 'assumedTimezo
   const skipped: Programme['skipped'] = [];
 
   raw.entries.forEach((entry, index) => {
-    const where = entry.where ?? `Entry ${index + 1}`;
+    const where = entry.where ?? phrase('agendaFile.entry', { number: String(index + 1) });
     const key = keyOf(entry.id);
     const title = oneLine(entry.title);
     const reason = entry.withheld ?? faultOf(entry, title);
     if (reason) {
       const named = shortened(title, TEXT_LIMITS.sessionTitle);
-      skipped.push({ where, title: named, reason: oneLine(reason), key, faulty: !entry.withheld });
+      skipped.push({ where, title: named, reason, key, faulty: !entry.withheld });
     } else if ('start' in entry.timing)
       entries.push({ key, ...entry.timing, ...cleaner.entry(entry, title, where) });
   });
@@ -39,6 +40,6 @@ export function settleEntries(raw: RawProgramme): Omit<Programme, 'assumedTimezo
     name: shortened(oneLine(raw.name ?? ''), TEXT_LIMITS.name) || null,
     entries,
     skipped,
-    notes: [...(raw.notes ?? []), ...cleaner.notes].map(oneLine),
+    notes: [...(raw.notes ?? []), ...cleaner.notes.all],
   };
 }

@@ -2,9 +2,10 @@ import type { DateOrder } from '@core/types/api/agenda-import';
 import { Refusal } from '@core/types/errors';
 import { DAY } from '@core/types/limits/common';
 import { foldText } from '@core/utils/text/fold-text';
-import { dateLabel, datesBetween, toIso } from '@core/utils/time/forum-time';
+import { datesBetween, toIso } from '@core/utils/time/forum-time';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { ReadSettings } from '../../../types/programme-file';
-import { isRealDate, quoted } from './time-reader';
+import { excerpt, isRealDate } from './time-reader';
 
 const LANGUAGES = ['pt', 'it', 'nl', 'es', 'fr', 'de', 'en-GB', 'en-US'];
 
@@ -74,9 +75,9 @@ const isoDate = (year: number | string, month: number | string, day: number | st
   `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 
 /** Whether the day or the month comes first, as the file's own dates show. If they do not, the organiser is asked. */
-export function dateOrderOf(cells: { where: string; text: string }[]): DateOrder {
+export function dateOrderOf(cells: { where: Text; text: string }[]): DateOrder {
   const shown = new Set<DateOrder>();
-  let open: { where: string; text: string; a: number; b: number } | undefined;
+  let open: { where: Text; text: string; a: number; b: number } | undefined;
   let dottedOnly = true;
   for (const cell of cells) {
     const { a: first, b: second, mark } = findDate(cell.text).parts ?? {};
@@ -90,16 +91,16 @@ export function dateOrderOf(cells: { where: string; text: string }[]): DateOrder
   // No country writes 04.05.2027 with the month first.
   if (!open || shown.size === 1 || (dottedOnly && shown.size === 0)) return order;
 
-  const reading = (month: number, day: number): string => dateLabel(isoDate(2023, month, day)).slice(4);
-  const question = `${open.where}: is ${quoted(open.text)} ${reading(open.b, open.a)} or ${reading(open.a, open.b)}?`;
-  throw new Refusal(
-    422,
-    'ambiguous_dates',
-    `${question} Say which with dateOrder=dmy or mdy, or write dates as YYYY-MM-DD.`,
-    {
-      fields: { dateOrder: question },
-    },
-  );
+  const reading = (month: number, day: number): Text => ({ dayAndMonth: isoDate(2023, month, day) });
+  const question = phrase('agendaFile.dateQuestion', {
+    where: open.where,
+    value: excerpt(open.text),
+    dayFirst: reading(open.b, open.a),
+    monthFirst: reading(open.a, open.b),
+  });
+  throw new Refusal(422, 'ambiguous_dates', phrase('agendaFile.ambiguousDates', { question }), {
+    fields: { dateOrder: question },
+  });
 }
 
 /** Reads the date in a cell, in any usual spelling. */

@@ -1,9 +1,10 @@
 import { HOUR, MINUTE } from '@core/types/limits/common';
 import { addDays } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import type { Timing } from '../../../types/programme-file';
 import { type Clock, lengthInMinutes, readClocks } from './sheet-clocks';
 import type { DateReader } from './sheet-dates';
-import { isRealDate, quoted, type TimeReader, unreadable } from './time-reader';
+import { isRealDate, excerpt, type TimeReader, unreadable } from './time-reader';
 
 /** The time cells of a row; any may be empty. */
 export interface TimeCells {
@@ -42,7 +43,7 @@ function readPair(
 export function sheetTiming(cells: TimeCells, dates: DateReader, times: TimeReader): Timing {
   const zone = times.knownZone(cells.timezone);
   if (cells.timezone && !zone)
-    return { problem: `Its time zone ${quoted(cells.timezone)} is not a name such as Europe/Brussels.` };
+    return { problem: phrase('agendaFile.badZone', { zone: excerpt(cells.timezone) }) };
 
   const startText = `${cells.date} ${cells.start}`.trim();
   const from = readPair(cells.date, cells.start, dates);
@@ -54,15 +55,15 @@ export function sheetTiming(cells: TimeCells, dates: DateReader, times: TimeRead
   const startsAtMidnight =
     (cells.hidesMidnight || isSerialNumber) && cells.start && to?.date && to.clocks.length > 0;
   const startClock = from.clocks[0] ?? (startsAtMidnight ? MIDNIGHT : undefined);
-  if (!startClock) return unreadable('start time', '');
-  if (!from.date) return unreadable('date', '');
+  if (!startClock) return { problem: phrase('agendaFile.noStartTime') };
+  if (!from.date) return { problem: phrase('agendaFile.noDate') };
   const start = times.stamp(stampOf(from.date, startClock), zone);
   if (Number.isNaN(start)) return unreadable('start', startText);
   if (!to) return unreadable('end', endText);
 
   const endClock = to.clocks[0] ?? from.clocks[1] ?? (cells.end && to.date ? MIDNIGHT : undefined);
   if (!endClock) {
-    if (!cells.duration) return unreadable('end time or length', '');
+    if (!cells.duration) return { problem: phrase('agendaFile.noEndTime') };
     const minutes = lengthInMinutes(cells.duration, cells.durationUnit);
     return Number.isNaN(minutes)
       ? unreadable('length', cells.duration)

@@ -1,6 +1,7 @@
 import { decodeHTMLStrict } from 'entities';
 import { badFile } from '@core/types/errors';
 import type { TableRow } from '@core/types/table';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { RawEntry, RawProgramme, ReadSettings } from '../../../types/programme-file';
 import { cellAt } from '../../tables/read-table';
 import { checkEntryCount } from './entry-count';
@@ -20,13 +21,13 @@ interface Sheet {
   table: AgendaTable;
   /** Rows above the header, whose title may name the day. */
   above: TableRow[];
-  where: (row: TableRow) => string;
+  where: (row: TableRow) => Text;
   isWorkbook: boolean;
 }
 
 function statusOf(cell: (field: SheetField) => string): Pick<RawEntry, 'cancelled' | 'withheld'> {
-  if (NO.test(cell('published'))) return { withheld: 'The file marks it as not published.' };
-  if (YES.test(cell('private'))) return { withheld: 'The file marks it as private.' };
+  if (NO.test(cell('published'))) return { withheld: phrase('agendaFile.notPublished') };
+  if (YES.test(cell('private'))) return { withheld: phrase('agendaFile.private') };
   return YES.test(cell('cancelled')) ? { cancelled: true } : entryStatus(cell('status'));
 }
 
@@ -101,7 +102,7 @@ function entriesOf(
   });
 }
 
-const dateCells = ({ table: { rows, columns }, above, where }: Sheet): { where: string; text: string }[] =>
+const dateCells = ({ table: { rows, columns }, above, where }: Sheet): { where: Text; text: string }[] =>
   [...(columns.date === undefined ? above : []), ...rows].flatMap((row) =>
     [
       ...[columns.date, columns.start, columns.endDate, columns.end].map((column) => cellAt(row, column)),
@@ -111,31 +112,30 @@ const dateCells = ({ table: { rows, columns }, above, where }: Sheet): { where: 
       .map((text) => ({ where: where(row), text })),
   );
 
-/** A session a row. Every sheet that has such a table is read, since organisers often keep one for each day. */
+/** Each row is one session. Every sheet that has such a table is read, since organisers often keep one for each day. */
 export function readSheet(
   workbook: TableRow[][],
   settings: ReadSettings,
   times: TimeReader,
   { isWorkbook = false } = {},
 ): RawProgramme {
-  const notes: string[] = [];
+  const notes: Text[] = [];
   const sheets = workbook.flatMap((rows, index): Sheet[] => {
     const table = findAgendaTable(rows);
-    if (!table && rows.length)
-      notes.push(`Sheet ${index + 1} has no title and start columns, and was not read.`);
-    const place = workbook.length > 1 ? `Sheet ${index + 1}, row` : 'Row';
+    const sheet = String(index + 1);
+    if (!table && rows.length) notes.push(phrase('agendaFile.sheetNotRead', { sheet }));
+    const where = ({ number }: TableRow): Text =>
+      workbook.length > 1
+        ? phrase('agendaFile.sheetRow', { sheet, row: String(number) })
+        : phrase('agendaFile.row', { row: String(number) });
     const above = rows.slice(0, table ? rows.indexOf(table.header) : 0);
-    return table ? [{ table, above, isWorkbook, where: ({ number }) => `${place} ${number}` }] : [];
+    return table ? [{ table, above, isWorkbook, where }] : [];
   });
-  if (sheets.length === 0)
-    throw badFile(
-      'No programme was found. A spreadsheet needs a header row with Title, Start and End, as in the template. ' +
-        'Exports of frab, pretalx, Pentabarf, Sessionize and Sched, and iCalendar files, also work.',
-    );
+  if (sheets.length === 0) throw badFile(phrase('agendaFile.noProgramme'));
   checkEntryCount(sheets.reduce((sum, { table }) => sum + table.rows.length, 0));
 
   const dates = new DateReader(settings.dateOrder ?? dateOrderOf(sheets.flatMap(dateCells)), settings);
   const entries = sheets.flatMap((sheet) => entriesOf(sheet, dates, times));
-  if (dates.usedForumDates) notes.push('Some dates have no year, so they were placed by the forum’s dates.');
+  if (dates.usedForumDates) notes.push(phrase('agendaFile.noYear'));
   return { format: 'spreadsheet', entries, notes };
 }

@@ -1,7 +1,9 @@
 import { IANAZone } from 'luxon';
 import { parseOffset, toIso } from '@core/utils/time/forum-time';
 import { zonedInstant } from '@core/utils/time/zoned-instant';
+import { phrase } from '@core/types/messages/phrase';
 import type { Timing } from '../../../types/programme-file';
+import { oneLine } from '../../text/storable-text';
 
 const STAMP =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d{1,9})?)? ?(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
@@ -12,11 +14,20 @@ export function isRealDate(date: string): boolean {
   return !Number.isNaN(midnight) && toIso(midnight).startsWith(date);
 }
 
-/** Quotes a value from the file in a message, briefly. */
-export const quoted = (value: string): string => `“${value.length > 60 ? `${value.slice(0, 59)}…` : value}”`;
+/** A value from the file, on one line and short enough to quote in a message. */
+export const excerpt = (value: string): string =>
+  oneLine(value.length > 60 ? `${value.slice(0, 59)}…` : value);
 
-export const unreadable = (part: string, value: string): Timing => ({
-  problem: value ? `Its ${part} ${quoted(value)} cannot be read.` : `It has no ${part}.`,
+const TIME_PROBLEMS = {
+  start: { unreadable: 'agendaFile.badStart', missing: 'agendaFile.noStart' },
+  end: { unreadable: 'agendaFile.badEnd', missing: 'agendaFile.noEnd' },
+  length: { unreadable: 'agendaFile.badLength', missing: 'agendaFile.noLength' },
+} as const;
+
+export const unreadable = (part: keyof typeof TIME_PROBLEMS, value: string): Timing => ({
+  problem: value
+    ? phrase(TIME_PROBLEMS[part].unreadable, { value: excerpt(value) })
+    : phrase(TIME_PROBLEMS[part].missing),
 });
 
 /** Turns the times of one file into moments, and remembers whether any of them had no zone. */

@@ -1,7 +1,8 @@
 import { Parser } from 'htmlparser2';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { badFile, tooLarge } from '@core/types/errors';
-import { quoted } from './time-reader';
+import { phrase } from '@core/types/messages/phrase';
+import { excerpt } from './time-reader';
 
 export interface XmlElement {
   name: string;
@@ -33,12 +34,12 @@ export function parseXml(xml: string): XmlElement | undefined {
     {
       onprocessinginstruction(name, data) {
         if (name.startsWith('!') && /\[|^!ENTITY/i.test(data))
-          throw badFile('This XML declares entities of its own, which no programme needs. Export it again.');
+          throw badFile(phrase('agendaFile.xmlEntities'));
       },
       onopentag(name, attributes) {
         if (open.length > AGENDA_IMPORT_LIMITS.nesting)
-          throw badFile(`This XML is nested more than ${AGENDA_IMPORT_LIMITS.nesting} levels deep.`);
-        if (++count > AGENDA_IMPORT_LIMITS.nodes) throw tooLarge('This XML has too many elements.');
+          throw badFile(phrase('agendaFile.xmlTooDeep', { most: AGENDA_IMPORT_LIMITS.nesting }));
+        if (++count > AGENDA_IMPORT_LIMITS.nodes) throw tooLarge(phrase('agendaFile.xmlTooLong'));
         const element = { name, attributes, children: [], text: '', from: parser.startIndex, to: 0 };
         open.at(-1)?.children.push(element);
         open.push(element);
@@ -53,7 +54,7 @@ export function parseXml(xml: string): XmlElement | undefined {
         const closesItself = parser.startIndex === element.from && xml.startsWith('/>', parser.endIndex - 1);
         if (isImplied && !closesItself)
           throw badFile(
-            `This XML is cut short or damaged: ${quoted(name)} on line ${lineAt(xml, element.from)} is never closed.`,
+            phrase('agendaFile.xmlDamaged', { name: excerpt(name), line: String(lineAt(xml, element.from)) }),
           );
       },
     },
