@@ -23,14 +23,14 @@ test('a participant rates a session, and the organiser reads it in the overview 
   await expect(phone.getByRole('button', { name: 'You gave it 4 of 5' })).toBeVisible();
 
   const laptop = await open(forum.organiser, '/manage/overview', { viewport: LAPTOP, locale: 'de-DE' });
-  await expect(laptop.getByRole('heading', { name: 'Ratings' })).toContainText('4.0 from 1 rating');
+  await expect(laptop.getByRole('heading', { name: 'Bewertungen' })).toContainText('4,0 aus 1 Bewertung');
   await expectAccessible(laptop);
   const download = laptop.waitForEvent('download');
-  await laptop.getByRole('button', { name: 'Ratings' }).click();
+  await laptop.getByRole('button', { name: 'Bewertungen' }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(
     /\r\nTides;[\d :-]+;4;Très bien\r\n$/,
   );
   await laptop.getByRole('link', { name: 'Tides' }).click();
-  await laptop.getByRole('button', { name: 'Ratings and comments' }).click();
+  await laptop.getByRole('button', { name: 'Bewertungen und Kommentare' }).click();
   await expect(laptop.getByText('Très bien')).toBeVisible();
 });

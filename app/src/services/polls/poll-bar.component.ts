@@ -23,6 +23,10 @@ import { wording } from '../../lib/i18n/wording';
       min-width: 0;
       line-height: 1.25;
     }
+    .said {
+      justify-self: start;
+      max-width: 100%;
+    }
     .meter {
       grid-column: 1 / -1;
       height: var(--meter-height, 8px);
