@@ -21,7 +21,7 @@
     }
     @if (person.profileText) {
       <p class="meta prose">
-        <b>{{ 'personReports.profileThen' | t }}</b> <bdi>{{ person.profileText }}</bdi>
+        <b>{{ 'personReports.profileThen' | t }}</b>&ngsp;<bdi>{{ person.profileText }}</bdi>
       </p>
     }
   </div>
@@ -32,7 +32,7 @@
       <p class="row-title">{{ reasons[report.reason] | t }}</p>
       @if (report.quote) {
         <p class="prose">
-          <b>{{ 'personReports.quoted' | t }}</b> <bdi>{{ report.quote }}</bdi>
+          <b>{{ 'personReports.quoted' | t }}</b>&ngsp;<bdi>{{ report.quote }}</bdi>
         </p>
       }
       @if (report.note) {

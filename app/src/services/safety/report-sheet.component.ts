@@ -56,7 +56,7 @@ import type { NamedPerson } from './blocks.service';
       <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
         @if (quote()) {
           <p class="notice prose">
-            <b>{{ 'safety.sentWith' | t }}</b> <bdi>{{ quote() }}</bdi>
+            <b>{{ 'safety.sentWith' | t }}</b>&ngsp;<bdi>{{ quote() }}</bdi>
           </p>
         }
         <fieldset class="field">
