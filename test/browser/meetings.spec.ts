@@ -136,7 +136,7 @@ test('a request from a speaker’s profile becomes part of My day and its calend
     await expect(page.locator('app-my-day').locator('app-session-row, app-meeting-row, .free')).toHaveText([
       /11:00.*Shore power.*Clash/,
       /11:30.*Meeting with Ben.*Terrace.*Clash/,
-      'Free for 2 h',
+      'Free for 2 hrs',
       /14:00.*Dredging.*Ana\s*You speak/,
     ]);
     await expectAccessible(page);
