@@ -35,7 +35,7 @@ export const account: Feature = {
   },
   start(ctx) {
     ctx.outbox.handle(signInMailJob, (request) => sendSignInMail(ctx, request));
-    // A link from a clock that ran fast would stay valid that much longer, and its true age is unknown.
+    // Links issued while the clock ran fast would stay valid too long, and their real age is unknown.
     onClockSetBack(ctx, (now) => ctx.write((tx) => deleteLinksIssuedAfter(tx, latestEnd(0, now))));
     repeat(ctx, 10 * MINUTE, () =>
       ctx.write(async (tx) => {

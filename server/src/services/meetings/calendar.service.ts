@@ -76,7 +76,7 @@ export async function myCalendar(ctx: Context, owner: Owner): Promise<FileAnswer
   return { content: await writeCalendar(forum.name, entries), fileName: 'my-day.ics' };
 }
 
-/** An address lasts as long as a sign-in made at the same time would. */
+/** A calendar feed URL expires when a token issued at the same time would. */
 export async function followedCalendar(ctx: Context, secret: string): Promise<FileAnswer> {
   const feed = await selectFeed(ctx.db, 'hash', hashSecret(secret));
   if (!feed) throw notFound('calendar');

@@ -67,7 +67,7 @@ export async function tellPartners(
     [true, now],
     [false, now + mailAfter],
   ] as const) {
-    // News of a meeting that is about to start cannot wait.
+    // The mail is not delayed if the meeting starts soon.
     const jobs = meetings
       .filter(({ mailDue, start }) => mailDue && start - now <= 3 * mailAfter === soon)
       .map((row) => ({ meetingId: row.id, userId: partnerOf(row, actorId) as string }));

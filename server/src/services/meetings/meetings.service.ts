@@ -63,7 +63,7 @@ export const presentOne = async (ctx: Context, db: Db, viewer: Viewer, row: Meet
 export const listMeetings = async (ctx: Context, viewer: Viewer): Promise<Meeting[]> =>
   present(ctx, ctx.db, viewer, await selectMeetingsOf(ctx.db, viewer.id));
 
-/** Other people's meetings do not exist for the caller, even for an organiser. */
+/** Other people's meetings give a 404, even to an organiser. */
 export async function getOwn(db: Db, userId: string, id: string): Promise<MeetingRow> {
   const row = await selectMeeting(db, id);
   if (!row || !peopleIn(row).includes(userId)) throw notFound('meeting');

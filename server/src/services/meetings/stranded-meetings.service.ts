@@ -20,7 +20,7 @@ import { selectUpcoming } from './stranded-meetings.queries';
 
 const PUSH = { title: phrase('push.meetingCancelled'), body: phrase('push.datesChanged') };
 
-/** An agreed meeting stands while its day is one of the forum's. A request stands while it can be accepted. */
+/** An accepted meeting is valid if it is on a forum day. A request is valid if it can still be accepted. */
 async function strandedRows(db: Db, dates: ForumDates, now: number): Promise<MeetingRow[]> {
   return (await selectUpcoming(db, now)).filter((row) =>
     row.state === 'accepted' ? !isOnForumDay(dates, row.start) : meetingHoursFault(dates, row, now),

@@ -11,7 +11,7 @@ import { readImage } from '../images/images.service';
 const ICONS = {
   '192.png': { size: 192, fill: 0.72 },
   '512.png': { size: 512, fill: 0.72 },
-  // A square of this edge fits the circle that every launcher leaves uncropped.
+  // A square of this size fits inside a maskable icon's safe zone.
   'maskable.png': { size: 512, fill: 0.56 },
   'apple.png': { size: 180, fill: 0.68 },
 };
@@ -32,7 +32,7 @@ async function icon(ctx: Context, name: keyof typeof ICONS): Promise<Buffer> {
 
   const logoId = brand.logoUrl?.split('/').at(-1);
   const logo = logoId ? await readImage(ctx, logoId) : null;
-  // The ground on which the header shows the logo, so the organisers have seen that it reads there.
+  // The header's background colour, on which the organisers have already seen their logo.
   const png = drawIcon({ ...ICONS[name], logo, ground: CONSOLE_COLOUR, accent: brand.accentColor });
   drawn(ctx).set(name, { version, png });
   return png;

@@ -22,7 +22,7 @@ interface BrowserPush {
   message: PushMessage;
 }
 
-/** Each text is a call, and OneSignal's free plan takes 150 a second. Past this many, summaries name nothing. */
+/** Each distinct text is one call, and OneSignal's free plan allows 150 a second. Above this, summaries give only counts. */
 const MOST_TEXTS = 500;
 const KEYS = 'web-push-keys';
 /** Push services refuse a loopback address as the operator's contact. */
@@ -106,7 +106,7 @@ export async function startDeliveries(ctx: Context): Promise<void> {
     if (ttl > 0) await oneSignal?.send(batch, ttl);
   });
   ctx.outbox.handle(webPushJob, async ({ tokenHash, message }, { attempt }) => {
-    // Read only now, so that nothing follows a sign-out.
+    // Read at send time, so that no push is sent after a sign-out.
     const to = await selectSubscription(ctx.db, tokenHash);
     const ttl = await secondsLeft(ctx, message, attempt);
     if (!to || ttl <= 0) return;

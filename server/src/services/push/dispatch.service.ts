@@ -78,7 +78,7 @@ async function releaseHeld(
   if (dueAt !== null) await ctx.outbox.add(tx, dispatchJob, null, { dueAt, key: 'held' });
 }
 
-/** Works out anew when each waiting push may go. */
+/** Recomputes the earliest send time of each waiting push. */
 export async function rescheduleHeld(ctx: Context, tx: Tx, forum: ForumLanguages): Promise<void> {
   await takeLock(tx, 'push');
   await releaseHeld(ctx, tx, forum, Number.MAX_SAFE_INTEGER);

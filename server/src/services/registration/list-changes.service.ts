@@ -37,7 +37,7 @@ export function changePerson<T>(
   });
 }
 
-/** Refuses to let the last organiser go, and holds the list still until `tx` ends. */
+/** Refuses to remove the last organiser, and locks the participant list until `tx` ends. */
 export async function requireMayLeave(tx: Tx, email: string): Promise<void> {
   await lockList(tx);
   requireAnotherOrganiser(await selectActiveOrganisers(tx), email);
@@ -48,15 +48,15 @@ export async function indexList(ctx: Context): Promise<void> {
   while (await hasUnindexed(ctx.db)) await changeList(ctx, indexSome);
 }
 
-/** Ends every token, socket, link and push of an address. */
+/** Revokes all tokens, sockets, sign-in links and push subscriptions of an address. */
 export async function cutOff(ctx: Context, tx: Tx, email: string): Promise<void> {
   await updateRegistrant(tx, email, { deskSignInBy: null });
   await revokeAccess(ctx, tx, email);
 }
 
 /**
- * Call when people gain power. Whoever showed one of them a desk sign-in may have kept it, so those
- * people sign in afresh. An organiser gains nothing from a helper's power.
+ * Call when people gain permissions. Whoever issued their desk sign-in may have kept it, so those
+ * people must sign in again. Sign-ins issued by an organiser are exempt, unless they become one too.
  */
 export async function endDeskSignIns(
   ctx: Context,

@@ -105,7 +105,7 @@ export async function importParticipants(
   const plan = (chosen: ParticipantImportOptions, onProgress?: typeof announce): Promise<ListPlan> =>
     goThrough(people, former, chosen, (chunk, choices) => planRows(ctx.db, chunk, choices), onProgress);
 
-  // A preview's fingerprint is that of the plan in which nothing is agreed to yet.
+  // A preview's fingerprint is computed from the plan without any of the organiser's confirmations.
   if (!dryRun && options.fingerprint) requireAsPreviewed(options.fingerprint, (await plan({})).fingerprint);
   const result = dryRun
     ? await plan(options, announce)
