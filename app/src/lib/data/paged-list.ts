@@ -5,6 +5,7 @@ import { messageOf } from '../net/api-error';
 import { Connectivity } from '../net/connectivity';
 import { Resource } from './resource';
 import { Dialogs } from '../ui/dialogs';
+import { t } from '../i18n/wording';
 
 const TYPING_PAUSE = 150;
 
@@ -73,7 +74,7 @@ export function pagedList<Item extends { id: string }, Cursor>(
         source.show(joined(shown, page));
       }
     } catch (error) {
-      dialogs.toast(messageOf(error), { tone: 'error', action: { label: 'Retry', run: loadMore } });
+      dialogs.toast(messageOf(error), { tone: 'error', action: { label: t('common.retry'), run: loadMore } });
     }
     loadingMore.set(false);
   }

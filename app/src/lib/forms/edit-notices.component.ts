@@ -13,17 +13,17 @@ import { Button } from '../ui/button.directive';
 import { Dialogs } from '../ui/dialogs';
 import { RowDirective } from '../ui/row.directive';
 import type { EditState } from './edit-state';
+import { TPipe } from '../i18n/t.pipe';
 
 /** Above a form's button: a restored draft, a deleted subject, or two versions of a field to choose from. */
 @Component({
   selector: 'app-edit-notices',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, RowDirective],
+  imports: [TPipe, Button, RowDirective],
   template: `
     @if (of().gone()) {
       <p class="notice cue" role="alert">
-        This was deleted while you had it open.
-        {{ of().recreates ? 'You can add it again with what is in the form.' : 'It can no longer be saved.' }}
+        {{ (of().recreates ? 'ui.goneRecreate' : 'ui.gone') | t }}
       </p>
     }
     @for (conflict of of().conflicts(); track conflict.field) {
@@ -32,19 +32,19 @@ import type { EditState } from './edit-state';
         appRow
         class="notice cue stack tight"
         tabindex="-1"
-        [attr.aria-label]="'Two versions of ' + conflict.label"
+        [attr.aria-label]="'ui.twoVersions' | t: { field: conflict.label }"
       >
         <h3>{{ conflict.label }}</h3>
-        <p>This was changed elsewhere while you were editing. Choose a version, then save.</p>
+        <p>{{ 'ui.conflict' | t }}</p>
         <div class="versions">
           @for (version of versions; track version.key) {
             <div class="stack tight">
-              <p class="label">{{ version.heading }}</p>
+              <p class="label">{{ version.heading | t }}</p>
               <p class="version" dir="auto" tabindex="0" [class.muted]="!conflict[version.key]">
-                {{ conflict[version.key] || 'Left empty' }}
+                {{ conflict[version.key] || ('ui.leftEmpty' | t) }}
               </p>
               <ion-button fill="outline" size="small" (click)="choose(conflict.field, version.key)">
-                {{ version.action }}
+                {{ version.action | t }}
               </ion-button>
             </div>
           }
@@ -53,8 +53,8 @@ import type { EditState } from './edit-state';
     } @empty {
       @if (of().restored() && !of().gone()) {
         <p class="restored meta">
-          <span class="grow" role="status">Your unsaved changes were restored.</span>
-          <ion-button fill="clear" size="small" (click)="startAgain()">Start again</ion-button>
+          <span class="grow" role="status">{{ 'ui.restored' | t }}</span>
+          <ion-button fill="clear" size="small" (click)="startAgain()">{{ 'ui.startAgain' | t }}</ion-button>
         </p>
       }
     }
@@ -98,8 +98,8 @@ export class EditNoticesComponent {
   private readonly first = computed(() => this.choices()[0]?.nativeElement);
 
   protected readonly versions = [
-    { key: 'theirs', heading: 'Saved now', action: 'Use the saved one' },
-    { key: 'mine', heading: 'Yours', action: 'Keep mine' },
+    { key: 'theirs', heading: 'ui.theirs', action: 'ui.useTheirs' },
+    { key: 'mine', heading: 'ui.mine', action: 'ui.keepMine' },
   ] as const;
 
   constructor() {

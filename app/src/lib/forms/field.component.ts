@@ -31,7 +31,9 @@ let fields = 0;
     <div class="field-notes">
       <span [id]="id + '-note'" [class.error]="message()">{{ message() ?? hint() }}</span>
       @if (max(); as max) {
-        <span class="mono" aria-hidden="true" [class.error]="length() > max">{{ length() }}/{{ max }}</span>
+        <span class="mono" dir="ltr" aria-hidden="true" [class.error]="length() > max"
+          >{{ length() }}/{{ max }}</span
+        >
       }
     </div>
   `,
@@ -74,6 +76,10 @@ export class FieldComponent implements AfterContentInit {
   }
 
   ngAfterContentInit(): void {
+    // Typed text takes the direction of its own script.
+    this.host
+      .querySelector('input:not([dir], [type*=date], [type=time]), textarea:not([dir])')
+      ?.setAttribute('dir', 'auto');
     this.control()
       ?.control?.root.events.pipe(takeUntilDestroyed(this.destroyRef))
       .subscribe(() => this.changed());

@@ -1,4 +1,5 @@
 import { computed, DestroyRef, effect, inject, type Signal, signal, untracked } from '@angular/core';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { randomId } from '../device/random-id';
 import { type ImageChooser, imageChooser } from '../ui/image-chooser';
 import type { FormDraft } from './form-draft';
@@ -24,7 +25,7 @@ interface StagedImageOptions {
   stored: () => string | null | undefined;
   upload: (file: Blob) => Promise<unknown>;
   remove: () => Promise<unknown>;
-  denied?: string;
+  denied?: PlainKey;
 }
 
 export function stagedImage({ stored, upload, remove, denied }: StagedImageOptions): StagedImage {
@@ -78,7 +79,7 @@ export function stagedImage({ stored, upload, remove, denied }: StagedImageOptio
       upload: (file) => (pending = choose(file)),
       remove: async () => stage(stored() ? null : undefined),
       denied,
-      announcement: 'Changed. Save the form to keep it.',
+      announcement: 'ui.imageStaged',
     }),
     url: computed(() => (choice() === undefined ? stored() : choice()?.url) ?? null),
     file: computed(() => choice()?.file),

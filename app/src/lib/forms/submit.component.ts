@@ -4,12 +4,13 @@ import { Button } from '../ui/button.directive';
 import { RowDirective } from '../ui/row.directive';
 import { EditNoticesComponent } from './edit-notices.component';
 import type { Submission } from './submission';
+import { TPipe } from '../i18n/t.pipe';
 
 /** The end of a form: why it failed, and its main button. */
 @Component({
   selector: 'app-submit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EditNoticesComponent, RowDirective, SendNoticeComponent],
+  imports: [TPipe, Button, EditNoticesComponent, RowDirective, SendNoticeComponent],
   host: { class: 'stack', '[class.undocked]': 'of().state?.conflicts()?.length' },
   template: `
     @if (of().state; as state) {
@@ -23,7 +24,7 @@ import type { Submission } from './submission';
     @if (gone() && of().state?.recreates) {
       <!-- It takes the place of the button that was just tapped. -->
       <div appRow>
-        <ion-button type="submit" expand="block" [busy]="of().busy()">Add it again</ion-button>
+        <ion-button type="submit" expand="block" [busy]="of().busy()">{{ 'ui.addAgain' | t }}</ion-button>
       </div>
     } @else {
       <ion-button type="submit" expand="block" [disabled]="disabled() || gone()" [busy]="of().busy()">

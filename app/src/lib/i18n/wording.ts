@@ -28,10 +28,16 @@ async function fetchParts(locale: string, parts: readonly CataloguePart[]): Prom
   return Object.assign({}, ...modules.map((module) => module.default)) as Messages;
 }
 
-/** Changes the language, once every part that is in use has arrived in it. */
+let wanted: string | undefined;
+
+/** Changes the language, once every part that is in use has arrived in it. The latest call wins. */
 export async function useLocale(locale: string): Promise<void> {
   const parts = [...new Set(['first', ...untracked(loaded).parts] as const)];
-  loaded.set({ locale, parts, messages: await fetchParts(locale, parts) });
+  wanted = locale;
+  const messages = await fetchParts(locale, parts);
+  if (wanted !== locale) return;
+  if (untracked(loaded).parts.some((part) => !parts.includes(part))) return useLocale(locale);
+  loaded.set({ locale, parts, messages });
 }
 
 export async function loadPart(part: CataloguePart): Promise<void> {

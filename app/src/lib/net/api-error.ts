@@ -1,6 +1,5 @@
 import type { ErrorBody } from '@core/types/errors';
-
-export const LOAD_FAILED = "Couldn't load — retry";
+import { t } from '../i18n/wording';
 
 /** Any failed request or socket event. `status` is 0 when no answer came. */
 export class ApiError extends Error {
@@ -28,9 +27,10 @@ export class ApiError extends Error {
 }
 
 export const offlineError = (): ApiError =>
-  new ApiError(0, { error: 'offline', message: "You're offline. Try again when you're connected." });
+  new ApiError(0, { error: 'offline', message: t('common.offlineRetry') });
 
-export const timeoutError = (): ApiError => new ApiError(0, { error: 'timeout', message: LOAD_FAILED });
+export const timeoutError = (): ApiError =>
+  new ApiError(0, { error: 'timeout', message: t('common.loadFailed') });
 
 export const isErrorBody = (body: unknown): body is ErrorBody =>
   typeof body === 'object' && body !== null && 'error' in body;
@@ -40,6 +40,4 @@ export const hasCode = (error: unknown, code: string): error is ApiError =>
 
 /** A sentence for people, whatever was thrown. */
 export const messageOf = (error: unknown): string =>
-  error instanceof Error && 'code' in error && error.message
-    ? error.message
-    : 'Something went wrong. Try again.';
+  error instanceof Error && 'code' in error && error.message ? error.message : t('common.failed');

@@ -9,12 +9,13 @@ import {
   isCancel,
 } from 'axios';
 import type { Answer, CallArguments, EndpointKey, UntypedOptions } from '../../types/api-call';
-import { ApiError, isErrorBody, LOAD_FAILED, offlineError, timeoutError } from './api-error';
+import { ApiError, isErrorBody, offlineError, timeoutError } from './api-error';
 import { Clock } from './clock';
 import { Connectivity } from './connectivity';
 import { Credentials } from './credentials';
 import { createHttp, serverTimeOf } from './http';
 import { TaggedAnswers } from './tagged-answers';
+import { t } from '../i18n/wording';
 
 const TIMEOUT = 15 * SECOND;
 const FILE_TIMEOUT = 5 * MINUTE;
@@ -85,7 +86,7 @@ export class Api {
   }
 
   private unanswered(error: unknown): ApiError {
-    if (isCancel(error)) return new ApiError(0, { error: 'cancelled', message: 'Cancelled.' });
+    if (isCancel(error)) return new ApiError(0, { error: 'cancelled', message: t('common.cancelled') });
     if (isAxiosError(error) && error.code === 'ECONNABORTED') {
       this.connectivity.suspect();
       return timeoutError();
@@ -97,7 +98,7 @@ export class Api {
   private async refusal({ status, data, config }: AxiosResponse<unknown>): Promise<ApiError> {
     const body: unknown = data instanceof Blob ? await new Response(data).json().catch(() => null) : data;
     if (status >= 500 || !isErrorBody(body))
-      return new ApiError(status, { error: 'server', message: LOAD_FAILED });
+      return new ApiError(status, { error: 'server', message: t('common.loadFailed') });
 
     // A wrong link or code says nothing about the token that happened to travel with it.
     const aboutOwnToken =

@@ -2,16 +2,17 @@ import { inject } from '@angular/core';
 import { ApiError } from '../net/api-error';
 import { PreviewedAction } from './previewed-action';
 import { Dialogs, type Question } from '../ui/dialogs';
+import { t } from '../i18n/wording';
 
 const LISTED = 10;
 
-const declined = (): ApiError =>
-  new ApiError(409, { error: 'preview_changed', message: 'Nothing was done, since you went back.' });
+const declined = (): ApiError => new ApiError(409, { error: 'preview_changed', message: t('ui.wentBack') });
 
 /** The first lines, for the text of a question. */
 export function inOneLine(lines: string[]): string {
   const rest = lines.length - LISTED;
-  return `${lines.slice(0, LISTED).join('; ')}${rest > 0 ? `; and ${rest} more` : ''}.`;
+  const listed = lines.slice(0, LISTED).join('; ');
+  return rest > 0 ? t('ui.linesAndMore', { lines: listed, count: rest }) : t('ui.lines', { lines: listed });
 }
 
 /** A previewed action whose preview is a question. The question comes back if its answer no longer holds. */
@@ -51,9 +52,9 @@ export abstract class ConfirmedAction<
     const question = this.questionOf(report);
     if (!question) return true;
     const text = [
-      changes && 'Something changed since you were asked.',
-      changes?.added.length && `Now: ${inOneLine(changes.added)}`,
-      changes?.gone.length && `No longer: ${inOneLine(changes.gone)}`,
+      changes && t('ui.changedSince'),
+      changes?.added.length && t('ui.nowLines', { lines: inOneLine(changes.added) }),
+      changes?.gone.length && t('ui.goneLines', { lines: inOneLine(changes.gone) }),
       question.text,
     ];
     return this.dialogs.confirm({ ...question, text: text.filter(Boolean).join(' ') });

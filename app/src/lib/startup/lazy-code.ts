@@ -5,6 +5,7 @@ import { isImportFailure } from '../../utils/forms/import-failure';
 import { Connectivity } from '../net/connectivity';
 import { CrashReports } from './crash-reports';
 import { Dialogs } from '../ui/dialogs';
+import { t } from '../i18n/wording';
 
 const RELOADED_AT = 'reloaded-for-code';
 const RELOAD_GAP = 10 * SECOND;
@@ -50,7 +51,7 @@ export class LazyCode {
     else await this.connectivity.check();
 
     if (this.connectivity.online()) reloadAt(url);
-    else this.dialogs.toast("You're offline, and this screen is not saved on this device yet.");
+    else this.dialogs.toast(t('common.screenNotSaved'));
   }
 }
 

@@ -110,6 +110,12 @@ app-icon svg {
   stroke-width: 32px;
 }
 
+/* A user's text keeps its own word order, but lines up with the interface around it. */
+:where(.row-title, .row-meta, .label, h1, h2, header p)[dir='auto']:dir(rtl):not([dir='rtl'] *),
+[dir='rtl'] :where(.row-title, .row-meta, .label, h1, h2, header p)[dir='auto']:dir(ltr) {
+  text-align: end;
+}
+
 .display {
   font-size: var(--text-display);
   font-weight: 800;

@@ -83,7 +83,7 @@ ion-button[expand] {
 :where(select) {
   padding-inline-end: var(--s6);
   background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 12'%3E%3Cpath d='m2 4 4 4 4-4' fill='none' stroke='%237d8796' stroke-width='1.8'/%3E%3C/svg%3E");
-  background-position: right 10px center;
+  background-position: calc(50% + (50% - 10px) * var(--forward)) center;
   background-repeat: no-repeat;
   background-size: 12px;
 }

@@ -1,7 +1,5 @@
 app-page {
-  --safe-left: var(--ion-safe-area-left, 0px);
-  --safe-right: var(--ion-safe-area-right, 0px);
-  padding-inline: var(--safe-left) var(--safe-right);
+  padding-inline: var(--safe-start) var(--safe-end);
   /* With large text or an open keyboard the header scrolls away, rather than leave the body no room. */
   overflow-y: auto;
   background: var(--ground);
@@ -19,9 +17,9 @@ app-page.wide {
 app-page .page-header {
   display: block;
   inline-size: auto;
-  margin-inline: calc(-1 * var(--safe-left)) calc(-1 * var(--safe-right));
+  margin-inline: calc(-1 * var(--safe-start)) calc(-1 * var(--safe-end));
   padding-block-start: var(--ion-safe-area-top, 0);
-  padding-inline: var(--safe-left) var(--safe-right);
+  padding-inline: var(--safe-start) var(--safe-end);
 }
 :is(.page-header, .sheet-header) :is(.page-bar, .sheet-bar) {
   --background: none;
@@ -395,7 +393,7 @@ ion-alert.question .alert-button-role-destructive {
 @media (min-width: 900px) {
   /* The tabs lie beside the screen here, and no longer under it. */
   app-page {
-    --safe-left: 0px;
+    --safe-start: 0px;
     padding-bottom: var(--ion-safe-area-bottom, 0);
   }
   app-page:not(.wide) {

@@ -3,7 +3,7 @@
   position: relative;
 }
 .table.linked td:first-child {
-  box-shadow: inset 3px 0 var(--track, transparent);
+  box-shadow: inset calc(3px * var(--forward)) 0 var(--track, transparent);
 }
 .table.linked .row-link {
   font-weight: 600;
@@ -48,7 +48,7 @@
     display: grid;
     padding-block: var(--s2);
     border-bottom: 1px solid var(--rule);
-    box-shadow: inset 3px 0 var(--track, transparent);
+    box-shadow: inset calc(3px * var(--forward)) 0 var(--track, transparent);
   }
   .table.linked :is(th, td) {
     width: auto;

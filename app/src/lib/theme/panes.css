@@ -20,14 +20,14 @@
 ion-button.floating {
   position: absolute;
   bottom: var(--s3);
-  left: 50%;
+  inset-inline-start: 50%;
   z-index: 3;
   width: max-content;
   max-width: 90%;
   --border-color: transparent;
   --background: var(--ink);
   color: var(--ground);
-  translate: -50%;
+  translate: calc(-50% * var(--forward));
 }
 .said {
   /* Stacked accents cannot be drawn over the rows around them. */
@@ -45,7 +45,7 @@ ion-button.floating {
   border-bottom: 1px solid var(--rule);
 }
 .case.on-air {
-  box-shadow: inset 3px 0 var(--tally);
+  box-shadow: inset calc(3px * var(--forward)) 0 var(--tally);
 }
 .pane > .filters {
   flex: none;
@@ -84,8 +84,8 @@ ion-button.floating {
 }
 .tap-shield {
   position: fixed;
-  top: -24px;
-  left: -24px;
+  /* It is placed by the coordinates of a tap, which start at the top left in every language. */
+  inset: -24px auto auto -24px; /* physical */
   z-index: 100000;
   width: 48px;
   height: 48px;

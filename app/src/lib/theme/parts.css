@@ -18,7 +18,8 @@
 .row.tracked::before {
   content: '';
   position: absolute;
-  inset: 0 auto 0 0;
+  inset-block: 0;
+  inset-inline-start: 0;
   width: 3px;
   background: var(--track, var(--rule));
 }
@@ -31,7 +32,7 @@
   font-size: calc(0.25rem + 10px);
 }
 .row > .row-icon {
-  margin-right: var(--s1);
+  margin-inline-end: var(--s1);
   color: var(--accent);
   font-size: calc(0.25rem + 14px);
 }
@@ -144,7 +145,7 @@
 
 .notice {
   padding: var(--s3);
-  border-left: 3px solid var(--tone, var(--edge));
+  border-inline-start: 3px solid var(--tone, var(--edge));
   background: var(--sunken);
   font-size: 0.9375rem;
 }

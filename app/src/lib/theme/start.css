@@ -1,6 +1,6 @@
 /* Shown while the script downloads. Its label also fetches the mono font before the first rows need it. */
 app-root:empty::before {
-  content: 'Loading';
+  content: '…';
   display: flex;
   align-items: center;
   box-sizing: content-box;

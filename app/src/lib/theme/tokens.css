@@ -48,7 +48,7 @@
   --column: 760px;
 
   --sans: system-ui, -apple-system, 'Segoe UI', Roboto, 'Noto Sans', sans-serif;
-  --mono: 'IBM Plex Mono', ui-monospace, monospace;
+  --mono: 'IBM Plex Mono', var(--sans);
   --text-label: 0.75rem;
   --text-meta: 0.8125rem;
   /* Headings grow by as much as the body text and not in proportion, so that words still fit a line. */

@@ -17,6 +17,8 @@ import { Announcer } from './announcer';
 import { IconComponent } from './icon.component';
 import { LinkDirective } from './link.directive';
 import { RowDirective } from './row.directive';
+import { TPipe } from '../i18n/t.pipe';
+import { t } from '../i18n/wording';
 
 export interface ArrangedItem {
   id: string;
@@ -29,20 +31,20 @@ export interface ArrangedItem {
 @Component({
   selector: 'app-arrange-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, IonReorder, IonReorderGroup, LinkDirective, RowDirective],
+  imports: [TPipe, Button, IconComponent, IonReorder, IonReorderGroup, LinkDirective, RowDirective],
   template: `
     <ion-reorder-group role="list" [disabled]="false" (ionReorderEnd)="drop($event.detail)">
       @for (item of shown(); track item.id) {
         <div appRow class="row" role="listitem">
           <ion-reorder aria-hidden="true"><app-icon [icon]="icons.reorderTwoOutline" /></ion-reorder>
           <a class="row-main row-link" [appLink]="item.path">
-            <span class="row-title">{{ item.title }}</span>
+            <span class="row-title" dir="auto">{{ item.title }}</span>
             <span class="row-meta truncate">{{ item.note }}</span>
           </a>
           <ion-button
             fill="clear"
             class="icon"
-            [label]="'Move ' + item.title + ' up'"
+            [label]="'ui.moveUp' | t: { name: item.title }"
             [unavailable]="$first"
             (click)="move(item.id, -1, $event)"
           >
@@ -51,7 +53,7 @@ export interface ArrangedItem {
           <ion-button
             fill="clear"
             class="icon"
-            [label]="'Move ' + item.title + ' down'"
+            [label]="'ui.moveDown' | t: { name: item.title }"
             [unavailable]="$last"
             (click)="move(item.id, 1, $event)"
           >
@@ -120,6 +122,6 @@ export class ArrangeListComponent {
     if (from === to || !ids[from] || !ids[to]) return;
     ids.splice(to, 0, ...ids.splice(from, 1));
     this.order().set(ids);
-    this.announcer.say(`Now ${to + 1} of ${ids.length}.`);
+    this.announcer.say(t('ui.moved', { place: to + 1, count: ids.length }));
   }
 }

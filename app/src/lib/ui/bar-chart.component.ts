@@ -1,21 +1,22 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Bar } from '../../types/chart';
 import { LinkDirective } from './link.directive';
+import { LocalNumberPipe } from '../i18n/number.pipe';
 
 /** Level meters, one under another, each with its figure. */
 @Component({
   selector: 'app-bar-chart',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LinkDirective],
+  imports: [LocalNumberPipe, LinkDirective],
   template: `
     @for (bar of bars(); track $index) {
       <div class="bar" [class.linked]="bar.path">
         @if (bar.path; as path) {
           <a class="row-link two-lines" dir="auto" [appLink]="path">{{ bar.label }}</a>
         } @else {
-          <span class="truncate">{{ bar.label }}</span>
+          <span class="truncate" dir="auto">{{ bar.label }}</span>
         }
-        <span class="mono">{{ bar.figure ?? bar.value.toLocaleString('en') }}</span>
+        <span class="mono">{{ bar.figure ?? (bar.value | localNumber) }}</span>
         <i class="meter" [style.--value]="(100 * bar.value) / scale()"></i>
       </div>
     } @empty {

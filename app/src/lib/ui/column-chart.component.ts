@@ -1,13 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Bar } from '../../types/chart';
+import { TPipe } from '../i18n/t.pipe';
 
 /** Counts over time. A screen reader hears each column's label and value. */
 @Component({
   selector: 'app-column-chart',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [TPipe],
   template: `
     <p class="ends label">
-      <span>{{ label() }}</span><span>Peak {{ peak().toLocaleString('en') }}</span>
+      <span>{{ label() }}</span><span>{{ 'ui.peak' | t: { count: peak() } }}</span>
     </p>
     <ol [attr.aria-label]="label()">
       @for (bar of bars(); track $index) {

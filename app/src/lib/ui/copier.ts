@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Dialogs } from './dialogs';
+import { t } from '../i18n/wording';
 
 /** Copies text that the screen also shows, and says whether that worked. */
 @Injectable({ providedIn: 'root' })
@@ -9,9 +10,9 @@ export class Copier {
   async copy(text: string): Promise<void> {
     try {
       await navigator.clipboard.writeText(text);
-      this.dialogs.toast('Copied.');
+      this.dialogs.toast(t('ui.copied'));
     } catch {
-      this.dialogs.toast('Copying is not allowed here. Select the text instead.', { tone: 'error' });
+      this.dialogs.toast(t('ui.copyRefused'), { tone: 'error' });
     }
   }
 }

@@ -4,6 +4,7 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { messageOf } from '../net/api-error';
 import { Announcer } from './announcer';
 import { TapShield } from './tap-shield';
+import { t } from '../i18n/wording';
 
 interface ToastOptions {
   action?: { label: string; run: () => unknown };
@@ -60,7 +61,7 @@ export class Dialogs {
   ): Promise<boolean> {
     if (!(await this.attempt(work))) return false;
     const result = await work;
-    this.toast(done, { action: { label: 'Undo', run: () => this.attempt(undo(result)) } });
+    this.toast(done, { action: { label: t('common.undo'), run: () => this.attempt(undo(result)) } });
     return true;
   }
 
@@ -81,17 +82,23 @@ export class Dialogs {
   async mayLeave(holder: Partial<HoldsUnsavedChanges> | null): Promise<boolean> {
     if (!holder?.hasUnsavedChanges?.()) return true;
     const discard = await this.confirm({
-      heading: 'Discard your changes?',
-      text: 'What you entered has not been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep editing',
+      heading: t('ui.discardAsk'),
+      text: t('ui.unsaved'),
+      confirm: t('common.discard'),
+      cancel: t('ui.keepEditing'),
       danger: true,
     });
     if (discard) holder.discardChanges?.();
     return discard;
   }
 
-  private async ask({ heading, text, confirm, cancel = 'Cancel', danger }: Question): Promise<boolean> {
+  private async ask({
+    heading,
+    text,
+    confirm,
+    cancel = t('common.cancel'),
+    danger,
+  }: Question): Promise<boolean> {
     const { AlertController } = await import('./overlays');
     const role = danger ? 'destructive' : 'confirm';
     const alert = await this.injector.get(AlertController).create({

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { LocalNumberPipe } from '../i18n/number.pipe';
 
 export interface Figure {
   label: string;
@@ -11,12 +12,13 @@ export interface Figure {
 @Component({
   selector: 'app-figures',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  imports: [LocalNumberPipe],
   template: `
     <dl>
       @for (figure of figures(); track figure.label) {
         <div [style.--tone]="figure.value ? figure.tone : null">
           <dt class="label">{{ figure.label }}</dt>
-          <dd class="mono">{{ figure.value.toLocaleString('en') }}</dd>
+          <dd class="mono">{{ figure.value | localNumber }}</dd>
         </div>
       }
     </dl>

@@ -2,23 +2,26 @@ import { ChangeDetectionStrategy, Component, computed, input, model } from '@ang
 import type { HandEdit } from '@core/types/preview';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { Button } from './button.directive';
+import { LocalNumberPipe } from '../i18n/number.pipe';
+import { t } from '../i18n/wording';
+import { TPipe } from '../i18n/t.pipe';
 
 /** Every hand edit with which a file disagrees, none folded away. Each stays unless it is ticked. */
 @Component({
   selector: 'app-hand-edits',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IonCheckbox],
-  host: { role: 'group', 'aria-label': 'Changed by hand' },
+  imports: [TPipe, LocalNumberPipe, Button, IonCheckbox],
+  host: { role: 'group', '[attr.aria-label]': 'name()' },
   template: `
     <h3 class="strip">
-      Changed by hand <span class="badge cue">{{ edits().length.toLocaleString('en') }}</span>
+      {{ 'ui.changedByHand' | t }} <span class="badge cue">{{ edits().length | localNumber }}</span>
     </h3>
     @if (!done()) {
       <div class="cluster pad">
-        <p class="meta grow">The file says something else. Each stays as it is unless you tick it.</p>
+        <p class="meta grow">{{ 'ui.fileDiffers' | t }}</p>
         @if (edits().length > 1) {
           <ion-button fill="outline" size="small" [disabled]="disabled()" (click)="tickAll()">
-            {{ allTicked() ? 'Keep all' : 'Replace all' }}
+            {{ allTicked() ? ('ui.keepAll' | t) : ('ui.replaceAll' | t) }}
           </ion-button>
         }
       </div>
@@ -28,17 +31,17 @@ import { Button } from './button.directive';
         @let replaced = done() ? edit.replaced : ticked().has(edit.id);
         <li class="row">
           <div class="row-main">
-            <span class="row-title">{{ edit.name }}</span>
+            <span class="row-title" dir="auto">{{ edit.name }}</span>
             <span class="label">{{ edit.field }}</span>
             <dl>
-              <dt>By hand</dt>
+              <dt>{{ 'ui.byHand' | t }}</dt>
               <dd dir="auto" [class.muted]="replaced">{{ edit.byHand }}</dd>
-              <dt>In the file</dt>
+              <dt>{{ 'ui.inFile' | t }}</dt>
               <dd dir="auto" [class.muted]="!replaced">{{ edit.inFile }}</dd>
             </dl>
             @if (done()) {
               <span class="badge" [class.go]="!replaced" [class.cue]="replaced">{{
-                replaced ? 'Replaced' : 'Kept'
+                replaced ? ('ui.replaced' | t) : ('ui.kept' | t)
               }}</span>
             } @else {
               <ion-checkbox
@@ -48,9 +51,8 @@ import { Button } from './button.directive';
                 labelPlacement="end"
               >
                 <span
-                  >Use the file’s version<span class="sr-only"
-                    >: {{ edit.name }}, {{ edit.field }}</span
-                  ></span
+                  >{{ 'ui.useFile' | t
+                  }}<span class="sr-only">: {{ edit.name }}, {{ edit.field }}</span></span
                 >
               </ion-checkbox>
             }
@@ -90,6 +92,7 @@ export class HandEditsComponent {
   readonly stage = input.required<string>();
   readonly ticked = model.required<ReadonlySet<string>>();
 
+  protected readonly name = computed(() => t('ui.changedByHand'));
   protected readonly done = computed(() => this.stage() === 'done');
   protected readonly disabled = computed(() => this.stage() !== 'preview');
   protected readonly allTicked = computed(() => this.edits().every(({ id }) => this.ticked().has(id)));

@@ -54,7 +54,7 @@ interface Identity {
       margin-bottom: var(--s1);
     }
     [dir] {
-      text-align: left;
+      text-align: start;
     }
     .cluster:has(.badge) {
       margin-top: var(--s2);

@@ -1,8 +1,10 @@
 import { inject, type Signal, signal } from '@angular/core';
 import { SIZE_LIMITS } from '@core/types/limits/common';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { messageOf } from '../net/api-error';
 import type { Picked } from '../device/gallery';
 import { Announcer } from './announcer';
+import { t } from '../i18n/wording';
 
 export interface ImageChooser {
   busy: Signal<boolean>;
@@ -16,17 +18,14 @@ interface ImageChooserOptions {
   upload: (file: Blob) => Promise<unknown>;
   remove?: () => Promise<unknown>;
   /** What to say when the system refuses access. */
-  denied?: string;
+  denied?: PlainKey;
   /** What a screen reader says afterwards. */
-  announcement?: string;
+  announcement?: PlainKey;
 }
-
-const DENIED = "The app may not use your photos. You can allow it in the phone's settings.";
-const NOT_AN_IMAGE = 'This file is not a picture. Save it as a JPEG, PNG or SVG, and choose that.';
 
 /** The state of one image that is handed on as soon as it is chosen. */
 export function imageChooser(options: ImageChooserOptions): ImageChooser {
-  const { upload, remove, denied = DENIED, announcement = 'Saved.' } = options;
+  const { upload, remove, denied = 'ui.photosDenied', announcement = 'common.saved' } = options;
   const announcer = inject(Announcer);
   const busy = signal(false);
   const error = signal<string | undefined>(undefined);
@@ -35,7 +34,7 @@ export function imageChooser(options: ImageChooserOptions): ImageChooser {
     busy.set(true);
     error.set(undefined);
     await request().then(
-      () => announcer.say(announcement),
+      () => announcer.say(t(announcement)),
       (failure: unknown) => error.set(messageOf(failure)),
     );
     busy.set(false);
@@ -44,11 +43,11 @@ export function imageChooser(options: ImageChooserOptions): ImageChooser {
   async function use(picked: Promise<Picked>): Promise<void> {
     const file = await picked.catch(() => undefined);
     if (file === 'cancelled') return;
-    if (file === 'denied') error.set(denied);
-    else if (file === 'not-an-image') error.set(NOT_AN_IMAGE);
-    else if (!file) error.set('This picture could not be read. Choose another.');
+    if (file === 'denied') error.set(t(denied));
+    else if (file === 'not-an-image') error.set(t('ui.notPicture'));
+    else if (!file) error.set(t('ui.unreadable'));
     else if (file.size > SIZE_LIMITS.imageBytes) {
-      error.set(`Choose a picture under ${SIZE_LIMITS.imageBytes / 1024 ** 2} MB.`);
+      error.set(t('ui.tooLarge', { size: SIZE_LIMITS.imageBytes / 1024 ** 2 }));
     } else await save(() => upload(file));
   }
 

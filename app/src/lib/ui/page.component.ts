@@ -19,6 +19,7 @@ import { Navigation } from '../navigation/navigation';
 import { IconComponent } from './icon.component';
 import { ImageDirective } from './image.directive';
 import { IonicFrame } from './ionic-frame';
+import { TPipe } from '../i18n/t.pipe';
 
 /** With a mouse, a drag selects text and must not refresh. */
 const HAS_TOUCH = matchMedia('(any-pointer: coarse)').matches;
@@ -27,22 +28,27 @@ const HAS_TOUCH = matchMedia('(any-pointer: coarse)').matches;
 @Component({
   selector: 'app-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, ImageDirective],
+  imports: [TPipe, IconComponent, ImageDirective],
   schemas: [CUSTOM_ELEMENTS_SCHEMA],
   host: { class: 'ion-page', '[class.wide]': 'wide()', '[class.in-side-menu]': 'inSideMenu && !back()' },
   template: `
     <ion-header class="page-header console ion-no-border" role="banner">
       <ion-toolbar class="page-bar column">
         @if (hasBack) {
-          <ion-back-button slot="start" text="" aria-label="Back" (click)="navigation.back(back())" />
+          <ion-back-button
+            slot="start"
+            text=""
+            [attr.aria-label]="'common.back' | t"
+            (click)="navigation.back(back())"
+          />
         } @else if (brand()?.logoUrl; as logo) {
           <img slot="start" class="page-logo if-roomy" alt="" [appSrc]="logo" />
         }
         <ion-title class="page-titles">
           @if (eyebrow() ?? (hasBack ? '' : brand()?.name); as text) {
-            <p class="label" [class]="eyebrow() ? '' : 'truncate if-roomy'">{{ text }}</p>
+            <p class="label" dir="auto" [class]="eyebrow() ? '' : 'truncate if-roomy'">{{ text }}</p>
           }
-          <h1 class="two-lines" [class.long]="heading().length > 24">{{ heading() }}</h1>
+          <h1 class="two-lines" dir="auto" [class.long]="heading().length > 24">{{ heading() }}</h1>
         </ion-title>
         <ion-buttons slot="end"><ng-content select="[actions]" /></ion-buttons>
       </ion-toolbar>
@@ -50,7 +56,7 @@ const HAS_TOUCH = matchMedia('(any-pointer: coarse)').matches;
     </ion-header>
     <div role="status">
       @if (!online()) {
-        <p class="offline-banner"><app-icon [icon]="offlineIcon" />Offline — showing saved info</p>
+        <p class="offline-banner"><app-icon [icon]="offlineIcon" />{{ 'common.offlineBanner' | t }}</p>
       }
     </div>
     <div class="page-toolbar column"><ng-content select="[toolbar]" /></div>

@@ -8,6 +8,8 @@ import {
   input,
 } from '@angular/core';
 import type { PreviewChanges } from '../../utils/forms/preview-changes';
+import { TPipe } from '../i18n/t.pipe';
+import { t } from '../i18n/wording';
 
 const LINES_SHOWN = 6;
 
@@ -16,12 +18,9 @@ const LINES_SHOWN = 6;
   selector: 'app-preview-changes',
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'notice cue stack tight', role: 'alert' },
+  imports: [TPipe],
   template: `
-    <strong>{{
-      changes().unanswered
-        ? 'No answer came, so some of this may be done already.'
-        : 'Not applied: something changed since your preview.'
-    }}</strong>
+    <strong>{{ changes().unanswered ? ('ui.maybeDone' | t) : ('ui.notApplied' | t) }}</strong>
     @for (part of parts(); track part.heading) {
       <div>
         <span class="label">{{ part.heading }}</span>
@@ -30,12 +29,12 @@ const LINES_SHOWN = 6;
             <li>{{ line }}</li>
           }
           @if (part.more > 0) {
-            <li>And {{ part.more }} more.</li>
+            <li>{{ 'ui.andMore' | t: { count: part.more } }}</li>
           }
         </ul>
       </div>
     }
-    <span>The preview below is up to date.</span>
+    <span>{{ 'ui.previewFresh' | t }}</span>
   `,
   styles: `
     :host {
@@ -44,7 +43,7 @@ const LINES_SHOWN = 6;
     }
     ul {
       margin: 0;
-      padding-left: 1.25em;
+      padding-inline-start: 1.25em;
     }
   `,
 })
@@ -53,8 +52,8 @@ export class PreviewChangesComponent {
 
   protected readonly parts = computed(() =>
     [
-      { heading: 'Now', all: this.changes().added },
-      { heading: 'No longer', all: this.changes().gone },
+      { heading: t('ui.now'), all: this.changes().added },
+      { heading: t('ui.noLonger'), all: this.changes().gone },
     ]
       .filter(({ all }) => all.length > 0)
       .map(({ heading, all }) => ({

@@ -51,7 +51,11 @@ import { parseRichText } from '../../utils/text/rich-text';
       overflow-wrap: anywhere;
     }
     ul {
-      padding-inline-start: 1.6em;
+      padding: 0;
+    }
+    /* The indent is on each item, because each has its own direction. */
+    ul > li {
+      margin-inline-start: 1.6em;
       list-style: square;
     }
     ol {

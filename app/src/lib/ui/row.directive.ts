@@ -1,6 +1,7 @@
 import { computed, DestroyRef, Directive, ElementRef, inject, input } from '@angular/core';
 import { Rows } from './rows';
 import { type Identified, isPlaceholder } from './steady-list';
+import { t } from '../i18n/wording';
 
 /**
  * A row with actions, or any part whose controls replace each other. It ignores taps for a moment after a
@@ -10,7 +11,7 @@ import { type Identified, isPlaceholder } from './steady-list';
   selector: '[appRow]',
   host: {
     '[attr.inert]': 'gone() ? "" : null',
-    '[attr.data-gone]': 'gone() ? "No longer in this list" : null',
+    '[attr.data-gone]': 'goneLabel()',
   },
 })
 export class RowDirective {
@@ -20,6 +21,8 @@ export class RowDirective {
     const item = this.appRow();
     return item !== '' && isPlaceholder(item);
   });
+
+  protected readonly goneLabel = computed(() => (this.gone() ? t('common.rowGone') : null));
 
   constructor() {
     const element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;

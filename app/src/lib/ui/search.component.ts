@@ -11,6 +11,7 @@ import {
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import { close, searchOutline } from 'ionicons/icons';
+import { t } from '../i18n/wording';
 
 /** Ionic's search bar, with a name for screen readers. */
 @Component({
@@ -94,6 +95,6 @@ export class SearchComponent {
   private async name(label: string): Promise<void> {
     const field = await this.bar().getInputElement();
     field.setAttribute('aria-label', label);
-    field.parentElement?.querySelector('button')?.setAttribute('aria-label', 'Clear search');
+    field.parentElement?.querySelector('button')?.setAttribute('aria-label', t('common.clearSearch'));
   }
 }

@@ -19,21 +19,22 @@ import { Button } from './button.directive';
 import { Dialogs } from './dialogs';
 import { IconComponent } from './icon.component';
 import { IonicFrame } from './ionic-frame';
+import { TPipe } from '../i18n/t.pipe';
 
 /** The frame that `Sheets` puts around a sheet's content. */
 @Component({
   selector: 'app-sheet',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, Button, NgComponentOutlet],
+  imports: [TPipe, IconComponent, Button, NgComponentOutlet],
   schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     <ion-header class="sheet-header ion-no-border" role="none">
       <ion-toolbar class="sheet-bar">
         <ion-title
-          ><h2 class="two-lines">{{ heading() }}</h2></ion-title
+          ><h2 class="two-lines" dir="auto">{{ heading() }}</h2></ion-title
         >
         <ion-buttons slot="end">
-          <ion-button fill="clear" class="icon" label="Close" (click)="overlay.dismiss()">
+          <ion-button fill="clear" class="icon" [label]="'common.close' | t" (click)="overlay.dismiss()">
             <app-icon [icon]="closeIcon" />
           </ion-button>
         </ion-buttons>

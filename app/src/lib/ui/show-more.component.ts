@@ -9,6 +9,7 @@ import {
 } from '@angular/core';
 import { Button } from './button.directive';
 import { EndlessComponent } from './endless.component';
+import { TPipe } from '../i18n/t.pipe';
 
 const FIRST_ROWS = 60;
 
@@ -20,7 +21,7 @@ export const rowLimit = (query: () => string): WritableSignal<number> =>
 @Component({
   selector: 'app-show-more',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [EndlessComponent, Button],
+  imports: [TPipe, EndlessComponent, Button],
   template: `
     @if (total() > limit()) {
       @if (endless()) {
@@ -28,7 +29,7 @@ export const rowLimit = (query: () => string): WritableSignal<number> =>
       } @else {
         <div class="pad">
           <ion-button fill="outline" expand="block" (click)="showMore()">
-            Show more ({{ (total() - limit()).toLocaleString('en') }} left)
+            {{ 'ui.showMore' | t: { count: total() - limit() } }}
           </ion-button>
         </div>
       }

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { resumed } from '../device/resumed';
 import { Dialogs } from '../ui/dialogs';
+import { t } from '../i18n/wording';
 
 const GATHER_MS = 300;
 const NAMED = 3;
@@ -30,7 +31,8 @@ export class RefusalNotices {
   private show(): void {
     if (document.hidden || this.untold.size === 0) return;
     const named = [...this.untold].slice(0, NAMED);
-    const more = this.untold.size > NAMED ? [`${this.untold.size - NAMED} more could not be saved.`] : [];
+    const more =
+      this.untold.size > NAMED ? [t('common.moreNotSaved', { count: this.untold.size - NAMED })] : [];
     this.untold.clear();
     this.dialogs.toast([...named, ...more].join(' '), { tone: 'error' });
   }

@@ -7,6 +7,7 @@ import { PersonalLists } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import type { Lifecycle } from '../../types/feature';
+import { AccountLanguage } from './account-language.service';
 import { Account } from './account.service';
 
 /** Keeps the saved profile in step with other devices and with the organisers. */
@@ -15,8 +16,9 @@ export class AccountLifecycle implements Lifecycle {
   private readonly account = inject(Account);
 
   start(): void {
-    // Being made is enough for it to send what an earlier launch left.
+    // Creating the queue sends the writes that an earlier launch left.
     inject(WriteQueue);
+    inject(AccountLanguage).follow();
     const reloadOn = [inject(Socket).on('me:changed')];
     const profile = inject(PersonalLists).open('me', (user) => void this.account.accept(user), { reloadOn });
     void profile.reload();

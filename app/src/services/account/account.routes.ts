@@ -50,7 +50,10 @@ export const accountFeature: Feature = {
       path: 'other-device',
     },
   ],
-  writes: { 'profile-switch': () => import('./profile-switches.service').then((m) => m.ProfileSwitches) },
+  writes: {
+    locale: () => import('./account-language.service').then((m) => m.AccountLanguage),
+    'profile-switch': () => import('./profile-switches.service').then((m) => m.ProfileSwitches),
+  },
   boot: () => import('./token.lifecycle').then((m) => m.TokenLifecycle),
   lifecycle: () => import('./account.lifecycle').then((m) => m.AccountLifecycle),
 };

@@ -14,6 +14,7 @@ import { coverApp } from '../../lib/ui/cover-app';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import { KeptSignIn } from './kept-sign-in.service';
 import { Revocations } from './revocations.service';
+import { t } from '../../lib/i18n/wording';
 
 const EXPIRED = 'sign-in-expired';
 /** How long leaving waits for the server. */
@@ -100,7 +101,7 @@ export class Account {
 
   /** Clears this device at once. The token is revoked when the server is in reach. */
   async signOut(): Promise<void> {
-    coverApp('Signing out…');
+    coverApp(t('account.leaving'));
     await this.endToken(() => this.clear({ keepQueue: false }));
     this.openSignIn();
   }
@@ -133,7 +134,7 @@ export class Account {
   }
 
   private openSignIn(): void {
-    coverApp('You are signed out.');
+    coverApp(t('signIn.signedOut'));
     location.replace('/sign-in');
   }
 
@@ -141,7 +142,7 @@ export class Account {
   private async follow(): Promise<void> {
     if (this.leaving) return;
     this.leaving = true;
-    coverApp('You are signed out.');
+    coverApp(t('signIn.signedOut'));
     await this.cache.close({ keepQueue: true });
     location.reload();
   }

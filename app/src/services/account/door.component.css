@@ -16,8 +16,8 @@ header {
   justify-content: flex-end;
   gap: var(--s2);
   min-height: 27dvh;
-  padding: var(--s5) max(var(--s5), var(--ion-safe-area-right, 0px)) var(--s6)
-    max(var(--s5), var(--ion-safe-area-left, 0px));
+  padding-block: var(--s5) var(--s6);
+  padding-inline: max(var(--s5), var(--safe-start)) max(var(--s5), var(--safe-end));
 }
 header::after {
   content: '';
@@ -40,8 +40,8 @@ header p {
   text-wrap: balance;
 }
 main {
-  padding: var(--s5) max(var(--s5), var(--ion-safe-area-right, 0px))
-    calc(var(--s6) + var(--ion-safe-area-bottom, 0px)) max(var(--s5), var(--ion-safe-area-left, 0px));
+  padding-block: var(--s5) calc(var(--s6) + var(--ion-safe-area-bottom, 0px));
+  padding-inline: max(var(--s5), var(--safe-start)) max(var(--s5), var(--safe-end));
 }
 main > div {
   width: 100%;

@@ -1,13 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { ImageDirective } from '../../lib/ui/image.directive';
-import { dateRange } from '../../utils/text/date-range';
+import { wording } from '../../lib/i18n/wording';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 /** The frame of the screens before the tabs: the forum's title card, and a form. */
 @Component({
   selector: 'app-door',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ImageDirective],
+  imports: [TPipe, ImageDirective],
   styleUrl: './door.component.css',
   template: `
     <header class="console">
@@ -16,13 +17,13 @@ import { dateRange } from '../../utils/text/date-range';
           <img alt="" [appSrc]="forum.logoUrl" />
         }
         <p class="label">{{ dates() }}</p>
-        <p class="display">{{ forum.name }}</p>
+        <p class="display" dir="auto">{{ forum.name }}</p>
         <p class="muted laptop-only">
-          The agenda, live polls and questions, and the people you came to meet.
+          {{ 'signIn.tagline' | t }}
         </p>
       } @else if (config()) {
-        <p class="label">Stand by</p>
-        <p class="display">A new forum</p>
+        <p class="label">{{ 'signIn.standBy' | t }}</p>
+        <p class="display">{{ 'signIn.newForum' | t }}</p>
       }
     </header>
     <main>
@@ -35,6 +36,6 @@ export class DoorComponent {
   protected readonly config = inject(CurrentForum).config.value;
   protected readonly dates = computed(() => {
     const forum = this.brand();
-    return forum && dateRange(forum.startDate, forum.endDate);
+    return forum && wording().dateRange(forum.startDate, forum.endDate);
   });
 }

@@ -10,40 +10,42 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
-import { SayPipe } from '../../lib/i18n/t.pipe';
-import { say } from '../../lib/i18n/wording';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { say, t } from '../../lib/i18n/wording';
 
 /** Every draft on this device, also one whose session, page or person is gone. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [SayPipe, Button, EmptyComponent, PageComponent, RowDirective, SteadyPipe],
+  imports: [TPipe, SayPipe, Button, EmptyComponent, PageComponent, RowDirective, SteadyPipe],
   template: `
-    <app-page heading="Drafts">
+    <app-page [heading]="'menu.drafts' | t">
       @if (list().length > 0) {
         <p class="pad muted">
-          To finish a draft, open the place where you typed it. If that is gone, copy its text from here.
+          {{ 'drafts.intro' | t }}
         </p>
       }
       @for (draft of list() | steady; track draft.id) {
         <article class="stack tight pad" [appRow]="draft">
           <h2 class="row-title">{{ draft.label | say }}</h2>
           @if (inDoubt().has(draft.id)) {
-            <p class="meta">No answer came, so this may have been sent.</p>
+            <p class="meta">{{ 'drafts.inDoubt' | t }}</p>
           }
           @if (draft.text) {
             <p class="typed" dir="auto">{{ draft.text }}</p>
           }
           <div class="cluster">
             @if (draft.text; as text) {
-              <ion-button size="small" fill="outline" (click)="copier.copy(text)">Copy text</ion-button>
+              <ion-button size="small" fill="outline" (click)="copier.copy(text)">{{
+                'drafts.copy' | t
+              }}</ion-button>
             }
-            <ion-button size="small" fill="clear" class="danger" (click)="discard(draft.id, draft.label)"
-              >Discard</ion-button
-            >
+            <ion-button size="small" fill="clear" class="danger" (click)="discard(draft.id, draft.label)">{{
+              'common.discard' | t
+            }}</ion-button>
           </div>
         </article>
       } @empty {
-        <app-empty heading="No drafts" text="What you type and do not send is kept here." [icon]="icon" />
+        <app-empty [heading]="'drafts.none' | t" [text]="'drafts.noneText' | t" [icon]="icon" />
       }
     </app-page>
   `,
@@ -73,7 +75,7 @@ export class DraftsPage {
   }
 
   protected async discard(key: string, label: Text): Promise<void> {
-    const question = { heading: 'Discard this draft?', text: say(label), confirm: 'Discard' };
+    const question = { heading: t('drafts.discardAsk'), text: say(label), confirm: t('common.discard') };
     await this.dialogs.attemptIfSure(question, () => this.attempts.discard(key));
   }
 }

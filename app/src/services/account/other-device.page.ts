@@ -9,50 +9,49 @@ import { Button } from '../../lib/ui/button.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from './account.service';
 import { ShownSignInComponent } from './shown-sign-in.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, PageComponent, ShownSignInComponent],
+  imports: [TPipe, Button, PageComponent, ShownSignInComponent],
   template: `
-    <app-page heading="Other device">
+    <app-page [heading]="'menu.otherDevice' | t">
       <div class="stack pad">
         @if (shown(); as shown) {
           <app-shown-sign-in
-            scanHint="Scan this with your other device’s camera."
-            [typeHint]="'Or enter ' + email() + ' in the app there, choose “I have a code” and type:'"
+            [scanHint]="'account.scanHint' | t"
+            [typeHint]="'account.typeHint' | t: { email: email() }"
             [shown]="shown"
             (renew)="show()"
           >
-            Never give it to anyone else.
+            {{ 'account.neverGive' | t }}
           </app-shown-sign-in>
         } @else {
-          <h2 class="title">Sign in without a mail</h2>
+          <h2 class="title">{{ 'account.withoutMail' | t }}</h2>
           <p>
-            This device can show a code that signs you in on your laptop, a second phone or the app that you
-            have just installed.
+            {{ 'account.deviceIntro' | t }}
           </p>
           <ol class="stack tight">
             <li>
-              On the other device, open the app or <strong>{{ site() }}</strong>.
+              {{ 'account.stepOpen' | t: { site: site() ?? '' } }}
             </li>
             <li>
-              Enter <strong>{{ email() }}</strong> and choose “I have a code”.
+              {{ 'account.stepEnter' | t: { email: email() } }}
             </li>
-            <li>Type the code that you get here.</li>
+            <li>{{ 'account.stepType' | t }}</li>
           </ol>
           <p class="notice cue">
-            Whoever has the code can sign in as you. It works once, for {{ minutes }} minutes. Nobody from the
-            forum will ask for it.
+            {{ 'account.codeWarning' | t: { minutes } }}
           </p>
           <ion-button expand="block" [busy]="busy()" [disabled]="!online()" (click)="show()">
-            Show a code
+            {{ 'account.showCode' | t }}
           </ion-button>
         }
         @if (error(); as message) {
           <p class="notice danger" role="alert">{{ message }}</p>
         }
         @if (!online()) {
-          <p class="meta">A code needs a connection.</p>
+          <p class="meta">{{ 'account.codeOffline' | t }}</p>
         }
       </div>
     </app-page>

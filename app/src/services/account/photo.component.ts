@@ -5,11 +5,12 @@ import { pickImage, takePhoto } from '../../lib/device/gallery';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-photo',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, Button, IconComponent],
+  imports: [TPipe, AvatarComponent, Button, IconComponent],
   host: { class: 'stack tight' },
   template: `
     @let photo = image();
@@ -17,14 +18,19 @@ import { IconComponent } from '../../lib/ui/icon.component';
       <app-avatar [name]="name()" [photoUrl]="photo.url()" [size]="96" />
       <div class="stack tight grow">
         <ion-button fill="outline" size="small" [busy]="photo.busy()" (click)="photo.use(pickImage())">
-          <app-icon slot="start" [icon]="icons.imageOutline" />Choose a photo
+          <app-icon slot="start" [icon]="icons.imageOutline" />{{ 'account.choosePhoto' | t }}
         </ion-button>
         <div class="cluster">
           <ion-button fill="outline" size="small" class="grow" (click)="photo.use(takePhoto())">
-            <app-icon slot="start" [icon]="icons.cameraOutline" />Take a photo
+            <app-icon slot="start" [icon]="icons.cameraOutline" />{{ 'account.takePhoto' | t }}
           </ion-button>
           @if (photo.url()) {
-            <ion-button fill="clear" class="icon" label="Remove photo" (click)="photo.remove()">
+            <ion-button
+              fill="clear"
+              class="icon"
+              [label]="'account.removePhoto' | t"
+              (click)="photo.remove()"
+            >
               <app-icon [icon]="icons.trashOutline" />
             </ion-button>
           }

@@ -5,6 +5,7 @@ import { type ProfilePatch, profilePatch } from '@core/types/api/account';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { IonToggle } from '@ionic/angular/ion-toggle';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -15,11 +16,20 @@ import { fieldsOf } from '../../utils/account/profile-form';
 import { REACH_CHOICES } from '../../utils/account/reach-choices';
 import { Account } from './account.service';
 import { PhotoComponent } from './photo.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-profile-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IonCheckbox, IonToggle, PhotoComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [
+    TPipe,
+    FieldComponent,
+    IonCheckbox,
+    IonToggle,
+    PhotoComponent,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
   templateUrl: './profile-form.component.html',
   styles: `
     .row {
@@ -61,13 +71,12 @@ export class ProfileFormComponent {
     stored: () => this.account.me().photoUrl,
     upload: async (file) => this.account.accept(await this.api.call('PUT /me/photo', { file })),
     remove: async () => this.account.accept(await this.api.call('DELETE /me/photo')),
-    denied:
-      "The app may not use your photos or camera, so your avatar stays as it is. You can allow it in the phone's settings.",
+    denied: 'account.photoDenied',
   });
 
   readonly save = new Editing({
     name: 'profile',
-    label: () => 'Changes to your profile',
+    label: () => phrase('account.profileDraft'),
     form: this.form,
     image: this.photo,
     schema: profilePatch,
@@ -76,7 +85,12 @@ export class ProfileFormComponent {
     existing: {
       record: this.account.me,
       fields: fieldsOf,
-      labels: { displayName: 'Display name', title: 'Job title', organisation: 'Organisation', bio: 'Bio' },
+      labels: {
+        displayName: phrase('account.displayName'),
+        title: phrase('account.jobTitle'),
+        organisation: phrase('account.organisation'),
+        bio: phrase('account.bio'),
+      },
       // Saving the name is what completes set-up.
       always: () => [
         ...(this.first() ? (['displayName'] as const) : []),

@@ -1,4 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
+import { phrase, type PlainKey } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import { Account } from './account.service';
@@ -30,7 +31,7 @@ export class ProfileSwitches {
     return this.writes.unsent().get(key) ?? this.account.me()[key];
   }
 
-  set(key: Switch, on: boolean, label: string): void {
-    void this.writes.add(key, on, `Your change to “${label}”`);
+  set(key: Switch, on: boolean, label: PlainKey): void {
+    void this.writes.add(key, on, phrase('account.switchChange', { name: { key: label } }));
   }
 }

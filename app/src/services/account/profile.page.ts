@@ -4,13 +4,15 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { ProfileFormComponent } from './profile-form.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 
 @Component({
   selector: 'app-profile',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [PageComponent, ProfileFormComponent],
+  imports: [TPipe, PageComponent, ProfileFormComponent],
   template: `
-    <app-page heading="Profile">
+    <app-page [heading]="'menu.profile' | t">
       <div class="pad"><app-profile-form (saved)="leave()" /></div>
     </app-page>
   `,
@@ -29,7 +31,7 @@ export class ProfilePage implements HoldsUnsavedChanges {
   }
 
   protected async leave(): Promise<void> {
-    this.dialogs.toast('Profile saved.');
+    this.dialogs.toast(t('account.profileSaved'));
     await this.navigation.back();
   }
 }

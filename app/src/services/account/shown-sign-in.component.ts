@@ -17,6 +17,7 @@ import { Clock } from '../../lib/net/clock';
 import { Button } from '../../lib/ui/button.directive';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { QrComponent } from '../../lib/ui/qr.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 const CHECK_EVERY = 1.5 * SECOND;
 
@@ -24,32 +25,36 @@ const CHECK_EVERY = 1.5 * SECOND;
 @Component({
   selector: 'app-shown-sign-in',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, QrComponent],
+  imports: [TPipe, Button, IconComponent, QrComponent],
   host: { class: 'stack' },
   template: `
     @let pass = shown();
     @if (state() === 'used') {
-      <p class="title arrived" role="status"><app-icon [icon]="tick" />Signed in</p>
+      <p class="title arrived" role="status"><app-icon [icon]="tick" />{{ 'account.signedIn' | t }}</p>
     } @else if (open()) {
       <p>{{ scanHint() }}</p>
-      <app-qr label="One-time sign-in QR code" [value]="pass.link" />
+      <app-qr [label]="'account.qr' | t" [value]="pass.link" />
       @if (state() === 'out_of_tries') {
         <p class="notice cue" role="status">
-          The digits have had too many wrong tries. The QR code still works.
+          {{ 'account.outOfTries' | t }}
         </p>
-        <ion-button fill="outline" expand="block" (click)="renew.emit()">Show a new one</ion-button>
+        <ion-button fill="outline" expand="block" (click)="renew.emit()">{{
+          'account.showNew' | t
+        }}</ion-button>
       } @else {
         <div>
           <p class="meta">{{ typeHint() }}</p>
-          <p class="mono code">{{ pass.code.slice(0, 4) }} {{ pass.code.slice(4) }}</p>
+          <p class="mono code" dir="ltr">{{ pass.code.slice(0, 4) }} {{ pass.code.slice(4) }}</p>
           <p class="meta">
-            Works once, for <span class="mono" role="timer">{{ timeLeft() }}</span>. <ng-content />
+            <span role="timer">{{ 'account.worksOnce' | t: { time: timeLeft() } }}</span>&ngsp; <ng-content />
           </p>
         </div>
       }
     } @else {
-      <p class="notice cue" role="status">This sign-in has expired.</p>
-      <ion-button fill="outline" expand="block" (click)="renew.emit()">Show a new one</ion-button>
+      <p class="notice cue" role="status">{{ 'account.codeExpired' | t }}</p>
+      <ion-button fill="outline" expand="block" (click)="renew.emit()">{{
+        'account.showNew' | t
+      }}</ion-button>
     }
   `,
   styles: `

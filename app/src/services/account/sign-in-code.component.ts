@@ -13,6 +13,7 @@ import { signInCode } from '@core/types/api/account';
 import type { SignInMailState } from '@core/types/api/sign-in';
 import { MINUTE, SECOND, SIGN_IN } from '@core/types/limits/common';
 import * as z from 'zod';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import { Clock } from '../../lib/net/clock';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { submission } from '../../lib/forms/submission';
@@ -21,66 +22,72 @@ import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { followMail } from './mail-state';
 import { type Attempt, SignIn } from './sign-in.service';
+import { TPipe, SayPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 
 /** Mail takes a moment, and an address gets only a few in a quarter of an hour. */
 const RESEND_AFTER = 30 * SECOND;
 
-const MAIL_NOTICES: Partial<Record<SignInMailState, string>> = {
-  queued: 'Your mail is waiting its turn. Its minutes start when it is sent.',
-  delayed: 'The mail server has not taken your mail yet. We keep trying.',
+const MAIL_NOTICES: Partial<Record<SignInMailState, Text>> = {
+  queued: phrase('signIn.queued'),
+  delayed: phrase('signIn.delayed'),
 };
 
 @Component({
   selector: 'app-sign-in-code',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [SayPipe, TPipe, Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="verify.run()">
       @let to = attempt().email;
       <div class="stack tight">
         @if (attempt().hasCode) {
-          <h1 class="title">Enter your code</h1>
+          <h1 class="title">{{ 'signIn.enterCode' | t }}</h1>
           <p class="muted">
-            Type the code for <strong>{{ to }}</strong> that the help desk or your other device shows.
+            {{ 'signIn.typeCode' | t: { email: to } }}
           </p>
         } @else if (mail() === 'failed') {
-          <h1 class="title">No mail was sent</h1>
+          <h1 class="title">{{ 'signIn.noMail' | t }}</h1>
           <p class="notice danger" role="alert">
-            The mail to <strong>{{ to }}</strong> could not be delivered. The help desk can correct your
-            address or give you a code.
+            {{ 'signIn.undelivered' | t: { email: to } }}
           </p>
         } @else {
-          <h1 class="title">Check your mail</h1>
+          <h1 class="title">{{ 'signIn.checkMail' | t }}</h1>
           <p class="muted">
             @if (attempt().refusal) {
-              Open the link in the newest mail to <strong>{{ to }}</strong>, or enter its code here.
+              {{ 'signIn.openNewest' | t: { email: to } }}
             } @else {
-              {{ mail() === 'sent' ? 'We sent' : 'We are sending' }} a link and a code to
-              <strong>{{ to }}</strong>. Open the link, or enter the code here.
+              {{ (mail() === 'sent' ? 'signIn.sent' : 'signIn.sending') | t: { email: to } }}
             }
           </p>
           @if (notice(); as notice) {
-            <p class="notice cue" role="status">{{ notice }}</p>
+            <p class="notice cue" role="status">{{ notice | say }}</p>
           }
         }
       </div>
-      <app-field label="Code" [hint]="hint()">
+      <app-field [label]="'signIn.code' | t" [hint]="hint()">
         <input
           #code
           class="mono"
+          dir="ltr"
           inputmode="numeric"
           autocomplete="one-time-code"
           formControlName="code"
           (paste)="usePastedLink($event)"
         />
       </app-field>
-      <app-submit [of]="verify">Sign in</app-submit>
+      <app-submit [of]="verify">{{ 'signIn.title' | t }}</app-submit>
       <div class="cluster">
         <ion-button fill="clear" size="small" [disabled]="wait() > 0" (click)="resend()">
-          {{ attempt().hasCode ? 'Send a mail instead' : 'Send again'
-          }}{{ wait() > 0 ? ' in ' + wait() + ' s' : '' }}
+          @if (wait() > 0) {
+            {{ 'signIn.againIn' | t: { seconds: wait() } }}
+          } @else {
+            {{ (attempt().hasCode ? 'signIn.mailInstead' : 'signIn.again') | t }}
+          }
         </ion-button>
-        <ion-button fill="clear" size="small" (click)="signIn.abandon()">Use another address</ion-button>
+        <ion-button fill="clear" size="small" (click)="signIn.abandon()">{{
+          'signIn.otherAddress' | t
+        }}</ion-button>
       </div>
     </form>
   `,
@@ -116,9 +123,10 @@ export class SignInCodeComponent {
   protected readonly notice = computed(() => this.attempt().refusal ?? MAIL_NOTICES[this.mail() ?? 'sent']);
   protected readonly hint = computed(() => {
     const { hasCode, refusal } = this.attempt();
-    if (hasCode || this.mail() === 'failed') return `${SIGN_IN.codeDigits} digits.`;
-    const lasts = refusal ? '' : `, good for ${SIGN_IN.validFor / MINUTE} minutes`;
-    return `${SIGN_IN.codeDigits} digits${lasts}. You can also paste the link. No mail? Look in your spam folder.`;
+    const digits = SIGN_IN.codeDigits;
+    if (hasCode || this.mail() === 'failed') return t('signIn.digits', { digits });
+    if (refusal) return t('signIn.digitsOrLink', { digits });
+    return t('signIn.digitsLasting', { digits, minutes: SIGN_IN.validFor / MINUTE });
   });
   protected readonly wait = computed(() => {
     const { hasCode, sentAt } = this.attempt();
@@ -146,7 +154,7 @@ export class SignInCodeComponent {
 
   protected async resend(): Promise<void> {
     await this.signIn.sendMail(this.attempt().email, this.next() ?? this.attempt().next).then(
-      (sent) => this.dialogs.toast(sent ? 'A new mail is on its way.' : 'No new mail was sent.'),
+      (sent) => this.dialogs.toast(sent ? t('signIn.resent') : t('signIn.notResent')),
       (error: unknown) => this.dialogs.failure(error),
     );
   }

@@ -8,23 +8,24 @@ import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Button } from '../../lib/ui/button.directive';
 import { Account } from './account.service';
 import { SignIn } from './sign-in.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-sign-in-email',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [TPipe, Button, FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="send.run()">
       <div class="stack tight">
-        <h1 class="title">Sign in</h1>
+        <h1 class="title">{{ 'signIn.title' | t }}</h1>
         <p class="muted">
-          Use the address that you registered with. We'll send you a link and a code; there is no password.
+          {{ 'signIn.intro' | t }}
         </p>
       </div>
       @if (expired()) {
-        <p class="notice cue">You were signed out. Sign in again to carry on.</p>
+        <p class="notice cue">{{ 'signIn.expired' | t }}</p>
       }
-      <app-field label="E-mail address">
+      <app-field [label]="'signIn.email' | t">
         <input
           type="email"
           autocomplete="email"
@@ -36,15 +37,16 @@ import { SignIn } from './sign-in.service';
       </app-field>
       @if (unregistered()) {
         <div class="notice danger" role="alert">
-          <strong>Not registered for this forum</strong>
-          <p class="meta">Check the spelling, or try the address that your ticket was sent to.</p>
+          <strong>{{ 'signIn.unregistered' | t }}</strong>
+          <p class="meta">{{ 'signIn.checkSpelling' | t }}</p>
         </div>
       }
-      <app-submit [of]="send">Send sign-in link</app-submit>
-      <ion-button fill="outline" expand="block" (click)="useCode.run()">I have a code</ion-button>
+      <app-submit [of]="send">{{ 'signIn.sendLink' | t }}</app-submit>
+      <ion-button fill="outline" expand="block" (click)="useCode.run()">{{
+        'signIn.haveCode' | t
+      }}</ion-button>
       <p class="meta">
-        The help desk can give you a code, and so can a device on which you are signed in, under More › Other
-        device.
+        {{ 'signIn.whereCode' | t }}
       </p>
     </form>
   `,

@@ -11,32 +11,33 @@ import { messageOf } from '../../lib/net/api-error';
 import { Credentials } from '../../lib/net/credentials';
 import { Button } from '../../lib/ui/button.directive';
 import { SignIn } from './sign-in.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 /** Mail scanners open links, so opening this spends nothing: the button does. */
 @Component({
   selector: 'app-sign-in-link',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button],
+  imports: [TPipe, Button],
   host: { class: 'stack' },
   template: `
     <div class="stack tight">
-      <h1 class="title">Finish signing in</h1>
+      <h1 class="title">{{ 'signIn.finish' | t }}</h1>
       <p class="muted">
-        This link works once, on this device. To sign in to an installed app, enter the code there instead.
+        {{ 'signIn.linkOnce' | t }}
       </p>
     </div>
     @if (current) {
       <p class="notice cue">
-        {{ current.email }} is signed in here now. If this link is someone else's, they take over.
+        {{ 'signIn.takeOver' | t: { email: current.email } }}
       </p>
     }
     @if (error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
     }
-    <ion-button expand="block" [busy]="busy()" (click)="spend()"> Sign in </ion-button>
+    <ion-button expand="block" [busy]="busy()" (click)="spend()"> {{ 'signIn.title' | t }} </ion-button>
     @if (current || error()) {
       <ion-button fill="outline" expand="block" (click)="giveUp.emit()">
-        {{ current ? 'Back to the agenda' : 'Get a new link' }}
+        {{ current ? ('signIn.toAgenda' | t) : ('signIn.newLink' | t) }}
       </ion-button>
     }
   `,

@@ -9,25 +9,31 @@ import { resumed } from '../../lib/device/resumed';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { ownPath } from '../../utils/navigation/own-path';
 import { DoorComponent } from './door.component';
+import { LanguageSwitchComponent } from './language-switch.component';
 import { SignInCodeComponent } from './sign-in-code.component';
 import { SignInEmailComponent } from './sign-in-email.component';
 import { SignInLinkComponent } from './sign-in-link.component';
 import { SignIn } from './sign-in.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-sign-in',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [DoorComponent, EmptyComponent, SignInCodeComponent, SignInEmailComponent, SignInLinkComponent],
+  imports: [
+    TPipe,
+    DoorComponent,
+    EmptyComponent,
+    LanguageSwitchComponent,
+    SignInCodeComponent,
+    SignInEmailComponent,
+    SignInLinkComponent,
+  ],
   template: `
     <app-door>
       @if (token(); as token) {
         <app-sign-in-link [token]="token" [next]="next()" (giveUp)="askAgain()" />
       } @else if (config()?.forum === null) {
-        <app-empty
-          heading="This forum is not set up yet"
-          text="If you are its organiser, open the set-up link that the server printed when it started."
-          [icon]="setUpIcon"
-        />
+        <app-empty [heading]="'signIn.notSetUp' | t" [text]="'signIn.openSetUp' | t" [icon]="setUpIcon" />
       } @else if (signIn.attempt(); as attempt) {
         <app-sign-in-code [attempt]="attempt" [next]="next()" />
       } @else if (restored()) {
@@ -35,14 +41,15 @@ import { SignIn } from './sign-in.service';
       }
       @if (!token() && config()?.mailGoesToTerminal && config()?.forum) {
         <p class="notice cue">
-          This server sends no mail. The link and code are printed in the terminal where it runs.
+          {{ 'signIn.terminal' | t }}
         </p>
       }
       @if (config()?.forum?.contactEmail; as address) {
         <p class="meta">
-          Can't get in? Ask at the help desk, or write to <a [href]="'mailto:' + address">{{ address }}</a>.
+          {{ 'signIn.help' | t }} <a [href]="'mailto:' + address">{{ address }}</a>
         </p>
       }
+      <app-language-switch />
     </app-door>
   `,
 })

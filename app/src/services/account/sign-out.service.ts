@@ -6,7 +6,7 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { WriteQueue } from '../../lib/writes/write-queue';
 import { unsentList } from '../../utils/account/unsent-list';
 import { Account } from './account.service';
-import { say } from '../../lib/i18n/wording';
+import { say, t } from '../../lib/i18n/wording';
 
 /** The questions around signing out. */
 @Injectable({ providedIn: 'root' })
@@ -20,11 +20,9 @@ export class SignOut {
   async here(): Promise<void> {
     const unsent = await this.unsentWarning();
     const sure = await this.dialogs.confirm({
-      heading: 'Sign out?',
-      text:
-        unsent ??
-        'The saved programme and your reminders are removed from this device. Your bookmarks and meetings stay in your account.',
-      confirm: 'Sign out',
+      heading: t('account.signOutAsk'),
+      text: unsent ?? t('account.signOutText'),
+      confirm: t('account.signOut'),
       danger: unsent !== undefined,
     });
     if (sure) await this.account.signOut();
@@ -32,16 +30,15 @@ export class SignOut {
 
   async everywhere(): Promise<void> {
     const unsent = await this.unsentWarning();
-    const effect =
-      'Every phone and browser where you are signed in, this one too, will need a new link or code.';
+    const effect = t('account.everywhereText');
     const sure = await this.dialogs.confirm({
-      heading: 'Sign out everywhere?',
+      heading: t('account.everywhereAsk'),
       text: unsent ? `${effect}\n\n${unsent}` : effect,
-      confirm: 'Sign out everywhere',
+      confirm: t('account.everywhere'),
       danger: true,
     });
     if (!sure) return;
-    this.dialogs.toast('Signing out everywhere…');
+    this.dialogs.toast(t('account.leavingEverywhere'));
     await this.dialogs.attempt(this.account.signOutEverywhere());
   }
 
@@ -54,6 +51,6 @@ export class SignOut {
     );
     const labels = [...drafts, ...this.queue.labels()].map(say);
     if (labels.length === 0) return undefined;
-    return `Not sent yet:\n${unsentList(labels)}\n\nWhatever is still unsent when you sign out is lost.`;
+    return t('account.unsent', { list: unsentList(labels).map(say).join('\n') });
   }
 }

@@ -19,19 +19,19 @@ import { Account } from './account.service';
 import { DoorComponent } from './door.component';
 import { ProfileFormComponent } from './profile-form.component';
 import { SignOut } from './sign-out.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 /** Profile set-up, which returns until it is finished. */
 @Component({
   selector: 'app-welcome',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, DoorComponent, LoadStateComponent, ProfileFormComponent],
+  imports: [TPipe, Button, DoorComponent, LoadStateComponent, ProfileFormComponent],
   template: `
     <app-door>
       <div class="stack tight">
-        <h1 class="title">Set up your profile</h1>
+        <h1 class="title">{{ 'account.welcome' | t }}</h1>
         <p class="muted">
-          This is how other participants will know you. Only the name is needed, and you can change it all
-          later.
+          {{ 'account.welcomeText' | t }}
         </p>
       </div>
       <!-- The forum says whether there is a code of conduct to accept. -->
@@ -41,7 +41,7 @@ import { SignOut } from './sign-out.service';
         <app-load-state [source]="forum" />
       }
       <ion-button fill="clear" size="small" (click)="signOut.here()">
-        Not {{ me().email }}? Sign out
+        {{ 'account.notMe' | t: { email: me().email } }}
       </ion-button>
     </app-door>
   `,

@@ -9,33 +9,33 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { Account } from '../account/account.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-conduct',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
+  imports: [TPipe, Button, EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
   template: `
-    <app-page heading="Code of conduct">
+    <app-page [heading]="'conduct.title' | t">
       @if (forum()?.codeOfConduct; as conduct) {
         <div class="stack pad">
           <app-rich-text [text]="conduct" />
           @if (forum()?.contactEmail; as address) {
             <p class="notice">
-              To report a problem, write to <a [href]="'mailto:' + address">{{ address }}</a>.
+              {{ 'conduct.report' | t }} <a [href]="'mailto:' + address">{{ address }}</a>
             </p>
           }
           @if (account.me().conductAccepted) {
-            <p class="cluster meta"><span class="badge go">Accepted</span>You have agreed to this code.</p>
+            <p class="cluster meta">
+              <span class="badge go">{{ 'conduct.accepted' | t }}</span
+              >{{ 'conduct.agreed' | t }}
+            </p>
           } @else {
-            <ion-button expand="block" (click)="accept()"> I accept the code of conduct </ion-button>
+            <ion-button expand="block" (click)="accept()"> {{ 'conduct.accept' | t }} </ion-button>
           }
         </div>
       } @else if (forum()) {
-        <app-empty
-          heading="No code of conduct yet"
-          text="It appears here once the organisers publish one."
-          [icon]="icon"
-        />
+        <app-empty [heading]="'conduct.none' | t" [text]="'conduct.noneText' | t" [icon]="icon" />
       } @else {
         <app-load-state prose [source]="source" />
       }

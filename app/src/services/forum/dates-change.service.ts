@@ -1,11 +1,9 @@
 import { inject, Injectable } from '@angular/core';
 import type { DatesPreview, ForumPatch } from '@core/types/api/forum';
-import { countOf } from '@core/utils/text/count-of';
-import { momentLabel } from '@core/utils/time/forum-time';
 import { Api } from '../../lib/net/api';
 import { ConfirmedAction, inOneLine } from '../../lib/previews/confirmed-action';
-import { CurrentForum } from '../../lib/data/current-forum';
 import type { Question } from '../../lib/ui/dialogs';
+import { t } from '../../lib/i18n/wording';
 
 type Dates = Pick<ForumPatch, 'timezone' | 'startDate' | 'endDate'>;
 
@@ -13,7 +11,7 @@ type Dates = Pick<ForumPatch, 'timezone' | 'startDate' | 'endDate'>;
 @Injectable()
 export class DatesChange extends ConfirmedAction<DatesPreview> {
   private readonly api = inject(Api);
-  private readonly zone = inject(CurrentForum).zone;
+
   private dates: Dates = {};
 
   async confirm({ timezone, startDate, endDate }: Dates): Promise<boolean> {
@@ -27,19 +25,20 @@ export class DatesChange extends ConfirmedAction<DatesPreview> {
   }
 
   protected linesOf({ meetings }: DatesPreview): string[] {
-    return meetings.map(
-      ({ start, accepted }) =>
-        `${momentLabel(Date.parse(start), this.zone())} (${accepted ? 'accepted' : 'request'})`,
+    return meetings.map(({ start, accepted }) =>
+      t(accepted ? 'forumSettings.meetingAccepted' : 'forumSettings.meetingRequest', {
+        at: { moment: Date.parse(start) },
+      }),
     );
   }
 
   protected questionOf(report: DatesPreview): Question | undefined {
     if (report.meetings.length === 0) return undefined;
     return {
-      heading: `Cancel ${countOf(report.meetings.length, 'meeting')}?`,
-      text: `The new dates or time zone rule out ${inOneLine(this.linesOf(report))} Both people in each are told. Changing back restores none.`,
-      confirm: 'Save and cancel them',
-      cancel: 'Go back',
+      heading: t('forumSettings.cancelAsk', { count: report.meetings.length }),
+      text: t('forumSettings.cancelText', { meetings: inOneLine(this.linesOf(report)) }),
+      confirm: t('forumSettings.cancelConfirm'),
+      cancel: t('forumSettings.goBack'),
       danger: true,
     };
   }

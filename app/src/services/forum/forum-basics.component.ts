@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { FieldComponent } from '../../lib/forms/field.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 export type ForumBasics = Record<'name' | 'timezone' | 'startDate' | 'endDate', FormControl<string>>;
 
@@ -10,19 +11,21 @@ const ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].sort(
 @Component({
   selector: 'app-forum-basics',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule],
+  imports: [TPipe, FieldComponent, ReactiveFormsModule],
   host: { class: 'stack' },
   template: `
-    <app-field label="Forum name" path="name"><input [formControl]="controls().name" /></app-field>
+    <app-field [label]="'forumSettings.name' | t" path="name"
+      ><input [formControl]="controls().name"
+    /></app-field>
     <div class="pair">
-      <app-field label="First day" path="startDate"
+      <app-field [label]="'forumSettings.firstDay' | t" path="startDate"
         ><input type="date" [formControl]="controls().startDate"
       /></app-field>
-      <app-field label="Last day" path="endDate"
+      <app-field [label]="'forumSettings.lastDay' | t" path="endDate"
         ><input type="date" [formControl]="controls().endDate"
       /></app-field>
     </div>
-    <app-field label="Time zone" path="timezone" hint="The venue's. Everyone sees every time in it.">
+    <app-field [label]="'forumSettings.zone' | t" path="timezone" [hint]="'forumSettings.zoneHint' | t">
       <select [formControl]="controls().timezone">
         @for (zone of zones(); track zone) {
           <option [value]="zone">{{ zone.replaceAll('_', ' ') }}</option>

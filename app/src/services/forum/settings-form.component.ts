@@ -3,6 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Forum, forumPatch } from '@core/types/api/forum';
 import { TEXT_LIMITS } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -16,19 +17,27 @@ import { ImageDirective } from '../../lib/ui/image.directive';
 import { accentTokens } from '../../utils/theme/accent';
 import { DatesChange } from './dates-change.service';
 import { ForumBasicsComponent } from './forum-basics.component';
+import { t } from '../../lib/i18n/wording';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 const SWATCHES = [
-  { name: 'Blue', colour: '#0a6cdb' },
-  { name: 'Teal', colour: '#0b7a83' },
-  { name: 'Violet', colour: '#6b4bd6' },
-  { name: 'Magenta', colour: '#b52a86' },
-  { name: 'Orange', colour: '#c2510a' },
-];
+  { name: 'forumSettings.blue', colour: '#0a6cdb' },
+  { name: 'forumSettings.teal', colour: '#0b7a83' },
+  { name: 'forumSettings.violet', colour: '#6b4bd6' },
+  { name: 'forumSettings.magenta', colour: '#b52a86' },
+  { name: 'forumSettings.orange', colour: '#c2510a' },
+] as const;
+
+function colourName(value: string): string {
+  const swatch = SWATCHES.find(({ colour }) => colour === value);
+  return swatch ? t(swatch.name) : value;
+}
 
 @Component({
   selector: 'app-settings-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     FieldComponent,
     ForumBasicsComponent,
@@ -75,7 +84,7 @@ export class SettingsFormComponent {
 
   readonly save = new Editing({
     name: 'settings',
-    label: () => 'Changes to the forum’s settings',
+    label: () => phrase('forumSettings.draft'),
     form: this.form,
     image: this.logo,
     schema: forumPatch,
@@ -97,16 +106,16 @@ export class SettingsFormComponent {
         codeOfConduct: forum.codeOfConduct ?? '',
       }),
       labels: {
-        name: 'Forum name',
-        timezone: 'Time zone',
-        startDate: 'First day',
-        endDate: 'Last day',
-        meetingPoints: 'Meeting points',
-        accentColor: 'Accent colour',
-        contactEmail: 'Contact address',
-        codeOfConduct: 'Code of conduct',
+        name: phrase('forumSettings.name'),
+        timezone: phrase('forumSettings.zone'),
+        startDate: phrase('forumSettings.firstDay'),
+        endDate: phrase('forumSettings.lastDay'),
+        meetingPoints: phrase('forumSettings.points'),
+        accentColor: phrase('forumSettings.accent'),
+        contactEmail: phrase('forumSettings.contact'),
+        codeOfConduct: phrase('conduct.title'),
       },
-      words: { accentColor: (value) => SWATCHES.find(({ colour }) => colour === value)?.name ?? value },
+      words: { accentColor: colourName },
       update: (body) =>
         this.dates.carryOut((fingerprint) =>
           this.api.call('PATCH /forum', { body: { ...body, fingerprint } }),
@@ -114,7 +123,7 @@ export class SettingsFormComponent {
     },
     done: async () => {
       await this.current.reload();
-      this.dialogs.toast('Settings saved.');
+      this.dialogs.toast(t('forumSettings.saved'));
     },
   });
 

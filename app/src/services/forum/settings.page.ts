@@ -5,13 +5,14 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { SettingsFormComponent } from './settings-form.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-forum-settings',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LoadStateComponent, PageComponent, SettingsFormComponent],
+  imports: [TPipe, LoadStateComponent, PageComponent, SettingsFormComponent],
   template: `
-    <app-page heading="Forum settings">
+    <app-page [heading]="'menu.settings' | t">
       @if (forum(); as forum) {
         <app-settings-form [forum]="forum" />
       } @else {

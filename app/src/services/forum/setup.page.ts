@@ -13,11 +13,13 @@ import { EmptyComponent } from '../../lib/ui/empty.component';
 import { Account } from '../account/account.service';
 import { DoorComponent } from '../account/door.component';
 import { ForumBasicsComponent } from './forum-basics.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-setup',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     DoorComponent,
     EmptyComponent,
@@ -30,34 +32,31 @@ import { ForumBasicsComponent } from './forum-basics.component';
     <app-door>
       @if (forum.config.value()?.forum && !create.busy()) {
         <app-empty
-          heading="This forum is already set up"
-          text="Its set-up link has been used."
+          [heading]="'forumSettings.alreadySetUp' | t"
+          [text]="'forumSettings.linkUsed' | t"
           [icon]="icons.checkmark"
         >
-          <ion-button href="/sign-in">Sign in</ion-button>
+          <ion-button href="/sign-in">{{ 'signIn.title' | t }}</ion-button>
         </app-empty>
       } @else if (!token()) {
         <app-empty
-          heading="This link is not complete"
-          text="Open the whole set-up link that the server printed when it started."
+          [heading]="'forumSettings.incomplete' | t"
+          [text]="'forumSettings.openWhole' | t"
           [icon]="icons.linkOutline"
         />
       } @else {
         <form class="stack" [formGroup]="form" (ngSubmit)="create.run()">
           <div class="stack tight">
-            <h1 class="title">Set up your forum</h1>
+            <h1 class="title">{{ 'forumSettings.setUp' | t }}</h1>
             <p class="muted">
-              You can change all of this later. The programme and the participant list come next.
+              {{ 'forumSettings.setUpText' | t }}
             </p>
           </div>
           <app-forum-basics [controls]="form.controls" />
-          <app-field
-            label="Your e-mail address"
-            hint="You become the first organiser, and sign in with it from now on."
-          >
+          <app-field [label]="'forumSettings.yourEmail' | t" [hint]="'forumSettings.yourEmailHint' | t">
             <input type="email" autocomplete="email" autocapitalize="off" formControlName="organiserEmail" />
           </app-field>
-          <app-submit [of]="create">Create the forum</app-submit>
+          <app-submit [of]="create">{{ 'forumSettings.create' | t }}</app-submit>
         </form>
       }
     </app-door>

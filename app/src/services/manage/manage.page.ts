@@ -5,28 +5,29 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { MenuComponent } from '../../lib/ui/menu.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ManageMenu } from './manage-menu.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 const FIRST_STEPS = [
-  { label: 'Bring in what is on', hint: 'Import the agenda that you already have', path: 'import-agenda' },
-  { label: 'Say who may sign in', hint: 'Import your ticket shop’s list', path: 'import-participants' },
-  { label: 'Tell them by mail', hint: 'Send the invitations', path: 'invitations' },
-];
+  { label: 'firstSteps.agenda', hint: 'firstSteps.agendaHint', path: 'import-agenda' },
+  { label: 'firstSteps.people', hint: 'firstSteps.peopleHint', path: 'import-participants' },
+  { label: 'firstSteps.invite', hint: 'firstSteps.inviteHint', path: 'invitations' },
+] as const;
 
 @Component({
   selector: 'app-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [LinkDirective, MenuComponent, PageComponent],
+  imports: [TPipe, LinkDirective, MenuComponent, PageComponent],
   template: `
-    <app-page wide heading="Manage">
+    <app-page wide [heading]="'tabs.manage' | t">
       @if (isNew()) {
         <section>
-          <h2 class="strip">Three steps to open the doors</h2>
+          <h2 class="strip">{{ 'firstSteps.title' | t }}</h2>
           @for (step of firstSteps; track step.path) {
             <a class="row" [appLink]="step.path">
               <span class="count">{{ $index + 1 }}</span>
               <span class="row-main">
-                <span class="row-title">{{ step.label }}</span>
-                <span class="row-meta">{{ step.hint }}</span>
+                <span class="row-title">{{ step.label | t }}</span>
+                <span class="row-meta">{{ step.hint | t }}</span>
               </span>
             </a>
           }

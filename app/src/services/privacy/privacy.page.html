@@ -11,8 +11,8 @@
       (ionChange)="switches.set(choice.key, $event.detail.checked, choice.label)"
     >
       <span class="row-main">
-        <span class="row-title">{{ choice.label }}</span>
-        <span class="row-meta">{{ choice.hint }}</span>
+        <span class="row-title">{{ choice.label | t }}</span>
+        <span class="row-meta">{{ choice.hint | t }}</span>
       </span>
     </ion-toggle>
   }

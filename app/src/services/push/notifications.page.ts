@@ -66,7 +66,7 @@ export class NotificationsPage {
   }
 
   protected setPush(on: boolean): void {
-    this.switches.set('pushEnabled', on, t('notifications.push'));
+    this.switches.set('pushEnabled', on, 'notifications.push');
   }
 
   protected openSettings(): void {

@@ -4,19 +4,18 @@ import { Navigation } from '../../lib/navigation/navigation';
 import { Button } from '../../lib/ui/button.directive';
 import { EmptyComponent } from '../../lib/ui/empty.component';
 import { PageComponent } from '../../lib/ui/page.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   selector: 'app-not-found',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, EmptyComponent, PageComponent],
+  imports: [TPipe, Button, EmptyComponent, PageComponent],
   template: `
-    <app-page heading="Not found">
-      <app-empty
-        heading="There is no such screen"
-        text="The link may be incomplete or out of date."
-        [icon]="icon"
-      >
-        <ion-button fill="outline" (click)="navigation.restart('/agenda')">Open the agenda</ion-button>
+    <app-page [heading]="'more.notFound' | t">
+      <app-empty [heading]="'more.noScreen' | t" [text]="'more.badLink' | t" [icon]="icon">
+        <ion-button fill="outline" (click)="navigation.restart('/agenda')">{{
+          'more.openAgenda' | t
+        }}</ion-button>
       </app-empty>
     </app-page>
   `,

@@ -41,7 +41,7 @@ app-icon {
 .count {
   position: absolute;
   top: 4px;
-  left: calc(50% + 10px);
+  inset-inline-start: calc(50% + 10px);
   font-size: 11px;
 }
 aside {
@@ -66,7 +66,8 @@ aside {
     order: -2;
     width: 84px;
     height: auto;
-    padding: calc(64px + var(--ion-safe-area-top, 0px)) 0 0 var(--ion-safe-area-left, 0);
+    padding-block: calc(64px + var(--ion-safe-area-top, 0px)) 0;
+    padding-inline: var(--safe-start) 0;
   }
   ion-tab-button {
     flex: none;
@@ -74,7 +75,7 @@ aside {
     height: 68px;
   }
   .tab-selected {
-    box-shadow: inset 3px 0 var(--accent);
+    box-shadow: inset calc(3px * var(--forward)) 0 var(--accent);
   }
   .name {
     font-size: min(0.75rem, 18px);

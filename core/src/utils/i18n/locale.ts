@@ -20,3 +20,9 @@ export function formatLocale(tag: string): string {
   const region = named ? named.toUpperCase() : LANGUAGES[language].region;
   return `${language}${language === 'zh' ? '-Hans' : ''}-${region}-u-ca-gregory-nu-latn`;
 }
+
+/** The tag for a chosen language, with the region of the reader's device. */
+export function localeFor(language: Language, deviceTags: readonly string[]): string {
+  const region = deviceTags.map((tag) => /-([A-Z]{2}|\d{3})(?:-|$)/.exec(tag)?.[1]).find(Boolean);
+  return region ? `${language}-${region}` : language;
+}
