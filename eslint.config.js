@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import angular from 'angular-eslint';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { literalText } from './scripts/support/literal-text-rule.js';
 
 export default defineConfig(
   globalIgnores([
@@ -74,6 +75,12 @@ export default defineConfig(
         })),
       ],
     },
+  },
+  {
+    files: ['app/**/*.html'],
+    ignores: ['app/src/index.html'],
+    plugins: { local: { rules: { 'literal-text': literalText } } },
+    rules: { 'local/literal-text': 'error' },
   },
   {
     files: ['app/**/*.html'],

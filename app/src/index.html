@@ -56,6 +56,13 @@
         Android. On a computer it needs Chrome or Edge 111, Firefox 113 or Safari 16.4. Update, or open the
         forum's address on another device.
       </p>
+      <p lang="fr">Mettez cet appareil à jour, ou ouvrez l’adresse du forum sur un autre.</p>
+      <p lang="de">
+        Aktualisieren Sie dieses Gerät oder öffnen Sie die Adresse des Forums auf einem anderen.
+      </p>
+      <p lang="es">Actualice este dispositivo o abra la dirección del foro en otro.</p>
+      <p lang="ar" dir="rtl">يُرجى تحديث هذا الجهاز أو فتح عنوان المنتدى على جهاز آخر.</p>
+      <p lang="zh-Hans">请更新此设备，或在其他设备上打开论坛网址。</p>
     </div>
     <noscript>This app needs JavaScript.</noscript>
   </body>

@@ -12,6 +12,7 @@ export const checkSteps: Steps = {
   lint: () => run([...tool('eslint'), '--max-warnings=0', '.']),
   format: () => run([...tool('prettier'), '--check', '--cache', '--cache-location=.cache/prettier', '.']),
   messages: () => run(script('scripts/messages.ts')),
+  direction: () => run(script('scripts/check-direction.ts')),
   async layout() {
     await run(script('scripts/check-layout.ts'));
     await run(script('scripts/check-visibility.ts'));

@@ -1,35 +1,19 @@
 import type { Page } from '@playwright/test';
 import { expect, LAPTOP, SMALL_PHONE, test } from './support/fixtures';
 import { axeFindings } from './support/helpers';
+import { overflows } from './support/overflows';
 import { declaredRoutes, sampleScreens, screenOpener } from './support/screens';
-
-/** Parts that scroll sideways, or are cut off, by design. */
-const MAY_BE_WIDER =
-  '.chips, ion-segment, .table-wrap, .sr-only, app-stage, app-zoom-view *, app-day-grid, app-day-grid *, input, select';
 
 /** What is wider than its frame when the browser's text size is doubled. */
 async function overflowsInLargeText(page: Page) {
   const browser = await page.context().newCDPSession(page);
   await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await expect(page.locator('html')).toHaveCSS('font-size', '32px');
-  const overflows = await page.evaluate(
-    (excused) =>
-      [...document.querySelectorAll('body *')]
-        .filter((element) => element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
-        .filter((element) => {
-          const { overflowX, textOverflow } = getComputedStyle(element);
-          const frames = overflowX !== 'visible' || element.matches('.ion-page');
-          return frames && textOverflow !== 'ellipsis' && !element.matches(excused);
-        })
-        .map(
-          ({ localName, className, scrollWidth }) => `${localName}.${className} is ${scrollWidth} px wide`,
-        ),
-    MAY_BE_WIDER,
-  );
-  overflows.push(...(await page.evaluate(brokenTimes)));
+  const found = await overflows(page);
+  found.push(...(await page.evaluate(brokenTimes)));
   await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 } });
   await browser.detach();
-  return overflows;
+  return found;
 }
 
 /** Runs in the page: the times, such as 18:30, that are split over two lines. */

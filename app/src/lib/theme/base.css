@@ -111,9 +111,9 @@ app-icon svg {
 }
 
 /* A user's text keeps its own word order, but lines up with the interface around it. */
-:where(.row-title, .row-meta, .label, h1, h2, header p)[dir='auto']:dir(rtl):not([dir='rtl'] *),
-[dir='rtl'] :where(.row-title, .row-meta, .label, h1, h2, header p)[dir='auto']:dir(ltr) {
-  text-align: end;
+:is(.row, ion-title, header) [dir='auto']:not(input, textarea) {
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
 }
 
 .display {

@@ -54,7 +54,7 @@ const BUTTONS = [
               <app-icon [icon]="button.icon" />
               <span class="name">{{ button.label | t }}</span>
               @if (badges.count(button.tab); as count) {
-                <span class="count" dir="ltr"
+                <span class="count"
                   >{{ count > 99 ? '99+' : count
                   }}<span class="sr-only"> {{ 'tabs.unseen' | t: { count } }}</span></span
                 >

@@ -1,0 +1,57 @@
+import { expect, SMALL_PHONE, test } from './support/fixtures';
+import { axeFindings } from './support/helpers';
+import { sampleScreens, screenOpener } from './support/screens';
+import { overflows } from './support/overflows';
+
+test.use({ forumOptions: { sample: true } });
+
+test('the switch changes the running app, is kept, and reaches the server', async ({ forum, open }) => {
+  const person = await forum.signIn(forum.sample.participants[0].email);
+  const page = await open(person, '/more', { locale: 'fr-CH' });
+  const stored = async () => (await person.call('GET /me')).locale;
+  await expect.poll(stored).toBe('fr-CH');
+
+  await page.getByRole('combobox', { name: 'Langue' }).selectOption('ar');
+  await expect(page.getByRole('heading', { name: 'المزيد' })).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  await expect.poll(stored).toBe('ar-CH');
+  expect(await axeFindings(page)).toEqual([]);
+
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'المزيد' })).toBeVisible();
+});
+
+test('a phone downloads its own language only, and no messages of Manage', async ({ forum, open }) => {
+  const scripts: Promise<string>[] = [];
+  const page = await open(await forum.signIn(forum.sample.participants[0].email), '/more', {
+    locale: 'de-DE',
+    prepare: (page) =>
+      page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text())),
+  });
+  await expect(page.getByRole('button', { name: 'Überall abmelden' })).toBeVisible();
+  const code = (await Promise.all(scripts)).join();
+  expect(code).toContain('Eine neue Version der App ist bereit');
+  for (const other of ['Restart to update', 'Reiniciar para actualizar', 'Moderationsliste'])
+    expect(code.includes(other), other).toBe(false);
+});
+
+for (const [locale, title, check] of [
+  ['en-XA', 'fits a small phone with text that is 40% longer', overflows],
+  ['ar', 'passes axe in Arabic', axeFindings],
+] as const) {
+  test(`every screen ${title}`, async ({ forum, open }) => {
+    test.setTimeout(300_000);
+    const findings: string[] = [];
+    for (const { person, screens } of Object.values(await sampleScreens(forum))) {
+      const page = await open(person, screens[0][0], { viewport: SMALL_PHONE, locale });
+      const show = screenOpener(page);
+      // Taps are left out, because they name English labels.
+      for (const path of new Set(screens.map(([path]) => path))) {
+        await show([path]);
+        findings.push(...(await check(page)).map((finding) => `${path}: ${finding}`));
+      }
+      await page.close();
+    }
+    expect(findings).toEqual([]);
+  });
+}
