@@ -117,7 +117,7 @@ test('a door volunteer signs a walk-in in by QR, and an organiser then corrects,
   await desk.getByLabel('E-mail address').fill('soren@example.org');
   await desk.getByLabel('Role').selectOption('Speaker');
   await button(desk, 'Save changes').click();
-  await expect(desk.locator('app-sheet').locator('app-standing')).toContainText('speaker');
+  await expect(desk.locator('app-sheet').locator('app-standing')).toContainText('Speaker');
   await button(desk, 'Suspend').click();
   await expectAccessible(desk);
   await button(desk, 'Suspend now').click();

@@ -1,13 +1,13 @@
 import type { Interval } from '@core/types/interval';
 import type { Session } from './agenda';
 
-/** Minutes from the top of the grid. Sessions that overlap in a room share its width as lanes. */
+/** Minutes from the top of the grid. Sessions that overlap in a room share its width as subcolumns. */
 export interface GridBlock {
   session: Session;
   top: number;
   length: number;
-  lane: number;
-  lanes: number;
+  subcolumn: number;
+  subcolumns: number;
 }
 
 export interface GridColumn {

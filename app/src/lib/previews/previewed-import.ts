@@ -1,14 +1,16 @@
 import { computed, signal } from '@angular/core';
 import { SIZE_LIMITS } from '@core/types/limits/common';
 import type { HandEdit, ImportApproval } from '@core/types/preview';
+import { phrase, type PlainKey, type Text } from '@core/types/messages/phrase';
 import { ApiError, messageOf } from '../net/api-error';
+import { t } from '../i18n/wording';
 import { PreviewedAction } from './previewed-action';
 
 /** The percent of the progress bar that the upload fills. The server's own steps follow it. */
 export const UPLOAD_SHARE = 25;
 
 export interface Progress {
-  label: string;
+  label: Text;
   percent: number;
 }
 
@@ -31,8 +33,8 @@ const unusable = (message: string): ApiError => new ApiError(422, { error: 'bad_
 
 /** One file on its way from being chosen, through a preview, to being imported. */
 export abstract class PreviewedImport<Report extends ImportReport> extends PreviewedAction<Report> {
-  /** What the progress bar calls the file. */
-  protected abstract readonly noun: string;
+  /** What the progress bar says while the file is sent, and once it has arrived. */
+  protected abstract readonly stepLabels: Record<'sending' | 'reading', PlainKey>;
   protected readonly step = signal<Progress | undefined>(undefined);
 
   readonly file = signal<File | undefined>(undefined);
@@ -62,11 +64,13 @@ export abstract class PreviewedImport<Report extends ImportReport> extends Previ
     this.clear();
     this.file.set(file);
     if (file.size > SIZE_LIMITS.importBytes)
-      return this.error.set(unusable(`This file is larger than ${SIZE_LIMITS.importBytes / 2 ** 20} MB.`));
+      return this.error.set(
+        unusable(t('importing.tooLarge', { megabytes: SIZE_LIMITS.importBytes / 2 ** 20 })),
+      );
     // A copy, so that what is imported is what was previewed, also if the file is saved again in between.
     const bytes = await file.arrayBuffer().catch(() => undefined);
     if (this.file() !== file) return;
-    if (!bytes) return this.error.set(unusable('This file could not be opened.'));
+    if (!bytes) return this.error.set(unusable(t('importing.unopened')));
     this.file.set(new File([bytes], file.name));
     await this.preview();
   }
@@ -86,9 +90,8 @@ export abstract class PreviewedImport<Report extends ImportReport> extends Previ
   }
 
   protected linesOf(report: Report): string[] {
-    const edits = report.handEdits.map(
-      ({ name, field, byHand, inFile }) =>
-        `${name}: ${field} was set by hand to “${excerpt(byHand)}”, and the file has “${excerpt(inFile)}”`,
+    const edits = report.handEdits.map(({ name, field, byHand, inFile }) =>
+      t('importing.handEdit', { name, field, byHand: excerpt(byHand), inFile: excerpt(inFile) }),
     );
     return [...edits, ...this.effectsOf(report)];
   }
@@ -111,7 +114,7 @@ export abstract class PreviewedImport<Report extends ImportReport> extends Previ
   private upload(replaced?: AbortSignal): Upload {
     const show = (sent: number): void =>
       this.step.set({
-        label: `${sent < 1 ? 'Sending' : 'Reading'} the ${this.noun}`,
+        label: phrase(this.stepLabels[sent < 1 ? 'sending' : 'reading']),
         percent: sent * UPLOAD_SHARE,
       });
     show(0);

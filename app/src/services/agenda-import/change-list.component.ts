@@ -1,8 +1,9 @@
 import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angular/core';
 import type { ImportChange } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/text/count-of';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ShowMoreComponent } from '../../lib/ui/show-more.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 
 export type ListedChange = Pick<ImportChange, 'title' | 'details'> & Partial<ImportChange>;
 
@@ -12,11 +13,11 @@ const FIRST_ROWS = 5;
 @Component({
   selector: 'app-change-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ShowMoreComponent],
+  imports: [TPipe, ForumTimePipe, ShowMoreComponent],
   host: { role: 'group', '[attr.aria-label]': 'heading()' },
   template: `
     <h3 class="strip">
-      {{ heading() }} <span class="badge" [class]="tone()">{{ count().toLocaleString('en') }}</span>
+      {{ heading() }} <span class="badge" [class]="tone()">{{ wording().number(count()) }}</span>
     </h3>
     <ul class="rows">
       @for (item of items().slice(0, shown()); track $index) {
@@ -28,12 +29,14 @@ const FIRST_ROWS = 5;
             </span>
           }
           <span class="row-main">
-            <span class="row-title">{{ item.title }}</span>
+            <span class="row-title"
+              ><bdi>{{ item.title }}</bdi></span
+            >
             @for (detail of item.details; track $index) {
               <span class="row-meta">{{ detail }}</span>
             }
             @if (item.bookmarks) {
-              <span class="badge accent">{{ countOf(item.bookmarks, 'bookmark') }}</span>
+              <span class="badge accent">{{ 'agendaImport.bookmarks' | t: { count: item.bookmarks } }}</span>
             }
           </span>
         </li>
@@ -42,7 +45,7 @@ const FIRST_ROWS = 5;
     @if (items().length > shown()) {
       <app-show-more [total]="count()" [(limit)]="shown" />
     } @else if (count() > items().length) {
-      <p class="meta pad">And {{ (count() - items().length).toLocaleString('en') }} more.</p>
+      <p class="meta pad">{{ 'agendaImport.more' | t: { count: count() - items().length } }}</p>
     }
   `,
   styles: `
@@ -71,6 +74,6 @@ export class ChangeListComponent {
   readonly count = input.required<number>();
   readonly items = input.required<ListedChange[]>();
 
-  protected readonly countOf = countOf;
+  protected readonly wording = wording;
   protected readonly shown = linkedSignal({ source: this.items, computation: () => FIRST_ROWS });
 }

@@ -1,4 +1,4 @@
-<app-page appKeepFocus heading="Import agenda">
+<app-page appKeepFocus [heading]="'importing.agenda' | t">
   @let report = flow.report();
   @let saving = flow.stage() === 'saving';
   @let done = flow.stage() === 'done';
@@ -7,28 +7,30 @@
     <div class="row wraps">
       <app-icon [icon]="fileIcon" />
       <span class="row-main">
-        <span class="row-title">{{ file.name }}</span>
+        <span class="row-title"
+          ><bdi>{{ file.name }}</bdi></span
+        >
         @if (report) {
-          <span class="row-meta">{{ formatNames[report.format] }}</span>
+          <span class="row-meta">{{ formatNames[report.format] | t }}</span>
         }
       </span>
       <ion-button fill="clear" size="small" [disabled]="saving" (click)="flow.clear()">
-        Another file
+        {{ 'importing.another' | t }}
       </ion-button>
     </div>
 
     @if (flow.dateQuestion() && !done) {
       <div class="pad">
         <fieldset class="notice cue" [attr.data-landing]="report ? null : ''" [disabled]="saving">
-          <legend>Which comes first in this file’s dates?</legend>
+          <legend>{{ 'agendaImport.whichFirst' | t }}</legend>
           <p>{{ flow.dateQuestion() }}</p>
           <ion-radio-group
-            aria-label="Order of dates"
+            [attr.aria-label]="'agendaImport.dateOrder' | t"
             (ionChange)="flow.answer({ dateOrder: $event.detail.value })"
           >
             @for (order of dateOrders; track order.value) {
               <ion-radio label-placement="end" justify="start" [value]="order.value" [disabled]="saving">{{
-                order.label
+                order.label | t
               }}</ion-radio>
             }
           </ion-radio-group>
@@ -40,7 +42,7 @@
       <app-import-report [report]="report">
         @if (!done && sources.value()?.length) {
           <div class="field">
-            <label for="import-source">This file is</label>
+            <label for="import-source">{{ 'agendaImport.fileIs' | t }}</label>
             <select
               #choice
               id="import-source"
@@ -49,21 +51,24 @@
             >
               @for (source of sources.value(); track source.id) {
                 <option [value]="source.id" [selected]="source.id === report.source?.id">
-                  An update of “{{ source.name }}” ({{ source.importedAt | forumTime: 'moment' }})
+                  {{
+                    'agendaImport.updateOf'
+                      | t: { name: source.name, at: (source.importedAt | forumTime: 'moment') }
+                  }}
                 </option>
               }
-              <option value="new" [selected]="!report.source">A separate programme</option>
+              <option value="new" [selected]="!report.source">{{ 'agendaImport.separate' | t }}</option>
             </select>
             <p class="field-notes">
-              <span>Sessions made by hand or from other files are never touched.</span>
+              <span>{{ 'agendaImport.untouched' | t }}</span>
             </p>
           </div>
         }
       </app-import-report>
     } @else if (progress) {
       <app-empty
-        heading="Working out the changes"
-        text="Nothing changes until you agree."
+        [heading]="'agendaImport.working' | t"
+        [text]="'agendaImport.untilAgreed' | t"
         [icon]="fileIcon"
       />
     } @else if (flow.failure(); as failure) {
@@ -76,18 +81,20 @@
   @if (progress || report) {
     <div footer class="stack tight">
       @if (progress) {
-        <app-progress [step]="progress.label" [percent]="progress.percent" />
+        <app-progress [step]="progress.label | say" [percent]="progress.percent" />
       } @else if (done) {
         <div class="pair">
-          <ion-button fill="outline" appLink="/manage/link-speakers">Link speakers</ion-button>
-          <ion-button appLink="/agenda">See the agenda</ion-button>
+          <ion-button fill="outline" appLink="/manage/link-speakers">{{
+            'speakerLinks.title' | t
+          }}</ion-button>
+          <ion-button appLink="/agenda">{{ 'agendaImport.seeAgenda' | t }}</ion-button>
         </div>
       } @else if (report) {
         @if (flow.failure(); as failure) {
           <p class="notice danger" role="alert">{{ failure.message }}</p>
         }
         <ion-button expand="block" [disabled]="!action() || !online()" (click)="apply(report)">
-          {{ action() || 'Nothing to import' }}
+          {{ action() || ('agendaImport.nothing' | t) }}
         </ion-button>
       }
     </div>

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/text/count-of';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { documentTextOutline } from 'ionicons/icons';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -17,22 +17,26 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProgressComponent } from '../../lib/ui/progress.component';
 import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { ImportFlow } from './import-flow.service';
 import { ImportReportComponent } from './import-report.component';
 import { ImportStartComponent } from './import-start.component';
 
-const FORMAT_NAMES: Record<AgendaFormat, string> = {
-  'frab-xml': 'frab, pretalx or Pentabarf XML',
-  'frab-json': 'frab or pretalx JSON',
-  'pretalx-json': 'pretalx JSON',
-  sessionize: 'Sessionize JSON',
-  icalendar: 'iCalendar',
-  spreadsheet: 'Spreadsheet',
+const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
+  'frab-xml': 'agendaImport.frabXml',
+  'frab-json': 'agendaImport.frabJson',
+  'pretalx-json': 'agendaImport.pretalxJson',
+  sessionize: 'agendaImport.sessionizeJson',
+  icalendar: 'agendaImport.icalendar',
+  spreadsheet: 'agendaImport.sheet',
 };
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
+    SayPipe,
     Button,
     EmptyComponent,
     ForumTimePipe,
@@ -61,11 +65,11 @@ const FORMAT_NAMES: Record<AgendaFormat, string> = {
       flex: none;
     }
     legend {
-      float: left;
+      float: inline-start;
       font-weight: 600;
     }
     legend + * {
-      clear: left;
+      clear: inline-start;
     }
   `,
 })
@@ -79,8 +83,8 @@ export class ImportAgendaPage {
   protected readonly fileIcon = documentTextOutline;
   protected readonly formatNames = FORMAT_NAMES;
   protected readonly dateOrders = [
-    { value: 'dmy', label: 'Day first, then month' },
-    { value: 'mdy', label: 'Month first, then day' },
+    { value: 'dmy', label: 'agendaImport.dayFirst' },
+    { value: 'mdy', label: 'agendaImport.monthFirst' },
   ] as const;
 
   /** What the main button would do, or nothing where the file changes nothing. */
@@ -88,17 +92,17 @@ export class ImportAgendaPage {
     const report = this.flow.report();
     if (!report) return '';
     const changes = report.changed + report.removed + report.changedSpeakers + this.flow.replacing().length;
-    if (changes > 0) return `Apply ${countOf(changes + report.added, 'change')}`;
-    return report.added > 0 ? `Import ${countOf(report.added, 'session')}` : '';
+    if (changes > 0) return t('importing.apply', { count: changes + report.added });
+    return report.added > 0 ? t('agendaImport.import', { count: report.added }) : '';
   });
 
   protected async apply({ needsConfirmation, groups, source }: AgendaImportReport): Promise<void> {
-    const cancelled = countOf(groups.find(({ kind }) => kind === 'cancelled')?.count ?? 0, 'session');
+    const count = groups.find(({ kind }) => kind === 'cancelled')?.count ?? 0;
     const question = {
-      heading: `Cancel ${cancelled}?`,
-      text: `That is most of “${source?.name}”. Everyone who bookmarked them is told. Importing the whole programme again restores them.`,
-      confirm: 'Cancel them and import',
-      cancel: 'Go back',
+      heading: t('agendaImport.cancelQuestion', { count }),
+      text: t('agendaImport.cancelText', { name: source?.name ?? '' }),
+      confirm: t('agendaImport.cancelConfirm'),
+      cancel: t('agendaImport.goBack'),
       danger: true,
     };
     if (needsConfirmation && !(await this.dialogs.confirm(question))) return;

@@ -2,12 +2,13 @@ import { effect, inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AgendaImportReport, DateOrder, ImportStage } from '@core/types/api/agenda-import';
 import type { ImportApproval } from '@core/types/preview';
-import { countOf } from '@core/utils/text/count-of';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { hasCode } from '../../lib/net/api-error';
 import { PreviewedImport, type Progress, type Upload } from '../../lib/previews/previewed-import';
 import { Socket } from '../../lib/net/socket';
 import { Sync } from '../../lib/data/sync';
+import { t } from '../../lib/i18n/wording';
 
 interface Answers {
   dateOrder?: DateOrder;
@@ -15,9 +16,9 @@ interface Answers {
 }
 
 const STAGES: Record<ImportStage, Progress> = {
-  reading: { label: 'Reading the file', percent: 45 },
-  comparing: { label: 'Comparing it with the programme', percent: 70 },
-  saving: { label: 'Saving the changes', percent: 90 },
+  reading: { label: phrase('agendaImport.reading'), percent: 45 },
+  comparing: { label: phrase('agendaImport.comparing'), percent: 70 },
+  saving: { label: phrase('agendaImport.saving'), percent: 90 },
 };
 
 /** The import of a programme, with the questions that its file raises. */
@@ -25,7 +26,10 @@ const STAGES: Record<ImportStage, Progress> = {
 export class ImportFlow extends PreviewedImport<AgendaImportReport> {
   private readonly api = inject(Api);
   private readonly sync = inject(Sync);
-  protected readonly noun = 'file';
+  protected readonly stepLabels = {
+    sending: 'agendaImport.sending',
+    reading: 'agendaImport.reading',
+  } as const;
 
   readonly answers = signal<Answers>({});
   /** Stays once it was asked, so that a wrong answer can be changed after seeing the preview. */
@@ -70,9 +74,11 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
 
   protected effectsOf({ groups, changedSpeakers }: AgendaImportReport): string[] {
     const lines = groups.flatMap(({ kind, items }) =>
-      items.map(({ title, details }) => `${title} (${kind}): ${details.join('; ')}`),
+      items.map(({ title, details }) =>
+        t('agendaImport.effect', { title, kind, details: details.join('; ') }),
+      ),
     );
-    return [...lines, countOf(changedSpeakers, 'updated speaker profile')];
+    return [...lines, t('agendaImport.updatedSpeakers', { count: changedSpeakers })];
   }
 
   protected changesNothing({ added, changed, removed, changedSpeakers }: AgendaImportReport): boolean {

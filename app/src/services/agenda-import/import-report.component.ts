@@ -1,49 +1,49 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { AgendaImportReport, ChangeKind } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/text/count-of';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { FiguresComponent } from '../../lib/ui/figures.component';
 import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { ImportFlow } from './import-flow.service';
 import { ChangeListComponent, type ListedChange } from './change-list.component';
 
-const GROUPS: Record<ChangeKind, { heading: string; tone: string }> = {
-  cancelled: { heading: 'Cancelled', tone: 'danger' },
-  moved: { heading: 'Moved', tone: 'cue' },
-  retitled: { heading: 'Retitled', tone: 'cue' },
-  restored: { heading: 'Back on the programme', tone: 'go' },
-  edited: { heading: 'Other details changed', tone: 'cue' },
-  added: { heading: 'Added', tone: 'go' },
-  kept: { heading: 'Other edits that stay', tone: '' },
+const GROUPS: Record<ChangeKind, { heading: PlainKey; tone: string }> = {
+  cancelled: { heading: 'agendaImport.cancelled', tone: 'danger' },
+  moved: { heading: 'agendaImport.moved', tone: 'cue' },
+  retitled: { heading: 'agendaImport.retitled', tone: 'cue' },
+  restored: { heading: 'agendaImport.restored', tone: 'go' },
+  edited: { heading: 'agendaImport.edited', tone: 'cue' },
+  added: { heading: 'agendaImport.added', tone: 'go' },
+  kept: { heading: 'agendaImport.kept', tone: '' },
 };
 
-function bookmarkSentence({ touched }: AgendaImportReport, applied: boolean): string {
-  const whose = `${countOf(touched.bookmarks, 'bookmark')} of ${countOf(touched.people, 'person', 'people')}`;
-  const who =
-    touched.peopleNotified === touched.people
-      ? 'They are'
-      : `${touched.peopleNotified.toLocaleString('en')} of them ${touched.peopleNotified === 1 ? 'is' : 'are'}`;
-  const told = touched.peopleNotified
-    ? `${who} told of new times, rooms and cancellations in a single notification.`
-    : 'Nobody gets a notification.';
-  return `This ${applied ? 'touched' : 'touches'} ${whose}. ${told}`;
+function bookmarkSentences({ touched }: AgendaImportReport, applied: boolean): string {
+  const { bookmarks, people, peopleNotified } = touched;
+  const whose = t(applied ? 'agendaImport.touched' : 'agendaImport.touches', { bookmarks, people });
+  const told =
+    peopleNotified === people
+      ? t('agendaImport.allTold')
+      : t('agendaImport.someTold', { count: peopleNotified });
+  return `${whose} ${peopleNotified ? told : t('agendaImport.noneTold')}`;
 }
 
 function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImportReport): string {
   const parts = [
-    newRooms && countOf(newRooms, 'new room'),
-    newSpeakers && countOf(newSpeakers, 'new speaker'),
-    changedSpeakers && countOf(changedSpeakers, 'updated speaker profile'),
+    newRooms && t('agendaImport.newRooms', { count: newRooms }),
+    newSpeakers && t('agendaImport.newSpeakers', { count: newSpeakers }),
+    changedSpeakers && t('agendaImport.updatedSpeakers', { count: changedSpeakers }),
   ].filter((part) => part !== 0);
-  return parts.length ? `Also ${new Intl.ListFormat('en-GB').format(parts)}.` : '';
+  return parts.length ? t('agendaImport.also', { list: { all: parts } }) : '';
 }
 
 /** A preview, or the report of an import that was applied. Its content follows the figures. */
 @Component({
   selector: 'app-import-report',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ChangeListComponent, FiguresComponent, HandEditsComponent, PreviewChangesComponent],
+  imports: [TPipe, ChangeListComponent, FiguresComponent, HandEditsComponent, PreviewChangesComponent],
   template: `
     @let result = report();
     <section class="stack pad">
@@ -51,16 +51,15 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
         <app-preview-changes [changes]="changes" />
       }
       <div role="status" data-landing>
-        <h2 class="title">{{ done() ? 'Imported' : 'Preview' }}</h2>
+        <h2 class="title">{{ done() ? ('agendaImport.imported' | t) : ('importing.preview' | t) }}</h2>
         <p class="muted">
-          {{ done() ? outcome() : 'Nothing has changed yet.' }}
+          {{ done() ? outcome() : ('importing.nothingYet' | t) }}
         </p>
       </div>
       <app-figures [figures]="figures()" />
       @if (result.needsConfirmation && !done()) {
         <p class="notice danger">
-          This file would cancel most of “{{ result.source?.name }}”. If it holds only a part of the
-          programme, import it as a separate one.
+          {{ 'agendaImport.cancelsMost' | t: { name: result.source?.name ?? '' } }}
         </p>
       }
       @if (result.touched.bookmarks) {
@@ -87,7 +86,7 @@ function directorySentence({ newRooms, newSpeakers, changedSpeakers }: AgendaImp
       />
     }
     @if (result.groups.length) {
-      <p class="meta pad">Times are shown in {{ zoneLabel() }}.</p>
+      <p class="meta pad">{{ 'agendaImport.zone' | t: { zone: zoneLabel() } }}</p>
     }
   `,
   styles: `
@@ -106,37 +105,42 @@ export class ImportReportComponent {
   protected readonly done = computed(() => this.flow.stage() === 'done');
   protected readonly outcome = computed(() => {
     const kept = this.report().handEdits.filter(({ replaced }) => !replaced).length;
-    return `The agenda is up to date with this file${kept ? `, but for ${countOf(kept, 'hand edit')}` : ''}.`;
+    return kept ? t('agendaImport.upToDateBut', { count: kept }) : t('agendaImport.upToDate');
   });
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
-  protected readonly bookmarks = computed(() => bookmarkSentence(this.report(), this.done()));
+  protected readonly bookmarks = computed(() => bookmarkSentences(this.report(), this.done()));
 
   protected readonly figures = computed(() => {
     const { added, changed, removed, unchanged, skipped } = this.report();
     return [
-      { label: 'Added', value: added, tone: 'var(--go)' },
-      { label: 'Changed', value: changed, tone: 'var(--cue)' },
-      { label: 'Removed', value: removed, tone: 'var(--danger)' },
-      { label: 'Unchanged', value: unchanged, tone: 'var(--ink)' },
-      { label: 'Skipped', value: skipped, tone: 'var(--danger)' },
+      { label: t('agendaImport.added'), value: added, tone: 'var(--go)' },
+      { label: t('importing.changed'), value: changed, tone: 'var(--cue)' },
+      { label: t('agendaImport.removed'), value: removed, tone: 'var(--danger)' },
+      { label: t('importing.unchanged'), value: unchanged, tone: 'var(--ink)' },
+      { label: t('importing.skipped'), value: skipped, tone: 'var(--danger)' },
     ];
   });
 
   protected readonly notes = computed(() => {
     const { assumedTimezone: zone, notes } = this.report();
-    const assumed = zone ? `Times with no zone in the file are read as ${zone}, the forum’s zone.` : '';
+    const assumed = zone ? t('agendaImport.assumedZone', { zone }) : '';
     return [assumed, directorySentence(this.report()), ...notes].filter(Boolean);
   });
 
   protected readonly lists = computed(() => {
     const { problems, groups } = this.report();
     const skipped = problems.map(({ where, title, reason }): ListedChange => ({
-      title: title || 'No title',
-      details: [`${where}: ${reason}`],
+      title: title || t('agendaImport.noTitle'),
+      details: [t('importing.remark', { subject: where, reason })],
     }));
     return [
-      { heading: 'Skipped', tone: 'danger', count: skipped.length, items: skipped },
-      ...groups.map(({ kind, count, items }) => ({ ...GROUPS[kind], count, items })),
+      { heading: t('importing.skipped'), tone: 'danger', count: skipped.length, items: skipped },
+      ...groups.map(({ kind, count, items }) => ({
+        heading: t(GROUPS[kind].heading),
+        tone: GROUPS[kind].tone,
+        count,
+        items,
+      })),
     ].filter(({ count }) => count > 0);
   });
 }

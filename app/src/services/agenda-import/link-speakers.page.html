@@ -1,35 +1,42 @@
-<app-page appKeepFocus heading="Link speakers">
+<app-page appKeepFocus [heading]="'speakerLinks.title' | t">
   @if (found.value(); as result) {
     @if (result.matches.length) {
       <div class="stack tight pad" data-landing>
         <p>
-          A linked speaker gets the speaker badge, shows their own photo and bio, and can be asked for a
-          meeting. Tick the participants who are these speakers.
+          {{ 'speakerLinks.intro' | t }}
         </p>
         <p class="label">
-          {{ result.linked }} linked · {{ result.matches.length }} to confirm · {{ result.unmatched }} with no
-          match
+          {{
+            'speakerLinks.counts'
+              | t: { linked: result.linked, open: result.matches.length, unmatched: result.unmatched }
+          }}
         </p>
       </div>
       @for (group of groups(); track group.heading) {
-        <section [attr.aria-label]="group.heading">
+        <section [attr.aria-label]="group.heading | t">
           <div class="strip">
-            <h2 class="label">{{ group.heading }} · {{ group.matches.length }}</h2>
+            <h2 class="label">{{ group.heading | t }} · {{ group.matches.length }}</h2>
             @if (group.sure) {
               <ion-button fill="clear" size="small" (click)="toggleAll(group.matches)">
-                {{ allChosen(group.matches) ? 'Untick all' : 'Tick all' }}
+                {{ allChosen(group.matches) ? ('speakerLinks.untickAll' | t) : ('speakerLinks.tickAll' | t) }}
               </ion-button>
             }
           </div>
           @for (match of group.matches.slice(0, shown()); track match.speakerId) {
             <div class="row match" role="group" [attr.aria-label]="match.name">
               <span class="row-main">
-                <span class="row-title">{{ match.name }}</span>
+                <span class="row-title"
+                  ><bdi>{{ match.name }}</bdi></span
+                >
                 @if (match.organisation) {
-                  <span class="row-meta">{{ match.organisation }}</span>
+                  <span class="row-meta"
+                    ><bdi>{{ match.organisation }}</bdi></span
+                  >
                 }
                 @if (match.sessionTitle) {
-                  <span class="row-meta truncate">{{ match.sessionTitle }}</span>
+                  <span class="row-meta truncate"
+                    ><bdi>{{ match.sessionTitle }}</bdi></span
+                  >
                 }
               </span>
               <div>
@@ -40,7 +47,9 @@
                     labelPlacement="end"
                   >
                     <span class="row-main">
-                      <span>{{ person.email }}</span>
+                      <span
+                        ><bdi>{{ person.email }}</bdi></span
+                      >
                       <span class="row-meta"
                         >{{ person.name }}{{ person.name && person.organisation ? ' · ' : ''
                         }}{{ person.organisation }}</span
@@ -57,29 +66,31 @@
     } @else if (result.unmatched) {
       <app-empty
         data-landing
-        heading="No matches to confirm"
+        [heading]="'speakerLinks.noMatches' | t"
         [icon]="icon"
-        [text]="
-          countOf(result.unmatched, 'speaker has', 'speakers have') +
-          ' no participant with the same address or name. Import the participant list, or link them in each speaker’s form.'
-        "
+        [text]="'speakerLinks.unmatched' | t: { count: result.unmatched }"
       >
-        <ion-button appLink="/manage/import-participants">Import participants</ion-button>
+        <ion-button appLink="/manage/import-participants">{{ 'importing.participants' | t }}</ion-button>
       </app-empty>
     } @else if (result.linked) {
       <app-empty
         data-landing
-        heading="Every speaker is linked"
-        text="Come back after the next import."
+        [heading]="'speakerLinks.allLinked' | t"
+        [text]="'speakerLinks.comeBack' | t"
         [icon]="icon"
       />
     } @else {
-      <app-empty data-landing heading="No speakers yet" text="Import the programme first." [icon]="icon">
-        <ion-button appLink="/manage/import-agenda">Import agenda</ion-button>
+      <app-empty
+        data-landing
+        [heading]="'speakerLinks.none' | t"
+        [text]="'speakerLinks.importFirst' | t"
+        [icon]="icon"
+      >
+        <ion-button appLink="/manage/import-agenda">{{ 'importing.agenda' | t }}</ion-button>
       </app-empty>
     }
   } @else {
-    <app-load-state [source]="found" offlineText="Linking speakers needs a connection." />
+    <app-load-state [source]="found" [offlineText]="'speakerLinks.offline' | t" />
   }
 
   @if (found.value()?.matches?.length) {
@@ -90,7 +101,11 @@
         [busy]="saving()"
         (click)="save()"
       >
-        {{ links().length ? 'Link ' + countOf(links().length, 'speaker') : 'Tick someone to link' }}
+        {{
+          links().length
+            ? ('speakerLinks.link' | t: { count: links().length })
+            : ('speakerLinks.tickSomeone' | t)
+        }}
       </ion-button>
     </div>
   }

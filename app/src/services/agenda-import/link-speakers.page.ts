@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import type { SpeakerMatch } from '@core/types/api/agenda-import';
-import { countOf } from '@core/utils/text/count-of';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { linkOutline } from 'ionicons/icons';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { loader } from '../../lib/data/resource';
@@ -16,18 +16,24 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ShowMoreComponent } from '../../lib/ui/show-more.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 
 const ROWS_AT_ONCE = 100;
 
-const GROUPS = [
+const GROUPS: { heading: PlainKey; sure: boolean; holds: (match: SpeakerMatch) => boolean }[] = [
   {
-    heading: 'Same e-mail address',
+    heading: 'speakerLinks.sameEmail',
     sure: true,
     holds: (match: SpeakerMatch): boolean => match.matchedBy === 'email',
   },
-  { heading: 'Same name', sure: true, holds: (match: SpeakerMatch): boolean => match.matchedBy === 'name' },
   {
-    heading: 'More than one fits',
+    heading: 'speakerLinks.sameName',
+    sure: true,
+    holds: (match: SpeakerMatch): boolean => match.matchedBy === 'name',
+  },
+  {
+    heading: 'speakerLinks.several',
     sure: false,
     holds: (match: SpeakerMatch): boolean => match.matchedBy === 'several',
   },
@@ -36,6 +42,7 @@ const GROUPS = [
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     EmptyComponent,
     IonCheckbox,
@@ -72,7 +79,6 @@ export class LinkSpeakersPage {
   protected readonly saving = signal(false);
   protected readonly shown = signal(ROWS_AT_ONCE);
   protected readonly icon = linkOutline;
-  protected readonly countOf = countOf;
 
   protected readonly groups = computed(() =>
     GROUPS.map((group) => ({
@@ -123,7 +129,7 @@ export class LinkSpeakersPage {
     this.saving.set(true);
     try {
       const { linked } = await this.api.call('POST /import/speaker-links', { body: { links: this.links() } });
-      this.dialogs.toast(`${countOf(linked, 'speaker')} linked.`);
+      this.dialogs.toast(t('speakerLinks.linked', { count: linked }));
     } catch (error) {
       this.dialogs.failure(error);
     }

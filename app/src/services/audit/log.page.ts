@@ -10,10 +10,12 @@ import { EndlessComponent } from '../../lib/ui/endless.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     EmptyComponent,
     EndlessComponent,
@@ -23,8 +25,8 @@ import { SearchComponent } from '../../lib/ui/search.component';
     SearchComponent,
   ],
   template: `
-    <app-page heading="Log" wide [eyebrow]="zoneLabel()" [refreshes]="[log.source]">
-      <app-search toolbar class="above-list" label="Search by address or word" [(value)]="text" />
+    <app-page [heading]="'logPage.title' | t" wide [eyebrow]="zoneLabel()" [refreshes]="[log.source]">
+      <app-search toolbar class="above-list" [label]="'logPage.search' | t" [(value)]="text" />
       @if (log.items(); as entries) {
         @if (entries.length) {
           <ul class="rows if-narrow">
@@ -33,7 +35,7 @@ import { SearchComponent } from '../../lib/ui/search.component';
                 <span class="row-main">
                   <span class="label">{{ entry.at | forumTime: 'moment' }}</span>
                   <span>{{ entry.detail }}</span>
-                  <span class="row-meta">by {{ entry.actorEmail }}</span>
+                  <span class="row-meta">{{ 'logPage.by' | t: { email: entry.actorEmail } }}</span>
                 </span>
               </li>
             }
@@ -41,9 +43,9 @@ import { SearchComponent } from '../../lib/ui/search.component';
           <table class="table if-wide">
             <thead>
               <tr>
-                <th scope="col">When</th>
-                <th scope="col">What</th>
-                <th scope="col">Who</th>
+                <th scope="col">{{ 'logPage.when' | t }}</th>
+                <th scope="col">{{ 'logPage.what' | t }}</th>
+                <th scope="col">{{ 'logPage.who' | t }}</th>
               </tr>
             </thead>
             <tbody>
@@ -60,23 +62,15 @@ import { SearchComponent } from '../../lib/ui/search.component';
             @if (log.hasMore()) {
               <app-endless [length]="log.items()?.length ?? 0" (nearEnd)="log.loadMore()" />
               <ion-button fill="outline" expand="block" [busy]="log.loadingMore()" (click)="log.loadMore()">
-                Show older
+                {{ 'logPage.older' | t }}
               </ion-button>
             }
-            <p class="meta">Entries cannot be edited.</p>
+            <p class="meta">{{ 'logPage.fixed' | t }}</p>
           </div>
         } @else if (query()) {
-          <app-empty
-            heading="No entry matches"
-            text="Try a shorter word, or part of an address."
-            [icon]="icon"
-          />
+          <app-empty [heading]="'logPage.noMatch' | t" [text]="'logPage.noMatchText' | t" [icon]="icon" />
         } @else {
-          <app-empty
-            heading="Nothing logged yet"
-            text="Imports, role changes, desk sign-ins and other sensitive actions appear here."
-            [icon]="icon"
-          />
+          <app-empty [heading]="'logPage.empty' | t" [text]="'logPage.emptyText' | t" [icon]="icon" />
         }
       } @else {
         <app-load-state [source]="log.source" />

@@ -3,7 +3,8 @@
   flex: 1;
   min-height: 0;
   overflow: auto;
-  scroll-padding: 2.5rem 0 0 4rem;
+  scroll-padding-block-start: 2.5rem;
+  scroll-padding-inline-start: 4rem;
   contain: strict;
 }
 
@@ -16,7 +17,7 @@
 
 section {
   flex: 1 0 auto;
-  border-right: 1px solid var(--rule);
+  border-inline-end: 1px solid var(--rule);
 }
 
 .head {
@@ -34,9 +35,9 @@ section {
 
 .hours {
   position: sticky;
-  left: 0;
+  inset-inline-start: 0;
   z-index: 4;
-  border-right: 1px solid var(--rule);
+  border-inline-end: 1px solid var(--rule);
   background: var(--sunken);
   color: var(--muted);
   font-size: var(--text-label);
@@ -48,7 +49,7 @@ section {
   border-bottom: 1px solid var(--rule);
 }
 
-.lanes {
+.slots {
   position: relative;
   height: calc(var(--hours) * var(--hour));
   background: linear-gradient(to top, var(--rule) 1px, transparent 0) 0 0 / 100% var(--hour);
@@ -79,13 +80,13 @@ section,
 }
 
 .slot {
-  left: calc(100% * var(--lane) / var(--lanes) + 2px);
-  width: calc(100% / var(--lanes) - 4px);
+  inset-inline-start: calc(100% * var(--column) / var(--columns) + 2px);
+  width: calc(100% / var(--columns) - 4px);
   height: calc(var(--length) * var(--minute) - 2px);
   padding: 2px 6px;
   overflow: clip;
   border: 1px solid var(--rule);
-  border-left: 3px solid var(--track, var(--edge));
+  border-inline-start: 3px solid var(--track, var(--edge));
   background: var(--sunken);
   color: var(--ink);
   font-size: var(--text-label);
@@ -116,7 +117,7 @@ section,
 
 .slot:hover {
   border-block-color: var(--edge);
-  border-right-color: var(--edge);
+  border-inline-end-color: var(--edge);
 }
 
 .slot.clashing {

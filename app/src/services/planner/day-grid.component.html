@@ -2,20 +2,20 @@
   <div class="hours mono" aria-hidden="true">
     <div class="head"></div>
     @for (hour of grid().hours; track $index) {
-      <div class="hour">{{ hour }}</div>
+      <div class="hour">{{ wording().clockTime(hour) }}</div>
     }
     @if (nowMinute(); as minute) {
       <i class="now" [style.--top]="minute"></i>
     }
   </div>
   @for (column of grid().columns; track column.roomId; let place = $index) {
-    @let name = agenda.room(column.roomId)?.name ?? 'No room';
+    @let name = agenda.room(column.roomId)?.name ?? ('planner.noRoom' | t);
     <section [style.width.rem]="widthOf(column)">
       <h2 class="head label">
-        <span class="truncate" [title]="name">{{ name }}</span>
+        <span class="truncate" dir="auto" [title]="name">{{ name }}</span>
       </h2>
       @if (isDrawn(place)) {
-        <div class="lanes">
+        <div class="slots">
           @if (nowMinute(); as minute) {
             <i class="now" [style.--top]="minute"></i>
           }
@@ -36,8 +36,8 @@
               [style]="{
                 '--top': block.top,
                 '--length': block.length,
-                '--lane': block.lane,
-                '--lanes': block.lanes,
+                '--column': block.subcolumn,
+                '--columns': block.subcolumns,
                 '--lines': lines,
                 '--track': agenda.colourOf(session),
               }"
@@ -47,16 +47,16 @@
               <span class="words">
                 <span class="mono"
                   >{{ session.start | forumTime
-                  }}<span [class.sr-only]="brief || block.lanes > 1">–{{ session.end | forumTime }}</span
+                  }}<span [class.sr-only]="brief || block.subcolumns > 1">–{{ session.end | forumTime }}</span
                   >&ngsp;</span
                 >
                 @for (kind of kinds; track kind) {
                   <span class="mono error" [class.sr-only]="brief"
-                    >{{ kind === 'room' ? 'Room' : 'Speaker' }} clash&ngsp;</span
+                    >{{ (kind === 'room' ? 'planner.roomClash' : 'planner.speakerClash') | t }}&ngsp;</span
                   >
                 }
                 @if (session.cancelled) {
-                  <span class="mono" [class.sr-only]="brief">Cancelled&ngsp;</span>
+                  <span class="mono" [class.sr-only]="brief">{{ 'planner.cancelled' | t }}&ngsp;</span>
                 }
                 <strong dir="auto">{{ session.title }}</strong>
                 <span class="muted" [class.sr-only]="brief">&ngsp;{{ agenda.speakerNames(session) }}</span>

@@ -21,6 +21,8 @@ import { ARROWS } from '../../utils/navigation/arrow-keys';
 import { blockBeside, openingPlace, ROOM_WIDTH } from '../../utils/planner/grid-layout';
 import { indexAt, offsetsOf } from '../../utils/lists/list-window';
 import { Agenda } from '../programme/agenda.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 
 /** In rem. A day of short talks is drawn taller, so that each stays a target, and taller still for a finger. */
 const MINUTE_HEIGHT = { least: 0.1, most: 0.36, mostByTouch: 0.6, shortestBlock: 3 };
@@ -34,7 +36,7 @@ const HOURS_WIDTH = 3.5;
 @Component({
   selector: 'app-day-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, LinkDirective],
+  imports: [TPipe, ForumTimePipe, LinkDirective],
   templateUrl: './day-grid.component.html',
   styleUrl: './day-grid.component.css',
 })
@@ -44,21 +46,24 @@ export class DayGridComponent {
   /** By session id. */
   readonly clashKinds = input.required<ReadonlyMap<string, ReadonlySet<string>>>();
 
+  protected readonly wording = wording;
   protected readonly agenda = inject(Agenda);
   private readonly time = inject(Clock).time;
   private readonly injector = inject(Injector);
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly byTouch = matchMedia('(pointer: coarse)').matches;
   /** In rem. */
-  private readonly viewLeft = signal(0);
+  private readonly viewStart = signal(0);
   private readonly viewWidth = signal(innerWidth / rem());
+  /** In a right-to-left layout, later rooms lie to the left and `scrollLeft` is negative. */
+  private readonly forward = computed(() => (wording().direction === 'rtl' ? -1 : 1));
   private openedDay = '';
 
   private readonly offsets = computed(() => offsetsOf(this.grid().columns, (column) => this.widthOf(column)));
-  private readonly firstInView = computed(() => indexAt(this.offsets(), this.viewLeft()));
-  private readonly lastInView = computed(() => indexAt(this.offsets(), this.viewLeft() + this.viewWidth()));
+  private readonly firstInView = computed(() => indexAt(this.offsets(), this.viewStart()));
+  private readonly lastInView = computed(() => indexAt(this.offsets(), this.viewStart() + this.viewWidth()));
 
-  /** The column that had the focus last stays drawn with its neighbours, so that keys always lead on. */
+  /** The column that had the focus last stays drawn with its neighbours, so that an arrow key always finds its target. */
   protected readonly focused = signal(NaN);
   protected readonly minuteHeight = computed(() => {
     const { least, most, mostByTouch, shortestBlock } = MINUTE_HEIGHT;
@@ -99,7 +104,7 @@ export class DayGridComponent {
     const arrow = ARROWS[event.key];
     if (!arrow || event.altKey || event.metaKey) return;
     event.preventDefault();
-    const to = blockBeside(this.grid().columns, column, from, arrow);
+    const to = blockBeside(this.grid().columns, column, from, [arrow[0] * this.forward(), arrow[1]]);
     if (to) this.host.querySelector<HTMLElement>(`[data-session="${CSS.escape(to.session.id)}"]`)?.focus();
   }
 
@@ -107,7 +112,7 @@ export class DayGridComponent {
     const { scrollLeft, clientWidth } = this.host;
     // A screen has no size until Ionic shows it, nor while it lies under another.
     if (clientWidth === 0) return;
-    this.viewLeft.set(scrollLeft / rem());
+    this.viewStart.set(Math.abs(scrollLeft) / rem());
     this.viewWidth.set(clientWidth / rem());
     if (this.openedDay !== this.day()) this.openDay();
   }
@@ -117,9 +122,9 @@ export class DayGridComponent {
     if (!place) return;
     this.openedDay = this.day();
     const { clientWidth, clientHeight } = this.host;
-    const [left = 0, right = 0] = [this.offsets()[place.column], this.offsets()[place.column + 1]];
-    this.host.scrollLeft = (right + HOURS_WIDTH) * rem() <= clientWidth ? 0 : left * rem();
+    const [start = 0, end = 0] = [this.offsets()[place.column], this.offsets()[place.column + 1]];
+    this.host.scrollLeft = (end + HOURS_WIDTH) * rem() <= clientWidth ? 0 : this.forward() * start * rem();
     this.host.scrollTop = place.minute * this.minuteHeight() * rem() - clientHeight / 3;
-    this.viewLeft.set(this.host.scrollLeft / rem());
+    this.viewStart.set(Math.abs(this.host.scrollLeft) / rem());
   }
 }

@@ -4,14 +4,14 @@
       <button
         type="button"
         class="chip mono"
-        [attr.aria-label]="usual + ' minutes'"
+        [attr.aria-label]="'planner.minutes' | t: { count: usual }"
         [attr.aria-pressed]="minutes() === usual"
         (click)="minutes.set(usual)"
       >
         +{{ usual }}
       </button>
     }
-    <app-field label="Minutes late" [error]="minutesError()">
+    <app-field [label]="'planner.minutesLate' | t" [error]="minutesError()">
       <input
         #box
         type="number"
@@ -22,14 +22,18 @@
       />
     </app-field>
   </div>
-  <ion-radio-group aria-label="What happens" [value]="mode()" (ionChange)="mode.set($event.detail.value)">
+  <ion-radio-group
+    [attr.aria-label]="'planner.mode' | t"
+    [value]="mode()"
+    (ionChange)="mode.set($event.detail.value)"
+  >
     @for (choice of modes; track choice.mode) {
       <ion-radio
         label-placement="end"
         justify="start"
         [value]="choice.mode"
         [disabled]="delay.stage() === 'saving'"
-        >{{ choice.label }}</ion-radio
+        >{{ choice.label | t }}</ion-radio
       >
     }
   </ion-radio-group>
@@ -41,36 +45,38 @@
   }
   @if (outcome.recent.length > 0) {
     <div class="notice danger" role="alert">
-      <strong>Already delayed</strong>
+      <strong>{{ 'planner.already' | t }}</strong>
       @for (earlier of outcome.recent; track earlier.id) {
-        <p>At {{ earlier.at | forumTime }}: {{ earlier.summary }}</p>
+        <p>{{ 'planner.earlier' | t: { time: (earlier.at | forumTime), summary: earlier.summary } }}</p>
       }
     </div>
   }
   <h3 class="strip">
-    Preview <span>{{ countOf(outcome.moves.length, 'session') }}</span>
+    {{ 'importing.preview' | t }} <span>{{ 'planner.sessions' | t: { count: outcome.moves.length } }}</span>
   </h3>
   @for (move of outcome.moves; track move.sessionId) {
     <div class="row move wraps">
       <span class="mono">
         <span>{{ move.to.start | forumTime }}–{{ move.to.end | forumTime }}</span>
         <s class="muted"
-          ><span class="sr-only">was </span>{{ move.from.start | forumTime }}–{{
+          ><span class="sr-only">{{ 'planner.was' | t }}&ngsp;</span>{{ move.from.start | forumTime }}–{{
             move.from.end | forumTime
           }}</s
         >
       </span>
       <span class="row-main">
-        <span>{{ move.title }}</span>
+        <span dir="auto">{{ move.title }}</span>
         @let firstDay = move.to.start | forumTime: 'date';
         @let lastDay = move.to.end | forumTime: 'date';
-        <span class="row-meta">{{ firstDay === lastDay ? firstDay : firstDay + ' to ' + lastDay }}</span>
+        <span class="row-meta">{{
+          firstDay === lastDay ? firstDay : ('planner.days' | t: { first: firstDay, last: lastDay })
+        }}</span>
       </span>
     </div>
   }
   @if (newClashes().length > 0) {
     <div class="notice cue">
-      <strong>New clashes</strong>
+      <strong>{{ 'planner.newClashes' | t }}</strong>
       @for (clash of newClashes(); track clash) {
         <p>{{ clash }}</p>
       }
@@ -79,14 +85,14 @@
   <footer class="stack tight pad">
     <p class="meta" role="status">
       @if (outcome.heldBack) {
-        The agenda is held back, so nobody is told.
+        {{ 'planner.heldBackText' | t }}
       } @else if (outcome.bookmarkers > 0) {
-        {{ countOf(outcome.bookmarkers, 'person', 'people') }} with a bookmark will be told.
+        {{ 'planner.bookmarkers' | t: { count: outcome.bookmarkers } }}
       } @else {
-        Nobody has bookmarked what moves.
+        {{ 'planner.noBookmarks' | t }}
       }
       @if (outcome.speakersWithMeetings > 0) {
-        {{ countOf(outcome.speakersWithMeetings, 'speaker') }} whose meeting now clashes will be told.
+        {{ 'planner.speakersTold' | t: { count: outcome.speakersWithMeetings } }}
       }
     </p>
     @if (delay.error(); as error) {
@@ -100,7 +106,7 @@
         (ionChange)="addsToRecent.set($event.detail.checked)"
         labelPlacement="end"
       >
-        Add to the delay already made
+        {{ 'planner.addToDelay' | t }}
       </ion-checkbox>
     }
     <ion-button
@@ -109,15 +115,15 @@
       [busy]="delay.stage() === 'saving'"
       (click)="apply()"
     >
-      Delay by {{ repeats ? 'another ' : '' }}{{ minutes() }} min
+      {{ (repeats ? 'planner.delayByAnother' : 'planner.delayBy') | t: { count: minutes() } }}
     </ion-button>
   </footer>
 } @else if (delay.error(); as error) {
   <app-send-notice [of]="delay.sender.notice()" />
   <p class="notice danger" role="alert">
-    {{ online() ? messageOf(error) : 'Running late needs a connection.' }}
-    <ion-button fill="outline" size="small" (click)="delay.preview()">Retry</ion-button>
+    {{ online() ? messageOf(error) : ('planner.offline' | t) }}
+    <ion-button fill="outline" size="small" (click)="delay.preview()">{{ 'common.retry' | t }}</ion-button>
   </p>
 } @else if (delay.stage() === 'loading') {
-  <p class="meta pad" role="status">Working out the new times…</p>
+  <p class="meta pad" role="status">{{ 'planner.working' | t }}</p>
 }

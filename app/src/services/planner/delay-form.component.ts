@@ -11,9 +11,9 @@ import {
 } from '@angular/core';
 import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import type { DelayMode } from '@core/types/api/schedule';
-import { countOf } from '@core/utils/text/count-of';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { messageOf } from '../../lib/net/api-error';
 import { Clock } from '../../lib/net/clock';
@@ -26,12 +26,14 @@ import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component'
 import { Sheets } from '../../lib/ui/sheets';
 import { Agenda } from '../programme/agenda.service';
 import { ClashLabels } from '../programme/clash-labels.service';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { DelayPreview } from './delay-preview.service';
 
-const MODES: { mode: DelayMode; label: string }[] = [
-  { mode: 'overrun', label: 'Ends later; the room’s day follows' },
-  { mode: 'shift', label: 'Starts later; the room’s day follows' },
-  { mode: 'extend', label: 'Ends later; nothing else moves' },
+const MODES: { mode: DelayMode; label: PlainKey }[] = [
+  { mode: 'overrun', label: 'planner.overrun' },
+  { mode: 'shift', label: 'planner.shift' },
+  { mode: 'extend', label: 'planner.extend' },
 ];
 
 /** How late one session is, with a preview of all that follows from it. Closes with its outcome. */
@@ -39,6 +41,7 @@ const MODES: { mode: DelayMode; label: string }[] = [
   selector: 'app-delay-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     FieldComponent,
     ForumTimePipe,
@@ -99,7 +102,6 @@ export class DelayFormComponent {
 
   protected readonly modes = MODES;
   protected readonly usualMinutes = [5, 10, 15, 30];
-  protected readonly countOf = countOf;
   protected readonly minutes = signal(10);
   protected readonly mode = linkedSignal({
     source: this.sessionId,
@@ -121,7 +123,7 @@ export class DelayFormComponent {
     const minutes = this.minutes();
     return Number.isInteger(minutes) && minutes >= 1 && minutes <= AGENDA_LIMITS.lateMinutes
       ? undefined
-      : `1 to ${AGENDA_LIMITS.lateMinutes}`;
+      : t('planner.minutesRange', { most: AGENDA_LIMITS.lateMinutes });
   });
   protected readonly newClashes = computed(() => {
     const moved = new Map(

@@ -1,12 +1,12 @@
 import { effect, inject, Injectable } from '@angular/core';
 import type { DelayInput, DelayOutcome } from '@core/types/api/schedule';
-import { momentLabel, wallTime } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
-import { CurrentForum } from '../../lib/data/current-forum';
 import { Drafts } from '../../lib/storage/drafts';
 import { PreviewedAction } from '../../lib/previews/previewed-action';
 import { sendNotices } from '../../lib/sends/send-notices';
 import { Sender } from '../../lib/sends/sender';
+import { t } from '../../lib/i18n/wording';
 
 type Terms = Pick<DelayInput, 'sessionId' | 'mode' | 'minutes'>;
 
@@ -17,13 +17,13 @@ const keyOf = (sessionId: string): string => `delay:${sessionId}`;
 export class DelayPreview extends PreviewedAction<DelayOutcome> {
   private readonly api = inject(Api);
   private readonly drafts = inject(Drafts);
-  private readonly zone = inject(CurrentForum).zone;
+
   private terms!: Terms;
 
   readonly sender = new Sender({
     key: () => keyOf(this.terms.sessionId),
     content: () => this.terms,
-    summary: () => `${this.terms.minutes} min late`,
+    summary: () => t('planner.late', { count: this.terms.minutes }),
     // The new preview names the delay, and asks before adding to it.
     onArrived: () => void this.preview(),
     final: () => true,
@@ -55,7 +55,7 @@ export class DelayPreview extends PreviewedAction<DelayOutcome> {
     const body = { ...this.terms, fingerprint };
     let outcome: DelayOutcome | undefined;
     await this.drafts.set(keyOf(body.sessionId), {
-      label: `A delay of ${body.minutes} min`,
+      label: phrase('planner.draft', { count: body.minutes }),
       value: this.terms,
     });
     await this.sender
@@ -67,11 +67,14 @@ export class DelayPreview extends PreviewedAction<DelayOutcome> {
   }
 
   protected linesOf({ moves, heldBack }: DelayOutcome): string[] {
-    const lines = moves.map(
-      ({ title, to }) =>
-        `${title}: ${momentLabel(Date.parse(to.start), this.zone())}–${wallTime(Date.parse(to.end), this.zone()).time}`,
+    const lines = moves.map(({ title, to }) =>
+      t('planner.move', {
+        title,
+        start: { moment: Date.parse(to.start) },
+        end: { time: Date.parse(to.end) },
+      }),
     );
-    return [...lines, heldBack ? 'Nobody is told' : 'Bookmarkers are told'];
+    return [...lines, heldBack ? t('planner.nobodyTold') : t('planner.bookmarkersTold')];
   }
 
   private async dropSettled(): Promise<void> {

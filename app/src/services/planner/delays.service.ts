@@ -4,6 +4,7 @@ import { loader } from '../../lib/data/resource';
 import { Socket } from '../../lib/net/socket';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { Agenda } from '../programme/agenda.service';
+import { t, wording } from '../../lib/i18n/wording';
 
 /** The latest delays, by any organiser. */
 @Injectable()
@@ -26,12 +27,8 @@ export class Delays {
     const work = this.api.call('POST /delays/:id/undo', { params: { id } }).then(() => this.reload());
     if (await this.dialogs.attempt(work)) {
       const titles = this.latest.value()?.find((delay) => delay.id === id)?.leftAlone ?? [];
-      const kept = new Intl.ListFormat('en-GB').format(titles.map((title) => `“${title}”`));
-      this.dialogs.toast(
-        kept
-          ? `Undone, but for ${kept}, retimed by hand since.`
-          : 'The sessions are back at their earlier times.',
-      );
+      const kept = wording().list(titles.map((title) => t('planner.quoted', { title })));
+      this.dialogs.toast(kept ? t('planner.undoneBut', { titles: kept }) : t('planner.undone'));
     }
     this.undoing.set(false);
   }

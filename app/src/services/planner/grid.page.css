@@ -4,7 +4,7 @@
 }
 
 app-publishing {
-  margin-left: auto;
+  margin-inline-start: auto;
 }
 
 .clashes {

@@ -1,8 +1,8 @@
-<app-page wide heading="Grid" [eyebrow]="forum.zoneLabel()" [scroll]="false">
+<app-page wide [heading]="'planner.grid' | t" [eyebrow]="forum.zoneLabel()" [scroll]="false">
   <app-new-button actions [label]="'common.newSession' | t" link="new-session" />
   <app-segments
     console
-    label="Day"
+    [label]="'planner.day' | t"
     [options]="days.options()"
     [value]="day()"
     (valueChange)="chosenDay.set($event)"
@@ -19,22 +19,23 @@
         {{ clashCount() }}
       </ion-button>
     } @else if (agenda.sessions().length > 0) {
-      <span class="meta">No clashes</span>
+      <span class="meta">{{ 'planner.noClashes' | t }}</span>
     }
     <app-publishing />
   </div>
 
   @if (listing() && clashes().length > 0) {
-    <ul class="rows clashes" aria-label="Clashes">
+    <ul class="rows clashes" [attr.aria-label]="'planner.clashes' | t">
       @for (clash of clashes(); track $index) {
         <li class="row">
           <span class="row-main">
             <span class="row-meta"
-              >{{ clash.second.start | forumTime: 'moment' }} · {{ clashLabels.nameOf(clash) }} is needed
-              twice</span
+              >{{ clash.second.start | forumTime: 'moment' }} ·
+              {{ 'planner.neededTwice' | t: { name: clashLabels.nameOf(clash) } }}</span
             >
             <span>
-              <a [appLink]="'edit-session/' + clash.first.id">{{ clash.first.title }}</a> and
+              <a [appLink]="'edit-session/' + clash.first.id">{{ clash.first.title }}</a>
+              {{ 'planner.and' | t }}
               <a [appLink]="'edit-session/' + clash.second.id">{{ clash.second.title }}</a>
             </span>
           </span>
@@ -46,12 +47,8 @@
   @if (grid(); as grid) {
     <app-day-grid [day]="day()" [grid]="grid" [clashKinds]="clashKinds()" />
   } @else if (agenda.ready()) {
-    <app-empty
-      heading="No sessions on this day"
-      text="Add one, or bring the programme that you already have."
-      [icon]="icons.gridOutline"
-    >
-      <ion-button appLink="import-agenda">Import agenda</ion-button>
+    <app-empty [heading]="'planner.empty' | t" [text]="'planner.emptyText' | t" [icon]="icons.gridOutline">
+      <ion-button appLink="import-agenda">{{ 'importing.agenda' | t }}</ion-button>
     </app-empty>
   } @else {
     <app-load-state [source]="agenda.source" />

@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { findClashes } from '@core/utils/time/clashes';
-import { countOf } from '@core/utils/text/count-of';
 import { zonedInstant } from '@core/utils/time/zoned-instant';
 import { gridOutline } from 'ionicons/icons';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -19,6 +18,7 @@ import { ClashLabels } from '../programme/clash-labels.service';
 import { DayGridComponent } from './day-grid.component';
 import { PublishingComponent } from './publishing.component';
 import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 
 const CLASHES_LISTED = 100;
 
@@ -54,7 +54,9 @@ export class GridPage {
 
   private readonly allClashes = computed(() => findClashes(this.agenda.sessions()));
   protected readonly clashes = computed(() => this.allClashes().slice(0, CLASHES_LISTED));
-  protected readonly clashCount = computed(() => countOf(this.allClashes().length, 'clash', 'clashes'));
+  protected readonly clashCount = computed(() =>
+    t('planner.clashCount', { count: this.allClashes().length }),
+  );
   protected readonly clashKinds = computed(() => {
     const kinds = new Map<string, Set<string>>();
     for (const { kind, first, second } of this.allClashes()) {

@@ -3,18 +3,20 @@ import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 
 /** Whether participants see the agenda, and the button that changes it. */
 @Component({
   selector: 'app-publishing',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button],
+  imports: [TPipe, Button],
   host: { class: 'cluster' },
   template: `
     @if (forum.forum(); as current) {
       @let published = current.agendaPublished;
       <span class="badge" role="status" [class]="published ? 'go' : 'cue'">{{
-        published ? 'Published' : 'Held back'
+        published ? ('planner.published' | t) : ('planner.heldBack' | t)
       }}</span>
       <ion-button
         [fill]="!published ? 'solid' : 'outline'"
@@ -22,7 +24,7 @@ import { Dialogs } from '../../lib/ui/dialogs';
         [busy]="busy()"
         (click)="publish(!published)"
       >
-        {{ published ? 'Hold back' : 'Publish' }}
+        {{ published ? ('planner.holdBack' | t) : ('planner.publish' | t) }}
       </ion-button>
     }
   `,
@@ -36,14 +38,14 @@ export class PublishingComponent {
   protected async publish(agendaPublished: boolean): Promise<void> {
     const question = agendaPublished
       ? {
-          heading: 'Publish the agenda?',
-          text: 'Every participant will see its sessions and speakers.',
-          confirm: 'Publish',
+          heading: t('planner.publishQuestion'),
+          text: t('planner.publishText'),
+          confirm: t('planner.publish'),
         }
       : {
-          heading: 'Hold the agenda back?',
-          text: 'Only organisers will see sessions and speakers, and changes tell nobody. Bookmarks are kept.',
-          confirm: 'Hold back',
+          heading: t('planner.holdQuestion'),
+          text: t('planner.holdText'),
+          confirm: t('planner.holdBack'),
           danger: true,
         };
     if (!(await this.dialogs.confirm(question))) return;

@@ -13,6 +13,8 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import type { Session } from '../../types/agenda';
 import { SessionPickerComponent } from '../programme/session-picker.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { DelayFormComponent } from './delay-form.component';
 import { Delays } from './delays.service';
 
@@ -22,6 +24,7 @@ const DELAYS_SHOWN = 3;
   selector: 'app-running-late',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     EmptyComponent,
     ForumTimePipe,
@@ -33,10 +36,10 @@ const DELAYS_SHOWN = 3;
   ],
   providers: [Delays],
   template: `
-    <app-page appKeepFocus heading="Running late" [eyebrow]="zoneLabel()">
+    <app-page appKeepFocus [heading]="'planner.runningLate' | t" [eyebrow]="zoneLabel()">
       @if (undoable().length > 0) {
         <section>
-          <h2 class="strip" data-landing>Latest delays</h2>
+          <h2 class="strip" data-landing>{{ 'planner.latest' | t }}</h2>
           @for (delay of undoable() | steady; track delay.id) {
             <div [appRow]="delay" class="row wraps">
               <span class="row-main">
@@ -47,10 +50,10 @@ const DELAYS_SHOWN = 3;
                 fill="outline"
                 size="small"
                 [disabled]="delays.undoing()"
-                [label]="'Undo: ' + delay.summary"
+                [label]="'planner.undoOne' | t: { summary: delay.summary }"
                 (click)="delays.undo(delay.id)"
               >
-                Undo
+                {{ 'common.undo' | t }}
               </ion-button>
             </div>
           }
@@ -58,15 +61,11 @@ const DELAYS_SHOWN = 3;
       }
       <app-session-picker
         data-landing
-        heading="Which session is late?"
+        [heading]="'planner.which' | t"
         [offers]="offers"
         (chosen)="choose($event)"
       >
-        <app-empty
-          heading="No session to delay"
-          text="Sessions are listed here until 15 minutes after they end."
-          [icon]="icon"
-        />
+        <app-empty [heading]="'planner.noSession' | t" [text]="'planner.noSessionText' | t" [icon]="icon" />
       </app-session-picker>
     </app-page>
   `,
@@ -89,13 +88,13 @@ export class RunningLatePage {
   );
 
   protected async choose({ id }: Session): Promise<void> {
-    const outcome = await this.sheets.open<DelayOutcome>('How late is it?', DelayFormComponent, {
+    const outcome = await this.sheets.open<DelayOutcome>(t('planner.howLate'), DelayFormComponent, {
       sessionId: id,
     });
     const delayId = outcome?.id;
     if (!delayId) return;
-    this.dialogs.toast(outcome.heldBack ? 'The new times are saved.' : 'The new times are out.', {
-      action: { label: 'Undo', run: () => this.delays.undo(delayId) },
+    this.dialogs.toast(outcome.heldBack ? t('planner.saved') : t('planner.out'), {
+      action: { label: t('common.undo'), run: () => this.delays.undo(delayId) },
     });
     await this.delays.reload();
   }

@@ -1,9 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
-import { countOf } from '@core/utils/text/count-of';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t, wording } from '../../lib/i18n/wording';
 import { ParticipantImport } from './participant-import.service';
 
 const SHOWN_AT_ONCE = 200;
@@ -12,10 +13,10 @@ const SHOWN_AT_ONCE = 200;
 @Component({
   selector: 'app-cancelled-people',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IonCheckbox],
+  imports: [TPipe, Button, IonCheckbox],
   template: `
     <h3 class="strip">
-      Cancelled, but still on the list <span>{{ people().length.toLocaleString('en') }}</span>
+      {{ 'participantImport.cancelled' | t }} <span>{{ wording().number(people().length) }}</span>
     </h3>
     @for (person of shown(); track person.id) {
       <ion-checkbox
@@ -25,17 +26,23 @@ const SHOWN_AT_ONCE = 200;
         labelPlacement="end"
       >
         <span class="row-main">
-          <span class="row-title">{{ person.name ?? person.email }}</span>
+          <span class="row-title"
+            ><bdi>{{ person.name ?? person.email }}</bdi></span
+          >
           @if (person.name) {
-            <span class="row-meta">{{ person.email }}</span>
+            <span class="row-meta"
+              ><bdi>{{ person.email }}</bdi></span
+            >
           }
         </span>
       </ion-checkbox>
     }
     <div class="stack tight pad">
-      <p class="meta">The import leaves them on the list, so they can still sign in.</p>
+      <p class="meta">{{ 'participantImport.cancelledText' | t }}</p>
       @if (people().length > shown().length) {
-        <ion-button fill="outline" expand="block" (click)="limit.set(people().length)">Show all</ion-button>
+        <ion-button fill="outline" expand="block" (click)="limit.set(people().length)">{{
+          'participantImport.showAll' | t
+        }}</ion-button>
       }
       <ion-button
         fill="outline"
@@ -45,7 +52,7 @@ const SHOWN_AT_ONCE = 200;
         [busy]="busy()"
         (click)="remove()"
       >
-        Remove {{ count() }}
+        {{ 'participantImport.remove' | t: { count: leaving().length } }}
       </ion-button>
     </div>
   `,
@@ -61,6 +68,7 @@ export class CancelledPeopleComponent {
   private readonly dialogs = inject(Dialogs);
   private readonly flow = inject(ParticipantImport);
 
+  protected readonly wording = wording;
   protected readonly busy = signal(false);
   protected readonly limit = signal(SHOWN_AT_ONCE);
   protected readonly kept = signal(new Set<string>());
@@ -68,7 +76,6 @@ export class CancelledPeopleComponent {
   protected readonly leaving = computed(() =>
     this.shown().flatMap(({ id }) => (this.kept().has(id) ? [] : id)),
   );
-  protected readonly count = computed(() => countOf(this.leaving().length, 'person', 'people'));
 
   protected toggle(id: string): void {
     const kept = new Set(this.kept());
@@ -77,13 +84,20 @@ export class CancelledPeopleComponent {
   }
 
   protected async remove(): Promise<void> {
-    const [ids, count] = [this.leaving(), this.count()];
-    const text =
-      'Any accounts that they have are deleted, with their bookmarks, messages and meetings. This cannot be undone.';
-    if (!(await this.dialogs.confirm({ heading: `Remove ${count}?`, text, confirm: 'Remove', danger: true })))
+    const ids = this.leaving();
+    const count = ids.length;
+    const text = t('participantImport.removeText');
+    if (
+      !(await this.dialogs.confirm({
+        heading: t('participantImport.removeQuestion', { count }),
+        text,
+        confirm: t('common.remove'),
+        danger: true,
+      }))
+    )
       return;
     this.busy.set(true);
-    await this.dialogs.attempt(this.flow.removeCancelled(ids), `Removed ${count}.`);
+    await this.dialogs.attempt(this.flow.removeCancelled(ids), t('participantImport.removed', { count }));
     this.busy.set(false);
   }
 }

@@ -1,39 +1,41 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
 import { PARTICIPANT_FIELDS, type ParticipantField } from '@core/types/participant-columns';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { Button } from '../../lib/ui/button.directive';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
-const LABELS: Record<ParticipantField, string> = {
-  email: 'E-mail',
-  buyerEmail: 'If that is blank',
-  name: 'Full name',
-  firstName: 'First name',
-  lastName: 'Last name',
-  organisation: 'Organisation',
-  title: 'Job title',
-  role: 'Role',
-  status: 'Ticket status',
+const LABELS: Record<ParticipantField, PlainKey> = {
+  email: 'helpDesk.email',
+  buyerEmail: 'participantImport.buyerEmail',
+  name: 'participantImport.fullName',
+  firstName: 'participantImport.firstName',
+  lastName: 'participantImport.lastName',
+  organisation: 'helpDesk.organisation',
+  title: 'participantImport.jobTitle',
+  role: 'helpDesk.role',
+  status: 'participantImport.status',
 };
 
 /** Which column of the file fills which field. */
 @Component({
   selector: 'app-column-choice',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent],
+  imports: [TPipe, Button, FieldComponent],
   template: `
-    <h3 class="strip">Columns</h3>
-    <fieldset class="pad" aria-label="Columns" [disabled]="disabled()">
+    <h3 class="strip">{{ 'participantImport.columns' | t }}</h3>
+    <fieldset class="pad" [attr.aria-label]="'participantImport.columns' | t" [disabled]="disabled()">
       <div class="pair">
         @for (field of fields(); track field) {
           @let column = report().columns[field];
           <app-field
-            [label]="labels[field]"
+            [label]="labels[field] | t"
             [hint]="column === null ? '' : report().headers[column]?.example"
           >
             <select #choice (change)="choose(field, choice.value)">
               @if (field !== 'email') {
-                <option value="" [selected]="column === null">Not used</option>
+                <option value="" [selected]="column === null">{{ 'participantImport.notUsed' | t }}</option>
               }
               @for (header of report().headers; track $index) {
                 <option [value]="$index" [selected]="column === $index">{{ header.name }}</option>
@@ -43,7 +45,9 @@ const LABELS: Record<ParticipantField, string> = {
         }
       </div>
       @if (fields().length < all.length && report().headers.length > 1) {
-        <ion-button fill="clear" size="small" (click)="showAll.set(true)">Use more columns</ion-button>
+        <ion-button fill="clear" size="small" (click)="showAll.set(true)">{{
+          'participantImport.moreColumns' | t
+        }}</ion-button>
       }
     </fieldset>
   `,

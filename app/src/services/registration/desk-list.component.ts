@@ -7,31 +7,40 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import { nameOf, signInObstacle } from '../../utils/registration/desk-person';
+import { TPipe } from '../../lib/i18n/t.pipe';
 import { StandingComponent } from './standing.component';
 
 /** People as rows on a phone and as a table on a laptop, each with a sign-in one tap away. */
 @Component({
   selector: 'app-desk-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, RowDirective, StandingComponent, SteadyPipe],
+  imports: [TPipe, Button, IconComponent, RowDirective, StandingComponent, SteadyPipe],
   template: `
     <ul class="rows if-narrow">
       @for (person of people() | steady; track person.id) {
         <li [appRow]="person" class="row">
           <span class="row-main">
             <button type="button" class="row-link row-title" (click)="opened.emit(person)">
-              {{ nameOf(person) }}
+              <bdi>{{ nameOf(person) }}</bdi>
             </button>
             @if (person.organisation) {
-              <span class="row-meta">{{ person.organisation }}</span>
+              <span class="row-meta"
+                ><bdi>{{ person.organisation }}</bdi></span
+              >
             }
             @if (person.name) {
-              <span class="row-meta">{{ person.email }}</span>
+              <span class="row-meta"
+                ><bdi>{{ person.email }}</bdi></span
+              >
             }
             <app-standing [person]="person" />
           </span>
           @if (canSignIn(person)) {
-            <ion-button fill="outline" [label]="'Sign in ' + nameOf(person)" (click)="signIn.emit(person)">
+            <ion-button
+              fill="outline"
+              [label]="'helpDesk.signInPerson' | t: { name: nameOf(person) }"
+              (click)="signIn.emit(person)"
+            >
               <app-icon [icon]="qr" />
             </ion-button>
           }
@@ -42,11 +51,13 @@ import { StandingComponent } from './standing.component';
       <table class="table linked">
         <thead>
           <tr>
-            <th scope="col">Name</th>
-            <th scope="col">Organisation</th>
-            <th scope="col">E-mail</th>
-            <th scope="col">Standing</th>
-            <th scope="col"><span class="sr-only">Sign in</span></th>
+            <th scope="col">{{ 'helpDesk.name' | t }}</th>
+            <th scope="col">{{ 'helpDesk.organisation' | t }}</th>
+            <th scope="col">{{ 'helpDesk.email' | t }}</th>
+            <th scope="col">{{ 'helpDesk.standing' | t }}</th>
+            <th scope="col">
+              <span class="sr-only">{{ 'helpDesk.signIn' | t }}</span>
+            </th>
           </tr>
         </thead>
         <tbody>
@@ -54,21 +65,25 @@ import { StandingComponent } from './standing.component';
             <tr [appRow]="person">
               <td>
                 <button type="button" class="row-link" (click)="opened.emit(person)">
-                  {{ nameOf(person) }}
+                  <bdi>{{ nameOf(person) }}</bdi>
                 </button>
               </td>
-              <td>{{ person.organisation }}</td>
-              <td class="muted">{{ person.email }}</td>
+              <td>
+                <bdi>{{ person.organisation }}</bdi>
+              </td>
+              <td class="muted">
+                <bdi>{{ person.email }}</bdi>
+              </td>
               <td><app-standing [person]="person" /></td>
               <td>
                 @if (canSignIn(person)) {
                   <ion-button
                     fill="clear"
                     size="small"
-                    [label]="'Sign in ' + nameOf(person)"
+                    [label]="'helpDesk.signInPerson' | t: { name: nameOf(person) }"
                     (click)="signIn.emit(person)"
                   >
-                    <app-icon slot="start" [icon]="qr" />Sign in
+                    <app-icon slot="start" [icon]="qr" />{{ 'helpDesk.signIn' | t }}
                   </ion-button>
                 }
               </td>

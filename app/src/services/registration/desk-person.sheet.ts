@@ -5,6 +5,7 @@ import type { Role } from '@core/types/fields';
 import { DESK_LIMITS } from '@core/types/limits/participant';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { qrCodeOutline } from 'ionicons/icons';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { Editing } from '../../lib/forms/editing';
@@ -16,13 +17,16 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
-import { nameOf, ROLE_CHOICES, signInObstacle } from '../../utils/registration/desk-person';
+import { nameOf, ROLE_CHOICES, ROLE_LABELS, signInObstacle } from '../../utils/registration/desk-person';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { StandingComponent } from './standing.component';
 
 /** Closes with the person when their sign-in should be shown next. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     FieldComponent,
     IconComponent,
@@ -70,7 +74,7 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
   protected readonly save = new Editing({
     name: 'desk-person',
     id: () => this.person().id,
-    label: () => `The registration of ${nameOf(this.person())}`,
+    label: () => phrase('helpDesk.registrationOf', { name: nameOf(this.person()) }),
     form: this.form,
     schema: deskPatch,
     body: (values) => values,
@@ -78,14 +82,14 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
       record: this.saved,
       fetch: () => this.api.call('GET /desk/people/:id', { params: this.params() }),
       fields: ({ email, role, doorVolunteer }) => ({ email, role, doorVolunteer }),
-      labels: { email: 'E-mail address', role: 'Role' },
-      words: { role: (role) => ROLE_CHOICES.find(({ value }) => value === role)?.label ?? role },
+      labels: { email: phrase('helpDesk.address'), role: phrase('helpDesk.role') },
+      words: { role: (role) => t(ROLE_LABELS[role]) },
       update: (body) => this.api.call('PATCH /desk/people/:id', { params: this.params(), body }),
     },
     confirm: async ({ role }) => role !== 'organiser' || this.confirmOrganiser(),
     done: (person) => {
       this.show(person);
-      this.dialogs.toast('Changes saved.');
+      this.dialogs.toast(t('helpDesk.saved'));
     },
   });
 
@@ -93,7 +97,7 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
   protected readonly suspend = new Editing({
     name: 'suspension',
     scope: () => this.person().id,
-    label: () => `The suspension of ${nameOf(this.person())}`,
+    label: () => phrase('helpDesk.suspensionOf', { name: nameOf(this.person()) }),
     form: this.reasonForm,
     schema: suspension,
     body: (values) => values,
@@ -132,13 +136,11 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
 
   protected async remove(): Promise<void> {
     const name = nameOf(this.current());
-    const text = this.current().signedIn
-      ? 'Their account is deleted, with their profile, bookmarks, messages and meetings. This cannot be undone.'
-      : 'They can no longer sign in, unless they are added or imported again.';
+    const text = this.current().signedIn ? t('helpDesk.removeAccount') : t('helpDesk.removeEntry');
     const removed = await this.dialogs.attemptIfSure(
-      { heading: `Remove ${name}?`, text, confirm: 'Remove' },
+      { heading: t('helpDesk.removeQuestion', { name }), text, confirm: t('common.remove') },
       () => this.api.call('DELETE /desk/people/:id', { params: this.params() }),
-      `${name} was removed.`,
+      t('helpDesk.removed', { name }),
     );
     if (!removed) return;
     this.changed()(null);
@@ -148,9 +150,9 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
 
   private confirmOrganiser(): Promise<boolean> {
     return this.dialogs.confirm({
-      heading: `Make ${nameOf(this.current())} an organiser?`,
-      text: 'Organisers see everyone’s address and can change or erase everything.',
-      confirm: 'Make organiser',
+      heading: t('helpDesk.organiserQuestion', { name: nameOf(this.current()) }),
+      text: t('helpDesk.organiserText'),
+      confirm: t('helpDesk.makeOrganiser'),
     });
   }
 

@@ -6,26 +6,27 @@ import { Button } from '../../lib/ui/button.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { ShownSignInComponent } from '../account/shown-sign-in.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, LoadStateComponent, ShownSignInComponent],
+  imports: [TPipe, Button, LoadStateComponent, ShownSignInComponent],
   template: `
     @if (pass.value(); as shown) {
       <div class="stack pad">
         <app-shown-sign-in
-          scanHint="Let them scan this with their phone’s camera."
-          typeHint="Or they enter their address in the app, choose “I have a code” and type:"
+          [scanHint]="'helpDesk.scanHint' | t"
+          [typeHint]="'helpDesk.typeHint' | t"
           [shown]="shown"
           (used)="markSignedIn()"
           (renew)="pass.reload()"
         >
-          They are told by e-mail.
+          {{ 'helpDesk.told' | t }}
         </app-shown-sign-in>
-        <ion-button expand="block" (click)="sheets.close(true)">Next person</ion-button>
+        <ion-button expand="block" (click)="sheets.close(true)">{{ 'helpDesk.next' | t }}</ion-button>
       </div>
     } @else {
-      <app-load-state offlineText="A sign-in needs a connection." [source]="pass" />
+      <app-load-state [offlineText]="'helpDesk.signInOffline' | t" [source]="pass" />
     }
   `,
 })

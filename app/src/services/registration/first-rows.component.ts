@@ -1,14 +1,21 @@
 import { ChangeDetectionStrategy, Component, computed, input, resource } from '@angular/core';
 import { FIRST_ROWS, firstRows } from '../../utils/registration/first-rows';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 /** The start of a CSV file, read on the device, to hold against the columns chosen or the reason for a refusal. */
 @Component({
   selector: 'app-first-rows',
+  imports: [TPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (rows().length > 0) {
-      <h3 class="strip">How the file starts</h3>
-      <div class="table-wrap" role="region" aria-label="How the file starts" tabindex="0">
+      <h3 class="strip">{{ 'participantImport.firstRows' | t }}</h3>
+      <div
+        class="table-wrap"
+        role="region"
+        [attr.aria-label]="'participantImport.firstRows' | t"
+        tabindex="0"
+      >
         <table class="table">
           <tbody>
             @for (row of rows(); track row.number) {

@@ -12,6 +12,7 @@ import {
 import type { DeskFilter, DeskPerson } from '@core/types/api/help-desk';
 import { DESK_LIMITS } from '@core/types/limits/participant';
 import { personAddOutline, searchOutline } from 'ionicons/icons';
+import type { PlainKey } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { pagedList, settled } from '../../lib/data/paged-list';
@@ -25,25 +26,28 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { nameOf, signInObstacle } from '../../utils/registration/desk-person';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { DeskListComponent } from './desk-list.component';
 import { DeskPersonSheet } from './desk-person.sheet';
 import { DeskSignInSheet } from './desk-sign-in.sheet';
 import { WalkInSheet } from './walk-in.sheet';
 
-const FILTERS: { value: DeskFilter | undefined; label: string }[] = [
-  { value: undefined, label: 'Everyone' },
-  { value: 'not-signed-in', label: 'Not signed in' },
-  { value: 'signed-in', label: 'Signed in' },
-  { value: 'speaker', label: 'Speakers' },
-  { value: 'partner', label: 'Partners' },
-  { value: 'organiser', label: 'Organisers' },
-  { value: 'volunteer', label: 'Door volunteers' },
-  { value: 'suspended', label: 'Suspended' },
+const FILTERS: { value: DeskFilter | undefined; label: PlainKey }[] = [
+  { value: undefined, label: 'helpDesk.everyone' },
+  { value: 'not-signed-in', label: 'helpDesk.notSignedIn' },
+  { value: 'signed-in', label: 'helpDesk.signedIn' },
+  { value: 'speaker', label: 'helpDesk.speakers' },
+  { value: 'partner', label: 'helpDesk.partners' },
+  { value: 'organiser', label: 'helpDesk.organisers' },
+  { value: 'volunteer', label: 'helpDesk.volunteers' },
+  { value: 'suspended', label: 'helpDesk.suspended' },
 ];
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     DeskListComponent,
     EmptyComponent,
@@ -108,19 +112,24 @@ export class HelpDeskPage {
 
   protected async addWalkIn(): Promise<void> {
     const typed = this.people.items()?.length ? '' : this.text().trim();
-    const added = await this.sheets.open<DeskPerson>('Add a walk-in', WalkInSheet, { typed });
+    const added = await this.sheets.open<DeskPerson>(t('helpDesk.addWalkIn'), WalkInSheet, { typed });
     if (!added) return;
-    if (signInObstacle(added, this.isOrganiser())) this.dialogs.toast(`${nameOf(added)} is on the list.`);
+    if (signInObstacle(added, this.isOrganiser()))
+      this.dialogs.toast(t('helpDesk.added', { name: nameOf(added) }));
     else await this.signIn(added);
     await this.people.source.reload();
   }
 
   protected async signIn(person: DeskPerson): Promise<void> {
     const changed = (now: DeskPerson): void => this.replace(person.id, now);
-    const next = await this.sheets.open<boolean>(`Sign in ${nameOf(person)}`, DeskSignInSheet, {
-      person,
-      changed,
-    });
+    const next = await this.sheets.open<boolean>(
+      t('helpDesk.signInPerson', { name: nameOf(person) }),
+      DeskSignInSheet,
+      {
+        person,
+        changed,
+      },
+    );
     if (!next) return;
     this.text.set('');
     this.search().focus();

@@ -1,17 +1,19 @@
-<app-page appKeepFocus heading="Import participants">
+<app-page appKeepFocus [heading]="'importing.participants' | t">
   @let report = flow.report();
   @let progress = flow.progress();
   @if (flow.file(); as file) {
     <div class="row wraps">
       <app-icon [icon]="fileIcon" />
       <span class="row-main">
-        <span class="row-title">{{ file.name }}</span>
+        <span class="row-title"
+          ><bdi>{{ file.name }}</bdi></span
+        >
         @if (report?.source; as source) {
-          <span class="row-meta">{{ source }} export</span>
+          <span class="row-meta">{{ 'participantImport.export' | t: { source } }}</span>
         }
       </span>
       <ion-button fill="clear" size="small" [disabled]="flow.stage() === 'saving'" (click)="flow.clear()">
-        Another file
+        {{ 'importing.another' | t }}
       </ion-button>
     </div>
     @if (report) {
@@ -24,22 +26,20 @@
     }
   } @else {
     <div class="stack pad">
-      <p>Only people on the participant list can sign in. You see a preview before anything changes.</p>
+      <p>{{ 'participantImport.intro' | t }}</p>
       @if (!online()) {
-        <p class="notice cue">Importing needs a connection.</p>
+        <p class="notice cue">{{ 'importing.offline' | t }}</p>
       }
       <app-file-picker
-        label="Choose a file"
-        hint="CSV or Excel, or an export of Eventbrite, pretix, Tito, Luma or Google Forms as downloaded"
+        [label]="'participantImport.choose' | t"
+        [hint]="'participantImport.chooseHint' | t"
         accept=".csv,.tsv,.txt,.xlsx,text/*"
         [disabled]="!online()"
         (picked)="flow.choose($event)"
       />
-      <app-field
-        label="Or paste addresses"
-        hint="From a mail’s recipients or a spreadsheet, with or without names."
-      >
+      <app-field [label]="'participantImport.paste' | t" [hint]="'participantImport.pasteHint' | t">
         <textarea
+          dir="auto"
           #box
           rows="4"
           autocapitalize="off"
@@ -54,18 +54,17 @@
         [disabled]="!pasted().trim() || !online()"
         (click)="previewPasted()"
       >
-        Preview addresses
+        {{ 'participantImport.previewPasted' | t }}
       </ion-button>
     </div>
-    <h2 class="strip">Your own spreadsheet</h2>
+    <h2 class="strip">{{ 'importing.spreadsheet' | t }}</h2>
     <div class="pad">
       <ul class="stack tight muted">
-        <li>It needs a column <span class="mono">email</span>.</li>
-        <li>A column <span class="mono">role</span> may say participant, speaker, partner or organiser.</li>
-        <li>Names, organisations and job titles fill in people’s profiles.</li>
+        <li>{{ 'participantImport.emailColumn' | t }}</li>
+        <li>{{ 'participantImport.roleColumn' | t }}</li>
+        <li>{{ 'participantImport.profiles' | t }}</li>
         <li>
-          Import again whenever the list grows. Nobody is removed, blank cells change nothing, and corrections
-          at the help desk stay.
+          {{ 'participantImport.again' | t }}
         </li>
       </ul>
     </div>
@@ -74,18 +73,20 @@
   @if (progress || report) {
     <div footer class="stack tight">
       @if (progress) {
-        <app-progress [step]="progress.label" [percent]="progress.percent" />
+        <app-progress [step]="progress.label | say" [percent]="progress.percent" />
       } @else if (flow.stage() === 'done') {
         <div class="pair">
-          <ion-button fill="outline" appLink="desk">See the list</ion-button>
-          <ion-button appLink="invitations">Invite them</ion-button>
+          <ion-button fill="outline" appLink="desk">{{ 'participantImport.seeList' | t }}</ion-button>
+          <ion-button appLink="invitations">{{ 'participantImport.invite' | t }}</ion-button>
         </div>
       } @else {
         @if (flow.failure(); as failure) {
-          <p class="notice danger" role="alert">{{ failure.message }} Importing again is safe.</p>
+          <p class="notice danger" role="alert">
+            {{ 'participantImport.safe' | t: { failure: failure.message } }}
+          </p>
         }
         <ion-button expand="block" [disabled]="!action() || !online()" (click)="apply()">
-          {{ action() || 'Nothing new to import' }}
+          {{ action() || ('participantImport.nothing' | t) }}
         </ion-button>
       }
     </div>

@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { countOf } from '@core/utils/text/count-of';
 import { documentTextOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
 import { FieldComponent } from '../../lib/forms/field.component';
@@ -11,6 +10,8 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProgressComponent } from '../../lib/ui/progress.component';
 import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { FirstRowsComponent } from './first-rows.component';
 import { ListReportComponent } from './list-report.component';
 import { ParticipantImport } from './participant-import.service';
@@ -18,6 +19,8 @@ import { ParticipantImport } from './participant-import.service';
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
+    SayPipe,
     Button,
     FieldComponent,
     FilePickerComponent,
@@ -40,7 +43,7 @@ import { ParticipantImport } from './participant-import.service';
       flex: none;
     }
     ul {
-      padding-left: 1.25em;
+      padding-inline-start: 1.25em;
     }
   `,
 })
@@ -54,8 +57,8 @@ export class ImportParticipantsPage {
     const { added = 0, changed = 0, imported = 0 } = this.flow.report() ?? {};
     const replacing = this.flow.replacing().length;
     if (added + changed > 0 || this.flow.confirmOrganisers())
-      return `Import ${countOf(imported, 'person', 'people')}`;
-    return replacing ? `Apply ${countOf(replacing, 'change')}` : '';
+      return t('participantImport.import', { count: imported });
+    return replacing ? t('importing.apply', { count: replacing }) : '';
   });
 
   hasUnsavedChanges(): boolean {
@@ -63,7 +66,7 @@ export class ImportParticipantsPage {
   }
 
   protected previewPasted(): Promise<void> {
-    return this.flow.choose(new File([this.pasted()], 'Pasted addresses'));
+    return this.flow.choose(new File([this.pasted()], t('participantImport.pasted')));
   }
 
   protected async apply(): Promise<void> {

@@ -1,9 +1,9 @@
 import { inject, Injectable } from '@angular/core';
 import type { InvitationStatus } from '@core/types/api/participants';
-import { countOf } from '@core/utils/text/count-of';
 import { Api } from '../../lib/net/api';
 import { ConfirmedAction } from '../../lib/previews/confirmed-action';
 import type { Question } from '../../lib/ui/dialogs';
+import { t } from '../../lib/i18n/wording';
 
 /** Asks before mailing, with the number of people who would get a mail now. */
 @Injectable()
@@ -21,16 +21,19 @@ export class InvitationRun extends ConfirmedAction<InvitationStatus> {
   }
 
   protected linesOf({ uninvited, remindable }: InvitationStatus): string[] {
-    return [countOf(uninvited, 'invitation'), ...(this.remind ? [countOf(remindable, 'reminder')] : [])];
+    return [
+      t('invitationsPage.invitations', { count: uninvited }),
+      ...(this.remind ? [t('invitationsPage.reminders', { count: remindable })] : []),
+    ];
   }
 
   protected questionOf({ uninvited, remindable }: InvitationStatus): Question | undefined {
     const recipients = uninvited + (this.remind ? remindable : 0);
     if (recipients === 0) return undefined;
     return {
-      heading: `Mail ${countOf(recipients, 'person', 'people')}?`,
-      text: 'Sent mail cannot be taken back.',
-      confirm: 'Send',
+      heading: t('invitationsPage.question', { count: recipients }),
+      text: t('invitationsPage.final'),
+      confirm: t('invitationsPage.send'),
     };
   }
 }

@@ -1,54 +1,57 @@
-<app-page heading="Invitations" [refreshes]="[status]">
+<app-page [heading]="'invitationsPage.title' | t" [refreshes]="[status]">
   @if (status.value(); as now) {
     <div class="stack pad">
       <app-figures [figures]="figures()" />
       @if (now.sending) {
         <p class="notice cue" role="status">
-          Still sending to {{ people(now.sending) }}. Sign-in mail goes first, and you can leave this screen.
+          {{ 'invitationsPage.sending' | t: { count: now.sending } }}
         </p>
       } @else if (now.lastInvitedAt) {
-        <p class="meta">Last sent {{ now.lastInvitedAt | forumTime: 'zoned' }}.</p>
+        <p class="meta">
+          {{ 'invitationsPage.lastSent' | t: { at: (now.lastInvitedAt | forumTime: 'zoned') } }}
+        </p>
       }
       @if (now.delayReason) {
         <p class="notice danger reason">
-          The mail server is not taking some invitations, which are tried again for three days. It says:
-          {{ now.delayReason }}
+          {{ 'invitationsPage.delayed' | t: { reason: now.delayReason } }}
         </p>
       }
       @if (now.registered === now.signedIn) {
         <p class="notice go">
-          Everyone on the list has signed in. <a appLink="import-participants">Import more participants</a>
+          {{ 'invitationsPage.allIn' | t }}
+          <a appLink="import-participants">{{ 'invitationsPage.importMore' | t }}</a>
         </p>
       }
     </div>
     @if (now.failed) {
       <app-undelivered [count]="now.failed" [people]="now.undelivered" />
     }
-    <h2 class="strip">Write to those who have not signed in</h2>
+    <h2 class="strip">{{ 'invitationsPage.write' | t }}</h2>
     <form class="stack pad" [formGroup]="form" (ngSubmit)="send.run()">
-      <app-field label="Your own words (optional)" [max]="noteLength">
-        <textarea rows="3" formControlName="note"></textarea>
+      <app-field [label]="'invitationsPage.note' | t" [max]="noteLength">
+        <textarea dir="auto" rows="3" formControlName="note"></textarea>
       </app-field>
       @if (now.remindable) {
         <app-field
           ><ion-checkbox labelPlacement="end" formControlName="remind">{{
-            'Also remind ' + people(now.remindable) + ' invited before'
+            'invitationsPage.remind' | t: { count: now.remindable }
           }}</ion-checkbox></app-field
         >
       }
       @if (mail(); as mail) {
-        <section class="notice stack tight" aria-label="The mail">
-          <p class="label">The mail</p>
+        <section class="notice stack tight" [attr.aria-label]="'invitationsPage.mail' | t">
+          <p class="label">{{ 'invitationsPage.mail' | t }}</p>
           <h3>{{ mail.subject }}</h3>
-          <p class="prose">{{ mail.text }}</p>
+          <p class="prose" dir="auto">{{ mail.text }}</p>
         </section>
       }
       <p class="meta">
-        The mail holds no sign-in link, so it never expires and is safe to forward. People can be reminded the
-        next day.
+        {{ 'invitationsPage.noLink' | t }}
       </p>
       <app-submit class="docked" [of]="send" [disabled]="!recipients()">{{
-        recipients() ? 'Invite ' + people(recipients()) : 'Nobody to invite now'
+        recipients()
+          ? ('invitationsPage.invite' | t: { count: recipients() })
+          : ('invitationsPage.nobody' | t)
       }}</app-submit>
     </form>
   } @else {

@@ -3,11 +3,11 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { invitationRequest } from '@core/types/api/participants';
 import { MINUTE, SECOND, TEXT_LIMITS } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
 import { invitationText } from '@core/utils/text/invitation-text';
 import { chooseLocale } from '@core/utils/i18n/locale';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { filter, interval } from 'rxjs';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -22,14 +22,15 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { wordingIn } from '../../lib/i18n/wording-in';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { InvitationRun } from './invitation-run.service';
 import { UndeliveredComponent } from './undelivered.component';
-
-const people = (count: number): string => countOf(count, 'person', 'people');
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     FieldComponent,
     FiguresComponent,
     ForumTimePipe,
@@ -65,7 +66,7 @@ export class InvitationsPage implements HoldsUnsavedChanges {
   protected readonly form = inject(NonNullableFormBuilder).group({ note: '', remind: false });
   protected readonly send = new Editing({
     name: 'invitation',
-    label: () => 'Your words for the invitation',
+    label: () => phrase('invitationsPage.draft'),
     form: this.form,
     schema: invitationRequest,
     body: (values) => values,
@@ -78,13 +79,12 @@ export class InvitationsPage implements HoldsUnsavedChanges {
         }),
       ),
     done: ({ invited }) => {
-      this.dialogs.toast(`Invited ${people(invited)}.`);
+      this.dialogs.toast(t('invitationsPage.invited', { count: invited }));
       return this.status.reload();
     },
   });
   private readonly draft = toSignal(this.form.valueChanges, { initialValue: this.form.value });
 
-  protected readonly people = people;
   protected readonly noteLength = TEXT_LIMITS.comment;
   protected readonly recipients = computed(() => {
     const { uninvited = 0, remindable = 0 } = this.status.value() ?? {};
@@ -93,9 +93,9 @@ export class InvitationsPage implements HoldsUnsavedChanges {
   protected readonly figures = computed(() => {
     const { registered = 0, signedIn = 0, uninvited = 0 } = this.status.value() ?? {};
     return [
-      { label: 'Registered', value: registered, tone: 'var(--ink)' },
-      { label: 'Signed in', value: signedIn, tone: 'var(--go)' },
-      { label: 'To invite', value: uninvited, tone: 'var(--cue)' },
+      { label: t('invitationsPage.registered'), value: registered, tone: 'var(--ink)' },
+      { label: t('helpDesk.signedIn'), value: signedIn, tone: 'var(--go)' },
+      { label: t('invitationsPage.toInvite'), value: uninvited, tone: 'var(--cue)' },
     ];
   });
   private readonly mailWording = wordingIn(computed(() => chooseLocale(this.current.forum()?.locales ?? [])));
@@ -108,7 +108,7 @@ export class InvitationsPage implements HoldsUnsavedChanges {
         this.mailWording(),
         forum,
         config.publicUrl,
-        '(their address)',
+        t('invitationsPage.theirAddress'),
         this.draft().note?.trim() ?? null,
       )
     );

@@ -4,6 +4,9 @@ import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { FiguresComponent } from '../../lib/ui/figures.component';
 import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
+import { ROLE_LABELS } from '../../utils/registration/desk-person';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 import { CancelledPeopleComponent } from './cancelled-people.component';
 import { ColumnChoiceComponent } from './column-choice.component';
 import { ParticipantImport } from './participant-import.service';
@@ -14,6 +17,7 @@ import { RowRemarksComponent } from './row-remarks.component';
   selector: 'app-list-report',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     CancelledPeopleComponent,
     ColumnChoiceComponent,
     FiguresComponent,
@@ -29,16 +33,16 @@ import { RowRemarksComponent } from './row-remarks.component';
         <app-preview-changes [changes]="changes" />
       }
       <div role="status" data-landing>
-        <h2 class="title">{{ done() ? summary() : 'Preview' }}</h2>
+        <h2 class="title">{{ done() ? summary() : ('importing.preview' | t) }}</h2>
         <p class="muted">
-          {{ done() ? 'Everyone imported can sign in now. No mail was sent.' : 'Nothing has changed yet.' }}
+          {{ done() ? ('participantImport.done' | t) : ('importing.nothingYet' | t) }}
         </p>
       </div>
       <app-figures [figures]="figures()" />
       @if (result.organisersRequested.length && !done()) {
         <div class="notice cue">
           <p>
-            This list names new organisers, who see everyone’s address and can change or erase everything:
+            {{ 'participantImport.organisers' | t }}
           </p>
           <p class="organisers">{{ organisers() }}</p>
           <ion-checkbox
@@ -47,8 +51,12 @@ import { RowRemarksComponent } from './row-remarks.component';
             (ionChange)="flow.confirmOrganisers.set($event.detail.checked)"
             labelPlacement="end"
           >
-            Make
-            {{ result.organisersRequested.length === 1 ? 'this person an organiser' : 'them organisers' }}
+            {{
+              (result.organisersRequested.length === 1
+                ? 'participantImport.makeOne'
+                : 'participantImport.makeAll'
+              ) | t
+            }}
           </ion-checkbox>
         </div>
       }
@@ -64,19 +72,29 @@ import { RowRemarksComponent } from './row-remarks.component';
         (chosen)="flow.chooseColumn($event.field, $event.column)"
       />
       @if (result.sample.length) {
-        <h3 class="strip">{{ result.imported > result.sample.length ? 'The first people' : 'People' }}</h3>
+        <h3 class="strip">
+          {{
+            result.imported > result.sample.length
+              ? ('participantImport.firstPeople' | t)
+              : ('participantImport.people' | t)
+          }}
+        </h3>
         <ul class="rows">
           @for (person of result.sample; track person.email) {
             <li class="row wraps">
               <span class="row-main">
-                <span class="row-title">{{ person.name ?? person.email }}</span>
+                <span class="row-title"
+                  ><bdi>{{ person.name ?? person.email }}</bdi></span
+                >
                 @if (person.name || person.organisation) {
                   <span class="row-meta"
                     >{{ person.email }}{{ person.organisation ? ' · ' + person.organisation : '' }}</span
                   >
                 }
               </span>
-              <span class="badge" [class.accent]="person.role !== 'participant'">{{ person.role }}</span>
+              <span class="badge" [class.accent]="person.role !== 'participant'">{{
+                roleLabels[person.role] | t
+              }}</span>
             </li>
           }
         </ul>
@@ -85,8 +103,8 @@ import { RowRemarksComponent } from './row-remarks.component';
     @if (result.cancelled.length) {
       <app-cancelled-people [people]="result.cancelled" />
     }
-    <app-row-remarks heading="Skipped rows" [remarks]="result.problems" />
-    <app-row-remarks heading="Notes" [remarks]="result.notes" />
+    <app-row-remarks [heading]="'participantImport.skippedRows' | t" [remarks]="result.problems" />
+    <app-row-remarks [heading]="'participantImport.notes' | t" [remarks]="result.notes" />
   `,
   styles: `
     .organisers {
@@ -103,10 +121,11 @@ export class ListReportComponent {
   readonly report = input.required<ParticipantImportReport>();
 
   protected readonly flow = inject(ParticipantImport);
+  protected readonly roleLabels = ROLE_LABELS;
   protected readonly done = computed(() => this.flow.stage() === 'done');
   protected readonly summary = computed(() => {
     const { imported, skipped } = this.report();
-    return `${imported.toLocaleString('en')} imported, ${skipped.toLocaleString('en')} skipped`;
+    return t('participantImport.summary', { imported, skipped });
   });
   protected readonly organisers = computed(() =>
     this.report()
@@ -116,10 +135,10 @@ export class ListReportComponent {
   protected readonly figures = computed(() => {
     const { added, changed, unchanged, skipped } = this.report();
     return [
-      { label: 'New', value: added, tone: 'var(--go)' },
-      { label: 'Changed', value: changed, tone: 'var(--cue)' },
-      { label: 'Unchanged', value: unchanged, tone: 'var(--ink)' },
-      { label: 'Skipped', value: skipped, tone: 'var(--danger)' },
+      { label: t('participantImport.new'), value: added, tone: 'var(--go)' },
+      { label: t('importing.changed'), value: changed, tone: 'var(--cue)' },
+      { label: t('importing.unchanged'), value: unchanged, tone: 'var(--ink)' },
+      { label: t('importing.skipped'), value: skipped, tone: 'var(--danger)' },
     ];
   });
 }

@@ -5,10 +5,11 @@ import { MINUTE } from '@core/types/limits/common';
 import type { ParticipantField } from '@core/types/participant-columns';
 import { DESK_LIMITS } from '@core/types/limits/participant';
 import type { ImportApproval } from '@core/types/preview';
-import { countOf } from '@core/utils/text/count-of';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { PreviewedImport, type Upload, UPLOAD_SHARE } from '../../lib/previews/previewed-import';
 import { Socket } from '../../lib/net/socket';
+import { t } from '../../lib/i18n/wording';
 
 const REMOVED_PER_REQUEST = DESK_LIMITS.removedAtOnce / 10;
 
@@ -16,7 +17,10 @@ const REMOVED_PER_REQUEST = DESK_LIMITS.removedAtOnce / 10;
 @Injectable()
 export class ParticipantImport extends PreviewedImport<ParticipantImportReport> {
   private readonly api = inject(Api);
-  protected readonly noun = 'list';
+  protected readonly stepLabels = {
+    sending: 'participantImport.sending',
+    reading: 'participantImport.reading',
+  } as const;
   private columns: ParticipantImportOptions['columns'] = {};
 
   private readonly organisers = computed(() =>
@@ -34,8 +38,8 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
       .on('participants:progress')
       .pipe(takeUntilDestroyed())
       .subscribe(({ done, total }) => {
-        const verb = this.stage() === 'saving' ? 'Saved' : 'Checked';
-        const label = `${verb} ${done.toLocaleString('en')} of ${total.toLocaleString('en')}`;
+        const key = this.stage() === 'saving' ? 'participantImport.saved' : 'participantImport.checked';
+        const label = phrase(key, { done, total });
         const percent = UPLOAD_SHARE + ((100 - UPLOAD_SHARE) * done) / total;
         this.step.set({ label, percent });
       });
@@ -77,9 +81,11 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
 
   protected effectsOf({ added, changed, problems, notes }: ParticipantImportReport): string[] {
     return [
-      countOf(added, 'new person', 'new people'),
-      countOf(changed, 'changed person', 'changed people'),
-      ...[...problems, ...notes].map(({ value, reason }) => `${value}: ${reason}`),
+      t('participantImport.newPeople', { count: added }),
+      t('participantImport.changedPeople', { count: changed }),
+      ...[...problems, ...notes].map(({ value, reason }) =>
+        t('importing.remark', { subject: value, reason }),
+      ),
     ];
   }
 

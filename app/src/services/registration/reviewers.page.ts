@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/cor
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type IssuedPass, passRequest, type ReviewerPass } from '@core/types/api/reviewers';
 import { DESK_LIMITS } from '@core/types/limits/participant';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { Editing } from '../../lib/forms/editing';
@@ -17,10 +18,13 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { t } from '../../lib/i18n/wording';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    TPipe,
     Button,
     FieldComponent,
     ForumTimePipe,
@@ -57,12 +61,12 @@ export class ReviewersPage {
   protected readonly issued = signal<IssuedPass | undefined>(undefined);
   protected readonly longest = DESK_LIMITS.reviewerDays;
   protected readonly form = inject(NonNullableFormBuilder).group({
-    label: 'Store review',
+    label: t('reviewersPage.defaultName'),
     days: Number(DESK_LIMITS.reviewerDefaultDays),
   });
   protected readonly issue = new Editing({
     name: 'reviewer',
-    label: () => 'A sign-in for a store reviewer',
+    label: () => phrase('reviewersPage.draft'),
     form: this.form,
     schema: passRequest,
     body: (values) => values,
@@ -78,16 +82,16 @@ export class ReviewersPage {
   }
 
   protected async copy({ email, code }: IssuedPass): Promise<void> {
-    const notes = `Sign in with the e-mail address ${email}. On the next screen, enter the code ${code}. No mail is needed, and the code works more than once.`;
+    const notes = t('reviewersPage.notes', { email, code });
     await this.copier.copy(notes);
   }
 
   protected async revoke({ id, label }: ReviewerPass): Promise<void> {
-    const text = 'The reviewer is signed out at once, and their account is deleted.';
+    const text = t('reviewersPage.revokeText');
     const revoked = await this.dialogs.attemptIfSure(
-      { heading: `Revoke “${label}”?`, text, confirm: 'Revoke' },
+      { heading: t('reviewersPage.revokeQuestion', { label }), text, confirm: t('reviewersPage.revoke') },
       () => this.api.call('DELETE /reviewers/:id', { params: { id } }),
-      'Sign-in revoked.',
+      t('reviewersPage.revoked'),
     );
     if (!revoked) return;
     if (this.issued()?.id === id) this.issued.set(undefined);

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core';
 import type { RowRemark } from '@core/types/api/participant-import';
 import { ShowMoreComponent } from '../../lib/ui/show-more.component';
+import { TPipe } from '../../lib/i18n/t.pipe';
+import { wording } from '../../lib/i18n/wording';
 
 const FIRST_SHOWN = 10;
 
@@ -8,19 +10,21 @@ const FIRST_SHOWN = 10;
 @Component({
   selector: 'app-row-remarks',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ShowMoreComponent],
+  imports: [TPipe, ShowMoreComponent],
   template: `
     @if (remarks().length; as count) {
       <h3 class="strip">
-        {{ heading() }} <span>{{ count.toLocaleString('en') }}</span>
+        {{ heading() }} <span>{{ wording().number(count) }}</span>
       </h3>
       <ul class="rows" [attr.aria-label]="heading()">
         @for (remark of remarks().slice(0, shown()); track $index) {
           <li class="row wraps">
-            <span class="label">Row {{ remark.row }}</span>
+            <span class="label">{{ 'participantImport.row' | t: { row: remark.row.toString() } }}</span>
             <span class="row-main">
               @if (remark.value) {
-                <span class="row-title">{{ remark.value }}</span>
+                <span class="row-title"
+                  ><bdi>{{ remark.value }}</bdi></span
+                >
               }
               <span class="row-meta">{{ remark.reason }}</span>
             </span>
@@ -44,5 +48,6 @@ export class RowRemarksComponent {
   readonly heading = input.required<string>();
   readonly remarks = input.required<RowRemark[]>();
 
+  protected readonly wording = wording;
   protected readonly shown = signal(FIRST_SHOWN);
 }

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, input, signal } from '@angular/core
 import type { InvitationStatus } from '@core/types/api/participants';
 import { Button } from '../../lib/ui/button.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 const FIRST_SHOWN = 5;
 
@@ -9,12 +10,12 @@ const FIRST_SHOWN = 5;
 @Component({
   selector: 'app-undelivered',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, LinkDirective],
+  imports: [TPipe, Button, LinkDirective],
   template: `
     <h2 class="strip">
-      Not delivered <span>{{ count() }}</span>
+      {{ 'invitationsPage.undelivered' | t }} <span>{{ count() }}</span>
     </h2>
-    <p class="row meta">Open a person to correct their address. They can then be invited again.</p>
+    <p class="row meta">{{ 'invitationsPage.undeliveredText' | t }}</p>
     <ul class="rows">
       @for (person of people().slice(0, limit()); track person.id) {
         <li>
@@ -22,7 +23,9 @@ const FIRST_SHOWN = 5;
             <span class="row-main">
               <span class="row-title" dir="auto">{{ person.name ?? person.email }}</span>
               @if (person.name) {
-                <span class="row-meta">{{ person.email }}</span>
+                <span class="row-meta"
+                  ><bdi>{{ person.email }}</bdi></span
+                >
               }
               <span class="row-meta error">{{ person.reason }}</span>
             </span>
@@ -32,11 +35,13 @@ const FIRST_SHOWN = 5;
     </ul>
     @if (people().length > limit()) {
       <div class="pad">
-        <ion-button fill="outline" expand="block" (click)="limit.set(people().length)">Show more</ion-button>
+        <ion-button fill="outline" expand="block" (click)="limit.set(people().length)">{{
+          'helpDesk.showMore' | t
+        }}</ion-button>
       </div>
     } @else if (count() > people().length) {
       <p class="row meta">
-        These are the first {{ people().length }}. The help desk marks all of them “Mail bounced”.
+        {{ 'invitationsPage.firstUndelivered' | t: { count: people().length } }}
       </p>
     }
   `,

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { walkIn } from '@core/types/api/help-desk';
 import type { Role } from '@core/types/fields';
+import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { Editing } from '../../lib/forms/editing';
@@ -10,32 +11,33 @@ import { SubmitComponent } from '../../lib/forms/submit.component';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { ROLE_CHOICES } from '../../utils/registration/desk-person';
+import { TPipe } from '../../lib/i18n/t.pipe';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [TPipe, FieldComponent, ReactiveFormsModule, SubmitComponent],
   template: `
     <form class="stack pad" novalidate [formGroup]="form" (ngSubmit)="save.run()">
-      <app-field label="E-mail address">
-        <input type="email" autocomplete="off" autocapitalize="off" formControlName="email" />
+      <app-field [label]="'helpDesk.address' | t">
+        <input type="email" dir="ltr" autocomplete="off" autocapitalize="off" formControlName="email" />
       </app-field>
-      <app-field label="Name (optional)">
-        <input autocomplete="off" autocapitalize="words" formControlName="name" />
+      <app-field [label]="'helpDesk.optionalName' | t">
+        <input dir="auto" autocomplete="off" autocapitalize="words" formControlName="name" />
       </app-field>
-      <app-field label="Organisation (optional)"
-        ><input autocomplete="off" formControlName="organisation"
+      <app-field [label]="'helpDesk.optionalOrganisation' | t"
+        ><input dir="auto" autocomplete="off" formControlName="organisation"
       /></app-field>
       @if (isOrganiser()) {
-        <app-field label="Role">
+        <app-field [label]="'helpDesk.role' | t">
           <select formControlName="role">
             @for (role of roles; track role.value) {
-              <option [value]="role.value">{{ role.label }}</option>
+              <option [value]="role.value">{{ role.label | t }}</option>
             }
           </select>
         </app-field>
       }
       <app-submit [of]="save">
-        {{ form.value.role === 'organiser' ? 'Add an organiser, with full control' : 'Add and show sign-in' }}
+        {{ form.value.role === 'organiser' ? ('helpDesk.addOrganiser' | t) : ('helpDesk.addAndSignIn' | t) }}
       </app-submit>
     </form>
   `,
@@ -57,7 +59,7 @@ export class WalkInSheet implements OnInit, HoldsUnsavedChanges {
   });
   protected readonly save = new Editing({
     name: 'walk-in',
-    label: () => 'A walk-in',
+    label: () => phrase('helpDesk.walkInDraft'),
     form: this.form,
     schema: walkIn,
     body: (values) => values,

@@ -9,9 +9,9 @@ const session = (id: string, start: string, end: string, roomId: string | null =
 const gridOf = (...sessions: Session[]) =>
   dayGrid(sessions, ['attic', 'empty', 'hall'], at('00:00'), 'Europe/Brussels');
 const places = ({ blocks }: GridColumn) =>
-  blocks.map(({ top, length, lane, lanes }) => [top, length, lane, lanes]);
+  blocks.map(({ top, length, subcolumn, subcolumns }) => [top, length, subcolumn, subcolumns]);
 
-it('gives sessions that overlap in a room a lane each', () => {
+it('gives sessions that overlap in a room a subcolumn each', () => {
   const grid = gridOf(
     session('a', '09:30', '11:00'),
     session('b', '10:00', '10:30'),
@@ -41,7 +41,7 @@ it('draws a one-minute talk five minutes long, beside what it would cover', () =
   ]);
 });
 
-it('has a column for each room in use, and a last one for the rest that widens with its lanes', () => {
+it('has a column for each room in use, and a last one for the rest that widens with its subcolumns', () => {
   const rooms = ['hall', 'attic', null, null, null, 'deleted'];
   const { columns } = gridOf(...rooms.map((roomId, index) => session(`${index}`, '09:00', '10:00', roomId)));
   expect(columns.map(({ roomId, width }) => [roomId, width])).toEqual([

@@ -6,7 +6,7 @@ import type { DayGrid, GridBlock, GridColumn } from '../../types/grid';
 
 /** Anything shorter is drawn this long, so that it can be read and tapped. */
 const SHORTEST_DRAWN = 5 * MINUTE;
-/** In rem. It holds two lanes, and a column widens for more. */
+/** In rem. It holds two subcolumns, and a column widens for more. */
 export const ROOM_WIDTH = 10.5;
 
 /** From the whole hour before the first start to the last end, and at most a day. */
@@ -23,24 +23,24 @@ function gridSpan(sessions: readonly Session[], midnight: number, zone: string):
 function gridColumn(roomId: string | null, sessions: readonly Session[], span: Interval): GridColumn {
   const blocks: GridBlock[] = [];
   let cluster: GridBlock[] = [];
-  let laneEnds: number[] = [];
+  let subcolumnEnds: number[] = [];
   let widest = 2;
   const closeCluster = (): void => {
-    for (const block of cluster) blocks.push({ ...block, lanes: laneEnds.length });
-    widest = Math.max(widest, laneEnds.length);
-    [cluster, laneEnds] = [[], []];
+    for (const block of cluster) blocks.push({ ...block, subcolumns: subcolumnEnds.length });
+    widest = Math.max(widest, subcolumnEnds.length);
+    [cluster, subcolumnEnds] = [[], []];
   };
   for (const session of sessions) {
     const start = Math.max(session.start, span.start);
     const end = Math.max(Math.min(session.end, span.end), start + SHORTEST_DRAWN);
-    if (laneEnds.every((laneEnd) => laneEnd <= start)) closeCluster();
-    const free = laneEnds.findIndex((laneEnd) => laneEnd <= start);
-    const lane = free < 0 ? laneEnds.length : free;
-    laneEnds[lane] = end;
+    if (subcolumnEnds.every((subcolumnEnd) => subcolumnEnd <= start)) closeCluster();
+    const free = subcolumnEnds.findIndex((subcolumnEnd) => subcolumnEnd <= start);
+    const subcolumn = free < 0 ? subcolumnEnds.length : free;
+    subcolumnEnds[subcolumn] = end;
     cluster.push({
       session,
-      lane,
-      lanes: 1,
+      subcolumn,
+      subcolumns: 1,
       top: (start - span.start) / MINUTE,
       length: (end - start) / MINUTE,
     });
