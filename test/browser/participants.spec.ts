@@ -42,45 +42,51 @@ test('an organiser previews an export, removes a cancellation, invites, and find
   await button(page, 'Choose another file').click();
   await expect(page.getByLabel('Or paste addresses')).toHaveValue('nobody here');
 
-  await choose(
-    page,
-    'Guests\n\nName;E-Mail;Works for;Role;Status\nZoë Ek;zoe@example.org;Ek & Co;organiser;paid\nGo Ne;gone@example.org;;;refunded',
-  );
-  await expect(page.getByRole('region', { name: 'How the file starts' }).getByRole('row')).toHaveText([
-    /1\s*Guests/,
-    /3\s*Name\s*E-Mail\s*Works for/,
-    /4\s*Zoë Ek\s*zoe@example.org\s*Ek & Co/,
-    /5\s*Go Ne/,
-  ]);
-  await button(page, 'Use more columns').click();
-  await page.getByLabel('Organisation', { exact: true }).selectOption('Works for');
-  await expect(visible(page, 'zoe@example.org · Ek & Co')).toBeVisible();
-  await setChecked(page.getByRole('checkbox', { name: 'Make this person an organiser' }));
-  await expectAccessible(page);
-  await button(page, 'Import 1 person').click();
-  await expect(visible(page, '1 imported, 1 skipped')).toBeVisible();
-  await button(page, 'Remove 1 person').click();
-  await confirm(page, 'Remove');
-  await expect(visible(page, 'Removed 1 person.')).toBeVisible();
-  expect(await forum.organiser.call('GET /participants')).toEqual([
-    { email: forum.organiser.email, role: 'organiser' },
-    { email: 'zoe@example.org', role: 'organiser' },
-  ]);
+  await test.step('previews and imports the export', async () => {
+    await choose(
+      page,
+      'Guests\n\nName;E-Mail;Works for;Role;Status\nZoë Ek;zoe@example.org;Ek & Co;organiser;paid\nGo Ne;gone@example.org;;;refunded',
+    );
+    await expect(page.getByRole('region', { name: 'How the file starts' }).getByRole('row')).toHaveText([
+      /1\s*Guests/,
+      /3\s*Name\s*E-Mail\s*Works for/,
+      /4\s*Zoë Ek\s*zoe@example.org\s*Ek & Co/,
+      /5\s*Go Ne/,
+    ]);
+    await button(page, 'Use more columns').click();
+    await page.getByLabel('Organisation', { exact: true }).selectOption('Works for');
+    await expect(visible(page, 'zoe@example.org · Ek & Co')).toBeVisible();
+    await setChecked(page.getByRole('checkbox', { name: 'Make this person an organiser' }));
+    await expectAccessible(page);
+    await button(page, 'Import 1 person').click();
+    await expect(visible(page, '1 imported, 1 skipped')).toBeVisible();
+    await button(page, 'Remove 1 person').click();
+    await confirm(page, 'Remove');
+    await expect(visible(page, 'Removed 1 person.')).toBeVisible();
+    expect(await forum.organiser.call('GET /participants')).toEqual([
+      { email: forum.organiser.email, role: 'organiser' },
+      { email: 'zoe@example.org', role: 'organiser' },
+    ]);
+  });
 
-  await go(page, 'Invite them');
-  await page.getByLabel('Your own words').fill('Bring boots.');
-  await expect(page.getByRole('region', { name: 'The mail' })).toContainText('Bring boots.');
-  await expectAccessible(page);
-  await button(page, 'Invite 1 person').click();
-  await confirm(page, 'Send');
-  expect((await forum.mail.next('zoe@example.org')).text).toContain('Bring boots.');
-  await expect(button(page, 'Nobody to invite now')).toBeDisabled();
+  await test.step('invites the people', async () => {
+    await go(page, 'Invite them');
+    await page.getByLabel('Your own words').fill('Bring boots.');
+    await expect(page.getByRole('region', { name: 'The mail' })).toContainText('Bring boots.');
+    await expectAccessible(page);
+    await button(page, 'Invite 1 person').click();
+    await confirm(page, 'Send');
+    expect((await forum.mail.next('zoe@example.org')).text).toContain('Bring boots.');
+    await expect(button(page, 'Nobody to invite now')).toBeDisabled();
+  });
 
-  await go(page, 'Log');
-  await expect(page.getByRole('cell', { name: 'Invited 1 person.' })).toBeVisible();
-  await page.getByRole('searchbox').fill('gone@');
-  await expect(page.getByRole('row')).toHaveText([/When/, /Removed gone@example.org/]);
-  await expectAccessible(page);
+  await test.step('finds it in the log', async () => {
+    await go(page, 'Log');
+    await expect(page.getByRole('cell', { name: 'Invited 1 person.' })).toBeVisible();
+    await page.getByRole('searchbox').fill('gone@');
+    await expect(page.getByRole('row')).toHaveText([/When/, /Removed gone@example.org/]);
+    await expectAccessible(page);
+  });
 });
 
 test('a door volunteer signs a walk-in in by QR, and an organiser then corrects, suspends and removes them', async ({

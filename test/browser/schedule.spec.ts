@@ -17,77 +17,94 @@ test("an organiser builds a held-back programme in the forum's zone, sees its cl
   await confirm('Hold back');
   await expect(button('Publish')).toBeVisible();
 
-  await menu('Rooms');
-  await button('New room').click();
-  await page.getByLabel('Name').fill('Main Hall');
-  await button('Add room').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await test.step('adds a room', async () => {
+    await menu('Rooms');
+    await button('New room').click();
+    await page.getByLabel('Name').fill('Main Hall');
+    await button('Add room').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
 
-  await menu('Sessions');
-  await menu('New session');
-  await page.getByLabel('Starts').fill('2027-05-04T14:00');
-  await expect(page.getByLabel('Ends')).toHaveValue('2027-05-04T15:00');
-  await page.getByLabel('Ends').fill('2027-05-04T13:00');
-  await page.getByLabel('Room', { exact: true }).selectOption('Main Hall');
-  await page.getByLabel('Add a speaker').fill('Zoë Novák');
-  await button('Add “Zoë Novák” as a new speaker').click();
-  await expect(button('Remove Zoë Novák')).toBeVisible();
-  await button('Add session').click();
-  await expect(page.getByText('Fill this in.')).toBeVisible();
-  await page.getByLabel('Title').fill('Tides');
-  await button('Add session').click();
-  await expect(page.getByText('The end must be after the start.')).toBeVisible();
-  await expectAccessible(page);
-  await page.getByLabel('Ends').fill('2027-05-04T15:00');
-  await button('Add session').click();
-  await expect(page.getByRole('row', { name: /14:00–15:00.*Tides.*Main Hall.*Zoë Novák/ })).toBeVisible();
-  await page.setViewportSize({ width: 920, height: 700 });
-  await expect(page.getByRole('columnheader'), 'beside the menu on a tablet').toHaveText(['When', 'Session']);
-  await page.setViewportSize(LAPTOP);
+  await test.step('adds a session', async () => {
+    await menu('Sessions');
+    await menu('New session');
+    await page.getByLabel('Starts').fill('2027-05-04T14:00');
+    await expect(page.getByLabel('Ends')).toHaveValue('2027-05-04T15:00');
+    await page.getByLabel('Ends').fill('2027-05-04T13:00');
+    await page.getByLabel('Room', { exact: true }).selectOption('Main Hall');
+    await page.getByLabel('Add a speaker').fill('Zoë Novák');
+    await button('Add “Zoë Novák” as a new speaker').click();
+    await expect(button('Remove Zoë Novák')).toBeVisible();
+    await button('Add session').click();
+    await expect(page.getByText('Fill this in.')).toBeVisible();
+    await page.getByLabel('Title').fill('Tides');
+    await button('Add session').click();
+    await expect(page.getByText('The end must be after the start.')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByLabel('Ends').fill('2027-05-04T15:00');
+    await button('Add session').click();
+    await expect(page.getByRole('row', { name: /14:00–15:00.*Tides.*Main Hall.*Zoë Novák/ })).toBeVisible();
+    await page.setViewportSize({ width: 920, height: 700 });
+    await expect(page.getByRole('columnheader'), 'beside the menu on a tablet').toHaveText([
+      'When',
+      'Session',
+    ]);
+    await page.setViewportSize(LAPTOP);
+  });
   const [tides] = await forum.organiser.call('GET /sessions');
   expect(tides.start).toBe('2027-05-04T12:00:00.000Z');
 
-  await menu('Speakers');
-  await menu('Zoë Novák');
-  await page.getByLabel('Participant’s e-mail').fill(forum.organiser.email);
-  await button('Save speaker').click();
-  await expect(page.getByRole('row', { name: /Zoë Novák.*In the app/i })).toBeVisible();
+  await test.step('links its speaker to a participant', async () => {
+    await menu('Speakers');
+    await menu('Zoë Novák');
+    await page.getByLabel('Participant’s e-mail').fill(forum.organiser.email);
+    await button('Save speaker').click();
+    await expect(page.getByRole('row', { name: /Zoë Novák.*In the app/i })).toBeVisible();
+  });
 
   await addSession(forum, 'Ferries', { from: 120, roomId: tides.roomId, speakerIds: tides.speakerIds });
   const phone = await open(await forum.addPerson(), '/agenda');
-  await expect(phone.getByText('The agenda has not been published yet.')).toBeVisible();
-  await menu('Grid');
-  await button('2 clashes').click();
-  await expect(page.getByText('Zoë Novák is needed twice')).toBeVisible();
-  await expectAccessible(page);
-  await page.getByRole('link', { name: /Room clash.*Speaker clash.*Ferries/ }).click();
-  await expect(page.getByText('Main Hall is in use for “Tides”.')).toBeVisible();
-  await button('Cancel session').click();
-  await confirm('Cancel session');
-  await expect(button('Restore session')).toBeVisible();
-  await button('Back').click();
-  await expect(page.getByText('No clashes')).toBeVisible();
+  await test.step('sees the clash while the agenda is held back', async () => {
+    await expect(phone.getByText('The agenda has not been published yet.')).toBeVisible();
+    await menu('Grid');
+    await button('2 clashes').click();
+    await expect(page.getByText('Zoë Novák is needed twice')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('link', { name: /Room clash.*Speaker clash.*Ferries/ }).click();
+    await expect(page.getByText('Main Hall is in use for “Tides”.')).toBeVisible();
+    await button('Cancel session').click();
+    await confirm('Cancel session');
+    await expect(button('Restore session')).toBeVisible();
+    await button('Back').click();
+    await expect(page.getByText('No clashes')).toBeVisible();
+  });
 
-  await button('Publish').click();
-  await confirm('Publish');
-  await expect(phone.locator('app-session-row')).toContainText([/Tides/, /Ferries.*Cancelled/s]);
+  await test.step('publishes the agenda', async () => {
+    await button('Publish').click();
+    await confirm('Publish');
+    await expect(phone.locator('app-session-row')).toContainText([/Tides/, /Ferries.*Cancelled/s]);
+  });
 
-  await page.getByRole('link', { name: /Cancelled.*Ferries/ }).click();
-  await button('Delete session').click();
-  await confirm('Delete');
-  await expect(phone.locator('app-session-row')).toHaveCount(1);
+  await test.step('deletes the cancelled session', async () => {
+    await page.getByRole('link', { name: /Cancelled.*Ferries/ }).click();
+    await button('Delete session').click();
+    await confirm('Delete');
+    await expect(phone.locator('app-session-row')).toHaveCount(1);
+  });
 
-  await menu('Speakers');
-  await menu('Zoë Novák');
-  await button('Delete speaker').click();
-  await confirm('Delete');
-  await expect(page.getByText('No speakers yet')).toBeVisible();
-  await forum.organiser.call('PATCH /sessions/:id', { params: { id: tides.id }, body: { roomId: null } });
-  await menu('Rooms');
-  await button('Main Hall').click();
-  await button('Delete room').click();
-  await confirm('Delete');
-  await expect(page.getByText('No rooms yet')).toBeVisible();
+  await test.step('deletes the speaker and the room', async () => {
+    await menu('Speakers');
+    await menu('Zoë Novák');
+    await button('Delete speaker').click();
+    await confirm('Delete');
+    await expect(page.getByText('No speakers yet')).toBeVisible();
+    await forum.organiser.call('PATCH /sessions/:id', { params: { id: tides.id }, body: { roomId: null } });
+    await menu('Rooms');
+    await button('Main Hall').click();
+    await button('Delete room').click();
+    await confirm('Delete');
+    await expect(page.getByText('No rooms yet')).toBeVisible();
+  });
 });
 
 test('Running late is previewed, reaches a participant at once, and is undone', async ({ forum, open }) => {
