@@ -74,7 +74,9 @@ type OwnerSubject =
   | 'mail.removedSubject'
   | 'mail.addressSubject'
   | 'mail.roleSubject'
-  | 'mail.doorSubject';
+  | 'mail.doorSubject'
+  | 'mail.suspendedSubject'
+  | 'mail.reinstatedSubject';
 
 /** Tells the owner of an address what the desk did with it. Give `locale` where the address has lost its account. */
 export async function tellOwner(

@@ -142,13 +142,7 @@ export function suspendPerson(
         'person.suspended',
         `Suspended ${email}.${reason ? ` Reason: ${reason}` : ''}`,
       );
-      await tellOwner(
-        ctx,
-        tx,
-        email,
-        'account suspended',
-        'The organisers suspended your account. It cannot sign in.',
-      );
+      await tellOwner(ctx, tx, email, 'mail.suspendedSubject', phrase('mail.suspended'));
     }
     return describePerson(tx, actor, email);
   });
@@ -160,13 +154,10 @@ export function liftSuspension(ctx: Context, actor: Actor, id: string): Promise<
       await deleteSuspension(tx, email);
       await peopleChanged(ctx, tx, [email]);
       await recordAction(ctx, tx, actor, 'person.reinstated', `Lifted the suspension of ${email}.`);
-      await tellOwner(
-        ctx,
-        tx,
-        email,
-        'suspension lifted',
-        `You can sign in again at ${ctx.settings.publicUrl}`,
-      );
+      await tellOwner(ctx, tx, email, 'mail.reinstatedSubject', [
+        phrase('mail.reinstated'),
+        ctx.settings.publicUrl,
+      ]);
     }
     return describePerson(tx, actor, email);
   });

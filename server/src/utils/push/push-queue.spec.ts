@@ -52,7 +52,7 @@ test('whatever one participant sends, another’s news and four pushes of the or
     const send = (kind: 'participants' | 'everyone', sender?: string) => {
       const state = release(enqueue(queue, kind, [message(++serial)], now, sender), now);
       queue = state.queue;
-      return state.pushes.some((push) => push.serial === serial);
+      return state.pushes.some(({ latest }) => latest[0]!.serial === serial);
     };
     for (const gap of gaps) {
       now += gap;
