@@ -10,7 +10,7 @@ import { TPipe } from '../i18n/t.pipe';
   imports: [TPipe, Button],
   host: { class: 'stack pad' },
   template: `
-    <p class="notice danger" role="alert">{{ failure().message }} Nothing was changed.</p>
+    <p class="notice danger" role="alert">{{ failure().message }} {{ 'ui.nothingChanged' | t }}</p>
     @if (failure().temporary) {
       <ion-button fill="outline" expand="block" data-landing (click)="retry.emit()">{{
         'common.tryAgain' | t
