@@ -22,6 +22,7 @@ import { jobDelays } from './0023-job-delays';
 import { searchWords } from './0025-search-words';
 import { linkIssueTimes } from './0031-link-issue-times';
 import { deletedImports } from './0032-deleted-imports';
+import { storedPhrases } from './0033-stored-phrases';
 import { userLocales } from './0034-user-locales';
 import { translations } from './0035-translations';
 
@@ -50,6 +51,7 @@ export const migrations: Migration[] = [
   searchWords,
   linkIssueTimes,
   deletedImports,
+  storedPhrases,
   userLocales,
   translations,
 ];

@@ -6,6 +6,7 @@ import { product } from './routes';
 import { demo } from './services/demo/demo.service';
 import { init, printSignIn, serve, withContext, type InitOptions } from './services/runtime/commands.service';
 import { readSettings } from './utils/operations/read-settings';
+import { CommandError } from './types/command-error';
 
 const run = (command: (ctx: Context) => Promise<void>): Promise<void> =>
   withContext(product, readSettings(process.env), command);
@@ -67,6 +68,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
+  if (error instanceof CommandError) program.error(error.message);
   if (!(error instanceof Refusal)) throw error;
   const { english } = await import('./utils/i18n/wording-for');
   program.error(english.say(error.text));

@@ -3,6 +3,7 @@ import { MEETING_HOURS, SLOT_STEP } from '../types/limits/meeting';
 import { wallTime } from '../utils/time/forum-time';
 import { meetingHours, type ForumDates } from '../utils/time/free-slots';
 import type { Interval } from '../types/interval';
+import { phrase, type Phrase } from '../types/messages/phrase';
 
 export function isOnForumDay(forum: ForumDates, at: number): boolean {
   const { date } = wallTime(at, forum.timezone);
@@ -14,13 +15,13 @@ export function meetingHoursFault(
   forum: ForumDates,
   { start, end }: Interval,
   now: number,
-): string | undefined {
-  if (!isOnForumDay(forum, start)) return 'Meetings take place on the days of the forum.';
+): Phrase | undefined {
+  if (!isOnForumDay(forum, start)) return phrase('refusal.meetingDays');
   const hours = meetingHours(wallTime(start, forum.timezone).date, forum.timezone);
   if (start < hours.start || end > hours.end)
-    return `Meetings take place between ${MEETING_HOURS.opens} and ${MEETING_HOURS.closes}, forum time.`;
-  if ((start - hours.start) % SLOT_STEP !== 0) return 'Meetings start on a quarter hour.';
-  return start <= now ? 'This time has passed. Choose a later one.' : undefined;
+    return phrase('refusal.meetingHours', { opens: MEETING_HOURS.opens, closes: MEETING_HOURS.closes });
+  if ((start - hours.start) % SLOT_STEP !== 0) return phrase('refusal.quarterHour');
+  return start <= now ? phrase('refusal.timePassed') : undefined;
 }
 
 export function requireMeetingHours(forum: ForumDates, time: Interval, now: number): void {

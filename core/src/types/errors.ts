@@ -1,4 +1,5 @@
-import type { Text } from './messages/phrase';
+import { type Text, phrase } from './messages/phrase';
+import { type Findable, NOT_FOUND } from './messages/not-found';
 
 /** The body of every refusal: a stable code, and a sentence for people. */
 export interface ErrorBody {
@@ -43,10 +44,9 @@ export const refusalData = ({ status, code, text, details }: Refusal): RefusalDa
 export const refusalFrom = ({ status, code, text, details }: RefusalData): Refusal =>
   new Refusal(status, code, text, details);
 
-export const notFound = (thing: string): Refusal =>
-  new Refusal(404, 'not_found', `This ${thing} does not exist, or was removed.`);
+export const notFound = (thing: Findable): Refusal => new Refusal(404, 'not_found', phrase(NOT_FOUND[thing]));
 
-export const forbidden = (message: Text = 'You are not allowed to do this.'): Refusal =>
+export const forbidden = (message: Text = phrase('refusal.forbidden')): Refusal =>
   new Refusal(403, 'forbidden', message);
 
 export const invalid = (message: Text, field?: string): Refusal =>

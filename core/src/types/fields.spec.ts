@@ -2,9 +2,12 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { countCharacters } from './characters';
 import { clearableText, requiredText, text } from './fields';
+import { problem } from './messages/problem';
 
 it.each(['\u200b', '\u2060 \u200d', '\u3164', '\u2800', '\ufe0f\n\u00ad'])('%j counts as empty', (blank) => {
-  expect(requiredText(120).safeParse(blank).error?.issues).toMatchObject([{ message: 'Fill this in.' }]);
+  expect(requiredText(120).safeParse(blank).error?.issues).toMatchObject([
+    { message: problem('validation.fillIn') },
+  ]);
   expect(clearableText(120).parse(blank)).toBeNull();
 });
 

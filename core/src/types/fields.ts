@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { countCharacters, isBlank, withFewLines } from './characters';
 import { SHORT_TEXT, TEXT_LIMITS, UNITS_PER_CHARACTER } from './limits/common';
+import { problem } from './messages/problem';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;
@@ -18,15 +19,15 @@ export const text = (max: number): z.ZodString =>
   z
     .string()
     .trim()
-    .refine((value) => fits(value, max), { error: `Use at most ${max} characters.`, abort: true })
+    .refine((value) => fits(value, max), { error: problem('validation.tooLong', { max }), abort: true })
     .refine((value) => STORABLE.test(value), {
-      error: 'This holds a character that cannot be stored.',
+      error: problem('validation.unstorable'),
       abort: true,
     })
     .overwrite((value) => tidied(value, max))
     .meta({ maxLength: max });
 
-export const requiredText = (max: number): z.ZodString => text(max).min(1, 'Fill this in.');
+export const requiredText = (max: number): z.ZodString => text(max).min(1, problem('validation.fillIn'));
 
 /** Text that a request may clear with `null` or an empty string. */
 export const clearableText = (max: number): z.ZodType<string | null, string | null> =>
@@ -34,25 +35,25 @@ export const clearableText = (max: number): z.ZodType<string | null, string | nu
     .nullable()
     .transform((value) => value || null);
 
-export const id = z.string().regex(/^[\w-]{1,64}$/, 'This is not an id.');
+export const id = z.string().regex(/^[\w-]{1,64}$/, problem('validation.id'));
 
 /** A random secret from a link. */
-export const secret = z.string().regex(/^[\w-]{1,128}$/, 'This link is not complete.');
+export const secret = z.string().regex(/^[\w-]{1,128}$/, problem('validation.link'));
 
 export const email = text(TEXT_LIMITS.email)
   .max(TEXT_LIMITS.email)
   .toLowerCase()
   .regex(
     /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~.-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
-    'Enter an e-mail address, such as name@example.org.',
+    problem('validation.email'),
   );
 
 const withinCalendar = (value: string): boolean => value >= '1970' && value < '2200';
-const CALENDAR_RANGE = 'Use a year from 1970 to 2199.';
+const CALENDAR_RANGE = problem('validation.year');
 
 /** A time in a request: ISO 8601 with a zone, read as epoch milliseconds. */
 export const instantInput = z.iso
-  .datetime({ offset: true, abort: true, error: 'Give a time such as 2027-05-04T09:30:00Z.' })
+  .datetime({ offset: true, abort: true, error: problem('validation.instant') })
   .refine(withinCalendar, CALENDAR_RANGE)
   .transform((value) => Date.parse(value));
 
@@ -60,7 +61,7 @@ export const instantInput = z.iso
 export const instant = z.string().meta({ format: 'date-time' });
 
 export const date = z.iso
-  .date({ abort: true, error: 'Give a date as YYYY-MM-DD.' })
+  .date({ abort: true, error: problem('validation.date') })
   .refine(withinCalendar, CALENDAR_RANGE);
 
 /** `true` or `false` in a query string. */

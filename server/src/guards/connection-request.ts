@@ -1,27 +1,27 @@
 import { conflict, tooSoon } from '@core/types/errors';
 import { HOUR } from '@core/types/limits/common';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
+import { phrase } from '@core/types/messages/phrase';
 import type { ConnectionRow } from '../types/tables/directory';
 
 export function requireNoOpenConnection(existing: ConnectionRow | undefined): void {
-  if (existing?.state === 'accepted') throw conflict('already_connected', 'You are already connected.');
+  if (existing?.state === 'accepted') throw conflict('already_connected', phrase('refusal.alreadyConnected'));
   if (existing?.state === 'pending') {
-    throw conflict('already_requested', 'Your request is already waiting for an answer.');
+    throw conflict('already_requested', phrase('refusal.alreadyRequested'));
   }
 }
 
 export function requireCooldownOver(waitMs: number): void {
   if (waitMs <= 0) return;
   const hours = Math.ceil(waitMs / HOUR);
-  const when = hours === 1 ? 'within the hour' : `in ${hours} hours`;
-  throw tooSoon(`Your last request was declined. You can ask again ${when}.`, waitMs, 'cooldown');
+  throw tooSoon(phrase('refusal.cooldown', { hours }), waitMs, 'cooldown');
 }
 
 export function requireUnderRequestLimit(openRequests: number): void {
   if (openRequests >= PEOPLE_LIMITS.openRequests) {
     throw conflict(
       'too_many_requests',
-      `${PEOPLE_LIMITS.openRequests} of your requests await an answer. Withdraw some before you send more.`,
+      phrase('refusal.openRequests', { count: PEOPLE_LIMITS.openRequests }),
     );
   }
 }

@@ -2,6 +2,7 @@ import { tooSoon } from '@core/types/errors';
 import { DAY, HOUR, SIGN_IN } from '@core/types/limits/common';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { Rate } from '../lib/db/rate-counters';
 import type { Actor } from '../types/actor';
 
@@ -10,41 +11,41 @@ export type Holder = Pick<Actor, 'registrationId'>;
 
 /** Limits past which a request is refused. A name is part of its counters' keys, so it must not change. */
 const REFUSING = {
-  photos: { limit: 30, window: HOUR, refusal: 'That was many photos. Try again later.' },
+  photos: { limit: 30, window: HOUR, refusal: phrase('refusal.manyPhotos') },
   exports: {
     limit: PEOPLE_LIMITS.exportsPerHour,
     window: HOUR,
-    refusal: 'You have downloaded your data many times. Try again in an hour.',
+    refusal: phrase('refusal.manyExports'),
   },
   'connection-requests': {
     limit: PEOPLE_LIMITS.requestsPerDay,
     window: DAY,
-    refusal: 'That was many requests for one day. Try again tomorrow.',
+    refusal: phrase('refusal.manyConnections'),
   },
   'meeting-requests': {
     limit: MEETING_LIMITS.requestsPerDay,
     window: DAY,
-    refusal: 'That was many meeting requests for one day. Try again tomorrow.',
+    refusal: phrase('refusal.manyMeetings'),
   },
   /** Each send that is found not to have arrived stores a row. */
-  'closed-sends': { limit: 500, window: DAY, refusal: 'That was many failed sends. Try again later.' },
+  'closed-sends': { limit: 500, window: DAY, refusal: phrase('refusal.manyFailedSends') },
   'person-reports': {
     limit: PEOPLE_LIMITS.reportsPerDay,
     window: DAY,
-    refusal: 'That was many reports for one day. Please speak to an organiser.',
+    refusal: phrase('refusal.manyReports'),
   },
   /** A door volunteer's actions: one every three seconds, all hour. */
   desk: {
     limit: 1200,
     window: HOUR,
-    refusal: 'That was many people in one hour. Ask an organiser to take over.',
+    refusal: phrase('refusal.manyAtDesk'),
   },
   'device-codes': {
     limit: SIGN_IN.deviceCodesPerHour,
     window: HOUR,
-    refusal: 'That was many codes. Try again later, or sign in by e-mail.',
+    refusal: phrase('refusal.manyCodes'),
   },
-} satisfies Record<string, Rate & { refusal: string }>;
+} satisfies Record<string, Rate & { refusal: Phrase }>;
 
 /** With the limits whose callers decide what happens past them. */
 export const LIMITS = {
@@ -52,7 +53,7 @@ export const LIMITS = {
   mails: { limit: SIGN_IN.mailsPerWindow, window: SIGN_IN.mailWindow },
   'daily-mails': { limit: SIGN_IN.mailsPerDay, window: DAY },
   codes: { limit: SIGN_IN.wrongCodesPerDay, window: DAY },
-  // The rest count for a pair of people. Withdrawing a request and sending it again must not keep ringing a phone.
+  // The rest count for a pair of people. They stop repeated pushes when a request is withdrawn and sent again.
   'connection-requested': { limit: 1, window: DAY },
   'connection-accepted': { limit: 1, window: DAY },
   'meeting-alerts': { limit: MEETING_LIMITS.alertsPerPair, window: DAY },

@@ -1,10 +1,11 @@
 import { whyClosed } from '@core/guards/live-window';
 import { conflict, forbidden, type Refusal } from '@core/types/errors';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { Actor } from '../types/actor';
 import type { LiveSession } from '../types/live';
 import { isOrganiser } from './access';
 
-export const closed = (reason: string): Refusal => conflict('closed', reason);
+export const closed = (reason: Phrase): Refusal => conflict('closed', reason);
 
 /** The refusal of a vote, question or message outside the live window, or `null` within it. */
 export function refusalOutsideWindow(session: LiveSession, now: number): Refusal | null {
@@ -22,5 +23,5 @@ export const moderates = (actor: Actor, moderators: ReadonlySet<string>): boolea
   isOrganiser(actor) || moderators.has(actor.email);
 
 export function requireModerator(actor: Actor, moderators: ReadonlySet<string>): void {
-  if (!moderates(actor, moderators)) throw forbidden("Only this session's moderators can do this.");
+  if (!moderates(actor, moderators)) throw forbidden(phrase('refusal.moderatorsOnly'));
 }

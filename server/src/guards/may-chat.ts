@@ -1,4 +1,5 @@
 import { Refusal, tooSoon } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { MUTED_NOTICE } from '@core/types/limits/live';
 import type { LiveSession } from '../types/live';
 import { closed, refusalOutsideWindow } from './live-session';
@@ -11,11 +12,9 @@ export interface ChatFacts {
   nextTurnAt: number;
 }
 
-export const notYourTurn = (waitMs: number): Refusal =>
-  tooSoon('You can send one message every 5 seconds. Wait a moment.', waitMs);
+export const notYourTurn = (waitMs: number): Refusal => tooSoon(phrase('refusal.chatTurn'), waitMs);
 
-export const chatIsBusy = (waitMs: number): Refusal =>
-  tooSoon('The discussion is very busy. Wait a moment, then send again.', waitMs);
+export const chatIsBusy = (waitMs: number): Refusal => tooSoon(phrase('refusal.chatBusy'), waitMs);
 
 /** Why this person may not send a message now, or `null` if they may. */
 export function refusalToChat(
@@ -25,6 +24,6 @@ export function refusalToChat(
   const outside = refusalOutsideWindow(session, now);
   if (outside) return outside;
   if (muted) return new Refusal(403, 'muted', MUTED_NOTICE);
-  if (paused) return closed('A moderator has paused the discussion.');
+  if (paused) return closed(phrase('refusal.chatPaused'));
   return nextTurnAt > now ? notYourTurn(nextTurnAt - now) : null;
 }

@@ -2,18 +2,19 @@ import { conflict, invalid, Refusal } from '@core/types/errors';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Interval } from '@core/types/interval';
 import { overlaps } from '@core/utils/time/intervals';
+import { phrase } from '@core/types/messages/phrase';
 import type { Bit } from '../types/tables/columns';
 import type { MeetingRow } from '../types/tables/meetings';
 import { isOpen } from '../utils/meetings/meeting-sides';
 
 export function requireTakesMeetings({ meetingsEnabled }: { meetingsEnabled: Bit }): void {
-  if (!meetingsEnabled) throw new Refusal(403, 'meetings_off', 'This person is not taking meeting requests.');
+  if (!meetingsEnabled) throw new Refusal(403, 'meetings_off', phrase('refusal.noMeetings'));
 }
 
 /** While organisers have listed no meeting points, any place will do. */
 export function requireMeetingPoint(listed: string[], meetingPoint: string): void {
   if (listed.length > 0 && !listed.includes(meetingPoint)) {
-    throw invalid("Choose one of the forum's meeting points.", 'meetingPoint');
+    throw invalid(phrase('refusal.meetingPoint'), 'meetingPoint');
   }
 }
 
@@ -21,7 +22,7 @@ export function requireUnderMeetingRequestLimit(openRequests: number): void {
   if (openRequests >= MEETING_LIMITS.openRequests) {
     throw conflict(
       'too_many_requests',
-      `${MEETING_LIMITS.openRequests} of your meeting requests await an answer. Withdraw some before you send more.`,
+      phrase('refusal.openMeetingRequests', { count: MEETING_LIMITS.openRequests }),
     );
   }
 }
@@ -29,7 +30,7 @@ export function requireUnderMeetingRequestLimit(openRequests: number): void {
 /** Says nothing of who is busy, or why. */
 export function requireFree(busy: Interval[], span: Interval): void {
   if (busy.some((interval) => overlaps(interval, span))) {
-    throw conflict('slot_taken', 'This time is no longer free');
+    throw conflict('slot_taken', phrase('refusal.timeTaken'));
   }
 }
 
@@ -38,13 +39,13 @@ export function requireOtherTerms(standing: MeetingRow[], span: Interval, meetin
   const isSame = (row: MeetingRow): boolean =>
     row.start === span.start && row.end === span.end && row.meetingPoint === meetingPoint;
   if (standing.some(isSame)) {
-    throw conflict('same_terms', 'That changes nothing. Choose another time, length or meeting point.');
+    throw conflict('same_terms', phrase('refusal.sameTerms'));
   }
 }
 
 export function requireOpen(meeting: MeetingRow, now: number): void {
   if (isOpen(meeting, now)) return;
-  if (meeting.state === 'pending') throw conflict('expired', 'This request expired at its start.');
-  if (meeting.state === 'accepted') throw conflict('meeting_over', 'This meeting is over.');
-  throw conflict('already_answered', `This meeting was already ${meeting.state}.`);
+  if (meeting.state === 'pending') throw conflict('expired', phrase('refusal.requestExpired'));
+  if (meeting.state === 'accepted') throw conflict('meeting_over', phrase('refusal.meetingOver'));
+  throw conflict('already_answered', phrase('refusal.meetingAnswered', { state: meeting.state }));
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { nameKey } from '../utils/agenda-import/comparison/comparable';
 
 interface Named {
@@ -10,6 +11,6 @@ interface Named {
 export function requireOwnRoomName({ id, name }: Named, rooms: Named[]): void {
   const holders = rooms.filter((room) => nameKey(room.name) === nameKey(name));
   if (holders.length === 0 || holders.some((room) => room.id === id)) return;
-  const message = 'Another room has this name.';
+  const message = phrase('refusal.roomName');
   throw new Refusal(409, 'room_name_taken', message, { fields: { name: message } });
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@core/types/errors';
 import type { Translatable, Translations, TranslationsPatch } from '@core/types/translations';
 import { patchedTexts } from '@core/utils/i18n/translation-changes';
+import { phrase } from '@core/types/messages/phrase';
 
 type Fields = Record<string, unknown>;
 
@@ -42,7 +43,7 @@ export function requireUnchanged(current: object, patch: object, base: Fields = 
   );
   if (replacesUnseenTranslation(current, wanted, base)) changed.push('translations');
   if (changed.length === 0) return;
-  throw new Refusal(409, 'edit_conflict', 'Someone else changed this meanwhile, so nothing was saved.', {
+  throw new Refusal(409, 'edit_conflict', phrase('refusal.editConflict'), {
     current: Object.fromEntries(changed.map((field) => [field, field in stored ? stored[field] : {}])),
   });
 }

@@ -4,6 +4,7 @@ import type { Endpoints } from '../endpoint';
 import { clearableText, email, imageUrl, instant, requiredText, role, secret } from '../fields';
 import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { signInApi } from './sign-in';
+import { problem } from '../messages/problem';
 
 /** The caller's own profile. Nobody else sees its `email` or `pushAlias`. */
 export const me = z.object({
@@ -46,7 +47,7 @@ export const profilePatch = z
     meetingsEnabled: z.boolean(),
     shareContact: z.boolean(),
     locale: localeTag.nullable(),
-    conductAccepted: z.literal(true, 'Accept the code of conduct to go on.'),
+    conductAccepted: z.literal(true, problem('validation.acceptConduct')),
   })
   .partial();
 export type ProfilePatch = z.infer<typeof profilePatch>;
@@ -55,11 +56,14 @@ export const signInCode = z
   .string()
   .max(40)
   .overwrite((value) => value.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`), `Enter the ${SIGN_IN.codeDigits} digits of the code.`);
+  .regex(
+    new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`),
+    problem('validation.codeDigits', { digits: SIGN_IN.codeDigits }),
+  );
 
 export const signInProof = z.union(
   [z.object({ token: secret }), z.object({ email, code: signInCode })],
-  'Give the token of a link, or an e-mail address and its code.',
+  problem('validation.tokenOrCode'),
 );
 export type SignInProof = z.infer<typeof signInProof>;
 

@@ -7,6 +7,7 @@ import { asPreviewed, previewFields } from '../preview';
 import { signedIn } from './account';
 import { forumLocales, translatable, translated } from '../translation-fields';
 import { TRANSLATED_FIELDS } from '../limits/translations';
+import { problem } from '../messages/problem';
 
 function isTimeZone(name: string): boolean {
   try {
@@ -36,7 +37,7 @@ export type Forum = z.infer<typeof forum>;
 
 const forumBasics = z.object({
   name: requiredText(TEXT_LIMITS.name),
-  timezone: z.string().max(64).refine(isTimeZone, 'Use an IANA time zone, such as Europe/Brussels.'),
+  timezone: z.string().max(64).refine(isTimeZone, problem('validation.timeZone')),
   startDate: date,
   endDate: date,
 });
@@ -48,7 +49,7 @@ export const forumPatch = forumBasics
   .extend({
     meetingPoints: z.array(requiredText(TEXT_LIMITS.meetingPoint)).max(SIZE_LIMITS.meetingPoints),
     agendaPublished: z.boolean(),
-    accentColor: z.string().regex(/^#[0-9a-f]{6}$/i, 'Give a colour as #rrggbb.'),
+    accentColor: z.string().regex(/^#[0-9a-f]{6}$/i, problem('validation.colour')),
     contactEmail: email.nullable(),
     codeOfConduct: clearableText(TEXT_LIMITS.pageBody),
     locales: forumLocales,

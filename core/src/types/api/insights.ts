@@ -3,9 +3,10 @@ import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
+import { problem } from '../messages/problem';
 
 export const STARS = [1, 2, 3, 4, 5] as const;
-const STARS_ERROR = 'Choose one to five stars.';
+const STARS_ERROR = problem('validation.stars');
 
 export const ratingInput = z.object({
   stars: z.int(STARS_ERROR).min(1, STARS_ERROR).max(STARS.length, STARS_ERROR),

@@ -5,8 +5,9 @@ import { TEXT_LIMITS } from '../limits/common';
 import { MEETING_LENGTHS } from '../limits/meeting';
 import { resendable } from '../resendable';
 import { personCard } from './people';
+import { problem } from '../messages/problem';
 
-const length = z.literal(MEETING_LENGTHS, 'A meeting lasts 15 or 30 minutes.');
+const length = z.literal(MEETING_LENGTHS, problem('validation.meetingLength'));
 
 export const meeting = z.object({
   id: z.string(),
@@ -37,7 +38,7 @@ export type Meeting = z.infer<typeof meeting>;
 export const meetingTerms = z.object({
   start: instantInput,
   durationMin: length,
-  meetingPoint: text(TEXT_LIMITS.meetingPoint).min(1, 'Say where to meet.'),
+  meetingPoint: text(TEXT_LIMITS.meetingPoint).min(1, problem('validation.meetingPoint')),
   note: clearableText(TEXT_LIMITS.meetingNote).optional(),
   ...resendable,
 });

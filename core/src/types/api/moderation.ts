@@ -8,6 +8,7 @@ import { resendable } from '../resendable';
 import { moderatedMessage, mute } from './chat';
 import { poll } from './polls';
 import { question } from './questions';
+import { problem } from '../messages/problem';
 
 /** One of `sessionId`, `roomId` and `track` is set. */
 export const moderator = z.object({
@@ -30,7 +31,7 @@ export const newModerator = z
   })
   .refine(
     ({ sessionId, roomId, track }) => [sessionId, roomId, track].filter(Boolean).length === 1,
-    'Choose one session, one room or one track.',
+    problem('validation.oneScope'),
   );
 export type NewModerator = z.infer<typeof newModerator>;
 

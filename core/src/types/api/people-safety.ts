@@ -3,13 +3,14 @@ import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
 import { PEOPLE_LIMITS } from '../limits/people';
 import { resendable } from '../resendable';
+import { problem } from '../messages/problem';
 
 export const blockedPerson = z.object({ id: z.string(), displayName: z.string(), createdAt: instant });
 export type BlockedPerson = z.infer<typeof blockedPerson>;
 
 export const reportReason = z.enum(
   ['harassment', 'spam', 'profile', 'impersonation', 'other'],
-  'Choose a reason.',
+  problem('validation.reason'),
 );
 export type ReportReason = z.infer<typeof reportReason>;
 

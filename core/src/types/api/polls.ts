@@ -7,6 +7,7 @@ import { LIVE_LIMITS } from '../limits/live';
 import { resendable } from '../resendable';
 import { TRANSLATED_FIELDS } from '../limits/translations';
 import { translatable, translated } from '../translation-fields';
+import { problem } from '../messages/problem';
 
 export const pollState = z.enum(['draft', 'open', 'closed']);
 export type PollState = z.infer<typeof pollState>;
@@ -36,8 +37,8 @@ export const pollDraft = z.object({
   ...translatable(TRANSLATED_FIELDS.poll),
   options: z
     .array(z.object({ text: requiredText(TEXT_LIMITS.pollOption) }))
-    .min(LIVE_LIMITS.fewestOptions, `Give at least ${LIVE_LIMITS.fewestOptions} options.`)
-    .max(LIVE_LIMITS.mostOptions, `Give at most ${LIVE_LIMITS.mostOptions} options.`)
+    .min(LIVE_LIMITS.fewestOptions, problem('validation.fewOptions', { min: LIVE_LIMITS.fewestOptions }))
+    .max(LIVE_LIMITS.mostOptions, problem('validation.manyOptions', { max: LIVE_LIMITS.mostOptions }))
     .superRefine((options, context) => {
       for (const [index, { text }] of options.entries()) {
         const first = options.findIndex((other) => other.text === text);
@@ -45,7 +46,7 @@ export const pollDraft = z.object({
           context.addIssue({
             code: 'custom',
             path: [index, 'text'],
-            message: `This is the same as option ${first + 1}.`,
+            message: problem('validation.sameOption', { number: first + 1 }),
           });
       }
     }),

@@ -2,9 +2,10 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { requiredText } from '../fields';
 import { PUSH_LIMITS } from '../limits/push';
+import { problem } from '../messages/problem';
 
 const base64url = (length: number): z.ZodString =>
-  z.string().regex(new RegExp(`^[\\w-]{${length}}={0,2}$`), 'This is not a key of a push subscription.');
+  z.string().regex(new RegExp(`^[\\w-]{${length}}={0,2}$`), problem('validation.pushKey'));
 
 export const pushDevice = z.discriminatedUnion('channel', [
   /** OneSignal keeps the device's token; this only says that pushes reach it. */

@@ -4,6 +4,7 @@ import { instant, requiredText } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
 import { DESK_LIMITS } from '../limits/participant';
 import { resendable } from '../resendable';
+import { problem } from '../messages/problem';
 
 export const reviewerPass = z.object({
   id: z.string(),
@@ -17,7 +18,7 @@ export type ReviewerPass = z.infer<typeof reviewerPass>;
 export const issuedPass = reviewerPass.extend({ code: z.string() });
 export type IssuedPass = z.infer<typeof issuedPass>;
 
-const DAYS = `Choose 1 to ${DESK_LIMITS.reviewerDays} days.`;
+const DAYS = problem('validation.days', { max: DESK_LIMITS.reviewerDays });
 
 export const passRequest = z.object({
   label: requiredText(TEXT_LIMITS.name),

@@ -4,6 +4,7 @@ import type { Endpoints } from '../endpoint';
 import { flag, id, instant, instantInput } from '../fields';
 import { asPreviewed, previewFields } from '../preview';
 import { resendable } from '../resendable';
+import { problem } from '../messages/problem';
 
 /**
  * - `extend`: the session ends later, and nothing else moves.
@@ -13,7 +14,7 @@ import { resendable } from '../resendable';
 export const delayMode = z.enum(['extend', 'overrun', 'shift']);
 export type DelayMode = z.infer<typeof delayMode>;
 
-const MINUTES = `Give whole minutes from 1 to ${AGENDA_LIMITS.lateMinutes}.`;
+const MINUTES = problem('validation.minutes', { max: AGENDA_LIMITS.lateMinutes });
 
 export const delayInput = z.object({
   sessionId: id,

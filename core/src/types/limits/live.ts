@@ -1,3 +1,5 @@
+import { phrase } from '../messages/phrase';
+
 export const LIVE_LIMITS = {
   fewestOptions: 2,
   mostOptions: 6,
@@ -22,4 +24,4 @@ export const LIVE_LIMITS = {
 /** Projectors connect to this Socket.IO namespace with `auth: {token}`, the token of a stage link. */
 export const STAGE_NAMESPACE = '/stage';
 
-export const MUTED_NOTICE = 'You have been muted in this session.';
+export const MUTED_NOTICE = phrase('refusal.muted');

@@ -2,6 +2,7 @@ import { parentPort, Worker, workerData } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Refusal, refusalData, refusalFrom, tooLarge, type RefusalData } from '@core/types/errors';
 import { MINUTE } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import { workerFile } from '../files/package-files';
 
 const HEAP_MEGABYTES = 1024;
@@ -36,7 +37,7 @@ function startWorker<Task extends WorkerTask>(
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 96 },
   });
-  const tooMuch = tooLarge('This file is too large or too complex to read. Split it, and import the parts.');
+  const tooMuch = tooLarge(phrase('refusal.fileTooComplex'));
   let timer: NodeJS.Timeout;
   return new Promise<Awaited<ReturnType<Task>>>((resolve, reject) => {
     timer = setTimeout(() => reject(tooMuch), LONGEST_RUN);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { conflict } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import type { Tx } from '../../types/database';
 import { takeLock } from './meta';
 
@@ -14,7 +15,7 @@ async function lockedRows(tx: Tx, table: Arranged): Promise<{ id: string; order:
 /** The position after the last row. Refuses if the list is full. */
 export async function nextPlace(tx: Tx, table: Arranged, limit: number): Promise<number> {
   const rows = await lockedRows(tx, table);
-  if (rows.length >= limit) throw conflict('too_many', `There can be at most ${limit}. Delete one first.`);
+  if (rows.length >= limit) throw conflict('too_many', phrase('refusal.listFull', { max: limit }));
   return (rows.at(-1)?.order ?? -1) + 1;
 }
 

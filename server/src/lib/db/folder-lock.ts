@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { conflict } from '@core/types/errors';
+import { CommandError } from '../../types/command-error';
 
 /**
  * Locks a data folder until the returned function is called. It uses the operating system's lock on an empty
@@ -16,8 +16,7 @@ export function lockFolder(dataDir: string): () => void {
   } catch (error) {
     lock.close();
     if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
-    throw conflict(
-      'folder_in_use',
+    throw new CommandError(
       `Another server is already using DATA_DIR (${dataDir}). Stop it first. Several nodes need PostgreSQL, set by DATABASE_URL.`,
     );
   }

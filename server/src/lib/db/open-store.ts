@@ -1,8 +1,8 @@
 import { sql, type Kysely } from 'kysely';
-import { conflict, invalid } from '@core/types/errors';
 import type { Db, Dialect, Migration } from '../../types/database';
 import type { Settings } from '../../types/settings';
 import type { Store } from './store';
+import { CommandError } from '../../types/command-error';
 
 /** Connects, or refuses with a sentence that names the setting. */
 export async function openStore(settings: Settings, report: (error: unknown) => void): Promise<Store> {
@@ -17,7 +17,7 @@ export async function openStore(settings: Settings, report: (error: unknown) => 
   } catch (error) {
     await store?.close();
     const { message, code } = error as NodeJS.ErrnoException;
-    throw invalid(
+    throw new CommandError(
       `The database of ${databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'} cannot be opened: ${message || code}.`,
     );
   }
@@ -27,7 +27,7 @@ export async function openStore(settings: Settings, report: (error: unknown) => 
 export function migrationsNamed(names: string[], migrations: Migration[]): Migration[] {
   const named = migrations.filter(({ name }) => names.includes(name));
   if (named.length === names.length) return named;
-  throw conflict('newer_data', 'This data is from a newer version. Install that version to open it.');
+  throw new CommandError('This data is from a newer version. Install that version to open it.');
 }
 
 /** Those that have run on this database, which is none if it is new. */

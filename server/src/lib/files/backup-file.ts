@@ -5,9 +5,9 @@ import { rename, rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
-import { badFile, conflict, type Refusal } from '@core/types/errors';
 import type { BackupHeader, Row, RowBatch } from '../../types/backup';
 import { newId } from '../crypto/ids';
+import { CommandError } from '../../types/command-error';
 
 const KIND = 'conference-backup';
 const FORMAT = 1;
@@ -62,8 +62,8 @@ export async function writeBackup(
   }
 }
 
-const damaged = (file: string): Refusal =>
-  badFile(`${file} is not a backup, or it is damaged or cut short. Nothing was changed.`);
+const damaged = (file: string): CommandError =>
+  new CommandError(`${file} is not a backup, or it is damaged or cut short. Nothing was changed.`);
 
 /** Every line but the checksum. It throws at the end unless the file is whole. */
 async function* readLines(file: string): AsyncGenerator<Line> {
@@ -114,7 +114,7 @@ export async function* readBatches(file: string): AsyncGenerator<RowBatch> {
 export async function checkBackup(file: string): Promise<BackupHeader> {
   const header = await readHeader(file);
   if (header.format !== FORMAT) {
-    throw conflict('newer_data', 'This backup is from a newer version. Install that version to restore it.');
+    throw new CommandError('This backup is from a newer version. Install that version to restore it.');
   }
   const lines = readLines(file);
   while (!(await lines.next()).done);

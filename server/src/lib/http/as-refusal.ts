@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { conflict, Refusal, tooLarge, type ErrorBody } from '@core/types/errors';
 import { refusalBody } from '@core/utils/i18n/refusal-body';
+import { phrase } from '@core/types/messages/phrase';
 import { wordingFor } from '../../utils/i18n/wording-for';
 
 /**
@@ -17,16 +18,17 @@ export const isRace = (error: unknown): boolean => RACE.test(String((error as { 
 export function asRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof Refusal) return error;
   const { code = '', statusCode = 500, message } = error as Error & { code?: string; statusCode?: number };
-  if (statusCode === 413) return tooLarge('This request is too large.');
-  if (statusCode < 500) return new Refusal(statusCode, 'invalid', message);
-  if (isRace(error)) return conflict('conflict', 'Something else changed at the same moment. Try again.');
+  if (statusCode === 413) return tooLarge(phrase('refusal.requestTooLarge'));
+  if (statusCode < 500)
+    return new Refusal(statusCode, 'invalid', phrase('refusal.unreadable', { reason: message }));
+  if (isRace(error)) return conflict('conflict', phrase('refusal.race'));
 
   log.error({ err: error }, 'a request failed');
   return OUTAGE.test(code) || OUTAGE_MESSAGE.test(message)
-    ? new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again.', {
+    ? new Refusal(503, 'unavailable', phrase('refusal.storageDown'), {
         retryAfter: 2,
       })
-    : new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+    : new Refusal(500, 'server_error', phrase('refusal.serverError'));
 }
 
 /** The body of a refusal, in the language of `locale`. */

@@ -2,10 +2,11 @@ import { addAbortSignal, type Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge, tooSoon } from '@core/types/errors';
 import { SECOND, SIZE_LIMITS } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import type { Upload } from '../runtime/feature-shape';
 import type { Claim } from '../concurrency/memory-shares';
 
-const NO_FILE = 'Send one file as multipart/form-data, in the field "file".';
+const NO_FILE = phrase('refusal.noFile');
 const FIELDS = 5;
 
 /** The multipart field `file`, and the JSON in the field `options`. */
@@ -38,7 +39,7 @@ async function readParts(
   take: TakePiece,
   evicted: AbortSignal,
 ): Promise<ReceivedUpload> {
-  const overLimit = tooLarge(`This file is larger than ${maxBytes / 1024 / 1024} MB.`);
+  const overLimit = tooLarge(phrase('refusal.fileTooLarge', { megabytes: maxBytes / 1024 / 1024 }));
   if (Number(request.headers['content-length']) > maxBytes + SIZE_LIMITS.jsonBytes) throw overLimit;
   let file: Upload | undefined;
   let options: unknown = {};
@@ -57,7 +58,7 @@ async function readParts(
   } catch (error) {
     if (error instanceof Refusal) throw error;
     if ((error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') throw overLimit;
-    throw invalid(error instanceof SyntaxError ? 'The field "options" must hold JSON.' : NO_FILE);
+    throw invalid(error instanceof SyntaxError ? phrase('refusal.optionsJson') : NO_FILE);
   }
   if (!file) throw invalid(NO_FILE);
   return { file, options };
@@ -75,8 +76,7 @@ export async function withUpload<T>(
 ): Promise<T> {
   const eviction = new AbortController();
   const evicted = new Promise<never>((_resolve, reject) => {
-    eviction.signal.onabort = () =>
-      reject(tooSoon('Many files are being sent just now. Try again in a moment.', 5 * SECOND));
+    eviction.signal.onabort = () => reject(tooSoon(phrase('refusal.manyUploads'), 5 * SECOND));
   });
   const claim = share.claimMemory(() => eviction.abort());
   const take: TakePiece = (bytes) => {

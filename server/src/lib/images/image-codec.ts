@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { badFile, Refusal, tooLarge } from '@core/types/errors';
 import { SIZE_LIMITS } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import type { EncodedImage, ImageShape } from '../../types/image';
 
 sharp.cache(false);
@@ -18,9 +19,7 @@ export async function toWebp(bytes: Buffer, { maxEdge, square }: ImageShape): Pr
   try {
     const { width, height, format } = await sharp(bytes, { limitInputPixels: false }).metadata();
     if (width * height > SIZE_LIMITS.imagePixels) {
-      throw tooLarge(
-        `This image has more than ${SIZE_LIMITS.imagePixels / 1e6} megapixels. Use a smaller one.`,
-      );
+      throw tooLarge(phrase('refusal.imagePixels', { megapixels: SIZE_LIMITS.imagePixels / 1e6 }));
     }
     const scalable = format === 'svg';
     const edge = square && !scalable ? Math.min(maxEdge, width, height) : maxEdge;
@@ -32,6 +31,6 @@ export async function toWebp(bytes: Buffer, { maxEdge, square }: ImageShape): Pr
     return { data, width: info.width, height: info.height };
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw badFile('This file cannot be read as an image. Use JPEG, PNG, WebP, AVIF, GIF or SVG.');
+    throw badFile(phrase('refusal.notAnImage'));
   }
 }

@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import pLimit from 'p-limit';
 import { refusalFrom, tooLarge } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import type { EncodedImage, ImageOrder, ImageOutcome, ImageShape } from '../../types/image';
 import { imageWorkerFile } from '../files/package-files';
 
@@ -34,9 +35,7 @@ function encodeApart(order: ImageOrder, patience: number): Promise<EncodedImage>
       ...{ stdio: ['ignore', 'ignore', 'ignore', 'ipc'], timeout: patience, killSignal: 'SIGKILL' },
     });
     child.on('error', reject);
-    child.once('close', () =>
-      reject(tooLarge('This image is too complex. Save it as a smaller JPEG or PNG.')),
-    );
+    child.once('close', () => reject(tooLarge(phrase('refusal.imageTooComplex'))));
     child.once('message', (outcome: ImageOutcome) => {
       child.kill('SIGKILL');
       if ('image' in outcome) resolve(outcome.image);

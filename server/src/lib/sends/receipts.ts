@@ -1,4 +1,5 @@
-import { conflict, type Refusal } from '@core/types/errors';
+import { conflict, Refusal } from '@core/types/errors';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { Db, Dialect, Tx } from '../../types/database';
 import type { SendReceipt } from '../../types/tables/sends';
 import { hashSecret } from '../crypto/ids';
@@ -15,10 +16,10 @@ export const receiptKey = (userId: string, clientId: string, scope: string): Rec
 });
 
 /** `wentOut` is a sentence that says what the first send did. */
-export const alreadySent = (wentOut: string): Refusal => conflict('already_sent', wentOut);
+export const alreadySent = (wentOut: Phrase, zone?: string): Refusal =>
+  new Refusal(409, 'already_sent', wentOut, { zone });
 
-export const sendClosed = (): Refusal =>
-  conflict('send_closed', 'This arrived too late, so it was not sent. Send it again.');
+export const sendClosed = (): Refusal => conflict('send_closed', phrase('refusal.sendClosed'));
 
 /** The receipts of one `clientId`, in any scope. */
 export const selectReceipts = (db: Db, { userId, key }: ReceiptKey): Promise<SendReceipt[]> =>

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@core/types/errors';
+import type { Phrase } from '@core/types/messages/phrase';
 import type { Tx } from '../../types/database';
 import type { Context } from '../runtime/context';
 import type { Upload } from '../runtime/feature-shape';
@@ -39,7 +40,7 @@ export type Send<Answer, Content> = {
     }
   | {
       /** For what cannot be changed: a sentence that says what went out. */
-      describe(id: string, sentAt: number): Promise<string>;
+      describe(id: string, sentAt: number): Promise<Phrase>;
     }
 );
 

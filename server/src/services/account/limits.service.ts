@@ -1,6 +1,7 @@
 import type { EventEmitter } from 'node:events';
 import { tooSoon } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import { isOrganiser } from '../../guards/access';
 import { Allowance } from '../../lib/concurrency/allowance';
 import { perContext } from '../../lib/runtime/context';
@@ -27,13 +28,13 @@ class PersonLimits {
   /** A write, a socket event or a new socket. */
   requireAction(person: Person, now: number): void {
     const wait = !isOrganiser(person) && this.actions.take(person.registrationId, 1, now);
-    if (wait) throw tooSoon('That was too many actions. Wait a moment.', wait);
+    if (wait) throw tooSoon(phrase('refusal.manyActions'), wait);
   }
 
   requireRead(person: Person, { costly = false }: { costly?: boolean }, now: number): void {
     const amount = costly ? PERSON_LIMITS.readsPerCostlyRead : 1;
     const wait = !isOrganiser(person) && this.reads.take(person.registrationId, amount, now);
-    if (wait) throw tooSoon('That was too many requests. Wait a moment.', wait);
+    if (wait) throw tooSoon(phrase('refusal.manyReads'), wait);
   }
 
   /**
@@ -43,7 +44,7 @@ class PersonLimits {
   requireSocket(holderId: string, transport: Pick<EventEmitter, 'once'> & { readyState: string }): void {
     const open = this.sockets.get(holderId) ?? 0;
     if (open >= PERSON_LIMITS.sockets) {
-      const message = `This is already open in ${open} tabs or devices. Close some of them.`;
+      const message = phrase('refusal.manySockets', { count: open });
       throw tooSoon(message, SOCKET_RETRY, 'too_many_sockets');
     }
     if (transport.readyState === 'closed') return;

@@ -2,6 +2,7 @@ import type { SignedIn } from '@core/types/api/account';
 import { Refusal } from '@core/types/errors';
 import { DAY, SECOND } from '@core/types/limits/common';
 import { SIGN_IN_COOKIES } from '@core/types/sign-in-cookies';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { CookieJar } from '../../lib/http/cookie-jar';
 import { seal, unseal } from '../../lib/crypto/seal';
@@ -41,7 +42,7 @@ export const keepSignIn = (ctx: Context, jar: CookieJar, token: string): void =>
 export async function restoreSignIn(ctx: Context, jar: CookieJar): Promise<SignedIn> {
   const accessToken = tokenIn(jar);
   const actor = await authenticate(ctx, accessToken);
-  if (!accessToken || !actor) throw new Refusal(400, 'no_sign_in', 'This browser has no sign-in to restore.');
+  if (!accessToken || !actor) throw new Refusal(400, 'no_sign_in', phrase('refusal.nothingToRestore'));
   return { accessToken, user: await getMe(ctx.db, actor.id), firstSignIn: false };
 }
 

@@ -1,6 +1,7 @@
 import type { SignInMailState } from '@core/types/api/sign-in';
 import { tooSoon } from '@core/types/errors';
 import { HOUR, MINUTE, SECOND, SIGN_IN } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import type { Holder } from '../../guards/limits';
 import { requireRegistered } from '../../guards/registered';
 import type { Context } from '../../lib/runtime/context';
@@ -48,7 +49,7 @@ async function countUnregistered(ctx: Context, ip: string): Promise<void> {
   const wait =
     (await waitFor(ctx.db, key, UNREGISTERED, now)) ||
     (await ctx.write((tx) => count(tx, key, UNREGISTERED, now)));
-  if (wait) throw tooSoon('Too many unknown addresses were tried from here. Check the spelling.', wait);
+  if (wait) throw tooSoon(phrase('refusal.manyUnknown'), wait);
 }
 
 /**
@@ -80,9 +81,7 @@ export async function requestSignInMail(
     for (const limit of MAIL_LIMITS) wait = Math.max(wait, await countUse(ctx, tx, limit, registration));
     const [last, now] = [await selectKeyedJob(tx, signInMailJob, email), ctx.clock.now()];
     if (wait && !(await anotherMailHelps(tx, email, last, now))) {
-      const news = last?.failedAt
-        ? 'The last mail could not be delivered. Ask at the help desk.'
-        : 'Several mails were asked for already. The newest one still works.';
+      const news = last?.failedAt ? phrase('refusal.mailFailed') : phrase('refusal.manyMails');
       throw tooSoon(news, wait);
     }
     await markNewest(tx, email, null);

@@ -1,5 +1,6 @@
 import type { SignedIn, SignInProof } from '@core/types/api/account';
 import { Refusal } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { requireRegistered } from '../../guards/registered';
 import { codesToTry, refusalOfCode } from '../../guards/sign-in-code';
 import type { Context } from '../../lib/runtime/context';
@@ -13,8 +14,7 @@ import { isAtMailLimit, resetMailLimits } from './sign-in-mail.service';
 import { selectRegistration } from './users.queries';
 import { signInByCode } from './account.extension-points';
 
-const invalidLink = (): Refusal =>
-  new Refusal(400, 'invalid_link', 'This link was used already or has expired. Ask for a new one.');
+const invalidLink = (): Refusal => new Refusal(400, 'invalid_link', phrase('refusal.linkSpent'));
 
 /** While the mail limit blocks another mail, the newest link stays valid beyond its ten minutes. */
 async function isLive(ctx: Context, db: Db, link: LinkRow): Promise<boolean> {

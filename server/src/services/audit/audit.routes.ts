@@ -1,8 +1,8 @@
 import type { Feature } from '../../lib/runtime/context';
-import { selectLogPage } from './action-log.queries';
+import { readLogPage } from './action-log.service';
 
 export const audit: Feature = {
   routes: {
-    'GET /log': (ctx, { query }) => selectLogPage(ctx.db, query),
+    'GET /log': (ctx, { query, locale }) => readLogPage(ctx.db, query, locale),
   },
 };

@@ -20,5 +20,6 @@ export async function recordAction(
     actorEmail: actor.email,
     action,
     detail: english.say(detail),
+    phrase: JSON.stringify(detail),
   });
 }

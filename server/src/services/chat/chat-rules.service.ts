@@ -1,5 +1,6 @@
 import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { requireMayMute } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
 import { topic } from '../../lib/realtime/bus';
@@ -47,7 +48,7 @@ export async function setHeldWords(
     await takeLock(tx, 'held-words');
     requireUnchanged({ words: await selectHeldWords(tx) }, { words }, edit.base);
     await replaceHeldWords(tx, words);
-    await recordAction(ctx, tx, actor, 'words.changed', 'Changed the words that hold a message for review.');
+    await recordAction(ctx, tx, actor, 'words.changed', phrase('log.heldWords'));
     await ctx.bus.publish(tx, wordsChanged, null);
   });
   return words;
@@ -71,8 +72,8 @@ export async function setMute(
     if (muted)
       await insertMute(tx, { sessionId, email, byOrganiserId: actor.id, createdAt: ctx.clock.now() });
     else await deleteMute(tx, sessionId, email);
-    const [action, verb] = muted ? ['chat.muted', 'Muted'] : ['chat.unmuted', 'Unmuted'];
-    await recordAction(ctx, tx, actor, action, `${verb} ${email} in "${title}".`);
+    const detail = phrase(muted ? 'log.muted' : 'log.unmuted', { email, title });
+    await recordAction(ctx, tx, actor, muted ? 'chat.muted' : 'chat.unmuted', detail);
     await signalLive(ctx, tx, sessionId, { moderation: [] });
     tx.afterCommit(() => ctx.realtime.toUsers([userId], 'muted', { sessionId, muted }));
   });

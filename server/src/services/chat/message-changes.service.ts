@@ -1,5 +1,6 @@
 import type { ReviewedMessage, SeenMessage } from '@core/types/api/chat';
 import { forbidden, invalid, notFound } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsSeen, requireMayReview } from '../../guards/moderation';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
@@ -57,7 +58,7 @@ async function move(
 export async function reportMessage(ctx: Context, actor: Actor, id: string): Promise<void> {
   const { sessionId, userId, rev } = await getMessage(ctx.db, id);
   await visibleSession(ctx, actor, sessionId);
-  if (userId === actor.id) throw invalid('This is your own message. You can delete it.');
+  if (userId === actor.id) throw invalid(phrase('refusal.reportOwn'));
   if (rev === null) throw notFound('message');
   await ctx.write(async (tx) => {
     await lockLiveSettings(tx, sessionId);
@@ -72,7 +73,7 @@ export async function reportMessage(ctx: Context, actor: Actor, id: string): Pro
 
 export async function deleteMessage(ctx: Context, actor: Actor, id: string): Promise<void> {
   const { sessionId, userId } = await getMessage(ctx.db, id);
-  if (userId !== actor.id) throw forbidden('Only its author can delete a message.');
+  if (userId !== actor.id) throw forbidden(phrase('refusal.messageAuthorOnly'));
   await ctx.write((tx) => move(ctx, tx, sessionId, [id], withdrawn));
 }
 

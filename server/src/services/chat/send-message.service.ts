@@ -1,6 +1,7 @@
 import type { NewMessage } from '@core/types/api/chat';
 import type { Refusal } from '@core/types/errors';
 import { CHAT_INTERVAL } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import { limitKey, type Holder } from '../../guards/limits';
 import { notYourTurn, refusalToChat, chatIsBusy } from '../../guards/may-chat';
 import { Batches } from '../../lib/concurrency/batches';
@@ -147,7 +148,7 @@ async function storeDrafts(ctx: Context, sessionId: string, drafts: Draft[]): Pr
       const stored = texts.get(nameOf(draft)) ?? draft.text;
       if (stored === draft.text) return outcomes.get(nameOf(draft)) as Receipt | Refusal;
       return alreadySent(
-        stored ? `“${stored}” was already sent.` : 'This message was sent and then deleted.',
+        stored ? phrase('refusal.messageSent', { text: stored }) : phrase('refusal.messageDeleted'),
       );
     });
   });

@@ -12,7 +12,7 @@ import { isHeldBack } from '../programme/visibility.service';
 import { selectStandingDelays, toDelay } from './delays.queries';
 import { speakersWithNewClashes } from './meeting-clashes.service';
 
-/** A second delay this soon after the first is more likely a repeat of it than news. */
+/** A second delay within this time is probably an accidental repeat of the first. */
 const RECENT = 10 * MINUTE;
 
 const toSpan = ({ start, end }: Interval): { start: string; end: string } => ({
@@ -26,6 +26,7 @@ export async function outcomeOf(
   db: Db,
   id: string | null,
   moves: Move[],
+  locale: string,
 ): Promise<DelayOutcome> {
   const ids = moves.map(({ sessionId }) => sessionId);
   const sessions = new Map((await readListedSessions(db, ids)).map((session) => [session.id, session]));
@@ -42,7 +43,7 @@ export async function outcomeOf(
       const session = sessions.get(sessionId);
       return session ? { sessionId, title: session.title, from: toSpan(from), to: toSpan(to) } : [];
     }),
-    recent: recent.map(toDelay),
+    recent: recent.map((delay) => toDelay(delay, locale)),
     heldBack,
     bookmarkers: new Set([...bookmarkers.values()].flat()).size,
     speakersWithMeetings: (await speakersWithNewClashes(ctx, db, moves)).length,

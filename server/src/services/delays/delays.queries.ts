@@ -1,13 +1,16 @@
 import type { Selectable } from 'kysely';
 import type { Delay } from '@core/types/api/schedule';
 import { toIso } from '@core/utils/time/forum-time';
+import type { Text } from '@core/types/messages/phrase';
 import { inChunks } from '../../lib/db/bulk';
 import type { Move } from '../../types/agenda';
 import type { Db, Tables, Tx } from '../../types/database';
+import { storedText } from '../../utils/i18n/stored-text';
+import { english, wordingFor } from '../../utils/i18n/wording-for';
 
 const LISTED = 10;
 
-export type StoredDelay = Omit<Delay, 'at'> & { at: number; moves: Move[] };
+export type StoredDelay = Omit<Delay, 'at' | 'summary'> & { at: number; summary: Text; moves: Move[] };
 
 export interface PresentingUser {
   sessionId: string;
@@ -15,19 +18,29 @@ export interface PresentingUser {
   email: string;
 }
 
-const fromRow = (row: Selectable<Tables['delays']>): StoredDelay => ({
+const fromRow = ({ phrase, ...row }: Selectable<Tables['delays']>): StoredDelay => ({
   ...row,
+  summary: storedText(phrase, row.summary),
   moves: JSON.parse(row.moves) as Move[],
   leftAlone: JSON.parse(row.leftAlone) as string[],
   undone: row.undone === 1,
 });
 
-export const toDelay = (delay: StoredDelay): Delay => ({ ...delay, at: toIso(delay.at) });
+export const toDelay = (delay: StoredDelay, locale: string): Delay => ({
+  ...delay,
+  summary: wordingFor(locale).say(delay.summary),
+  at: toIso(delay.at),
+});
 
 export async function insertDelay(tx: Tx, delay: Omit<StoredDelay, 'undone' | 'leftAlone'>): Promise<void> {
   await tx
     .insertInto('delays')
-    .values({ ...delay, moves: JSON.stringify(delay.moves) })
+    .values({
+      ...delay,
+      summary: english.say(delay.summary),
+      phrase: JSON.stringify(delay.summary),
+      moves: JSON.stringify(delay.moves),
+    })
     .execute();
 }
 
@@ -42,9 +55,9 @@ export async function selectStandingDelays(db: Db, since: number): Promise<Store
   return (await standing.orderBy('at').orderBy('id').execute()).map(fromRow);
 }
 
-export async function selectLatestDelays(db: Db): Promise<Delay[]> {
+export async function selectLatestDelays(db: Db, locale: string): Promise<Delay[]> {
   const rows = await db.selectFrom('delays').selectAll().orderBy('at', 'desc').limit(LISTED).execute();
-  return rows.map(fromRow).map(toDelay);
+  return rows.map((row) => toDelay(fromRow(row), locale));
 }
 
 export async function markUndone(tx: Tx, id: string, leftAlone: string[]): Promise<void> {

@@ -1,6 +1,7 @@
 import type { DelayInput, DelayOutcome } from '@core/types/api/schedule';
 import { conflict, notFound } from '@core/types/errors';
 import type { Interval } from '@core/types/interval';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/runtime/context';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
@@ -29,16 +30,17 @@ async function workOut(
   ctx: Context,
   db: Db,
   input: DelayInput,
+  locale: string,
 ): Promise<{ moves: Move[]; title: string; outcome: DelayOutcome }> {
   const [late] = await readListedSessions(db, [input.sessionId]);
   if (!late) throw notFound('session');
-  if (late.cancelled) throw conflict('cancelled', 'This session is cancelled.');
+  if (late.cancelled) throw conflict('cancelled', phrase('refusal.delayCancelled'));
   if (input.version !== undefined && input.version !== late.updatedAt) {
-    throw conflict('changed', 'This session has just been changed. Check the new preview.');
+    throw conflict('changed', phrase('refusal.sessionChanged'));
   }
   const inRoom = late.roomId ? await readListedSessions(db, await readSessionIdsInRoom(db, late.roomId)) : [];
   const moves = planDelay(late, inRoom, input, (await getForum(ctx)).timezone);
-  return { moves, title: late.title, outcome: await outcomeOf(ctx, db, null, moves) };
+  return { moves, title: late.title, outcome: await outcomeOf(ctx, db, null, moves, locale) };
 }
 
 async function getDelay(db: Db, id: string): Promise<StoredDelay> {
@@ -52,13 +54,19 @@ async function carryOut(ctx: Context, tx: Tx, moves: Move[]): Promise<void> {
   await tellSpeakers(ctx, tx, await speakersWithNewClashes(ctx, tx, moves));
 }
 
-export const previewDelay = async (ctx: Context, input: DelayInput): Promise<DelayOutcome> =>
-  (await workOut(ctx, ctx.db, input)).outcome;
+export const previewDelay = async (ctx: Context, input: DelayInput, locale: string): Promise<DelayOutcome> =>
+  (await workOut(ctx, ctx.db, input, locale)).outcome;
 
-function createDelay(ctx: Context, actor: Actor, input: DelayInput, claim: Claim): Promise<DelayOutcome> {
+function createDelay(
+  ctx: Context,
+  actor: Actor,
+  input: DelayInput,
+  claim: Claim,
+  locale: string,
+): Promise<DelayOutcome> {
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
-    const { moves, title, outcome } = await workOut(ctx, tx, input);
+    const { moves, title, outcome } = await workOut(ctx, tx, input, locale);
     requireAsPreviewed(input.fingerprint, outcome.fingerprint);
     const delay = {
       id: await claim(tx),
@@ -73,15 +81,20 @@ function createDelay(ctx: Context, actor: Actor, input: DelayInput, claim: Claim
   });
 }
 
-export const applyDelay = (ctx: Context, actor: Actor, body: DelayInput): Promise<DelayOutcome> =>
+export const applyDelay = (
+  ctx: Context,
+  actor: Actor,
+  body: DelayInput,
+  locale: string,
+): Promise<DelayOutcome> =>
   sendOnce(
     ctx,
     'delay',
     { actor, body },
     {
-      create: (claim, input) => createDelay(ctx, actor, input, claim),
-      repeat: async (id) => outcomeOf(ctx, ctx.db, id, (await getDelay(ctx.db, id)).moves),
-      describe: async (id) => `This delay was already made: ${(await getDelay(ctx.db, id)).summary}`,
+      create: (claim, input) => createDelay(ctx, actor, input, claim, locale),
+      repeat: async (id) => outcomeOf(ctx, ctx.db, id, (await getDelay(ctx.db, id)).moves, locale),
+      describe: async (id) => phrase('refusal.delayMade', { summary: (await getDelay(ctx.db, id)).summary }),
     },
   );
 
@@ -104,11 +117,17 @@ export function undoDelay(ctx: Context, actor: Actor, id: string): Promise<void>
       const later = others.find(({ moves }) =>
         moves.some((move) => move.sessionId === sessionId && sameTime(move.from, to)),
       );
-      if (later) throw conflict('changed', `Undo the later delay first: ${later.summary}`);
+      if (later) throw conflict('changed', phrase('refusal.undoLater', { summary: later.summary }));
       if (!sameTime(session, from)) leftAlone.push(session.title);
     }
     await carryOut(ctx, tx, back);
     await markUndone(tx, id, leftAlone);
-    await recordAction(ctx, tx, actor, 'schedule.undone', `Undid: ${delay.summary}`);
+    await recordAction(
+      ctx,
+      tx,
+      actor,
+      'schedule.undone',
+      phrase('log.delayUndone', { summary: delay.summary }),
+    );
   });
 }

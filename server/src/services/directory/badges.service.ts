@@ -1,6 +1,7 @@
 import type { Badge } from '@core/types/api/people';
 import { Refusal } from '@core/types/errors';
 import { appLinks } from '@core/utils/access/app-links';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { newId } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
@@ -31,7 +32,7 @@ export function scanBadge(ctx: Context, actor: Actor, code: string): Promise<{ u
     if (seen) await lockPeople(tx, [seen]);
     // Read again under the lock: the badge may have been renewed meanwhile.
     const userId = seen && (await selectOwner(tx, code));
-    if (!userId) throw new Refusal(404, 'not_found', 'This badge was replaced, or belongs to another forum.');
+    if (!userId) throw new Refusal(404, 'not_found', phrase('refusal.badge'));
     await insertScan(tx, actor.id, userId);
     return { userId };
   });

@@ -2,6 +2,7 @@ import type { BlockedPerson } from '@core/types/api/people-safety';
 import { conflict, invalid, notFound } from '@core/types/errors';
 import { DELETED_ACCOUNT, PEOPLE_LIMITS } from '@core/types/limits/people';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { notSignedIn } from '../../guards/access';
 import { requireNotBlocked } from '../../guards/not-blocked';
 import type { Context } from '../../lib/runtime/context';
@@ -21,7 +22,7 @@ import { lockPeople } from './persons.service';
 import { visibleAmong } from './visibility.service';
 import { onBlocked } from './directory.extension-points';
 
-const notYourself = (): Error => invalid('Choose someone other than yourself.');
+const notYourself = (): Error => invalid(phrase('refusal.yourself'));
 
 /** Whoever has or had the account `userId`. Their present account is locked with the actor's until `tx` ends. */
 export async function lockHolderOf(tx: Tx, actor: Actor, userId: string): Promise<AccountHolder> {
@@ -64,7 +65,7 @@ export function block(ctx: Context, actor: Actor, anyAccountId: string): Promise
     const blocked = await selectBlocked(tx, actor.email);
     if (blocked.some((person) => person.email === email)) return;
     if (blocked.length >= PEOPLE_LIMITS.blocks) {
-      throw conflict('too_many_blocks', `You can block at most ${PEOPLE_LIMITS.blocks} people.`);
+      throw conflict('too_many_blocks', phrase('refusal.manyBlocks', { max: PEOPLE_LIMITS.blocks }));
     }
     await insertBlock(tx, { blockerEmail: actor.email, blockedEmail: email, createdAt: ctx.clock.now() });
     tx.afterCommit(() => ctx.realtime.toUsers([actor.id], 'blocks:changed'));

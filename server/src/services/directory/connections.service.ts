@@ -1,6 +1,7 @@
 import type { Connection } from '@core/types/api/people';
 import { conflict, forbidden, notFound } from '@core/types/errors';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import {
   requireCooldownOver,
   requireNoOpenConnection,
@@ -114,9 +115,9 @@ export function answerConnection(
 ): Promise<Connection> {
   return ctx.write(async (tx) => {
     const row = await lockOwn(tx, actor, id);
-    if (row.toUserId !== actor.id) throw forbidden('Only the person who was asked can answer.');
+    if (row.toUserId !== actor.id) throw forbidden(phrase('refusal.askedOnly'));
     if (row.state === answer) return presentOne(ctx, tx, actor, row);
-    if (row.state !== 'pending') throw conflict('already_answered', 'This request was already answered.');
+    if (row.state !== 'pending') throw conflict('already_answered', phrase('refusal.requestAnswered'));
     return presentOne(ctx, tx, actor, await (answer === 'accepted' ? accept : decline)(ctx, tx, row));
   });
 }

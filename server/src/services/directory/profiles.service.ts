@@ -2,6 +2,7 @@ import type { PersonProfile } from '@core/types/api/people';
 import { forbidden, notFound } from '@core/types/errors';
 import { foldText } from '@core/utils/text/fold-text';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/runtime/context';
 import type { FileAnswer } from '../../lib/http/answers';
@@ -45,7 +46,7 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
 
 export async function getVcard(ctx: Context, actor: Actor, id: string): Promise<FileAnswer> {
   const { email, ...profile } = await getProfile(ctx, actor, id);
-  if (!email) throw forbidden('This person has not shared their contact details with you.');
+  if (!email) throw forbidden(phrase('refusal.notShared'));
   const name = foldText(profile.displayName).match(/[a-z\d]+/g) ?? ['contact'];
   const forum = await getForum(ctx);
   const { wording } = readerOf(forum, await localeOfAddress(ctx.db, actor.email));

@@ -3,7 +3,7 @@ import { MINUTE } from '@core/types/limits/common';
 import { DELETED_ACCOUNT } from '@core/types/limits/people';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
-import { phrase } from '@core/types/messages/phrase';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import { requireAsSeen } from '../../guards/moderation';
 import type { Context } from '../../lib/runtime/context';
 import { hashSecret } from '../../lib/crypto/ids';
@@ -48,7 +48,7 @@ export function reportPerson(
       repeat: async () => ({ delivered: (await selectOrganiserIds(ctx.db)).some((id) => id !== userId) }),
       async describe(id) {
         const note = await selectReportNote(ctx.db, id);
-        return `Your report was already sent, with ${note ? `the note “${note}”` : 'no note'}.`;
+        return note ? phrase('refusal.reportSentWithNote', { note }) : phrase('refusal.reportSent');
       },
     },
   );
@@ -148,19 +148,20 @@ export function handleReports(
       requireAsSeen<string | null>('report', { seen: seenState, current: report.outcome, wanted: outcome });
     if (emails.length === 0) return;
     await ctx.outbox.add(tx, clearReportsJob, ids, { dueAt: ctx.clock.now() + CLEAR_AFTER });
-    await announce(ctx, tx, actor, `Closed reports about ${emails.join(', ')}: ${outcome}.`);
+    await announce(ctx, tx, actor, phrase('log.reportsClosed', { emails: emails.join(', '), outcome }));
   });
 }
 
 export function reopenReports(ctx: Context, actor: Actor, { ids, outcome }: Closing): Promise<void> {
   return ctx.write(async (tx) => {
     const emails = await changeOutcomes(tx, ids, actor.email, outcome, { outcome: null, handledAt: null });
-    if (emails.length > 0) await announce(ctx, tx, actor, `Reopened reports about ${emails.join(', ')}.`);
+    if (emails.length > 0)
+      await announce(ctx, tx, actor, phrase('log.reportsReopened', { emails: emails.join(', ') }));
   });
 }
 
 /** Writes the organisers' log, and refreshes their lists. */
-async function announce(ctx: Context, tx: Tx, actor: Actor, summary: string): Promise<void> {
+async function announce(ctx: Context, tx: Tx, actor: Actor, summary: Phrase): Promise<void> {
   await recordAction(ctx, tx, actor, 'report.handled', summary);
   const organisers = await selectOrganiserIds(tx);
   tx.afterCommit(() => ctx.realtime.toUsers(organisers, 'person-reports:changed'));

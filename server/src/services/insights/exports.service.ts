@@ -3,6 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import type { ExportName } from '@core/types/api/insights';
 import { wallTime } from '@core/utils/time/forum-time';
 import { percentages } from '@core/utils/live/percentages';
+import type { Wording } from '@core/utils/i18n/wording';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { FileAnswer } from '../../lib/http/answers';
 import type { Actor } from '../../types/actor';
@@ -12,6 +14,7 @@ import { writeCsv, type Cell } from '../../utils/tables/write-csv';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
 import * as queries from './exports.queries';
+import { wordingFor } from '../../utils/i18n/wording-for';
 
 /** As Excel reads a time, in the forum's zone. */
 function cellTime(at: number | null, zone: string): string | null {
@@ -22,7 +25,7 @@ function cellTime(at: number | null, zone: string): string | null {
 
 interface Table {
   head: string[];
-  /** Each is made when it is asked for. */
+  /** Batches of rows, each built only when the stream needs it. */
   pieces: Iterable<Cell[][]>;
 }
 
@@ -30,21 +33,29 @@ function* inPieces<Line>(lines: Line[], toRow: (line: Line) => Cell[]): Generato
   for (const chunk of chunks(lines)) yield chunk.map(toRow);
 }
 
-const TABLES: Record<ExportName, (db: Db, zone: string) => Promise<Table>> = {
-  participants: async (db, zone) => ({
-    head: ['Email', 'Role', 'Name', 'Job title', 'Organisation', `First sign-in (${zone})`, 'Suspended'],
+const TABLES: Record<ExportName, (db: Db, wording: Wording) => Promise<Table>> = {
+  participants: async (db, { t, zone }) => ({
+    head: [
+      t('csv.email'),
+      t('csv.role'),
+      t('csv.name'),
+      t('csv.jobTitle'),
+      t('csv.organisation'),
+      t('csv.firstSignIn', { zone }),
+      t('csv.suspended'),
+    ],
     pieces: inPieces(await queries.selectParticipantLines(db), (line) => [
       line.email,
-      line.role,
+      t('log.role', { role: line.role }),
       line.name,
       line.title,
       line.organisation,
       cellTime(line.signedInAt, zone),
-      line.suspendedAt === null ? 'no' : 'yes',
+      line.suspendedAt === null ? t('csv.no') : t('csv.yes'),
     ]),
   }),
 
-  async polls(db, zone) {
+  async polls(db, { t, zone }) {
     const votes = await queries.countVotesByOption(db);
     const lines = (await queries.selectPollLines(db)).flatMap((poll) => {
       const options = JSON.parse(poll.options) as { id: string; text: string }[];
@@ -53,12 +64,20 @@ const TABLES: Record<ExportName, (db: Db, zone: string) => Promise<Table>> = {
       return options.map(({ id, text }) => ({ poll, text, count: counts[id] ?? 0, share: shares[id] ?? 0 }));
     });
     return {
-      head: ['Session', `Start (${zone})`, 'Poll', 'State', 'Option', 'Votes', 'Percent'],
+      head: [
+        t('csv.session'),
+        t('csv.start', { zone }),
+        t('csv.poll'),
+        t('csv.state'),
+        t('csv.option'),
+        t('csv.votes'),
+        t('csv.percent'),
+      ],
       pieces: inPieces(lines, ({ poll, text, count, share }) => [
         poll.session,
         cellTime(poll.start, zone),
         poll.question,
-        poll.state,
+        t('csv.pollState', { state: poll.state }),
         text,
         count,
         share,
@@ -67,21 +86,29 @@ const TABLES: Record<ExportName, (db: Db, zone: string) => Promise<Table>> = {
   },
 
   // The file may be passed to speakers, so it names no anonymous author.
-  questions: async (db, zone) => ({
-    head: ['Session', `Start (${zone})`, 'Question', 'Author', 'State', 'Upvotes', `Asked (${zone})`],
+  questions: async (db, { t, zone }) => ({
+    head: [
+      t('csv.session'),
+      t('csv.start', { zone }),
+      t('csv.question'),
+      t('csv.author'),
+      t('csv.state'),
+      t('csv.upvotes'),
+      t('csv.asked', { zone }),
+    ],
     pieces: inPieces(await queries.selectQuestionLines(db), (line) => [
       line.session,
       cellTime(line.start, zone),
       line.text,
-      line.anonymous ? 'Anonymous' : line.author,
-      line.state,
+      line.anonymous ? t('csv.anonymous') : line.author,
+      t('csv.questionState', { state: line.state }),
       line.upvotes,
       cellTime(line.createdAt, zone),
     ]),
   }),
 
-  ratings: async (db, zone) => ({
-    head: ['Session', `Start (${zone})`, 'Stars', 'Comment'],
+  ratings: async (db, { t, zone }) => ({
+    head: [t('csv.session'), t('csv.start', { zone }), t('csv.stars'), t('csv.comment')],
     pieces: inPieces(await queries.selectRatingLines(db), ({ session, start, stars, comment }) => [
       session,
       cellTime(start, zone),
@@ -101,8 +128,14 @@ export async function exportTable(
   actor: Actor,
   name: ExportName,
   delimiter: string,
+  locale: string,
 ): Promise<FileAnswer> {
-  const { head, pieces } = await TABLES[name](ctx.store.scans, (await getForum(ctx)).timezone);
-  await ctx.write((tx) => recordAction(ctx, tx, actor, 'export.downloaded', `Exported the ${name} as CSV.`));
+  const { head, pieces } = await TABLES[name](
+    ctx.store.scans,
+    wordingFor(locale, (await getForum(ctx)).timezone),
+  );
+  await ctx.write((tx) =>
+    recordAction(ctx, tx, actor, 'export.downloaded', phrase('log.exported', { table: name })),
+  );
   return { content: Readable.from(takingTurns(writeCsv(head, pieces, delimiter))), fileName: `${name}.csv` };
 }

@@ -12,9 +12,9 @@ export const insights: Feature = {
       ctx.write((tx) => deleteRating(tx, params.id, actor.id)),
     'GET /ratings': (ctx, { query }) => selectRatings(ctx.db, 'sessionId', query.sessionId),
     'GET /overview': (ctx) => getOverview(ctx),
-    async 'GET /exports'(ctx, { actor, query }) {
+    async 'GET /exports'(ctx, { actor, query, locale }) {
       const { exportTable } = await import('./exports.service');
-      return exportTable(ctx, actor, query.name, query.separator === 'comma' ? ',' : ';');
+      return exportTable(ctx, actor, query.name, query.separator === 'comma' ? ',' : ';', locale);
     },
   },
   sample: addSampleRatings,

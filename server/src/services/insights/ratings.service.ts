@@ -2,6 +2,7 @@ import { isRatable } from '@core/guards/ratable';
 import type { Rating, RatingInput } from '@core/types/api/insights';
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { lockRow } from '../../lib/db/lock-row';
@@ -24,10 +25,7 @@ export async function rateSession(
   const [session] = await readVisibleSessions(ctx.db, [sessionId], await viewOf(ctx, actor));
   if (!session) throw notFound('session');
   if (!isRatable(session, ctx.clock.now())) {
-    throw conflict(
-      'not_ratable',
-      'A session can be rated once it has ended. Breaks and cancelled sessions cannot.',
-    );
+    throw conflict('not_ratable', phrase('refusal.notRatable'));
   }
   await ctx.write(async (tx) => {
     // There may be no rating to lock yet.

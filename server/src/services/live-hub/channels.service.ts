@@ -1,6 +1,7 @@
 import type { ChangedLiveSettings, LiveSettingsPatch } from '@core/types/api/live';
 import { conflict } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/limits/live';
+import { phrase } from '@core/types/messages/phrase';
 import { signalsLost } from '../../lib/realtime/bus';
 import { requireAsSeen } from '../../guards/moderation';
 import { perContext, type Context } from '../../lib/runtime/context';
@@ -61,7 +62,7 @@ export async function joinChannel(ctx: Context, socket: UserSocket, sessionId: s
   const name = sessionChannel(sessionId);
   if (!socket.connected) return;
   if (!socket.rooms.has(name) && followed(socket).length >= LIVE_LIMITS.channelsPerSocket) {
-    throw conflict('too_many', 'You follow too many sessions at once. Leave one first.');
+    throw conflict('too_many', phrase('refusal.manyFollowed'));
   }
   void socket.join(name);
   try {

@@ -3,6 +3,7 @@ import { conflict, notFound } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { hashSecret, newSecret } from '../../lib/crypto/ids';
 import { type Claim, sendOnce } from '../../lib/sends/send-once';
@@ -34,11 +35,11 @@ export async function createStageLink(
   const token = newSecret();
   const insert = async (tx: Tx, claim: Claim): Promise<StageLinkRow> => {
     if ((await selectStageLinks(tx, 'sessionId', sessionId)).length >= LIVE_LIMITS.stageLinksPerSession) {
-      throw conflict('too_many', 'This session has too many stage links. Revoke one first.');
+      throw conflict('too_many', phrase('refusal.manyStageLinks'));
     }
     const row = { id: await claim(tx), sessionId, hash: hashSecret(token), createdAt: ctx.clock.now() };
     await insertStageLink(tx, row);
-    await recordAction(ctx, tx, actor, 'stage.linked', `Made a stage link for "${title}".`);
+    await recordAction(ctx, tx, actor, 'stage.linked', phrase('log.stageLinkMade', { title }));
     return row;
   };
   // Only the hash of the first token is stored, so a repeat gets a new token in its place.
@@ -73,7 +74,7 @@ export function revokeStageLink(ctx: Context, actor: Actor, id: string): Promise
     const link = await deleteStageLink(tx, id);
     if (!link) throw notFound('stage link');
     const { title } = await getSession(ctx, link.sessionId);
-    await recordAction(ctx, tx, actor, 'stage.revoked', `Revoked a stage link for "${title}".`);
+    await recordAction(ctx, tx, actor, 'stage.revoked', phrase('log.stageLinkRevoked', { title }));
     await signalLive(ctx, tx, link.sessionId, { stage: [] });
   });
 }

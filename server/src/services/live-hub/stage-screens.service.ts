@@ -7,6 +7,7 @@ import { LIVE_LIMITS, STAGE_NAMESPACE } from '@core/types/limits/live';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
 import { SOURCE_LANGUAGE } from '@core/types/messages/languages';
+import { phrase } from '@core/types/messages/phrase';
 import { asSocketError } from '../../lib/http/as-refusal';
 import { signalsLost } from '../../lib/realtime/bus';
 import { perContext, type Context } from '../../lib/runtime/context';
@@ -99,7 +100,7 @@ export async function refreshScreens(ctx: Context, sessionId: string): Promise<v
 
 async function linkOf(ctx: Context, token: unknown): Promise<StageLinkRow> {
   const [link] = typeof token === 'string' ? await selectStageLinks(ctx.db, 'hash', hashSecret(token)) : [];
-  if (!link) throw new Refusal(401, 'unauthorized', 'This stage link was revoked, or is not complete.');
+  if (!link) throw new Refusal(401, 'unauthorized', phrase('refusal.stageLink'));
   return link;
 }
 

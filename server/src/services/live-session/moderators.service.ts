@@ -1,5 +1,6 @@
 import type { Moderator, NewModerator } from '@core/types/api/moderation';
 import { invalid, notFound } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
@@ -25,14 +26,18 @@ export { selectAssignments as listModerators } from './moderators.queries';
 
 type Scope = Pick<Moderator, 'sessionId' | 'roomId' | 'track'>;
 
-async function describeScope(db: Db, { sessionId, roomId, track }: Scope): Promise<string> {
-  if (track) return `the track "${track}"`;
+async function describeScope(
+  db: Db,
+  { sessionId, roomId, track }: Scope,
+): Promise<{ kind: 'track' | 'room' | 'session'; name: string }> {
+  if (track) return { kind: 'track', name: track };
   const name = roomId
     ? await selectRoomName(db, roomId)
     : (await selectLiveSessions(db, [sessionId as string]))[0]?.title;
   const kind = roomId ? 'room' : 'session';
-  if (name === undefined) throw invalid(`This ${kind} does not exist.`, `${kind}Id`);
-  return `the ${kind} "${name}"`;
+  if (name === undefined)
+    throw invalid(phrase(roomId ? 'refusal.unknownRoom' : 'refusal.unknownSession'), `${kind}Id`);
+  return { kind, name };
 }
 
 async function announce(ctx: Context, tx: Tx, userId: string | null): Promise<void> {
@@ -40,7 +45,7 @@ async function announce(ctx: Context, tx: Tx, userId: string | null): Promise<vo
   if (userId) tx.afterCommit(() => ctx.realtime.toUsers([userId], 'moderation:changed'));
 }
 
-/** Assigning the same again gives the assignment that there is. */
+/** Repeating an assignment returns the existing one. */
 export function assignModerator(
   ctx: Context,
   actor: Actor,
@@ -55,7 +60,10 @@ export function assignModerator(
       repeat: (id) => getAssignment(ctx.db, id),
       async describe(id) {
         const assignment = await getAssignment(ctx.db, id);
-        return `${assignment.email} was already made a moderator of ${await describeScope(ctx.db, assignment)}.`;
+        return phrase('refusal.alreadyModerator', {
+          email: assignment.email,
+          ...(await describeScope(ctx.db, assignment)),
+        });
       },
     },
   );
@@ -72,8 +80,7 @@ function assign(ctx: Context, actor: Actor, claim: Claim, input: NewModerator): 
   const duty = { email, sessionId, roomId, track };
   return ctx.write(async (tx) => {
     await takeLock(tx, 'moderators');
-    if (!(await isRegistered(tx, email)))
-      throw invalid('This address is not on the participant list.', 'email');
+    if (!(await isRegistered(tx, email))) throw invalid(phrase('refusal.notOnList'), 'email');
     const scope = await describeScope(tx, duty);
     const same = (await selectAssignments(tx, { email })).find(
       (other) => other.sessionId === sessionId && other.roomId === roomId && other.track === track,
@@ -82,7 +89,13 @@ function assign(ctx: Context, actor: Actor, claim: Claim, input: NewModerator): 
     const row = { ...duty, id: await claim(tx) };
     await insertAssignment(tx, row);
     await endDeskSignIns(ctx, tx, [email], 'helper');
-    await recordAction(ctx, tx, actor, 'moderator.assigned', `Made ${email} a moderator of ${scope}.`);
+    await recordAction(
+      ctx,
+      tx,
+      actor,
+      'moderator.assigned',
+      phrase('log.moderatorAssigned', { email, ...scope }),
+    );
     const [{ name = '', userId = null } = {}] = await selectAssignments(tx, { id: row.id });
     await announce(ctx, tx, userId);
     return { ...row, name };
@@ -93,7 +106,10 @@ export function removeModerator(ctx: Context, actor: Actor, id: string): Promise
   return ctx.write(async (tx) => {
     const assignment = await getAssignment(tx, id);
     await deleteAssignment(tx, id);
-    const detail = `Removed ${assignment.email} as a moderator of ${await describeScope(tx, assignment)}.`;
+    const detail = phrase('log.moderatorRemoved', {
+      email: assignment.email,
+      ...(await describeScope(tx, assignment)),
+    });
     await recordAction(ctx, tx, actor, 'moderator.removed', detail);
     await announce(ctx, tx, assignment.userId);
   });

@@ -1,6 +1,7 @@
 import { requireMeetingHours } from '@core/guards/meeting-hours';
 import type { Meeting } from '@core/types/api/meetings';
 import { conflict, forbidden } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { requireFree, requireOpen } from '../../guards/meeting-request';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
@@ -24,12 +25,12 @@ function answer(
 ): Promise<Meeting> {
   return ctx.write(async (tx) => {
     const request = await lockOwn(tx, actor.id, id);
-    if (request.inviteeId !== actor.id) throw forbidden('Only the person who was asked can answer.');
+    if (request.inviteeId !== actor.id) throw forbidden(phrase('refusal.askedOnly'));
     if (request.state === state) return presentOne(ctx, tx, actor, request);
     const now = ctx.clock.now();
     requireOpen(request, now);
     if (request.state === 'accepted') {
-      throw conflict('already_answered', 'You accepted this meeting. Cancel it instead.');
+      throw conflict('already_answered', phrase('refusal.cancelInstead'));
     }
     const decided = await decide(tx, request, now);
     const change = { ...decided, state, unseenBy: 'requester', mailDue: 0, updatedAt: now } as const;
@@ -67,7 +68,7 @@ export function cancelMeeting(ctx: Context, actor: Actor, id: string): Promise<M
   return ctx.write(async (tx) => {
     const row = await lockOwn(tx, actor.id, id);
     // If the meeting was just moved, the user must be told, or they would think that the new time is cancelled too.
-    if (row.endedBy === 'proposal') throw conflict('moved', 'Another time has taken the place of this one.');
+    if (row.endedBy === 'proposal') throw conflict('moved', phrase('refusal.timeReplaced'));
     if (row.state !== 'cancelled') {
       requireOpen(row, ctx.clock.now());
       await supersede(ctx, tx, await proposalsFor(tx, actor.id, row));

@@ -2,8 +2,8 @@ import { requireMeetingHours } from '@core/guards/meeting-hours';
 import type { Forum } from '@core/types/api/forum';
 import type { Meeting, MeetingTerms } from '@core/types/api/meetings';
 import { MINUTE } from '@core/types/limits/common';
-import { momentLabel } from '@core/utils/time/forum-time';
 import { meetingSpan } from '@core/utils/time/free-slots';
+import { phrase } from '@core/types/messages/phrase';
 import {
   requireFree,
   requireMeetingPoint,
@@ -102,10 +102,16 @@ async function amend(
     if (fields.every((field) => row[field] === change[field])) return presentOne(ctx, tx, actor, row);
     const now = ctx.clock.now();
     if (row.state !== 'pending' || row.unseenBy !== 'invitee' || row.start <= now) {
-      const when = `${momentLabel(row.start, forum.timezone)}, ${(row.end - row.start) / MINUTE} minutes`;
-      const note = row.note ? `the note “${row.note}”` : 'no note';
+      const sent = {
+        start: { moment: row.start },
+        minutes: (row.end - row.start) / MINUTE,
+        place: row.meetingPoint,
+      };
       throw alreadySent(
-        `This was already sent for ${when}, at ${row.meetingPoint}, with ${note}. See My meetings.`,
+        row.note
+          ? phrase('refusal.meetingSentWithNote', { ...sent, note: row.note })
+          : phrase('refusal.meetingSent', sent),
+        forum.timezone,
       );
     }
     const target = { inviteeId: row.inviteeId as string, replacesId: row.replacesId };

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { conflict } from '@core/types/errors';
 import { isReplaceable, writeBackup } from '../../lib/files/backup-file';
 import type { Product } from '../../lib/runtime/context';
 import { appliedMigrations } from '../../lib/db/open-store';
@@ -11,6 +10,7 @@ import type { Db, Dialect, Migration } from '../../types/database';
 import type { Settings } from '../../types/settings';
 import { selectForumName } from './operations.queries';
 import { explained, hasDatabase, noForumIn, withStore } from './stored-data.service';
+import { CommandError } from '../../types/command-error';
 
 async function* readEverything(
   snapshot: Db,
@@ -30,7 +30,7 @@ export function backup({ migrations }: Product, settings: Settings, file: string
     const folder = dirname(resolve(file));
     if (!existsSync(folder)) throw new Error(`there is no folder ${folder}`);
     if (!(await isReplaceable(file))) {
-      throw conflict('file_exists', `${file} exists and is not a backup. Choose another name.`);
+      throw new CommandError(`${file} exists and is not a backup. Choose another name.`);
     }
     return withStore(settings, ({ db, dialect }) =>
       inSnapshot(db, dialect, async (snapshot) => {

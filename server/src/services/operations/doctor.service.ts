@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { Refusal } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
 import type { Product } from '../../lib/runtime/context';
 import { Mailer, RefusedSender } from '../../lib/vendors/mailer';
@@ -15,7 +14,7 @@ import { checkPush } from '../push/push-check.service';
 import { checkData } from './doctor-data.service';
 import { countParticipants, selectAddressOutside } from './operations.queries';
 import { hasDatabase, withStore } from './stored-data.service';
-import { english } from '../../utils/i18n/wording-for';
+import { CommandError } from '../../types/command-error';
 
 const PATIENCE = 5 * SECOND;
 
@@ -92,7 +91,7 @@ export async function doctor(
   let failures = 0;
   const check = async (subject: string, look: () => Finding[] | Promise<Finding[]>): Promise<void> => {
     const findings = await (async (): Promise<Finding[]> => look())().catch((error: unknown) => [
-      fail(error instanceof Refusal ? english.say(error.text) : `The check failed: ${causeOf(error)}.`),
+      fail(error instanceof CommandError ? error.message : `The check failed: ${causeOf(error)}.`),
     ]);
     for (const { verdict, text } of findings) print(`${verdict.padEnd(5)} ${subject.padEnd(11)} ${text}`);
     failures += findings.filter(({ verdict }) => verdict === 'fail').length;

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { version } from '../../lib/files/package-files';
 import { within } from '../../lib/concurrency/within';
@@ -14,5 +15,5 @@ export async function requireReady(ctx: Context): Promise<typeof HEALTHY> {
     () => false,
   );
   if (answers && ctx.bus.connected) return HEALTHY;
-  throw new Refusal(503, 'unavailable', 'This node cannot reach its database.', { retryAfter: 2 });
+  throw new Refusal(503, 'unavailable', phrase('refusal.databaseDown'), { retryAfter: 2 });
 }

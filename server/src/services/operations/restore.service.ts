@@ -1,4 +1,3 @@
-import { conflict } from '@core/types/errors';
 import { checkBackup, readBatches } from '../../lib/files/backup-file';
 import type { Product } from '../../lib/runtime/context';
 import { lockFolder } from '../../lib/db/folder-lock';
@@ -14,6 +13,7 @@ import type { Settings } from '../../types/settings';
 import { dropMeta } from '../../lib/db/meta';
 import { countNodes, selectForumName } from './operations.queries';
 import { explained, placeOf, withStore } from './stored-data.service';
+import { CommandError } from '../../types/command-error';
 
 async function clear(
   tx: Db,
@@ -24,14 +24,13 @@ async function clear(
 ): Promise<void> {
   await lockSchema(tx, dialect);
   if (dialect === 'postgres' && (await countNodes(tx)) > 0) {
-    throw conflict('database_in_use', 'A server is running on this database. Stop every node first.');
+    throw new CommandError('A server is running on this database. Stop every node first.');
   }
   const applied = await appliedMigrations(tx, dialect, migrations);
   if (applied.length === 0) return;
   const forum = await selectForumName(tx);
   if (forum && !replace) {
-    throw conflict(
-      'not_empty',
+    throw new CommandError(
       `There is already a forum in ${placeOf(settings)}: ${forum}. Restore into an empty place, or add --replace to delete it.`,
     );
   }

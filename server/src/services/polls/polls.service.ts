@@ -3,6 +3,7 @@ import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { patchTranslations } from '@core/utils/i18n/translation-changes';
+import { phrase } from '@core/types/messages/phrase';
 import { closed } from '../../guards/live-session';
 import { requireAsSeen } from '../../guards/moderation';
 import { requireUnchanged } from '../../guards/unchanged';
@@ -35,7 +36,7 @@ export async function createPoll(
 ): Promise<Poll> {
   await moderatedSession(ctx, actor, sessionId);
   if ((await allPolls(ctx, sessionId)).length >= LIVE_LIMITS.pollsPerSession) {
-    throw conflict('too_many', `A session can have ${LIVE_LIMITS.pollsPerSession} polls. Delete one first.`);
+    throw conflict('too_many', phrase('refusal.manyPolls', { max: LIVE_LIMITS.pollsPerSession }));
   }
   const made = await ctx.write(async (tx) => {
     const id = await claim(tx);
@@ -74,8 +75,7 @@ export async function editPoll(
   { base, ...patch }: Edit<Partial<PollDraft>>,
 ): Promise<Poll> {
   await changePoll(ctx, actor, id, (tx, poll) => {
-    if (poll.state !== 'draft')
-      throw conflict('poll_frozen', 'A poll cannot be changed once it has been opened.');
+    if (poll.state !== 'draft') throw conflict('poll_frozen', phrase('refusal.pollOpened'));
     const before = { ...parseTranslations(poll), options: optionsOf(poll) };
     requireUnchanged(before, patch, base);
     const followed = followOptions(before.translations, before.options, patch.options ?? before.options);
@@ -95,7 +95,7 @@ export async function openPoll(
   { seenState, seenWording }: { seenState?: PollState; seenWording?: string[] },
 ): Promise<Poll> {
   await changePoll(ctx, actor, id, async (tx, poll, session) => {
-    if (session.cancelled) throw closed('This session was cancelled.');
+    if (session.cancelled) throw closed(phrase('refusal.sessionCancelled'));
     if (poll.state === 'open') return poll;
     requireAsSeen('poll', { seen: seenState, current: poll.state });
     const wording = [poll.question, ...optionsOf(poll).map(({ text }) => text)];
@@ -105,7 +105,7 @@ export async function openPoll(
     });
     // A unique index allows a session one open poll.
     return lockPoll(tx, id, { state: 'open', openedAt: ctx.clock.now() }).catch((error: unknown) => {
-      throw isRace(error) ? conflict('another_poll_open', 'Another poll is open. Close it first.') : error;
+      throw isRace(error) ? conflict('another_poll_open', phrase('refusal.otherPollOpen')) : error;
     });
   });
   return getPoll(ctx, id);
@@ -113,7 +113,7 @@ export async function openPoll(
 
 export async function closePoll(ctx: Context, actor: Actor, id: string, toDraft = false): Promise<Poll> {
   await changePoll(ctx, actor, id, async (tx, { state }) => {
-    if (state === 'draft') throw conflict('not_open', 'This poll has not been opened yet.');
+    if (state === 'draft') throw conflict('not_open', phrase('refusal.pollDraft'));
     if (toDraft && !(await hasVotes(tx, id))) return lockPoll(tx, id, { state: 'draft', openedAt: null });
     return lockPoll(tx, id, { state: 'closed' });
   });

@@ -2,6 +2,7 @@ import { myPoll, type Poll } from '@core/types/api/polls';
 import { invalid, notFound, type Refusal } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { closed, requireLiveWindow } from '../../guards/live-session';
 import { Batches } from '../../lib/concurrency/batches';
 import { SharedReads } from '../../lib/concurrency/shared-reads';
@@ -73,7 +74,7 @@ async function storeBallots(
 ): Promise<(Refusal | string)[]> {
   const poll = await lockPoll(tx, pollId);
   if (!poll) throw notFound('poll');
-  if (poll.state !== 'open') throw closed('This poll is not open.');
+  if (poll.state !== 'open') throw closed(phrase('refusal.pollNotOpen'));
   const at = ctx.clock.now();
   requireLiveWindow(await getSession(ctx, poll.sessionId), at);
 
@@ -88,7 +89,7 @@ async function storeBallots(
   return ballots.map(({ userId, optionId }) =>
     optionIds.has(optionId)
       ? (latest.get(userId)?.optionId ?? optionId)
-      : invalid('This is not one of the options.', 'optionId'),
+      : invalid(phrase('refusal.unknownOption'), 'optionId'),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ErasureRequest, ErasureStatus } from '@core/types/api/erasure';
 import { DAY, MINUTE, SECOND, SIGN_IN } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import { isForumOver, requireErasureAllowed } from '../../guards/erasure-allowed';
 import { erasePersonalRows } from '../../lib/db/personal-rows';
 import { signalsLost } from '../../lib/realtime/bus';
@@ -59,7 +59,7 @@ export async function erasePersonalData(
       tx,
       actor,
       'forum.erased',
-      `Erased the personal data of ${countOf(everyone.emails.length, 'person', 'people')}.`,
+      phrase('log.erased', { count: everyone.emails.length }),
     );
     await scrubLater(ctx, tx, MINUTE);
   });

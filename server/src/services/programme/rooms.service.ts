@@ -1,6 +1,7 @@
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import type { Room } from '@core/types/api/agenda';
+import { phrase } from '@core/types/messages/phrase';
 import { requireOwnRoomName } from '../../guards/room-name';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
@@ -85,9 +86,7 @@ export function deleteRoom(ctx: Context, id: string): Promise<void> {
     await lockAgenda(tx);
     const { length } = await selectSessionIdsInRoom(tx, id);
     if (length > 0) {
-      const sessions =
-        length === 1 ? 'a session. Move or delete it' : `${length} sessions. Move or delete them`;
-      throw conflict('room_in_use', `This room holds ${sessions} first.`);
+      throw conflict('room_in_use', phrase('refusal.roomInUse', { count: length }));
     }
     if (!(await deleteRoomRow(tx, id))) throw notFound('room');
     await recordChanges(ctx, tx, 'rooms', [id]);

@@ -1,5 +1,6 @@
 import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import { invalid, notFound } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
 import type { SessionChanges, SessionRevision, StoredRoom, StoredSession } from '../../types/agenda';
@@ -80,12 +81,12 @@ async function workOut(
 
 async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promise<void> {
   for (const { start, end, roomId } of writtenOf(changed)) {
-    if (end <= start) throw invalid('The end must be after the start.', 'end');
-    if (roomId && !rooms.has(roomId)) throw invalid('This room does not exist.', 'roomId');
+    if (end <= start) throw invalid(phrase('refusal.endBeforeStart'), 'end');
+    if (roomId && !rooms.has(roomId)) throw invalid(phrase('refusal.unknownRoom'), 'roomId');
   }
   const speakerIds = [...new Set(withNew(changed, 'speakerIds').flatMap((session) => session.speakerIds))];
   if ((await countSpeakers(tx, speakerIds)) < speakerIds.length)
-    throw invalid('One of these speakers does not exist.', 'speakerIds');
+    throw invalid(phrase('refusal.unknownSpeaker'), 'speakerIds');
 }
 
 async function noticesFor(

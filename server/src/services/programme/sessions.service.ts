@@ -3,6 +3,7 @@ import type { Edit } from '@core/types/edit-base';
 import { notFound } from '@core/types/errors';
 import { sessionStatusAt } from '@core/utils/live/session-status';
 import { withTranslations } from '@core/utils/i18n/translation-changes';
+import { phrase } from '@core/types/messages/phrase';
 import { requireUnchanged } from '../../guards/unchanged';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { JsonAnswer } from '../../lib/http/answers';
@@ -121,6 +122,12 @@ export async function deleteSession(ctx: Context, actor: Actor, id: string): Pro
     await lockAgenda(tx);
     for (const handler of beforeSessionDeleted.handlers(ctx)) await handler(tx, id);
     const { removed } = await changeSessions(ctx, tx, { remove: [id] });
-    await recordAction(ctx, tx, actor, 'session.deleted', `Deleted the session "${removed[0]?.title}".`);
+    await recordAction(
+      ctx,
+      tx,
+      actor,
+      'session.deleted',
+      phrase('log.sessionDeleted', { title: removed[0]?.title ?? '' }),
+    );
   });
 }

@@ -2,6 +2,7 @@ import type { Speaker, SpeakerRecord } from '@core/types/api/agenda';
 import type { Edit } from '@core/types/edit-base';
 import { invalid, notFound } from '@core/types/errors';
 import { patchTranslations, withTranslations } from '@core/utils/i18n/translation-changes';
+import { phrase } from '@core/types/messages/phrase';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { upsertRows } from '../../lib/db/bulk';
@@ -60,7 +61,7 @@ export async function changeSpeakers(
   ];
   const registered = await selectRegistered(tx, emails);
   const unknown = emails.find((email) => !registered.has(email));
-  if (unknown) throw invalid(`${unknown} is not on the participant list.`, 'email');
+  if (unknown) throw invalid(phrase('refusal.emailNotOnList', { email: unknown }), 'email');
 
   const speakers = [...created, ...revised.map(({ after }) => after)];
   await upsertRows(tx, 'speakers', speakers);

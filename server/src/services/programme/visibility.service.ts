@@ -1,6 +1,8 @@
 import { ANYONE, maySeeSession } from '@core/guards/session-visibility';
 import { notFound, Refusal } from '@core/types/errors';
 import type { SessionFacts, Viewer } from '@core/types/visibility';
+import type { Findable } from '@core/types/messages/not-found';
+import { phrase } from '@core/types/messages/phrase';
 import { isOrganiser } from '../../guards/access';
 import type { Context } from '../../lib/runtime/context';
 import type { CollectionSource } from '../../lib/runtime/feature-shape';
@@ -57,7 +59,7 @@ export async function requireSeen(
   ctx: Context,
   person: Person,
   sessionId: string,
-  thing = 'session',
+  thing: Findable = 'session',
 ): Promise<void> {
   if (!canSee(await viewOf(ctx, person), sessionId)) throw notFound(thing);
 }
@@ -67,7 +69,7 @@ export async function requireSeenOrWait(ctx: Context, person: Person, sessionId:
   const view = await viewOf(ctx, person);
   if (canSee(view, sessionId)) return;
   if (!factsOf(view.rules, sessionId).heldBack) throw notFound('session');
-  throw new Refusal(404, 'not_found', 'The agenda is not published at the moment.', { retryAfter: 60 });
+  throw new Refusal(404, 'not_found', phrase('refusal.heldBack'), { retryAfter: 60 });
 }
 
 /** Only to tell an organiser that a change will notify nobody. It decides nothing. */

@@ -1,5 +1,6 @@
 import type { PushDevice } from '@core/types/api/push';
 import { invalid } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
 import { isSubscriptionKey } from '../../lib/vendors/web-push';
@@ -15,9 +16,9 @@ function readSubscription(
   { endpoint, keys }: PushDevice & { channel: 'web' },
 ): WebSubscription {
   if (!isPushService(endpoint, ctx.settings.webPushHosts) || !/^[!-~]+$/.test(endpoint)) {
-    throw invalid("This forum does not send to this browser's push service.", 'endpoint');
+    throw invalid(phrase('refusal.pushService'), 'endpoint');
   }
-  if (!isSubscriptionKey(keys.p256dh)) throw invalid('This is not a key of a push subscription.', 'keys');
+  if (!isSubscriptionKey(keys.p256dh)) throw invalid(phrase('validation.pushKey'), 'keys');
   return { endpoint, p256dh: keys.p256dh.replaceAll('=', ''), auth: keys.auth.replaceAll('=', '') };
 }
 

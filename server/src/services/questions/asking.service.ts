@@ -1,6 +1,7 @@
 import type { MyQuestion, NewQuestion } from '@core/types/api/questions';
 import { Refusal } from '@core/types/errors';
 import { LIVE_LIMITS } from '@core/types/limits/live';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import { requireLiveWindow } from '../../guards/live-session';
 import type { Context } from '../../lib/runtime/context';
 import { alreadySent } from '../../lib/sends/receipts';
@@ -35,12 +36,12 @@ interface Asked {
 
 function requireUnderQuestionLimit(asked: QuestionRow[]): void {
   const { pendingQuestions, questionsPerPerson } = LIVE_LIMITS;
-  const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);
+  const tooMany = (message: Phrase): Refusal => new Refusal(429, 'too_many', message);
   if (asked.length >= questionsPerPerson) {
-    throw tooMany(`You can ask ${questionsPerPerson} questions in one session.`);
+    throw tooMany(phrase('refusal.manyQuestions', { max: questionsPerPerson }));
   }
   if (asked.filter(({ state }) => state === 'pending').length >= pendingQuestions) {
-    throw tooMany(`You have ${pendingQuestions} questions awaiting review. Wait for those, or delete one.`);
+    throw tooMany(phrase('refusal.pendingQuestions', { count: pendingQuestions }));
   }
 }
 
@@ -73,8 +74,8 @@ async function amend(ctx: Context, tx: Tx, asked: Asked, id: string, claim: Clai
   const first = await getQuestion(tx, id);
   if (first.text === asked.text && first.anonymous === asked.anonymous) return id;
   if (first.state !== 'pending') {
-    const how = first.anonymous ? 'anonymously' : 'with your name';
-    throw alreadySent(`“${first.text}” was already sent ${how}. It has been reviewed and cannot be changed.`);
+    const key = first.anonymous ? 'refusal.questionSentAnonymously' : 'refusal.questionSent';
+    throw alreadySent(phrase(key, { text: first.text }));
   }
   if (first.text === asked.text) {
     await updateAnonymous(tx, id, toBit(asked.anonymous));

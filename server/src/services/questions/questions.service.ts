@@ -1,6 +1,7 @@
 import type { Question, QuestionReview } from '@core/types/api/questions';
 import { conflict, forbidden, notFound } from '@core/types/errors';
 import { isPublicQuestion } from '@core/utils/live/question-order';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsSeen } from '../../guards/moderation';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
@@ -65,11 +66,11 @@ export async function reviewQuestion(
 
 export async function deleteQuestion(ctx: Context, actor: Actor, id: string): Promise<void> {
   const { sessionId, userId } = await getQuestion(ctx.db, id);
-  if (userId !== actor.id) throw forbidden('Only its author can delete a question.');
+  if (userId !== actor.id) throw forbidden(phrase('refusal.questionAuthorOnly'));
   await ctx.write(async (tx) => {
     await lockLiveSettings(tx, sessionId);
     if ((await getQuestion(tx, id)).state !== 'pending') {
-      throw conflict('not_pending', 'This question has been reviewed, so it can no longer be deleted.');
+      throw conflict('not_pending', phrase('refusal.questionReviewed'));
     }
     await deleteQuestionRow(tx, id);
     await signalLive(ctx, tx, sessionId, { privateQuestions: [id] });

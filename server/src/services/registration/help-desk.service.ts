@@ -77,7 +77,7 @@ async function countVolunteerAction(ctx: Context, tx: Tx, actor: Actor): Promise
 export async function requireFreeAddress(tx: Tx, email: string): Promise<void> {
   requireOrdinaryAddress(email);
   const [taken] = await selectRegistrants(tx, [email]);
-  if (taken) throw conflict('already_registered', 'Someone on the list has this address already.');
+  if (taken) throw conflict('already_registered', phrase('refusal.addressTaken'));
 }
 
 export const addWalkIn = (
@@ -94,7 +94,7 @@ export const addWalkIn = (
       repeat: (id) => getPerson(ctx, actor, id),
       async describe(id) {
         const { name, email } = await getPerson(ctx, actor, id);
-        return `${name ? `${name} (${email})` : email} was already added. Correct the details on their page.`;
+        return phrase('refusal.personAdded', { person: name ? `${name} (${email})` : email });
       },
     },
   );
@@ -105,19 +105,24 @@ function registerWalkIn(
   claim: Claim,
   { role = 'participant', ...person }: WalkIn,
 ): Promise<DeskPerson> {
-  if (role !== 'participant' && !isOrganiser(actor))
-    throw forbidden('Door volunteers add participants only.');
+  if (role !== 'participant' && !isOrganiser(actor)) throw forbidden(phrase('refusal.volunteerAdds'));
   return changeList(ctx, async (tx) => {
     await countVolunteerAction(ctx, tx, actor);
     await requireFreeAddress(tx, person.email);
     if (!isOrganiser(actor) && (await selectSuspended(tx, [person.email])).size > 0) {
-      throw forbidden('This address is suspended. Ask an organiser.');
+      throw forbidden(phrase('refusal.addressSuspended'));
     }
     await insertRegistrant(tx, { ...person, role, deskId: await claim(tx), importedAt: ctx.clock.now() });
     await forgetFormerAddresses(tx, [person.email]);
     const typed = (['name', 'organisation'] as const).filter((field) => person[field]);
     await markSetByHand(tx, person.email, role === 'participant' ? typed : [...typed, 'role']);
-    await recordAction(ctx, tx, actor, 'person.added', `Added ${person.email} as ${role}.`);
+    await recordAction(
+      ctx,
+      tx,
+      actor,
+      'person.added',
+      phrase('log.personAdded', { email: person.email, role: phrase('log.role', { role }) }),
+    );
     return describePerson(tx, actor, person.email);
   });
 }
@@ -129,7 +134,8 @@ export function signInAtDesk(ctx: Context, actor: Actor, id: string): Promise<Sh
     const shown = await issueSignInLink(ctx, tx, person.email);
     const deskSignInBy = isOrganiser(actor) ? (person.deskSignInBy ?? 'organiser') : 'volunteer';
     await updateRegistrant(tx, person.email, { deskSignInBy });
-    await recordAction(ctx, tx, actor, 'person.signed-in', `Showed a one-time sign-in for ${person.email}.`);
+    const detail = phrase('log.signInShown', { email: person.email });
+    await recordAction(ctx, tx, actor, 'person.signed-in', detail);
     await tellOwner(ctx, tx, person.email, 'mail.deskSignInSubject', phrase('mail.deskSignIn'));
     return shown;
   });

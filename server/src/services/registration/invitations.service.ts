@@ -1,8 +1,8 @@
 import type { InvitationRequest, InvitationStatus } from '@core/types/api/participants';
 import { DAY } from '@core/types/limits/common';
 import { DESK_LIMITS } from '@core/types/limits/participant';
-import { countOf } from '@core/utils/text/count-of';
 import { invitationText } from '@core/utils/text/invitation-text';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/runtime/context';
 import { failureReason, jobKind, PermanentFailure } from '../../lib/outbox/job';
@@ -72,9 +72,11 @@ export function invitePeople(
         return { invited: await countInvitedAt(ctx.db, sentAt) };
       },
       async describe(id, sentAt) {
-        const people = countOf(await countInvitedAt(ctx.db, sentAt), 'person', 'people');
+        const count = await countInvitedAt(ctx.db, sentAt);
         const sent = await selectNote(ctx.db, id);
-        return `Invitations already went to ${people}, with ${sent ? `the note “${sent}”` : 'no note'}.`;
+        return sent
+          ? phrase('refusal.invitationsSentWithNote', { count, note: sent })
+          : phrase('refusal.invitationsSent', { count });
       },
     },
   );
@@ -101,13 +103,7 @@ async function queueInvitations(
     invited += page.length;
   if (invited > 0)
     await ctx.write((tx) =>
-      recordAction(
-        ctx,
-        tx,
-        actor,
-        'participants.invited',
-        `Invited ${countOf(invited, 'person', 'people')}.`,
-      ),
+      recordAction(ctx, tx, actor, 'participants.invited', phrase('log.invited', { count: invited })),
     );
   return { invited };
 }

@@ -1,3 +1,4 @@
+import { phrase } from '@core/types/messages/phrase';
 import { removePersonalRows } from '../../lib/db/personal-rows';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
@@ -38,7 +39,7 @@ export async function removeRegistrants(
   for (const { email, locale } of owners) {
     await tellOwner(ctx, tx, email, 'mail.removedSubject', phrase('mail.removed'), locale);
   }
-  await recordAction(ctx, tx, actor, 'person.removed', `Removed ${emails.join(', ')}.`);
+  await recordAction(ctx, tx, actor, 'person.removed', phrase('log.removed', { emails: emails.join(', ') }));
 }
 
 export const removePerson = (ctx: Context, actor: Actor, id: string): Promise<void> =>

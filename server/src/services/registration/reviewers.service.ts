@@ -5,6 +5,7 @@ import { conflict, notFound, Refusal, tooSoon } from '@core/types/errors';
 import { DAY, HOUR } from '@core/types/limits/common';
 import { DESK_LIMITS } from '@core/types/limits/participant';
 import { toIso } from '@core/utils/time/forum-time';
+import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { count, type Rate, waitFor } from '../../lib/db/rate-counters';
 import { hashSecret, newCode } from '../../lib/crypto/ids';
@@ -50,7 +51,7 @@ export const issuePass = (
           await updateCodeHash(tx, id, hashSecret(id + code));
           return { ...shown(pass), code };
         }),
-      describe: async (id) => `The sign-in “${(await getPass(ctx.db, id)).label}” was already issued.`,
+      describe: async (id) => phrase('refusal.passIssued', { label: (await getPass(ctx.db, id)).label }),
     },
   );
 
@@ -70,7 +71,7 @@ function createPass(
     if ((await selectPasses(tx)).length >= DESK_LIMITS.reviewerPasses) {
       throw conflict(
         'too_many_reviewers',
-        `There are ${DESK_LIMITS.reviewerPasses} reviewer sign-ins already. Revoke one first.`,
+        phrase('refusal.manyPasses', { count: DESK_LIMITS.reviewerPasses }),
       );
     }
     const [id, code, now] = [await claim(tx), newCode(), ctx.clock.now()];
@@ -78,13 +79,7 @@ function createPass(
     const pass = { id, email, label, codeHash: hashSecret(id + code), expiresAt: now + days * DAY };
     await insertRegistrant(tx, { email, role: 'participant', name: label, importedAt: now });
     await insertPass(tx, pass);
-    await recordAction(
-      ctx,
-      tx,
-      actor,
-      'reviewer.issued',
-      `Issued the store reviewer sign-in "${label}" (${email}).`,
-    );
+    await recordAction(ctx, tx, actor, 'reviewer.issued', phrase('log.passIssued', { label, email }));
     return { ...shown(pass), code };
   });
 }
@@ -107,15 +102,11 @@ export async function signInReviewer(
   const outcome = await changeList(ctx, async (tx) => {
     const [now, counter] = [ctx.clock.now(), `reviewer-codes:${email}`];
     const wait = await waitFor(tx, counter, WRONG_CODES, now);
-    if (wait) return tooSoon('Too many wrong codes. Try again later.', wait);
+    if (wait) return tooSoon(phrase('refusal.manyWrongCodes'), wait);
     const pass = (await selectPasses(tx)).find((stored) => stored.email === email && stored.expiresAt > now);
     if (pass?.codeHash === hashSecret(pass?.id + code)) return issueToken(ctx, tx, email, pass.expiresAt);
     await count(tx, counter, WRONG_CODES, now);
-    return new Refusal(
-      400,
-      'invalid_code',
-      'That code is wrong or has expired. Check it, or ask the organisers.',
-    );
+    return new Refusal(400, 'invalid_code', phrase('refusal.wrongPass'));
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

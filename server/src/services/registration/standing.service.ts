@@ -27,7 +27,7 @@ async function changeEmail(
 ): Promise<void> {
   await requireFreeAddress(tx, email);
   if ((await selectSuspended(tx, [email])).size > 0)
-    throw conflict('suspended_address', 'That address is suspended.');
+    throw conflict('suspended_address', phrase('refusal.newAddressSuspended'));
   await cutOff(ctx, tx, person.email);
   await updateRegistrant(tx, person.email, { email, invitedAt: null });
   await rememberFormerAddress(tx, person.email, email);
@@ -37,7 +37,7 @@ async function changeEmail(
     tx,
     actor,
     'person.email-changed',
-    `Changed the address ${person.email} to ${email}.`,
+    phrase('log.addressChanged', { before: person.email, after: email }),
   );
   // The old address may be a stranger's, so it is not told the new one.
   await tellOwner(
@@ -70,7 +70,11 @@ async function changeRole(
     tx,
     actor,
     'person.role-changed',
-    `Changed the role of ${email} from ${before} to ${role}.`,
+    phrase('log.roleChanged', {
+      email,
+      before: phrase('log.role', { role: before }),
+      after: phrase('log.role', { role }),
+    }),
   );
   await tellOwner(
     ctx,
@@ -98,7 +102,7 @@ async function changeDoorDuty(
     tx,
     actor,
     'person.door-duty',
-    onDuty ? `Made ${email} a door volunteer.` : `Ended the door duty of ${email}.`,
+    onDuty ? phrase('log.doorDuty', { email }) : phrase('log.doorDutyEnded', { email }),
   );
   const news = phrase(onDuty ? 'mail.doorStarted' : 'mail.doorEnded');
   await tellOwner(ctx, tx, email, 'mail.doorSubject', news);
@@ -140,7 +144,7 @@ export function suspendPerson(
         tx,
         actor,
         'person.suspended',
-        `Suspended ${email}.${reason ? ` Reason: ${reason}` : ''}`,
+        reason ? phrase('log.suspendedFor', { email, reason }) : phrase('log.suspended', { email }),
       );
       await tellOwner(ctx, tx, email, 'mail.suspendedSubject', phrase('mail.suspended'));
     }
@@ -153,7 +157,7 @@ export function liftSuspension(ctx: Context, actor: Actor, id: string): Promise<
     if (suspended) {
       await deleteSuspension(tx, email);
       await peopleChanged(ctx, tx, [email]);
-      await recordAction(ctx, tx, actor, 'person.reinstated', `Lifted the suspension of ${email}.`);
+      await recordAction(ctx, tx, actor, 'person.reinstated', phrase('log.suspensionLifted', { email }));
       await tellOwner(ctx, tx, email, 'mail.reinstatedSubject', [
         phrase('mail.reinstated'),
         ctx.settings.publicUrl,

@@ -1,7 +1,7 @@
 import { forumSetup } from '@core/types/api/forum';
-import { invalid } from '@core/types/errors';
 import { email } from '@core/types/fields';
 import { MINUTE, SECOND, SIGN_IN } from '@core/types/limits/common';
+import { validate } from '@core/utils/i18n/validate';
 import { openContext, type Context, type Product } from '../../lib/runtime/context';
 import { keepHeapSmall } from '../../lib/runtime/heap';
 import { version } from '../../lib/files/package-files';
@@ -12,6 +12,8 @@ import { findForum } from '../forum/forum.service';
 import { createForum, issueSetupLink } from './setup.service';
 import { hasDatabase, noForumIn } from '../operations/stored-data.service';
 import { startServer } from './server.service';
+import { english } from '../../utils/i18n/wording-for';
+import { CommandError } from '../../types/command-error';
 
 export type InitOptions = Record<'name' | 'timezone' | 'start' | 'end' | 'organiser', string>;
 
@@ -70,20 +72,21 @@ export async function init(
   ctx: Context,
   { name, timezone, start, end, organiser }: InitOptions,
 ): Promise<void> {
-  const { data: setup, error } = forumSetup.safeParse({
+  const checked = validate(forumSetup, {
     name,
     timezone,
     startDate: start,
     endDate: end,
     organiserEmail: organiser,
   });
-  if (error) {
-    throw invalid(
-      error.issues
-        .map(({ path, message }) => `--${OPTION_OF_FIELD[String(path[0])] ?? String(path[0])}: ${message}`)
+  if ('problems' in checked) {
+    throw new CommandError(
+      checked.problems
+        .map(([field, problem]) => `--${OPTION_OF_FIELD[field] ?? field}: ${english.say(problem)}`)
         .join('\n'),
     );
   }
+  const setup = checked.data;
   await ctx.write((tx) => createForum(ctx, tx, setup));
   ctx.print(`${setup.name} is set up. Run "conference serve", and sign in as ${setup.organiserEmail}.`);
 }

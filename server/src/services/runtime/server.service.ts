@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import { invalid } from '@core/types/errors';
 import { SECOND } from '@core/types/limits/common';
 import type { Context } from '../../lib/runtime/context';
 import { createHttp } from '../../lib/http/create-http';
@@ -8,6 +7,7 @@ import { trackRequests } from '../../lib/http/watch-requests';
 import { serveWebApp } from '../../lib/http/web-app';
 import { gateOf } from './gate.service';
 import { mountSockets } from './sockets.service';
+import { CommandError } from '../../types/command-error';
 
 /** Thousands of clients may connect at once. The operating system caps this at its own limit. */
 const BACKLOG = 16_384;
@@ -35,7 +35,7 @@ export async function startServer(ctx: Context): Promise<number> {
     .listen({ host: settings.host, port: settings.port, backlog: BACKLOG })
     .catch((error: NodeJS.ErrnoException) => {
       throw error.syscall
-        ? invalid(`Cannot listen on HOST ${settings.host} and PORT ${settings.port}: ${error.code}.`)
+        ? new CommandError(`Cannot listen on HOST ${settings.host} and PORT ${settings.port}: ${error.code}.`)
         : error;
     });
   const { port } = http.server.address() as AddressInfo;

@@ -2,6 +2,7 @@ import type { SignedIn } from '@core/types/api/account';
 import type { ForumSetup } from '@core/types/api/forum';
 import { conflict, forbidden } from '@core/types/errors';
 import { appLinks } from '@core/utils/access/app-links';
+import { phrase } from '@core/types/messages/phrase';
 import { requireForumDates } from '../../guards/forum-dates';
 import type { Context } from '../../lib/runtime/context';
 import { keepMeta, readMeta } from '../../lib/db/meta';
@@ -22,14 +23,14 @@ export async function issueSetupLink(ctx: Context): Promise<string> {
 
 export async function createForum(ctx: Context, tx: Tx, setup: ForumSetup): Promise<void> {
   requireForumDates(setup);
-  if (!(await insertForum(tx, setup))) throw conflict('already_set_up', 'This forum is already set up.');
+  if (!(await insertForum(tx, setup))) throw conflict('already_set_up', phrase('refusal.alreadySetUp'));
   await addRegistrants(tx, [{ email: setup.organiserEmail, role: 'organiser', importedAt: ctx.clock.now() }]);
 }
 
 export function claimForum(ctx: Context, token: string, setup: ForumSetup): Promise<SignedIn> {
   return ctx.write(async (tx) => {
     if (!(await readMeta(tx, setupKey(token)))) {
-      throw forbidden('This set-up link is not valid. Use the one that the server printed when it started.');
+      throw forbidden(phrase('refusal.setupLink'));
     }
     await createForum(ctx, tx, setup);
     return issueToken(ctx, tx, setup.organiserEmail);

@@ -2,6 +2,7 @@ import { clientEvents } from '@core/types/contract';
 import type { ClientEvent } from '@core/types/endpoint';
 import { invalid } from '@core/types/errors';
 import { MINUTE, SECOND } from '@core/types/limits/common';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAccess } from '../../guards/access';
 import { asRefusal, asSocketError, wordRefusal } from '../../lib/http/as-refusal';
 import { signalsLost } from '../../lib/realtime/bus';
@@ -60,7 +61,7 @@ export function mountSockets(ctx: Context): void {
   async function dispatch(socket: UserSocket, name: string, payload: unknown): Promise<object> {
     const handler = handlers.get(name);
     const event = (clientEvents as Record<string, ClientEvent>)[name];
-    if (!handler || !event) throw invalid('There is no such event.');
+    if (!handler || !event) throw invalid(phrase('refusal.unknownEvent'));
     requireAccess(event.access, await reauthenticate(ctx, socket.data.actor));
     return { ok: true, ...(await handler(ctx, socket, parseInput(event.payload, payload ?? {}))) };
   }

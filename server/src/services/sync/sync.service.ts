@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { CollectionDelta } from '@core/types/api/sync';
 import { invalid } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { perContext, type Context } from '../../lib/runtime/context';
 import { keepMeta } from '../../lib/db/meta';
 import type { CollectionSource } from '../../lib/runtime/feature-shape';
@@ -54,7 +55,7 @@ async function assemble(ctx: Context, wanted: Wanted[]): Promise<JsonAnswer> {
 
 function sourceOf(ctx: Context, name: string): Source {
   const source = syncState(ctx).sources.get(name);
-  if (!source) throw invalid(`There is no collection named "${name}".`);
+  if (!source) throw invalid(phrase('refusal.unknownCollection', { name }));
   return source;
 }
 

@@ -3,6 +3,7 @@ import { CONTENT_LIMITS } from '@core/types/limits/content';
 import type { Edit } from '@core/types/edit-base';
 import { conflict, notFound } from '@core/types/errors';
 import { appLinks } from '@core/utils/access/app-links';
+import { phrase } from '@core/types/messages/phrase';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
 import { takeLock } from '../../lib/db/meta';
@@ -71,7 +72,7 @@ async function save(
   const { id, title, body } = next;
   const limit = CONTENT_LIMITS.pinnedAnnouncements;
   if (next.pinned && !before?.pinned && (await countPinned(tx)) >= limit) {
-    throw conflict('too_many_pinned', `At most ${limit} announcements can be pinned. Unpin one first.`);
+    throw conflict('too_many_pinned', phrase('refusal.manyPinned', { max: limit }));
   }
   const now = ctx.clock.now();
   const wasOut = before?.scheduled === 0;
@@ -107,8 +108,9 @@ async function save(
 function requireAmendable(before: AnnouncementRow, input: AnnouncementInput, now: number): void {
   if (before.scheduled) return;
   if (before.pushed && !input.pushed)
-    throw alreadySent(`“${before.title}” was already published and pushed.`);
-  if ((input.publishedAt ?? 0) > now) throw alreadySent(`“${before.title}” was already published.`);
+    throw alreadySent(phrase('refusal.postPushed', { title: before.title }));
+  if ((input.publishedAt ?? 0) > now)
+    throw alreadySent(phrase('refusal.postPublished', { title: before.title }));
 }
 
 /** Makes an announcement, or with the id of one that was sent before, replaces that. */
@@ -147,7 +149,7 @@ export function changeAnnouncement(
     const row = await existing(tx, id);
     requireUnchanged(toAnnouncement(row), patch, base);
     if (!row.scheduled && (publishedAt ?? 0) > ctx.clock.now()) {
-      throw conflict('already_published', 'This announcement is out already, so it cannot be scheduled.');
+      throw conflict('already_published', phrase('refusal.postIsOut'));
     }
     return save(ctx, tx, row, {
       ...row,

@@ -1,7 +1,7 @@
 import type { DelayInput } from '@core/types/api/schedule';
 import { MINUTE } from '@core/types/limits/common';
-import { countOf } from '@core/utils/text/count-of';
 import { addDays, wallTime } from '@core/utils/time/forum-time';
+import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { ListedSession, Move } from '../../types/agenda';
 
 type Lateness = Pick<DelayInput, 'mode' | 'minutes'>;
@@ -34,7 +34,8 @@ export function planDelay(
   return [move(late, mode === 'shift' ? by : 0), ...rest.map((session) => move(session, by))];
 }
 
-export function describeDelay(title: string, { mode, minutes }: Lateness, moved: number): string {
-  const rest = moved > 1 ? `, with ${countOf(moved - 1, 'session')} after it` : '';
-  return `“${title}” ${mode === 'shift' ? 'starts' : 'ends'} ${minutes} min later${rest}.`;
+export function describeDelay(title: string, { mode, minutes }: Lateness, moved: number): Phrase {
+  return moved > 1
+    ? phrase('log.delayedWithRest', { title, mode, minutes, count: moved - 1 })
+    : phrase('log.delayed', { title, mode, minutes });
 }

@@ -1,6 +1,7 @@
 import { invalid } from '@core/types/errors';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { foldText, joinedWords, searchWords } from '@core/utils/text/fold-text';
+import { phrase } from '@core/types/messages/phrase';
 import type { DirectoryTables } from '../../types/tables/directory';
 
 const SORTED_LETTERS = 40;
@@ -40,6 +41,6 @@ export const encodePlace = ({ run, sortKey }: DirectoryPlace): string =>
 
 export function decodePlace(cursor: string): DirectoryPlace {
   const [, run, sortKey] = /^(name|other):([^\0]+)$/.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
-  if (!sortKey) throw invalid('Give the `next` of the page before.', 'after');
+  if (!sortKey) throw invalid(phrase('refusal.pageCursor'), 'after');
   return { run: run as DirectoryPlace['run'], sortKey };
 }

@@ -1,9 +1,9 @@
 import { isIP } from 'node:net';
 import * as z from 'zod';
-import { invalid } from '@core/types/errors';
 import type { Settings } from '../../types/settings';
 import { isLoopback } from './loopback';
 import { BROWSER_PUSH_HOSTS } from '../push/push-hosts';
+import { CommandError } from '../../types/command-error';
 
 const address = (protocol: RegExp, error: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, error, abort: true }).optional();
@@ -92,19 +92,24 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     Object.fromEntries(Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined])),
   );
   if (!result.success) {
-    throw invalid(result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join(' '));
+    throw new CommandError(
+      result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join(' '),
+    );
   }
   const env = result.data;
   const localHost = env.HOST === '::1' ? '[::1]' : isLoopback(env.HOST) ? env.HOST : '127.0.0.1';
   const publicUrl = new URL(env.PUBLIC_URL ?? `http://${localHost}:${env.PORT}`);
   if (!env.SMTP_URL && !isLoopback(publicUrl.hostname)) {
-    throw invalid('SMTP_URL must be set when PUBLIC_URL is not a loopback address, or nobody can sign in.');
+    throw new CommandError(
+      'SMTP_URL must be set when PUBLIC_URL is not a loopback address, or nobody can sign in.',
+    );
   }
   const { ONESIGNAL_APP_ID: appId, ONESIGNAL_API_KEY: apiKey } = env;
-  if (!appId !== !apiKey) throw invalid('ONESIGNAL_APP_ID and ONESIGNAL_API_KEY must be set together.');
+  if (!appId !== !apiKey)
+    throw new CommandError('ONESIGNAL_APP_ID and ONESIGNAL_API_KEY must be set together.');
   const { ANDROID_APP_ID: packageName, ANDROID_CERT_SHA256: fingerprints } = env;
   if (!packageName !== !fingerprints)
-    throw invalid('ANDROID_APP_ID and ANDROID_CERT_SHA256 must be set together.');
+    throw new CommandError('ANDROID_APP_ID and ANDROID_CERT_SHA256 must be set together.');
   const apiUrl = (env.ONESIGNAL_API_URL ?? 'https://api.onesignal.com').replace(/\/$/, '');
 
   return {

@@ -71,6 +71,7 @@ export const TABLE_CLASSES: TableClasses = {
   auditLog: personal(
     untilErasure('actorEmail', listed('loggedActions', 'action', 'at'), LOG),
     untilErasure('detail', withheld('It names other people, and tells of reports.'), LOG, { inside: 'text' }),
+    untilErasure('phrase', withheld('It repeats the detail, for translation.'), LOG, { inside: 'text' }),
   ),
 
   // Programme. A speaker's profile is published content: erasure deletes it unless the organiser keeps it.

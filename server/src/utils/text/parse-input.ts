@@ -1,6 +1,8 @@
 import type * as z from 'zod';
 import { invalid, Refusal } from '@core/types/errors';
 import { SIZE_LIMITS } from '@core/types/limits/common';
+import { validate } from '@core/utils/i18n/validate';
+import { phrase } from '@core/types/messages/phrase';
 
 const FIELDS_NAMED = 20;
 
@@ -9,19 +11,14 @@ const nestsPast = (value: unknown, levels: number): boolean =>
   value !== null &&
   (levels === 0 || Object.values(value).some((item) => nestsPast(item, levels - 1)));
 
-const sayIfMissing: z.core.$ZodErrorMap = ({ code, input }) =>
-  code === 'invalid_type' && input === undefined ? 'This is required.' : undefined;
-
 /** Validates what a caller sent, or refuses it with a message for each field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  if (nestsPast(input, SIZE_LIMITS.jsonNesting)) throw invalid('This request is nested too deeply.');
-  const result = schema.safeParse(input, { error: sayIfMissing });
-  if (result.success) return result.data;
-  const problems = result.error.issues
-    .slice(0, FIELDS_NAMED)
-    .map(({ path, message }): [string, string] => [path.join('.'), message]);
-  const [field, message] = problems[0] ?? ['', 'This request is not valid.'];
-  throw new Refusal(400, 'invalid', field ? `${field}: ${message}` : message, {
+  if (nestsPast(input, SIZE_LIMITS.jsonNesting)) throw invalid(phrase('refusal.nested'));
+  const result = validate(schema, input);
+  if ('data' in result) return result.data;
+  const problems = result.problems.slice(0, FIELDS_NAMED);
+  const [field, problem] = problems[0] ?? ['', phrase('validation.invalid')];
+  throw new Refusal(400, 'invalid', field ? phrase('refusal.inField', { field, problem }) : problem, {
     fields: Object.fromEntries(problems.reverse()),
   });
 }

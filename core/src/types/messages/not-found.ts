@@ -1,0 +1,28 @@
+import type { PlainKey } from './phrase';
+
+/** The sentence of a 404 for each kind of thing. */
+export const NOT_FOUND = {
+  address: 'notFound.address',
+  person: 'notFound.person',
+  message: 'notFound.message',
+  session: 'notFound.session',
+  delay: 'notFound.delay',
+  request: 'notFound.request',
+  page: 'notFound.page',
+  image: 'notFound.image',
+  'stage link': 'notFound.stageLink',
+  assignment: 'notFound.assignment',
+  calendar: 'notFound.calendar',
+  meeting: 'notFound.meeting',
+  poll: 'notFound.poll',
+  bookmark: 'notFound.bookmark',
+  room: 'notFound.room',
+  floor: 'notFound.floor',
+  speaker: 'notFound.speaker',
+  file: 'notFound.file',
+  question: 'notFound.question',
+  'sign-in': 'notFound.signIn',
+  announcement: 'notFound.announcement',
+} satisfies Record<string, PlainKey>;
+
+export type Findable = keyof typeof NOT_FOUND;
