@@ -1,4 +1,4 @@
-import { type Text, phrase } from './messages/phrase';
+import { type Phrase, phrase } from './messages/phrase';
 import { type Findable, NOT_FOUND } from './messages/not-found';
 
 /** The body of every refusal: a stable code, and a sentence for people. */
@@ -14,7 +14,7 @@ export interface ErrorBody {
 }
 
 type RefusalDetails = Pick<ErrorBody, 'retryAfter' | 'current'> & {
-  fields?: Record<string, Text>;
+  fields?: Record<string, Phrase>;
   /** The forum's time zone, if the text holds a time. */
   zone?: string;
 };
@@ -24,10 +24,10 @@ export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    readonly text: Text,
+    readonly text: Phrase,
     readonly details: RefusalDetails = {},
   ) {
-    super(typeof text === 'string' ? text : JSON.stringify(text));
+    super(JSON.stringify(text));
   }
 }
 
@@ -46,17 +46,17 @@ export const refusalFrom = ({ status, code, text, details }: RefusalData): Refus
 
 export const notFound = (thing: Findable): Refusal => new Refusal(404, 'not_found', phrase(NOT_FOUND[thing]));
 
-export const forbidden = (message: Text = phrase('refusal.forbidden')): Refusal =>
+export const forbidden = (message: Phrase = phrase('refusal.forbidden')): Refusal =>
   new Refusal(403, 'forbidden', message);
 
-export const invalid = (message: Text, field?: string): Refusal =>
+export const invalid = (message: Phrase, field?: string): Refusal =>
   new Refusal(400, 'invalid', message, field ? { fields: { [field]: message } } : {});
 
-export const conflict = (code: string, message: Text): Refusal => new Refusal(409, code, message);
+export const conflict = (code: string, message: Phrase): Refusal => new Refusal(409, code, message);
 
-export const badFile = (message: Text): Refusal => new Refusal(422, 'bad_file', message);
+export const badFile = (message: Phrase): Refusal => new Refusal(422, 'bad_file', message);
 
-export const tooLarge = (message: Text): Refusal => new Refusal(413, 'too_large', message);
+export const tooLarge = (message: Phrase): Refusal => new Refusal(413, 'too_large', message);
 
-export const tooSoon = (message: Text, waitMs: number, code = 'rate_limited'): Refusal =>
+export const tooSoon = (message: Phrase, waitMs: number, code = 'rate_limited'): Refusal =>
   new Refusal(429, code, message, { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) });

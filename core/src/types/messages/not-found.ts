@@ -8,6 +8,7 @@ export const NOT_FOUND = {
   session: 'notFound.session',
   delay: 'notFound.delay',
   request: 'notFound.request',
+  'earlier import': 'notFound.earlierImport',
   page: 'notFound.page',
   image: 'notFound.image',
   'stage link': 'notFound.stageLink',

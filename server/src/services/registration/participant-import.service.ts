@@ -5,6 +5,7 @@ import type {
   RowRemark,
 } from '@core/types/api/participant-import';
 import type { Wording } from '@core/utils/i18n/wording';
+import { phrase } from '@core/types/messages/phrase';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/runtime/context';
 import { runInWorker } from '../../lib/concurrency/worker-task';
@@ -66,7 +67,7 @@ function saveRows(
         tx,
         actor,
         'person.role-changed',
-        `Made organisers by an import: ${promoted.join(', ')}.`,
+        phrase('log.madeOrganisers', { emails: promoted.join(', ') }),
       );
     }
     return rows;

@@ -1,4 +1,3 @@
-import { phrase } from '@core/types/messages/phrase';
 import { removePersonalRows } from '../../lib/db/personal-rows';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
