@@ -31,7 +31,7 @@ test('a phone downloads its own language only, and no messages of Manage', async
   await expect(page.getByRole('button', { name: 'Überall abmelden' })).toBeVisible();
   const code = (await Promise.all(scripts)).join();
   expect(code).toContain('Eine neue Version der App ist bereit');
-  for (const other of ['Restart to update', 'Reiniciar para actualizar', 'Moderationsliste'])
+  for (const other of ['Restart to update', 'Reiniciar para actualizar', 'Drei Schritte bis zur Eröffnung'])
     expect(code.includes(other), other).toBe(false);
 });
 

@@ -213,6 +213,8 @@ ion-toggle {
   --handle-spacing: 5px;
 }
 ion-toggle::part(track) {
+  /* The handle slides inside a box as wide as the track, which would make the page scroll sideways. */
+  overflow: clip;
   inline-size: 48px;
   block-size: 28px;
   outline: 2px solid var(--edge);
