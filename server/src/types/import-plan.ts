@@ -1,5 +1,6 @@
 import type { AgendaFormat, ChangeKind } from '@core/types/api/agenda-import';
 import type { Text } from '@core/types/messages/phrase';
+import type { Translatable, Translations } from '@core/types/translations';
 import type { EntryProblem } from './programme-file';
 import type { FoundEdit } from './hand-edit';
 import type { SessionValues } from './agenda';
@@ -15,6 +16,8 @@ export interface ImportedSession extends Omit<SessionValues, 'description'> {
   speakers: { key: string; name: string }[];
   /** The fields in which a hand edit was kept over the file's change. The next import offers that change again. */
   held?: string[];
+  /** Digests of the file's translations, by what they translate and then by language and field. */
+  translated?: Record<string, Record<string, string>>;
 }
 
 /** Which entry of which source a session came from. */
@@ -25,7 +28,7 @@ export interface ImportRecord {
   imported: ImportedSession;
 }
 
-export interface SourcedSession extends SessionValues, ImportRecord {}
+export interface SourcedSession extends SessionValues, ImportRecord, Translatable {}
 
 export interface SpeakerValues {
   name: string;
@@ -36,6 +39,7 @@ export interface SpeakerValues {
 
 export interface KnownSpeaker extends SpeakerValues {
   id: string;
+  translations?: string | null;
   /** The participant that an organiser linked. */
   email: string | null;
 }
@@ -65,7 +69,8 @@ export interface StoredProgramme {
   sessions: SourcedSession[];
   /** Imported sessions that were deleted by hand. */
   deleted: ImportRecord[];
-  rooms: { id: string; name: string }[];
+  rooms: { id: string; name: string; translations?: string | null }[];
+  tracks?: Map<string, Translations | undefined>;
   speakers: KnownSpeaker[];
   origins: SpeakerOrigin[];
 }
@@ -86,7 +91,15 @@ export interface PlannedChange {
   details: Text[];
 }
 
+/** A track is translated through one of its sessions. */
+export interface TranslationWrite {
+  kind: 'session' | 'room' | 'speaker';
+  id: string;
+  patch: Translations;
+}
+
 export interface ImportWrites {
+  translations: TranslationWrite[];
   newRooms: { id: string; name: string }[];
   newSpeakers: (SpeakerValues & { id: string })[];
   speakerUpdates: { id: string; patch: Partial<SpeakerValues> }[];

@@ -1,6 +1,7 @@
 import type { SessionType } from '@core/types/api/agenda';
 import type { AgendaFormat, DateOrder } from '@core/types/api/agenda-import';
 import type { Text } from '@core/types/messages/phrase';
+import type { Translations } from '@core/types/translations';
 
 /** What a reader needs to know besides the file. */
 export interface ReadSettings {
@@ -8,6 +9,8 @@ export interface ReadSettings {
   startDate: string;
   endDate: string;
   dateOrder?: DateOrder;
+  /** The forum's languages. */
+  locales?: string[];
 }
 
 export interface RawSpeaker {
@@ -17,6 +20,7 @@ export interface RawSpeaker {
   title?: string;
   organisation?: string;
   bio?: string;
+  translations?: Record<string, Pick<RawSpeaker, 'title' | 'organisation' | 'bio'>>;
 }
 
 /** Epoch milliseconds, or the reason why the file gives none. */
@@ -37,6 +41,8 @@ export interface RawEntry {
   speakers: RawSpeaker[];
   timing: Timing;
   cancelled?: boolean;
+  /** By language. */
+  translations?: Record<string, Pick<RawEntry, 'title' | 'texts' | 'track' | 'room'>>;
   /** Why the file itself keeps this entry off the programme. */
   withheld?: Text;
 }
@@ -60,6 +66,7 @@ export interface FileSpeaker {
   title: string | null;
   organisation: string | null;
   bio: string;
+  translations?: Translations;
 }
 
 export interface FileEntry {
@@ -73,6 +80,8 @@ export interface FileEntry {
   end: number;
   speakers: FileSpeaker[];
   cancelled: boolean;
+  translations?: Translations;
+  roomTranslations?: Translations;
 }
 
 export interface EntryProblem {

@@ -1,5 +1,7 @@
 import { computed, type Signal, signal, untracked } from '@angular/core';
 import type { CollectionDelta } from '@core/types/api/sync';
+import type { Translatable } from '@core/types/translations';
+import { inLocale } from '@core/utils/i18n/own-texts';
 import type { Loadable, LoadState } from '../../types/loadable';
 import { type RowChange, withChanges } from '../../utils/lists/row-changes';
 import { loadState } from './load-state';
@@ -12,6 +14,8 @@ export interface SavedCollection<Row> {
 
 export interface CollectionHost<Row> {
   online: Signal<boolean>;
+  /** The language whose translations the reader gets. */
+  textLocale?: () => string | undefined;
   refresh(): Promise<void>;
   save(saved: SavedCollection<Row>): void;
 }
@@ -31,9 +35,25 @@ export class Collection<Row extends { id: string }> implements Loadable {
   private readonly failure = signal<unknown>(undefined);
   private refreshing = false;
 
-  readonly byId: Signal<ReadonlyMap<string, Row>> = computed(() =>
+  /** The rows as the server gave them, in the forum's first language. */
+  readonly written: Signal<ReadonlyMap<string, Row>> = computed(() =>
     withChanges(this.confirmed()?.rows ?? [], this.pushed()),
   );
+  /** An unchanged row stays the same object for as long as the language does. */
+  private readonly shown = computed(() => ({
+    locale: this.host.textLocale?.(),
+    rows: new WeakMap<Row, Row>(),
+  }));
+  /** In the reader's language. */
+  readonly byId: Signal<ReadonlyMap<string, Row>> = computed(() => {
+    const { locale, rows } = this.shown();
+    if (!locale) return this.written();
+    const translate = (row: Row): Row => {
+      if (!rows.has(row)) rows.set(row, inLocale(row as Row & Translatable, locale));
+      return rows.get(row) as Row;
+    };
+    return new Map([...this.written()].map(([id, row]) => [id, translate(row)]));
+  });
   /** In no particular order. */
   readonly rows: Signal<readonly Row[]> = computed(() => [...this.byId().values()]);
   readonly error = this.failure.asReadonly();
@@ -117,6 +137,6 @@ export class Collection<Row extends { id: string }> implements Loadable {
 
   private save(): void {
     const confirmed = this.confirmed();
-    if (confirmed) this.host.save({ ...confirmed, rows: this.rows() });
+    if (confirmed) this.host.save({ ...confirmed, rows: [...this.written().values()] });
   }
 }

@@ -2,6 +2,7 @@ import { computed, inject, Injectable, signal, untracked } from '@angular/core';
 import type { CollectionDelta } from '@core/types/api/sync';
 import type { CollectionName, Collections } from '@core/types/collections';
 import { MINUTE } from '@core/types/limits/common';
+import { translationLocale } from '@core/utils/i18n/own-texts';
 import { merge } from 'rxjs';
 import { delay } from '../net/delay';
 import { Api } from '../net/api';
@@ -14,6 +15,7 @@ import { PersonalLists } from './personal-lists';
 import { Retry } from '../net/retry';
 import { Socket } from '../net/socket';
 import { Staleness } from '../net/staleness';
+import { wording } from '../i18n/wording';
 
 /** Long text: kept in IndexedDB, and fetched apart from the lists, after the first screen. */
 interface CollectionOptions {
@@ -37,6 +39,13 @@ export class Sync {
 
   /** A list that a screen asked for has nothing to show yet. */
   readonly loading = computed(() => this.foreground().some((list) => list.state() === 'loading'));
+
+  /** A copy of the forum that an earlier version saved has none. */
+  readonly forumLocales = computed(
+    (): string[] | undefined => [...this.collection('forum').written().values()][0]?.locales,
+  );
+  /** The language whose translations the reader gets. Undefined where they read the forum's first. */
+  readonly textLocale = computed(() => translationLocale(this.forumLocales(), wording().locale));
 
   constructor() {
     merge(inject(Staleness).suspected, this.retry.due).subscribe(() => void this.refreshAll());
@@ -102,6 +111,7 @@ export class Sync {
     const shelf = background ? 'large' : 'list';
     const collection: Collection<AnyRow> = new Collection<AnyRow>({
       online: this.online,
+      textLocale: this.textLocale,
       save: (saved) => void this.cache.set(`sync:${name}`, saved, shelf),
       refresh: () => restored.then(() => (background ? this.texts : this.lists).refresh(name, collection)),
     });

@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 import type { Text } from '@core/types/messages/phrase';
 import type { FormName } from '../../types/form-names';
 import type { StagedImage } from './staged-image';
+import type { SourceText } from './form-languages';
 
 /** Two people who change one switch agree, so it needs no label. */
 type Contestable<Values> = {
@@ -48,6 +49,10 @@ export interface EditingOptions<Values, Stored, Body> {
   /** `create` takes no `clientId`, since doing it twice is the same as doing it once. */
   repeatable?: true;
   image?: StagedImage;
+  /** The record's part of `TRANSLATED_FIELDS`. `<app-language-tabs>` shows them. */
+  translates?: Record<string, number>;
+  /** The texts to translate, where they are not the controls of the same names. */
+  sources?: (values: NoInfer<Values>) => SourceText[];
   /** A last question before sending. */
   confirm?: (body: Partial<NoInfer<Body>>) => Promise<boolean>;
   /** Runs after a save, to say so and leave. */

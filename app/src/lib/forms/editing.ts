@@ -1,5 +1,8 @@
 import { computed, signal } from '@angular/core';
 import type { Text } from '@core/types/messages/phrase';
+import type { Translatable } from '@core/types/translations';
+import { asWritten } from '@core/utils/i18n/own-texts';
+import { translationChanges, withTranslations } from '@core/utils/i18n/translation-changes';
 import { afterSave, contested, differences, pending } from '../../utils/forms/field-changes';
 import { ApiError } from '../net/api-error';
 import type { Sender } from '../sends/sender';
@@ -10,6 +13,7 @@ import { FormDraft } from './form-draft';
 import { formSender } from './form-sender';
 import { type Submission, submission } from './submission';
 import { say } from '../i18n/wording';
+import { FormLanguages, type SourceText, withoutTranslations } from './form-languages';
 
 type Fields = Record<string, unknown>;
 
@@ -27,6 +31,7 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
   private readonly draft: FormDraft<Values>;
   private readonly submission: Submission;
   private readonly sender: Sender;
+  readonly languages?: FormLanguages;
   private readonly asking = signal(false);
   /** What a form for a new one starts with, read once its component has set it up. */
   private blank?: Values;
@@ -36,9 +41,11 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     return !existing || (create !== undefined && !id?.());
   });
   private readonly stored = computed((): Values | undefined => {
-    if (this.isNew()) return (this.blank ??= this.values());
+    // Without the languages, a draft's translations would be dropped as unknown fields.
+    if (this.languages?.locales().length === 0) return undefined;
+    if (this.isNew()) return { ...(this.blank ??= this.values()), ...this.languages?.valuesOf({}) };
     const record = this.record();
-    return record && this.options.existing?.fields(record);
+    return record && this.valuesOf(record);
   });
   private readonly changes = computed(() => pending(this.draft.changes(), this.stored() ?? {}));
   private readonly contested = computed(() =>
@@ -62,10 +69,19 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
   private readonly closing = signal(false);
 
   constructor(private readonly options: EditingOptions<Values, Stored, Body>) {
-    const { name, id, scope, label, form, fit, schema, existing, create } = options;
+    const { name, id, scope, label, form, schema, existing, create, translates } = options;
     const key = (): string => ['form', name, id?.() ?? scope?.() ?? ''].join(':');
     this.recreates = create !== undefined;
-    this.followed = new FollowedRecord(() => existing?.record(), existing?.fetch);
+    this.languages = translates && this.languagesFor(translates);
+    const fit = (values: Values): void => {
+      this.languages?.addControls();
+      options.fit?.(values);
+    };
+    const record = (): Stored | undefined => {
+      const shown = existing?.record();
+      return shown && asWritten(shown);
+    };
+    this.followed = new FollowedRecord(record, existing?.fetch);
     this.draft = new FormDraft({ form, key, label, fit, stored: this.stored });
     options.image?.keepIn(this.draft);
     this.sender = formSender({
@@ -85,7 +101,10 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
 
   async run(): Promise<void> {
     this.asking.set(this.contested().length > 0);
-    if (!this.asking()) await this.submission.run();
+    if (this.asking()) return;
+    const sending = this.submission.run();
+    this.languages?.revealError();
+    await sending;
   }
 
   touched(field: keyof Values & string): boolean {
@@ -120,12 +139,43 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     return this.isNew() || (this.gone() && this.recreates);
   }
 
+  private valuesOf(record: Stored): Values {
+    return {
+      ...this.options.existing?.fields(record),
+      ...this.languages?.valuesOf(record as Translatable),
+    } as Values;
+  }
+
+  private languagesFor(limits: Record<string, number>): FormLanguages {
+    const { form, existing, sources } = this.options;
+    const labels = (existing?.labels ?? {}) as Record<string, Text>;
+    const textsIn =
+      sources ??
+      ((values: Values): SourceText[] =>
+        Object.keys(limits).map((field) => ({
+          field,
+          label: labels[field] ?? field,
+          text: String(values[field]),
+        })));
+    const reworded = ({ text }: SourceText): boolean => {
+      const stored = this.stored();
+      return !this.isNew() && !!stored && !textsIn(stored).some((saved) => saved.text === text);
+    };
+    return new FormLanguages(form, limits, () => textsIn(this.values()), reworded);
+  }
+
   private request(): Partial<Body> {
     const { body, existing } = this.options;
-    const [whole, stored] = [body(this.values()), this.stored()];
-    if (this.creates() || !stored) return whole;
+    const [values, stored] = [this.values(), this.creates() ? undefined : this.stored()];
+    const translations = translationChanges(
+      this.languages?.translationsIn(stored ?? {}),
+      this.languages?.translationsIn(values),
+    );
+    const whole = body(withoutTranslations(values));
+    if (!stored) return { ...whole, ...withTranslations(translations) };
     const always = Object.fromEntries(existing?.always?.().map((part) => [part, whole[part]]) ?? []);
-    return { ...always, ...differences(body(stored), whole) } as Partial<Body>;
+    const changed = differences(body(withoutTranslations(stored)), whole);
+    return { ...always, ...changed, ...withTranslations(translations) } as Partial<Body>;
   }
 
   private async save(): Promise<void> {
@@ -167,13 +217,14 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     }
   }
 
-  private async sendChanges({ update, fields }: Existing<Values, Stored, Body>): Promise<Stored> {
+  private async sendChanges({ update }: Existing<Values, Stored, Body>): Promise<Stored> {
     const [sent, patch, record] = [this.values(), this.request(), this.record() as Stored];
     const parts = Object.keys(patch);
-    const base = Object.fromEntries(parts.map((part) => [part, (record as Fields)[part]]));
+    const seen: Fields = { translations: {}, ...record };
+    const base = Object.fromEntries(parts.map((part) => [part, seen[part]]));
     const saved = parts.length > 0 ? await update({ ...patch, base }, this.options.id?.() ?? '') : record;
     this.followed.set(saved);
-    this.draft.keep(afterSave(this.draft.changes(), sent, fields(saved)));
+    this.draft.keep(afterSave(this.draft.changes(), sent, this.valuesOf(saved)));
     return saved;
   }
 
@@ -183,7 +234,7 @@ export class Editing<Values extends Fields, Stored, Body extends Fields> impleme
     const [mine, theirs] = [this.changes()[field]?.mine, this.stored()?.[field]];
     return {
       field,
-      label: say((labels as Record<string, Text>)[field] ?? field),
+      label: this.languages?.labelOf(field) ?? say((labels as Record<string, Text>)[field] ?? field),
       mine: spell(mine),
       theirs: spell(theirs),
     };

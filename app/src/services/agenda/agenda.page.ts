@@ -42,6 +42,7 @@ import { MovedBookmarksComponent } from './moved-bookmarks.component';
 import { SessionRowComponent } from '../programme/session-row.component';
 import { SessionSearch } from '../programme/session-search.service';
 import { TimeStripComponent } from '../programme/time-strip.component';
+import { Sync } from '../../lib/data/sync';
 
 @Component({
   selector: 'app-agenda',
@@ -93,7 +94,8 @@ export class AgendaPage {
     // The tab's own button comes back without the parameter, and must not switch the filter off.
     computation: (mine, previous) => mine === '1' || (previous?.value ?? false),
   });
-  protected readonly track = signal('');
+  /** Tracks have other names in another language, so a switch clears the choice. */
+  protected readonly track = linkedSignal({ source: inject(Sync).textLocale, computation: () => '' });
   protected readonly type = signal('');
   protected readonly ionicReady = inject(IonicFrame).ready;
   protected readonly searching = signal(false);

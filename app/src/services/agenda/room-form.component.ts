@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { phrase } from '@core/types/messages/phrase';
 import { type Room, roomInput } from '@core/types/api/agenda';
+import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
@@ -14,13 +15,15 @@ import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { Agenda } from '../programme/agenda.service';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
 
 @Component({
   selector: 'app-room-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, ReactiveFormsModule, SubmitComponent, TPipe],
+  imports: [Button, FieldComponent, LanguageTabsComponent, ReactiveFormsModule, SubmitComponent, TPipe],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
+      <app-language-tabs [of]="save" />
       <app-field [label]="'programme.nameField' | t"
         ><input dir="auto" autocomplete="off" formControlName="name"
       /></app-field>
@@ -53,6 +56,7 @@ export class RoomFormComponent implements HoldsUnsavedChanges {
     id: () => this.room()?.id,
     label: () => draftLabel('room', this.form.controls.name.value),
     form: this.form,
+    translates: TRANSLATED_FIELDS.room,
     schema: roomInput.partial(),
     body: (values) => values,
     existing: {

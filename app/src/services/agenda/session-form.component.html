@@ -1,4 +1,5 @@
 <form class="stack" novalidate [formGroup]="form" (ngSubmit)="save.run()">
+  <app-language-tabs [of]="save" />
   <app-field [label]="'programme.titleField' | t"><input dir="auto" formControlName="title" /></app-field>
   <div class="pair times">
     <app-field [label]="'agenda.starts' | t" [hint]="forum.zoneLabel()"
@@ -26,10 +27,10 @@
     </app-field>
   </div>
   <app-field [label]="'programme.track' | t"
-    ><input dir="auto" list="known-tracks" autocomplete="off" formControlName="track"
+    ><input dir="auto" list="known-tracks" autocomplete="off" formControlName="track" (input)="followTrack()"
   /></app-field>
   <datalist id="known-tracks">
-    @for (track of agenda.tracks(); track track) {
+    @for (track of agenda.writtenTracks(); track track) {
       <option [value]="track"></option>
     }
   </datalist>

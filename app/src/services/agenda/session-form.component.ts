@@ -4,6 +4,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { phrase } from '@core/types/messages/phrase';
 import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
 import { HOUR } from '@core/types/limits/common';
+import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { map } from 'rxjs';
 import { TPipe } from '../../lib/i18n/t.pipe';
@@ -23,13 +24,22 @@ import { AgendaDays } from '../programme/agenda-days.service';
 import { Agenda } from '../programme/agenda.service';
 import { ClashLabels } from '../programme/clash-labels.service';
 import { SpeakerPickerComponent } from '../programme/speaker-picker.component';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
 
 const CLASHES_NAMED = 4;
 
 @Component({
   selector: 'app-session-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IonToggle, ReactiveFormsModule, SpeakerPickerComponent, SubmitComponent, TPipe],
+  imports: [
+    FieldComponent,
+    LanguageTabsComponent,
+    IonToggle,
+    ReactiveFormsModule,
+    SpeakerPickerComponent,
+    SubmitComponent,
+    TPipe,
+  ],
   templateUrl: './session-form.component.html',
   styles: `
     .times {
@@ -91,6 +101,7 @@ export class SessionFormComponent {
     id: () => this.session()?.id,
     label: () => draftLabel('session', this.form.controls.title.value),
     form: this.form,
+    translates: TRANSLATED_FIELDS.session,
     schema: sessionPatch,
     body: (values) => requestOf(values, this.zone()),
     existing: {
@@ -132,6 +143,13 @@ export class SessionFormComponent {
     const length = stored ? Date.parse(stored.end) - Date.parse(stored.start) : HOUR;
     const at = fromField(start.value, this.zone());
     if (at > 0) end.setValue((this.movedEnd = toField(at + length, this.zone())));
+  }
+
+  /** A track's translations belong to the track, so another track brings its own. */
+  protected followTrack(): void {
+    const name = this.form.controls.track.value.trim();
+    const inTrack = [...this.agenda.source.written().values()].find(({ track }) => track === name);
+    this.save.languages?.fill('track', (locale) => inTrack?.translations?.[locale]?.['track']);
   }
 
   protected followType(): void {

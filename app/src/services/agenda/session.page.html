@@ -32,7 +32,14 @@
           }
         </span>
       </p>
-      <h2 class="display" dir="auto" [class.long]="session.title.length > 70">{{ session.title }}</h2>
+      <h2
+        class="display"
+        dir="auto"
+        [attr.lang]="session | textLang: 'title'"
+        [class.long]="session.title.length > 70"
+      >
+        {{ session.title }}
+      </h2>
     </header>
 
     @if (changes(session); as changes) {
@@ -132,7 +139,7 @@
     } @else if (descriptions.byId().get(session.id); as text) {
       <section>
         <h3 class="strip">{{ 'agenda.about' | t }}</h3>
-        <app-rich-text class="pad" [text]="text.description" />
+        <app-rich-text class="pad" [text]="text.description" [attr.lang]="text | textLang: 'description'" />
       </section>
     }
   } @else if (agenda.ready()) {

@@ -3,6 +3,7 @@ import type { SessionStatus } from '@core/types/api/agenda';
 import { inLiveWindow } from '@core/guards/live-window';
 import { isRatable } from '@core/guards/ratable';
 import { sessionStatusAt } from '@core/utils/live/session-status';
+import { asWritten } from '@core/utils/i18n/own-texts';
 import {
   calendarClearOutline,
   chevronForward,
@@ -37,6 +38,7 @@ import { LiveLinksComponent } from '../live-session/live-links.component';
 import { Agenda } from '../programme/agenda.service';
 import { Bookmarks } from '../programme/bookmarks.service';
 import { Starring } from '../programme/starring.service';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 @Component({
   selector: 'app-session',
@@ -54,6 +56,7 @@ import { Starring } from '../programme/starring.service';
     RichTextComponent,
     SessionRatingComponent,
     TPipe,
+    TextLangPipe,
   ],
   templateUrl: './session.page.html',
   styleUrl: './session.page.css',
@@ -129,10 +132,8 @@ export class SessionPage {
 
   protected changes(session: Session): string[] {
     const seen = this.seenBefore();
-    return seen
-      ? changesSince(session, seen, this.agenda.room(session.roomId)?.name ?? null, this.forum.zone()).map(
-          say,
-        )
-      : [];
+    // Edits are recorded in the forum's first language.
+    const room = this.agenda.roomSource.written().get(session.roomId ?? '');
+    return seen ? changesSince(asWritten(session), seen, room?.name ?? null, this.forum.zone()).map(say) : [];
   }
 }

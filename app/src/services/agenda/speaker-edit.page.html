@@ -1,6 +1,7 @@
 <app-page back="/manage/speakers" [heading]="id() ? ('agenda.editSpeaker' | t) : ('common.newSpeaker' | t)">
   @if (record.state() === 'ready') {
     <form class="stack pad" novalidate [formGroup]="form" (ngSubmit)="save.run()">
+      <app-language-tabs [of]="save" />
       @if (save.record(); as speaker) {
         <div class="cluster">
           <app-avatar [name]="speaker.name" [photoUrl]="photo.url()" [size]="72" />

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { phrase } from '@core/types/messages/phrase';
 import { speakerPatch } from '@core/types/api/agenda';
+import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
@@ -20,6 +21,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { Agenda } from '../programme/agenda.service';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
 
 @Component({
   selector: 'app-speaker-edit',
@@ -28,6 +30,7 @@ import { Agenda } from '../programme/agenda.service';
     AvatarComponent,
     Button,
     FieldComponent,
+    LanguageTabsComponent,
     LoadStateComponent,
     PageComponent,
     ReactiveFormsModule,
@@ -68,6 +71,7 @@ export class SpeakerEditPage implements HoldsUnsavedChanges {
     id: this.id,
     label: () => draftLabel('speaker', this.form.controls.name.value),
     form: this.form,
+    translates: TRANSLATED_FIELDS.speaker,
     image: this.photo,
     schema: speakerPatch,
     body: (values) => ({ ...values, email: values.email.trim() || null }),

@@ -18,6 +18,7 @@ import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Agenda } from '../programme/agenda.service';
 import { SessionRowComponent } from '../programme/session-row.component';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 @Component({
   selector: 'app-speaker',
@@ -34,6 +35,7 @@ import { SessionRowComponent } from '../programme/session-row.component';
     RichTextComponent,
     SessionRowComponent,
     TPipe,
+    TextLangPipe,
   ],
   template: `
     <app-page [heading]="'programme.speaker' | t" [refreshes]="[]">
@@ -80,7 +82,11 @@ import { SessionRowComponent } from '../programme/session-row.component';
         }
         @if (bios.byId().get(speaker.id)?.bio; as bio) {
           <h3 class="strip">{{ 'agenda.about' | t }}</h3>
-          <app-rich-text class="pad" [text]="bio" />
+          <app-rich-text
+            class="pad"
+            [text]="bio"
+            [attr.lang]="bios.byId().get(speaker.id) | textLang: 'bio'"
+          />
         }
       } @else if (agenda.speakerSource.state() === 'ready') {
         <app-empty

@@ -3,6 +3,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { phrase } from '@core/types/messages/phrase';
 import { essentialInput } from '@core/types/api/essentials';
 import { TEXT_LIMITS } from '@core/types/limits/common';
+import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { informationCircleOutline } from 'ionicons/icons';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
@@ -19,6 +20,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { Essentials } from './essentials.service';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
 
 @Component({
   selector: 'app-essential-form',
@@ -27,6 +29,7 @@ import { Essentials } from './essentials.service';
     Button,
     EmptyComponent,
     FieldComponent,
+    LanguageTabsComponent,
     LoadStateComponent,
     PageComponent,
     ReactiveFormsModule,
@@ -37,6 +40,7 @@ import { Essentials } from './essentials.service';
     <app-page [heading]="id() === 'new' ? ('common.newPage' | t) : ('essentials.edit' | t)" back="essentials">
       @if (id() === 'new' || save.record()) {
         <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
+          <app-language-tabs [of]="save" />
           <app-field [label]="'programme.titleField' | t" [max]="limits.pageTitle"
             ><input dir="auto" formControlName="title"
           /></app-field>
@@ -84,6 +88,7 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
     id: () => (this.id() === 'new' ? undefined : this.id()),
     label: () => draftLabel('page', this.form.controls.title.value),
     form: this.form,
+    translates: TRANSLATED_FIELDS.essential,
     schema: essentialInput.partial(),
     body: (values) => values,
     existing: {

@@ -8,6 +8,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { Essentials } from './essentials.service';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 @Component({
   selector: 'app-essential',
@@ -20,13 +21,14 @@ import { Essentials } from './essentials.service';
     PageComponent,
     RichTextComponent,
     TPipe,
+    TextLangPipe,
   ],
   template: `
     <app-page [heading]="'essentials.title' | t" back="essentials">
       @if (source.byId().get(id()); as page) {
         <article class="stack pad">
-          <h2 class="display" dir="auto">{{ page.title }}</h2>
-          <app-rich-text [text]="page.body" />
+          <h2 class="display" dir="auto" [attr.lang]="page | textLang: 'title'">{{ page.title }}</h2>
+          <app-rich-text [text]="page.body" [attr.lang]="page | textLang: 'body'" />
         </article>
       } @else if (source.state() === 'ready') {
         <app-empty [heading]="'essentials.gone' | t" [text]="'updates.goneText' | t" [icon]="icon"

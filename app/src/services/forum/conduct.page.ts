@@ -10,16 +10,25 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { Account } from '../account/account.service';
 import { TPipe } from '../../lib/i18n/t.pipe';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 @Component({
   selector: 'app-conduct',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [TPipe, Button, EmptyComponent, LoadStateComponent, PageComponent, RichTextComponent],
+  imports: [
+    TPipe,
+    Button,
+    EmptyComponent,
+    LoadStateComponent,
+    PageComponent,
+    RichTextComponent,
+    TextLangPipe,
+  ],
   template: `
     <app-page [heading]="'conduct.title' | t">
       @if (forum()?.codeOfConduct; as conduct) {
         <div class="stack pad">
-          <app-rich-text [text]="conduct" />
+          <app-rich-text [text]="conduct" [attr.lang]="forum() | textLang: 'codeOfConduct'" />
           @if (forum()?.contactEmail; as address) {
             <p class="notice">
               {{ 'conduct.report' | t }} <a [href]="'mailto:' + address">{{ address }}</a>
@@ -27,8 +36,7 @@ import { TPipe } from '../../lib/i18n/t.pipe';
           }
           @if (account.me().conductAccepted) {
             <p class="cluster meta">
-              <span class="badge go">{{ 'conduct.accepted' | t }}</span
-              >{{ 'conduct.agreed' | t }}
+              <span class="badge go">{{ 'conduct.accepted' | t }}</span>{{ 'conduct.agreed' | t }}
             </p>
           } @else {
             <ion-button expand="block" (click)="accept()"> {{ 'conduct.accept' | t }} </ion-button>

@@ -61,11 +61,21 @@
   </section>
 
   <section>
+    <h2 class="strip">{{ 'translations.languages' | t }}</h2>
+    <app-forum-languages
+      class="pad"
+      [locales]="draft()?.locales ?? form.controls.locales.value"
+      (localesChange)="form.controls.locales.setValue($event)"
+    />
+  </section>
+
+  <section>
     <h2 class="strip">{{ 'forumSettings.help' | t }}</h2>
     <div class="stack pad">
       <app-field [label]="'forumSettings.contact' | t" [hint]="'forumSettings.contactHint' | t">
         <input type="email" autocapitalize="off" formControlName="contactEmail" />
       </app-field>
+      <app-language-tabs [of]="save" />
       <app-field [label]="'conduct.title' | t" [hint]="'forumSettings.conductHint' | t" [max]="conductLimit">
         <textarea rows="8" formControlName="codeOfConduct"></textarea>
       </app-field>

@@ -4,6 +4,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type Forum, forumPatch } from '@core/types/api/forum';
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { phrase } from '@core/types/messages/phrase';
+import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -19,6 +20,9 @@ import { DatesChange } from './dates-change.service';
 import { ForumBasicsComponent } from './forum-basics.component';
 import { t } from '../../lib/i18n/wording';
 import { TPipe } from '../../lib/i18n/t.pipe';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
+import { languageName } from '../../lib/i18n/language-name';
+import { ForumLanguagesComponent } from './forum-languages.component';
 
 const SWATCHES = [
   { name: 'forumSettings.blue', colour: '#0a6cdb' },
@@ -40,6 +44,8 @@ function colourName(value: string): string {
     TPipe,
     Button,
     FieldComponent,
+    ForumLanguagesComponent,
+    LanguageTabsComponent,
     ForumBasicsComponent,
     ImageDirective,
     ReactiveFormsModule,
@@ -66,6 +72,7 @@ export class SettingsFormComponent {
     accentColor: '',
     contactEmail: '',
     codeOfConduct: '',
+    locales: [['en']],
   });
 
   protected readonly swatches = SWATCHES;
@@ -86,6 +93,7 @@ export class SettingsFormComponent {
     name: 'settings',
     label: () => phrase('forumSettings.draft'),
     form: this.form,
+    translates: TRANSLATED_FIELDS.forum,
     image: this.logo,
     schema: forumPatch,
     body: ({ meetingPoints, contactEmail, ...rest }) => {
@@ -104,8 +112,10 @@ export class SettingsFormComponent {
         meetingPoints: forum.meetingPoints.join('\n'),
         contactEmail: forum.contactEmail ?? '',
         codeOfConduct: forum.codeOfConduct ?? '',
+        locales: forum.locales ?? ['en'],
       }),
       labels: {
+        locales: phrase('translations.languages'),
         name: phrase('forumSettings.name'),
         timezone: phrase('forumSettings.zone'),
         startDate: phrase('forumSettings.firstDay'),
@@ -115,7 +125,7 @@ export class SettingsFormComponent {
         contactEmail: phrase('forumSettings.contact'),
         codeOfConduct: phrase('conduct.title'),
       },
-      words: { accentColor: colourName },
+      words: { locales: (locales) => locales.map(languageName).join('\n'), accentColor: colourName },
       update: (body) =>
         this.dates.carryOut((fingerprint) =>
           this.api.call('PATCH /forum', { body: { ...body, fingerprint } }),

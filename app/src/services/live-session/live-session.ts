@@ -15,6 +15,8 @@ import { Clock } from '../../lib/net/clock';
 import { type Change, Feed } from '../../lib/data/feed';
 import { Socket } from '../../lib/net/socket';
 import { Agenda } from '../programme/agenda.service';
+import { Sync } from '../../lib/data/sync';
+import { pollInLocale } from '../../utils/live-session/poll-in-locale';
 
 export const withVote =
   (pollId: string, optionId: string): Change<MyLive> =>
@@ -32,6 +34,7 @@ export class LiveSession {
   private readonly api = inject(Api);
   private readonly socket = inject(Socket);
   private readonly agenda = inject(Agenda);
+  private readonly textLocale = inject(Sync).textLocale;
   private readonly second = inject(Clock).second;
 
   readonly content: Feed<LiveState>;
@@ -50,7 +53,9 @@ export class LiveSession {
   readonly interrupted = computed(() => this.content.interrupted());
   readonly accepting = computed(() => !this.closed() && !this.interrupted());
 
-  readonly polls = computed(() => this.content.value()?.polls ?? []);
+  readonly polls = computed(() =>
+    (this.content.value()?.polls ?? []).map((poll) => pollInLocale(poll, this.textLocale())),
+  );
   readonly openPoll = computed(() => this.polls().find(({ state }) => state === 'open'));
   readonly questions = computed(() => this.content.value()?.questions ?? []);
   readonly stageQuestionId = computed(() => this.content.value()?.stageQuestionId ?? null);

@@ -9,12 +9,13 @@ import { votesIn } from '../../utils/live/poll-labels';
 import type { LiveSession } from '../live-session/live-session';
 import { PollBarComponent } from './poll-bar.component';
 import { Voting } from './voting.service';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 /** The open poll. One tap votes, and the bars show once the server has the vote. */
 @Component({
   selector: 'app-ballot',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonRadioGroup, PollBarComponent, RadioDirective, RowDirective, SayPipe, TPipe],
+  imports: [IonRadioGroup, PollBarComponent, RadioDirective, RowDirective, SayPipe, TPipe, TextLangPipe],
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">
@@ -25,7 +26,7 @@ import { Voting } from './voting.service';
       }
       <span class="label">{{ votes() | say }}</span>
     </p>
-    <h2 class="title said" dir="auto">{{ poll().question }}</h2>
+    <h2 class="title said" dir="auto" [attr.lang]="poll() | textLang: 'question'">{{ poll().question }}</h2>
     <ion-radio-group
       class="stack tight"
       [attr.aria-label]="poll().question"

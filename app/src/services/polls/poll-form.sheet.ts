@@ -13,6 +13,7 @@ import { TEXT_LIMITS } from '@core/types/limits/common';
 import { LIVE_LIMITS } from '@core/types/limits/live';
 import { add, close } from 'ionicons/icons';
 import { phrase } from '@core/types/messages/phrase';
+import { optionField, TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { Editing } from '../../lib/forms/editing';
@@ -23,14 +24,25 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { Sheets } from '../../lib/ui/sheets';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
 
 /** The poll builder. It closes with the saved draft. */
 @Component({
   selector: 'app-poll-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, IconComponent, ReactiveFormsModule, RowDirective, SubmitComponent, TPipe],
+  imports: [
+    Button,
+    FieldComponent,
+    LanguageTabsComponent,
+    IconComponent,
+    ReactiveFormsModule,
+    RowDirective,
+    SubmitComponent,
+    TPipe,
+  ],
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
+      <app-language-tabs [of]="save" />
       <app-field [label]="'polls.question' | t" [max]="limits.pollQuestion">
         <textarea formControlName="question" rows="2" dir="auto"></textarea>
       </app-field>
@@ -102,6 +114,15 @@ export class PollFormSheet implements HoldsUnsavedChanges {
       return name ? phrase('polls.unsavedNamed', { name }) : phrase('polls.unsaved');
     },
     form: this.form,
+    translates: TRANSLATED_FIELDS.poll,
+    sources: ({ question, options }) => [
+      { field: 'question', label: phrase('polls.question'), text: question },
+      ...options.map((text, index) => ({
+        field: optionField(index),
+        label: phrase('polls.option', { number: index + 1 }),
+        text,
+      })),
+    ],
     fit: ({ options }) => {
       while (this.options.length > options.length) this.options.removeAt(-1);
       while (this.options.length < options.length) this.options.push(this.builder.control(''));
@@ -136,6 +157,9 @@ export class PollFormSheet implements HoldsUnsavedChanges {
   }
 
   protected remove(index: number): void {
+    const { languages } = this.save;
+    for (let place = index; place < this.options.length; place++)
+      languages?.fill(optionField(place), (locale) => languages.text(locale, optionField(place + 1)));
     this.options.removeAt(index);
   }
 }

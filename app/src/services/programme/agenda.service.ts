@@ -1,8 +1,9 @@
-import { computed, inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable, type Signal } from '@angular/core';
 import type { Room, SessionRow, Speaker } from '@core/types/api/agenda';
 import type { Collections } from '@core/types/collections';
 import { compareText } from '@core/utils/text/compare-text';
 import { foldText } from '@core/utils/text/fold-text';
+import { asWritten } from '@core/utils/i18n/own-texts';
 import { wording } from '../../lib/i18n/wording';
 import type { Collection } from '../../lib/data/collection';
 import { Socket } from '../../lib/net/socket';
@@ -12,6 +13,16 @@ import { trackColour } from '../../utils/programme/session-labels';
 
 const LISTS = ['sessions', 'rooms', 'speakers'];
 const TEXTS = ['sessionTexts', 'speakerTexts'];
+
+/** In alphabetical order. */
+const tracksOf = (sessions: () => readonly SessionRow[]): Signal<readonly string[]> =>
+  computed(
+    () =>
+      [...new Set(sessions().map(({ track }) => track))]
+        .filter((track) => track !== null)
+        .sort((a, b) => compareText(foldText(a), foldText(b))),
+    { equal: (a, b) => a.join('\n') === b.join('\n') },
+  );
 
 /** The sessions, rooms and speakers that are saved on this device. */
 @Injectable({ providedIn: 'root' })
@@ -45,14 +56,10 @@ export class Agenda {
           compareText(a.id, b.id),
       );
   });
-  /** In the same order in every language, because the order decides their colours. */
-  readonly tracks = computed<readonly string[]>(
-    () =>
-      [...new Set(this.source.rows().map(({ track }) => track))]
-        .filter((track) => track !== null)
-        .sort((a, b) => compareText(foldText(a), foldText(b))),
-    { equal: (a, b) => a.join('\n') === b.join('\n') },
-  );
+  /** In the reader's language. */
+  readonly tracks = tracksOf(this.source.rows);
+  /** In the forum's first language, which gives a track the same colour for every reader. */
+  readonly writtenTracks = tracksOf(() => [...this.source.written().values()]);
 
   constructor() {
     inject(Socket)
@@ -86,8 +93,8 @@ export class Agenda {
       .join(', ');
   }
 
-  colourOf({ track }: Pick<Session, 'track'>): string | null {
-    return trackColour(track, this.tracks());
+  colourOf(session: Pick<Session, 'track'>): string | null {
+    return trackColour(asWritten(session).track, this.writtenTracks());
   }
 
   /** The sessions that a participant presents. */

@@ -12,12 +12,13 @@ import { midnightsIn, TYPE_LABELS } from '../../utils/programme/session-labels';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Starring } from './starring.service';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 /** A session in any list. Projected content is shown beside the badges. */
 @Component({
   selector: 'app-session-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, LinkDirective, RowDirective, TPipe],
+  imports: [IconComponent, LinkDirective, RowDirective, TPipe, TextLangPipe],
   styleUrl: './session-row.component.css',
   host: { class: 'row tracked', '[attr.data-status]': 'status()', '[style.--track]': 'text().colour' },
   template: `
@@ -29,9 +30,13 @@ import { Starring } from './starring.service';
       >
     </div>
     <div class="row-main">
-      <a class="row-link row-title" dir="auto" [appLink]="link() ?? 'session/' + session().id">{{
-        session().title
-      }}</a>
+      <a
+        class="row-link row-title"
+        dir="auto"
+        [attr.lang]="session() | textLang: 'title'"
+        [appLink]="link() ?? 'session/' + session().id"
+        >{{ session().title }}</a
+      >
       @if (row.speakers) {
         <span class="row-meta speakers two-lines" dir="auto">{{ row.speakers }}</span>
       }

@@ -1,9 +1,10 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { searchableText, searchWords } from '@core/utils/text/fold-text';
+import { inEveryLocale } from '@core/utils/i18n/own-texts';
 import type { Session } from '../../types/agenda';
 import { Agenda } from './agenda.service';
 
-/** Finds sessions by title, speaker, room and track, without case or accents. */
+/** Finds sessions by title, speaker, room and track, in any of the forum's languages and without case or accents. */
 @Injectable({ providedIn: 'root' })
 export class SessionSearch {
   private readonly agenda = inject(Agenda);
@@ -11,9 +12,13 @@ export class SessionSearch {
   /** One text for each of `agenda.sessions()`. Reading it early makes the first keystroke as quick as the rest. */
   readonly texts = computed(() =>
     this.agenda.sessions().map((session) => {
-      const speakers = this.agenda.speakerNames(session);
+      const speakers = this.agenda.speakersOf(session).map((speaker) => inEveryLocale(speaker, 'name'));
       return searchableText(
-        [session.title, session.track, this.agenda.room(session.roomId)?.name, speakers].join(' '),
+        [
+          inEveryLocale(session, 'title', 'track'),
+          inEveryLocale(this.agenda.room(session.roomId), 'name'),
+          ...speakers,
+        ].join(' '),
       );
     }),
   );

@@ -1,6 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Speaker } from '@core/types/api/agenda';
 import { searchableText, searchWords } from '@core/utils/text/fold-text';
+import { inEveryLocale } from '@core/utils/i18n/own-texts';
 import { wording } from '../../lib/i18n/wording';
 import { Agenda } from './agenda.service';
 
@@ -9,7 +10,7 @@ export class SpeakerSearch {
   private readonly speakers = inject(Agenda).speakerSource.rows;
   private readonly index = computed(() =>
     this.speakers()
-      .map((speaker) => ({ speaker, text: searchableText(`${speaker.name} ${speaker.organisation ?? ''}`) }))
+      .map((speaker) => ({ speaker, text: searchableText(inEveryLocale(speaker, 'name', 'organisation')) }))
       .sort((a, b) => wording().compare(a.speaker.name, b.speaker.name)),
   );
 

@@ -1,5 +1,6 @@
 <form [formGroup]="form" (ngSubmit)="save.run()">
   <div class="stack pad">
+    <app-language-tabs [of]="save" />
     <app-field [label]="'programme.titleField' | t" [max]="limits.pageTitle"
       ><input dir="auto" formControlName="title"
     /></app-field>

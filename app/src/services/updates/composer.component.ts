@@ -13,6 +13,7 @@ import { phrase } from '@core/types/messages/phrase';
 import { announcementPatch, type Announcement } from '@core/types/api/updates';
 import { HOUR, TEXT_LIMITS } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
+import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
@@ -31,11 +32,21 @@ import { draftLabel } from '../../utils/forms/draft-label';
 import { fieldLabel, isoFromField, toField } from '../../utils/forms/time-field';
 import { PostComponent } from './post.component';
 import { Updates } from './updates.service';
+import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
 
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, FieldComponent, IonToggle, PostComponent, ReactiveFormsModule, SubmitComponent, TPipe],
+  imports: [
+    Button,
+    FieldComponent,
+    LanguageTabsComponent,
+    IonToggle,
+    PostComponent,
+    ReactiveFormsModule,
+    SubmitComponent,
+    TPipe,
+  ],
   templateUrl: './composer.component.html',
   styles: `
     :host {
@@ -101,6 +112,7 @@ export class ComposerComponent {
     id: () => this.post()?.id,
     label: () => draftLabel('announcement', this.form.controls.title.value),
     form: this.form,
+    translates: TRANSLATED_FIELDS.announcement,
     image: this.picture,
     // The server would publish a past time at once, which is not what a mistyped date means.
     schema: announcementPatch.refine(({ publishedAt }) => !publishedAt || publishedAt > this.clock.now(), {

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Announcement } from '@core/types/api/updates';
 import { CONTENT_LIMITS } from '@core/types/limits/content';
+import { inLocale } from '@core/utils/i18n/own-texts';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
 import { changesOf } from '../../lib/data/changes-of';
@@ -10,6 +11,7 @@ import { Button } from '../../lib/ui/button.directive';
 import { EndlessComponent } from '../../lib/ui/endless.component';
 import { PostRowComponent } from './post-row.component';
 import { Updates } from './updates.service';
+import { Sync } from '../../lib/data/sync';
 
 const PAGE = CONTENT_LIMITS.savedAnnouncements;
 
@@ -38,6 +40,7 @@ export class OlderPostsComponent {
   readonly path = input('post');
 
   private readonly api = inject(Api);
+  private readonly textLocale = inject(Sync).textLocale;
   private readonly feed = inject(Updates).feed;
 
   protected readonly online = inject(Connectivity).online;
@@ -49,7 +52,10 @@ export class OlderPostsComponent {
   });
   protected readonly older = computed(() => {
     const saved = new Set(this.feed().map(({ id }) => id));
-    return this.list.items()?.filter(({ id }) => !saved.has(id));
+    return this.list
+      .items()
+      ?.filter(({ id }) => !saved.has(id))
+      .map((post) => inLocale(post, this.textLocale()));
   });
   protected readonly mayHaveMore = computed(() => this.feed().length === PAGE && this.list.hasMore());
 

@@ -5,11 +5,12 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { excerptOf } from '../../utils/text/rich-text';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 @Component({
   selector: 'app-post-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective, LinkDirective, TPipe],
+  imports: [ForumTimePipe, ImageDirective, LinkDirective, TPipe, TextLangPipe],
   template: `
     <a class="row" [appLink]="path() + '/' + post().id">
       <span class="row-main">
@@ -22,7 +23,7 @@ import { excerptOf } from '../../utils/text/rich-text';
             <span class="badge cue">{{ flag() }}</span>
           }
         </span>
-        <span class="row-title" dir="auto">{{ post().title }}</span>
+        <span class="row-title" dir="auto" [attr.lang]="post() | textLang: 'title'">{{ post().title }}</span>
         <span class="excerpt muted two-lines" dir="auto">{{ excerpt() }}</span>
       </span>
       @if (post().imageUrl; as imageUrl) {

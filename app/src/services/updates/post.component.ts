@@ -4,12 +4,13 @@ import { TPipe } from '../../lib/i18n/t.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
+import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
 /** An announcement in full, as readers see it and as the composer previews it. */
 @Component({
   selector: 'app-post',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective, RichTextComponent, TPipe],
+  imports: [ForumTimePipe, ImageDirective, RichTextComponent, TPipe, TextLangPipe],
   template: `
     <article class="stack pad">
       <header class="stack tight">
@@ -19,12 +20,12 @@ import { RichTextComponent } from '../../lib/ui/rich-text.component';
             <span class="badge accent">{{ 'updates.pinned' | t }}</span>
           }
         </p>
-        <h2 class="display" dir="auto">{{ post().title }}</h2>
+        <h2 class="display" dir="auto" [attr.lang]="post() | textLang: 'title'">{{ post().title }}</h2>
       </header>
       @if (post().imageUrl; as imageUrl) {
         <img alt="" [appSrc]="imageUrl" />
       }
-      <app-rich-text [text]="post().body" />
+      <app-rich-text [text]="post().body" [attr.lang]="post() | textLang: 'body'" />
     </article>
   `,
   styles: `

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { inLocale } from '@core/utils/i18n/own-texts';
 import { megaphoneOutline } from 'ionicons/icons';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
@@ -11,6 +12,7 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { PostComponent } from './post.component';
 import { Updates } from './updates.service';
+import { Sync } from '../../lib/data/sync';
 
 @Component({
   selector: 'app-post-page',
@@ -34,13 +36,18 @@ export class PostPage {
   readonly id = input.required<string>();
 
   private readonly api = inject(Api);
+  private readonly textLocale = inject(Sync).textLocale;
   private readonly source = inject(Updates).source;
 
   protected readonly saved = computed(() => this.source.byId().get(this.id()));
   /** An older one is not on the device. */
-  protected readonly post = loader(
-    async () => this.saved() ?? this.api.call('GET /announcements/:id', { params: { id: this.id() } }),
-  );
+  protected readonly post = loader(async () => {
+    const locale = this.textLocale();
+    return (
+      this.saved() ??
+      inLocale(await this.api.call('GET /announcements/:id', { params: { id: this.id() } }), locale)
+    );
+  });
   protected readonly removed = computed(() => hasCode(this.post.error(), 'not_found'));
   protected readonly icon = megaphoneOutline;
 }

@@ -44,7 +44,9 @@ export class Updates implements Lifecycle {
       .on('announcement:new')
       .subscribe(({ rev, ...announcement }) => {
         this.source.apply(rev, [announcement]);
-        announcer.say(t('updates.arrived', { title: announcement.title }));
+        announcer.say(
+          t('updates.arrived', { title: (this.source.byId().get(announcement.id) ?? announcement).title }),
+        );
       });
     effect((onCleanup) => {
       if (this.source.state() !== 'ready') return;

@@ -34,3 +34,16 @@ export function asWritten<Row extends object>(row: Row): Row {
   const { untranslated, ...shown } = row as Row & Translated;
   return untranslated ? ({ ...shown, ...untranslated } as Row) : row;
 }
+
+/** These fields in every language, for a search that finds any of them. */
+export function inEveryLocale<Row extends Translated>(
+  row: Row | undefined,
+  ...fields: (keyof Row & string)[]
+): string {
+  if (!row) return '';
+  const versions: Record<string, unknown>[] = [
+    { ...(row as object), ...row.untranslated },
+    ...Object.values(row.translations ?? {}),
+  ];
+  return versions.flatMap((texts) => fields.flatMap((field) => texts[field] ?? [])).join(' ');
+}

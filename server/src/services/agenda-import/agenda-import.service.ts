@@ -53,7 +53,7 @@ async function planAndApply(
 
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
     announce('reading');
-    const { timezone, startDate, endDate } = await getForum(ctx);
+    const { timezone, startDate, endDate, locales } = await getForum(ctx);
     // Read before the rows, so that a write among the reads shows as another version.
     const version = await selectProgrammeVersion(ctx.db);
     const input = {
@@ -61,7 +61,7 @@ async function planAndApply(
       fileName: file.name,
       source: query.source,
       replaceEdits: query.replaceEdits,
-      forum: { timezone, startDate, endDate, dateOrder: query.dateOrder },
+      forum: { timezone, startDate, endDate, locales, dateOrder: query.dateOrder },
       stored: await readStoredProgramme(ctx.db),
     };
     const { plan, fingerprint } = await runInWorker<typeof planAgendaImport>('planAgendaImport', input, () =>

@@ -11,6 +11,7 @@ import { recordAction } from '../audit/audit.service';
 import { saveImportRecord } from './agenda-import.queries';
 import { forgetDeleted } from './deleted-imports.queries';
 import { selectProgrammeVersion } from './stored-programme.queries';
+import { applyTranslations } from './apply-translations.service';
 
 function logLine({ source, counts, handEdits }: ImportPlan): string {
   const figures = Object.entries(counts).map(([what, count]) => `${count} ${what}`);
@@ -35,6 +36,7 @@ export function applyPlan(ctx: Context, actor: Actor, plan: ImportPlan, version:
     await changeRooms(ctx, tx, { create: newRooms });
     await changeSpeakers(ctx, tx, speakers);
     await changeSessions(ctx, tx, sessions);
+    await applyTranslations(ctx, tx, plan.writes.translations);
     await forgetDeleted(tx, plan.writes.forgottenDeletions);
     await saveImportRecord(tx, plan, ctx.clock.now());
     await recordAction(ctx, tx, actor, 'agenda.imported', logLine(plan));

@@ -10,6 +10,7 @@ import {
   selectSpeakerOrigins,
   selectStoredSources,
 } from './stored-programme.queries';
+import { readTrackTranslations } from '../programme/session-translations.service';
 
 const PAGE = 1000;
 
@@ -31,6 +32,7 @@ export async function readStoredProgramme(db: Db): Promise<StoredProgramme> {
     deleted: await selectDeleted(db),
     sources: await selectStoredSources(db),
     rooms: await readRooms(db, null),
+    tracks: await readTrackTranslations(db),
     speakers: await readSpeakers(db, null),
     origins: await selectSpeakerOrigins(db),
   };

@@ -15,6 +15,8 @@ import {
 } from './session-translations.queries';
 import { selectSessions } from './sessions.queries';
 
+export { selectTrackTranslations as readTrackTranslations } from './session-translations.queries';
+
 /**
  * Applies a patch to each session's translations. That of `track` is stored once, for every session of the track.
  * A translation makes no new version, so bookmarkers see no "Changed".

@@ -40,7 +40,7 @@ export class ChangeDescriber {
     return { kind: 'cancelled', sessionId: id, title, start, details: [phrase('importPlan.removed')] };
   }
 
-  merged(session: SourcedSession, { patch, changed, kept }: Merge): PlannedChange[] {
+  merged(session: SourcedSession, { patch, changed, kept }: Merge, translated: Text[]): PlannedChange[] {
     const after = { ...session, ...patch };
     const change = (kind: ChangeKind, details: Text[]): PlannedChange => ({
       kind,
@@ -57,6 +57,7 @@ export class ChangeDescriber {
         phrase('importPlan.fact', { field: LABELS[field], value: this.changeOf(field, session, after) }),
       ]);
     }
+    if (translated.length) details.set('edited', [...(details.get('edited') ?? []), ...translated]);
     if (kept.length)
       details.set(
         'kept',

@@ -27,6 +27,7 @@ export const planFingerprint = ({ changes, handEdits, counts, writes }: ImportPl
     handEdits,
     counts,
     writes.speakerUpdates,
+    writes.translations.map(({ patch }) => patch),
     [...writes.newRooms, ...writes.newSpeakers].map(({ name }) => name),
   ]);
 

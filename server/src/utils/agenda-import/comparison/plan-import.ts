@@ -19,6 +19,7 @@ import { matchEntries } from './match-entries';
 import { importedValues, mergeSession, sessionValues } from './merge-session';
 import { RoomPlan } from './room-plan';
 import { SpeakerPlan } from './speaker-plan';
+import { TranslationPlan } from './translation-plan';
 
 export interface PlanOptions {
   forum: ReadSettings;
@@ -108,7 +109,9 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
     speakers: new SpeakerPlan(source, people, stored, newId, handEdits),
   };
   const describe = new ChangeDescriber(directory, forum.timezone);
+  const translations = new TranslationPlan(entries, own, stored, handEdits);
   const writes: ImportPlan['writes'] = {
+    translations: translations.writes,
     newRooms: directory.rooms.newRooms,
     ...directory.speakers.writes,
     newSessions: [],
@@ -141,6 +144,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
         sourceKey,
         imported,
       };
+      translations.add(added, entry, imported);
       writes.newSessions.push(added);
       changes.push(describe.added(added));
       counts.added++;
@@ -150,10 +154,11 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
       handEdits.replaces(session.id, describe.handEdit(field, session, inFile)),
     );
     const { patch, imported } = merge;
+    const translated = translations.add({ ...session, ...patch }, entry, imported);
     if (sourceKey !== session.sourceKey || !isDeepStrictEqual(imported, session.imported))
       writes.sessionUpdates.push({ id: session.id, patch, sourceKey, imported });
-    changes.push(...describe.merged(session, merge));
-    counts[merge.changed.length ? 'changed' : 'unchanged']++;
+    changes.push(...describe.merged(session, merge, translated));
+    counts[merge.changed.length + translated.length ? 'changed' : 'unchanged']++;
   });
 
   // One that was cancelled by hand is left alone, so that it stays cancelled if its entry returns.

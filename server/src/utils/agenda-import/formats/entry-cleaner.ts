@@ -3,6 +3,8 @@ import { tooLarge } from '@core/types/errors';
 import { email } from '@core/types/fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '@core/types/limits/common';
 import { phrase, type Text } from '@core/types/messages/phrase';
+import type { TranslationsPatch } from '@core/types/translations';
+import { patchTranslations, withTranslations } from '@core/utils/i18n/translation-changes';
 import type { FileEntry, FileSpeaker, RawEntry, RawSpeaker } from '../../../types/programme-file';
 import { digestOf, nameKey } from '../comparison/comparable';
 import { oneLine, shortened } from '../../text/storable-text';
@@ -88,30 +90,66 @@ export class EntryCleaner {
     speaker.email ??= address;
     speaker.title ??= line(raw.title, TEXT_LIMITS.jobTitle);
     speaker.organisation ??= line(raw.organisation, TEXT_LIMITS.organisation);
-    speaker.bio ||= this.fit(this.rich(raw.bio ?? ''), TEXT_LIMITS.speakerBio, (max) =>
-      phrase('agendaFile.bioCut', { name, max }),
-    );
+    const bio = (text: string | undefined): string =>
+      this.fit(this.rich(text ?? ''), TEXT_LIMITS.speakerBio, (max) =>
+        phrase('agendaFile.bioCut', { name, max }),
+      );
+    speaker.bio ||= bio(raw.bio);
+    const translated = Object.entries(raw.translations ?? {}).map(([locale, texts]) => [
+      locale,
+      {
+        title: line(texts.title, TEXT_LIMITS.jobTitle),
+        organisation: line(texts.organisation, TEXT_LIMITS.organisation),
+        bio: bio(texts.bio),
+      },
+    ]);
+    const inFile = patchTranslations(undefined, Object.fromEntries(translated) as TranslationsPatch);
+    if (inFile) speaker.translations = patchTranslations(inFile, speaker.translations);
     if (this.speakers.set(key, speaker).size > AGENDA_IMPORT_LIMITS.speakers)
       throw tooLarge(phrase('agendaFile.tooManySpeakers', { most: AGENDA_IMPORT_LIMITS.speakers }));
     return [speaker];
+  }
+
+  private title(title: string, where: Text): string {
+    return this.fit(title, TEXT_LIMITS.sessionTitle, (max) => phrase('agendaFile.titleCut', { where, max }));
+  }
+
+  private room(raw: string, where: Text): string | null {
+    return (
+      this.fit(oneLine(raw), TEXT_LIMITS.roomName, (max) => phrase('agendaFile.roomCut', { where, max })) ||
+      null
+    );
+  }
+
+  private translations(raw: RawEntry, where: Text): Pick<FileEntry, 'translations' | 'roomTranslations'> {
+    const [session, room]: [TranslationsPatch, TranslationsPatch] = [{}, {}];
+    for (const [locale, texts] of Object.entries(raw.translations ?? {})) {
+      session[locale] = {
+        title: this.title(oneLine(texts.title), where),
+        description: this.description(texts.texts, where),
+        track: this.track(texts.track, where),
+      };
+      room[locale] = { name: this.room(texts.room, where) };
+    }
+    const roomTranslations = patchTranslations(undefined, room);
+    return {
+      ...withTranslations(patchTranslations(undefined, session)),
+      ...(roomTranslations && { roomTranslations }),
+    };
   }
 
   entry(raw: RawEntry, title: string, where: Text): Omit<FileEntry, 'key' | 'start' | 'end'> {
     const most = AGENDA_IMPORT_LIMITS.speakersPerSession;
     if (raw.speakers.length > most) this.notes.add(phrase('agendaFile.speakersCut', { where, most }));
     const speakers = [...new Set(raw.speakers.slice(0, most).flatMap((each) => this.speaker(each, where)))];
-    const fitted = this.fit(title, TEXT_LIMITS.sessionTitle, (max) =>
-      phrase('agendaFile.titleCut', { where, max }),
-    );
+    const fitted = this.title(title, where);
     return {
       title: fitted,
       description: this.description(raw.texts, where),
       type: sessionTypeOf(oneLine(raw.kind), fitted, speakers.length > 0),
       track: this.track(raw.track, where),
-      room:
-        this.fit(oneLine(raw.room), TEXT_LIMITS.roomName, (max) =>
-          phrase('agendaFile.roomCut', { where, max }),
-        ) || null,
+      room: this.room(raw.room, where),
+      ...this.translations(raw, where),
       speakers,
       cancelled: raw.cancelled ?? false,
     };

@@ -33,7 +33,8 @@ export function readJsonProgramme(json: string, settings: ReadSettings, times: T
   } else {
     if (isObject(first['schedule'])) return readFrabJson(first['schedule'], times);
     if (Array.isArray(first['sessions'])) return readSessionize(root, times);
-    if (Array.isArray(first['results'] ?? first['talks'])) return readPretalxJson(first, times);
+    if (Array.isArray(first['results'] ?? first['talks']))
+      return readPretalxJson(first, times, settings.locales);
   }
   throw badFile(phrase('agendaFile.unknownJson'));
 }

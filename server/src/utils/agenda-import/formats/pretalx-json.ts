@@ -1,14 +1,31 @@
 import { badFile } from '@core/types/errors';
 import { phrase } from '@core/types/messages/phrase';
+import { SOURCE_LANGUAGE } from '@core/types/messages/languages';
+import { matchLocale } from '@core/utils/i18n/own-texts';
 import type { RawEntry, RawProgramme } from '../../../types/programme-file';
 import { entryStatus } from './entry-status';
-import { fieldOf, isObject, type JsonObject, listOf, lookUpIn, objectsOf, textOf } from './json-values';
+import {
+  fieldOf,
+  isObject,
+  type JsonObject,
+  listOf,
+  lookUpIn,
+  objectOf,
+  objectsOf,
+  textOf,
+} from './json-values';
 import type { TimeReader } from './time-reader';
 
 /** A room, track or type is its name, translations of it, an object that has a name, or the id of a listed one. */
-function namesIn(list: unknown): (value: unknown) => string {
+function namesIn(list: unknown): (value: unknown) => unknown {
   const find = lookUpIn(list);
-  return (value) => fieldOf(find(value), 'name') || (typeof value === 'number' ? '' : textOf(value));
+  return (value) => find(value)['name'] ?? (typeof value === 'number' ? '' : value);
+}
+
+/** One language of a multilingual field, such as `{"de": …, "en": …}`. */
+function textIn(value: unknown, locale: string): string {
+  const texts = objectOf(value);
+  return textOf(texts[matchLocale(Object.keys(texts), locale) ?? '']);
 }
 
 /** The widget's talks carry their own times. The API's have one `slot`, or in later versions `slots`. */
@@ -19,9 +36,13 @@ function slotsOf(talk: JsonObject): JsonObject[] {
 }
 
 /** pretalx's other JSON: an answer of its API (`results`), or the data behind its schedule widget (`talks`). */
-export function readPretalxJson(root: JsonObject, times: TimeReader): RawProgramme {
+export function readPretalxJson(root: JsonObject, times: TimeReader, locales: string[] = []): RawProgramme {
   if (root['next'] || root['previous']) throw badFile(phrase('agendaFile.pretalxOnePage'));
 
+  const [first = SOURCE_LANGUAGE, ...others] = locales;
+  const plain = (value: unknown): string => textIn(value, first) || textOf(value);
+  const inOthers = <Texts>(read: (locale: string) => Texts): Record<string, Texts> =>
+    Object.fromEntries(others.map((locale) => [locale, read(locale)]));
   const zone = times.knownZone(fieldOf(root, 'timezone'));
   const roomName = namesIn(root['rooms']);
   const trackName = namesIn(root['tracks']);
@@ -31,23 +52,30 @@ export function readPretalxJson(root: JsonObject, times: TimeReader): RawProgram
   const entries = objectsOf(root['results'] ?? root['talks']).flatMap((talk) => {
     const common = {
       id: fieldOf(talk, 'code'),
-      title: fieldOf(talk, 'title'),
-      texts: [fieldOf(talk, 'abstract'), fieldOf(talk, 'description')],
-      kind: typeName(talk['submission_type']),
-      track: trackName(talk['track']),
+      title: plain(talk['title']),
+      texts: [plain(talk['abstract']), plain(talk['description'])],
+      kind: textOf(typeName(talk['submission_type'])),
+      track: plain(trackName(talk['track'])),
       speakers: listOf(talk['speakers'])
         .map(findSpeaker)
         .map((person) => ({
           id: fieldOf(person, 'code'),
           name: fieldOf(person, 'name'),
           email: fieldOf(person, 'email'),
-          bio: fieldOf(person, 'biography'),
+          bio: plain(person['biography']),
+          translations: inOthers((locale) => ({ bio: textIn(person['biography'], locale) })),
         })),
       ...entryStatus(fieldOf(talk, 'state')),
     };
     return slotsOf(talk).map((slot): RawEntry => ({
       ...common,
-      room: roomName(slot['room']),
+      room: plain(roomName(slot['room'])),
+      translations: inOthers((locale) => ({
+        title: textIn(talk['title'], locale),
+        texts: [textIn(talk['abstract'], locale), textIn(talk['description'], locale)],
+        track: textIn(trackName(talk['track']), locale),
+        room: textIn(roomName(slot['room']), locale),
+      })),
       timing: times.between(fieldOf(slot, 'start'), fieldOf(slot, 'end'), zone),
     }));
   });

@@ -1,4 +1,7 @@
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
+import { SOURCE_LANGUAGE } from '@core/types/messages/languages';
+import { MOST_LANGUAGES } from '@core/types/translations';
+import { matchLocale } from '@core/utils/i18n/own-texts';
 import {
   findTable,
   type HeadedTable,
@@ -62,25 +65,81 @@ export type SheetField = keyof typeof SYNONYMS;
 const SPEAKER_HEADER =
   /^(co)?(speaker|presenter|moderator|panell?ist|facilitator|chair|host|artist|author|person|who|presentedby|referent|referenten|referentin|referentinnen|sprecher|vortragende|intervenant|ponente|relatore|spreker)s?\d?(names?)?\d?$/;
 
+type Columns = HeadedTable<SheetField>['columns'];
+
+const TRANSLATED = [
+  'title',
+  'subtitle',
+  'abstract',
+  'description',
+  'track',
+  'room',
+  'organisation',
+  'jobTitle',
+  'bio',
+] as const;
+
 export interface AgendaTable extends HeadedTable<SheetField> {
   speakerColumns: number[];
+  /** Columns such as `Title (fr)`, by language. */
+  translatedColumns: Map<string, Columns>;
 }
 
 /** `Duration (min)` and `Published? (Y/N)` explain themselves in brackets, but pretalx's `Start (date)` is a name. */
 const withoutHint = (header: string): string =>
   header.slice(0, 200).replace(/\((?!(?:date|time)\))[^()]*\)|\[[^[\]]*\]/gi, '');
 
+const languageNames = new Intl.DisplayNames('en', { type: 'language', fallback: 'none' });
+
+/** The language that a header ends in, as in `Title (fr)` or `Title [pt-BR]`, unless that is the forum's first. */
+function otherLanguageOf(header: string, locales: string[]): string | undefined {
+  const [, language, region] = /[([]([a-z]{2})(?:[-_]([a-z]{2}))?[)\]]\s*$/i.exec(header.slice(0, 200)) ?? [];
+  if (!language || !languageNames.of(language)) return undefined;
+  const tag = [language.toLowerCase(), region?.toUpperCase()].filter(Boolean).join('-');
+  const locale = matchLocale(locales, tag) ?? tag;
+  return locale === locales[0] ? undefined : locale;
+}
+
+/** The header's cells in one of the other languages, or with none given, all the rest. */
+const cellsIn = (row: TableRow, locales: string[], locale?: string): TableRow => ({
+  ...row,
+  cells: row.cells.map((cell) => (otherLanguageOf(cell, locales) === locale ? withoutHint(cell) : '')),
+});
+
+function translatedColumnsOf(header: TableRow, locales: string[]): Map<string, Columns> {
+  const named = new Set(header.cells.flatMap((cell) => otherLanguageOf(cell, locales) ?? []));
+  return new Map(
+    [...named].slice(0, MOST_LANGUAGES).map((locale) => {
+      const columns: Columns = findTable([[cellsIn(header, locales, locale)]], SYNONYMS, [])?.columns ?? {};
+      return [
+        locale,
+        Object.fromEntries(
+          TRANSLATED.flatMap((field) => (field in columns ? [[field, columns[field]]] : [])),
+        ),
+      ];
+    }),
+  );
+}
+
+const findIn = (top: TableRow[]): HeadedTable<SheetField> | undefined =>
+  findTable([top], SYNONYMS, ['title', 'start']) ?? findTable([top], SYNONYMS, ['title', 'date']);
+
 /** The table of sessions on a sheet: the one whose header has a title and a time. */
-export function findAgendaTable(sheet: TableRow[]): AgendaTable | undefined {
-  const top = sheet
-    .slice(0, TABLE_LIMITS.headerSearchRows)
-    .map((row) => ({ ...row, cells: row.cells.map(withoutHint) }));
-  const found =
-    findTable([top], SYNONYMS, ['title', 'start']) ?? findTable([top], SYNONYMS, ['title', 'date']);
+export function findAgendaTable(
+  sheet: TableRow[],
+  locales: string[] = [SOURCE_LANGUAGE],
+): AgendaTable | undefined {
+  const top = sheet.slice(0, TABLE_LIMITS.headerSearchRows);
+  const inAnyLanguage = findIn(top.map((row) => ({ ...row, cells: row.cells.map(withoutHint) })));
+  const found = findIn(top.map((row) => cellsIn(row, locales))) ?? inAnyLanguage;
   const header = sheet.find(({ number }) => number === found?.header.number);
   if (!found || !header) return undefined;
 
-  const columns = { ...found.columns };
+  // A field that the file has in another language only is read from there.
+  const others = Object.entries(
+    inAnyLanguage?.header.number === header.number ? inAnyLanguage.columns : {},
+  ).filter(([, column]) => otherLanguageOf(header.cells[column] ?? '', locales));
+  const columns: Columns = { ...Object.fromEntries(others), ...found.columns };
   // "Start date" and "End date" with no time columns beside them hold the times as well.
   if (columns.start === undefined) [columns.start, columns.date] = [columns.date, undefined];
   if (columns.end === undefined && columns.date === undefined)
@@ -88,5 +147,11 @@ export function findAgendaTable(sheet: TableRow[]): AgendaTable | undefined {
   const speakerColumns = found.header.cells.flatMap((cell, index) =>
     SPEAKER_HEADER.test(headerKey(cell)) ? [index] : [],
   );
-  return { header, columns, speakerColumns, rows: rowsUnder(header, sheet) };
+  return {
+    header,
+    columns,
+    speakerColumns,
+    translatedColumns: translatedColumnsOf(header, locales),
+    rows: rowsUnder(header, sheet),
+  };
 }

@@ -2,7 +2,7 @@ import { decodeHTMLStrict } from 'entities';
 import { badFile } from '@core/types/errors';
 import type { TableRow } from '@core/types/table';
 import { phrase, type Text } from '@core/types/messages/phrase';
-import type { RawEntry, RawProgramme, ReadSettings } from '../../../types/programme-file';
+import type { RawEntry, RawProgramme, RawSpeaker, ReadSettings } from '../../../types/programme-file';
 import { cellAt } from '../../tables/read-table';
 import { checkEntryCount } from './entry-count';
 import { entryStatus } from './entry-status';
@@ -34,6 +34,37 @@ function statusOf(cell: (field: SheetField) => string): Pick<RawEntry, 'cancelle
 function loneCell({ cells }: TableRow): string {
   const filled = cells.filter(Boolean);
   return filled.length === 1 ? filled.join() : '';
+}
+
+function speakersIn(row: TableRow, table: AgendaTable, columns: AgendaTable['columns']): RawSpeaker[] {
+  return sheetSpeakers(
+    table.speakerColumns.map((column) => cellAt(row, column)),
+    {
+      email: cellAt(row, table.columns.email),
+      organisation: decodeHTMLStrict(cellAt(row, columns.organisation)),
+      title: decodeHTMLStrict(cellAt(row, columns.jobTitle)),
+      bio: cellAt(row, columns.bio),
+    },
+  );
+}
+
+/** The row's speakers, and its texts in each other language. */
+function translatedParts(row: TableRow, table: AgendaTable): Pick<RawEntry, 'speakers' | 'translations'> {
+  const speakers = speakersIn(row, table, table.columns);
+  const translations: RawEntry['translations'] = {};
+  for (const [locale, columns] of table.translatedColumns) {
+    const cell = (field: SheetField): string => cellAt(row, columns[field]);
+    translations[locale] = {
+      title: decodeHTMLStrict(cell('title')),
+      texts: [cell('subtitle'), cell('abstract'), cell('description')],
+      track: decodeHTMLStrict(cell('track')),
+      room: decodeHTMLStrict(cell('room')),
+    };
+    const translated = speakersIn(row, table, columns);
+    for (const [index, speaker] of speakers.entries())
+      (speaker.translations ??= {})[locale] = translated[index] ?? {};
+  }
+  return { speakers, translations };
 }
 
 function entriesOf(
@@ -76,15 +107,7 @@ function entriesOf(
         kind: typeOfKind(cell('type')) ? cell('type') : cell('subtype'),
         track: label(typeIsTrack ? 'type' : 'track'),
         room: label('room'),
-        speakers: sheetSpeakers(
-          table.speakerColumns.map((column) => cellAt(row, column)),
-          {
-            email: cell('email'),
-            organisation: label('organisation'),
-            title: label('jobTitle'),
-            bio: cell('bio'),
-          },
-        ),
+        ...translatedParts(row, table),
         timing: sheetTiming(
           {
             ...timeCells,
@@ -121,7 +144,7 @@ export function readSheet(
 ): RawProgramme {
   const notes: Text[] = [];
   const sheets = workbook.flatMap((rows, index): Sheet[] => {
-    const table = findAgendaTable(rows);
+    const table = findAgendaTable(rows, settings.locales);
     const sheet = String(index + 1);
     if (!table && rows.length) notes.push(phrase('agendaFile.sheetNotRead', { sheet }));
     const where = ({ number }: TableRow): Text =>
