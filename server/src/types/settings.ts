@@ -15,6 +15,10 @@ export interface Settings {
   webPushHosts: string[];
   /** How long a push vendor may take to answer. */
   pushTimeout: number;
+  /** The `host:port` pairs that may be fetched although they are private or have no TLS. */
+  fetchHosts: string[];
+  /** How long one fetch of a linked source may take. */
+  fetchTimeout: number;
   /** The team id and bundle id of the iOS app, joined by a dot. */
   iosAppId: string | null;
   androidApp: { packageName: string; fingerprints: string[] } | null;

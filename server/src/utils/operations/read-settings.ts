@@ -58,6 +58,11 @@ const environment = z.object({
     'must be lower-case hosts parted by commas, such as fcm.googleapis.com,*.push.apple.com',
   ),
   PUSH_TIMEOUT: z.coerce.number(SECONDS).positive(SECONDS).max(120, SECONDS).default(10),
+  FETCH_HOSTS: listOf(
+    /^([\w.-]+|\[[\da-f:]+\]):\d{1,5}$/i,
+    'must be host:port pairs parted by commas, such as tickets.internal:443,10.0.0.5:8080',
+  ),
+  FETCH_TIMEOUT: z.coerce.number(SECONDS).positive(SECONDS).max(120, SECONDS).default(30),
   IOS_APP_ID: z
     .string()
     .regex(
@@ -126,6 +131,8 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     oneSignal: appId && apiKey ? { appId, apiKey, apiUrl } : null,
     webPushHosts: env.WEB_PUSH_HOSTS ?? BROWSER_PUSH_HOSTS,
     pushTimeout: Math.ceil(env.PUSH_TIMEOUT * 1000),
+    fetchHosts: (env.FETCH_HOSTS ?? []).map((host) => host.toLowerCase()),
+    fetchTimeout: Math.ceil(env.FETCH_TIMEOUT * 1000),
     iosAppId: env.IOS_APP_ID ?? null,
     androidApp: packageName && fingerprints ? { packageName, fingerprints } : null,
     bugsnagApiKey: env.BUGSNAG_API_KEY ?? null,
