@@ -32,6 +32,7 @@ const featureOrder: Record<string, Feature> = {
   forum: forumFeature,
   audit: auditFeature,
   reminders: {},
+  groups: {},
   programme: {},
   push: pushFeature,
   safety: {},

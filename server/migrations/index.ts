@@ -25,6 +25,7 @@ import { deletedImports } from './0032-deleted-imports';
 import { storedPhrases } from './0033-stored-phrases';
 import { userLocales } from './0034-user-locales';
 import { translations } from './0035-translations';
+import { groups } from './0040-groups';
 
 /** In the order in which they run. A released migration never changes. */
 export const migrations: Migration[] = [
@@ -54,4 +55,5 @@ export const migrations: Migration[] = [
   storedPhrases,
   userLocales,
   translations,
+  groups,
 ];

@@ -8,6 +8,7 @@ import { delays } from './services/delays/delays.routes';
 import { directory } from './services/directory/directory.routes';
 import { essentials } from './services/essentials/essentials.routes';
 import { forum } from './services/forum/forum.routes';
+import { groups } from './services/groups/groups.routes';
 import { images } from './services/images/images.routes';
 import { insights } from './services/insights/insights.routes';
 import { liveHub } from './services/live-hub/live-hub.routes';
@@ -41,6 +42,7 @@ const featureOrder: Record<string, Feature> = {
   sends,
   push,
   registration,
+  groups,
   programme,
   directory,
   meetings,

@@ -36,6 +36,7 @@ const EDITS: Partial<Record<keyof Contract, Row>> = {
     make: () => scene.add('POST /essentials', { title: 'A', body: '' }),
     field: 'body',
   },
+  'PATCH /groups/:id': { make: () => scene.add('POST /groups', { name: `Group ${++rooms}` }), field: 'name' },
   'PATCH /floors/:id': { make: () => scene.add('POST /floors', { name: 'Ground' }), field: 'name' },
   'PATCH /polls/:id': { make: () => scene.draftPoll(), field: 'question' },
   'PATCH /desk/people/:id': {

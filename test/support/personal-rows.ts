@@ -54,6 +54,10 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
       body: { stars: 4, comment: `${mark} rating` },
     });
   },
+  async groups({ scene, me }) {
+    const { id } = await scene.add('POST /groups', { name: `Guests ${scene.forum.clock.now()}` });
+    await scene.host.call('PUT /groups/:id/members/:email', { params: { id, email: me.email } });
+  },
   moderating: ({ scene, me }) => scene.add('POST /moderators', { email: me.email, track: 'Rivers' }),
   votes: async ({ scene, me }) => voteFor(me, await scene.openPoll(), 0),
   async questions({ scene, me, mark }) {

@@ -89,6 +89,7 @@ export const SENDS = {
     stored: column('meetings', 'note'),
     changed: 'applied',
   },
+  'POST /groups': named('groups'),
   'POST /announcements': announcement(),
   'POST /announcements/with-image': announcement(PICTURE),
   'POST /users/:id/report': {

@@ -38,6 +38,11 @@ const session: Make = (scene) => scene.session();
 let rooms = 0;
 const newRoom = () => ({ name: `Hall ${++rooms}` });
 const room: Make = (scene) => scene.add('POST /rooms', newRoom());
+const newGroup = () => ({ name: `Group ${++rooms}` });
+const group: Make = (scene) => scene.add('POST /groups', newGroup());
+const groupMember: Prepare = async (scene, caller) => ({
+  params: { id: (await group(scene, caller)).id, email: (await scene.person()).email },
+});
 const speaker: Make = (scene) => scene.add('POST /speakers', { name: 'Ada' });
 const floor: Make = (scene) => scene.add('POST /floors', { name: 'Ground' });
 const page: Make = (scene) => scene.add('POST /essentials', { title: 'Wi-Fi', body: 'Open' });
@@ -267,6 +272,14 @@ const organiser: Calls = {
   'PUT /essentials/order': async (scene, caller) => ({ body: { ids: [(await page(scene, caller)).id] } }),
   'PATCH /essentials/:id': on(page, { body: { title: 'Renamed' } }),
   'DELETE /essentials/:id': on(page),
+  ...plain('GET /groups'),
+  'POST /groups': () => ({ body: newGroup() }),
+  'PATCH /groups/:id': on(group, { body: { badge: true } }),
+  'DELETE /groups/:id': on(group),
+  'GET /groups/:id/members': on(group, { query: { q: 'a' } }),
+  'POST /groups/:id/members': on(group, { body: { add: ['nobody@example.org'] } }),
+  'PUT /groups/:id/members/:email': groupMember,
+  'DELETE /groups/:id/members/:email': groupMember,
   'POST /floors': sending({ body: { name: 'Ground' } }),
   'PUT /floors/order': async (scene, caller) => ({ body: { ids: [(await floor(scene, caller)).id] } }),
   'PATCH /floors/:id': on(floor, { body: { name: 'Renamed' } }),

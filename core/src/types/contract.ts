@@ -4,6 +4,7 @@ import { agendaImportApi } from './api/agenda-import';
 import { chatApi, chatClientEvents } from './api/chat';
 import { essentialsApi } from './api/essentials';
 import { forumApi } from './api/forum';
+import { groupsApi } from './api/groups';
 import { insightsApi } from './api/insights';
 import { liveApi, liveClientEvents } from './api/live';
 import { meetingsApi } from './api/meetings';
@@ -27,6 +28,7 @@ export const contract = {
   ...chatApi,
   ...essentialsApi,
   ...forumApi,
+  ...groupsApi,
   ...insightsApi,
   ...liveApi,
   ...meetingsApi,

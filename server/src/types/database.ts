@@ -17,6 +17,7 @@ import type { PushTables } from './tables/push';
 import type { SendsTables } from './tables/sends';
 import type { InsightsTables } from './tables/insights';
 import type { ForumTables } from './tables/forum';
+import type { GroupsTables } from './tables/groups';
 import type { ImagesTables } from './tables/images';
 import type { AccountTables } from './tables/account';
 import type { SyncTables } from './tables/sync';
@@ -37,6 +38,7 @@ export interface Tables
     AgendaImportTables,
     DelaysTables,
     RegistrationTables,
+    GroupsTables,
     LiveSessionTables,
     PollsTables,
     QuestionsTables,

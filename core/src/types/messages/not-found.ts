@@ -17,6 +17,7 @@ export const NOT_FOUND = {
   meeting: 'notFound.meeting',
   poll: 'notFound.poll',
   bookmark: 'notFound.bookmark',
+  group: 'notFound.group',
   room: 'notFound.room',
   floor: 'notFound.floor',
   speaker: 'notFound.speaker',

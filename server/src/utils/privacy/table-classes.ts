@@ -66,6 +66,9 @@ export const TABLE_CLASSES: TableClasses = {
   reviewerPasses: personal(
     ofRegistration('email', listed('reviewerPasses', 'label', 'expiresAt'), SET_BY_ORGANISERS),
   ),
+  groupMembers: personal(
+    ofRegistration('registrationId', shaped('groups'), SET_BY_ORGANISERS, { holds: 'registrationId' }),
+  ),
   // An organiser's free text, which may name people.
   invitationNotes: personal(),
   auditLog: personal(
@@ -172,6 +175,7 @@ export const TABLE_CLASSES: TableClasses = {
   essentials: 'impersonal',
   floors: 'impersonal',
   forum: 'impersonal',
+  groups: 'impersonal',
   heldWords: 'impersonal',
   importedSessions: 'impersonal',
   importSources: 'impersonal',

@@ -1,0 +1,102 @@
+import type { GroupMember } from '@core/types/api/groups';
+import { inChunks, withIds } from '../../lib/db/bulk';
+import { contains } from '../../lib/db/contains';
+import type { Db, Tx } from '../../types/database';
+import type { Member, Membership } from '../../types/groups';
+import { groupBy } from '../../utils/collections/group-by';
+
+/** The sorted group ids of these registrations, or with `null` of all. Someone in no group is left out. */
+export async function selectGroupsOfPeople(
+  db: Db,
+  registrationIds: string[] | null,
+): Promise<Map<string, string[]>> {
+  const all = db.selectFrom('groupMembers').selectAll();
+  const rows = await withIds(registrationIds, all, (chunk) => all.where('registrationId', 'in', chunk));
+  return sortedGroupIds(groupBy(rows, ({ registrationId }) => registrationId));
+}
+
+const members = (db: Db) =>
+  db
+    .selectFrom('groupMembers')
+    .innerJoin('participants', 'participants.registrationId', 'groupMembers.registrationId')
+    .leftJoin('users', 'users.email', 'participants.email');
+
+const sortedGroupIds = (people: Map<string, { groupId: string }[]>): Map<string, string[]> =>
+  new Map([...people].map(([id, rows]) => [id, rows.map(({ groupId }) => groupId).sort()]));
+
+/** The same by user id. */
+export async function selectGroupsOfUsers(db: Db, userIds: string[]): Promise<Map<string, string[]>> {
+  const rows = await inChunks([...new Set(userIds)], (chunk) =>
+    members(db).select(['groupId', 'users.id']).where('users.id', 'in', chunk).execute(),
+  );
+  return sortedGroupIds(groupBy(rows, ({ id }) => id));
+}
+
+/** One row for each membership, so someone in two of the groups comes twice. */
+export const selectMembers = (db: Db, groupIds: string[]): Promise<Member[]> =>
+  inChunks(groupIds, (chunk) =>
+    members(db)
+      .select(['groupId', 'groupMembers.registrationId', 'participants.email', 'users.id as userId'])
+      .where('groupId', 'in', chunk)
+      .execute(),
+  );
+
+export function selectMemberPage(
+  db: Db,
+  groupId: string,
+  { q, after, limit }: { q?: string; after?: string; limit: number },
+): Promise<GroupMember[]> {
+  let query = members(db)
+    .select('participants.email')
+    .select((row) =>
+      row.fn
+        .coalesce(row.fn<string | null>('nullif', ['displayName', row.val('')]), 'participants.name')
+        .as('name'),
+    )
+    .where('groupId', '=', groupId);
+  if (after) query = query.where('participants.email', '>', after);
+  if (q) {
+    const columns = ['participants.email', 'participants.name', 'displayName'] as const;
+    query = query.where((row) =>
+      row.or(columns.map((column) => contains(row.fn<string>('lower', [column]), q.toLowerCase()))),
+    );
+  }
+  return query.orderBy('participants.email').limit(limit).execute();
+}
+
+export async function selectRegistrationIds(db: Db, emails: string[]): Promise<Map<string, string>> {
+  const rows = await inChunks([...new Set(emails)], (chunk) =>
+    db.selectFrom('participants').select(['email', 'registrationId']).where('email', 'in', chunk).execute(),
+  );
+  return new Map(rows.map(({ email, registrationId }) => [email, registrationId]));
+}
+
+/** Gives those that were new. */
+export const insertMemberships = (tx: Tx, rows: Membership[]): Promise<Membership[]> =>
+  inChunks(rows, (chunk) =>
+    tx
+      .insertInto('groupMembers')
+      .values(chunk.map(({ groupId, registrationId }) => ({ groupId, registrationId })))
+      .onConflict((clash) => clash.doNothing())
+      .returningAll()
+      .execute(),
+  );
+
+/** Gives those that were there. */
+export async function deleteMemberships(tx: Tx, rows: Membership[]): Promise<Membership[]> {
+  const deleted: Membership[][] = [];
+  for (const [groupId, leaving] of groupBy(rows, (row) => row.groupId)) {
+    const ids = leaving.map(({ registrationId }) => registrationId);
+    deleted.push(
+      await inChunks(ids, (chunk) =>
+        tx
+          .deleteFrom('groupMembers')
+          .where('groupId', '=', groupId)
+          .where('registrationId', 'in', chunk)
+          .returningAll()
+          .execute(),
+      ),
+    );
+  }
+  return deleted.flat();
+}
