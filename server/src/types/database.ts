@@ -7,6 +7,7 @@ import type { RegistrationTables } from './tables/registration';
 import type { LiveSessionTables } from './tables/live-session';
 import type { PollsTables } from './tables/polls';
 import type { QuestionsTables } from './tables/questions';
+import type { CheckInTables } from './tables/check-in';
 import type { ChatTables } from './tables/chat';
 import type { DirectoryTables } from './tables/directory';
 import type { MeetingsTables } from './tables/meetings';
@@ -43,6 +44,7 @@ export interface Tables
     PollsTables,
     QuestionsTables,
     ChatTables,
+    CheckInTables,
     DirectoryTables,
     MeetingsTables,
     UpdatesTables,

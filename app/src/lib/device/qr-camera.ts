@@ -3,15 +3,17 @@ import { type CameraTrouble, troubleOf } from './camera-trouble';
 import { delay } from '../net/delay';
 
 const BETWEEN_FRAMES = 150;
+const TICKET_FORMATS = ['aztec', 'code_128', 'data_matrix', 'pdf417'] as const;
 
 /**
  * Shows the back camera in `video` and reads QR codes from it, until `signal` aborts or the camera fails.
- * It reads nothing while `onCode` is at work. Frames never leave the device.
+ * With `tickets` it reads other barcodes too. It reads nothing while `onCode` is at work. Frames never leave the device.
  */
 export async function watchForCodes(
   video: HTMLVideoElement,
   signal: AbortSignal,
   onCode: (text: string) => Promise<void>,
+  tickets = false,
 ): Promise<CameraTrouble | undefined> {
   let stream: MediaStream | undefined;
   try {
@@ -19,7 +21,7 @@ export async function watchForCodes(
     prepareZXingModule({
       overrides: { locateFile: (file: string) => new URL(`scanner/${file}`, document.baseURI).href },
     });
-    const detector = new BarcodeDetector({ formats: ['qr_code'] });
+    const detector = new BarcodeDetector({ formats: ['qr_code', ...(tickets ? TICKET_FORMATS : [])] });
     stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
     if (signal.aborted) return undefined;
     video.srcObject = stream;

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, effect, input, signal } from '@angular/core';
+import { drawQr, type QrDrawing } from './qr-drawing';
 
 /** A QR code as wide as its element; black on white in both themes, for scanners. */
 @Component({
@@ -29,18 +30,9 @@ import { ChangeDetectionStrategy, Component, effect, input, signal } from '@angu
 export class QrComponent {
   readonly value = input.required<string>();
   readonly label = input.required<string>();
-  protected readonly code = signal<{ box: string; path: string } | undefined>(undefined);
+  protected readonly code = signal<QrDrawing | undefined>(undefined);
 
   constructor() {
-    effect(() => void this.draw(this.value()));
-  }
-
-  private async draw(value: string): Promise<void> {
-    const { default: qrcode } = await import('qrcode');
-    const { size, data } = qrcode.create(value).modules;
-    const squares = Array.from(data, (dark, at) =>
-      dark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : '',
-    );
-    this.code.set({ box: `-4 -4 ${size + 8} ${size + 8}`, path: squares.join('') });
+    effect(() => void drawQr(this.value()).then((drawing) => this.code.set(drawing)));
   }
 }

@@ -8,9 +8,7 @@ import {
   linkedSignal,
   signal,
 } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
 import { cloudOfflineOutline } from 'ionicons/icons';
-import { fromEvent, map } from 'rxjs';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
@@ -52,7 +50,7 @@ type Side = 'mine' | 'scan';
         <app-my-badge />
       } @else if (!online()) {
         <app-empty [heading]="'common.offline' | t" [text]="'people.scanOffline' | t" [icon]="offlineIcon" />
-      } @else if (inView() && inFront()) {
+      } @else if (inView()) {
         <app-scan-badge />
       }
     </app-page>
@@ -85,10 +83,6 @@ export class BadgePage {
   );
 
   protected readonly inView = signal(false);
-  protected readonly inFront = toSignal(
-    fromEvent(document, 'visibilitychange').pipe(map(() => !document.hidden)),
-    { initialValue: true },
-  );
 
   ionViewDidEnter(): void {
     this.inView.set(true);

@@ -5,7 +5,9 @@ import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import { newId } from '../../lib/crypto/ids';
 import type { Actor } from '../../types/actor';
+import type { Db } from '../../types/database';
 import { deleteBadge, insertScan, keepCode, selectCode, selectOwner } from './badges.queries';
+import { limitPrintsToDoors, selectWearer } from './printed-badges.queries';
 import { lockPeople } from './persons.service';
 
 /** A badge holds a secret of its own, not the person's id, since showing it is what opens a hidden profile. */
@@ -22,17 +24,24 @@ export function renewBadge(ctx: Context, { id }: Actor): Promise<Badge> {
   return ctx.write(async (tx) => {
     await lockPeople(tx, [id]);
     await deleteBadge(tx, id);
+    await limitPrintsToDoors(tx, id);
     return toBadge(ctx, await keepCode(tx, id, newId()));
   });
 }
 
+/** The id of the user whose badge, in the app or printed, has this code. */
+export async function requireBadgeOwner(db: Db, code: string): Promise<string> {
+  const userId = (await selectOwner(db, code)) ?? (await selectWearer(db, code))?.userId;
+  if (userId === null) throw new Refusal(404, 'not_signed_in', phrase('refusal.badgeNotSignedIn'));
+  if (!userId) throw new Refusal(404, 'not_found', phrase('refusal.badge'));
+  return userId;
+}
+
 export function scanBadge(ctx: Context, actor: Actor, code: string): Promise<{ userId: string }> {
   return ctx.write(async (tx) => {
-    const seen = await selectOwner(tx, code);
-    if (seen) await lockPeople(tx, [seen]);
+    await lockPeople(tx, [await requireBadgeOwner(tx, code)]);
     // Read again under the lock: the badge may have been renewed meanwhile.
-    const userId = seen && (await selectOwner(tx, code));
-    if (!userId) throw new Refusal(404, 'not_found', phrase('refusal.badge'));
+    const userId = await requireBadgeOwner(tx, code);
     await insertScan(tx, actor.id, userId);
     return { userId };
   });

@@ -5,6 +5,7 @@ import { refreshConnections } from './connection-news.service';
 import { otherOf, selectConnectionsOf } from './connections.queries';
 import { listConnections } from './connections.service';
 import { getPerson } from './persons.service';
+import { limitPrintsToDoors } from './printed-badges.queries';
 import { clearHandledReports } from './reports.queries';
 
 export async function exportContacts(ctx: Context, userId: string): Promise<Record<string, unknown>> {
@@ -24,4 +25,5 @@ export async function leaveDirectory(ctx: Context, tx: Tx, userId: string): Prom
   const others = (await selectConnectionsOf(tx, userId)).map((row) => otherOf(row, userId));
   refreshConnections(ctx, tx, others);
   await clearHandledReports(tx, userId);
+  await limitPrintsToDoors(tx, userId);
 }

@@ -25,6 +25,13 @@ export interface DirectoryTables {
     respondedAt: number | null;
   };
   badges: { userId: string; code: string };
+  printedBadges: {
+    code: string;
+    email: string;
+    /** `doors-only` once its owner replaced their code or deleted their account, and `ended` after a reprint. */
+    state: 'current' | 'doors-only' | 'ended';
+    createdAt: number;
+  };
   badgeScans: { viewerId: string; ownerId: string };
   /** Blocks and reports refer to registrations, so they outlast both people's accounts and follow a new address. */
   blocks: { blockerEmail: string; blockedEmail: string; createdAt: number };

@@ -35,6 +35,8 @@ export interface RegistrationTables {
   suspensions: { email: string; createdAt: number };
   /** Digests of addresses that the desk corrected to `email`, or with `null` took off the list. */
   formerAddresses: { digest: string; email: string | null };
+  /** Hashes of the barcodes on tickets. `source` is `list` or a ticket shop's id. */
+  ticketCodes: { digest: string; email: string; source: string };
   reviewerPasses: { id: string; email: string; label: string; codeHash: string; expiresAt: number };
   /** An organiser's words, stored once for all the invitations that carry them. */
   invitationNotes: { id: string; text: string };

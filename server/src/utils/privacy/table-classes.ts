@@ -144,6 +144,19 @@ export const TABLE_CLASSES: TableClasses = {
   ),
   calendarFeeds: personal(ofAccount('userId', listed('calendarFeeds', 'createdAt'))),
 
+  // The door
+  ticketCodes: personal(ofRegistration('email', DIGEST, 'The ticket must still open the door.')),
+  printedBadges: personal(
+    ofRegistration(
+      'email',
+      listed('printedBadges', 'state', 'createdAt'),
+      'The badge must still open the door.',
+    ),
+  ),
+  doorScans: personal(
+    ofAccount('email', listed('attendance', 'sessionId', 'at', 'undone', 'objection'), { holds: 'email' }),
+  ),
+
   // Mail and pushes
   pushQueues: personal(
     ofAccount('userId', IN_TRANSIT),
