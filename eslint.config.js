@@ -69,10 +69,12 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        ...['ion-button', 'ion-radio'].map((name) => ({
-          name: `@ionic/angular/${name}`,
-          message: 'Use Button or RadioDirective from lib/ui.',
-        })),
+        ...['ion-button', 'ion-radio', 'ion-radio-group', 'ion-checkbox', 'ion-toggle', 'ion-searchbar'].map(
+          (name) => ({
+            name: `@ionic/angular/${name}`,
+            message: 'Use the directive for it in lib/ui.',
+          }),
+        ),
       ],
     },
   },

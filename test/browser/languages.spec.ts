@@ -1,7 +1,8 @@
-import { expect, SMALL_PHONE, test } from './support/fixtures';
+import { expect, SMALL_PHONE, test, waitUntilSavedForOffline } from './support/fixtures';
 import { axeFindings } from './support/helpers';
 import { sampleScreens, screenOpener } from './support/screens';
 import { overflows } from './support/overflows';
+import { watchForUntranslated } from './support/untranslated';
 
 test.use({ forumOptions: { sample: true } });
 
@@ -35,20 +36,39 @@ test('a phone downloads its own language only, and no messages of Manage', async
     expect(code.includes(other), other).toBe(false);
 });
 
-for (const [locale, title, check] of [
-  ['en-XA', 'fits a small phone with text that is 40% longer', overflows],
-  ['ar', 'passes axe in Arabic', axeFindings],
+test('the switch works offline', async ({ forum, open }) => {
+  const person = await forum.signIn(forum.sample.participants[0].email);
+  const page = await open(person, '/more', { serviceWorkers: 'allow' });
+  await waitUntilSavedForOffline(page);
+  await page.context().setOffline(true);
+  await page.getByRole('combobox', { name: 'Language' }).selectOption('es');
+  await expect(page.getByRole('heading', { name: 'Más' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Más' })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await person.call('GET /me')).locale).toMatch(/^es/);
+});
+
+for (const [locale, title] of [
+  ['en-XA', 'is translated, and fits a small phone with text that is 40% longer'],
+  ['ar', 'passes axe in Arabic'],
 ] as const) {
-  test(`every screen ${title}`, async ({ forum, open }) => {
-    test.setTimeout(300_000);
+  test(`every screen ${title}`, { tag: '@slow' }, async ({ forum, open }) => {
+    test.setTimeout(600_000);
     const findings: string[] = [];
     for (const { person, screens } of Object.values(await sampleScreens(forum))) {
-      const page = await open(person, screens[0][0], { viewport: SMALL_PHONE, locale });
+      let untranslated: () => Promise<string[]>;
+      const page = await open(person, screens[0][0], {
+        ...{ viewport: SMALL_PHONE, locale },
+        prepare: (page) => (untranslated = watchForUntranslated(page)),
+      });
+      const check = async () =>
+        locale === 'ar' ? axeFindings(page) : [...(await overflows(page)), ...(await untranslated())];
       const show = screenOpener(page);
       // Taps are left out, because they name English labels.
       for (const path of new Set(screens.map(([path]) => path))) {
         await show([path]);
-        findings.push(...(await check(page)).map((finding) => `${path}: ${finding}`));
+        findings.push(...(await check()).map((finding) => `${path}: ${finding}`));
       }
       await page.close();
     }

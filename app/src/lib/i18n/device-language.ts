@@ -21,6 +21,9 @@ const reloadForMessages = (): Promise<never> =>
 /** The language that this device shows: the one chosen on it, or else the phone's own. */
 @Injectable({ providedIn: 'root' })
 export class DeviceLanguage {
+  /** Resolves once the messages of the first screen have arrived. Every route waits for it. */
+  readonly ready = this.restore();
+
   constructor() {
     const { zone } = inject(CurrentForum);
     effect(() => wordingZone.set(zone()));

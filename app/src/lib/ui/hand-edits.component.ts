@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
 import type { HandEdit } from '@core/types/preview';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from './choice.directives';
 import { Button } from './button.directive';
 import { LocalNumberPipe } from '../i18n/number.pipe';
 import { t } from '../i18n/wording';
@@ -10,7 +10,7 @@ import { TPipe } from '../i18n/t.pipe';
 @Component({
   selector: 'app-hand-edits',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [TPipe, LocalNumberPipe, Button, IonCheckbox],
+  imports: [TPipe, LocalNumberPipe, Button, OnOffDirective],
   host: { role: 'group', '[attr.aria-label]': 'name()' },
   template: `
     <h3 class="strip">

@@ -4,12 +4,14 @@ import {
   booleanAttribute,
   ChangeDetectionStrategy,
   Component,
+  CUSTOM_ELEMENTS_SCHEMA,
+  type ElementRef,
   input,
   model,
   viewChild,
 } from '@angular/core';
 import { TEXT_LIMITS } from '@core/types/limits/common';
-import { IonSearchbar } from '@ionic/angular/ion-searchbar';
+import { defineCustomElement } from '@ionic/core/components/ion-searchbar.js';
 import { close, searchOutline } from 'ionicons/icons';
 import { t } from '../i18n/wording';
 
@@ -17,9 +19,10 @@ import { t } from '../i18n/wording';
 @Component({
   selector: 'app-search',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonSearchbar],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     <ion-searchbar
+      #bar
       mode="md"
       enterkeyhint="search"
       [searchIcon]="icons.searchOutline"
@@ -28,7 +31,7 @@ import { t } from '../i18n/wording';
       [placeholder]="label()"
       [disabled]="disabled()"
       [value]="value()"
-      (ionInput)="value.set($event.detail.value ?? '')"
+      (ionInput)="typed()"
     />
   `,
   styles: `
@@ -74,11 +77,12 @@ export class SearchComponent {
   /** Takes the focus when it appears. */
   readonly focused = input(false, { transform: booleanAttribute });
 
-  private readonly bar = viewChild.required(IonSearchbar);
+  private readonly bar = viewChild.required<ElementRef<HTMLIonSearchbarElement>>('bar');
   protected readonly maxLength = TEXT_LIMITS.search;
   protected readonly icons = { close, searchOutline };
 
   constructor() {
+    defineCustomElement();
     afterRenderEffect(() => void this.name(this.label()));
     afterNextRender(() => {
       if (this.focused()) this.focus();
@@ -87,13 +91,17 @@ export class SearchComponent {
 
   focus(): void {
     void this.bar()
-      .getInputElement()
+      .nativeElement.getInputElement()
       .then((field) => field.focus());
+  }
+
+  protected typed(): void {
+    this.value.set(this.bar().nativeElement.value ?? '');
   }
 
   /** Ionic calls every field "search text" and its button "reset", and has no setting for either. */
   private async name(label: string): Promise<void> {
-    const field = await this.bar().getInputElement();
+    const field = await this.bar().nativeElement.getInputElement();
     field.setAttribute('aria-label', label);
     field.parentElement?.querySelector('button')?.setAttribute('aria-label', t('common.clearSearch'));
   }

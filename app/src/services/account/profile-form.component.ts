@@ -3,8 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type ProfilePatch, profilePatch } from '@core/types/api/account';
 import { TEXT_LIMITS } from '@core/types/limits/common';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
-import { IonToggle } from '@ionic/angular/ion-toggle';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -21,15 +20,7 @@ import { TPipe } from '../../lib/i18n/t.pipe';
 @Component({
   selector: 'app-profile-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [
-    TPipe,
-    FieldComponent,
-    IonCheckbox,
-    IonToggle,
-    PhotoComponent,
-    ReactiveFormsModule,
-    SubmitComponent,
-  ],
+  imports: [TPipe, FieldComponent, OnOffDirective, PhotoComponent, ReactiveFormsModule, SubmitComponent],
   templateUrl: './profile-form.component.html',
   styles: `
     .row {

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import { documentTextOutline } from 'ionicons/icons';
 import type { PlainKey } from '@core/types/messages/phrase';
 import { RadioDirective } from '../../lib/ui/radio.directive';
@@ -44,7 +44,7 @@ const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
     ImportReportComponent,
     ImportStartComponent,
     RadioDirective,
-    IonRadioGroup,
+    RadioGroupDirective,
     KeepFocusDirective,
     LinkDirective,
     PageComponent,

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import type { SpeakerMatch } from '@core/types/api/agenda-import';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { linkOutline } from 'ionicons/icons';
 import type { PlainKey } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
@@ -45,7 +45,7 @@ const GROUPS: { heading: PlainKey; sure: boolean; holds: (match: SpeakerMatch) =
     TPipe,
     Button,
     EmptyComponent,
-    IonCheckbox,
+    OnOffDirective,
     KeepFocusDirective,
     LinkDirective,
     LoadStateComponent,

@@ -7,11 +7,12 @@ import { Sync } from '../../lib/data/sync';
 import type { Feature } from '../../types/feature';
 import { AgendaPage } from './agenda.page';
 import { Bookmarks } from '../programme/bookmarks.service';
+import { DeviceLanguage } from '../../lib/i18n/device-language';
 
 /** A saved programme is in the first frame, and an unsaved one downloads while that frame is built. */
-function startLoading(): Promise<void> {
+function startLoading(): Promise<unknown> {
   inject(Bookmarks);
-  return inject(Sync).started();
+  return Promise.all([inject(Sync).started(), inject(DeviceLanguage).ready]);
 }
 
 /** Under every tab, so that an organiser can edit from wherever they see a mistake. */

@@ -5,10 +5,10 @@ import { phrase } from '@core/types/messages/phrase';
 import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
 import { HOUR } from '@core/types/limits/common';
 import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
-import { IonToggle } from '@ionic/angular/ion-toggle';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { map } from 'rxjs';
 import { TPipe } from '../../lib/i18n/t.pipe';
-import { t } from '../../lib/i18n/wording';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { CurrentForum } from '../../lib/data/current-forum';
 import { Editing } from '../../lib/forms/editing';
@@ -34,7 +34,7 @@ const CLASHES_NAMED = 4;
   imports: [
     FieldComponent,
     LanguageTabsComponent,
-    IonToggle,
+    OnOffDirective,
     ReactiveFormsModule,
     SpeakerPickerComponent,
     SubmitComponent,
@@ -121,8 +121,8 @@ export class SessionFormComponent {
       words: {
         type: (type) => t(TYPE_LABELS[type]),
         roomId: (id) => this.agenda.room(id)?.name ?? t('programme.noRoom'),
-        start: (value) => fieldLabel(value, this.zone()),
-        end: (value) => fieldLabel(value, this.zone()),
+        start: (value) => fieldLabel(value, wording()),
+        end: (value) => fieldLabel(value, wording()),
         speakerIds: (ids) => this.agenda.speakerNames({ speakerIds: ids }),
       },
       update: (body, id) => this.api.call('PATCH /sessions/:id', { params: { id }, body }),

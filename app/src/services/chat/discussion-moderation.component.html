@@ -52,7 +52,7 @@
         <div class="row" data-row tabindex="-1" [appRow]="mute">
           <app-avatar [name]="mute.displayName" [size]="32" />
           <span class="row-main row-title"
-            ><bdi>{{ mute.displayName }}</bdi></span
+            ><bdi>{{ mute.displayName | personName }}</bdi></span
           >
           <ion-button
             fill="outline"

@@ -23,6 +23,7 @@ import type { SessionModeration } from '../live-session/session-moderation';
 import { MessageCaseComponent } from './message-case.component';
 import { MessageComponent } from './message.component';
 import { StreamComponent } from './stream.component';
+import { PersonNamePipe } from '../../lib/i18n/person-name';
 
 type View = 'review' | 'all' | 'hidden' | 'muted';
 
@@ -31,6 +32,7 @@ type View = 'review' | 'all' | 'hidden' | 'muted';
   selector: 'app-discussion-moderation',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PersonNamePipe,
     AvatarComponent,
     Button,
     IconComponent,

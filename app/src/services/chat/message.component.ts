@@ -3,18 +3,19 @@ import type { ChatMessage } from '@core/types/api/chat';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { FewLinesPipe } from '../../lib/ui/few-lines.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { PersonNamePipe } from '../../lib/i18n/person-name';
 
 /** A message. Content marked `badges` follows its time; the rest stands at the end of its row. */
 @Component({
   selector: 'app-message',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, FewLinesPipe, ForumTimePipe],
+  imports: [PersonNamePipe, AvatarComponent, FewLinesPipe, ForumTimePipe],
   host: { role: 'article' },
   template: `
     <app-avatar [name]="message().authorName" [size]="32" />
     <div class="row-main">
       <p class="byline">
-        <strong class="truncate" dir="auto">{{ message().authorName }}</strong>
+        <strong class="truncate" dir="auto">{{ message().authorName | personName }}</strong>
         <span class="mono muted">{{ message().createdAt | forumTime }}</span>
         <ng-content select="[badges]" />
       </p>

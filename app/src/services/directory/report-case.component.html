@@ -5,10 +5,10 @@
     <h2>
       @if (person.userId) {
         <a [appLink]="'person/' + person.userId"
-          ><bdi>{{ person.displayName }}</bdi></a
+          ><bdi>{{ person.displayName | personName }}</bdi></a
         >
       } @else {
-        <bdi>{{ person.displayName }}</bdi>
+        <bdi>{{ person.displayName | personName }}</bdi>
       }
     </h2>
     <span class="row-meta"

@@ -10,6 +10,7 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { REPORT_REASONS } from '../../utils/directory/report-labels';
 import { Reports, type Case } from './reports.service';
+import { PersonNamePipe } from '../../lib/i18n/person-name';
 
 const CLOSED = {
   dismissed: 'personReports.doneDismissed',
@@ -20,7 +21,7 @@ const CLOSED = {
 @Component({
   selector: 'app-report-case',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, Button, ForumTimePipe, LinkDirective, TPipe],
+  imports: [PersonNamePipe, AvatarComponent, Button, ForumTimePipe, LinkDirective, TPipe],
   host: { role: 'group', '[attr.aria-label]': 'of().reported.displayName' },
   templateUrl: './report-case.component.html',
   styles: `

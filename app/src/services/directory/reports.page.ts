@@ -14,6 +14,7 @@ import { SteadyPipe } from '../../lib/ui/steady-list';
 import { REPORT_OUTCOMES, REPORT_REASONS } from '../../utils/directory/report-labels';
 import { ReportCaseComponent } from './report-case.component';
 import { Reports } from './reports.service';
+import { PersonNamePipe } from '../../lib/i18n/person-name';
 
 type Shown = 'open' | 'handled';
 
@@ -21,6 +22,7 @@ type Shown = 'open' | 'handled';
   selector: 'app-reports-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PersonNamePipe,
     EmptyComponent,
     ForumTimePipe,
     KeepFocusDirective,
@@ -54,7 +56,7 @@ type Shown = 'open' | 'handled';
           <a class="row" [appLink]="'desk?person=' + report.reported.deskId">
             <span class="row-main">
               <span class="row-title"
-                ><bdi>{{ report.reported.displayName }}</bdi></span
+                ><bdi>{{ report.reported.displayName | personName }}</bdi></span
               >
               @let reason = reasons[report.reason] | t;
               <span>{{

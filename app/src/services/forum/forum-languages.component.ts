@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, model } from '@angular/core';
 import { LANGUAGES } from '@core/types/messages/languages';
 import { matchLocale } from '@core/utils/i18n/own-texts';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { FieldComponent } from '../../lib/forms/field.component';
 import { languageName } from '../../lib/i18n/language-name';
 import { TPipe } from '../../lib/i18n/t.pipe';
@@ -15,7 +15,7 @@ const ALSO_FIRST = 'cs da el fi he hi hu id it ja ko nb nl pl pt ro ru sv sw th 
 @Component({
   selector: 'app-forum-languages',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [FieldComponent, IonCheckbox, TPipe],
+  imports: [FieldComponent, OnOffDirective, TPipe],
   host: { class: 'stack' },
   template: `
     <app-field [label]="'translations.first' | t" [hint]="'translations.firstHint' | t">

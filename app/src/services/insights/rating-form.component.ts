@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import { star, starOutline } from 'ionicons/icons';
 import { type Rating, ratingInput, STARS } from '@core/types/api/insights';
 import { TEXT_LIMITS } from '@core/types/limits/common';
@@ -28,7 +28,7 @@ const UNRATED = { stars: null, comment: null };
     Button,
     FieldComponent,
     IconComponent,
-    IonRadioGroup,
+    RadioGroupDirective,
     RadioDirective,
     ReactiveFormsModule,
     SubmitComponent,

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, ElementRef, inject, input, signal } from '@angular/core';
 import { SECOND } from '@core/types/limits/common';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import type { PlainKey } from '@core/types/messages/phrase';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { preferences } from '../../lib/storage/preferences';
@@ -32,7 +32,7 @@ const shown = (root: Element, selector: string): HTMLElement[] =>
 @Component({
   selector: 'app-shortcuts',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonCheckbox, TPipe],
+  imports: [OnOffDirective, TPipe],
   host: {
     class: 'cluster meta laptop-only',
     '(document:keydown)': 'press($event)',

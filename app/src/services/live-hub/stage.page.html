@@ -35,7 +35,9 @@
           } @else {
             <span class="badge accent">{{ 'stage.topQuestion' | t }}</span>
           }
-          <span class="truncate" dir="auto">{{ question.authorName ?? ('questions.anonymous' | t) }}</span>
+          <span class="truncate" dir="auto">{{
+            question.authorName ? (question.authorName | personName) : ('questions.anonymous' | t)
+          }}</span>
           <span class="upvotes"
             ><app-icon [icon]="icons.caretUp" /><span aria-hidden="true">{{
               wording().number(question.upvoteCount)

@@ -32,6 +32,7 @@ import { accentTokens } from '../../utils/theme/accent';
 import { votesIn } from '../../utils/live/poll-labels';
 import { stageInvitation, stageScene } from '../../utils/live/stage-scene';
 import { PollResultsComponent } from '../polls/poll-results.component';
+import { PersonNamePipe } from '../../lib/i18n/person-name';
 
 /** How long the result of a poll that was just closed is shown before the top questions replace it. */
 const RESULT_STAYS = 45 * SECOND;
@@ -41,6 +42,7 @@ const RESULT_STAYS = 45 * SECOND;
   selector: 'app-stage',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PersonNamePipe,
     Button,
     FitDirective,
     IconComponent,

@@ -12,7 +12,7 @@ import {
 } from '@angular/core';
 import { countCharacters, isBlank } from '@core/types/characters';
 import { SECOND } from '@core/types/limits/common';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import type { Text } from '@core/types/messages/phrase';
 import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
@@ -30,7 +30,7 @@ let composers = 0;
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IonCheckbox, SayPipe, TPipe],
+  imports: [Button, OnOffDirective, SayPipe, TPipe],
   template: `
     <form (submit)="submit($event)">
       <div role="alert" [id]="noteId">

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import { star } from 'ionicons/icons';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { wording } from '../../lib/i18n/wording';
@@ -18,7 +18,7 @@ export interface Slot {
 @Component({
   selector: 'app-slot-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IconComponent, IonRadioGroup, RadioDirective, TPipe],
+  imports: [IconComponent, RadioGroupDirective, RadioDirective, TPipe],
   template: `
     <ion-radio-group
       [attr.aria-label]="'myMeetings.time' | t"

@@ -11,8 +11,7 @@ import {
 } from '@angular/core';
 import { AGENDA_LIMITS } from '@core/types/limits/agenda';
 import type { DelayMode } from '@core/types/api/schedule';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { OnOffDirective, RadioGroupDirective } from '../../lib/ui/choice.directives';
 import type { PlainKey } from '@core/types/messages/phrase';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { messageOf } from '../../lib/net/api-error';
@@ -45,9 +44,9 @@ const MODES: { mode: DelayMode; label: PlainKey }[] = [
     Button,
     FieldComponent,
     ForumTimePipe,
-    IonCheckbox,
+    OnOffDirective,
     RadioDirective,
-    IonRadioGroup,
+    RadioGroupDirective,
     PreviewChangesComponent,
     SendNoticeComponent,
   ],

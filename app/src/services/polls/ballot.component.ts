@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Poll } from '@core/types/api/polls';
 import { percentages } from '@core/utils/live/percentages';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
 import { RadioDirective } from '../../lib/ui/radio.directive';
 import { RowDirective } from '../../lib/ui/row.directive';
@@ -15,7 +15,15 @@ import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 @Component({
   selector: 'app-ballot',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonRadioGroup, PollBarComponent, RadioDirective, RowDirective, SayPipe, TPipe, TextLangPipe],
+  imports: [
+    RadioGroupDirective,
+    PollBarComponent,
+    RadioDirective,
+    RowDirective,
+    SayPipe,
+    TPipe,
+    TextLangPipe,
+  ],
   host: { class: 'stack pad' },
   template: `
     <p class="cluster">

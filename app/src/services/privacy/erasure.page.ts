@@ -3,7 +3,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type ErasureRequest, erasureRequest } from '@core/types/api/erasure';
 import { MINUTE } from '@core/types/limits/common';
 import { foldText } from '@core/utils/text/fold-text';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
@@ -26,7 +26,7 @@ import { SignIn } from '../account/sign-in.service';
   imports: [
     Button,
     FieldComponent,
-    IonCheckbox,
+    OnOffDirective,
     LoadStateComponent,
     PageComponent,
     ReactiveFormsModule,

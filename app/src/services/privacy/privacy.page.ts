@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { IonToggle } from '@ionic/angular/ion-toggle';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { chevronForward, downloadOutline, trashOutline } from 'ionicons/icons';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -24,7 +24,7 @@ import { Safety } from '../safety/safety.service';
     AvatarComponent,
     Button,
     IconComponent,
-    IonToggle,
+    OnOffDirective,
     LinkDirective,
     LoadStateComponent,
     PageComponent,

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { IonToggle } from '@ionic/angular/ion-toggle';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { alarmOutline, downloadOutline, notificationsOffOutline, notificationsOutline } from 'ionicons/icons';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Installation } from '../../lib/device/installation';
@@ -19,7 +19,7 @@ import { Push } from './push.service';
 @Component({
   selector: 'app-notifications',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, IconComponent, InstallStepsComponent, IonToggle, PageComponent, TPipe],
+  imports: [Button, IconComponent, InstallStepsComponent, OnOffDirective, PageComponent, TPipe],
   templateUrl: './notifications.page.html',
   styles: `
     .state {

@@ -4,6 +4,7 @@ import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { FewLinesPipe } from '../../lib/ui/few-lines.pipe';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
+import { personName } from '../../lib/i18n/person-name';
 
 /** A question with its author, time and state. Its content joins the line under the text. */
 @Component({
@@ -63,7 +64,7 @@ export class QuestionTextComponent {
 
   protected readonly author = computed(() => {
     const { anonymous, authorName } = this.question();
-    const name = this.mine() ? t('questions.you') : authorName;
+    const name = this.mine() ? t('questions.you') : authorName && personName(authorName);
     // The word comes first, so that a moderator still sees it where a long name is cut.
     return name && anonymous ? t('questions.anonymousNamed', { name }) : (name ?? t('questions.anonymous'));
   });

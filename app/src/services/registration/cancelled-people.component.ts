@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { Button } from '../../lib/ui/button.directive';
 import { Dialogs } from '../../lib/ui/dialogs';
 import { TPipe } from '../../lib/i18n/t.pipe';
@@ -13,7 +13,7 @@ const SHOWN_AT_ONCE = 200;
 @Component({
   selector: 'app-cancelled-people',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [TPipe, Button, IonCheckbox],
+  imports: [TPipe, Button, OnOffDirective],
   template: `
     <h3 class="strip">
       {{ 'participantImport.cancelled' | t }} <span>{{ wording().number(people().length) }}</span>

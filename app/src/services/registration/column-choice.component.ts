@@ -57,7 +57,8 @@ const LABELS: Record<ParticipantField, PlainKey> = {
       overflow-wrap: anywhere;
     }
     ion-button {
-      margin: var(--s2) 0 calc(-1 * var(--s2)) calc(-1 * var(--s3));
+      margin-block: var(--s2) calc(-1 * var(--s2));
+      margin-inline-start: calc(-1 * var(--s3));
     }
   `,
 })

@@ -3,7 +3,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { deskPatch, type DeskPerson, suspension } from '@core/types/api/help-desk';
 import type { Role } from '@core/types/fields';
 import { DESK_LIMITS } from '@core/types/limits/participant';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { qrCodeOutline } from 'ionicons/icons';
 import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
@@ -30,7 +30,7 @@ import { StandingComponent } from './standing.component';
     Button,
     FieldComponent,
     IconComponent,
-    IonCheckbox,
+    OnOffDirective,
     KeepFocusDirective,
     ReactiveFormsModule,
     StandingComponent,

@@ -5,7 +5,7 @@ import { invitationRequest } from '@core/types/api/participants';
 import { MINUTE, SECOND, TEXT_LIMITS } from '@core/types/limits/common';
 import { invitationText } from '@core/utils/text/invitation-text';
 import { chooseLocale } from '@core/utils/i18n/locale';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { filter, interval } from 'rxjs';
 import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
@@ -34,7 +34,7 @@ import { UndeliveredComponent } from './undelivered.component';
     FieldComponent,
     FiguresComponent,
     ForumTimePipe,
-    IonCheckbox,
+    OnOffDirective,
     LinkDirective,
     LoadStateComponent,
     PageComponent,

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { ParticipantImportReport } from '@core/types/api/participant-import';
-import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { FiguresComponent } from '../../lib/ui/figures.component';
 import { HandEditsComponent } from '../../lib/ui/hand-edits.component';
 import { PreviewChangesComponent } from '../../lib/ui/preview-changes.component';
@@ -22,7 +22,7 @@ import { RowRemarksComponent } from './row-remarks.component';
     ColumnChoiceComponent,
     FiguresComponent,
     HandEditsComponent,
-    IonCheckbox,
+    OnOffDirective,
     PreviewChangesComponent,
     RowRemarksComponent,
   ],

@@ -12,7 +12,7 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { reportInput } from '@core/types/api/people-safety';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { phrase } from '@core/types/messages/phrase';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import type * as z from 'zod';
 import { TPipe } from '../../lib/i18n/t.pipe';
 
@@ -34,7 +34,7 @@ import type { NamedPerson } from './blocks.service';
   imports: [
     Button,
     FieldComponent,
-    IonRadioGroup,
+    RadioGroupDirective,
     RadioDirective,
     ReactiveFormsModule,
     SubmitComponent,

@@ -24,6 +24,7 @@ export class Startup {
   /** Reads what the first screen needs from the device. Only a sign-in whose storage was erased waits for the network. */
   async restore(): Promise<void> {
     const { injector } = this;
+    injector.get(DeviceLanguage);
     injector.get(Account).watchToken();
     injector.get(LazyCode).watchNavigation();
     setTimeout(() => void injector.get(Connectivity).watchNetwork());
@@ -31,7 +32,6 @@ export class Startup {
     await Promise.all([
       injector.get(Account).restore(),
       injector.get(Clock).restore(),
-      injector.get(DeviceLanguage).restore(),
       injector.get(CurrentForum).restore(),
     ]);
   }

@@ -14,9 +14,9 @@ import { announcementPatch, type Announcement } from '@core/types/api/updates';
 import { HOUR, TEXT_LIMITS } from '@core/types/limits/common';
 import { toIso } from '@core/utils/time/forum-time';
 import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
-import { IonToggle } from '@ionic/angular/ion-toggle';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { TPipe } from '../../lib/i18n/t.pipe';
-import { t } from '../../lib/i18n/wording';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -41,7 +41,7 @@ import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
     Button,
     FieldComponent,
     LanguageTabsComponent,
-    IonToggle,
+    OnOffDirective,
     PostComponent,
     ReactiveFormsModule,
     SubmitComponent,
@@ -138,7 +138,7 @@ export class ComposerComponent {
         body: phrase('programme.textField'),
         publishedAt: phrase('updates.publishAt'),
       },
-      words: { publishedAt: (value) => fieldLabel(value, this.forum.zone()) },
+      words: { publishedAt: (value) => fieldLabel(value, wording()) },
       update: (body) => this.api.call('PATCH /announcements/:id', { ...this.target(), body }),
     },
     create: (fields, clientId) => {

@@ -7,7 +7,7 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import { close, mapOutline } from 'ionicons/icons';
 import type { Room } from '@core/types/api/agenda';
 import type { Floor } from '@core/types/api/venue';
@@ -43,7 +43,7 @@ const within = (fraction: number): number => Math.round(Math.min(1, Math.max(0, 
     EmptyComponent,
     FloorPlanComponent,
     IconComponent,
-    IonRadioGroup,
+    RadioGroupDirective,
     KeepFocusDirective,
     LoadStateComponent,
     PageComponent,

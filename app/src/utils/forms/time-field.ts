@@ -1,5 +1,6 @@
-import { momentLabel, toIso, wallTime } from '@core/utils/time/forum-time';
+import { toIso, wallTime } from '@core/utils/time/forum-time';
 import { zonedInstant } from '@core/utils/time/zoned-instant';
+import type { Wording } from '@core/utils/i18n/wording';
 
 /** The value of a `datetime-local` input, which shows the forum's zone whatever the device's is. */
 export function toField(at: number, zone: string): string {
@@ -20,7 +21,7 @@ export function isoFromField(value: string, zone: string): string {
 }
 
 /** The field's time in words. */
-export function fieldLabel(value: string, zone: string): string {
-  const at = fromField(value, zone);
-  return Number.isNaN(at) ? '' : momentLabel(at, zone);
+export function fieldLabel(value: string, wording: Wording): string {
+  const at = fromField(value, wording.zone);
+  return Number.isNaN(at) ? '' : wording.moment(at);
 }

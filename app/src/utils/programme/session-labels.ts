@@ -2,7 +2,7 @@ import type { PlainKey } from '@core/types/messages/phrase';
 import type { SessionType } from '@core/types/api/agenda';
 import { wallTime } from '@core/utils/time/forum-time';
 import type { Interval } from '@core/types/interval';
-import { DAY, MINUTE } from '@core/types/limits/common';
+import { DAY } from '@core/types/limits/common';
 
 export const TYPE_LABELS: Record<SessionType, PlainKey> = {
   keynote: 'programme.keynote',
@@ -33,13 +33,6 @@ export const trackColour = (track: string | null, tracks: readonly string[]): st
 /** How many midnights of the zone a session runs past. One that ends at midnight passes none. */
 export function midnightsIn({ start, end }: Interval, zone: string): number {
   return (Date.parse(wallTime(end - 1, zone).date) - Date.parse(wallTime(start, zone).date)) / DAY;
-}
-
-/** Such as `45 min` or `1 h 15 min`. */
-export function lengthLabel(milliseconds: number): string {
-  const minutes = Math.ceil(milliseconds / MINUTE);
-  if (minutes < 60) return `${minutes} min`;
-  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 
 /** Such as `Architect · Studio Estuary`. */

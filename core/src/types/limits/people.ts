@@ -15,6 +15,3 @@ export const PEOPLE_LIMITS = {
   handledReports: 200,
   exportsPerHour: 10,
 } as const;
-
-/** The name of someone who has deleted their account. */
-export const DELETED_ACCOUNT = 'Deleted account';

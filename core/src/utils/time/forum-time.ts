@@ -71,15 +71,3 @@ export function datesBetween(first: string, last: string): string[] {
   const count = (Date.parse(last) - Date.parse(first)) / DAY + 1;
   return Array.from({ length: Math.max(0, count) }, (_, day) => addDays(first, day));
 }
-
-/** A date for people, such as `Tue 4 May`. */
-export function dateLabel(date: string): string {
-  const [weekday = '', day, month] = new Date(date).toUTCString().split(' ');
-  return `${weekday.slice(0, 3)} ${Number(day)} ${month}`;
-}
-
-/** A moment for people, such as `Tue 4 May, 09:30`. */
-export function momentLabel(at: number, zone: string): string {
-  const { date, time } = wallTime(at, zone);
-  return `${dateLabel(date)}, ${time}`;
-}

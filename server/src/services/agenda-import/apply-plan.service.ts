@@ -2,7 +2,7 @@ import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { ImportPlan } from '../../types/import-plan';
 import { sessionValues } from '../../utils/agenda-import/comparison/merge-session';
-import { handEditsSentence } from '../../utils/collections/previews';
+import { withHandEdits } from '../../utils/collections/previews';
 import { lockAgenda } from '../programme/agenda-access.service';
 import { changeRooms } from '../programme/rooms.service';
 import { changeSessions } from '../programme/session-changes.service';
@@ -12,11 +12,10 @@ import { saveImportRecord } from './agenda-import.queries';
 import { forgetDeleted } from './deleted-imports.queries';
 import { selectProgrammeVersion } from './stored-programme.queries';
 import { applyTranslations } from './apply-translations.service';
+import { type Phrase, phrase } from '@core/types/messages/phrase';
 
-function logLine({ source, counts, handEdits }: ImportPlan): string {
-  const figures = Object.entries(counts).map(([what, count]) => `${count} ${what}`);
-  return `Imported the agenda file “${source.fileName}”: ${figures.join(', ')}.${handEditsSentence(handEdits)}`;
-}
+const logLine = ({ source, counts, handEdits }: ImportPlan): Phrase =>
+  withHandEdits(phrase('log.agendaImported', { file: source.fileName, ...counts }), handEdits);
 
 /** Writes a plan in one transaction. Writes nothing, and answers false, if the agenda is no longer at `version`. */
 export function applyPlan(ctx: Context, actor: Actor, plan: ImportPlan, version: string): Promise<boolean> {

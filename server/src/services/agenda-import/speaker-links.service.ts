@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { SpeakerMatches } from '@core/types/api/agenda-import';
 import { conflict, invalid } from '@core/types/errors';
-import { countOf } from '@core/utils/text/count-of';
 import { phrase } from '@core/types/messages/phrase';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
@@ -44,7 +43,7 @@ export function linkSpeakers(
       tx,
       actor,
       'speakers.linked',
-      `Linked ${countOf(links.length, 'speaker')} to participants.`,
+      phrase('log.speakersLinked', { count: links.length }),
     );
     return { linked: links.length };
   });

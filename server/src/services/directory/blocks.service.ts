@@ -1,6 +1,6 @@
 import type { BlockedPerson } from '@core/types/api/people-safety';
 import { conflict, invalid, notFound } from '@core/types/errors';
-import { DELETED_ACCOUNT, PEOPLE_LIMITS } from '@core/types/limits/people';
+import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { toIso } from '@core/utils/time/forum-time';
 import { phrase } from '@core/types/messages/phrase';
 import { notSignedIn } from '../../guards/access';
@@ -21,6 +21,7 @@ import { selectHolderOf, selectPersons, type AccountHolder, type PersonRow } fro
 import { lockPeople } from './persons.service';
 import { visibleAmong } from './visibility.service';
 import { onBlocked } from './directory.extension-points';
+import { STAND_IN_NAMES } from '@core/types/stand-in-names';
 
 const notYourself = (): Error => invalid(phrase('refusal.yourself'));
 
@@ -56,7 +57,7 @@ export async function getReachable(
 
 export const listBlocked = async (db: Db, { email }: Pick<Actor, 'email'>): Promise<BlockedPerson[]> =>
   (await selectBlocked(db, email)).flatMap(({ id, displayName, createdAt }) =>
-    id ? { id, displayName: displayName ?? DELETED_ACCOUNT, createdAt: toIso(createdAt) } : [],
+    id ? { id, displayName: displayName ?? STAND_IN_NAMES.deleted, createdAt: toIso(createdAt) } : [],
   );
 
 export function block(ctx: Context, actor: Actor, anyAccountId: string): Promise<void> {

@@ -5,11 +5,12 @@ import type { Db, Tx } from '../../types/database';
 import type { View } from '../../types/visibility';
 import { imageUrl } from '../images/images.service';
 import { selectPersons, selectSpeakerLinks, type PersonRow } from './persons.queries';
+import { STAND_IN_NAMES } from '@core/types/stand-in-names';
 
 export type { PersonRow };
 export { selectPersons as readPersons };
 
-export const nameOf = (person: PersonRow): string => person.displayName || 'New participant';
+export const nameOf = (person: PersonRow): string => person.displayName || STAND_IN_NAMES.newcomer;
 
 declare const seen: unique symbol;
 /** A row whose `speakerId` is one that the viewer may see. */
@@ -38,7 +39,7 @@ export const toCard = (person: SeenPerson): PersonCard => ({
 /** A placeholder card for a person whom the caller may not see. */
 export const privateCard = (id: string): PersonCard => ({
   id,
-  displayName: 'Private profile',
+  displayName: STAND_IN_NAMES.private,
   title: null,
   organisation: null,
   photoUrl: null,

@@ -1,7 +1,8 @@
 import type { ReportOutcome } from '@core/types/api/people-safety';
-import { DELETED_ACCOUNT, PEOPLE_LIMITS } from '@core/types/limits/people';
+import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import type { Db, Tx } from '../../types/database';
 import type { DirectoryTables } from '../../types/tables/directory';
+import { STAND_IN_NAMES } from '@core/types/stand-in-names';
 
 type Report = DirectoryTables['personReports'];
 
@@ -87,7 +88,7 @@ export const selectOutcomes = (
     .where('reportedEmail', '!=', readerEmail)
     .execute();
 
-const NO_PROFILE = { reportedName: DELETED_ACCOUNT, profileText: '', quote: null };
+const NO_PROFILE = { reportedName: STAND_IN_NAMES.deleted, profileText: '', quote: null };
 
 /**
  * Takes a leaving person's words and profile out of handled reports. The reports stay, so that a warning is

@@ -1,6 +1,5 @@
 import type { PersonReport, ReportInput, ReportOutcome, ReportReceipt } from '@core/types/api/people-safety';
 import { MINUTE } from '@core/types/limits/common';
-import { DELETED_ACCOUNT } from '@core/types/limits/people';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
 import { phrase, type Phrase } from '@core/types/messages/phrase';
@@ -27,6 +26,7 @@ import {
   selectReportNote,
   selectReports,
 } from './reports.queries';
+import { STAND_IN_NAMES } from '@core/types/stand-in-names';
 
 /**
  * Anyone can be reported, also one who is hidden, has blocked the reporter or has deleted their account.
@@ -83,7 +83,7 @@ async function fileReport(
     id: await claim(tx),
     reporterId: actor.id,
     reportedEmail: holder.email,
-    reportedName: person ? nameOf(person) : (holder.name ?? DELETED_ACCOUNT),
+    reportedName: person ? nameOf(person) : (holder.name ?? STAND_IN_NAMES.deleted),
     profileText: [person?.title, person?.organisation, person?.bio].filter(Boolean).join('\n'),
     reason: input.reason,
     note: input.note ?? null,

@@ -1,4 +1,3 @@
-import { countOf } from '@core/utils/text/count-of';
 import type {
   ParticipantImportOptions,
   ParticipantImportReport,
@@ -13,7 +12,7 @@ import type { Actor } from '../../types/actor';
 import type { readParticipantUpload } from '../../utils/registration/read-participant-list';
 import { peopleChanged } from '../account/people-changes.service';
 import { recordAction } from '../audit/audit.service';
-import { handEditsSentence, wordedEdits } from '../../utils/collections/previews';
+import { withHandEdits, wordedEdits } from '../../utils/collections/previews';
 import type { ListedPerson, ListRemark } from '../../types/participant-list';
 import { forgetFormerAddresses, selectFormerAddresses } from './corrections.queries';
 import { changeList, endDeskSignIns, indexList } from './list-changes.service';
@@ -127,7 +126,13 @@ export async function importParticipants(
   const counts = { added: 0, changed: 0, unchanged: 0 };
   for (const { outcome } of rows) counts[outcome] += 1;
   if (!dryRun) {
-    const detail = `Imported ${countOf(rows.length, 'person', 'people')}: ${counts.added} new, ${counts.changed} changed. Rows skipped: ${problems.length}.${handEditsSentence(handEdits)}`;
+    const figures = {
+      count: rows.length,
+      added: counts.added,
+      changed: counts.changed,
+      skipped: problems.length,
+    };
+    const detail = withHandEdits(phrase('log.listImported', figures), handEdits);
     await ctx.write((tx) => recordAction(ctx, tx, actor, 'participants.imported', detail));
   }
   const worded = (remark: ListRemark): RowRemark => ({ ...remark, reason: wording.say(remark.reason) });

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { HandEdit } from '@core/types/preview';
-import { countOf } from '@core/utils/text/count-of';
+import { type Phrase, phrase } from '@core/types/messages/phrase';
 import type { Wording } from '@core/utils/i18n/wording';
 import type { Disagreement, FoundEdit } from '../../types/hand-edit';
 
@@ -39,10 +39,10 @@ export const wordedEdits = (edits: FoundEdit[], { say }: Wording): HandEdit[] =>
     inFile: say(edit.inFile),
   }));
 
-/** For the organisers' log. Empty where the file disagreed with no hand edit. */
-export function handEditsSentence(edits: FoundEdit[]): string {
+/** An import's entry in the organisers' log, with the hand edits that its file disagreed with. */
+export function withHandEdits(imported: Phrase, edits: FoundEdit[]): Phrase {
   const replaced = edits.filter((edit) => edit.replaced).length;
   return edits.length
-    ? ` Kept ${countOf(edits.length - replaced, 'hand edit')} and replaced ${replaced}.`
-    : '';
+    ? phrase('log.withHandEdits', { imported, kept: edits.length - replaced, replaced })
+    : imported;
 }
