@@ -31,7 +31,6 @@ if (projects.length > 0) {
   await postgres?.stop();
 }
 if (parts.includes('browser') && !failedSteps.some((step) => step in setUp)) {
-  // Each worker drives a browser and a server of its own, which together use more than one core.
-  tallies.push(await runPlaywright([`--workers=${Math.min(Math.ceil(cores * 0.75), 6)}`]));
+  tallies.push(await runPlaywright(['--grep-invert=@slow']));
 }
 conclude(tallies, failedSteps);

@@ -1,8 +1,11 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { findPostgres } from '../../test/support/postgres';
 import { run, tool } from './processes';
 import { runStep } from './steps';
+
+const WORKERS = `--workers=${Math.min(availableParallelism(), 6)}`;
 
 export interface Tally {
   passed: number;
@@ -45,7 +48,7 @@ export const runPlaywright = (args: string[]): Promise<Tally> =>
   runSuite({
     name: 'tests: browser',
     start: (file) =>
-      run([...tool('@playwright/test', 'playwright'), 'test', '--reporter=list,json', ...args], {
+      run([...tool('@playwright/test', 'playwright'), 'test', '--reporter=list,json', WORKERS, ...args], {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
         live: true,
       }),

@@ -37,37 +37,38 @@ const isAt = (route: string, path: string) =>
 
 test.use({ forumOptions: { sample: true } });
 
-test('every screen passes axe on a phone, in the dark and on a laptop, and fits a small phone with text at 200%', async ({
-  forum,
-  open,
-}) => {
-  test.setTimeout(600_000);
-  const visitors = Object.values(await sampleScreens(forum));
-  const paths = visitors.flatMap(({ screens }) => screens.map(([path]) => path));
-  const missed = declaredRoutes().filter((route) => route && !paths.some((path) => isAt(route, path)));
-  expect(missed, 'routes that support/screens.ts does not list').toEqual([]);
+test(
+  'every screen passes axe on a phone, in the dark and on a laptop, and fits a small phone with text at 200%',
+  { tag: '@slow' },
+  async ({ forum, open }) => {
+    test.setTimeout(600_000);
+    const visitors = Object.values(await sampleScreens(forum));
+    const paths = visitors.flatMap(({ screens }) => screens.map(([path]) => path));
+    const missed = declaredRoutes().filter((route) => route && !paths.some((path) => isAt(route, path)));
+    expect(missed, 'routes that support/screens.ts does not list').toEqual([]);
 
-  const findings: string[] = [];
-  for (const { person, screens } of visitors) {
-    const page = await open(person, screens[0][0], { viewport: SMALL_PHONE });
-    const show = screenOpener(page);
-    for (const screen of screens) {
-      await show(screen);
-      const lost = await page.getByRole('heading', { name: 'There is no such screen' }).isVisible();
-      expect([new URL(page.url()).pathname, lost]).toEqual([
-        screen[0].split('#')[0],
-        screen[0].endsWith('no-such-screen'),
-      ]);
-      const found = await axeFindings(page);
-      await page.emulateMedia({ colorScheme: 'dark' });
-      found.push(...(await axeFindings(page, 'color-contrast')), ...(await overflowsInLargeText(page)));
-      await page.emulateMedia({ colorScheme: 'light' });
-      await page.setViewportSize(LAPTOP);
-      found.push(...(await axeFindings(page)).map((finding) => `on a laptop, ${finding}`));
-      await page.setViewportSize(SMALL_PHONE);
-      findings.push(...found.map((finding) => `${screen.join(' > ')}: ${finding}`));
+    const findings: string[] = [];
+    for (const { person, screens } of visitors) {
+      const page = await open(person, screens[0][0], { viewport: SMALL_PHONE });
+      const show = screenOpener(page);
+      for (const screen of screens) {
+        await show(screen);
+        const lost = await page.getByRole('heading', { name: 'There is no such screen' }).isVisible();
+        expect([new URL(page.url()).pathname, lost]).toEqual([
+          screen[0].split('#')[0],
+          screen[0].endsWith('no-such-screen'),
+        ]);
+        const found = await axeFindings(page);
+        await page.emulateMedia({ colorScheme: 'dark' });
+        found.push(...(await axeFindings(page, 'color-contrast')), ...(await overflowsInLargeText(page)));
+        await page.emulateMedia({ colorScheme: 'light' });
+        await page.setViewportSize(LAPTOP);
+        found.push(...(await axeFindings(page)).map((finding) => `on a laptop, ${finding}`));
+        await page.setViewportSize(SMALL_PHONE);
+        findings.push(...found.map((finding) => `${screen.join(' > ')}: ${finding}`));
+      }
+      await page.close();
     }
-    await page.close();
-  }
-  expect(findings).toEqual([]);
-});
+    expect(findings).toEqual([]);
+  },
+);

@@ -98,7 +98,7 @@ test('Chrome on Android with no push is told that no reminders come, and copies 
   await page.goto('/agenda?mine=1');
   await button(page, 'Add to calendar').click();
   await button(page, 'Make a private address').click();
-  await expect(button(page, 'Copy address')).toContainClass('primary');
+  await expect(page.locator('ion-button', { hasText: 'Copy address' })).toHaveAttribute('fill', 'solid');
   await expect(page.locator('a[href^="webcal:"]')).toHaveCount(0);
 });
 

@@ -77,12 +77,12 @@ test('an answer that waited while the phone slept does not set the clock back', 
       page.addInitScript(`{ const now = Date.now; window.slept = 0; Date.now = () => now() + slept; }`),
   });
   await expect(page.getByText('The agenda has not been published yet.')).toBeVisible();
-  const user = { ...(await person.call('GET /me')), displayName: 'Awake' };
   const held: Route[] = [];
   await page.route('**/api/**', (route) =>
     route.request().url().endsWith('/health') ? route.continue() : held.push(route),
   );
-  const profiles = () => held.filter((route) => route.request().url().endsWith('/me'));
+  await person.call('PATCH /me', { body: { displayName: 'Awake' } });
+  const profiles = () => held.filter((route) => /\/api\/(me|refresh)\b/.test(route.request().url()));
   await expect.poll(() => resume(page).then(profiles)).not.toHaveLength(0);
   const beforeSleep = new Set(held);
   await page.evaluate(`slept = ${30 * MINUTE}`);
@@ -91,7 +91,10 @@ test('an answer that waited while the phone slept does not set the clock back', 
       for (const route of profiles()) {
         held.splice(held.indexOf(route), 1);
         const answeredAt = forum.clock.now() + (beforeSleep.has(route) ? 0 : 30 * MINUTE);
-        await route.fulfill({ json: user, headers: { 'x-server-time': String(answeredAt) } });
+        await route.fulfill({
+          json: await (await route.fetch()).json(),
+          headers: { 'x-server-time': String(answeredAt) },
+        });
       }
       return saved(page, 'credentials');
     })

@@ -10,7 +10,9 @@ async function isCoveredInPassing(page: Page, { target, any }: Finding) {
   const size = any.find(({ id }) => id === 'target-size');
   if (!/^partiallyObscured/.test(size?.data?.messageKey ?? '')) return false;
   const covers = size?.relatedNodes?.map((node) => String(node.target.flat()[0])) ?? [];
-  return page.locator(String(target.flat()[0])).evaluate((control, covers) => {
+  // A control that has left the page since the check, such as a passing offer, covers nothing.
+  return page.locator(String(target.flat()[0])).evaluateAll(([control], covers) => {
+    if (!control) return true;
     const passes = (element: Element | null): boolean =>
       !!element &&
       !element.contains(control) &&

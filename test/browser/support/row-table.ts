@@ -298,6 +298,7 @@ export const ROW_CASES = {
 
 /** Lists in which a tap only ticks, selects or opens something, in plain view, and changes nothing stored. */
 export const CHOICE_LISTS = [
+  'forum-languages.component locale',
   'cancelled-people.component person',
   'column-choice.component field',
   'delay-form.component choice',

@@ -216,7 +216,10 @@ app-icon svg {
 @media (prefers-reduced-motion: reduce) {
   *,
   ::before,
-  ::after {
+  ::after,
+  ::part(native),
+  ::part(indicator),
+  ::part(label) {
     animation: none !important;
     transition: none !important;
     scroll-behavior: auto !important;

@@ -20,7 +20,7 @@ import { Bookmarks } from '../programme/bookmarks.service';
       <app-agenda-notice [heading]="'agenda.removed' | t" (dismissed)="dismiss()">
         @for (session of lost.value(); track session.sessionId) {
           <p>
-            <bdi>{{ session.title }}</bdi>
+            <bdi>{{ session.title }}</bdi>&ngsp;
             <span class="meta">· {{ session.start | forumTime: 'moment' }}</span>
           </p>
         }

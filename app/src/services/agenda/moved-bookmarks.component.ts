@@ -17,7 +17,7 @@ import { Bookmarks } from '../programme/bookmarks.service';
       <app-agenda-notice [heading]="'agenda.moved' | t" (dismissed)="dismiss()">
         @for (session of moved(); track session.id) {
           <p>
-            <bdi>{{ session.title }}</bdi>
+            <bdi>{{ session.title }}</bdi>&ngsp;
             <span class="meta">· {{ 'agenda.movedTo' | t: { moment: { moment: session.start } } }}</span>
           </p>
         }

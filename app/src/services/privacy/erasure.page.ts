@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { problem } from '@core/types/messages/problem';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type ErasureRequest, erasureRequest } from '@core/types/api/erasure';
 import { MINUTE } from '@core/types/limits/common';
@@ -62,7 +63,7 @@ export class ErasurePage {
       ({ forumName }) => foldText(forumName) === foldText(this.forum()?.name ?? ''),
       {
         path: ['forumName'],
-        error: () => t('erasure.nameDiffers'),
+        error: problem('erasure.nameDiffers'),
       },
     ),
     send: (body) => this.confirmAndErase(body),

@@ -7,6 +7,7 @@ import {
   input,
   untracked,
 } from '@angular/core';
+import { problem } from '@core/types/messages/problem';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { phrase } from '@core/types/messages/phrase';
@@ -117,7 +118,7 @@ export class ComposerComponent {
     // The server would publish a past time at once, which is not what a mistyped date means.
     schema: announcementPatch.refine(({ publishedAt }) => !publishedAt || publishedAt > this.clock.now(), {
       path: ['publishedAt'],
-      error: () => t('updates.timePassed'),
+      error: problem('updates.timePassed'),
     }),
     body: ({ title, body, pinned, pushed, ...time }) => ({
       title,
