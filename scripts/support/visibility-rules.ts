@@ -46,6 +46,8 @@ const RULES: Rule[] = [
       // Read once for everyone, and given out after `requireSeen`, `canSee`, `notifiable` or `asSeenIn`.
       ...services('live-session/live-sessions.queries.', 'live-session/moderators.queries.'),
       ...services('programme/reminders.queries.', 'directory/persons.queries.'),
+      // Seats are given out for everyone at once. What a person is shown or sent passes `canSee` or `notifiable`.
+      ...services('seats/held-seats.queries.', 'seats/seats.queries.', 'seats/reminders.queries.'),
       // A speaker is busy during a hidden session too, and only its times are read.
       ...services('meetings/meetings.queries.'),
     ],

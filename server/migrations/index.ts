@@ -26,6 +26,7 @@ import { storedPhrases } from './0033-stored-phrases';
 import { userLocales } from './0034-user-locales';
 import { translations } from './0035-translations';
 import { groups } from './0040-groups';
+import { seats } from './0041-seats';
 import { checkIn } from './0042-check-in';
 
 /** In the order in which they run. A released migration never changes. */
@@ -57,5 +58,6 @@ export const migrations: Migration[] = [
   userLocales,
   translations,
   groups,
+  seats,
   checkIn,
 ];

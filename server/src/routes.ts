@@ -44,6 +44,7 @@ const featureOrder: Record<string, Feature> = {
   registration,
   groups,
   programme,
+  seats: {},
   directory,
   meetings,
   liveSession,

@@ -15,6 +15,9 @@ export interface SessionValues {
   speakerIds: string[];
   liveEnabled: boolean;
   cancelled: boolean;
+  /** With none, the session takes no reservations. */
+  capacity?: number | null;
+  bookingOpensAt?: number | null;
 }
 
 export interface StoredSession extends SessionValues, Translatable {
@@ -40,6 +43,13 @@ export interface SessionChanges {
 export interface SessionRevision {
   before: StoredSession;
   after: StoredSession;
+}
+
+export interface ChangedSessions {
+  created: StoredSession[];
+  /** Without the patches that changed nothing. */
+  revised: SessionRevision[];
+  removed: StoredSession[];
 }
 
 export type StoredRoom = ProgrammeTables['rooms'];

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { FoundationTables } from './tables/foundation';
 import type { ProgrammeTables } from './tables/programme';
+import type { SeatsTables } from './tables/seats';
 import type { AgendaImportTables } from './tables/agenda-import';
 import type { DelaysTables } from './tables/delays';
 import type { RegistrationTables } from './tables/registration';
@@ -36,6 +37,7 @@ export interface Tables
     ImagesTables,
     ForumTables,
     ProgrammeTables,
+    SeatsTables,
     AgendaImportTables,
     DelaysTables,
     RegistrationTables,

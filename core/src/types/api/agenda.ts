@@ -48,6 +48,9 @@ export const sessionRow = z.object({
   speakerIds: z.array(z.string()),
   liveEnabled: z.boolean(),
   cancelled: z.boolean(),
+  /** The number of seats. Only a session that has one takes reservations. */
+  capacity: z.number().nullish(),
+  bookingOpensAt: instant.nullish(),
   updatedAt: instant,
   /** Oldest first; left out while there are none. */
   edits: z.array(sessionEdit).optional(),
@@ -109,6 +112,8 @@ export const sessionPatch = z
     speakerIds: z.array(id).max(AGENDA_LIMITS.speakersPerSession),
     liveEnabled: z.boolean(),
     cancelled: z.boolean(),
+    capacity: z.int().min(1).max(AGENDA_LIMITS.capacity).nullable(),
+    bookingOpensAt: instantInput.nullable(),
     /** Another way to say `cancelled`. The other statuses follow the clock. */
     status: sessionStatus,
     ...translatable(TRANSLATED_FIELDS.session),

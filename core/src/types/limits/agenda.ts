@@ -2,6 +2,7 @@ export const SESSION_TYPES = ['keynote', 'panel', 'workshop', 'talk', 'break'] a
 
 export const AGENDA_LIMITS = {
   speakersPerSession: 100,
+  capacity: 100_000,
   /** Edits that a session remembers one by one; older ones are merged. */
   editsKept: 6,
   /** Above this, open apps fetch one shared, compressed answer rather than each being sent the rows. */

@@ -33,7 +33,7 @@ export async function outcomeOf(
   const recent = (await selectStandingDelays(db, ctx.clock.now() - RECENT)).filter(
     (delay) => delay.id !== id && delay.moves.some(({ sessionId }) => sessions.has(sessionId)),
   );
-  const bookmarkers = await bookmarkersToNotify(db, ids);
+  const bookmarkers = await bookmarkersToNotify(ctx, db, ids);
   const heldBack = await isHeldBack(ctx, ids[0] ?? '');
   return {
     id,

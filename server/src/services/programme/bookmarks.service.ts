@@ -4,6 +4,7 @@ import { toIso } from '@core/utils/time/forum-time';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
+import { groupBy } from '../../utils/collections/group-by';
 import { notifiable } from './audience.service';
 import {
   deleteBookmark,
@@ -15,16 +16,22 @@ import {
   selectVersion,
   selectVisibleBookmarks,
 } from './bookmarks.queries';
+import { sessionFollowers } from './programme.extension-points';
 import { selectListedSessions } from './sessions.queries';
 import { canSee, requireSeenOrWait, viewOf, viewOfUser } from './visibility.service';
 
-/** The bookmarkers who are told of a change, for each session that has any. */
-export async function bookmarkersToNotify(db: Db, sessionIds: string[]): Promise<Map<string, string[]>> {
-  const bookmarkers = new Map<string, string[]>();
-  for (const { sessionId, userId } of await notifiable(db, await selectBookmarkers(db, sessionIds))) {
-    if (!bookmarkers.get(sessionId)?.push(userId)) bookmarkers.set(sessionId, [userId]);
-  }
-  return bookmarkers;
+/** The bookmarkers and other followers who are told of a change, for each session that has any. */
+export async function bookmarkersToNotify(
+  ctx: Context,
+  db: Db,
+  sessionIds: string[],
+): Promise<Map<string, string[]>> {
+  let pairs = await selectBookmarkers(db, sessionIds);
+  for (const find of sessionFollowers.handlers(ctx)) pairs = pairs.concat(await find(db, sessionIds));
+  const bySession = groupBy(await notifiable(db, pairs), ({ sessionId }) => sessionId);
+  return new Map(
+    [...bySession].map(([id, people]) => [id, [...new Set(people.map(({ userId }) => userId))]]),
+  );
 }
 
 export async function listBookmarks(ctx: Context, actor: Actor): Promise<Bookmark[]> {

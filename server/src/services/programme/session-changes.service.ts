@@ -3,7 +3,7 @@ import { invalid, notFound } from '@core/types/errors';
 import { phrase } from '@core/types/messages/phrase';
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
-import type { SessionChanges, SessionRevision, StoredRoom, StoredSession } from '../../types/agenda';
+import type { ChangedSessions, SessionChanges, StoredRoom, StoredSession } from '../../types/agenda';
 import type { Tx } from '../../types/database';
 import type { SessionNotice } from '../../types/notices';
 import { chunks } from '../../utils/collections/chunks';
@@ -17,6 +17,7 @@ import { lockAgenda } from './agenda-access.service';
 import { emitSessions } from './audience.service';
 import { insertLostBookmarks } from './bookmarks.queries';
 import { bookmarkersToNotify } from './bookmarks.service';
+import { onSessionsChanged } from './programme.extension-points';
 import { selectRooms } from './rooms.queries';
 import {
   deleteSessions,
@@ -29,13 +30,6 @@ import { countSpeakers } from './speakers.queries';
 
 /** The ids of sessions that were added, changed or deleted. */
 export const sessionsChanged = topic<string[]>('sessions-changed');
-
-export interface ChangedSessions {
-  created: StoredSession[];
-  /** Without the patches that changed nothing. */
-  revised: SessionRevision[];
-  removed: StoredSession[];
-}
 
 type RoomNames = Map<string, string>;
 
@@ -90,13 +84,14 @@ async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promis
 }
 
 async function noticesFor(
+  ctx: Context,
   tx: Tx,
   { revised, removed }: ChangedSessions,
   allRooms: StoredRoom[],
 ): Promise<SessionNotice[]> {
   const rooms = new Map(allRooms.map((room) => [room.id, room]));
   const moved = revised.filter(movesPeople).map(({ after }) => after);
-  const bookmarkers = await bookmarkersToNotify(tx, idsOf([...moved, ...removed]));
+  const bookmarkers = await bookmarkersToNotify(ctx, tx, idsOf([...moved, ...removed]));
   const notice = (
     { id, title, start, roomId, translations }: StoredSession,
     change: SessionNotice['change'],
@@ -152,10 +147,11 @@ export async function changeSessions(
   const written = writtenOf(changed);
   if (written.length + changed.removed.length === 0) return changed;
   await check(tx, changed, rooms);
-  const notices = await noticesFor(tx, changed, allRooms);
+  const notices = await noticesFor(ctx, tx, changed, allRooms);
 
   await upsertSessions(tx, written);
   await replaceSessionSpeakers(tx, withNew(changed, 'speakerIds'));
+  for (const handle of onSessionsChanged.handlers(ctx)) await handle(ctx, tx, changed);
   await insertLostBookmarks(tx, idsOf(changed.removed));
   await deleteSessions(tx, idsOf(changed.removed));
   await announce(ctx, tx, changed, notices);

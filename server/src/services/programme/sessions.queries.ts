@@ -42,6 +42,8 @@ export async function selectListedSessions(
       'end',
       'liveEnabled',
       'cancelled',
+      'capacity',
+      'bookingOpensAt',
       'updatedAt',
       'edits',
       'translations',
@@ -110,6 +112,8 @@ export function upsertSessions(tx: Tx, sessions: StoredSession[]): Promise<void>
       ...{ id, title, description, type, track, roomId, start, end, updatedAt },
       liveEnabled: toBit(session.liveEnabled),
       cancelled: toBit(session.cancelled),
+      capacity: session.capacity ?? null,
+      bookingOpensAt: session.bookingOpensAt ?? null,
       edits: session.edits.length > 0 ? JSON.stringify(session.edits) : null,
     })),
   );

@@ -44,6 +44,7 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
   const [session] = await selectSessions(db, [id]);
   if (!session) throw notFound('session');
   return {
+    ...{ capacity: null, bookingOpensAt: null },
     ...toSessionRow(session),
     status: sessionStatusAt(session, ctx.clock.now()),
     description: session.description,

@@ -32,6 +32,8 @@ export interface ProgrammeTables {
     end: number;
     liveEnabled: Bit;
     cancelled: Bit;
+    capacity: number | null;
+    bookingOpensAt: number | null;
     updatedAt: number;
     /** A JSON array of `SessionEdit`. */
     edits: string | null;

@@ -97,6 +97,7 @@ export const TABLE_CLASSES: TableClasses = {
   },
   bookmarks: personal(ofAccount('userId', shaped('bookmarks'))),
   lostBookmarks: personal(ofAccount('userId', listed('bookmarksOfDeletedSessions', 'sessionId'))),
+  seats: personal(ofAccount('userId', listed('seats', 'sessionId', 'state', 'createdAt'))),
   ratings: personal(ofAccount('userId', listed('ratings', 'sessionId', 'stars', 'comment'))),
 
   // Live sessions

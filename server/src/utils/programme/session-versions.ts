@@ -38,12 +38,17 @@ function keepLatest(edits: SessionEdit[]): SessionEdit[] {
   return [{ at: next.at, was: { ...next.was, ...oldest.was } }, ...rest];
 }
 
+const BOOKING_FIELDS = ['capacity', 'bookingOpensAt'];
+
 /** The version always grows, also within one millisecond or when a clock steps back, so no edit passes as seen. */
 export function nextVersion(
   revision: SessionRevision,
   roomNames: Map<string, string>,
   now: number,
 ): StoredSession {
+  // The number of seats changes often, and is shown live, so it does not mark the session as changed.
+  const fields = Object.keys(differences(revision.before, revision.after));
+  if (fields.length > 0 && fields.every((field) => BOOKING_FIELDS.includes(field))) return revision.after;
   const updatedAt = Math.max(now, revision.before.updatedAt + 1);
   const edit = { at: toIso(updatedAt), was: replacedValues(revision, roomNames) };
   return { ...revision.after, updatedAt, edits: keepLatest([...revision.before.edits, edit]) };
@@ -64,6 +69,8 @@ export const toSessionRow = (session: ListedSession): SessionRow => ({
   speakerIds: session.speakerIds,
   liveEnabled: session.liveEnabled,
   cancelled: session.cancelled,
+  ...(session.capacity && { capacity: session.capacity }),
+  ...(session.bookingOpensAt && { bookingOpensAt: toIso(session.bookingOpensAt) }),
   updatedAt: toIso(session.updatedAt),
   ...(session.edits.length > 0 && { edits: session.edits }),
   ...withTranslations(translationsOfFields(session.translations, ['title', 'track'])),

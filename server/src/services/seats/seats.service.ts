@@ -1,0 +1,1 @@
+export { selectHeldSeats as seatsOf } from './held-seats.queries';
