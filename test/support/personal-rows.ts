@@ -27,6 +27,7 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
   async profile({ me, mark }) {
     await me.call('PATCH /me', { body: { displayName: `${mark} name`, title: mark, bio: `${mark} bio` } });
     await me.call('PUT /me/photo', { file: PICTURE });
+    await me.call('PATCH /me', { body: { country: 'NO', link: `example.org/${mark}` } });
     await me.call('POST /auth/codes');
   },
   async pushes({ scene: { forum }, me }) {

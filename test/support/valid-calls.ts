@@ -93,6 +93,7 @@ const holderOfLink: Calls = {
 
 const signedIn: Calls = {
   ...plain('POST /auth/codes'),
+  ...plain('GET /suggestions', 'GET /directory/facets'),
   'GET /auth/codes/:id': on(({ owner }) => owner.call('POST /auth/codes')),
   ...plain('GET /me', 'DELETE /me', 'DELETE /me/photo', 'GET /me/export', 'POST /auth/sign-out'),
   ...plain('GET /forum', 'GET /sessions', 'GET /rooms', 'GET /speakers', 'GET /floors', 'GET /essentials'),

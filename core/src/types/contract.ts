@@ -16,6 +16,7 @@ import { pushApi } from './api/push';
 import { questionsApi } from './api/questions';
 import { scheduleApi } from './api/schedule';
 import { sendsApi } from './api/sends';
+import { suggestionsApi } from './api/suggestions';
 import { syncApi } from './api/sync';
 import { updatesApi } from './api/updates';
 import { venueApi } from './api/venue';
@@ -40,6 +41,7 @@ export const contract = {
   ...questionsApi,
   ...scheduleApi,
   ...sendsApi,
+  ...suggestionsApi,
   ...syncApi,
   ...updatesApi,
   ...venueApi,

@@ -36,6 +36,10 @@ import { Safety } from '../safety/safety.service';
 
 const SAVED_CARD_ONLY = {
   bio: null,
+  country: null,
+  languages: [],
+  link: null,
+  interests: [],
   speakerId: null,
   blocked: false,
   acceptsConnections: false,

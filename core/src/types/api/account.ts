@@ -5,6 +5,7 @@ import { clearableText, email, imageUrl, instant, requiredText, role, secret } f
 import { SIGN_IN, SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { signInApi } from './sign-in';
 import { problem } from '../messages/problem';
+import { profileDetails, profileDetailsInput } from '../profile-details';
 
 /** The caller's own profile. Nobody else sees its `email` or `pushAlias`. */
 export const me = z.object({
@@ -16,6 +17,7 @@ export const me = z.object({
   title: z.string().nullable(),
   organisation: z.string().nullable(),
   bio: z.string().nullable(),
+  ...profileDetails.shape,
   photoUrl: imageUrl,
   directoryVisible: z.boolean(),
   pushEnabled: z.boolean(),
@@ -42,6 +44,7 @@ export const profilePatch = z
     title: clearableText(TEXT_LIMITS.jobTitle),
     organisation: clearableText(TEXT_LIMITS.organisation),
     bio: clearableText(TEXT_LIMITS.bio),
+    ...profileDetailsInput,
     directoryVisible: z.boolean(),
     pushEnabled: z.boolean(),
     meetingsEnabled: z.boolean(),

@@ -8,6 +8,8 @@ import { signedIn } from './account';
 import { forumLocales, translatable, translated } from '../translation-fields';
 import { TRANSLATED_FIELDS } from '../limits/translations';
 import { problem } from '../messages/problem';
+import { PROFILE_LIMITS } from '../limits/profiles';
+import { interestName } from '../profile-details';
 
 function isTimeZone(name: string): boolean {
   try {
@@ -24,6 +26,8 @@ export const forum = z.object({
   startDate: z.string(),
   endDate: z.string(),
   meetingPoints: z.array(z.string()),
+  /** What people can choose from for their profiles. */
+  interests: z.array(z.string()),
   agendaPublished: z.boolean(),
   logoUrl: imageUrl,
   accentColor: z.string(),
@@ -48,6 +52,7 @@ export type ForumSetup = z.infer<typeof forumSetup>;
 export const forumPatch = forumBasics
   .extend({
     meetingPoints: z.array(requiredText(TEXT_LIMITS.meetingPoint)).max(SIZE_LIMITS.meetingPoints),
+    interests: z.array(interestName).max(PROFILE_LIMITS.forumInterests),
     agendaPublished: z.boolean(),
     accentColor: z.string().regex(/^#[0-9a-f]{6}$/i, problem('validation.colour')),
     contactEmail: email.nullable(),

@@ -4,6 +4,7 @@ import { id, imageUrl, instant, role, text } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
 import { PEOPLE_LIMITS } from '../limits/people';
 import { peopleSafetyApi } from './people-safety';
+import { countryCode, interestName, languageCode, profileDetails } from '../profile-details';
 
 /** A person as any list shows them to others. */
 export const personCard = z.object({
@@ -20,6 +21,7 @@ export type PersonCard = z.infer<typeof personCard>;
 
 export const personProfile = personCard.extend({
   bio: z.string().nullable(),
+  ...profileDetails.shape,
   speakerId: z.string().nullable(),
   /** Only for its owner, organisers, and connections with whom it is shared. */
   email: z.string().optional(),
@@ -50,6 +52,9 @@ export type DirectoryFilter = z.infer<typeof directoryFilter>;
 export const directoryQuery = z.object({
   q: text(TEXT_LIMITS.search).optional(),
   filter: directoryFilter.optional(),
+  country: countryCode.optional(),
+  language: languageCode.optional(),
+  interest: interestName.optional(),
   /** The `next` of the page before. */
   after: z.base64url().max(400).optional(),
   limit: z.coerce.number<number>().int().min(1).max(PEOPLE_LIMITS.largestPage).optional(),

@@ -14,6 +14,9 @@ import { spend } from './counters.service';
 import { announcePeople } from './people-changes.service';
 import { beforeAccountDeleted } from './personal-data.extension-points';
 import { insertDeletedAccount, selectMe, updateUser } from './users.queries';
+import { requireListedInterests } from '../../guards/listed-interests';
+import { toDetailsColumns } from '../../utils/account/details-columns';
+import { getForum } from '../forum/forum.service';
 
 export async function getMe(db: Db, userId: string): Promise<Me> {
   const me = await selectMe(db, userId);
@@ -32,16 +35,21 @@ async function publishProfile(ctx: Context, tx: Tx, { id, email }: Actor): Promi
   return getMe(tx, id);
 }
 
-export function changeProfile(
+export async function changeProfile(
   ctx: Context,
   actor: Actor,
   { base, conductAccepted, ...patch }: Edit<ProfilePatch>,
 ): Promise<Me> {
+  const forum = await getForum(ctx);
+  const { languages, interests, ...plain } = patch;
   return ctx.write(async (tx) => {
     await lockRow(tx, 'users', actor.id);
-    requireUnchanged(await getMe(tx, actor.id), patch, base);
+    const current = await getMe(tx, actor.id);
+    requireUnchanged(current, patch, base);
+    requireListedInterests(interests ?? [], forum.interests, current.interests);
     await updateUser(tx, actor.id, {
-      ...patch,
+      ...toDetailsColumns({ languages, interests }),
+      ...plain,
       directoryVisible: toBit(patch.directoryVisible),
       pushEnabled: toBit(patch.pushEnabled),
       meetingsEnabled: toBit(patch.meetingsEnabled),

@@ -6,8 +6,10 @@ import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tables, Tx } from '../../types/database';
 import { chunks } from '../../utils/collections/chunks';
 import { imageUrl } from '../images/images.service';
+import type { DetailsColumns } from '../../types/tables/account';
+import { DETAILS_COLUMNS, readDetails } from '../../utils/account/details-columns';
 
-export interface Registration {
+export interface Registration extends DetailsColumns {
   registrationId: string;
   email: string;
   name: string | null;
@@ -26,6 +28,7 @@ export function selectRegistration(db: Db, email: string): Promise<Registration 
       'name',
       'title',
       'organisation',
+      ...DETAILS_COLUMNS,
       'suspensions.createdAt as suspendedAt',
     ])
     .where('participants.email', '=', email)
@@ -38,7 +41,7 @@ export async function ensureUser(
   person: Registration,
   now: number,
 ): Promise<{ id: string; created: boolean }> {
-  const { email, name, title, organisation } = person;
+  const { email, name, title, organisation, country, languages, link, interests } = person;
   const fresh = newId();
   const { id } = await tx
     .insertInto('users')
@@ -48,6 +51,7 @@ export async function ensureUser(
       displayName: name ?? '',
       title,
       organisation,
+      ...{ country, languages, link, interests },
       pushAlias: newSecret(),
       createdAt: now,
     })
@@ -75,6 +79,7 @@ export async function selectMe(db: Db, userId: string): Promise<Me | undefined> 
   const { photoId, conductAcceptedAt, ...same } = row;
   return {
     ...same,
+    ...readDetails(row),
     photoUrl: imageUrl(photoId),
     doorVolunteer: row.doorVolunteer === 1,
     directoryVisible: row.directoryVisible === 1,

@@ -1,7 +1,8 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { DirectoryFilter } from '@core/types/api/people';
 import { contains } from '../../lib/db/contains';
 import type { Actor } from '../../types/actor';
-import type { Db, Tx } from '../../types/database';
+import type { Db, Tables, Tx } from '../../types/database';
 import type { DirectoryTables } from '../../types/tables/directory';
 import type { DirectoryPlace } from '../../utils/directory/directory-text';
 import type { View } from '../../types/visibility';
@@ -12,7 +13,27 @@ export interface DirectorySearch {
   view: View;
   words: string[];
   filter: DirectoryFilter;
+  /** A match has all of these. */
+  tags: string[];
 }
+
+/** The ids of the users who blocked this address, or whom it blocked. */
+export const blockedEitherWay = (
+  db: Db,
+  email: string,
+): SelectQueryBuilder<Tables, 'blocks' | 'users', { id: string }> =>
+  db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.email', 'blockedEmail')
+    .select('users.id')
+    .where('blockerEmail', '=', email)
+    .unionAll(
+      db
+        .selectFrom('blocks')
+        .innerJoin('users', 'users.email', 'blockerEmail')
+        .select('users.id')
+        .where('blockedEmail', '=', email),
+    );
 
 /**
  * Up to `limit` matches of one run, in order, after `place`. It joins nothing to the rows that it reads:
@@ -20,7 +41,7 @@ export interface DirectorySearch {
  */
 export function selectMatches(
   db: Db,
-  { viewer, view, words, filter }: DirectorySearch,
+  { viewer, view, words, filter, tags }: DirectorySearch,
   place: DirectoryPlace,
   limit: number,
 ): Promise<{ userId: string; sortKey: string }[]> {
@@ -29,18 +50,6 @@ export function selectMatches(
     .select('toUserId as id')
     .where('fromUserId', '=', viewer.id)
     .unionAll(accepted.select('fromUserId as id').where('toUserId', '=', viewer.id));
-  const blockedEitherWay = db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.email', 'blockedEmail')
-    .select('users.id')
-    .where('blockerEmail', '=', viewer.email)
-    .unionAll(
-      db
-        .selectFrom('blocks')
-        .innerJoin('users', 'users.email', 'blockerEmail')
-        .select('users.id')
-        .where('blockedEmail', '=', viewer.email),
-    );
 
   let query = db.selectFrom('directory').select(['userId', 'sortKey']);
   if (place.sortKey) query = query.where('sortKey', '>', place.sortKey);
@@ -59,6 +68,12 @@ export function selectMatches(
     });
   }
   if (filter === 'partners') query = query.where('partner', '=', 1);
+  for (const tag of tags)
+    query = query.where(
+      'userId',
+      'in',
+      db.selectFrom('directoryTags').select('directoryTags.userId').where('tag', '=', tag),
+    );
   return query
     .where(({ and, not, ref }) => {
       const byName = and(words.map((word) => contains(ref('nameText'), ` ${word}`)));
@@ -66,7 +81,7 @@ export function selectMatches(
         ? byName
         : and([...words.map((word) => contains(ref('allText'), word)), not(byName)]);
     })
-    .where('userId', 'not in', blockedEitherWay)
+    .where('userId', 'not in', blockedEitherWay(db, viewer.email))
     .orderBy('sortKey')
     .limit(limit)
     .execute();

@@ -18,12 +18,15 @@ import { exportContacts, leaveDirectory } from './personal-data.service';
 import { clearReportsOfDeleted } from './reports.queries';
 import { clearReportsJob, handleReports, listReports, reopenReports, reportPerson } from './reports.service';
 import { acquaintances } from './directory.extension-points';
+import { listFacets, listSuggestions } from './suggestions.service';
 
 export const directory: Feature = {
   routes: {
     'GET /users': (ctx, { actor, query }) => searchDirectory(ctx, actor, query),
     'GET /users/:id': (ctx, { actor, params }) => getProfile(ctx, actor, params.id),
     'GET /users/:id/vcard': (ctx, { actor, params }) => getVcard(ctx, actor, params.id),
+    'GET /suggestions': (ctx, { actor }) => listSuggestions(ctx, actor),
+    'GET /directory/facets': (ctx) => listFacets(ctx),
     'GET /connections': (ctx, { actor }) => listConnections(ctx, actor),
     'POST /connections': (ctx, { actor, body }) => requestConnection(ctx, actor, body.toUserId),
     'POST /connections/:id/accept': (ctx, { actor, params }) =>

@@ -18,15 +18,23 @@ import { lockProfiles, replaceEntries, selectMatches } from './directory.queries
 import { selectPersons, type PersonRow } from './persons.queries';
 import { isSpeaker, loadCards } from './persons.service';
 import { isListed } from './visibility.service';
+import { readDetails } from '../../utils/account/details-columns';
+import { tagsOf } from '../../utils/directory/tags';
+import { replaceTags } from './tags.queries';
 
 /** The database does the searching, so it costs no start-up time or memory, and every node agrees. */
 export async function searchDirectory(
   ctx: Context,
   viewer: Actor,
-  { q = '', filter = 'all', after, limit = PEOPLE_LIMITS.page }: DirectoryQuery,
+  { q = '', filter = 'all', after, limit = PEOPLE_LIMITS.page, country, language, interest }: DirectoryQuery,
 ): Promise<DirectoryPage> {
   const view = await viewOf(ctx, viewer);
-  const search = { viewer, view, filter, words: queryWords(q) };
+  const tags = tagsOf({
+    country: country ?? null,
+    languages: language ? [language] : [],
+    interests: interest ? [interest] : [],
+  });
+  const search = { viewer, view, filter, tags, words: queryWords(q) };
   const start: DirectoryPlace = after ? decodePlace(after) : { run: 'name', sortKey: '' };
   const runs = [start];
   if (start.run === 'name' && search.words.length > 0) runs.push({ run: 'other', sortKey: '' });
@@ -52,6 +60,14 @@ const entryOf = (person: PersonRow): DirectoryTables['directory'] => ({
   partner: toBit(person.role === 'partner'),
 });
 
+const tagRowsOf = (person: PersonRow): DirectoryTables['directoryTags'][] =>
+  tagsOf(readDetails(person)).map((tag) => ({
+    userId: person.id,
+    place: person.id,
+    tag,
+    listed: toBit(isListed(person)),
+  }));
+
 /** Runs in the transaction that changed these people, so a search never finds someone who has just hidden. */
 export async function indexPeople(ctx: Context, tx: Tx, userIds: string[]): Promise<void> {
   for (const ids of chunks(userIds)) {
@@ -59,5 +75,6 @@ export async function indexPeople(ctx: Context, tx: Tx, userIds: string[]): Prom
     if (ctx.store.dialect === 'postgres') await lockProfiles(tx, ids);
     const people = (await selectPersons(tx, ids)).filter(({ suspendedAt }) => suspendedAt === null);
     await replaceEntries(tx, ids, people.map(entryOf));
+    await replaceTags(tx, ids, people.flatMap(tagRowsOf));
   }
 }

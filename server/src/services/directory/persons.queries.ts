@@ -6,8 +6,9 @@ import type { Bit } from '../../types/tables/columns';
 import type { View } from '../../types/visibility';
 import { batchedReadInView } from '../programme/view-reads.service';
 import { visibleSpeakers } from '../programme/visibility.service';
+import type { DetailsColumns } from '../../types/tables/account';
 
-export interface PersonRow {
+export interface PersonRow extends DetailsColumns {
   id: string;
   registrationId: string;
   email: string;
@@ -59,6 +60,7 @@ export const selectPersons = batchedRead<PersonRow>(
         'photoId',
       ])
       .select(['role', 'directoryVisible', 'profileComplete', 'meetingsEnabled', 'shareContact'])
+      .select(['users.country', 'users.languages', 'users.link', 'users.interests'])
       .select('suspensions.createdAt as suspendedAt')
       .select(({ selectFrom }) =>
         selectFrom('speakers')

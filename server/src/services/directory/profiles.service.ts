@@ -17,6 +17,8 @@ import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
 import { asSeenIn, getPerson, toCard, type SeenPerson } from './persons.service';
 import { visibleAmong } from './visibility.service';
+import { onList } from '@core/utils/text/interests';
+import { readDetails } from '../../utils/account/details-columns';
 
 /** A hidden person answers exactly as one who does not exist. */
 export async function getProfile(ctx: Context, actor: Actor, id: string): Promise<PersonProfile> {
@@ -32,9 +34,12 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const shared = connection?.state === 'accepted' && person.shareContact === 1;
   const reachable = !isMe && !blocks.byMe && !blocks.byThem && person.suspendedAt === null;
   const [seen] = (await asSeenIn(ctx.db, await viewOf(ctx, actor), [person])) as [SeenPerson];
+  const details = readDetails(person);
   return {
     ...toCard(seen),
     bio: person.bio,
+    ...details,
+    interests: onList((await getForum(ctx)).interests, details.interests),
     speakerId: seen.speakerId,
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,

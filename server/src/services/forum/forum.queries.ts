@@ -6,6 +6,7 @@ import { newId } from '../../lib/crypto/ids';
 import type { Db, Tables, Tx } from '../../types/database';
 import { imageUrl } from '../images/images.service';
 import { readTranslations } from '../../utils/db/translations-column';
+import { readList } from '../../utils/account/details-columns';
 
 const DEFAULT_ACCENT = '#0a6cdb';
 
@@ -16,6 +17,7 @@ export async function selectForum(db: Db): Promise<Forum | null> {
   return {
     ...{ id, name, timezone, startDate, endDate, accentColor, contactEmail, codeOfConduct },
     meetingPoints: JSON.parse(row.meetingPoints) as string[],
+    interests: readList(row.interests),
     agendaPublished: row.agendaPublished === 1,
     logoUrl: imageUrl(row.logoId),
     locales: row.locales ? (JSON.parse(row.locales) as string[]) : [SOURCE_LANGUAGE],

@@ -17,6 +17,7 @@ import { recordChanges } from '../sync/changes.service';
 import { followDates } from './dates-change.service';
 import { hasTranslationsInto, selectForum, updateForumRow } from './forum.queries';
 import { toTranslationsColumn } from '../../utils/db/translations-column';
+import { distinctInterests } from '@core/utils/text/interests';
 
 export const forumChanged = topic('forum-changed');
 /** The agenda was held back or published. It follows `forumChanged`. */
@@ -28,6 +29,7 @@ const SETTING_NAMES: Record<keyof ForumPatch, PlainKey> = {
   startDate: 'log.settingStartDate',
   endDate: 'log.settingEndDate',
   meetingPoints: 'log.settingMeetingPoints',
+  interests: 'log.settingInterests',
   agendaPublished: 'log.settingAgendaPublished',
   accentColor: 'log.settingAccentColor',
   contactEmail: 'log.settingContactEmail',
@@ -93,6 +95,7 @@ export function changeForum(
     await updateForumRow(tx, {
       ...patch,
       meetingPoints: patch.meetingPoints && JSON.stringify([...new Set(patch.meetingPoints)]),
+      interests: patch.interests && JSON.stringify(distinctInterests(patch.interests)),
       agendaPublished: toBit(patch.agendaPublished),
       locales: patch.locales && JSON.stringify(patch.locales),
       translations: toTranslationsColumn(translations),

@@ -1,8 +1,16 @@
 import type { Generated } from 'kysely';
 import type { Bit } from './columns';
 
+/** A profile's details, in an account and in the participant list. The two lists are JSON arrays. */
+export interface DetailsColumns {
+  country: string | null;
+  languages: string | null;
+  link: string | null;
+  interests: string | null;
+}
+
 export interface AccountTables {
-  users: {
+  users: DetailsColumns & {
     id: string;
     email: string;
     displayName: string;

@@ -14,6 +14,14 @@ export interface DirectoryTables {
     speaker: Bit;
     partner: Bit;
   };
+  /** One row for each interest, language and country of a person in `directory`. */
+  directoryTags: {
+    userId: string;
+    tag: string;
+    listed: Bit;
+    /** The user's id again, in a column that both databases sort alike. */
+    place: string;
+  };
   connections: {
     id: string;
     /** Both ids in order: one row for each pair, whoever asked. */

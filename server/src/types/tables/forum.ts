@@ -10,6 +10,8 @@ export interface ForumTables {
     endDate: string;
     /** A JSON array of strings. */
     meetingPoints: string;
+    /** A JSON array of strings. */
+    interests: string | null;
     agendaPublished: Bit;
     logoId: string | null;
     accentColor: string;

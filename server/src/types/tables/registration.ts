@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Role } from '@core/types/fields';
 import type { Bit } from './columns';
+import type { DetailsColumns } from './account';
 
 /** The help desk's columns of the participant list. */
 export interface DeskColumns {
@@ -19,18 +20,19 @@ export interface DeskColumns {
 
 export interface RegistrationTables {
   /** The participant list: who may sign in, and the one source of roles. */
-  participants: DeskColumns & {
-    email: string;
-    /** Made by the database. It stays when the account is deleted or the address changes. */
-    registrationId: Generated<string>;
-    role: Role;
-    name: string | null;
-    title: string | null;
-    organisation: string | null;
-    doorVolunteer: Generated<Bit>;
-    importedAt: number;
-    invitedAt: number | null;
-  };
+  participants: DeskColumns &
+    DetailsColumns & {
+      email: string;
+      /** Made by the database. It stays when the account is deleted or the address changes. */
+      registrationId: Generated<string>;
+      role: Role;
+      name: string | null;
+      title: string | null;
+      organisation: string | null;
+      doorVolunteer: Generated<Bit>;
+      importedAt: number;
+      invitedAt: number | null;
+    };
   /** Apart from `participants`, so that removal and a new import do not lift one. */
   suspensions: { email: string; createdAt: number };
   /** Digests of addresses that the desk corrected to `email`, or with `null` took off the list. */

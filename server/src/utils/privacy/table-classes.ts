@@ -8,6 +8,7 @@ import {
   untilErasure,
   withheld,
 } from './class-builders';
+import { DETAILS_COLUMNS } from '../account/details-columns';
 
 const CREDENTIAL = withheld('It is a credential, and the file may be passed on.');
 const IN_TRANSIT = withheld('It is a mail or push on its way, or a record of when one went.');
@@ -46,7 +47,17 @@ export const TABLE_CLASSES: TableClasses = {
   participants: personal(
     ofRegistration(
       'email',
-      listed('registration', 'email', 'role', 'name', 'title', 'organisation', 'importedAt', 'invitedAt'),
+      listed(
+        'registration',
+        'email',
+        'role',
+        'name',
+        'title',
+        'organisation',
+        ...DETAILS_COLUMNS,
+        'importedAt',
+        'invitedAt',
+      ),
       'The person may sign in afresh.',
     ),
   ),
@@ -119,6 +130,7 @@ export const TABLE_CLASSES: TableClasses = {
 
   // People
   directory: personal(ofAccount('userId', withheld('It repeats the profile, for searching.'))),
+  directoryTags: personal(ofAccount('userId', withheld('It repeats the profile, for filtering.'))),
   connections: personal(
     ofAccount('fromUserId', shaped('connections')),
     ofAccount('toUserId', shaped('connections')),
