@@ -47,42 +47,43 @@ async function saveAfter(page: Page, name: string, meanwhile: () => Promise<unkn
 
 for (const { name, prepare, label, edits } of FORMS) {
   if (!edits) continue;
-  test(`${name}: text survives a reload, another field's change is kept, and the same field's is a choice`, async ({
-    forum,
-    open,
-  }) => {
-    const place = await prepare(forum);
-    const params = { id: place.id ?? '' };
-    const value = (typed: string) => ({ [edits.field]: edits.stored?.(typed) ?? typed });
-    const change = (body: object) =>
-      forum.organiser.call(edits.write, { params, body: { ...edits.alongside, ...body } });
-    const stored = async () => [await forum.organiser.call(edits.read, { params })].flat()[0];
-    const page = await open(forum.organiser, '/api/health');
+  test(
+    `${name}: text survives a reload, another field's change is kept, and the same field's is a choice`,
+    { tag: '@slow' },
+    async ({ forum, open }) => {
+      const place = await prepare(forum);
+      const params = { id: place.id ?? '' };
+      const value = (typed: string) => ({ [edits.field]: edits.stored?.(typed) ?? typed });
+      const change = (body: object) =>
+        forum.organiser.call(edits.write, { params, body: { ...edits.alongside, ...body } });
+      const stored = async () => [await forum.organiser.call(edits.read, { params })].flat()[0];
+      const page = await open(forum.organiser, '/api/health');
 
-    await openForm(page, place);
-    await field(page, label).fill(MINE);
-    await openForm(page, place);
-    await expect(field(page, label)).toHaveValue(MINE);
-    await expect(page.getByText('Your unsaved changes were restored.')).toBeVisible();
+      await openForm(page, place);
+      await field(page, label).fill(MINE);
+      await openForm(page, place);
+      await expect(field(page, label)).toHaveValue(MINE);
+      await expect(page.getByText('Your unsaved changes were restored.')).toBeVisible();
 
-    const sent = await saveAfter(page, edits.button, async () => edits.other && change(edits.other));
-    expect(Object.keys(sent).sort()).toEqual(
-      ['base', edits.field, ...Object.keys(edits.alongside ?? {})].sort(),
-    );
-    await expect.poll(stored).toMatchObject({ ...edits.other, ...value(MINE) });
-    await expect.poll(() => storedDrafts(page)).toEqual([]);
+      const sent = await saveAfter(page, edits.button, async () => edits.other && change(edits.other));
+      expect(Object.keys(sent).sort()).toEqual(
+        ['base', edits.field, ...Object.keys(edits.alongside ?? {})].sort(),
+      );
+      await expect.poll(stored).toMatchObject({ ...edits.other, ...value(MINE) });
+      await expect.poll(() => storedDrafts(page)).toEqual([]);
 
-    await openForm(page, place);
-    await expect(field(page, label)).toHaveValue(MINE);
-    await field(page, label).fill(MINE_AGAIN);
-    await saveAfter(page, edits.button, () => change(value(THEIRS)));
-    const versions = page.getByRole('region', { name: /^Two versions of/ });
-    await expect(versions.locator('.version')).toHaveText([THEIRS, MINE_AGAIN]);
-    expect(await stored()).toMatchObject(value(THEIRS));
-    await button(page, 'Keep mine').click();
-    await button(page, edits.button).click();
-    await expect.poll(stored).toMatchObject({ ...edits.other, ...value(MINE_AGAIN) });
-  });
+      await openForm(page, place);
+      await expect(field(page, label)).toHaveValue(MINE);
+      await field(page, label).fill(MINE_AGAIN);
+      await saveAfter(page, edits.button, () => change(value(THEIRS)));
+      const versions = page.getByRole('region', { name: /^Two versions of/ });
+      await expect(versions.locator('.version')).toHaveText([THEIRS, MINE_AGAIN]);
+      expect(await stored()).toMatchObject(value(THEIRS));
+      await button(page, 'Keep mine').click();
+      await button(page, edits.button).click();
+      await expect.poll(stored).toMatchObject({ ...edits.other, ...value(MINE_AGAIN) });
+    },
+  );
 }
 
 test('every form for something new keeps its text through a reload, until it is dropped', async ({

@@ -4,6 +4,9 @@ import { sampleScreens, screenOpener } from './support/screens';
 import { overflows } from './support/overflows';
 import { watchForUntranslated } from './support/untranslated';
 
+/** The stage, and the preview of the invitation mail. */
+const IN_FORUM_LANGUAGE = /^\/(stage|manage\/invitations)/;
+
 test.use({ forumOptions: { sample: true } });
 
 test('the switch changes the running app, is kept, and reaches the server', async ({ forum, open }) => {
@@ -62,13 +65,15 @@ for (const [locale, title] of [
         ...{ viewport: SMALL_PHONE, locale },
         prepare: (page) => (untranslated = watchForUntranslated(page)),
       });
-      const check = async () =>
-        locale === 'ar' ? axeFindings(page) : [...(await overflows(page)), ...(await untranslated())];
+      const check = async (path: string) => {
+        if (locale === 'ar') return axeFindings(page);
+        return [...(await overflows(page)), ...(IN_FORUM_LANGUAGE.test(path) ? [] : await untranslated())];
+      };
       const show = screenOpener(page);
       // Taps are left out, because they name English labels.
       for (const path of new Set(screens.map(([path]) => path))) {
         await show([path]);
-        findings.push(...(await check()).map((finding) => `${path}: ${finding}`));
+        findings.push(...(await check(path)).map((finding) => `${path}: ${finding}`));
       }
       await page.close();
     }

@@ -24,7 +24,7 @@ const rowNumber = (control: Locator) =>
 for (const [title, { add, screen, byOwner, reveal, control, role, does, decide, moves }] of Object.entries(
   ROW_CASES,
 )) {
-  test(`a tap acts on the row that was seen, once: ${title}`, async ({ forum, open }) => {
+  test(`a tap acts on the row that was seen, once: ${title}`, { tag: '@slow' }, async ({ forum, open }) => {
     const scene = await Scene.create(forum);
     const rows: unknown[] = [];
     for (let index = 0; index < (decide ? 4 : 3); index++) rows.push(await add(scene, `Row ${index}`));

@@ -25,40 +25,44 @@ for (const [name, screen] of Object.entries(SEND_SCREENS)) {
   const { changed } = SENDS[name as SendName];
   const { label, buttons, typed = (text) => text } = screen;
 
-  test(`${name} happens once after a cut answer, a reload and a resend`, async ({ forum, open }) => {
-    for (const edits of label ? [false, true] : [false]) {
-      await test.step(edits ? 'with changes' : 'without changes', async () => {
-        const scene = await sendScene(forum);
-        const { first, second, held } = textsFor(name as SendName, scene);
-        await screen.prepare?.(scene, [first, second]);
-        const network = new LostAnswers(true);
-        const [path, ...taps] = screen.at(scene);
-        const page = await open(scene.sender, path, { prepare: network.prepare });
-        await tap(page, taps);
-        await screen.rest?.(page, scene);
-        if (label) await box(page, label).fill(typed(first));
-        network.loses = 'answer';
-        await tap(page, buttons);
-        await expect(said(page, UNKNOWN)).toBeVisible();
-        expect(await held()).toEqual([first]);
+  test(
+    `${name} happens once after a cut answer, a reload and a resend`,
+    { tag: '@slow' },
+    async ({ forum, open }) => {
+      for (const edits of label ? [false, true] : [false]) {
+        await test.step(edits ? 'with changes' : 'without changes', async () => {
+          const scene = await sendScene(forum);
+          const { first, second, held } = textsFor(name as SendName, scene);
+          await screen.prepare?.(scene, [first, second]);
+          const network = new LostAnswers(true);
+          const [path, ...taps] = screen.at(scene);
+          const page = await open(scene.sender, path, { prepare: network.prepare });
+          await tap(page, taps);
+          await screen.rest?.(page, scene);
+          if (label) await box(page, label).fill(typed(first));
+          network.loses = 'answer';
+          await tap(page, buttons);
+          await expect(said(page, UNKNOWN)).toBeVisible();
+          expect(await held()).toEqual([first]);
 
-        await screen.prepare?.(scene, []);
-        await page.goto(path);
-        await tap(page, taps);
-        if (label) await expect(box(page, label)).toHaveValue(typed(first));
-        if (label && edits) await box(page, label).fill(typed(second));
-        await screen.again?.(page);
-        await tap(page, buttons.slice(0, -1));
-        await network.pressInReach(control(page, buttons.at(-1)!));
+          await screen.prepare?.(scene, []);
+          await page.goto(path);
+          await tap(page, taps);
+          if (label) await expect(box(page, label)).toHaveValue(typed(first));
+          if (label && edits) await box(page, label).fill(typed(second));
+          await screen.again?.(page);
+          await tap(page, buttons.slice(0, -1));
+          await network.pressInReach(control(page, buttons.at(-1)!));
 
-        if (screen.again || (edits && changed === 'refused'))
-          await expect(said(page, /already (\w+ )?(sent|went|added|issued|made)/)).toBeVisible();
-        else await expect.poll(() => storedSends(page)).toEqual([]);
-        expect(await held()).toEqual([edits && changed === 'applied' ? second : first]);
-        await expect(said(page, UNKNOWN)).toBeHidden();
-      });
-    }
-  });
+          if (screen.again || (edits && changed === 'refused'))
+            await expect(said(page, /already (\w+ )?(sent|went|added|issued|made)/)).toBeVisible();
+          else await expect.poll(() => storedSends(page)).toEqual([]);
+          expect(await held()).toEqual([edits && changed === 'applied' ? second : first]);
+          await expect(said(page, UNKNOWN)).toBeHidden();
+        });
+      }
+    },
+  );
 }
 
 test('the app finds out before it says anything, at once or after a reload', async ({ forum, open }) => {

@@ -48,7 +48,7 @@ test('an organiser translates a session, and a French reader reads and finds it 
     await row.click();
     await expect(phone.locator('app-rich-text', { hasText: 'Ebb and flow' })).toHaveAttribute('lang', 'en');
     await phone.goBack();
-    await phone.getByRole('button', { name: /^Recherch/ }).click();
+    await phone.getByRole('button', { name: 'Chercher dans le programme' }).click();
     await expect(phone.getByRole('searchbox')).toBeVisible();
     await phone.context().setOffline(true);
     for (const [query, found] of [

@@ -6,7 +6,10 @@ const NEVER_TRANSLATED = new RegExp(
   `\\b(${[
     '(Mon|Tue|Wed|Thu|Fri|Sat|Sun|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*',
     'AM|PM|am|pm|mins?|hrs?|days?|and|or|UTC',
-    ...Object.values(LANGUAGES).map(({ name }) => name),
+    ...Object.entries(LANGUAGES).flatMap(([tag, { name }]) => [
+      name,
+      new Intl.DisplayNames('en', { type: 'language' }).of(tag),
+    ]),
   ].join('|')})\\b`,
   'g',
 );
