@@ -42,6 +42,7 @@ const RULES: Rule[] = [
         'programme/sessions.queries.',
         'programme/speakers.queries.',
         'programme/bookmarks.queries.',
+        'programme/session-translations.queries.',
       ),
       // Read once for everyone, and given out after `requireSeen`, `canSee`, `notifiable` or `asSeenIn`.
       ...services('live-session/live-sessions.queries.', 'live-session/moderators.queries.'),
@@ -53,7 +54,11 @@ const RULES: Rule[] = [
   {
     pattern: /\b(WHOLE_PROGRAMME|selectAnySessions|readListedSessions|readSessions|readSpeakers)\b/,
     advice: 'This ignores who may see a session. Use readVisibleSessions.',
-    exempt: services('programme/sessions.', 'programme/speakers.service.', 'agenda-import/', 'delays/'),
+    exempt: [
+      ...services('programme/sessions.', 'programme/speakers.service.', 'agenda-import/', 'delays/'),
+      // It hands the rows to `emitSessions`.
+      ...services('programme/session-changes.'),
+    ],
   },
   {
     pattern: /(emit|to[A-Z]\w*)\([^)]*'session:changed'/,

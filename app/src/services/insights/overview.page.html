@@ -41,8 +41,7 @@
       </section>
       <section>
         <h2 class="strip">
-          <span>{{ 'overview.mostRated' | t }}</span
-          ><span>{{ 'overview.meanCount' | t }}</span>
+          <span>{{ 'overview.mostRated' | t }}</span><span>{{ 'overview.meanCount' | t }}</span>
         </h2>
         <app-bar-chart class="pad" [empty]="'overview.noRatings' | t" [max]="5" [bars]="view.charts.rated" />
       </section>

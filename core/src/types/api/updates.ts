@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { CONTENT_LIMITS } from '../limits/content';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
-import { id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
+import { imageUrl, instant, instantInput, requiredText, text } from '../fields';
 import { SIZE_LIMITS, TEXT_LIMITS } from '../limits/common';
 import { resendable } from '../resendable';
 import { TRANSLATED_FIELDS } from '../limits/translations';

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { addLiveSession, follow, heard, joined, say } from '../../../../test/support/live';
 import { useForum } from '../../../../test/support/use-forum';
+import { refusalBody } from '@core/utils/i18n/refusal-body';
+import { english } from '../../utils/i18n/wording-for';
 import { sendMessage } from './send-message.service';
 
 describe('discussion', () => {
@@ -140,7 +142,9 @@ describe('discussion', () => {
       );
 
     const outcomes = await flood('x'.repeat(500));
-    const refused = outcomes.flatMap((outcome) => (outcome.status === 'rejected' ? outcome.reason.body : []));
+    const refused = outcomes.flatMap((outcome) =>
+      outcome.status === 'rejected' ? refusalBody(outcome.reason, english) : [],
+    );
     expect(refused.length).toBeGreaterThan(0);
     for (const body of refused)
       expect(body).toMatchObject({ error: 'rate_limited', message: expect.stringContaining('busy') });
