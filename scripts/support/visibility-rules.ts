@@ -24,7 +24,7 @@ const RULES: Rule[] = [
   {
     pattern: /\b(view|viewer)\.(viewer|rules|organiser)\b|\b(currentRules|selectRules|factsOf|viewerOf)\b/,
     advice: 'A view is passed on whole. Ask canSee about one session.',
-    exempt: ['core/src/guards/session-visibility.ts', 'app/'],
+    exempt: ['core/src/guards/session-visibility.ts', 'app/', ...services('groups/viewers.')],
   },
   {
     pattern: /\bisHeldBack\b/,
@@ -60,6 +60,8 @@ const RULES: Rule[] = [
       ...services('programme/sessions.', 'programme/speakers.service.', 'agenda-import/', 'delays/'),
       // It hands the rows to `emitSessions`.
       ...services('programme/session-changes.'),
+      // Group plans are written for everyone, and bookmarks are given out after `canSee`.
+      ...services('programme/planned-bookmarks.queries.'),
     ],
   },
   {

@@ -22,9 +22,14 @@ export const groups: Migration = {
       .on('groupMembers')
       .column('registrationId')
       .execute();
-    for (const table of ['sessions', 'announcements', 'essentials'])
+    for (const table of ['sessions', 'lostBookmarks', 'announcements', 'essentials'])
       await db.schema.alterTable(table).addColumn('groupIds', 'text').execute();
     await db.schema.alterTable('sessions').addColumn('plannedGroupIds', 'text').execute();
+    await db.schema.alterTable('bookmarks').addColumn('planned', 'integer', defaulting(0)).execute();
+    await db.schema
+      .createTable('restrictedSpeakers')
+      .addColumn('speakerId', 'text', (column) => ownedBy('speakers.id')(column).primaryKey())
+      .execute();
     await db.schema.alterTable('announcements').addColumn('mailed', 'integer', defaulting(0)).execute();
   },
 };

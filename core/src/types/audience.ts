@@ -11,5 +11,5 @@ export const audienceInput = {
     .optional(),
 };
 
-/** The same in an answer. Lists leave it out of a thing that is for everyone. */
+/** The same in an answer. It may be left out of a thing that is for everyone. */
 export const audience = { groupIds: z.array(z.string()).optional() };

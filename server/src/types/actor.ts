@@ -8,6 +8,8 @@ export interface Actor {
   email: string;
   role: Role;
   doorVolunteer: boolean;
+  /** The id of a group, where an organiser reads as one of its members. */
+  viewingAs?: string;
   tokenHash: string;
   signedInAt: number;
   /** Set where the token ends before the usual time. */

@@ -15,6 +15,10 @@ export interface SessionValues {
   speakerIds: string[];
   liveEnabled: boolean;
   cancelled: boolean;
+  /** The groups that it is for, sorted. With none, it is for everyone. */
+  groupIds?: string[];
+  /** The groups in whose My day it is, sorted. */
+  plannedGroupIds?: string[];
   /** With none, the session takes no reservations. */
   capacity?: number | null;
   bookingOpensAt?: number | null;

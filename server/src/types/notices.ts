@@ -16,7 +16,8 @@ export interface SessionNotice extends Translatable {
 export type Notice =
   /** All the sessions of one action, so that each person gets one push. */
   | { kind: 'sessions'; sessions: SessionNotice[] }
-  | ({ kind: 'everyone'; title: string; body: string; path: string } & Translatable)
+  /** An announcement. With `userIds`, it goes to those people only. */
+  | ({ kind: 'everyone'; title: string; body: string; path: string; userIds?: string[] } & Translatable)
   /** Give `senderId`, a user's id, when a participant caused it: it then counts against their share of pushes. */
   | { kind: 'personal'; userIds: string[]; senderId?: string; title: Text; body: Text; path: string };
 

@@ -75,3 +75,8 @@ export interface WebSubscription {
   p256dh: string;
   auth: string;
 }
+
+/** A push that waits for one person. */
+export interface WaitingPush extends Pick<PushMessage, 'tag' | 'path'> {
+  userId: string;
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { AGENDA_LIMITS, SESSION_TYPES } from '../limits/agenda';
+import { audience, audienceInput } from '../audience';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { clearableText, email, id, imageUrl, instant, instantInput, requiredText, text } from '../fields';
@@ -51,6 +52,9 @@ export const sessionRow = z.object({
   /** The number of seats. Only a session that has one takes reservations. */
   capacity: z.number().nullish(),
   bookingOpensAt: instant.nullish(),
+  ...audience,
+  /** The groups in whose My day it is. */
+  plannedGroupIds: audience.groupIds,
   updatedAt: instant,
   /** Oldest first; left out while there are none. */
   edits: z.array(sessionEdit).optional(),
@@ -114,6 +118,8 @@ export const sessionPatch = z
     cancelled: z.boolean(),
     capacity: z.int().min(1).max(AGENDA_LIMITS.capacity).nullable(),
     bookingOpensAt: instantInput.nullable(),
+    ...audienceInput,
+    plannedGroupIds: audienceInput.groupIds,
     /** Another way to say `cancelled`. The other statuses follow the clock. */
     status: sessionStatus,
     ...translatable(TRANSLATED_FIELDS.session),

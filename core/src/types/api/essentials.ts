@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { audience, audienceInput } from '../audience';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { ordering, position, requiredText, text } from '../fields';
@@ -12,6 +13,7 @@ export const essentialPage = z.object({
   title: z.string(),
   body: z.string(),
   order: z.number(),
+  ...audience,
   ...translated,
 });
 export type EssentialPage = z.infer<typeof essentialPage>;
@@ -20,6 +22,7 @@ export const essentialInput = z.object({
   title: requiredText(TEXT_LIMITS.pageTitle),
   body: text(TEXT_LIMITS.pageBody),
   order: position.optional(),
+  ...audienceInput,
   ...translatable(TRANSLATED_FIELDS.essential),
 });
 export type EssentialInput = z.infer<typeof essentialInput>;

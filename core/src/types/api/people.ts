@@ -5,6 +5,7 @@ import { TEXT_LIMITS } from '../limits/common';
 import { PEOPLE_LIMITS } from '../limits/people';
 import { peopleSafetyApi } from './people-safety';
 import { countryCode, interestName, languageCode, profileDetails } from '../profile-details';
+import { groupBadge } from './groups';
 
 /** A person as any list shows them to others. */
 export const personCard = z.object({
@@ -23,6 +24,8 @@ export const personProfile = personCard.extend({
   bio: z.string().nullable(),
   ...profileDetails.shape,
   speakerId: z.string().nullable(),
+  /** Their groups that are marked as a badge. */
+  groups: z.array(groupBadge),
   /** Only for its owner, organisers, and connections with whom it is shared. */
   email: z.string().optional(),
   /** The caller has blocked this person. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { CONTENT_LIMITS } from '../limits/content';
+import { audience, audienceInput } from '../audience';
 import { editBase } from '../edit-base';
 import type { Endpoints } from '../endpoint';
 import { imageUrl, instant, instantInput, requiredText, text } from '../fields';
@@ -18,6 +19,8 @@ export const announcement = z.object({
   publishedAt: instant,
   /** Waiting for `publishedAt`, and seen by organisers only. */
   scheduled: z.boolean(),
+  mailed: z.boolean().optional(),
+  ...audience,
   ...translated,
 });
 export type Announcement = z.infer<typeof announcement>;
@@ -29,6 +32,9 @@ const announcementFields = z.object({
   pushed: z.boolean(),
   /** A time to come schedules it. `null`, or a past time, publishes it now. */
   publishedAt: instantInput.nullable(),
+  /** Also sends it by mail to everyone whom it is for, once at most. */
+  mailed: z.boolean(),
+  ...audienceInput,
   ...translatable(TRANSLATED_FIELDS.announcement),
 });
 

@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { joinedGzip } from './joined-gzip';
 
 const WORTH_COMPRESSING = 1400;
 const LARGE = 1024 * 1024;
@@ -24,6 +25,7 @@ function serialise(value: unknown): string | Buffer {
 export class JsonAnswer {
   readonly json: string | Buffer;
   private knownTag: string | undefined;
+  private parts: Buffer[] | undefined;
   private readonly encoded: Partial<Record<string, Promise<Buffer>>> = {};
 
   constructor(
@@ -33,6 +35,13 @@ export class JsonAnswer {
     private readonly shared = true,
   ) {
     this.json = serialise(value);
+  }
+
+  /** One caller's answer, whose large parts are in other answers too. Each part is compressed only once. */
+  static joining(parts: Buffer[]): JsonAnswer {
+    const answer = new JsonAnswer(Buffer.concat(parts), false);
+    answer.parts = parts;
+    return answer;
   }
 
   /** The `ETag`. */
@@ -48,7 +57,7 @@ export class JsonAnswer {
     }
     reply.type('application/json; charset=utf-8');
     const accepted = this.json.length < WORTH_COMPRESSING ? '' : String(request.headers['accept-encoding']);
-    const encoding = ['br', 'gzip'].find((name) => accepted.includes(name));
+    const encoding = (this.parts ? ['gzip', 'br'] : ['br', 'gzip']).find((name) => accepted.includes(name));
     if (!encoding) return this.json;
     const encoded = await (this.encoded[encoding] ??= this.encode(encoding));
     reply.header('content-encoding', encoding);
@@ -56,7 +65,7 @@ export class JsonAnswer {
   }
 
   private encode(encoding: string): Promise<Buffer> {
-    if (encoding === 'gzip') return promisify(gzip)(this.json);
+    if (encoding === 'gzip') return this.parts ? joinedGzip(this.parts) : promisify(gzip)(this.json);
     const quality = this.shared && this.json.length < LARGE ? 9 : 4;
     const params = {
       [constants.BROTLI_PARAM_QUALITY]: quality,

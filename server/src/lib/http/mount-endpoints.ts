@@ -13,6 +13,7 @@ import { fileBody, JsonAnswer, type Body, type FileAnswer } from './answers';
 import { cookieJar, type CookieJar } from './cookie-jar';
 import { withUpload, type ReceivedUpload } from './read-upload';
 import { acceptedLocale, askedLocale } from '../../utils/i18n/accept-language';
+import { VIEW_AS_HEADER } from '@core/types/visibility';
 
 /** A smaller body or answer fits in the operating system's socket buffers. */
 const WORTH_COUNTING = 8 * 1024;
@@ -25,7 +26,12 @@ declare module 'fastify' {
 
 export interface Gate {
   /** Gives the caller if they have the access and are within their limits, and refuses otherwise. */
-  admit(method: Method, endpoint: Endpoint, token: string | undefined): Promise<Actor | null>;
+  admit(
+    method: Method,
+    endpoint: Endpoint,
+    token: string | undefined,
+    viewAs: unknown,
+  ): Promise<Actor | null>;
   /** Checks an admitted caller's access again, and returns their current account. */
   readmit(endpoint: Endpoint, actor: Actor): Promise<Actor>;
   /** Runs a call within the caller's share of time. */
@@ -137,7 +143,7 @@ export function mountEndpoints(ctx: Context, http: FastifyInstance, gate: Gate):
       bodyLimit,
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now());
-        request.actor = await gate.admit(method, endpoint, tokenOf(request));
+        request.actor = await gate.admit(method, endpoint, tokenOf(request), request.headers[VIEW_AS_HEADER]);
         if (!endpoint.upload) holdUntilSent(gate, request, reply, declaredBytes(request, bodyLimit));
       },
       async handler(request, reply) {

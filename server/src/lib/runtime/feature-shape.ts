@@ -9,6 +9,8 @@ import type { FileAnswer, JsonAnswer } from '../http/answers';
 import type { CookieJar } from '../http/cookie-jar';
 import type { UserSocket } from '../realtime/realtime';
 import type { Extension } from './extension-point';
+import type { Viewer } from '@core/types/visibility';
+import type { RestrictedRow } from '../../types/visibility';
 
 export interface Upload {
   name: string;
@@ -47,6 +49,11 @@ export interface CollectionSource<Ctx, Row> {
   view?(ctx: Ctx, actor: Actor): MaybePromise<string>;
   /** The rows with these ids, or with `null` all. An id that gives no row counts as removed. */
   load(ctx: Ctx, ids: string[] | null, view: string): Promise<Row[]>;
+  /** Rows that `load` leaves out, since only some people get them. A device whose viewer changes starts afresh. */
+  restricted?: {
+    viewer(ctx: Ctx, actor: Actor): Promise<Viewer>;
+    load(ctx: Ctx, ids: string[] | null, view: string): Promise<RestrictedRow<Row>[]>;
+  };
 }
 
 /** What one capability of the forum adds to the server. */

@@ -21,3 +21,8 @@ export const onAccessRevoked = new ExtensionPoint<(ctx: Context, tx: Tx, userId:
 export const signInByCode = new ExtensionPoint<
   (ctx: Context, email: string, code: string) => Promise<SignedIn | undefined>
 >();
+
+/** Runs in the transaction of a first sign-in. */
+export const onAccountCreated = new ExtensionPoint<
+  (ctx: Context, tx: Tx, user: { id: string; email: string }) => Promise<void>
+>();

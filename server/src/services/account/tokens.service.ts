@@ -8,7 +8,7 @@ import { announcePeople, usersChanged } from './people-changes.service';
 import { deleteLinks } from './links.queries';
 import { deleteTokens, insertToken } from './tokens.queries';
 import { ensureUser, selectMe, selectRegistration, selectUserIds, updateUser } from './users.queries';
-import { onAccessRevoked } from './account.extension-points';
+import { onAccessRevoked, onAccountCreated } from './account.extension-points';
 
 /** Signs a registered address in, and makes its account the first time. The caller has checked the proof. */
 export async function issueToken(
@@ -22,7 +22,10 @@ export async function issueToken(
   const { id, created } = await ensureUser(tx, requireRegistered(await selectRegistration(tx, email)), now);
   const accessToken = newSecret();
   await insertToken(tx, { hash: hashSecret(accessToken), userId: id, issuedAt, expiresAt });
-  if (created) await announcePeople(ctx, tx, { emails: [email], userIds: [id] });
+  if (created) {
+    for (const handle of onAccountCreated.handlers(ctx)) await handle(ctx, tx, { id, email });
+    await announcePeople(ctx, tx, { emails: [email], userIds: [id] });
+  }
   return { accessToken, user: (await selectMe(tx, id)) as Me, firstSignIn: created };
 }
 

@@ -5,7 +5,7 @@ import { batchedRead } from '../../lib/db/batched-read';
 import type { Bit } from '../../types/tables/columns';
 import type { View } from '../../types/visibility';
 import { batchedReadInView } from '../programme/view-reads.service';
-import { visibleSpeakers } from '../programme/visibility.service';
+import { commonPartOf, visibleSpeakers } from '../programme/visibility.service';
 import type { DetailsColumns } from '../../types/tables/account';
 
 export interface PersonRow extends DetailsColumns {
@@ -39,8 +39,12 @@ export async function selectSpeakerLinks(
   emails: string[],
   view: View,
 ): Promise<Map<string | null, string>> {
-  const rows = await readSpeakerLinks(db, emails, view);
-  return new Map(rows.map(({ email, id }) => [email, id]));
+  // Most speakers are seen by everyone, and that read is shared whatever groups the callers are in.
+  const common = await readSpeakerLinks(db, emails, commonPartOf(view));
+  const links = new Map(common.map(({ email, id }) => [email, id]));
+  const others = emails.filter((email) => !links.has(email));
+  for (const { email, id } of await readSpeakerLinks(db, others, view)) links.set(email, id);
+  return links;
 }
 
 export const selectPersons = batchedRead<PersonRow>(

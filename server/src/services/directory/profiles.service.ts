@@ -19,6 +19,7 @@ import { asSeenIn, getPerson, toCard, type SeenPerson } from './persons.service'
 import { visibleAmong } from './visibility.service';
 import { onList } from '@core/utils/text/interests';
 import { readDetails } from '../../utils/account/details-columns';
+import { badgesOf } from '../groups/groups.service';
 
 /** A hidden person answers exactly as one who does not exist. */
 export async function getProfile(ctx: Context, actor: Actor, id: string): Promise<PersonProfile> {
@@ -41,6 +42,7 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
     ...details,
     interests: onList((await getForum(ctx)).interests, details.interests),
     speakerId: seen.speakerId,
+    groups: await badgesOf(ctx.db, person.registrationId),
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,
     acceptsConnections: reachable,

@@ -1,5 +1,6 @@
 import type { Context } from '../../lib/runtime/context';
 import { addPage } from './essentials.service';
+import { sampleAudience } from '../groups/groups.sample';
 
 const PAGES: Record<string, string> = {
   'Wi-Fi':
@@ -17,4 +18,9 @@ const PAGES: Record<string, string> = {
 
 export async function addSamplePages(ctx: Context): Promise<void> {
   for (const [title, body] of Object.entries(PAGES)) await addPage(ctx, { title, body });
+  await addPage(ctx, {
+    title: 'Press room',
+    body: 'Desks, power and a wired network are behind the registration desk.\n\nAsk speakers before you record them.',
+    groupIds: await sampleAudience(ctx.db, 'Press'),
+  });
 }

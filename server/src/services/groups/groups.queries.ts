@@ -1,4 +1,4 @@
-import type { Group } from '@core/types/api/groups';
+import type { Group, GroupBadge } from '@core/types/api/groups';
 import type { Db, Tables, Tx } from '../../types/database';
 
 export type GroupRow = Tables['groups'];
@@ -40,3 +40,17 @@ export async function updateGroup(tx: Tx, row: GroupRow): Promise<void> {
 export async function deleteGroupRow(tx: Tx, id: string): Promise<void> {
   await tx.deleteFrom('groups').where('id', '=', id).execute();
 }
+
+export const hasGroups = async (db: Db): Promise<boolean> =>
+  !!(await db.selectFrom('groups').select('id').limit(1).executeTakeFirst());
+
+/** The groups of a person that other people see. */
+export const selectBadges = (db: Db, registrationId: string): Promise<GroupBadge[]> =>
+  db
+    .selectFrom('groupMembers')
+    .innerJoin('groups', 'groups.id', 'groupMembers.groupId')
+    .select(['id', 'name', 'colour'])
+    .where('registrationId', '=', registrationId)
+    .where('badge', '=', 1)
+    .orderBy('name')
+    .execute();

@@ -3,6 +3,10 @@ import { sendOnce } from '../../lib/sends/send-once';
 import { exportSections } from '../account/personal-data.extension-points';
 import { createGroup, deleteGroup, editGroup, getGroup, listGroups } from './groups.service';
 import { editMembers, exportGroups, listMembers, setMember } from './member-lists.service';
+import { onAccountCreated } from '../account/account.extension-points';
+import { announceMemberChanges, welcomeMember } from './members.service';
+import { currentMemberships } from './viewers.service';
+import { addSampleGroups } from './groups.sample';
 
 export const groups: Feature = {
   routes: {
@@ -20,5 +24,10 @@ export const groups: Feature = {
     'PUT /groups/:id/members/:email': (ctx, { actor, params }) => setMember(ctx, actor, params, 'add'),
     'DELETE /groups/:id/members/:email': (ctx, { actor, params }) => setMember(ctx, actor, params, 'remove'),
   },
-  extensions: [exportSections.extend(exportGroups)],
+  sample: addSampleGroups,
+  async start(ctx) {
+    await currentMemberships(ctx);
+    announceMemberChanges(ctx);
+  },
+  extensions: [onAccountCreated.extend(welcomeMember), exportSections.extend(exportGroups)],
 };

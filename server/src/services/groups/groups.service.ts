@@ -25,6 +25,8 @@ import {
 } from './groups.queries';
 import { changeMembers, lockGroups, membersOfGroups } from './members.service';
 
+export { selectBadges as badgesOf } from './groups.queries';
+
 export async function listGroups(db: Db, member?: string): Promise<Group[]> {
   return (await selectGroups(db, { member })).sort((a, b) => a.name.localeCompare(b.name));
 }

@@ -15,6 +15,7 @@ export async function selectGroupsOfPeople(
   return sortedGroupIds(groupBy(rows, ({ registrationId }) => registrationId));
 }
 
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined tables.
 const members = (db: Db) =>
   db
     .selectFrom('groupMembers')
@@ -25,11 +26,26 @@ const sortedGroupIds = (people: Map<string, { groupId: string }[]>): Map<string,
   new Map([...people].map(([id, rows]) => [id, rows.map(({ groupId }) => groupId).sort()]));
 
 /** The same by user id. */
-export async function selectGroupsOfUsers(db: Db, userIds: string[]): Promise<Map<string, string[]>> {
-  const rows = await inChunks([...new Set(userIds)], (chunk) =>
-    members(db).select(['groupId', 'users.id']).where('users.id', 'in', chunk).execute(),
-  );
+export async function selectGroupsOfUsers(db: Db, userIds: string[] | null): Promise<Map<string, string[]>> {
+  const all = members(db).select(['groupId', 'users.id']).where('users.id', 'is not', null);
+  const rows = await withIds(userIds, all, (chunk) => all.where('users.id', 'in', chunk));
   return sortedGroupIds(groupBy(rows, ({ id }) => id));
+}
+
+export const selectMembershipsOf = (db: Db, email: string): Promise<Membership[]> =>
+  members(db).selectAll('groupMembers').where('participants.email', '=', email).execute();
+
+/** By registration id, for those who have signed in. */
+export async function selectUserIds(db: Db, registrationIds: string[]): Promise<Map<string, string>> {
+  const rows = await inChunks([...new Set(registrationIds)], (chunk) =>
+    db
+      .selectFrom('participants')
+      .innerJoin('users', 'users.email', 'participants.email')
+      .select(['registrationId', 'users.id'])
+      .where('registrationId', 'in', chunk)
+      .execute(),
+  );
+  return new Map(rows.map(({ registrationId, id }) => [registrationId, id]));
 }
 
 /** One row for each membership, so someone in two of the groups comes twice. */

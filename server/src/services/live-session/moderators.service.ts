@@ -21,6 +21,7 @@ import {
   selectModeratedSessionIds,
   selectRoomName,
 } from './moderators.queries';
+import { dutiesChanged } from '../programme/audience.changes.service';
 
 export { selectAssignments as listModerators } from './moderators.queries';
 
@@ -42,6 +43,7 @@ async function describeScope(
 
 async function announce(ctx: Context, tx: Tx, userId: string | null): Promise<void> {
   await ctx.bus.publish(tx, moderatorsChanged, null);
+  await dutiesChanged(ctx, tx);
   if (userId) tx.afterCommit(() => ctx.realtime.toUsers([userId], 'moderation:changed'));
 }
 

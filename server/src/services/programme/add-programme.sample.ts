@@ -22,6 +22,7 @@ import {
 import { changeRooms } from './rooms.service';
 import { changeSessions } from './session-changes.service';
 import { changeSpeakers } from './speakers.service';
+import { addRestrictedSessions } from './restricted.sample';
 
 const QUARTER = 15 * MINUTE;
 const BLOCK = 90 * MINUTE;
@@ -128,4 +129,5 @@ export async function addSampleAgenda(ctx: Context, sample: SampleForum): Promis
       ),
     );
   });
+  await addRestrictedSessions(ctx, sample);
 }

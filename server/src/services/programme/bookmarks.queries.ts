@@ -4,9 +4,7 @@ import { batchedRead } from '../../lib/db/batched-read';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { ProgrammeTables } from '../../types/tables/programme';
-import type { View } from '../../types/visibility';
-import { batchedReadInView } from './view-reads.service';
-import { visibleSessions } from './visibility.queries';
+import { readGroupIds } from '../../utils/db/group-ids-column';
 
 type BookmarkRow = ProgrammeTables['bookmarks'];
 
@@ -22,11 +20,11 @@ export async function selectBookmarks(db: Db, userId: string, sessionId?: string
   return (await (sessionId ? mine.where('sessionId', '=', sessionId) : mine).execute()).map(toBookmark);
 }
 
-const readVisibleBookmarks = batchedReadInView(
-  (db, userIds, view) =>
-    visibleSessions(db, view)
-      .innerJoin('bookmarks', 'bookmarks.sessionId', 'sessions.id')
-      .selectAll('bookmarks')
+const readBookmarks = batchedRead(
+  (db, userIds) =>
+    db
+      .selectFrom('bookmarks')
+      .selectAll()
       .where('userId', 'in', userIds)
       .orderBy('userId')
       .orderBy('sessionId')
@@ -34,8 +32,9 @@ const readVisibleBookmarks = batchedReadInView(
   ({ userId }) => [userId],
 );
 
-export async function selectVisibleBookmarks(db: Db, userId: string, view: View): Promise<Bookmark[]> {
-  return (await readVisibleBookmarks(db, [userId], view)).map(toBookmark);
+/** Those of hidden sessions are among them. Everyone who asks at once shares the query. */
+export async function selectAllBookmarks(db: Db, userId: string): Promise<Bookmark[]> {
+  return (await readBookmarks(db, [userId])).map(toBookmark);
 }
 
 export async function selectVersion(db: Db, sessionId: string): Promise<number | undefined> {
@@ -95,12 +94,12 @@ export async function insertLostBookmarks(tx: Tx, sessionIds: string[]): Promise
   await inChunks(sessionIds, (chunk) =>
     tx
       .insertInto('lostBookmarks')
-      .columns(['userId', 'sessionId', 'title', 'start'])
+      .columns(['userId', 'sessionId', 'title', 'start', 'groupIds'])
       .expression(
         tx
           .selectFrom('bookmarks')
           .innerJoin('sessions', 'sessions.id', 'bookmarks.sessionId')
-          .select(['userId', 'sessionId', 'title', 'start'])
+          .select(['userId', 'sessionId', 'title', 'start', 'groupIds'])
           .where('sessionId', 'in', chunk),
       )
       .execute(),
@@ -119,9 +118,17 @@ const readLostBookmarks = batchedRead(
   ({ userId }) => [userId],
 );
 
-export async function selectLostBookmarks(db: Db, userId: string): Promise<LostBookmark[]> {
+export async function selectLostBookmarks(
+  db: Db,
+  userId: string,
+): Promise<(LostBookmark & { groupIds: string[] })[]> {
   const rows = await readLostBookmarks(db, [userId]);
-  return rows.map(({ sessionId, title, start }) => ({ sessionId, title, start: toIso(start) }));
+  return rows.map(({ sessionId, title, start, groupIds }) => ({
+    sessionId,
+    title,
+    start: toIso(start),
+    groupIds: readGroupIds(groupIds),
+  }));
 }
 
 export async function deleteLostBookmarks(tx: Tx, userId: string): Promise<void> {

@@ -10,15 +10,16 @@ import {
   deleteBookmark,
   insertBookmarks,
   raiseSeenVersion,
+  selectAllBookmarks,
   selectBookmarkers,
   selectBookmarks,
   selectLostBookmarks,
   selectVersion,
-  selectVisibleBookmarks,
 } from './bookmarks.queries';
 import { sessionFollowers } from './programme.extension-points';
 import { selectListedSessions } from './sessions.queries';
-import { canSee, requireSeenOrWait, viewOf, viewOfUser } from './visibility.service';
+import { canSee, canSeeRow, requireSeenOrWait, viewOf, viewOfUser } from './visibility.service';
+import { plannedBookmarks } from './planned-bookmarks.service';
 
 /** The bookmarkers and other followers who are told of a change, for each session that has any. */
 export async function bookmarkersToNotify(
@@ -35,12 +36,19 @@ export async function bookmarkersToNotify(
 }
 
 export async function listBookmarks(ctx: Context, actor: Actor): Promise<Bookmark[]> {
-  return selectVisibleBookmarks(ctx.db, actor.id, await viewOf(ctx, actor));
+  const { id, viewingAs } = actor;
+  const [view, bookmarks] = await Promise.all([
+    viewOf(ctx, actor),
+    viewingAs ? plannedBookmarks(ctx.db, id, viewingAs) : selectAllBookmarks(ctx.db, id),
+  ]);
+  return bookmarks.filter(({ sessionId }) => canSee(view, sessionId));
 }
 
 export async function listLostBookmarks(ctx: Context, actor: Actor): Promise<LostBookmark[]> {
   const view = await viewOf(ctx, actor);
-  return (await selectLostBookmarks(ctx.db, actor.id)).filter(({ sessionId }) => canSee(view, sessionId));
+  return (await selectLostBookmarks(ctx.db, actor.id)).filter(({ sessionId, groupIds }) =>
+    canSeeRow(view, sessionId, groupIds),
+  );
 }
 
 const tellDevices = (

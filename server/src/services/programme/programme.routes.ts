@@ -1,12 +1,16 @@
 import type { Feature } from '../../lib/runtime/context';
 import { sendOnce } from '../../lib/sends/send-once';
 import { toSessionRow } from '../../utils/programme/session-versions';
-import { onPeopleChanged } from '../account/account.extension-points';
+import { onAccountCreated, onPeopleChanged } from '../account/account.extension-points';
 import { hasDuty } from '../registration/registration.extension-points';
-import { dueReminders } from '../push/push.extension-points';
+import { dueReminders, withdrawnPushes } from '../push/push.extension-points';
 import { beforeErasure, exportSections } from '../account/personal-data.extension-points';
 import { eraseSpeakers } from './speaker-erasure.service';
-import { announceViewChanges } from './audience.service';
+import { announceViewChanges, dutiesChanged, standingChanged } from './audience.changes.service';
+import { hiddenSessionPushes } from './audience.service';
+import { followMembers, sessionUsing } from './planned-bookmarks.service';
+import { groupsChanged, useOfGroup } from '../groups/groups.extension-points';
+import { speaksOrModerates } from './visibility.queries';
 import { byView } from './visibility.service';
 import { dueSessions } from './reminders.service';
 import { addSampleAgenda } from './add-programme.sample';
@@ -82,8 +86,8 @@ export const programme: Feature = {
   collections: {
     sessions: byView(async (db, ids, view) => (await selectListedSessions(db, ids, view)).map(toSessionRow)),
     sessionTexts: byView(selectDescriptions),
-    speakers: byView(selectSpeakers),
-    speakerTexts: byView(selectBios),
+    speakers: byView(selectSpeakers, 'speakers'),
+    speakerTexts: byView(selectBios, 'speakers'),
     // Rooms belong to the venue too, so the map works while the agenda is held back.
     rooms: { load: listRooms },
   },
@@ -93,6 +97,13 @@ export const programme: Feature = {
       // Only people who have an account appear on a speaker's profile.
       if (userIds.length > 0) await publishSpeakers(ctx, tx, await selectSpeakerIdsByEmail(tx, emails));
     }),
+    onPeopleChanged.extend((ctx, tx, { userIds }) => standingChanged(ctx, tx, userIds)),
+    onAccountCreated.extend(async (ctx, tx, { email }) => {
+      if (await speaksOrModerates(tx, email)) await dutiesChanged(ctx, tx);
+    }),
+    groupsChanged.extend(followMembers),
+    useOfGroup.extend(sessionUsing),
+    withdrawnPushes.extend(hiddenSessionPushes),
     hasDuty.extend(async (db, { email }) => (await selectSpeakerIdsByEmail(db, [email])).length > 0),
     dueReminders.extend(dueSessions),
     exportSections.extend(async (ctx, userId) => ({ bookmarks: await exportBookmarks(ctx, userId) })),

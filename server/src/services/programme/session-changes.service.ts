@@ -27,6 +27,9 @@ import {
   upsertSessions,
 } from './sessions.queries';
 import { countSpeakers } from './speakers.queries';
+import { requireGroups } from '../groups/groups.service';
+import { followAudiences } from './audience.changes.service';
+import { followPlans } from './planned-bookmarks.service';
 
 /** The ids of sessions that were added, changed or deleted. */
 export const sessionsChanged = topic<string[]>('sessions-changed');
@@ -78,6 +81,12 @@ async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promis
     if (end <= start) throw invalid(phrase('refusal.endBeforeStart'), 'end');
     if (roomId && !rooms.has(roomId)) throw invalid(phrase('refusal.unknownRoom'), 'roomId');
   }
+  for (const field of ['groupIds', 'plannedGroupIds'] as const)
+    await requireGroups(
+      tx,
+      withNew(changed, field).flatMap((session) => session[field] ?? []),
+      field,
+    );
   const speakerIds = [...new Set(withNew(changed, 'speakerIds').flatMap((session) => session.speakerIds))];
   if ((await countSpeakers(tx, speakerIds)) < speakerIds.length)
     throw invalid(phrase('refusal.unknownSpeaker'), 'speakerIds');
@@ -128,7 +137,9 @@ async function announce(
   if (!fitsEvent) return;
   // Read again, since a session that joins a track gets that track's translations.
   const sessions = (await selectAnySessions(tx, idsOf(written))).map(toSessionRow);
-  await emitSessions(ctx, tx, { rev, sessions, removed });
+  const former = [...changed.revised.map(({ before }) => before), ...changed.removed];
+  const formerGroups = new Map(former.map(({ id, groupIds = [] }) => [id, groupIds]));
+  await emitSessions(ctx, tx, { rev, sessions, removed }, formerGroups);
 }
 
 /**
@@ -147,10 +158,13 @@ export async function changeSessions(
   const written = writtenOf(changed);
   if (written.length + changed.removed.length === 0) return changed;
   await check(tx, changed, rooms);
-  const notices = await noticesFor(ctx, tx, changed, allRooms);
 
   await upsertSessions(tx, written);
   await replaceSessionSpeakers(tx, withNew(changed, 'speakerIds'));
+  await followAudiences(ctx, tx, changed);
+  // Under the new audience, so that someone who has just lost a session does not hear of its new time.
+  const notices = await noticesFor(ctx, tx, changed, allRooms);
+  await followPlans(ctx, tx, [...changed.created.map((after) => ({ after })), ...changed.revised]);
   for (const handle of onSessionsChanged.handlers(ctx)) await handle(ctx, tx, changed);
   await insertLostBookmarks(tx, idsOf(changed.removed));
   await deleteSessions(tx, idsOf(changed.removed));

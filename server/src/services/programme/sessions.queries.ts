@@ -14,6 +14,7 @@ import type { View } from '../../types/visibility';
 import { visibleSessions, WHOLE_PROGRAMME } from './visibility.queries';
 import { readTranslations } from '../../utils/db/translations-column';
 import { selectTrackTranslations } from './session-translations.queries';
+import { groupIdsColumn, readGroupIds } from '../../utils/db/group-ids-column';
 
 async function selectSpeakerIds(db: Db, ids: string[] | null): Promise<Map<string, string[]>> {
   const all = db.selectFrom('sessionSpeakers').select(['sessionId', 'speakerId']).orderBy('position');
@@ -44,6 +45,8 @@ export async function selectListedSessions(
       'cancelled',
       'capacity',
       'bookingOpensAt',
+      'groupIds',
+      'plannedGroupIds',
       'updatedAt',
       'edits',
       'translations',
@@ -59,6 +62,8 @@ export async function selectListedSessions(
     ...withTranslations(patchTranslations(readTranslations(translations), tracks.get(row.track ?? ''))),
     liveEnabled: row.liveEnabled === 1,
     cancelled: row.cancelled === 1,
+    groupIds: readGroupIds(row.groupIds),
+    plannedGroupIds: readGroupIds(row.plannedGroupIds),
     speakerIds: speakerIds.get(row.id) ?? [],
     edits: row.edits ? (JSON.parse(row.edits) as SessionEdit[]) : [],
   }));
@@ -112,6 +117,8 @@ export function upsertSessions(tx: Tx, sessions: StoredSession[]): Promise<void>
       ...{ id, title, description, type, track, roomId, start, end, updatedAt },
       liveEnabled: toBit(session.liveEnabled),
       cancelled: toBit(session.cancelled),
+      groupIds: groupIdsColumn(session.groupIds),
+      plannedGroupIds: groupIdsColumn(session.plannedGroupIds),
       capacity: session.capacity ?? null,
       bookingOpensAt: session.bookingOpensAt ?? null,
       edits: session.edits.length > 0 ? JSON.stringify(session.edits) : null,

@@ -19,8 +19,8 @@ import { lockAgenda } from './agenda-access.service';
 import { countBookmarkers } from './bookmarks.queries';
 import { beforeSessionDeleted } from './programme.extension-points';
 import { changeSessions } from './session-changes.service';
-import { selectListedSessions, selectSessions } from './sessions.queries';
-import { keyOfView, requireSeen, viewOf, viewOfKey } from './visibility.service';
+import { selectAnySessions, selectSessions } from './sessions.queries';
+import { canSeeRow, requireSeen, viewOf } from './visibility.service';
 import { translateSessions } from './session-translations.service';
 
 /** Sessions by id, or with `null` all, in order of start. All but `readVisibleSessions` are for organisers' tools. */
@@ -44,7 +44,7 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
   const [session] = await selectSessions(db, [id]);
   if (!session) throw notFound('session');
   return {
-    ...{ capacity: null, bookingOpensAt: null },
+    ...{ capacity: null, bookingOpensAt: null, groupIds: [], plannedGroupIds: [] },
     ...toSessionRow(session),
     status: sessionStatusAt(session, ctx.clock.now()),
     description: session.description,
@@ -54,30 +54,30 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
 
 const KEPT_LISTS = 4;
 
-/** The sessions of one view and revision, and their answer for as long as no session starts or ends. */
+/** All sessions of one revision, and the last answer made from them. */
 const lists = perContext(
   (ctx) =>
     new SharedReads(
       ctx,
-      async (key) => ({
-        sessions: await selectListedSessions(ctx.db, null, viewOfKey(key.slice(key.indexOf(' ') + 1))),
-        statuses: '',
-        answer: new JsonAnswer([]),
-      }),
+      async () => ({ sessions: await selectAnySessions(ctx.db, null), key: '', answer: new JsonAnswer([]) }),
       KEPT_LISTS,
     ),
 );
 
+/** People who see the same share an answer, for as long as no session starts or ends. */
 export async function listSessions(ctx: Context, actor: Actor): Promise<JsonAnswer> {
-  const view = keyOfView(await viewOf(ctx, actor));
-  const list = await lists(ctx).get(`${await revisionOf(ctx.db, 'sessions')} ${view}`);
+  const view = await viewOf(ctx, actor);
+  const list = await lists(ctx).get(String(await revisionOf(ctx.db, 'sessions')));
   const now = ctx.clock.now();
-  const statuses = list.sessions.map((session) => sessionStatusAt(session, now));
-  if (list.statuses !== statuses.join()) {
-    list.statuses = statuses.join();
-    list.answer = new JsonAnswer(
-      list.sessions.map((session, index) => ({ ...toSessionRow(session), status: statuses[index] })),
+  const statuses = list.sessions.map((session) =>
+    canSeeRow(view, session.id, session.groupIds) ? sessionStatusAt(session, now) : null,
+  );
+  if (list.key !== statuses.join()) {
+    list.key = statuses.join();
+    const rows = list.sessions.flatMap((session, index) =>
+      statuses[index] ? { groupIds: [], ...toSessionRow(session), status: statuses[index] } : [],
     );
+    list.answer = new JsonAnswer(rows, false);
   }
   return list.answer;
 }

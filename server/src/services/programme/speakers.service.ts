@@ -28,6 +28,7 @@ import {
 import { WHOLE_PROGRAMME } from './visibility.queries';
 import { viewOf } from './visibility.service';
 import { parseTranslations, patchTranslationsColumn } from '../../utils/db/translations-column';
+import { dutiesChanged } from './audience.changes.service';
 
 export { selectStoredSpeakers as readSpeakers } from './speakers.queries';
 
@@ -70,6 +71,7 @@ export async function changeSpeakers(
   const linked = [...created, ...relinked.map(({ after }) => after)].flatMap(({ email }) => email ?? []);
   await endDeskSignIns(ctx, tx, linked, 'helper');
   await peopleChanged(ctx, tx, emails);
+  if (relinked.length > 0) await dutiesChanged(ctx, tx);
 }
 
 export const listSpeakers = async (ctx: Context, actor: Actor): Promise<Speaker[]> =>

@@ -1,43 +1,71 @@
 import { ANYONE, maySeeSession } from '@core/guards/session-visibility';
 import { notFound, Refusal } from '@core/types/errors';
-import type { SessionFacts, Viewer } from '@core/types/visibility';
+import type { Audience, SessionFacts, Viewer } from '@core/types/visibility';
 import type { Findable } from '@core/types/messages/not-found';
 import { phrase } from '@core/types/messages/phrase';
-import { isOrganiser } from '../../guards/access';
-import type { Context } from '../../lib/runtime/context';
+import { SharedReads } from '../../lib/concurrency/shared-reads';
+import { topic } from '../../lib/realtime/bus';
+import { perContext, type Context } from '../../lib/runtime/context';
 import type { CollectionSource } from '../../lib/runtime/feature-shape';
-import type { Actor } from '../../types/actor';
 import type { Db } from '../../types/database';
-import type { View, VisibilityRules } from '../../types/visibility';
+import type { Restrictions, View, VisibilityRules } from '../../types/visibility';
 import { getForum, publishingChanged } from '../forum/forum.service';
-import { selectRole } from './visibility.queries';
+import { currentMemberships, memberOf, type Memberships, type Person } from '../groups/viewers.service';
+import {
+  admittedIds,
+  NO_RESTRICTIONS,
+  seesCommon,
+  selectRestrictions,
+  selectRole,
+  selectSessionAudiences,
+  selectSpeakerAudiences,
+  WHOLE_PROGRAMME,
+} from './visibility.queries';
 
 export { visibleSessions, visibleSpeakers } from './visibility.queries';
 
-type Person = Pick<Actor, 'id' | 'role'>;
+/** Restricted sessions or their own people changed. `true` if a session that was there has another audience. */
+export const restrictionsChanged = topic<boolean>('restrictions-changed');
+
+const restrictionsCache = perContext((ctx) => {
+  const reads = new SharedReads(ctx, () => selectRestrictions(ctx.db));
+  ctx.bus.on(restrictionsChanged, () => reads.clear());
+  return reads;
+});
+
+export const currentRestrictions = (ctx: Context): Promise<Restrictions> => restrictionsCache(ctx).get('');
 
 /** Cached on each node, because every vote, tick and refresh asks. */
 export async function currentRules(ctx: Context): Promise<VisibilityRules> {
-  return { agendaPublished: (await getForum(ctx)).agendaPublished };
+  const { agendaPublished } = await getForum(ctx);
+  const { audiences, ownSessions } = await currentRestrictions(ctx);
+  return { agendaPublished, audiences, ownSessions };
 }
 
-/** Runs on every node when someone's view may have changed. */
-export const onVisibilityChanged = (ctx: Context, listener: () => void): void =>
+/** Runs on every node when the programme is held back or published, or a session's audience may have changed. */
+export function onVisibilityChanged(ctx: Context, listener: () => void): void {
+  // Subscribes the cache first, so that it is dropped before the listener reads it.
+  restrictionsCache(ctx);
   ctx.bus.on(publishingChanged, listener);
+  ctx.bus.on(restrictionsChanged, listener);
+}
 
-export const viewerOf = (_rules: VisibilityRules, person: Person): Viewer => ({
-  organiser: isOrganiser(person),
-});
+export function viewerOf(rules: VisibilityRules, memberships: Memberships, person: Person): Viewer {
+  const member = memberOf(memberships, person);
+  const ownSessionIds = person.viewingAs ? undefined : rules.ownSessions.get(person.id);
+  return ownSessionIds ? { ...member, ownSessionIds } : member;
+}
 
 /** Also answers for a session that was deleted, or never existed. */
-export const factsOf = (rules: VisibilityRules, _sessionId: string): SessionFacts => ({
+export const factsOf = (rules: VisibilityRules, sessionId: string): SessionFacts => ({
   heldBack: !rules.agendaPublished,
+  audience: rules.audiences.get(sessionId),
 });
 
 /** Answers from memory, with no database query. */
 export async function viewOf(ctx: Context, person: Person): Promise<View> {
   const rules = await currentRules(ctx);
-  return { viewer: viewerOf(rules, person), rules };
+  return { viewer: viewerOf(rules, await currentMemberships(ctx), person), rules };
 }
 
 /** For a caller that has only the id. */
@@ -53,6 +81,13 @@ export const commonView = async (ctx: Context): Promise<View> => ({
 
 export const canSee = ({ viewer, rules }: View, sessionId: string): boolean =>
   maySeeSession(viewer, factsOf(rules, sessionId));
+
+/** The same for a row that holds its own audience, such as that of a deleted session. */
+export const canSeeRow = ({ viewer, rules }: View, id: string, groupIds: readonly string[] = []): boolean =>
+  maySeeSession(viewer, {
+    heldBack: !rules.agendaPublished,
+    audience: groupIds.length > 0 ? { groupIds, sessionIds: [id] } : undefined,
+  });
 
 /** Refuses as if the session, or the `thing` in it, did not exist. */
 export async function requireSeen(
@@ -77,19 +112,47 @@ export const isHeldBack = async (ctx: Context, sessionId: string): Promise<boole
   factsOf(await currentRules(ctx), sessionId).heldBack;
 
 /** A cache key made from what is visible, not from the user, so people with the same view share cached answers. */
-export const keyOfView = ({ viewer, rules }: View): string =>
-  viewer.organiser || rules.agendaPublished ? 'open' : 'held';
+export function keyOfView(view: View): string {
+  if (view.viewer.organiser) return 'all';
+  return seesCommon(view) ? ['open', ...admittedIds(view)].join() : 'held';
+}
 
-/** Rows that are cached under a key are read with this, so that they match the key whatever changes meanwhile. */
-export const viewOfKey = (key: string): View => ({
-  viewer: ANYONE,
-  rules: { agendaPublished: key === 'open' },
-});
+/** Rows that are cached under a key are queried with this, so that they match the key whatever changes meanwhile. */
+export function viewOfKey(key: string): View {
+  if (key === 'all') return WHOLE_PROGRAMME;
+  const [common, ...ids] = key.split(',');
+  const audiences = new Map(ids.map((id) => [id, { groupIds: [], sessionIds: [id] }]));
+  return {
+    viewer: { ...ANYONE, ownSessionIds: ids },
+    rules: { ...NO_RESTRICTIONS, audiences, agendaPublished: common === 'open' },
+  };
+}
 
-/** A collection of which each device holds the rows in its person's view. */
-export const byView = <Row>(
+const commonKey = (view: View): string => (seesCommon(view) ? 'open' : 'held');
+
+/** A view without its restricted sessions. There are only two, so reads in it are shared by everyone. */
+export const commonPartOf = (view: View): View => viewOfKey(commonKey(view));
+
+const AUDIENCES = { sessions: selectSessionAudiences, speakers: selectSpeakerAudiences };
+
+/**
+ * A collection of which each device holds the rows in its person's view. A row has the id of a session, or of a
+ * speaker. The rows for everyone are read once, and so are the restricted ones, however many views there are.
+ */
+export const byView = <Row extends { id: string }>(
   load: (db: Db, ids: string[] | null, view: View) => Promise<Row[]>,
+  rowsOf: keyof typeof AUDIENCES = 'sessions',
 ): CollectionSource<Context, Row> => ({
-  view: async (ctx, actor) => keyOfView(await viewOf(ctx, actor)),
+  view: async (ctx, actor) => commonKey(await viewOf(ctx, actor)),
   load: (ctx, ids, key) => load(ctx.db, ids, viewOfKey(key)),
+  restricted: {
+    viewer: async (ctx, actor) => (await viewOf(ctx, actor)).viewer,
+    async load(ctx, ids, key) {
+      if (key === 'held') return [];
+      const audiences = await AUDIENCES[rowsOf](ctx.db);
+      const wanted = ids?.filter((id) => audiences.has(id)) ?? [...audiences.keys()];
+      const rows = wanted.length > 0 ? await load(ctx.db, wanted, WHOLE_PROGRAMME) : [];
+      return rows.map((row) => ({ row, audience: audiences.get(row.id) as Audience }));
+    },
+  },
 });

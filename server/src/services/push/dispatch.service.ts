@@ -14,6 +14,7 @@ import { getForum } from '../forum/forum.service';
 import { queueDeliveries, type Delivery } from './delivery.service';
 import { selectRecipients, type Recipient } from './devices.queries';
 import * as queues from './queues.queries';
+import { dropWithdrawn } from './withdrawal.service';
 
 /** Outside the push queue, so that a slow vendor does not hold up the merging. */
 export const dispatchJob = jobKind<null>('push-dispatch', { priority: 1, longestPause: 10 * SECOND });
@@ -27,6 +28,7 @@ async function releaseQueues(
   people: Recipient[],
 ): Promise<void> {
   const now = ctx.clock.now();
+  await dropWithdrawn(ctx, tx, waiting);
   const released = new Map(
     [...waiting].map(([userId, queue]) => [userId, { userId, ...release(queue, now) }]),
   );
@@ -57,7 +59,10 @@ async function shareOut(
     byLocale.set(locale, drafts);
     return addressees.get(id)?.map((index) => drafts[index] as PushDraft) ?? drafts;
   };
-  const people = await selectRecipients(tx, notice.kind === 'everyone' ? null : [...addressees.keys()]);
+  const people = await selectRecipients(
+    tx,
+    notice.kind === 'everyone' ? (notice.userIds ?? null) : [...addressees.keys()],
+  );
   const ids = people.map(({ id }) => id);
   const stored = await queues.selectQueues(tx, ids);
   const kind = notice.sender ? 'participants' : notice.kind;

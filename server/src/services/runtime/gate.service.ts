@@ -5,15 +5,16 @@ import type { Gate } from '../../lib/http/mount-endpoints';
 import { authenticate, reauthenticate } from '../account/authenticate.service';
 import { personLimits } from '../account/limits.service';
 import { claimMemory, inTurn } from '../account/shares.service';
+import { viewingAs } from '../../guards/view-as';
 
 /** Lets requests in by their token, the contract's access and the caller's limits. */
 export const gateOf = (ctx: Context): Gate => ({
-  async admit(method, endpoint, token) {
+  async admit(method, endpoint, token, viewAs) {
     if (!needsToken(endpoint.access)) return null;
     const actor = requireAccess('user', await authenticate(ctx, token));
     if (method === 'GET') personLimits(ctx).requireRead(actor, endpoint, ctx.clock.now());
     else personLimits(ctx).requireAction(actor, ctx.clock.now());
-    return requireAccess(endpoint.access, actor);
+    return requireAccess(endpoint.access, viewAs === undefined ? actor : viewingAs(actor, method, viewAs));
   },
   readmit: async ({ access }, actor) => requireAccess(access, await reauthenticate(ctx, actor)),
   inTurn: (endpoint, actor, work) => inTurn(ctx, actor, workKindOf(endpoint), work),

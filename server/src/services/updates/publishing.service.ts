@@ -28,6 +28,10 @@ import {
   type AnnouncementRow,
 } from './updates.queries';
 import { patchTranslationsColumn } from '../../utils/db/translations-column';
+import { groupIdsColumn, readGroupIds } from '../../utils/db/group-ids-column';
+import { requireGroups } from '../groups/groups.service';
+import { admittedUsers, usersInGroups } from '../groups/viewers.service';
+import { queueMails } from './mailing.service';
 
 export const publishJob = jobKind<string>('publish-announcement');
 
@@ -62,6 +66,13 @@ async function recordFeedChange(
   return recordChanges(ctx, tx, 'announcements', touched, { quiet });
 }
 
+async function emitNew(ctx: Context, tx: Tx, event: Announcement & { rev: number }): Promise<void> {
+  if (!event.groupIds?.length)
+    return tx.afterCommit(() => ctx.realtime.toEveryone('announcement:new', event));
+  const readers = await admittedUsers(tx, event.groupIds);
+  tx.afterCommit(() => ctx.realtime.toUsers(readers, 'announcement:new', event));
+}
+
 /** Stores the next state of an announcement, and publishes, schedules or pushes it as that calls for. */
 async function save(
   ctx: Context,
@@ -78,8 +89,12 @@ async function save(
   const wasOut = before?.scheduled === 0;
   const goesOut = !wasOut && next.publishedAt <= now;
   const wasPushed = wasOut && before.pushed === 1;
+  const wasMailed = wasOut && before.mailed === 1;
+  const groupIds = readGroupIds(next.groupIds);
+  await requireGroups(tx, groupIds);
   const row: AnnouncementRow = {
     ...next,
+    mailed: wasMailed ? 1 : next.mailed,
     scheduled: toBit(!wasOut && !goesOut),
     pushed: wasPushed ? 1 : next.pushed,
     // No two share a time, so "unread" can mean "later than the last one read".
@@ -90,12 +105,14 @@ async function save(
   const rev = await recordFeedChange(ctx, tx, id, saved, goesOut);
 
   const announcement = toAnnouncement(row);
-  if (goesOut) tx.afterCommit(() => ctx.realtime.toEveryone('announcement:new', { ...announcement, rev }));
+  if (goesOut) await emitNew(ctx, tx, { ...announcement, rev });
+  if (!row.scheduled && row.mailed && !wasMailed) await queueMails(ctx, tx, row);
   if (row.scheduled)
     await ctx.outbox.add(tx, publishJob, id, { key: id, dueAt: row.publishedAt, fixedTime: true });
   else if (row.pushed && !wasPushed)
     await queueNotice(ctx, tx, {
       kind: 'everyone',
+      userIds: groupIds.length > 0 ? await usersInGroups(tx, groupIds) : undefined,
       title,
       body,
       translations: announcement.translations,
@@ -109,7 +126,7 @@ function requireAmendable(before: AnnouncementRow, input: AnnouncementInput, now
   if (before.scheduled) return;
   if (before.pushed && !input.pushed)
     throw alreadySent(phrase('refusal.postPushed', { title: before.title }));
-  if ((input.publishedAt ?? 0) > now)
+  if ((input.publishedAt ?? 0) > now || (before.mailed && !input.mailed))
     throw alreadySent(phrase('refusal.postPublished', { title: before.title }));
 }
 
@@ -133,6 +150,8 @@ export async function createAnnouncement(
       imageId: image && (await storeImage(tx, image)),
       pinned: toBit(input.pinned ?? false),
       pushed: toBit(input.pushed ?? false),
+      mailed: toBit(input.mailed ?? false),
+      groupIds: input.groupIds ? groupIdsColumn(input.groupIds) : (before?.groupIds ?? null),
       publishedAt: before?.scheduled === 0 ? before.publishedAt : (input.publishedAt ?? 0),
       scheduled: 1,
     });
@@ -144,7 +163,7 @@ export function changeAnnouncement(
   id: string,
   { base, ...patch }: Edit<AnnouncementPatch>,
 ): Promise<Announcement> {
-  const { pinned, pushed, publishedAt, ...texts } = patch;
+  const { pinned, pushed, mailed, groupIds, publishedAt, ...texts } = patch;
   return inTurn(ctx, async (tx) => {
     const row = await existing(tx, id);
     requireUnchanged(toAnnouncement(row), patch, base);
@@ -157,6 +176,8 @@ export function changeAnnouncement(
       translations: patchTranslationsColumn(row.translations, patch.translations),
       pinned: toBit(pinned) ?? row.pinned,
       pushed: toBit(pushed) ?? row.pushed,
+      mailed: toBit(mailed) ?? row.mailed,
+      groupIds: groupIds ? groupIdsColumn(groupIds) : row.groupIds,
       publishedAt: row.scheduled && publishedAt !== undefined ? (publishedAt ?? 0) : row.publishedAt,
     });
   });

@@ -2,7 +2,14 @@ import type { Announcement } from '@core/types/api/updates';
 import type { Context, Feature } from '../../lib/runtime/context';
 import type { Call } from '../../lib/runtime/feature-shape';
 import { sendOnce } from '../../lib/sends/send-once';
-import { getAnnouncement, listFeed, listSaved, listScheduled } from './feed.service';
+import {
+  announcementUsing,
+  getAnnouncement,
+  hiddenAnnouncementPushes,
+  listFeed,
+  listSaved,
+  listScheduled,
+} from './feed.service';
 import {
   changeAnnouncement,
   createAnnouncement,
@@ -12,6 +19,10 @@ import {
   replaceImage,
 } from './publishing.service';
 import { addSampleNews } from './updates.sample';
+import { useOfGroup } from '../groups/groups.extension-points';
+import { byGroups } from '../groups/viewers.service';
+import { withdrawnPushes } from '../push/push.extension-points';
+import { announcementMail, mailAnnouncement } from './mailing.service';
 
 const announce = (
   ctx: Context,
@@ -25,7 +36,7 @@ const announce = (
 
 export const updates: Feature = {
   routes: {
-    'GET /announcements': (ctx, { query }) => listFeed(ctx, query.limit, query.offset),
+    'GET /announcements': (ctx, { actor, query }) => listFeed(ctx, actor, query.limit, query.offset),
     'GET /announcements/scheduled': (ctx) => listScheduled(ctx),
     'GET /announcements/:id': (ctx, { actor, params }) => getAnnouncement(ctx, actor, params.id),
     'POST /announcements': announce,
@@ -35,7 +46,11 @@ export const updates: Feature = {
     'PUT /announcements/:id/image': (ctx, { params, file }) => replaceImage(ctx, params.id, file.bytes),
     'DELETE /announcements/:id/image': (ctx, { params }) => replaceImage(ctx, params.id, null),
   },
-  collections: { announcements: { load: listSaved } },
-  start: (ctx) => ctx.outbox.handle(publishJob, (id) => publishIfDue(ctx, id)),
+  collections: { announcements: byGroups(listSaved) },
+  start(ctx) {
+    ctx.outbox.handle(publishJob, (id) => publishIfDue(ctx, id));
+    ctx.outbox.handle(announcementMail, (letter) => mailAnnouncement(ctx, letter));
+  },
+  extensions: [useOfGroup.extend(announcementUsing), withdrawnPushes.extend(hiddenAnnouncementPushes)],
   sample: addSampleNews,
 };

@@ -7,6 +7,8 @@ import { toBit } from '../../utils/db/bits';
 import { storeImage } from '../images/images.service';
 import { createAnnouncement } from './publishing.service';
 import { upsertAnnouncement } from './updates.queries';
+import { sampleAudience } from '../groups/groups.sample';
+import { groupIdsColumn } from '../../utils/db/group-ids-column';
 
 const SKYLINE = [150, 210, 120, 260, 180, 320, 140, 230, 170, 110, 200, 150]
   .map((height, index) => `<rect x="${index * 100}" y="${440 - height}" width="92" height="${height}"/>`)
@@ -65,8 +67,16 @@ export async function addSampleNews(ctx: Context, { now }: SampleForum): Promise
         publishedAt: now - ago,
         scheduled: 0,
         translations: null,
+        groupIds: null,
       });
     }
+    await upsertAnnouncement(tx, {
+      ...{ id: newId(), imageId: null, pinned: 0, pushed: 0, scheduled: 0, translations: null },
+      title: 'For the press: interview slots',
+      body: 'Book a ten-minute interview at the registration desk. The declaration is under embargo until the briefing.',
+      groupIds: groupIdsColumn(await sampleAudience(tx, 'Press')),
+      publishedAt: now - 200 * MINUTE,
+    });
   });
   await createAnnouncement(ctx, {
     title: 'The last ferry leaves at 22:15',

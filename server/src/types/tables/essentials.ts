@@ -1,3 +1,10 @@
 export interface EssentialsTables {
-  essentials: { id: string; title: string; body: string; order: number; translations: string | null };
+  essentials: {
+    id: string;
+    title: string;
+    body: string;
+    order: number;
+    groupIds: string | null;
+    translations: string | null;
+  };
 }

@@ -35,6 +35,9 @@ export interface ProgrammeTables {
     capacity: number | null;
     bookingOpensAt: number | null;
     updatedAt: number;
+    /** JSON arrays: the groups that it is for, and those in whose My day it is. */
+    groupIds: string | null;
+    plannedGroupIds: string | null;
     /** A JSON array of `SessionEdit`. */
     edits: string | null;
     /** Those of the title and description. */
@@ -43,6 +46,9 @@ export interface ProgrammeTables {
   /** Only tracks that are translated. The id is the name that sessions give. */
   tracks: { id: string; translations: string };
   sessionSpeakers: { sessionId: string; speakerId: string; position: number };
-  bookmarks: { userId: string; sessionId: string; createdAt: number; seenVersion: number };
-  lostBookmarks: { userId: string; sessionId: string; title: string; start: number };
+  /** Speakers whose latest session was restricted. They stay hidden when they have no session left. */
+  restrictedSpeakers: { speakerId: string };
+  /** `planned` marks one that came from a group's My day. */
+  bookmarks: { userId: string; sessionId: string; createdAt: number; seenVersion: number; planned?: Bit };
+  lostBookmarks: { userId: string; sessionId: string; title: string; start: number; groupIds: string | null };
 }

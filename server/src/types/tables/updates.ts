@@ -8,6 +8,8 @@ export interface UpdatesTables {
     imageId: string | null;
     pinned: Bit;
     pushed: Bit;
+    mailed?: Bit;
+    groupIds: string | null;
     publishedAt: number;
     scheduled: Bit;
     translations: string | null;

@@ -210,6 +210,7 @@ export const TABLE_CLASSES: TableClasses = {
   migrations: 'impersonal',
   polls: 'impersonal',
   pushSubjects: 'impersonal',
+  restrictedSpeakers: 'impersonal',
   rooms: 'impersonal',
   sessions: 'impersonal',
   sessionSpeakers: 'impersonal',

@@ -38,7 +38,8 @@ function keepLatest(edits: SessionEdit[]): SessionEdit[] {
   return [{ at: next.at, was: { ...next.was, ...oldest.was } }, ...rest];
 }
 
-const BOOKING_FIELDS = ['capacity', 'bookingOpensAt'];
+/** These say who may come. Changing them does not mark the session as changed. */
+const ADMISSION_FIELDS = ['capacity', 'bookingOpensAt', 'groupIds', 'plannedGroupIds'];
 
 /** The version always grows, also within one millisecond or when a clock steps back, so no edit passes as seen. */
 export function nextVersion(
@@ -46,9 +47,8 @@ export function nextVersion(
   roomNames: Map<string, string>,
   now: number,
 ): StoredSession {
-  // The number of seats changes often, and is shown live, so it does not mark the session as changed.
   const fields = Object.keys(differences(revision.before, revision.after));
-  if (fields.length > 0 && fields.every((field) => BOOKING_FIELDS.includes(field))) return revision.after;
+  if (fields.length > 0 && fields.every((field) => ADMISSION_FIELDS.includes(field))) return revision.after;
   const updatedAt = Math.max(now, revision.before.updatedAt + 1);
   const edit = { at: toIso(updatedAt), was: replacedValues(revision, roomNames) };
   return { ...revision.after, updatedAt, edits: keepLatest([...revision.before.edits, edit]) };
@@ -71,6 +71,8 @@ export const toSessionRow = (session: ListedSession): SessionRow => ({
   cancelled: session.cancelled,
   ...(session.capacity && { capacity: session.capacity }),
   ...(session.bookingOpensAt && { bookingOpensAt: toIso(session.bookingOpensAt) }),
+  ...(session.groupIds?.length && { groupIds: session.groupIds }),
+  ...(session.plannedGroupIds?.length && { plannedGroupIds: session.plannedGroupIds }),
   updatedAt: toIso(session.updatedAt),
   ...(session.edits.length > 0 && { edits: session.edits }),
   ...withTranslations(translationsOfFields(session.translations, ['title', 'track'])),

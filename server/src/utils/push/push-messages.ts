@@ -64,6 +64,10 @@ export function addresseesOf(notice: Notice): Map<string, number[]> {
 export const collapseKeyOf = ({ tag }: { tag: string }): string | undefined =>
   tag.startsWith(SESSION_TAG) ? tag : undefined;
 
+/** The session whose change a push with this tag tells of. */
+export const sessionOfTag = (tag: string): string | undefined =>
+  tag.startsWith(SESSION_TAG) ? tag.slice(SESSION_TAG.length) : undefined;
+
 export function reminderDraft(reminder: DueReminder, translation: string | undefined): PushDraft {
   const { key, title, place, start, path } = inLocale(reminder, translation);
   const time = { time: start };

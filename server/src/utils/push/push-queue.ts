@@ -85,3 +85,17 @@ export function release(
   const times = pilesOf(queue).map(([kind, pile]) => mayGoAt(queue, kind, pile));
   return { queue, pushes, dueAt: times.length > 0 ? Math.min(...times) : null };
 }
+
+export const waitingDrafts = (queue: PushQueue): PushDraft[] =>
+  pilesOf(queue).flatMap(([, pile]) => pile.latest);
+
+/** A pile with no message left that it could name is dropped. */
+export function withoutDrafts(queue: PushQueue, dropped: string[]): PushQueue {
+  const waiting: PushQueue['waiting'] = {};
+  for (const [kind, pile] of pilesOf(queue)) {
+    const latest = pile.latest.filter(({ tag }) => !dropped.includes(tag));
+    const tags = pile.tags.filter((tag) => !dropped.includes(tag));
+    if (latest.length > 0) waiting[kind] = { ...pile, latest, tags };
+  }
+  return { ...queue, waiting };
+}
