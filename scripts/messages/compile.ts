@@ -46,7 +46,7 @@ async function compiled(language: Language, entries: Entry[]): Promise<string> {
     message.replace(/, *number *\}/g, ', formatNumber}'),
   ]);
   const code = String(compileModule(format, Object.fromEntries(messages)));
-  return `${NOTE}\n// @ts-nocheck\n${code.replace('"@messageformat/runtime"', '"../runtime"')} as import('../../../types/messages/phrase').Messages;\n`;
+  return `${NOTE}\n// @ts-nocheck\n${code.replace(/"@messageformat\/runtime[\w/]*"/g, '"../runtime"')} as import('../../../types/messages/phrase').Messages;\n`;
 }
 
 /** A message that a language lacks is compiled from the English one. The catalogue check refuses that. */

@@ -4,7 +4,6 @@ import type { MessageKey, Messages, ParamsFor, Text } from '@core/types/messages
 import { APP_CATALOGUES } from '@core/utils/i18n/generated/app-catalogues';
 import { languageOf } from '@core/utils/i18n/locale';
 import { Wording } from '@core/utils/i18n/wording';
-import { labelsFor } from './saved-labels';
 
 /** In the order in which a missing message is looked for. */
 const PARTS = ['first', 'app', 'manage'] as const;
@@ -60,7 +59,7 @@ function missing(): string {
 /** The reader's language and formats. Whatever reads it in a template or a `computed` follows a change of language. */
 export const wording = computed(() => {
   const { locale, messages } = loaded();
-  return new Wording({ locale, messages, zone: wordingZone(), missing, labels: labelsFor(locale) });
+  return new Wording({ locale, messages, zone: wordingZone(), missing });
 });
 
 export const t = <Key extends MessageKey>(key: Key, ...params: ParamsFor<Key>): string =>

@@ -15,6 +15,8 @@ import { defineCustomElement } from '@ionic/core/components/ion-searchbar.js';
 import { close, searchOutline } from 'ionicons/icons';
 import { t } from '../i18n/wording';
 
+defineCustomElement();
+
 /** Ionic's search bar, with a name for screen readers. */
 @Component({
   selector: 'app-search',
@@ -82,7 +84,6 @@ export class SearchComponent {
   protected readonly icons = { close, searchOutline };
 
   constructor() {
-    defineCustomElement();
     afterRenderEffect(() => void this.name(this.label()));
     afterNextRender(() => {
       if (this.focused()) this.focus();

@@ -1,6 +1,7 @@
 import { inject, Injectable, Injector } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
+import { Capacitor } from '@capacitor/core';
 import { filter, firstValueFrom } from 'rxjs';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
@@ -24,11 +25,13 @@ export class Startup {
   /** Reads what the first screen needs from the device. Only a sign-in whose storage was erased waits for the network. */
   async restore(): Promise<void> {
     const { injector } = this;
-    injector.get(DeviceLanguage);
+    const language = injector.get(DeviceLanguage);
     injector.get(Account).watchToken();
     injector.get(LazyCode).watchNavigation();
     setTimeout(() => void injector.get(Connectivity).watchNetwork());
     void this.afterFirstScreen();
+    // Saved messages arrive at once, and waiting for them keeps the refreshes behind the first frame.
+    if (navigator.serviceWorker?.controller || Capacitor.isNativePlatform()) await language.ready;
     await Promise.all([
       injector.get(Account).restore(),
       injector.get(Clock).restore(),

@@ -1,5 +1,6 @@
 import { MINUTE } from '../../types/limits/common';
 import { wallTime } from '../time/forum-time';
+import { remembered } from './labels';
 import { formatLocale } from './locale';
 import { formatNumber } from './runtime';
 
@@ -22,14 +23,9 @@ export class Formats {
   );
   private readonly collator = once(() => new Intl.Collator(this.intlLocale, { numeric: true }));
 
-  /**
-   * `labels` remembers each date and time that was formatted. A page's first `DateTimeFormat` costs a slow phone
-   * 80 ms, so the app saves it for the next start.
-   */
   constructor(
     locale: string,
     readonly zone: string,
-    private readonly labels = new Map<string, string>(),
   ) {
     this.intlLocale = formatLocale(locale);
   }
@@ -103,8 +99,6 @@ export class Formats {
   }
 
   private label(key: string, format: () => string): string {
-    let label = this.labels.get(key);
-    if (label === undefined) this.labels.set(key, (label = format()));
-    return label;
+    return remembered(this.intlLocale, key, format);
   }
 }

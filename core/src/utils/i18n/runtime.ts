@@ -1,14 +1,22 @@
 // What the compiled catalogues import.
+import { remembered } from './labels';
+
 export { plural, select } from '@messageformat/runtime';
+// Passed on from here, so that a catalogue is one download and not two.
+export * from '@messageformat/runtime/lib/cardinals';
 
 const formats = new Map<string, Intl.NumberFormat>();
 
+function formatFor(locale: string): Intl.NumberFormat {
+  const format = formats.get(locale) ?? new Intl.NumberFormat(locale, { numberingSystem: 'latn' });
+  formats.set(locale, format);
+  return format;
+}
+
 export function formatNumber(value: number, locale: string): string {
-  // These read the same in every language here, and a page's first `NumberFormat` costs a slow phone 50 ms.
+  // These read the same in every language here.
   if (Number.isInteger(value) && value >= 0 && value < 1000) return String(value);
-  let format = formats.get(locale);
-  if (!format) formats.set(locale, (format = new Intl.NumberFormat(locale, { numberingSystem: 'latn' })));
-  return format.format(value);
+  return remembered(locale, value, () => formatFor(locale).format(value));
 }
 
 /** The `#` of a plural. */

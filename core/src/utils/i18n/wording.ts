@@ -12,7 +12,6 @@ export interface WordingOptions {
   messages: Messages;
   /** What to show for a key that `messages` lacks. */
   missing?: (key: MessageKey) => string;
-  labels?: Map<string, string>;
 }
 
 /** Words messages for one reader. */
@@ -22,7 +21,7 @@ export class Wording extends Formats {
   readonly direction: 'ltr' | 'rtl';
 
   constructor(private readonly options: WordingOptions) {
-    super(options.locale, options.zone, options.labels);
+    super(options.locale, options.zone);
     this.locale = options.locale;
     this.language = languageOf(options.locale) ?? SOURCE_LANGUAGE;
     this.direction = LANGUAGES[this.language].direction;
