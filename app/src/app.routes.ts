@@ -9,6 +9,7 @@ import { agendaImportFeature } from './services/agenda-import/agenda-import.rout
 import { auditFeature } from './services/audit/audit.routes';
 import { essentialsFeature } from './services/essentials/essentials.routes';
 import { forumFeature } from './services/forum/forum.routes';
+import { groupsFeature } from './services/groups/groups.routes';
 import { insightsFeature } from './services/insights/insights.routes';
 import { liveHubFeature } from './services/live-hub/live-hub.routes';
 import { meetingsFeature } from './services/meetings/meetings.routes';
@@ -32,7 +33,7 @@ const featureOrder: Record<string, Feature> = {
   forum: forumFeature,
   audit: auditFeature,
   reminders: {},
-  groups: {},
+  groups: groupsFeature,
   programme: {},
   push: pushFeature,
   safety: {},

@@ -205,6 +205,17 @@ export class TestForum {
     return node;
   }
 
+  /** The address of a second node in this process, on the same clock. SQLite has one node, so there it is the first. */
+  async otherNode() {
+    if (!this.ctx.store.pool) return this.url;
+    const ctx = await openContext(product, readSettings(this.env), {
+      clock: this.clock,
+      print: () => undefined,
+    });
+    this.processes.push({ stop: () => ctx.close() });
+    return `http://127.0.0.1:${await startServer(ctx)}`;
+  }
+
   /** Stops the server and keeps its data. */
   halt() {
     return this.ctx.close();

@@ -276,6 +276,7 @@ const organiser: Calls = {
   ...plain('GET /groups'),
   'POST /groups': () => ({ body: newGroup() }),
   'PATCH /groups/:id': on(group, { body: { badge: true } }),
+  'GET /groups/:id': on(group),
   'DELETE /groups/:id': on(group),
   'GET /groups/:id/members': on(group, { query: { q: 'a' } }),
   'POST /groups/:id/members': on(group, { body: { add: ['nobody@example.org'] } }),

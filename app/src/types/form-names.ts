@@ -4,6 +4,7 @@ export const FORM_NAMES = [
   'desk-person',
   'essential',
   'floor',
+  'group',
   'invitation',
   'meeting',
   'moderator',

@@ -139,6 +139,21 @@ export const FORMS: FormRow[] = [
     },
   },
   {
+    name: 'group',
+    async prepare(forum) {
+      const { id } = await add(forum, 'POST /groups', { name: `Press ${forum.clock.now()}` });
+      return { id, at: [`/manage/groups/${id}`] };
+    },
+    label: 'Name',
+    edits: {
+      button: 'Save group',
+      write: 'PATCH /groups/:id',
+      read: 'GET /groups/:id',
+      field: 'name',
+      other: { badge: true },
+    },
+  },
+  {
     name: 'announcement',
     async prepare(forum) {
       const { id } = await add(forum, 'POST /announcements', { title: 'Lunch' });

@@ -220,6 +220,19 @@ const manage: Record<string, RowCase> = {
     ...{ add: (scene) => scene.moderatorOf(scene.sessionId), screen: at('/manage/moderators') },
     ...{ control: /^Remove /, does: 'opens' },
   },
+  'Take someone out of a group': {
+    lists: ['group-members.component member'],
+    async add(scene, name) {
+      const [known] = await scene.host.call('GET /groups');
+      const { id } = known ?? (await scene.add('POST /groups', { name: 'Press' }));
+      await scene.host.call('PUT /groups/:id/members/:email', {
+        params: { id, email: (await named(scene, name)).email },
+      });
+      return { id };
+    },
+    screen: (_scene, [{ id }]) => [`/manage/groups/${id}`],
+    ...{ control: /^Take Row/, does: 'opens' },
+  },
   'Revoke a reviewer': {
     lists: ['reviewers.page pass'],
     add: (scene, label) => scene.add('POST /reviewers', { label, days: 7 }),

@@ -11,7 +11,7 @@ export type Screen = [path: string, ...taps: string[]];
 /** Every screen of the sample forum, by who opens it. */
 export async function sampleScreens(forum: TestForum) {
   const { organiser, sample } = forum;
-  const first = async (table: 'announcements' | 'essentials' | 'floors' | 'speakers') =>
+  const first = async (table: 'announcements' | 'essentials' | 'floors' | 'groups' | 'speakers') =>
     (await forum.ctx.db.selectFrom(table).select('id').executeTakeFirstOrThrow()).id;
   const [speaker, essential, floor] = await Promise.all([
     first('speakers'),
@@ -72,6 +72,7 @@ export async function sampleScreens(forum: TestForum) {
       'reviewers',
     ]),
     ...under('manage', ['moderation', `moderate/${keynote}`, 'polls', 'moderators', 'word-list']),
+    ...under('manage', ['groups', `groups/${await first('groups')}`]),
     ...under('manage', ['announcements', `announcements/${post}`, 'essentials', `essentials/${essential}`]),
     ...under('manage', ['floors', `floors/${floor}`, 'settings', 'log', 'erase']),
   ];

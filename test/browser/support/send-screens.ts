@@ -118,6 +118,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
   'POST /rooms': manage('rooms', 'Name', 'Add room', 'New room'),
   'POST /speakers': manage('new-speaker', 'Name', 'Add speaker'),
   'POST /floors': manage('floors', 'Name', 'Add floor', 'New floor'),
+  'POST /groups': manage('groups/new', 'Name', 'Add group'),
   'POST /essentials': {
     ...manage('essentials/new', 'Title', 'Add page'),
     rest: (page) => box(page, 'Text').fill('Ask at the desk'),

@@ -16,6 +16,8 @@ import { Credentials } from './credentials';
 import { createHttp, serverTimeOf } from './http';
 import { TaggedAnswers } from './tagged-answers';
 import { t } from '../i18n/wording';
+import { VIEW_AS_HEADER } from '@core/types/visibility';
+import { viewedGroup } from './viewed-group';
 
 const TIMEOUT = 15 * SECOND;
 const FILE_TIMEOUT = 5 * MINUTE;
@@ -57,6 +59,9 @@ export class Api {
     this.client.interceptors.request.use((request) => {
       const token = untracked(this.credentials.token);
       if (token) request.headers.set('Authorization', `Bearer ${token}`, false);
+      // Signing out must work whichever group is viewed.
+      if (viewedGroup && !request.url?.startsWith('/auth/'))
+        request.headers.set(VIEW_AS_HEADER, viewedGroup.id);
       return request;
     });
     return this.client;

@@ -3,6 +3,7 @@ import type { Me } from '@core/types/api/account';
 import { worksDesk } from '@core/utils/access/roles';
 import { Subject } from 'rxjs';
 import { preferences } from '../storage/preferences';
+import { viewedGroup } from './viewed-group';
 
 interface Saved {
   token: string;
@@ -20,10 +21,10 @@ export class Credentials {
 
   readonly token = computed(() => this.saved()?.token ?? null);
   readonly user = computed(() => this.saved()?.user ?? null);
-  readonly isOrganiser = computed(() => this.user()?.role === 'organiser');
+  readonly isOrganiser = computed(() => !viewedGroup && this.user()?.role === 'organiser');
   readonly worksDesk = computed(() => {
     const user = this.user();
-    return user !== null && worksDesk(user);
+    return !viewedGroup && user !== null && worksDesk(user);
   });
 
   /** The server no longer accepts the token. */

@@ -9,9 +9,14 @@ import { ApiError, isErrorBody, offlineError, timeoutError } from './api-error';
 import { Connectivity } from './connectivity';
 import { Credentials } from './credentials';
 import { LazyCode } from '../startup/lazy-code';
-import { wording } from '../i18n/wording';
+import { t, wording } from '../i18n/wording';
+import { viewedGroup } from './viewed-group';
 
 const ACK_TIMEOUT = 8 * SECOND;
+
+/** The socket is the organiser's own while they view a group, so rows that it brings may not be for the group. */
+const ROW_EVENTS = ['session:changed', 'announcement:new', 'bookmark:changed'];
+const READING_EVENTS = ['join', 'leave'];
 
 type Payload<Name extends keyof ServerEvents> = Parameters<ServerEvents[Name]>[0];
 type Ack<Name extends keyof ClientEventContract> = ClientEventContract[Name] extends { ack: infer Schema }
@@ -70,6 +75,8 @@ export class Socket {
     payload: InputOf<ClientEventContract[Name], 'payload'>,
   ): Promise<Ack<Name>> {
     if (!this.connection || !untracked(this.connected)) throw offlineError();
+    if (viewedGroup && !READING_EVENTS.includes(name))
+      throw new ApiError(403, { error: 'viewing_as_group', message: t('groupView.readOnly') });
     const ack: unknown = await this.connection
       .timeout(ACK_TIMEOUT)
       .emitWithAck(name as string, payload)
@@ -87,7 +94,13 @@ export class Socket {
     if (!client || !token) return;
 
     this.connection = client.openSocket({ token }, () => this.credentials.refused.next());
-    this.connection.onAny((name: string, payload: unknown) => this.events.next({ name, payload }));
+    this.connection.onAny((name: string, payload: unknown) =>
+      this.events.next(
+        viewedGroup && ROW_EVENTS.includes(name)
+          ? { name: 'view:changed', payload: { spreadMs: 0 } }
+          : { name, payload },
+      ),
+    );
     this.connection.on('connect', () => {
       this.open.set(true);
       this.opened.next();

@@ -2,6 +2,7 @@ import { inject, Injectable, untracked } from '@angular/core';
 import * as idb from 'idb-keyval';
 import { Credentials } from '../net/credentials';
 import { preferences } from './preferences';
+import { forgetViewedGroup, viewedGroup } from '../net/viewed-group';
 
 /**
  * - `list`: Preferences, or IndexedDB once that is full.
@@ -15,15 +16,16 @@ const MOVED = { movedToIndexedDb: true };
 
 const hasMoved = (value: unknown): boolean => value instanceof Object && 'movedToIndexedDb' in value;
 
-/** What this device keeps for the signed-in user. Storage that fails acts as empty. */
+/** What this device keeps for the signed-in user. Storage that fails acts as empty, and so does all while a group is viewed. */
 @Injectable({ providedIn: 'root' })
 export class DeviceCache {
   private readonly credentials = inject(Credentials);
   /** The newest write of each key, which a slower, older one must not undo. */
   private readonly latest = new Map<string, symbol>();
-  private closed = false;
+  private closed = viewedGroup !== null;
 
   async get<Value>(name: string, shelf: Shelf = 'list'): Promise<Value | undefined> {
+    if (viewedGroup) return undefined;
     const key = this.key(name, shelf);
     const value = shelf === 'large' ? MOVED : await preferences.get(key);
     return hasMoved(value) ? attempt(() => idb.get<Value>(key)) : (value as Value | undefined);
@@ -42,6 +44,7 @@ export class DeviceCache {
   }
 
   async remove(name: string, shelf: Shelf = 'list'): Promise<void> {
+    if (viewedGroup) return;
     const key = this.key(name, shelf);
     this.latest.delete(key);
     await (shelf === 'large' ? attempt(() => idb.del(key)) : preferences.remove(key));
@@ -49,6 +52,7 @@ export class DeviceCache {
 
   /** A file that is part of unsent work. It is stored as bytes, since Safari refuses a Blob in private windows. */
   async setFile(name: string, file: Blob | undefined): Promise<void> {
+    if (viewedGroup) return;
     const key = this.key(name, 'queue');
     await attempt(async () => {
       const bytes = await file?.arrayBuffer();
@@ -65,6 +69,7 @@ export class DeviceCache {
 
   /** The names of the user's unsent work. */
   async queueNames(): Promise<string[]> {
+    if (viewedGroup) return [];
     const prefix = this.key('', 'queue');
     const keys = await preferences.keys();
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
@@ -81,6 +86,7 @@ export class DeviceCache {
   /** Empties the cache and takes no more writes, since requests in flight would fill it again. */
   async close({ keepQueue }: { keepQueue: boolean }): Promise<void> {
     this.closed = true;
+    forgetViewedGroup();
     await preferences.removeWhere(
       (key) => key.startsWith('list:') || (!keepQueue && key.startsWith('queue:')),
     );

@@ -46,6 +46,20 @@
   <app-field [label]="'agenda.description' | t" [hint]="'agenda.descriptionHint' | t">
     <textarea dir="auto" rows="8" formControlName="description"></textarea>
   </app-field>
+  <app-group-picker
+    [label]="'groupsManage.audience' | t"
+    [hint]="
+      fields().groupIds.length ? ('groupsManage.audienceSession' | t) : ('groupsManage.audienceAll' | t)
+    "
+    [ids]="fields().groupIds"
+    (idsChange)="form.controls.groupIds.setValue($event)"
+  />
+  <app-group-picker
+    [label]="'groupsManage.planned' | t"
+    [hint]="'groupsManage.plannedHint' | t"
+    [ids]="fields().plannedGroupIds"
+    (idsChange)="form.controls.plannedGroupIds.setValue($event)"
+  />
   <ion-toggle class="row" formControlName="liveEnabled">
     <span class="row-main">
       <span class="row-title">{{ 'agenda.liveFeatures' | t }}</span>

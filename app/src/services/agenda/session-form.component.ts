@@ -25,6 +25,8 @@ import { Agenda } from '../programme/agenda.service';
 import { ClashLabels } from '../programme/clash-labels.service';
 import { SpeakerPickerComponent } from '../programme/speaker-picker.component';
 import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
+import { GroupPickerComponent } from '../groups/group-picker.component';
+import { Groups } from '../groups/groups.service';
 
 const CLASHES_NAMED = 4;
 
@@ -32,6 +34,7 @@ const CLASHES_NAMED = 4;
   selector: 'app-session-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    GroupPickerComponent,
     FieldComponent,
     LanguageTabsComponent,
     OnOffDirective,
@@ -60,6 +63,7 @@ export class SessionFormComponent {
   private readonly api = inject(Api);
   private readonly clashLabels = inject(ClashLabels);
   private readonly dialogs = inject(Dialogs);
+  private readonly groups = inject(Groups);
   private readonly navigation = inject(Navigation);
   private readonly zone = this.forum.zone;
   private readonly day = inject(AgendaDays).opening();
@@ -75,6 +79,8 @@ export class SessionFormComponent {
     start: `${this.day}T09:00`,
     end: `${this.day}T10:00`,
     speakerIds: [[] as string[]],
+    groupIds: [[] as string[]],
+    plannedGroupIds: [[] as string[]],
     liveEnabled: true,
     description: '',
   });
@@ -116,9 +122,13 @@ export class SessionFormComponent {
         start: phrase('agenda.starts'),
         end: phrase('agenda.ends'),
         speakerIds: phrase('programme.speakers'),
+        groupIds: phrase('groupsManage.audience'),
+        plannedGroupIds: phrase('groupsManage.planned'),
         description: phrase('agenda.description'),
       },
       words: {
+        groupIds: (ids) => this.groups.describe(ids),
+        plannedGroupIds: (ids) => this.groups.describe(ids),
         type: (type) => t(TYPE_LABELS[type]),
         roomId: (id) => this.agenda.room(id)?.name ?? t('programme.noRoom'),
         start: (value) => fieldLabel(value, wording()),

@@ -25,6 +25,9 @@
             <span class="badge">{{ 'programme.ended' | t }}</span>
           }
         }
+        @if (session.groupIds?.length) {
+          <app-audience-badge [groupIds]="session.groupIds" />
+        }
         <span class="label"
           >{{ typeLabels[session.type] | t }}
           @if (session.track) {

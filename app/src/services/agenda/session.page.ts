@@ -39,11 +39,13 @@ import { Agenda } from '../programme/agenda.service';
 import { Bookmarks } from '../programme/bookmarks.service';
 import { Starring } from '../programme/starring.service';
 import { TextLangPipe } from '../../lib/data/text-lang.pipe';
+import { AudienceBadgeComponent } from '../groups/audience-badge.component';
 
 @Component({
   selector: 'app-session',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    AudienceBadgeComponent,
     AvatarComponent,
     Button,
     EmptyComponent,

@@ -8,11 +8,12 @@ import { TYPE_LABELS } from '../../utils/programme/session-labels';
 import { Agenda } from '../programme/agenda.service';
 import { ProgrammeListComponent } from './programme-list.component';
 import { SessionSearch } from '../programme/session-search.service';
+import { AudienceBadgeComponent } from '../groups/audience-badge.component';
 
 @Component({
   selector: 'app-sessions-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, LinkDirective, ProgrammeListComponent, TPipe],
+  imports: [AudienceBadgeComponent, ForumTimePipe, LinkDirective, ProgrammeListComponent, TPipe],
   template: `
     <app-programme-list
       #list
@@ -49,6 +50,9 @@ import { SessionSearch } from '../programme/session-search.service';
                 <div class="meta if-narrow">
                   <bdi>{{ agenda.room(session.roomId)?.name }}</bdi>
                 </div>
+                @if (session.groupIds?.length) {
+                  <div><app-audience-badge [groupIds]="session.groupIds" /></div>
+                }
                 @if (session.cancelled) {
                   <div>
                     <span class="badge danger">{{ 'programme.cancelled' | t }}</span>

@@ -21,11 +21,15 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { Essentials } from './essentials.service';
 import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
+import { GroupPickerComponent } from '../groups/group-picker.component';
+import { Groups } from '../groups/groups.service';
+import { toSignal } from '@angular/core/rxjs-interop';
 
 @Component({
   selector: 'app-essential-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    GroupPickerComponent,
     Button,
     EmptyComponent,
     FieldComponent,
@@ -51,6 +55,12 @@ import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
           >
             <textarea dir="auto" rows="12" formControlName="body"></textarea>
           </app-field>
+          <app-group-picker
+            [label]="'groupsManage.audience' | t"
+            [hint]="groupIds().length ? ('groupsManage.audienceSome' | t) : ('groupsManage.audienceAll' | t)"
+            [ids]="groupIds()"
+            (idsChange)="form.controls.groupIds.setValue($event)"
+          />
           <app-submit class="docked" [of]="save">{{
             id() === 'new' ? ('essentials.add' | t) : ('essentials.save' | t)
           }}</app-submit>
@@ -76,13 +86,21 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
 
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
+  private readonly groups = inject(Groups);
   private readonly navigation = inject(Navigation);
 
   protected readonly source = inject(Essentials).source;
   protected readonly icon = informationCircleOutline;
   protected readonly limits = TEXT_LIMITS;
   protected readonly page = computed(() => this.source.byId().get(this.id()));
-  protected readonly form = inject(NonNullableFormBuilder).group({ title: '', body: '' });
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    title: '',
+    body: '',
+    groupIds: [[] as string[]],
+  });
+  protected readonly groupIds = toSignal(this.form.controls.groupIds.valueChanges, {
+    initialValue: [] as string[],
+  });
   protected readonly save = new Editing({
     name: 'essential',
     id: () => (this.id() === 'new' ? undefined : this.id()),
@@ -93,8 +111,13 @@ export class EssentialFormPage implements HoldsUnsavedChanges {
     body: (values) => values,
     existing: {
       record: this.page,
-      fields: ({ title, body }) => ({ title, body }),
-      labels: { title: phrase('programme.titleField'), body: phrase('programme.textField') },
+      fields: ({ title, body, groupIds = [] }) => ({ title, body, groupIds }),
+      labels: {
+        title: phrase('programme.titleField'),
+        body: phrase('programme.textField'),
+        groupIds: phrase('groupsManage.audience'),
+      },
+      words: { groupIds: (ids) => this.groups.describe(ids) },
       update: (body, id) => this.api.call('PATCH /essentials/:id', { params: { id }, body }),
     },
     create: (body, clientId) => this.api.call('POST /essentials', { body: { ...body, clientId } }),

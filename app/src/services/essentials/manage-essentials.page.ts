@@ -10,6 +10,8 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { Essentials } from './essentials.service';
 import { PageOrder } from './page-order.service';
 import { TPipe } from '../../lib/i18n/t.pipe';
+import { Groups } from '../groups/groups.service';
+import { t } from '../../lib/i18n/wording';
 
 @Component({
   selector: 'app-manage-essentials',
@@ -41,12 +43,15 @@ import { TPipe } from '../../lib/i18n/t.pipe';
 })
 export class ManageEssentialsPage {
   protected readonly essentials = inject(Essentials);
+  private readonly groups = inject(Groups);
   protected readonly order = inject(PageOrder).order;
   protected readonly icon = informationCircleOutline;
 
   protected readonly items = computed(() =>
-    this.essentials
-      .pages()
-      .map(({ id, title, body }) => ({ id, title, note: body.slice(0, 160), path: `essentials/${id}` })),
+    this.essentials.pages().map(({ id, title, body, groupIds }) => {
+      const names = this.groups.namesOf(groupIds);
+      const note = names.length > 0 ? t('groups.onlyFor', { names: { all: names } }) : body.slice(0, 160);
+      return { id, title, note, path: `essentials/${id}` };
+    }),
   );
 }

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, input, model } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import { Groups } from './groups.service';
 
 /** Chooses any number of groups. It shows nothing in a forum that has none. */
@@ -55,7 +55,8 @@ import { Groups } from './groups.service';
   `,
 })
 export class GroupPickerComponent {
-  readonly ids = model.required<string[]>();
+  readonly ids = input.required<string[]>();
+  readonly idsChange = output<string[]>();
   readonly label = input.required<string>();
   readonly hint = input('');
   readonly disabled = input(false);
@@ -67,6 +68,7 @@ export class GroupPickerComponent {
   }
 
   protected toggle(id: string): void {
-    this.ids.update((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].sort()));
+    const ids = this.ids();
+    this.idsChange.emit(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].sort());
   }
 }

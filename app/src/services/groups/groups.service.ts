@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { Group } from '@core/types/api/groups';
 import { loader } from '../../lib/data/resource';
-import { wording } from '../../lib/i18n/wording';
+import { t, wording } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 
@@ -23,6 +23,11 @@ export class Groups {
   /** For a screen that opens: another organiser or an import may have changed the groups. */
   refresh(): void {
     if (!this.source.busy()) void this.source.reload();
+  }
+
+  /** An audience in words, for a form that shows two versions of it. */
+  describe(ids: readonly string[]): string {
+    return ids.length > 0 ? this.namesOf(ids).join(', ') : t('groupsManage.noGroup');
   }
 
   namesOf(ids: readonly string[] = []): string[] {

@@ -45,6 +45,8 @@
     </form>
   }
 
+  <app-person-groups [email]="who.email" />
+
   <h3 class="strip">{{ 'helpDesk.access' | t }}</h3>
   <div appKeepFocus>
     @if (suspending()) {

@@ -21,11 +21,13 @@ import { nameOf, ROLE_CHOICES, ROLE_LABELS, signInObstacle } from '../../utils/r
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { StandingComponent } from './standing.component';
+import { PersonGroupsComponent } from '../groups/person-groups.component';
 
 /** Closes with the person when their sign-in should be shown next. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PersonGroupsComponent,
     TPipe,
     Button,
     FieldComponent,

@@ -7,6 +7,7 @@ import { Notifications } from '../../lib/device/notifications';
 import { resumed } from '../../lib/device/resumed';
 import type { Alarm, Reminder } from '../../types/reminder';
 import { planAlarms, WEB_HORIZON } from '../../utils/reminders/reminder-plan';
+import { viewedGroup } from '../../lib/net/viewed-group';
 
 /** `undefined` means not known yet, and leaves that source's alarms as they are. */
 type Source = Signal<readonly Reminder[] | undefined>;
@@ -22,7 +23,7 @@ export class Reminders {
   private readonly errors = inject(ErrorHandler);
   private readonly sources = signal<Record<string, Source>>({});
   private readonly checks = signal(0);
-  private readonly stopped = signal(false);
+  private readonly stopped = signal(viewedGroup !== null);
   /** What was set since this launch. The system may have dropped older alarms, so they are set again. */
   private scheduled = new Map<number, string>();
   private work: Promise<void> = Promise.resolve();

@@ -5,12 +5,17 @@ import { CurrentForum } from '../../lib/data/current-forum';
 import { Announcer } from '../../lib/ui/announcer';
 import { ScreenFocus } from '../../lib/ui/screen-focus';
 import { accentTokens } from '../../utils/theme/accent';
+import { ViewedGroupBarComponent } from '../groups/viewed-group-bar.component';
+import { viewedGroup } from '../../lib/net/viewed-group';
 
 @Component({
   selector: 'app-root',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [IonApp, IonRouterOutlet],
+  imports: [ViewedGroupBarComponent, IonApp, IonRouterOutlet],
   template: `
+    @defer (when viewsGroup) {
+      <app-viewed-group-bar />
+    }
     <ion-app><ion-router-outlet [animated]="false" [swipeGesture]="false" /></ion-app>
     <div class="sr-only" aria-live="polite">
       @for (message of spoken(); track message) {
@@ -20,6 +25,7 @@ import { accentTokens } from '../../utils/theme/accent';
   `,
 })
 export class AppComponent {
+  protected readonly viewsGroup = viewedGroup !== null;
   protected readonly spoken = inject(Announcer).spoken;
 
   constructor() {

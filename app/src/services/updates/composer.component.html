@@ -20,6 +20,12 @@
     @if (picture.error(); as message) {
       <p class="notice danger" role="alert">{{ message }}</p>
     }
+    <app-group-picker
+      [label]="'groupsManage.audience' | t"
+      [hint]="draft().groupIds?.length ? ('groupsManage.audienceSome' | t) : ('groupsManage.audienceAll' | t)"
+      [ids]="draft().groupIds ?? []"
+      (idsChange)="form.controls.groupIds.setValue($event)"
+    />
   </div>
 
   <h2 class="strip">{{ 'updates.delivery' | t }}</h2>
@@ -34,6 +40,14 @@
       <span class="row-title">{{ 'updates.push' | t }}</span>
       <span class="row-meta">{{
         form.controls.pushed.disabled ? ('updates.pushSent' | t) : ('updates.pushHint' | t)
+      }}</span>
+    </span>
+  </ion-toggle>
+  <ion-toggle class="row" formControlName="mailed">
+    <span class="row-main">
+      <span class="row-title">{{ 'groupsManage.mail' | t }}</span>
+      <span class="row-meta">{{
+        form.controls.mailed.disabled ? ('updates.pushSent' | t) : ('groupsManage.mailHint' | t)
       }}</span>
     </span>
   </ion-toggle>

@@ -34,11 +34,14 @@ import { fieldLabel, isoFromField, toField } from '../../utils/forms/time-field'
 import { PostComponent } from './post.component';
 import { Updates } from './updates.service';
 import { LanguageTabsComponent } from '../../lib/forms/language-tabs.component';
+import { GroupPickerComponent } from '../groups/group-picker.component';
+import { Groups } from '../groups/groups.service';
 
 @Component({
   selector: 'app-composer',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    GroupPickerComponent,
     Button,
     FieldComponent,
     LanguageTabsComponent,
@@ -65,6 +68,7 @@ export class ComposerComponent {
   private readonly api = inject(Api);
   private readonly clock = inject(Clock);
   private readonly dialogs = inject(Dialogs);
+  private readonly groups = inject(Groups);
   private readonly navigation = inject(Navigation);
   private readonly updates = inject(Updates);
   /** The default time for "Publish later". */
@@ -76,6 +80,8 @@ export class ComposerComponent {
     body: '',
     pinned: false,
     pushed: false,
+    mailed: false,
+    groupIds: [[] as string[]],
     later: false,
     publishedAt: toField(this.inAnHour, this.forum.zone()),
   });
@@ -86,10 +92,11 @@ export class ComposerComponent {
     (): boolean => this.save.record()?.scheduled === false && !this.save.gone(),
   );
   private readonly pushSent = computed((): boolean => this.isOut() && this.save.record()?.pushed === true);
+  private readonly mailSent = computed((): boolean => this.isOut() && this.save.record()?.mailed === true);
   protected readonly wentOut = computed(() => this.isOut() && this.post()?.scheduled);
   protected readonly draft = toSignal(this.form.valueChanges, { initialValue: this.form.value });
   protected readonly preview = computed(() => {
-    const { title, body = '', pinned = false } = this.draft();
+    const { title, body = '', pinned = false, groupIds } = this.draft();
     const publishedAt =
       (this.isOut() ? this.save.record()?.publishedAt : this.publishTime(this.form.getRawValue())) ||
       toIso(this.clock.time());
@@ -97,6 +104,7 @@ export class ComposerComponent {
       title: title || t('updates.yourTitle'),
       body,
       pinned,
+      groupIds,
       publishedAt,
       imageUrl: this.picture.url(),
     };
@@ -120,26 +128,32 @@ export class ComposerComponent {
       path: ['publishedAt'],
       error: problem('updates.timePassed'),
     }),
-    body: ({ title, body, pinned, pushed, ...time }) => ({
+    body: ({ title, body, pinned, pushed, mailed, groupIds, ...time }) => ({
       title,
       body,
       pinned,
       pushed: pushed || this.pushSent(),
+      mailed: mailed || this.mailSent(),
+      groupIds,
       publishedAt: this.publishTime(time),
     }),
     existing: {
       record: () => this.post() ?? undefined,
       fetch: () => this.api.call('GET /announcements/:id', this.target()),
-      fields: ({ title, body, pinned, pushed, scheduled, publishedAt }) => ({
-        ...{ title, body, pinned, pushed, later: scheduled },
+      fields: ({ title, body, pinned, pushed, mailed = false, groupIds = [], scheduled, publishedAt }) => ({
+        ...{ title, body, pinned, pushed, mailed, groupIds, later: scheduled },
         publishedAt: toField(Date.parse(publishedAt), this.forum.zone()),
       }),
       labels: {
         title: phrase('programme.titleField'),
         body: phrase('programme.textField'),
+        groupIds: phrase('groupsManage.audience'),
         publishedAt: phrase('updates.publishAt'),
       },
-      words: { publishedAt: (value) => fieldLabel(value, wording()) },
+      words: {
+        groupIds: (ids) => this.groups.describe(ids),
+        publishedAt: (value) => fieldLabel(value, wording()),
+      },
       update: (body) => this.api.call('PATCH /announcements/:id', { ...this.target(), body }),
     },
     create: (fields, clientId) => {
@@ -158,10 +172,16 @@ export class ComposerComponent {
   });
 
   constructor() {
-    effect(() => {
-      const pushSent = this.pushSent();
-      untracked(() => (pushSent ? this.form.controls.pushed.disable() : this.form.controls.pushed.enable()));
-    });
+    const { pushed, mailed } = this.form.controls;
+    for (const [control, sent] of [
+      [pushed, this.pushSent],
+      [mailed, this.mailSent],
+    ] as const) {
+      effect(() => {
+        const isSent = sent();
+        untracked(() => (isSent ? control.disable() : control.enable()));
+      });
+    }
   }
 
   protected async remove({ id }: Announcement): Promise<void> {

@@ -6,16 +6,20 @@ import { ImageDirective } from '../../lib/ui/image.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import { excerptOf } from '../../utils/text/rich-text';
 import { TextLangPipe } from '../../lib/data/text-lang.pipe';
+import { AudienceBadgeComponent } from '../groups/audience-badge.component';
 
 @Component({
   selector: 'app-post-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective, LinkDirective, TPipe, TextLangPipe],
+  imports: [AudienceBadgeComponent, ForumTimePipe, ImageDirective, LinkDirective, TPipe, TextLangPipe],
   template: `
     <a class="row" [appLink]="path() + '/' + post().id">
       <span class="row-main">
         <span class="cluster">
           <span class="label">{{ post().publishedAt | forumTime: 'moment' }}</span>
+          @if (post().groupIds?.length) {
+            <app-audience-badge [groupIds]="post().groupIds" />
+          }
           @if (post().pinned) {
             <span class="badge accent">{{ 'updates.pinned' | t }}</span>
           }

@@ -5,17 +5,21 @@ import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { ImageDirective } from '../../lib/ui/image.directive';
 import { RichTextComponent } from '../../lib/ui/rich-text.component';
 import { TextLangPipe } from '../../lib/data/text-lang.pipe';
+import { AudienceBadgeComponent } from '../groups/audience-badge.component';
 
 /** An announcement in full, as readers see it and as the composer previews it. */
 @Component({
   selector: 'app-post',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [ForumTimePipe, ImageDirective, RichTextComponent, TPipe, TextLangPipe],
+  imports: [AudienceBadgeComponent, ForumTimePipe, ImageDirective, RichTextComponent, TPipe, TextLangPipe],
   template: `
     <article class="stack pad">
       <header class="stack tight">
         <p class="cluster">
           <span class="meta">{{ post().publishedAt | forumTime: 'zoned' }}</span>
+          @if (post().groupIds?.length) {
+            <app-audience-badge [groupIds]="post().groupIds" />
+          }
           @if (post().pinned) {
             <span class="badge accent">{{ 'updates.pinned' | t }}</span>
           }
@@ -37,5 +41,7 @@ import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 })
 export class PostComponent {
   readonly post =
-    input.required<Pick<Announcement, 'title' | 'body' | 'imageUrl' | 'pinned' | 'publishedAt'>>();
+    input.required<
+      Pick<Announcement, 'title' | 'body' | 'imageUrl' | 'pinned' | 'publishedAt' | 'groupIds'>
+    >();
 }

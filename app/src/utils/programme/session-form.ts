@@ -10,6 +10,8 @@ export interface SessionFields {
   start: string;
   end: string;
   speakerIds: string[];
+  groupIds: string[];
+  plannedGroupIds: string[];
   liveEnabled: boolean;
   description: string;
 }
@@ -22,6 +24,8 @@ export const fieldsOf = (session: Session, zone: string): SessionFields => ({
   start: toField(Date.parse(session.start), zone),
   end: toField(Date.parse(session.end), zone),
   speakerIds: session.speakerIds,
+  groupIds: session.groupIds ?? [],
+  plannedGroupIds: session.plannedGroupIds ?? [],
   liveEnabled: session.liveEnabled,
   description: session.description,
 });

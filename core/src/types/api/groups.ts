@@ -41,6 +41,7 @@ export const groupsApi = {
     query: z.object({ member: email.optional() }),
     response: z.array(group),
   },
+  'GET /groups/:id': { summary: 'One group', access: 'organiser', response: group },
   'POST /groups': {
     summary: 'Add a group',
     access: 'organiser',

@@ -11,6 +11,7 @@ import { addSampleGroups } from './groups.sample';
 export const groups: Feature = {
   routes: {
     'GET /groups': (ctx, { query }) => listGroups(ctx.db, query.member),
+    'GET /groups/:id': (ctx, { params }) => getGroup(ctx.db, params.id),
     'POST /groups': (ctx, call) =>
       sendOnce(ctx, 'group', call, {
         create: (claim, body) => createGroup(ctx, body, claim),
