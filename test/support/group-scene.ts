@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import type { Person, TestForum } from './forum';
+import type { NewPerson, Person, TestForum } from './forum';
 import { SECRET, SecretScene } from './leaks';
 import { addLiveSession } from './live';
 
@@ -29,6 +29,14 @@ export class GroupScene extends SecretScene {
     return made;
   }
 
+  /** Everyone whom a call needs is a member. */
+  override async person(details?: NewPerson) {
+    const person = await super.person(details);
+    const params = { id: (await this.audience())[0]!, email: person.email };
+    await this.forum.organiser.call('PUT /groups/:id/members/:email', { params });
+    return person;
+  }
+
   override async session(details?: object) {
     return super.session({ ...details, groupIds: await this.audience() });
   }
@@ -40,7 +48,10 @@ export class GroupScene extends SecretScene {
   }
 
   async memberOfAnotherGroup() {
-    const [person, { id }] = [await this.person(), await this.add('POST /groups', { name: 'Press' })];
+    const [person, { id }] = [
+      await this.forum.addPerson(),
+      await this.add('POST /groups', { name: 'Press' }),
+    ];
     await this.host.call('PUT /groups/:id/members/:email', { params: { id, email: person.email } });
     return this.onOtherNode(person);
   }
@@ -58,7 +69,7 @@ export class GroupScene extends SecretScene {
   }
 
   private async audience() {
-    this.groupId ??= (await this.host.call('POST /groups', { body: { name: 'Delegation' } })).id;
+    this.groupId ??= (await this.forum.organiser.call('POST /groups', { body: { name: 'Delegation' } })).id;
     return [this.groupId];
   }
 

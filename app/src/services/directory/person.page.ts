@@ -41,6 +41,7 @@ const SAVED_CARD_ONLY = {
   link: null,
   interests: [],
   speakerId: null,
+  groups: [],
   blocked: false,
   acceptsConnections: false,
   acceptsMeetings: false,
