@@ -30,6 +30,10 @@ const EDITS: Partial<Record<keyof Contract, Row>> = {
     values: ['08', '09', '10'].map((hour) => `2027-05-05T${hour}:00:00.000Z`),
   },
   'PATCH /rooms/:id': { make: () => scene.add('POST /rooms', { name: `Room ${++rooms}` }), field: 'name' },
+  'PATCH /session-types/:id': {
+    make: () => scene.add('POST /session-types', { name: `Type ${++rooms}` }),
+    field: 'name',
+  },
   'PATCH /speakers/:id': { make: () => scene.add('POST /speakers', { name: 'Ada' }), field: 'title' },
   'PATCH /announcements/:id': { make: () => scene.add('POST /announcements', { title: 'A' }), field: 'body' },
   'PATCH /essentials/:id': {

@@ -21,3 +21,5 @@ export const editSession = (forum: TestForum, { id }: { id: string }, body: obje
 
 export const star = (person: Client, { id }: { id: string }, body?: object) =>
   person.call('PUT /bookmarks/:sessionId', { params: { sessionId: id }, body });
+
+export const PDF = { name: 'slides.pdf', content: Buffer.from('%PDF-1.7\nSlides\n%%EOF') };

@@ -20,7 +20,7 @@ export function startCommand(
 ): RunningCommand {
   const child = spawn(process.execPath, [program, ...args], {
     cwd,
-    env: { PATH: process.env['PATH'], ...env },
+    env: { PATH: process.env['PATH'], FETCH_PORTRAITS: 'listed', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';

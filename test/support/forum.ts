@@ -77,6 +77,8 @@ export class TestForum {
     if (push) [this.oneSignal, this.pushService] = await Promise.all([startOneSignal(), startPushService()]);
     const onPostgres = process.env['TEST_DATABASE'] === 'postgres' && env?.['DATABASE_URL'] === undefined;
     this.env = {
+      // Published programmes name real servers, which no test may call.
+      FETCH_PORTRAITS: 'listed',
       DATA_DIR: await mkdtemp(join(tmpdir(), 'conference-test-')),
       SMTP_URL: this.mail.url,
       PORT: '0',

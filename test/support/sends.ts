@@ -148,6 +148,7 @@ export const SENDS = {
     changed: 'applied',
   },
   'POST /rooms': named('rooms'),
+  'POST /session-types': named('sessionTypes'),
   'POST /speakers': named('speakers'),
   'POST /floors': named('floors'),
   'POST /essentials': {

@@ -27,3 +27,11 @@ export interface DayGrid {
   shortest: number;
   columns: GridColumn[];
 }
+
+/** A block that is being dragged, or moved with the keys. `from` and `to` are places among the columns. */
+export interface GridMove {
+  block: GridBlock;
+  from: number;
+  to: number;
+  minutes: number;
+}

@@ -7,11 +7,13 @@ import { forumApi } from './api/forum';
 import { groupsApi } from './api/groups';
 import { insightsApi } from './api/insights';
 import { liveApi, liveClientEvents } from './api/live';
+import { materialsApi } from './api/materials';
 import { meetingsApi } from './api/meetings';
 import { operationsApi } from './api/operations';
 import { participantsApi } from './api/participants';
 import { peopleApi } from './api/people';
 import { pollsApi } from './api/polls';
+import { programmeToolsApi } from './api/programme-tools';
 import { pushApi } from './api/push';
 import { questionsApi } from './api/questions';
 import { scheduleApi } from './api/schedule';
@@ -32,11 +34,13 @@ export const contract = {
   ...groupsApi,
   ...insightsApi,
   ...liveApi,
+  ...materialsApi,
   ...meetingsApi,
   ...operationsApi,
   ...participantsApi,
   ...peopleApi,
   ...pollsApi,
+  ...programmeToolsApi,
   ...pushApi,
   ...questionsApi,
   ...scheduleApi,

@@ -18,9 +18,12 @@ export function isPublicAddress(address: string): boolean {
 const hostAndPort = ({ hostname, port, protocol }: URL): string =>
   `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`;
 
+export const isListedHost = (fetchHosts: string[], url: URL): boolean =>
+  fetchHosts.includes(hostAndPort(url));
+
 /** Allows public hosts over TLS, and whatever `FETCH_HOSTS` lists. */
 export function fetchRule({ fetchHosts }: Pick<Settings, 'fetchHosts'>): FetchRule {
-  const isListed = (url: URL): boolean => fetchHosts.includes(hostAndPort(url));
+  const isListed = (url: URL): boolean => isListedHost(fetchHosts, url);
   return {
     requireUrl(url) {
       if (!['http:', 'https:'].includes(url.protocol) || url.username || url.password)

@@ -12,6 +12,8 @@ export type Holder = Pick<Actor, 'registrationId'>;
 /** Limits past which a request is refused. A name is part of its counters' keys, so it must not change. */
 const REFUSING = {
   photos: { limit: 30, window: HOUR, refusal: phrase('refusal.manyPhotos') },
+  /** A speaker's changes to links and files. */
+  materials: { limit: 120, window: HOUR, refusal: phrase('refusal.manyMaterials') },
   exports: {
     limit: PEOPLE_LIMITS.exportsPerHour,
     window: HOUR,

@@ -8,11 +8,14 @@ export interface SessionValues {
   title: string;
   description: string;
   type: SessionType;
+  ownTypeId?: string | null;
   track: string | null;
   roomId: string | null;
   start: number;
   end: number;
   speakerIds: string[];
+  /** Those of `speakerIds` who chair it. */
+  chairIds?: string[];
   liveEnabled: boolean;
   cancelled: boolean;
   /** The groups that it is for, sorted. With none, it is for everyone. */
@@ -26,6 +29,8 @@ export interface SessionValues {
 
 export interface StoredSession extends SessionValues, Translatable {
   id: string;
+  /** The name of its own type. */
+  typeName?: string;
   updatedAt: number;
   edits: SessionEdit[];
 }
@@ -57,6 +62,7 @@ export interface ChangedSessions {
 }
 
 export type StoredRoom = ProgrammeTables['rooms'];
+export type StoredType = ProgrammeTables['sessionTypes'];
 export type StoredSpeaker = ProgrammeTables['speakers'];
 
 /** A room or speaker as a request gives it. */

@@ -3,7 +3,8 @@ import type { Text } from '@core/types/messages/phrase';
 import type { Translatable, Translations } from '@core/types/translations';
 import type { EntryProblem } from './programme-file';
 import type { FoundEdit } from './hand-edit';
-import type { SessionValues } from './agenda';
+import type { SessionValues, StoredType } from './agenda';
+import type { SessionLink } from '@core/types/api/materials';
 
 /**
  * A session as its file last had it: the base of the three-way comparison. Rooms and speakers are kept under
@@ -12,6 +13,9 @@ import type { SessionValues } from './agenda';
 export interface ImportedSession extends Omit<SessionValues, 'description'> {
   descriptionDigest: string;
   room: string | null;
+  /** The file's word that named `ownTypeId`, so that renaming the type keeps its sessions. */
+  kind?: string;
+  links?: SessionLink[];
   /** Digests of the file's key and name for each. */
   speakers: { key: string; name: string }[];
   /** The fields in which a hand edit was kept over the file's change. The next import offers that change again. */
@@ -40,6 +44,8 @@ export interface SpeakerValues {
 export interface KnownSpeaker extends SpeakerValues {
   id: string;
   translations?: string | null;
+  photoId?: string | null;
+  photoSource?: string | null;
   /** The participant that an organiser linked. */
   email: string | null;
 }
@@ -51,7 +57,7 @@ export interface SpeakerOrigin {
   speakerId: string;
   /** The file's address only suggests a link; an organiser confirms it. */
   email: string | null;
-  imported: Omit<SpeakerValues, 'bio'> & { bioDigest: string; held?: string[] };
+  imported: Omit<SpeakerValues, 'bio'> & { bioDigest: string; photoDigest?: string; held?: string[] };
 }
 
 export interface StoredSource {
@@ -71,6 +77,9 @@ export interface StoredProgramme {
   deleted: ImportRecord[];
   rooms: { id: string; name: string; translations?: string | null }[];
   tracks?: Map<string, Translations | undefined>;
+  ownTypes?: StoredType[];
+  /** By session id. */
+  links?: Map<string, SessionLink[]>;
   speakers: KnownSpeaker[];
   origins: SpeakerOrigin[];
 }
@@ -98,7 +107,16 @@ export interface TranslationWrite {
   patch: Translations;
 }
 
+/** A speaker's id, and the address of the photo to fetch for them. */
+export interface Portrait {
+  id: string;
+  url: string;
+}
+
 export interface ImportWrites {
+  /** All links of each session whose links change. */
+  links: [sessionId: string, links: SessionLink[]][];
+  portraits: Portrait[];
   translations: TranslationWrite[];
   newRooms: { id: string; name: string }[];
   newSpeakers: (SpeakerValues & { id: string })[];

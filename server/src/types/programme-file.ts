@@ -2,6 +2,7 @@ import type { SessionType } from '@core/types/api/agenda';
 import type { AgendaFormat, DateOrder } from '@core/types/api/agenda-import';
 import type { Text } from '@core/types/messages/phrase';
 import type { Translations } from '@core/types/translations';
+import type { SessionLink } from '@core/types/api/materials';
 
 /** What a reader needs to know besides the file. */
 export interface ReadSettings {
@@ -20,7 +21,17 @@ export interface RawSpeaker {
   title?: string;
   organisation?: string;
   bio?: string;
+  photoUrl?: string;
+  /** They chair this entry rather than speak in it. */
+  chair?: boolean;
   translations?: Record<string, Pick<RawSpeaker, 'title' | 'organisation' | 'bio'>>;
+}
+
+export interface RawLink {
+  url: string;
+  title?: string;
+  /** The file's own word for what it leads to. */
+  kind?: string;
 }
 
 /** Epoch milliseconds, or the reason why the file gives none. */
@@ -39,6 +50,7 @@ export interface RawEntry {
   track: string;
   room: string;
   speakers: RawSpeaker[];
+  links?: RawLink[];
   timing: Timing;
   cancelled?: boolean;
   /** By language. */
@@ -66,6 +78,7 @@ export interface FileSpeaker {
   title: string | null;
   organisation: string | null;
   bio: string;
+  photoUrl?: string;
   translations?: Translations;
 }
 
@@ -74,11 +87,16 @@ export interface FileEntry {
   title: string;
   description: string;
   type: SessionType;
+  /** The file's word for the type, which may be the name of an own type. */
+  kind?: string;
   track: string | null;
   room: string | null;
   start: number;
   end: number;
   speakers: FileSpeaker[];
+  /** The keys of those among `speakers` who chair it. */
+  chairs?: string[];
+  links?: SessionLink[];
   cancelled: boolean;
   translations?: Translations;
   roomTranslations?: Translations;

@@ -17,6 +17,8 @@ export interface Settings {
   pushTimeout: number;
   /** The `host:port` pairs that may be fetched although they are private or have no TLS. */
   fetchHosts: string[];
+  /** Whether imported portraits are fetched from any allowed host, or only from `fetchHosts`. */
+  fetchPortraits: 'all' | 'listed';
   /** How long one fetch of a linked source may take. */
   fetchTimeout: number;
   /** The team id and bundle id of the iOS app, joined by a dot. */

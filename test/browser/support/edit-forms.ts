@@ -247,6 +247,28 @@ export const FORMS: FormRow[] = [
 
   { name: 'session', variant: 'new', prepare: at('/manage/new-session'), label: 'Description' },
   { name: 'speaker', variant: 'new', prepare: at('/manage/new-speaker'), label: 'Bio' },
+  {
+    name: 'session-type',
+    prepare: async (forum) => ({
+      id: (await add(forum, 'POST /session-types', { name: 'first@example.org' })).id,
+      at: ['/manage/session-types', /@example.org/],
+    }),
+    label: 'Name',
+    edits: {
+      button: 'Save type',
+      write: 'PATCH /session-types/:id',
+      read: 'GET /session-types',
+      field: 'name',
+      other: { basedOn: 'panel' },
+    },
+  },
+  {
+    name: 'link',
+    prepare: async (forum) => ({
+      at: [`/agenda/session-materials/${(await addLiveSession(forum)).id}`, 'New link'],
+    }),
+    label: 'Title (optional)',
+  },
   { name: 'room', variant: 'new', prepare: at('/manage/rooms', 'New room'), label: 'Name' },
   { name: 'essential', variant: 'new', prepare: at('/manage/essentials/new'), label: 'Text' },
   { name: 'announcement', variant: 'new', prepare: at('/manage/announcements/new'), label: 'Text' },

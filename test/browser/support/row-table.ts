@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { PDF } from '../../support/agenda';
 import type { Person } from '../../support/forum';
 import { addOpenPoll, ask, draftPoll, review, say } from '../../support/live';
 import { PICTURE, type Scene } from '../../support/scene';
@@ -36,6 +37,8 @@ const at =
   (...screen: Screen) =>
   () =>
     screen;
+
+const materials = (scene: Scene): Screen => [`/agenda/session-materials/${scene.sessionId}`];
 
 const question = async (scene: Scene, name: string) => ask(await scene.person(), scene.sessionId, name);
 const approved = async (scene: Scene, name: string) =>
@@ -247,6 +250,26 @@ const manage: Record<string, RowCase> = {
     add: (scene, name) => scene.add('POST /rooms', { name }),
     ...{ screen: at('/manage/rooms'), control: /^Row/, does: 'opens' },
   },
+  'Open a session type': {
+    lists: ['session-types.page type'],
+    add: (scene, name) => scene.add('POST /session-types', { name }),
+    ...{ screen: at('/manage/session-types'), control: /^Row/, does: 'opens' },
+  },
+  'Remove a link': {
+    lists: ['session-materials.page link'],
+    add: ({ host, sessionId: id }, title) =>
+      host.call('PUT /sessions/:id/links', {
+        ...on({ id }),
+        body: { title, url: `https://example.org/${title}` },
+      }),
+    ...{ screen: materials, control: /^Remove Row/, does: /links(\?|$)/ },
+  },
+  'Delete a file': {
+    lists: ['session-materials.page file'],
+    add: ({ host, sessionId: id }, name) =>
+      host.call('POST /sessions/:id/files', { ...on({ id }), file: { ...PDF, name } }),
+    ...{ screen: materials, control: /^Remove Row/, does: 'opens' },
+  },
   'Undo a delay': {
     lists: ['running-late.page delay'],
     add: async (scene, title) =>
@@ -337,6 +360,10 @@ export const CHOICE_LISTS = [
   'settings-form.component swatch',
   'side-menu.component entry',
   'side-menu.component group',
+  'day-grid.component block',
+  'day-grid.component column',
+  'session-materials.component file',
+  'sessions-manage.page session',
   'slot-grid.component slot',
 ];
 

@@ -116,6 +116,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
   },
   'POST /sessions': manage('new-session', 'Title', 'Add session'),
   'POST /rooms': manage('rooms', 'Name', 'Add room', 'New room'),
+  'POST /session-types': manage('session-types', 'Name', 'Add type', 'New type'),
   'POST /speakers': manage('new-speaker', 'Name', 'Add speaker'),
   'POST /floors': manage('floors', 'Name', 'Add floor', 'New floor'),
   'POST /groups': manage('groups/new', 'Name', 'Add group'),

@@ -69,8 +69,8 @@
         (change)="type.set(typeBox.value)"
       >
         <option value="">{{ 'agenda.allTypes' | t }}</option>
-        @for (name of types(); track name) {
-          <option [value]="name">{{ typeLabels[name] | t }}</option>
+        @for (option of types(); track option.value) {
+          <option [value]="option.value">{{ option.label }}</option>
         }
       </select>
     </div>
@@ -101,10 +101,12 @@
   } @else if (items().length > 0) {
     <app-virtual-list [items]="items()" [jump]="jump()">
       <ng-template let-item>
-        @if (item.header) {
+        @if (item.label) {
+          <h2 class="strip">{{ label(item.label) }}</h2>
+        } @else if (item.header) {
           <app-time-strip [start]="item.start" [sessions]="item.sessions" [dated]="allDays()" />
         } @else {
-          <app-session-row [session]="item.session" />
+          <app-session-row [session]="item.session" [dated]="item.dated" />
         }
       </ng-template>
     </app-virtual-list>
@@ -125,7 +127,7 @@
             <a class="plain-button quiet" appLink="new-session">{{ 'agenda.addASession' | t }}</a>
           }
         </app-empty>
-      } @else if (allDays() && filteredOut() === 0) {
+      } @else if (allDays() && !anyFound()) {
         <app-empty
           [heading]="'programme.noMatch' | t"
           [text]="'agenda.fewerWords' | t"

@@ -15,7 +15,7 @@ import { Router } from '@angular/router';
 import { SESSION_TYPES } from '@core/types/limits/agenda';
 import { calendarClearOutline, close, searchOutline, star, starOutline } from 'ionicons/icons';
 import { TPipe } from '../../lib/i18n/t.pipe';
-import { wording } from '../../lib/i18n/wording';
+import { t, wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -29,7 +29,7 @@ import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
 import { SegmentsComponent } from '../../lib/ui/segments.component';
 import { type ListPlace, VirtualListComponent } from '../../lib/ui/virtual-list.component';
-import type { Session } from '../../types/agenda';
+import type { AgendaItem, ResultItem, Session } from '../../types/agenda';
 import { agendaItems, indexOfNow } from '../../utils/programme/agenda-days';
 import { TYPE_LABELS } from '../../utils/programme/session-labels';
 import { MyDayComponent } from '../meetings/my-day.component';
@@ -43,6 +43,8 @@ import { SessionRowComponent } from '../programme/session-row.component';
 import { SessionSearch } from '../programme/session-search.service';
 import { TimeStripComponent } from '../programme/time-strip.component';
 import { Sync } from '../../lib/data/sync';
+import { resultItems } from '../../utils/programme/search-results';
+import type { PlainKey } from '@core/types/messages/phrase';
 
 @Component({
   selector: 'app-agenda',
@@ -84,7 +86,7 @@ export class AgendaPage {
   private readonly myDay = viewChild<{ planned(): boolean }>('myDay');
 
   protected readonly icons = { calendarClearOutline, close, searchOutline, star, starOutline };
-  protected readonly typeLabels = TYPE_LABELS;
+  protected readonly label = (key: PlainKey): string => t(key);
   protected readonly settled = signal(false);
 
   protected readonly chosenDay = signal('');
@@ -102,10 +104,9 @@ export class AgendaPage {
   protected readonly query = signal('');
   protected readonly allDays = computed(() => this.query().trim() !== '');
   protected readonly narrowed = computed(() => this.track() !== '' || this.type() !== '' || this.allDays());
-  /** Sessions that match the words, and that a filter hides. */
-  protected readonly filteredOut = computed(() =>
-    this.allDays() ? this.search.find(this.query()).length : 0,
-  );
+  private readonly found = computed(() => (this.allDays() ? this.search.ranked(this.query()) : undefined));
+  /** Whether any session matches the words, though a filter may hide it. */
+  protected readonly anyFound = computed(() => Object.values(this.found() ?? {}).flat().length > 0);
   protected readonly myDayShown = computed(
     () => this.onlyMine() && !this.narrowed() && this.agenda.ready() && !!this.myDay()?.planned(),
   );
@@ -113,23 +114,35 @@ export class AgendaPage {
   protected readonly tracks = computed(() =>
     this.settled() ? [...this.agenda.tracks()].sort(wording().compare) : this.agenda.tracks(),
   );
-  protected readonly types = computed(() =>
-    SESSION_TYPES.filter((type) => this.agenda.sessions().some((session) => session.type === type)),
-  );
+  /** The plain types in use, and then the organisers' own. */
+  protected readonly types = computed(() => {
+    const names = new Map(this.agenda.sessions().map((each) => [each.ownTypeId ?? each.type, each.typeName]));
+    return [
+      ...SESSION_TYPES.filter((type) => names.has(type)).map((type) => ({
+        value: type,
+        label: t(TYPE_LABELS[type]),
+      })),
+      ...[...names].flatMap(([value, label]) => (label ? { value, label } : [])),
+    ];
+  });
 
-  private readonly shown = computed(() => {
+  protected readonly items = computed((): ResultItem[] => {
     const [track, type, onlyMine] = [this.track(), this.type(), this.onlyMine()];
     const passes = (session: Session): boolean =>
       (!track || session.track === track) &&
-      (!type || session.type === type) &&
+      (!type || (session.ownTypeId ?? session.type) === type) &&
       (!onlyMine || this.bookmarks.has(session.id));
-    const day = this.allDays()
-      ? { sessions: this.search.find(this.query()), continuing: [] }
-      : this.days.byDate().get(this.day());
-    return { sessions: day?.sessions.filter(passes) ?? [], continuing: day?.continuing.filter(passes) ?? [] };
+    const found = this.found();
+    if (found)
+      return resultItems({
+        inTitle: found.inTitle.filter(passes),
+        inDetails: found.inDetails.filter(passes),
+        inDescription: found.inDescription.filter(passes),
+      });
+    const { sessions = [], continuing = [] } = this.days.byDate().get(this.day()) ?? {};
+    return agendaItems({ sessions: sessions.filter(passes), continuing: continuing.filter(passes) });
   });
-  protected readonly items = computed(() => agendaItems(this.shown()));
-  protected readonly count = computed(() => this.shown().sessions.length + this.shown().continuing.length);
+  protected readonly count = computed(() => this.items().filter(({ header }) => !header).length);
 
   private readonly jumps = signal(0);
   /** The scroll position when search was opened. Changing the day or a filter resets it. */
@@ -144,7 +157,7 @@ export class AgendaPage {
       choice();
     if (this.allDays()) return { index: 0 };
     const atNow = this.day() === untracked(this.days.current);
-    const index = atNow ? indexOfNow(untracked(this.items), this.clock.now()) : 0;
+    const index = atNow ? indexOfNow(untracked(this.items) as AgendaItem[], this.clock.now()) : 0;
     return { ...(untracked(this.beforeSearch) ?? { index }) };
   });
 
@@ -166,7 +179,7 @@ export class AgendaPage {
   protected openSearch(): void {
     this.beforeSearch.set(this.list()?.place());
     this.searching.set(true);
-    afterNextRender(() => setTimeout(this.search.texts), { injector: this.injector });
+    afterNextRender(() => setTimeout(() => this.search.prepare()), { injector: this.injector });
   }
 
   protected closeSearch(): void {

@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import type { Route } from '@angular/router';
-import { easelOutline, listOutline, micOutline } from 'ionicons/icons';
+import { easelOutline, listOutline, micOutline, pricetagsOutline } from 'ionicons/icons';
 import { organiser } from '../../guards/role.guard';
 import { unsavedChanges } from '../../guards/unsaved-changes.guard';
 import { Sync } from '../../lib/data/sync';
@@ -37,14 +37,33 @@ export const agendaFeature: Feature = {
         path: 'speakers',
         loadComponent: () => import('./speakers-manage.page').then((m) => m.SpeakersManagePage),
       },
+      {
+        path: 'session-types',
+        loadComponent: () => import('./session-types.page').then((m) => m.SessionTypesPage),
+      },
       { path: 'rooms', loadComponent: () => import('./rooms-manage.page').then((m) => m.RoomsManagePage) },
     ],
   },
   details: [
     { path: 'session/:id', loadComponent: () => import('./session.page').then((m) => m.SessionPage) },
     { path: 'speaker/:id', loadComponent: () => import('./speaker.page').then((m) => m.SpeakerPage) },
+    { path: 'line-up', loadComponent: () => import('./line-up.page').then((m) => m.LineUpPage) },
+    {
+      path: 'session-materials/:id',
+      loadComponent: () => import('./session-materials.page').then((m) => m.SessionMaterialsPage),
+    },
     ...editor('session', () => import('./session-edit.page').then((m) => m.SessionEditPage)),
     ...editor('speaker', () => import('./speaker-edit.page').then((m) => m.SpeakerEditPage)),
+  ],
+  more: [
+    {
+      group: 'menu.atForum',
+      order: 5,
+      label: 'menu.lineUp',
+      hint: 'menu.lineUpHint',
+      icon: micOutline,
+      path: 'line-up',
+    },
   ],
   manage: [
     {
@@ -72,6 +91,14 @@ export const agendaFeature: Feature = {
       hint: 'menu.roomsHint',
       icon: easelOutline,
       path: 'rooms',
+    },
+    {
+      group: 'menu.programme',
+      order: 35,
+      label: 'menu.sessionTypes',
+      hint: 'menu.sessionTypesHint',
+      icon: pricetagsOutline,
+      path: 'session-types',
     },
   ],
   writes: { star: () => import('../programme/bookmarks.service').then((m) => m.Bookmarks) },

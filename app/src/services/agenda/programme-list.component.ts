@@ -47,6 +47,7 @@ const LABELS = {
     <app-page wide [heading]="heading()" [eyebrow]="eyebrow()" [refreshes]="[source()]">
       <app-new-button actions [label]="labels().add | t" [link]="'new-' + noun()" />
       <app-search toolbar class="above-list" [label]="labels().find | t" [(value)]="query" />
+      <ng-content select="[tools]" ngProjectAs="[toolbar]" />
       <p class="sr-only" role="status">{{ query() && (labels().found | t: { count: found().length }) }}</p>
       @if (found().length > 0) {
         <ng-content />
@@ -77,7 +78,7 @@ export class ProgrammeListComponent<Row> {
   protected readonly searchIcon = searchOutline;
   protected readonly query = signal('');
   protected readonly limit = rowLimit(this.query);
-  protected readonly found = computed(() => this.search().find(this.query()));
 
+  readonly found = computed(() => this.search().find(this.query()));
   readonly shown = computed(() => this.found().slice(0, this.limit()));
 }

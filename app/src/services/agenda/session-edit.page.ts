@@ -11,11 +11,12 @@ import { PageComponent } from '../../lib/ui/page.component';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Agenda } from '../programme/agenda.service';
 import { SessionFormComponent } from './session-form.component';
+import { LinkDirective } from '../../lib/ui/link.directive';
 
 @Component({
   selector: 'app-session-edit',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, LoadStateComponent, PageComponent, SessionFormComponent, TPipe],
+  imports: [Button, LinkDirective, LoadStateComponent, PageComponent, SessionFormComponent, TPipe],
   template: `
     <app-page
       back="/manage/sessions"
@@ -27,6 +28,11 @@ import { SessionFormComponent } from './session-form.component';
         }
         <app-session-form class="stack pad" [session]="session.value() ?? undefined" />
         @if (!editor()?.save?.gone() && id(); as id) {
+          <div class="pad">
+            <ion-button fill="outline" expand="block" [appLink]="'session-materials/' + id">{{
+              'materials.edit' | t
+            }}</ion-button>
+          </div>
           <div class="pad pair">
             <ion-button fill="outline" (click)="setCancelled(id, !cancelled())">
               {{ cancelled() ? ('agenda.restoreSession' | t) : ('agenda.cancelSession' | t) }}

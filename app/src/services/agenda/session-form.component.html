@@ -20,8 +20,8 @@
     </app-field>
     <app-field [label]="'programme.type' | t">
       <select formControlName="type" (change)="followType()">
-        @for (type of types; track type) {
-          <option [value]="type">{{ typeLabels[type] | t }}</option>
+        @for (type of ownTypes.options(); track type.value) {
+          <option [value]="type.value">{{ type.label }}</option>
         }
       </select>
     </app-field>
@@ -34,7 +34,12 @@
       <option [value]="track"></option>
     }
   </datalist>
-  <app-speaker-picker [ids]="fields().speakerIds" (idsChange)="setSpeakers($event)" />
+  <app-speaker-picker
+    [ids]="fields().speakerIds"
+    [chairIds]="fields().chairIds"
+    (idsChange)="setSpeakers($event)"
+    (chairIdsChange)="form.controls.chairIds.setValue($event)"
+  />
   @if (clashes().length > 0) {
     <div class="notice cue" role="status">
       <strong>{{ 'agenda.atThisTime' | t }}</strong>

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { phrase } from '@core/types/messages/phrase';
-import { type Session, SESSION_TYPES, sessionPatch, type SessionType } from '@core/types/api/agenda';
+import { type Session, sessionPatch } from '@core/types/api/agenda';
 import { HOUR } from '@core/types/limits/common';
 import { TRANSLATED_FIELDS } from '@core/types/limits/translations';
 import { OnOffDirective } from '../../lib/ui/choice.directives';
@@ -19,7 +19,8 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { draftLabel } from '../../utils/forms/draft-label';
 import { fieldsOf, requestOf } from '../../utils/programme/session-form';
 import { fieldLabel, fromField, toField } from '../../utils/forms/time-field';
-import { TYPE_LABELS } from '../../utils/programme/session-labels';
+import { chosenType } from '../../utils/programme/type-choice';
+import { OwnTypes } from '../programme/own-types.service';
 import { AgendaDays } from '../programme/agenda-days.service';
 import { Agenda } from '../programme/agenda.service';
 import { ClashLabels } from '../programme/clash-labels.service';
@@ -43,6 +44,7 @@ const CLASHES_NAMED = 4;
     SubmitComponent,
     TPipe,
   ],
+  providers: [OwnTypes],
   templateUrl: './session-form.component.html',
   styles: `
     .times {
@@ -59,6 +61,7 @@ export class SessionFormComponent {
   readonly session = input<Session>();
 
   protected readonly agenda = inject(Agenda);
+  protected readonly ownTypes = inject(OwnTypes);
   protected readonly forum = inject(CurrentForum);
   private readonly api = inject(Api);
   private readonly clashLabels = inject(ClashLabels);
@@ -73,7 +76,7 @@ export class SessionFormComponent {
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     title: '',
-    type: 'talk' as SessionType,
+    type: 'talk',
     track: '',
     roomId: '',
     start: `${this.day}T09:00`,
@@ -81,12 +84,11 @@ export class SessionFormComponent {
     speakerIds: [[] as string[]],
     groupIds: [[] as string[]],
     plannedGroupIds: [[] as string[]],
+    chairIds: [[] as string[]],
     liveEnabled: true,
     description: '',
   });
 
-  protected readonly types = SESSION_TYPES;
-  protected readonly typeLabels = TYPE_LABELS;
   protected readonly fields = toSignal(this.form.valueChanges.pipe(map(() => this.form.getRawValue())), {
     initialValue: this.form.getRawValue(),
   });
@@ -122,6 +124,7 @@ export class SessionFormComponent {
         start: phrase('agenda.starts'),
         end: phrase('agenda.ends'),
         speakerIds: phrase('programme.speakers'),
+        chairIds: phrase('programme.chairs'),
         groupIds: phrase('groupsManage.audience'),
         plannedGroupIds: phrase('groupsManage.planned'),
         description: phrase('agenda.description'),
@@ -129,10 +132,11 @@ export class SessionFormComponent {
       words: {
         groupIds: (ids) => this.groups.describe(ids),
         plannedGroupIds: (ids) => this.groups.describe(ids),
-        type: (type) => t(TYPE_LABELS[type]),
+        type: (type) => this.ownTypes.labelOf(type),
         roomId: (id) => this.agenda.room(id)?.name ?? t('programme.noRoom'),
         start: (value) => fieldLabel(value, wording()),
         end: (value) => fieldLabel(value, wording()),
+        chairIds: (ids) => this.agenda.speakerNames({ speakerIds: ids }),
         speakerIds: (ids) => this.agenda.speakerNames({ speakerIds: ids }),
       },
       update: (body, id) => this.api.call('PATCH /sessions/:id', { params: { id }, body }),
@@ -164,7 +168,8 @@ export class SessionFormComponent {
 
   protected followType(): void {
     const { type, liveEnabled } = this.form.controls;
-    if (!this.session() && liveEnabled.pristine) liveEnabled.setValue(type.value !== 'break');
+    if (!this.session() && liveEnabled.pristine)
+      liveEnabled.setValue(chosenType(type.value).type !== 'break');
   }
 
   protected setSpeakers(ids: string[]): void {

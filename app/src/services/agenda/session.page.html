@@ -29,7 +29,7 @@
           <app-audience-badge [groupIds]="session.groupIds" />
         }
         <span class="label"
-          >{{ typeLabels[session.type] | t }}
+          ><bdi>{{ session.typeName ?? (typeLabels[session.type] | t) }}</bdi>
           @if (session.track) {
             · <bdi>{{ session.track }}</bdi>
           }
@@ -87,6 +87,17 @@
     }
 
     <div class="cluster buttons" [class.docked]="state !== 'ended'">
+      @if (watchLink(materials.of(session.id).links, state); as link) {
+        <ion-button
+          [fill]="state === 'ended' ? 'solid' : 'outline'"
+          target="_blank"
+          rel="noopener noreferrer"
+          [attr.href]="link.url"
+          ><app-icon slot="start" [icon]="icons.playOutline" />{{
+            (link.kind === 'stream' ? 'materials.watch' : 'materials.watchRecording') | t
+          }}</ion-button
+        >
+      }
       @if (joinable(session)) {
         <ion-button class="live" [appLink]="'room/' + session.id"
           ><app-icon slot="start" [icon]="icons.radioOutline" />{{ 'agenda.joinLive' | t }}</ion-button
@@ -117,13 +128,13 @@
       }
     }
 
-    @if (agenda.speakersOf(session); as speakers) {
-      @if (speakers.length > 0) {
+    @for (part of people(); track part.heading) {
+      @if (part.people.length > 0) {
         <section>
           <h3 class="strip">
-            {{ speakers.length === 1 ? ('programme.speaker' | t) : ('programme.speakers' | t) }}
+            {{ part.heading | t }}
           </h3>
-          @for (speaker of speakers; track speaker.id) {
+          @for (speaker of part.people; track speaker.id) {
             <a class="row" [appLink]="'speaker/' + speaker.id">
               <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" />
               <span class="row-main">
@@ -139,12 +150,17 @@
 
     @if (descriptions.state() !== 'ready') {
       <app-load-state prose [offlineText]="'agenda.descriptionNotSaved' | t" [source]="descriptions" />
-    } @else if (descriptions.byId().get(session.id); as text) {
+    } @else if (descriptions.byId().get(session.id)?.description; as description) {
       <section>
         <h3 class="strip">{{ 'agenda.about' | t }}</h3>
-        <app-rich-text class="pad" [text]="text.description" [attr.lang]="text | textLang: 'description'" />
+        <app-rich-text
+          class="pad"
+          [text]="description"
+          [attr.lang]="descriptions.byId().get(session.id) | textLang: 'description'"
+        />
       </section>
     }
+    <app-session-materials [sessionId]="session.id" [status]="state" />
   } @else if (agenda.ready()) {
     <app-empty
       [heading]="'agenda.sessionGone' | t"

@@ -1,5 +1,14 @@
-import { ChangeDetectionStrategy, Component, effect, inject, input, signal, untracked } from '@angular/core';
-import type { SessionStatus } from '@core/types/api/agenda';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  signal,
+  untracked,
+} from '@angular/core';
+import type { SessionStatus, Speaker } from '@core/types/api/agenda';
 import { inLiveWindow } from '@core/guards/live-window';
 import { isRatable } from '@core/guards/ratable';
 import { sessionStatusAt } from '@core/utils/live/session-status';
@@ -9,6 +18,7 @@ import {
   chevronForward,
   createOutline,
   locationOutline,
+  playOutline,
   radioOutline,
   star,
   starOutline,
@@ -40,6 +50,10 @@ import { Bookmarks } from '../programme/bookmarks.service';
 import { Starring } from '../programme/starring.service';
 import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 import { AudienceBadgeComponent } from '../groups/audience-badge.component';
+import type { PlainKey } from '@core/types/messages/phrase';
+import { watchLink } from '../../utils/programme/watch-link';
+import { SessionMaterialsComponent } from './session-materials.component';
+import { SessionMaterials } from './session-materials.service';
 
 @Component({
   selector: 'app-session',
@@ -56,6 +70,7 @@ import { AudienceBadgeComponent } from '../groups/audience-badge.component';
     LoadStateComponent,
     PageComponent,
     RichTextComponent,
+    SessionMaterialsComponent,
     SessionRatingComponent,
     TPipe,
     TextLangPipe,
@@ -68,6 +83,7 @@ export class SessionPage {
 
   protected readonly agenda = inject(Agenda);
   protected readonly bookmarks = inject(Bookmarks);
+  protected readonly materials = inject(SessionMaterials);
   protected readonly starring = inject(Starring);
   protected readonly forum = inject(CurrentForum);
   protected readonly isOrganiser = inject(Credentials).isOrganiser;
@@ -83,16 +99,26 @@ export class SessionPage {
     chevronForward,
     createOutline,
     locationOutline,
+    playOutline,
     radioOutline,
     star,
     starOutline,
     timeOutline,
   };
   protected readonly typeLabels = TYPE_LABELS;
+  protected readonly watchLink = watchLink;
   protected readonly affiliation = affiliation;
   protected readonly session = inject(Navigation).keptWhileClosing(this.id, () =>
     this.agenda.session(this.id()),
   );
+
+  protected readonly people = computed((): { heading: PlainKey; people: Speaker[] }[] => {
+    const { speakers, chairs } = this.agenda.peopleOf(this.session() ?? { speakerIds: [] });
+    return [
+      { heading: chairs.length === 1 ? 'programme.chair' : 'programme.chairs', people: chairs },
+      { heading: speakers.length === 1 ? 'programme.speaker' : 'programme.speakers', people: speakers },
+    ];
+  });
 
   constructor() {
     effect(() => {

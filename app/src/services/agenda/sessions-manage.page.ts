@@ -9,11 +9,23 @@ import { Agenda } from '../programme/agenda.service';
 import { ProgrammeListComponent } from './programme-list.component';
 import { SessionSearch } from '../programme/session-search.service';
 import { AudienceBadgeComponent } from '../groups/audience-badge.component';
+import { OnOffDirective } from '../../lib/ui/choice.directives';
+import { SelectionBarComponent } from '../programme/selection-bar.component';
+import { SessionSelection } from '../programme/session-selection.service';
 
 @Component({
   selector: 'app-sessions-manage',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AudienceBadgeComponent, ForumTimePipe, LinkDirective, ProgrammeListComponent, TPipe],
+  imports: [
+    AudienceBadgeComponent,
+    ForumTimePipe,
+    LinkDirective,
+    OnOffDirective,
+    ProgrammeListComponent,
+    SelectionBarComponent,
+    TPipe,
+  ],
+  providers: [SessionSelection],
   template: `
     <app-programme-list
       #list
@@ -26,7 +38,10 @@ import { AudienceBadgeComponent } from '../groups/audience-badge.component';
       [source]="agenda.source"
       [search]="search"
     >
-      <table class="table linked">
+      @if (agenda.sessions().length > 0) {
+        <app-selection-bar tools [offered]="list.found()" />
+      }
+      <table class="table" [class.linked]="!selection.active()">
         <thead>
           <tr>
             <th>{{ 'agenda.when' | t }}</th>
@@ -44,9 +59,18 @@ import { AudienceBadgeComponent } from '../groups/audience-badge.component';
                 {{ session.start | forumTime }}–{{ session.end | forumTime }}
               </td>
               <td>
-                <a class="row-link" [appLink]="'edit-session/' + session.id"
-                  ><bdi>{{ session.title }}</bdi></a
-                >
+                @if (selection.active()) {
+                  <ion-checkbox
+                    labelPlacement="end"
+                    [checked]="selection.has(session.id)"
+                    (ionChange)="selection.set([session.id], $event.detail.checked)"
+                    ><bdi>{{ session.title }}</bdi></ion-checkbox
+                  >
+                } @else {
+                  <a class="row-link" [appLink]="'edit-session/' + session.id"
+                    ><bdi>{{ session.title }}</bdi></a
+                  >
+                }
                 <div class="meta if-narrow">
                   <bdi>{{ agenda.room(session.roomId)?.name }}</bdi>
                 </div>
@@ -63,10 +87,10 @@ import { AudienceBadgeComponent } from '../groups/audience-badge.component';
                 <bdi>{{ agenda.room(session.roomId)?.name }}</bdi>
               </td>
               <td class="if-wide">
-                <bdi>{{ agenda.speakerNames(session) }}</bdi>
+                <bdi>{{ agenda.billing(session) }}</bdi>
               </td>
               <td class="if-wide muted">
-                {{ typeLabels[session.type] | t }}
+                <bdi>{{ session.typeName ?? (typeLabels[session.type] | t) }}</bdi>
                 @if (session.track) {
                   · <bdi>{{ session.track }}</bdi>
                 }
@@ -78,6 +102,10 @@ import { AudienceBadgeComponent } from '../groups/audience-badge.component';
     </app-programme-list>
   `,
   styles: `
+    app-selection-bar {
+      padding: var(--s2) var(--s4);
+      border-bottom: 1px solid var(--rule);
+    }
     .room {
       width: 15%;
     }
@@ -89,6 +117,7 @@ import { AudienceBadgeComponent } from '../groups/audience-badge.component';
 })
 export class SessionsManagePage {
   protected readonly agenda = inject(Agenda);
+  protected readonly selection = inject(SessionSelection);
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly search = inject(SessionSearch);
 

@@ -62,6 +62,7 @@ section,
 }
 
 .slot,
+.target,
 .now {
   position: absolute;
   top: calc(var(--top) * var(--minute));
@@ -92,6 +93,8 @@ section,
   font-size: var(--text-label);
   line-height: 1.25;
   text-decoration: none;
+  user-select: none;
+  -webkit-touch-callout: none;
 }
 
 /* The words of a long session stay in view under the room's name. */
@@ -122,6 +125,30 @@ section,
 
 .slot.clashing {
   box-shadow: 0 0 0 2px var(--danger);
+}
+
+.slot[aria-checked='true'] {
+  border-color: var(--accent);
+  background: color-mix(in srgb, var(--accent) 14%, var(--ground));
+  box-shadow: inset 0 0 0 2px var(--accent);
+}
+
+.slot.lifted {
+  border-style: dashed;
+  cursor: grabbing;
+}
+
+/* Where the block that is being moved would land. */
+.target {
+  z-index: 2;
+  inset-inline: 2px;
+  min-height: calc(var(--length) * var(--minute) - 2px);
+  padding: 2px 6px;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-size: var(--text-label);
+  opacity: 0.92;
+  pointer-events: none;
 }
 
 .slot.cancelled {

@@ -1,3 +1,5 @@
+@let target = mover.target();
+<p class="sr-only" role="status">{{ target && ('bulk.moving' | t: { place: target.label }) }}</p>
 <div class="grid" [style.--minute.rem]="minuteHeight()" [style.--hours]="grid().hours.length">
   <div class="hours mono" aria-hidden="true">
     <div class="head"></div>
@@ -19,6 +21,16 @@
           @if (nowMinute(); as minute) {
             <i class="now" [style.--top]="minute"></i>
           }
+          @if (target && target.roomId === column.roomId) {
+            <div
+              class="target mono"
+              aria-hidden="true"
+              [style.--top]="target.top"
+              [style.--length]="target.length"
+            >
+              {{ target.label }}
+            </div>
+          }
           @for (block of column.blocks; track block.session.id) {
             @let session = block.session;
             @let kinds = clashKinds().get(session.id);
@@ -27,10 +39,14 @@
             <a
               class="slot"
               tabindex="0"
+              draggable="false"
+              [attr.role]="selection.active() ? 'checkbox' : null"
+              [attr.aria-checked]="selection.active() ? selection.has(session.id) : null"
+              [class.lifted]="target?.session?.id === session.id"
               [class.brief]="brief"
               [class.clashing]="kinds"
               [class.cancelled]="session.cancelled"
-              [appLink]="'edit-session/' + session.id"
+              [appLink]="selection.active() ? undefined : 'edit-session/' + session.id"
               [attr.data-session]="session.id"
               [title]="session.title"
               [style]="{
@@ -42,7 +58,10 @@
                 '--track': agenda.colourOf(session),
               }"
               (focus)="focused.set(place)"
-              (keydown)="step($event, place, block)"
+              (blur)="mover.cancel()"
+              (keydown)="press($event, place, block)"
+              (pointerdown)="drag($event, place, block)"
+              (click)="tick(block)"
             >
               <span class="words">
                 <span class="mono"
@@ -59,7 +78,7 @@
                   <span class="mono" [class.sr-only]="brief">{{ 'planner.cancelled' | t }}&ngsp;</span>
                 }
                 <strong dir="auto">{{ session.title }}</strong>
-                <span class="muted" [class.sr-only]="brief">&ngsp;{{ agenda.speakerNames(session) }}</span>
+                <span class="muted" [class.sr-only]="brief">&ngsp;{{ agenda.billing(session) }}</span>
               </span>
             </a>
           }

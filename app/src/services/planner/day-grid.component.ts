@@ -23,6 +23,9 @@ import { indexAt, offsetsOf } from '../../utils/lists/list-window';
 import { Agenda } from '../programme/agenda.service';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { wording } from '../../lib/i18n/wording';
+import { unmoved } from '../../utils/planner/grid-move';
+import { SessionSelection } from '../programme/session-selection.service';
+import { GridMover } from './grid-mover.service';
 
 /** In rem. A day of short talks is drawn taller, so that each stays a target, and taller still for a finger. */
 const MINUTE_HEIGHT = { least: 0.1, most: 0.36, mostByTouch: 0.6, shortestBlock: 3 };
@@ -37,6 +40,7 @@ const HOURS_WIDTH = 3.5;
   selector: 'app-day-grid',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [TPipe, ForumTimePipe, LinkDirective],
+  providers: [GridMover],
   templateUrl: './day-grid.component.html',
   styleUrl: './day-grid.component.css',
 })
@@ -48,6 +52,8 @@ export class DayGridComponent {
 
   protected readonly wording = wording;
   protected readonly agenda = inject(Agenda);
+  protected readonly mover = inject(GridMover);
+  protected readonly selection = inject(SessionSelection);
   private readonly time = inject(Clock).time;
   private readonly injector = inject(Injector);
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
@@ -100,12 +106,40 @@ export class DayGridComponent {
     return Math.max(1, Math.floor((length * this.minuteHeight() - BLOCK.frame) / BLOCK.line));
   }
 
-  protected step(event: KeyboardEvent, column: number, from: GridBlock): void {
+  protected drag(event: PointerEvent, column: number, block: GridBlock): void {
+    this.focused.set(column);
+    this.mover.drag(event, this.grid(), unmoved(block, column), this.minuteHeight() * rem());
+  }
+
+  protected tick({ session: { id } }: GridBlock): void {
+    if (this.selection.active()) this.selection.set([id], !this.selection.has(id));
+  }
+
+  protected press(event: KeyboardEvent, column: number, block: GridBlock): void {
+    if (event.altKey || event.metaKey) return;
     const arrow = ARROWS[event.key];
-    if (!arrow || event.altKey || event.metaKey) return;
+    const moving = this.mover.target() !== undefined;
+    if (arrow) this.step(column, block, [arrow[0] * this.forward(), arrow[1]], moving || event.shiftKey);
+    else if (moving && event.key === 'Enter') this.mover.drop();
+    else if (moving && event.key === 'Escape') this.mover.cancel();
+    else if (this.selection.active() && [' ', 'Enter'].includes(event.key)) this.tick(block);
+    else return;
     event.preventDefault();
-    const to = blockBeside(this.grid().columns, column, from, [arrow[0] * this.forward(), arrow[1]]);
+  }
+
+  /** An arrow key moves the block, or else the focus. */
+  private step(column: number, block: GridBlock, arrow: [number, number], moves: boolean): void {
+    if (moves) {
+      this.mover.nudge(this.grid(), unmoved(block, column), arrow);
+      afterNextRender(() => this.showTarget(), { injector: this.injector });
+      return;
+    }
+    const to = blockBeside(this.grid().columns, column, block, arrow);
     if (to) this.host.querySelector<HTMLElement>(`[data-session="${CSS.escape(to.session.id)}"]`)?.focus();
+  }
+
+  private showTarget(): void {
+    this.host.querySelector('.target')?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
   }
 
   private follow(): void {

@@ -21,6 +21,10 @@
     } @else if (agenda.sessions().length > 0) {
       <span class="meta">{{ 'planner.noClashes' | t }}</span>
     }
+    @if (grid()) {
+      <app-selection-bar [offered]="sessions()" />
+      <span class="meta laptop-only">{{ 'bulk.gridHint' | t }}</span>
+    }
     <app-publishing />
   </div>
 

@@ -19,6 +19,8 @@ import { DayGridComponent } from './day-grid.component';
 import { PublishingComponent } from './publishing.component';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
+import { SelectionBarComponent } from '../programme/selection-bar.component';
+import { SessionSelection } from '../programme/session-selection.service';
 
 const CLASHES_LISTED = 100;
 
@@ -37,7 +39,9 @@ const CLASHES_LISTED = 100;
     PageComponent,
     PublishingComponent,
     SegmentsComponent,
+    SelectionBarComponent,
   ],
+  providers: [SessionSelection],
   templateUrl: './grid.page.html',
   styleUrl: './grid.page.css',
 })
@@ -65,10 +69,12 @@ export class GridPage {
     return kinds;
   });
 
+  protected readonly sessions = computed(() => {
+    const { continuing = [], sessions = [] } = this.days.byDate().get(this.day()) ?? {};
+    return [...continuing, ...sessions];
+  });
   protected readonly grid = computed(() => {
-    const zone = this.forum.zone();
-    const { continuing = [], sessions: starting = [] } = this.days.byDate().get(this.day()) ?? {};
-    const sessions = [...continuing, ...starting];
+    const [zone, sessions] = [this.forum.zone(), this.sessions()];
     if (sessions.length === 0) return undefined;
     const roomIds = this.agenda.rooms().map(({ id }) => id);
     return dayGrid(sessions, roomIds, zonedInstant({ date: this.day(), time: '00:00' }, zone), zone);

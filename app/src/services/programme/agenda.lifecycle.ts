@@ -11,6 +11,9 @@ import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { Reminders } from '../reminders/reminders.service';
 
+/** With more portraits than this, a device saves only those of its bookmarked sessions. */
+const PHOTOS_KEPT = 200;
+
 /** Saves the whole programme for offline use, and keeps a reminder for each bookmark. */
 @Injectable({ providedIn: 'root' })
 export class AgendaLifecycle implements Lifecycle {
@@ -22,7 +25,12 @@ export class AgendaLifecycle implements Lifecycle {
     agenda.bios();
     const images = inject(ImageCache);
     effect(() => {
-      const photos = agenda.speakerSource.rows().map(({ photoUrl }) => photoUrl);
+      const pictured = agenda.speakerSource.rows().filter(({ photoUrl }) => photoUrl);
+      const kept =
+        pictured.length <= PHOTOS_KEPT
+          ? pictured
+          : bookmarks.sessions().flatMap((session) => agenda.speakersOf(session));
+      const photos = kept.map(({ photoUrl }) => photoUrl);
       if (agenda.speakerSource.state() === 'ready') void images.keep('speakers', photos);
     });
 

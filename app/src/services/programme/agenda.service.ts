@@ -4,7 +4,7 @@ import type { Collections } from '@core/types/collections';
 import { compareText } from '@core/utils/text/compare-text';
 import { foldText } from '@core/utils/text/fold-text';
 import { asWritten } from '@core/utils/i18n/own-texts';
-import { wording } from '../../lib/i18n/wording';
+import { t, wording } from '../../lib/i18n/wording';
 import type { Collection } from '../../lib/data/collection';
 import { Socket } from '../../lib/net/socket';
 import { Sync } from '../../lib/data/sync';
@@ -93,6 +93,25 @@ export class Agenda {
       .join(', ');
   }
 
+  /** The speakers' names, and then the chairs', marked as such. */
+  billing(session: Pick<Session, 'speakerIds' | 'chairIds'>): string {
+    const { speakers, chairs } = this.peopleOf(session);
+    return [
+      ...speakers.map(({ name }) => name),
+      ...chairs.map(({ name }) => t('programme.asChair', { name })),
+    ].join(', ');
+  }
+
+  peopleOf({
+    speakerIds,
+    chairIds = [],
+  }: Pick<Session, 'speakerIds' | 'chairIds'>): Record<'speakers' | 'chairs', Speaker[]> {
+    return {
+      speakers: this.speakersOf({ speakerIds: speakerIds.filter((id) => !chairIds.includes(id)) }),
+      chairs: this.speakersOf({ speakerIds: chairIds }),
+    };
+  }
+
   colourOf(session: Pick<Session, 'track'>): string | null {
     return trackColour(asWritten(session).track, this.writtenTracks());
   }
@@ -104,7 +123,7 @@ export class Agenda {
     );
   }
 
-  /** Descriptions by session id. They load after the first screen; a session with none has no row. */
+  /** Descriptions, links and files by session id. They load after the first screen; a session with none has no row. */
   descriptions(): Collection<Collections['sessionTexts']> {
     return this.sync.collection('sessionTexts', { background: true });
   }

@@ -106,7 +106,7 @@ export class SessionRowComponent {
       this.dated() && words.day(session.start),
       midnightsIn(session, words.zone) > 0 && t('programme.until', { date: words.day(session.end) }),
       this.agenda.room(session.roomId)?.name,
-      session.type !== 'talk' && t(TYPE_LABELS[session.type]),
+      session.typeName ?? (session.type !== 'talk' && t(TYPE_LABELS[session.type])),
       session.track,
     ];
     return {
@@ -118,7 +118,7 @@ export class SessionRowComponent {
       bookmark: t('programme.bookmarkNamed', { title: session.title }),
       // The right-to-left mark keeps neighbouring Latin names in the line's order.
       place: place.filter(Boolean).join(words.direction === 'rtl' ? '\u200f · ' : ' · '),
-      speakers: this.agenda.speakerNames(session),
+      speakers: this.agenda.billing(session),
       colour: this.agenda.colourOf(session),
     };
   });

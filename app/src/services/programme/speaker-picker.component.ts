@@ -35,6 +35,15 @@ const SUGGESTED = 5;
         <div appRow class="row">
           <app-avatar [name]="speaker.name" [photoUrl]="speaker.photoUrl" [size]="32" />
           <span class="row-main row-title" dir="auto">{{ speaker.name }}</span>
+          @let chairs = chairIds().includes(speaker.id);
+          <ion-button
+            size="small"
+            [fill]="chairs ? 'solid' : 'outline'"
+            [pressed]="chairs"
+            [label]="'programme.chairNamed' | t: { name: speaker.name }"
+            (click)="setChair(speaker.id, !chairs)"
+            >{{ 'programme.chair' | t }}</ion-button
+          >
           <ion-button
             fill="clear"
             class="icon"
@@ -82,6 +91,7 @@ const SUGGESTED = 5;
 })
 export class SpeakerPickerComponent {
   readonly ids = model.required<string[]>();
+  readonly chairIds = model.required<string[]>();
 
   protected readonly agenda = inject(Agenda);
   private readonly api = inject(Api);
@@ -113,7 +123,14 @@ export class SpeakerPickerComponent {
     this.query.set('');
   }
 
+  protected setChair(id: string, chairs: boolean): void {
+    this.chairIds.set(
+      this.ids().filter((other) => (other === id ? chairs : this.chairIds().includes(other))),
+    );
+  }
+
   protected remove(id: string): void {
+    if (this.chairIds().includes(id)) this.setChair(id, false);
     this.ids.update((ids) => ids.filter((other) => other !== id));
   }
 

@@ -100,6 +100,7 @@ it('times are not an hour off in the editor on the day that the clocks change', 
   // The second 02:30 of the night on which Brussels leaves summer time.
   const saved = {
     title: 'Night',
+    type: 'talk',
     start: '2027-10-31T01:30:00.000Z',
     end: '2027-10-31T09:00:00.000Z',
     speakerIds: [],

@@ -46,10 +46,11 @@ export function changesSince(
     differs(was.roomName, roomName) &&
       phrase('programme.roomChanged', { now: roomName ?? none, was: was.roomName ?? none }),
     differs(was.title, session.title) && phrase('programme.titleChanged', { was: was.title }),
-    differs(was.type, session.type) &&
+    was.type &&
+      (was.type !== session.type || (was.typeName ?? undefined) !== session.typeName) &&
       phrase('programme.typeChanged', {
-        now: phrase(TYPE_LABELS[session.type]),
-        was: phrase(TYPE_LABELS[was.type]),
+        now: session.typeName ?? phrase(TYPE_LABELS[session.type]),
+        was: was.typeName ?? phrase(TYPE_LABELS[was.type]),
       }),
     differs(was.track, session.track) &&
       phrase('programme.trackChanged', { now: session.track ?? none, was: was.track ?? none }),

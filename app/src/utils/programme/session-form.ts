@@ -1,10 +1,12 @@
-import type { Session, SessionType } from '@core/types/api/agenda';
+import type { Session } from '@core/types/api/agenda';
 import { isoFromField, toField } from '../forms/time-field';
+import { chosenType, typeChoice } from './type-choice';
 
 /** A session as its form holds it. Times are `YYYY-MM-DDTHH:mm` in the forum's zone. */
 export interface SessionFields {
   title: string;
-  type: SessionType;
+  /** As `typeChoice` gives it. */
+  type: string;
   track: string;
   roomId: string;
   start: string;
@@ -12,13 +14,14 @@ export interface SessionFields {
   speakerIds: string[];
   groupIds: string[];
   plannedGroupIds: string[];
+  chairIds: string[];
   liveEnabled: boolean;
   description: string;
 }
 
 export const fieldsOf = (session: Session, zone: string): SessionFields => ({
   title: session.title,
-  type: session.type,
+  type: typeChoice(session),
   track: session.track ?? '',
   roomId: session.roomId ?? '',
   start: toField(Date.parse(session.start), zone),
@@ -26,6 +29,7 @@ export const fieldsOf = (session: Session, zone: string): SessionFields => ({
   speakerIds: session.speakerIds,
   groupIds: session.groupIds ?? [],
   plannedGroupIds: session.plannedGroupIds ?? [],
+  chairIds: session.chairIds ?? [],
   liveEnabled: session.liveEnabled,
   description: session.description,
 });
@@ -33,8 +37,9 @@ export const fieldsOf = (session: Session, zone: string): SessionFields => ({
 export const requestOf = (
   fields: SessionFields,
   zone: string,
-): Omit<SessionFields, 'roomId'> & { roomId: string | null } => ({
+): ReturnType<typeof chosenType> & Omit<SessionFields, 'type' | 'roomId'> & { roomId: string | null } => ({
   ...fields,
+  ...chosenType(fields.type),
   roomId: fields.roomId || null,
   start: isoFromField(fields.start, zone),
   end: isoFromField(fields.end, zone),

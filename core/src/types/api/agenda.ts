@@ -9,6 +9,8 @@ import { resendable } from '../resendable';
 import { TRANSLATED_FIELDS } from '../limits/translations';
 import { translatable, translated } from '../translation-fields';
 import type { Translatable } from '../translations';
+import { MATERIAL_LIMITS } from '../limits/materials';
+import { linkInput, type Materials, materials } from './materials';
 
 export { SESSION_TYPES };
 export const sessionType = z.enum(SESSION_TYPES);
@@ -24,6 +26,7 @@ export const sessionEdit = z.object({
     .object({
       title: z.string(),
       type: sessionType,
+      typeName: z.string().nullable(),
       track: z.string().nullable(),
       roomName: z.string().nullable(),
       start: instant,
@@ -42,11 +45,16 @@ export const sessionRow = z.object({
   id: z.string(),
   title: z.string(),
   type: sessionType,
+  /** One of the organisers' own types, and its name. `type` is then what that is based on. */
+  ownTypeId: z.string().nullish(),
+  typeName: z.string().optional(),
   track: z.string().nullable(),
   roomId: z.string().nullable(),
   start: instant,
   end: instant,
   speakerIds: z.array(z.string()),
+  /** Those of `speakerIds` who chair the session. */
+  chairIds: z.array(z.string()).optional(),
   liveEnabled: z.boolean(),
   cancelled: z.boolean(),
   /** The number of seats. Only a session that has one takes reservations. */
@@ -85,7 +93,7 @@ export const speaker = z.object({
 export type Speaker = z.infer<typeof speaker>;
 
 const listedSession = sessionRow.extend({ status: sessionStatus });
-export const session = listedSession.extend({ description: z.string() });
+export const session = listedSession.extend({ description: z.string(), ...materials.shape });
 export type Session = z.infer<typeof session>;
 
 /** The organiser's own entries, without what the linked person's profile lays over them. */
@@ -109,11 +117,17 @@ export const sessionPatch = z
     title: requiredText(TEXT_LIMITS.sessionTitle),
     description: text(TEXT_LIMITS.sessionDescription),
     type: sessionType,
+    /** It sets `type` too. */
+    ownTypeId: id.nullable(),
     track: clearableText(TEXT_LIMITS.track),
     roomId: id.nullable(),
     start: instantInput,
     end: instantInput,
     speakerIds: z.array(id).max(AGENDA_LIMITS.speakersPerSession),
+    /** Any who are not in `speakerIds` are added there. */
+    chairIds: z.array(id).max(AGENDA_LIMITS.speakersPerSession),
+    /** Replaces all links. */
+    links: z.array(linkInput).max(MATERIAL_LIMITS.linksPerSession),
     liveEnabled: z.boolean(),
     cancelled: z.boolean(),
     capacity: z.int().min(1).max(AGENDA_LIMITS.capacity).nullable(),
@@ -155,7 +169,11 @@ export const agendaApi = {
     costly: true,
     response: z.array(listedSession),
   },
-  'GET /sessions/:id': { summary: 'One session, with its description', access: 'user', response: session },
+  'GET /sessions/:id': {
+    summary: 'One session, with its description, links and files',
+    access: 'user',
+    response: session,
+  },
   'POST /sessions': {
     summary: 'Add a session',
     access: 'organiser',
@@ -266,6 +284,6 @@ export interface AgendaCollections {
   sessions: SessionRow;
   rooms: Room;
   speakers: Speaker;
-  sessionTexts: { id: string; description: string } & Translatable;
+  sessionTexts: { id: string; description: string } & Partial<Materials> & Translatable;
   speakerTexts: { id: string; bio: string } & Translatable;
 }

@@ -2,6 +2,8 @@ export const SESSION_TYPES = ['keynote', 'panel', 'workshop', 'talk', 'break'] a
 
 export const AGENDA_LIMITS = {
   speakersPerSession: 100,
+  ownTypes: 100,
+  changedAtOnce: 2000,
   capacity: 100_000,
   /** Edits that a session remembers one by one; older ones are merged. */
   editsKept: 6,

@@ -21,6 +21,7 @@ export const TEXT_LIMITS = {
   sessionTitle: 500,
   sessionDescription: 50_000,
   track: 160,
+  typeName: 60,
   roomName: 160,
   meetingPoint: 120,
   meetingNote: 300,

@@ -15,6 +15,7 @@ export const TRANSLATED_FIELDS = {
     track: TEXT_LIMITS.track,
     description: TEXT_LIMITS.sessionDescription,
   },
+  sessionType: { name: TEXT_LIMITS.typeName },
   room: { name: TEXT_LIMITS.roomName },
   speaker: {
     name: TEXT_LIMITS.name,

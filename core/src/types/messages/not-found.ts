@@ -6,6 +6,7 @@ export const NOT_FOUND = {
   person: 'notFound.person',
   message: 'notFound.message',
   session: 'notFound.session',
+  'session type': 'notFound.sessionType',
   delay: 'notFound.delay',
   request: 'notFound.request',
   'earlier import': 'notFound.earlierImport',

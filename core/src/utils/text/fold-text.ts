@@ -42,6 +42,12 @@ export function searchableText(text: string): string {
   return [folded, ...joinedWords(folded)].join(' ');
 }
 
+/** The same for long text. It takes more memory, and a fraction of the time. */
+export function searchableProse(text: string): string {
+  const folded = foldText(text).replaceAll('\n', ' ');
+  return `${folded}\n${folded.replace(/[-'.]/g, '')}`;
+}
+
 function piecesOf(word: string): string[] {
   const pieces = word.split(PUNCTUATION).filter(Boolean);
   const isAddress = word.includes('@');

@@ -8,6 +8,7 @@ import { importAgenda, listSources } from './agenda-import.service';
 import { rememberDeleted } from './deleted-imports.queries';
 import { forgetImportedSpeakers } from './speaker-erasure.queries';
 import { linkSpeakers, suggestLinks } from './speaker-links.service';
+import { startPortraits } from './portraits.service';
 
 export const agendaImport: Feature = {
   routes: {
@@ -21,6 +22,7 @@ export const agendaImport: Feature = {
     'GET /import/speaker-links': suggestLinks,
     'POST /import/speaker-links': (ctx, { actor, body }) => linkSpeakers(ctx, actor, body.links),
   },
+  start: startPortraits,
   extensions: [
     beforeSessionDeleted.extend(rememberDeleted),
     beforeErasure.extend(async (_ctx, tx, { keepSpeakers }) => {

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type {
   AgendaImportQuery,
   AgendaImportReport,
@@ -9,7 +8,7 @@ import { conflict } from '@core/types/errors';
 import type { ImportApproval } from '@core/types/preview';
 import { phrase } from '@core/types/messages/phrase';
 import { requireAsPreviewed } from '../../guards/as-previewed';
-import { type Context, perContext } from '../../lib/runtime/context';
+import type { Context } from '../../lib/runtime/context';
 import type { Upload } from '../../lib/runtime/feature-shape';
 import { runInWorker } from '../../lib/concurrency/worker-task';
 import type { Actor } from '../../types/actor';
@@ -27,10 +26,9 @@ import { applyPlan } from './apply-plan.service';
 import type { planAgendaImport } from './plan-import.task';
 import { selectProgrammeVersion } from './stored-programme.queries';
 import { readStoredProgramme } from './stored-programme.service';
+import { importTurns } from './import-turns.service';
 
 const ATTEMPTS = 4;
-
-const inTurn = perContext(() => pLimit(1));
 
 export const listSources = (ctx: Context): Promise<ImportSource[]> => selectSources(ctx.db);
 
@@ -85,7 +83,6 @@ async function planAndApply(
   throw conflict('agenda_busy', phrase('importPlan.busy'));
 }
 
-/** Each node runs one import at a time, so that imports do not make each other plan again. */
 export function importAgenda(
   ctx: Context,
   actor: Actor,
@@ -93,5 +90,5 @@ export function importAgenda(
   query: AgendaImportQuery & ImportApproval,
   locale: string,
 ): Promise<AgendaImportReport> {
-  return inTurn(ctx)(() => planAndApply(ctx, actor, file, query, locale));
+  return importTurns(ctx)(() => planAndApply(ctx, actor, file, query, locale));
 }

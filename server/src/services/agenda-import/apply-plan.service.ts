@@ -13,6 +13,8 @@ import { forgetDeleted } from './deleted-imports.queries';
 import { selectProgrammeVersion } from './stored-programme.queries';
 import { applyTranslations } from './apply-translations.service';
 import { type Phrase, phrase } from '@core/types/messages/phrase';
+import { setLinks } from '../programme/materials.service';
+import { queuePortraits } from './portraits.service';
 
 const logLine = ({ source, counts, handEdits }: ImportPlan): Phrase =>
   withHandEdits(phrase('log.agendaImported', { file: source.fileName, ...counts }), handEdits);
@@ -35,6 +37,8 @@ export function applyPlan(ctx: Context, actor: Actor, plan: ImportPlan, version:
     await changeRooms(ctx, tx, { create: newRooms });
     await changeSpeakers(ctx, tx, speakers);
     await changeSessions(ctx, tx, sessions);
+    await setLinks(ctx, tx, new Map(plan.writes.links));
+    await queuePortraits(ctx, tx, plan.writes.portraits);
     await applyTranslations(ctx, tx, plan.writes.translations);
     await forgetDeleted(tx, plan.writes.forgottenDeletions);
     await saveImportRecord(tx, plan, ctx.clock.now());

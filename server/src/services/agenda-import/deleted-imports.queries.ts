@@ -15,6 +15,8 @@ export async function rememberDeleted(tx: Tx, sessionId: string): Promise<void> 
     ...(JSON.parse(row.imported) as ImportedSession),
     speakers: [],
     speakerIds: [],
+    chairIds: [],
+    links: [],
     cancelled: true,
   };
   await tx

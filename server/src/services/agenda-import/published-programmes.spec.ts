@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import type { TestForum } from '../../../../test/support/forum';
 import { onPostgres, ownForum } from '../../../../test/support/use-forum';
+import { readLinks } from '../programme/materials.service';
 import { changeSpeakers } from '../programme/speakers.service';
 
 // Other people's programmes, which are not part of the project. The folder has their right values in expected.json.
@@ -16,6 +17,15 @@ const load = (forum: TestForum, name: string) =>
 
 // They test the readers, so one database is enough.
 describe.skipIf(!present || onPostgres)('published programmes', () => {
+  test("FOSDEM's links and attachments", async () => {
+    const forum = await ownForum();
+    await load(forum, 'fosdem21.xml');
+    const links = [...(await readLinks(forum.ctx.db, null)).values()];
+    const sessionsWith = (wanted: string) =>
+      links.filter((list) => list.some(({ kind }) => kind === wanted)).length;
+    expect([links.flat().length, links.length, sessionsWith('recording')]).toEqual([3356, 773, 652]);
+  });
+
   test.each(Object.keys(expected))('%s', async (name) => {
     const { timezone, entries, unusable, rooms, speakerNames, first, last } = expected[name];
     const forum = await ownForum({ forum: { timezone } });

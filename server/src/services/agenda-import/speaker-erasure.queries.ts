@@ -10,6 +10,7 @@ export async function forgetImportedSpeakers(tx: Tx): Promise<void> {
         ...(JSON.parse(row.imported) as ImportedSession),
         speakers: [],
         speakerIds: [],
+        chairIds: [],
       };
       return { ...row, imported: JSON.stringify(imported) };
     });

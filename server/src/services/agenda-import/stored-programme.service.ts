@@ -11,6 +11,8 @@ import {
   selectStoredSources,
 } from './stored-programme.queries';
 import { readTrackTranslations } from '../programme/session-translations.service';
+import { readLinks } from '../programme/materials.service';
+import { readOwnTypes } from '../programme/own-types.service';
 
 const PAGE = 1000;
 
@@ -33,6 +35,8 @@ export async function readStoredProgramme(db: Db): Promise<StoredProgramme> {
     sources: await selectStoredSources(db),
     rooms: await readRooms(db, null),
     tracks: await readTrackTranslations(db),
+    ownTypes: await readOwnTypes(db),
+    links: await readLinks(db, null),
     speakers: await readSpeakers(db, null),
     origins: await selectSpeakerOrigins(db),
   };

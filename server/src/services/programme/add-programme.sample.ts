@@ -23,6 +23,8 @@ import { changeRooms } from './rooms.service';
 import { changeSessions } from './session-changes.service';
 import { changeSpeakers } from './speakers.service';
 import { addRestrictedSessions } from './restricted.sample';
+import { sampleLinks, withTypesAndChairs } from './materials.sample';
+import { setLinks } from './materials.service';
 
 const QUARTER = 15 * MINUTE;
 const BLOCK = 90 * MINUTE;
@@ -109,7 +111,8 @@ export async function addSampleAgenda(ctx: Context, sample: SampleForum): Promis
   await ctx.write(async (tx) => {
     await changeRooms(ctx, tx, { create: rooms });
     await changeSpeakers(ctx, tx, { create: speakers });
-    const { created } = await changeSessions(ctx, tx, { create: sessions });
+    const { created } = await changeSessions(ctx, tx, { create: await withTypesAndChairs(tx, sessions) });
+    await setLinks(ctx, tx, sampleLinks(sessions, sample.now));
     const seenVersion = created[0]?.updatedAt ?? sample.now;
     // One session has moved since everyone starred it, to show the Changed badge.
     const moved = picksOf(sessions, 1).find(({ start, type }) => start > sample.now && type !== 'keynote');

@@ -23,7 +23,7 @@ import {
   saveBookmark,
 } from './bookmarks.service';
 import { createRoom, deleteRoom, editRoom, listRooms } from './rooms.service';
-import { selectDescriptions, selectListedSessions } from './sessions.queries';
+import { selectListedSessions, selectSessionTexts } from './sessions.queries';
 import { createSession, deleteSession, editSession, getSession, listSessions } from './sessions.service';
 import { selectBios, selectSpeakerIdsByEmail, selectSpeakers } from './speakers.queries';
 import {
@@ -36,9 +36,11 @@ import {
   publishSpeakers,
   replaceSpeakerPhoto,
 } from './speakers.service';
+import { programmeToolRoutes } from './programme-tools.routes';
 
 export const programme: Feature = {
   routes: {
+    ...programmeToolRoutes,
     'GET /sessions': (ctx, { actor }) => listSessions(ctx, actor),
     'GET /sessions/:id': (ctx, { actor, params }) => getSession(ctx, actor, params.id),
     'POST /sessions': (ctx, call) =>
@@ -85,7 +87,7 @@ export const programme: Feature = {
   },
   collections: {
     sessions: byView(async (db, ids, view) => (await selectListedSessions(db, ids, view)).map(toSessionRow)),
-    sessionTexts: byView(selectDescriptions),
+    sessionTexts: byView(selectSessionTexts),
     speakers: byView(selectSpeakers, 'speakers'),
     speakerTexts: byView(selectBios, 'speakers'),
     // Rooms belong to the venue too, so the map works while the agenda is held back.

@@ -4,7 +4,7 @@ import { phrase } from '@core/types/messages/phrase';
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
 import type { ChangedSessions, SessionChanges, StoredRoom, StoredSession } from '../../types/agenda';
-import type { Tx } from '../../types/database';
+import type { Db, Tx } from '../../types/database';
 import type { SessionNotice } from '../../types/notices';
 import { chunks } from '../../utils/collections/chunks';
 import { applyPatches, differences, idsOf } from '../../utils/collections/patches';
@@ -30,14 +30,13 @@ import { countSpeakers } from './speakers.queries';
 import { requireGroups } from '../groups/groups.service';
 import { followAudiences } from './audience.changes.service';
 import { followPlans } from './planned-bookmarks.service';
+import { settledPatch } from '../../utils/programme/session-patch';
+import { selectTypeBases } from './own-types.queries';
 
 /** The ids of sessions that were added, changed or deleted. */
 export const sessionsChanged = topic<string[]>('sessions-changed');
 
 type RoomNames = Map<string, string>;
-
-const withUniqueSpeakers = <Values extends { speakerIds?: string[] }>(values: Values): Values =>
-  values.speakerIds ? { ...values, speakerIds: [...new Set(values.speakerIds)] } : values;
 
 const writtenOf = ({ created, revised }: ChangedSessions): StoredSession[] => [
   ...created,
@@ -53,7 +52,7 @@ const withNew = ({ created, revised }: ChangedSessions, field: keyof StoredSessi
 ];
 
 async function workOut(
-  tx: Tx,
+  tx: Db,
   { create = [], patch = [], remove = [] }: SessionChanges,
   rooms: RoomNames,
   now: number,
@@ -61,13 +60,12 @@ async function workOut(
   const missing = (): Error => notFound('session');
   const removed = await selectSessions(tx, remove);
   if (removed.length < new Set(remove).size) throw missing();
-  const revisions = applyPatches(
-    await selectSessions(tx, idsOf(patch)),
-    patch.map(withUniqueSpeakers),
-    missing,
-  );
+  const bases = await selectTypeBases(tx);
+  const stored = new Map((await selectSessions(tx, idsOf(patch))).map((session) => [session.id, session]));
+  const settled = patch.map((each) => settledPatch(each, bases, stored.get(each.id)));
+  const revisions = applyPatches([...stored.values()], settled, missing);
   return {
-    created: create.map((session) => firstVersion(withUniqueSpeakers(session), now)),
+    created: create.map((session) => firstVersion(settledPatch(session, bases), now)),
     revised: revisions.map((revision) => ({
       before: revision.before,
       after: nextVersion(revision, rooms, now),
@@ -76,17 +74,11 @@ async function workOut(
   };
 }
 
-async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promise<void> {
+async function check(tx: Db, changed: ChangedSessions, rooms: RoomNames): Promise<void> {
   for (const { start, end, roomId } of writtenOf(changed)) {
     if (end <= start) throw invalid(phrase('refusal.endBeforeStart'), 'end');
     if (roomId && !rooms.has(roomId)) throw invalid(phrase('refusal.unknownRoom'), 'roomId');
   }
-  for (const field of ['groupIds', 'plannedGroupIds'] as const)
-    await requireGroups(
-      tx,
-      withNew(changed, field).flatMap((session) => session[field] ?? []),
-      field,
-    );
   const speakerIds = [...new Set(withNew(changed, 'speakerIds').flatMap((session) => session.speakerIds))];
   if ((await countSpeakers(tx, speakerIds)) < speakerIds.length)
     throw invalid(phrase('refusal.unknownSpeaker'), 'speakerIds');
@@ -94,7 +86,7 @@ async function check(tx: Tx, changed: ChangedSessions, rooms: RoomNames): Promis
 
 async function noticesFor(
   ctx: Context,
-  tx: Tx,
+  tx: Db,
   { revised, removed }: ChangedSessions,
   allRooms: StoredRoom[],
 ): Promise<SessionNotice[]> {
@@ -142,6 +134,28 @@ async function announce(
   await emitSessions(ctx, tx, { rev, sessions, removed }, formerGroups);
 }
 
+async function checkedChanges(
+  ctx: Context,
+  db: Db,
+  changes: SessionChanges,
+): Promise<{ changed: ChangedSessions; allRooms: StoredRoom[] }> {
+  const allRooms = await selectRooms(db, null);
+  const rooms = new Map(allRooms.map(({ id, name }) => [id, name]));
+  const changed = await workOut(db, changes, rooms, ctx.clock.now());
+  await check(db, changed, rooms);
+  return { changed, allRooms };
+}
+
+/** What `changeSessions` would do and whom it would tell. It writes nothing. */
+export async function previewSessions(
+  ctx: Context,
+  db: Db,
+  changes: SessionChanges,
+): Promise<{ changed: ChangedSessions; notices: SessionNotice[] }> {
+  const { changed, allRooms } = await checkedChanges(ctx, db, changes);
+  return { changed, notices: await noticesFor(ctx, db, changed, allRooms) };
+}
+
 /**
  * The one way in which sessions are written. One call is one action: each bookmarker gets one push for
  * all of it. Cancel with the patch `{ id, cancelled: true }`.
@@ -152,15 +166,20 @@ export async function changeSessions(
   changes: SessionChanges,
 ): Promise<ChangedSessions> {
   await lockAgenda(tx);
-  const allRooms = await selectRooms(tx, null);
-  const rooms = new Map(allRooms.map(({ id, name }) => [id, name]));
-  const changed = await workOut(tx, changes, rooms, ctx.clock.now());
+  const { changed, allRooms } = await checkedChanges(ctx, tx, changes);
   const written = writtenOf(changed);
   if (written.length + changed.removed.length === 0) return changed;
-  await check(tx, changed, rooms);
+  for (const field of ['groupIds', 'plannedGroupIds'] as const)
+    await requireGroups(
+      tx,
+      withNew(changed, field).flatMap((session) => session[field] ?? []),
+      field,
+    );
 
   await upsertSessions(tx, written);
-  await replaceSessionSpeakers(tx, withNew(changed, 'speakerIds'));
+  await replaceSessionSpeakers(tx, [
+    ...new Set([...withNew(changed, 'speakerIds'), ...withNew(changed, 'chairIds')]),
+  ]);
   await followAudiences(ctx, tx, changed);
   // Under the new audience, so that someone who has just lost a session does not hear of its new time.
   const notices = await noticesFor(ctx, tx, changed, allRooms);

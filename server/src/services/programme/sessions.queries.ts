@@ -15,16 +15,24 @@ import { visibleSessions, WHOLE_PROGRAMME } from './visibility.queries';
 import { readTranslations } from '../../utils/db/translations-column';
 import { selectTrackTranslations } from './session-translations.queries';
 import { groupIdsColumn, readGroupIds } from '../../utils/db/group-ids-column';
+import { selectMaterials } from './materials.queries';
+import { selectTypeNames } from './own-types.queries';
 
-async function selectSpeakerIds(db: Db, ids: string[] | null): Promise<Map<string, string[]>> {
-  const all = db.selectFrom('sessionSpeakers').select(['sessionId', 'speakerId']).orderBy('position');
-  const speakerIds = new Map<string, string[]>();
-  for (const { sessionId, speakerId } of await withIds(ids, all, (chunk) =>
-    all.where('sessionId', 'in', chunk),
-  )) {
-    speakerIds.set(sessionId, [...(speakerIds.get(sessionId) ?? []), speakerId]);
+type People = Required<Pick<ListedSession, 'speakerIds' | 'chairIds'>>;
+
+async function selectPeople(db: Db, ids: string[] | null): Promise<Map<string, People>> {
+  const all = db
+    .selectFrom('sessionSpeakers')
+    .select(['sessionId', 'speakerId', 'chair'])
+    .orderBy('position');
+  const bySession = new Map<string, People>();
+  for (const row of await withIds(ids, all, (chunk) => all.where('sessionId', 'in', chunk))) {
+    const people = bySession.get(row.sessionId) ?? { speakerIds: [], chairIds: [] };
+    people.speakerIds.push(row.speakerId);
+    if (row.chair) people.chairIds.push(row.speakerId);
+    bySession.set(row.sessionId, people);
   }
-  return speakerIds;
+  return bySession;
 }
 
 export async function selectListedSessions(
@@ -37,6 +45,7 @@ export async function selectListedSessions(
       'id',
       'title',
       'type',
+      'ownTypeId',
       'track',
       'roomId',
       'start',
@@ -55,30 +64,47 @@ export async function selectListedSessions(
     .orderBy('id');
   const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
   if (rows.length === 0) return [];
-  const speakerIds = await selectSpeakerIds(db, ids);
+  const people = await selectPeople(db, ids);
+  const ownTypes = await selectTypeNames(db);
   const tracks = await selectTrackTranslations(db);
   return rows.map(({ translations, ...row }) => ({
     ...row,
-    ...withTranslations(patchTranslations(readTranslations(translations), tracks.get(row.track ?? ''))),
+    ...(row.ownTypeId && { typeName: ownTypes.get(row.ownTypeId)?.name }),
+    ...withTranslations(
+      [tracks.get(row.track ?? ''), ownTypes.get(row.ownTypeId ?? '')?.translations].reduce(
+        (all, more) => (more ? patchTranslations(all, more) : all),
+        readTranslations(translations),
+      ),
+    ),
     liveEnabled: row.liveEnabled === 1,
     cancelled: row.cancelled === 1,
     groupIds: readGroupIds(row.groupIds),
     plannedGroupIds: readGroupIds(row.plannedGroupIds),
-    speakerIds: speakerIds.get(row.id) ?? [],
+    ...(people.get(row.id) ?? { speakerIds: [], chairIds: [] }),
     edits: row.edits ? (JSON.parse(row.edits) as SessionEdit[]) : [],
   }));
 }
 
-export async function selectDescriptions(
+/** What devices load after the first screen. A session with none of it has no row. */
+export async function selectSessionTexts(
   db: Db,
   ids: string[] | null,
   view: View,
 ): Promise<Collections['sessionTexts'][]> {
   const all = visibleSessions(db, view).select(['id', 'description', 'translations']);
   const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+  const materials = await selectMaterials(db, ids);
   return rows.flatMap(({ id, description, translations }) => {
     const translated = translationsOfFields(readTranslations(translations), ['description']);
-    return description || translated ? { id, description, ...withTranslations(translated) } : [];
+    const { links = [], files = [] } = materials.get(id) ?? {};
+    if (!description && !translated && !materials.has(id)) return [];
+    return {
+      id,
+      description,
+      ...(links.length > 0 && { links }),
+      ...(files.length > 0 && { files }),
+      ...withTranslations(translated),
+    };
   });
 }
 
@@ -88,9 +114,9 @@ export const selectAnySessions = (db: Db, ids: string[] | null): Promise<ListedS
 
 /** Reads sessions and their descriptions, with no visibility check. */
 export async function selectSessions(db: Db, ids: string[] | null): Promise<StoredSession[]> {
-  const descriptions = new Map(
-    (await selectDescriptions(db, ids, WHOLE_PROGRAMME)).map(({ id, description }) => [id, description]),
-  );
+  const all = db.selectFrom('sessions').select(['id', 'description']);
+  const rows = await withIds(ids, all, (chunk) => all.where('id', 'in', chunk));
+  const descriptions = new Map(rows.map(({ id, description }) => [id, description]));
   const sessions = await selectAnySessions(db, ids);
   return sessions.map((session) => ({ ...session, description: descriptions.get(session.id) ?? '' }));
 }
@@ -109,12 +135,17 @@ export async function selectSessionIdsInRoom(db: Db, roomId: string): Promise<st
   return idsOf(await db.selectFrom('sessions').select('id').where('roomId', '=', roomId).execute());
 }
 
+export async function selectSessionIdsOfType(db: Db, ownTypeId: string): Promise<string[]> {
+  return idsOf(await db.selectFrom('sessions').select('id').where('ownTypeId', '=', ownTypeId).execute());
+}
+
 export function upsertSessions(tx: Tx, sessions: StoredSession[]): Promise<void> {
   return upsertRows(
     tx,
     'sessions',
     sessions.map(({ id, title, description, type, track, roomId, start, end, updatedAt, ...session }) => ({
       ...{ id, title, description, type, track, roomId, start, end, updatedAt },
+      ownTypeId: session.ownTypeId ?? null,
       liveEnabled: toBit(session.liveEnabled),
       cancelled: toBit(session.cancelled),
       groupIds: groupIdsColumn(session.groupIds),
@@ -130,8 +161,13 @@ export async function replaceSessionSpeakers(tx: Tx, sessions: StoredSession[]):
   await inChunks(idsOf(sessions), (chunk) =>
     tx.deleteFrom('sessionSpeakers').where('sessionId', 'in', chunk).execute(),
   );
-  const links = sessions.flatMap(({ id, speakerIds }) =>
-    speakerIds.map((speakerId, position) => ({ sessionId: id, speakerId, position })),
+  const links = sessions.flatMap(({ id, speakerIds, chairIds = [] }) =>
+    speakerIds.map((speakerId, position) => ({
+      sessionId: id,
+      speakerId,
+      position,
+      chair: toBit(chairIds.includes(speakerId)),
+    })),
   );
   await inChunks(links, (chunk) => tx.insertInto('sessionSpeakers').values(chunk).execute());
 }

@@ -30,10 +30,12 @@ export {
   selectSessionIdsInRoom as readSessionIdsInRoom,
   selectSessions as readSessions,
 } from './sessions.queries';
+import { materialsOf, setLinks } from './materials.service';
 
 const toValues = ({
   status,
   translations: _translations,
+  links: _links,
   ...values
 }: SessionPatch): Partial<SessionValues> => ({
   ...values,
@@ -45,6 +47,8 @@ async function describe(ctx: Context, db: Db, id: string): Promise<Session> {
   if (!session) throw notFound('session');
   return {
     ...{ capacity: null, bookingOpensAt: null, groupIds: [], plannedGroupIds: [] },
+    ...{ ownTypeId: null, chairIds: [] },
+    ...(await materialsOf(db, id)),
     ...toSessionRow(session),
     status: sessionStatusAt(session, ctx.clock.now()),
     description: session.description,
@@ -95,6 +99,7 @@ export function createSession(
   return ctx.write(async (tx) => {
     const id = await claim(tx);
     await changeSessions(ctx, tx, { create: [{ ...toValues(input), id } as NewSession] });
+    if (input.links) await setLinks(ctx, tx, new Map([[id, input.links]]));
     if (input.translations) await translateSessions(ctx, tx, new Map([[id, input.translations]]));
     return describe(ctx, tx, id);
   });
@@ -109,6 +114,7 @@ export function editSession(
     await lockAgenda(tx);
     requireUnchanged(await describe(ctx, tx, id), patch, base);
     await changeSessions(ctx, tx, { patch: [{ ...toValues(patch), id }] });
+    if (patch.links) await setLinks(ctx, tx, new Map([[id, patch.links]]));
     if (patch.translations) await translateSessions(ctx, tx, new Map([[id, patch.translations]]));
     return describe(ctx, tx, id);
   });

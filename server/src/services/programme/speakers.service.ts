@@ -29,10 +29,19 @@ import { WHOLE_PROGRAMME } from './visibility.queries';
 import { viewOf } from './visibility.service';
 import { parseTranslations, patchTranslationsColumn } from '../../utils/db/translations-column';
 import { dutiesChanged } from './audience.changes.service';
+import { BY_HAND } from '../../utils/programme/photo-source';
 
 export { selectStoredSpeakers as readSpeakers } from './speakers.queries';
 
-const BLANK = { title: null, organisation: null, bio: '', photoId: null, email: null, translations: null };
+const BLANK = {
+  title: null,
+  organisation: null,
+  bio: '',
+  photoId: null,
+  photoSource: null,
+  email: null,
+  translations: null,
+};
 
 export async function publishSpeakers(ctx: Context, tx: Tx, ids: string[]): Promise<void> {
   await recordChanges(ctx, tx, 'speakers', ids);
@@ -144,7 +153,8 @@ export async function replaceSpeakerPhoto(
   return ctx.write(async (tx) => {
     await lockAgenda(tx);
     const { photoId } = await storedSpeaker(tx, id);
-    await changeSpeakers(ctx, tx, { patch: [{ id, photoId: image && (await storeImage(tx, image)) }] });
+    const photo = { photoId: image && (await storeImage(tx, image)), photoSource: BY_HAND };
+    await changeSpeakers(ctx, tx, { patch: [{ id, ...photo }] });
     await deleteImage(tx, photoId);
     return getSpeakerRecord(tx, id);
   });

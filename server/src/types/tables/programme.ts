@@ -17,6 +17,8 @@ export interface ProgrammeTables {
     organisation: string | null;
     bio: string;
     photoId: string | null;
+    /** Where the photo came from; see `utils/programme/photo-source`. */
+    photoSource: string | null;
     /** The linked participant. */
     email: string | null;
     translations: string | null;
@@ -26,6 +28,7 @@ export interface ProgrammeTables {
     title: string;
     description: string;
     type: SessionType;
+    ownTypeId: string | null;
     track: string | null;
     roomId: string | null;
     start: number;
@@ -45,7 +48,11 @@ export interface ProgrammeTables {
   };
   /** Only tracks that are translated. The id is the name that sessions give. */
   tracks: { id: string; translations: string };
-  sessionSpeakers: { sessionId: string; speakerId: string; position: number };
+  sessionSpeakers: { sessionId: string; speakerId: string; position: number; chair: Bit };
+  sessionTypes: { id: string; name: string; basedOn: SessionType; translations: string | null };
+  /** `links` is a JSON array of `SessionLink`. */
+  sessionLinks: { sessionId: string; links: string };
+  sessionFiles: { id: string; sessionId: string; name: string; size: number; data: Buffer };
   /** Speakers whose latest session was restricted. They stay hidden when they have no session left. */
   restrictedSpeakers: { speakerId: string };
   /** `planned` marks one that came from a group's My day. */

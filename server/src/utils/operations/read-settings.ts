@@ -62,6 +62,7 @@ const environment = z.object({
     /^([\w.-]+|\[[\da-f:]+\]):\d{1,5}$/i,
     'must be host:port pairs parted by commas, such as tickets.internal:443,10.0.0.5:8080',
   ),
+  FETCH_PORTRAITS: z.enum(['all', 'listed'], 'must be all or listed').default('all'),
   FETCH_TIMEOUT: z.coerce.number(SECONDS).positive(SECONDS).max(120, SECONDS).default(30),
   IOS_APP_ID: z
     .string()
@@ -132,6 +133,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     webPushHosts: env.WEB_PUSH_HOSTS ?? BROWSER_PUSH_HOSTS,
     pushTimeout: Math.ceil(env.PUSH_TIMEOUT * 1000),
     fetchHosts: (env.FETCH_HOSTS ?? []).map((host) => host.toLowerCase()),
+    fetchPortraits: env.FETCH_PORTRAITS,
     fetchTimeout: Math.ceil(env.FETCH_TIMEOUT * 1000),
     iosAppId: env.IOS_APP_ID ?? null,
     androidApp: packageName && fingerprints ? { packageName, fingerprints } : null,

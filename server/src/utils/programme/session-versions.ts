@@ -7,7 +7,15 @@ import { differences, patched } from '../collections/patches';
 
 export function firstVersion(session: NewSession, now: number): StoredSession {
   const { id, title, type, start, end } = session;
-  const optional = { description: '', track: null, roomId: null, speakerIds: [], cancelled: false };
+  const optional = {
+    description: '',
+    track: null,
+    roomId: null,
+    speakerIds: [],
+    cancelled: false,
+    chairIds: [],
+    ownTypeId: null,
+  };
   return patched<StoredSession>(
     { id, title, type, start, end, ...optional, liveEnabled: type !== 'break', updatedAt: now, edits: [] },
     session,
@@ -21,7 +29,10 @@ function replacedValues(
   const changed = differences(before, after);
   return {
     ...('title' in changed && { title: before.title }),
-    ...('type' in changed && { type: before.type }),
+    ...(('type' in changed || 'ownTypeId' in changed) && {
+      type: before.type,
+      typeName: before.typeName ?? null,
+    }),
     ...('track' in changed && { track: before.track }),
     ...('roomId' in changed && { roomName: roomNames.get(before.roomId ?? '') ?? null }),
     ...(('start' in changed || 'end' in changed) && { start: toIso(before.start), end: toIso(before.end) }),
@@ -38,8 +49,8 @@ function keepLatest(edits: SessionEdit[]): SessionEdit[] {
   return [{ at: next.at, was: { ...next.was, ...oldest.was } }, ...rest];
 }
 
-/** These say who may come. Changing them does not mark the session as changed. */
-const ADMISSION_FIELDS = ['capacity', 'bookingOpensAt', 'groupIds', 'plannedGroupIds'];
+/** Changing only who may come, or which of its people chair, does not mark a session as changed. */
+const UNVERSIONED = ['capacity', 'bookingOpensAt', 'groupIds', 'plannedGroupIds', 'chairIds'];
 
 /** The version always grows, also within one millisecond or when a clock steps back, so no edit passes as seen. */
 export function nextVersion(
@@ -48,7 +59,7 @@ export function nextVersion(
   now: number,
 ): StoredSession {
   const fields = Object.keys(differences(revision.before, revision.after));
-  if (fields.length > 0 && fields.every((field) => ADMISSION_FIELDS.includes(field))) return revision.after;
+  if (fields.length > 0 && fields.every((field) => UNVERSIONED.includes(field))) return revision.after;
   const updatedAt = Math.max(now, revision.before.updatedAt + 1);
   const edit = { at: toIso(updatedAt), was: replacedValues(revision, roomNames) };
   return { ...revision.after, updatedAt, edits: keepLatest([...revision.before.edits, edit]) };
@@ -62,11 +73,13 @@ export const toSessionRow = (session: ListedSession): SessionRow => ({
   id: session.id,
   title: session.title,
   type: session.type,
+  ...(session.ownTypeId && { ownTypeId: session.ownTypeId, typeName: session.typeName }),
   track: session.track,
   roomId: session.roomId,
   start: toIso(session.start),
   end: toIso(session.end),
   speakerIds: session.speakerIds,
+  ...(!!session.chairIds?.length && { chairIds: session.chairIds }),
   liveEnabled: session.liveEnabled,
   cancelled: session.cancelled,
   ...(session.capacity && { capacity: session.capacity }),
@@ -75,5 +88,5 @@ export const toSessionRow = (session: ListedSession): SessionRow => ({
   ...(session.plannedGroupIds?.length && { plannedGroupIds: session.plannedGroupIds }),
   updatedAt: toIso(session.updatedAt),
   ...(session.edits.length > 0 && { edits: session.edits }),
-  ...withTranslations(translationsOfFields(session.translations, ['title', 'track'])),
+  ...withTranslations(translationsOfFields(session.translations, ['title', 'track', 'typeName'])),
 });

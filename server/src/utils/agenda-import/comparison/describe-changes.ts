@@ -100,8 +100,14 @@ export class ChangeDescriber {
     return field === 'title' ? 'retitled' : 'edited';
   }
 
-  private speakerNames({ speakerIds }: SessionValues): string {
+  private speakerNames({ speakerIds }: Pick<SessionValues, 'speakerIds'>): string {
     return speakerIds.map((id) => this.directory.speakers.nameOf(id)).join(', ');
+  }
+
+  private people(values: SessionValues): Text {
+    const people = this.speakerNames(values);
+    const chairs = this.speakerNames({ speakerIds: values.chairIds ?? [] });
+    return chairs ? phrase('importPlan.chairedBy', { people, chairs }) : people || phrase('importPlan.none');
   }
 
   private valueOf(field: MergedField, values: SessionValues): Text {
@@ -111,7 +117,9 @@ export class ChangeDescriber {
       case 'room':
         return this.directory.rooms.nameOf(values.roomId) ?? phrase('importPlan.none');
       case 'speakers':
-        return this.speakerNames(values) || phrase('importPlan.none');
+        return this.people(values);
+      case 'type':
+        return this.directory.ownTypes.find(({ id }) => id === values.ownTypeId)?.name ?? values.type;
       case 'description':
         return phrase('importPlan.asEdited');
       case 'live':

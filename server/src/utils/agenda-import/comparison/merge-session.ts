@@ -1,4 +1,4 @@
-import type { SessionValues } from '../../../types/agenda';
+import type { SessionValues, StoredType } from '../../../types/agenda';
 import type { ImportedSession, SourcedSession } from '../../../types/import-plan';
 import type { FileEntry } from '../../../types/programme-file';
 import { digestOf, nameKey, personDigests } from './comparable';
@@ -10,9 +10,9 @@ const FIELDS = {
   time: ['start', 'end'],
   room: ['roomId'],
   title: ['title'],
-  speakers: ['speakerIds'],
+  speakers: ['speakerIds', 'chairIds'],
   track: ['track'],
-  type: ['type'],
+  type: ['type', 'ownTypeId'],
   description: ['description'],
   live: ['liveEnabled'],
   status: ['cancelled'],
@@ -23,6 +23,7 @@ export type MergedField = keyof typeof FIELDS;
 export interface Directory {
   rooms: RoomPlan;
   speakers: SpeakerPlan;
+  ownTypes: StoredType[];
 }
 
 export interface Merge {
@@ -37,38 +38,66 @@ const samePeople = (a: ImportedSession['speakers'], b: ImportedSession['speakers
   a.length === b.length &&
   a.every(({ key, name }, index) => key === b[index]?.key || name === b[index]?.name);
 
+/** The own type that the file's word names, or named at the last import. */
+function ownTypeOf(kind: string, ownTypes: StoredType[], base?: ImportedSession): StoredType | undefined {
+  const asBefore = base?.kind === kind ? ownTypes.find(({ id }) => id === base.ownTypeId) : undefined;
+  return asBefore ?? ownTypes.find(({ name }) => nameKey(name) === kind);
+}
+
 /** An entry in our terms. Rooms and speakers that are as in `base` keep its ids, and need not exist any more. */
 export function importedValues(
   entry: FileEntry,
-  { rooms, speakers }: Directory,
+  { rooms, speakers, ownTypes }: Directory,
   base?: ImportedSession,
 ): ImportedSession {
-  const { title, type, track, room, start, end, cancelled } = entry;
+  const { title, track, room, start, end, cancelled, links } = entry;
+  const kind = nameKey(entry.kind ?? '');
+  const ownType = ownTypeOf(kind, ownTypes, base);
+  const type = ownType?.basedOn ?? entry.type;
   const people = entry.speakers.map(personDigests);
   const settled = (field: MergedField): boolean => !base?.held?.includes(field);
+  const speakerIds =
+    base && settled('speakers') && samePeople(base.speakers, people)
+      ? base.speakerIds
+      : entry.speakers.map((person) => speakers.idFor(person));
+  const chairIds = speakerIds.filter((_, index) => entry.chairs?.includes(entry.speakers[index]?.key ?? ''));
   return {
     ...{ title, type, track, room, start, end, cancelled },
     descriptionDigest: digestOf(entry.description),
     liveEnabled: type !== 'break',
     roomId: base && settled('room') && nameKey(base.room) === nameKey(room) ? base.roomId : rooms.idFor(room),
     speakers: people,
-    speakerIds:
-      base && settled('speakers') && samePeople(base.speakers, people)
-        ? base.speakerIds
-        : entry.speakers.map((person) => speakers.idFor(person)),
+    speakerIds,
+    ...(chairIds.length > 0 && { chairIds }),
+    ...(ownType && { kind, ownTypeId: ownType.id }),
+    ...(links && { links }),
   };
 }
 
 export function sessionValues(imported: ImportedSession, description: string): SessionValues {
   const { title, type, track, roomId, start, end, speakerIds, liveEnabled, cancelled } = imported;
-  return { title, description, type, track, roomId, start, end, speakerIds, liveEnabled, cancelled };
+  const { chairIds = [], ownTypeId = null } = imported;
+  return {
+    title,
+    description,
+    type,
+    track,
+    roomId,
+    start,
+    end,
+    speakerIds,
+    liveEnabled,
+    cancelled,
+    chairIds,
+    ownTypeId,
+  };
 }
 
 /** The file's room or speakers are not made while a hand edit keeps them out, so the record has no ids for them. */
 function hold(imported: ImportedSession, field: MergedField): void {
   imported.held = [...(imported.held ?? []), field];
   if (field === 'room') imported.roomId = null;
-  if (field === 'speakers') imported.speakerIds = [];
+  if (field === 'speakers') Object.assign(imported, { speakerIds: [], chairIds: [] });
 }
 
 /**

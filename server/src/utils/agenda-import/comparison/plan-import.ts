@@ -16,6 +16,7 @@ import { nameKey } from './comparable';
 import { ChangeDescriber } from './describe-changes';
 import { identifySource } from './identify-source';
 import { matchEntries } from './match-entries';
+import { mergeLinks } from './merge-links';
 import { importedValues, mergeSession, sessionValues } from './merge-session';
 import { RoomPlan } from './room-plan';
 import { SpeakerPlan } from './speaker-plan';
@@ -79,6 +80,7 @@ function withoutUnused(writes: ImportPlan['writes']): ImportPlan['writes'] {
     ...writes,
     newRooms: writes.newRooms.filter(({ id }) => used.has(id)),
     newSpeakers: writes.newSpeakers.filter(({ id }) => !unused.has(id)),
+    portraits: writes.portraits.filter(({ id }) => !unused.has(id)),
     origins: writes.origins.filter(({ speakerId }) => !unused.has(speakerId)),
   };
 }
@@ -107,6 +109,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
   const directory = {
     rooms: new RoomPlan(stored.rooms, own, newId),
     speakers: new SpeakerPlan(source, people, stored, newId, handEdits),
+    ownTypes: stored.ownTypes ?? [],
   };
   const describe = new ChangeDescriber(directory, forum.timezone);
   const translations = new TranslationPlan(entries, own, stored, handEdits);
@@ -114,6 +117,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
     translations: translations.writes,
     newRooms: directory.rooms.newRooms,
     ...directory.speakers.writes,
+    links: [],
     newSessions: [],
     sessionUpdates: [],
     forgottenDeletions: startsAfresh ? deleted.map(({ id }) => id) : [],
@@ -146,6 +150,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
       };
       translations.add(added, entry, imported);
       writes.newSessions.push(added);
+      if (entry.links) writes.links.push([added.id, entry.links]);
       changes.push(describe.added(added));
       counts.added++;
       return;
@@ -154,11 +159,17 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
       handEdits.replaces(session.id, describe.handEdit(field, session, inFile)),
     );
     const { patch, imported } = merge;
-    const translated = translations.add({ ...session, ...patch }, entry, imported);
+    const alsoChanged = translations.add({ ...session, ...patch }, entry, imported);
+    const linksBefore = stored.links?.get(session.id) ?? [];
+    const links = mergeLinks(linksBefore, session.imported.links, entry.links);
+    if (!isDeepStrictEqual(links, linksBefore)) {
+      writes.links.push([session.id, links]);
+      alsoChanged.push(phrase('importPlan.links', { count: links.length, before: linksBefore.length }));
+    }
     if (sourceKey !== session.sourceKey || !isDeepStrictEqual(imported, session.imported))
       writes.sessionUpdates.push({ id: session.id, patch, sourceKey, imported });
-    changes.push(...describe.merged(session, merge, translated));
-    counts[merge.changed.length + translated.length ? 'changed' : 'unchanged']++;
+    changes.push(...describe.merged(session, merge, alsoChanged));
+    counts[merge.changed.length + alsoChanged.length ? 'changed' : 'unchanged']++;
   });
 
   // One that was cancelled by hand is left alone, so that it stays cancelled if its entry returns.

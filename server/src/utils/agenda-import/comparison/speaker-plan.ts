@@ -3,12 +3,14 @@ import type { ImportWrites, SpeakerOrigin, StoredProgramme, KnownSpeaker } from 
 import type { FileSpeaker } from '../../../types/programme-file';
 import { groupBy } from '../../collections/group-by';
 import type { HandEdits } from '../../collections/previews';
-import { nameKey } from './comparable';
+import { wantsPortrait } from '../../programme/photo-source';
+import { digestOf, nameKey } from './comparable';
 import { mergeSpeaker, speakerRecord } from './merge-speaker';
 
 /** Finds the speaker for each person in a file, and plans new speakers and changed details. */
 export class SpeakerPlan {
-  readonly writes: Pick<ImportWrites, 'newSpeakers' | 'speakerUpdates' | 'origins'> = {
+  readonly writes: Pick<ImportWrites, 'newSpeakers' | 'speakerUpdates' | 'origins' | 'portraits'> = {
+    portraits: [],
     newSpeakers: [],
     speakerUpdates: [],
     origins: [],
@@ -47,6 +49,7 @@ export class SpeakerPlan {
         handEdits,
       );
       if (Object.keys(patch).length) this.writes.speakerUpdates.push({ id: speaker.id, patch });
+      this.planPortrait(person, speaker, origin);
       this.remember(person, speaker.id, imported, origin);
       return true;
     };
@@ -73,12 +76,25 @@ export class SpeakerPlan {
     const { name, title, organisation, bio } = person;
     this.writes.newSpeakers.push({ id, name, title, organisation, bio });
     this.names.set(id, name);
+    this.planPortrait(person, { id });
     this.remember(person, id, speakerRecord(person));
     return id;
   }
 
   nameOf(id: string): string {
     return this.names.get(id) ?? '';
+  }
+
+  /** A photo is replaced only when the file's address for it changes, so two sources do not take turns. */
+  private planPortrait(
+    { photoUrl: url }: FileSpeaker,
+    speaker: Pick<KnownSpeaker, 'id' | 'photoId' | 'photoSource'>,
+    origin?: SpeakerOrigin,
+  ): void {
+    if (!url || !wantsPortrait(speaker, digestOf(url))) return;
+    const before = origin?.imported.photoDigest;
+    if (!speaker.photoId || (before && before !== digestOf(url)))
+      this.writes.portraits.push({ id: speaker.id, url });
   }
 
   private remember(
@@ -89,7 +105,9 @@ export class SpeakerPlan {
   ): void {
     this.ids.set(person.key, speakerId);
     const email = person.email ?? before?.email ?? null;
-    const origin = { source: this.source, key: person.key, speakerId, email, imported };
+    const photoDigest = person.photoUrl ? digestOf(person.photoUrl) : before?.imported.photoDigest;
+    const record = { ...imported, ...(photoDigest && { photoDigest }) };
+    const origin = { source: this.source, key: person.key, speakerId, email, imported: record };
     if (!isDeepStrictEqual(origin, before)) this.writes.origins.push(origin);
   }
 }

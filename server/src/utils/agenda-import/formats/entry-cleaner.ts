@@ -11,6 +11,7 @@ import { oneLine, shortened } from '../../text/storable-text';
 import { Notes } from './notes';
 import { richText } from './clean-text';
 import { sessionTypeOf } from './session-type';
+import { addressIn, entryLinks } from './entry-links';
 
 const LONGEST_KEY = 200;
 
@@ -22,6 +23,7 @@ export function keyOf(id: string): string | null {
 /** Cleans one file's text and fits it to the app's limits, noting whatever had to be shortened. */
 export class EntryCleaner {
   readonly notes = new Notes();
+  droppedLinks = 0;
   private readonly speakers = new Map<string, FileSpeaker>();
   // Repeats of an event share their texts, and a speaker's sessions a bio; converting them is the costly part.
   private readonly converted = new Map<string, string>();
@@ -95,6 +97,8 @@ export class EntryCleaner {
         phrase('agendaFile.bioCut', { name, max }),
       );
     speaker.bio ||= bio(raw.bio);
+    const photoUrl = speaker.photoUrl ?? addressIn(raw.photoUrl ?? '', this.baseUrl);
+    if (photoUrl) speaker.photoUrl = photoUrl;
     const translated = Object.entries(raw.translations ?? {}).map(([locale, texts]) => [
       locale,
       {
@@ -141,16 +145,26 @@ export class EntryCleaner {
   entry(raw: RawEntry, title: string, where: Text): Omit<FileEntry, 'key' | 'start' | 'end'> {
     const most = AGENDA_IMPORT_LIMITS.speakersPerSession;
     if (raw.speakers.length > most) this.notes.add(phrase('agendaFile.speakersCut', { where, most }));
-    const speakers = [...new Set(raw.speakers.slice(0, most).flatMap((each) => this.speaker(each, where)))];
+    const people = raw.speakers
+      .slice(0, most)
+      .flatMap((each) => this.speaker(each, where).map((speaker) => ({ speaker, chair: each.chair })));
+    const speakers = [...new Set(people.map(({ speaker }) => speaker))];
+    const chairs = people.flatMap(({ speaker, chair }) => (chair ? speaker.key : []));
+    const { links, dropped } = entryLinks(raw.links ?? [], this.baseUrl);
+    this.droppedLinks += dropped;
+    const kind = oneLine(raw.kind);
     const fitted = this.title(title, where);
     return {
       title: fitted,
       description: this.description(raw.texts, where),
-      type: sessionTypeOf(oneLine(raw.kind), fitted, speakers.length > 0),
+      type: sessionTypeOf(kind, fitted, speakers.length > 0),
+      ...(kind && { kind: shortened(kind, TEXT_LIMITS.track) }),
       track: this.track(raw.track, where),
       room: this.room(raw.room, where),
       ...this.translations(raw, where),
       speakers,
+      ...(chairs.length > 0 && { chairs }),
+      ...(links.length > 0 && { links }),
       cancelled: raw.cancelled ?? false,
     };
   }

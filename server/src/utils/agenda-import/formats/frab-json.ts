@@ -1,6 +1,15 @@
 import type { RawEntry, RawProgramme, RawSpeaker } from '../../../types/programme-file';
 import { type FrabDay, frabTiming } from './frab-timing';
-import { fieldOf, isObject, type JsonObject, listOf, objectOf, objectsOf, textOf } from './json-values';
+import {
+  fieldOf,
+  isObject,
+  type JsonObject,
+  linksOf,
+  listOf,
+  objectOf,
+  objectsOf,
+  textOf,
+} from './json-values';
 import type { TimeReader } from './time-reader';
 
 function speakerOf(person: unknown): RawSpeaker {
@@ -10,6 +19,7 @@ function speakerOf(person: unknown): RawSpeaker {
     name: fieldOf(person, 'public_name', 'name', 'full_public_name'),
     email: fieldOf(person, 'email'),
     bio: fieldOf(person, 'biography', 'abstract', 'description'),
+    photoUrl: fieldOf(person, 'avatar', 'avatar_url'),
   };
 }
 
@@ -23,6 +33,7 @@ function entryOf(event: JsonObject, room: string, day: FrabDay, times: TimeReade
     track: field('track'),
     room: field('room') || room,
     speakers: listOf(event['persons']).map(speakerOf),
+    links: [...linksOf(event['attachments']), ...linksOf(event['links'])],
     timing: frabTiming(field, day, times),
   };
 }

@@ -1,6 +1,6 @@
 import { badFile } from '@core/types/errors';
 import { phrase } from '@core/types/messages/phrase';
-import type { RawEntry, RawProgramme, RawSpeaker } from '../../../types/programme-file';
+import type { RawEntry, RawLink, RawProgramme, RawSpeaker } from '../../../types/programme-file';
 import { type FrabDay, frabTiming } from './frab-timing';
 import type { TimeReader } from './time-reader';
 import { childOf, childrenOf, parseXml, textIn, type XmlElement } from './xml-tree';
@@ -39,6 +39,24 @@ function speakerOf(xml: string, person: XmlElement): RawSpeaker {
   };
 }
 
+function linksOf(event: XmlElement): RawLink[] {
+  const listed = ['attachment', 'link'].flatMap((name) => childrenOf(childOf(event, `${name}s`), name));
+  const recording = childOf(event, 'recording');
+  const recordings = [
+    textIn(recording, 'link'),
+    textIn(recording, 'url'),
+    textIn(event, 'video_download_url'),
+  ];
+  return [
+    ...recordings.map((url) => ({ url, kind: 'recording' })),
+    ...listed.map(({ attributes, text }) => ({
+      url: attributes['href'] ?? '',
+      title: text,
+      kind: attributes['type'],
+    })),
+  ];
+}
+
 /** The schedule XML that Pentabarf began, and that frab, pretalx, wafer and others write. */
 export function readFrabXml(xml: string, times: TimeReader): RawProgramme {
   const schedule = parseXml(xml);
@@ -72,6 +90,7 @@ export function readFrabXml(xml: string, times: TimeReader): RawProgramme {
       speakers: childrenOf(childOf(event, 'persons'), 'person').map(
         (person) => listed.get(personId(person)) ?? speakerOf(xml, person),
       ),
+      links: linksOf(event),
       timing: frabTiming(field, dayOf(day), times),
     };
   });

@@ -1,6 +1,7 @@
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
 import { badFile, tooLarge } from '@core/types/errors';
 import { phrase } from '@core/types/messages/phrase';
+import type { RawLink } from '../../../types/programme-file';
 
 export type JsonObject = Record<string, unknown>;
 
@@ -59,6 +60,14 @@ export function textOf(value: unknown): string {
 /** The first of these fields that is filled in. */
 export const fieldOf = (object: JsonObject, ...names: string[]): string =>
   names.map((name) => textOf(object[name])).find(Boolean) ?? '';
+
+/** Links as frab and pretalx list them. pretalx's API calls the two fields `resource` and `description`. */
+export const linksOf = (value: unknown): RawLink[] =>
+  objectsOf(value).map((link) => ({
+    url: fieldOf(link, 'url', 'resource'),
+    title: fieldOf(link, 'title', 'description'),
+    kind: fieldOf(link, 'type'),
+  }));
 
 /** Finds what a value stands for: itself where it is an object, else the listed object with that id. */
 export function lookUpIn(list: unknown, idField = 'id'): (value: unknown) => JsonObject {

@@ -8,6 +8,7 @@ import {
   fieldOf,
   isObject,
   type JsonObject,
+  linksOf,
   listOf,
   lookUpIn,
   objectOf,
@@ -63,8 +64,10 @@ export function readPretalxJson(root: JsonObject, times: TimeReader, locales: st
           name: fieldOf(person, 'name'),
           email: fieldOf(person, 'email'),
           bio: plain(person['biography']),
+          photoUrl: fieldOf(person, 'avatar_url', 'avatar'),
           translations: inOthers((locale) => ({ bio: textIn(person['biography'], locale) })),
         })),
+      links: linksOf(talk['resources']),
       ...entryStatus(fieldOf(talk, 'state')),
     };
     return slotsOf(talk).map((slot): RawEntry => ({

@@ -29,6 +29,7 @@ const speakerOf = (person: JsonObject): RawSpeaker => ({
   email: fieldOf(person, 'email'),
   title: fieldOf(person, 'tagLine'),
   bio: fieldOf(person, 'bio'),
+  photoUrl: fieldOf(person, 'profilePicture'),
 });
 
 /** The Sessions view lists a session in each of its groups, and GridSmart a plenary one in each room. */
@@ -66,6 +67,10 @@ export function readSessionize(root: unknown, times: TimeReader): RawProgramme {
       track: chosen(choices, /track/i, /topic|theme|stream|categor/i),
       room: fieldOf(session, 'room') || fieldOf(findRoom(session['roomId']), 'name'),
       speakers: listOf(session['speakers']).map(findSpeaker).map(speakerOf),
+      links: [
+        { kind: 'stream', url: fieldOf(session, 'liveUrl') },
+        { kind: 'recording', url: fieldOf(session, 'recordingUrl') },
+      ],
       timing: times.between(fieldOf(session, 'startsAt'), fieldOf(session, 'endsAt')),
       ...entryStatus(fieldOf(session, 'status')),
     };

@@ -40,6 +40,10 @@ export function settleEntries(raw: RawProgramme): Omit<Programme, 'assumedTimezo
     name: shortened(oneLine(raw.name ?? ''), TEXT_LIMITS.name) || null,
     entries,
     skipped,
-    notes: [...(raw.notes ?? []), ...cleaner.notes.all],
+    notes: [
+      ...(raw.notes ?? []),
+      ...cleaner.notes.all,
+      ...(cleaner.droppedLinks ? [phrase('agendaFile.linksDropped', { count: cleaner.droppedLinks })] : []),
+    ],
   };
 }
