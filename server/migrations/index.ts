@@ -28,6 +28,7 @@ import { translations } from './0035-translations';
 import { groups } from './0040-groups';
 import { seats } from './0041-seats';
 import { checkIn } from './0042-check-in';
+import { importMappings } from './0043-import-mappings';
 import { fullerProgramme } from './0045-fuller-programme';
 import { profiles } from './0049-profiles';
 
@@ -62,6 +63,7 @@ export const migrations: Migration[] = [
   groups,
   seats,
   checkIn,
+  importMappings,
   fullerProgramme,
   profiles,
 ];

@@ -53,8 +53,7 @@ test('an organiser previews an export, removes a cancellation, invites, and find
       /4\s*Zoë Ek\s*zoe@example.org\s*Ek & Co/,
       /5\s*Go Ne/,
     ]);
-    await button(page, 'Use more columns').click();
-    await page.getByLabel('Organisation', { exact: true }).selectOption('Works for');
+    await page.getByLabel('Works for', { exact: true }).selectOption('Organisation');
     await expect(visible(page, 'zoe@example.org · Ek & Co')).toBeVisible();
     await setChecked(page.getByRole('checkbox', { name: 'Make this person an organiser' }));
     await expectAccessible(page);

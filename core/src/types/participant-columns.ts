@@ -9,6 +9,13 @@ export const PARTICIPANT_FIELDS = [
   'title',
   'role',
   'status',
+  'groups',
+  'ticketType',
+  'ticketCode',
+  'country',
+  'languages',
+  'link',
+  'interests',
 ] as const;
 export type ParticipantField = (typeof PARTICIPANT_FIELDS)[number];
 

@@ -2,6 +2,10 @@
 export interface TableRow {
   number: number;
   cells: string[];
+  /** The columns in which the row shares a merged cell with the row above. */
+  merged?: number[];
+  /** A quotation mark on this line is not closed or is out of place, so its cells are a guess. */
+  broken?: boolean;
 }
 
 export const TABLE_LIMITS = {

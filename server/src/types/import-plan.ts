@@ -67,6 +67,8 @@ export interface StoredSource {
   name: string | null;
   fileName: string;
   importedAt: number;
+  /** A `RememberedMapping` as JSON. */
+  mapping?: string | null;
 }
 
 /** The programme as it stands. Sessions made by hand are not in it, so no plan can touch them. */

@@ -3,12 +3,16 @@ import type { Role } from '@core/types/fields';
 import type { ParticipantColumns } from '@core/types/participant-columns';
 import type { TableRow } from '@core/types/table';
 import type { Text } from '@core/types/messages/phrase';
+import type { ColumnFields } from './import-mapping';
+import type { DetailsColumns } from './tables/account';
 import type { DeskColumns } from './tables/registration';
 
 /** A file as a table, before its rows are judged. */
 export interface ParticipantTable {
   /** Empty when the file has no header. */
   headers: string[];
+  fields: ColumnFields;
+  /** The first column of each field. */
   columns: ParticipantColumns;
   rows: TableRow[];
 }
@@ -21,6 +25,16 @@ export interface ListedPerson {
   name: string | null;
   organisation: string | null;
   title: string | null;
+  details?: Partial<DetailsColumns>;
+  /** Names from the groups and ticket type columns. */
+  groups?: string[];
+  ticketCodes?: string[];
+}
+
+/** What a person gains from a list besides their entry. */
+export interface ListExtras {
+  joins?: string[];
+  ticketCodes?: string[];
 }
 
 /** The API's `RowRemark`, before it is worded for the caller. */
@@ -40,12 +54,12 @@ export interface ParticipantList {
 }
 
 /** What an import compares and writes. */
-export type ListEntry = Omit<ListedPerson, 'row' | 'role'> & { role: Role };
+export type ListEntry = Pick<ListedPerson, 'email' | 'name' | 'organisation' | 'title'> & { role: Role };
 
 export type ListField = Exclude<keyof ListEntry, 'email'>;
 
 /** An entry with the fields that the help desk set. */
-export type StoredEntry = ListEntry & { byHand: ListField[] };
+export type StoredEntry = ListEntry & Partial<DetailsColumns> & { byHand: ListField[] };
 
 /** Someone on the list, with their account if they have one. */
 export interface Registrant extends Pick<DeskColumns, 'deskId' | 'deskSignInBy' | 'invitation'> {

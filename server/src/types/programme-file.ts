@@ -12,6 +12,7 @@ export interface ReadSettings {
   dateOrder?: DateOrder;
   /** The forum's languages. */
   locales?: string[];
+  groups?: { id: string; name: string }[];
 }
 
 export interface RawSpeaker {
@@ -55,6 +56,8 @@ export interface RawEntry {
   cancelled?: boolean;
   /** By language. */
   translations?: Record<string, Pick<RawEntry, 'title' | 'texts' | 'track' | 'room'>>;
+  /** Empty for everyone, and missing where the file does not say. */
+  groupIds?: string[];
   /** Why the file itself keeps this entry off the programme. */
   withheld?: Text;
 }
@@ -98,6 +101,7 @@ export interface FileEntry {
   chairs?: string[];
   links?: SessionLink[];
   cancelled: boolean;
+  groupIds?: string[];
   translations?: Translations;
   roomTranslations?: Translations;
 }

@@ -1,4 +1,5 @@
 import { computed, signal } from '@angular/core';
+import type { ImportMapping } from '@core/types/import-mapping';
 import { SIZE_LIMITS } from '@core/types/limits/common';
 import type { HandEdit, ImportApproval } from '@core/types/preview';
 import { phrase, type PlainKey, type Text } from '@core/types/messages/phrase';
@@ -38,6 +39,8 @@ export abstract class PreviewedImport<Report extends ImportReport> extends Previ
   protected readonly step = signal<Progress | undefined>(undefined);
 
   readonly file = signal<File | undefined>(undefined);
+  /** What the organiser changed in the mapping step. */
+  protected mapping: ImportMapping = {};
   /** The ids of the hand edits that the organiser ticked. */
   readonly ticked = signal<ReadonlySet<string>>(new Set());
   /** Those of them that the present preview still lists. */
@@ -75,8 +78,18 @@ export abstract class PreviewedImport<Report extends ImportReport> extends Previ
     await this.preview();
   }
 
+  chooseMapping({ columns, sheets, answers }: ImportMapping): Promise<void> {
+    this.mapping = {
+      columns: { ...this.mapping.columns, ...columns },
+      sheets: { ...this.mapping.sheets, ...sheets },
+      answers: { ...this.mapping.answers, ...answers },
+    };
+    return this.preview();
+  }
+
   override clear(): void {
     super.clear();
+    this.mapping = {};
     this.file.set(undefined);
     this.ticked.set(new Set());
   }

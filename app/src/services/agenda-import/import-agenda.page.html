@@ -19,26 +19,15 @@
       </ion-button>
     </div>
 
-    @if (flow.dateQuestion() && !done) {
-      <div class="pad">
-        <fieldset class="notice cue" [attr.data-landing]="report ? null : ''" [disabled]="saving">
-          <legend>{{ 'agendaImport.whichFirst' | t }}</legend>
-          <p>{{ flow.dateQuestion() }}</p>
-          <ion-radio-group
-            [attr.aria-label]="'agendaImport.dateOrder' | t"
-            (ionChange)="flow.answer({ dateOrder: $event.detail.value })"
-          >
-            @for (order of dateOrders; track order.value) {
-              <ion-radio label-placement="end" justify="start" [value]="order.value" [disabled]="saving">{{
-                order.label | t
-              }}</ion-radio>
-            }
-          </ion-radio-group>
-        </fieldset>
-      </div>
+    @if (report && !done) {
+      <app-mapping-step
+        [understood]="report.understood"
+        [disabled]="saving"
+        (chosen)="flow.chooseMapping($event)"
+      />
     }
 
-    @if (report) {
+    @if (report && !report.understood.needs) {
       <app-import-report [report]="report">
         @if (!done && sources.value()?.length) {
           <div class="field">
@@ -65,7 +54,7 @@
           </div>
         }
       </app-import-report>
-    } @else if (progress) {
+    } @else if (progress && !report) {
       <app-empty
         [heading]="'agendaImport.working' | t"
         [text]="'agendaImport.untilAgreed' | t"

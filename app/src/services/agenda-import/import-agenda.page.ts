@@ -1,9 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
-import { RadioGroupDirective } from '../../lib/ui/choice.directives';
 import { documentTextOutline } from 'ionicons/icons';
 import type { PlainKey } from '@core/types/messages/phrase';
-import { RadioDirective } from '../../lib/ui/radio.directive';
+import { MappingStepComponent } from '../../lib/previews/mapping-step.component';
 import { Api } from '../../lib/net/api';
 import { Connectivity } from '../../lib/net/connectivity';
 import { loader } from '../../lib/data/resource';
@@ -43,8 +42,7 @@ const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
     IconComponent,
     ImportReportComponent,
     ImportStartComponent,
-    RadioDirective,
-    RadioGroupDirective,
+    MappingStepComponent,
     KeepFocusDirective,
     LinkDirective,
     PageComponent,
@@ -64,13 +62,6 @@ const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
     .row ion-button {
       flex: none;
     }
-    legend {
-      float: inline-start;
-      font-weight: 600;
-    }
-    legend + * {
-      clear: inline-start;
-    }
   `,
 })
 export class ImportAgendaPage {
@@ -82,10 +73,6 @@ export class ImportAgendaPage {
   protected readonly sources = loader(() => this.api.call('GET /import/agenda/sources'));
   protected readonly fileIcon = documentTextOutline;
   protected readonly formatNames = FORMAT_NAMES;
-  protected readonly dateOrders = [
-    { value: 'dmy', label: 'agendaImport.dayFirst' },
-    { value: 'mdy', label: 'agendaImport.monthFirst' },
-  ] as const;
 
   /** What the main button would do, or nothing where the file changes nothing. */
   protected readonly action = computed(() => {

@@ -1,17 +1,15 @@
-import { effect, inject, Injectable, signal } from '@angular/core';
+import { inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import type { AgendaImportReport, DateOrder, ImportStage } from '@core/types/api/agenda-import';
+import type { AgendaImportReport, ImportStage } from '@core/types/api/agenda-import';
 import type { ImportApproval } from '@core/types/preview';
 import { phrase } from '@core/types/messages/phrase';
 import { Api } from '../../lib/net/api';
-import { hasCode } from '../../lib/net/api-error';
 import { PreviewedImport, type Progress, type Upload } from '../../lib/previews/previewed-import';
 import { Socket } from '../../lib/net/socket';
 import { Sync } from '../../lib/data/sync';
 import { t } from '../../lib/i18n/wording';
 
 interface Answers {
-  dateOrder?: DateOrder;
   source?: string;
 }
 
@@ -32,8 +30,6 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
   } as const;
 
   readonly answers = signal<Answers>({});
-  /** Stays once it was asked, so that a wrong answer can be changed after seeing the preview. */
-  readonly dateQuestion = signal('');
 
   constructor() {
     super();
@@ -41,12 +37,6 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
       .on('agenda-import:progress')
       .pipe(takeUntilDestroyed())
       .subscribe(({ stage }) => this.step.set(STAGES[stage]));
-    effect(() => {
-      const error = this.error();
-      if (!hasCode(error, 'ambiguous_dates')) return;
-      this.dateQuestion.set(error.fields['dateOrder'] ?? error.message);
-      this.error.set(undefined);
-    });
   }
 
   answer(answers: Answers): Promise<void> {
@@ -63,13 +53,16 @@ export class ImportFlow extends PreviewedImport<AgendaImportReport> {
   override clear(): void {
     super.clear();
     this.answers.set({});
-    this.dateQuestion.set('');
   }
 
   protected post(upload: Upload, approval?: ImportApproval): Promise<AgendaImportReport> {
     // The page asks for the confirmation, and the fingerprint keeps it to what was previewed.
     const query = { ...this.answers(), ...(approval ? { confirm: 'true' } : { dryRun: 'true' }) };
-    return this.api.call('POST /import/agenda', { ...upload, query, body: approval });
+    return this.api.call('POST /import/agenda', {
+      ...upload,
+      query,
+      body: { ...approval, mapping: this.mapping },
+    });
   }
 
   protected effectsOf({ groups, changedSpeakers }: AgendaImportReport): string[] {

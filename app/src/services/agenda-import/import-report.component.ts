@@ -122,9 +122,11 @@ export class ImportReportComponent {
   });
 
   protected readonly notes = computed(() => {
-    const { assumedTimezone: zone, notes } = this.report();
+    const { assumedTimezone: zone, notes, understood } = this.report();
+    // Until the import is done, the mapping step shows these itself.
+    const listed = this.done() ? notes : notes.filter((note) => !understood.remarks.includes(note));
     const assumed = zone ? t('agendaImport.assumedZone', { zone }) : '';
-    return [assumed, directorySentence(this.report()), ...notes].filter(Boolean);
+    return [assumed, directorySentence(this.report()), ...listed].filter(Boolean);
   });
 
   protected readonly lists = computed(() => {

@@ -44,6 +44,8 @@ import { TPipe } from '../../lib/i18n/t.pipe';
 })
 export class FirstRowsComponent {
   readonly file = input.required<File>();
+  /** The encoding in use for a file that is not Unicode. */
+  readonly encoding = input<string>();
 
   private readonly start = resource({
     params: this.file,
@@ -51,7 +53,7 @@ export class FirstRowsComponent {
   });
 
   protected readonly rows = computed(() =>
-    this.start.hasValue() ? firstRows(new Uint8Array(this.start.value())) : [],
+    this.start.hasValue() ? firstRows(new Uint8Array(this.start.value()), this.encoding()) : [],
   );
   protected readonly columns = computed(() => [
     ...Array(Math.max(0, ...this.rows().map(({ cells }) => cells.length))).keys(),

@@ -17,12 +17,21 @@
       </ion-button>
     </div>
     @if (report) {
-      <app-list-report [report]="report" />
+      @if (flow.stage() !== 'done') {
+        <app-mapping-step
+          [understood]="report.understood"
+          [disabled]="flow.stage() === 'saving'"
+          (chosen)="flow.chooseMapping($event)"
+        />
+      }
+      @if (!report.understood.needs) {
+        <app-list-report [report]="report" />
+      }
     } @else if (flow.failure(); as failure) {
       <app-refused-file [failure]="failure" (retry)="flow.preview()" (another)="flow.clear()" />
     }
     @if (flow.stage() !== 'done') {
-      <app-first-rows [file]="file" />
+      <app-first-rows [file]="file" [encoding]="encoding()" />
     }
   } @else {
     <div class="stack pad">
@@ -63,6 +72,7 @@
         <li>{{ 'participantImport.emailColumn' | t }}</li>
         <li>{{ 'participantImport.roleColumn' | t }}</li>
         <li>{{ 'participantImport.profiles' | t }}</li>
+        <li>{{ 'participantImport.groupsColumn' | t }}</li>
         <li>
           {{ 'participantImport.again' | t }}
         </li>

@@ -7,6 +7,7 @@ import { FilePickerComponent } from '../../lib/ui/file-picker.component';
 import { IconComponent } from '../../lib/ui/icon.component';
 import { KeepFocusDirective } from '../../lib/ui/keep-focus.directive';
 import { LinkDirective } from '../../lib/ui/link.directive';
+import { MappingStepComponent } from '../../lib/previews/mapping-step.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { ProgressComponent } from '../../lib/ui/progress.component';
 import { RefusedFileComponent } from '../../lib/ui/refused-file.component';
@@ -29,6 +30,7 @@ import { ParticipantImport } from './participant-import.service';
     KeepFocusDirective,
     LinkDirective,
     ListReportComponent,
+    MappingStepComponent,
     PageComponent,
     ProgressComponent,
     RefusedFileComponent,
@@ -52,6 +54,10 @@ export class ImportParticipantsPage {
   protected readonly online = inject(Connectivity).online;
   protected readonly pasted = signal('');
   protected readonly fileIcon = documentTextOutline;
+
+  protected readonly encoding = computed(
+    () => this.flow.report()?.understood.questions.find(({ id }) => id === 'encoding')?.answer ?? undefined,
+  );
 
   protected readonly action = computed(() => {
     const { added = 0, changed = 0, imported = 0 } = this.flow.report() ?? {};

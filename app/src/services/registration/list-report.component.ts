@@ -8,7 +8,6 @@ import { ROLE_LABELS } from '../../utils/registration/desk-person';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
 import { CancelledPeopleComponent } from './cancelled-people.component';
-import { ColumnChoiceComponent } from './column-choice.component';
 import { ParticipantImport } from './participant-import.service';
 import { RowRemarksComponent } from './row-remarks.component';
 
@@ -19,7 +18,6 @@ import { RowRemarksComponent } from './row-remarks.component';
   imports: [
     TPipe,
     CancelledPeopleComponent,
-    ColumnChoiceComponent,
     FiguresComponent,
     HandEditsComponent,
     OnOffDirective,
@@ -39,6 +37,9 @@ import { RowRemarksComponent } from './row-remarks.component';
         </p>
       </div>
       <app-figures [figures]="figures()" />
+      @if (result.newGroups.length) {
+        <p class="notice">{{ 'participantImport.newGroups' | t: { names: { all: result.newGroups } } }}</p>
+      }
       @if (result.organisersRequested.length && !done()) {
         <div class="notice cue">
           <p>
@@ -66,11 +67,6 @@ import { RowRemarksComponent } from './row-remarks.component';
       <app-hand-edits [edits]="result.handEdits" [stage]="flow.stage()" [(ticked)]="flow.ticked" />
     }
     @if (!done()) {
-      <app-column-choice
-        [report]="result"
-        [disabled]="flow.stage() === 'saving'"
-        (chosen)="flow.chooseColumn($event.field, $event.column)"
-      />
       @if (result.sample.length) {
         <h3 class="strip">
           {{
@@ -104,7 +100,7 @@ import { RowRemarksComponent } from './row-remarks.component';
       <app-cancelled-people [people]="result.cancelled" />
     }
     <app-row-remarks [heading]="'participantImport.skippedRows' | t" [remarks]="result.problems" />
-    <app-row-remarks [heading]="'participantImport.notes' | t" [remarks]="result.notes" />
+    <app-row-remarks [heading]="'participantImport.notes' | t" [remarks]="notes()" />
   `,
   styles: `
     .organisers {
@@ -127,6 +123,8 @@ export class ListReportComponent {
     const { imported, skipped } = this.report();
     return t('participantImport.summary', { imported, skipped });
   });
+  /** The mapping step shows those about the whole file. */
+  protected readonly notes = computed(() => this.report().notes.filter(({ row }) => row > 0));
   protected readonly organisers = computed(() =>
     this.report()
       .organisersRequested.map(({ email }) => email)

@@ -1,8 +1,7 @@
 import { computed, inject, Injectable, linkedSignal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import type { ParticipantImportOptions, ParticipantImportReport } from '@core/types/api/participant-import';
+import type { ParticipantImportReport } from '@core/types/api/participant-import';
 import { MINUTE } from '@core/types/limits/common';
-import type { ParticipantField } from '@core/types/participant-columns';
 import { DESK_LIMITS } from '@core/types/limits/participant';
 import type { ImportApproval } from '@core/types/preview';
 import { phrase } from '@core/types/messages/phrase';
@@ -13,7 +12,7 @@ import { t } from '../../lib/i18n/wording';
 
 const REMOVED_PER_REQUEST = DESK_LIMITS.removedAtOnce / 10;
 
-/** The import of a participant list, with the columns that the organiser chose. */
+/** The import of a participant list. */
 @Injectable()
 export class ParticipantImport extends PreviewedImport<ParticipantImportReport> {
   private readonly api = inject(Api);
@@ -21,7 +20,6 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
     sending: 'participantImport.sending',
     reading: 'participantImport.reading',
   } as const;
-  private columns: ParticipantImportOptions['columns'] = {};
 
   private readonly organisers = computed(() =>
     this.report()
@@ -45,11 +43,6 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
       });
   }
 
-  chooseColumn(field: ParticipantField, column: number | null): Promise<void> {
-    this.columns = { ...this.columns, [field]: column };
-    return this.preview();
-  }
-
   /** Each request's people leave the report as it succeeds, so a failure can be retried for the rest. */
   async removeCancelled(ids: string[]): Promise<void> {
     for (let start = 0; start < ids.length; start += REMOVED_PER_REQUEST) {
@@ -61,15 +54,10 @@ export class ParticipantImport extends PreviewedImport<ParticipantImportReport> 
     }
   }
 
-  override clear(): void {
-    super.clear();
-    this.columns = {};
-  }
-
   protected post(upload: Upload, approval?: ImportApproval): Promise<ParticipantImportReport> {
     const body = {
       ...approval,
-      columns: this.columns,
+      mapping: this.mapping,
       confirmOrganisers: !!approval && this.confirmOrganisers(),
     };
     return this.api.call('POST /import/participants', {

@@ -22,7 +22,10 @@ test('stops after five rows, so a cut in a later cell or character does no harm'
   expect(cellsOf(bytes)).toEqual(Array(5).fill(['é', 'b']));
 });
 
-test('gives nothing for a workbook, or for a quotation mark that is never closed', () => {
+test('gives nothing for a workbook, and shows a row whose quotation mark is never closed', () => {
   expect(cellsOf(Buffer.from('PK\x03\x04\x14\0\0\0'))).toEqual([]);
-  expect(cellsOf(Buffer.from('a,"b\nc,d'))).toEqual([]);
+  expect(cellsOf(Buffer.from('a,"b\nc,d'))).toEqual([
+    ['a', 'b'],
+    ['c', 'd'],
+  ]);
 });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { AGENDA_IMPORT_LIMITS } from '../limits/agenda-import';
 import type { Endpoints } from '../endpoint';
 import { email, flag, id, instant } from '../fields';
+import { importMapping, understoodFile } from '../import-mapping';
 import { SIZE_LIMITS } from '../limits/common';
 import { handEdit, importApproval, previewFields } from '../preview';
 
@@ -27,6 +28,12 @@ export const agendaImportQuery = z.object({
   source: id.optional(),
 });
 export type AgendaImportQuery = z.infer<typeof agendaImportQuery>;
+
+export const agendaImportOptions = importApproval.extend({
+  /** With it, a preview describes a file that needs a choice, instead of refusing it. */
+  mapping: importMapping.optional(),
+});
+export type AgendaImportOptions = z.infer<typeof agendaImportOptions>;
 
 const importProblem = z.object({ where: z.string(), title: z.string(), reason: z.string() });
 export type ImportProblem = z.infer<typeof importProblem>;
@@ -74,6 +81,7 @@ export const agendaImportReport = z.object({
   problems: z.array(importProblem),
   /** What was assumed or shortened on the way. */
   notes: z.array(z.string()),
+  understood: understoodFile,
   format: agendaFormat,
   assumedTimezone: z.string().nullable(),
   /** The earlier import that this file updates. */
@@ -121,7 +129,7 @@ export const agendaImportApi = {
     access: 'organiser',
     query: agendaImportQuery,
     upload: { maxBytes: SIZE_LIMITS.importBytes },
-    body: importApproval,
+    body: agendaImportOptions,
     response: agendaImportReport,
   },
   'GET /import/agenda/sources': {

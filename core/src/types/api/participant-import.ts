@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { flag, role } from '../fields';
+import { importMapping, understoodFile } from '../import-mapping';
 import { SIZE_LIMITS } from '../limits/common';
 import { PARTICIPANT_FIELDS } from '../participant-columns';
 import { handEdit, importApproval, previewFields } from '../preview';
@@ -15,7 +16,9 @@ export type RowRemark = z.infer<typeof rowRemark>;
 const namedAddress = z.object({ email: z.string(), name: z.string().nullable() });
 
 export const participantImportOptions = importApproval.extend({
-  /** Replaces the columns that were recognised. */
+  /** With it, a preview describes a file that needs a choice, instead of refusing it. */
+  mapping: importMapping.optional(),
+  /** The column of a field by its index, for this request only. */
   columns: z.partialRecord(field, column).optional(),
   /** Makes organisers of the people in the preview's `organisersRequested`. */
   confirmOrganisers: z.boolean().optional(),
@@ -31,12 +34,15 @@ export const participantImportReport = z.object({
   added: z.number(),
   changed: z.number(),
   unchanged: z.number(),
-  /** Rows that are imported, but not quite as written. */
+  /** Rows that are imported, but not quite as written. Row 0 stands for the whole file. */
   notes: z.array(rowRemark),
   /** Every correction at the help desk with which the file disagrees. */
   handEdits: z.array(handEdit),
   /** The registration service whose export this is. */
   source: z.string().nullable(),
+  understood: understoodFile,
+  /** The groups that the file names and the forum does not have yet. */
+  newGroups: z.array(z.string()),
   headers: z.array(z.object({ name: z.string(), example: z.string() })),
   columns: z.record(field, column),
   /** The first few people, as they are stored. */

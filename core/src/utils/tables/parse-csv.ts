@@ -5,6 +5,7 @@ import { phrase } from '../../types/messages/phrase';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE = { rows: 60, characters: 200_000 };
+const MOST_BROKEN_ROWS = 20;
 const EXCEL_SEPARATOR_LINE = /^"?sep=([,;\t|])"?\n/i;
 
 export const tableTooLarge = (): Refusal =>
@@ -43,7 +44,11 @@ function bestSeparator(text: string): string {
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).separator;
 }
 
-/** The rows of text separated by commas, semicolons, tabs or bars. What follows `mostRows` is not read. */
+/**
+ * The rows of text separated by commas, semicolons, tabs or bars. What follows `mostRows` is not read.
+ * A stray quotation mark would swallow the rows after it, so its line is marked and reading goes on below it.
+ * One that is open on the last line means that the file was cut short, and refuses it.
+ */
 export function parseCsv(source: string, mostRows = Infinity): TableRow[] {
   requireFewLines(source);
   const lines = source.replace(/\r\n?/g, '\n');
@@ -55,24 +60,43 @@ export function parseCsv(source: string, mostRows = Infinity): TableRow[] {
   const rows: TableRow[] = [];
   let number = 0;
   let cellCount = 0;
+  let broken = 0;
 
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    // Fast mode splits the whole text into lines before the limits below can stop it.
-    fastMode: false,
-    step: ({ data, errors }, parser) => {
-      number += 1;
-      cellCount += data.length;
-      // A stray quotation mark swallows the rows after it, which must not vanish unnoticed.
-      if (errors.length > 0) throw badFile(phrase('tableFile.strayQuote', { row: String(number) }));
-      if (number > TABLE_LIMITS.sheetRows || cellCount > TABLE_LIMITS.cells) throw tableTooLarge();
-      const cells = data.map((cell) => cell.trim());
-      const width = cells.findLastIndex(Boolean) + 1;
-      if (width > 0) rows.push({ number, cells });
-      if (rows.length > TABLE_LIMITS.rows || width > TABLE_LIMITS.columns) throw tableTooLarge();
-      if (rows.length === mostRows) parser.abort();
-    },
-  });
+  function add(data: string[], marks?: Pick<TableRow, 'broken'>): void {
+    number += 1;
+    cellCount += data.length;
+    if (number > TABLE_LIMITS.sheetRows || cellCount > TABLE_LIMITS.cells) throw tableTooLarge();
+    const cells = data.map((cell) => cell.trim());
+    const width = cells.findLastIndex(Boolean) + 1;
+    if (width > 0) rows.push({ number, cells, ...marks });
+    if (rows.length > TABLE_LIMITS.rows || width > TABLE_LIMITS.columns) throw tableTooLarge();
+  }
+
+  /** Gives back the text after the first broken line. */
+  function readUntilBroken(part: string): string {
+    let rowStart = 0;
+    let rest = '';
+    Papa.parse<string[]>(part, {
+      delimiter,
+      newline: '\n',
+      // Fast mode splits the whole text into lines before the limits can stop it.
+      fastMode: false,
+      step: ({ data, errors, meta }, parser) => {
+        if (errors.length > 0) {
+          const [line = ''] = part.slice(rowStart).split('\n', 1);
+          rest = part.slice(rowStart + line.length + 1);
+          const isCutShort = !rest.trim() && errors.every(({ code }) => code === 'MissingQuotes');
+          if (isCutShort || ++broken > MOST_BROKEN_ROWS)
+            throw badFile(phrase('tableFile.strayQuote', { row: String(number + 1) }));
+          add(line.replaceAll('"', '').split(delimiter), { broken: true });
+        } else add(data);
+        rowStart = meta.cursor;
+        if (errors.length > 0 || rows.length === mostRows) parser.abort();
+      },
+    });
+    return rest;
+  }
+
+  for (let rest = text; rest && rows.length < mostRows;) rest = readUntilBroken(rest);
   return rows;
 }

@@ -1,11 +1,11 @@
 import type {
+  AgendaImportOptions,
   AgendaImportQuery,
   AgendaImportReport,
   ImportSource,
   ImportStage,
 } from '@core/types/api/agenda-import';
 import { conflict } from '@core/types/errors';
-import type { ImportApproval } from '@core/types/preview';
 import { phrase } from '@core/types/messages/phrase';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/runtime/context';
@@ -19,6 +19,8 @@ import {
   touchedSessions,
 } from '../../utils/agenda-import/comparison/import-report';
 import { getForum } from '../forum/forum.service';
+import { listGroups } from '../groups/groups.service';
+import { wordUnderstood } from '../../utils/mapping/word-understood';
 import { notifiable } from '../programme/audience.service';
 import { wordingFor } from '../../utils/i18n/wording-for';
 import { selectBookmarksOn, selectSources } from './agenda-import.queries';
@@ -43,7 +45,7 @@ async function planAndApply(
   ctx: Context,
   actor: Actor,
   file: Upload,
-  query: AgendaImportQuery & ImportApproval,
+  query: AgendaImportQuery & AgendaImportOptions,
   locale: string,
 ): Promise<AgendaImportReport> {
   const announce = (stage: ImportStage): void =>
@@ -59,20 +61,34 @@ async function planAndApply(
       fileName: file.name,
       source: query.source,
       replaceEdits: query.replaceEdits,
-      forum: { timezone, startDate, endDate, locales, dateOrder: query.dateOrder },
+      mapping: query.mapping,
+      mayAsk: query.dryRun && query.mapping !== undefined,
+      forum: {
+        timezone,
+        startDate,
+        endDate,
+        locales,
+        dateOrder: query.dateOrder,
+        groups: await listGroups(ctx.db),
+      },
       stored: await readStoredProgramme(ctx.db),
     };
-    const { plan, fingerprint } = await runInWorker<typeof planAgendaImport>('planAgendaImport', input, () =>
-      announce('comparing'),
+    const { plan, fingerprint, ...read } = await runInWorker<typeof planAgendaImport>(
+      'planAgendaImport',
+      input,
+      () => announce('comparing'),
     );
     const bookmarks = await selectBookmarksOn(ctx.db, touchedSessions(plan));
-    const report = importReport(
+    const wording = wordingFor(locale, timezone);
+    const understood = wordUnderstood(read.understood, wording);
+    const changes = importReport(
       plan,
       bookmarks,
       await notifiable(ctx.db, bookmarks),
       await listSources(ctx),
-      wordingFor(locale, timezone),
+      wording,
     );
+    const report = { ...changes, understood, notes: [...understood.remarks, ...changes.notes] };
     if (query.dryRun) return { ...report, fingerprint, applied: false };
 
     requireAsPreviewed(query.fingerprint, fingerprint);
@@ -87,7 +103,7 @@ export function importAgenda(
   ctx: Context,
   actor: Actor,
   file: Upload,
-  query: AgendaImportQuery & ImportApproval,
+  query: AgendaImportQuery & AgendaImportOptions,
   locale: string,
 ): Promise<AgendaImportReport> {
   return importTurns(ctx)(() => planAndApply(ctx, actor, file, query, locale));

@@ -1,6 +1,8 @@
 import type { Feature } from '../../lib/runtime/context';
 import { sendOnce } from '../../lib/sends/send-once';
 import { exportSections } from '../account/personal-data.extension-points';
+import { joinGroups } from '../registration/registration.extension-points';
+import { joinListedGroups } from './listed-groups.service';
 import { createGroup, deleteGroup, editGroup, getGroup, listGroups } from './groups.service';
 import { editMembers, exportGroups, listMembers, setMember } from './member-lists.service';
 import { onAccountCreated } from '../account/account.extension-points';
@@ -30,5 +32,9 @@ export const groups: Feature = {
     await currentMemberships(ctx);
     announceMemberChanges(ctx);
   },
-  extensions: [onAccountCreated.extend(welcomeMember), exportSections.extend(exportGroups)],
+  extensions: [
+    joinGroups.extend(joinListedGroups),
+    onAccountCreated.extend(welcomeMember),
+    exportSections.extend(exportGroups),
+  ],
 };

@@ -6,13 +6,14 @@ import { chunks } from '../../utils/collections/chunks';
 import { followAddresses } from '../../utils/registration/follow-addresses';
 import { planListEntry, type PlannedEntry } from '../../utils/registration/plan-list-entry';
 import { fingerprintOf, HandEdits } from '../../utils/collections/previews';
-import type { ListedPerson, ListRemark } from '../../types/participant-list';
+import type { ListedPerson, ListExtras, ListRemark } from '../../types/participant-list';
 import type { FoundEdit } from '../../types/hand-edit';
 import { selectFormerAddresses } from './corrections.queries';
+import { planExtras } from './list-extras.service';
 import { selectEntries } from './participant-import.queries';
 import { selectSuspended } from './registrants.queries';
 
-export type PlannedRow = PlannedEntry & { row: number };
+export type PlannedRow = PlannedEntry & ListExtras & { row: number };
 
 /** The present address for each one that the help desk corrected, and `null` for each that it removed. */
 export type FormerAddresses = Map<string, string | null>;
@@ -47,11 +48,18 @@ export async function planRows(
   const emails = people.map(({ email }) => email);
   const stored = await selectEntries(db, emails);
   const suspended = await selectSuspended(db, emails);
-  return people.map((person) => ({
-    row: person.row,
-    ...planListEntry(person, stored.get(person.email), confirmed, handEdits),
-    ...(suspended.has(person.email) && { note: phrase('participantFile.staysSuspended') }),
-  }));
+  const extras = await planExtras(db, people);
+  return people.map((person) => {
+    const planned = planListEntry(person, stored.get(person.email), confirmed, handEdits);
+    const gained = extras.get(person.email);
+    return {
+      row: person.row,
+      ...planned,
+      ...gained,
+      outcome: gained && planned.outcome === 'unchanged' ? 'changed' : planned.outcome,
+      ...(suspended.has(person.email) && { note: phrase('participantFile.staysSuspended') }),
+    };
+  });
 }
 
 /** Gives `step` a thousand people at a time, and lets other requests run between the batches. */

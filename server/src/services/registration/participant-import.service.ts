@@ -11,6 +11,8 @@ import { runInWorker } from '../../lib/concurrency/worker-task';
 import type { Actor } from '../../types/actor';
 import type { readParticipantUpload } from '../../utils/registration/read-participant-list';
 import { peopleChanged } from '../account/people-changes.service';
+import { wordUnderstood } from '../../utils/mapping/word-understood';
+import { getForum } from '../forum/forum.service';
 import { recordAction } from '../audit/audit.service';
 import { withHandEdits, wordedEdits } from '../../utils/collections/previews';
 import type { ListedPerson, ListRemark } from '../../types/participant-list';
@@ -25,6 +27,8 @@ import {
   planRows,
   readFormerAddresses,
 } from './list-plan.service';
+import { newGroupsOf, saveExtras } from './list-extras.service';
+import { saveListMapping, selectListMappings } from './list-mappings.queries';
 import { upsertEntries } from './participant-import.queries';
 import { selectRegistrants } from './registrants.queries';
 
@@ -57,6 +61,7 @@ function saveRows(
       written.map(({ entry }) => entry),
       ctx.clock.now(),
     );
+    await saveExtras(ctx, tx, written);
     await peopleChanged(ctx, tx, emailsOf(written.filter(({ outcome }) => outcome === 'changed')));
     const promoted = choices.confirmed ? emailsOf(rows.filter(({ asksOrganiser }) => asksOrganiser)) : [];
     if (promoted.length > 0) {
@@ -92,13 +97,18 @@ export async function importParticipants(
   ctx: Context,
   actor: Actor,
   bytes: Buffer,
-  { columns, dryRun = false, ...options }: ParticipantImportOptions & { dryRun?: boolean },
+  { columns, mapping, dryRun = false, ...options }: ParticipantImportOptions & { dryRun?: boolean },
   wording: Wording,
 ): Promise<ParticipantImportReport> {
-  const { people, ...list } = await runInWorker<typeof readParticipantUpload>('participants', {
+  const { people, remember, ...list } = await runInWorker<typeof readParticipantUpload>('participants', {
     bytes,
     columns,
+    mapping,
+    mayAsk: dryRun && mapping !== undefined,
+    remembered: await selectListMappings(ctx.db),
+    interests: (await getForum(ctx)).interests,
   });
+  const newGroups = await newGroupsOf(ctx.db, people);
   const former = await readFormerAddresses(ctx.db, [...people.map(({ email }) => email), ...list.cancelled]);
   const announce = (progress: { done: number; total: number }): void =>
     ctx.realtime.toUsers([actor.id], 'participants:progress', progress);
@@ -133,14 +143,20 @@ export async function importParticipants(
       skipped: problems.length,
     };
     const detail = withHandEdits(phrase('log.listImported', figures), handEdits);
-    await ctx.write((tx) => recordAction(ctx, tx, actor, 'participants.imported', detail));
+    await ctx.write(async (tx) => {
+      if (remember) await saveListMapping(tx, remember, ctx.clock.now());
+      await recordAction(ctx, tx, actor, 'participants.imported', detail);
+    });
   }
   const worded = (remark: ListRemark): RowRemark => ({ ...remark, reason: wording.say(remark.reason) });
   const notes = rows.flatMap(({ row, entry, note }) =>
     note ? [{ row, value: entry.email, reason: note }] : [],
   );
+  const understood = wordUnderstood(list.understood, wording);
   return {
     ...list,
+    understood,
+    newGroups,
     ...counts,
     fingerprint,
     handEdits: wordedEdits(handEdits, wording),
@@ -148,7 +164,9 @@ export async function importParticipants(
     problems: problems.map(worded),
     imported: rows.length,
     skipped: problems.length,
-    notes: [...list.notes, ...notes].sort((a, b) => a.row - b.row).map(worded),
+    notes: [...understood.remarks.map((reason) => ({ row: 0, value: '', reason })), ...list.notes, ...notes]
+      .sort((a, b) => a.row - b.row)
+      .map(worded),
     sample: rows.slice(0, SAMPLE_SIZE).map(({ entry }) => entry),
     organisersRequested: rows.filter(({ asksOrganiser }) => asksOrganiser).map(({ entry }) => entry),
     cancelled: await registeredAmong(

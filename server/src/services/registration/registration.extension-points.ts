@@ -1,5 +1,6 @@
+import type { Context } from '../../lib/runtime/context';
 import { ExtensionPoint } from '../../lib/runtime/extension-point';
-import type { Db } from '../../types/database';
+import type { Db, Tx } from '../../types/database';
 
 /**
  * Tells whether this person may do more than a participant, such as speak or moderate.
@@ -7,4 +8,9 @@ import type { Db } from '../../types/database';
  */
 export const hasDuty = new ExtensionPoint<
   (db: Db, person: { email: string; userId: string | null }) => Promise<boolean>
+>();
+
+/** Puts each address into the groups that a participant list names for it. */
+export const joinGroups = new ExtensionPoint<
+  (ctx: Context, tx: Tx, names: Map<string, string[]>) => Promise<void>
 >();

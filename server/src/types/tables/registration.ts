@@ -40,6 +40,8 @@ export interface RegistrationTables {
   /** Hashes of the barcodes on tickets. `source` is `list` or a ticket shop's id. */
   ticketCodes: { digest: string; email: string; source: string };
   reviewerPasses: { id: string; email: string; label: string; codeHash: string; expiresAt: number };
+  /** `remembered` is a `RememberedMapping` as JSON, and `id` a digest of its headers. */
+  listMappings: { id: string; remembered: string; usedAt: number };
   /** An organiser's words, stored once for all the invitations that carry them. */
   invitationNotes: { id: string; text: string };
 }

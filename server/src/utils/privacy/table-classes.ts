@@ -82,6 +82,8 @@ export const TABLE_CLASSES: TableClasses = {
   ),
   // An organiser's free text, which may name people.
   invitationNotes: personal(),
+  // A list's headers, which are a person's row where the file had none.
+  listMappings: personal(),
   auditLog: personal(
     untilErasure('actorEmail', listed('loggedActions', 'action', 'at'), LOG),
     untilErasure('detail', withheld('It names other people, and tells of reports.'), LOG, { inside: 'text' }),

@@ -1,5 +1,6 @@
 import { phrase, type Text } from '@core/types/messages/phrase';
 import type { ListedPerson, ListField, StoredEntry } from '../../types/participant-list';
+import { DETAILS_COLUMNS } from '../account/details-columns';
 import type { HandEdits } from '../collections/previews';
 
 export interface PlannedEntry {
@@ -54,7 +55,7 @@ export function planListEntry(
   handEdits: HandEdits,
 ): PlannedEntry {
   const { email } = person;
-  const before = stored ?? {
+  const before: StoredEntry = stored ?? {
     email,
     role: 'participant',
     name: null,
@@ -76,7 +77,8 @@ export function planListEntry(
     if (before.byHand.includes(field) && !handEdits.replaces(email, edit)) continue;
     Object.assign(entry, { [field]: inFile, byHand: entry.byHand.filter((other) => other !== field) });
   }
-  const changed = FIELDS.some((field) => entry[field] !== before[field]);
+  for (const column of DETAILS_COLUMNS) if (person.details?.[column]) entry[column] = person.details[column];
+  const changed = [...FIELDS, ...DETAILS_COLUMNS].some((field) => entry[field] !== before[field]);
   return { entry, outcome: stored ? (changed ? 'changed' : 'unchanged') : 'added', ...remarks };
 }
 

@@ -2,11 +2,14 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { decodeText } from '../text/decode-text';
+import { MappingStep } from '../mapping/mapping-step';
+import { decodeText as decode } from '../text/decode-text';
+import { readParticipantTables } from '../registration/participant-table';
 import { readInEnglish } from '../../../../test/support/in-english';
-import { findTable, readSheets } from './read-table';
+import { readSheets as read } from './read-table';
 
-const SYNONYMS = { email: ['email', 'e-mail address'], name: ['name'] };
+const decodeText = (bytes: Uint8Array) => decode(bytes, new MappingStep());
+const readSheets = (bytes: Uint8Array) => read(bytes, new MappingStep());
 const SHEET = 'xl/worksheets/sheet1.xml';
 const workbook = (rows: Parameters<typeof writeXlsxFile>[0]) => writeXlsxFile(rows as never).toBuffer();
 const withSheet = async (xml: string) =>
@@ -43,11 +46,9 @@ describe('reading a table', () => {
         '~',
         'Al~al@example.org',
       ];
-      const table = findTable(
-        await readSheets(Buffer.from(lines.join('\r\n').replaceAll('~', separator))),
-        SYNONYMS,
-      );
-      expect(table?.columns).toEqual({ name: 0, email: 1 });
+      const file = Buffer.from(lines.join('\r\n').replaceAll('~', separator));
+      const [table] = await readParticipantTables(file, new MappingStep());
+      expect(table.fields).toEqual(['name', 'email']);
       expect(table?.rows).toEqual([
         { number: 4, cells: ['Doe, Jo', 'jo@example.org'] },
         { number: 6, cells: ['Al', 'al@example.org'] },
@@ -55,16 +56,19 @@ describe('reading a table', () => {
     },
   );
 
-  it('names the row of a quotation mark that would swallow the rest', async () => {
-    await expect(
-      readInEnglish(readSheets(Buffer.from('email,name\na@example.org,"Al\nb@example.org,Bo'))),
-    ).rejects.toThrow('Row 2');
+  it('marks the row of a quotation mark that would swallow the rest, and refuses a file full of them', async () => {
+    const [sheet] = await readSheets(Buffer.from('email,name\na@example.org,"Al\nb@example.org,Bo'));
+    expect(sheet?.rows.slice(1)).toEqual([
+      { number: 2, cells: ['a@example.org', 'Al'], broken: true },
+      { number: 3, cells: ['b@example.org', 'Bo'] },
+    ]);
+    await expect(readInEnglish(readSheets(Buffer.from('a,"b" c\n'.repeat(30))))).rejects.toThrow('Row 21');
   });
 
   it('reads a workbook with its row numbers and dates', async () => {
     const when = { value: new Date('2027-05-04T09:30:00Z'), format: 'dd/mm/yyyy hh:mm' };
-    const [rows] = await readSheets(await workbook([['Title'], [], ['Zoë', 7, when]] as never));
-    expect(rows?.[1]).toEqual({ number: 3, cells: ['Zoë', '7', '2027-05-04 09:30:00'] });
+    const [sheet] = await readSheets(await workbook([['Title'], [], ['Zoë', 7, when]] as never));
+    expect(sheet?.rows[1]).toEqual({ number: 3, cells: ['Zoë', '7', '2027-05-04 09:30:00'] });
   });
 
   it('refuses far-apart cells, too many rows, and damaged workbooks', async () => {

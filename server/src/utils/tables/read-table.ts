@@ -1,6 +1,8 @@
-import { TABLE_LIMITS, type TableRow } from '@core/types/table';
+import type { TableRow } from '@core/types/table';
 import { foldText } from '@core/utils/text/fold-text';
 import { parseCsv } from '@core/utils/tables/parse-csv';
+import type { ColumnFields, Sheet } from '../../types/import-mapping';
+import type { MappingStep } from '../mapping/mapping-step';
 import { decodeText } from '../text/decode-text';
 
 /** The headers that each field goes by, best first. */
@@ -9,21 +11,15 @@ export type HeaderSynonyms<Field extends string> = Record<Field, readonly string
 /** A list of synonyms, written as one string to keep it short. */
 export const names = (list: string): string[] => list.split(', ');
 
-export interface HeadedTable<Field extends string> {
-  header: TableRow;
-  /** The index of each field's column. */
-  columns: Partial<Record<Field, number>>;
-  /** The rows under the header, without repeats of it. */
-  rows: TableRow[];
-}
-
 /** An xlsx file is a zip archive. */
 export const isWorkbook = (bytes: Uint8Array): boolean =>
   [0x50, 0x4b, 0x03, 0x04].every((byte, index) => bytes[index] === byte);
 
-/** The rows of each sheet of an xlsx file, or of a CSV file as one sheet. */
-export async function readSheets(bytes: Uint8Array): Promise<TableRow[][]> {
-  if (!isWorkbook(bytes)) return [parseCsv(decodeText(bytes))];
+export const csvSheet = (text: string): Sheet => ({ name: '', hidden: false, rows: parseCsv(text) });
+
+/** The sheets of an xlsx file, or a CSV file as one sheet. */
+export async function readSheets(bytes: Uint8Array, step: MappingStep): Promise<Sheet[]> {
+  if (!isWorkbook(bytes)) return [csvSheet(decodeText(bytes, step))];
   const { readWorkbook } = await import('./read-workbook');
   return readWorkbook(bytes);
 }
@@ -32,7 +28,15 @@ export async function readSheets(bytes: Uint8Array): Promise<TableRow[][]> {
 export const headerKey = (header: string): string =>
   foldText(header.slice(0, 200)).replace(/[^\p{L}\p{N}]/gu, '');
 
-function matchColumns<Field extends string>(
+const synonymKeys = new Map<string, string>();
+
+function synonymKey(name: string): string {
+  if (!synonymKeys.has(name)) synonymKeys.set(name, headerKey(name));
+  return synonymKeys.get(name) ?? '';
+}
+
+/** The index of the header that names each field. */
+export function matchColumns<Field extends string>(
   cells: string[],
   synonyms: HeaderSynonyms<Field>,
 ): Partial<Record<Field, number>> {
@@ -40,7 +44,7 @@ function matchColumns<Field extends string>(
   const columns: Partial<Record<Field, number>> = {};
   for (const field of Object.keys(synonyms) as Field[]) {
     const index = synonyms[field]
-      .map((name) => keys.indexOf(headerKey(name)))
+      .map((name) => keys.indexOf(synonymKey(name)))
       .find((found) => found >= 0 && !Object.values(columns).includes(found));
     if (index !== undefined) columns[field] = index;
   }
@@ -49,27 +53,15 @@ function matchColumns<Field extends string>(
 
 /** The rows below a header row. Files joined end to end repeat their header. */
 export function rowsUnder(header: TableRow, sheet: TableRow[]): TableRow[] {
-  const repeats = ({ cells }: TableRow): boolean =>
-    header.cells.every((cell, index) => cell === cells[index]);
+  const repeats = ({ cells, merged }: TableRow): boolean =>
+    header.cells.every((cell, index) => cell === cells[index]) ||
+    (merged !== undefined && merged.every((column) => cells[column] === header.cells[column]));
   return sheet.filter((row) => row.number > header.number && !repeats(row));
 }
 
-/** The table whose header names the most fields, `required` among them, on any sheet and under any title rows. */
-export function findTable<Field extends string>(
-  sheets: TableRow[][],
-  synonyms: HeaderSynonyms<Field>,
-  required: readonly NoInfer<Field>[] = [],
-): HeadedTable<Field> | undefined {
-  let best: HeadedTable<Field> | undefined;
-  for (const sheet of sheets) {
-    for (const header of sheet.slice(0, TABLE_LIMITS.headerSearchRows)) {
-      const columns = matchColumns(header.cells, synonyms);
-      const namesMore = Object.keys(columns).length > Object.keys(best?.columns ?? {}).length;
-      if (namesMore && required.every((field) => field in columns)) best = { header, columns, rows: sheet };
-    }
-  }
-  return best && { ...best, rows: rowsUnder(best.header, best.rows) };
-}
+/** The indexes of the columns that fill a field. */
+export const columnsOf = (fields: ColumnFields, field: string): number[] =>
+  fields.flatMap((each, column) => (each === field ? [column] : []));
 
 /** The cell of a row in a column that the table may not have. */
 export const cellAt = (row: TableRow, column: number | null | undefined): string =>

@@ -6,12 +6,11 @@ import { badFile, Refusal, tooLarge } from '@core/types/errors';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
 import { tableTooLarge } from '@core/utils/tables/parse-csv';
 import { phrase } from '@core/types/messages/phrase';
+import type { Sheet } from '../../types/import-mapping';
+import { columnNumber, fillMerged, sheetLayouts } from './workbook-layout';
 
 const ROW_OR_CELL = /<(?:\w{1,20}:)?(c|row)\s([^<>]*)>/g;
 const REFERENCE = /(?:^|\s)r\s*=\s*["']([A-Z]*)([^"']*)/;
-
-const columnNumber = (letters: string): number =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** The reader fills the whole rectangle up to the last value, so two far-apart cells cost millions. */
 function cellsSpanned(xml: string): number {
@@ -45,10 +44,10 @@ function countElements(xml: string): number {
 }
 
 /** The workbook's XML parts. yauzl stops an entry that unpacks to more than it declared. */
-async function unpackWithinLimits(bytes: Uint8Array): Promise<Record<string, Uint8Array>> {
+async function unpackWithinLimits(bytes: Uint8Array): Promise<Record<string, Buffer>> {
   const archive = await yauzl.fromBufferPromise(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
   if (archive.entryCount > TABLE_LIMITS.archiveEntries) throw tableTooLarge();
-  const parts: Record<string, Uint8Array> = {};
+  const parts: Record<string, Buffer> = {};
   let size = 0;
   let cells = 0;
   let elements = 0;
@@ -85,12 +84,19 @@ function sheetRows(data: unknown[][]): TableRow[] {
 }
 
 /** The rows of each sheet of an xlsx file. */
-export async function readWorkbook(bytes: Uint8Array): Promise<TableRow[][]> {
+export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
+    const parts = await unpackWithinLimits(bytes);
     // Packed again, so that the reader sees only what was measured.
-    const checked = zipSync(await unpackWithinLimits(bytes), { level: 0 });
+    const checked = zipSync(parts, { level: 0 });
     const sheets = await readXlsxFile(Buffer.from(checked.buffer, checked.byteOffset, checked.length));
-    return sheets.map(({ data }) => sheetRows(data));
+    const layouts = sheetLayouts(parts);
+    return sheets.map(({ sheet: name, data }) => {
+      const { hidden = false, merges = [] } = layouts.get(name) ?? {};
+      const rows = sheetRows(data);
+      fillMerged(rows, merges);
+      return { name, hidden, rows };
+    });
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw badFile(phrase('tableFile.workbookDamaged'));

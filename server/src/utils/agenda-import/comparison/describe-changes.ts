@@ -16,6 +16,7 @@ const LABELS: Record<MergedField, Text> = {
   description: phrase('importPlan.description'),
   live: phrase('importPlan.live'),
   status: phrase('importPlan.status'),
+  audience: phrase('importPlan.audience'),
 };
 
 /** Describes a plan's changes for the preview. */
@@ -33,6 +34,8 @@ export class ChangeDescriber {
       ? phrase('importPlan.addedCancelled', { facts })
       : phrase('importPlan.onlyCancelled');
     const details = [session.cancelled ? cancelled : facts].filter(Boolean);
+    if (session.groupIds?.length)
+      details.push(phrase('importPlan.fact', { field: LABELS.audience, value: this.audienceOf(session) }));
     return { kind: 'added', sessionId: session.id, title: session.title, start: session.start, details };
   }
 
@@ -110,6 +113,11 @@ export class ChangeDescriber {
     return chairs ? phrase('importPlan.chairedBy', { people, chairs }) : people || phrase('importPlan.none');
   }
 
+  private audienceOf({ groupIds = [] }: SessionValues): Text {
+    const names = this.directory.groups.filter(({ id }) => groupIds.includes(id)).map(({ name }) => name);
+    return groupIds.length ? { all: names } : phrase('importPlan.everyone');
+  }
+
   private valueOf(field: MergedField, values: SessionValues): Text {
     switch (field) {
       case 'time':
@@ -122,6 +130,8 @@ export class ChangeDescriber {
         return this.directory.ownTypes.find(({ id }) => id === values.ownTypeId)?.name ?? values.type;
       case 'description':
         return phrase('importPlan.asEdited');
+      case 'audience':
+        return this.audienceOf(values);
       case 'live':
         return values.liveEnabled ? phrase('importPlan.on') : phrase('importPlan.off');
       case 'status':

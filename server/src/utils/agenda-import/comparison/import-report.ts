@@ -38,7 +38,7 @@ export function importReport(
   notifiable: typeof bookmarks,
   sources: ImportSource[],
   wording: Wording,
-): Omit<AgendaImportReport, 'applied' | 'fingerprint'> {
+): Omit<AgendaImportReport, 'applied' | 'fingerprint' | 'understood'> {
   const { counts, changes, problems, notes, assumedTimezone, source, writes } = plan;
   const { say, t } = wording;
   const onSession = groupBy(bookmarks, ({ sessionId }) => sessionId);

@@ -16,6 +16,7 @@ const FIELDS = {
   description: ['description'],
   live: ['liveEnabled'],
   status: ['cancelled'],
+  audience: ['groupIds'],
 } as const satisfies Record<string, (keyof SessionValues)[]>;
 
 export type MergedField = keyof typeof FIELDS;
@@ -23,6 +24,7 @@ export type MergedField = keyof typeof FIELDS;
 export interface Directory {
   rooms: RoomPlan;
   speakers: SpeakerPlan;
+  groups: { id: string; name: string }[];
   ownTypes: StoredType[];
 }
 
@@ -55,6 +57,7 @@ export function importedValues(
   const ownType = ownTypeOf(kind, ownTypes, base);
   const type = ownType?.basedOn ?? entry.type;
   const people = entry.speakers.map(personDigests);
+  const groupIds = entry.groupIds ?? base?.groupIds;
   const settled = (field: MergedField): boolean => !base?.held?.includes(field);
   const speakerIds =
     base && settled('speakers') && samePeople(base.speakers, people)
@@ -67,6 +70,7 @@ export function importedValues(
     liveEnabled: type !== 'break',
     roomId: base && settled('room') && nameKey(base.room) === nameKey(room) ? base.roomId : rooms.idFor(room),
     speakers: people,
+    ...(groupIds && { groupIds }),
     speakerIds,
     ...(chairIds.length > 0 && { chairIds }),
     ...(ownType && { kind, ownTypeId: ownType.id }),
@@ -76,7 +80,7 @@ export function importedValues(
 
 export function sessionValues(imported: ImportedSession, description: string): SessionValues {
   const { title, type, track, roomId, start, end, speakerIds, liveEnabled, cancelled } = imported;
-  const { chairIds = [], ownTypeId = null } = imported;
+  const { chairIds = [], ownTypeId = null, groupIds = [] } = imported;
   return {
     title,
     description,
@@ -90,6 +94,7 @@ export function sessionValues(imported: ImportedSession, description: string): S
     cancelled,
     chairIds,
     ownTypeId,
+    groupIds,
   };
 }
 
@@ -114,14 +119,15 @@ export function mergeSession(
   const values = sessionValues(imported, entry.description);
   const base = sessionValues(session.imported, session.imported.descriptionDigest);
   const theirs = { ...values, description: imported.descriptionDigest };
-  const ours = { ...session, description: digestOf(session.description) };
+  const ours = { ...session, groupIds: session.groupIds ?? [], description: digestOf(session.description) };
 
   const merge: Merge = { patch: {}, imported, changed: [], kept: [] };
   for (const field of Object.keys(FIELDS) as MergedField[]) {
     const names: readonly (keyof SessionValues)[] = FIELDS[field];
     const same = (a: SessionValues, b: SessionValues): boolean =>
       names.every((name) => JSON.stringify(a[name]) === JSON.stringify(b[name]));
-    if (same(ours, theirs)) continue;
+    // A file that names no audience must not open a closed session.
+    if (same(ours, theirs) || (field === 'audience' && !entry.groupIds)) continue;
     const wasHeld = session.imported.held?.includes(field);
     if (!wasHeld && same(base, theirs)) {
       merge.kept.push(field);

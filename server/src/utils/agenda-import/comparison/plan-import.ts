@@ -107,6 +107,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
   const people = [...new Set(entries.flatMap(({ speakers }) => speakers))];
   const handEdits = new HandEdits(options.replaceEdits);
   const directory = {
+    groups: forum.groups ?? [],
     rooms: new RoomPlan(stored.rooms, own, newId),
     speakers: new SpeakerPlan(source, people, stored, newId, handEdits),
     ownTypes: stored.ownTypes ?? [],

@@ -1,13 +1,14 @@
 import { decodeHTMLStrict } from 'entities';
-import ICAL from 'ical.js';
+import type ICAL from 'ical.js';
 import { AGENDA_IMPORT_LIMITS } from '@core/types/limits/agenda-import';
-import { badFile, Refusal, tooLarge } from '@core/types/errors';
+import { badFile, Refusal } from '@core/types/errors';
 import { DAY, SECOND } from '@core/types/limits/common';
 import { addDays } from '@core/utils/time/forum-time';
 import { phrase } from '@core/types/messages/phrase';
 import type { RawEntry, RawProgramme, Timing } from '../../../types/programme-file';
 import { checkEntryCount } from './entry-count';
 import { entryStatus } from './entry-status';
+import { type CalendarParts, parseCalendars } from './icalendar-lines';
 import { startsOf, type StepBudget } from './icalendar-recurrence';
 import { type CalendarTime, calendarTime, CalendarZones, isAllDay, rawValues } from './icalendar-times';
 import { excerpt, type TimeReader, unreadable } from './time-reader';
@@ -127,22 +128,23 @@ function orProblem(event: ICAL.Component, read: (event: ICAL.Component) => RawEn
   }
 }
 
-function parseCalendars(text: string): ICAL.Component[] {
-  const lines = text.split(/\r\n?|\n/, AGENDA_IMPORT_LIMITS.nodes);
-  if (lines.length === AGENDA_IMPORT_LIMITS.nodes) throw tooLarge(phrase('agendaFile.calendarTooLong'));
-  // Spaces at the end of a line are text only where the line is folded.
-  const tidy = lines.map((line, index) => (/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()));
-  const parsed = ICAL.parse(tidy.join('\r\n')) as unknown[];
-  return (typeof parsed[0] === 'string' ? [parsed] : parsed).map(
-    (jCal) => new ICAL.Component(jCal as unknown[]),
-  );
-}
+const damagedEntry = ({ uid, summary }: CalendarParts['damaged'][number]): RawEntry => ({
+  id: uid,
+  title: summary || uid,
+  texts: [],
+  kind: '',
+  track: '',
+  room: '',
+  speakers: [],
+  timing: { problem: phrase('agendaFile.eventDamaged') },
+});
 
-/** iCalendar (RFC 5545). A repeating event becomes one session for each occurrence, all with its UID. */
+/** Unfolded iCalendar (RFC 5545). A repeating event becomes one session for each occurrence, all with its UID. */
 export function readICalendar(text: string, lastDate: string, times: TimeReader): RawProgramme {
   const budget = { steps: AGENDA_IMPORT_LIMITS.recurrenceSteps };
   try {
-    const calendars = parseCalendars(text).map((calendar) => ({
+    const parts = parseCalendars(text);
+    const calendars = parts.calendars.map((calendar) => ({
       calendar,
       zones: new CalendarZones(calendar, times),
     }));
@@ -153,8 +155,8 @@ export function readICalendar(text: string, lastDate: string, times: TimeReader)
     return {
       format: 'icalendar',
       name: names.find(Boolean),
-      entries,
-      notes: calendars.flatMap(({ zones }) => zones.notes.all),
+      entries: [...entries, ...parts.damaged.map(damagedEntry)],
+      notes: [...parts.notes, ...calendars.flatMap(({ zones }) => zones.notes.all)],
     };
   } catch (error) {
     if (error instanceof Refusal) throw error;

@@ -27,8 +27,10 @@ export function readJsonProgramme(json: string, settings: ReadSettings, times: T
   const root = parseJson(json);
   const first = objectOf(listOf(root)[0]);
   if (Array.isArray(root)) {
-    if ('Proposal title' in first)
-      return { ...readSheet([asTable(objectsOf(root))], settings, times), format: 'pretalx-json' };
+    if ('Proposal title' in first) {
+      const sheet = { name: '', hidden: false, rows: asTable(objectsOf(root)) };
+      return { ...readSheet([sheet], settings, times), format: 'pretalx-json' };
+    }
     if ('groupName' in first || 'rooms' in first) return readSessionize(root, times);
   } else {
     if (isObject(first['schedule'])) return readFrabJson(first['schedule'], times);

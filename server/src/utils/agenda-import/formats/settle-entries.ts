@@ -1,6 +1,7 @@
 import { TEXT_LIMITS } from '@core/types/limits/common';
 import { phrase, type Text } from '@core/types/messages/phrase';
-import type { Programme, RawEntry, RawProgramme } from '../../../types/programme-file';
+import type { Programme, RawEntry, RawProgramme, RawSpeaker } from '../../../types/programme-file';
+import { withoutAddress } from '../../text/public-name';
 import { oneLine, shortened } from '../../text/storable-text';
 import { EntryCleaner, keyOf } from './entry-cleaner';
 import { checkEntryCount } from './entry-count';
@@ -13,6 +14,16 @@ function faultOf({ timing }: RawEntry, title: string): Text | undefined {
   if (timing.end === timing.start) return phrase('agendaFile.zeroLength');
   if (timing.end < timing.start) return phrase('agendaFile.endsBeforeStart');
   return timing.start >= 0 && timing.end < LAST_MOMENT ? undefined : phrase('agendaFile.badYear');
+}
+
+/** An address in a speaker's name becomes their e-mail. Someone who has only an address is left out. */
+function publicSpeakers({ speakers }: RawEntry, onNameless: () => void): RawSpeaker[] {
+  return speakers.flatMap((speaker) => {
+    const { name, address } = withoutAddress(speaker.name);
+    if (!address) return [speaker];
+    if (!name) onNameless();
+    return name ? [{ ...speaker, name, email: address }] : [];
+  });
 }
 
 /** Makes each entry of any format either a valid session or a named problem. */
@@ -30,8 +41,18 @@ export function settleEntries(raw: RawProgramme): Omit<Programme, 'assumedTimezo
     if (reason) {
       const named = shortened(title, TEXT_LIMITS.sessionTitle);
       skipped.push({ where, title: named, reason, key, faulty: !entry.withheld });
-    } else if ('start' in entry.timing)
-      entries.push({ key, ...entry.timing, ...cleaner.entry(entry, title, where) });
+    } else if ('start' in entry.timing) {
+      const speakers = publicSpeakers(entry, () =>
+        cleaner.notes.add(phrase('agendaFile.addressAsName', { where })),
+      );
+      const audience = entry.groupIds && { groupIds: entry.groupIds };
+      entries.push({
+        key,
+        ...entry.timing,
+        ...audience,
+        ...cleaner.entry({ ...entry, speakers }, title, where),
+      });
+    }
   });
 
   return {

@@ -4,6 +4,10 @@ import { foldText } from '@core/utils/text/fold-text';
 export interface Clock {
   minutes: number;
   offset: string;
+  /** Nothing beside it says which half of the day is meant. */
+  bare: boolean;
+  /** Its hour has a leading zero, or was not typed at all. */
+  padded: boolean;
 }
 
 const CLOCK = /^(\d\d?)(?:[:.h]?(\d\d)(?::?\d\d(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m?\.?|h|hrs?|uhr)?$/;
@@ -20,15 +24,19 @@ function splitOffset(text: string): { clocks: string; offset: string } {
   return { clocks: text.slice(0, match.index), offset };
 }
 
-function minutesOf(text: string): { minutes: number; twelveHour: boolean } {
+function minutesOf(text: string): { minutes: number; twelveHour: boolean; padded: boolean } {
   // Excel keeps a time as a part of a day, and shows that in a cell with no format.
   if (/^0[.,](\d|\d{3,})$/.test(text))
-    return { minutes: Math.round(Number(text.replace(',', '.')) * 1440), twelveHour: false };
+    return { minutes: Math.round(Number(text.replace(',', '.')) * 1440), twelveHour: false, padded: true };
   const [, hour = 'x', minute = '0', half] =
     CLOCK.exec(text.replace('noon', '12pm').replace('midnight', '12am')) ?? [];
   const hours = half && Number(hour) <= 12 ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour);
   const minutes = hours * 60 + Number(minute);
-  return { minutes: Number(minute) < 60 && minutes <= 1440 ? minutes : NaN, twelveHour: Boolean(half) };
+  return {
+    minutes: Number(minute) < 60 && minutes <= 1440 ? minutes : NaN,
+    twelveHour: Boolean(half),
+    padded: hour.length > 1,
+  };
 }
 
 /** No, one or two clock times from what is left of a cell without its date; `undefined` if that is something else. */
@@ -41,13 +49,17 @@ export function readClocks(rest: string): Clock[] | undefined {
   const { clocks, offset } = splitOffset(text);
   const [start, end, more] = clocks.replace(/^t/, '').split(RANGE).map(minutesOf);
   if (!start || more || Number.isNaN(start.minutes + (end?.minutes ?? 0))) return undefined;
-  if (!end) return [{ minutes: start.minutes, offset }];
+  const clock = ({ minutes, twelveHour, padded }: typeof start): Clock => ({
+    minutes,
+    offset,
+    bare: !twelveHour && !offset && !text.startsWith('t'),
+    padded,
+  });
+  if (!end) return [clock(start)];
   // In "2:00–3:30 pm" the one mark is for both; in "11:30–1:00 pm" it is not.
   const sharesMark = end.twelveHour && !start.twelveHour && start.minutes + 720 < end.minutes;
-  return [
-    { minutes: start.minutes + (sharesMark ? 720 : 0), offset },
-    { minutes: end.minutes, offset },
-  ];
+  const first = { ...clock(start), minutes: start.minutes + (sharesMark ? 720 : 0) };
+  return [{ ...first, bare: first.bare && !end.twelveHour }, clock(end)];
 }
 
 const SPELLED_LENGTH =

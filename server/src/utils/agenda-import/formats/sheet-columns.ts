@@ -1,157 +1,151 @@
+import { badFile } from '@core/types/errors';
+import { phrase } from '@core/types/messages/phrase';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
-import { SOURCE_LANGUAGE } from '@core/types/messages/languages';
-import { MOST_LANGUAGES } from '@core/types/translations';
-import { matchLocale } from '@core/utils/i18n/own-texts';
-import {
-  findTable,
-  type HeadedTable,
-  headerKey,
-  type HeaderSynonyms,
-  names,
-  rowsUnder,
-} from '../../tables/read-table';
+import { foldText } from '@core/utils/text/fold-text';
+import type { ColumnFields, Sheet } from '../../../types/import-mapping';
+import { columnKeys, filledIn } from '../../mapping/describe-columns';
+import { type MappingStep, NeedsChoice } from '../../mapping/mapping-step';
+import { columnsOf, rowsUnder } from '../../tables/read-table';
+import { readClocks } from './sheet-clocks';
+import { fieldChoices, languagesIn, type SheetField } from './sheet-fields';
+import { recogniseHeaders } from './sheet-headers';
 
-/** Ours first, then Sched's, pretalx's and Sessionize's, then what people type. A column goes to the first field that names it. */
-const SYNONYMS = {
-  id: names(
-    'event_key, session id, event id, talk id, id, session code, code, uid, guid, key, ref, reference',
-  ),
-  title: names(
-    'title, session title, proposal title, talk title, event title, presentation title, session name, event name, titel, titre, titulo, titolo, name, session, talk, presentation, event, subject, summary, activity, agenda item, item, topic, veranstaltung, programmpunkt',
-  ),
-  date: names(
-    'date, start date, session date, event date, event start date, starts on, datum, startdatum, fecha, data, day, tag, jour, dia',
-  ),
-  start: names(
-    'start time, start, event_start, start date & time, start date and time, start datetime, session start, session start time, event start time, starts, starts at, start at, time start, scheduled at, begin, begins, begin time, from, time, times, time slot, slot, when, date & time, date and time, beginn, startzeit, von, uhrzeit, zeit, debut, heure de debut, heure, horaire, inicio, hora, inizio',
-  ),
-  endDate: names('end date, event end date, ends on, enddatum'),
-  end: names(
-    'end time, end, event_end, end date & time, end date and time, end datetime, session end, session end time, event end time, ends, ends at, end at, time end, finish, finish time, finishes, stop, to, until, ende, endzeit, bis, fin, heure de fin, fine, einde',
-  ),
-  duration: names(
-    'duration, scheduled duration, length, minutes, mins, duration minutes, duration min, duration mins, length minutes, duration hours, hours, dauer, duree, duracion, durata',
-  ),
-  timezone: names('time zone, tz, zeitzone'),
-  room: names(
-    'room, room name, venue, location, hall, stage, place, where, raum, saal, ort, salle, lieu, sala, lugar, zaal',
-  ),
-  track: names('track, tracks, track name, session track, stream, theme, category, topic, thema, kategorie'),
-  type: names(
-    'type, session type, event_type, format, session format, submission type, kind, typ, art, tipo',
-  ),
-  subtype: names('event_subtype, subtype'),
-  subtitle: names('subtitle, untertitel'),
-  abstract: names('abstract, summary, short description, zusammenfassung, resume'),
-  description: names(
-    'description, session description, event description, details, about, beschreibung, descripcion, descrizione',
-  ),
-  email: names(
-    'speaker emails, speaker email, speaker email address, speakers emails, presenter email, email, emails, email address',
-  ),
-  organisation: names(
-    'speaker organisation, speaker organization, speaker company, organisation, organization, affiliation',
-  ),
-  jobTitle: names('speaker job title, speaker title, job title, tagline'),
-  bio: names('speaker bio, speaker biography, bio, biography'),
-  status: names('status, state, proposal state'),
-  published: names('active, published, publish, visible'),
-  private: names('invite_only, private'),
-  cancelled: names('cancelled, canceled'),
-} satisfies HeaderSynonyms<string>;
+export type Columns = Partial<Record<SheetField, number>>;
 
-export type SheetField = keyof typeof SYNONYMS;
-
-const SPEAKER_HEADER =
-  /^(co)?(speaker|presenter|moderator|panell?ist|facilitator|chair|host|artist|author|person|who|presentedby|referent|referenten|referentin|referentinnen|sprecher|vortragende|intervenant|ponente|relatore|spreker)s?\d?(names?)?\d?$/;
-
-type Columns = HeadedTable<SheetField>['columns'];
-
-const TRANSLATED = [
-  'title',
-  'subtitle',
-  'abstract',
-  'description',
-  'track',
-  'room',
-  'organisation',
-  'jobTitle',
-  'bio',
-] as const;
-
-export interface AgendaTable extends HeadedTable<SheetField> {
-  speakerColumns: number[];
+export interface AgendaTable {
+  sheet: string;
+  headers: string[];
+  /** Rows above the header, whose title may name the day. */
+  above: TableRow[];
+  rows: TableRow[];
+  fields: ColumnFields;
+  columns: Columns;
   /** Columns such as `Title (fr)`, by language. */
   translatedColumns: Map<string, Columns>;
 }
 
-/** `Duration (min)` and `Published? (Y/N)` explain themselves in brackets, but pretalx's `Start (date)` is a name. */
-const withoutHint = (header: string): string =>
-  header.slice(0, 200).replace(/\((?!(?:date|time)\))[^()]*\)|\[[^[\]]*\]/gi, '');
+type Layout = Pick<AgendaTable, 'headers' | 'above' | 'rows' | 'fields'>;
 
-const languageNames = new Intl.DisplayNames('en', { type: 'language', fallback: 'none' });
+const TIME_FIELDS: ColumnFields = ['date', 'start', 'end', 'endDate', 'duration', 'timezone'];
+const ROOM_NAME =
+  /room|hall|stage|track|theat|auditori|studio|foyer|plenar|raum|saal|buhne|salle|sala|aula|zaal|зал|قاعة|厅|室|会场|\d|\s\p{L}$/u;
+const SAMPLED = 20;
 
-/** The language that a header ends in, as in `Title (fr)` or `Title [pt-BR]`, unless that is the forum's first. */
-function otherLanguageOf(header: string, locales: string[]): string | undefined {
-  const [, language, region] = /[([]([a-z]{2})(?:[-_]([a-z]{2}))?[)\]]\s*$/i.exec(header.slice(0, 200)) ?? [];
-  if (!language || !languageNames.of(language)) return undefined;
-  const tag = [language.toLowerCase(), region?.toUpperCase()].filter(Boolean).join('-');
-  const locale = matchLocale(locales, tag) ?? tag;
-  return locale === locales[0] ? undefined : locale;
-}
+const hasTime = (fields: ColumnFields): boolean => fields.includes('start') || fields.includes('date');
+const hasTitle = (fields: ColumnFields): boolean =>
+  fields.some((field) => field === 'gridRoom' || field?.split(':')[0] === 'title');
+const isComplete = (fields: ColumnFields): boolean => hasTime(fields) && hasTitle(fields);
+const isClock = (cell: string): boolean =>
+  /\d[:.h]\d\d|\d ?[ap]m/i.test(cell) && !!readClocks(foldText(cell))?.length;
+const countFilled = (cells: (string | null)[]): number => cells.filter(Boolean).length;
 
-/** The header's cells in one of the other languages, or with none given, all the rest. */
-const cellsIn = (row: TableRow, locales: string[], locale?: string): TableRow => ({
-  ...row,
-  cells: row.cells.map((cell) => (otherLanguageOf(cell, locales) === locale ? withoutHint(cell) : '')),
-});
-
-function translatedColumnsOf(header: TableRow, locales: string[]): Map<string, Columns> {
-  const named = new Set(header.cells.flatMap((cell) => otherLanguageOf(cell, locales) ?? []));
-  return new Map(
-    [...named].slice(0, MOST_LANGUAGES).map((locale) => {
-      const columns: Columns = findTable([[cellsIn(header, locales, locale)]], SYNONYMS, [])?.columns ?? {};
-      return [
-        locale,
-        Object.fromEntries(
-          TRANSLATED.flatMap((field) => (field in columns ? [[field, columns[field]]] : [])),
-        ),
-      ];
-    }),
-  );
-}
-
-const findIn = (top: TableRow[]): HeadedTable<SheetField> | undefined =>
-  findTable([top], SYNONYMS, ['title', 'start']) ?? findTable([top], SYNONYMS, ['title', 'date']);
-
-/** The table of sessions on a sheet: the one whose header has a title and a time. */
-export function findAgendaTable(
-  sheet: TableRow[],
-  locales: string[] = [SOURCE_LANGUAGE],
-): AgendaTable | undefined {
+/** The row that names the most fields is the header. Where none names two, it is the first wide row, unless that holds times. */
+function layoutOf(sheet: TableRow[], locales: string[]): Layout {
   const top = sheet.slice(0, TABLE_LIMITS.headerSearchRows);
-  const inAnyLanguage = findIn(top.map((row) => ({ ...row, cells: row.cells.map(withoutHint) })));
-  const found = findIn(top.map((row) => cellsIn(row, locales))) ?? inAnyLanguage;
-  const header = sheet.find(({ number }) => number === found?.header.number);
-  if (!found || !header) return undefined;
+  const ranked = top.map((row) => {
+    const fields = recogniseHeaders(row.cells, locales);
+    const named = new Set(fields.filter(Boolean)).size;
+    const score = isComplete(fields) ? named + TABLE_LIMITS.columns : row.cells.some(isClock) ? 0 : named;
+    return { row, fields, score };
+  });
+  const widest = Math.max(...top.map(({ cells }) => countFilled(cells)));
+  const firstWide = ranked.find(({ row }) => countFilled(row.cells) > Math.max(1, widest / 2));
+  const best = ranked.toSorted((a, b) => b.score - a.score).find(({ score }) => score > 1) ?? firstWide;
+  if (!best) return { headers: [], above: [], rows: [], fields: [] };
 
+  const above = sheet.slice(0, sheet.indexOf(best.row));
+  if (best.score === 0 && best.row.cells.some(isClock))
+    return { headers: [], above, rows: sheet.slice(above.length), fields: [] };
+  return { headers: best.row.cells, above, rows: rowsUnder(best.row, sheet), fields: best.fields };
+}
+
+/** The columns as a grid has them, with times down the side and a room at the head of each other column. */
+function asGrid({ headers, rows, fields }: Layout): ColumnFields | undefined {
+  // A room may be named just "Hall". Any other field makes the table a list.
+  if (fields.some((field) => field && field !== 'room' && !TIME_FIELDS.includes(field))) return undefined;
+  const holdsClocks = (column: number): boolean => {
+    const cells = filledIn(rows, column, SAMPLED);
+    return cells.filter(isClock).length * 2 > cells.length;
+  };
+  const grid = headers.map((header, column) => {
+    if (TIME_FIELDS.includes(fields[column] ?? null)) return fields[column] ?? null;
+    return header && !holdsClocks(column) ? 'gridRoom' : null;
+  });
+  if (!grid.includes('start') && holdsClocks(0)) grid[0] = 'start';
+  const isGrid = grid.includes('start') && columnsOf(grid, 'gridRoom').length > 1;
+  return isGrid && grid.indexOf('start') < grid.indexOf('gridRoom') ? grid : undefined;
+}
+
+function namesRooms(headers: string[], grid: ColumnFields): boolean {
+  const rooms = columnsOf(grid, 'gridRoom').map((column) => foldText(headers[column] ?? ''));
+  return rooms.filter((room) => ROOM_NAME.test(room)).length * 2 > rooms.length;
+}
+
+/** A list whose headers are unknown looks like a grid too, so a grid is assumed only if its headers sound like rooms. */
+function askLayout({ headers, fields }: Layout, grid: ColumnFields, step: MappingStep): ColumnFields {
+  const question = {
+    text: phrase('sheetQuestion.layout'),
+    options: { grid: phrase('sheetQuestion.grid'), list: phrase('sheetQuestion.list') },
+    examples: columnsOf(grid, 'gridRoom').map((column) => headers[column] ?? ''),
+  };
+  const keys = columnKeys(headers);
+  const isMapped = columnsOf(grid, 'gridRoom').some((column) => step.hasChosen(keys[column]));
+  const assumed = namesRooms(headers, grid) ? 'grid' : isMapped ? 'list' : undefined;
+  const layout = assumed ? step.ask('layout', question, assumed) : step.ask('layout', question);
+  return layout === 'grid' ? grid : fields;
+}
+
+function columnsIn(fields: ColumnFields, language?: string): Columns {
+  const columns: Columns = {};
+  for (const [column, value] of fields.entries()) {
+    const [field, itsLanguage] = value?.split(':') ?? [];
+    if (field && itsLanguage === language) columns[field as SheetField] ??= column;
+  }
+  return columns;
+}
+
+function tableOf(sheet: string, layout: Layout): AgendaTable {
+  const translatedColumns = new Map(
+    languagesIn(layout.fields).map((language) => [language, columnsIn(layout.fields, language)]),
+  );
   // A field that the file has in another language only is read from there.
-  const others = Object.entries(
-    inAnyLanguage?.header.number === header.number ? inAnyLanguage.columns : {},
-  ).filter(([, column]) => otherLanguageOf(header.cells[column] ?? '', locales));
-  const columns: Columns = { ...Object.fromEntries(others), ...found.columns };
+  const columns = Object.assign(
+    {},
+    ...[...translatedColumns.values()].reverse(),
+    columnsIn(layout.fields),
+  ) as Columns;
   // "Start date" and "End date" with no time columns beside them hold the times as well.
   if (columns.start === undefined) [columns.start, columns.date] = [columns.date, undefined];
   if (columns.end === undefined && columns.date === undefined)
     [columns.end, columns.endDate] = [columns.endDate, undefined];
-  const speakerColumns = found.header.cells.flatMap((cell, index) =>
-    SPEAKER_HEADER.test(headerKey(cell)) ? [index] : [],
-  );
-  return {
-    header,
-    columns,
-    speakerColumns,
-    translatedColumns: translatedColumnsOf(header, locales),
-    rows: rowsUnder(header, sheet),
-  };
+  return { ...layout, sheet, columns, translatedColumns };
+}
+
+/** The table of sessions on each sheet that is read. Organisers often keep a sheet for each day. */
+export function findAgendaTables(sheets: Sheet[], locales: string[], step: MappingStep): AgendaTable[] {
+  const candidates = sheets.map((sheet) => {
+    const layout = layoutOf(sheet.rows, locales);
+    const grid = asGrid(layout);
+    const isGrid = grid !== undefined && namesRooms(layout.headers, grid);
+    return { sheet, layout, grid, rank: isComplete(layout.fields) ? 2 : Number(isGrid) };
+  });
+  const refusal = badFile(phrase('agendaFile.noProgramme'));
+  if (!candidates.some(({ layout }) => layout.rows.length > 0 || isComplete(layout.fields))) throw refusal;
+  // Beside a list of sessions, a grid is usually an overview of the same ones.
+  const best = Math.max(0, ...candidates.map(({ sheet, rank }) => (sheet.hidden ? 0 : rank)));
+  const languages = [...locales.slice(1), ...candidates.flatMap(({ layout }) => languagesIn(layout.fields))];
+
+  const tables = candidates.flatMap(({ sheet, layout, grid, rank }) => {
+    const isOther = rank < best || (rank === 0 && layout.rows.length === 0);
+    const notProgramme = isOther ? phrase('mapping.noProgrammeHeader') : undefined;
+    if (!step.usesSheet(sheet, sheet.hidden ? phrase('mapping.hiddenSheet') : notProgramme)) return [];
+    const recognised = grid ? askLayout(layout, grid, step) : layout.fields;
+    const fields = step.choose(layout.headers, layout.rows, recognised, fieldChoices(languages));
+    step.show(sheet.name, layout.headers, layout.rows, fields);
+    return [tableOf(sheet.name, { ...layout, fields })];
+  });
+  if (tables.length === 0) throw new NeedsChoice(refusal, phrase('mapping.chooseSheet'));
+  if (!tables.every(({ fields }) => isComplete(fields)))
+    throw new NeedsChoice(refusal, phrase('mapping.chooseTitleAndStart'));
+  return tables;
 }

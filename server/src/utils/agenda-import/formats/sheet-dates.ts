@@ -5,6 +5,7 @@ import { foldText } from '@core/utils/text/fold-text';
 import { datesBetween, toIso } from '@core/utils/time/forum-time';
 import { phrase, type Text } from '@core/types/messages/phrase';
 import type { ReadSettings } from '../../../types/programme-file';
+import { type MappingStep, NeedsChoice } from '../../mapping/mapping-step';
 import { excerpt, isRealDate } from './time-reader';
 
 const LANGUAGES = ['pt', 'it', 'nl', 'es', 'fr', 'de', 'en-GB', 'en-US'];
@@ -74,8 +75,12 @@ function findDate(cell: string): { parts?: DateParts; rest: string } {
 const isoDate = (year: number | string, month: number | string, day: number | string): string =>
   `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 
-/** Whether the day or the month comes first, as the file's own dates show. If they do not, the organiser is asked. */
-export function dateOrderOf(cells: { where: Text; text: string }[]): DateOrder {
+/** Whether the day or the month comes first, as the file's own dates or a header show. If they do not, the organiser is asked. */
+export function dateOrderOf(
+  cells: { where: Text; text: string }[],
+  headers: string[],
+  step: MappingStep,
+): DateOrder {
   const shown = new Set<DateOrder>();
   let open: { where: Text; text: string; a: number; b: number } | undefined;
   let dottedOnly = true;
@@ -90,6 +95,8 @@ export function dateOrderOf(cells: { where: Text; text: string }[]): DateOrder {
   const [order = 'dmy'] = shown;
   // No country writes 04.05.2027 with the month first.
   if (!open || shown.size === 1 || (dottedOnly && shown.size === 0)) return order;
+  const format = /\b(?:(dd|tt|jj)[-/.]mm|mm[-/.]dd)[-/.](?:yy|jj|aa)/i.exec(headers.join(' '));
+  if (format && shown.size === 0) return format[1] ? 'dmy' : 'mdy';
 
   const reading = (month: number, day: number): Text => ({ dayAndMonth: isoDate(2023, month, day) });
   const question = phrase('agendaFile.dateQuestion', {
@@ -98,16 +105,21 @@ export function dateOrderOf(cells: { where: Text; text: string }[]): DateOrder {
     dayFirst: reading(open.b, open.a),
     monthFirst: reading(open.a, open.b),
   });
-  throw new Refusal(422, 'ambiguous_dates', phrase('agendaFile.ambiguousDates', { question }), {
-    fields: { dateOrder: question },
-  });
+  const options = { dmy: phrase('sheetQuestion.dayFirst'), mdy: phrase('sheetQuestion.monthFirst') };
+  const answer = step.ask('dateOrder', { text: question, options });
+  if (answer) return answer;
+  throw new NeedsChoice(
+    new Refusal(422, 'ambiguous_dates', phrase('agendaFile.ambiguousDates', { question }), {
+      fields: { dateOrder: question },
+    }),
+  );
 }
 
 /** Reads the date in a cell, in any usual spelling. */
 export class DateReader {
   /** Some date had no year, or was only "Tuesday" or "Day 2". */
   usedForumDates = false;
-  private readonly forumDates: string[];
+  readonly forumDates: string[];
 
   constructor(
     private readonly order: DateOrder,
@@ -119,7 +131,7 @@ export class DateReader {
   /** `date` is empty where the cell has none, and not a real date where the cell's is impossible. */
   read(cell: string): { date: string; rest: string } {
     const { parts, rest: withDay } = findDate(cell);
-    const dayNumber = /\bday (\d\d?)(?![\d:.])/.exec(withDay);
+    const dayNumber = /\b(?:day|tag|jour|dia|giorno|dag) ?(\d\d?)(?![\d:.])/.exec(withDay);
     let weekday: number | undefined;
     const rest = withDay.replace(dayNumber?.[0] ?? '', '').replace(/[a-z]+(?:-feira)?\.?/g, (word) => {
       const found = WEEKDAYS.get(word.replace('.', ''));
@@ -134,6 +146,29 @@ export class DateReader {
     this.usedForumDates ||= days.length === 1;
     if (days.length === 1) return { date: days.join(), rest };
     return { date: dayNumber || weekday !== undefined ? 'unknown' : '', rest };
+  }
+
+  /** Spells out the bare numbers of a date column, which count the forum's days or are days of the month. */
+  dayNumbers(column: string[], step: MappingStep): (cell: string) => string {
+    const isNumber = (cell: string): boolean => /^\d\d?$/.test(cell);
+    const numbers = [...new Set(column.filter(isNumber))];
+    const counted = (cell: string): string | undefined => this.forumDates[Number(cell) - 1];
+    const ofMonth = (cell: string): string | undefined =>
+      this.forumDates.find((date) => Number(date.slice(8)) === Number(cell));
+
+    let dateOf = numbers.every(ofMonth) ? ofMonth : counted;
+    if (
+      numbers.every((cell) => counted(cell) && ofMonth(cell)) &&
+      numbers.some((cell) => counted(cell) !== ofMonth(cell))
+    ) {
+      const question = {
+        text: phrase('sheetQuestion.dayNumbers'),
+        options: { counted: phrase('sheetQuestion.forumDays'), month: phrase('sheetQuestion.monthDays') },
+        examples: numbers,
+      };
+      if (step.ask('dayNumbers', question, 'month') === 'counted') dateOf = counted;
+    }
+    return (cell) => (isNumber(cell) ? (dateOf(cell) ?? `Day ${cell}`) : cell);
   }
 
   private dateOf({ year, short, name, a = '', b = '', ...parts }: DateParts): string {

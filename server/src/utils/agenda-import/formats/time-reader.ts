@@ -1,8 +1,9 @@
 import { IANAZone } from 'luxon';
 import { parseOffset, toIso } from '@core/utils/time/forum-time';
 import { zonedInstant } from '@core/utils/time/zoned-instant';
-import { phrase } from '@core/types/messages/phrase';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import type { Timing } from '../../../types/programme-file';
+import type { MappingStep } from '../../mapping/mapping-step';
 import { oneLine } from '../../text/storable-text';
 
 const STAMP =
@@ -24,7 +25,7 @@ const TIME_PROBLEMS = {
   length: { unreadable: 'agendaFile.badLength', missing: 'agendaFile.noLength' },
 } as const;
 
-export const unreadable = (part: keyof typeof TIME_PROBLEMS, value: string): Timing => ({
+export const unreadable = (part: keyof typeof TIME_PROBLEMS, value: string): { problem: Text } => ({
   problem: value
     ? phrase(TIME_PROBLEMS[part].unreadable, { value: excerpt(value) })
     : phrase(TIME_PROBLEMS[part].missing),
@@ -37,7 +38,11 @@ export class TimeReader {
   private readonly moments = new Map<string, number>();
   private readonly zones = new Map<string, boolean>();
 
-  constructor(private readonly forumZone: string) {}
+  /** `step` takes the questions that the file's times raise. */
+  constructor(
+    private readonly forumZone: string,
+    readonly step: MappingStep,
+  ) {}
 
   /** The name, if it is an IANA zone. */
   knownZone(name: string): string | undefined {
@@ -58,6 +63,11 @@ export class TimeReader {
     const moment = this.moments.get(key) ?? zonedInstant({ date, time }, zone ?? this.forumZone);
     this.moments.set(key, moment);
     return moment;
+  }
+
+  /** Whether a stamp's clock time is that of `zone`, or else of the forum's zone. */
+  isLocal(text: string, zone = this.forumZone): boolean {
+    return this.stamp(text, zone) === this.stamp(text.slice(0, 16), zone);
   }
 
   between(startText: string, endText: string, zone?: string): Timing {
