@@ -30,7 +30,8 @@ export async function expectAccessible(page: Page) {
 
 /** By all of WCAG 2.2 AA, or by one rule. */
 export async function axeFindings(page: Page, rule?: string) {
-  await expect(page.locator('.ion-page-invisible, .tap-shield')).toHaveCount(0);
+  // Axe reads a page in several steps, so Ionic must not upgrade the first frame between them.
+  await expect(page.locator('.ion-page-invisible, .tap-shield, ion-segment-button[role=tab]')).toHaveCount(0);
   // Sending axe's source takes longer than most checks, so a page gets it once.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const axe = new AxeBuilder({ page, axeSource }).options({ resultTypes: ['violations'] }).setLegacyMode();
