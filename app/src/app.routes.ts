@@ -12,6 +12,7 @@ import { forumFeature } from './services/forum/forum.routes';
 import { groupsFeature } from './services/groups/groups.routes';
 import { insightsFeature } from './services/insights/insights.routes';
 import { liveHubFeature } from './services/live-hub/live-hub.routes';
+import { assistantsFeature } from './services/assistants/assistants.routes';
 import { meetingsFeature } from './services/meetings/meetings.routes';
 import { registrationFeature } from './services/registration/registration.routes';
 import { directoryFeature } from './services/directory/directory.routes';
@@ -38,6 +39,7 @@ const featureOrder: Record<string, Feature> = {
   push: pushFeature,
   safety: {},
   meetings: meetingsFeature,
+  assistants: assistantsFeature,
   directory: directoryFeature,
   liveSession: {},
   polls: {},

@@ -30,6 +30,7 @@ import { seats } from './0041-seats';
 import { checkIn } from './0042-check-in';
 import { importMappings } from './0043-import-mappings';
 import { fullerProgramme } from './0045-fuller-programme';
+import { meetingTables } from './0046-meeting-tables';
 import { profiles } from './0049-profiles';
 
 /** In the order in which they run. A released migration never changes. */
@@ -65,5 +66,6 @@ export const migrations: Migration[] = [
   checkIn,
   importMappings,
   fullerProgramme,
+  meetingTables,
   profiles,
 ];

@@ -2,6 +2,7 @@ import { migrations } from '../migrations/index';
 import type { Feature, Product } from './lib/runtime/context';
 import { account } from './services/account/account.routes';
 import { agendaImport } from './services/agenda-import/agenda-import.routes';
+import { assistants } from './services/assistants/assistants.routes';
 import { audit } from './services/audit/audit.routes';
 import { chat } from './services/chat/chat.routes';
 import { delays } from './services/delays/delays.routes';
@@ -47,6 +48,7 @@ const featureOrder: Record<string, Feature> = {
   seats: {},
   directory,
   meetings,
+  assistants,
   liveSession,
   polls,
   questions,

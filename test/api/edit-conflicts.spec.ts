@@ -2,13 +2,17 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { contract, type Contract } from '@core/types/contract';
 import { changeRooms } from '../../server/src/services/programme/rooms.service';
+import { addGuest } from '../support/meeting-calls';
 import { Scene, SCENE_TIME } from '../support/scene';
 import { useForum } from '../support/use-forum';
 
 const forum = useForum({ now: SCENE_TIME });
 let scene: Scene;
+const senderGroups: string[][] = [];
 beforeAll(async () => {
   scene = await Scene.create(forum);
+  for (const name of ['Envoys', 'Aides', 'Mayors'])
+    senderGroups.push([(await scene.add('POST /groups', { name })).id]);
 });
 
 interface Row {
@@ -42,6 +46,20 @@ const EDITS: Partial<Record<keyof Contract, Row>> = {
   },
   'PATCH /groups/:id': { make: () => scene.add('POST /groups', { name: `Group ${++rooms}` }), field: 'name' },
   'PATCH /floors/:id': { make: () => scene.add('POST /floors', { name: 'Ground' }), field: 'name' },
+  'PATCH /meeting-areas/:id': {
+    make: () => scene.add('POST /meeting-areas', { name: `Lounge ${++rooms}`, tables: 9 }),
+    field: 'tables',
+    values: [1, 2, 3],
+  },
+  'PATCH /meeting-rules/:id': {
+    make: async () => ({
+      ...(await scene.add('POST /groups', { name: `Guests ${++rooms}` })),
+      fromGroupIds: [],
+    }),
+    field: 'fromGroupIds',
+    values: senderGroups,
+  },
+  'PATCH /desk/people/:id/preparation': { make: () => addGuest(scene), field: 'name' },
   'PATCH /polls/:id': { make: () => scene.draftPoll(), field: 'question' },
   'PATCH /desk/people/:id': {
     make: async () => scene.host.call('GET /desk/people/:id', { params: { id: (await scene.person()).id } }),

@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@core/types/limits/common';
 import { sendDueReminders } from '../../server/src/services/push/reminders.service';
 import type { Person } from './forum';
 import { ask, say, voteFor } from './live';
+import { assistedBy } from './meeting-calls';
 import { PICTURE, type Scene } from './scene';
 
 interface Filling {
@@ -101,6 +102,18 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
     await me.call('POST /meetings', { body });
     await other.call('POST /meetings', { body: { ...scene.freeSlot(), inviteeId: me.id } });
     await me.call('POST /me/calendar-feed');
+  },
+  async assistantsAndAreas({ scene, me }) {
+    await me.call('POST /unavailable-times', { body: times(scene.forum.clock.now() - DAY) });
+    await scene.add('POST /meeting-areas', {
+      name: `Lounge ${scene.forum.clock.now()}`,
+      tables: 1,
+      hostEmails: [me.email],
+    });
+    const { person } = await assistedBy(scene, me);
+    await me.call('POST /assistants', { body: { userId: person.id } });
+    const body = { ...scene.freeSlot(), inviteeId: (await scene.person()).id };
+    await me.call('POST /meetings', { body, query: { forUserId: person.id } });
   },
 };
 

@@ -90,6 +90,11 @@ export const SENDS = {
     changed: 'applied',
   },
   'POST /groups': named('groups'),
+  'POST /meeting-areas': {
+    input: (_scene, name) => ({ body: { name, tables: 10 } }),
+    stored: column('meetingAreas', 'name'),
+    changed: 'applied',
+  },
   'POST /announcements': announcement(),
   'POST /announcements/with-image': announcement(PICTURE),
   'POST /users/:id/report': {

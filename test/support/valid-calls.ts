@@ -5,6 +5,7 @@ import type { Input } from './client';
 import type { Person } from './forum';
 import { frabSchedule } from './frab-schedule';
 import { programmeCalls } from './programme-calls';
+import { MEETING_CALLS } from './meeting-calls';
 import { newAddress, PICTURE, type Scene, SCENE_FORUM, SCENE_TIME } from './scene';
 import { signInCookies } from './sign-in-cookies';
 import { signInParts } from './smtp';
@@ -94,6 +95,7 @@ const holderOfLink: Calls = {
 
 const signedIn: Calls = {
   ...programmeCalls.user,
+  ...MEETING_CALLS.user,
   ...plain('POST /auth/codes'),
   ...plain('GET /suggestions', 'GET /directory/facets'),
   'GET /auth/codes/:id': on(({ owner }) => owner.call('POST /auth/codes')),
@@ -162,6 +164,7 @@ const signedIn: Calls = {
 
 const owner: Calls = {
   ...programmeCalls.owner,
+  ...MEETING_CALLS.owner,
   'DELETE /messages/:id': on((scene) => scene.message(scene.owner)),
   'DELETE /questions/:id': on((scene) => scene.question(scene.owner)),
   'POST /connections/:id/accept': on(requestToOwner),
@@ -203,6 +206,7 @@ const desk: Calls = {
 
 const organiser: Calls = {
   ...programmeCalls.organiser,
+  ...MEETING_CALLS.organiser,
   ...plain('GET /participants', 'GET /invitations', 'POST /invitations', 'GET /log', 'GET /reviewers'),
   ...plain('GET /import/agenda/sources', 'GET /import/agenda/template', 'GET /import/speaker-links'),
   ...plain('GET /moderation/queue', 'GET /moderation/words', 'GET /moderators', 'queue:watch'),

@@ -1,13 +1,16 @@
 /** Every form that edits or creates something. Each has a row in the browser tests' table of forms. */
 export const FORM_NAMES = [
   'announcement',
+  'assistant',
   'desk-person',
   'essential',
   'floor',
   'group',
+  'guest',
   'invitation',
   'link',
   'meeting',
+  'meeting-area',
   'moderator',
   'poll',
   'profile',

@@ -11,6 +11,10 @@ export interface Meeting extends Omit<MeetingAnswer, 'start'> {
   name: string;
   /** This is a proposal, and the request or meeting that it would move still stands. */
   leavesStanding: boolean;
+  /** The start of the accepted meeting that this proposal would move. */
+  movesFrom?: number;
+  /** Set where the user sees it as the assistant of this person. `mine` and `name` are then as that person sees them. */
+  forUserId?: string;
 }
 
 export type MeetingGroup = 'incoming' | 'upcoming' | 'sent' | 'past';

@@ -8,6 +8,10 @@ import { groupsApi } from './api/groups';
 import { insightsApi } from './api/insights';
 import { liveApi, liveClientEvents } from './api/live';
 import { materialsApi } from './api/materials';
+import { assistantsApi } from './api/assistants';
+import { availabilityApi } from './api/availability';
+import { guestsApi } from './api/guests';
+import { meetingAreasApi } from './api/meeting-areas';
 import { meetingsApi } from './api/meetings';
 import { operationsApi } from './api/operations';
 import { participantsApi } from './api/participants';
@@ -36,6 +40,10 @@ export const contract = {
   ...liveApi,
   ...materialsApi,
   ...meetingsApi,
+  ...meetingAreasApi,
+  ...availabilityApi,
+  ...assistantsApi,
+  ...guestsApi,
   ...operationsApi,
   ...participantsApi,
   ...peopleApi,

@@ -3,6 +3,8 @@ import type { AgendaEvents } from './api/agenda';
 import type { AgendaImportEvents } from './api/agenda-import';
 import type { ChatEvents } from './api/chat';
 import type { LiveEvents } from './api/live';
+import type { AssistantsEvents } from './api/assistants';
+import type { MeetingAreasEvents } from './api/meeting-areas';
 import type { MeetingsEvents } from './api/meetings';
 import type { ParticipantsEvents } from './api/participants';
 import type { PeopleEvents } from './api/people';
@@ -20,6 +22,8 @@ export interface ServerEvents
     ChatEvents,
     LiveEvents,
     MeetingsEvents,
+    MeetingAreasEvents,
+    AssistantsEvents,
     ParticipantsEvents,
     PeopleEvents,
     PollsEvents,

@@ -29,6 +29,11 @@ const REFUSING = {
     window: DAY,
     refusal: phrase('refusal.manyMeetings'),
   },
+  assistants: {
+    limit: MEETING_LIMITS.assistantsNamedPerDay,
+    window: DAY,
+    refusal: phrase('assistantNews.manyNamed'),
+  },
   /** Each send that is found not to have arrived stores a row. */
   'closed-sends': { limit: 500, window: DAY, refusal: phrase('refusal.manyFailedSends') },
   'person-reports': {

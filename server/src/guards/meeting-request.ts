@@ -1,15 +1,10 @@
-import { conflict, invalid, Refusal } from '@core/types/errors';
+import { conflict, invalid } from '@core/types/errors';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Interval } from '@core/types/interval';
 import { overlaps } from '@core/utils/time/intervals';
 import { phrase } from '@core/types/messages/phrase';
-import type { Bit } from '../types/tables/columns';
 import type { MeetingRow } from '../types/tables/meetings';
 import { isOpen } from '../utils/meetings/meeting-sides';
-
-export function requireTakesMeetings({ meetingsEnabled }: { meetingsEnabled: Bit }): void {
-  if (!meetingsEnabled) throw new Refusal(403, 'meetings_off', phrase('refusal.noMeetings'));
-}
 
 /** While organisers have listed no meeting points, any place will do. */
 export function requireMeetingPoint(listed: string[], meetingPoint: string): void {

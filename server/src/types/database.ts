@@ -12,6 +12,7 @@ import type { CheckInTables } from './tables/check-in';
 import type { ChatTables } from './tables/chat';
 import type { DirectoryTables } from './tables/directory';
 import type { MeetingsTables } from './tables/meetings';
+import type { AssistantsTables } from './tables/assistants';
 import type { UpdatesTables } from './tables/updates';
 import type { VenueTables } from './tables/venue';
 import type { EssentialsTables } from './tables/essentials';
@@ -49,6 +50,7 @@ export interface Tables
     CheckInTables,
     DirectoryTables,
     MeetingsTables,
+    AssistantsTables,
     UpdatesTables,
     VenueTables,
     EssentialsTables,

@@ -64,7 +64,7 @@ export interface DueReminder extends Translatable {
   key: string;
   /** It shows on a lock screen, so it holds no private text. */
   title: Text;
-  place: string | null;
+  place: Text | null;
   start: number;
   path: string;
   userIds: string[];

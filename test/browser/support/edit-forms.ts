@@ -286,6 +286,41 @@ export const FORMS: FormRow[] = [
     prepare: async (forum) => ({ at: [`/people/person/${(await forum.addPerson()).id}`, 'Request meeting'] }),
     label: 'Note',
   },
+  {
+    name: 'meeting-area',
+    async prepare(forum) {
+      const { id } = await add(forum, 'POST /meeting-areas', { name: 'Lounge', tables: 4 });
+      return { id, at: [`/manage/meeting-areas/${id}`] };
+    },
+    label: 'Name',
+    edits: {
+      button: 'Save area',
+      write: 'PATCH /meeting-areas/:id',
+      read: 'GET /meeting-areas',
+      field: 'name',
+      other: { tables: 7 },
+    },
+  },
+  {
+    name: 'guest',
+    async prepare(forum) {
+      const { id } = await add(forum, 'POST /desk/people', { email: 'honour@example.org' });
+      return { id, at: [`/manage/guest/${id}`] };
+    },
+    label: 'Job title',
+    edits: {
+      button: 'Save',
+      write: 'PATCH /desk/people/:id/preparation',
+      read: 'GET /desk/people/:id/preparation',
+      field: 'title',
+      other: { directoryVisible: false },
+    },
+  },
+  {
+    name: 'assistant',
+    prepare: async (forum) => ({ at: [`/manage/guest/${(await forum.addPerson()).id}`] }),
+    label: "Assistant's e-mail address",
+  },
   { name: 'moderator', prepare: at('/manage/moderators', 'New moderator'), label: 'Person' },
   { name: 'walk-in', prepare: at('/manage/desk', 'Add a walk-in'), label: 'Name (optional)' },
   { name: 'invitation', prepare: at('/manage/invitations'), label: 'Your own words (optional)' },

@@ -173,6 +173,38 @@ const takingPart: Record<string, RowCase> = {
     decide: (_scene, row) => row.from.call('POST /meetings/:id/cancel', on(row)),
     ...{ screen: at('/more/meetings'), control: /^Decline$/, does: /(accept|decline|cancel)$/ },
   },
+  'Decline a meeting as an assistant': {
+    lists: ['assisting.page meeting', 'assisting.page section'],
+    add: fromSomeone(async (scene, from) => {
+      await scene.moderator.call('POST /assistants', { body: { userId: scene.host.id } });
+      return from.call('POST /meetings', { body: { ...scene.freeSlot(), inviteeId: scene.moderator.id } });
+    }),
+    screen: (scene) => [`/more/assisting/${scene.moderator.id}`],
+    ...{ control: /^Decline$/, does: /(accept|decline|cancel)$/ },
+  },
+  'Revoke an assistant': {
+    lists: ['assistants.page assistant', 'assistants.page person'],
+    add: fromSomeone((scene, { id }) => scene.host.call('POST /assistants', { body: { userId: id } })),
+    ...{ screen: at('/more/assistants'), control: /^Revoke/, does: /assistants/ },
+  },
+  "Revoke a guest's assistant": {
+    lists: ['desk-assistants.component assistant'],
+    add: fromSomeone((scene, { id }) => scene.owner.call('POST /assistants', { body: { userId: id } })),
+    ...{ screen: (scene) => [`/manage/guest/${scene.owner.id}`], control: /^Revoke/, does: 'opens' },
+  },
+  'Remove an unavailable time': {
+    lists: ['unavailable.page time'],
+    add: (scene) =>
+      scene.host.call('POST /unavailable-times', {
+        body: { start: scene.freeSlot().start, end: '2027-05-05T18:00:00Z' },
+      }),
+    ...{ screen: at('/more/unavailable'), control: /^Remove/, does: /unavailable-times/ },
+  },
+  "Open a group's meeting rule": {
+    lists: ['meeting-rules.component rule'],
+    add: (scene, name) => scene.add('POST /groups', { name }),
+    ...{ screen: at('/manage/meeting-areas'), control: /^Row/, does: 'opens' },
+  },
   Unblock: {
     lists: ['privacy.page person'],
     add: fromSomeone((scene, { id }) => scene.owner.call('PUT /blocks/:userId', { params: { userId: id } })),
@@ -354,6 +386,7 @@ export const CHOICE_LISTS = [
   'meeting-sheet.component minutes',
   'moderator-form.sheet person',
   'people.page filter',
+  'person-choice.sheet person',
   'question-moderation.component option',
   'segments.component option',
   'session-picker.component session',

@@ -19,6 +19,7 @@ export async function sampleScreens(forum: TestForum) {
     first('floors'),
   ]);
   const { keynote } = await sampleLiveSessions(forum.ctx, sample);
+  const area = (await organiser.call('GET /meeting-areas'))[0]!.id;
   const post = (await organiser.call('GET /announcements'))[0].id;
   const stage = await organiser.call('POST /live/:sessionId/stage-links', { params: { sessionId: keynote } });
   const person = `/people/person/${sample.speaker.id}`;
@@ -51,6 +52,7 @@ export async function sampleScreens(forum: TestForum) {
       'delete-account',
       'no-such-screen',
     ]),
+    ...under('more', ['unavailable', 'assistants', `assisting/${sample.speaker.id}`]),
     [person, 'Request meeting'],
   ];
   const manager: Screen[] = [
@@ -77,6 +79,12 @@ export async function sampleScreens(forum: TestForum) {
     ...under('manage', ['moderation', `moderate/${keynote}`, 'polls', 'moderators', 'word-list']),
     ...under('manage', ['groups', `groups/${await first('groups')}`]),
     ...under('manage', ['announcements', `announcements/${post}`, 'essentials', `essentials/${essential}`]),
+    ...under('manage', [
+      'meeting-areas',
+      `meeting-areas/${area}`,
+      `tables/${area}`,
+      `guest/${sample.speaker.id}`,
+    ]),
     ...under('manage', ['floors', `floors/${floor}`, 'settings', 'log', 'erase']),
   ];
   const outside: Screen[] = [['/sign-in'], ['/setup#token=none'], [`/stage#token=${stage.token}`]];

@@ -64,6 +64,7 @@ export const SEND_SCREENS: Record<SendName, SendScreen> = {
     label: 'Note',
     buttons: ['Send proposal'],
   },
+  'POST /meeting-areas': manage('meeting-areas/new', 'Name', 'Add area'),
   'POST /announcements': announcement,
   'POST /announcements/with-image': {
     ...announcement,

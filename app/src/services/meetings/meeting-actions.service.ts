@@ -1,5 +1,6 @@
 import { inject, Injectable, signal } from '@angular/core';
 import type { PersonCard } from '@core/types/api/people';
+import { Subject } from 'rxjs';
 import { t } from '../../lib/i18n/wording';
 import { Api } from '../../lib/net/api';
 import { hasCode, messageOf } from '../../lib/net/api-error';
@@ -27,23 +28,31 @@ export class MeetingActions {
   /** The last request that could not be accepted because its time was taken. It stays open, so the reason shows beside it. */
   readonly taken = signal<{ id: string; message: string } | undefined>(undefined);
 
+  /** Emits after an action, or its refusal, on the meetings of someone whom the user assists. */
+  readonly actedForOther = new Subject<void>();
+
   isBusy({ id }: Meeting): boolean {
     return this.working().includes(id);
   }
 
-  request(person: Invitee): Promise<void> {
+  request(person: Invitee, forUserId?: string): Promise<void> {
     return this.openSheet(
       t('myMeetings.meet', { name: person.displayName }),
-      { inviteeId: person.id },
+      { inviteeId: person.id, forUserId },
       t('myMeetings.requestSent'),
     );
   }
 
   propose(meeting: Meeting): Promise<void> {
-    return this.openSheet(t('myMeetings.propose'), { replacing: meeting }, t('myMeetings.proposed'));
+    return this.openSheet(
+      t('myMeetings.propose'),
+      { replacing: meeting, forUserId: meeting.forUserId },
+      t('myMeetings.proposed'),
+    );
   }
 
   accept(meeting: Meeting): Promise<void> {
+    if (meeting.forUserId) return this.change(meeting, 'accept', t('assistants.accepted'));
     void this.reminders.ask();
     return this.change(
       meeting,
@@ -85,6 +94,7 @@ export class MeetingActions {
     );
     if (await this.sheets.open<boolean>(heading, sheet, inputs)) {
       this.dialogs.toast(done);
+      if (inputs['forUserId']) this.actedForOther.next();
     }
   }
 
@@ -94,18 +104,24 @@ export class MeetingActions {
     done: string,
   ): Promise<void> {
     if (this.isBusy(meeting)) return;
-    const { id } = meeting;
+    const { id, forUserId } = meeting;
     this.working.update((ids) => [...ids, id]);
     this.taken.set(undefined);
     try {
-      this.meetings.apply(await this.api.call(`POST /meetings/:id/${action}`, { params: { id } }));
+      const changed = await this.api.call(`POST /meetings/:id/${action}`, {
+        params: { id },
+        query: { forUserId },
+      });
+      if (!forUserId) this.meetings.apply(changed);
       this.dialogs.toast(done);
     } catch (error) {
-      if (hasCode(error, 'slot_taken')) this.taken.set({ id, message: messageOf(error) });
+      if (hasCode(error, 'slot_taken') || hasCode(error, 'no_table'))
+        this.taken.set({ id, message: messageOf(error) });
       else this.dialogs.failure(error);
       // A refusal mostly means that the other person acted first.
       void this.meetings.source.reload();
     } finally {
+      if (forUserId) this.actedForOther.next();
       this.working.update((ids) => ids.filter((other) => other !== id));
     }
   }

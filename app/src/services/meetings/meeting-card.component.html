@@ -15,7 +15,7 @@
       <span class="badge cue">{{ 'myMeetings.new' | t }}</span>
     }
   </app-meeting-row>
-  @if (one.person?.id ?? one.formerPersonId; as personId) {
+  @if (!one.forUserId && (one.person?.id ?? one.formerPersonId); as personId) {
     <app-report-or-block [userId]="personId" [name]="one.name" [text]="one.mine ? null : one.note" />
   }
 </div>
@@ -23,13 +23,21 @@
 @if (one.note) {
   <p class="note prose" dir="auto">{{ one.note }}</p>
 }
-@if (group() === 'past' && moves(); as moved) {
-  <p class="meta">{{ 'myMeetings.stands' | t: { moment: { moment: moved.start } } }}</p>
+@for (sentence of assisted(); track sentence) {
+  <p class="meta">{{ sentence }}</p>
+}
+@if (group() === 'past' && one.movesFrom; as moved) {
+  <p class="meta">{{ 'myMeetings.stands' | t: { moment: { moment: moved } } }}</p>
 }
 @if (group() !== 'past') {
-  @if (moves(); as moved) {
+  @if (one.tableLost) {
+    <p class="notice cue">{{ 'tables.lost' | t }}</p>
+  } @else if (one.areaId && group() === 'incoming') {
+    <p class="meta">{{ 'tables.hostsSee' | t }}</p>
+  }
+  @if (one.movesFrom; as moved) {
     <p class="meta">
-      {{ 'myMeetings.wouldMove' | t: { moment: { moment: moved.start } } }}
+      {{ 'myMeetings.wouldMove' | t: { moment: { moment: moved } } }}
     </p>
   }
   @if (overlap(); as hint) {

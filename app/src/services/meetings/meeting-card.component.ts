@@ -10,7 +10,6 @@ import { ReportOrBlockComponent } from '../safety/report-or-block.component';
 import { DayPlan } from './day-plan.service';
 import { MeetingActions } from './meeting-actions.service';
 import { MeetingRowComponent } from './meeting-row.component';
-import { Meetings } from './meetings.service';
 
 /** A meeting with its note, and what the user can do about it. */
 @Component({
@@ -29,18 +28,23 @@ export class MeetingCardComponent {
   private readonly time = inject(Clock).time;
   private readonly online = inject(Connectivity).online;
   private readonly plan = inject(DayPlan);
-  private readonly meetings = inject(Meetings);
   protected readonly actions = inject(MeetingActions);
 
   protected readonly label = computed(() => t('myDay.meetingWith', { name: this.meeting().name }));
   protected readonly group = computed(() => groupOf(this.meeting(), this.time()));
   protected readonly status = computed(() => statusOf(this.meeting(), this.time()));
   protected readonly disabled = computed(() => !this.online() || this.actions.isBusy(this.meeting()));
-  protected readonly moves = computed(() =>
-    this.meetings.accepted().find(({ id }) => id === this.meeting().replacesId),
-  );
+  /** A sentence for each thing that an assistant did. */
+  protected readonly assisted = computed(() => {
+    const { assisted = [], mine, name: other, forUserId } = this.meeting();
+    return assisted.map(({ action, side, name }) => {
+      const assistant = name ?? t('myDay.deletedAccount');
+      if ((side === 'requester') !== mine) return t('assistants.didForOther', { action, assistant, other });
+      return t(forUserId ? 'assistants.did' : 'assistants.didForYou', { action, assistant });
+    });
+  });
   protected readonly overlap = computed(() => {
     const meeting = this.meeting();
-    return this.plan.hintFor(meeting, meeting.id, meeting.replacesId);
+    return meeting.forUserId ? undefined : this.plan.hintFor(meeting, meeting.id, meeting.replacesId);
   });
 }

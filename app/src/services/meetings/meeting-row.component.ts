@@ -1,5 +1,6 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { TPipe } from '../../lib/i18n/t.pipe';
+import { placeOf } from '@core/utils/time/meeting-place';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
 import { AvatarComponent } from '../../lib/ui/avatar.component';
 import { ForumTimePipe } from '../../lib/ui/forum-time.pipe';
 import { LinkDirective } from '../../lib/ui/link.directive';
@@ -9,7 +10,7 @@ import type { Meeting } from '../../types/meeting';
 @Component({
   selector: 'app-meeting-row',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [AvatarComponent, ForumTimePipe, LinkDirective, TPipe],
+  imports: [AvatarComponent, ForumTimePipe, LinkDirective, SayPipe, TPipe],
   host: { class: 'row' },
   template: `
     @let one = meeting();
@@ -37,7 +38,7 @@ import type { Meeting } from '../../types/meeting';
         @if (dated()) {
           {{ one.start | forumTime: 'date' }} ·
         }
-        <bdi>{{ one.meetingPoint }}</bdi></span
+        <bdi>{{ placeOf(one) | say }}</bdi></span
       >
       <div class="cluster badges"><ng-content /></div>
     </div>
@@ -56,4 +57,6 @@ export class MeetingRowComponent {
   /** Shows the date before the meeting point. */
   readonly dated = input(false, { transform: booleanAttribute });
   readonly link = input<string>();
+
+  protected readonly placeOf = placeOf;
 }

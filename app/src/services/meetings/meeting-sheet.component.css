@@ -18,3 +18,6 @@
 .overlap {
   color: var(--cue);
 }
+.place {
+  padding-block-end: var(--s2);
+}

@@ -7,6 +7,20 @@
       }
     </p>
   }
+  @if (areaNames().length > 0) {
+    <div class="pad place" [formGroup]="form">
+      <app-field [label]="'myMeetings.point' | t" [hint]="area() && ('tables.requestHint' | t)">
+        <select formControlName="meetingPoint">
+          @if (points().length === 0) {
+            <option value="">{{ 'tables.choosePlace' | t }}</option>
+          }
+          @for (place of places(); track place) {
+            <option [value]="place">{{ place }}</option>
+          }
+        </select>
+      </app-field>
+    </div>
+  }
   <app-segments
     [label]="'myMeetings.date' | t"
     [options]="dates()"
@@ -24,12 +38,19 @@
         {{ 'myMeetings.minutes' | t: { minutes } }}
       </button>
     }
-    <span class="meta grow">{{ 'myMeetings.freeForBoth' | t }}<br />{{ forum.zoneLabel() }}</span>
+    <span class="meta grow"
+      >{{
+        (area() ? 'tables.freeWithTable' : forUserId() ? 'assistants.freeForBoth' : 'myMeetings.freeForBoth')
+          | t
+      }}<br />{{ forum.zoneLabel() }}</span
+    >
   </div>
   @if (slots().length > 0) {
     <app-slot-grid [slots]="slots()" [value]="start()" (valueChange)="form.controls.start.setValue($event)" />
   } @else {
-    <p class="notice">{{ 'myMeetings.noSlots' | t: { minutes: length() } }}</p>
+    <p class="notice">
+      {{ area() ? ('tables.noSlots' | t) : ('myMeetings.noSlots' | t: { minutes: length() }) }}
+    </p>
   }
 
   <form class="stack pad" [formGroup]="form" (ngSubmit)="slot() && send.run()">
@@ -46,7 +67,7 @@
         }
       }
     </div>
-    @if (points().length > 0) {
+    @if (areaNames().length === 0 && points().length > 0) {
       <app-field [label]="'myMeetings.point' | t">
         <select formControlName="meetingPoint">
           @for (point of points(); track point) {
@@ -54,12 +75,16 @@
           }
         </select>
       </app-field>
-    } @else {
+    } @else if (areaNames().length === 0) {
       <app-field [label]="'myMeetings.point' | t" [hint]="'myMeetings.pointHint' | t">
         <input dir="auto" formControlName="meetingPoint" />
       </app-field>
     }
-    <app-field [label]="'myMeetings.note' | t" [hint]="'myMeetings.noteHint' | t" [max]="noteLimit">
+    <app-field
+      [label]="'myMeetings.note' | t"
+      [hint]="(forUserId() ? 'assistants.noteHint' : 'myMeetings.noteHint') | t"
+      [max]="noteLimit"
+    >
       <textarea dir="auto" formControlName="note" rows="2"></textarea>
     </app-field>
     @if (!online()) {
@@ -69,7 +94,7 @@
       {{ (replacing() ? 'myMeetings.sendProposal' : 'myMeetings.sendRequest') | t }}
     </app-submit>
   </form>
-} @else if (days.value()) {
+} @else if (days.value()?.length === 0) {
   <app-empty [heading]="'myMeetings.noTimes' | t" [text]="'myMeetings.noTimesText' | t" [icon]="icon" />
 } @else {
   <app-load-state [offlineText]="'myMeetings.slotsOffline' | t" [source]="days" />

@@ -36,6 +36,7 @@ import { Sheets } from '../../lib/ui/sheets';
 import type { Meeting } from '../../types/meeting';
 import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { Reminders } from '../reminders/reminders.service';
+import { loadAreas } from './areas.service';
 import { DayPlan } from './day-plan.service';
 import { Meetings } from './meetings.service';
 import { SlotGridComponent } from './slot-grid.component';
@@ -61,6 +62,8 @@ import { SlotGridComponent } from './slot-grid.component';
 export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   readonly inviteeId = input('');
   readonly replacing = input<Meeting>();
+  /** Set where the user acts as this person's assistant. */
+  readonly forUserId = input<string>();
 
   private readonly api = inject(Api);
   private readonly meetings = inject(Meetings);
@@ -75,15 +78,19 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   protected readonly lengths = MEETING_LENGTHS;
   protected readonly noteLimit = TEXT_LIMITS.meetingNote;
   protected readonly points = computed(() => this.forum.forum()?.meetingPoints ?? []);
+  protected readonly areas = loadAreas();
+  protected readonly areaNames = computed(() => (this.areas.value() ?? []).map(({ name }) => name));
+  protected readonly places = computed(() => [...new Set([...this.points(), ...this.areaNames()])]);
 
   protected readonly days = loader(
     () => {
       const id = this.replacing()?.id;
+      const query = { forUserId: this.forUserId(), meetingPoint: this.area() };
       return id
-        ? this.api.call('GET /meetings/:id/slots', { params: { id } })
-        : this.api.call('GET /meetings/slots', { query: { inviteeId: this.inviteeId() } });
+        ? this.api.call('GET /meetings/:id/slots', { params: { id }, query })
+        : this.api.call('GET /meetings/slots', { query: { ...query, inviteeId: this.inviteeId() } });
     },
-    { reloadOn: [inject(Socket).on('meetings:changed')] },
+    { reloadOn: [inject(Socket).on('meetings:changed')], keepPrevious: true },
   );
   protected readonly dates = computed(() =>
     (this.days.value() ?? []).map(({ date }) => ({ value: date, label: wording().date(date) })),
@@ -97,12 +104,16 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   });
   protected readonly length = toSignal(this.form.controls.durationMin.valueChanges, { initialValue: 15 });
   protected readonly start = toSignal(this.form.controls.start.valueChanges, { initialValue: '' });
+  private readonly point = toSignal(this.form.controls.meetingPoint.valueChanges, { initialValue: '' });
+  /** The chosen place, if it is an area with tables. */
+  protected readonly area = computed(() => this.areaNames().find((name) => name === this.point()));
   protected readonly chosenDate = linkedSignal(() => {
     const start = this.start() ? Date.parse(this.start()) : this.replacing()?.start;
     return start ? wallTime(start, this.forum.zone()).date : '';
   });
   protected readonly day = computed(() => {
-    const days = this.days.value() ?? [];
+    // Where there are areas the place is chosen first, so the sheet waits to know of them.
+    const days = this.areas.state() === 'loading' ? [] : (this.days.value() ?? []);
     return (
       days.find(({ date }) => date === this.chosenDate()) ??
       days.find(({ slots }) => slots.length > 0) ??
@@ -115,7 +126,9 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
       .map(({ start }) => {
         const from = Date.parse(start);
         const span = { start: from, end: from + this.length() * MINUTE };
-        const hint = this.plan.hintFor(span, this.replacing()?.id, this.replacing()?.replacesId);
+        const hint = this.forUserId()
+          ? undefined
+          : this.plan.hintFor(span, this.replacing()?.id, this.replacing()?.replacesId);
         return { start, end: span.end, time: wallTime(from, this.forum.zone()).time, hint };
       }),
   );
@@ -128,15 +141,18 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
     // Keyed by person: a proposal whose response was lost has already replaced the meeting, so the meeting's id is no longer valid.
     scope: () => {
       const old = this.replacing();
-      return old ? `proposal:${old.person?.id}` : this.inviteeId();
+      return [old ? `proposal:${old.person?.id}` : this.inviteeId(), this.forUserId()]
+        .filter(Boolean)
+        .join(':');
     },
     label: () => phrase(this.replacing() ? 'myMeetings.proposalDraft' : 'myMeetings.requestDraft'),
     form: this.form,
     schema: meetingTerms,
-    body: (values) => values,
+    // An assistant does not see the note, so their proposal keeps it unless they write another.
+    body: (values) => ({ ...values, note: this.forUserId() ? values.note || undefined : values.note }),
     create: (terms, clientId) => this.post({ ...terms, clientId }),
     done: (meeting) => {
-      this.meetings.apply(meeting);
+      if (!this.forUserId()) this.meetings.apply(meeting);
       return this.sheets.close(true);
     },
   });
@@ -144,7 +160,8 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   ngOnInit(): void {
     const old = this.replacing();
     const points = this.points();
-    const kept = old && (points.length === 0 || points.includes(old.meetingPoint));
+    const kept =
+      old && (old.areaId || (points.length === 0 && !old.tableLost) || points.includes(old.meetingPoint));
     this.form.reset({
       start: '',
       durationMin: old?.durationMin ?? 15,
@@ -162,14 +179,15 @@ export class MeetingSheetComponent implements OnInit, HoldsUnsavedChanges {
   }
 
   private async post(terms: z.input<typeof meetingTerms>): Promise<MeetingAnswer> {
-    void this.reminders.ask();
+    const query = { forUserId: this.forUserId() };
+    if (!query.forUserId) void this.reminders.ask();
     const id = this.replacing()?.id;
     try {
       return await (id
-        ? this.api.call('POST /meetings/:id/propose', { params: { id }, body: terms })
-        : this.api.call('POST /meetings', { body: { ...terms, inviteeId: this.inviteeId() } }));
+        ? this.api.call('POST /meetings/:id/propose', { params: { id }, query, body: terms })
+        : this.api.call('POST /meetings', { query, body: { ...terms, inviteeId: this.inviteeId() } }));
     } catch (error) {
-      if (hasCode(error, 'slot_taken')) void this.days.reload();
+      if (hasCode(error, 'slot_taken') || hasCode(error, 'no_table')) void this.days.reload();
       throw error;
     }
   }

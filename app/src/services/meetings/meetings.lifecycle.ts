@@ -2,6 +2,7 @@ import { computed, inject, Injectable } from '@angular/core';
 import type { MeetingNews } from '@core/types/api/meetings';
 import { appLinks } from '@core/utils/access/app-links';
 import type { PlainKey } from '@core/types/messages/phrase';
+import { placeOf } from '@core/utils/time/meeting-place';
 import { t } from '../../lib/i18n/wording';
 import { Badges } from '../../lib/navigation/badges';
 import { Navigation } from '../../lib/navigation/navigation';
@@ -21,6 +22,7 @@ const NEWS: Record<MeetingNews, PlainKey> = {
   unmoved: 'myMeetings.newsUnmoved',
   withdrawn: 'myMeetings.newsWithdrawn',
   cancelled: 'myMeetings.newsCancelled',
+  reseated: 'tables.news',
 };
 
 /** Keeps the tab's count and a reminder for each accepted meeting, and shows a toast for changes on other screens. */
@@ -46,12 +48,13 @@ export class MeetingsLifecycle implements Lifecycle {
       });
   }
 
-  private toReminder({ id, start, name, meetingPoint }: Meeting): Reminder {
+  private toReminder(meeting: Meeting): Reminder {
+    const { id, start, name } = meeting;
     return {
       key: `meeting:${id}`,
       start,
       title: t('myDay.meetingWith', { name }),
-      body: t('myMeetings.reminder', { time: { time: start }, place: meetingPoint }),
+      body: t('myMeetings.reminder', { time: { time: start }, place: placeOf(meeting) }),
       path: appLinks.meetings(),
     };
   }

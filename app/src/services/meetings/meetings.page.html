@@ -4,6 +4,7 @@
       'myMeetings.myDay' | t
     }}</span></ion-button
   >
+  <app-meeting-links [heading]="'assistants.forOthers' | t" [links]="links.duties()" />
   @if (meetings.all().length > 0) {
     @if (!online()) {
       <p class="notice">{{ 'myMeetings.actionsOffline' | t }}</p>
@@ -35,4 +36,5 @@
   } @else {
     <app-load-state [offlineText]="'myMeetings.notSaved' | t" [source]="meetings.source" />
   }
+  <app-meeting-links [heading]="'menu.groupSettings' | t" [links]="links.settings()" />
 </app-page>

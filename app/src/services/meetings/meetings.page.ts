@@ -24,6 +24,7 @@ import { RowDirective } from '../../lib/ui/row.directive';
 import { SteadyPipe } from '../../lib/ui/steady-list';
 import type { Meeting } from '../../types/meeting';
 import { MeetingCardComponent } from './meeting-card.component';
+import { meetingLinks, MeetingLinksComponent } from './meeting-links.component';
 import { Meetings } from './meetings.service';
 
 const PAGE = 15;
@@ -45,6 +46,7 @@ interface Section {
     LinkDirective,
     LoadStateComponent,
     MeetingCardComponent,
+    MeetingLinksComponent,
     PageComponent,
     RowDirective,
     SteadyPipe,
@@ -60,6 +62,7 @@ export class MeetingsPage {
   private readonly pages = signal<Record<string, number>>({});
 
   protected readonly meetings = inject(Meetings);
+  protected readonly links = meetingLinks();
   protected readonly online = inject(Connectivity).online;
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
   protected readonly dayIcon = todayOutline;
@@ -110,6 +113,7 @@ export class MeetingsPage {
 
   ionViewWillEnter(): void {
     this.onScreen.set(true);
+    this.links.reload();
   }
 
   ionViewDidLeave(): void {

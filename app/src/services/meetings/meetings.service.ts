@@ -6,8 +6,7 @@ import { Clock } from '../../lib/net/clock';
 import { Credentials } from '../../lib/net/credentials';
 import { savedResource } from '../../lib/data/personal-lists';
 import { Socket } from '../../lib/net/socket';
-import type { Meeting, MeetingGroup } from '../../types/meeting';
-import { groupOf, readMeeting } from '../../utils/meetings/meeting-groups';
+import { groupMeetings, readMeetings } from '../../utils/meetings/meeting-groups';
 
 /** The user's meetings and requests, saved on the device. */
 @Injectable({ providedIn: 'root' })
@@ -21,20 +20,9 @@ export class Meetings {
     reloadOn: [inject(Socket).on('meetings:changed')],
   });
 
-  /** Earliest first. Meetings that were replaced by a proposal are left out. */
-  readonly all = computed(() =>
-    (this.source.value() ?? [])
-      .filter(({ endedBy }) => endedBy !== 'proposal')
-      .map((answer) => readMeeting(answer, this.user()?.id, this.source.value() ?? [], wording()))
-      .sort((a, b) => a.start - b.start),
-  );
+  readonly all = computed(() => readMeetings(this.source.value() ?? [], this.user()?.id, wording()));
   readonly accepted = computed(() => this.all().filter(({ state }) => state === 'accepted'));
-  readonly groups = computed(() => {
-    const groups: Record<MeetingGroup, Meeting[]> = { incoming: [], upcoming: [], sent: [], past: [] };
-    for (const meeting of this.all()) groups[groupOf(meeting, this.time())].push(meeting);
-    groups.past.reverse();
-    return groups;
-  });
+  readonly groups = computed(() => groupMeetings(this.all(), this.time()));
 
   /** Requests to answer, and answers and cancellations that the user has not seen and that still matter. */
   readonly waiting = computed(

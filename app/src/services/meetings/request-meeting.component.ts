@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { cafeOutline } from 'ionicons/icons';
-import { TPipe } from '../../lib/i18n/t.pipe';
+import { placeOf } from '@core/utils/time/meeting-place';
+import { SayPipe, TPipe } from '../../lib/i18n/t.pipe';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { CurrentForum } from '../../lib/data/current-forum';
@@ -16,7 +17,7 @@ import { Meetings } from './meetings.service';
 @Component({
   selector: 'app-request-meeting',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, ForumTimePipe, IconComponent, LinkDirective, TPipe],
+  imports: [Button, ForumTimePipe, IconComponent, LinkDirective, SayPipe, TPipe],
   host: { class: 'stack tight' },
   template: `
     <ion-button
@@ -33,7 +34,7 @@ import { Meetings } from './meetings.service';
     @for (meeting of arranged(); track meeting.id) {
       <a class="notice cluster" appLink="meetings" [class]="meeting.status.tone">
         <span
-          >{{ meeting.start | forumTime: 'moment' }} · <bdi>{{ meeting.meetingPoint }}</bdi></span
+          >{{ meeting.start | forumTime: 'moment' }} · <bdi>{{ meeting.place | say }}</bdi></span
         >
         <span class="badge" [class]="meeting.status.tone">{{ meeting.status.label | t }}</span>
       </a>
@@ -69,6 +70,6 @@ export class RequestMeetingComponent {
     return [...upcoming, ...incoming, ...sent]
       .filter(({ person }) => person?.id === this.person().id)
       .slice(0, 3)
-      .map((meeting) => ({ ...meeting, status: statusOf(meeting, this.time()) }));
+      .map((meeting) => ({ ...meeting, place: placeOf(meeting), status: statusOf(meeting, this.time()) }));
   });
 }

@@ -1,7 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { HOUR } from '@core/types/limits/common';
 import { TPipe } from '../../lib/i18n/t.pipe';
-import { t, wording } from '../../lib/i18n/wording';
+import { placeOf } from '@core/utils/time/meeting-place';
+import { say, t, wording } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { LinkDirective } from '../../lib/ui/link.directive';
 import type { PlanEntry } from '../../types/meeting';
@@ -59,7 +60,7 @@ export class UpNextComponent {
   protected readonly cues = computed(() =>
     nowAndNext(this.plan.entries(), this.time()).map((entry) => {
       const { key, start, meeting, session } = entry;
-      const place = meeting ? meeting.meetingPoint : this.agenda.room(session.roomId)?.name;
+      const place = meeting ? say(placeOf(meeting)) : this.agenda.room(session.roomId)?.name;
       const next = start > this.time();
       return {
         key,

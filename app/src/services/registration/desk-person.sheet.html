@@ -46,6 +46,13 @@
   }
 
   <app-person-groups [email]="who.email" />
+  @if (!who.storeReviewer) {
+    <div class="pad">
+      <ion-button fill="outline" expand="block" (click)="prepare()">
+        {{ (who.signedIn ? 'assistants.title' : 'guest.open') | t }}
+      </ion-button>
+    </div>
+  }
 
   <h3 class="strip">{{ 'helpDesk.access' | t }}</h3>
   <div appKeepFocus>

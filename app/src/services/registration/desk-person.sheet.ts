@@ -6,6 +6,7 @@ import { DESK_LIMITS } from '@core/types/limits/participant';
 import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { qrCodeOutline } from 'ionicons/icons';
 import { phrase } from '@core/types/messages/phrase';
+import { Navigation } from '../../lib/navigation/navigation';
 import { Api } from '../../lib/net/api';
 import { Credentials } from '../../lib/net/credentials';
 import { Editing } from '../../lib/forms/editing';
@@ -57,6 +58,7 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly forms = inject(NonNullableFormBuilder);
+  private readonly navigation = inject(Navigation);
   private readonly sheets = inject(Sheets);
   private readonly params = computed(() => ({ id: this.person().id }));
 
@@ -127,6 +129,12 @@ export class DeskPersonSheet implements HoldsUnsavedChanges {
 
   protected async signIn(): Promise<void> {
     if (await this.dialogs.mayLeave(this)) await this.sheets.close(this.current());
+  }
+
+  protected async prepare(): Promise<void> {
+    if (!(await this.dialogs.mayLeave(this))) return;
+    await this.sheets.close();
+    await this.navigation.open(`guest/${this.person().id}`);
   }
 
   protected async lift(): Promise<void> {

@@ -21,6 +21,11 @@ export const registrationFeature: Feature = {
         canDeactivate: [unsavedChanges],
         loadComponent: () => import('./invitations.page').then((m) => m.InvitationsPage),
       },
+      {
+        path: 'guest/:id',
+        canDeactivate: [unsavedChanges],
+        loadComponent: () => import('./guest.page').then((m) => m.GuestPage),
+      },
       { path: 'reviewers', loadComponent: () => import('./reviewers.page').then((m) => m.ReviewersPage) },
     ],
   },

@@ -17,9 +17,29 @@ export function readMeeting(
     start,
     end: start + answer.durationMin * MINUTE,
     leavesStanding: replaced?.state === 'accepted' || replaced?.state === 'pending',
+    movesFrom: replaced?.state === 'accepted' ? Date.parse(replaced.start) : undefined,
     mine: answer.requesterId === userId,
     name: answer.person?.displayName ?? t('myDay.deletedAccount'),
   };
+}
+
+/** Earliest first. Meetings that were replaced by a proposal are left out. */
+export const readMeetings = (
+  answers: MeetingAnswer[],
+  userId: string | undefined,
+  wording: Wording,
+): Meeting[] =>
+  answers
+    .filter(({ endedBy }) => endedBy !== 'proposal')
+    .map((answer) => readMeeting(answer, userId, answers, wording))
+    .sort((a, b) => a.start - b.start);
+
+/** The past ones come latest first. */
+export function groupMeetings(meetings: Meeting[], now: number): Record<MeetingGroup, Meeting[]> {
+  const groups: Record<MeetingGroup, Meeting[]> = { incoming: [], upcoming: [], sent: [], past: [] };
+  for (const meeting of meetings) groups[groupOf(meeting, now)].push(meeting);
+  groups.past.reverse();
+  return groups;
 }
 
 export function groupOf({ state, start, end, mine }: Meeting, now: number): MeetingGroup {
@@ -41,7 +61,8 @@ export function statusOf(meeting: Meeting, now: number): { label: PlainKey; tone
   if (endedBy === 'forum') return { label: 'myMeetings.forumChanged', tone: 'danger' };
   if (meeting.leavesStanding)
     return { label: state === 'declined' ? 'myMeetings.moveDeclined' : 'myMeetings.moveWithdrawn', tone: '' };
-  if (endedBy === (mine ? 'requester' : 'invitee'))
+  const byAssistant = meeting.assisted?.some(({ action }) => action === state);
+  if (endedBy === (mine ? 'requester' : 'invitee') && !byAssistant && !meeting.forUserId)
     return { label: state === 'declined' ? 'myMeetings.youDeclined' : 'myMeetings.youCancelled', tone: '' };
   return { label: state === 'declined' ? 'myMeetings.declined' : 'myMeetings.cancelled', tone: 'danger' };
 }

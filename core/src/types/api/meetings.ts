@@ -17,6 +17,13 @@ export const meeting = z.object({
   start: instant,
   durationMin: length,
   meetingPoint: z.string(),
+  /** Set where the meeting point is an area with tables, whose hosts see the time, table and names. */
+  areaId: z.string().nullish(),
+  /** Counted from 1. Only an accepted meeting in an area has one. */
+  table: z.number().nullish(),
+  /** Its area has shrunk or is gone, and has no table for it. */
+  tableLost: z.boolean().optional(),
+  /** Always `null` for an assistant. */
   note: z.string().nullable(),
   state: z.enum(['pending', 'accepted', 'declined', 'cancelled']),
   /** Still pending at its start. */
@@ -32,6 +39,16 @@ export const meeting = z.object({
   person: personCard.nullable(),
   /** Where they have deleted their account, the id by which they can be blocked and reported. */
   formerPersonId: z.string().nullish(),
+  /** What assistants did, for which side. The two people did everything else. `name` is `null` for a deleted account. */
+  assisted: z
+    .array(
+      z.object({
+        action: z.enum(['requested', 'accepted', 'declined', 'cancelled']),
+        side: z.enum(['requester', 'invitee']),
+        name: z.string().nullable(),
+      }),
+    )
+    .optional(),
 });
 export type Meeting = z.infer<typeof meeting>;
 
@@ -53,6 +70,11 @@ export type FreeDay = z.infer<typeof freeDay>;
 export const calendarFeed = z.object({ createdAt: instant.nullable() });
 export type CalendarFeed = z.infer<typeof calendarFeed>;
 
+/** An assistant names the person for whom they act. */
+const acting = z.object({ forUserId: id.optional() });
+/** With the name of an area, only times at which it has a free table are listed. */
+const slotsQuery = acting.extend({ meetingPoint: text(TEXT_LIMITS.meetingPoint).optional() });
+
 export const meetingsApi = {
   'GET /meetings': {
     summary: 'My meetings and requests, earliest first',
@@ -63,32 +85,46 @@ export const meetingsApi = {
     summary: 'The times at which I and another person are both free, for each remaining day',
     access: 'user',
     costly: true,
-    query: z.object({ inviteeId: id }),
+    query: slotsQuery.extend({ inviteeId: id }),
     response: z.array(freeDay),
   },
   'POST /meetings': {
     summary: 'Request a meeting',
     access: 'user',
+    query: acting,
     body: meetingTerms.extend({ inviteeId: id }),
     response: meeting,
     status: 201,
   },
-  'POST /meetings/:id/accept': { summary: 'Accept a request', access: 'owner', response: meeting },
-  'POST /meetings/:id/decline': { summary: 'Decline a request', access: 'owner', response: meeting },
+  'POST /meetings/:id/accept': {
+    summary: 'Accept a request',
+    access: 'owner',
+    query: acting,
+    response: meeting,
+  },
+  'POST /meetings/:id/decline': {
+    summary: 'Decline a request',
+    access: 'owner',
+    query: acting,
+    response: meeting,
+  },
   'POST /meetings/:id/cancel': {
     summary: 'Cancel a meeting or withdraw a request',
     access: 'owner',
+    query: acting,
     response: meeting,
   },
   'GET /meetings/:id/slots': {
     summary: 'The times to which a request or meeting could move',
     access: 'owner',
     costly: true,
+    query: slotsQuery,
     response: z.array(freeDay),
   },
   'POST /meetings/:id/propose': {
     summary: 'Propose another time; an accepted meeting stands until the proposal is accepted',
     access: 'owner',
+    query: acting,
     body: meetingTerms,
     response: meeting,
     status: 201,
@@ -124,7 +160,7 @@ export const meetingsApi = {
 } satisfies Endpoints;
 
 export type MeetingNews =
-  'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled' | 'withdrawn' | 'unmoved';
+  'requested' | 'proposed' | 'accepted' | 'declined' | 'cancelled' | 'withdrawn' | 'unmoved' | 'reseated';
 
 export interface MeetingsEvents {
   /** `news` is set for the person who did not act, where it is worth telling them. */

@@ -11,6 +11,8 @@ export const appLinks = {
   badge: (code: string): string => `/people/badge/${code}`,
   personReports: (): string => '/manage/reports',
   meetings: (): string => '/more/meetings',
+  assistants: (): string => '/more/assistants',
+  assisting: (userId: string): string => `/more/assisting/${userId}`,
   updates: (): string => '/updates',
   announcement: (id: string): string => `/updates/post/${id}`,
 };

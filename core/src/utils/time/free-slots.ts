@@ -17,9 +17,13 @@ export interface DaySlots {
 }
 
 /** When meetings may be held on a date. Each day is worked out apart, since a clock change shifts it. */
-export const meetingHours = (date: string, zone: string): Interval => ({
-  start: zonedInstant({ date, time: MEETING_HOURS.opens }, zone),
-  end: zonedInstant({ date, time: MEETING_HOURS.closes }, zone),
+export const meetingHours = (
+  date: string,
+  zone: string,
+  { opens, closes }: { opens: string; closes: string } = MEETING_HOURS,
+): Interval => ({
+  start: zonedInstant({ date, time: opens }, zone),
+  end: zonedInstant({ date, time: closes }, zone),
 });
 
 export const meetingSpan = (start: number, minutes: number): Interval => ({
@@ -27,22 +31,37 @@ export const meetingSpan = (start: number, minutes: number): Interval => ({
   end: start + minutes * MINUTE,
 });
 
-function slotsWithin(hours: Interval, busy: readonly Interval[], now: number): DaySlots['slots'] {
+type SpanTest = (span: Interval) => boolean;
+
+function slotsWithin(
+  hours: Interval,
+  busy: readonly Interval[],
+  now: number,
+  hasRoom: SpanTest,
+): DaySlots['slots'] {
   const busyThen = busy.filter((interval) => overlaps(interval, hours));
   const fits = (span: Interval): boolean =>
-    span.end <= hours.end && !busyThen.some((interval) => overlaps(interval, span));
+    span.start > now &&
+    span.end <= hours.end &&
+    !busyThen.some((interval) => overlaps(interval, span)) &&
+    hasRoom(span);
   const slots: DaySlots['slots'] = [];
   for (let start = hours.start; start < hours.end; start += SLOT_STEP) {
     const longestMin = MEETING_LENGTHS.filter((minutes) => fits(meetingSpan(start, minutes))).at(-1);
-    if (longestMin && start > now) slots.push({ start, longestMin });
+    if (longestMin) slots.push({ start, longestMin });
   }
   return slots;
 }
 
-/** Each day on which a meeting could still start, with its starts that nothing in `busy` overlaps. */
-export function freeSlots(forum: ForumDates, busy: readonly Interval[], now: number): DaySlots[] {
+/** Each day on which a meeting could still start, with its starts that nothing in `busy` overlaps and `hasRoom` allows. */
+export function freeSlots(
+  forum: ForumDates,
+  busy: readonly Interval[],
+  now: number,
+  hasRoom: SpanTest = () => true,
+): DaySlots[] {
   return datesBetween(forum.startDate, forum.endDate).flatMap((date) => {
     const hours = meetingHours(date, forum.timezone);
-    return hours.end - SLOT_STEP > now ? { date, slots: slotsWithin(hours, busy, now) } : [];
+    return hours.end - SLOT_STEP > now ? { date, slots: slotsWithin(hours, busy, now, hasRoom) } : [];
   });
 }

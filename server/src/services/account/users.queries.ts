@@ -4,6 +4,7 @@ import { toIso } from '@core/utils/time/forum-time';
 import { hashSecret, newId, newSecret } from '../../lib/crypto/ids';
 import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tables, Tx } from '../../types/database';
+import type { Bit } from '../../types/tables/columns';
 import { chunks } from '../../utils/collections/chunks';
 import { imageUrl } from '../images/images.service';
 import type { DetailsColumns } from '../../types/tables/account';
@@ -15,6 +16,8 @@ export interface Registration extends DetailsColumns {
   name: string | null;
   title: string | null;
   organisation: string | null;
+  directoryVisibleAtFirst: Bit;
+  meetingsEnabledAtFirst: Bit;
   suspendedAt: number | null;
 }
 
@@ -29,6 +32,8 @@ export function selectRegistration(db: Db, email: string): Promise<Registration 
       'title',
       'organisation',
       ...DETAILS_COLUMNS,
+      'directoryVisibleAtFirst',
+      'meetingsEnabledAtFirst',
       'suspensions.createdAt as suspendedAt',
     ])
     .where('participants.email', '=', email)
@@ -52,6 +57,8 @@ export async function ensureUser(
       title,
       organisation,
       ...{ country, languages, link, interests },
+      directoryVisible: person.directoryVisibleAtFirst,
+      meetingsEnabled: person.meetingsEnabledAtFirst,
       pushAlias: newSecret(),
       createdAt: now,
     })

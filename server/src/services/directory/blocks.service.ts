@@ -55,6 +55,9 @@ export async function getReachable(
   return other;
 }
 
+export const requireNoBlockBetween = async (db: Db, mine: string, theirs: string): Promise<void> =>
+  requireNotBlocked(await selectBlocksBetween(db, mine, theirs));
+
 export const listBlocked = async (db: Db, { email }: Pick<Actor, 'email'>): Promise<BlockedPerson[]> =>
   (await selectBlocked(db, email)).flatMap(({ id, displayName, createdAt }) =>
     id ? { id, displayName: displayName ?? STAND_IN_NAMES.deleted, createdAt: toIso(createdAt) } : [],

@@ -15,6 +15,7 @@ import { getForum } from '../forum/forum.service';
 import { localeOfAddress } from '../mail/mail.service';
 import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
+import { takesMeetingsFrom } from './directory.extension-points';
 import { asSeenIn, getPerson, toCard, type SeenPerson } from './persons.service';
 import { visibleAmong } from './visibility.service';
 import { onList } from '@core/utils/text/interests';
@@ -36,6 +37,9 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const reachable = !isMe && !blocks.byMe && !blocks.byThem && person.suspendedAt === null;
   const [seen] = (await asSeenIn(ctx.db, await viewOf(ctx, actor), [person])) as [SeenPerson];
   const details = readDetails(person);
+  const takesMeetings = await Promise.all(
+    takesMeetingsFrom.handlers(ctx).map((ask) => ask(ctx.db, actor.id, person)),
+  );
   return {
     ...toCard(seen),
     bio: person.bio,
@@ -46,7 +50,7 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,
     acceptsConnections: reachable,
-    acceptsMeetings: reachable && person.meetingsEnabled === 1,
+    acceptsMeetings: reachable && takesMeetings.every(Boolean),
     connectAgainAt: wait > 0 ? toIso(now + wait) : null,
   };
 }

@@ -4,21 +4,25 @@ import { conflict, forbidden } from '@core/types/errors';
 import { phrase } from '@core/types/messages/phrase';
 import { requireFree, requireOpen } from '../../guards/meeting-request';
 import type { Context } from '../../lib/runtime/context';
-import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
+import type { Principal } from '../../types/meetings';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { isOpen } from '../../utils/meetings/meeting-sides';
 import { getForum } from '../forum/forum.service';
+import { refreshSheets } from './area-sheets.service';
+import { lockArea } from './areas.queries';
+import { signAction } from './assisted.service';
 import { cancelAs, proposalsFor, supersede, withdrawProposal } from './endings.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import { selectMeeting, updateMeetings } from './meetings.queries';
 import { getOwn, lockOwn, presentOne } from './meetings.service';
 import { busyTimes } from './slots.service';
+import { findTable } from './tables.service';
 
 /** `decide` runs with both people locked, and gives what else changes. The same answer twice changes nothing. */
 function answer(
   ctx: Context,
-  actor: Actor,
+  actor: Principal,
   id: string,
   state: 'accepted' | 'declined',
   decide: (tx: Tx, request: MeetingRow, now: number) => Promise<Partial<MeetingRow>>,
@@ -32,11 +36,13 @@ function answer(
     if (request.state === 'accepted') {
       throw conflict('already_answered', phrase('refusal.cancelInstead'));
     }
+    await signAction(ctx, tx, actor, request, state);
     const decided = await decide(tx, request, now);
     const change = { ...decided, state, unseenBy: 'requester', mailDue: 0, updatedAt: now } as const;
     await updateMeetings(tx, [id], change);
     const answered = { ...request, ...change };
-    refreshMeetings(ctx, tx, [actor.id]);
+    await refreshMeetings(ctx, tx, [actor.id]);
+    await refreshSheets(ctx, tx, [answered]);
     const replaced = request.replacesId ? await selectMeeting(tx, request.replacesId) : undefined;
     const news = state === 'declined' && replaced?.state === 'accepted' ? 'unmoved' : state;
     await tellPartners(ctx, tx, news, actor.id, [answered]);
@@ -44,7 +50,7 @@ function answer(
   });
 }
 
-export async function acceptMeeting(ctx: Context, actor: Actor, id: string): Promise<Meeting> {
+export async function acceptMeeting(ctx: Context, actor: Principal, id: string): Promise<Meeting> {
   const forum = await getForum(ctx);
   return answer(ctx, actor, id, 'accepted', async (tx, request, now) => {
     const { requesterId, replacesId } = request;
@@ -54,23 +60,29 @@ export async function acceptMeeting(ctx: Context, actor: Actor, id: string): Pro
       await busyTimes(tx, requesterId as string, { inviteeId: actor.id, replacesId }, now),
       request,
     );
+    const area = request.areaId ? await lockArea(tx, 'id', request.areaId) : undefined;
+    const seat = area && {
+      meetingPoint: area.name,
+      table: await findTable(tx, forum.timezone, area, request),
+    };
     const moved = replacesId ? await selectMeeting(tx, replacesId) : undefined;
     if (moved && isOpen(moved, now)) await supersede(ctx, tx, [moved]);
-    return { acceptedAt: now };
+    return { ...seat, acceptedAt: now };
   });
 }
 
-export const declineMeeting = (ctx: Context, actor: Actor, id: string): Promise<Meeting> =>
+export const declineMeeting = (ctx: Context, actor: Principal, id: string): Promise<Meeting> =>
   answer(ctx, actor, id, 'declined', async () => ({ endedBy: 'invitee' }));
 
 /** Cancels the meeting, and any open proposal to move it. */
-export function cancelMeeting(ctx: Context, actor: Actor, id: string): Promise<Meeting> {
+export function cancelMeeting(ctx: Context, actor: Principal, id: string): Promise<Meeting> {
   return ctx.write(async (tx) => {
     const row = await lockOwn(tx, actor.id, id);
     // If the meeting was just moved, the user must be told, or they would think that the new time is cancelled too.
     if (row.endedBy === 'proposal') throw conflict('moved', phrase('refusal.timeReplaced'));
     if (row.state !== 'cancelled') {
       requireOpen(row, ctx.clock.now());
+      await signAction(ctx, tx, actor, row, 'cancelled');
       await supersede(ctx, tx, await proposalsFor(tx, actor.id, row));
       const withdraws = row.state === 'pending' && row.requesterId === actor.id;
       const displaced = withdraws && row.displacedId ? await selectMeeting(tx, row.displacedId) : undefined;

@@ -3,6 +3,7 @@ import { notFound } from '@core/types/errors';
 import { appLinks } from '@core/utils/access/app-links';
 import { toIso } from '@core/utils/time/forum-time';
 import { meetingSpan } from '@core/utils/time/free-slots';
+import { placeOf } from '@core/utils/time/meeting-place';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import { inLocale } from '@core/utils/i18n/own-texts';
 import { writeCalendar, type CalendarEntry } from '../../lib/files/calendar-file';
@@ -49,7 +50,7 @@ async function sessionEntries(ctx: Context, owner: Owner, { translation }: Reade
 async function meetingEntries(
   ctx: Context,
   owner: Owner,
-  { wording: { t } }: Reader,
+  { wording: { t, say } }: Reader,
 ): Promise<CalendarEntry[]> {
   const accepted = (await listMeetings(ctx, owner)).filter(({ state }) => state === 'accepted');
   return accepted.map((meeting) => ({
@@ -58,7 +59,7 @@ async function meetingEntries(
       ? t('savedFiles.meetingWith', { name: meeting.person.displayName })
       : t('savedFiles.meeting'),
     description: meeting.note ?? '',
-    place: meeting.meetingPoint,
+    place: say(placeOf(meeting)),
     url: ctx.settings.publicUrl + appLinks.meetings(),
     ...meetingSpan(Date.parse(meeting.start), meeting.durationMin),
     updatedAt: Date.parse(meeting.updatedAt),

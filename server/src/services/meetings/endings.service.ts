@@ -1,13 +1,14 @@
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import type { Context } from '../../lib/runtime/context';
-import type { Actor } from '../../types/actor';
 import type { Db, Tx } from '../../types/database';
+import type { Principal } from '../../types/meetings';
 import type { MeetingRow } from '../../types/tables/meetings';
 import { groupBy } from '../../utils/collections/group-by';
 import { isOpen, otherSideOf, partnerOf, peopleIn, sideOf } from '../../utils/meetings/meeting-sides';
 import { idsOf } from '../../utils/collections/patches';
 import { countUse } from '../account/counters.service';
 import { getPerson, lockPeople } from '../directory/persons.service';
+import { refreshSheets } from './area-sheets.service';
 import { refreshMeetings, tellPartners } from './meeting-news.service';
 import {
   deleteTracesOf,
@@ -22,19 +23,22 @@ export const proposalsFor = async (db: Db, userId: string, { id }: MeetingRow): 
   (await selectMeetingsOf(db, userId)).filter((row) => row.replacesId === id && row.state === 'pending');
 
 /** Cancels meetings that were replaced by another time, without sending a notification. */
-export const supersede = (ctx: Context, tx: Tx, rows: MeetingRow[]): Promise<void> =>
-  updateMeetings(tx, idsOf(rows), {
+export async function supersede(ctx: Context, tx: Tx, rows: MeetingRow[]): Promise<void> {
+  await refreshSheets(ctx, tx, rows);
+  await updateMeetings(tx, idsOf(rows), {
     state: 'cancelled',
     endedBy: 'proposal',
     unseenBy: null,
     mailDue: 0,
     updatedAt: ctx.clock.now(),
   });
+}
 
 /** Cancels open meetings as this person. A withdrawal notifies nobody, unless it had replaced the other's request. */
 export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: MeetingRow[]): Promise<void> {
   const isQuiet = (row: MeetingRow): boolean =>
     row.state === 'pending' && row.requesterId === userId && !row.displacedId;
+  await refreshSheets(ctx, tx, rows);
   for (const alike of groupBy(rows, (row) => `${isQuiet(row)} ${sideOf(row, userId)}`).values()) {
     const first = alike[0] as MeetingRow;
     const withdrawn = isQuiet(first);
@@ -46,7 +50,7 @@ export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: Meeti
       updatedAt: ctx.clock.now(),
     };
     await updateMeetings(tx, idsOf(alike), change);
-    refreshMeetings(ctx, tx, withdrawn ? [...new Set(alike.flatMap(peopleIn))] : [userId]);
+    await refreshMeetings(ctx, tx, withdrawn ? [...new Set(alike.flatMap(peopleIn))] : [userId]);
     const cancelled = alike.map((row) => ({ ...row, ...change }));
     if (!withdrawn) await tellPartners(ctx, tx, 'cancelled', userId, cancelled);
   }
@@ -59,7 +63,7 @@ export async function cancelAs(ctx: Context, tx: Tx, userId: string, rows: Meeti
 export async function withdrawProposal(
   ctx: Context,
   tx: Tx,
-  actor: Actor,
+  actor: Principal,
   proposal: MeetingRow,
   displaced: MeetingRow,
 ): Promise<void> {
@@ -71,7 +75,7 @@ export async function withdrawProposal(
   // Rate-limited, so that repeated proposing and withdrawing cannot flood someone with pushes.
   const partner = await getPerson(tx, displaced.requesterId as string);
   const quiet = (await countUse(ctx, tx, 'meeting-alerts', actor, partner)) > 0;
-  refreshMeetings(ctx, tx, quiet ? peopleIn(displaced) : [actor.id]);
+  await refreshMeetings(ctx, tx, quiet ? peopleIn(displaced) : [actor.id]);
   if (!quiet) await tellPartners(ctx, tx, 'withdrawn', actor.id, [{ ...displaced, ...restored }]);
 }
 

@@ -12,10 +12,14 @@ import { getForum } from '../forum/forum.service';
 import { queueMail } from '../mail/mail.service';
 import { lockPeople, readPersons } from '../directory/persons.service';
 import { hasPush, queueNotice } from '../push/push.service';
+import { onMeetingsChanged } from './meetings.extension-points';
 import { selectMeetingsOf, updateMeetings } from './meetings.queries';
 
+/** What one of the two people can cause. */
+type PartnerNews = Exclude<MeetingNews, 'reseated'>;
+
 // Pushes pass through a vendor and show on locked screens, so they name nobody and no place.
-const PUSHES: Record<MeetingNews, { title: Phrase; body: Phrase }> = {
+const PUSHES: Record<PartnerNews, { title: Phrase; body: Phrase }> = {
   requested: { title: phrase('push.meetingRequested'), body: phrase('push.meetingRequestedBody') },
   proposed: { title: phrase('push.meetingProposed'), body: phrase('push.meetingProposedBody') },
   accepted: { title: phrase('push.meetingAccepted'), body: phrase('push.meetingAcceptedBody') },
@@ -33,26 +37,29 @@ interface UnseenNews {
 export const unseenNewsJob = jobKind<UnseenNews>('meeting-unseen');
 
 /** Makes these people's open apps reload their meetings. */
-export function refreshMeetings(
+export async function refreshMeetings(
   ctx: Context,
   tx: Tx,
   userIds: string[],
   news: MeetingNews | null = null,
-): void {
-  if (userIds.length > 0) tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'meetings:changed', { news }));
+  senderId?: string,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  tx.afterCommit(() => ctx.realtime.toUsers(userIds, 'meetings:changed', { news }));
+  for (const handle of onMeetingsChanged.handlers(ctx)) await handle(ctx, tx, userIds, news, senderId);
 }
 
 /** Tells the other person in each meeting what `actorId` did: by socket, by push and, where it is due, by mail. */
 export async function tellPartners(
   ctx: Context,
   tx: Tx,
-  news: MeetingNews,
+  news: PartnerNews,
   actorId: string,
   meetings: MeetingRow[],
 ): Promise<void> {
   const userIds = [...new Set(meetings.flatMap((row) => partnerOf(row, actorId) ?? []))];
   if (userIds.length === 0) return;
-  refreshMeetings(ctx, tx, userIds, news);
+  await refreshMeetings(ctx, tx, userIds, news, actorId);
   await queueNotice(ctx, tx, {
     kind: 'personal',
     userIds,

@@ -25,6 +25,16 @@ const readMeetings = batchedRead(
 
 export const selectMeetingsOf = (db: Db, userId: string): Promise<MeetingRow[]> => readMeetings(db, [userId]);
 
+/** These people's accepted meetings that end when a span starts, or start when it ends. */
+export const selectMeetingsAround = (db: Db, userIds: string[], span: Interval): Promise<MeetingRow[]> =>
+  db
+    .selectFrom('meetings')
+    .selectAll()
+    .where((row) => row.or([row('requesterId', 'in', userIds), row('inviteeId', 'in', userIds)]))
+    .where((row) => row.or([row('end', '=', span.start), row('start', '=', span.end)]))
+    .where('state', '=', 'accepted')
+    .execute();
+
 export const selectPendingFrom = (db: Db, userId: string, now: number): Promise<MeetingRow[]> =>
   db
     .selectFrom('meetings')

@@ -14,6 +14,7 @@ import { idsOf } from '../../utils/collections/patches';
 import { queueMail } from '../mail/mail.service';
 import { readPersons } from '../directory/persons.service';
 import { queueNotice } from '../push/push.service';
+import { refreshSheets } from './area-sheets.service';
 import { refreshMeetings } from './meeting-news.service';
 import { updateMeetings } from './meetings.queries';
 import { selectUpcoming } from './stranded-meetings.queries';
@@ -50,6 +51,7 @@ export async function cancelStranded(ctx: Context, tx: Tx, before: Forum, dates:
     mailDue: 0,
     updatedAt: now,
   });
+  await refreshSheets(ctx, tx, rows);
 
   const lostBy = groupBy(
     rows.flatMap((row) => peopleIn(row).map((userId) => ({ userId, start: row.start }))),
@@ -57,7 +59,7 @@ export async function cancelStranded(ctx: Context, tx: Tx, before: Forum, dates:
   );
   const userIds = [...lostBy.keys()];
   const path = appLinks.meetings();
-  refreshMeetings(ctx, tx, userIds, 'cancelled');
+  await refreshMeetings(ctx, tx, userIds, 'cancelled');
   await queueNotice(ctx, tx, { kind: 'personal', userIds, ...PUSH, path });
   for (const chunk of chunks(userIds)) {
     for (const { id, email } of await readPersons(tx, chunk)) {

@@ -2,6 +2,7 @@ import { MINUTE } from '@core/types/limits/common';
 import { repeat, type Feature } from '../../lib/runtime/context';
 import { onPeopleChanged, signInByCode } from '../account/account.extension-points';
 import { wordingFor } from '../../utils/i18n/wording-for';
+import { getGuest, prepareGuest } from './guests.service';
 import { addWalkIn, findPeople, getPerson, signInAtDesk } from './help-desk.service';
 import { getInvitationStatus, invitationJob, invitePeople, sendInvitation } from './invitations.service';
 import { indexList } from './list-changes.service';
@@ -27,6 +28,9 @@ export const registration: Feature = {
       suspendPerson(ctx, actor, params.id, body.reason),
     'DELETE /desk/people/:id/suspension': (ctx, { actor, params }) => liftSuspension(ctx, actor, params.id),
     'DELETE /desk/people/:id': (ctx, { actor, params }) => removePerson(ctx, actor, params.id),
+    'GET /desk/people/:id/preparation': (ctx, { params }) => getGuest(ctx, params.id),
+    'PATCH /desk/people/:id/preparation': (ctx, { actor, params, body }) =>
+      prepareGuest(ctx, actor, params.id, body),
     'POST /desk/removals': (ctx, { actor, body }) => removePeople(ctx, actor, body.ids),
     'GET /invitations': (ctx) => getInvitationStatus(ctx),
     'POST /invitations': (ctx, { actor, body }) => invitePeople(ctx, actor, body),

@@ -15,6 +15,11 @@ export interface MeetingsTables {
     end: number;
     state: Meeting['state'];
     meetingPoint: string;
+    areaId?: string | null;
+    /** Given on acceptance. It counts only while the meeting is accepted. */
+    table?: number | null;
+    /** A change of its area left it without a table. */
+    tableLost?: Bit;
     note: string | null;
     /** `invitee` where a proposal carries their note over. Otherwise the note is the requester's. */
     noteBy?: 'invitee' | null;
@@ -30,6 +35,20 @@ export interface MeetingsTables {
     acceptedAt: number | null;
     updatedAt: number;
   };
+  /** `opens` and `closes` are `HH:mm` in the forum's zone. */
+  meetingAreas: { id: string; name: string; tables: number; opens: string; closes: string };
+  areaHosts: { areaId: string; email: string };
+  unavailableTimes: { id: string; userId: string; start: number; end: number };
+  /** `fromGroupIds` is a JSON array, which may name deleted groups. */
+  meetingRules: { groupId: string; restricted: Bit; fromGroupIds: string };
+  assistedActions: {
+    meetingId: string;
+    action: NonNullable<Meeting['assisted']>[number]['action'];
+    /** Cleared when the account goes, so that the action is still not taken for the person's own. */
+    assistantId: string | null;
+    side: MeetingSide;
+    at: number;
+  };
   calendarFeeds: {
     userId: string;
     hash: string;
@@ -40,3 +59,4 @@ export interface MeetingsTables {
 }
 
 export type MeetingRow = MeetingsTables['meetings'];
+export type AreaRow = MeetingsTables['meetingAreas'];

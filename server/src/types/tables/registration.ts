@@ -30,6 +30,9 @@ export interface RegistrationTables {
       title: string | null;
       organisation: string | null;
       doorVolunteer: Generated<Bit>;
+      /** The privacy that a new account starts with. */
+      directoryVisibleAtFirst: Generated<Bit>;
+      meetingsEnabledAtFirst: Generated<Bit>;
       importedAt: number;
       invitedAt: number | null;
     };

@@ -57,6 +57,8 @@ export const TABLE_CLASSES: TableClasses = {
         ...DETAILS_COLUMNS,
         'importedAt',
         'invitedAt',
+        'directoryVisibleAtFirst',
+        'meetingsEnabledAtFirst',
       ),
       'The person may sign in afresh.',
     ),
@@ -157,6 +159,15 @@ export const TABLE_CLASSES: TableClasses = {
     ofAccount('inviteeId', shaped('meetings'), { removal: 'unlink' }),
     untilErasure('formerPersonId', DIGEST, NO_RESET, { holds: 'userDigest' }),
   ),
+  unavailableTimes: personal(ofAccount('userId', listed('unavailableTimes', 'start', 'end'))),
+  areaHosts: personal(ofRegistration('email', listed('hostedAreas', 'areaId'), SET_BY_ORGANISERS)),
+  assistants: personal(
+    ofAccount('personEmail', shaped('assistants'), { holds: 'email' }),
+    ofAccount('assistantEmail', shaped('assisting'), { holds: 'email' }),
+  ),
+  assistedActions: personal(
+    ofAccount('assistantId', listed('actionsAsAssistant', 'action', 'at'), { removal: 'unlink' }),
+  ),
   calendarFeeds: personal(ofAccount('userId', listed('calendarFeeds', 'createdAt'))),
 
   // The door
@@ -208,6 +219,8 @@ export const TABLE_CLASSES: TableClasses = {
   importedSessions: 'impersonal',
   importSources: 'impersonal',
   liveRooms: 'impersonal',
+  meetingAreas: 'impersonal',
+  meetingRules: 'impersonal',
   meta: 'impersonal',
   migrations: 'impersonal',
   polls: 'impersonal',
