@@ -7,6 +7,7 @@ import { accountFeature } from './services/account/account.routes';
 import { agendaFeature } from './services/agenda/agenda.routes';
 import { agendaImportFeature } from './services/agenda-import/agenda-import.routes';
 import { auditFeature } from './services/audit/audit.routes';
+import { checkInFeature } from './services/check-in/check-in.routes';
 import { essentialsFeature } from './services/essentials/essentials.routes';
 import { forumFeature } from './services/forum/forum.routes';
 import { groupsFeature } from './services/groups/groups.routes';
@@ -51,6 +52,7 @@ const featureOrder: Record<string, Feature> = {
   planner: plannerFeature,
   agendaImport: agendaImportFeature,
   registration: registrationFeature,
+  checkIn: checkInFeature,
   venue: venueFeature,
   updates: updatesFeature,
   essentials: essentialsFeature,

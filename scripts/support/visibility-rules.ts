@@ -51,6 +51,8 @@ const RULES: Rule[] = [
       ...services('seats/held-seats.queries.', 'seats/seats.queries.', 'seats/reminders.queries.'),
       // A speaker is busy during a hidden session too, and only its times are read.
       ...services('meetings/meetings.queries.'),
+      // A door has its session's room and times, after `mayKeepDoor`. Attendance is for organisers.
+      ...services('check-in/doors.queries.', 'insights/attendance.'),
     ],
   },
   {

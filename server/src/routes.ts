@@ -5,6 +5,7 @@ import { agendaImport } from './services/agenda-import/agenda-import.routes';
 import { assistants } from './services/assistants/assistants.routes';
 import { audit } from './services/audit/audit.routes';
 import { chat } from './services/chat/chat.routes';
+import { checkIn } from './services/check-in/check-in.routes';
 import { delays } from './services/delays/delays.routes';
 import { directory } from './services/directory/directory.routes';
 import { essentials } from './services/essentials/essentials.routes';
@@ -54,6 +55,7 @@ const featureOrder: Record<string, Feature> = {
   questions,
   chat,
   liveHub,
+  checkIn,
   delays,
   agendaImport,
   venue,

@@ -1,5 +1,7 @@
 import { DAY, MINUTE } from '@core/types/limits/common';
 import { sendDueReminders } from '../../server/src/services/push/reminders.service';
+import { setTicketCodes } from '../../server/src/services/registration/ticket-codes.service';
+import { admit, printedCodeOf } from './door';
 import type { Person } from './forum';
 import { ask, say, voteFor } from './live';
 import { assistedBy } from './meeting-calls';
@@ -82,6 +84,11 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
   async badges({ scene, me }) {
     await me.call('POST /badges/scan', await badgeOf(scene.owner));
     await (await scene.person()).call('POST /badges/scan', await badgeOf(me));
+  },
+  async door({ scene: { forum, host }, me, mark }) {
+    await forum.ctx.write((tx) => setTicketCodes(tx, 'list', new Map([[me.email, [`${mark} ticket`]]])));
+    await printedCodeOf(host, me.id);
+    await admit(host, me.id);
   },
   async blocksAndReports({ scene, me, mark }) {
     const [pest, accuser] = [await scene.person(), await scene.person({ displayName: 'Secret Accuser' })];

@@ -200,6 +200,15 @@ const moderator: Calls = {
 const desk: Calls = {
   'GET /desk/people': sending({ query: { q: 'person' } }),
   'GET /desk/people/:id': on(person),
+  ...plain('POST /door/list', 'GET /door/sessions', 'GET /door/present'),
+  'GET /door/sessions/:id': ({ sessionId }) => ({ params: { id: sessionId } }),
+  'POST /door/check': ({ owner, sessionId }) => ({ body: { personId: owner.id, sessionId } }),
+  async 'PUT /door/scans/:id'(scene) {
+    const { id } = await scene.person();
+    return { params: { id }, body: { personId: id, sessionId: scene.sessionId } };
+  },
+  'GET /printed-badges': ({ owner }) => ({ query: { personId: owner.id } }),
+  'POST /printed-badges': ({ owner }) => ({ body: { personIds: [owner.id] } }),
   'POST /desk/people': () => ({ body: { email: newAddress() } }),
   'POST /desk/people/:id/sign-in': on(person),
 };

@@ -2,6 +2,7 @@ import { accountApi } from './api/account';
 import { agendaApi } from './api/agenda';
 import { agendaImportApi } from './api/agenda-import';
 import { chatApi, chatClientEvents } from './api/chat';
+import { checkInApi } from './api/check-in';
 import { essentialsApi } from './api/essentials';
 import { forumApi } from './api/forum';
 import { groupsApi } from './api/groups';
@@ -33,6 +34,7 @@ export const contract = {
   ...agendaApi,
   ...agendaImportApi,
   ...chatApi,
+  ...checkInApi,
   ...essentialsApi,
   ...forumApi,
   ...groupsApi,

@@ -47,6 +47,8 @@ const REFUSING = {
     window: HOUR,
     refusal: phrase('refusal.manyAtDesk'),
   },
+  /** A phone may send a whole day's scans at once. */
+  'door-scans': { limit: 20_000, window: HOUR, refusal: phrase('refusal.manyAtDesk') },
   'device-codes': {
     limit: SIGN_IN.deviceCodesPerHour,
     window: HOUR,

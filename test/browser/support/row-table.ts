@@ -273,6 +273,24 @@ const manage: Record<string, RowCase> = {
     add: (scene, label) => scene.add('POST /reviewers', { label, days: 7 }),
     ...{ screen: at('/manage/reviewers'), control: /^Revoke /, does: 'opens' },
   },
+  'Check someone in at the door': {
+    lists: ['door.page person'],
+    ...{ add: named, screen: at('/manage/door'), reveal: (page) => page.getByRole('searchbox').fill('Row') },
+    ...{ control: /^Check in Row/, does: /PUT .*door\/scans/ },
+  },
+  'Undo a scan at the door': {
+    lists: ['recent-scans.component scan'],
+    ...{ add: named, screen: at('/manage/door'), control: /^Undo the scan/, does: /PUT .*door\/scans/ },
+    async reveal(page) {
+      for (const name of ['Row 0', 'Row 1', 'Row 2']) {
+        await page.getByRole('searchbox').fill(name);
+        const sent = page.waitForResponse(/door\/scans/);
+        await page.getByRole('button', { name: `Check in ${name}` }).click();
+        await sent;
+      }
+      await page.getByRole('button', { name: 'Camera' }).click();
+    },
+  },
   'Sign someone in at the help desk': {
     lists: ['desk-list.component person', 'desk-list.component person 2'],
     ...{ add: named, screen: at('/manage/desk'), control: /^Sign in Row/, does: 'opens' },

@@ -76,6 +76,7 @@ export async function sampleScreens(forum: TestForum) {
       'reports',
       'reviewers',
     ]),
+    ...under('manage', ['door', 'badges']),
     ...under('manage', ['moderation', `moderate/${keynote}`, 'polls', 'moderators', 'word-list']),
     ...under('manage', ['groups', `groups/${await first('groups')}`]),
     ...under('manage', ['announcements', `announcements/${post}`, 'essentials', `essentials/${essential}`]),

@@ -1,6 +1,9 @@
 <app-page wide [heading]="'overview.title' | t" [eyebrow]="zoneLabel()" [refreshes]="[overview]">
   @if (view(); as view) {
     <div class="panels">
+      @if (view.attendance; as attendance) {
+        <section><app-arrivals [attendance]="attendance" /></section>
+      }
       <section>
         <h2 class="strip">{{ 'overview.signIns' | t }}</h2>
         <div class="stack pad">
@@ -76,7 +79,7 @@
         }
         <h2 class="strip">{{ 'overview.export' | t }}</h2>
         <div class="cluster pad">
-          @for (table of exports; track table[0]) {
+          @for (table of exports(); track table[0]) {
             <ion-button
               fill="outline"
               size="small"

@@ -22,12 +22,14 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { overviewCharts } from '../../utils/insights/overview-charts';
 import { starBars } from '../../utils/insights/star-bars';
+import { ArrivalsComponent } from './arrivals.component';
 
 const EXPORT_LABELS: [ExportName, PlainKey][] = [
   ['participants', 'overview.participants'],
   ['polls', 'moderation.polls'],
   ['questions', 'live.questions'],
   ['ratings', 'overview.ratings'],
+  ['attendance', 'door.attendance'],
 ];
 
 const figures = (values: [PlainKey, number][]): Figure[] =>
@@ -37,6 +39,7 @@ const figures = (values: [PlainKey, number][]): Figure[] =>
   selector: 'app-overview',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    ArrivalsComponent,
     BarChartComponent,
     Button,
     ColumnChartComponent,
@@ -73,7 +76,9 @@ export class OverviewPage {
   protected readonly zoneLabel = inject(CurrentForum).zoneLabel;
 
   protected readonly icon = downloadOutline;
-  protected readonly exports = EXPORT_LABELS;
+  protected readonly exports = computed(() =>
+    EXPORT_LABELS.filter(([name]) => name !== 'attendance' || this.overview.value()?.attendance),
+  );
   protected readonly channels = [
     ['mail', 'overview.mail'],
     ['push', 'overview.push'],

@@ -18,6 +18,7 @@
       <app-icon slot="start" [icon]="qr" />{{ 'helpDesk.showQr' | t }}
     </ion-button>
   }
+  <app-print-badge-button [personId]="who.id" />
 </div>
 
 @if (isOrganiser()) {

@@ -21,6 +21,7 @@ import type { HoldsUnsavedChanges } from '../../types/unsaved';
 import { nameOf, ROLE_CHOICES, ROLE_LABELS, signInObstacle } from '../../utils/registration/desk-person';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t } from '../../lib/i18n/wording';
+import { PrintBadgeButtonComponent } from './print-badge-button.component';
 import { StandingComponent } from './standing.component';
 import { PersonGroupsComponent } from '../groups/person-groups.component';
 
@@ -35,6 +36,7 @@ import { PersonGroupsComponent } from '../groups/person-groups.component';
     IconComponent,
     OnOffDirective,
     KeepFocusDirective,
+    PrintBadgeButtonComponent,
     ReactiveFormsModule,
     StandingComponent,
     SubmitComponent,

@@ -7,10 +7,11 @@ import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { Sheets } from '../../lib/ui/sheets';
 import { ShownSignInComponent } from '../account/shown-sign-in.component';
 import { TPipe } from '../../lib/i18n/t.pipe';
+import { PrintBadgeButtonComponent } from './print-badge-button.component';
 
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [TPipe, Button, LoadStateComponent, ShownSignInComponent],
+  imports: [TPipe, Button, LoadStateComponent, PrintBadgeButtonComponent, ShownSignInComponent],
   template: `
     @if (pass.value(); as shown) {
       <div class="stack pad">
@@ -24,6 +25,7 @@ import { TPipe } from '../../lib/i18n/t.pipe';
           {{ 'helpDesk.told' | t }}
         </app-shown-sign-in>
         <ion-button expand="block" (click)="sheets.close(true)">{{ 'helpDesk.next' | t }}</ion-button>
+        <app-print-badge-button [personId]="person().id" />
       </div>
     } @else {
       <app-load-state [offlineText]="'helpDesk.signInOffline' | t" [source]="pass" />

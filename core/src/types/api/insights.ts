@@ -4,6 +4,7 @@ import type { Endpoints } from '../endpoint';
 import { clearableText, id, instant } from '../fields';
 import { TEXT_LIMITS } from '../limits/common';
 import { problem } from '../messages/problem';
+import { attendance } from './check-in';
 
 export const STARS = [1, 2, 3, 4, 5] as const;
 const STARS_ERROR = problem('validation.stars');
@@ -28,6 +29,8 @@ export const overview = z.object({
     byDay: z.array(z.object({ date: z.string(), count: z.number() })),
     byHour: z.array(z.object({ time: z.string(), count: z.number() })),
   }),
+  /** `null` until someone has been scanned at a door. */
+  attendance: attendance.nullable(),
   mostBookmarked: z.array(ranked),
   live: z.object({
     polls: z.number(),
@@ -59,7 +62,7 @@ export const overview = z.object({
 });
 export type Overview = z.infer<typeof overview>;
 
-const EXPORTS = ['participants', 'polls', 'questions', 'ratings'] as const;
+const EXPORTS = ['participants', 'polls', 'questions', 'ratings', 'attendance'] as const;
 export type ExportName = (typeof EXPORTS)[number];
 
 export const insightsApi = {

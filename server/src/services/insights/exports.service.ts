@@ -13,6 +13,7 @@ import { chunks } from '../../utils/collections/chunks';
 import { writeCsv, type Cell } from '../../utils/tables/write-csv';
 import { recordAction } from '../audit/audit.service';
 import { getForum } from '../forum/forum.service';
+import { firstScans } from './attendance.service';
 import * as queries from './exports.queries';
 import { wordingFor } from '../../utils/i18n/wording-for';
 
@@ -104,6 +105,30 @@ const TABLES: Record<ExportName, (db: Db, wording: Wording) => Promise<Table>> =
       t('csv.questionState', { state: line.state }),
       line.upvotes,
       cellTime(line.createdAt, zone),
+    ]),
+  }),
+
+  attendance: async (db, { t, zone }) => ({
+    head: [
+      t('csv.email'),
+      t('csv.name'),
+      t('csv.organisation'),
+      t('csv.session'),
+      t('csv.start', { zone }),
+      t('doorServer.room'),
+      t('doorServer.scanned', { zone }),
+      t('doorServer.note'),
+    ],
+    pieces: inPieces(await firstScans(db, zone), ({ objection, ...line }) => [
+      line.email,
+      line.name,
+      line.organisation,
+      line.session ?? t('doorServer.entrance'),
+      cellTime(line.start, zone),
+      line.room,
+      cellTime(line.at, zone),
+      objection &&
+        t('doorServer.objection', { reason: objection === 'not-invited' ? 'uninvited' : objection }),
     ]),
   }),
 

@@ -3,6 +3,7 @@ import { toIso } from '@core/utils/time/forum-time';
 import type { Context } from '../../lib/runtime/context';
 import { signInSeries } from '../../utils/insights/sign-in-series';
 import { getForum } from '../forum/forum.service';
+import { attendanceAt } from './attendance.service';
 import * as queries from './overview.queries';
 
 const sum = (rows: { count: number }[]): number => rows.reduce((total, { count }) => total + count, 0);
@@ -20,6 +21,7 @@ export async function getOverview(ctx: Context): Promise<Overview> {
   return {
     people,
     signIns: signInSeries(await queries.selectSignInQuarters(db), now, timezone),
+    attendance: await attendanceAt(db, now, timezone, people.registered),
     mostBookmarked: await queries.rank(db, await queries.countBySession(db, 'bookmarks')),
     live: {
       polls,

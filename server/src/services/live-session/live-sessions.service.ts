@@ -14,6 +14,8 @@ import { sessionsChanged } from '../programme/session-changes.service';
 import { selectLiveSessions, selectLiveSettings } from './live-sessions.queries';
 import { selectModeratorEmails } from './moderators.queries';
 
+export { selectModeratorEmails as moderatorEmails };
+
 /** Locks a session's live settings until the transaction ends, changes any columns given, and gives the row. */
 export { upsertLiveSettings as lockLiveSettings } from './live-sessions.queries';
 
