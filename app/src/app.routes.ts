@@ -8,6 +8,7 @@ import { agendaFeature } from './services/agenda/agenda.routes';
 import { agendaImportFeature } from './services/agenda-import/agenda-import.routes';
 import { auditFeature } from './services/audit/audit.routes';
 import { checkInFeature } from './services/check-in/check-in.routes';
+import { directMessagesFeature } from './services/direct-messages/direct-messages.routes';
 import { essentialsFeature } from './services/essentials/essentials.routes';
 import { forumFeature } from './services/forum/forum.routes';
 import { groupsFeature } from './services/groups/groups.routes';
@@ -20,6 +21,7 @@ import { directoryFeature } from './services/directory/directory.routes';
 import { privacyFeature } from './services/privacy/privacy.routes';
 import { pushFeature } from './services/push/push.routes';
 import { plannerFeature } from './services/planner/planner.routes';
+import { seatsFeature } from './services/seats/seats.routes';
 import { updatesFeature } from './services/updates/updates.routes';
 import { venueFeature } from './services/venue/venue.routes';
 import { shellFeature } from './services/shell/shell.routes';
@@ -39,8 +41,10 @@ const featureOrder: Record<string, Feature> = {
   programme: {},
   push: pushFeature,
   safety: {},
+  seats: seatsFeature,
   meetings: meetingsFeature,
   assistants: assistantsFeature,
+  directMessages: directMessagesFeature,
   directory: directoryFeature,
   liveSession: {},
   polls: {},

@@ -48,7 +48,7 @@ const RULES: Rule[] = [
       ...services('live-session/live-sessions.queries.', 'live-session/moderators.queries.'),
       ...services('programme/reminders.queries.', 'directory/persons.queries.'),
       // Seats are given out for everyone at once. What a person is shown or sent passes `canSee` or `notifiable`.
-      ...services('seats/held-seats.queries.', 'seats/seats.queries.', 'seats/reminders.queries.'),
+      ...services('seats/held-seats.queries.', 'seats/seats.queries.'),
       // A speaker is busy during a hidden session too, and only its times are read.
       ...services('meetings/meetings.queries.'),
       // A door has its session's room and times, after `mayKeepDoor`. Attendance is for organisers.

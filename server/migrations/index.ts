@@ -31,6 +31,7 @@ import { checkIn } from './0042-check-in';
 import { importMappings } from './0043-import-mappings';
 import { fullerProgramme } from './0045-fuller-programme';
 import { meetingTables } from './0046-meeting-tables';
+import { directMessages } from './0048-direct-messages';
 import { profiles } from './0049-profiles';
 
 /** In the order in which they run. A released migration never changes. */
@@ -67,5 +68,6 @@ export const migrations: Migration[] = [
   importMappings,
   fullerProgramme,
   meetingTables,
+  directMessages,
   profiles,
 ];

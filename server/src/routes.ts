@@ -7,6 +7,7 @@ import { audit } from './services/audit/audit.routes';
 import { chat } from './services/chat/chat.routes';
 import { checkIn } from './services/check-in/check-in.routes';
 import { delays } from './services/delays/delays.routes';
+import { directMessages } from './services/direct-messages/direct-messages.routes';
 import { directory } from './services/directory/directory.routes';
 import { essentials } from './services/essentials/essentials.routes';
 import { forum } from './services/forum/forum.routes';
@@ -25,6 +26,7 @@ import { push } from './services/push/push.routes';
 import { questions } from './services/questions/questions.routes';
 import { registration } from './services/registration/registration.routes';
 import { runtime } from './services/runtime/runtime.routes';
+import { seats } from './services/seats/seats.routes';
 import { sends } from './services/sends/sends.routes';
 import { sync } from './services/sync/sync.routes';
 import { updates } from './services/updates/updates.routes';
@@ -46,10 +48,11 @@ const featureOrder: Record<string, Feature> = {
   registration,
   groups,
   programme,
-  seats: {},
+  seats,
   directory,
   meetings,
   assistants,
+  directMessages,
   liveSession,
   polls,
   questions,

@@ -5,7 +5,7 @@ import { resendableCalls, type SendName, SENDS, sendScene, textsFor } from '../s
 import { setChecked } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { LostAnswers, storedSends } from './support/lost-answers';
-import { box, control, SEND_SCREENS } from './support/send-screens';
+import { box, control, QUEUED_SENDS, SEND_SCREENS } from './support/send-screens';
 
 test.use({ forumOptions: MEETING_FORUM });
 
@@ -18,7 +18,7 @@ async function tap(page: Page, names: (string | RegExp)[]) {
 }
 
 test('every send has a row', () => {
-  expect(Object.keys(SEND_SCREENS).sort()).toEqual(resendableCalls().sort());
+  expect([...Object.keys(SEND_SCREENS), ...QUEUED_SENDS].sort()).toEqual(resendableCalls().sort());
 });
 
 for (const [name, screen] of Object.entries(SEND_SCREENS)) {

@@ -81,6 +81,14 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
     await scene.contactOf(me);
     await scene.connectionRequestTo(await scene.person(), me);
   },
+  seats: async ({ scene, me }) => me.call('PUT /sessions/:id/seat', at(await scene.session({ capacity: 1 }))),
+  async directMessages({ scene, me, mark }) {
+    const contact = await scene.contactOf(me);
+    await me.call('POST /direct-messages', {
+      body: { toUserId: contact.id, text: `${mark} hello`, clientId: 'hello' },
+    });
+    await contact.call('POST /direct-messages', { body: { toUserId: me.id, text: 'Hello to you' } });
+  },
   async badges({ scene, me }) {
     await me.call('POST /badges/scan', await badgeOf(scene.owner));
     await (await scene.person()).call('POST /badges/scan', await badgeOf(me));

@@ -84,6 +84,14 @@ export const SENDS = {
     stored: column('meetings', 'note'),
     changed: 'applied',
   },
+  'POST /direct-messages': {
+    async input({ sender, other, requestId }, text) {
+      await sender.try('POST /meetings/:id/accept', { params: { id: requestId } });
+      return { body: { toUserId: other.id, text } };
+    },
+    stored: column('directMessages', 'text'),
+    changed: 'refused',
+  },
   'POST /meetings/:id/propose': {
     input: ({ requestId }, note) => ({ params: { id: requestId }, body: terms('11:00', { note }) }),
     stored: column('meetings', 'note'),

@@ -67,6 +67,11 @@ const ended: Make = (scene) => scene.session({ start: '2027-05-04T06:00:00Z', en
 const meetingWithOwner: Make = async (scene) =>
   (await scene.person()).call('POST /meetings', { body: { ...scene.freeSlot(), inviteeId: scene.owner.id } });
 
+const bookable: Make = (scene) => scene.session({ capacity: 1 });
+const seatOf: Prepare = async (scene, caller) => ({
+  params: { id: (await bookable(scene, caller)).id, email: (await scene.person()).email },
+});
+
 const anyone: Calls = {
   ...plain('GET /config', 'GET /health', 'GET /ready', 'GET /openapi.json'),
   'POST /auth/link/status': async (scene) => ({ body: { email: (await scene.person()).email } }),
@@ -96,6 +101,19 @@ const holderOfLink: Calls = {
 const signedIn: Calls = {
   ...programmeCalls.user,
   ...MEETING_CALLS.user,
+  ...plain('GET /seats', 'GET /conversations'),
+  // The scene's sessions all overlap, so the caller swaps any earlier seat.
+  async 'PUT /sessions/:id/seat'(scene, caller) {
+    const params = { id: (await bookable(scene, caller)).id };
+    return { params, body: { giveUp: (await caller.call('GET /seats')).map(({ sessionId }) => sessionId) } };
+  },
+  'DELETE /sessions/:id/seat': on(bookable),
+  'seats:watch': ({ sessionId }) => ({ body: { sessionIds: [sessionId] } }),
+  'GET /direct-messages': ({ owner }) => ({ query: { withUserId: owner.id } }),
+  'POST /direct-messages': async (scene, caller) => ({
+    body: { toUserId: (await scene.contactOf(caller)).id, text: 'Hello' },
+  }),
+  'POST /direct-messages/read': ({ owner }) => ({ body: { withUserId: owner.id, upTo: 1 } }),
   ...plain('POST /auth/codes'),
   ...plain('GET /suggestions', 'GET /directory/facets'),
   'GET /auth/codes/:id': on(({ owner }) => owner.call('POST /auth/codes')),
@@ -216,6 +234,10 @@ const desk: Calls = {
 const organiser: Calls = {
   ...programmeCalls.organiser,
   ...MEETING_CALLS.organiser,
+  'GET /sessions/:id/seats': on(bookable),
+  'GET /sessions/:id/seats/export': on(bookable),
+  'PUT /sessions/:id/seats/:email': seatOf,
+  'DELETE /sessions/:id/seats/:email': seatOf,
   ...plain('GET /participants', 'GET /invitations', 'POST /invitations', 'GET /log', 'GET /reviewers'),
   ...plain('GET /import/agenda/sources', 'GET /import/agenda/template', 'GET /import/speaker-links'),
   ...plain('GET /moderation/queue', 'GET /moderation/words', 'GET /moderators', 'queue:watch'),

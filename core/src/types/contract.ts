@@ -3,6 +3,7 @@ import { agendaApi } from './api/agenda';
 import { agendaImportApi } from './api/agenda-import';
 import { chatApi, chatClientEvents } from './api/chat';
 import { checkInApi } from './api/check-in';
+import { directMessagesApi } from './api/direct-messages';
 import { essentialsApi } from './api/essentials';
 import { forumApi } from './api/forum';
 import { groupsApi } from './api/groups';
@@ -22,6 +23,7 @@ import { programmeToolsApi } from './api/programme-tools';
 import { pushApi } from './api/push';
 import { questionsApi } from './api/questions';
 import { scheduleApi } from './api/schedule';
+import { seatsApi, seatsClientEvents } from './api/seats';
 import { sendsApi } from './api/sends';
 import { suggestionsApi } from './api/suggestions';
 import { syncApi } from './api/sync';
@@ -35,6 +37,7 @@ export const contract = {
   ...agendaImportApi,
   ...chatApi,
   ...checkInApi,
+  ...directMessagesApi,
   ...essentialsApi,
   ...forumApi,
   ...groupsApi,
@@ -54,6 +57,7 @@ export const contract = {
   ...pushApi,
   ...questionsApi,
   ...scheduleApi,
+  ...seatsApi,
   ...sendsApi,
   ...suggestionsApi,
   ...syncApi,
@@ -63,5 +67,5 @@ export const contract = {
 export type Contract = typeof contract;
 
 /** Every event that a signed-in client may emit. */
-export const clientEvents = { ...liveClientEvents, ...chatClientEvents };
+export const clientEvents = { ...liveClientEvents, ...chatClientEvents, ...seatsClientEvents };
 export type ClientEventContract = typeof clientEvents;

@@ -2,6 +2,7 @@ import type { AccountEvents } from './api/account';
 import type { AgendaEvents } from './api/agenda';
 import type { AgendaImportEvents } from './api/agenda-import';
 import type { ChatEvents } from './api/chat';
+import type { DirectMessagesEvents } from './api/direct-messages';
 import type { LiveEvents } from './api/live';
 import type { AssistantsEvents } from './api/assistants';
 import type { MeetingAreasEvents } from './api/meeting-areas';
@@ -10,6 +11,7 @@ import type { ParticipantsEvents } from './api/participants';
 import type { PeopleEvents } from './api/people';
 import type { PollsEvents } from './api/polls';
 import type { QuestionsEvents } from './api/questions';
+import type { SeatsEvents } from './api/seats';
 import type { SyncEvents } from './api/sync';
 import type { UpdatesEvents } from './api/updates';
 
@@ -20,6 +22,7 @@ export interface ServerEvents
     AgendaEvents,
     AgendaImportEvents,
     ChatEvents,
+    DirectMessagesEvents,
     LiveEvents,
     MeetingsEvents,
     MeetingAreasEvents,
@@ -28,5 +31,6 @@ export interface ServerEvents
     PeopleEvents,
     PollsEvents,
     QuestionsEvents,
+    SeatsEvents,
     SyncEvents,
     UpdatesEvents {}

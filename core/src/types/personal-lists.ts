@@ -7,11 +7,13 @@ export const PERSONAL_LISTS = {
   blocks: 'GET /blocks',
   bookmarks: 'GET /bookmarks',
   connections: 'GET /connections',
+  conversations: 'GET /conversations',
   duties: 'GET /moderation/mine',
   'lost-bookmarks': 'GET /lost-bookmarks',
   me: 'GET /me',
   meetings: 'GET /meetings',
   ratings: 'GET /ratings/mine',
+  seats: 'GET /seats',
 } as const;
 
 export type PersonalListName = keyof typeof PERSONAL_LISTS;

@@ -1,5 +1,6 @@
 import { tooSoon } from '@core/types/errors';
 import { DAY, HOUR, SIGN_IN } from '@core/types/limits/common';
+import { DIRECT_MESSAGE_LIMITS } from '@core/types/limits/direct-messages';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { phrase, type Phrase } from '@core/types/messages/phrase';
@@ -33,6 +34,11 @@ const REFUSING = {
     limit: MEETING_LIMITS.assistantsNamedPerDay,
     window: DAY,
     refusal: phrase('assistantNews.manyNamed'),
+  },
+  'direct-messages': {
+    limit: DIRECT_MESSAGE_LIMITS.perHour,
+    window: HOUR,
+    refusal: phrase('messageRefusal.tooMany', { max: DIRECT_MESSAGE_LIMITS.perHour }),
   },
   /** Each send that is found not to have arrived stores a row. */
   'closed-sends': { limit: 500, window: DAY, refusal: phrase('refusal.manyFailedSends') },

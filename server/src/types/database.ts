@@ -13,6 +13,7 @@ import type { ChatTables } from './tables/chat';
 import type { DirectoryTables } from './tables/directory';
 import type { MeetingsTables } from './tables/meetings';
 import type { AssistantsTables } from './tables/assistants';
+import type { DirectMessagesTables } from './tables/direct-messages';
 import type { UpdatesTables } from './tables/updates';
 import type { VenueTables } from './tables/venue';
 import type { EssentialsTables } from './tables/essentials';
@@ -51,6 +52,7 @@ export interface Tables
     DirectoryTables,
     MeetingsTables,
     AssistantsTables,
+    DirectMessagesTables,
     UpdatesTables,
     VenueTables,
     EssentialsTables,

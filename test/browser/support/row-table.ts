@@ -132,6 +132,16 @@ const moderation: Record<string, RowCase> = {
 };
 
 const takingPart: Record<string, RowCase> = {
+  'Report a direct message': {
+    lists: ['conversation.page message'],
+    async add({ moderator, owner }, text) {
+      const { id } = (await moderator.try('POST /connections', { body: { toUserId: owner.id } })).body;
+      if (id) await owner.call('POST /connections/:id/accept', on({ id }));
+      return moderator.call('POST /direct-messages', { body: { toUserId: owner.id, text } });
+    },
+    screen: ({ moderator }) => [`/people/messages/${moderator.id}`],
+    ...{ control: /^Report or block ./, does: 'opens' },
+  },
   Vote: {
     lists: ['ballot.component option'],
     add: (scene) => scene.openPoll(),
@@ -234,7 +244,26 @@ const takingPart: Record<string, RowCase> = {
   },
 };
 
+async function seated(scene: Scene, name: string) {
+  const person = await named(scene, name);
+  await scene.host.call('PATCH /sessions/:id', { params: { id: scene.sessionId }, body: { capacity: 9 } });
+  await person.call('PUT /sessions/:id/seat', { params: { id: scene.sessionId } });
+  return person;
+}
+
 const manage: Record<string, RowCase> = {
+  'Take someone off a seat list': {
+    lists: ['seat-list.page holder'],
+    add: seated,
+    screen: ({ sessionId }) => [`/agenda/seats/${sessionId}`],
+    ...{ control: /^Remove Row/, does: 'opens' },
+  },
+  'Seat someone': {
+    lists: ['seat-person.sheet person'],
+    add: seated,
+    screen: ({ sessionId }) => [`/agenda/seats/${sessionId}`, 'Seat someone'],
+    ...{ control: /^Row \d/, does: /^PUT .*seats/ },
+  },
   'Dismiss a report': {
     lists: ['reports.page open'],
     async add(scene, name) {

@@ -27,6 +27,17 @@ export async function sampleScreens(forum: TestForum) {
   const under = (tab: string, paths: string[]) => paths.map((path): Screen => [`/${tab}/${path}`]);
   const newcomer = await forum.addPerson({ profileComplete: false });
 
+  const { sessionId: full } = await forum.ctx.db
+    .selectFrom('seats')
+    .select('sessionId')
+    .where('state', '=', 'waiting')
+    .executeTakeFirstOrThrow();
+  const { otherId } = await forum.ctx.db
+    .selectFrom('conversations')
+    .select('otherId')
+    .where('userId', '=', sample.participants[0].id)
+    .executeTakeFirstOrThrow();
+
   const participant: Screen[] = [
     ['/agenda'],
     ['/agenda', 'My agenda'],
@@ -37,6 +48,8 @@ export async function sampleScreens(forum: TestForum) {
     [room, 'Questions'],
     [room, 'Discussion'],
     ['/people'],
+    ...under('people', ['messages', `messages/${otherId}`]),
+    [`/agenda/session/${full}`],
     ...under('people', ['requests', 'badge/no-such-badge']),
     [person],
     ['/updates'],
@@ -57,6 +70,7 @@ export async function sampleScreens(forum: TestForum) {
   ];
   const manager: Screen[] = [
     ['/manage'],
+    [`/manage/seats/${full}`],
     ...under('manage', [
       'overview',
       'sessions',

@@ -39,8 +39,11 @@ const manage = (path: string, label: string, button: string, ...taps: string[]):
 const chooseTime = (page: Page) => setChecked(page.getByRole('radio', { name: '11:00' }));
 const announcement = manage('announcements/new', 'Title', 'Publish');
 
+/** These go through the write queue, not a `Sender`, and their own specs cut the connection. */
+export const QUEUED_SENDS = ['POST /direct-messages'] as const;
+
 /** The type demands a row for each row of `SENDS`, which a test compares with the contract. */
-export const SEND_SCREENS: Record<SendName, SendScreen> = {
+export const SEND_SCREENS: Record<Exclude<SendName, (typeof QUEUED_SENDS)[number]>, SendScreen> = {
   'chat:send': {
     at: ({ sessionId }) => [`/live/room/${sessionId}`, 'Discussion'],
     label: 'Write a message',

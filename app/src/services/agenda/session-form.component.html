@@ -65,6 +65,16 @@
     [ids]="fields().plannedGroupIds"
     (idsChange)="form.controls.plannedGroupIds.setValue($event)"
   />
+  <div class="pair times">
+    <app-field [label]="'seatAdmin.capacity' | t" [hint]="'seatAdmin.capacityHint' | t"
+      ><input type="number" inputmode="numeric" min="1" formControlName="capacity"
+    /></app-field>
+    @if (fields().capacity) {
+      <app-field [label]="'seatAdmin.opens' | t" [hint]="'seatAdmin.opensHint' | t"
+        ><input type="datetime-local" formControlName="bookingOpensAt"
+      /></app-field>
+    }
+  </div>
   <ion-toggle class="row" formControlName="liveEnabled">
     <span class="row-main">
       <span class="row-title">{{ 'agenda.liveFeatures' | t }}</span>

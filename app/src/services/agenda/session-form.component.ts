@@ -86,6 +86,8 @@ export class SessionFormComponent {
     plannedGroupIds: [[] as string[]],
     chairIds: [[] as string[]],
     liveEnabled: true,
+    capacity: null as number | null,
+    bookingOpensAt: '',
     description: '',
   });
 
@@ -123,6 +125,8 @@ export class SessionFormComponent {
         roomId: phrase('programme.room'),
         start: phrase('agenda.starts'),
         end: phrase('agenda.ends'),
+        capacity: phrase('seatAdmin.capacity'),
+        bookingOpensAt: phrase('seatAdmin.opens'),
         speakerIds: phrase('programme.speakers'),
         chairIds: phrase('programme.chairs'),
         groupIds: phrase('groupsManage.audience'),
@@ -137,6 +141,7 @@ export class SessionFormComponent {
         start: (value) => fieldLabel(value, wording()),
         end: (value) => fieldLabel(value, wording()),
         chairIds: (ids) => this.agenda.speakerNames({ speakerIds: ids }),
+        bookingOpensAt: (value) => fieldLabel(value, wording()),
         speakerIds: (ids) => this.agenda.speakerNames({ speakerIds: ids }),
       },
       update: (body, id) => this.api.call('PATCH /sessions/:id', { params: { id }, body }),

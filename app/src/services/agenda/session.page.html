@@ -76,6 +76,12 @@
       </a>
     }
 
+    @if (session.capacity || seats.bySession().has(session.id)) {
+      @defer (on immediate) {
+        <app-seat [session]="session" />
+      }
+    }
+
     @if (ratable(session)) {
       @defer (on immediate) {
         <app-session-rating [sessionId]="session.id" />
@@ -104,7 +110,7 @@
         >
       }
       <ion-button
-        [fill]="!starred && state === 'scheduled' ? 'solid' : 'outline'"
+        [fill]="!starred && state === 'scheduled' && !session.capacity ? 'solid' : 'outline'"
         class="star"
         [pressed]="starred"
         (click)="starring.toggle(session)"

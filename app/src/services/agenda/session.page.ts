@@ -48,6 +48,8 @@ import { LiveLinksComponent } from '../live-session/live-links.component';
 import { Agenda } from '../programme/agenda.service';
 import { Bookmarks } from '../programme/bookmarks.service';
 import { Starring } from '../programme/starring.service';
+import { MySeats } from '../programme/my-seats.service';
+import { SeatComponent } from '../seats/seat.component';
 import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 import { AudienceBadgeComponent } from '../groups/audience-badge.component';
 import type { PlainKey } from '@core/types/messages/phrase';
@@ -71,6 +73,7 @@ import { SessionMaterials } from './session-materials.service';
     PageComponent,
     RichTextComponent,
     SessionMaterialsComponent,
+    SeatComponent,
     SessionRatingComponent,
     TPipe,
     TextLangPipe,
@@ -84,6 +87,7 @@ export class SessionPage {
   protected readonly agenda = inject(Agenda);
   protected readonly bookmarks = inject(Bookmarks);
   protected readonly materials = inject(SessionMaterials);
+  protected readonly seats = inject(MySeats);
   protected readonly starring = inject(Starring);
   protected readonly forum = inject(CurrentForum);
   protected readonly isOrganiser = inject(Credentials).isOrganiser;

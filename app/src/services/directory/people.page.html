@@ -26,6 +26,7 @@
     </div>
   </div>
 
+  <app-inbox-link />
   @if (waiting(); as text) {
     <a class="row tracked waiting" appLink="requests">
       <span class="row-main row-title">{{ text }}</span>

@@ -19,6 +19,7 @@ import { LinkDirective } from '../../lib/ui/link.directive';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { SearchComponent } from '../../lib/ui/search.component';
+import { InboxLinkComponent } from '../direct-messages/inbox-link.component';
 import { Connections } from './connections.service';
 import { DirectoryListComponent } from './directory-list.component';
 import { Directory } from './directory.service';
@@ -54,6 +55,7 @@ const FILTERS: Record<DirectoryFilter, { label: PlainKey; none: PlainKey; why: P
     DirectoryListComponent,
     EmptyComponent,
     IconComponent,
+    InboxLinkComponent,
     LinkDirective,
     LoadStateComponent,
     PageComponent,

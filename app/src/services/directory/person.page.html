@@ -38,6 +38,7 @@
         </ion-button>
       } @else {
         <app-connect [person]="person" />
+        <app-write-button [personId]="person.id" [connected]="connected()" />
         <app-request-meeting [person]="person" [available]="person.acceptsMeetings" />
         @if (!online()) {
           <p class="meta">{{ 'people.profileOffline' | t }}</p>

@@ -27,6 +27,7 @@ import { IdentityComponent } from '../../lib/ui/identity.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { Account } from '../account/account.service';
+import { WriteButtonComponent } from '../direct-messages/write-button.component';
 import { RequestMeetingComponent } from '../meetings/request-meeting.component';
 import { Blocks } from '../safety/blocks.service';
 import { ConnectComponent } from './connect.component';
@@ -63,6 +64,7 @@ const SAVED_CARD_ONLY = {
     RequestMeetingComponent,
     RoleBadgesComponent,
     TPipe,
+    WriteButtonComponent,
   ],
   templateUrl: './person.page.html',
   styles: `

@@ -21,6 +21,7 @@ import { IconComponent } from '../../lib/ui/icon.component';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { PageComponent } from '../../lib/ui/page.component';
 import { overviewCharts } from '../../utils/insights/overview-charts';
+import { csvSeparator } from '../../utils/text/csv-separator';
 import { starBars } from '../../utils/insights/star-bars';
 import { ArrivalsComponent } from './arrivals.component';
 
@@ -109,8 +110,7 @@ export class OverviewPage {
   });
 
   protected async export(name: ExportName): Promise<void> {
-    // Excel splits on semicolons wherever the decimal mark is a comma.
-    const separator = (1.5).toLocaleString().includes(',') ? 'semicolon' : 'comma';
+    const separator = csvSeparator();
     this.exporting.set(name);
     await this.api
       .download('GET /exports', { query: { name, separator }, timeoutMs: MINUTE })

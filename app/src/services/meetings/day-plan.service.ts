@@ -7,19 +7,21 @@ import type { PlanEntry } from '../../types/meeting';
 import { planOf, takesTime } from '../../utils/meetings/day-plan';
 import { Agenda } from '../programme/agenda.service';
 import { Bookmarks } from '../programme/bookmarks.service';
+import { MySeats } from '../programme/my-seats.service';
 import { Meetings } from './meetings.service';
 
-/** The user's bookmarks, own talks and accepted meetings, on all days. */
+/** The user's bookmarks, seats, own talks and accepted meetings, on all days. */
 @Injectable({ providedIn: 'root' })
 export class DayPlan {
   private readonly agenda = inject(Agenda);
   private readonly bookmarks = inject(Bookmarks);
   private readonly meetings = inject(Meetings);
+  private readonly seats = inject(MySeats);
   private readonly user = inject(Credentials).user;
   private readonly talks = computed(() => this.agenda.presentedBy(this.user()?.id ?? ''));
 
   readonly entries = computed(() =>
-    planOf(this.bookmarks.sessions(), this.talks(), this.meetings.accepted()),
+    planOf([...this.seats.sessions(), ...this.bookmarks.sessions()], this.talks(), this.meetings.accepted()),
   );
 
   /** The bookmarks or meetings, if they have not been loaded yet. Until then the plan may be incomplete. */

@@ -9,17 +9,19 @@ import type { Lifecycle } from '../../types/feature';
 import type { Reminder } from '../../types/reminder';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
+import { MySeats } from './my-seats.service';
 import { Reminders } from '../reminders/reminders.service';
 
 /** With more portraits than this, a device saves only those of its bookmarked sessions. */
 const PHOTOS_KEPT = 200;
 
-/** Saves the whole programme for offline use, and keeps a reminder for each bookmark. */
+/** Saves the whole programme for offline use, and keeps a reminder for each bookmark and seat. */
 @Injectable({ providedIn: 'root' })
 export class AgendaLifecycle implements Lifecycle {
   start(): Promise<void> {
     const agenda = inject(Agenda);
     const bookmarks = inject(Bookmarks);
+    const seats = inject(MySeats);
     const navigation = inject(Navigation);
     agenda.descriptions();
     agenda.bios();
@@ -45,9 +47,8 @@ export class AgendaLifecycle implements Lifecycle {
     inject(Reminders).register(
       'sessions',
       computed(() =>
-        agenda.ready() && bookmarks.source.state() !== 'loading'
-          ? bookmarks
-              .sessions()
+        agenda.ready() && bookmarks.source.state() !== 'loading' && seats.source.state() !== 'loading'
+          ? [...new Set([...bookmarks.sessions(), ...seats.sessions()])]
               .filter(({ cancelled }) => !cancelled)
               .map(toReminder)
           : undefined,

@@ -11,6 +11,7 @@ import type { Session } from '../../types/agenda';
 import { midnightsIn, TYPE_LABELS } from '../../utils/programme/session-labels';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
+import { MySeats } from './my-seats.service';
 import { Starring } from './starring.service';
 import { TextLangPipe } from '../../lib/data/text-lang.pipe';
 
@@ -53,6 +54,15 @@ import { TextLangPipe } from '../../lib/data/text-lang.pipe';
         @if (clash() ?? clashing()) {
           <span class="badge">{{ 'programme.clash' | t }}</span>
         }
+        @if (status() === 'scheduled' || status() === 'live') {
+          @if (seat()?.position; as position) {
+            <span class="badge cue">{{ 'seatBadge.waiting' | t: { position } }}</span>
+          } @else if (seat()) {
+            <span class="badge go">{{ 'seatBadge.seated' | t }}</span>
+          } @else if (session().capacity) {
+            <span class="badge">{{ 'seatBadge.bookable' | t }}</span>
+          }
+        }
         <ng-content />
       </div>
     </div>
@@ -82,6 +92,7 @@ export class SessionRowComponent {
 
   private readonly agenda = inject(Agenda);
   private readonly bookmarks = inject(Bookmarks);
+  private readonly seats = inject(MySeats);
   private readonly time = inject(Clock).time;
 
   protected readonly starring = inject(Starring);
@@ -90,6 +101,7 @@ export class SessionRowComponent {
 
   protected readonly status = computed(() => sessionStatusAt(this.session(), this.time()));
   protected readonly starred = computed(() => this.bookmarks.has(this.session().id));
+  protected readonly seat = computed(() => this.seats.bySession().get(this.session().id));
   protected readonly changed = computed(() => this.bookmarks.isChanged(this.session()));
   protected readonly clashing = computed(
     () =>

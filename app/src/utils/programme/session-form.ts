@@ -16,6 +16,8 @@ export interface SessionFields {
   plannedGroupIds: string[];
   chairIds: string[];
   liveEnabled: boolean;
+  capacity: number | null;
+  bookingOpensAt: string;
   description: string;
 }
 
@@ -31,16 +33,23 @@ export const fieldsOf = (session: Session, zone: string): SessionFields => ({
   plannedGroupIds: session.plannedGroupIds ?? [],
   chairIds: session.chairIds ?? [],
   liveEnabled: session.liveEnabled,
+  capacity: session.capacity ?? null,
+  bookingOpensAt: session.bookingOpensAt ? toField(Date.parse(session.bookingOpensAt), zone) : '',
   description: session.description,
 });
 
 export const requestOf = (
   fields: SessionFields,
   zone: string,
-): ReturnType<typeof chosenType> & Omit<SessionFields, 'type' | 'roomId'> & { roomId: string | null } => ({
+): ReturnType<typeof chosenType> &
+  Omit<SessionFields, 'type' | 'roomId' | 'bookingOpensAt'> & {
+    roomId: string | null;
+    bookingOpensAt: string | null;
+  } => ({
   ...fields,
   ...chosenType(fields.type),
   roomId: fields.roomId || null,
   start: isoFromField(fields.start, zone),
   end: isoFromField(fields.end, zone),
+  bookingOpensAt: isoFromField(fields.bookingOpensAt, zone) || null,
 });

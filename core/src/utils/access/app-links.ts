@@ -7,6 +7,7 @@ export const appLinks = {
   session: (id: string): string => `/agenda/session/${id}`,
   liveSession: (id: string): string => `/live/room/${id}`,
   person: (id: string): string => `/people/person/${id}`,
+  conversation: (userId: string): string => `/people/messages/${userId}`,
   connectionRequests: (): string => '/people/requests',
   badge: (code: string): string => `/people/badge/${code}`,
   personReports: (): string => '/manage/reports',

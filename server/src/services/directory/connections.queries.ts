@@ -1,8 +1,7 @@
 import { batchedRead } from '../../lib/db/batched-read';
 import type { Db, Tx } from '../../types/database';
 import type { ConnectionRow } from '../../types/tables/directory';
-
-const pairOf = (one: string, other: string): string => [one, other].sort().join(':');
+import { pairOf } from '../../utils/directory/pair';
 
 export const selectBetween = (db: Db, one: string, other: string): Promise<ConnectionRow | undefined> =>
   db.selectFrom('connections').selectAll().where('pair', '=', pairOf(one, other)).executeTakeFirst();

@@ -21,13 +21,18 @@ interface OwnSession {
   roomTranslations: string | null;
 }
 
-/** The sessions that a person bookmarked or presents. */
+/** The sessions that a person bookmarked, has a seat in, or presents. */
 export function selectOwnSessions(
   db: Db,
   person: { id: string; email: string },
   view: View,
 ): Promise<OwnSession[]> {
   const bookmarked = db.selectFrom('bookmarks').select('sessionId').where('userId', '=', person.id);
+  const reserved = db
+    .selectFrom('seats')
+    .select('sessionId')
+    .where('userId', '=', person.id)
+    .where('state', '=', 'seated');
   const presented = visibleSpeakers(db, view)
     .innerJoin('sessionSpeakers', 'sessionSpeakers.speakerId', 'speakers.id')
     .select('sessionId')
@@ -38,7 +43,7 @@ export function selectOwnSessions(
     .select(['sessions.id', 'title', 'rooms.name as place', 'start', 'end', 'updatedAt', 'cancelled'])
     .select(['sessions.translations', 'rooms.translations as roomTranslations'])
     .select(sql<string>`substr(description, 1, ${longest})`.as('description'))
-    .where('sessions.id', 'in', bookmarked.union(presented))
+    .where('sessions.id', 'in', bookmarked.union(reserved).union(presented))
     .orderBy('start')
     .orderBy('sessions.id')
     .execute();

@@ -11,12 +11,21 @@ interface DueBookmark {
   roomTranslations: string | null;
 }
 
-/** Bookmarks on sessions that start in the span, of those who have a browser and still await the reminder. */
+/** Bookmarks and seats in sessions that start in the span, of those who have a browser and still await the reminder. */
 export function selectDueBookmarks(db: Db, from: number, to: number): Promise<DueBookmark[]> {
+  const due = db.selectFrom('sessions').select('id').where('start', '>', from).where('start', '<=', to);
+  const columns = ['userId', 'sessionId', 'createdAt'] as const;
+  const planned = db
+    .selectFrom('bookmarks')
+    .select(columns)
+    .where('sessionId', 'in', due)
+    .unionAll(
+      db.selectFrom('seats').select(columns).where('sessionId', 'in', due).where('state', '=', 'seated'),
+    );
   return (
     db
       .selectFrom('sessions')
-      .innerJoin('bookmarks', 'bookmarks.sessionId', 'sessions.id')
+      .innerJoin(planned.as('bookmarks'), 'bookmarks.sessionId', 'sessions.id')
       .innerJoin('pushDevices', 'pushDevices.userId', 'bookmarks.userId')
       .leftJoin('rooms', 'rooms.id', 'sessions.roomId')
       .leftJoin('sentReminders as sent', (join) =>
@@ -34,8 +43,6 @@ export function selectDueBookmarks(db: Db, from: number, to: number): Promise<Du
         'sessions.translations',
         'rooms.translations as roomTranslations',
       ])
-      .where('sessions.start', '>', from)
-      .where('sessions.start', '<=', to)
       .where('cancelled', '=', 0)
       .where('endpoint', 'is not', null)
       .where('sent.userId', 'is', null)

@@ -6,7 +6,7 @@ import { withRoomName } from '../../utils/programme/named-translations';
 import { notifiable } from './audience.service';
 import { selectDueBookmarks } from './reminders.queries';
 
-/** Starred sessions that start after `from` and by `to`, with the people to remind. */
+/** Starred and reserved sessions that start after `from` and by `to`, with the people to remind. */
 export async function dueSessions(
   ctx: Context,
   { from, to }: { from: number; to: number },

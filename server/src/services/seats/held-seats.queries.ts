@@ -1,11 +1,7 @@
 import type { Interval } from '@core/types/interval';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db } from '../../types/database';
-
-export interface HeldSeat extends Interval {
-  userId: string;
-  sessionId: string;
-}
+import type { HeldSeat } from '../../types/seats';
 
 /**
  * The seats that these people hold in sessions that are not cancelled, and that overlap `within` if it is given.

@@ -168,6 +168,15 @@ export const TABLE_CLASSES: TableClasses = {
   assistedActions: personal(
     ofAccount('assistantId', listed('actionsAsAssistant', 'action', 'at'), { removal: 'unlink' }),
   ),
+  // A conversation ends for both people when one of them deletes their account.
+  directMessages: personal(
+    ofAccount('fromUserId', listed('sentMessages', 'toUserId', 'text', 'createdAt')),
+    ofAccount('toUserId', listed('receivedMessages', 'fromUserId', 'text', 'createdAt')),
+  ),
+  conversations: personal(
+    ofAccount('userId', listed('conversations', 'otherId', 'readSeq')),
+    ofAccount('otherId', withheld('It says how far the other person has read.')),
+  ),
   calendarFeeds: personal(ofAccount('userId', listed('calendarFeeds', 'createdAt'))),
 
   // The door

@@ -1,0 +1,17 @@
+import type { Feature } from '../../lib/runtime/context';
+import { beforeAccountDeleted } from '../account/personal-data.extension-points';
+import { endConversationsOf, listConversations, listMessages, markRead } from './conversations.service';
+import { addSampleConversations } from './direct-messages.sample';
+import { pushUnread, sendMessage, unreadMessagesJob } from './sending.service';
+
+export const directMessages: Feature = {
+  routes: {
+    'GET /conversations': (ctx, { actor }) => listConversations(ctx, actor),
+    'GET /direct-messages': (ctx, { actor, query }) => listMessages(ctx, actor, query),
+    'POST /direct-messages': (ctx, { actor, body }) => sendMessage(ctx, actor, body),
+    'POST /direct-messages/read': (ctx, { actor, body }) => markRead(ctx, actor, body.withUserId, body.upTo),
+  },
+  start: (ctx) => ctx.outbox.handle(unreadMessagesJob, (ids) => pushUnread(ctx, ids)),
+  extensions: [beforeAccountDeleted.extend(endConversationsOf)],
+  sample: addSampleConversations,
+};
