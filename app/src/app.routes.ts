@@ -22,6 +22,7 @@ import { privacyFeature } from './services/privacy/privacy.routes';
 import { pushFeature } from './services/push/push.routes';
 import { plannerFeature } from './services/planner/planner.routes';
 import { seatsFeature } from './services/seats/seats.routes';
+import { sourcesFeature } from './services/sources/sources.routes';
 import { updatesFeature } from './services/updates/updates.routes';
 import { venueFeature } from './services/venue/venue.routes';
 import { shellFeature } from './services/shell/shell.routes';
@@ -51,6 +52,7 @@ const featureOrder: Record<string, Feature> = {
   questions: {},
   chat: {},
   liveHub: liveHubFeature,
+  sources: sourcesFeature,
   insights: insightsFeature,
   agenda: agendaFeature,
   planner: plannerFeature,

@@ -29,6 +29,7 @@ import { groups } from './0040-groups';
 import { seats } from './0041-seats';
 import { checkIn } from './0042-check-in';
 import { importMappings } from './0043-import-mappings';
+import { sources } from './0044-sources';
 import { fullerProgramme } from './0045-fuller-programme';
 import { meetingTables } from './0046-meeting-tables';
 import { directMessages } from './0048-direct-messages';
@@ -66,6 +67,7 @@ export const migrations: Migration[] = [
   seats,
   checkIn,
   importMappings,
+  sources,
   fullerProgramme,
   meetingTables,
   directMessages,

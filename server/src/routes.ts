@@ -28,6 +28,7 @@ import { registration } from './services/registration/registration.routes';
 import { runtime } from './services/runtime/runtime.routes';
 import { seats } from './services/seats/seats.routes';
 import { sends } from './services/sends/sends.routes';
+import { sources } from './services/sources/sources.routes';
 import { sync } from './services/sync/sync.routes';
 import { updates } from './services/updates/updates.routes';
 import { venue } from './services/venue/venue.routes';
@@ -61,6 +62,7 @@ const featureOrder: Record<string, Feature> = {
   checkIn,
   delays,
   agendaImport,
+  sources,
   venue,
   updates,
   essentials,

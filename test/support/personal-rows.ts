@@ -6,6 +6,7 @@ import type { Person } from './forum';
 import { ask, say, voteFor } from './live';
 import { assistedBy } from './meeting-calls';
 import { PICTURE, type Scene } from './scene';
+import { linkShop, Pretix } from './sources';
 
 interface Filling {
   scene: Scene;
@@ -35,6 +36,15 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
   },
   async pushes({ scene: { forum }, me }) {
     await forum.subscribe(me);
+  },
+  async sources({ scene: { forum }, me }) {
+    await me.call('POST /api-keys', { body: { name: 'Registration' } });
+    const shop = await new Pretix().start();
+    shop.sell(me.email);
+    const params = { id: (await linkShop(forum, shop)).id };
+    await me.call('POST /sources/:id/sync', { params });
+    await me.call('PUT /sources/:id/pause', { params });
+    shop.stop();
   },
   async speaker({ scene, me }) {
     const csv = `title,start,end,speakers,speaker emails\nTides,2027-05-03 09:00,2027-05-03 10:00,Guest of honour,${me.email}`;

@@ -125,6 +125,11 @@ export const SENDS = {
     stored: column('invitationNotes', 'text'),
     changed: 'refused',
   },
+  'POST /api-keys': {
+    input: (_scene, name) => ({ body: { name } }),
+    stored: column('apiKeys', 'name'),
+    changed: 'refused',
+  },
   'POST /reviewers': {
     input: (_scene, label) => ({ body: { label, days: 7 } }),
     stored: column('reviewerPasses', 'label'),

@@ -8,6 +8,7 @@ import { programmeCalls } from './programme-calls';
 import { MEETING_CALLS } from './meeting-calls';
 import { newAddress, PICTURE, type Scene, SCENE_FORUM, SCENE_TIME } from './scene';
 import { signInCookies } from './sign-in-cookies';
+import { linkOwnAddress, ownAddress } from './sources';
 import { signInParts } from './smtp';
 
 export type CallName = keyof Contract | keyof ClientEventContract;
@@ -277,6 +278,21 @@ const organiser: Calls = {
   'DELETE /desk/people/:id/suspension': on(person),
   'DELETE /desk/people/:id': on(person),
   'POST /desk/removals': async (scene) => ({ body: { ids: [(await scene.person()).id] } }),
+  ...plain('GET /sources', 'GET /api-keys'),
+  'POST /sources': ({ forum }) => ({ body: { kind: 'programme', url: ownAddress(forum) } }),
+  'DELETE /sources/:id': on(linkOwnAddress),
+  'POST /sources/:id/sync': on(linkOwnAddress),
+  'PUT /sources/:id/pause': on(linkOwnAddress),
+  'DELETE /sources/:id/pause': on(linkOwnAddress),
+  'GET /sources/:id/file': on(linkOwnAddress),
+  'POST /sources/:id/review': on(linkOwnAddress, { body: { keepEdits: [] } }),
+  'GET /sources/:id/cancelled': on(linkOwnAddress),
+  'POST /sources/:id/keep': on(linkOwnAddress, { body: { ids: ['none'] } }),
+  'POST /api-keys': sending({ body: { name: 'Shop' } }),
+  'DELETE /api-keys/:id': on(async (scene) => {
+    const [issued] = await scene.host.call('GET /api-keys');
+    return issued ?? scene.add('POST /api-keys', { name: 'Shop' });
+  }),
   'POST /reviewers': sending({ body: { label: 'Store', days: 7 } }),
   'DELETE /reviewers/:id': on(async (scene) => {
     const [issued] = await scene.host.call('GET /reviewers');

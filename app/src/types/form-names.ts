@@ -1,6 +1,7 @@
 /** Every form that edits or creates something. Each has a row in the browser tests' table of forms. */
 export const FORM_NAMES = [
   'announcement',
+  'api-key',
   'assistant',
   'desk-person',
   'essential',
@@ -21,6 +22,7 @@ export const FORM_NAMES = [
   'session',
   'session-type',
   'settings',
+  'source',
   'speaker',
   'suspension',
   'walk-in',

@@ -4,6 +4,7 @@ import { agendaImportApi } from './api/agenda-import';
 import { chatApi, chatClientEvents } from './api/chat';
 import { checkInApi } from './api/check-in';
 import { directMessagesApi } from './api/direct-messages';
+import { sourcesApi } from './api/sources';
 import { essentialsApi } from './api/essentials';
 import { forumApi } from './api/forum';
 import { groupsApi } from './api/groups';
@@ -35,6 +36,7 @@ export const contract = {
   ...accountApi,
   ...agendaApi,
   ...agendaImportApi,
+  ...sourcesApi,
   ...chatApi,
   ...checkInApi,
   ...directMessagesApi,

@@ -20,6 +20,8 @@ export interface Endpoint {
   access: Access;
   /** A read whose work grows with the forum. It counts as several towards the caller's limit. */
   costly?: true;
+  /** An API key may call it, as well as those whom `access` lets in. */
+  takesApiKey?: true;
   query?: z.ZodType;
   /** The JSON body. With `upload`, the JSON in the multipart field `options`, which may be left out. */
   body?: z.ZodType;

@@ -14,4 +14,6 @@ export interface Actor {
   signedInAt: number;
   /** Set where the token ends before the usual time. */
   expiresAt: number | null;
+  /** Set for an API key or a linked source, which has no account and only imports. */
+  automated?: true;
 }

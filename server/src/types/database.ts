@@ -3,6 +3,7 @@ import type { FoundationTables } from './tables/foundation';
 import type { ProgrammeTables } from './tables/programme';
 import type { SeatsTables } from './tables/seats';
 import type { AgendaImportTables } from './tables/agenda-import';
+import type { SourcesTables } from './tables/sources';
 import type { DelaysTables } from './tables/delays';
 import type { RegistrationTables } from './tables/registration';
 import type { LiveSessionTables } from './tables/live-session';
@@ -41,6 +42,7 @@ export interface Tables
     ProgrammeTables,
     SeatsTables,
     AgendaImportTables,
+    SourcesTables,
     DelaysTables,
     RegistrationTables,
     GroupsTables,

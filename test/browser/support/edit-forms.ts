@@ -324,6 +324,8 @@ export const FORMS: FormRow[] = [
   { name: 'moderator', prepare: at('/manage/moderators', 'New moderator'), label: 'Person' },
   { name: 'walk-in', prepare: at('/manage/desk', 'Add a walk-in'), label: 'Name (optional)' },
   { name: 'invitation', prepare: at('/manage/invitations'), label: 'Your own words (optional)' },
+  { name: 'api-key', prepare: at('/manage/api-keys'), label: 'Name' },
+  { name: 'source', prepare: at('/manage/sources', 'New source'), label: 'Address' },
   { name: 'reviewer', prepare: at('/manage/reviewers'), label: 'Name' },
   {
     name: 'suspension',

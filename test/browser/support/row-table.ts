@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { PDF } from '../../support/agenda';
 import type { Person } from '../../support/forum';
 import { addOpenPoll, ask, draftPoll, review, say } from '../../support/live';
-import { PICTURE, type Scene } from '../../support/scene';
+import { newAddress, PICTURE, type Scene } from '../../support/scene';
+import { linkShop, Pretix } from '../../support/sources';
 import type { Screen } from './screens';
 
 export interface RowCase {
@@ -47,6 +48,16 @@ const hideQuestion = (scene: Scene, row: any) => review(scene.moderator, row, 'h
 const message = async (scene: Scene, name: string) => scene.message(await named(scene, name));
 const hideMessage = (scene: Scene, row: any) => scene.moderator.call('POST /messages/:id/hide', on(row));
 const muteOf = ({ sessionId }: Scene, { id }: Person) => ({ params: { sessionId, userId: id } });
+
+let shop: Promise<Pretix> | undefined;
+
+async function cancelledTicket(scene: Scene, name: string) {
+  const pretix = await (shop ??= new Pretix().start());
+  pretix.sell((await scene.host.call('POST /desk/people', { body: { email: newAddress(), name } })).email, {
+    state: 'cancelled',
+  });
+  return scene.host.call('POST /sources/:id/sync', on(await linkShop(scene.forum, pretix)));
+}
 
 async function held(scene: Scene, name: string) {
   const { host, sessionId } = scene;
@@ -296,6 +307,17 @@ const manage: Record<string, RowCase> = {
     },
     screen: (_scene, [{ id }]) => [`/manage/groups/${id}`],
     ...{ control: /^Take Row/, does: 'opens' },
+  },
+  'Revoke an API key': {
+    lists: ['api-keys.page key'],
+    add: (scene, name) => scene.add('POST /api-keys', { name }),
+    ...{ screen: at('/manage/api-keys'), control: /^Revoke /, does: 'opens' },
+  },
+  'Keep someone whose ticket is cancelled': {
+    lists: ['cancelled-tickets.component person'],
+    add: cancelledTicket,
+    screen: (_scene, [{ id }]) => [`/manage/sources/${id}`],
+    ...{ control: /^Keep /, does: /keep$/ },
   },
   'Revoke a reviewer': {
     lists: ['reviewers.page pass'],

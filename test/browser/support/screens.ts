@@ -100,6 +100,7 @@ export async function sampleScreens(forum: TestForum) {
       `tables/${area}`,
       `guest/${sample.speaker.id}`,
     ]),
+    ...under('manage', ['sources', 'sources/none', 'api-keys']),
     ...under('manage', ['floors', `floors/${floor}`, 'settings', 'log', 'erase']),
   ];
   const outside: Screen[] = [['/sign-in'], ['/setup#token=none'], [`/stage#token=${stage.token}`]];

@@ -100,6 +100,7 @@ export const SEND_SCREENS: Record<Exclude<SendName, (typeof QUEUED_SENDS)[number
     label: 'Your own words (optional)',
     buttons: [/^Invite/, 'Send'],
   },
+  'POST /api-keys': manage('api-keys', 'Name', 'Issue a key'),
   'POST /reviewers': manage('reviewers', 'Name', 'Issue a sign-in'),
   'POST /moderators': {
     ...manage('moderators', 'Person', 'Add moderator', 'New moderator'),

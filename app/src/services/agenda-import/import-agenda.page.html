@@ -1,5 +1,6 @@
 <app-page appKeepFocus [heading]="'importing.agenda' | t">
   @let report = flow.report();
+  @let linkedId = linked();
   @let saving = flow.stage() === 'saving';
   @let done = flow.stage() === 'done';
   @let progress = flow.progress();
@@ -14,9 +15,11 @@
           <span class="row-meta">{{ formatNames[report.format] | t }}</span>
         }
       </span>
-      <ion-button fill="clear" size="small" [disabled]="saving" (click)="flow.clear()">
-        {{ 'importing.another' | t }}
-      </ion-button>
+      @if (!linkedId) {
+        <ion-button fill="clear" size="small" [disabled]="saving" (click)="flow.clear()">
+          {{ 'importing.another' | t }}
+        </ion-button>
+      }
     </div>
 
     @if (report && !done) {
@@ -29,7 +32,7 @@
 
     @if (report && !report.understood.needs) {
       <app-import-report [report]="report">
-        @if (!done && sources.value()?.length) {
+        @if (!done && !linkedId && sources.value()?.length) {
           <div class="field">
             <label for="import-source">{{ 'agendaImport.fileIs' | t }}</label>
             <select
@@ -61,8 +64,18 @@
         [icon]="fileIcon"
       />
     } @else if (flow.failure(); as failure) {
-      <app-refused-file [failure]="failure" (retry)="flow.preview()" (another)="flow.clear()" />
+      <app-refused-file
+        [failure]="failure"
+        (retry)="flow.preview()"
+        (another)="linkedId ? review.leave(linkedId) : flow.clear()"
+      />
     }
+  } @else if (linkedId) {
+    <app-empty
+      [heading]="'agendaImport.working' | t"
+      [text]="'agendaImport.untilAgreed' | t"
+      [icon]="fileIcon"
+    />
   } @else {
     <app-import-start [sources]="sources" (picked)="flow.choose($event)" />
   }
@@ -71,6 +84,10 @@
     <div footer class="stack tight">
       @if (progress) {
         <app-progress [step]="progress.label | say" [percent]="progress.percent" />
+      } @else if (linkedId && !report?.understood?.needs && (done || !action())) {
+        <ion-button expand="block" [busy]="review.busy()" (click)="review.finish(linkedId)">
+          {{ (done ? 'common.done' : 'sources.endReview') | t }}
+        </ion-button>
       } @else if (done) {
         <div class="pair">
           <ion-button fill="outline" appLink="/manage/link-speakers">{{

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
 import type { AgendaFormat, AgendaImportReport } from '@core/types/api/agenda-import';
 import { documentTextOutline } from 'ionicons/icons';
 import type { PlainKey } from '@core/types/messages/phrase';
@@ -21,6 +21,7 @@ import { t } from '../../lib/i18n/wording';
 import { ImportFlow } from './import-flow.service';
 import { ImportReportComponent } from './import-report.component';
 import { ImportStartComponent } from './import-start.component';
+import { LinkedReview } from './linked-review.service';
 
 const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
   'frab-xml': 'agendaImport.frabXml',
@@ -49,7 +50,7 @@ const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
     ProgressComponent,
     RefusedFileComponent,
   ],
-  providers: [ImportFlow],
+  providers: [ImportFlow, LinkedReview],
   templateUrl: './import-agenda.page.html',
   styles: `
     .row {
@@ -64,11 +65,15 @@ const FORMAT_NAMES: Record<AgendaFormat, PlainKey> = {
     }
   `,
 })
-export class ImportAgendaPage {
+export class ImportAgendaPage implements OnInit {
+  /** The id of a linked source whose changes wait for review. */
+  readonly linked = input<string>();
+
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
 
   protected readonly flow = inject(ImportFlow);
+  protected readonly review = inject(LinkedReview);
   protected readonly online = inject(Connectivity).online;
   protected readonly sources = loader(() => this.api.call('GET /import/agenda/sources'));
   protected readonly fileIcon = documentTextOutline;
@@ -83,6 +88,11 @@ export class ImportAgendaPage {
     return report.added > 0 ? t('agendaImport.import', { count: report.added }) : '';
   });
 
+  ngOnInit(): void {
+    const linked = this.linked();
+    if (linked) void this.review.open(linked);
+  }
+
   protected async apply({ needsConfirmation, groups, source }: AgendaImportReport): Promise<void> {
     const count = groups.find(({ kind }) => kind === 'cancelled')?.count ?? 0;
     const question = {
@@ -93,7 +103,7 @@ export class ImportAgendaPage {
       danger: true,
     };
     if (needsConfirmation && !(await this.dialogs.confirm(question))) return;
-    await this.flow.apply();
-    await this.sources.reload();
+    const [applied, linked] = [await this.flow.apply(), this.linked()];
+    await (applied && linked ? this.review.finish(linked) : this.sources.reload());
   }
 }

@@ -1,8 +1,15 @@
-<app-page wide [heading]="'overview.title' | t" [eyebrow]="zoneLabel()" [refreshes]="[overview]">
+<app-page wide [heading]="'overview.title' | t" [eyebrow]="zoneLabel()" [refreshes]="[overview, sources]">
   @if (view(); as view) {
     <div class="panels">
       @if (view.attendance; as attendance) {
         <section><app-arrivals [attendance]="attendance" /></section>
+      }
+      @let linked = sources.value() ?? [];
+      @if (linked.length) {
+        <section>
+          <h2 class="strip">{{ 'sources.title' | t }}</h2>
+          <app-source-list [sources]="linked" />
+        </section>
       }
       <section>
         <h2 class="strip">{{ 'overview.signIns' | t }}</h2>

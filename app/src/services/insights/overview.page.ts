@@ -24,6 +24,8 @@ import { overviewCharts } from '../../utils/insights/overview-charts';
 import { csvSeparator } from '../../utils/text/csv-separator';
 import { starBars } from '../../utils/insights/star-bars';
 import { ArrivalsComponent } from './arrivals.component';
+import { linkedSources } from '../sources/linked-sources';
+import { SourceListComponent } from '../sources/source-list.component';
 
 const EXPORT_LABELS: [ExportName, PlainKey][] = [
   ['participants', 'overview.participants'],
@@ -49,6 +51,7 @@ const figures = (values: [PlainKey, number][]): Figure[] =>
     IconComponent,
     LoadStateComponent,
     PageComponent,
+    SourceListComponent,
     TPipe,
   ],
   templateUrl: './overview.page.html',
@@ -88,6 +91,7 @@ export class OverviewPage {
   protected readonly overview = loader(() => this.api.call('GET /overview'), {
     reloadOn: [interval(MINUTE / 2).pipe(filter(() => this.url() === '/manage/overview'))],
   });
+  protected readonly sources = linkedSources(() => '/manage/overview');
   protected readonly view = computed(() => {
     const overview = this.overview.value();
     if (!overview) return undefined;

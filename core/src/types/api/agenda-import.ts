@@ -127,6 +127,7 @@ export const agendaImportApi = {
   'POST /import/agenda': {
     summary: 'Import or re-import a programme; with dryRun, only preview it',
     access: 'organiser',
+    takesApiKey: true,
     query: agendaImportQuery,
     upload: { maxBytes: SIZE_LIMITS.importBytes },
     body: agendaImportOptions,
@@ -135,6 +136,7 @@ export const agendaImportApi = {
   'GET /import/agenda/sources': {
     summary: 'The programmes imported so far',
     access: 'organiser',
+    takesApiKey: true,
     response: z.array(importSource),
   },
   'GET /import/agenda/template': {

@@ -58,6 +58,7 @@ export const participantImportApi = {
   'POST /import/participants': {
     summary: 'Import a participant list from CSV, xlsx or plain addresses; dryRun previews',
     access: 'organiser',
+    takesApiKey: true,
     query: z.object({ dryRun: flag.optional() }),
     upload: { maxBytes: SIZE_LIMITS.importBytes },
     body: participantImportOptions,

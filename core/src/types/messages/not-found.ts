@@ -10,6 +10,8 @@ export const NOT_FOUND = {
   delay: 'notFound.delay',
   request: 'notFound.request',
   'earlier import': 'notFound.earlierImport',
+  source: 'notFound.source',
+  'API key': 'notFound.apiKey',
   page: 'notFound.page',
   image: 'notFound.image',
   'stage link': 'notFound.stageLink',

@@ -20,7 +20,7 @@ function describe(path: string, endpoint: Endpoint): FastifySchema {
   const sent = upload ? z.object({ file: bytes, ...(body && { options: body.optional() }) }) : body;
   return {
     summary,
-    description: `Access: ${access}.`,
+    description: `Access: ${access}${endpoint.takesApiKey ? ', or an API key' : ''}.`,
     tags: path.split('/').slice(1, 2),
     security: access === 'public' || access === 'link' ? [] : [{ token: [] }],
     ...(upload && { consumes: ['multipart/form-data'] }),

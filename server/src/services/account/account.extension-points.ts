@@ -26,3 +26,6 @@ export const signInByCode = new ExtensionPoint<
 export const onAccountCreated = new ExtensionPoint<
   (ctx: Context, tx: Tx, user: { id: string; email: string }) => Promise<void>
 >();
+
+/** Runs before an address that asks for a sign-in mail is refused as not registered. It may register it. */
+export const onUnknownAddress = new ExtensionPoint<(ctx: Context) => Promise<void>>();

@@ -14,6 +14,7 @@ import { signInMail } from '../../utils/account/sign-in-mail';
 import { readerOf } from '../../utils/i18n/reader';
 import { getForum } from '../forum/forum.service';
 import { localeOfAddress } from '../mail/mail.service';
+import { onUnknownAddress } from './account.extension-points';
 import { countUse, resetLimit, waitLeft } from './counters.service';
 import { hasNewest, markNewest } from './links.queries';
 import { issueSignInLink } from './sign-in-links.service';
@@ -72,8 +73,12 @@ export async function requestSignInMail(
   ip: string,
   locale?: string,
 ): Promise<void> {
-  const found = await selectRegistration(ctx.db, email);
-  if (!found) await countUnregistered(ctx, ip);
+  let found = await selectRegistration(ctx.db, email);
+  if (!found) {
+    await countUnregistered(ctx, ip);
+    for (const look of onUnknownAddress.handlers(ctx)) await look(ctx);
+    found = await selectRegistration(ctx.db, email);
+  }
   const registration = requireRegistered(found);
   if (isReviewer(email)) return;
   await ctx.write(async (tx) => {

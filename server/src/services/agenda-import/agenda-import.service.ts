@@ -32,6 +32,11 @@ import { importTurns } from './import-turns.service';
 
 const ATTEMPTS = 4;
 
+/** For an import that nobody previews: it stays a preview unless `goAhead` agrees to its plan. */
+interface Unattended {
+  goAhead?: (plan: ImportPlan, report: Pick<AgendaImportReport, 'understood'>) => Promise<boolean>;
+}
+
 export const listSources = (ctx: Context): Promise<ImportSource[]> => selectSources(ctx.db);
 
 function requireConfirmation(plan: ImportPlan, confirmed = false): void {
@@ -45,7 +50,7 @@ async function planAndApply(
   ctx: Context,
   actor: Actor,
   file: Upload,
-  query: AgendaImportQuery & AgendaImportOptions,
+  query: AgendaImportQuery & AgendaImportOptions & Unattended,
   locale: string,
 ): Promise<AgendaImportReport> {
   const announce = (stage: ImportStage): void =>
@@ -62,7 +67,7 @@ async function planAndApply(
       source: query.source,
       replaceEdits: query.replaceEdits,
       mapping: query.mapping,
-      mayAsk: query.dryRun && query.mapping !== undefined,
+      mayAsk: Boolean(query.dryRun || query.goAhead) && query.mapping !== undefined,
       forum: {
         timezone,
         startDate,
@@ -89,7 +94,8 @@ async function planAndApply(
       wording,
     );
     const report = { ...changes, understood, notes: [...understood.remarks, ...changes.notes] };
-    if (query.dryRun) return { ...report, fingerprint, applied: false };
+    if (query.dryRun || (await query.goAhead?.(plan, report)) === false)
+      return { ...report, fingerprint, applied: false };
 
     requireAsPreviewed(query.fingerprint, fingerprint);
     requireConfirmation(plan, query.confirm);
@@ -103,7 +109,7 @@ export function importAgenda(
   ctx: Context,
   actor: Actor,
   file: Upload,
-  query: AgendaImportQuery & AgendaImportOptions,
+  query: AgendaImportQuery & AgendaImportOptions & Unattended,
   locale: string,
 ): Promise<AgendaImportReport> {
   return importTurns(ctx)(() => planAndApply(ctx, actor, file, query, locale));

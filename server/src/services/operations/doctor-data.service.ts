@@ -7,6 +7,7 @@ import type { Db, Migration } from '../../types/database';
 import type { Finding } from '../../types/finding';
 import { fail, ok, warn } from '../../utils/operations/findings';
 import type { Settings } from '../../types/settings';
+import { checkSources } from '../sources/sources-check.service';
 import {
   checkSqliteFile,
   countNodes,
@@ -86,4 +87,14 @@ export async function checkData(settings: Settings, migrations: Migration[]): Pr
     for await (const finding of checkOutbox(db)) findings.push(finding);
     return findings;
   });
+}
+
+/** Says nothing where `checkData` reports that the data is missing or not yet upgraded. */
+export async function checkLinkedSources(settings: Settings, migrations: Migration[]): Promise<Finding[]> {
+  if (!hasDatabase(settings)) return [];
+  return withStore(settings, async ({ db, dialect }) =>
+    (await appliedMigrations(db, dialect, migrations)).length < migrations.length
+      ? []
+      : checkSources(db, Date.now()),
+  );
 }

@@ -11,7 +11,7 @@ import { isLoopback } from '../../utils/operations/loopback';
 import { judgeOpenFiles } from '../../utils/operations/open-files';
 import { readSettings } from '../../utils/operations/read-settings';
 import { checkPush } from '../push/push-check.service';
-import { checkData } from './doctor-data.service';
+import { checkData, checkLinkedSources } from './doctor-data.service';
 import { countParticipants, selectAddressOutside } from './operations.queries';
 import { hasDatabase, withStore } from './stored-data.service';
 import { CommandError } from '../../types/command-error';
@@ -103,6 +103,7 @@ export async function doctor(
     const settings = readSettings(environment);
     await check('open files', () => checkOpenFiles(settings));
     await check('database', () => checkData(settings, migrations));
+    if (failures === 0) await check('sources', () => checkLinkedSources(settings, migrations));
     await check('address', () => checkAddress(settings));
     await check('mail', () => checkMail(settings));
     await check('push', () => checkPush(settings));

@@ -5,6 +5,7 @@ import type {
 } from '@core/types/api/participant-import';
 import type { Wording } from '@core/utils/i18n/wording';
 import { phrase } from '@core/types/messages/phrase';
+import { requireMayMakeOrganisers } from '../../guards/api-key';
 import { requireAsPreviewed } from '../../guards/as-previewed';
 import type { Context } from '../../lib/runtime/context';
 import { runInWorker } from '../../lib/concurrency/worker-task';
@@ -78,6 +79,21 @@ function saveRows(
   });
 }
 
+/** Imports people who come from no file. What the help desk corrected or removed stays so. */
+export async function registerPeople(
+  ctx: Context,
+  actor: Actor,
+  people: ListedPerson[],
+): Promise<PlannedRow[]> {
+  const former = await readFormerAddresses(
+    ctx.db,
+    people.map(({ email }) => email),
+  );
+  const save = (chunk: ListedPerson[], choices: Choices): Promise<PlannedRow[]> =>
+    saveRows(ctx, actor, chunk, former, choices);
+  return (await goThrough(people, former, {}, save)).rows;
+}
+
 async function registeredAmong(
   ctx: Context,
   emails: string[],
@@ -100,6 +116,7 @@ export async function importParticipants(
   { columns, mapping, dryRun = false, ...options }: ParticipantImportOptions & { dryRun?: boolean },
   wording: Wording,
 ): Promise<ParticipantImportReport> {
+  if (options.confirmOrganisers) requireMayMakeOrganisers(actor);
   const { people, remember, ...list } = await runInWorker<typeof readParticipantUpload>('participants', {
     bytes,
     columns,

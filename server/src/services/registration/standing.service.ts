@@ -2,7 +2,7 @@ import type { DeskPatch, DeskPerson } from '@core/types/api/help-desk';
 import type { Edit } from '@core/types/edit-base';
 import { conflict } from '@core/types/errors';
 import type { Role } from '@core/types/fields';
-import { phrase } from '@core/types/messages/phrase';
+import { phrase, type Text } from '@core/types/messages/phrase';
 import { requireOrdinaryAddress } from '../../guards/desk-reach';
 import { requireUnchanged } from '../../guards/unchanged';
 import type { Context } from '../../lib/runtime/context';
@@ -126,7 +126,39 @@ export function editPerson(
   });
 }
 
-/** `reason` goes to the log, and not to the person. */
+/** For someone who is not suspended. `reason` goes to the log, and not to the person. */
+export async function suspendAddress(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  email: string,
+  reason?: Text | null,
+): Promise<void> {
+  await requireMayLeave(tx, email);
+  await insertSuspension(tx, email, ctx.clock.now());
+  await cutOff(ctx, tx, email);
+  await peopleChanged(ctx, tx, [email]);
+  await recordAction(
+    ctx,
+    tx,
+    actor,
+    'person.suspended',
+    reason ? phrase('log.suspendedFor', { email, reason }) : phrase('log.suspended', { email }),
+  );
+  await tellOwner(ctx, tx, email, 'mail.suspendedSubject', phrase('mail.suspended'));
+}
+
+/** For someone who is suspended. */
+export async function reinstateAddress(ctx: Context, tx: Tx, actor: Actor, email: string): Promise<void> {
+  await deleteSuspension(tx, email);
+  await peopleChanged(ctx, tx, [email]);
+  await recordAction(ctx, tx, actor, 'person.reinstated', phrase('log.suspensionLifted', { email }));
+  await tellOwner(ctx, tx, email, 'mail.reinstatedSubject', [
+    phrase('mail.reinstated'),
+    ctx.settings.publicUrl,
+  ]);
+}
+
 export function suspendPerson(
   ctx: Context,
   actor: Actor,
@@ -134,35 +166,14 @@ export function suspendPerson(
   reason?: string | null,
 ): Promise<DeskPerson> {
   return changePerson(ctx, id, async (tx, { email, suspended }) => {
-    if (!suspended) {
-      await requireMayLeave(tx, email);
-      await insertSuspension(tx, email, ctx.clock.now());
-      await cutOff(ctx, tx, email);
-      await peopleChanged(ctx, tx, [email]);
-      await recordAction(
-        ctx,
-        tx,
-        actor,
-        'person.suspended',
-        reason ? phrase('log.suspendedFor', { email, reason }) : phrase('log.suspended', { email }),
-      );
-      await tellOwner(ctx, tx, email, 'mail.suspendedSubject', phrase('mail.suspended'));
-    }
+    if (!suspended) await suspendAddress(ctx, tx, actor, email, reason);
     return describePerson(tx, actor, email);
   });
 }
 
 export function liftSuspension(ctx: Context, actor: Actor, id: string): Promise<DeskPerson> {
   return changePerson(ctx, id, async (tx, { email, suspended }) => {
-    if (suspended) {
-      await deleteSuspension(tx, email);
-      await peopleChanged(ctx, tx, [email]);
-      await recordAction(ctx, tx, actor, 'person.reinstated', phrase('log.suspensionLifted', { email }));
-      await tellOwner(ctx, tx, email, 'mail.reinstatedSubject', [
-        phrase('mail.reinstated'),
-        ctx.settings.publicUrl,
-      ]);
-    }
+    if (suspended) await reinstateAddress(ctx, tx, actor, email);
     return describePerson(tx, actor, email);
   });
 }

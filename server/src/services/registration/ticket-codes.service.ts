@@ -6,11 +6,11 @@ import { deleteTicketCodes, selectTicketCodes, upsertTicketCodes } from './ticke
 /** For each address, the texts in the barcodes of its tickets. */
 export type TicketCodes = ReadonlyMap<string, readonly string[]>;
 
+/** What is stored in place of a code. */
+export const ticketDigest = (code: string): string => hashSecret(code.trim());
+
 const digestsOf = (codes: readonly string[]): string[] =>
-  codes
-    .map((code) => code.trim())
-    .filter(Boolean)
-    .map(hashSecret);
+  codes.filter((code) => code.trim()).map(ticketDigest);
 
 /** The addresses whose codes `setTicketCodes` would change. */
 export async function withChangedTicketCodes(db: Db, source: string, codes: TicketCodes): Promise<string[]> {
@@ -27,9 +27,13 @@ export async function withChangedTicketCodes(db: Db, source: string, codes: Tick
  * Replaces the codes that `source` gave these people, who must be on the participant list. An empty list ends them.
  * A code that someone else held moves to its new holder, as a transferred ticket does.
  */
-export async function setTicketCodes(tx: Tx, source: string, codes: TicketCodes): Promise<void> {
+export const setTicketCodes = (tx: Tx, source: string, codes: TicketCodes): Promise<void> =>
+  setTicketDigests(tx, source, new Map([...codes].map(([email, given]) => [email, digestsOf(given)])));
+
+/** The same, for a caller that has only each code's `ticketDigest`. */
+export async function setTicketDigests(tx: Tx, source: string, codes: TicketCodes): Promise<void> {
   const holders = new Map(
-    [...codes].flatMap(([email, given]) => digestsOf(given).map((digest) => [digest, email] as const)),
+    [...codes].flatMap(([email, given]) => given.map((digest) => [digest, email] as const)),
   );
   await deleteTicketCodes(tx, source, [...codes.keys()]);
   await upsertTicketCodes(

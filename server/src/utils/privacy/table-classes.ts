@@ -115,6 +115,16 @@ export const TABLE_CLASSES: TableClasses = {
   seats: personal(ofAccount('userId', listed('seats', 'sessionId', 'state', 'createdAt'))),
   ratings: personal(ofAccount('userId', listed('ratings', 'sessionId', 'stars', 'comment'))),
 
+  // Linked sources. Erasure unlinks them all, or a shop would bring everyone back.
+  linkedSources: personal(),
+  sourceRuns: personal(),
+  shopTickets: personal(
+    ofRegistration('email', listed('tickets', 'type', 'state'), 'The ticket outlasts the account.'),
+  ),
+  apiKeys: personal(
+    ofRegistration('issuedBy', listed('apiKeys', 'name', 'createdAt'), 'Another system depends on the key.'),
+  ),
+
   // Live sessions
   moderators: personal(
     ofRegistration('email', listed('moderating', 'sessionId', 'roomId', 'track'), SET_BY_ORGANISERS),
