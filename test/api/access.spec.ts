@@ -8,6 +8,7 @@ import type { TestForum } from '../support/forum';
 import { Scene, SCENE_TIME } from '../support/scene';
 import { ownForum, useForum } from '../support/use-forum';
 import { type CallName, ENDS_SIGN_IN, isEvent, VALID_CALLS } from '../support/valid-calls';
+import { programmeCalls } from '../support/programme-calls';
 
 async function assemble(forum: TestForum) {
   const scene = await Scene.create(forum);
@@ -58,6 +59,9 @@ const ONLY: Partial<Record<Access, (keyof Cast['insiders'])[]>> = {
   organiser: ['organiser'],
 };
 
+/** A session's links and files belong to its speakers and to the organisers. */
+const OWNER_OR_ORGANISER = Object.keys(programmeCalls.owner);
+
 /** `ok`, or the refusal's status and code. */
 async function attempt(caller: Client, name: CallName, input: Input) {
   if (!isEvent(name)) {
@@ -94,7 +98,9 @@ describe('access', () => {
       ? await assemble(await ownForum({ now: SCENE_TIME }))
       : shared;
     const everyone = Object.keys(insiders) as (keyof typeof insiders)[];
-    const allowed = ONLY[access] ?? everyone;
+    const allowed: typeof everyone = OWNER_OR_ORGANISER.includes(name)
+      ? ['owner', 'organiser']
+      : (ONLY[access] ?? everyone);
     let input: Input | null = await prepare(scene, insiders[allowed[0]!]);
 
     for (const [who, caller] of Object.entries(outsiders)) {

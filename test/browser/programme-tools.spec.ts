@@ -38,8 +38,8 @@ test('a speaker adds a link and a file, and Watch follows the clock', async ({ f
   await expect(page.getByRole('button', { name: 'Remove Slides' })).toBeVisible();
   await page
     .getByLabel('Add a PDF file')
-    .setInputFiles({ name: 'Marées.pdf', mimeType: 'application/pdf', buffer: PDF.content });
-  await expect(page.getByRole('button', { name: 'Remove Marées.pdf' })).toBeVisible();
+    .setInputFiles({ name: 'Harbour tides.pdf', mimeType: 'application/pdf', buffer: PDF.content });
+  await expect(page.getByRole('button', { name: 'Remove Harbour tides.pdf' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('link', { name: /^Slides/ })).toHaveAttribute(
     'href',
@@ -47,9 +47,9 @@ test('a speaker adds a link and a file, and Watch follows the clock', async ({ f
   );
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: /^Marées/ }).click(),
+    page.getByRole('button', { name: /^Harbour tides/ }).click(),
   ]);
-  expect(download.suggestedFilename()).toMatch(/^Mar.+es\.pdf$|^download$/);
+  expect(download.suggestedFilename()).toBe('Harbour tides.pdf');
 
   await page.goto('/more/line-up');
   await expect(page.locator('app-line-up .row-title')).toHaveText(['Ada', 'Bo']);
