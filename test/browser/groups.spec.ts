@@ -36,7 +36,6 @@ test('an organiser restricts a session to a group, and phones follow who is in i
     await expect(desk.getByRole('button', { name: 'Take Ada Lovelace out' })).toBeVisible();
     await expectAccessible(desk);
     groupPage = desk.url();
-    //SHOT members
   });
 
   await test.step('restrict a session', async () => {
@@ -45,7 +44,6 @@ test('an organiser restricts a session to a group, and phones follow who is in i
       .getByRole('group', { name: 'Only for these groups' })
       .getByRole('button', { name: 'Press' })
       .click();
-    //SHOT form
     await desk.getByRole('button', { name: 'Save session' }).click();
     await expect(desk.getByText('Only for Press')).toBeVisible();
     await expect(briefing).toBeVisible();
@@ -61,7 +59,6 @@ test('an organiser restricts a session to a group, and phones follow who is in i
     await expect(press).toHaveAttribute('aria-pressed', 'false');
     await press.click();
     await expect(briefing).toBeVisible();
-    //SHOT desk
   });
 
   await test.step('see the app as the group', async () => {
@@ -75,7 +72,6 @@ test('an organiser restricts a session to a group, and phones follow who is in i
     await expect(desk.getByText(/Closed table|Secret dinner/)).toHaveCount(0);
     await expect(desk.locator('ion-tab-button', { hasText: 'Manage' })).toHaveCount(0);
     await expectAccessible(desk);
-    //SHOT view
     const cache = await saved(desk);
     expect(cache).toContain('Closed table');
     expect(cache).not.toContain('Closing');
