@@ -13,7 +13,7 @@ export class GroupScene extends SecretScene {
     scene.otherUrl = await forum.otherNode();
     scene.owner = scene.onOtherNode(scene.owner);
     await scene.setMember(true);
-    await scene.add('POST /essentials', {});
+    for (const key of ['POST /announcements', 'POST /essentials']) await scene.add(key, {});
     return scene;
   }
 
