@@ -18,6 +18,7 @@ import { assistantsFeature } from './services/assistants/assistants.routes';
 import { meetingsFeature } from './services/meetings/meetings.routes';
 import { registrationFeature } from './services/registration/registration.routes';
 import { directoryFeature } from './services/directory/directory.routes';
+import { partnersFeature } from './services/partners/partners.routes';
 import { privacyFeature } from './services/privacy/privacy.routes';
 import { pushFeature } from './services/push/push.routes';
 import { plannerFeature } from './services/planner/planner.routes';
@@ -47,6 +48,7 @@ const featureOrder: Record<string, Feature> = {
   assistants: assistantsFeature,
   directMessages: directMessagesFeature,
   directory: directoryFeature,
+  partners: partnersFeature,
   liveSession: {},
   polls: {},
   questions: {},

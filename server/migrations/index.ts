@@ -32,6 +32,7 @@ import { importMappings } from './0043-import-mappings';
 import { sources } from './0044-sources';
 import { fullerProgramme } from './0045-fuller-programme';
 import { meetingTables } from './0046-meeting-tables';
+import { partners } from './0047-partners';
 import { directMessages } from './0048-direct-messages';
 import { profiles } from './0049-profiles';
 
@@ -70,6 +71,7 @@ export const migrations: Migration[] = [
   sources,
   fullerProgramme,
   meetingTables,
+  partners,
   directMessages,
   profiles,
 ];

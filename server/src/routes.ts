@@ -19,6 +19,7 @@ import { liveSession } from './services/live-session/live-session.routes';
 import { mail } from './services/mail/mail.routes';
 import { meetings } from './services/meetings/meetings.routes';
 import { operations } from './services/operations/operations.routes';
+import { partners } from './services/partners/partners.routes';
 import { polls } from './services/polls/polls.routes';
 import { privacy } from './services/privacy/privacy.routes';
 import { programme } from './services/programme/programme.routes';
@@ -64,6 +65,7 @@ const featureOrder: Record<string, Feature> = {
   agendaImport,
   sources,
   venue,
+  partners,
   updates,
   essentials,
   insights,

@@ -5,6 +5,7 @@ import { changeRooms } from '../../server/src/services/programme/rooms.service';
 import { addGuest } from '../support/meeting-calls';
 import { Scene, SCENE_TIME } from '../support/scene';
 import { useForum } from '../support/use-forum';
+import { addPartner } from '../support/partners';
 
 const forum = useForum({ now: SCENE_TIME });
 let scene: Scene;
@@ -45,6 +46,8 @@ const EDITS: Partial<Record<keyof Contract, Row>> = {
     field: 'body',
   },
   'PATCH /groups/:id': { make: () => scene.add('POST /groups', { name: `Group ${++rooms}` }), field: 'name' },
+  'PATCH /partners/:id': { make: () => addPartner(scene.host), field: 'tier' },
+  'PATCH /partners/:id/page': { make: () => addPartner(scene.host, scene.host), field: 'description' },
   'PATCH /floors/:id': { make: () => scene.add('POST /floors', { name: 'Ground' }), field: 'name' },
   'PATCH /meeting-areas/:id': {
     make: () => scene.add('POST /meeting-areas', { name: `Lounge ${++rooms}`, tables: 9 }),

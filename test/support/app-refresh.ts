@@ -18,6 +18,7 @@ export const APP_REFRESH: (CollectionName | PersonalListName)[] = [
   'lost-bookmarks',
   'me',
   'meetings',
+  'partners',
   'rooms',
   'seats',
   'sessionTexts',

@@ -7,6 +7,7 @@ import { ask, say, voteFor } from './live';
 import { assistedBy } from './meeting-calls';
 import { PICTURE, type Scene } from './scene';
 import { linkShop, Pretix } from './sources';
+import { addPartner, scanBadge } from './partners';
 
 interface Filling {
   scene: Scene;
@@ -120,6 +121,14 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
       body: { reason: 'profile', note: 'Secret note' },
     });
     await accuser.call('PUT /blocks/:userId', { params: { userId: me.id } });
+  },
+  async partners({ scene, me, mark }) {
+    const [other, visitor] = [await scene.person(), await scene.person()];
+    const [mine, theirs] = [await addPartner(scene.host, me), await addPartner(scene.host, other)];
+    await scanBadge(me, mine, visitor, `${mark} note`);
+    await scanBadge(other, theirs, me, `A note on ${mark}`);
+    await me.call('PUT /partners/:id/consent', at(theirs));
+    await me.call('PUT /partners/:id/visit', at(theirs));
   },
   async meetings({ scene, me, mark }) {
     const other = await scene.person();

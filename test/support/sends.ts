@@ -169,6 +169,7 @@ export const SENDS = {
   'POST /session-types': named('sessionTypes'),
   'POST /speakers': named('speakers'),
   'POST /floors': named('floors'),
+  'POST /partners': named('partners'),
   'POST /essentials': {
     input: (_scene, title) => ({ body: { title, body: 'Text' } }),
     stored: column('essentials', 'title'),

@@ -10,6 +10,7 @@ import { newAddress, PICTURE, type Scene, SCENE_FORUM, SCENE_TIME } from './scen
 import { signInCookies } from './sign-in-cookies';
 import { linkOwnAddress, ownAddress } from './sources';
 import { signInParts } from './smtp';
+import { PARTNER_CALLS } from './partners';
 
 export type CallName = keyof Contract | keyof ClientEventContract;
 
@@ -115,6 +116,7 @@ const signedIn: Calls = {
     body: { toUserId: (await scene.contactOf(caller)).id, text: 'Hello' },
   }),
   'POST /direct-messages/read': ({ owner }) => ({ body: { withUserId: owner.id, upTo: 1 } }),
+  ...PARTNER_CALLS.user,
   ...plain('POST /auth/codes'),
   ...plain('GET /suggestions', 'GET /directory/facets'),
   'GET /auth/codes/:id': on(({ owner }) => owner.call('POST /auth/codes')),
@@ -184,6 +186,7 @@ const signedIn: Calls = {
 const owner: Calls = {
   ...programmeCalls.owner,
   ...MEETING_CALLS.owner,
+  ...PARTNER_CALLS.owner,
   'DELETE /messages/:id': on((scene) => scene.message(scene.owner)),
   'DELETE /questions/:id': on((scene) => scene.question(scene.owner)),
   'POST /connections/:id/accept': on(requestToOwner),
@@ -239,6 +242,7 @@ const organiser: Calls = {
   'GET /sessions/:id/seats/export': on(bookable),
   'PUT /sessions/:id/seats/:email': seatOf,
   'DELETE /sessions/:id/seats/:email': seatOf,
+  ...PARTNER_CALLS.organiser,
   ...plain('GET /participants', 'GET /invitations', 'POST /invitations', 'GET /log', 'GET /reviewers'),
   ...plain('GET /import/agenda/sources', 'GET /import/agenda/template', 'GET /import/speaker-links'),
   ...plain('GET /moderation/queue', 'GET /moderation/words', 'GET /moderators', 'queue:watch'),

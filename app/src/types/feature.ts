@@ -28,6 +28,8 @@ export interface MenuEntry<Group extends PlainKey = PlainKey> {
   covers?: string[];
   /** Door volunteers see this Manage entry too. */
   desk?: boolean;
+  /** A More entry that shows only while `Badges.offer` says so. */
+  optional?: boolean;
 }
 
 /** A root service through which a feature works while none of its screens is open. */

@@ -18,6 +18,7 @@ import { meetingAreasApi } from './api/meeting-areas';
 import { meetingsApi } from './api/meetings';
 import { operationsApi } from './api/operations';
 import { participantsApi } from './api/participants';
+import { partnersApi } from './api/partners';
 import { peopleApi } from './api/people';
 import { pollsApi } from './api/polls';
 import { programmeToolsApi } from './api/programme-tools';
@@ -53,6 +54,7 @@ export const contract = {
   ...guestsApi,
   ...operationsApi,
   ...participantsApi,
+  ...partnersApi,
   ...peopleApi,
   ...pollsApi,
   ...programmeToolsApi,

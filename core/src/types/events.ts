@@ -8,6 +8,7 @@ import type { AssistantsEvents } from './api/assistants';
 import type { MeetingAreasEvents } from './api/meeting-areas';
 import type { MeetingsEvents } from './api/meetings';
 import type { ParticipantsEvents } from './api/participants';
+import type { PartnersEvents } from './api/partners';
 import type { PeopleEvents } from './api/people';
 import type { PollsEvents } from './api/polls';
 import type { QuestionsEvents } from './api/questions';
@@ -28,6 +29,7 @@ export interface ServerEvents
     MeetingAreasEvents,
     AssistantsEvents,
     ParticipantsEvents,
+    PartnersEvents,
     PeopleEvents,
     PollsEvents,
     QuestionsEvents,

@@ -12,6 +12,7 @@ export const PERSONAL_LISTS = {
   'lost-bookmarks': 'GET /lost-bookmarks',
   me: 'GET /me',
   meetings: 'GET /meetings',
+  'my-partners': 'GET /me/partners',
   ratings: 'GET /ratings/mine',
   seats: 'GET /seats',
 } as const;

@@ -2,6 +2,7 @@ import { tooSoon } from '@core/types/errors';
 import { DAY, HOUR, SIGN_IN } from '@core/types/limits/common';
 import { DIRECT_MESSAGE_LIMITS } from '@core/types/limits/direct-messages';
 import { MEETING_LIMITS } from '@core/types/limits/meeting';
+import { PARTNER_LIMITS } from '@core/types/limits/partners';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { phrase, type Phrase } from '@core/types/messages/phrase';
 import type { Rate } from '../lib/db/rate-counters';
@@ -55,6 +56,11 @@ const REFUSING = {
   },
   /** A phone may send a whole day's scans at once. */
   'door-scans': { limit: 20_000, window: HOUR, refusal: phrase('refusal.manyAtDesk') },
+  'lead-scans': {
+    limit: PARTNER_LIMITS.scansPerDay,
+    window: DAY,
+    refusal: phrase('partnerRefusal.manyScans'),
+  },
   'device-codes': {
     limit: SIGN_IN.deviceCodesPerHour,
     window: HOUR,

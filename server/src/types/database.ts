@@ -17,6 +17,7 @@ import type { AssistantsTables } from './tables/assistants';
 import type { DirectMessagesTables } from './tables/direct-messages';
 import type { UpdatesTables } from './tables/updates';
 import type { VenueTables } from './tables/venue';
+import type { PartnersTables } from './tables/partners';
 import type { EssentialsTables } from './tables/essentials';
 import type { PushTables } from './tables/push';
 import type { SendsTables } from './tables/sends';
@@ -57,6 +58,7 @@ export interface Tables
     DirectMessagesTables,
     UpdatesTables,
     VenueTables,
+    PartnersTables,
     EssentialsTables,
     PushTables,
     SendsTables,

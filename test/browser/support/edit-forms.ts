@@ -4,6 +4,7 @@ import { HOUR } from '@core/types/limits/common';
 import type { FormName } from '../../../app/src/types/form-names';
 import type { Person, TestForum } from '../../support/forum';
 import { addLiveSession, draftPoll } from '../../support/live';
+import { addPartner, scanBadge } from '../../support/partners';
 
 /** Where a form is: an address, then any tabs or buttons to tap there. */
 export interface Place {
@@ -167,6 +168,34 @@ export const FORMS: FormRow[] = [
       field: 'title',
       other: { body: 'Theirs', pinned: true },
     },
+  },
+  {
+    name: 'partner',
+    async prepare(forum) {
+      const { id } = await addPartner(forum.organiser);
+      return { id, at: [`/manage/edit-partner/${id}`] };
+    },
+    label: 'Description',
+    edits: {
+      button: 'Save partner',
+      write: 'PATCH /partners/:id',
+      read: 'GET /partners',
+      field: 'description',
+      other: { tier: 'Gold' },
+    },
+  },
+  {
+    name: 'lead-note',
+    async prepare(forum) {
+      const { organiser } = forum;
+      const { id } = await scanBadge(
+        organiser,
+        await addPartner(organiser, organiser),
+        await forum.addPerson(),
+      );
+      return { at: [`/more/lead/${id}`, 'Add a note'] };
+    },
+    label: 'Note',
   },
   {
     name: 'floor',

@@ -5,6 +5,7 @@ import { addOpenPoll, ask, draftPoll, review, say } from '../../support/live';
 import { newAddress, PICTURE, type Scene } from '../../support/scene';
 import { linkShop, Pretix } from '../../support/sources';
 import type { Screen } from './screens';
+import { PARTNER_ROWS } from './partner-rows';
 
 export interface RowCase {
   /** The templates that it covers, as `listsWithActions` names them. */
@@ -237,6 +238,7 @@ const takingPart: Record<string, RowCase> = {
       'agenda.page item',
       'live.page item',
       'speaker.page session',
+      'partner.page session',
       'room-sessions.component group',
       'room-sessions.component session',
     ],
@@ -426,6 +428,7 @@ const device: Record<string, RowCase> = {
 
 export const ROW_CASES = {
   ...device,
+  ...PARTNER_ROWS,
   ...moderation,
   ...Object.fromEntries(
     Object.entries(takingPart).map(([name, one]): [string, RowCase] => [name, { ...one, byOwner: true }]),
@@ -451,6 +454,10 @@ export const CHOICE_LISTS = [
   'link-speakers.page group',
   'link-speakers.page match',
   'link-speakers.page person',
+  'details-fields.component code',
+  'details-fields.component name',
+  'directory-filters.component facet',
+  'map.page booth',
   'map.page room',
   'meeting-sheet.component minutes',
   'moderator-form.sheet person',

@@ -37,6 +37,8 @@ export async function sampleScreens(forum: TestForum) {
     .select('otherId')
     .where('userId', '=', sample.participants[0].id)
     .executeTakeFirstOrThrow();
+  const staff = await forum.signIn(sample.participants[0].email);
+  const { staffOf, consents, leads } = await staff.call('GET /me/partners');
 
   const participant: Screen[] = [
     ['/agenda'],
@@ -66,11 +68,18 @@ export async function sampleScreens(forum: TestForum) {
       'no-such-screen',
     ]),
     ...under('more', ['unavailable', 'assistants', `assisting/${sample.speaker.id}`]),
+    ['/people/suggestions'],
+    ...under('more', ['partners', `partner/${consents[0]!.partnerId}`, 'shared-details', 'leads']),
+    ...under('more', [`lead/${leads[0]!.id}`, `scan-leads/${staffOf[0]}`]),
     [person, 'Request meeting'],
   ];
   const manager: Screen[] = [
     ['/manage'],
     [`/manage/seats/${full}`],
+    ...under('manage', [
+      'partners',
+      ...['partners', 'edit-partner', 'booth'].map((path) => `${path}/${staffOf[0]}`),
+    ]),
     ...under('manage', [
       'overview',
       'sessions',

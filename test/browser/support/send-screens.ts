@@ -123,6 +123,7 @@ export const SEND_SCREENS: Record<Exclude<SendName, (typeof QUEUED_SENDS)[number
   'POST /rooms': manage('rooms', 'Name', 'Add room', 'New room'),
   'POST /session-types': manage('session-types', 'Name', 'Add type', 'New type'),
   'POST /speakers': manage('new-speaker', 'Name', 'Add speaker'),
+  'POST /partners': manage('edit-partner/new', 'Name', 'Add partner'),
   'POST /floors': manage('floors', 'Name', 'Add floor', 'New floor'),
   'POST /groups': manage('groups/new', 'Name', 'Add group'),
   'POST /essentials': {

@@ -16,7 +16,7 @@ import { TPipe } from '../i18n/t.pipe';
     @for (group of groups(); track group.name) {
       <section>
         <h2 class="strip">{{ group.name | t }}</h2>
-        @for (entry of group.entries; track entry.path) {
+        @for (entry of shown(group); track entry.path) {
           <a class="row" [appLink]="entry.path">
             <app-icon class="row-icon" [icon]="entry.icon" />
             <span class="row-main">
@@ -45,4 +45,10 @@ export class MenuComponent {
   readonly groups = input.required<MenuGroup[]>();
   protected readonly badges = inject(Badges);
   protected readonly chevron = chevronForward;
+
+  protected shown({ entries }: MenuGroup): MenuGroup['entries'] {
+    return entries.filter(
+      ({ optional, path }) => !optional || this.badges.isOffered(`${this.tab()}/${path}`),
+    );
+  }
 }

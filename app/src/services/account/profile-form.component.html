@@ -12,6 +12,13 @@
   <app-field [label]="'account.bio' | t" [hint]="'account.bioHint' | t" [max]="bioLimit">
     <textarea rows="4" formControlName="bio"></textarea>
   </app-field>
+  <app-details-fields
+    [controls]="form.controls"
+    [languages]="draft()?.languages ?? form.controls.languages.value"
+    [interests]="draft()?.interests ?? form.controls.interests.value"
+    (languagesChange)="form.controls.languages.setValue($event)"
+    (interestsChange)="form.controls.interests.setValue($event)"
+  />
 
   <fieldset>
     <legend class="label">{{ 'account.reach' | t }}</legend>

@@ -16,11 +16,22 @@ import { REACH_CHOICES } from '../../utils/account/reach-choices';
 import { Account } from './account.service';
 import { PhotoComponent } from './photo.component';
 import { TPipe } from '../../lib/i18n/t.pipe';
+import { DetailsFieldsComponent } from './details-fields.component';
+import { countryName } from '../../lib/i18n/country-name';
+import { languageName } from '../../lib/i18n/language-name';
 
 @Component({
   selector: 'app-profile-form',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [TPipe, FieldComponent, OnOffDirective, PhotoComponent, ReactiveFormsModule, SubmitComponent],
+  imports: [
+    DetailsFieldsComponent,
+    TPipe,
+    FieldComponent,
+    OnOffDirective,
+    PhotoComponent,
+    ReactiveFormsModule,
+    SubmitComponent,
+  ],
   templateUrl: './profile-form.component.html',
   styles: `
     .row {
@@ -47,7 +58,13 @@ export class ProfileFormComponent {
   private readonly forum = inject(CurrentForum).forum;
   private readonly api = inject(Api);
 
-  protected readonly form = inject(NonNullableFormBuilder).group(fieldsOf(this.account.me()));
+  private readonly stored = fieldsOf(this.account.me());
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    ...this.stored,
+    languages: [this.stored.languages],
+    interests: [this.stored.interests],
+  });
+  protected readonly draft = toSignal(this.form.valueChanges);
 
   protected readonly choices = REACH_CHOICES;
   protected readonly bioLimit = TEXT_LIMITS.bio;
@@ -71,8 +88,12 @@ export class ProfileFormComponent {
     form: this.form,
     image: this.photo,
     schema: profilePatch,
-    body: ({ conductAccepted, ...profile }) =>
-      (this.conductToAccept() ? { ...profile, conductAccepted } : profile) as ProfilePatch,
+    body: ({ conductAccepted, country, ...profile }) =>
+      ({
+        ...profile,
+        country: country || null,
+        ...(this.conductToAccept() && { conductAccepted }),
+      }) as ProfilePatch,
     existing: {
       record: this.account.me,
       fields: fieldsOf,
@@ -81,6 +102,15 @@ export class ProfileFormComponent {
         title: phrase('account.jobTitle'),
         organisation: phrase('account.organisation'),
         bio: phrase('account.bio'),
+        country: phrase('profile.country'),
+        languages: phrase('profile.spoken'),
+        link: phrase('profile.link'),
+        interests: phrase('profile.interests'),
+      },
+      words: {
+        country: (code) => code && countryName(code),
+        languages: (codes) => codes.map(languageName).join('\n'),
+        interests: (names) => names.join('\n'),
       },
       // Saving the name is what completes set-up.
       always: () => [

@@ -154,6 +154,10 @@
       }
     }
 
+    @defer (on immediate) {
+      <app-presenters [sessionId]="session.id" />
+    }
+
     @if (descriptions.state() !== 'ready') {
       <app-load-state prose [offlineText]="'agenda.descriptionNotSaved' | t" [source]="descriptions" />
     } @else if (descriptions.byId().get(session.id)?.description; as description) {

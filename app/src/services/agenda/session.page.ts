@@ -56,11 +56,13 @@ import type { PlainKey } from '@core/types/messages/phrase';
 import { watchLink } from '../../utils/programme/watch-link';
 import { SessionMaterialsComponent } from './session-materials.component';
 import { SessionMaterials } from './session-materials.service';
+import { PresentersComponent } from '../partners/presenters.component';
 
 @Component({
   selector: 'app-session',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PresentersComponent,
     AudienceBadgeComponent,
     AvatarComponent,
     Button,

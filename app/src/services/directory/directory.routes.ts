@@ -5,6 +5,10 @@ export const directoryFeature: Feature = {
   tabs: {
     people: [
       { path: '', loadComponent: () => import('./people.page').then((m) => m.PeoplePage) },
+      {
+        path: 'suggestions',
+        loadComponent: () => import('./suggestions.page').then((m) => m.SuggestionsPage),
+      },
       { path: 'requests', loadComponent: () => import('./requests.page').then((m) => m.RequestsPage) },
       { path: 'badge/:code', loadComponent: () => import('./badge-link.page').then((m) => m.BadgeLinkPage) },
     ],

@@ -1,11 +1,12 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
-import type { DirectoryFilter, PersonCard } from '@core/types/api/people';
+import type { DirectoryFilter, DirectoryQuery, PersonCard } from '@core/types/api/people';
 import { MINUTE } from '@core/types/limits/common';
 import { PEOPLE_LIMITS } from '@core/types/limits/people';
 import { Api } from '../../lib/net/api';
 import { pagedList, settled } from '../../lib/data/paged-list';
 import { Blocks } from '../safety/blocks.service';
 import { Connections } from './connections.service';
+import { loader } from '../../lib/data/resource';
 
 const FEW_PEOPLE = 3 * PEOPLE_LIMITS.page;
 /** Reloading a list longer than `FEW_PEOPLE` takes many requests, so it happens at most this often. */
@@ -21,6 +22,9 @@ export class Directory {
 
   readonly text = signal('');
   readonly filter = signal<DirectoryFilter>('all');
+  readonly narrowed = signal<Pick<DirectoryQuery, 'interest' | 'language' | 'country'>>({});
+  /** What `narrowed` can be set to. */
+  readonly facets = loader(() => this.api.call('GET /directory/facets'));
 
   private readonly q = settled(computed(() => this.text().trim()));
   /** Changes when the same search would give other people. */
@@ -35,13 +39,16 @@ export class Directory {
 
   readonly list = pagedList<PersonCard, string>((after) => {
     this.members();
-    return this.api.call('GET /users', { query: { q: this.q(), filter: this.filter(), after } });
+    return this.api.call('GET /users', {
+      query: { q: this.q(), filter: this.filter(), ...this.narrowed(), after },
+    });
   });
 
   /** The people found, with the search that found them, which lags behind the search box. */
   readonly results = computed(() => {
     const people = this.list.items()?.filter(({ id }) => !this.blocked().has(id));
-    return people && { people, q: untracked(this.q), filter: untracked(this.filter) };
+    const narrowed = Object.values(untracked(this.narrowed)).join('');
+    return people && { people, narrowed, q: untracked(this.q), filter: untracked(this.filter) };
   });
 
   refresh(): void {
@@ -50,5 +57,6 @@ export class Directory {
     if (shown === undefined || (shown > FEW_PEOPLE && age < LONG_LIST_PAUSE)) return;
     this.refreshedAt = performance.now();
     void this.list.source.reload();
+    void this.facets.reload();
   }
 }

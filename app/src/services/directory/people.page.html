@@ -10,7 +10,23 @@
 
   <!-- Offline with large text, the disabled search is hidden to leave room for the saved list. -->
   <div toolbar [class.if-roomy]="!online()">
-    <app-search [label]="'people.search' | t" [disabled]="!online()" [(value)]="directory.text" />
+    <div class="search">
+      <app-search [label]="'people.search' | t" [disabled]="!online()" [(value)]="directory.text" />
+      @if (hasFacets() || filtering()) {
+        <ion-button
+          class="icon"
+          [fill]="filtering() ? 'solid' : 'outline'"
+          [label]="'profile.filters' | t"
+          [expanded]="filtering()"
+          [disabled]="!online()"
+          (click)="toggleFilters()"
+          ><app-icon [icon]="icons.optionsOutline"
+        /></ion-button>
+      }
+    </div>
+    @if (filtering() && online()) {
+      <app-directory-filters />
+    }
     <div class="chips" role="group" [attr.aria-label]="'people.show' | t">
       @for (filter of filters; track filter) {
         <button
@@ -30,6 +46,13 @@
   @if (waiting(); as text) {
     <a class="row tracked waiting" appLink="requests">
       <span class="row-main row-title">{{ text }}</span>
+      <app-icon [icon]="icons.chevronForward" />
+    </a>
+  }
+  @if (showsDetails() && online() && !filtering() && !directory.text()) {
+    <a class="row suggested" appLink="suggestions">
+      <app-icon class="row-icon if-roomy" [icon]="icons.sparklesOutline" />
+      <span class="row-main row-title">{{ 'suggestions.title' | t }}</span>
       <app-icon [icon]="icons.chevronForward" />
     </a>
   }
@@ -58,12 +81,20 @@
   } @else if (results.people.length > 0) {
     <app-directory-list
       [people]="results.people"
-      [search]="results.filter + results.q"
+      [search]="results.filter + results.q + results.narrowed"
       (nearEnd)="directory.list.loadMore()"
     />
   } @else {
     <div class="message">
-      @if (results.q; as text) {
+      @if (results.narrowed) {
+        <app-empty
+          [heading]="'people.noMatch' | t"
+          [text]="'profile.noMatchText' | t"
+          [icon]="icons.searchOutline"
+        >
+          <ion-button fill="outline" (click)="toggleFilters()">{{ 'profile.clearFilters' | t }}</ion-button>
+        </app-empty>
+      } @else if (results.q; as text) {
         <app-empty
           [heading]="'people.noMatch' | t"
           [text]="'people.noMatchText' | t: { text }"

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import type { DirectoryFilter } from '@core/types/api/people';
 import type { PlainKey } from '@core/types/messages/phrase';
 import {
@@ -8,6 +8,8 @@ import {
   personAddOutline,
   qrCodeOutline,
   searchOutline,
+  optionsOutline,
+  sparklesOutline,
 } from 'ionicons/icons';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { t, wording } from '../../lib/i18n/wording';
@@ -23,6 +25,8 @@ import { InboxLinkComponent } from '../direct-messages/inbox-link.component';
 import { Connections } from './connections.service';
 import { DirectoryListComponent } from './directory-list.component';
 import { Directory } from './directory.service';
+import { DirectoryFiltersComponent } from './directory-filters.component';
+import { Account } from '../account/account.service';
 
 const FILTERS: Record<DirectoryFilter, { label: PlainKey; none: PlainKey; why: PlainKey }> = {
   all: {
@@ -51,6 +55,7 @@ const FILTERS: Record<DirectoryFilter, { label: PlainKey; none: PlainKey; why: P
   selector: 'app-people-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    DirectoryFiltersComponent,
     Button,
     DirectoryListComponent,
     EmptyComponent,
@@ -65,8 +70,19 @@ const FILTERS: Record<DirectoryFilter, { label: PlainKey; none: PlainKey; why: P
   providers: [Directory],
   templateUrl: './people.page.html',
   styles: `
-    app-search {
+    .search {
+      display: flex;
+      gap: var(--s2);
       margin: var(--s3) var(--s4) 0;
+    }
+    app-search {
+      flex: 1;
+      min-inline-size: 0;
+    }
+    .suggested {
+      flex: none;
+      min-height: var(--target);
+      padding-block: 0;
     }
     .chip {
       flex: 1 0 auto;
@@ -102,7 +118,20 @@ export class PeoplePage {
     personAddOutline,
     qrCodeOutline,
     searchOutline,
+    optionsOutline,
+    sparklesOutline,
   };
+
+  private readonly me = inject(Account).me;
+  protected readonly filtering = signal(false);
+  protected readonly hasFacets = computed(() =>
+    Object.values(this.directory.facets.value() ?? {}).some(({ length }) => length > 0),
+  );
+  /** A profile that 1.0.0 saved on the device has neither list. */
+  protected readonly showsDetails = computed(() => {
+    const { country, languages, interests, directoryVisible } = this.me();
+    return directoryVisible && Boolean(country || languages?.length || interests?.length);
+  });
 
   protected readonly waiting = computed(() => {
     const count = this.connections.incoming().length;
@@ -121,6 +150,12 @@ export class PeoplePage {
       count: results.people.length,
     });
   });
+
+  /** Closing the filters clears them, so that none applies unseen. */
+  protected toggleFilters(): void {
+    this.filtering.update((open) => !open);
+    if (!this.filtering()) this.directory.narrowed.set({});
+  }
 
   /** Reloads the list, because people sign up throughout the forum. */
   ionViewWillEnter(): void {

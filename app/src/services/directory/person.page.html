@@ -50,6 +50,7 @@
       <h2 class="strip">{{ 'people.about' | t }}</h2>
       <p class="prose pad" dir="auto">{{ person.bio }}</p>
     }
+    <app-person-details [details]="person" />
     @if (person.speakerId) {
       <a class="row" [appLink]="'speaker/' + person.speakerId">
         <app-icon class="row-icon" [icon]="icons.micOutline" />

@@ -34,6 +34,8 @@ import { ConnectComponent } from './connect.component';
 import { Connections } from './connections.service';
 import { RoleBadgesComponent } from './role-badges.component';
 import { Safety } from '../safety/safety.service';
+import { PersonDetailsComponent } from './person-details.component';
+import { mailto } from '../../utils/text/mailto';
 
 const SAVED_CARD_ONLY = {
   bio: null,
@@ -53,6 +55,7 @@ const SAVED_CARD_ONLY = {
   selector: 'app-person-page',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PersonDetailsComponent,
     Button,
     ConnectComponent,
     EmptyComponent,
@@ -92,6 +95,7 @@ export class PersonPage {
   private readonly dialogs = inject(Dialogs);
 
   protected readonly connections = inject(Connections);
+  protected readonly mailto = mailto;
   protected readonly safety = inject(Safety);
   protected readonly online = inject(Connectivity).online;
   protected readonly icons = {
@@ -143,10 +147,5 @@ export class PersonPage {
     } catch (error) {
       this.dialogs.failure(error);
     }
-  }
-
-  /** Characters such as `?` are allowed in an address, and must not become a mail's headers. */
-  protected mailto(email: string): string {
-    return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
   }
 }

@@ -6,6 +6,9 @@
       <app-field [label]="'forumSettings.points' | t" [hint]="'forumSettings.pointsHint' | t">
         <textarea rows="4" formControlName="meetingPoints"></textarea>
       </app-field>
+      <app-field [label]="'forumSettings.interests' | t" [hint]="'forumSettings.interestsHint' | t">
+        <textarea rows="4" formControlName="interests"></textarea>
+      </app-field>
     </div>
   </section>
 

@@ -32,6 +32,10 @@ const SWATCHES = [
   { name: 'forumSettings.orange', colour: '#c2510a' },
 ] as const;
 
+const distinctLines = (text: string): string[] => [
+  ...new Set(text.split('\n').flatMap((line) => line.trim() || [])),
+];
+
 function colourName(value: string): string {
   const swatch = SWATCHES.find(({ colour }) => colour === value);
   return swatch ? t(swatch.name) : value;
@@ -69,6 +73,7 @@ export class SettingsFormComponent {
     startDate: '',
     endDate: '',
     meetingPoints: '',
+    interests: '',
     accentColor: '',
     contactEmail: '',
     codeOfConduct: '',
@@ -96,11 +101,11 @@ export class SettingsFormComponent {
     translates: TRANSLATED_FIELDS.forum,
     image: this.logo,
     schema: forumPatch,
-    body: ({ meetingPoints, contactEmail, ...rest }) => {
-      const lines = meetingPoints.split('\n').map((line) => line.trim());
+    body: ({ meetingPoints, interests, contactEmail, ...rest }) => {
       return {
         ...rest,
-        meetingPoints: [...new Set(lines.filter(Boolean))],
+        meetingPoints: distinctLines(meetingPoints),
+        interests: distinctLines(interests),
         contactEmail: contactEmail.trim() || null,
       };
     },
@@ -110,6 +115,7 @@ export class SettingsFormComponent {
       fields: ({ name, timezone, startDate, endDate, accentColor, ...forum }) => ({
         ...{ name, timezone, startDate, endDate, accentColor },
         meetingPoints: forum.meetingPoints.join('\n'),
+        interests: (forum.interests ?? []).join('\n'),
         contactEmail: forum.contactEmail ?? '',
         codeOfConduct: forum.codeOfConduct ?? '',
         locales: forum.locales ?? ['en'],
@@ -121,6 +127,7 @@ export class SettingsFormComponent {
         startDate: phrase('forumSettings.firstDay'),
         endDate: phrase('forumSettings.lastDay'),
         meetingPoints: phrase('forumSettings.points'),
+        interests: phrase('forumSettings.interests'),
         accentColor: phrase('forumSettings.accent'),
         contactEmail: phrase('forumSettings.contact'),
         codeOfConduct: phrase('conduct.title'),

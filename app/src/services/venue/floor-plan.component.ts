@@ -28,6 +28,9 @@ export interface Spot {
   y: number;
 }
 
+/** A room, or a partner's booth. */
+type Place = Pick<Room, 'id' | 'name' | 'floorId' | 'x' | 'y'>;
+
 const KEY_STEP = { plain: 0.01, shifted: 0.1 };
 
 /** A floor's plan, zoomable, with a pin for each of its rooms. */
@@ -74,7 +77,7 @@ const KEY_STEP = { plain: 0.01, shifted: 0.1 };
 })
 export class FloorPlanComponent {
   readonly floor = input.required<Floor>();
-  readonly rooms = input.required<readonly Room[]>();
+  readonly rooms = input.required<readonly Place[]>();
   readonly chosenId = input<string>();
   readonly liveRoomIds = input<ReadonlySet<string>>(new Set());
   /** A tap on the plan gives `placed`, and an arrow key on the chosen pin `nudged`. */
@@ -92,7 +95,7 @@ export class FloorPlanComponent {
 
   protected readonly pins = computed(() =>
     this.rooms().filter(
-      (room): room is Room & Spot => room.floorId === this.floorId() && room.x !== null && room.y !== null,
+      (room): room is Place & Spot => room.floorId === this.floorId() && room.x !== null && room.y !== null,
     ),
   );
   protected readonly chosenPin = computed(
@@ -100,7 +103,7 @@ export class FloorPlanComponent {
   );
   protected readonly labels = computed(() => {
     const scale = this.view()?.scale() ?? 1;
-    const isChosen = ({ id }: Room): number => Number(id === this.chosenId());
+    const isChosen = ({ id }: Place): number => Number(id === this.chosenId());
     const chosenFirst = [...this.pins()].sort((a, b) => isChosen(b) - isChosen(a));
     return placeLabels(chosenFirst, { width: this.size().width * scale, height: this.size().height * scale });
   });
@@ -124,7 +127,7 @@ export class FloorPlanComponent {
     this.placed.emit({ x: (clientX - left) / width, y: (clientY - top) / height });
   }
 
-  protected nudge({ id }: Room, event: KeyboardEvent): void {
+  protected nudge({ id }: Place, event: KeyboardEvent): void {
     const arrow = ARROWS[event.key];
     if (!arrow || !this.placing() || id !== this.chosenId()) return;
     event.preventDefault();

@@ -21,7 +21,7 @@
       @if (shown) {
         <app-floor-plan
           [floor]="shown"
-          [rooms]="rooms()"
+          [rooms]="pins()"
           [chosenId]="chosenId()"
           [liveRoomIds]="liveRoomIds()"
           (chosen)="chosenId.set($event)"
@@ -51,6 +51,18 @@
             }
           </div>
           <app-room-sessions [sessions]="sessionsByRoom().get(room.id) ?? []" />
+        } @else if (chosenBooth(); as booth) {
+          <div class="cluster" aria-live="polite">
+            <app-partner-row class="grow" [partner]="booth" />
+            <ion-button
+              fill="clear"
+              class="icon"
+              [label]="'venue.showAllRooms' | t"
+              (click)="chosenId.set(undefined)"
+            >
+              <app-icon [icon]="icons.close" />
+            </ion-button>
+          </div>
         } @else {
           <h2 class="strip">
             <span>{{ 'programme.rooms' | t }}</span><span class="aside">{{ zoneLabel() }}</span>
@@ -74,6 +86,17 @@
             </button>
           } @empty {
             <p class="pad muted">{{ 'venue.noRoomsMarked' | t }}</p>
+          }
+          @if (booths().length > 0) {
+            <h2 class="strip">{{ 'partners.booths' | t }}</h2>
+            @for (booth of booths(); track booth.id) {
+              <button type="button" class="row" (click)="chosenId.set(booth.id)">
+                <span class="row-main row-title"
+                  ><bdi>{{ booth.name }}</bdi></span
+                >
+                <bdi class="meta">{{ booth.booth }}</bdi>
+              </button>
+            }
           }
         }
       </div>

@@ -26,11 +26,14 @@ import { Agenda } from '../programme/agenda.service';
 import { FloorPlanComponent } from './floor-plan.component';
 import { RoomSessionsComponent } from './room-sessions.component';
 import { Venue } from './venue.service';
+import { PartnerRowComponent } from '../partners/partner-row.component';
+import { Booths } from './booths.service';
 
 @Component({
   selector: 'app-map',
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
+    PartnerRowComponent,
     Button,
     EmptyComponent,
     FloorPlanComponent,
@@ -49,8 +52,11 @@ import { Venue } from './venue.service';
 export class MapPage {
   /** The room to highlight. */
   readonly room = input<string>();
+  /** The partner whose booth to highlight. */
+  readonly booth = input<string>();
 
   private readonly time = inject(Clock).time;
+  private readonly allBooths = inject(Booths).all;
   private readonly panel = viewChild<ElementRef<HTMLElement>>('panel');
 
   protected readonly plan = viewChild(FloorPlanComponent);
@@ -63,9 +69,13 @@ export class MapPage {
   protected readonly options = computed(() =>
     this.floors().map(({ id, name }) => ({ value: id, label: name })),
   );
-  protected readonly chosenId = linkedSignal(() => this.room());
+  protected readonly chosenId = linkedSignal(() => this.room() ?? this.booth());
   protected readonly chosen = computed(() => this.agenda.room(this.chosenId() ?? null));
-  private readonly openingFloorId = computed(() => this.agenda.room(this.room() ?? null)?.floorId);
+  private readonly openingFloorId = computed(
+    () =>
+      (this.agenda.room(this.room() ?? null) ?? this.allBooths().find(({ id }) => id === this.booth()))
+        ?.floorId,
+  );
   private readonly floorId = linkedSignal(() => this.openingFloorId());
   /** None while the chosen room is on no floor, since any plan would mislead. */
   protected readonly floor = computed(() =>
@@ -92,6 +102,11 @@ export class MapPage {
         return { ...room, session, live: session !== undefined && session.start <= this.time() };
       }),
   );
+  protected readonly booths = computed(() =>
+    this.allBooths().filter(({ floorId }) => floorId === this.floor()?.id),
+  );
+  protected readonly chosenBooth = computed(() => this.booths().find(({ id }) => id === this.chosenId()));
+  protected readonly pins = computed(() => [...this.rooms(), ...this.booths()]);
   protected readonly liveRoomIds = computed(
     () => new Set(this.rooms().flatMap(({ id, live }) => (live ? id : []))),
   );

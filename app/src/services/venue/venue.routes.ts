@@ -5,6 +5,7 @@ export const venueFeature: Feature = {
   details: [{ path: 'map', loadComponent: () => import('./map.page').then((m) => m.MapPage) }],
   tabs: {
     manage: [
+      { path: 'booth/:id', loadComponent: () => import('./booth.page').then((m) => m.BoothPage) },
       { path: 'floors', loadComponent: () => import('./floors.page').then((m) => m.FloorsPage) },
       { path: 'floors/:id', loadComponent: () => import('./floor.page').then((m) => m.FloorPage) },
     ],
@@ -30,6 +31,7 @@ export const venueFeature: Feature = {
     },
   ],
   writes: {
+    'booth-pin': () => import('./booths.service').then((m) => m.Booths),
     pin: () => import('./floor-plan-edits.service').then((m) => m.FloorPlanEdits),
     'floor-order': () => import('./floor-plan-edits.service').then((m) => m.FloorPlanEdits),
   },

@@ -21,6 +21,8 @@ export const NOT_FOUND = {
   'meeting area': 'areaRefusal.noArea',
   time: 'areaRefusal.noTime',
   assistant: 'assistantNews.notFound',
+  partner: 'notFound.partner',
+  lead: 'notFound.lead',
   poll: 'notFound.poll',
   bookmark: 'notFound.bookmark',
   group: 'notFound.group',

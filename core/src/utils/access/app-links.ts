@@ -14,6 +14,7 @@ export const appLinks = {
   meetings: (): string => '/more/meetings',
   assistants: (): string => '/more/assistants',
   assisting: (userId: string): string => `/more/assisting/${userId}`,
+  sharedDetails: (): string => '/more/shared-details',
   updates: (): string => '/updates',
   announcement: (id: string): string => `/updates/post/${id}`,
 };

@@ -5,7 +5,7 @@ import type { Tx } from '../../types/database';
 import { takeLock } from './meta';
 
 /** Short lists that organisers put in order. */
-type Arranged = 'essentials' | 'floors';
+type Arranged = 'essentials' | 'floors' | 'partners';
 
 async function lockedRows(tx: Tx, table: Arranged): Promise<{ id: string; order: number }[]> {
   await takeLock(tx, table);

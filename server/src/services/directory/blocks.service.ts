@@ -22,6 +22,7 @@ import { lockPeople } from './persons.service';
 import { visibleAmong } from './visibility.service';
 import { onBlocked } from './directory.extension-points';
 import { STAND_IN_NAMES } from '@core/types/stand-in-names';
+import { blockedEitherWay } from './directory.queries';
 
 const notYourself = (): Error => invalid(phrase('refusal.yourself'));
 
@@ -57,6 +58,9 @@ export async function getReachable(
 
 export const requireNoBlockBetween = async (db: Db, mine: string, theirs: string): Promise<void> =>
   requireNotBlocked(await selectBlocksBetween(db, mine, theirs));
+/** The ids of the users who blocked this person, or whom they blocked. */
+export const blockedWith = async (db: Db, { email }: Pick<Actor, 'email'>): Promise<Set<string>> =>
+  new Set((await blockedEitherWay(db, email).execute()).map(({ id }) => id));
 
 export const listBlocked = async (db: Db, { email }: Pick<Actor, 'email'>): Promise<BlockedPerson[]> =>
   (await selectBlocked(db, email)).flatMap(({ id, displayName, createdAt }) =>

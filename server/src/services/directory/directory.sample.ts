@@ -5,6 +5,7 @@ import type { SampleForum, SamplePerson } from '../../types/sample';
 import { insertConnection } from './connections.queries';
 import { indexPeople } from './directory.service';
 import { insertReport } from './reports.queries';
+import { addSampleDetails } from '../account/details.sample';
 
 const CONNECTED = 7;
 const INCOMING = 2;
@@ -18,6 +19,7 @@ export function addSampleConnections(ctx: Context, sample: SampleForum): Promise
   const other = (index: number): SamplePerson => others[index % others.length] as SamplePerson;
 
   return ctx.write(async (tx) => {
+    await addSampleDetails(tx, sample);
     await indexPeople(
       ctx,
       tx,

@@ -202,6 +202,17 @@ export const TABLE_CLASSES: TableClasses = {
     ofAccount('email', listed('attendance', 'sessionId', 'at', 'undone', 'objection'), { holds: 'email' }),
   ),
 
+  // Partners
+  partnerStaff: personal(
+    ofRegistration('registrationId', shaped('partnerStaff'), SET_BY_ORGANISERS, { holds: 'registrationId' }),
+  ),
+  partnerVisits: personal(ofAccount('userId', listed('partnerVisits', 'partnerId'))),
+  leadNotes: personal(
+    ofAccount('userId', shaped('partnerNotesAboutMe')),
+    ofAccount('authorId', listed('leadNotes', 'text', 'createdAt')),
+  ),
+  leads: personal(ofAccount('userId', shaped('sharedWithPartners'))),
+
   // Mail and pushes
   pushQueues: personal(
     ofAccount('userId', IN_TRANSIT),
@@ -242,6 +253,8 @@ export const TABLE_CLASSES: TableClasses = {
   meetingRules: 'impersonal',
   meta: 'impersonal',
   migrations: 'impersonal',
+  partners: 'impersonal',
+  partnerSessions: 'impersonal',
   polls: 'impersonal',
   pushSubjects: 'impersonal',
   restrictedSpeakers: 'impersonal',
