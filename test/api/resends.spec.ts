@@ -37,6 +37,7 @@ it('the table holds every resendable call, and every create is resendable or har
     'POST /connections',
     'POST /me/calendar-feed',
     'POST /setup',
+    'POST /sources',
   ]);
 });
 
