@@ -56,6 +56,11 @@
         {{ 'people.decline' | t }}
       </ion-button>
     }
+    @if (group() === 'upcoming' && !one.forUserId && one.person; as person) {
+      <ion-button fill="outline" size="small" [appLink]="'messages/' + person.id">{{
+        'messages.write' | t
+      }}</ion-button>
+    }
     <ion-button fill="clear" size="small" [disabled]="disabled()" (click)="actions.propose(one)">
       {{ 'myMeetings.propose' | t }}
     </ion-button>

@@ -4,6 +4,7 @@ import { t } from '../../lib/i18n/wording';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
 import { Button } from '../../lib/ui/button.directive';
+import { LinkDirective } from '../../lib/ui/link.directive';
 import type { Meeting } from '../../types/meeting';
 import { groupOf, statusOf } from '../../utils/meetings/meeting-groups';
 import { ReportOrBlockComponent } from '../safety/report-or-block.component';
@@ -15,7 +16,7 @@ import { MeetingRowComponent } from './meeting-row.component';
 @Component({
   selector: 'app-meeting-card',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  imports: [Button, MeetingRowComponent, ReportOrBlockComponent, TPipe],
+  imports: [Button, LinkDirective, MeetingRowComponent, ReportOrBlockComponent, TPipe],
   host: { role: 'article', '[attr.aria-label]': 'label()' },
   templateUrl: './meeting-card.component.html',
   styleUrl: './meeting-card.component.css',

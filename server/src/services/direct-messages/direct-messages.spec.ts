@@ -95,10 +95,11 @@ it('pushes once for unread messages, without text or name, and not for read ones
   expect(await pushed()).toBe(first);
 });
 
-it('reaches no third person or organiser until it is reported, is exported, and goes with the account', async () => {
-  const [{ ana, ben }, [cy]] = [await pair(), await people(1)];
+it('reaches no third person, assistant or organiser until it is reported, is exported, and goes with the account', async () => {
+  const [{ ana, ben }, [cy, assistant]] = [await pair(), await people(2)];
   await connect(cy, ana);
-  const outsiders = [cy, forum.organiser];
+  await ana.call('POST /assistants', { body: { userId: assistant.id } });
+  const outsiders = [cy, assistant, forum.organiser];
   const sockets = await Promise.all(outsiders.map((person) => person.connect()));
   await write(ana, ben, 'Zyzzyva one');
   await write(ben, ana, 'Zyzzyva two');
@@ -113,6 +114,9 @@ it('reaches no third person or organiser until it is reported, is exported, and 
     ];
     expect(JSON.stringify([answers, await forum.pushesTo(person)])).not.toContain('Zyzzyva');
   }
+  const acting = { query: { forUserId: ana.id, withUserId: ben.id } };
+  for (const key of ['GET /conversations', 'GET /direct-messages'] as const)
+    expect(JSON.stringify((await assistant.try(key, acting)).body)).not.toContain('Zyzzyva');
   const log = await forum.organiser.call('GET /log');
   expect(JSON.stringify([log, sockets.map(({ received }) => received), forum.mail.received])).not.toContain(
     'Zyzzyva',
