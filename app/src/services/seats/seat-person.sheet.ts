@@ -7,7 +7,6 @@ import { Dialogs } from '../../lib/ui/dialogs';
 import { LoadStateComponent } from '../../lib/ui/load-state.component';
 import { RowDirective } from '../../lib/ui/row.directive';
 import { SearchComponent } from '../../lib/ui/search.component';
-import { Sheets } from '../../lib/ui/sheets';
 
 /** Finds someone who has signed in, and seats them. */
 @Component({
@@ -21,7 +20,12 @@ import { Sheets } from '../../lib/ui/sheets';
     @if (people.value(); as found) {
       @for (person of found.items; track person.id) {
         <div [appRow]="person">
-          <button type="button" class="row" (click)="seat(person.email)">
+          <button
+            type="button"
+            class="row"
+            [disabled]="chosen().includes(person.email)"
+            (click)="seat(person.email)"
+          >
             <span class="row-main">
               <span class="row-title"
                 ><bdi>{{ person.name ?? person.email }}</bdi></span
@@ -30,6 +34,9 @@ import { Sheets } from '../../lib/ui/sheets';
                 ><bdi>{{ person.email }}</bdi></span
               >
             </span>
+            @if (chosen().includes(person.email)) {
+              <span class="badge go">{{ 'seatBadge.seated' | t }}</span>
+            }
           </button>
         </div>
       } @empty {
@@ -45,9 +52,9 @@ export class SeatPersonSheet {
 
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
-  private readonly sheets = inject(Sheets);
-  private sending = false;
 
+  /** Those seated from this sheet, which stays open for the next person. */
+  protected readonly chosen = signal<readonly string[]>([]);
   protected readonly query = signal('');
   protected readonly people = loader(
     () => this.api.call('GET /desk/people', { query: { q: this.query().trim(), filter: 'signed-in' } }),
@@ -55,12 +62,12 @@ export class SeatPersonSheet {
   );
 
   protected async seat(email: string): Promise<void> {
-    if (this.sending) return;
-    this.sending = true;
+    if (this.chosen().includes(email)) return;
+    this.chosen.update((emails) => [...emails, email]);
     const request = this.api.call('PUT /sessions/:id/seats/:email', {
       params: { id: this.sessionId(), email },
     });
-    if (await this.dialogs.attempt(request, t('seatAdmin.added'))) await this.sheets.close();
-    this.sending = false;
+    if (await this.dialogs.attempt(request, t('seatAdmin.added'))) return;
+    this.chosen.update((emails) => emails.filter((other) => other !== email));
   }
 }
