@@ -5,7 +5,13 @@ import { button, field, FORMS, openForm, storedDrafts } from './support/edit-for
 import { expect, test } from './support/fixtures';
 
 /** Forms that edit nothing stored, and have no text worth keeping. */
-const NOT_EDITS = ['erasure.page', 'setup.page', 'sign-in-code.component', 'sign-in-email.component'];
+const NOT_EDITS = [
+  'staff-list.component',
+  'erasure.page',
+  'setup.page',
+  'sign-in-code.component',
+  'sign-in-email.component',
+];
 
 // Each is an address, so that every field takes it.
 const [MINE, MINE_AGAIN, THEIRS] = ['mine@example.org', 'again@example.org', 'theirs@example.org'];

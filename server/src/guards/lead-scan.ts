@@ -13,7 +13,7 @@ export interface ScanFacts {
 }
 
 /** A block answers like a decline, so that it cannot be told from one. */
-export function requireMayAsk({ lead, scannedAt, isColleague, outOfReach }: ScanFacts): void {
+export function requireScannable({ lead, scannedAt, isColleague, outOfReach }: ScanFacts): void {
   if (isColleague) throw conflict('own_staff', phrase('partnerRefusal.ownStaff'));
   const declinedLately = lead?.state === 'declined' && scannedAt < lead.at + PARTNER_LIMITS.waitAfterDecline;
   if (declinedLately || outOfReach) throw conflict('not_sharing', phrase('partnerRefusal.notSharing'));

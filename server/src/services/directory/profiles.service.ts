@@ -16,11 +16,19 @@ import { localeOfAddress } from '../mail/mail.service';
 import { selectBlocksBetween } from './blocks.queries';
 import { selectBetween } from './connections.queries';
 import { takesMeetingsFrom } from './directory.extension-points';
-import { asSeenIn, getPerson, toCard, type SeenPerson } from './persons.service';
+import { asSeenIn, getPerson, toCard, type PersonRow, type SeenPerson } from './persons.service';
 import { visibleAmong } from './visibility.service';
 import { onList } from '@core/utils/text/interests';
 import { readDetails } from '../../utils/account/details-columns';
 import { badgesOf } from '../groups/groups.service';
+
+/** By the person's own switch and the organisers' rules. It does not look at blocks. */
+export async function takesMeetings(ctx: Context, asker: Actor, person: PersonRow): Promise<boolean> {
+  const answers = await Promise.all(
+    takesMeetingsFrom.handlers(ctx).map((ask) => ask(ctx.db, asker.id, person)),
+  );
+  return answers.every(Boolean);
+}
 
 /** A hidden person answers exactly as one who does not exist. */
 export async function getProfile(ctx: Context, actor: Actor, id: string): Promise<PersonProfile> {
@@ -37,9 +45,6 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
   const reachable = !isMe && !blocks.byMe && !blocks.byThem && person.suspendedAt === null;
   const [seen] = (await asSeenIn(ctx.db, await viewOf(ctx, actor), [person])) as [SeenPerson];
   const details = readDetails(person);
-  const takesMeetings = await Promise.all(
-    takesMeetingsFrom.handlers(ctx).map((ask) => ask(ctx.db, actor.id, person)),
-  );
   return {
     ...toCard(seen),
     bio: person.bio,
@@ -50,7 +55,7 @@ export async function getProfile(ctx: Context, actor: Actor, id: string): Promis
     email: isMe || shared || isOrganiser(actor) ? person.email : undefined,
     blocked: blocks.byMe,
     acceptsConnections: reachable,
-    acceptsMeetings: reachable && takesMeetings.every(Boolean),
+    acceptsMeetings: reachable && (await takesMeetings(ctx, actor, person)),
     connectAgainAt: wait > 0 ? toIso(now + wait) : null,
   };
 }

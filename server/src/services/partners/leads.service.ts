@@ -4,7 +4,7 @@ import { id as anyId } from '@core/types/fields';
 import { PARTNER_LIMITS } from '@core/types/limits/partners';
 import { phrase } from '@core/types/messages/phrase';
 import { appLinks } from '@core/utils/access/app-links';
-import { requireMayAsk } from '../../guards/lead-scan';
+import { requireScannable } from '../../guards/lead-scan';
 import { newId } from '../../lib/crypto/ids';
 import type { Context } from '../../lib/runtime/context';
 import type { Actor } from '../../types/actor';
@@ -128,7 +128,7 @@ export function scanLead(
     await lockPartner(tx, partnerId);
     const person = await getPerson(tx, userId);
     const before = await queries.selectLeadOfPair(tx, partnerId, userId);
-    requireMayAsk({
+    requireScannable({
       lead: before,
       scannedAt: Math.min(at ?? Infinity, ctx.clock.now()),
       isColleague: (await selectStaffOf(tx, person.registrationId)).includes(partnerId),

@@ -111,6 +111,8 @@ it('shows of a scan only what the directory would, until the person agrees', asy
 it('keeps leads and notes from everyone but the staff, and gives them to the person in their export', async () => {
   const [{ staff, colleague, partner }, rival] = [await booth(), await booth()];
   const [person, assistant] = [await scene.person(), await scene.person()];
+  for (const principal of [staff, person])
+    await principal.call('POST /assistants', { body: { userId: assistant.id } });
   const outsiders = [scene.owner, scene.host, rival.staff, assistant];
   const sockets = await Promise.all(outsiders.map((outsider) => outsider.connect()));
   const lead = await scanBadge(staff, partner, person, 'Plantednote');

@@ -9,6 +9,7 @@ import type { PartnerRow } from '../../types/tables/partners';
 import { recordAction } from '../audit/audit.service';
 import { blockedWith } from '../directory/blocks.service';
 import { asSeenIn, readPersons, toCard } from '../directory/persons.service';
+import { takesMeetings } from '../directory/profiles.service';
 import { visibleAmong } from '../directory/visibility.service';
 import { viewOf } from '../programme/visibility.service';
 import { selectPartners, updatePartner } from './partners.queries';
@@ -55,10 +56,13 @@ export async function listStaffCards(ctx: Context, actor: Actor, partnerId: stri
   const shown = staff.filter(
     ({ id, suspendedAt }) => visible.has(id) && !blocked.has(id) && suspendedAt === null,
   );
-  return (await asSeenIn(ctx.db, await viewOf(ctx, actor), shown)).map((person) => ({
-    ...toCard(person),
-    acceptsMeetings: person.id !== actor.id && person.meetingsEnabled === 1,
-  }));
+  const people = await asSeenIn(ctx.db, await viewOf(ctx, actor), shown);
+  return Promise.all(
+    people.map(async (person) => ({
+      ...toCard(person),
+      acceptsMeetings: person.id !== actor.id && (await takesMeetings(ctx, actor, person)),
+    })),
+  );
 }
 
 export async function listStaff(db: Db, partnerId: string): Promise<StaffMember[]> {
