@@ -65,8 +65,11 @@ test('an assistant arranges a meeting at a table, and the host sees it without t
   await expect(hosts.locator('#print-copy')).toContainText('Amara Diallo');
   for (const page of [hosts, aides]) await expect(page.locator('body')).not.toContainText('tariffs');
 
+  await aides.getByRole('tab', { name: 'Their day' }).click();
+  await expect(aides.getByText('Meeting with Ben Okafor')).toBeVisible();
+
   await button(guests, 'Revoke Jonas Aide').click();
-  await expect(aides.getByRole('article')).toHaveCount(0);
+  await expect(aides.getByText('Meeting with Ben Okafor')).toHaveCount(0);
   await guests.goto('/more/meetings');
   await expect(card(guests, 'Upcoming')).toContainText('Requested for you by Jonas Aide.');
 

@@ -198,7 +198,7 @@ const takingPart: Record<string, RowCase> = {
   'Decline a meeting as an assistant': {
     lists: ['assisting.page meeting', 'assisting.page section'],
     add: fromSomeone(async (scene, from) => {
-      await scene.moderator.call('POST /assistants', { body: { userId: scene.host.id } });
+      await scene.moderator.call('POST /assistants', { body: { userId: scene.owner.id } });
       return from.call('POST /meetings', { body: { ...scene.freeSlot(), inviteeId: scene.moderator.id } });
     }),
     screen: (scene) => [`/more/assisting/${scene.moderator.id}`],
@@ -206,26 +206,16 @@ const takingPart: Record<string, RowCase> = {
   },
   'Revoke an assistant': {
     lists: ['assistants.page assistant', 'assistants.page person'],
-    add: fromSomeone((scene, { id }) => scene.host.call('POST /assistants', { body: { userId: id } })),
-    ...{ screen: at('/more/assistants'), control: /^Revoke/, does: /assistants/ },
-  },
-  "Revoke a guest's assistant": {
-    lists: ['desk-assistants.component assistant'],
     add: fromSomeone((scene, { id }) => scene.owner.call('POST /assistants', { body: { userId: id } })),
-    ...{ screen: (scene) => [`/manage/guest/${scene.owner.id}`], control: /^Revoke/, does: 'opens' },
+    ...{ screen: at('/more/assistants'), control: /^Revoke/, does: /assistants/ },
   },
   'Remove an unavailable time': {
     lists: ['unavailable.page time'],
     add: (scene) =>
-      scene.host.call('POST /unavailable-times', {
+      scene.owner.call('POST /unavailable-times', {
         body: { start: scene.freeSlot().start, end: '2027-05-05T18:00:00Z' },
       }),
     ...{ screen: at('/more/unavailable'), control: /^Remove/, does: /unavailable-times/ },
-  },
-  "Open a group's meeting rule": {
-    lists: ['meeting-rules.component rule'],
-    add: (scene, name) => scene.add('POST /groups', { name }),
-    ...{ screen: at('/manage/meeting-areas'), control: /^Row/, does: 'opens' },
   },
   Unblock: {
     lists: ['privacy.page person'],
@@ -276,6 +266,16 @@ const manage: Record<string, RowCase> = {
     add: seated,
     screen: ({ sessionId }) => [`/agenda/seats/${sessionId}`, 'Seat someone'],
     ...{ control: /^Row \d/, does: /^PUT .*seats/ },
+  },
+  "Revoke a guest's assistant": {
+    lists: ['desk-assistants.component assistant'],
+    add: fromSomeone((scene, { id }) => scene.owner.call('POST /assistants', { body: { userId: id } })),
+    ...{ screen: (scene) => [`/manage/guest/${scene.owner.id}`], control: /^Revoke/, does: 'opens' },
+  },
+  "Open a group's meeting rule": {
+    lists: ['meeting-rules.component rule'],
+    add: (scene, name) => scene.add('POST /groups', { name }),
+    ...{ screen: at('/manage/meeting-areas'), control: /^Row/, does: 'opens' },
   },
   'Dismiss a report': {
     lists: ['reports.page open'],

@@ -25,7 +25,7 @@ import { GroupPickerComponent } from '../groups/group-picker.component';
   template: `
     <form class="stack pad" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field [hint]="'areas.restrictHint' | t">
-        <ion-checkbox labelPlacement="end" formControlName="restricted">{{
+        <ion-checkbox label-placement="end" formControlName="restricted">{{
           'areas.restrict' | t
         }}</ion-checkbox>
       </app-field>

@@ -51,12 +51,12 @@ import { DeskAssistantsComponent } from '../assistants/desk-assistants.component
               <input dir="auto" autocomplete="off" formControlName="organisation" />
             </app-field>
             <app-field>
-              <ion-checkbox labelPlacement="end" formControlName="directoryVisible">{{
+              <ion-checkbox label-placement="end" formControlName="directoryVisible">{{
                 'guest.listed' | t
               }}</ion-checkbox>
             </app-field>
             <app-field>
-              <ion-checkbox labelPlacement="end" formControlName="meetingsEnabled">{{
+              <ion-checkbox label-placement="end" formControlName="meetingsEnabled">{{
                 'guest.takesMeetings' | t
               }}</ion-checkbox>
             </app-field>
