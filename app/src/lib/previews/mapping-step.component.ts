@@ -7,6 +7,8 @@ import { t } from '../i18n/wording';
 import { MappedColumnsComponent } from './mapped-columns.component';
 import { MappingQuestionComponent } from './mapping-question.component';
 
+const MOST_LISTED_UNASKED = 12;
+
 /** How a file was read, for both importers: its open questions, its sheets, and the field that each column fills. */
 @Component({
   selector: 'app-mapping-step',
@@ -15,9 +17,9 @@ import { MappingQuestionComponent } from './mapping-question.component';
   template: `
     @let file = understood();
     @if (file.needs || file.remembered || file.questions.length) {
-      <div class="stack pad">
+      <div class="stack pad" [attr.data-landing]="file.needs || file.questions.length ? '' : null">
         @if (file.needs) {
-          <div role="status" data-landing>
+          <div role="status">
             <h2 class="title">{{ 'mappingStep.needsYou' | t }}</h2>
             <p class="muted">{{ file.needs }}</p>
           </div>
@@ -118,13 +120,17 @@ export class MappingStepComponent {
     const total = this.columns().length;
     return t('mappingStep.summary', { used: total - this.unused().length, total });
   });
-  /** The columns are listed from the start where values would be dropped, or a choice is needed. */
+  /** The columns are listed from the start where a choice is needed, or a narrow table has values that are not used. */
   protected readonly open = linkedSignal<UnderstoodFile, boolean>({
     source: this.understood,
     computation: ({ needs, tables }, previous) =>
       needs !== null ||
       (previous?.value ??
-        tables.some(({ columns }) => columns.some(({ field, examples }) => !field && examples.length > 0))),
+        tables.some(
+          ({ columns }) =>
+            columns.length <= MOST_LISTED_UNASKED &&
+            columns.some(({ field, examples }) => !field && examples.length > 0),
+        )),
   });
 
   protected answer(id: string, value: string): void {

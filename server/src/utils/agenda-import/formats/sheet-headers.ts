@@ -62,6 +62,7 @@ const SYNONYMS = {
   cancelled: names('cancelled, canceled'),
 } satisfies Partial<HeaderSynonyms<SheetField>>;
 
+const KNOWN = new Set(Object.values(SYNONYMS).flat().map(headerKey));
 const SPEAKER =
   /^(co)?(speaker|presenter|moderator|panell?ist|facilitator|chair|host|artist|author|person|who|presentedby|referent|referenten|referentin|referentinnen|sprecher|vortragende|intervenant|ponente|relatore|spreker|prelegent|prelegenci|докладчик|المتحدث|المتحدثون|演讲嘉宾|演讲者)s?\d?(names?)?\d?$/;
 const CHAIR = /^(co)?(moderator|chair|host)/;
@@ -76,8 +77,7 @@ const languageNames = new Intl.DisplayNames('en', { type: 'language', fallback: 
 function bareName(header: string): string {
   const name = header.slice(0, 200).replace(HINT, '');
   const [firstLine = ''] = name.split('\n');
-  const isKnown = (text: string): boolean =>
-    SPEAKER.test(headerKey(text)) || Object.keys(matchColumns([text], SYNONYMS)).length > 0;
+  const isKnown = (text: string): boolean => SPEAKER.test(headerKey(text)) || KNOWN.has(headerKey(text));
   const spellings = [name, name.replace(FORMAT_OR_ZONE, ''), firstLine];
   return spellings.map((text) => text.replace(/^(?:speakers|presenters?)\b/i, 'speaker')).find(isKnown) ?? '';
 }
