@@ -39,7 +39,7 @@ test('an organiser restricts a session to a group, and phones follow who is in i
   });
 
   await test.step('restrict a session', async () => {
-    await desk.goto(new URL(`/manage/sessions/${id}`, groupPage).href);
+    await desk.goto(new URL(`/manage/edit-session/${id}`, groupPage).href);
     await desk
       .getByRole('group', { name: 'Only for these groups' })
       .getByRole('button', { name: 'Press' })

@@ -9,7 +9,7 @@ test('pages keep their line breaks and their order, and devices get only what ch
 
   await organiser.call('PUT /essentials/order', { body: { ids: [wifi.id, 'gone', food.id] } });
   expect(await organiser.call('GET /essentials')).toEqual([
-    { id: wifi.id, title: 'Wi-Fi', body: 'One\n\n<b>Two</b>', order: 0 },
+    { id: wifi.id, title: 'Wi-Fi', body: 'One\n\n<b>Two</b>', order: 0, groupIds: [] },
     { ...food, order: 1 },
     { ...travel, order: 2 },
   ]);

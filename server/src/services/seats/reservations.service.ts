@@ -11,11 +11,11 @@ import { groupBy } from '../../utils/collections/group-by';
 import { getForum } from '../forum/forum.service';
 import { lockAgenda } from '../programme/agenda-access.service';
 import { admitted } from '../programme/audience.service';
-import { requireSeen, viewOf } from '../programme/visibility.service';
+import { canSee, requireSeen, viewOf } from '../programme/visibility.service';
 import { selectHeldSeats } from './held-seats.queries';
 import { selectSuspended } from './holders.queries';
 import { markChanged, withPosition } from './seat-counts.service';
-import { selectBookings, selectSeatsOf, selectVisibleSeats, upsertSeats } from './seats.queries';
+import { selectBookings, selectOwnSeats, selectSeatsOf, upsertSeats } from './seats.queries';
 import { releaseSeats, usersOf } from './waiting-list.service';
 
 /** `position` is set for someone who has just joined the list. `changed` is false for a repeated request. */
@@ -138,6 +138,7 @@ export async function giveUpSeat(ctx: Context, actor: Actor, sessionId: string):
 }
 
 export async function listSeats(ctx: Context, actor: Actor): Promise<Seat[]> {
-  const rows = await selectVisibleSeats(ctx.db, [actor.id], await viewOf(ctx, actor));
+  const [view, seats] = await Promise.all([viewOf(ctx, actor), selectOwnSeats(ctx.db, [actor.id])]);
+  const rows = seats.filter(({ sessionId }) => canSee(view, sessionId));
   return Promise.all(rows.map((row) => withPosition(ctx, row)));
 }

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
+import { batchedRead } from '../../lib/db/batched-read';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { Booking, HeldSeat, SeatKey } from '../../types/seats';
 import type { SeatRow } from '../../types/tables/seats';
-import { batchedReadInView } from '../programme/view-reads.service';
-import { visibleSessions } from '../programme/visibility.service';
 
 /** In order of start. */
 export async function selectBookings(db: Db, ids: string[]): Promise<Booking[]> {
@@ -36,14 +35,10 @@ export const selectSeatsIn = (db: Db, sessionIds: string[]): Promise<SeatRow[]> 
 export const selectSeatsOf = (db: Db, userIds: string[]): Promise<SeatRow[]> =>
   inChunks(userIds, (chunk) => db.selectFrom('seats').selectAll().where('userId', 'in', chunk).execute());
 
-export const selectVisibleSeats = batchedReadInView(
-  (db, userIds, view) =>
-    visibleSessions(db, view)
-      .innerJoin('seats', 'seats.sessionId', 'sessions.id')
-      .selectAll('seats')
-      .where('seats.userId', 'in', userIds)
-      .orderBy('seats.sessionId')
-      .execute(),
+/** Those in hidden sessions are among them. Everyone who asks at once shares the query. */
+export const selectOwnSeats = batchedRead(
+  (db, userIds) =>
+    db.selectFrom('seats').selectAll().where('userId', 'in', userIds).orderBy('sessionId').execute(),
   ({ userId }) => [userId],
 );
 
