@@ -64,7 +64,7 @@ import { TPipe } from '../i18n/t.pipe';
       display: flex;
       flex-wrap: wrap;
       gap: var(--s1) var(--s2);
-      padding-block: var(--s2);
+      padding: var(--s2) 0;
       list-style: none;
     }
     .examples li {

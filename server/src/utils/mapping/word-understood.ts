@@ -7,9 +7,11 @@ const MOST_NAMED = 40;
 
 /** What the mapping step shows, for a caller who reads only `notes`. */
 function remarksOn({ questions, sheets, tables, remembered }: Understood): Text[] {
-  const assumed = questions.flatMap(({ text, options, answer, answered }) => {
+  const assumed = questions.flatMap(({ id, text, options, answer, answered }) => {
     const label = options.find(({ value }) => value === answer)?.label;
-    return answered || !label ? [] : [phrase('mapping.assumed', { question: text, answer: label })];
+    // The next list with the same headers may have been saved on another computer.
+    const isSettled = answered && !(remembered && id === 'encoding');
+    return isSettled || !label ? [] : [phrase('mapping.assumed', { question: text, answer: label })];
   });
   const unusedSheets = sheets.filter(({ used }) => !used).map(({ name }) => name);
   const unusedColumns = tables
