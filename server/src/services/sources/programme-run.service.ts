@@ -15,6 +15,7 @@ import type { Run, RunResult, SourceRow } from '../../types/sources';
 import { importer } from '../../utils/sources/importer';
 import { describeChanges } from '../../utils/sources/run-changes';
 import { hostOf } from '../../utils/sources/source-address';
+import { withoutExportTime } from '../../utils/sources/without-export-time';
 import { importAgenda } from '../agenda-import/agenda-import.service';
 import { selectSources, updateSource } from './sources.queries';
 import { getSource } from './sources.service';
@@ -93,7 +94,9 @@ async function importFile(ctx: Context, run: Run, file: Upload, importId?: strin
 export async function runProgramme(ctx: Context, run: Run): Promise<RunResult> {
   const { source, signal } = run;
   const file = await fetchProgramme(ctx, source, signal);
-  const cursor = Buffer.from(await subtle.digest('SHA-256', file.bytes)).toString('base64url');
+  const cursor = Buffer.from(await subtle.digest('SHA-256', withoutExportTime(file.bytes))).toString(
+    'base64url',
+  );
   if (cursor === source.cursor) return {};
   return { ...(await importFile(ctx, run, file, source.importId ?? undefined)), cursor };
 }

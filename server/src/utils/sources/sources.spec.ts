@@ -4,6 +4,7 @@ import { isMuch } from '../../guards/unattended';
 import type { ShopTicket, TicketRow } from '../../types/sources';
 import { sourceAddress } from './source-address';
 import { planTicket } from './ticket-plan';
+import { withoutExportTime } from './without-export-time';
 
 const PRETIX = 'https://shop.example/api/v1/organizers/river/events/forum/';
 const EVENTBRITE = 'https://www.eventbriteapi.com/v3/events/123/';
@@ -50,3 +51,11 @@ it('leaves a ticket valid for its present holder alone, and writes nothing when 
     { seed: 1 },
   );
 });
+
+it.each([
+  ['<a><!-- Made at 10:00 --><b>Été</b></a>', '<a><b>Été</b></a>'],
+  ['BEGIN:VCALENDAR\r\nDTSTAMP:20270504T100000Z\r\nDTSTART:1', 'BEGIN:VCALENDAR\r\n\r\nDTSTART:1'],
+  ['Title\nOn <!-- comments -->', 'Title\nOn <!-- comments -->'],
+])('leaves only the time of export out of %j', (file, rest) =>
+  expect(withoutExportTime(Buffer.from(file)).toString()).toBe(rest),
+);
