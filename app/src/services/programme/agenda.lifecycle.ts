@@ -10,6 +10,7 @@ import type { Reminder } from '../../types/reminder';
 import { Agenda } from './agenda.service';
 import { Bookmarks } from './bookmarks.service';
 import { MySeats } from './my-seats.service';
+import { DescriptionSearch } from './description-search.service';
 import { Reminders } from '../reminders/reminders.service';
 
 /** With more portraits than this, a device saves only those of its bookmarked sessions. */
@@ -24,6 +25,7 @@ export class AgendaLifecycle implements Lifecycle {
     const seats = inject(MySeats);
     const navigation = inject(Navigation);
     agenda.descriptions();
+    inject(DescriptionSearch).prepare();
     agenda.bios();
     const images = inject(ImageCache);
     effect(() => {

@@ -6,7 +6,7 @@ import { Agenda } from './agenda.service';
 
 type Row = Collections['sessionTexts'];
 
-/** The work yields after this long, so that typing goes on meanwhile. */
+/** The work yields after this long, so that taps are answered meanwhile. */
 const SLICE_MS = 8;
 
 /** The saved descriptions, in every language, prepared for searching. Nothing is done before `prepare`. */

@@ -51,6 +51,15 @@ function timingOf(event: ICAL.Component, zones: CalendarZones, occurrence?: Cale
   return { start, end: daysOn(weeks * 7 + days) + ((hours * 60 + minutes) * 60 + seconds) * SECOND };
 }
 
+/** `CONFERENCE` is how to attend from afar (RFC 7986). An attachment that is embedded is no address, and is left out. */
+const linksOf = (event: ICAL.Component): RawEntry['links'] =>
+  Object.entries({ conference: 'stream', attach: 'web', url: 'web' }).flatMap(([name, kind]) =>
+    event.getAllProperties(name).flatMap((property) => {
+      const url = property.getFirstValue();
+      return typeof url === 'string' ? { url, kind } : [];
+    }),
+  );
+
 function entryOf(event: ICAL.Component, timing: Timing): RawEntry {
   const category = decodeHTMLStrict(textOf(event, 'categories'));
   const withheld =
@@ -64,6 +73,7 @@ function entryOf(event: ICAL.Component, timing: Timing): RawEntry {
     room: decodeHTMLStrict(textOf(event, 'location')),
     speakers: [],
     timing,
+    links: linksOf(event),
     cancelled: entryStatus(textOf(event, 'status')).cancelled,
     withheld,
   };
