@@ -23,13 +23,13 @@
       </app-field>
     </div>
     @if (!person() && anyPrinted()) {
-      <ion-checkbox labelPlacement="end" [formControl]="form.controls.onlyNew">{{
+      <ion-checkbox label-placement="end" [formControl]="form.controls.onlyNew">{{
         'badges.onlyNew' | t
       }}</ion-checkbox>
     }
     @if (anyPrinted() && !onlyNew()) {
       <app-field [hint]="'badges.replaceHint' | t">
-        <ion-checkbox labelPlacement="end" [formControl]="form.controls.replace">{{
+        <ion-checkbox label-placement="end" [formControl]="form.controls.replace">{{
           'badges.replace' | t
         }}</ion-checkbox>
       </app-field>
