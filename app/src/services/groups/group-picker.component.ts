@@ -42,6 +42,9 @@ import { Groups } from './groups.service';
       flex-wrap: wrap;
       gap: 6px;
     }
+    .meta {
+      margin-block-start: var(--s1);
+    }
     .chip {
       max-inline-size: 100%;
     }

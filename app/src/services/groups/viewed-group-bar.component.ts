@@ -24,12 +24,13 @@ import { Button } from '../../lib/ui/button.directive';
     app-root:has(> app-viewed-group-bar) {
       --viewed-group-bar: calc(3.5rem + env(safe-area-inset-top));
     }
-    app-root:has(> app-viewed-group-bar) ion-app {
+    app-root:has(> app-viewed-group-bar) ion-app.ion-page {
       --ion-safe-area-top: 0px;
       inset-block-start: var(--viewed-group-bar);
     }
     app-viewed-group-bar aside {
       position: fixed;
+      z-index: 1;
       inset-block-start: 0;
       inset-inline: 0;
       display: flex;
