@@ -59,6 +59,9 @@ defineCustomElement();
       padding-inline: calc(1.3125rem + 20px) var(--target);
       text-overflow: ellipsis;
     }
+    :host ::ng-deep ion-searchbar input:placeholder-shown {
+      padding-inline-end: var(--s2);
+    }
     :host ::ng-deep ion-searchbar input:focus-visible {
       outline: 2px solid var(--accent);
     }

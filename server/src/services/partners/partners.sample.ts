@@ -97,7 +97,7 @@ export async function addSamplePartners(ctx: Context, sample: SampleForum): Prom
         logoId: await storeImage(tx, logo),
         booth: hasBooth ? `A${order + 1}` : null,
         pin: hasBooth
-          ? JSON.stringify({ floorId: ground.id, x: 0.44 + order * 0.1, y: 0.86 - order * 0.15 })
+          ? JSON.stringify({ floorId: ground.id, x: order < 2 ? 0.44 : 0.6, y: 0.86 - order * 0.15 })
           : null,
       });
       await addStaff(tx, id, staff);
