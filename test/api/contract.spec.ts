@@ -311,5 +311,7 @@ it('publishes announcements, floors and essentials', async () => {
   await organiser.ok('POST', '/floors', { name: 'Ground' });
   await organiser.ok('POST', '/essentials', { title: 'Wi-Fi', body: 'Open' });
   expect(await cem.get('/floors')).toMatchObject([{ id, name: 'Ground', imageUrl: null, order: 0 }]);
-  expect(await cem.get('/essentials')).toEqual([{ id, title: 'Wi-Fi', body: 'Open', order: 0 }]);
+  expect(await cem.get('/essentials')).toEqual([
+    { id, title: 'Wi-Fi', body: 'Open', order: 0, groupIds: [] },
+  ]);
 });

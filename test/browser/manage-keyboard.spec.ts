@@ -71,7 +71,7 @@ test("an organiser's flows work by keyboard alone, and never drop the focus", as
       await press('Enter');
       await expect(titles.nth(place)).toHaveText('Wi-Fi');
     }
-    await expect(spoken).toHaveText('Now 4 of 6.');
+    await expect(spoken).toHaveText('Now 4 of 7.');
     await reach(button(page, 'Move Getting here up'), 'Enter', 'Shift+Tab');
     await expect(button(page, 'Move Getting here up')).toBeFocused();
     await page.reload();

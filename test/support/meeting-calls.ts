@@ -1,7 +1,7 @@
 // The valid calls of meeting areas, availability, prepared guests and assistants, by who may make them.
 import type { Person } from './forum';
 import { newAddress, type Scene } from './scene';
-import type { CallName, Prepare } from './valid-calls';
+import type { CallName, Prepare } from './call-types';
 
 type Calls = Partial<Record<CallName, Prepare>>;
 

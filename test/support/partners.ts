@@ -1,7 +1,7 @@
 import type { Input } from './client';
 import type { Person } from './forum';
 import { PICTURE, type Scene } from './scene';
-import type { Prepare } from './valid-calls';
+import type { Prepare } from './call-types';
 
 let serial = 0;
 

@@ -1,6 +1,6 @@
 import { PDF } from './agenda';
 import type { Scene } from './scene';
-import type { CallName, Prepare } from './valid-calls';
+import type { CallName, Prepare } from './call-types';
 
 type Calls = Partial<Record<CallName, Prepare>>;
 

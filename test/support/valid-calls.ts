@@ -1,4 +1,4 @@
-import type { ClientEventContract, Contract } from '@core/types/contract';
+import type { ClientEventContract } from '@core/types/contract';
 import type { Access } from '@core/types/endpoint';
 import { issueSetupLink } from '../../server/src/services/runtime/setup.service';
 import type { Input } from './client';
@@ -11,11 +11,9 @@ import { signInCookies } from './sign-in-cookies';
 import { linkOwnAddress, ownAddress } from './sources';
 import { signInParts } from './smtp';
 import { PARTNER_CALLS } from './partners';
+import type { CallName, Prepare } from './call-types';
 
-export type CallName = keyof Contract | keyof ClientEventContract;
-
-/** Prepares real objects, and gives input with which `caller` succeeds if they have the right. An event's payload is `body`. */
-export type Prepare = (scene: Scene, caller: Person) => Input | Promise<Input>;
+export type { CallName, Prepare };
 
 type Calls = Partial<Record<CallName, Prepare>>;
 type Make = (scene: Scene, caller: Person) => Promise<{ id: string }>;
