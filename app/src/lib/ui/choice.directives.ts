@@ -58,6 +58,7 @@ abstract class Choice<Detail> implements ControlValueAccessor, OnChanges {
   providers: [{ provide: NG_VALUE_ACCESSOR, useExisting: forwardRef(() => OnOffDirective), multi: true }],
 })
 export class OnOffDirective extends Choice<{ checked: boolean }> {
+  readonly labelPlacement = input<'start' | 'end'>();
   readonly checked = input<boolean | null>();
 
   protected readonly property = 'checked';
