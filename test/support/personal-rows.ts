@@ -38,6 +38,10 @@ const STEPS: Record<string, (filling: Filling) => Promise<unknown>> = {
   async pushes({ scene: { forum }, me }) {
     await forum.subscribe(me);
   },
+  async listMapping({ me }) {
+    const file = { name: 'list.csv', content: `email,notes\n${me.email},none\n` };
+    await me.call('POST /import/participants', { file, body: { mapping: { columns: { notes: null } } } });
+  },
   async sources({ scene: { forum }, me }) {
     await me.call('POST /api-keys', { body: { name: 'Registration' } });
     const shop = await new Pretix().start();

@@ -1,5 +1,5 @@
 import type { TableRow } from '@core/types/table';
-import { headerKey } from '../tables/read-table';
+import { headerKey } from '../tables/header-key';
 import { oneLine, shortened } from '../text/storable-text';
 
 const EXAMPLES = { shown: 3, length: 80, triedValues: 50 };

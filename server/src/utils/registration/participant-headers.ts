@@ -5,7 +5,8 @@ import { foldText } from '@core/utils/text/fold-text';
 import type { ColumnFields } from '../../types/import-mapping';
 import { wordingFor } from '../i18n/wording-for';
 import { filledIn } from '../mapping/describe-columns';
-import { headerKey, type HeaderSynonyms, matchColumns, names } from '../tables/read-table';
+import { headerKey } from '../tables/header-key';
+import { type HeaderSynonyms, matchColumns, names } from '../tables/read-table';
 
 const SYNONYMS: HeaderSynonyms<Exclude<ParticipantField, 'buyerEmail'>> = {
   email: names(

@@ -9,7 +9,8 @@ import type { ListedPerson, ParticipantTable } from '../../types/participant-lis
 import { toDetailsColumns } from '../account/details-columns';
 import { wordingFor } from '../i18n/wording-for';
 import { excerptOf } from '../mapping/describe-columns';
-import { cellAt, columnsOf, headerKey } from '../tables/read-table';
+import { headerKey } from '../tables/header-key';
+import { cellAt, columnsOf } from '../tables/read-table';
 import { withoutAddress } from '../text/public-name';
 import { oneLine, shortened } from '../text/storable-text';
 import { FIELD_LABELS } from './participant-fields';

@@ -1,4 +1,4 @@
-import { headerKey } from '../tables/read-table';
+import { headerKey } from '../tables/header-key';
 
 /** `cancelled` had a place and lost it; `unconfirmed` has none yet; `unknown` is a word of the organiser's own. */
 export type TicketStatus = 'valid' | 'cancelled' | 'unconfirmed' | 'unknown';

@@ -1,9 +1,9 @@
 import type { TableRow } from '@core/types/table';
-import { foldText } from '@core/utils/text/fold-text';
 import { parseCsv } from '@core/utils/tables/parse-csv';
 import type { ColumnFields, Sheet } from '../../types/import-mapping';
 import type { MappingStep } from '../mapping/mapping-step';
 import { decodeText } from '../text/decode-text';
+import { headerKey } from './header-key';
 
 /** The headers that each field goes by, best first. */
 export type HeaderSynonyms<Field extends string> = Record<Field, readonly string[]>;
@@ -23,10 +23,6 @@ export async function readSheets(bytes: Uint8Array, step: MappingStep): Promise<
   const { readWorkbook } = await import('./read-workbook');
   return readWorkbook(bytes);
 }
-
-/** A header without case, accents, spaces or punctuation: `E-Mail Address` is `emailaddress`. */
-export const headerKey = (header: string): string =>
-  foldText(header.slice(0, 200)).replace(/[^\p{L}\p{N}]/gu, '');
 
 const synonymKeys = new Map<string, string>();
 

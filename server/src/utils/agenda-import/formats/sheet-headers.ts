@@ -1,7 +1,8 @@
 import { MOST_LANGUAGES } from '@core/types/translations';
 import { matchLocale } from '@core/utils/i18n/own-texts';
 import type { ColumnFields } from '../../../types/import-mapping';
-import { headerKey, type HeaderSynonyms, matchColumns, names } from '../../tables/read-table';
+import { headerKey } from '../../tables/header-key';
+import { type HeaderSynonyms, matchColumns, names } from '../../tables/read-table';
 import { type SheetField, TRANSLATED } from './sheet-fields';
 
 /** Ours first, then Sched's, pretalx's and Sessionize's, then what people type. A column goes to the first field that names it. */
