@@ -4,7 +4,7 @@ import { contract } from '@core/types/contract';
 import type { Endpoint } from '@core/types/endpoint';
 import type { Person } from '../support/forum';
 import { joined, review } from '../support/live';
-import { invite, listMeetingPoints, MEETING_FORUM, on } from '../support/meetings';
+import { at, invite, listMeetingPoints, MEETING_FORUM, on } from '../support/meetings';
 import { resendableCalls, type SendName, SENDS, type SendScene, sendScene, textsFor } from '../support/sends';
 import { useForum } from '../support/use-forum';
 
@@ -32,13 +32,36 @@ it('the table holds every resendable call, and every create is resendable or har
   );
   expect(others.map(([name]) => name).sort()).toEqual([
     // Each of these replaces or finds the one before.
+    'POST /assistants',
     'POST /auth/codes',
     'POST /auth/link',
     'POST /connections',
+    'POST /desk/people/:id/assistants',
     'POST /me/calendar-feed',
     'POST /setup',
     'POST /sources',
+    'POST /unavailable-times',
   ]);
+});
+
+it('naming an assistant or marking a time again finds the first, and mails and logs nothing more', async () => {
+  const { organiser } = forum;
+  const [guest, aide, deputy] = [await forum.addPerson(), await forum.addPerson(), await forum.addPerson()];
+  const calls = [
+    () => guest.call('POST /assistants', { body: { userId: aide.id } }),
+    () => organiser.call('POST /desk/people/:id/assistants', on(guest, { email: deputy.email })),
+    () => guest.call('POST /unavailable-times', { body: { start: at('18:00'), end: at('19:00') } }),
+  ];
+  for (const call of calls) {
+    const [first, racing] = await Promise.all([call(), call()]);
+    expect([racing, await call()]).toEqual([first, first]);
+  }
+  expect((await guest.call('GET /assistants')).assistants).toHaveLength(2);
+  expect(await guest.call('GET /unavailable-times')).toHaveLength(1);
+  expect(JSON.stringify(await organiser.call('GET /log')).match(/assistant\.named/g)).toHaveLength(1);
+  await forum.ctx.outbox.flush();
+  const mails = forum.mail.received.map((mail) => JSON.stringify(mail));
+  expect(mails.filter((mail) => mail.includes(guest.email) && mail.includes('assistant'))).toHaveLength(2);
 });
 
 describe.each(Object.keys(SENDS) as SendName[])('%s', (name) => {

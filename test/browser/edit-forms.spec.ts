@@ -13,6 +13,9 @@ const NOT_EDITS = [
   'sign-in-email.component',
 ];
 
+/** Forms of lists and boxes alone, which have no typed text for the table's tests to fill in. */
+const CHOICES_ONLY = ['meeting-rule.sheet', 'unavailable.page'];
+
 // Each is an address, so that every field takes it.
 const [MINE, MINE_AGAIN, THEIRS] = ['mine@example.org', 'again@example.org', 'theirs@example.org'];
 
@@ -30,8 +33,13 @@ test('the table holds every form', () => {
   expect(FORMS.filter(({ edits }) => edits)).toHaveLength(editing.length);
   const others = sources
     .filter(({ text }) => /\bsubmission\(\{/.test(text))
-    .map(({ file }) => file.replace(/^.*\/|\.ts$/g, ''));
-  expect(others.filter((file) => !NOT_EDITS.includes(file))).toEqual([]);
+    .map(({ file, text }) => ({ name: file.replace(/^.*\/|\.ts$/g, ''), text }))
+    .filter(({ name }) => !NOT_EDITS.includes(name));
+  expect(others.map(({ name }) => name).sort()).toEqual(CHOICES_ONLY);
+  for (const { name, text } of others) {
+    expect(text, name).not.toMatch(/<(ion-)?(input|textarea)\b|templateUrl/);
+    if (/'(PATCH|PUT) /.test(text)) expect(text, name).toMatch(/\bbase: /);
+  }
 });
 
 /** Saves, with `meanwhile` done after the request has left the form, so that only the server can settle it. */
