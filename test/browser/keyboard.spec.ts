@@ -89,10 +89,12 @@ test('the main flows work by keyboard alone, and the focus follows screens and s
     await switchTo(page, 'More');
     await reach(link(/^My meetings/), 'Enter');
     await expect(title(page, 'My meetings')).toBeFocused();
-    await reach(link(forum.sample.speaker.displayName), 'Enter');
+    const name = forum.sample.speaker.displayName;
+    const person = page.getByRole('article').getByRole('link', { name }).first();
+    await reach(person, 'Enter');
     await expect(title(page, 'Profile')).toBeFocused();
     await reach(button('Back'), 'Enter', 'Shift+Tab');
-    await expect(link(forum.sample.speaker.displayName)).toBeFocused();
+    await expect(person).toBeFocused();
     await reach(link('My day'), 'Enter', 'Shift+Tab');
     await expect(title(page, 'Agenda')).toBeFocused();
     await expect(button('My agenda')).toHaveAttribute('aria-pressed', 'true');

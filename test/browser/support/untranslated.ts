@@ -1,15 +1,26 @@
 import type { Page } from '@playwright/test';
 import { LANGUAGES } from '@core/types/messages/languages';
 
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const CODES = LETTERS.flatMap((first) => LETTERS.map((second) => first + second));
+
+/** The longest come first, so that "Japanese" is not read as "Japan". */
+function namesOf(type: 'language' | 'region', codes: string[]) {
+  const names = new Intl.DisplayNames('en', { type, fallback: 'none' });
+  return codes.flatMap((code) => names.of(code) ?? []).sort((a, b) => b.length - a.length);
+}
+
 /** What `Intl` writes in English, the names of formats, and the languages' own names. */
 const NEVER_TRANSLATED = new RegExp(
   `\\b(${[
     '(Mon|Tue|Wed|Thu|Fri|Sat|Sun|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*',
     'AM|PM|am|pm|mins?|hrs?|days?|and|or|UTC',
-    ...Object.entries(LANGUAGES).flatMap(([tag, { name }]) => [
-      name,
-      new Intl.DisplayNames('en', { type: 'language' }).of(tag),
-    ]),
+    ...Object.values(LANGUAGES).map(({ name }) => name),
+    ...namesOf('language', CODES),
+    ...namesOf(
+      'region',
+      CODES.map((code) => code.toUpperCase()),
+    ),
   ].join('|')})\\b`,
   'g',
 );
