@@ -33,5 +33,6 @@ export const directMessages: Migration = {
       .addPrimaryKeyConstraint('conversations_key', ['userId', 'otherId'])
       .execute();
     await db.schema.createIndex('conversations_by_otherId').on('conversations').column('otherId').execute();
+    await db.schema.alterTable('personReports').addColumn('quoteChecked', 'integer', defaulting(0)).execute();
   },
 };

@@ -89,5 +89,8 @@ export const limitKey = (name: LimitName | 'chat', ...holders: Holder[]): string
   [name, ...holders.map(({ registrationId }) => registrationId)].join(':');
 
 export function requireWithinLimit(name: RefusingLimit, waitMs: number): void {
-  if (waitMs > 0) throw tooSoon(REFUSING[name].refusal, waitMs);
+  if (waitMs > 0) throw overLimit(name, waitMs);
 }
+
+export const overLimit = (name: RefusingLimit, waitMs: number): ReturnType<typeof tooSoon> =>
+  tooSoon(REFUSING[name].refusal, waitMs);

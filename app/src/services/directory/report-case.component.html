@@ -32,7 +32,9 @@
       <p class="row-title">{{ reasons[report.reason] | t }}</p>
       @if (report.quote) {
         <p class="prose">
-          <b>{{ 'personReports.quoted' | t }}</b>&ngsp;<bdi>{{ report.quote }}</bdi>
+          <b>{{
+            (report.quoteChecked ? 'personReports.quoteChecked' : 'personReports.quoted') | t
+          }}</b>&ngsp;<bdi>{{ report.quote }}</bdi>
         </p>
       }
       @if (report.note) {

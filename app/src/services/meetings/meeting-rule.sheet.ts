@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, input, type OnInit } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, linkedSignal, type OnInit } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { type MeetingRule, rulePatch } from '@core/types/api/availability';
@@ -7,11 +7,12 @@ import { FieldComponent } from '../../lib/forms/field.component';
 import { SubmitComponent } from '../../lib/forms/submit.component';
 import { TPipe } from '../../lib/i18n/t.pipe';
 import { Api } from '../../lib/net/api';
+import { ApiError } from '../../lib/net/api-error';
 import { OnOffDirective } from '../../lib/ui/choice.directives';
 import { Sheets } from '../../lib/ui/sheets';
 import { GroupPickerComponent } from '../groups/group-picker.component';
 
-/** It has no typed text to keep in a draft. A rule that someone else changed meanwhile is not replaced. */
+/** It has no typed text to keep in a draft. If someone else changed the rule, saving shows theirs instead. */
 @Component({
   changeDetection: ChangeDetectionStrategy.OnPush,
   imports: [
@@ -46,6 +47,7 @@ export class MeetingRuleSheet implements OnInit {
 
   private readonly api = inject(Api);
   private readonly sheets = inject(Sheets);
+  private readonly stored = linkedSignal(() => this.rule());
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     restricted: false,
@@ -59,14 +61,28 @@ export class MeetingRuleSheet implements OnInit {
     form: this.form,
     schema: rulePatch,
     send: async () => {
-      const body = { ...this.form.getRawValue(), base: this.rule() };
-      await this.api.call('PATCH /meeting-rules/:id', { params: { id: this.rule().id }, body });
+      const { restricted, fromGroupIds } = this.form.getRawValue();
+      const body = { restricted, fromGroupIds: [...fromGroupIds].sort(), base: this.stored() };
+      try {
+        await this.api.call('PATCH /meeting-rules/:id', { params: { id: this.rule().id }, body });
+      } catch (failure) {
+        const current = failure instanceof ApiError ? failure.body.current : undefined;
+        if (current) {
+          this.stored.update((rule) => ({ ...rule, ...current }));
+          this.showStored();
+        }
+        throw failure;
+      }
       await this.sheets.close();
     },
   });
 
   ngOnInit(): void {
-    const { id, restricted, fromGroupIds } = this.rule();
+    this.showStored();
+  }
+
+  private showStored(): void {
+    const { id, restricted, fromGroupIds } = this.stored();
     // A group that is restricted for the first time starts with its own members as senders.
     this.form.reset({
       restricted,

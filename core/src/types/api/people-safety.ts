@@ -36,6 +36,8 @@ export const personReport = z.object({
   reason: reportReason,
   note: z.string().nullable(),
   quote: z.string().nullable(),
+  /** Whether the server found the quote to be this person's own text. If not, it is only the reporter's word. */
+  quoteChecked: z.boolean(),
   createdAt: instant,
   /** Null once the reporter has deleted their account. */
   reporter: z.object({ id: z.string(), displayName: z.string() }).nullable(),

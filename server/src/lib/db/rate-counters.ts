@@ -23,22 +23,43 @@ export async function waitFor(db: Db, key: string, { limit, window }: Rate, now:
   return row && row.count >= limit ? row.resetAt - now : 0;
 }
 
-/** Counts one, and gives how long to wait if that was one too many, or else 0. */
-export async function count(tx: Tx, key: string, { limit, window }: Rate, now: number): Promise<number> {
+/**
+ * Counts one use for each entry of `keys`, in one statement. A key may come several times. Gives, for each entry,
+ * how long to wait if it was one too many, or else 0.
+ */
+export async function countEach(
+  tx: Tx,
+  keys: string[],
+  { limit, window }: Rate,
+  now: number,
+): Promise<number[]> {
+  if (keys.length === 0) return [];
+  const uses = new Map<string, number>();
+  for (const key of keys) uses.set(key, (uses.get(key) ?? 0) + 1);
   const over = isOver(window, now);
-  const row = await tx
+  const rows = await tx
     .insertInto('rateCounters')
-    .values({ key, count: 1, resetAt: now + window })
+    .values([...uses.keys()].sort().map((key) => ({ key, count: uses.get(key) ?? 0, resetAt: now + window })))
     .onConflict((clash) =>
       clash.column('key').doUpdateSet({
-        count: sql`case when ${over} then 1 else "rateCounters"."count" + 1 end`,
+        count: sql`case when ${over} then 0 else "rateCounters"."count" end + excluded."count"`,
         resetAt: sql`case when ${over} then excluded."resetAt" else "rateCounters"."resetAt" end`,
       }),
     )
     .returningAll()
-    .executeTakeFirstOrThrow();
-  return row.count > limit ? row.resetAt - now : 0;
+    .execute();
+  const counters = new Map(rows.map((row) => [row.key, row]));
+  return keys.map((key) => {
+    const counter = counters.get(key) as (typeof rows)[number];
+    const later = (uses.get(key) ?? 0) - 1;
+    uses.set(key, later);
+    return counter.count - later > limit ? counter.resetAt - now : 0;
+  });
 }
+
+/** Counts one, and gives how long to wait if that was one too many, or else 0. */
+export const count = async (tx: Tx, key: string, rate: Rate, now: number): Promise<number> =>
+  (await countEach(tx, [key], rate, now))[0] as number;
 
 /**
  * Allows one use per window, for many keys at once. Returns the keys that were allowed, and leaves the others

@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 import { Refusal } from '@core/types/errors';
 import type { Phrase } from '@core/types/messages/phrase';
 import type { Tx } from '../../types/database';
+import type { SendReceipt } from '../../types/tables/sends';
+import { chunks } from '../../utils/collections/chunks';
 import type { Context } from '../runtime/context';
 import type { Upload } from '../runtime/feature-shape';
 import { newId } from '../crypto/ids';
@@ -16,10 +18,35 @@ import {
 } from './receipts';
 
 /** Call it in the transaction that stores what was sent. It writes the receipt, and gives the new row's id. */
-export type Claim = (tx: Tx) => Promise<string>;
+export type Claim = ((tx: Tx) => Promise<string>) & {
+  /** For `claimAll`: the receipt that a call would write. */
+  receipt?: () => SendReceipt;
+};
 
 /** For what is made with no receipt. */
 export const unclaimed: Claim = async () => newId();
+
+/** The search for closed sends pairs every user with every key, so it is kept small. */
+const CLAIMS_AT_ONCE = 50;
+
+/** Makes many claims with few statements. Gives each one's id, or the refusal that it would have thrown. */
+export async function claimAll(tx: Tx, claims: Claim[]): Promise<(string | Refusal)[]> {
+  const receipts = claims.map((claim) => claim.receipt?.());
+  // Of several copies of one send, only one is claimed.
+  const distinct = new Map<string, SendReceipt>();
+  for (const receipt of receipts) if (receipt) distinct.set(`${receipt.userId} ${receipt.key}`, receipt);
+  const claimed = new Set<SendReceipt>();
+  for (const chunk of chunks([...distinct.values()], CLAIMS_AT_ONCE))
+    for (const receipt of await claimReceipts(tx, chunk)) claimed.add(receipt);
+
+  const outcomes: (string | Refusal)[] = [];
+  for (const [index, claim] of claims.entries()) {
+    const receipt = receipts[index];
+    if (receipt) outcomes.push(claimed.has(receipt) ? receipt.madeId : sendClosed());
+    else outcomes.push(await claim(tx));
+  }
+  return outcomes;
+}
 
 type Resendable = { clientId?: string };
 
@@ -68,17 +95,14 @@ export async function sendOnce<Answer, Body extends Resendable>(
   const isRelevant = (receipt: { scope: string }): boolean => [scope, CLOSED].includes(receipt.scope);
   if (!receipts.some(isRelevant)) {
     let madeId: string | undefined;
+    const receipt = (): SendReceipt => ({ ...key, content, madeId: (madeId = newId()), createdAt });
+    const claim = async (tx: Tx): Promise<string> => {
+      const [claimed] = await claimReceipts(tx, [receipt()]);
+      if (!claimed) throw sendClosed();
+      return claimed.madeId;
+    };
     try {
-      return await send.create(
-        async (tx) => {
-          madeId = newId();
-          const claimed = await claimReceipts(tx, [{ ...key, content, madeId, createdAt }]);
-          if (claimed.size === 0) throw sendClosed();
-          return madeId;
-        },
-        body,
-        createdAt,
-      );
+      return await send.create(Object.assign(claim, { receipt }), body, createdAt);
     } catch (error) {
       // A copy of this request may have committed first, and be the reason for the refusal.
       receipts = await selectReceipts(ctx.db, key);

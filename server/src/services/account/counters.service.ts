@@ -8,12 +8,21 @@ import {
   type RefusingLimit,
 } from '../../guards/limits';
 import type { Context } from '../../lib/runtime/context';
-import { count, resetCounters, waitFor } from '../../lib/db/rate-counters';
+import { count, countEach, resetCounters, waitFor } from '../../lib/db/rate-counters';
 import type { Db, Tx } from '../../types/database';
 
 /** Counts one use. Returns the time to wait if the limit is exceeded, or else 0. */
 export const countUse = (ctx: Context, tx: Tx, name: LimitName, ...holders: Holder[]): Promise<number> =>
   count(tx, limitKey(name, ...holders), LIMITS[name], ctx.clock.now());
+
+/** Counts one use for each holder, in one statement. Returns each one's time to wait, as `countUse` does. */
+export const countUses = (ctx: Context, tx: Tx, name: LimitName, holders: Holder[]): Promise<number[]> =>
+  countEach(
+    tx,
+    holders.map((holder) => limitKey(name, holder)),
+    LIMITS[name],
+    ctx.clock.now(),
+  );
 
 /** Counts one use, and throws a refusal if the limit is exceeded. */
 export async function spend(ctx: Context, tx: Tx, name: RefusingLimit, holder: Holder): Promise<void> {

@@ -3,9 +3,22 @@ import { batchedRead } from '../../lib/db/batched-read';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { DirectMessageRow } from '../../types/tables/direct-messages';
+import { pairOf } from '../../utils/directory/pair';
 
 export const selectMessage = (db: Db, id: string): Promise<DirectMessageRow | undefined> =>
   db.selectFrom('directMessages').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function hasSent(db: Db, fromUserId: string, toUserId: string, text: string): Promise<boolean> {
+  const found = await db
+    .selectFrom('directMessages')
+    .select('id')
+    .where('pair', '=', pairOf(fromUserId, toUserId))
+    .where('fromUserId', '=', fromUserId)
+    .where('text', '=', text)
+    .limit(1)
+    .execute();
+  return found.length > 0;
+}
 
 /** Newest first. */
 export function selectPage(

@@ -1,6 +1,8 @@
 import type { Feature } from '../../lib/runtime/context';
 import { beforeAccountDeleted } from '../account/personal-data.extension-points';
+import { sentText } from '../directory/directory.extension-points';
 import { endConversationsOf, listConversations, listMessages, markRead } from './conversations.service';
+import { hasSent } from './direct-messages.queries';
 import { addSampleConversations } from './direct-messages.sample';
 import { pushUnread, sendMessage, unreadMessagesJob } from './sending.service';
 
@@ -12,6 +14,6 @@ export const directMessages: Feature = {
     'POST /direct-messages/read': (ctx, { actor, body }) => markRead(ctx, actor, body.withUserId, body.upTo),
   },
   start: (ctx) => ctx.outbox.handle(unreadMessagesJob, (ids) => pushUnread(ctx, ids)),
-  extensions: [beforeAccountDeleted.extend(endConversationsOf)],
+  extensions: [beforeAccountDeleted.extend(endConversationsOf), sentText.extend(hasSent)],
   sample: addSampleConversations,
 };

@@ -135,6 +135,42 @@ it('reaches no third person, assistant or organiser until it is reported, is exp
   expect([await ben.call('GET /conversations'), await textsBetween(ben, ana)]).toEqual([[], []]);
 });
 
+it('marks a reported quote as checked only if that person sent it to the reporter', async () => {
+  const [{ ana, ben }, [cy]] = [await pair(), await people(1)];
+  await connect(ana, cy);
+  await write(ana, ben, 'Really\nsent');
+  await write(ben, ana, 'My own');
+  await write(ana, cy, 'To another');
+  const checked = {
+    'Really\nsent': true,
+    Really: false,
+    'My own': false,
+    'To another': false,
+    Forged: false,
+  };
+  for (const quote of Object.keys(checked))
+    await ben.call('POST /users/:id/report', on(ana, { reason: 'spam', quote }) as any);
+  const reports = (await forum.organiser.call('GET /person-reports')).filter(
+    ({ reported }) => reported.userId === ana.id,
+  );
+  expect(Object.fromEntries(reports.map((one) => [one.quote, one.quoteChecked]))).toEqual(checked);
+});
+
+it('lets through only what is left of the limit when messages come at once', async () => {
+  const { ana, ben } = await pair();
+  await write(ana, ben, 'First');
+  await forum.ctx.write((tx) =>
+    tx
+      .updateTable('rateCounters')
+      .set({ count: DIRECT_MESSAGE_LIMITS.perHour - 3 })
+      .where('key', 'like', 'direct-messages:%')
+      .execute(),
+  );
+  const answers = await Promise.all(Array.from({ length: 8 }, () => attempt(ana, ben)));
+  expect(answers.sort()).toEqual([...Array(3).fill('201,'), ...Array(5).fill('429,rate_limited')]);
+  expect(await textsBetween(ben, ana)).toHaveLength(4);
+});
+
 it('refuses blank and overlong texts, and more than the hourly limit', async () => {
   const { ana, ben } = await pair();
   const { text, perHour } = DIRECT_MESSAGE_LIMITS;

@@ -3,18 +3,19 @@ import { notFound, Refusal } from '@core/types/errors';
 import { MINUTE, SECOND } from '@core/types/limits/common';
 import { phrase } from '@core/types/messages/phrase';
 import { appLinks } from '@core/utils/access/app-links';
+import { overLimit } from '../../guards/limits';
 import { refusalToWrite } from '../../guards/may-write';
 import { Batches } from '../../lib/concurrency/batches';
 import { takeLock } from '../../lib/db/meta';
 import { jobKind } from '../../lib/outbox/job';
 import { perContext, type Context } from '../../lib/runtime/context';
-import { sendOnce, type Claim } from '../../lib/sends/send-once';
+import { claimAll, sendOnce, type Claim } from '../../lib/sends/send-once';
 import type { Actor } from '../../types/actor';
 import type { Tx } from '../../types/database';
 import type { DirectMessageRow } from '../../types/tables/direct-messages';
 import { idsOf } from '../../utils/collections/patches';
 import { pairOf } from '../../utils/directory/pair';
-import { spend } from '../account/counters.service';
+import { countUses } from '../account/counters.service';
 import { queueNotice } from '../push/push.service';
 import { toMessage } from './conversations.service';
 import { insertMessages, selectFirstUnread, selectLastSeqs, selectMessage } from './direct-messages.queries';
@@ -33,32 +34,50 @@ interface Outgoing extends Pick<DirectMessageRow, 'fromUserId' | 'toUserId' | 't
   claim: Claim;
 }
 
+/** Gives each message's id, or its refusal. The whole batch shares the statements of each step. */
+async function admit(ctx: Context, tx: Tx, batch: Outgoing[]): Promise<Map<Outgoing, string | Refusal>> {
+  const outcomes = new Map<Outgoing, string | Refusal>();
+  const undecided = (): Outgoing[] => batch.filter((outgoing) => !outcomes.has(outgoing));
+
+  const factsFor = await writingFacts(tx, batch);
+  for (const outgoing of batch) {
+    const refusal = refusalToWrite(factsFor(outgoing));
+    if (refusal) outcomes.set(outgoing, refusal);
+  }
+  const allowed = undecided();
+  const waits = await countUses(
+    ctx,
+    tx,
+    'direct-messages',
+    allowed.map(({ actor }) => actor),
+  );
+  allowed.forEach((outgoing, index) => {
+    const wait = waits[index];
+    if (wait) outcomes.set(outgoing, overLimit('direct-messages', wait));
+  });
+  const counted = undecided();
+  const ids = await claimAll(
+    tx,
+    counted.map(({ claim }) => claim),
+  );
+  counted.forEach((outgoing, index) => outcomes.set(outgoing, ids[index] as string | Refusal));
+  return outcomes;
+}
+
 async function store(ctx: Context, tx: Tx, batch: Outgoing[]): Promise<(DirectMessageRow | Refusal)[]> {
   // With one writer at a time, each conversation is numbered without gaps.
   await takeLock(tx, 'direct-messages');
-  const factsFor = await writingFacts(tx, batch);
+  const admitted = await admit(ctx, tx, batch);
   const lastSeqs = await selectLastSeqs(tx, [...new Set(batch.map(({ fromUserId }) => fromUserId))]);
-
-  async function accept({ actor, claim, ...message }: Outgoing): Promise<DirectMessageRow> {
-    const refusal = refusalToWrite(factsFor(message));
-    if (refusal) throw refusal;
-    await spend(ctx, tx, 'direct-messages', actor);
-    const id = await claim(tx);
-    const pair = pairOf(message.fromUserId, message.toUserId);
+  const outcomes = batch.map((outgoing): DirectMessageRow | Refusal => {
+    const id = admitted.get(outgoing) as string | Refusal;
+    if (id instanceof Refusal) return id;
+    const { fromUserId, toUserId, text, clientId } = outgoing;
+    const pair = pairOf(fromUserId, toUserId);
     const seq = (lastSeqs.get(pair) ?? 0) + 1;
     lastSeqs.set(pair, seq);
-    return { ...message, id, pair, seq, createdAt: ctx.clock.now() };
-  }
-
-  const outcomes: (DirectMessageRow | Refusal)[] = [];
-  for (const outgoing of batch) {
-    try {
-      outcomes.push(await accept(outgoing));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      outcomes.push(error);
-    }
-  }
+    return { id, pair, seq, fromUserId, toUserId, text, clientId, createdAt: ctx.clock.now() };
+  });
   const rows = outcomes.filter((outcome): outcome is DirectMessageRow => !(outcome instanceof Refusal));
   if (rows.length === 0) return outcomes;
   await insertMessages(tx, rows);

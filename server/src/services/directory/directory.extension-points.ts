@@ -17,3 +17,8 @@ export const onBlocked = new ExtensionPoint<
 export const takesMeetingsFrom = new ExtensionPoint<
   (db: Db, viewerId: string, person: PersonRow) => Promise<boolean>
 >();
+
+/** Tells whether exactly this text is stored as one that `authorId` sent to `readerId`. */
+export const sentText = new ExtensionPoint<
+  (db: Db, authorId: string, readerId: string, text: string) => Promise<boolean>
+>();

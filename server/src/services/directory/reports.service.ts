@@ -15,6 +15,7 @@ import { recordAction } from '../audit/audit.service';
 import { indexList } from '../registration/list-changes.service';
 import { queueNotice } from '../push/push.service';
 import { lockHolderOf } from './blocks.service';
+import { sentText } from './directory.extension-points';
 import { selectOrganiserIds, selectPersons } from './persons.queries';
 import { lockPeople, nameOf } from './persons.service';
 import {
@@ -44,7 +45,11 @@ export function reportPerson(
     `report ${userId}`,
     { actor, body },
     {
-      create: (claim, input) => ctx.write((tx) => fileReport(ctx, tx, actor, userId, input, claim)),
+      create: (claim, input) =>
+        ctx.write(async (tx) => {
+          const quoteChecked = !!input.quote && (await wasSent(ctx, tx, userId, actor.id, input.quote));
+          return fileReport(ctx, tx, actor, userId, { ...input, quoteChecked }, claim);
+        }),
       repeat: async () => ({ delivered: (await selectOrganiserIds(ctx.db)).some((id) => id !== userId) }),
       async describe(id) {
         const note = await selectReportNote(ctx.db, id);
@@ -52,6 +57,17 @@ export function reportPerson(
       },
     },
   );
+}
+
+async function wasSent(
+  ctx: Context,
+  tx: Tx,
+  authorId: string,
+  readerId: string,
+  text: string,
+): Promise<boolean> {
+  for (const sent of sentText.handlers(ctx)) if (await sent(tx, authorId, readerId, text)) return true;
+  return false;
 }
 
 /** Reports the author of a text whose name the reporter may not know. A second report of it changes nothing. */
@@ -64,7 +80,8 @@ export function reportAuthor(
   return ctx.write(async (tx) => {
     await lockPeople(tx, [actor.id, work.authorId]);
     if (await hasReport(tx, id)) return;
-    await fileReport(ctx, tx, actor, work.authorId, { reason: 'other', quote: work.text }, async () => id);
+    const input = { reason: 'other', quote: work.text, quoteChecked: true } as const;
+    await fileReport(ctx, tx, actor, work.authorId, input, async () => id);
   });
 }
 
@@ -73,7 +90,7 @@ async function fileReport(
   tx: Tx,
   actor: Actor,
   userId: string,
-  input: ReportInput,
+  input: ReportInput & { quoteChecked: boolean },
   claim: Claim,
 ): Promise<ReportReceipt> {
   const holder = await lockHolderOf(tx, actor, userId);
@@ -88,6 +105,7 @@ async function fileReport(
     reason: input.reason,
     note: input.note ?? null,
     quote: input.quote ?? null,
+    quoteChecked: input.quoteChecked ? 1 : 0,
     createdAt: ctx.clock.now(),
   });
   const userIds = (await selectOrganiserIds(tx)).filter((id) => id !== holder.userId);
@@ -112,6 +130,7 @@ export async function listReports(ctx: Context, actor: Actor): Promise<PersonRep
     reason: row.reason,
     note: row.note,
     quote: row.quote ?? null,
+    quoteChecked: row.quoteChecked === 1,
     createdAt: toIso(row.createdAt),
     reporter: row.reporterId ? { id: row.reporterId, displayName: row.reporterName ?? '' } : null,
     reported: {

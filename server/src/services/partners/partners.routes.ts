@@ -4,6 +4,7 @@ import { onPeopleChanged } from '../account/account.extension-points';
 import { beforeAccountDeleted, exportSections } from '../account/personal-data.extension-points';
 import { onAccessChanged, onSessionsChanged } from '../programme/programme.extension-points';
 import { byView, viewOf } from '../programme/visibility.service';
+import { hasDuty } from '../registration/registration.extension-points';
 import { countVisit, getOwnCounts, listCounts } from './counts.service';
 import { exportLeads, exportPartnerData, getMyPartners, listLeads } from './lead-lists.service';
 import { refreshLeadsOf, scanLead, setNote, shareDetails, withdrawDetails } from './leads.service';
@@ -18,7 +19,7 @@ import {
   republishPresenters,
   setPresenting,
 } from './partners.service';
-import { listStaff, listStaffCards, requireStaff, setStaff } from './staff.service';
+import { isStaff, listStaff, listStaffCards, requireStaff, setStaff } from './staff.service';
 
 export const partners: Feature = {
   routes: {
@@ -77,6 +78,7 @@ export const partners: Feature = {
   extensions: [
     onPeopleChanged.extend((ctx, tx, { userIds }) => refreshLeadsOf(ctx, tx, userIds)),
     beforeAccountDeleted.extend((ctx, tx, userId) => refreshLeadsOf(ctx, tx, [userId])),
+    hasDuty.extend(isStaff),
     exportSections.extend(exportPartnerData),
     onAccessChanged.extend((ctx, tx, { sessionIds = [] }) => republishPresenters(ctx, tx, sessionIds)),
     onSessionsChanged.extend((ctx, tx, { revised, removed }) =>

@@ -154,6 +154,18 @@ it('keeps leads and notes from everyone but the staff, and gives them to the per
   ).toEqual([]);
 });
 
+it('keeps door volunteers from signing in as staff, present and future', async () => {
+  const { staff, partner } = await booth();
+  const [volunteer, future] = [await forum.addPerson({ doorVolunteer: true }), await scene.person()];
+  expect((await volunteer.try('POST /desk/people/:id/sign-in', at(staff))).status).toBe(403);
+  await volunteer.call('POST /desk/people/:id/sign-in', at(future));
+  await scene.host.call('PUT /partners/:id/staff/:email', {
+    params: { id: partner.id, email: future.email },
+  });
+  expect(await future.refusal('GET /partners/:id/leads', at(partner))).toEqual([401, 'unauthorized']);
+  expect(await staff.call('GET /partners/:id/leads', at(partner))).toEqual([]);
+});
+
 it('counts each visitor once, accepted meetings with outsiders, and shared leads', async () => {
   const { staff, colleague, partner } = await booth();
   const [first, second] = [await scene.person(), await scene.person()];

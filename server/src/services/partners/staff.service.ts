@@ -12,6 +12,7 @@ import { asSeenIn, readPersons, toCard } from '../directory/persons.service';
 import { takesMeetings } from '../directory/profiles.service';
 import { visibleAmong } from '../directory/visibility.service';
 import { viewOf } from '../programme/visibility.service';
+import { changeList, endDeskSignIns } from '../registration/list-changes.service';
 import { selectPartners, updatePartner } from './partners.queries';
 import { deletePost, insertPost, selectRegistrationId, selectStaff, selectStaffOf } from './staff.queries';
 
@@ -26,6 +27,11 @@ export async function lockPartner(tx: Tx, id: string): Promise<PartnerRow> {
 export async function requireStaff(db: Db, actor: Actor, partnerId: string): Promise<void> {
   if (!(await selectStaffOf(db, actor.registrationId)).includes(partnerId))
     throw new Refusal(403, 'forbidden', phrase('partnerRefusal.staffOnly'));
+}
+
+export async function isStaff(db: Db, { email }: { email: string }): Promise<boolean> {
+  const registrationId = await selectRegistrationId(db, email);
+  return registrationId !== undefined && (await selectStaffOf(db, registrationId)).length > 0;
 }
 
 export const staffUserIds = async (db: Db, partnerIds: string[]): Promise<string[]> =>
@@ -80,7 +86,8 @@ export function setStaff(
   on: boolean,
 ): Promise<void> {
   const email = address.trim().toLowerCase();
-  return ctx.write(async (tx) => {
+  return changeList(ctx, async (tx) => {
+    if (on) await endDeskSignIns(ctx, tx, [email], 'helper');
     const { name } = await lockPartner(tx, partnerId);
     const staff = await selectStaff(tx, [partnerId]);
     const member = staff.find((row) => row.email === email);

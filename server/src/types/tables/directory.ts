@@ -52,6 +52,7 @@ export interface DirectoryTables {
     reason: ReportReason;
     note: string | null;
     quote?: string | null;
+    quoteChecked?: 0 | 1;
     createdAt: number;
     outcome: ReportOutcome | null;
     handledAt: number | null;
