@@ -5,20 +5,27 @@ export type TicketStatus = 'valid' | 'cancelled' | 'unconfirmed' | 'unknown';
 
 // Tested in this order, on a cell without case, accents or spaces.
 const STATUS_WORDS: [TicketStatus, RegExp][] = [
-  ['valid', /^(pendingconfirmed|partiallyrefunded|partialrefund)$/],
   [
-    'cancelled',
-    /cancel|refunded|void|declined|rejected|denied|expired|deleted|transferred|withdrawn|revoked/,
+    'valid',
+    /^(pendingconfirmed|partiallyrefunded|partialrefund|not(yet)?(checkedin|cancell?ed|refunded|withdrawn))$/,
   ],
   [
     'cancelled',
-    /^not(attending|going|coming)|storniert|abgelaufen|abgesagt|abgemeldet|abgelehnt|annul|anul|rembours|refuse|desist|rechazad/,
+    /cancel|refunded|void|declined|rejected|denied|expired|deleted|transferred|withdr[ae]w|revoked|dropped|disapproved/,
+  ],
+  [
+    'cancelled',
+    /(not|nolonger|wont|unableto)(be)?(attend(?!ed)|going|coming)|^(de|un)registered|^desinscrit|storniert|abgelaufen|abgesagt|abgemeldet|abgelehnt|annul|anul|rembours|refuse|desist|rechazad/,
   ],
   [
     'unconfirmed',
     /pending|(?<!ku)wait(?!er|ress)|invited|incomplete|abandoned|ausstehend|warteliste|attente|pendiente/,
   ],
-  ['unconfirmed', /^(un|not)(approved|confirmed|paid)/],
+  // A valid word with a negation before it, as in "Not yet paid" or "Non confirmé".
+  [
+    'unconfirmed',
+    /(^(un|non?)|not|nicht)(yet|been)?(approved|confirm|paid|complete|registered|accepted|bezahlt|bestatigt|angemeldet|paye|pagad|inscrit)/,
+  ],
   [
     'valid',
     /^$|attending|checkedin|paid|approved|confirm|complete|registered|going|accepted|^(active|valid|free|ok|yes)$|bezahlt|bestatigt|angemeldet|^(paye|inscrit|pagad|inscrit)/,
