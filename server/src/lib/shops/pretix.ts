@@ -54,8 +54,13 @@ async function readList<Row>(
   return { rows: pages.flatMap(({ results }) => results), headers };
 }
 
-function stateOf(bought: Order, { canceled, blocked }: Position): ShopTicket['state'] {
-  if (bought.status === 'c' || canceled || blocked?.length) return 'cancelled';
+const parentOf = (bought: Order, { addon_to: parentId }: Position): Position | undefined =>
+  bought.positions.find(({ id }) => id === parentId);
+
+/** An add-on ends with its ticket, although pretix blocks each position by itself. */
+function stateOf(bought: Order, ticket: Position): ShopTicket['state'] {
+  const isVoid = [ticket, parentOf(bought, ticket)].some((sold) => sold?.canceled || sold?.blocked?.length);
+  if (bought.status === 'c' || isVoid) return 'cancelled';
   const isTrusted = bought.status === 'n' && bought.valid_if_pending && !bought.require_approval;
   return bought.status === 'p' || isTrusted ? 'valid' : 'unpaid';
 }
@@ -70,7 +75,7 @@ function typeOf(product: Item | undefined, { variation }: Position, language: st
 
 /** A ticket without an address of its own is the buyer's, though it may bear the name of someone they bring along. */
 function holderOf(bought: Order, ticket: Position): Pick<ShopTicket, 'email' | 'name' | 'organisation'> {
-  const parent = bought.positions.find(({ id }) => id === ticket.addon_to);
+  const parent = parentOf(bought, ticket);
   const {
     attendee_email: email,
     attendee_name: name,
@@ -95,11 +100,12 @@ export async function readPretix(request: ShopRequest): Promise<ShopChanges> {
   const products = new Map(items.map((product) => [product.id, product]));
   // Merchandise admits nobody. A shop that marks no product as an admission is taken to sell only tickets.
   const marksAdmission = items.some(({ admission }) => admission);
-  const isTicket = (sold: Position): boolean =>
-    !marksAdmission || Boolean(sold.addon_to) || products.get(sold.item)?.admission !== false;
+  const admits = (sold: Position): boolean => !marksAdmission || products.get(sold.item)?.admission !== false;
+  const ticketsIn = (bought: Order): Position[] =>
+    bought.positions.filter((sold) => admits(sold) || admits(parentOf(bought, sold) ?? sold));
 
   const tickets = orders.flatMap((bought) =>
-    bought.positions.filter(isTicket).map((ticket) => ({
+    ticketsIn(bought).map((ticket) => ({
       id: String(ticket.id),
       state: stateOf(bought, ticket),
       ...holderOf(bought, ticket),

@@ -120,6 +120,8 @@ describe('a ticket shop', () => {
       pretixPosition(14, { item: 3, attendee_email: 'shirt@example.org' }),
       pretixPosition(15, { attendee_email: 'blocked@example.org', blocked: ['admin'] }),
       pretixPosition(16, { attendee_email: 'dropped@example.org', canceled: true }),
+      pretixPosition(17, { item: 4, variation: 7, addon_to: 15 }),
+      pretixPosition(18, { item: 4, variation: 7, addon_to: 14 }),
     ];
     const buyer = { email: ADA, invoice_address: { name: 'Ada Ek', company: 'Dikes' } };
     shop.sell('', { order: { ...buyer, status: 'n', valid_if_pending: true, positions } });
