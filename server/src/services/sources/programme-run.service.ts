@@ -54,7 +54,7 @@ export const saveReview = (
   );
 
 const changesSomething = ({ counts, writes }: ImportPlan): boolean =>
-  counts.added + counts.changed + counts.removed + writes.speakerUpdates.length > 0;
+  counts.added + counts.changed + counts.removed + writes.speakerUpdates.length + writes.portraits.length > 0;
 
 /** Plans the file as an upload is planned, and applies the plan if it is harmless. */
 async function importFile(ctx: Context, run: Run, file: Upload, importId?: string): Promise<RunResult> {

@@ -172,6 +172,19 @@ describe('a linked programme', () => {
     expect(await sessions()).toHaveLength(13);
   });
 
+  it('fetches a portrait that is the only change', async () => {
+    const { forum, organiser, site } = await linked();
+    const sheet = (photo: string) =>
+      replyWith(`Title,Start,End,Speaker,Photo\nLocks,2027-05-05 10:00,2027-05-05 11:00,Ada Ek,${photo}`);
+    site.reply = sheet('');
+    const params = { id: (await linkProgramme(forum, site, '/sheet.csv')).id };
+    await organiser.call('POST /sources/:id/sync', { params });
+    site.reply = sheet(`${site.url}/ada.png`);
+    await organiser.call('POST /sources/:id/sync', { params });
+    await forum.ctx.outbox.flush();
+    expect(site.requests.at(-1)?.url.pathname).toBe('/ada.png');
+  });
+
   it('keeps two addresses apart although their files look alike', async () => {
     const { forum, organiser, site, publish, sessions } = await linked();
     publish(talks(9));

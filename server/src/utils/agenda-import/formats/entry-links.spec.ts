@@ -27,6 +27,20 @@ it.each([
   ['paper', frab],
   ['recording', sessionize],
   ['web', pretalx],
+  ['slides', `Title,Start,End,Slides\nTides,${start},${end},${url}`],
+  ['stream', `Title,Start,End,Stream URL\nTides,${start},${end},${url}`],
 ])('reads a link of the kind %s', async (kind, file) => {
   expect((await readText(file)).entries[0]!.links).toEqual([{ kind, title: '', url }]);
+});
+
+it('gives each portrait in a sheet to its own speaker, beside a chair who has none', async () => {
+  const rows = [
+    'Title,Start,End,Chair,Speakers,Speaker photo',
+    `Tides,${start},${end},Cy Dahl,Ada Ek,${url}`,
+  ];
+  const [{ speakers, chairs }] = (await readText(rows.join('\n'))).entries;
+  expect(speakers.map(({ name, key, photoUrl }) => [name, chairs?.includes(key), photoUrl])).toEqual([
+    ['Cy Dahl', true, undefined],
+    ['Ada Ek', false, url],
+  ]);
 });

@@ -97,7 +97,7 @@ function detailAfter(name: string, cell: string): string | undefined {
   return at < 0 ? undefined : (inBrackets ?? address);
 }
 
-/** The speakers of a row. A detail column counts where it has one value for each of them, in their order. */
+/** The people of a row. A detail column counts if it has one value for each, in order, or for each but the chairs. */
 export function sheetSpeakers(
   cells: { text: string; chairs: boolean }[],
   details: SpeakerDetails,
@@ -106,14 +106,19 @@ export function sheetSpeakers(
   const people = cells.flatMap(({ text, chairs }) =>
     namesIn(text, ruleFor).map((person) => ({ ...person, ...(chairs && { chair: true }) })),
   );
-  const forEach = (whole: string, separator: RegExp): (string | undefined)[] => {
+  const speakers = people.filter(({ chair }) => !chair);
+  const forEach = (whole: string, separator: RegExp, fewest = speakers): (string | undefined)[] => {
     const cell = whole.slice(0, LONGEST_CELL);
     const repeatsNames = people.some(({ name }) => cell === name || detailAfter(name, cell) !== undefined);
     if (repeatsNames) return people.map(({ name }) => detailAfter(name, cell));
     const values = people.length === 1 ? [cell] : cell.replace(/\n$/, '').split(separator);
-    return values.length === people.length ? values.map((value) => unlessBlank(value.trim())) : [];
+    const owners = values.length === people.length ? people : fewest;
+    if (values.length !== owners.length) return [];
+    const byOwner = new Map(owners.map((owner, index) => [owner, unlessBlank(values[index]?.trim() ?? '')]));
+    return people.map((person) => byOwner.get(person));
   };
-  const emails = forEach(details.email, /[;,\n]/);
+  // An address gives access, so it is never guessed to be the speaker's rather than the chair's.
+  const emails = forEach(details.email, /[;,\n]/, people);
   const organisations = forEach(details.organisation, /[;|\n]/);
   const titles = forEach(details.title, /[;|\n]/);
   const photos = forEach(details.photo, /[;|\n]/);
