@@ -13,6 +13,12 @@ export interface Booking extends Interval {
   lastTurn: number;
 }
 
+export interface SeatAddressee {
+  id: string;
+  email: string;
+  locale: string | null;
+}
+
 export interface SeatKey {
   sessionId: string;
   userId: string;

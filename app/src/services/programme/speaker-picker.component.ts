@@ -139,7 +139,8 @@ export class SpeakerPickerComponent {
     this.adding = name;
     await this.dialogs.attempt(
       this.sender.run(async (clientId) => {
-        const { id } = await this.api.call('POST /speakers', { body: { name, clientId } });
+        // The session is not saved yet, and may be for some groups only.
+        const { id } = await this.api.call('POST /speakers', { body: { name, unlisted: true, clientId } });
         await this.agenda.reload();
         this.choose(id);
       }),

@@ -222,9 +222,9 @@ export const agendaApi = {
     response: speakerRecord,
   },
   'POST /speakers': {
-    summary: 'Add a speaker',
+    summary: 'Add a speaker. With `unlisted`, only organisers see them until they are in a session',
     access: 'organiser',
-    body: speakerInput.extend(resendable),
+    body: speakerInput.extend({ unlisted: z.boolean().optional(), ...resendable }),
     response: speakerRecord,
     status: 201,
   },

@@ -19,6 +19,9 @@ import { hasTranslationsInto, selectForum, updateForumRow } from './forum.querie
 import { toTranslationsColumn } from '../../utils/db/translations-column';
 import { distinctInterests } from '@core/utils/text/interests';
 
+/** Not cached, for a write that needs the forum in its own transaction. */
+export { selectForum as readForum } from './forum.queries';
+
 export const forumChanged = topic('forum-changed');
 /** The agenda was held back or published. It follows `forumChanged`. */
 export const publishingChanged = topic('publishing-changed');

@@ -123,6 +123,24 @@ describe('a restricted session', () => {
     expect((await outsider.try('GET /speakers/:id', at(speaker))).status).toBe(200);
   });
 
+  it('hides a speaker from the form that adds them until they are in an open session, and after it', async () => {
+    const outsider = await forum.addPerson();
+    const speaker = await forum.organiser.call('POST /speakers', { body: { name: 'N', unlisted: true } });
+    const isListed = async (person: Person) => idsOf(await person.call('GET /speakers')).includes(speaker.id);
+    expect([await isListed(outsider), await isListed(forum.organiser)]).toEqual([false, true]);
+    const synced = async (person: Person) =>
+      idsOf((await person.call('GET /sync', { query: { speakers: '' } })).speakers!.rows);
+    expect(await synced(outsider)).not.toContain(speaker.id);
+    expect(await synced(forum.organiser)).toContain(speaker.id);
+    const speakerIds = [speaker.id];
+    const closed = await addLiveSession(forum, { groupIds: [(await groupOf()).id], speakerIds });
+    const open = await addLiveSession(forum, { speakerIds });
+    expect(await isListed(outsider)).toBe(true);
+    await edit(open, { speakerIds: [] });
+    await forum.organiser.call('DELETE /sessions/:id', at(closed));
+    expect(await isListed(outsider)).toBe(false);
+  });
+
   it('keeps its audience through a re-import that changes it', async () => {
     const { startDate } = await forum.organiser.call('GET /forum');
     const load = (end: string) =>

@@ -50,8 +50,10 @@ async function followSpeakers(ctx: Context, tx: Tx, changed: ChangedSessions): P
   const inRestricted = new Set(speakersOf(all.filter(isRestricted)));
   const concerned = speakersOf(all).filter((id) => audiences.has(id) || inRestricted.has(id));
   if (concerned.length === 0) return;
-  const opened = speakersOf(now.filter((session) => !isRestricted(session)));
-  await markSpeakers(tx, speakersOf(now.filter(isRestricted)), opened);
+  const opened = new Set(speakersOf(now.filter((session) => !isRestricted(session))));
+  // Someone who leaves a restricted session may have no other, and would then be listed to everyone.
+  const left = [...inRestricted].filter((id) => !opened.has(id));
+  await markSpeakers(tx, [...new Set([...speakersOf(now.filter(isRestricted)), ...left])], [...opened]);
   await recordChanges(ctx, tx, 'speakers', concerned);
   await recordChanges(ctx, tx, 'speakerTexts', concerned);
 }

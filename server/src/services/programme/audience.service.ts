@@ -11,7 +11,7 @@ import { admittedUsers, currentMemberships, organiserIds } from '../groups/viewe
 import { selectRules } from './visibility.queries';
 import { currentRules, factsOf, viewerOf } from './visibility.service';
 import type { WaitingPush } from '../../types/push';
-import { sessionOfTag } from '../../utils/push/push-messages';
+import { sessionOfPush } from '../../utils/push/push-messages';
 
 type SessionsEvent = Parameters<ServerEvents['session:changed']>[0];
 
@@ -65,7 +65,7 @@ export async function notifiable<Pair extends PersonAtSession>(db: Db, pairs: Pa
 
 export async function hiddenSessionPushes(db: Db, waiting: WaitingPush[]): Promise<WaitingPush[]> {
   const pairs = waiting.flatMap((push) => {
-    const sessionId = sessionOfTag(push.tag);
+    const sessionId = sessionOfPush(push);
     return sessionId ? { ...push, sessionId } : [];
   });
   const kept = new Set(await admitted(db, pairs));

@@ -69,7 +69,7 @@ export const programme: Feature = {
       sendOnce(ctx, 'speaker', call, {
         create: (claim, body) => createSpeaker(ctx, claim, body),
         repeat: (id) => editSpeaker(ctx, id, {}),
-        change: (id, body) => editSpeaker(ctx, id, body),
+        change: (id, { unlisted: _unlisted, ...body }) => editSpeaker(ctx, id, body),
       }),
     'PATCH /speakers/:id': (ctx, { params, body }) => editSpeaker(ctx, params.id, body),
     'DELETE /speakers/:id': (ctx, { params }) => deleteSpeaker(ctx, params.id),

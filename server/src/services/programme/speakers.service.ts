@@ -25,7 +25,7 @@ import {
   selectSpeakers,
   selectStoredSpeakers,
 } from './speakers.queries';
-import { WHOLE_PROGRAMME } from './visibility.queries';
+import { markSpeakers, WHOLE_PROGRAMME } from './visibility.queries';
 import { viewOf } from './visibility.service';
 import { parseTranslations, patchTranslationsColumn } from '../../utils/db/translations-column';
 import { dutiesChanged } from './audience.changes.service';
@@ -116,12 +116,13 @@ export async function getSpeakerRecord(db: Db, id: string): Promise<SpeakerRecor
 export function createSpeaker(
   ctx: Context,
   claim: Claim,
-  speaker: Requested<StoredSpeaker> & { name: string },
+  { unlisted, ...speaker }: Requested<StoredSpeaker> & { name: string; unlisted?: boolean },
 ): Promise<SpeakerRecord> {
   return ctx.write(async (tx) => {
     const id = await claim(tx);
     const translations = patchTranslationsColumn(null, speaker.translations);
     await changeSpeakers(ctx, tx, { create: [{ ...speaker, id, translations }] });
+    if (unlisted) await markSpeakers(tx, [id], []);
     return getSpeakerRecord(tx, id);
   });
 }

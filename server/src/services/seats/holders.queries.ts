@@ -1,5 +1,6 @@
 import { inChunks } from '../../lib/db/bulk';
 import type { Db } from '../../types/database';
+import type { SeatAddressee } from '../../types/seats';
 import type { SeatRow } from '../../types/tables/seats';
 
 type HolderRow = SeatRow & { email: string; displayName: string; organisation: string | null };
@@ -20,8 +21,10 @@ export async function selectUserId(db: Db, email: string): Promise<string | unde
   return (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
 }
 
-export const selectAddresses = (db: Db, userIds: string[]): Promise<{ email: string }[]> =>
-  inChunks(userIds, (chunk) => db.selectFrom('users').select('email').where('id', 'in', chunk).execute());
+export const selectAddressees = (db: Db, userIds: string[]): Promise<SeatAddressee[]> =>
+  inChunks(userIds, (chunk) =>
+    db.selectFrom('users').select(['id', 'email', 'locale']).where('id', 'in', chunk).execute(),
+  );
 
 export async function selectSuspended(db: Db, userIds: string[]): Promise<string[]> {
   const suspended = db

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
+import type { Translations } from '@core/types/translations';
 import { batchedRead } from '../../lib/db/batched-read';
 import { inChunks } from '../../lib/db/bulk';
 import type { Db, Tx } from '../../types/database';
 import type { Booking, HeldSeat, SeatKey } from '../../types/seats';
 import type { SeatRow } from '../../types/tables/seats';
+import { readTranslations } from '../../utils/db/translations-column';
 
 /** In order of start. */
 export async function selectBookings(db: Db, ids: string[]): Promise<Booking[]> {
@@ -25,6 +27,11 @@ export async function selectBookings(db: Db, ids: string[]): Promise<Booking[]> 
     });
   const rows = await inChunks([...new Set(ids)], (chunk) => bookings.where('id', 'in', chunk).execute());
   return rows.sort((one, other) => one.start - other.start);
+}
+
+export async function selectTranslations(db: Db, sessionId: string): Promise<Translations | undefined> {
+  const session = db.selectFrom('sessions').select('translations').where('id', '=', sessionId);
+  return readTranslations((await session.executeTakeFirst())?.translations);
 }
 
 export const selectSeatsIn = (db: Db, sessionIds: string[]): Promise<SeatRow[]> =>

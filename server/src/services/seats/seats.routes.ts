@@ -10,6 +10,7 @@ import { giveUpSeat, listSeats, reserveSeat } from './reservations.service';
 import { followAccess, followSessions, followSuspensions, releaseSeatsOf } from './seat-changes.service';
 import { startSeatCounts, watchSeats } from './seat-counts.service';
 import { exportHolders, listHolders, seatPerson, unseatPerson } from './seat-lists.service';
+import { mailSeatNews, seatMail } from './seat-news.service';
 import { selectSeatsIn } from './seats.queries';
 import { addSampleSeats } from './seats.sample';
 
@@ -26,7 +27,10 @@ export const seats: Feature = {
     'DELETE /sessions/:id/seats/:email': (ctx, { actor, params }) => unseatPerson(ctx, actor, params),
   },
   socketEvents: { 'seats:watch': (ctx, socket, { sessionIds }) => watchSeats(ctx, socket, sessionIds) },
-  start: startSeatCounts,
+  start(ctx) {
+    startSeatCounts(ctx);
+    ctx.outbox.handle(seatMail, (letter) => mailSeatNews(ctx, letter));
+  },
   extensions: [
     onSessionsChanged.extend(followSessions),
     onAccessChanged.extend(followAccess),

@@ -4,7 +4,9 @@ import { addSession, editSession } from '../../../../test/support/agenda';
 import type { Person } from '../../../../test/support/forum';
 import { release, reserve } from '../../../../test/support/seats';
 import { onPostgres, ownForum, useForum } from '../../../../test/support/use-forum';
+import { changeMembers, registrationIdsOf } from '../groups/members.service';
 import { sendDueReminders } from '../push/reminders.service';
+import { tellOfSeat } from './seat-news.service';
 
 const forum = useForum({ push: true });
 const at = ({ id }: { id: string }) => ({ params: { id } });
@@ -207,6 +209,35 @@ describe('changes', () => {
     const other = await forum.organiser.call('POST /groups', { body: { name: 'Press' } });
     await editSession(forum, session, { groupIds: [other.id] });
     expect(await holders()).toEqual([]);
+  });
+
+  it("a notice has the title in its reader's language, and is dropped for someone who has lost the session", async () => {
+    const own = await ownForum({ push: true });
+    const { organiser } = own;
+    await organiser.call('PATCH /forum', { body: { locales: ['en', 'fr'] } });
+    const group = await organiser.call('POST /groups', { body: { name: 'Delegation' } });
+    const translations = { fr: { title: 'Fleuves' } };
+    const session = await addSession(own, 'Rivers', { capacity: 5, groupIds: [group.id], translations });
+    const [french, leaver] = (await own.addPeople(2)) as [Person, Person];
+    await french.call('PATCH /me', { body: { locale: 'fr' } });
+    for (const { email } of [french, leaver])
+      await organiser.call('PUT /groups/:id/members/:email', { params: { id: group.id, email } });
+    const registrationIds = await registrationIdsOf(own.ctx.db, [leaver.email]);
+    const remove = [...registrationIds.values()].map((registrationId) => ({
+      groupId: group.id,
+      registrationId,
+    }));
+
+    // In one transaction, so that the notices still wait when the group is lost.
+    await own.ctx.write(async (tx) => {
+      await tellOfSeat(own.ctx, tx, 'promoted', session, [french.id, leaver.id]);
+      await changeMembers(own.ctx, tx, { remove });
+    });
+    await own.ctx.outbox.flush();
+    const mailsTo = ({ email }: Person) => own.mail.received.filter(({ to }) => to === email);
+    expect(JSON.stringify(await own.pushesTo(french))).toContain('Fleuves');
+    expect(JSON.stringify(mailsTo(french))).toContain('Fleuves');
+    expect(JSON.stringify([await own.pushesTo(leaver), mailsTo(leaver)])).not.toContain('Rivers');
   });
 
   it('holding the programme back hides seats, and ends none', async () => {

@@ -6,6 +6,7 @@ import type { Notice, SessionNotice } from '../../types/notices';
 import type { DueReminder, PushDraft } from '../../types/push';
 
 const SESSION_TAG = 'session:';
+const SESSION_PATH = appLinks.session('');
 
 /** One line of at most `max` UTF-16 units, never cut inside a surrogate pair. No-break spaces stay. */
 export function clip(text: string, max: number): string {
@@ -64,9 +65,11 @@ export function addresseesOf(notice: Notice): Map<string, number[]> {
 export const collapseKeyOf = ({ tag }: { tag: string }): string | undefined =>
   tag.startsWith(SESSION_TAG) ? tag : undefined;
 
-/** The session whose change a push with this tag tells of. */
-export const sessionOfTag = (tag: string): string | undefined =>
-  tag.startsWith(SESSION_TAG) ? tag.slice(SESSION_TAG.length) : undefined;
+/** The session whose change a push tells of, or whose page it opens. */
+export function sessionOfPush({ tag, path }: { tag: string; path: string }): string | undefined {
+  if (tag.startsWith(SESSION_TAG)) return tag.slice(SESSION_TAG.length);
+  return path.startsWith(SESSION_PATH) ? path.slice(SESSION_PATH.length) : undefined;
+}
 
 export function reminderDraft(reminder: DueReminder, translation: string | undefined): PushDraft {
   const { key, title, place, start, path } = inLocale(reminder, translation);
