@@ -17,7 +17,7 @@ const UNSTORABLE = /\\u0000|\\ud[89a-f]/;
 // An upload starts a worker, so most mutations go straight to the readers.
 it.each([...PROGRAMMES, ...LISTS])('reads or refuses every mutation of $name', async (sound) => {
   const read = (bytes: Uint8Array) =>
-    LISTS.includes(sound) ? readParticipantUpload({ bytes }) : readText(bytes);
+    LISTS.includes(sound) ? readParticipantUpload({ bytes, remembered: [] }) : readText(bytes);
   const dice = new Dice(sound.content.length);
   let accepted = 0;
   for (let count = 0; count < READINGS; count++) {
