@@ -14,3 +14,6 @@ export const hasDuty = new ExtensionPoint<
 export const joinGroups = new ExtensionPoint<
   (ctx: Context, tx: Tx, names: Map<string, string[]>) => Promise<void>
 >();
+
+/** Runs before these addresses leave the participant list, while their rows can still be read. */
+export const beforeRemoval = new ExtensionPoint<(tx: Tx, emails: string[]) => Promise<void>>();

@@ -11,6 +11,7 @@ import { localeOfAddress } from '../mail/mail.service';
 import { rememberFormerAddress } from './corrections.queries';
 import { changeList, changePerson, requireMayLeave, tellOwner } from './list-changes.service';
 import { selectEmailsByIds, selectRegistrants } from './registrants.queries';
+import { beforeRemoval } from './registration.extension-points';
 import { phrase } from '@core/types/messages/phrase';
 
 /** Deleting an account touches every feature, so few share a transaction. */
@@ -27,6 +28,7 @@ export async function removeRegistrants(
   const emails = people.map(({ email }) => email);
   // Before the rows go, while other features can still find what is linked to them.
   await peopleChanged(ctx, tx, emails);
+  for (const note of beforeRemoval.handlers(ctx)) await note(tx, emails);
   const owners: { email: string; locale?: string }[] = [];
   for (const { email, userId } of people) {
     if (userId === null) continue;

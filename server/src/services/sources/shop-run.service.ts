@@ -23,6 +23,7 @@ import { readFormerAddresses } from '../registration/list-plan.service';
 import { registerPeople } from '../registration/participant-import.service';
 import { setTicketDigests, ticketDigest } from '../registration/ticket-codes.service';
 import { reinstateHolders, suspendCancelled } from './cancellations.service';
+import { readmitBuyers } from './removed-holders.service';
 import { selectTickets, selectTicketsOf, upsertTickets } from './tickets.queries';
 
 const isValid = ({ state }: TicketRow): boolean => state === 'valid';
@@ -105,6 +106,8 @@ export async function runShop(ctx: Context, { source, signal, requireLease }: Ru
 
   const actor = importer(source.id, hostOf(source));
   const counts = { peopleAdded: 0, peopleChanged: 0, ticketsValid: 0, ticketsCancelled: 0 };
+  await requireLease();
+  await readmitBuyers(ctx, source, tickets);
   for (const people of chunks(holdersOf(tickets))) {
     await requireLease();
     for (const { outcome } of await registerPeople(ctx, actor, people))

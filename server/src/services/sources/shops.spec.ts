@@ -167,6 +167,31 @@ describe('a ticket shop', () => {
     expect(await groupsOf('ek@example.org')).toEqual(['VIP']);
   });
 
+  it.each(['singly', 'together'])(
+    'lets in people who were removed %s only with a new ticket',
+    async (how) => {
+      const { organiser, shop, sync, emails, signIn } = await linked(new Pretix());
+      const [ada, ben] = [shop.sell(ADA), shop.sell(BEN)];
+      await sync();
+      shop.change(ada, { state: 'cancelled' });
+      await sync();
+      for (const q of [ADA, BEN]) {
+        const [{ id }] = (await organiser.call('GET /desk/people', { query: { q } })).items;
+        await (how === 'singly'
+          ? organiser.call('DELETE /desk/people/:id', { params: { id } })
+          : organiser.call('POST /desk/removals', { body: { ids: [id] } }));
+      }
+      shop.change(ben, { type: 'VIP' });
+      shop.sell(ADA, { state: 'unpaid' });
+      await sync();
+      expect(await emails()).toEqual([organiser.email]);
+
+      shop.sell(ADA);
+      expect(await signIn(ADA)).toBe('ok');
+      expect(await emails()).not.toContain(BEN);
+    },
+  );
+
   it('lets in someone who has just bought a ticket, with one look for a crowd', async () => {
     const { forum, shop, sync, signIn } = await linked(new Eventbrite());
     await sync();

@@ -1,8 +1,10 @@
 import type { Feature } from '../../lib/runtime/context';
 import { onPeopleChanged, onUnknownAddress } from '../account/account.extension-points';
+import { beforeRemoval } from '../registration/registration.extension-points';
 import { issueKey, listKeys, revokeKey, revokeOrphanedKeys } from './api-keys.service';
 import { keepPeople, listCancelled } from './cancellations.service';
 import { downloadProgramme, saveReview } from './programme-run.service';
+import { barValidTickets } from './removed-holders.service';
 import { describeSource, linkSource, listSources, pauseSource, unlinkSource } from './sources.service';
 import { lookForNewTickets, startSchedule, syncNow } from './triggers.service';
 
@@ -31,6 +33,10 @@ export const sources: Feature = {
     'POST /api-keys': (ctx, { actor, body }) => issueKey(ctx, actor, body),
     'DELETE /api-keys/:id': (ctx, { actor, params }) => revokeKey(ctx, actor, params.id),
   },
-  extensions: [onUnknownAddress.extend(lookForNewTickets), onPeopleChanged.extend(revokeOrphanedKeys)],
+  extensions: [
+    onUnknownAddress.extend(lookForNewTickets),
+    onPeopleChanged.extend(revokeOrphanedKeys),
+    beforeRemoval.extend(barValidTickets),
+  ],
   start: startSchedule,
 };

@@ -39,6 +39,7 @@ export interface RegistrationTables {
   /** Apart from `participants`, so that removal and a new import do not lift one. */
   suspensions: { email: string; createdAt: number };
   /** Digests of addresses that the desk corrected to `email`, or with `null` took off the list. */
+  // A digest may also stand for a shop's ticket that was valid when its holder was removed.
   formerAddresses: { digest: string; email: string | null };
   /** Hashes of the barcodes on tickets. `source` is `list` or a ticket shop's id. */
   ticketCodes: { digest: string; email: string; source: string };
