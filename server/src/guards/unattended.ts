@@ -18,7 +18,7 @@ export const isNoTable = ({ needs, tables, questions, sheets }: UnderstoodFile):
 
 /** Why a plan must wait for review, or `null` if it is harmless. A delay counts as a hand edit of the time. */
 export function reasonToWait(
-  { cancels, handEdits }: Pick<ImportPlan, 'cancels' | 'handEdits'>,
+  { cancels, ending, handEdits }: Pick<ImportPlan, 'cancels' | 'ending' | 'handEdits'>,
   { needs, questions }: UnderstoodFile,
   accepted: ReadonlySet<string>,
 ): Phrase | null {
@@ -26,6 +26,7 @@ export function reasonToWait(
     return phrase('sourceRuns.hasQuestions');
   if (isMuch(cancels.count, cancels.of))
     return phrase('sourceRuns.wouldCancel', { count: cancels.count, total: cancels.of });
+  if (ending === 'missing') return phrase('sourceRuns.mayBeCut', { count: cancels.count });
   const count = handEdits.filter(({ id }) => !accepted.has(id)).length;
   return count ? phrase('sourceRuns.wouldReplace', { count }) : null;
 }

@@ -20,6 +20,8 @@ export interface ImportedSession extends Omit<SessionValues, 'description'> {
   speakers: { key: string; name: string }[];
   /** The fields in which a hand edit was kept over the file's change. The next import offers that change again. */
   held?: string[];
+  /** It was one of the last sessions in a spreadsheet. */
+  atEnd?: true;
   /** Digests of the file's translations, by what they translate and then by language and field. */
   translated?: Record<string, Record<string, string>>;
 }
@@ -136,6 +138,8 @@ export interface ImportPlan {
   counts: { added: number; changed: number; removed: number; unchanged: number; skipped: number };
   /** Of the source's sessions that are not cancelled, how many there are and how many this plan cancels. */
   cancels: { count: number; of: number };
+  /** Whether the spreadsheet's last sessions are those of the earlier file. */
+  ending: 'same' | 'changed' | 'missing';
   changes: PlannedChange[];
   handEdits: FoundEdit[];
   problems: EntryProblem[];

@@ -53,7 +53,8 @@ export const saveReview = (
     updateSource(tx, id, { accepted: JSON.stringify([...keepEdits, ...keepAnswers]), cursor: null }),
   );
 
-const changesSomething = ({ counts, writes }: ImportPlan): boolean =>
+const changesSomething = ({ counts, writes, ending }: ImportPlan): boolean =>
+  ending === 'changed' ||
   counts.added + counts.changed + counts.removed + writes.speakerUpdates.length + writes.portraits.length > 0;
 
 /** Plans the file as an upload is planned, and applies the plan if it is harmless. */

@@ -16,12 +16,12 @@ const talks = (count: number, changes: Record<number, Partial<Talk>> = {}): Talk
     ...changes[id],
   }));
 
-async function linked(env?: Record<string, string>) {
+async function linked(env?: Record<string, string>, write: (some: Talk[]) => string = frabSchedule) {
   const dates = { startDate: '2027-05-04', endDate: '2027-05-05' };
   const forum = await ownForum({ now: '2027-05-04T07:55:00Z', forum: dates, env });
   const site = await new StandIn().start();
   onTestFinished(() => site.stop());
-  const publish = (some: Talk[]) => (site.reply = replyWith(frabSchedule(some)));
+  const publish = (some: Talk[]) => (site.reply = replyWith(write(some)));
   publish(talks(10));
   const { organiser } = forum;
   const params = { id: (await linkProgramme(forum, site, '/schedule.xml?key=private-part')).id };
@@ -76,6 +76,24 @@ describe('a linked programme', () => {
     const report = await organiser.call('POST /import/agenda', { file, query: { source: importId! } });
     expect(report.removed).toBe(4);
     expect((await organiser.call('POST /sources/:id/review', { params })).state).toBe('current');
+  });
+
+  it('waits when a spreadsheet loses its last rows, also after they were sorted', async () => {
+    const { publish, sync, sessions } = await linked(undefined, (some) =>
+      ['Title,Start,End', ...some.map(({ title }) => `${title},2027-05-04 10:00,11:00`)].join('\n'),
+    );
+    const check = async (some: Talk[]) => (publish(some), (await sync()).review);
+    const cancelled = async () => (await sessions()).filter(({ status }) => status === 'cancelled').length;
+    expect(await check(talks(40))).toBeNull();
+    const sorted = talks(40).reverse();
+    expect(await check(sorted)).toBeNull();
+    expect(await check(sorted.slice(0, -3))).toBe(
+      'The file may be cut short: its last rows are missing. Sessions that would be cancelled: 3.',
+    );
+    expect(await cancelled()).toBe(0);
+    expect(await check(sorted.slice(0, -2))).toBeNull();
+    expect(await check(sorted.slice(4, -2))).toBeNull();
+    expect(await cancelled()).toBe(6);
   });
 
   it.each(['edit', 'delay'])(

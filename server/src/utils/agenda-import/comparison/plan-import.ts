@@ -14,6 +14,7 @@ import { HandEdits } from '../../collections/previews';
 import type { Disagreement } from '../../../types/hand-edit';
 import { nameKey } from './comparable';
 import { ChangeDescriber } from './describe-changes';
+import { FileEnding } from './file-ending';
 import { identifySource } from './identify-source';
 import { matchEntries } from './match-entries';
 import { mergeLinks } from './merge-links';
@@ -114,6 +115,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
   };
   const describe = new ChangeDescriber(directory, forum.timezone);
   const translations = new TranslationPlan(entries, own, stored, handEdits);
+  const ending = new FileEnding(programme);
   const writes: ImportPlan['writes'] = {
     translations: translations.writes,
     newRooms: directory.rooms.newRooms,
@@ -149,6 +151,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
         sourceKey,
         imported,
       };
+      ending.mark(entry, imported);
       translations.add(added, entry, imported);
       writes.newSessions.push(added);
       if (entry.links) writes.links.push([added.id, entry.links]);
@@ -160,6 +163,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
       handEdits.replaces(session.id, describe.handEdit(field, session, inFile)),
     );
     const { patch, imported } = merge;
+    ending.mark(entry, imported, session.imported);
     const alsoChanged = translations.add({ ...session, ...patch }, entry, imported);
     const linksBefore = stored.links?.get(session.id) ?? [];
     const links = mergeLinks(linksBefore, session.imported.links, entry.links);
@@ -179,7 +183,8 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
     (session) => !matched.has(session) && !session.cancelled && !session.imported.cancelled,
   );
   const isSpared = sparedBy(skipped);
-  for (const session of missing.filter((each) => !isSpared(each))) {
+  const removed = missing.filter((each) => !isSpared(each));
+  for (const session of removed) {
     const imported = { ...session.imported, cancelled: true };
     writes.sessionUpdates.push({
       id: session.id,
@@ -199,6 +204,7 @@ export function planImport(programme: Programme, stored: StoredProgramme, option
       count: writes.sessionUpdates.filter(({ patch }) => patch.cancelled).length,
       of: own.filter(({ cancelled }) => !cancelled).length,
     },
+    ending: ending.compare(own, removed),
     changes,
     handEdits: handEdits.found,
     problems: skipped.map(({ where, title, reason }) => ({ where, title, reason })),
