@@ -4,6 +4,8 @@ export interface TableRow {
   cells: string[];
   /** The columns in which the row shares a merged cell with the row above. */
   merged?: number[];
+  /** The columns in which the row shares a merged cell with the column before. They are empty. */
+  mergedAcross?: number[];
   /** A quotation mark on this line is not closed or is out of place, so its cells are a guess. */
   broken?: boolean;
 }

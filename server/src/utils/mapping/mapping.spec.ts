@@ -130,6 +130,35 @@ describe('a programme’s questions', () => {
     ).toEqual(['Knots Room 1 05-05 07:00 +120 Bring rope.', 'Sails Room 2 05-05 07:00 +60 ']);
   });
 
+  test('a grid with times across the top, on two days or with a merged cell', async () => {
+    const sessions = ({ entries = [] }) =>
+      entries.map((entry) => `${entry.title} ${entry.room} ${span(entry)}`);
+    const file = [
+      '2027-05-04\nRoom,9:00-10:00,10:00-10:30\nHall A,Knots,Tides\nHall B,,Sails',
+      '2027-05-05\nRoom,11:00-12:00,12:00-13:00\nHall B,Ropes,-',
+    ].join('\n');
+    const read = await agenda(file);
+    expect(read.asked).toEqual(['layout=grid']);
+    expect(sessions(read)).toEqual([
+      'Knots Hall A 05-04 07:00 +60',
+      'Tides Hall A 05-04 08:00 +30',
+      'Sails Hall B 05-04 08:00 +30',
+      'Ropes Hall B 05-05 09:00 +60',
+    ]);
+    expect((await agenda(file, { answers: { layout: 'list' } })).needs).toContain('title');
+    expect((await agenda('Knots,9:00,10:00\nSails,10:00,11:00')).asked).toEqual([]);
+
+    const data = [
+      [null, '9:00-10:00', '10:00-11:00'],
+      ['Room 1', { value: 'Knots', columnSpan: 2 }, null],
+      ['Room 2', null, 'Sails'],
+    ];
+    expect(sessions(await agenda(await writeXlsxFile([{ sheet: 'Day 2', data }]).toBuffer()))).toEqual([
+      'Knots Room 1 05-05 07:00 +120',
+      'Sails Room 2 05-05 08:00 +60',
+    ]);
+  });
+
   test('an export with a row for each speaker gives one session', async () => {
     const { entries } = await agenda(
       day('9:00,9:30,Ada,Ek|9:00,9:30,Bo,Lind', 'Start,End,FirstName,LastName'),

@@ -3,9 +3,10 @@ import { Parser } from 'htmlparser2';
 import { TABLE_LIMITS, type TableRow } from '@core/types/table';
 import { tableTooLarge } from '@core/utils/tables/parse-csv';
 
-/** Cells of one column that are merged into one. Rows count from 1, and columns from 0. */
-interface MergedDown {
+/** Cells that are merged into one. Rows count from 1, and columns from 0. */
+interface Merge {
   column: number;
+  lastColumn: number;
   from: number;
   to: number;
 }
@@ -13,10 +14,10 @@ interface MergedDown {
 /** What the reader of cell values does not report. */
 export interface SheetLayout {
   hidden: boolean;
-  merges: MergedDown[];
+  merges: Merge[];
 }
 
-const MERGE = /<(?:\w{1,20}:)?mergeCell\s[^<>]{0,200}?ref=["']([A-Z]{1,3})(\d+):[A-Z]{1,3}(\d+)/g;
+const MERGE = /<(?:\w{1,20}:)?mergeCell\s[^<>]{0,200}?ref=["']([A-Z]{1,3})(\d+):([A-Z]{1,3})(\d+)/g;
 
 export const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -33,14 +34,15 @@ function elementsIn(part: Buffer | undefined, tag: string): Record<string, strin
   return found;
 }
 
-const mergesIn = (part: Buffer | undefined): MergedDown[] =>
-  [...(part?.toString('latin1') ?? '').matchAll(MERGE)]
-    .map(([, letters = '', from, to]) => ({
+const mergesIn = (part: Buffer | undefined): Merge[] =>
+  [...(part?.toString('latin1') ?? '').matchAll(MERGE)].map(
+    ([, letters = '', from, lastLetters = '', to]) => ({
       column: columnNumber(letters) - 1,
+      lastColumn: Math.min(columnNumber(lastLetters), TABLE_LIMITS.columns) - 1,
       from: Number(from),
       to: Number(to),
-    }))
-    .filter(({ from, to }) => to > from);
+    }),
+  );
 
 /** By the sheet's name. */
 export function sheetLayouts(parts: Record<string, Buffer>): Map<string, SheetLayout> {
@@ -59,14 +61,19 @@ export function sheetLayouts(parts: Record<string, Buffer>): Map<string, SheetLa
 }
 
 /** A cell that is merged down counts for each of its rows. One merged across stays in its first column. */
-export function fillMerged(rows: TableRow[], merges: MergedDown[]): void {
+export function fillMerged(rows: TableRow[], merges: Merge[]): void {
   if (merges.length === 0) return;
   const indexOf = new Map(rows.map(({ number }, index) => [number, index]));
   let filled = 0;
-  for (const { column, from, to } of merges) {
+  for (const { column, lastColumn, from, to } of merges) {
     const first = indexOf.get(from) ?? rows.length;
-    const value = rows[first]?.cells[column];
-    if (!value) continue;
+    const top = rows[first];
+    const value = top?.cells[column];
+    if (!top || !value) continue;
+    for (let next = column + 1; next <= lastColumn; next++) {
+      if (++filled > TABLE_LIMITS.cells) throw tableTooLarge();
+      (top.mergedAcross ??= []).push(next);
+    }
     for (let index = first + 1, row = rows[index]; row && row.number <= to; row = rows[++index]) {
       if (++filled > TABLE_LIMITS.cells) throw tableTooLarge();
       row.cells[column] = value;

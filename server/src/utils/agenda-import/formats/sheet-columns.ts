@@ -6,9 +6,9 @@ import type { ColumnFields, Sheet } from '../../../types/import-mapping';
 import { columnKeys, filledIn } from '../../mapping/describe-columns';
 import { type MappingStep, NeedsChoice } from '../../mapping/mapping-step';
 import { columnsOf, rowsUnder } from '../../tables/read-table';
-import { readClocks } from './sheet-clocks';
 import { fieldChoices, languagesIn, type SheetField } from './sheet-fields';
 import { recogniseHeaders } from './sheet-headers';
+import { isClock, turnGrid } from './sheet-turned-grid';
 
 export type Columns = Partial<Record<SheetField, number>>;
 
@@ -35,8 +35,6 @@ const hasTime = (fields: ColumnFields): boolean => fields.includes('start') || f
 const hasTitle = (fields: ColumnFields): boolean =>
   fields.some((field) => field === 'gridRoom' || field?.split(':')[0] === 'title');
 const isComplete = (fields: ColumnFields): boolean => hasTime(fields) && hasTitle(fields);
-const isClock = (cell: string): boolean =>
-  /\d[:.h]\d\d|\d ?[ap]m/i.test(cell) && !!readClocks(foldText(cell))?.length;
 const countFilled = (cells: (string | null)[]): number => cells.filter(Boolean).length;
 
 /** The row that names the most fields is the header. Where none names two, it is the first wide row, unless that holds times. */
@@ -76,23 +74,32 @@ function asGrid({ headers, rows, fields }: Layout): ColumnFields | undefined {
   return isGrid && grid.indexOf('start') < grid.indexOf('gridRoom') ? grid : undefined;
 }
 
-function namesRooms(headers: string[], grid: ColumnFields): boolean {
+/** The sheet as a grid with a row for each time, whichever way round it is written. */
+function gridOf(sheet: TableRow[], layout: Layout): Layout | undefined {
+  const fields = asGrid(layout);
+  if (fields) return { ...layout, fields };
+  const turned = isComplete(layout.fields) ? undefined : turnGrid(sheet);
+  return turned && { ...turned, fields: turned.headers.map((_, column) => (column ? 'gridRoom' : 'start')) };
+}
+
+function namesRooms({ headers, fields: grid }: Layout): boolean {
   const rooms = columnsOf(grid, 'gridRoom').map((column) => foldText(headers[column] ?? ''));
   return rooms.filter((room) => ROOM_NAME.test(room)).length * 2 > rooms.length;
 }
 
 /** A list whose headers are unknown looks like a grid too, so a grid is assumed only if its headers sound like rooms. */
-function askLayout({ headers, fields }: Layout, grid: ColumnFields, step: MappingStep): ColumnFields {
+function askLayout(list: Layout, asRooms: Layout, step: MappingStep): Layout {
+  const { headers, fields: grid } = asRooms;
   const question = {
     text: phrase('sheetQuestion.layout'),
     options: { grid: phrase('sheetQuestion.grid'), list: phrase('sheetQuestion.list') },
     examples: columnsOf(grid, 'gridRoom').map((column) => headers[column] ?? ''),
   };
-  const keys = columnKeys(headers);
+  const keys = columnKeys(list.headers);
   const isMapped = columnsOf(grid, 'gridRoom').some((column) => step.hasChosen(keys[column]));
-  const assumed = namesRooms(headers, grid) ? 'grid' : isMapped ? 'list' : undefined;
+  const assumed = namesRooms(asRooms) ? 'grid' : isMapped ? 'list' : undefined;
   const layout = assumed ? step.ask('layout', question, assumed) : step.ask('layout', question);
-  return layout === 'grid' ? grid : fields;
+  return layout === 'grid' ? asRooms : list;
 }
 
 function columnsIn(fields: ColumnFields, language?: string): Columns {
@@ -125,8 +132,8 @@ function tableOf(sheet: string, layout: Layout): AgendaTable {
 export function findAgendaTables(sheets: Sheet[], locales: string[], step: MappingStep): AgendaTable[] {
   const candidates = sheets.map((sheet) => {
     const layout = layoutOf(sheet.rows, locales);
-    const grid = asGrid(layout);
-    const isGrid = grid !== undefined && namesRooms(layout.headers, grid);
+    const grid = gridOf(sheet.rows, layout);
+    const isGrid = grid !== undefined && namesRooms(grid);
     return { sheet, layout, grid, rank: isComplete(layout.fields) ? 2 : Number(isGrid) };
   });
   const refusal = badFile(phrase('agendaFile.noProgramme'));
@@ -139,10 +146,10 @@ export function findAgendaTables(sheets: Sheet[], locales: string[], step: Mappi
     const isOther = rank < best || (rank === 0 && layout.rows.length === 0);
     const notProgramme = isOther ? phrase('mapping.noProgrammeHeader') : undefined;
     if (!step.usesSheet(sheet, sheet.hidden ? phrase('mapping.hiddenSheet') : notProgramme)) return [];
-    const recognised = grid ? askLayout(layout, grid, step) : layout.fields;
-    const fields = step.choose(layout.headers, layout.rows, recognised, fieldChoices(languages));
-    step.show(sheet.name, layout.headers, layout.rows, fields);
-    return [tableOf(sheet.name, { ...layout, fields })];
+    const read = grid ? askLayout(layout, grid, step) : layout;
+    const fields = step.choose(read.headers, read.rows, read.fields, fieldChoices(languages));
+    step.show(sheet.name, read.headers, read.rows, fields);
+    return [tableOf(sheet.name, { ...read, fields })];
   });
   if (tables.length === 0) throw new NeedsChoice(refusal, phrase('mapping.chooseSheet'));
   if (!tables.every(({ fields }) => isComplete(fields)))
