@@ -15,6 +15,7 @@ export const groups: Migration = {
       .createTable('groupMembers')
       .addColumn('groupId', 'text', ownedBy('groups.id'))
       .addColumn('registrationId', 'text', ownedBy('participants.registrationId'))
+      .addColumn('listed', 'integer', defaulting(0))
       .addPrimaryKeyConstraint('groupMembers_pair', ['groupId', 'registrationId'])
       .execute();
     await db.schema

@@ -31,9 +31,12 @@ export interface ListedPerson {
   ticketCodes?: string[];
 }
 
-/** What a person gains from a list besides their entry. */
+/** What a list changes for a person besides their entry. */
 export interface ListExtras {
-  joins?: string[];
+  /** All the groups that the list names, if the person joins or leaves any. */
+  groups?: string[];
+  /** The groups that they join or leave. A preview's fingerprint covers them. */
+  changedGroups?: string[];
   ticketCodes?: string[];
 }
 

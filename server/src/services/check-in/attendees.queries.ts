@@ -2,6 +2,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { GroupBadge } from '@core/types/api/groups';
 import type { Attendee } from '../../types/check-in';
 import type { Db, Tables } from '../../types/database';
+import type { Membership } from '../../types/groups';
 import { REVIEWER_DOMAIN } from '../../utils/registration/desk-text';
 
 type Attendees = SelectQueryBuilder<Tables, 'participants', Attendee>;
@@ -69,7 +70,7 @@ export const selectBadgeGroups = (db: Db): Promise<GroupBadge[]> =>
   db.selectFrom('groups').select(['id', 'name', 'colour']).where('badge', '=', 1).orderBy('name').execute();
 
 /** The memberships in groups that are marked as a badge: everyone's, or those of a few registrations. */
-export function selectBadgeMemberships(db: Db, only?: string[]): Promise<Tables['groupMembers'][]> {
+export function selectBadgeMemberships(db: Db, only?: string[]): Promise<Membership[]> {
   const all = db
     .selectFrom('groupMembers')
     .innerJoin('groups', 'groups.id', 'groupMembers.groupId')

@@ -2,8 +2,10 @@ import type { GroupMember } from '@core/types/api/groups';
 import { inChunks, withIds } from '../../lib/db/bulk';
 import { contains } from '../../lib/db/contains';
 import type { Db, Tx } from '../../types/database';
-import type { Member, Membership } from '../../types/groups';
+import type { Member, Membership, NewMembership } from '../../types/groups';
+import { chunks } from '../../utils/collections/chunks';
 import { groupBy } from '../../utils/collections/group-by';
+import { toBit } from '../../utils/db/bits';
 
 /** The sorted group ids of these registrations, or with `null` of all. Someone in no group is left out. */
 export async function selectGroupsOfPeople(
@@ -87,12 +89,42 @@ export async function selectRegistrationIds(db: Db, emails: string[]): Promise<M
   return new Map(rows.map(({ email, registrationId }) => [email, registrationId]));
 }
 
+/** The memberships of these registrations that only a participant list gave. */
+export const selectListedMemberships = (db: Db, registrationIds: string[]): Promise<Membership[]> =>
+  inChunks(registrationIds, (chunk) =>
+    db
+      .selectFrom('groupMembers')
+      .select(['groupId', 'registrationId'])
+      .where('listed', '=', 1)
+      .where('registrationId', 'in', chunk)
+      .execute(),
+  );
+
+/** Keeps a later participant list from ending these memberships. */
+export async function markUnlisted(tx: Tx, rows: Membership[]): Promise<void> {
+  for (const [groupId, kept] of groupBy(rows, (row) => row.groupId))
+    for (const ids of chunks(kept.map(({ registrationId }) => registrationId)))
+      await tx
+        .updateTable('groupMembers')
+        .set({ listed: 0 })
+        .where('groupId', '=', groupId)
+        .where('registrationId', 'in', ids)
+        .where('listed', '=', 1)
+        .execute();
+}
+
 /** Gives those that were new. */
-export const insertMemberships = (tx: Tx, rows: Membership[]): Promise<Membership[]> =>
+export const insertMemberships = (tx: Tx, rows: NewMembership[]): Promise<Membership[]> =>
   inChunks(rows, (chunk) =>
     tx
       .insertInto('groupMembers')
-      .values(chunk.map(({ groupId, registrationId }) => ({ groupId, registrationId })))
+      .values(
+        chunk.map(({ groupId, registrationId, listed = false }) => ({
+          groupId,
+          registrationId,
+          listed: toBit(listed),
+        })),
+      )
       .onConflict((clash) => clash.doNothing())
       .returningAll()
       .execute(),

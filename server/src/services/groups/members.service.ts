@@ -2,12 +2,18 @@ import { takeLock } from '../../lib/db/meta';
 import { IDS_PER_SIGNAL, topic } from '../../lib/realtime/bus';
 import type { Context } from '../../lib/runtime/context';
 import type { Tx } from '../../types/database';
-import type { Membership, MembershipChanges } from '../../types/groups';
+import type { Membership, MembershipChanges, NewMembership } from '../../types/groups';
 import { chunks } from '../../utils/collections/chunks';
 import { refreshSpread } from '../sync/changes.service';
 import { hasGroups } from './groups.queries';
 import { groupsChanged } from './groups.extension-points';
-import { deleteMemberships, insertMemberships, selectMembershipsOf, selectUserIds } from './members.queries';
+import {
+  deleteMemberships,
+  insertMemberships,
+  markUnlisted,
+  selectMembershipsOf,
+  selectUserIds,
+} from './members.queries';
 
 export {
   selectGroupsOfPeople as groupsOfPeople,
@@ -56,9 +62,13 @@ async function announce(ctx: Context, tx: Tx, changes: MembershipChanges): Promi
 export async function changeMembers(
   ctx: Context,
   tx: Tx,
-  { add = [], remove = [] }: { add?: Membership[]; remove?: Membership[] },
+  { add = [], remove = [] }: { add?: NewMembership[]; remove?: Membership[] },
 ): Promise<MembershipChanges> {
   if (add.length + remove.length > 0) await lockGroups(tx);
+  await markUnlisted(
+    tx,
+    add.filter(({ listed }) => !listed),
+  );
   const changes = { removed: await deleteMemberships(tx, remove), added: await insertMemberships(tx, add) };
   await announce(ctx, tx, changes);
   return changes;

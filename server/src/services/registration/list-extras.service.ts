@@ -2,6 +2,7 @@ import { requireRoomForGroups } from '../../guards/group-names';
 import type { Context } from '../../lib/runtime/context';
 import type { Db, Tx } from '../../types/database';
 import type { ListedPerson, ListExtras } from '../../types/participant-list';
+import { groupBy } from '../../utils/collections/group-by';
 import { groupKey } from '../../utils/groups/group-names';
 import { selectGroupNames, selectMemberships } from './participant-import.queries';
 import { joinGroups } from './registration.extension-points';
@@ -25,17 +26,22 @@ export async function newGroupsOf(db: Db, people: ListedPerson[]): Promise<strin
   return added;
 }
 
-/** For each address that gains any, the groups that it is not in yet and its new ticket codes. */
+/** For each address whose groups or ticket codes change, the new ones. */
 export async function planExtras(db: Db, people: ListedPerson[]): Promise<Map<string, ListExtras>> {
   const groups = byEmail(people, (person) => [person.email, person.groups]);
   const codes = byEmail(people, (person) => [person.email, person.ticketCodes]);
   const extras = new Map<string, ListExtras>();
 
   const memberships = groups.size > 0 ? await selectMemberships(db, [...groups.keys()]) : [];
-  const isIn = new Set(memberships.map(({ email, name }) => `${email} ${groupKey(name)}`));
+  const held = groupBy(memberships, ({ email }) => email);
   for (const [email, names] of groups) {
-    const joins = [...new Set(names)].filter((name) => !isIn.has(`${email} ${groupKey(name)}`));
-    if (joins.length > 0) extras.set(email, { joins });
+    const own = held.get(email) ?? [];
+    const [named, isIn] = [new Set(names.map(groupKey)), new Set(own.map(({ name }) => groupKey(name)))];
+    const changedGroups = [
+      ...names.filter((name) => !isIn.has(groupKey(name))),
+      ...own.flatMap(({ name, listed }) => (listed && !named.has(groupKey(name)) ? name : [])),
+    ].sort();
+    if (changedGroups.length > 0) extras.set(email, { groups: names, changedGroups });
   }
   for (const email of codes.size > 0 ? await withChangedTicketCodes(db, CODE_SOURCE, codes) : [])
     extras.set(email, { ...extras.get(email), ticketCodes: codes.get(email) });
@@ -48,8 +54,8 @@ export async function saveExtras(
   tx: Tx,
   rows: (ListExtras & { entry: { email: string } })[],
 ): Promise<void> {
-  const joins = byEmail(rows, (row) => [row.entry.email, row.joins]);
+  const groups = byEmail(rows, (row) => [row.entry.email, row.groups]);
   const codes = byEmail(rows, (row) => [row.entry.email, row.ticketCodes]);
-  if (joins.size > 0) for (const join of joinGroups.handlers(ctx)) await join(ctx, tx, joins);
+  if (groups.size > 0) for (const join of joinGroups.handlers(ctx)) await join(ctx, tx, groups);
   if (codes.size > 0) await setTicketCodes(tx, CODE_SOURCE, codes);
 }

@@ -46,11 +46,14 @@ export async function selectGroupNames(db: Db): Promise<string[]> {
 }
 
 /** The name of each group that these people are in. */
-export const selectMemberships = (db: Db, emails: string[]): Promise<{ email: string; name: string }[]> =>
+export const selectMemberships = (
+  db: Db,
+  emails: string[],
+): Promise<{ email: string; name: string; listed: number }[]> =>
   db
     .selectFrom('participants')
     .innerJoin('groupMembers', 'groupMembers.registrationId', 'participants.registrationId')
     .innerJoin('groups', 'groups.id', 'groupMembers.groupId')
-    .select(['participants.email', 'groups.name'])
+    .select(['participants.email', 'groups.name', 'groupMembers.listed'])
     .where('participants.email', 'in', emails)
     .execute();

@@ -10,7 +10,7 @@ export const hasDuty = new ExtensionPoint<
   (db: Db, person: { email: string; userId: string | null }) => Promise<boolean>
 >();
 
-/** Puts each address into the groups that a participant list names for it. */
+/** Puts each address into the groups that a participant list names for it, and ends those of earlier lists. */
 export const joinGroups = new ExtensionPoint<
   (ctx: Context, tx: Tx, names: Map<string, string[]>) => Promise<void>
 >();
