@@ -1,6 +1,6 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { objectionTo } from '@core/guards/admission';
-import type { DoorPerson, StoredScan } from '@core/types/api/check-in';
+import type { DoorCheck, DoorPerson, StoredScan } from '@core/types/api/check-in';
 import { DOOR_LIMITS } from '@core/types/limits/check-in';
 import { SECOND } from '@core/types/limits/common';
 import { wallTime } from '@core/utils/time/forum-time';
@@ -9,7 +9,7 @@ import { vibrate } from '../../lib/device/vibrate';
 import { Api } from '../../lib/net/api';
 import { Clock } from '../../lib/net/clock';
 import { Connectivity } from '../../lib/net/connectivity';
-import type { DoorRefusal, Verdict } from '../../types/check-in';
+import type { DoorRefusal, Scan, Verdict } from '../../types/check-in';
 import { badgeCodeIn } from '../../utils/directory/badge-code';
 import { DoorList } from './door-list.service';
 import { Doors } from './doors.service';
@@ -52,7 +52,10 @@ export class Admission {
     const rule = this.doors.rule();
     const refusal = rule ? objectionTo(person, rule) : 'no-rule';
     if (refusal) this.refuse(question, refusal, person);
-    else this.admit(person);
+    else {
+      const scan = this.admit(person);
+      if ('code' in question && this.online()) this.confirmCode(question.code, scan);
+    }
   }
 
   /** Lets in someone who has no seat. */
@@ -74,7 +77,7 @@ export class Admission {
   private admit(
     { id, name, organisation, groupIds }: DoorPerson,
     { overruled = false, toldAt = 0 } = {},
-  ): void {
+  ): Scan {
     const person = { id, name, organisation, groupIds };
     const sessionId = this.doors.sessionId();
     const lastAt = Math.max(toldAt, this.scans.lastAt(id, sessionId) ?? 0);
@@ -94,6 +97,35 @@ export class Admission {
       earlierAt: earlierAt ?? own?.at,
       shownAt: this.clock.now(),
     });
+    return scan;
+  }
+
+  /** The code may have ended, or gone to someone else, since the phone saved its list. */
+  private confirmCode(code: string, scan: Scan): void {
+    // Showing an ended badge does not take back an earlier entry with a valid one.
+    const isNew = this.clock.now() - scan.at <= CORRECTABLE;
+    this.ask({ code }).then(
+      (check) => {
+        if (check.person?.id === scan.person.id && check.refusal !== 'replaced') return;
+        void this.list.reload();
+        const verdict = this.shown();
+        if (verdict?.kind !== 'yes' || verdict.scanId !== scan.id) return;
+        if (isNew) this.scans.undo(scan.id);
+        this.follow(check, this.clock.now());
+      },
+      () => undefined,
+    );
+  }
+
+  private ask(question: Question): Promise<DoorCheck> {
+    const body = { ...question, sessionId: this.doors.sessionId() };
+    return this.api.call('POST /door/check', { body, timeoutMs: CORRECTABLE });
+  }
+
+  /** Replaces the phone's answer with the server's. */
+  private follow({ person, refusal, earlierAt }: DoorCheck, shownAt: number): void {
+    if (person && !refusal) this.admit(person, { toldAt: earlierAt ? Date.parse(earlierAt) : 0 });
+    else this.show({ kind: 'no', person: person ?? undefined, refusal: refusal ?? 'unknown', shownAt });
   }
 
   /** People come through the entrance anew each day. */
@@ -108,14 +140,8 @@ export class Admission {
     const unsure = refusal === 'unknown' || refusal === 'no-rule';
     const meanwhile: Verdict = unsure ? { kind: 'checking', person, shownAt: no.shownAt } : no;
     this.show(meanwhile);
-    const body = { ...question, sessionId: this.doors.sessionId() };
-    this.api.call('POST /door/check', { body, timeoutMs: CORRECTABLE }).then(
-      (check) => {
-        if (this.shown() !== meanwhile) return;
-        if (check.person && !check.refusal)
-          this.admit(check.person, { toldAt: check.earlierAt ? Date.parse(check.earlierAt) : 0 });
-        else this.show({ ...no, person: check.person ?? undefined, refusal: check.refusal ?? refusal });
-      },
+    this.ask(question).then(
+      (check) => this.shown() === meanwhile && this.follow(check, no.shownAt),
       () => this.shown() === meanwhile && this.show({ ...no, unconfirmed: true }),
     );
   }
