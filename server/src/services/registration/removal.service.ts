@@ -8,7 +8,7 @@ import { peopleChanged } from '../account/people-changes.service';
 import { deleteAccount } from '../account/profile.service';
 import { recordAction } from '../audit/audit.service';
 import { localeOfAddress } from '../mail/mail.service';
-import { rememberFormerAddress } from './corrections.queries';
+import { forgetFormerAddresses, rememberFormerAddress, selectFormerAddresses } from './corrections.queries';
 import { changeList, changePerson, requireMayLeave, tellOwner } from './list-changes.service';
 import { selectEmailsByIds, selectRegistrants } from './registrants.queries';
 import { beforeRemoval } from './registration.extension-points';
@@ -63,3 +63,5 @@ export async function removePeople(ctx: Context, actor: Actor, ids: string[]): P
   }
   return { removed };
 }
+
+export { forgetFormerAddresses, rememberFormerAddress, selectFormerAddresses };

@@ -6,7 +6,7 @@ import {
   forgetFormerAddresses,
   rememberFormerAddress,
   selectFormerAddresses,
-} from '../registration/corrections.queries';
+} from '../registration/removal.service';
 import { changeList } from '../registration/list-changes.service';
 import { readFormerAddresses } from '../registration/list-plan.service';
 import { selectTicketsOf } from './tickets.queries';
