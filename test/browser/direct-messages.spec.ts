@@ -41,7 +41,7 @@ test('a conversation goes on across a dropped connection and a reload, and can b
 
   await page.getByRole('article').filter({ hasText: 'Missed this' }).getByRole('button').click();
   await expect(page.locator('app-sheet')).toContainText('Missed this');
-  await page.getByRole('button', { name: 'Block Ben' }).last().click();
+  await page.locator('ion-modal').getByRole('button', { name: 'Block Ben' }).click();
   await page.locator('ion-alert').getByRole('button', { name: 'Block' }).click();
   await expect(page.getByText('You blocked this person, so neither')).toBeVisible();
 });
